@@ -1,0 +1,29 @@
+import * as z from 'zod';
+import { displayNameSchema } from '../auth/user';
+import { defineOperation, type ErrorTable } from '../operations/definition';
+import { createLineSchema, idSchema, instantSchema } from '../operations/fields';
+import { APPOINTMENT_STATUSES, MAX_APPOINTMENT_DURATION_MIN, MIN_APPOINTMENT_DURATION_MIN } from './appointment';
+
+export const appointmentsOperations = {
+  saveAppointment: defineOperation('appointments', {
+    appointmentId: idSchema.optional(),
+    customerId: idSchema,
+    conversationId: idSchema.nullish(),
+    staffId: idSchema,
+    service: createLineSchema(1, 120),
+    start: instantSchema,
+    durationMin: z.int().min(MIN_APPOINTMENT_DURATION_MIN).max(MAX_APPOINTMENT_DURATION_MIN),
+    status: z.enum(APPOINTMENT_STATUSES).optional(),
+  }).withOutput<{ appointmentId: string }>(),
+  saveStaff: defineOperation('appointments', {
+    staffId: idSchema.optional(),
+    displayName: displayNameSchema,
+    bookable: z.boolean(),
+  }).withOutput<{ staffId: string }>(),
+};
+
+export const appointmentsErrors = {
+  appointment_overlap: 'failed-precondition',
+  outside_business_hours: 'failed-precondition',
+  staff_not_bookable: 'failed-precondition',
+} satisfies ErrorTable;

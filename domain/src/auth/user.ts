@@ -1,0 +1,24 @@
+import { createLineSchema, type Locale } from '../operations/fields';
+
+export const ACCOUNT_DELETION_GRACE_DAYS = 7;
+export const CODE_LIFETIME_MIN = 10;
+
+export const displayNameSchema = createLineSchema(1, 60);
+
+export interface NotificationSettings {
+  /** Wait alerts in the app and through the push gateway. */
+  waitAlerts: boolean;
+  waitAlertEmails: boolean;
+}
+
+export interface User {
+  /** The only trusted source of the user's address; the Auth record is client-editable. */
+  email: string;
+  /** Empty until the user enters a name after the first sign-in. */
+  displayName: string;
+  locale: Locale;
+  lastProjectId: string | null;
+  notificationSettings: NotificationSettings;
+  deletionScheduledAt: Date | null;
+  createdAt: Date;
+}

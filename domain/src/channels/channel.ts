@@ -1,0 +1,27 @@
+export const CHANNEL_KINDS = ['whatsapp', 'instagram', 'messenger', 'webchat'] as const;
+export type ChannelKind = (typeof CHANNEL_KINDS)[number];
+
+export type ChannelError = 'token_expired' | 'account_restricted';
+
+export interface Channel {
+  projectId: string;
+  kind: ChannelKind;
+  name: string;
+  externalId: string;
+  connected: boolean;
+  assistantEnabled: boolean;
+  lastError: ChannelError | null;
+  /** The member who supplied the current credentials. */
+  connectedBy: string;
+  /** Set once, when the first event arrives after connecting. */
+  firstEventAt: Date | null;
+  createdAt: Date;
+}
+
+/** An approved WhatsApp template. `body` has placeholders such as `{{1}}`. */
+export interface MessageTemplate {
+  name: string;
+  language: string;
+  body: string;
+  parameterCount: number;
+}

@@ -1,0 +1,48 @@
+import * as z from 'zod';
+import { defineOperation, type ErrorTable } from '../operations/definition';
+import { createLineSchema, idSchema } from '../operations/fields';
+import { normalizeDigits, removeInvisibleCharacters } from '../text/normalize';
+import { CHANNEL_KINDS, type MessageTemplate } from './channel';
+
+/** Meta channels have `webhookUrl` and `verifyToken`; web chat has `chatUrl` and `embedCode`. */
+export interface ChannelSetup {
+  channelId: string;
+  webhookUrl?: string;
+  verifyToken?: string;
+  chatUrl?: string;
+  embedCode?: string;
+}
+
+export const providerIdSchema = z
+  .string()
+  .overwrite((text) => normalizeDigits(removeInvisibleCharacters(text)).replace(/\s/g, ''))
+  .min(1)
+  .regex(/^\d{1,32}$/);
+
+export const providerSecretSchema = createLineSchema(1, 2048).regex(/^[!-~]+$/);
+
+export const channelsOperations = {
+  connectChannel: defineOperation('settings', {
+    channelId: idSchema.optional(),
+    kind: z.enum(CHANNEL_KINDS),
+    name: createLineSchema(0, 60).optional(),
+    externalId: providerIdSchema.optional(),
+    businessAccountId: providerIdSchema.optional(),
+    accessToken: providerSecretSchema.optional(),
+    appSecret: providerSecretSchema.optional(),
+  }).withOutput<ChannelSetup>(),
+  getChannelSetup: defineOperation('settings', { channelId: idSchema }).withOutput<ChannelSetup>(),
+  disconnectChannel: defineOperation('settings', { channelId: idSchema }),
+  setChannelAssistant: defineOperation('settings', { channelId: idSchema, enabled: z.boolean() }),
+  listMessageTemplates: defineOperation('inbox', { channelId: idSchema }).withOutput<{
+    templates: MessageTemplate[];
+  }>(),
+};
+
+export const channelsErrors = {
+  channel_credentials_invalid: 'invalid-argument',
+  channel_already_connected: 'failed-precondition',
+  channel_disconnected: 'failed-precondition',
+  channel_limit_reached: 'resource-exhausted',
+  channel_provider_unavailable: 'unavailable',
+} satisfies ErrorTable;

@@ -1,0 +1,62 @@
+import type { ChannelKind } from '../channels/channel';
+import { DAY_MS } from '../durations';
+import type { HandoverReason } from './handover-reason';
+import type { MessageContentType, MessageSender } from './message';
+
+export type ConversationStatus = 'bot' | 'waiting' | 'assigned' | 'closed';
+
+/** The fields that only `transitionConversation` sets. */
+export interface ConversationState {
+  status: ConversationStatus;
+  /** Incremented by each change of `status`, so that a change and its reversal are still detected. */
+  statusVersion: number;
+  openedBy: 'customer' | 'employee';
+  assigneeId: string | null;
+  waitingSince: Date | null;
+  handoverReason: HandoverReason | null;
+  hasEnteredWaiting: boolean;
+  resolvedByAssistant: boolean;
+  unreadCount: number;
+  /** The number of customer messages stored so far. */
+  inboundSequence: number;
+  /** The `inboundSequence` of the newest customer message that has an answer. */
+  answeredSequence: number;
+  /** When an unanswered `bot` or `assigned` conversation moves to `waiting`. */
+  replyDueAt: Date | null;
+  /** When an answered `bot` or `assigned` conversation closes itself. */
+  closeDueAt: Date | null;
+  /** When a `waiting` conversation crosses the threshold; null once its alert has fired. */
+  alertDueAt: Date | null;
+  /** When the conversation began to need a person; null once an employee has replied. */
+  needsPersonSince: Date | null;
+  /** The employees who have replied since the conversation last opened. */
+  responderIds: string[];
+}
+
+export interface Conversation extends ConversationState {
+  projectId: string;
+  channelId: string;
+  channelKind: ChannelKind;
+  customerId: string;
+  customerName: string | null;
+  customerPhone: string | null;
+  customerExternalId: string;
+  lastMessageId: string;
+  lastMessageAt: Date;
+  lastPreview: string;
+  lastContentType: MessageContentType;
+  lastSender: MessageSender;
+  lastSenderUserId: string | null;
+  lastCustomerMessageAt: Date | null;
+  /** The sources that the previous assistant reply cited. */
+  topicSourceIds: string[];
+}
+
+/** Meta delivers free-form messages only within 24 hours of the customer's last message. */
+export function isReplyWindowOpen(
+  { channelKind, lastCustomerMessageAt }: Pick<Conversation, 'channelKind' | 'lastCustomerMessageAt'>,
+  now: Date,
+): boolean {
+  if (channelKind === 'webchat') return true;
+  return lastCustomerMessageAt !== null && now.getTime() - lastCustomerMessageAt.getTime() < DAY_MS;
+}

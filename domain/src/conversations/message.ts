@@ -1,0 +1,75 @@
+import type { HandoverReason } from './handover-reason';
+
+export type MessageSender = 'customer' | 'assistant' | 'employee';
+export type DeliveryState = 'queued' | 'sent' | 'delivered' | 'seen' | 'failed';
+
+export type MessageContentType =
+  | 'text'
+  | 'image'
+  | 'video'
+  | 'audio'
+  | 'document'
+  | 'sticker'
+  | 'location'
+  | 'contact'
+  | 'order'
+  | 'story'
+  | 'share'
+  | 'deleted'
+  | 'unsupported';
+
+export type DeliveryFailureCode =
+  | 'window_closed'
+  | 'token_expired'
+  | 'channel_disconnected'
+  | 'customer_unreachable'
+  | 'account_restricted'
+  | 'provider_unavailable'
+  | 'rejected'
+  | 'outcome_unknown'
+  /** An assistant message that lost its authorization before delivery. */
+  | 'assistant_stopped';
+
+export interface Attachment {
+  id: string;
+  /** Points at the `attachments` function, which needs the reader's ID token as a Bearer token. */
+  url: string;
+  mime: string;
+  fileName: string | null;
+  state: 'pending' | 'stored' | 'too_large' | 'unavailable';
+}
+
+export interface LinkPreview {
+  url: string;
+  title: string;
+  image: string | null;
+}
+
+export interface MessageLocation {
+  latitude: number;
+  longitude: number;
+  label: string | null;
+}
+
+export interface Message {
+  conversationId: string;
+  sender: MessageSender;
+  /** Null for customers, the assistant, and replies sent from the provider's own app. */
+  senderUserId: string | null;
+  contentType: MessageContentType;
+  text: string;
+  attachments: Attachment[];
+  location: MessageLocation | null;
+  linkPreview: LinkPreview | null;
+  reaction: string | null;
+  sentAt: Date;
+  editedAt: Date | null;
+  deliveryState: DeliveryState;
+  failureCode: DeliveryFailureCode | null;
+  externalId: string | null;
+  /** A customer message's index in order of arrival, starting at 1. */
+  inboundSequence: number | null;
+  sourceFaqIds: string[];
+  /** Set on the assistant's holding line. */
+  handoverReason: HandoverReason | null;
+}

@@ -1,0 +1,41 @@
+import * as z from 'zod';
+import { LIMITS } from '../limits';
+import { defineOperation, type ErrorTable } from '../operations/definition';
+import { createLineSchema, idSchema } from '../operations/fields';
+import type { DeliveryState } from './message';
+
+const templateUseSchema = z.object({
+  name: z.string().regex(/^\w{1,512}$/),
+  language: z.string().regex(/^[\w-]{2,15}$/),
+  parameters: z.array(createLineSchema(1, 500)).max(20).default([]),
+});
+export type TemplateUse = z.infer<typeof templateUseSchema>;
+
+const conversationShape = { conversationId: idSchema };
+
+export const conversationsOperations = {
+  sendMessage: defineOperation('inbox', {
+    ...conversationShape,
+    messageId: idSchema,
+    text: z.string().trim().max(LIMITS.messageTextLength),
+    attachmentIds: z.array(idSchema).max(LIMITS.attachmentsPerMessage).optional(),
+    template: templateUseSchema.optional(),
+  }).withOutput<{ deliveryState: DeliveryState }>(),
+  takeOverConversation: defineOperation('inbox', conversationShape),
+  assignConversation: defineOperation('inbox', { ...conversationShape, assigneeId: idSchema }),
+  returnConversationToAssistant: defineOperation('inbox', conversationShape),
+  closeConversation: defineOperation('inbox', { ...conversationShape, lastSeenSequence: z.int().min(0).optional() }),
+  markConversationRead: defineOperation('inbox', conversationShape),
+};
+
+export const conversationsErrors = {
+  invalid_transition: 'failed-precondition',
+  unseen_customer_message: 'failed-precondition',
+  channel_assistant_off: 'failed-precondition',
+  assignee_not_eligible: 'failed-precondition',
+  reply_window_closed: 'failed-precondition',
+  message_empty: 'invalid-argument',
+  attachment_too_large: 'invalid-argument',
+  attachment_type_unsupported: 'invalid-argument',
+  attachment_storage_full: 'resource-exhausted',
+} satisfies ErrorTable;

@@ -1,0 +1,9 @@
+export interface Customer {
+  projectId: string;
+  name: string | null;
+  /** E.164. */
+  phone: string | null;
+  channelIds: string[];
+  searchTokens: string[];
+  firstSeenAt: Date;
+}

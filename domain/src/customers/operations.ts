@@ -1,0 +1,30 @@
+import * as z from 'zod';
+import { defineOperation, type ErrorTable } from '../operations/definition';
+import { createLineSchema, idSchema } from '../operations/fields';
+
+export interface CustomerMatch {
+  id: string;
+  name: string | null;
+  phone: string | null;
+  /** Only the conversations that the caller may read. */
+  conversationIds: string[];
+}
+
+export const CUSTOMER_ACCESS = ['inbox', 'orders', 'appointments'] as const;
+
+export const customersOperations = {
+  searchCustomers: defineOperation(CUSTOMER_ACCESS, { query: z.string().max(100) }).withOutput<{
+    customers: CustomerMatch[];
+  }>(),
+  saveCustomer: defineOperation(CUSTOMER_ACCESS, {
+    customerId: idSchema.optional(),
+    name: createLineSchema(0, 100).nullable(),
+    phone: createLineSchema(0, 40).nullable(),
+  }).withOutput<{ customerId: string }>(),
+};
+
+export const customersErrors = {
+  phone_invalid: 'invalid-argument',
+  phone_in_use: 'failed-precondition',
+  customer_name_or_phone_required: 'invalid-argument',
+} satisfies ErrorTable;

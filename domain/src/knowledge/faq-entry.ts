@@ -1,0 +1,9 @@
+export interface FaqEntry {
+  projectId: string;
+  question: string;
+  answer: string;
+  createdAt: Date;
+}
+
+/** The source id that cites the project's business info and hours instead of an FAQ entry. */
+export const BUSINESS_INFO_SOURCE_ID = 'businessInfo';

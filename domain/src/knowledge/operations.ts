@@ -1,0 +1,21 @@
+import * as z from 'zod';
+import { LIMITS } from '../limits';
+import { defineOperation, type ErrorTable } from '../operations/definition';
+import { idSchema } from '../operations/fields';
+import { BUSINESS_INFO_SOURCE_ID } from './faq-entry';
+
+const faqFieldSchema = z.string().trim().min(1).max(LIMITS.faqFieldLength);
+
+export const knowledgeOperations = {
+  saveFaqEntry: defineOperation('settings', {
+    faqEntryId: idSchema.refine((id) => id !== BUSINESS_INFO_SOURCE_ID, 'id is reserved').optional(),
+    question: faqFieldSchema,
+    answer: faqFieldSchema,
+  }).withOutput<{ faqEntryId: string }>(),
+  deleteFaqEntry: defineOperation('settings', { faqEntryId: idSchema }),
+};
+
+export const knowledgeErrors = {
+  faq_entry_limit_reached: 'resource-exhausted',
+  faq_length_limit_reached: 'resource-exhausted',
+} satisfies ErrorTable;

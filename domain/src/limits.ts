@@ -1,0 +1,26 @@
+const MEGABYTE = 1024 * 1024;
+
+export const LIMITS = {
+  messageTextLength: 4096,
+  attachmentsPerMessage: 5,
+  outgoingAttachmentBytes: 5 * MEGABYTE,
+  incomingAttachmentBytes: 16 * MEGABYTE,
+  projectAttachmentBytes: 2048 * MEGABYTE,
+  webhookBodyBytes: 3 * MEGABYTE,
+  businessInfoLength: 20_000,
+  faqFieldLength: 1000,
+  faqEntryCount: 500,
+  faqTotalLength: 100_000,
+  orderItemCount: 200,
+  memberCount: 200,
+  channelCount: 20,
+  invitationEmailsPerDay: 100,
+  ownedProjectCount: 20,
+  codesPerHourPerEmail: 10,
+  codesPerHourPerIp: 100,
+  wrongCodesPerDayPerEmail: 20,
+  attemptsPerCode: 5,
+  aiRequestsPerDay: 5000,
+  webchatMessagesPerMinute: 30,
+  webchatVisitorsPerHourPerIp: 60,
+} as const;

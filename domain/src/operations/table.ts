@@ -1,0 +1,56 @@
+import type * as z from 'zod';
+import { analyticsOperations } from '../analytics/operations';
+import { appointmentsOperations } from '../appointments/operations';
+import { assistantOperations } from '../assistant/operations';
+import { authOperations } from '../auth/operations';
+import { autoReplyOperations } from '../auto-reply/operations';
+import { channelsOperations } from '../channels/operations';
+import { consentOperations } from '../consent/operations';
+import { conversationsOperations } from '../conversations/operations';
+import { customersOperations } from '../customers/operations';
+import { knowledgeOperations } from '../knowledge/operations';
+import { ordersOperations } from '../orders/operations';
+import { projectsOperations } from '../projects/operations';
+import { teamOperations } from '../team/operations';
+import type { Access, OperationDefinition } from './definition';
+
+/** Who may call what, with which input. The server's wrapper and the app's client both derive from it. */
+export const OPERATIONS = {
+  ...analyticsOperations,
+  ...appointmentsOperations,
+  ...assistantOperations,
+  ...authOperations,
+  ...autoReplyOperations,
+  ...channelsOperations,
+  ...consentOperations,
+  ...conversationsOperations,
+  ...customersOperations,
+  ...knowledgeOperations,
+  ...ordersOperations,
+  ...projectsOperations,
+  ...teamOperations,
+};
+
+type Operations = typeof OPERATIONS;
+export type OperationName = keyof Operations;
+export type OperationAccess<Name extends OperationName> = Operations[Name]['access'];
+export type OperationInput<Name extends OperationName> = z.input<Operations[Name]['input']>;
+export type ParsedOperationInput<Name extends OperationName> = z.output<Operations[Name]['input']>;
+export type OperationOutput<Name extends OperationName> =
+  Operations[Name] extends OperationDefinition<Access, z.ZodType, infer Output> ? Output : never;
+export type ProjectOperationName = {
+  [Name in OperationName]: OperationAccess<Name> extends 'public' | 'user' ? never : Name;
+}[OperationName];
+
+/** Deployed as their own functions. All other operations share the `api` function and its warm instances. */
+export const STANDALONE_OPERATIONS = [
+  'requestCode',
+  'verifyCode',
+  'sendMessage',
+  'assistantAsk',
+  'confirmAction',
+] as const satisfies OperationName[];
+
+export function getCallablePath(name: OperationName): string {
+  return (STANDALONE_OPERATIONS as readonly string[]).includes(name) ? name : `api/${name}`;
+}

@@ -1,0 +1,34 @@
+import Big from 'big.js';
+import * as z from 'zod';
+import { createLineSchema } from '../operations/fields';
+
+export const ORDER_STATUSES = ['new', 'preparing', 'ready', 'delivered', 'cancelled'] as const;
+export type OrderStatus = (typeof ORDER_STATUSES)[number];
+
+export const orderItemSchema = z.object({
+  name: createLineSchema(1, 120),
+  qty: z.int().min(1).max(100_000),
+  unitPrice: z.number().min(0).max(1_000_000_000),
+});
+export type OrderItem = z.infer<typeof orderItemSchema>;
+
+export interface Order {
+  projectId: string;
+  number: number;
+  customerId: string;
+  customerName: string | null;
+  conversationId: string | null;
+  items: OrderItem[];
+  total: number;
+  status: OrderStatus;
+  notes: string;
+  createdAt: Date;
+}
+
+/** Sums in decimal arithmetic and rounds half up to 2 decimals, so 1 × 1.005 gives 1.01. */
+export function calculateOrderTotal(items: Pick<OrderItem, 'qty' | 'unitPrice'>[]): number {
+  return items
+    .reduce((sum, item) => sum.plus(new Big(item.unitPrice).times(item.qty)), new Big(0))
+    .round(2, Big.roundHalfUp)
+    .toNumber();
+}

@@ -1,0 +1,44 @@
+import * as z from 'zod';
+
+export const PERMISSIONS = ['inbox', 'orders', 'appointments', 'analytics', 'settings', 'team'] as const;
+export type Permission = (typeof PERMISSIONS)[number];
+
+export const permissionsSchema = z
+  .array(z.enum(PERMISSIONS))
+  .max(50)
+  .transform((selected) => PERMISSIONS.filter((permission) => selected.includes(permission)));
+
+/** `assigned` covers the member's own conversations and those in `waiting`. */
+export const inboxScopeSchema = z.enum(['all', 'assigned']);
+export type InboxScope = z.infer<typeof inboxScopeSchema>;
+
+export const INVITATION_LIFETIME_DAYS = 7;
+
+export interface Grant {
+  permissions: Permission[];
+  inboxScope: InboxScope;
+}
+
+/** The document id is `userId` for an active member, and a hash of `invitedEmail` for an invitation. */
+export interface Member extends Grant {
+  projectId: string;
+  userId: string | null;
+  role: 'owner' | 'employee';
+  status: 'invited' | 'active';
+  invitedEmail: string;
+  invitedBy: string | null;
+  expiresAt: Date | null;
+  aiConsentAt: Date | null;
+  aiDisclosureId: string | null;
+  createdAt: Date;
+}
+
+/** A name in the project's directory: a member (id = `userId`), a former member, or staff without an account. */
+export interface Staff {
+  displayName: string;
+  hasAccount: boolean;
+  active: boolean;
+  /** Holds `inbox`, so conversations can be assigned to them. */
+  assignable: boolean;
+  bookable: boolean;
+}

@@ -1,0 +1,51 @@
+import { defineOperation, type ErrorTable } from '../operations/definition';
+import { codeSchema, emailSchema, idSchema } from '../operations/fields';
+import type { ProjectType } from '../projects/project';
+import { inboxScopeSchema, permissionsSchema, type Grant } from './member';
+
+export interface InvitationSummary extends Grant {
+  projectId: string;
+  projectName: string;
+  projectType: ProjectType;
+  inviterName: string;
+  expiresAt: string;
+}
+
+/** What a member leaves behind when they lose access. */
+export interface MemberImpact {
+  conversationCount: number;
+  appointmentCount: number;
+  /** Connected channels whose secrets the member supplied. */
+  channelNames: string[];
+}
+
+const grantShape = { permissions: permissionsSchema, inboxScope: inboxScopeSchema.optional() };
+
+export const teamOperations = {
+  inviteMember: defineOperation('team', { email: emailSchema, ...grantShape }).withOutput<{
+    memberId: string;
+    emailSent: boolean;
+  }>(),
+  revokeInvitation: defineOperation('team', { memberId: idSchema }),
+  listInvitations: defineOperation('user', {}).withOutput<{ invitations: InvitationSummary[] }>(),
+  acceptInvitation: defineOperation('user', { projectId: idSchema }),
+  declineInvitation: defineOperation('user', { projectId: idSchema }),
+  updateMember: defineOperation('team', { memberId: idSchema, ...grantShape }),
+  removeMember: defineOperation('owner', { memberId: idSchema }),
+  /** A member may ask about themselves; asking about another member needs `team`. */
+  getMemberImpact: defineOperation('member', { memberId: idSchema }).withOutput<MemberImpact>(),
+  requestOwnershipCode: defineOperation('owner', {}),
+  transferOwnership: defineOperation('owner', { memberId: idSchema, code: codeSchema }),
+  leaveProject: defineOperation('member', {}),
+};
+
+export const teamErrors = {
+  cannot_invite_self: 'invalid-argument',
+  already_member: 'failed-precondition',
+  member_limit_reached: 'resource-exhausted',
+  grant_not_allowed: 'permission-denied',
+  member_not_manageable: 'permission-denied',
+  owner_protected: 'failed-precondition',
+  invitation_not_found: 'not-found',
+  invitation_expired: 'failed-precondition',
+} satisfies ErrorTable;

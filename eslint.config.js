@@ -1,0 +1,94 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'tests/**'];
+const DEV_IMPORT = { group: ['@tafaddal/dev', '@tafaddal/dev/*'], message: 'Production source cannot import dev.' };
+
+function restrictImports(...patterns) {
+  return { 'no-restricted-imports': ['error', { patterns: [DEV_IMPORT, ...patterns] }] };
+}
+
+const APP_IMPORT = { group: ['@tafaddal/app', '@tafaddal/app/*'], message: 'Only dev can import app.' };
+const FUNCTIONS_IMPORT = {
+  group: ['@tafaddal/functions', '@tafaddal/functions/*', 'firebase-admin', 'firebase-admin/*'],
+  message: 'Server modules cannot be imported here.',
+};
+
+module.exports = defineConfig([
+  globalIgnores(['build', '**/.expo', 'app/ios', 'app/android', 'test-results']),
+  expoConfig,
+  {
+    settings: { react: { version: '19.2' }, 'import/ignore': ['node_modules'] },
+    rules: {
+      'no-console': 'error',
+      // tsc reports these.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': [
+        'error',
+        {
+          basePath: __dirname,
+          zones: [
+            { target: './domain', from: ['./app', './functions', './dev', './tests'] },
+            { target: './app', from: ['./functions', './dev'] },
+            { target: './functions', from: ['./app', './dev'] },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+    },
+  },
+  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  { files: ['dev/**', 'scripts/**', 'bench/**', 'tests/**'], rules: { 'no-console': 'off' } },
+  { ignores: ['app/**'], rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' } },
+  {
+    files: ['domain/**'],
+    rules: restrictImports(APP_IMPORT, FUNCTIONS_IMPORT, {
+      group: ['firebase*', 'react*', 'expo*', 'node:*'],
+      message: 'domain is pure TypeScript that runs in the app and on the server.',
+    }),
+  },
+  { files: ['functions/**'], rules: restrictImports(APP_IMPORT) },
+  {
+    files: ['functions/**'],
+    ignores: [
+      'functions/src/create-dependencies.ts',
+      'functions/src/infrastructure/ai/{ai-gateway,ai-client,ai-client.test}.ts',
+    ],
+    rules: restrictImports(APP_IMPORT, {
+      group: ['openai', 'openai/*', '**/ai-client'],
+      message: 'Only AiGateway may hold the AiClient, because it checks consent.',
+    }),
+  },
+  {
+    files: ['app/**'],
+    rules: restrictImports(FUNCTIONS_IMPORT, {
+      regex: '^(date-fns|date-fns/locale|@expo/vector-icons)$',
+      message: 'Import the defining module, such as date-fns/format, to keep the bundle small.',
+    }),
+  },
+  {
+    files: ['app/src/**'],
+    ignores: ['app/src/theme/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'CallExpression[callee.object.name="StyleSheet"][callee.property.name="create"]',
+          message: 'Declare styles in a .styles.ts file with the theme-taking factory from src/theme.',
+        },
+        { selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]', message: 'Use a colour token from the theme.' },
+      ],
+    },
+  },
+]);

@@ -1,0 +1,18 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    projects: [
+      { test: { name: 'unit', include: ['{domain,functions,app}/src/**/*.test.ts', '{dev,scripts}/**/*.test.ts'] } },
+      {
+        test: {
+          name: 'server',
+          include: ['tests/{rules,integration}/**/*.test.ts'],
+          globalSetup: ['tests/support/global-setup.ts'],
+          testTimeout: 90_000,
+          hookTimeout: 90_000,
+        },
+      },
+    ],
+  },
+});
