@@ -1,0 +1,6 @@
+import type { ArabicTranslations } from '../../../infrastructure/i18n/translation-types';
+import type { alertsEn } from './alerts.en';
+
+export const alertsAr: ArabicTranslations<typeof alertsEn> = {
+  title: 'التنبيهات',
+};

@@ -1,0 +1,10 @@
+import type { ArabicTranslations } from '../../../infrastructure/i18n/translation-types';
+import type { appointmentsEn } from './appointments.en';
+
+export const appointmentsAr: ArabicTranslations<typeof appointmentsEn> = {
+  errors: {
+    appointment_overlap: 'هذا الوقت يتعارض مع موعد آخر للموظف نفسه.',
+    outside_business_hours: 'هذا الوقت خارج ساعات العمل.',
+    staff_not_bookable: 'هذا الموظف لم يعد يستقبل مواعيد. اختر غيره.',
+  },
+};

@@ -1,0 +1,26 @@
+import type { Locale } from '@tafaddal/domain';
+
+export type Direction = 'ltr' | 'rtl';
+
+const RTL_LETTER = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
+
+export function getLocaleDirection(locale: Locale): Direction {
+  return locale === 'ar' ? 'rtl' : 'ltr';
+}
+
+/** The direction of the first letter of `text`, or null if it has only digits, punctuation or emoji. */
+export function getTextDirection(text: string): Direction | null {
+  const firstLetter = /\p{L}/u.exec(text)?.[0];
+  if (!firstLetter) return null;
+  return RTL_LETTER.test(firstLetter) ? 'rtl' : 'ltr';
+}
+
+/** Keeps a phone number, an address or a code left to right inside right-to-left text. */
+export function isolateLtr(text: string): string {
+  return `\u2066${text}\u2069`;
+}
+
+/** Prevents user-entered text of unknown direction from reordering the sentence around it. */
+export function isolateText(text: string): string {
+  return `\u2068${text}\u2069`;
+}

@@ -1,0 +1,40 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { localeSchema, type Locale } from '@tafaddal/domain';
+import { create } from 'zustand';
+import { applyLocale } from './apply-locale';
+import { getLocaleDirection, type Direction } from './direction';
+import { DEFAULT_LOCALE, i18n } from './i18n';
+
+const STORAGE_KEY = 'preferences.locale';
+
+/** `selectedLocale` is null until a language has been selected on this device. */
+export const useLocaleStore = create<{ selectedLocale: Locale | null; isRestored: boolean }>(() => ({
+  selectedLocale: null,
+  isRestored: false,
+}));
+
+async function activateLocale(selectedLocale: Locale | null): Promise<void> {
+  const locale = selectedLocale ?? DEFAULT_LOCALE;
+  await applyLocale(locale);
+  await i18n.changeLanguage(locale);
+  useLocaleStore.setState({ selectedLocale, isRestored: true });
+}
+
+export async function restoreLocale(): Promise<void> {
+  const storedLocale = await AsyncStorage.getItem(STORAGE_KEY).catch(() => null);
+  await activateLocale(localeSchema.safeParse(storedLocale).data ?? null);
+}
+
+/** On a phone a change of direction reloads the app, so the selection is stored first. */
+export async function setLocale(locale: Locale): Promise<void> {
+  await AsyncStorage.setItem(STORAGE_KEY, locale);
+  await activateLocale(locale);
+}
+
+export function useLocale(): Locale {
+  return useLocaleStore((state) => state.selectedLocale ?? DEFAULT_LOCALE);
+}
+
+export function useDirection(): Direction {
+  return getLocaleDirection(useLocale());
+}

@@ -1,0 +1,6 @@
+import type { ArabicTranslations } from '../../infrastructure/i18n/translation-types';
+import type { navigationEn } from './navigation.en';
+
+export const navigationAr: ArabicTranslations<typeof navigationEn> = {
+  title: 'تفضّل',
+};

@@ -1,0 +1,3 @@
+export const navigationEn = {
+  title: 'Tafaddal',
+} as const;
