@@ -1,0 +1,130 @@
+rules_version = '2';
+
+// Everything is denied unless it is allowed here. The only client write is a user's own profile; Cloud Functions
+// write everything else. A condition that cannot be evaluated, as for a signed-out request, denies.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function isUser(userId) {
+      return request.auth.uid == userId;
+    }
+
+    match /users/{userId} {
+      function isValidProfile(user) {
+        return user.diff(resource.data).affectedKeys().hasOnly(['displayName', 'locale', 'lastProjectId', 'notificationSettings'])
+          && user.displayName.matches('.{0,60}')
+          && user.locale in ['ar', 'en']
+          && (user.lastProjectId == null || user.lastProjectId.matches('[A-Za-z0-9_-]{1,128}'))
+          && user.notificationSettings.keys().hasOnly(['waitAlerts', 'waitAlertEmails'])
+          && user.notificationSettings.waitAlerts is bool
+          && user.notificationSettings.waitAlertEmails is bool;
+      }
+
+      allow get: if isUser(userId);
+      allow update: if isUser(userId) && isValidProfile(request.resource.data);
+    }
+
+    // The project switcher lists a user's memberships across projects.
+    match /{path=**}/members/{memberId} {
+      allow list: if isUser(resource.data.userId);
+    }
+
+    match /projects/{projectId} {
+      function getMember() {
+        return get(/databases/$(database)/documents/projects/$(projectId)/members/$(request.auth.uid)).data;
+      }
+
+      function isMember() {
+        return getMember().status == 'active';
+      }
+
+      function isOwner() {
+        return getMember().role == 'owner';
+      }
+
+      function hasPermission(permission) {
+        return isMember() && (isOwner() || permission in getMember().permissions);
+      }
+
+      function canReadAllConversations() {
+        return hasPermission('inbox') && (isOwner() || getMember().inboxScope == 'all');
+      }
+
+      function isInAssignedScope(conversation) {
+        return hasPermission('inbox') && (conversation.status == 'waiting' || isUser(conversation.assigneeId));
+      }
+
+      allow get: if isMember();
+
+      // A user may get their own member document after its deletion, which is how the app learns of a removal.
+      match /members/{memberId} {
+        allow get: if isUser(memberId);
+        allow read: if hasPermission('team');
+      }
+
+      match /staff/{staffId} {
+        allow read: if isMember();
+      }
+
+      match /channels/{channelId} {
+        allow read: if isMember();
+      }
+
+      match /customers/{customerId} {
+        allow read: if canReadAllConversations() || hasPermission('orders') || hasPermission('appointments');
+      }
+
+      match /conversations/{conversationId} {
+        function getConversation() {
+          return get(/databases/$(database)/documents/projects/$(projectId)/conversations/$(conversationId)).data;
+        }
+
+        allow read: if canReadAllConversations() || isInAssignedScope(resource.data);
+
+        match /messages/{messageId} {
+          allow read: if canReadAllConversations() || isInAssignedScope(getConversation());
+        }
+      }
+
+      match /faqEntries/{faqEntryId} {
+        allow read: if hasPermission('settings') || hasPermission('inbox');
+      }
+
+      match /orders/{orderId} {
+        allow read: if hasPermission('orders');
+      }
+
+      match /appointments/{appointmentId} {
+        allow read: if hasPermission('appointments');
+      }
+
+      match /assistantActions/{actionId} {
+        function getActionPermission(kind) {
+          return {
+            'update_order': 'orders',
+            'create_appointment': 'appointments',
+            'move_appointment': 'appointments',
+            'send_message': 'inbox'
+          }[kind];
+        }
+
+        allow read: if isUser(resource.data.userId) && hasPermission(getActionPermission(resource.data.kind));
+      }
+
+      match /alerts/{alertId} {
+        allow read: if hasPermission('inbox');
+      }
+
+      match /dailyStats/{date} {
+        allow read: if hasPermission('analytics');
+      }
+
+      match /auditEvents/{auditEventId} {
+        allow read: if hasPermission('team');
+      }
+
+      match /aiRequests/{aiRequestId} {
+        allow read: if hasPermission('settings');
+      }
+    }
+  }
+}

@@ -1,0 +1,62 @@
+import { FUNCTIONS_REGION, STANDALONE_OPERATIONS } from '@tafaddal/domain';
+import { onDocumentCreated, onDocumentUpdated } from 'firebase-functions/v2/firestore';
+import { onCall, onRequest, type CallableRequest, type HttpsFunction } from 'firebase-functions/v2/https';
+import { onSchedule } from 'firebase-functions/v2/scheduler';
+import { basename } from 'node:path/posix';
+import { HANDLERS } from './handlers';
+import type { Dependencies } from './infrastructure/dependencies';
+import { createConverter } from './infrastructure/firestore/converter';
+import { getClientIp } from './infrastructure/http/client-ip';
+import { runOperation } from './infrastructure/operations/run-operation';
+import { startTask } from './infrastructure/tasks/run-task';
+import type { Task } from './infrastructure/tasks/task';
+
+const BACKGROUND_TIMEOUT_SECONDS = 300;
+
+/** Returns every Cloud Function by its deployed name. `loadDependencies` runs once, on the first invocation. */
+export function createFunctions(
+  loadDependencies: () => Dependencies,
+  { secrets = [] }: { secrets?: string[] } = {},
+): Record<string, unknown> {
+  let dependencies: Dependencies | undefined;
+  const getDependencies = (): Dependencies => (dependencies ??= loadDependencies());
+  const options = { region: FUNCTIONS_REGION, memory: '512MiB', secrets } as const;
+  const backgroundOptions = { ...options, timeoutSeconds: BACKGROUND_TIMEOUT_SECONDS };
+
+  const createCallable = (getName: (request: CallableRequest) => string): HttpsFunction =>
+    onCall(options, (request) =>
+      runOperation(getDependencies(), HANDLERS.operations, {
+        name: getName(request),
+        data: request.data,
+        userId: request.auth?.uid ?? null,
+        clientIp: getClientIp(request.rawRequest),
+      }),
+    );
+
+  const functions: Record<string, unknown> = {
+    api: createCallable((request) => basename(request.rawRequest.path)),
+    // A task may hold a 16 MB attachment in memory, which bounds the concurrency.
+    runTask: onDocumentCreated(
+      { ...backgroundOptions, memory: '1GiB', concurrency: 16, document: 'projects/{projectId}/tasks/{taskId}' },
+      ({ data, params }) =>
+        data && startTask(getDependencies(), HANDLERS.tasks, params, createConverter<Task>().fromFirestore(data)),
+    ),
+  };
+  for (const name of STANDALONE_OPERATIONS) functions[name] = createCallable(() => name);
+  for (const { name, options: endpointOptions, handle } of HANDLERS.endpoints) {
+    functions[name] = onRequest({ ...options, ...endpointOptions }, (request, response) =>
+      handle(getDependencies(), request, response),
+    );
+  }
+  for (const { name, schedule, run } of HANDLERS.jobs) {
+    functions[name] = onSchedule({ ...backgroundOptions, schedule }, () => run(getDependencies()));
+  }
+  for (const { name, document, run } of HANDLERS.updateTriggers) {
+    functions[name] = onDocumentUpdated(
+      { ...options, document, retry: true },
+      ({ data }) =>
+        data && run(getDependencies(), { id: data.after.id, before: data.before.data(), after: data.after.data() }),
+    );
+  }
+  return functions;
+}

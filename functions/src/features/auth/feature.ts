@@ -1,0 +1,5 @@
+import type { Feature } from '../../infrastructure/feature';
+import { requestCode } from './request-code';
+import { verifyCode } from './verify-code';
+
+export const authFeature: Feature = { operations: [requestCode, verifyCode] };

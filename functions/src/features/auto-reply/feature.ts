@@ -1,0 +1,3 @@
+import type { Feature } from '../../infrastructure/feature';
+
+export const autoReplyFeature: Feature = {};

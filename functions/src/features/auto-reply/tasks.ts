@@ -1,0 +1,5 @@
+import { defineTask } from '../../infrastructure/tasks/task';
+
+export const GENERATE_ASSISTANT_REPLY = defineTask<{ conversationId: string; inboundSequence: number }>(
+  'generateAssistantReply',
+);

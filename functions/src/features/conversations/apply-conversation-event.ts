@@ -1,0 +1,19 @@
+import { transitionConversation, type Conversation, type ConversationEvent } from '@tafaddal/domain';
+import type { Stored } from '../../infrastructure/firestore/read';
+import type { ProjectTransaction } from '../../infrastructure/operations/context';
+import { appendAnalyticsEvent } from '../analytics/append-analytics-event';
+
+/** Writes the transition for `event` together with `otherChanges`, and returns the updated conversation. */
+export function applyConversationEvent(
+  context: ProjectTransaction,
+  conversation: Stored<Conversation>,
+  event: ConversationEvent,
+  otherChanges: Partial<Conversation> = {},
+): Stored<Conversation> {
+  const { transaction, project, now } = context;
+  const transition = transitionConversation(conversation, event, { now, waitThresholdMin: project.waitThresholdMin });
+  const changes = { ...otherChanges, ...transition.changes };
+  if (Object.keys(changes).length > 0) transaction.update(conversation.ref, changes);
+  for (const analyticsEvent of transition.analyticsEvents) appendAnalyticsEvent(context, analyticsEvent);
+  return { ...conversation, ...changes };
+}

@@ -1,0 +1,19 @@
+import type { Conversation } from '@tafaddal/domain';
+import type { Firestore } from 'firebase-admin/firestore';
+import type { Clock } from '../../infrastructure/clock';
+import { getParentProjectRef } from '../../infrastructure/firestore/collections';
+import { readDocuments, type Stored } from '../../infrastructure/firestore/read';
+import type { DocumentRef } from '../../infrastructure/firestore/references';
+import type { ProjectTransaction } from '../../infrastructure/operations/context';
+
+/** A task's or job's transaction on the current state of a conversation. Returns null if that has been deleted. */
+export function runConversationTransaction<Result>(
+  { db, clock }: { db: Firestore; clock: Clock },
+  ref: DocumentRef<Conversation>,
+  update: (context: ProjectTransaction, conversation: Stored<Conversation>) => Result | Promise<Result>,
+): Promise<Result | null> {
+  return db.runTransaction(async (transaction) => {
+    const [project, conversation] = await readDocuments([getParentProjectRef(ref), ref], transaction);
+    return project && conversation && update({ transaction, project, now: clock.now() }, conversation);
+  });
+}

@@ -1,0 +1,5 @@
+import type { Feature } from '../../infrastructure/feature';
+import { createProject } from './create-project';
+import { updateProject } from './update-project';
+
+export const projectsFeature: Feature = { operations: [createProject, updateProject] };

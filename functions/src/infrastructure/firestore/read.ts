@@ -1,0 +1,56 @@
+import { OperationError, type WithId } from '@tafaddal/domain';
+import type { DocumentData, DocumentSnapshot, Query, Transaction } from 'firebase-admin/firestore';
+import type { DocumentRef } from './references';
+
+/** A document's fields with its id and reference. Never write it back as a whole. */
+export type Stored<Data extends DocumentData> = WithId<Data> & { ref: DocumentRef<Data> };
+
+export function toStored<Data extends DocumentData>(snapshot: DocumentSnapshot<Data, Data>): Stored<Data> | null {
+  const data = snapshot.data();
+  return data ? { ...data, id: snapshot.id, ref: snapshot.ref } : null;
+}
+
+export async function readDocument<Data extends DocumentData>(
+  ref: DocumentRef<Data>,
+  transaction?: Transaction,
+): Promise<Stored<Data> | null> {
+  return toStored(await (transaction ? transaction.get(ref) : ref.get()));
+}
+
+/** Throws `not_found` if the document does not exist. */
+export async function requireDocument<Data extends DocumentData>(
+  ref: DocumentRef<Data>,
+  transaction?: Transaction,
+): Promise<Stored<Data>> {
+  const document = await readDocument(ref, transaction);
+  if (!document) throw new OperationError('not_found', `id=${ref.id} does not exist in ${ref.parent.id}`);
+  return document;
+}
+
+type StoredTuple<Types extends DocumentData[]> = { [Index in keyof Types]: Stored<Types[Index]> | null };
+
+/** Reads `refs` in one round trip. */
+export async function readDocuments<Types extends DocumentData[]>(
+  refs: [...{ [Index in keyof Types]: DocumentRef<Types[Index]> }],
+  transaction?: Transaction,
+): Promise<StoredTuple<Types>> {
+  const [firstRef] = refs;
+  const snapshots = firstRef ? await (transaction ?? firstRef.firestore).getAll(...refs) : [];
+  return snapshots.map(toStored) as StoredTuple<Types>;
+}
+
+export async function readQuery<Data extends DocumentData>(
+  query: Query<Data, Data>,
+  transaction?: Transaction,
+): Promise<Stored<Data>[]> {
+  const { docs } = await (transaction ? transaction.get(query) : query.get());
+  return docs.flatMap((snapshot) => toStored(snapshot) ?? []);
+}
+
+export async function countDocuments<Data extends DocumentData>(
+  query: Query<Data, Data>,
+  transaction?: Transaction,
+): Promise<number> {
+  const snapshot = await (transaction ? transaction.get(query.count()) : query.count().get());
+  return snapshot.data().count;
+}

@@ -1,0 +1,3 @@
+export async function fetchPublicUrl(url: string): Promise<never> {
+  throw new Error(`fetchPublicUrl is not implemented for url=${url}`);
+}

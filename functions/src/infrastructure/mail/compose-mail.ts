@@ -1,0 +1,36 @@
+import type { Locale } from '@tafaddal/domain';
+import escapeHtml from 'escape-html';
+import type { Mail } from './mailer';
+
+const PRODUCT_NAMES: Record<Locale, string> = { ar: 'تفضّل', en: 'Tafaddal' };
+
+interface MailContent {
+  to: string;
+  locale: Locale;
+  subject: string;
+  paragraphs: string[];
+  code?: string;
+  link?: { label: string; url: string };
+  footnote?: string;
+}
+
+/** Renders `content` as plain text and HTML. Every field is treated as text. */
+export function composeMail({ to, locale, subject, paragraphs, code, link, footnote }: MailContent): Mail {
+  const blocks = [
+    `<p style="font-size:22px;font-weight:600;color:#0B3A8F">${PRODUCT_NAMES[locale]}</p>`,
+    ...paragraphs.map((paragraph) => `<p>${escapeHtml(paragraph)}</p>`),
+    code && `<p style="font-size:32px;font-weight:600;letter-spacing:6px">${escapeHtml(code)}</p>`,
+    link &&
+      `<p><a href="${escapeHtml(link.url)}" style="display:inline-block;padding:12px 24px;border-radius:8px;` +
+        `background:#0B3A8F;color:white;text-decoration:none">${escapeHtml(link.label)}</a></p>`,
+    footnote && `<p style="font-size:13px;color:dimgray">${escapeHtml(footnote)}</p>`,
+  ];
+  return {
+    to,
+    subject,
+    text: [...paragraphs, code, link && `${link.label}: ${link.url}`, footnote].filter(Boolean).join('\n\n'),
+    html:
+      `<div lang="${locale}" dir="${locale === 'ar' ? 'rtl' : 'ltr'}" ` +
+      `style="max-width:480px;margin:auto;font:16px/1.7 Tahoma,sans-serif">${blocks.filter(Boolean).join('')}</div>`,
+  };
+}

@@ -1,0 +1,20 @@
+import { OperationError, OPERATIONS, type OperationName, type ParsedOperationInput } from '@tafaddal/domain';
+import { inspect } from 'node:util';
+import type * as z from 'zod';
+
+const REPORTED_ISSUE_COUNT = 3;
+const SECRET_PARAMETERS = ['accessToken', 'appSecret', 'code'];
+
+function describeIssue({ path, input, message }: z.core.$ZodIssue): string {
+  const parameter = path.join('.') || 'input';
+  if (SECRET_PARAMETERS.includes(parameter)) return `${parameter}: ${message}`;
+  return `${parameter}=${inspect(input, { depth: -1, maxStringLength: 60 })}: ${message}`;
+}
+
+/** Removes unknown fields and normalizes the others. */
+export function parseInput<Name extends OperationName>(name: Name, data: unknown): ParsedOperationInput<Name> {
+  const result = OPERATIONS[name].input.safeParse(data ?? {}, { reportInput: true });
+  if (result.success) return result.data as ParsedOperationInput<Name>;
+  const issues = result.error.issues.slice(0, REPORTED_ISSUE_COUNT);
+  throw new OperationError('invalid_input', issues.map(describeIssue).join('; '));
+}

@@ -1,0 +1,46 @@
+import * as z from 'zod';
+
+export const SECRET_NAMES = ['AI_API_KEY', 'SMTP_URL', 'SIGNING_SECRET'];
+
+export function isLoopbackUrl(url: URL): boolean {
+  return /^(localhost|127(\.\d+){3}|\[::1\])$/.test(url.hostname);
+}
+
+const textSchema = z.string('is missing').trim().min(1, 'is missing');
+
+const baseUrlSchema = textSchema
+  .pipe(z.url({ protocol: /^https?$/, error: 'must be an HTTP(S) URL', abort: true }))
+  .refine((url) => /^https:/i.test(url) || isLoopbackUrl(new URL(url)), {
+    error: 'must use HTTPS unless its host is a loopback address',
+    when: ({ issues }) => issues.length === 0,
+  })
+  .transform((url) => url.replace(/\/+$/, ''));
+
+const settingsSchema = z.object({
+  AI_BASE_URL: baseUrlSchema,
+  AI_API_KEY: textSchema,
+  AI_MODEL: textSchema,
+  AI_PROVIDER_NAME: textSchema,
+  AI_RESPONSE_FORMAT: z
+    .enum(['json_schema', 'json_object'], 'must be json_schema or json_object')
+    .default('json_schema'),
+  SMTP_URL: textSchema.pipe(
+    z.url({ protocol: /^smtps?$/, hostname: /./, error: 'must be an smtp:// or smtps:// URL' }),
+  ),
+  MAIL_FROM: textSchema.pipe(z.string().includes('@', 'must contain an e-mail address')),
+  FUNCTIONS_URL: baseUrlSchema,
+  APP_URL: baseUrlSchema,
+  SIGNING_SECRET: textSchema.pipe(z.string().min(16, 'must have at least 16 characters')),
+  META_GRAPH_URL: baseUrlSchema.default('https://graph.facebook.com/v26.0'),
+  INSTAGRAM_GRAPH_URL: baseUrlSchema.default('https://graph.instagram.com/v26.0'),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+/** Throws an error that names every missing or invalid setting. It omits the values, since some are secrets. */
+export function parseSettings(environment: Record<string, string | undefined>): Settings {
+  const result = settingsSchema.safeParse(environment);
+  if (result.success) return result.data;
+  const problems = result.error.issues.map((issue) => `${issue.path.join('.')} ${issue.message}`);
+  throw new Error(`Invalid settings: ${problems.join('; ')}`);
+}
