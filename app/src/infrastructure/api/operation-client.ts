@@ -1,0 +1,40 @@
+import {
+  getCallablePath,
+  SECOND_MS,
+  type OperationInput,
+  type OperationName,
+  type OperationOutput,
+} from '@tafaddal/domain';
+import { httpsCallableFromURL } from 'firebase/functions';
+import type { FirebaseClient } from '../firebase/firebase-client';
+import { toOperationError } from './operation-error';
+
+export const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
+
+// These wait for the AI service or for Meta, whose own timeouts must expire first.
+const EXTERNAL_REQUEST_TIMEOUT_MS = 45 * SECOND_MS;
+const EXTERNAL_OPERATIONS: OperationName[] = [
+  'assistantAsk',
+  'confirmAction',
+  'connectChannel',
+  'previewAssistantReply',
+  'sendMessage',
+];
+
+/** Rejects only with `OperationError`. */
+export async function callOperation<Name extends OperationName>(
+  { functions, functionsUrl }: Pick<FirebaseClient, 'functions' | 'functionsUrl'>,
+  name: Name,
+  input: OperationInput<Name>,
+): Promise<OperationOutput<Name>> {
+  const timeout = EXTERNAL_OPERATIONS.includes(name) ? EXTERNAL_REQUEST_TIMEOUT_MS : REQUEST_TIMEOUT_MS;
+  const url = `${functionsUrl}/${getCallablePath(name)}`;
+  const callable = httpsCallableFromURL<unknown, OperationOutput<Name>>(functions, url, { timeout });
+  try {
+    // The callable encoder turns undefined into null, which optional fields refuse. JSON omits those fields.
+    const { data } = await callable(JSON.parse(JSON.stringify(input)));
+    return data;
+  } catch (error) {
+    throw toOperationError(error);
+  }
+}

@@ -1,0 +1,25 @@
+import { ERROR_CODES, OperationError, type ErrorReason } from '@tafaddal/domain';
+
+interface FirebaseFailure {
+  code?: string;
+  message?: string;
+  details?: { reason?: string };
+}
+
+function getErrorReason({ code, details }: FirebaseFailure): ErrorReason {
+  if (details?.reason && Object.hasOwn(ERROR_CODES, details.reason)) return details.reason as ErrorReason;
+  if (code?.endsWith('permission-denied')) return 'permission_denied';
+  if (code?.endsWith('unauthenticated')) return 'unauthenticated';
+  return 'unavailable';
+}
+
+/** Converts a callable or Firestore error. A network failure, timeout or crash has the reason `unavailable`. */
+export function toOperationError(error: unknown): OperationError {
+  if (error instanceof OperationError) return error;
+  const failure: FirebaseFailure = Object(error);
+  return new OperationError(getErrorReason(failure), failure.message ?? String(error));
+}
+
+export function hasErrorReason(error: unknown, reason: ErrorReason): boolean {
+  return error instanceof OperationError && error.reason === reason;
+}

@@ -1,0 +1,20 @@
+import type { PushGateway } from '@tafaddal/domain';
+import { createContext } from 'react';
+import type { FirebaseClient } from './firebase/firebase-client';
+import { useRequiredContext } from './required-context.hook';
+
+export interface AppDependencies {
+  firebase: FirebaseClient;
+  /** Null when the deployment has no push vendor; alerts are then in-app and by e-mail. */
+  pushGateway: PushGateway | null;
+}
+
+export const DependenciesContext = createContext<AppDependencies | null>(null);
+
+export function useDependencies(): AppDependencies {
+  return useRequiredContext(DependenciesContext, 'DependenciesContext');
+}
+
+export function useFirebase(): FirebaseClient {
+  return useDependencies().firebase;
+}

@@ -1,0 +1,75 @@
+import type {
+  AiRequest,
+  Alert,
+  Appointment,
+  AssistantAction,
+  AuditEvent,
+  Channel,
+  Conversation,
+  Customer,
+  FaqEntry,
+  Member,
+  Order,
+  Staff,
+  WithId,
+} from '@tafaddal/domain';
+import {
+  collection,
+  doc,
+  Timestamp,
+  type CollectionReference,
+  type DocumentData,
+  type DocumentReference,
+  type Firestore,
+  type FirestoreDataConverter,
+} from 'firebase/firestore';
+
+interface ProjectCollections {
+  aiRequests: AiRequest;
+  alerts: Alert;
+  appointments: Appointment;
+  assistantActions: AssistantAction;
+  auditEvents: AuditEvent;
+  channels: Channel;
+  conversations: Conversation;
+  customers: Customer;
+  faqEntries: FaqEntry;
+  members: Member;
+  orders: Order;
+  staff: Staff;
+}
+
+export interface ProjectScope {
+  firestore: Firestore;
+  projectId: string;
+}
+
+/** Adds the document id and converts `Timestamp` fields to `Date`. No readable document nests a timestamp. */
+export function createConverter<Data>(): FirestoreDataConverter<WithId<Data>> {
+  return {
+    toFirestore: (data) => data as DocumentData,
+    fromFirestore(snapshot) {
+      const data: DocumentData = { ...snapshot.data(), id: snapshot.id };
+      for (const [field, value] of Object.entries(data)) {
+        if (value instanceof Timestamp) data[field] = value.toDate();
+      }
+      return data as WithId<Data>;
+    },
+  };
+}
+
+export function getProjectCollection<Name extends keyof ProjectCollections>(
+  { firestore, projectId }: ProjectScope,
+  name: Name,
+): CollectionReference<WithId<ProjectCollections[Name]>> {
+  return collection(firestore, 'projects', projectId, name).withConverter(createConverter<ProjectCollections[Name]>());
+}
+
+export function getProjectDocument<Name extends keyof ProjectCollections>(
+  scope: ProjectScope,
+  name: Name,
+  id: string,
+): DocumentReference<WithId<ProjectCollections[Name]>> {
+  // An id can come from a URL; encoding keeps one that contains `/` from addressing another path.
+  return doc(getProjectCollection(scope, name), encodeURIComponent(id));
+}

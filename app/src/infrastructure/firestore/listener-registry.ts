@@ -1,0 +1,72 @@
+import { OperationError } from '@tafaddal/domain';
+import type { QueryClient, QueryFunctionContext, QueryKey } from '@tanstack/react-query';
+import { toOperationError } from '../api/operation-error';
+import type { SnapshotObserver } from './snapshot-listeners';
+
+interface Listener {
+  unsubscribe(): void;
+  loadMore?(): void;
+}
+
+export type StartListener<Data> = (observer: SnapshotObserver<Data>) => Listener;
+
+/** One listener per React Query entry, shared by all of the entry's observers. */
+const listenersByEntry = new WeakMap<object, Listener>();
+
+export function hasListener(entry: object): boolean {
+  return listenersByEntry.has(entry);
+}
+
+function stopListener(entry: object): void {
+  listenersByEntry.get(entry)?.unsubscribe();
+  listenersByEntry.delete(entry);
+}
+
+export function loadNextPage(client: QueryClient, queryKey: QueryKey): void {
+  const entry = client.getQueryCache().find({ queryKey });
+  if (entry) listenersByEntry.get(entry)?.loadMore?.();
+}
+
+export function stopListenersWhenUnobserved(client: QueryClient): void {
+  client.getQueryCache().subscribe(({ type, query }) => {
+    if (type === 'removed' || (type === 'observerRemoved' && query.getObserversCount() === 0)) stopListener(query);
+  });
+}
+
+/** Deletes the data at `queryKey` and below it, such as a conversation and its messages. */
+function evictEntries(client: QueryClient, queryKey: QueryKey, error: OperationError): void {
+  for (const entry of client.getQueryCache().findAll({ queryKey })) {
+    stopListener(entry);
+    entry.setState({ status: 'error', error, data: undefined });
+  }
+}
+
+/** A query function that resolves with the listener's first result and writes later results to the cache. */
+export function connectListener<Data>(
+  { client, queryKey, signal }: QueryFunctionContext,
+  startListener: StartListener<Data>,
+): Promise<Data> {
+  const entry = client.getQueryCache().build(client, { queryKey });
+  stopListener(entry);
+  signal.addEventListener('abort', () => stopListener(entry));
+
+  return new Promise((resolve, reject) => {
+    const listener = startListener({
+      onData(data) {
+        client.setQueryData(queryKey, data);
+        resolve(data);
+      },
+      onUnreachable() {
+        reject(new OperationError('unavailable', `Firestore is unreachable for queryKey=${entry.queryHash}`));
+      },
+      onError(cause) {
+        const error = toOperationError(cause);
+        stopListener(entry);
+        if (error.reason === 'permission_denied') evictEntries(client, queryKey, error);
+        else entry.setState({ status: 'error', error });
+        reject(error);
+      },
+    });
+    listenersByEntry.set(entry, listener);
+  });
+}

@@ -1,0 +1,80 @@
+import { MINUTE_MS, SECOND_MS, type OperationError } from '@tafaddal/domain';
+import { skipToken, useQuery, useQueryClient, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
+import type { DocumentReference } from 'firebase/firestore';
+import { connectListener, hasListener, loadNextPage, type StartListener } from './listener-registry';
+import { listenToPages, type PagedData } from './paged-listener';
+import type { QueryDefinition } from './query-definition';
+import { listenToDocument, listenToQuery } from './snapshot-listeners';
+
+/** After a listener error, `data` still holds the cached result unless the reason is `permission_denied`. */
+export type LiveResult<Data> = Pick<
+  UseQueryResult<Data, OperationError>,
+  'data' | 'error' | 'isPending' | 'isError'
+> & {
+  refetch: () => Promise<unknown>;
+};
+
+export type PagedResult<Item> = LiveResult<Item[]> & { hasMore: boolean; loadMore: () => void };
+
+interface LiveSource<Data> {
+  key: QueryKey;
+  startListener: StartListener<Data>;
+}
+
+/** Binds a Firestore listener to a React Query entry. A null `source` starts nothing and stays pending. */
+function useLiveData<Data>(source: LiveSource<Data> | null): LiveResult<Data> {
+  const { data, error, isPending, isError, refetch } = useQuery<Data, OperationError>({
+    queryKey: source?.key ?? ['disabled'],
+    queryFn: source ? (context) => connectListener(context, source.startListener) : skipToken,
+    staleTime: (entry) => (hasListener(entry) ? Infinity : 0),
+    refetchInterval: ({ state }) =>
+      state.error !== null &&
+      state.error.reason !== 'permission_denied' &&
+      Math.min(SECOND_MS * 2 ** state.errorUpdateCount, MINUTE_MS),
+    retry: false,
+    structuralSharing: false,
+    meta: { isPersisted: true },
+  });
+  return { data, error, isPending, isError, refetch };
+}
+
+/** `data` is null when the document does not exist. */
+export function useLiveDocument<Item>(reference: DocumentReference<Item> | null): LiveResult<Item | null> {
+  return useLiveData<Item | null>(
+    reference && {
+      key: reference.path.split('/'),
+      startListener: (observer) => ({ unsubscribe: listenToDocument(reference, observer) }),
+    },
+  );
+}
+
+export function useLiveQuery<Item>(definition: QueryDefinition<Item> | null): LiveResult<Item[]> {
+  return useLiveData<Item[]>(
+    definition && {
+      key: definition.key,
+      startListener: (observer) => ({
+        unsubscribe: listenToQuery(definition.query, { ...observer, onData: ({ items }) => observer.onData(items) }),
+      }),
+    },
+  );
+}
+
+/** `loadMore` does nothing while a page is loading or after the last page. */
+export function usePagedLiveQuery<Item extends { id: string }>(
+  definition: QueryDefinition<Item> | null,
+): PagedResult<Item> {
+  const client = useQueryClient();
+  const source: LiveSource<PagedData<Item>> | null = definition && {
+    key: [...definition.key, 'pages'],
+    startListener: (observer) => listenToPages(definition, observer),
+  };
+  const { data, ...state } = useLiveData(source);
+  return {
+    ...state,
+    data: data?.items,
+    hasMore: data?.hasMore ?? false,
+    loadMore() {
+      if (source) loadNextPage(client, source.key);
+    },
+  };
+}

@@ -1,0 +1,34 @@
+import type { QueryKey } from '@tanstack/react-query';
+import { limit, query, type CollectionReference, type Query } from 'firebase/firestore';
+
+export interface QueryDefinition<Item> {
+  /** The collection's path segments followed by `parameters`, so a path prefix selects everything cached under it. */
+  key: QueryKey;
+  /** Includes the limit. */
+  query: Query<Item>;
+  /** The maximum number of documents; for a paged query, the size of the first page. */
+  limit: number;
+}
+
+interface QueryOptions<Item> {
+  /** A name for the query, then every value that `build` depends on. */
+  parameters: unknown[];
+  limit: number;
+  build?: (collection: Query<Item>) => Query<Item>;
+}
+
+export function defineQuery<Item>(
+  collection: CollectionReference<Item>,
+  options: QueryOptions<Item>,
+): QueryDefinition<Item> {
+  return {
+    key: [...collection.path.split('/'), options.parameters],
+    query: query(options.build?.(collection) ?? collection, limit(options.limit)),
+    limit: options.limit,
+  };
+}
+
+/** The prefix of every cache key that holds data of the project. */
+export function getProjectKey(projectId: string): QueryKey {
+  return ['projects', projectId];
+}

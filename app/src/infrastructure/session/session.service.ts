@@ -1,0 +1,48 @@
+import { LIMITS, type Channel, type Member, type Project, type Staff, type User, type WithId } from '@tafaddal/domain';
+import {
+  collectionGroup,
+  doc,
+  limit,
+  orderBy,
+  query,
+  where,
+  type DocumentReference,
+  type Firestore,
+} from 'firebase/firestore';
+import { createConverter, getProjectCollection, type ProjectScope } from '../firestore/collections';
+import { defineQuery, type QueryDefinition } from '../firestore/query-definition';
+
+const MEMBERSHIP_LIMIT = 100;
+// The directory also holds former members and staff without an account.
+const STAFF_LIMIT = 5 * LIMITS.memberCount;
+// Disconnected channels keep their documents.
+const CHANNEL_LIMIT = 5 * LIMITS.channelCount;
+
+export function getUserReference(firestore: Firestore, userId: string): DocumentReference<WithId<User>> {
+  return doc(firestore, 'users', userId).withConverter(createConverter<User>());
+}
+
+export function getProjectReference({ firestore, projectId }: ProjectScope): DocumentReference<WithId<Project>> {
+  return doc(firestore, 'projects', projectId).withConverter(createConverter<Project>());
+}
+
+export function getMembershipsQuery(firestore: Firestore, userId: string): QueryDefinition<WithId<Member>> {
+  const members = collectionGroup(firestore, 'members').withConverter(createConverter<Member>());
+  return {
+    key: ['memberships', userId],
+    query: query(members, where('userId', '==', userId), limit(MEMBERSHIP_LIMIT)),
+    limit: MEMBERSHIP_LIMIT,
+  };
+}
+
+export function getStaffQuery(scope: ProjectScope): QueryDefinition<WithId<Staff>> {
+  return defineQuery(getProjectCollection(scope, 'staff'), { parameters: ['all'], limit: STAFF_LIMIT });
+}
+
+export function getChannelsQuery(scope: ProjectScope): QueryDefinition<WithId<Channel>> {
+  return defineQuery(getProjectCollection(scope, 'channels'), {
+    parameters: ['all'],
+    limit: CHANNEL_LIMIT,
+    build: (channels) => query(channels, orderBy('createdAt')),
+  });
+}
