@@ -13,6 +13,8 @@ const BASE_PORTS = {
   firestoreWebsocket: 8108,
   eventarc: 8109,
   tasks: 8110,
+  aiService: 8111,
+  graphApi: 8112,
 };
 
 export type Ports = typeof BASE_PORTS;

@@ -1,0 +1,4 @@
+export interface ChatMessage {
+  role: string;
+  content: string;
+}

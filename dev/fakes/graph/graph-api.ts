@@ -1,0 +1,130 @@
+import express from 'express';
+import { type HttpServer, startHttpServer } from '../../http-server';
+import { createResponseScript, type ResponseScript } from '../response-script';
+import { createAccountRoutes } from './account-routes';
+import { sendGraphError } from './graph-error';
+import { GraphStore, type MetaAccount, type SentMessage } from './graph-store';
+import { createMediaRoutes } from './media-routes';
+import { applyFault, applyRefusal, type ScriptedGraphResponse } from './scripted-response';
+import { createSendRoutes } from './send-routes';
+import type { SignedWebhook } from './webhook-payloads';
+import { createWebhookSender, type WebhookSender } from './webhook-sender';
+
+interface GraphRequest {
+  method: string;
+  /** Without the version prefix. */
+  path: string;
+  body: unknown;
+}
+
+interface GraphBehavior {
+  deliverWebhook(webhook: SignedWebhook): Promise<unknown>;
+  automaticEchoes: boolean;
+  /** Whether each accepted send is followed by its `sent` and `delivered` receipts. */
+  automaticReceipts: boolean;
+}
+
+interface FakeGraphApiOptions extends Partial<GraphBehavior> {
+  port?: number;
+  /** The clock for webhook timestamps and the 24-hour window. */
+  getNow?: () => Date;
+}
+
+/** The inherited `ResponseScript` applies to message sends. */
+export interface FakeGraphApi
+  extends
+    HttpServer,
+    WebhookSender,
+    ResponseScript<SentMessage, ScriptedGraphResponse>,
+    Pick<GraphStore, 'accounts' | 'customers' | 'media' | 'createAccount' | 'createCustomer' | 'addMedia'> {
+  /** The messages that reached a customer. */
+  sentMessages: SentMessage[];
+  requests: GraphRequest[];
+  /** Applies to a request to any endpoint, such as `{ containing: '/subscribed_apps' }`. */
+  requestScript: ResponseScript<GraphRequest, ScriptedGraphResponse>;
+  /** Mutable. `reset` restores the initial values. */
+  behavior: GraphBehavior;
+  /** `createAccount` with the same `externalId` issues a valid token again. */
+  expireTokens(account: MetaAccount): void;
+  /** Resolves when the automatic echoes and receipts of all sends so far have been delivered. */
+  waitForWebhooks(): Promise<void>;
+  /** Clears recordings and scripts. Accounts and customers remain. */
+  reset(): void;
+}
+
+export async function postWebhook(webhookUrl: string, { body, signature }: SignedWebhook): Promise<void> {
+  const headers = { 'content-type': 'application/json', 'x-hub-signature-256': signature };
+  const response = await fetch(webhookUrl, { method: 'POST', headers, body });
+  const responseText = await response.text();
+  if (!response.ok) throw new Error(`POST ${webhookUrl} returned status=${response.status}: ${responseText}`);
+}
+
+/** Starts a stand-in for Meta. Its `url` is the value for both `META_GRAPH_URL` and `INSTAGRAM_GRAPH_URL`. */
+export async function startFakeGraphApi(options: FakeGraphApiOptions = {}): Promise<FakeGraphApi> {
+  const { port, getNow = () => new Date(), ...overrides } = options;
+  const defaults: GraphBehavior = { deliverWebhook: async () => {}, automaticEchoes: true, automaticReceipts: true };
+  const behavior = { ...defaults, ...overrides };
+  const store = new GraphStore(() => getNow().getTime());
+  const requests: GraphRequest[] = [];
+  const pendingDeliveries = new Set<Promise<void>>();
+  const sendResponses = createResponseScript<SentMessage, ScriptedGraphResponse>();
+  const requestResponses = createResponseScript<GraphRequest, ScriptedGraphResponse>();
+
+  const app = express();
+  const server = await startHttpServer(app, port);
+  const getMediaUrl = (mediaId: string): string => `${server.url}/files/${mediaId}`;
+  const sender = createWebhookSender(store, getMediaUrl, (webhook) => behavior.deliverWebhook(webhook));
+
+  async function sendOutcomeWebhooks(message: SentMessage, failedStatusCode?: number): Promise<void> {
+    if (failedStatusCode) return sender.sendReceipt(message, 'failed', failedStatusCode);
+    if (behavior.automaticEchoes) await sender.sendEcho(message);
+    if (!behavior.automaticReceipts) return;
+    await sender.sendReceipt(message, 'sent');
+    await sender.sendReceipt(message, 'delivered');
+  }
+
+  function reportOutcome(message: SentMessage, failedStatusCode?: number): Promise<void> {
+    const delivery = sendOutcomeWebhooks(message, failedStatusCode)
+      .catch((error) => console.warn(`Fake Graph API: webhook for messageId=${message.id} failed: ${error}`))
+      .finally(() => pendingDeliveries.delete(delivery));
+    pendingDeliveries.add(delivery);
+    return delivery;
+  }
+
+  app.use(express.json(), async (request, response, next) => {
+    request.url = request.url.replace(/^\/v\d+\.\d+/, '');
+    const graphRequest = { method: request.method, path: request.path, body: request.body };
+    requests.push(graphRequest);
+    const scripted = (await requestResponses.takeResponse(graphRequest)) ?? {};
+    if (!applyRefusal(scripted, response) && !applyFault(scripted, response)) next();
+  });
+  app.use(createSendRoutes({ store, takeResponse: sendResponses.takeResponse, reportOutcome }));
+  app.use(createMediaRoutes(store, getMediaUrl), createAccountRoutes(store), sendGraphError);
+
+  return {
+    ...server,
+    ...sender,
+    ...sendResponses.script,
+    requestScript: requestResponses.script,
+    requests,
+    behavior,
+    accounts: store.accounts,
+    customers: store.customers,
+    media: store.media,
+    sentMessages: store.sentMessages,
+    createAccount: store.createAccount.bind(store),
+    createCustomer: store.createCustomer.bind(store),
+    addMedia: store.addMedia.bind(store),
+    expireTokens: ({ externalId }) => store.expireTokens(externalId),
+    async waitForWebhooks() {
+      while (pendingDeliveries.size > 0) await Promise.all(pendingDeliveries);
+    },
+    reset() {
+      requests.length = 0;
+      store.sentMessages.length = 0;
+      sendResponses.script.clearResponses();
+      requestResponses.script.clearResponses();
+      Object.assign(behavior, defaults, overrides);
+    },
+  };
+}

@@ -1,0 +1,81 @@
+import * as z from 'zod';
+import { GraphError, INVALID_PARAMETER } from './graph-error';
+import type { MetaChannelKind, SentMessage } from './graph-store';
+import { renderTemplate } from './message-templates';
+
+interface SendRequest extends Pick<SentMessage, 'recipient' | 'type' | 'text' | 'mediaId' | 'callbackData'> {
+  address: { id: string } | { phone: string };
+}
+
+const whatsAppSendSchema = z.looseObject({
+  messaging_product: z.literal('whatsapp'),
+  to: z.string().optional(),
+  recipient: z.string().optional(),
+  type: z.enum(['text', 'template', 'image', 'video', 'audio', 'document', 'sticker']),
+  biz_opaque_callback_data: z.string().max(512).optional(),
+});
+
+const whatsAppTextSchema = z.object({ body: z.string().min(1).max(4096) });
+const whatsAppMediaSchema = z.object({ id: z.string(), caption: z.string().max(1024).default('') });
+const whatsAppTemplateSchema = z.object({
+  name: z.string(),
+  language: z.object({ code: z.string() }),
+  components: z.array(z.object({ parameters: z.array(z.object({ text: z.string() })) })).default([]),
+});
+
+const messengerSendSchema = z.object({
+  recipient: z.object({ id: z.string() }),
+  message: z
+    .object({
+      text: z.string().min(1).max(2000).optional(),
+      attachment: z
+        .object({ type: z.string(), payload: z.object({ attachment_id: z.string().optional() }) })
+        .optional(),
+      metadata: z.string().max(1000).optional(),
+    })
+    .refine(({ text, attachment }) => !text !== !attachment, 'Exactly one of text and attachment is required'),
+});
+
+const INSTAGRAM_MAX_TEXT_BYTES = 1000;
+
+function parseWhatsAppContent(type: string, content: unknown): Pick<SendRequest, 'text' | 'mediaId'> {
+  if (type === 'text') return { text: whatsAppTextSchema.parse(content).body, mediaId: null };
+  if (type === 'template') {
+    const { name, language, components } = whatsAppTemplateSchema.parse(content);
+    const parameters = components.flatMap((component) => component.parameters.map(({ text }) => text));
+    return { text: renderTemplate(name, language.code, parameters), mediaId: null };
+  }
+  const { id, caption } = whatsAppMediaSchema.parse(content);
+  return { text: caption, mediaId: id };
+}
+
+function parseWhatsAppRequest(body: unknown): SendRequest {
+  const request = whatsAppSendSchema.parse(body);
+  const recipient = request.to ?? request.recipient;
+  if (!recipient) throw new GraphError(INVALID_PARAMETER, 'One of to and recipient is required');
+  return {
+    ...parseWhatsAppContent(request.type, request[request.type]),
+    recipient,
+    address: request.to ? { phone: request.to.replace(/^\+?/, '+') } : { id: recipient },
+    type: request.type,
+    callbackData: request.biz_opaque_callback_data,
+  };
+}
+
+/** Throws the error that Meta gives for an invalid request. */
+export function parseSendRequest(kind: MetaChannelKind, body: unknown): SendRequest {
+  if (kind === 'whatsapp') return parseWhatsAppRequest(body);
+  const { recipient, message } = messengerSendSchema.parse(body);
+  const text = message.text ?? '';
+  if (kind === 'instagram' && Buffer.byteLength(text) > INSTAGRAM_MAX_TEXT_BYTES) {
+    throw new GraphError(INVALID_PARAMETER, `message.text exceeds ${INSTAGRAM_MAX_TEXT_BYTES} bytes`);
+  }
+  return {
+    recipient: recipient.id,
+    address: recipient,
+    type: message.attachment?.type ?? 'text',
+    text,
+    mediaId: message.attachment?.payload.attachment_id ?? null,
+    callbackData: message.metadata,
+  };
+}

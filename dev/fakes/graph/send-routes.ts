@@ -1,0 +1,64 @@
+import { DAY_MS } from '@tafaddal/domain';
+import { Router } from 'express';
+import { authenticateRequest, createUnknownObjectError } from './authenticate';
+import { GraphError } from './graph-error';
+import { createMessageId, type GraphStore, type MetaAccount, type SentMessage } from './graph-store';
+import { parseSendRequest } from './parse-send-request';
+import { applyFault, applyRefusal, type ScriptedGraphResponse } from './scripted-response';
+
+const WHATSAPP_WINDOW_CLOSED_CODE = 131047;
+const WINDOW_CLOSED_ERRORS = { messenger: { code: 10, subcode: 2018278 }, instagram: { code: 10, subcode: 2534022 } };
+
+interface SendRouteOptions {
+  store: GraphStore;
+  takeResponse(message: SentMessage): Promise<ScriptedGraphResponse | undefined>;
+  /** Delivers the webhooks that follow an accepted send. */
+  reportOutcome(message: SentMessage, failedStatusCode: number | undefined): Promise<void>;
+}
+
+function createMessage(store: GraphStore, account: MetaAccount, body: unknown): SentMessage {
+  const { address, ...content } = parseSendRequest(account.kind, body);
+  if (content.mediaId && !store.media.has(content.mediaId)) throw createUnknownObjectError(content.mediaId);
+  return {
+    ...content,
+    id: createMessageId(account.kind),
+    kind: account.kind,
+    accountId: account.externalId,
+    customerId: store.resolveRecipient(account, address).id,
+    sentAt: store.getTime(),
+    isRead: false,
+    body,
+  };
+}
+
+/** Messenger and Instagram refuse a late send. WhatsApp accepts it and then reports the returned error code. */
+function checkReplyWindow(store: GraphStore, { kind, type, customerId, sentAt }: SentMessage): number | undefined {
+  const { lastMessageAt } = store.getCustomer(customerId);
+  if (type === 'template' || lastMessageAt === null || sentAt - lastMessageAt < DAY_MS) return undefined;
+  if (kind === 'whatsapp') return WHATSAPP_WINDOW_CLOSED_CODE;
+  throw new GraphError(WINDOW_CLOSED_ERRORS[kind], 'This message is sent outside of the allowed window');
+}
+
+export function createSendRoutes({ store, takeResponse, reportOutcome }: SendRouteOptions): Router {
+  return Router().post('/:ownerId/messages', async (request, response) => {
+    const account = authenticateRequest(store, request);
+    const { body } = request;
+    if (body?.status === 'read') return void response.json({ success: true });
+    if (body?.sender_action) return void response.json({ recipient_id: body.recipient?.id });
+
+    const message = createMessage(store, account, body);
+    const scripted = (await takeResponse(message)) ?? {};
+    if (applyRefusal(scripted, response)) return;
+    const failedStatusCode = scripted.failedStatusCode ?? checkReplyWindow(store, message);
+    if (!failedStatusCode) store.sentMessages.push(message);
+
+    const webhooksDelivered = reportOutcome(message, failedStatusCode);
+    if (scripted.webhooksFirst) await webhooksDelivered;
+    if (applyFault(scripted, response)) return;
+    response.json(
+      account.kind === 'whatsapp'
+        ? { messaging_product: 'whatsapp', contacts: [{ input: message.recipient }], messages: [{ id: message.id }] }
+        : { recipient_id: message.recipient, message_id: message.id },
+    );
+  });
+}

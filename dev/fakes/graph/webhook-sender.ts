@@ -1,0 +1,115 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import {
+  createMessageId,
+  type GraphStore,
+  type MediaFile,
+  type MetaChannelKind,
+  type MetaCustomer,
+  type SentMessage,
+} from './graph-store';
+import {
+  createWebhookPayload,
+  type ReceiptStatus,
+  type SignedWebhook,
+  signWebhook,
+  type WebhookContent,
+  type WebhookEvent,
+} from './webhook-payloads';
+
+/** A string is a text message. A photo or voice note without `file` uses a sample. */
+export type CustomerContent =
+  | string
+  | { type: 'photo' | 'voice'; caption?: string; file?: MediaFile }
+  | Extract<WebhookContent, { type: 'location' }>;
+
+type CustomerReference = Pick<MetaCustomer, 'id'>;
+type CustomerWebhook = SignedWebhook & { messageId: string };
+
+export interface WebhookSender {
+  /** Builds the signed webhook without delivering it, so that a test can duplicate, reorder or corrupt it. */
+  createCustomerWebhook(customer: CustomerReference, content: CustomerContent, sentAt?: Date): CustomerWebhook;
+  sendCustomerMessage(customer: CustomerReference, content: CustomerContent, sentAt?: Date): Promise<CustomerWebhook>;
+  /** Sends the read receipts for every unread message of this customer. */
+  markRead(customer: CustomerReference): Promise<void>;
+  /** Does nothing for a status that the message's channel kind does not report. */
+  sendReceipt(message: SentMessage, status: ReceiptStatus, errorCode?: number): Promise<void>;
+  /** Echoes a message that was sent through the API. WhatsApp has no such echo. */
+  sendEcho(message: SentMessage): Promise<void>;
+  /** Echoes a reply that the business typed in the provider's own app. */
+  sendProviderAppReply(customer: CustomerReference, text: string): Promise<void>;
+}
+
+const APP_ID = 800000000000001;
+const RECEIPT_STATUSES: Record<MetaChannelKind, ReceiptStatus[]> = {
+  whatsapp: ['sent', 'delivered', 'read', 'failed'],
+  messenger: ['delivered', 'read'],
+  instagram: ['read'],
+};
+const SAMPLES = {
+  photo: { mime: 'image/jpeg', fileName: 'photo.jpg' },
+  voice: { mime: 'audio/ogg; codecs=opus', fileName: 'voice-note.ogg' },
+};
+
+export function readSample(type: keyof typeof SAMPLES): MediaFile {
+  const { mime, fileName } = SAMPLES[type];
+  return { mime, bytes: readFileSync(path.join(__dirname, 'samples', fileName)) };
+}
+
+export function createWebhookSender(
+  store: GraphStore,
+  getMediaUrl: (mediaId: string) => string,
+  deliverWebhook: (webhook: SignedWebhook) => Promise<unknown>,
+): WebhookSender {
+  function signEvent(accountId: string, customerId: string, event: WebhookEvent): SignedWebhook {
+    const account = store.getAccount(accountId);
+    return signWebhook(createWebhookPayload(account, store.getCustomer(customerId), event), account.appSecret);
+  }
+
+  function resolveContent(accountId: string, content: CustomerContent): WebhookContent {
+    if (typeof content === 'string') return { type: 'text', text: content };
+    if (content.type === 'location') return content;
+    const { type, caption, file = readSample(type) } = content;
+    const mediaId = store.addMedia(accountId, file);
+    return { type, caption, mediaId, mime: file.mime, url: getMediaUrl(mediaId) };
+  }
+
+  const sender: WebhookSender = {
+    createCustomerWebhook({ id }, customerContent, sentAt) {
+      const customer = store.getCustomer(id);
+      const messageId = createMessageId(store.getAccount(customer.accountId).kind);
+      const timestamp = sentAt?.getTime() ?? store.getTime();
+      const content = resolveContent(customer.accountId, customerContent);
+      customer.lastMessageAt = Math.max(customer.lastMessageAt ?? 0, timestamp);
+      return { ...signEvent(customer.accountId, id, { type: 'message', messageId, timestamp, content }), messageId };
+    },
+    async sendCustomerMessage(customer, content, sentAt) {
+      const webhook = sender.createCustomerWebhook(customer, content, sentAt);
+      await deliverWebhook(webhook);
+      return webhook;
+    },
+    async markRead({ id }) {
+      for (const message of store.sentMessages.filter(({ customerId, isRead }) => customerId === id && !isRead)) {
+        message.isRead = true;
+        await sender.sendReceipt(message, 'read');
+      }
+    },
+    async sendReceipt({ id, kind, accountId, customerId, callbackData }, status, errorCode) {
+      if (!RECEIPT_STATUSES[kind].includes(status)) return;
+      const receipt = { messageId: id, timestamp: store.getTime(), status, errorCode, callbackData };
+      await deliverWebhook(signEvent(accountId, customerId, { type: 'receipt', ...receipt }));
+    },
+    async sendEcho({ id, kind, accountId, customerId, type, text, mediaId, sentAt, callbackData }) {
+      if (kind === 'whatsapp') return;
+      const attachment = mediaId ? { type, url: getMediaUrl(mediaId) } : undefined;
+      const echo = { messageId: id, timestamp: sentAt, text, attachment, appId: APP_ID, callbackData };
+      await deliverWebhook(signEvent(accountId, customerId, { type: 'echo', ...echo }));
+    },
+    async sendProviderAppReply({ id }, text) {
+      const { kind, externalId } = store.getAccount(store.getCustomer(id).accountId);
+      const echo = { messageId: createMessageId(kind), timestamp: store.getTime(), text };
+      await deliverWebhook(signEvent(externalId, id, { type: 'echo', ...echo }));
+    },
+  };
+  return sender;
+}
