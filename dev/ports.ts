@@ -1,4 +1,7 @@
+import { FUNCTIONS_REGION } from '@tafaddal/domain';
+
 export const DEV_PROJECT_ID = 'demo-tafaddal';
+export const DEV_API_KEY = 'demo-api-key';
 export const LOOPBACK_HOST = '127.0.0.1';
 
 const BASE_PORTS = {
@@ -21,4 +24,16 @@ export type Ports = typeof BASE_PORTS;
 
 export function getPorts(portOffset: number): Ports {
   return Object.fromEntries(Object.entries(BASE_PORTS).map(([name, port]) => [name, port + portOffset])) as Ports;
+}
+
+export function getStackUrls(
+  portOffset: number,
+  host = LOOPBACK_HOST,
+): Record<'app' | 'console' | 'functions', string> {
+  const ports = getPorts(portOffset);
+  return {
+    app: `http://${host}:${ports.app}`,
+    console: `http://${host}:${ports.console}`,
+    functions: `http://${host}:${ports.functions}/${DEV_PROJECT_ID}/${FUNCTIONS_REGION}`,
+  };
 }
