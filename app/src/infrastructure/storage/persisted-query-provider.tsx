@@ -8,6 +8,11 @@ import { userStorage } from './user-storage';
 
 /** Increment when the shape of a cache key or of cached data changes. */
 const CACHE_VERSION = 1;
+const STORAGE_KEY = 'queryCache';
+
+export function deletePersistedQueries(): Promise<void> {
+  return userStorage.removeItem(STORAGE_KEY);
+}
 
 function createProviderProps(userId: string): PersistQueryClientProviderProps {
   const client = createQueryClient();
@@ -17,7 +22,7 @@ function createProviderProps(userId: string): PersistQueryClientProviderProps {
     persistOptions: {
       persister: createAsyncStoragePersister({
         storage: userStorage,
-        key: 'queryCache',
+        key: STORAGE_KEY,
         serialize: (persistedClient) => serializeCache(persistedClient, isActive),
         deserialize: deserializeCache,
       }),

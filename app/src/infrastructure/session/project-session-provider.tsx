@@ -1,0 +1,47 @@
+import type { Project, WithId } from '@tafaddal/domain';
+import { useEffect, useEffectEvent, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useFirebase } from '../dependencies';
+import { useLiveDocument } from '../firestore/live-query.hook';
+import { useUpdateProfile } from './account.hook';
+import { useProjectSelectionStore } from './project-selection.store';
+import { SessionFallback } from './session-fallback';
+import { ProjectSessionContext, useCurrentUser, useMemberships } from './session.hook';
+import { getProjectReference } from './session.service';
+
+function useSelectedProjectId(): string | undefined {
+  const { lastProjectId } = useCurrentUser();
+  const projectIds = useMemberships().map((member) => member.projectId);
+  const storedProjectId = useProjectSelectionStore((selection) => selection.projectId);
+  const { mutate: updateProfile } = useUpdateProfile();
+  const projectId =
+    projectIds.find((id) => id === storedProjectId) ?? projectIds.find((id) => id === lastProjectId) ?? projectIds[0];
+
+  const rememberProject = useEffectEvent((id: string) => {
+    // Storing the selection keeps this device on its project when another device changes lastProjectId.
+    if (!useProjectSelectionStore.getState().landingRoute) useProjectSelectionStore.setState({ projectId: id });
+    if (id !== lastProjectId) updateProfile({ lastProjectId: id });
+  });
+  useEffect(() => {
+    if (projectId) rememberProject(projectId);
+  }, [projectId]);
+
+  return projectId;
+}
+
+/** Provides the current project and member, or null for a user who has no project. */
+export function ProjectSessionProvider({ children }: PropsWithChildren): ReactNode {
+  const { firestore } = useFirebase();
+  const projectId = useSelectedProjectId();
+  const projectQuery = useLiveDocument(projectId ? getProjectReference({ firestore, projectId }) : null);
+
+  // The previous value stays while the next project loads, so the navigator is not remounted.
+  const loadedProject = projectId ? projectQuery.data : null;
+  const [project, setProject] = useState<WithId<Project> | null | undefined>(loadedProject);
+  if (loadedProject !== undefined && loadedProject !== project) setProject(loadedProject);
+
+  const member = useMemberships().find((membership) => membership.projectId === project?.id);
+  const session = useMemo(() => (project && member ? { project, member } : null), [project, member]);
+
+  if (!session && project !== null) return <SessionFallback query={projectQuery} />;
+  return <ProjectSessionContext value={session}>{children}</ProjectSessionContext>;
+}

@@ -1,0 +1,21 @@
+import { createStyles } from '../../theme/create-styles';
+
+export const useStyles = createStyles(({ colors, sizes, spacing }) => ({
+  tabBar: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.background },
+  tabItem: { flex: 1, minHeight: 60, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  railLayout: { flex: 1, flexDirection: 'row' },
+  rail: { width: 84, borderEndWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  wordmark: { height: 64, alignItems: 'center', justifyContent: 'center' },
+  railItem: { minHeight: 68, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  selectedRailItem: { backgroundColor: colors.primaryTint },
+  selectionBar: {
+    position: 'absolute',
+    start: 0,
+    top: 0,
+    bottom: 0,
+    width: sizes.selectionBar,
+    backgroundColor: colors.primary,
+  },
+  count: { position: 'absolute', top: spacing.xs, start: '50%', marginStart: spacing.xs },
+  fill: { flex: 1 },
+}));

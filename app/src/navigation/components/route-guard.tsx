@@ -1,0 +1,27 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useCanOpenRoute } from '../hooks/route-access.hook';
+import type { RouteName } from '../routes';
+import { NoAccessScreen } from '../screens/no-access.screen';
+import { useStyles } from './route-guard.styles';
+import { ScreenBoundary } from './screen-boundary';
+
+/** A forbidden screen is never mounted, so it starts no query. */
+function RouteGuard({ routeName, children }: PropsWithChildren<{ routeName: RouteName }>): ReactNode {
+  const styles = useStyles();
+  const isFocused = useIsFocused();
+  const isPermitted = useCanOpenRoute(routeName);
+  return (
+    <View style={[styles.screen, !isFocused && styles.unfocused]}>
+      <ScreenBoundary>{isPermitted ? children : <NoAccessScreen />}</ScreenBoundary>
+    </View>
+  );
+}
+
+export function renderGuardedScreen({
+  route,
+  children,
+}: PropsWithChildren<{ route: { name: RouteName } }>): ReactElement {
+  return <RouteGuard routeName={route.name}>{children}</RouteGuard>;
+}

@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/ui/icon-button';
+import { ScreenHeader } from '../../components/ui/screen-header';
+import { useProject } from '../../infrastructure/session/session.hook';
+import { useIsWideLayout } from '../../theme/use-is-wide-layout.hook';
+import { openProjectSwitcher } from '../project-switcher.store';
+
+/** The header of every tab: its title, the project's name (which opens the switcher) and, on a phone, Settings. */
+export function TabHeader({ title, actions }: { title: string; actions?: ReactNode }): ReactNode {
+  const { t } = useTranslation('navigation');
+  const navigation = useNavigation();
+  const isWideLayout = useIsWideLayout();
+  return (
+    <ScreenHeader
+      title={title}
+      subtitle={useProject().name}
+      onSubtitlePress={openProjectSwitcher}
+      actions={
+        <>
+          {actions}
+          {!isWideLayout && (
+            <IconButton
+              icon="settings-outline"
+              label={t('titles.Settings')}
+              onPress={() => navigation.navigate('Settings')}
+            />
+          )}
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { createURL } from 'expo-linking';
+import type { StackParamList } from './routes';
+
+export const linking: LinkingOptions<StackParamList> = {
+  prefixes: [createURL('/')],
+  config: {
+    // Puts the tabs under a deep-linked screen, so that its back button has a destination.
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        path: '',
+        screens: {
+          Conversations: 'conversations/:conversationId?',
+          Waiting: 'waiting/:conversationId?',
+          Orders: 'orders/:orderId?',
+          Calendar: 'calendar/:appointmentId?',
+          Assistant: 'assistant',
+          Analytics: 'analytics',
+        },
+      },
+      Conversation: 'conversation/:conversationId',
+      Performance: 'analytics/performance',
+      Settings: 'settings',
+      Profile: 'settings/profile',
+      BusinessSettings: 'settings/business',
+      Faq: 'settings/faq',
+      Channels: 'settings/channels/:channelId?',
+      AiSettings: 'settings/ai',
+      AiActivity: 'settings/ai/activity',
+      Team: 'settings/team',
+      AuditLog: 'settings/audit-log',
+      AiConsent: 'ai-consent',
+      Invitations: 'invitations',
+      CreateProject: 'projects/new',
+      NotFound: '*',
+    },
+  },
+};

@@ -1,0 +1,74 @@
+import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { SECOND_MS } from '@tafaddal/domain';
+import { useCallback, useContext, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRevocation } from '../infrastructure/access/revocation.hook';
+import { useDirection } from '../infrastructure/i18n/locale.store';
+import { useProjectSelectionStore } from '../infrastructure/session/project-selection.store';
+import { ProjectSessionContext } from '../infrastructure/session/session.hook';
+import type { Theme } from '../theme/theme';
+import { useTheme } from '../theme/use-theme.hook';
+import { ProjectSwitcherHost } from './components/project-switcher-host';
+import { loadDeferredComponents } from './lazy-component';
+import { linking } from './linking';
+import { RootStack } from './root-stack';
+import { canOpenRoute } from './route-access';
+import type { RouteName } from './routes';
+
+const PRELOAD_DELAY_MS = 3 * SECOND_MS;
+const HOME_STATE = { routes: [{ name: 'Tabs' }] };
+
+// After a sign-out or a removal the browser still shows the URL of the last screen, which must not open again.
+let hasHandledLaunchUrl = false;
+
+function createNavigationTheme({ colors, colorScheme }: Theme): ReactNavigation.Theme {
+  return { ...DefaultTheme, dark: colorScheme === 'dark', colors: { ...colors, notification: colors.danger } };
+}
+
+export function NavigationRoot(): ReactNode {
+  const { t } = useTranslation('navigation');
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const navigation = useNavigationContainerRef();
+  const session = useContext(ProjectSessionContext);
+  const { projectId, landingRoute } = useProjectSelectionStore();
+  const [initialState] = useState(hasHandledLaunchUrl ? HOME_STATE : undefined);
+
+  useEffect(() => {
+    hasHandledLaunchUrl = true;
+    // Preloading lets every screen open offline later. If it fails, the first screen that needs the chunk loads it.
+    const timer = setTimeout(() => loadDeferredComponents().catch(() => null), PRELOAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  useEffect(() => {
+    if (!landingRoute || session?.project.id !== projectId) return;
+    const routeNames = [...new Set(['Tabs', landingRoute])];
+    if (navigation.isReady()) navigation.resetRoot({ routes: routeNames.map((name) => ({ name })) });
+    useProjectSelectionStore.setState({ landingRoute: null });
+  }, [navigation, session, projectId, landingRoute]);
+
+  useRevocation(
+    useCallback(() => {
+      const routeName = navigation.isReady() && (navigation.getCurrentRoute()?.name as RouteName | undefined);
+      if (session && routeName && !canOpenRoute(session, routeName)) navigation.resetRoot(HOME_STATE);
+    }, [navigation, session]),
+  );
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      linking={linking}
+      initialState={initialState}
+      direction={useDirection()}
+      theme={navigationTheme}
+      documentTitle={{
+        formatter: (_options, route) =>
+          t('documentTitle', { title: t(`titles.${(route?.name ?? 'Tabs') as RouteName}`) }),
+      }}
+    >
+      <RootStack />
+      {session && <ProjectSwitcherHost />}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,70 @@
+import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { LoadingState } from '../components/ui/loading-state';
+import { ConversationScreen } from '../features/conversations/screens/conversation.screen';
+import { useOperationQuery } from '../infrastructure/api/operation.hook';
+import { useOptionalProject } from '../infrastructure/session/session.hook';
+import { RailLayout } from './components/rail-layout';
+import { renderGuardedScreen } from './components/route-guard';
+import { createLazyComponent } from './lazy-component';
+import type { StackParamList } from './routes';
+import { NotFoundScreen } from './screens/not-found.screen';
+import { TabNavigator } from './tab-navigator';
+
+const Stack = createNativeStackNavigator<StackParamList>();
+
+const PROJECT_ROUTES = (
+  [
+    'Performance',
+    'Settings',
+    'Profile',
+    'BusinessSettings',
+    'Faq',
+    'Channels',
+    'AiSettings',
+    'AiActivity',
+    'AiConsent',
+    'Team',
+    'AuditLog',
+  ] as const
+).map((name) => ({ name, component: createLazyComponent(`${name}Screen`) }));
+
+const InvitationsScreen = createLazyComponent('InvitationsScreen');
+const CreateProjectScreen = createLazyComponent('CreateProjectScreen');
+
+const SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  // On the web a `card` sets display: none on the screen below, whose FlashList then mounts every row.
+  presentation: Platform.select({ web: 'transparentModal', default: 'card' }),
+};
+
+export function RootStack(): ReactNode {
+  const project = useOptionalProject();
+  const invitationsQuery = useOperationQuery('listInvitations', {}, { enabled: !project });
+  if (!project && !invitationsQuery.isFetched) return <LoadingState />;
+  const onboardingRouteName = invitationsQuery.data?.invitations.length ? 'Invitations' : 'CreateProject';
+
+  return (
+    <Stack.Navigator
+      initialRouteName={project ? 'Tabs' : onboardingRouteName}
+      screenOptions={SCREEN_OPTIONS}
+      screenLayout={renderGuardedScreen}
+      layout={({ state, children }) => <RailLayout state={state}>{children}</RailLayout>}
+    >
+      {project && (
+        // A new navigationKey closes every screen of the previous project.
+        <Stack.Group navigationKey={project.id}>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="Conversation" component={ConversationScreen} />
+          {PROJECT_ROUTES.map(({ name, component }) => (
+            <Stack.Screen key={name} name={name} component={component} />
+          ))}
+        </Stack.Group>
+      )}
+      <Stack.Screen name="CreateProject" component={CreateProjectScreen} />
+      <Stack.Screen name="Invitations" component={InvitationsScreen} />
+      {project && <Stack.Screen name="NotFound" component={NotFoundScreen} />}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,48 @@
+import { hasAccess, type Principal, type ProjectAccess, type ProjectType } from '@tafaddal/domain';
+import type { RouteName, TabName } from './routes';
+
+interface RouteRequirement {
+  access: ProjectAccess;
+  projectType?: ProjectType;
+}
+
+/** Null marks a route that needs no project. */
+const ROUTE_REQUIREMENTS: Record<RouteName, RouteRequirement | null> = {
+  Tabs: { access: 'member' },
+  Conversations: { access: 'inbox' },
+  Conversation: { access: 'inbox' },
+  Waiting: { access: 'inbox' },
+  Orders: { access: 'orders', projectType: 'shop' },
+  Calendar: { access: 'appointments', projectType: 'clinic' },
+  Assistant: { access: 'member' },
+  Analytics: { access: 'analytics' },
+  Performance: { access: 'analytics' },
+  Settings: { access: 'member' },
+  Profile: { access: 'member' },
+  BusinessSettings: { access: 'settings' },
+  Faq: { access: 'settings' },
+  Channels: { access: 'settings' },
+  AiSettings: { access: 'settings' },
+  AiActivity: { access: 'settings' },
+  AiConsent: { access: 'member' },
+  Team: { access: 'team' },
+  AuditLog: { access: 'team' },
+  Invitations: null,
+  CreateProject: null,
+  NotFound: null,
+};
+
+const TAB_NAMES: TabName[] = ['Conversations', 'Waiting', 'Orders', 'Calendar', 'Assistant', 'Analytics'];
+
+type RouteSession = { member: Principal; project: { type: ProjectType } } | null;
+
+export function canOpenRoute(session: RouteSession, routeName: RouteName): boolean {
+  const requirement = ROUTE_REQUIREMENTS[routeName];
+  if (!requirement) return true;
+  if (!session || (requirement.projectType && requirement.projectType !== session.project.type)) return false;
+  return hasAccess(session.member, requirement.access);
+}
+
+export function getPermittedTabs(session: RouteSession): TabName[] {
+  return TAB_NAMES.filter((tabName) => canOpenRoute(session, tabName));
+}

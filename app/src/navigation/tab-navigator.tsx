@@ -1,0 +1,37 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { InboxScreen } from '../features/conversations/screens/inbox.screen';
+import { WaitingScreen } from '../features/conversations/screens/waiting.screen';
+import { BottomTabBar } from './components/bottom-tab-bar';
+import { renderGuardedScreen } from './components/route-guard';
+import { usePermittedTabs } from './hooks/route-access.hook';
+import { createLazyComponent } from './lazy-component';
+import type { TabParamList } from './routes';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+const OrdersScreen = createLazyComponent('OrdersScreen');
+const CalendarScreen = createLazyComponent('CalendarScreen');
+const AssistantScreen = createLazyComponent('AssistantScreen');
+const AnalyticsScreen = createLazyComponent('AnalyticsScreen');
+
+/** Declares every tab, so that a link to a forbidden one shows "no access". The bar lists only the permitted ones. */
+export function TabNavigator(): ReactNode {
+  const [homeTab] = usePermittedTabs();
+  return (
+    <Tab.Navigator
+      initialRouteName={homeTab}
+      backBehavior="fullHistory"
+      screenOptions={{ headerShown: false }}
+      screenLayout={renderGuardedScreen}
+      tabBar={(props) => <BottomTabBar {...props} />}
+    >
+      <Tab.Screen name="Conversations" component={InboxScreen} />
+      <Tab.Screen name="Waiting" component={WaitingScreen} />
+      <Tab.Screen name="Orders" component={OrdersScreen} />
+      <Tab.Screen name="Calendar" component={CalendarScreen} />
+      <Tab.Screen name="Assistant" component={AssistantScreen} />
+      <Tab.Screen name="Analytics" component={AnalyticsScreen} />
+    </Tab.Navigator>
+  );
+}

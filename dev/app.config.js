@@ -1,0 +1,3 @@
+require('tsx/cjs');
+
+module.exports = require('@tafaddal/app/app.config.ts').default;

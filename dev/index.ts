@@ -1,0 +1,5 @@
+import { registerApp } from '@tafaddal/app/src/register-app';
+import { createEmulatorClient } from './app/emulator-client';
+import { createFakePushGateway } from './app/fake-push-gateway';
+
+registerApp({ firebase: createEmulatorClient(), pushGateway: createFakePushGateway() });
