@@ -1,19 +1,41 @@
-import type { PushGateway, PushPayload } from '@tafaddal/domain';
+import type { PushReceiver } from '@tafaddal/app/src/infrastructure/dependencies';
+import { SECOND_MS, type PushPayload } from '@tafaddal/domain';
+import { devStack } from './dev-stack';
 
-/** Delivers a notification that is sent to the registered user back to this app instance. */
-export function createFakePushGateway(): PushGateway {
-  const callbacks = new Set<(payload: PushPayload) => void>();
-  let registeredUserId: string | null = null;
+const POLL_INTERVAL_MS = 5 * SECOND_MS;
+
+interface RecordedNotifications {
+  count: number;
+  payloads: PushPayload[];
+}
+
+async function fetchNotifications(userId: string, seenCount?: number): Promise<RecordedNotifications> {
+  const search = seenCount === undefined ? '' : `?after=${seenCount}`;
+  const response = await fetch(`${devStack.urls.console}/push/${userId}${search}`);
+  return response.json();
+}
+
+/** Polls the notifications that the server's fake gateway has recorded in the dev console. */
+export function createFakePushGateway(): PushReceiver {
+  let registration: { userId: string; seenCount: number } | null = null;
+
+  async function receivePayloads(): Promise<PushPayload[]> {
+    if (!registration) return [];
+    const { count, payloads } = await fetchNotifications(registration.userId, registration.seenCount);
+    registration.seenCount = count;
+    return payloads;
+  }
+
   return {
     async register(userId) {
-      registeredUserId = userId;
+      registration = { userId, seenCount: (await fetchNotifications(userId)).count };
     },
     onNotification(callback) {
-      callbacks.add(callback);
-      return () => callbacks.delete(callback);
-    },
-    async send(userId, payload) {
-      if (userId === registeredUserId) callbacks.forEach((callback) => callback(payload));
+      const timer = setInterval(async () => {
+        const payloads = await receivePayloads().catch(() => []);
+        payloads.forEach(callback);
+      }, POLL_INTERVAL_MS);
+      return () => clearInterval(timer);
     },
   };
 }

@@ -3,10 +3,13 @@ import { createContext } from 'react';
 import type { FirebaseClient } from './firebase/firebase-client';
 import { useRequiredContext } from './required-context.hook';
 
+/** The app's side of the gateway; only the server sends. */
+export type PushReceiver = Omit<PushGateway, 'send'>;
+
 export interface AppDependencies {
   firebase: FirebaseClient;
   /** Null when the deployment has no push vendor; alerts are then in-app and by e-mail. */
-  pushGateway: PushGateway | null;
+  pushGateway: PushReceiver | null;
 }
 
 export const DependenciesContext = createContext<AppDependencies | null>(null);
