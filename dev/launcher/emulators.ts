@@ -11,6 +11,8 @@ interface EmulatorOptions {
   only: ('auth' | 'firestore' | 'functions')[];
   /** Directory of a functions build. Required when `only` includes `functions`. */
   functionsSource?: string;
+  /** Variables that the function workers inherit. */
+  environment?: Record<string, string>;
   /** Bind address of the Auth, Firestore and Functions emulators. */
   host?: string;
   onOutputLine?: (line: string) => void;
@@ -80,7 +82,7 @@ export async function startEmulators(options: EmulatorOptions): Promise<Backgrou
       args: ['emulators:start', '--only', only.join(','), '--project', DEV_PROJECT_ID, '--config', configFile],
       // The CLI writes its debug logs to the working directory.
       cwd: getLogDirectory(portOffset),
-      environment: { ...EMULATOR_ENVIRONMENT, TMPDIR: temporaryDirectory },
+      environment: { ...EMULATOR_ENVIRONMENT, ...options.environment, TMPDIR: temporaryDirectory },
       logFile: path.join(getLogDirectory(portOffset), 'emulators.log'),
       readyPattern: /All emulators ready/,
       failurePattern: /Failed to load function definition/,

@@ -36,7 +36,7 @@ export interface FakeGraphApi
     HttpServer,
     WebhookSender,
     ResponseScript<SentMessage, ScriptedGraphResponse>,
-    Pick<GraphStore, 'accounts' | 'customers' | 'media' | 'createAccount' | 'createCustomer' | 'addMedia'> {
+    Pick<GraphStore, 'getAccount' | 'customers' | 'media' | 'createAccount' | 'createCustomer' | 'addMedia'> {
   /** The messages that reached a customer. */
   sentMessages: SentMessage[];
   requests: GraphRequest[];
@@ -108,11 +108,11 @@ export async function startFakeGraphApi(options: FakeGraphApiOptions = {}): Prom
     requestScript: requestResponses.script,
     requests,
     behavior,
-    accounts: store.accounts,
     customers: store.customers,
     media: store.media,
     sentMessages: store.sentMessages,
     createAccount: store.createAccount.bind(store),
+    getAccount: store.getAccount.bind(store),
     createCustomer: store.createCustomer.bind(store),
     addMedia: store.addMedia.bind(store),
     expireTokens: ({ externalId }) => store.expireTokens(externalId),

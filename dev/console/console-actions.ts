@@ -1,0 +1,106 @@
+import type { ChatCompletionRequest, ScriptedAiResponse } from '../fakes/ai/ai-service';
+import type { MetaAccount, MetaChannelKind, MetaCustomer, SentMessage } from '../fakes/graph/graph-store';
+import type { ScriptedGraphResponse } from '../fakes/graph/scripted-response';
+import type { CustomerContent } from '../fakes/graph/webhook-sender';
+import type { PushNotification, ScriptedPushResponse } from '../fakes/push-gateway';
+import type { RequestFilter } from '../fakes/response-script';
+import type { ReceivedMail, ScriptedSmtpResponse } from '../fakes/smtp-server';
+import type { Fakes } from '../fakes/start-fakes';
+import type { StackClient } from '../stack-client';
+import { type ChannelSummary, getChatUrl, listChannels } from './channel-directory';
+
+export interface CustomerMessage {
+  customerId: string;
+  content: CustomerContent;
+  /** Epoch milliseconds. */
+  sentAt: number;
+}
+
+/** The control API of the fakes. Parameters and results cross HTTP as JSON. */
+export class ConsoleActions {
+  readonly #fakes: Fakes;
+  readonly #stack: StackClient;
+  readonly #customerMessages: CustomerMessage[] = [];
+
+  constructor(fakes: Fakes, stack: StackClient) {
+    this.#fakes = fakes;
+    this.#stack = stack;
+  }
+
+  listMail(to?: string): ReceivedMail[] {
+    return this.#fakes.smtpServer.mails.filter((mail) => !to || mail.to === to);
+  }
+
+  listAiRequests(containing = ''): ChatCompletionRequest[] {
+    return this.#fakes.aiService.requests.filter((request) => JSON.stringify(request).includes(containing));
+  }
+
+  listPushNotifications(userId?: string): PushNotification[] {
+    return this.#fakes.pushGateway.notifications.filter((notification) => !userId || notification.userId === userId);
+  }
+
+  sendPushNotification({ userId, payload }: PushNotification): Promise<void> {
+    return this.#fakes.pushGateway.send(userId, payload);
+  }
+
+  listChannels(): Promise<ChannelSummary[]> {
+    return listChannels(this.#stack);
+  }
+
+  getChatUrl(channel: ChannelSummary): Promise<string | undefined> {
+    return getChatUrl(this.#stack, channel);
+  }
+
+  createAccount(kind: MetaChannelKind, overrides?: Partial<MetaAccount>): MetaAccount {
+    return this.#fakes.graphApi.createAccount(kind, overrides);
+  }
+
+  expireTokens(accountId: string): void {
+    this.#fakes.graphApi.expireTokens(this.#fakes.graphApi.getAccount(accountId));
+  }
+
+  createCustomer(accountId: string, overrides?: Partial<MetaCustomer>): MetaCustomer {
+    return this.#fakes.graphApi.createCustomer(this.#fakes.graphApi.getAccount(accountId), overrides);
+  }
+
+  listCustomers(accountId: string): MetaCustomer[] {
+    return [...this.#fakes.graphApi.customers.values()].filter((customer) => customer.accountId === accountId);
+  }
+
+  async sendCustomerMessage(customerId: string, content: CustomerContent, sentAt = Date.now()): Promise<void> {
+    await this.#fakes.graphApi.sendCustomerMessage({ id: customerId }, content, new Date(sentAt));
+    this.#customerMessages.push({ customerId, content, sentAt });
+  }
+
+  listCustomerMessages(customerId: string): CustomerMessage[] {
+    return this.#customerMessages.filter((message) => message.customerId === customerId);
+  }
+
+  listSentMessages(customerId?: string): SentMessage[] {
+    return this.#fakes.graphApi.sentMessages.filter((message) => !customerId || message.customerId === customerId);
+  }
+
+  markRead(customerId: string): Promise<void> {
+    return this.#fakes.graphApi.markRead({ id: customerId });
+  }
+
+  sendProviderAppReply(customerId: string, text: string): Promise<void> {
+    return this.#fakes.graphApi.sendProviderAppReply({ id: customerId }, text);
+  }
+
+  enqueueAiResponse(response: ScriptedAiResponse, filter?: RequestFilter): void {
+    this.#fakes.aiService.enqueueResponse(response, filter);
+  }
+
+  enqueueSendResponse(response: ScriptedGraphResponse, filter?: RequestFilter): void {
+    this.#fakes.graphApi.enqueueResponse(response, filter);
+  }
+
+  enqueueSmtpResponse(response: ScriptedSmtpResponse, filter?: RequestFilter): void {
+    this.#fakes.smtpServer.enqueueResponse(response, filter);
+  }
+
+  enqueuePushResponse(response: ScriptedPushResponse, filter?: RequestFilter): void {
+    this.#fakes.pushGateway.enqueueResponse(response, filter);
+  }
+}

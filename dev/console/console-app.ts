@@ -1,0 +1,37 @@
+import path from 'node:path';
+import { build } from 'esbuild';
+import express, { type Express } from 'express';
+import { ConsoleActions } from './console-actions';
+
+const PAGE_DIRECTORY = path.join(__dirname, 'page');
+
+export function createConsoleApp(actions: ConsoleActions): Express {
+  const app = express();
+  app.use(express.static(PAGE_DIRECTORY));
+
+  app.get('/main.js', async (_request, response) => {
+    const entryPoints = [path.join(PAGE_DIRECTORY, 'main.ts')];
+    const { outputFiles } = await build({ entryPoints, bundle: true, write: false });
+    response.type('js').send(outputFiles[0]?.text);
+  });
+
+  // No CORS headers and only JSON bodies, so a page from another origin cannot call an action.
+  app.post('/api/:name', express.json(), async ({ params: { name }, body }, response) => {
+    try {
+      if (!Object.hasOwn(ConsoleActions.prototype, name)) throw new Error(`action=${name} does not exist`);
+      if (!Array.isArray(body)) throw new Error('The body must be a JSON array of parameters');
+      response.json({ result: await Reflect.apply(actions[name as keyof ConsoleActions], actions, body) });
+    } catch (error) {
+      response.status(400).json({ error: error instanceof Error ? error.message : String(error) });
+    }
+  });
+
+  // Polled by the dev app's push gateway. `after` is the `count` of its previous response.
+  app.get('/push/:userId', ({ params, query }, response) => {
+    const payloads = actions.listPushNotifications(params.userId).map(({ payload }) => payload);
+    response.set('access-control-allow-origin', '*');
+    response.json({ count: payloads.length, payloads: payloads.slice(Number(query.after ?? payloads.length)) });
+  });
+
+  return app;
+}

@@ -1,0 +1,20 @@
+import path from 'node:path';
+import compression from 'compression';
+import express from 'express';
+import { exportApp } from '../../scripts/expo-cli';
+import { type HttpServer, startHttpServer } from '../http-server';
+import { BUILD_DIRECTORY, DEV_DIRECTORY } from '../paths';
+import { getPorts } from '../ports';
+import { assertPortsAvailable } from './prerequisites';
+
+/** Exports the dev entry for the web, minified as in production, and serves it as a static host would. */
+export async function startExportedWebApp(portOffset: number, { treeShaking = false } = {}): Promise<HttpServer> {
+  const port = getPorts(portOffset).app;
+  await assertPortsAvailable({ app: port });
+  const outputDirectory = path.join(BUILD_DIRECTORY, `app-dev-${portOffset}`);
+  await exportApp({ projectDirectory: DEV_DIRECTORY, outputDirectory, args: ['--platform', 'web'], treeShaking });
+
+  const app = express().use(compression(), express.static(outputDirectory));
+  app.use((_request, response) => response.sendFile('index.html', { root: outputDirectory }));
+  return startHttpServer(app, port);
+}

@@ -1,0 +1,37 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { text } from 'node:stream/consumers';
+
+export const EXPO_CLI_PATH = require.resolve('expo/bin/cli');
+export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+
+const TREE_SHAKING_ENVIRONMENT = { EXPO_UNSTABLE_TREE_SHAKING: '1', EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1' };
+
+interface ExportOptions {
+  projectDirectory: string;
+  outputDirectory: string;
+  args: string[];
+  /** Makes the bundle smaller and the export several times slower. */
+  treeShaking: boolean;
+}
+
+/** Runs `expo export`. Its output is reported only if it fails. */
+export async function exportApp({
+  projectDirectory,
+  outputDirectory,
+  args,
+  treeShaking,
+}: ExportOptions): Promise<void> {
+  const child = spawn(process.execPath, [EXPO_CLI_PATH, 'export', '--output-dir', outputDirectory, ...args], {
+    cwd: projectDirectory,
+    env: { ...process.env, ...EXPO_ENVIRONMENT, ...(treeShaking && TREE_SHAKING_ENVIRONMENT) },
+    stdio: ['ignore', 'pipe', 'pipe'],
+  });
+  const [stdout, stderr, [exitCode]] = await Promise.all([
+    text(child.stdout),
+    text(child.stderr),
+    once(child, 'close'),
+  ]);
+  if (exitCode !== 0)
+    throw new Error(`expo export in ${projectDirectory} exited with code ${exitCode}:\n${stdout}${stderr}`);
+}
