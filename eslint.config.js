@@ -71,6 +71,19 @@ module.exports = defineConfig([
     }),
   },
   {
+    files: ['functions/src/**'],
+    ignores: ['functions/src/infrastructure/firestore/references.ts'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'CallExpression[callee.property.name=/^collection(Group)?$/]',
+          message: 'Declare the collection with defineCollection, so that the access matrix requires its row.',
+        },
+      ],
+    },
+  },
+  {
     files: ['app/**'],
     rules: restrictImports(FUNCTIONS_IMPORT, {
       regex: '^(date-fns|date-fns/locale|@expo/vector-icons)$',

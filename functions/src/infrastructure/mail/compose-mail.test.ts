@@ -1,0 +1,8 @@
+import { expect, it } from 'vitest';
+import { composeMail } from './compose-mail';
+
+it('escapes markup in the HTML part and keeps it in the text part', () => {
+  const mail = composeMail({ to: 'a@example.com', locale: 'ar', subject: 'دعوة', paragraphs: ['<b>متجر</b>'] });
+  expect(mail.html).toContain('<p>&lt;b&gt;متجر&lt;/b&gt;</p>');
+  expect(mail.text).toBe('<b>متجر</b>');
+});

@@ -1,0 +1,32 @@
+import { expect, it } from 'vitest';
+import { parseSettings } from './settings';
+
+const ENVIRONMENT = {
+  AI_BASE_URL: 'https://ai.example.com/v1/',
+  AI_API_KEY: 'key',
+  AI_MODEL: 'model',
+  AI_PROVIDER_NAME: 'Example AI',
+  SMTP_URL: 'smtps://user:password@mail.example.com',
+  MAIL_FROM: 'no-reply@example.com',
+  FUNCTIONS_URL: 'http://127.0.0.1:5001/example',
+  APP_URL: 'https://app.example.com',
+  SIGNING_SECRET: '0123456789abcdef',
+};
+
+it('applies defaults and removes a trailing slash', () => {
+  expect(parseSettings(ENVIRONMENT)).toMatchObject({
+    AI_BASE_URL: 'https://ai.example.com/v1',
+    AI_RESPONSE_FORMAT: 'json_schema',
+  });
+});
+
+it.each([
+  [{ AI_MODEL: undefined, MAIL_FROM: ' ' }, 'AI_MODEL is missing; MAIL_FROM is missing'],
+  [{ APP_URL: undefined }, 'APP_URL is missing'],
+  [{ APP_URL: 'app.example.com' }, 'APP_URL must be an HTTP(S) URL'],
+  [{ AI_BASE_URL: 'http://127.0.0.1.example.com' }, 'AI_BASE_URL must use HTTPS unless its host is a loopback address'],
+  [{ SMTP_URL: 'https://user:password@example.com' }, 'SMTP_URL must be an smtp:// or smtps:// URL'],
+  [{ SIGNING_SECRET: 'short' }, 'SIGNING_SECRET must have at least 16 characters'],
+])('names the problem with %j', (overrides, problem) => {
+  expect(() => parseSettings({ ...ENVIRONMENT, ...overrides })).toThrow(new Error(`Invalid settings: ${problem}`));
+});

@@ -1,0 +1,99 @@
+import type { OperationName, OperationOutput } from '@tafaddal/domain';
+import express from 'express';
+import { deleteApp, initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+import { randomUUID } from 'node:crypto';
+import { afterAll, afterEach } from 'vitest';
+import { startFakeAiService } from '../../dev/fakes/ai/ai-service';
+import { postWebhook, startFakeGraphApi } from '../../dev/fakes/graph/graph-api';
+import { createFakePushGateway } from '../../dev/fakes/push-gateway';
+import { startFakeSmtpServer } from '../../dev/fakes/smtp-server';
+import { startHttpServer } from '../../dev/http-server';
+import { DEV_PROJECT_ID } from '../../dev/ports';
+import { createDependencies } from '../../functions/src/create-dependencies';
+import { HANDLERS } from '../../functions/src/handlers';
+import { runOperation } from '../../functions/src/infrastructure/operations/run-operation';
+import { parseSettings } from '../../functions/src/infrastructure/settings';
+import { createTaskRunner } from './task-runner';
+import { createTestClock } from './test-clock';
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+
+/** Parses bodies as the Cloud Functions runtime does. */
+function createFunctionsApp() {
+  const options = { limit: '32mb', verify: (request, _response, rawBody) => Object.assign(request, { rawBody }) };
+  return express().use(express.json(options), express.text(options), express.raw({ ...options, type: '*/*' }));
+}
+
+/**
+ * Runs the functions in this process with their real adapters, against the fakes and a Firestore project of their own.
+ * Call it at the top level of a test file. Tasks and jobs run only when a test runs them. After each test the fakes
+ * and the clock are reset and pending tasks are dropped; other documents remain.
+ */
+export async function startTestServer(settingOverrides: Record<string, string> = {}) {
+  const clock = createTestClock();
+  const app = createFunctionsApp();
+  const httpServer = await startHttpServer(app);
+  const aiService = await startFakeAiService();
+  const smtp = await startFakeSmtpServer();
+  const pushGateway = createFakePushGateway();
+  const graphApi = await startFakeGraphApi({
+    getNow: clock.now,
+    deliverWebhook: (webhook) => postWebhook(`${httpServer.url}/channelWebhook`, webhook),
+  });
+
+  const settings = parseSettings({
+    AI_BASE_URL: aiService.url,
+    AI_API_KEY: 'test-key',
+    AI_MODEL: 'test-model',
+    AI_PROVIDER_NAME: 'Example AI',
+    SMTP_URL: smtp.url,
+    MAIL_FROM: 'Tafaddal <no-reply@example.com>',
+    FUNCTIONS_URL: httpServer.url,
+    APP_URL: 'https://app.example.com',
+    SIGNING_SECRET: 'signing-secret-for-tests',
+    META_GRAPH_URL: graphApi.url,
+    INSTAGRAM_GRAPH_URL: graphApi.url,
+    ...settingOverrides,
+  });
+  // The Auth emulator signs users in to its default project only.
+  const authApp = initializeApp({ projectId: DEV_PROJECT_ID }, randomUUID());
+  const firebaseProjectId = `demo-${randomUUID().slice(0, 13)}`;
+  const firestoreApp = initializeApp({ projectId: firebaseProjectId }, randomUUID());
+  const db = getFirestore(firestoreApp);
+  const dependencies = { ...createDependencies(settings, { db, auth: getAuth(authApp), clock }), pushGateway };
+  for (const { name, handle } of HANDLERS.endpoints) {
+    app.use(`/${name}`, (request, response) => handle(dependencies, request, response));
+  }
+  const taskRunner = createTaskRunner(dependencies);
+
+  afterEach(async () => {
+    await graphApi.waitForWebhooks();
+    await taskRunner.deleteTasks();
+    for (const resettable of [clock, aiService, graphApi, smtp, pushGateway]) resettable.reset();
+  });
+  afterAll(async () => {
+    await Promise.all([httpServer, aiService, graphApi, smtp].map((server) => server.stop()));
+    await Promise.all([authApp, firestoreApp].map(deleteApp));
+  });
+
+  return {
+    url: httpServer.url,
+    firebaseProjectId,
+    dependencies,
+    db,
+    clock,
+    aiService,
+    graphApi,
+    smtp,
+    pushGateway,
+    ...taskRunner,
+    /** Rejects with `{ code, details: { reason } }`, as the callable protocol reports a refusal. */
+    call: <Name extends OperationName>(name: Name, data: object, { userId = null, clientIp = randomUUID() } = {}) =>
+      runOperation(dependencies, HANDLERS.operations, { name, data, userId, clientIp }) as Promise<
+        OperationOutput<Name>
+      >,
+    runJob: (jobName: string) => HANDLERS.jobs.find(({ name }) => name === jobName).run(dependencies),
+  };
+}
