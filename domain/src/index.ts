@@ -48,3 +48,4 @@ export * from './team/operations';
 export * from './team/permissions';
 export * from './team/presets';
 export * from './text/normalize';
+export * from './text/number-input';

@@ -11,7 +11,16 @@ const tokens = {
   fonts,
   spacing: { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 },
   radius: { control: 8, card: 12, dialog: 16, pill: 999 },
-  sizes: { touchTarget: 44, control: 48, selectionBar: 3, list: 350, form: 440, sheet: 480, content: 760 },
+  sizes: {
+    touchTarget: 44,
+    control: 48,
+    selectionBar: 3,
+    list: 350,
+    form: 440,
+    sheet: 480,
+    content: 760,
+    wideContent: 1120,
+  },
   typography: {
     display: { fontFamily: fonts.semibold, fontSize: 26, lineHeight: 38 },
     title: { fontFamily: fonts.semibold, fontSize: 22, lineHeight: 30 },

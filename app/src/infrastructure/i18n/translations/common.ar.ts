@@ -14,6 +14,7 @@ export const commonAr: ArabicTranslations<typeof commonEn> = {
     continue: 'متابعة',
     copy: 'نسخ',
     delete: 'حذف',
+    dismiss: 'إخفاء',
     done: 'تم',
     edit: 'تعديل',
     more: 'خيارات أخرى',
@@ -25,7 +26,7 @@ export const commonAr: ArabicTranslations<typeof commonEn> = {
   states: {
     loading: 'جارٍ التحميل',
     loadFailed: 'تعذّر التحميل',
-    offline: 'غير متصل',
+    offline: 'لا يوجد اتصال',
     offlineBanner: 'غير متصل. نعرض آخر ما حُفظ.',
     offlineHint: 'سنكمل التحميل فور عودة الاتصال.',
     noResults: 'لا توجد نتائج',
@@ -45,7 +46,6 @@ export const commonAr: ArabicTranslations<typeof commonEn> = {
     cancel: 'متابعة التعديل',
   },
   days: { today: 'اليوم', yesterday: 'أمس', tomorrow: 'غداً' },
-  calendar: { previousMonth: 'الشهر السابق', nextMonth: 'الشهر التالي' },
   duration: {
     separator: ' و',
     seconds_zero: '0 ثانية',

@@ -14,6 +14,7 @@ export const commonEn = {
     continue: 'Continue',
     copy: 'Copy',
     delete: 'Delete',
+    dismiss: 'Dismiss',
     done: 'Done',
     edit: 'Edit',
     more: 'More options',
@@ -25,7 +26,7 @@ export const commonEn = {
   states: {
     loading: 'Loading',
     loadFailed: 'This could not be loaded',
-    offline: 'Offline',
+    offline: 'No connection',
     offlineBanner: 'Offline. Showing what was last saved.',
     offlineHint: 'This will load as soon as you are back online.',
     noResults: 'No results',
@@ -45,7 +46,6 @@ export const commonEn = {
     cancel: 'Keep editing',
   },
   days: { today: 'Today', yesterday: 'Yesterday', tomorrow: 'Tomorrow' },
-  calendar: { previousMonth: 'Previous month', nextMonth: 'Next month' },
   duration: {
     separator: ' ',
     seconds_one: '{{count}} sec',

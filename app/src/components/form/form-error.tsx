@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../ui/notice';
+import type { FormController } from './use-form.hook';
+
+/** The reason that the last submission failed, for display beside the submit button. */
+export function FormError<Values>({ form }: { form: FormController<Values> }): ReactNode {
+  const { t } = useTranslation();
+  const hasFieldErrors = form.submitCount > 0 && !form.isValid;
+  if (!form.submitError && !hasFieldErrors) return null;
+  return <Notice tone="danger" message={form.submitError ?? t('validation.formInvalid')} />;
+}

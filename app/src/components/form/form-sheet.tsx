@@ -1,0 +1,73 @@
+import { FormikProvider } from 'formik';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../ui/button';
+import { confirmDiscard } from '../ui/confirmation.store';
+import { Sheet, type SheetProps } from '../ui/sheet';
+import { FormError } from './form-error';
+import type { FormController } from './use-form.hook';
+
+interface FormSheetProps<Values> extends Pick<SheetProps, 'title' | 'subtitle' | 'headerActions' | 'onClose'> {
+  form: FormController<Values>;
+  submitLabel?: string;
+  isDestructive?: boolean;
+  /** False when a further step follows the submission. */
+  closesOnSuccess?: boolean;
+  /** Fixed above the buttons, such as an order's total. */
+  summary?: ReactNode;
+}
+
+export function FormSheet<Values>({
+  form,
+  submitLabel,
+  isDestructive,
+  closesOnSuccess = true,
+  summary,
+  onClose,
+  ...sheetProps
+}: PropsWithChildren<FormSheetProps<Values>>): ReactNode {
+  const { t } = useTranslation();
+
+  async function submitForm(): Promise<void> {
+    if ((await form.submit()) && closesOnSuccess) onClose();
+  }
+
+  // Closing during a submission would hide its failure and lose the input.
+  function closeIfIdle(): void {
+    if (!form.isSubmitting) onClose();
+  }
+
+  const isDirty = form.dirty && !form.isSubmitting;
+
+  async function cancelForm(): Promise<void> {
+    if (!isDirty || (await confirmDiscard())) closeIfIdle();
+  }
+
+  return (
+    <FormikProvider value={form}>
+      <Sheet
+        {...sheetProps}
+        isDirty={isDirty}
+        onClose={closeIfIdle}
+        footerNotice={
+          <>
+            {summary}
+            <FormError form={form} />
+          </>
+        }
+        footer={
+          <>
+            <Button
+              flex
+              label={submitLabel ?? t('actions.save')}
+              variant={isDestructive ? 'danger' : 'primary'}
+              isLoading={form.isSubmitting}
+              onPress={submitForm}
+            />
+            <Button label={t('actions.cancel')} variant="secondary" disabled={form.isSubmitting} onPress={cancelForm} />
+          </>
+        }
+      />
+    </FormikProvider>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ChannelKind } from '@tafaddal/domain';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { TONES, type Tone } from '../../theme/theme';
+import { useTheme } from '../../theme/use-theme.hook';
+import { useStyles } from './avatar.styles';
+import { ChannelIcon } from './channel-icon';
+import { Icon } from './icon';
+import { Text } from './text';
+
+const AVATAR_TONES: Tone[] = ['primary', 'success', 'warning', 'danger', 'assistant'];
+
+function getAvatarTone(seed: string): Tone {
+  const checksum = [...seed].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  return AVATAR_TONES[checksum % AVATAR_TONES.length] ?? 'primary';
+}
+
+interface AvatarProps {
+  /** A name without letters, such as a phone number, shows a person icon. */
+  name: string | null;
+  /** A stable id that selects the tint. Defaults to `name`. */
+  seed?: string;
+  channelKind?: ChannelKind;
+  size?: number;
+}
+
+export function Avatar({ name, seed, channelKind, size = 44 }: AvatarProps): ReactNode {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const { foreground, background } = TONES[getAvatarTone(seed ?? name ?? '')];
+  const initial = name?.match(/\p{L}/u)?.[0].toUpperCase();
+  return (
+    <View style={[styles.circle, { width: size, height: size, backgroundColor: colors[background] }]}>
+      {initial ? (
+        <Text
+          aria-hidden
+          allowFontScaling={false}
+          weight="semibold"
+          color={foreground}
+          style={{ fontSize: Math.max(12, size * 0.38), lineHeight: size * 0.7 }}
+        >
+          {initial}
+        </Text>
+      ) : (
+        <Icon name="person" size={Math.round(size * 0.45)} color={foreground} />
+      )}
+      {channelKind && (
+        <View style={styles.channelMark}>
+          <ChannelIcon kind={channelKind} size={15} isLabelled />
+        </View>
+      )}
+    </View>
+  );
+}

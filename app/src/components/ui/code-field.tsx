@@ -1,0 +1,56 @@
+import { CODE_LENGTH, normalizeDigits } from '@tafaddal/domain';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { CodeField as ConfirmationCodeField } from 'react-native-confirmation-code-field';
+import { useStyles } from './code-field.styles';
+import { Field, type FieldProps } from './field';
+import { useStyles as useFieldStyles } from './field.styles';
+import { Text } from './text';
+
+interface CodeFieldProps extends FieldProps {
+  value: string;
+  /** Receives ASCII digits only, at most CODE_LENGTH of them. */
+  onChangeText: (code: string) => void;
+  onSubmitEditing?: () => void;
+  autoFocus?: boolean;
+}
+
+export function CodeField({
+  value,
+  onChangeText,
+  onSubmitEditing,
+  autoFocus,
+  ...fieldProps
+}: CodeFieldProps): ReactNode {
+  const styles = useStyles();
+  const fieldStyles = useFieldStyles();
+  const isInvalid = Boolean(fieldProps.error);
+  return (
+    <Field {...fieldProps}>
+      <ConfirmationCodeField
+        aria-label={fieldProps.label}
+        aria-invalid={isInvalid}
+        value={value}
+        onChangeText={(text) => onChangeText(normalizeDigits(text).replace(/\D/g, '').slice(0, CODE_LENGTH))}
+        onSubmitEditing={onSubmitEditing}
+        autoFocus={autoFocus}
+        cellCount={CODE_LENGTH}
+        // The default limit would truncate a pasted code that contains spaces.
+        maxLength={undefined}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        rootStyle={[styles.cells, { direction: 'ltr' }]}
+        textInputStyle={styles.input}
+        renderCell={({ index, symbol, isFocused }) => (
+          <View
+            key={index}
+            aria-hidden
+            style={[fieldStyles.frame, styles.cell, isInvalid && fieldStyles.invalid, isFocused && fieldStyles.focused]}
+          >
+            <Text variant="title">{symbol}</Text>
+          </View>
+        )}
+      />
+    </Field>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useTheme } from '../../theme/use-theme.hook';
+import { useStyles } from './badge.styles';
+import { Text } from './text';
+
+const MAX_DISPLAYED_COUNT = 99;
+
+interface CountBadgeProps {
+  count: number;
+  tone?: 'primary' | 'danger';
+  /** What a screen reader announces in place of the bare number. */
+  label?: string;
+}
+
+export function CountBadge({ count, tone = 'primary', label }: CountBadgeProps): ReactNode {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  if (count <= 0) return null;
+  return (
+    <View role={label ? 'img' : undefined} aria-label={label} style={[styles.count, { backgroundColor: colors[tone] }]}>
+      <Text variant="caption" weight="semibold" color="onPrimary" align="center" direction="ltr">
+        {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
+      </Text>
+    </View>
+  );
+}

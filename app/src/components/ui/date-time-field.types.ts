@@ -1,0 +1,9 @@
+import type { FieldProps } from './field';
+
+export interface DateTimeFieldProps extends FieldProps {
+  mode: 'date' | 'time';
+  /** A wall-clock value without a timezone: `yyyy-MM-dd` for a date and `HH:mm` for a time. */
+  value: string;
+  onChange: (value: string) => void;
+  disabled?: boolean;
+}

@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useTheme } from '../../theme/use-theme.hook';
+
+export function Divider(): ReactNode {
+  const { colors } = useTheme();
+  return <View style={{ height: 1, backgroundColor: colors.border }} />;
+}

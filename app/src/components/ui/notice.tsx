@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { TONES, type Tone } from '../../theme/theme';
+import { useTheme } from '../../theme/use-theme.hook';
+import { Button, type ButtonAction } from './button';
+import { Icon, type IconName } from './icon';
+import { useStyles } from './notice.styles';
+import { Column } from './stack';
+import { Text } from './text';
+
+export const TONE_ICONS: Record<Tone, IconName> = {
+  neutral: 'information-circle-outline',
+  primary: 'information-circle-outline',
+  success: 'checkmark-circle-outline',
+  warning: 'warning-outline',
+  danger: 'alert-circle-outline',
+  assistant: 'sparkles',
+};
+
+interface NoticeProps {
+  message: string;
+  title?: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: ButtonAction;
+  /** A `banner` spans the screen from edge to edge. */
+  variant?: 'inline' | 'banner';
+}
+
+export function Notice({
+  message,
+  title,
+  tone = 'neutral',
+  icon = TONE_ICONS[tone],
+  action,
+  variant = 'inline',
+}: NoticeProps): ReactNode {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const { foreground, background } = TONES[tone];
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : 'status'}
+      aria-live="polite"
+      style={[styles.notice, styles[variant], { backgroundColor: colors[background] }]}
+    >
+      <View style={styles.content}>
+        <Icon name={icon} color={foreground} />
+        <Column flex>
+          {title ? (
+            <Text variant="secondary" weight="semibold" color={foreground}>
+              {title}
+            </Text>
+          ) : null}
+          <Text variant="secondary" color={foreground}>
+            {message}
+          </Text>
+        </Column>
+      </View>
+      {action && <Button variant="text" size="compact" {...action} />}
+    </View>
+  );
+}

@@ -1,0 +1,10 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from './notice';
+import { useIsOnline } from './use-is-online.hook';
+
+export function OfflineBanner(): ReactNode {
+  const { t } = useTranslation();
+  if (useIsOnline()) return null;
+  return <Notice variant="banner" tone="warning" icon="cloud-offline-outline" message={t('states.offlineBanner')} />;
+}

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from './icon';
+import { IconButton } from './icon-button';
+import { Pressable } from './pressable';
+import { useStyles } from './screen-header.styles';
+import { Row } from './stack';
+import { Text } from './text';
+
+interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  /** Makes the title and the subtitle one button, marked with a chevron. */
+  onSubtitlePress?: () => void;
+  /** The accessible name of that button. Defaults to `subtitle`. */
+  subtitleLabel?: string;
+  onBack?: () => void;
+  leading?: ReactNode;
+  actions?: ReactNode;
+  /** `compact` has a smaller title and a divider, for a detail view. */
+  variant?: 'large' | 'compact';
+}
+
+export function ScreenHeader({
+  title,
+  subtitle,
+  onSubtitlePress,
+  subtitleLabel,
+  onBack,
+  leading,
+  actions,
+  variant = 'large',
+}: ScreenHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={[styles.header, onBack && styles.withBackButton, variant === 'compact' && styles.divider]}>
+      {onBack && <IconButton icon="arrow-back" label={t('actions.back')} onPress={onBack} />}
+      {leading ? <View style={styles.leading}>{leading}</View> : null}
+      <Row flex>
+        <View style={styles.titles}>
+          <Text
+            role="heading"
+            aria-level={1}
+            variant={variant === 'large' ? 'title' : 'label'}
+            numberOfLines={variant === 'large' ? 2 : 1}
+          >
+            {title}
+          </Text>
+          {subtitle ? (
+            <Row gap="xs">
+              <Text variant="secondary" color="textMuted" numberOfLines={1}>
+                {subtitle}
+              </Text>
+              {onSubtitlePress && <Icon name="chevron-down" size={14} color="textMuted" />}
+            </Row>
+          ) : null}
+          {onSubtitlePress && (
+            <Pressable aria-label={subtitleLabel ?? subtitle} onPress={onSubtitlePress} style={styles.titleButton} />
+          )}
+        </View>
+      </Row>
+      {actions}
+    </View>
+  );
+}

@@ -1,0 +1,31 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { Button, type ButtonAction } from './button';
+import { Column, Row } from './stack';
+import { Text } from './text';
+
+interface SectionProps {
+  title: string;
+  description?: string;
+  action?: ButtonAction;
+}
+
+export function Section({ title, description, action, children }: PropsWithChildren<SectionProps>): ReactNode {
+  return (
+    <Column gap="sm">
+      <Row gap="sm">
+        <Column flex>
+          <Text role="heading" aria-level={2} variant="label">
+            {title}
+          </Text>
+          {description ? (
+            <Text variant="secondary" color="textMuted">
+              {description}
+            </Text>
+          ) : null}
+        </Column>
+        {action && <Button variant="text" size="compact" {...action} />}
+      </Row>
+      {children}
+    </Column>
+  );
+}

@@ -1,0 +1,11 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import type { ColorName } from '../../theme/colors';
+import { useTheme } from '../../theme/use-theme.hook';
+
+export function Spinner({ color = 'primary', size }: { color?: ColorName; size?: 'small' | 'large' }): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return <ActivityIndicator aria-label={t('states.loading')} color={colors[color]} size={size} />;
+}

@@ -1,0 +1,14 @@
+import { createStyles } from '../../theme/create-styles';
+
+export const useStyles = createStyles(({ typography, fonts, textAlign }) => ({
+  ...typography,
+  base: { flexShrink: 1, minWidth: 0 },
+  flex: { flex: 1 },
+  regular: { fontFamily: fonts.regular },
+  semibold: { fontFamily: fonts.semibold },
+  start: { textAlign: textAlign.start },
+  center: { textAlign: textAlign.center },
+  end: { textAlign: textAlign.end },
+  ltr: { writingDirection: 'ltr' },
+  rtl: { writingDirection: 'rtl' },
+}));

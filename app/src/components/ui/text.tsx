@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import type { Direction } from '../../infrastructure/i18n/direction';
+import type { ColorName } from '../../theme/colors';
+import type { Theme } from '../../theme/theme';
+import { useTheme } from '../../theme/use-theme.hook';
+import { useStyles } from './text.styles';
+
+interface TextProps extends NativeTextProps {
+  variant?: keyof Theme['typography'];
+  color?: ColorName;
+  weight?: keyof Theme['fonts'];
+  /** Relative to the layout direction, whatever the direction of the text itself. */
+  align?: keyof Theme['textAlign'];
+  /** Defaults to the direction of the first letter. */
+  direction?: Direction;
+  /** Takes the remaining width of a row. */
+  flex?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  weight,
+  align = 'start',
+  direction,
+  flex,
+  style,
+  ...props
+}: TextProps): ReactNode {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  return (
+    <NativeText
+      {...props}
+      style={[
+        styles.base,
+        styles[variant],
+        styles[align],
+        weight && styles[weight],
+        direction && styles[direction],
+        flex && styles.flex,
+        { color: colors[color] },
+        style,
+      ]}
+    />
+  );
+}

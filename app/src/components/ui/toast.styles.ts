@@ -1,0 +1,27 @@
+import { createStyles } from '../../theme/create-styles';
+
+export const useStyles = createStyles(({ colors, spacing, radius, sizes }) => ({
+  container: {
+    position: 'absolute',
+    top: 68,
+    start: spacing.lg,
+    end: spacing.lg,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    maxWidth: sizes.sheet,
+    padding: spacing.xs,
+    paddingStart: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+    boxShadow: `0 6px 24px ${colors.shadow}`,
+  },
+  message: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+}));

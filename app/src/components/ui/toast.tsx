@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from './button';
+import { IconButton } from './icon-button';
+import { IconTile } from './icon-tile';
+import { TONE_ICONS } from './notice';
+import { Text } from './text';
+import { dismissToast, useToastStore } from './toast.store';
+import { useStyles } from './toast.styles';
+
+/** Shown below the header, where it covers neither the navigation, the composer nor a footer's buttons. */
+export function Toast(): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const toast = useToastStore((state) => state.toast);
+  if (!toast) return null;
+
+  const { message, tone, icon = TONE_ICONS[tone], action } = toast;
+  return (
+    <View style={[styles.container, { marginTop: insets.top }]}>
+      <View role="alert" style={styles.toast}>
+        <IconTile icon={icon} tone={tone} size={32} />
+        <Text variant="secondary" style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <Button
+            {...action}
+            variant="text"
+            size="compact"
+            onPress={() => {
+              dismissToast();
+              action.onPress();
+            }}
+          />
+        )}
+        <IconButton icon="close" color="textMuted" label={t('actions.dismiss')} onPress={dismissToast} />
+      </View>
+    </View>
+  );
+}
