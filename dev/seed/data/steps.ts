@@ -1,0 +1,23 @@
+import type { HandoverReason } from '@tafaddal/domain';
+import type { SampleStep } from '../sample-business';
+import type { TestUserId } from '../test-logins';
+
+type CustomerStep = Extract<SampleStep, { type: 'customer' }>;
+
+export const CLOSE_STEP: SampleStep = { type: 'close' };
+
+export function receiveMessage(text: string, content?: Omit<CustomerStep, 'type' | 'text'>): SampleStep {
+  return { type: 'customer', text, ...content };
+}
+
+export function sendFaqAnswer(faqEntryId: string): SampleStep {
+  return { type: 'answer', faqEntryId };
+}
+
+export function sendHoldingLine(reason: HandoverReason): SampleStep {
+  return { type: 'handover', reason };
+}
+
+export function sendReply(userId: TestUserId, text: string, linkTitle?: string): SampleStep {
+  return { type: 'employee', userId, text, linkTitle };
+}

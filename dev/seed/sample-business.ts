@@ -1,0 +1,48 @@
+import type {
+  ChannelKind,
+  HandoverReason,
+  MessageLocation,
+  OrderItem,
+  OrderStatus,
+  Project,
+  RolePreset,
+} from '@tafaddal/domain';
+import type { TestUserId } from './test-logins';
+
+/** One event of a conversation: a message, or an action of the staff. */
+export type SampleStep =
+  | { type: 'customer'; text: string; media?: 'photo' | 'voice'; location?: MessageLocation; linkTitle?: string }
+  | { type: 'answer'; faqEntryId: string }
+  | { type: 'handover'; reason: HandoverReason }
+  | { type: 'employee'; userId: TestUserId; text: string; linkTitle?: string }
+  | { type: 'close' };
+
+export interface SampleConversation {
+  /** Also the customer's id. */
+  id: string;
+  kind: ChannelKind;
+  name: string | null;
+  phone?: string;
+  /** The age of the last step. */
+  ageMin: number;
+  steps: SampleStep[];
+}
+
+export interface SampleOrder {
+  customerId: string;
+  ageMin: number;
+  status: OrderStatus;
+  items: OrderItem[];
+  notes?: string;
+}
+
+export interface SampleBusiness extends Pick<Project, 'name' | 'type' | 'timezone' | 'hours' | 'businessInfo'> {
+  /** The key is the entry's id. */
+  faq: Record<string, { question: string; answer: string }>;
+  employees: { userId: TestUserId; preset: RolePreset }[];
+  channels: { kind: ChannelKind; name: string; assistantEnabled: boolean }[];
+  conversations: SampleConversation[];
+  /** Customers who have no conversation. */
+  walkInCustomers: { id: string; name: string; phone: string }[];
+  conversationsPerDay: number;
+}

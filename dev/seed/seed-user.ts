@@ -1,0 +1,19 @@
+import type { User } from '@tafaddal/domain';
+import { USERS } from '@tafaddal/functions/src/infrastructure/firestore/collections';
+import { getDocumentRef } from '@tafaddal/functions/src/infrastructure/firestore/references';
+import type { Firestore } from 'firebase-admin/firestore';
+
+/** Writes the document that a first sign-in and the name form would produce. */
+export async function seedUser(
+  db: Firestore,
+  userId: string,
+  profile: Pick<User, 'email' | 'displayName' | 'locale'>,
+): Promise<void> {
+  await getDocumentRef(db, USERS, userId).create({
+    ...profile,
+    lastProjectId: null,
+    notificationSettings: { waitAlerts: true, waitAlertEmails: true },
+    deletionScheduledAt: null,
+    createdAt: new Date(),
+  });
+}
