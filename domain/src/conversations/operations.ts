@@ -20,6 +20,8 @@ export const conversationsOperations = {
     text: z.string().trim().max(LIMITS.messageTextLength),
     attachmentIds: z.array(idSchema).max(LIMITS.attachmentsPerMessage).optional(),
     template: templateUseSchema.optional(),
+    /** Set by the app's send queue: a stored message is left as it is, because only a person may retry a failed one. */
+    skipIfStored: z.boolean().optional(),
   }).withOutput<{ deliveryState: DeliveryState }>(),
   takeOverConversation: defineOperation('inbox', conversationShape),
   assignConversation: defineOperation('inbox', { ...conversationShape, assigneeId: idSchema }),

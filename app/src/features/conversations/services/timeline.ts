@@ -1,0 +1,73 @@
+import { getLocalDate, type Conversation, type HandoverReason, type Message, type WithId } from '@tafaddal/domain';
+import type { QueuedSend } from './send-queue';
+
+export interface TimelineEntry {
+  message: WithId<Message>;
+  /** Set while the message exists only in the send queue. */
+  send?: QueuedSend;
+  startsDay: boolean;
+  /** The reason for a handover that followed this message. */
+  handoverReason: HandoverReason | null;
+}
+
+interface TimelineSource {
+  conversation: Pick<Conversation, 'handoverReason' | 'waitingSince'>;
+  messages: WithId<Message>[];
+  sends: QueuedSend[];
+  userId: string;
+  timezone: string;
+}
+
+function toPendingMessage(send: QueuedSend, userId: string): WithId<Message> {
+  return {
+    id: send.messageId,
+    conversationId: send.conversationId,
+    sender: 'employee',
+    senderUserId: userId,
+    contentType: 'text',
+    text: send.text,
+    attachments: [],
+    location: null,
+    linkPreview: null,
+    reaction: null,
+    sentAt: new Date(send.queuedAtMs),
+    editedAt: null,
+    deliveryState: send.state === 'failed' ? 'failed' : 'queued',
+    failureCode: null,
+    externalId: null,
+    inboundSequence: null,
+    sourceFaqIds: [],
+    handoverReason: null,
+  };
+}
+
+// WhatsApp's timestamps have a resolution of one second, so the order of arrival breaks ties.
+function compareMessages(first: Message, second: Message): number {
+  return +first.sentAt - +second.sentAt || (first.inboundSequence ?? 0) - (second.inboundSequence ?? 0);
+}
+
+/** Returns the stored messages, oldest first, followed by the sends that are not stored yet. */
+export function buildTimeline({ conversation, messages, sends, userId, timezone }: TimelineSource): TimelineEntry[] {
+  const storedIds = new Set(messages.map((message) => message.id));
+  const items = [
+    ...[...messages].sort(compareMessages).map((message) => ({ message })),
+    ...sends
+      .filter((send) => !storedIds.has(send.messageId))
+      .map((send) => ({ send, message: toPendingMessage(send, userId) })),
+  ];
+  const dates = items.map(({ message }) => getLocalDate(message.sentAt, timezone));
+  const entries = items.map((item, index) => ({
+    ...item,
+    startsDay: dates[index] !== dates[index - 1],
+    handoverReason: item.message.handoverReason,
+  }));
+
+  // A handover without a holding line, as when the assistant is off, is recorded only on the conversation.
+  const { waitingSince, handoverReason } = conversation;
+  const lastReply = entries.findLast(({ message }) => message.sender !== 'customer' && storedIds.has(message.id));
+  if (waitingSince && lastReply?.handoverReason !== handoverReason) {
+    const precedingEntry = entries.findLast(({ message }) => message.sentAt <= waitingSince);
+    if (precedingEntry) precedingEntry.handoverReason = handoverReason;
+  }
+  return entries;
+}
