@@ -1,6 +1,46 @@
-import { normalizeText } from '../text/normalize';
+import { normalizeDigits, removeInvisibleCharacters } from '../text/normalize';
+import { extractContacts } from './grounding/contacts';
+import { extractCurrencyFacts } from './grounding/currency-facts';
+import type { Fact } from './grounding/fact';
+import { isArabicText } from './grounding/language';
+import { extractNumberFacts } from './grounding/number-facts';
+import { tokenize } from './grounding/tokenize';
+import { extractWeekdayFacts } from './grounding/weekday-facts';
+import { PLACEHOLDER } from './redaction/placeholder';
 
+const LIST_MARKER = /(?<=^[ *]{0,8})\(?(\d\d?) ?[.)–-](?!\d)|(?<= )\(?(\d\d?)[.)-](?= [^\d\s])|(\d)\uFE0F?\u20E3/gm;
+
+/** Removes list numbering. Only markers that count up from 1 qualify, so that a price before a full stop stays. */
+function removeListMarkers(text: string): string {
+  let previousNumber = 0;
+  return text.replace(LIST_MARKER, (marker) => {
+    const number = Number(marker.replace(/\D/g, ''));
+    if (number !== 1 && number !== previousNumber + 1) return marker;
+    previousNumber = number;
+    return ' ; ';
+  });
+}
+
+function analyzeText(text: string): { facts: Fact[]; prose: string } {
+  const plainText = normalizeDigits(removeInvisibleCharacters(text)).replace(/[^\S\n]+/g, ' ');
+  const { facts, remainingText } = extractContacts(removeListMarkers(plainText));
+  const tokens = tokenize(remainingText);
+  return {
+    facts: facts.concat(extractNumberFacts(tokens), extractCurrencyFacts(tokens), extractWeekdayFacts(tokens)),
+    prose: remainingText,
+  };
+}
+
+/**
+ * Whether `reply` is Arabic and `sourceTexts` support each of its numbers, prices, times, percentages, phone numbers,
+ * addresses, currencies and weekdays, in any notation. It does not check which item a supported value belongs to.
+ * Placeholders from `redactPersonalData` are ignored.
+ */
 export function isReplyGrounded(reply: string, sourceTexts: readonly string[]): boolean {
-  const sourceNumbers = new Set(normalizeText(sourceTexts.join(' ')).match(/\d+/g));
-  return /[ء-ي]/.test(reply) && (normalizeText(reply).match(/\d+/g) ?? []).every((value) => sourceNumbers.has(value));
+  const { facts, prose } = analyzeText(reply.replace(PLACEHOLDER, ' ; '));
+  if (!isArabicText(prose)) return false;
+  const sourceKeys = new Set(
+    sourceTexts.flatMap((text) => analyzeText(text).facts.flatMap((fact) => fact.providedKeys)),
+  );
+  return facts.every(({ acceptedKeys }) => acceptedKeys?.some((key) => sourceKeys.has(key)) ?? true);
 }

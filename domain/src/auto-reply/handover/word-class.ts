@@ -1,0 +1,52 @@
+import type { TermList } from '../lexicon/lexicon';
+
+export type WordClass =
+  /** A person whom a customer names only to reach them: an employee, the manager. */
+  | 'staff'
+  /** A team whose name is also an ordinary noun: support, reception. */
+  | 'department'
+  /** A person whom a customer may also book or ask about: the doctor, the driver. */
+  | 'professional'
+  | 'human'
+  | 'someone'
+  | 'bot'
+  | 'real'
+  | 'useless'
+  | 'want'
+  /** A modal or a question word that introduces a request: can, how, let. */
+  | 'can'
+  | 'exists'
+  /** The customer talks: "I speak", "speaking". */
+  | 'talk'
+  /** The other party talks: "replies", "calls me". */
+  | 'respond'
+  /** A transfer whose object may be money. */
+  | 'transfer'
+  | 'transferMe'
+  | 'fetch'
+  | 'callMe'
+  | 'not'
+  /** A negation that is complete without a verb: "no need", "without". */
+  | 'refuse'
+  | 'stop'
+  /** Marks the next verb as a report or a plan: "I was", "I will". */
+  | 'narration'
+  /** "And get back to you": the customer will consult a person on their own side. */
+  | 'getBack'
+  | 'when'
+  | 'with'
+  | 'from'
+  | 'or'
+  | 'my'
+  | 'mine'
+  /** Starts a new clause. */
+  | 'boundary'
+  /** Has no effect on the request: articles, pronouns, courtesies. */
+  | 'filler'
+  /** An unlisted Arabic word with the form of a third-person verb. */
+  | 'action'
+  /** An unlisted word in Latin script. */
+  | 'latin'
+  | 'other';
+
+export type Vocabulary = [WordClass, TermList][];
