@@ -16,6 +16,7 @@ export * from './auto-reply/reply-grounding';
 export * from './channels/channel';
 export * from './channels/operations';
 export * from './consent/ai-request';
+export * from './consent/assistant-authorization';
 export * from './consent/consent';
 export * from './consent/operations';
 export * from './conversations/conversation';
