@@ -1,5 +1,7 @@
 import { defineTask } from '../../infrastructure/tasks/task';
 
-export const GENERATE_ASSISTANT_REPLY = defineTask<{ conversationId: string; inboundSequence: number }>(
-  'generateAssistantReply',
-);
+export const GENERATE_ASSISTANT_REPLY = defineTask<{
+  conversationId: string;
+  channelId: string;
+  inboundSequence: number;
+}>('generateAssistantReply');
