@@ -1,0 +1,60 @@
+import {
+  addLocalDays,
+  type AppointmentStatus,
+  getLocalDate,
+  getLocalInstant,
+  type HoursRange,
+  type LocalDate,
+  MINUTE_MS,
+  parseTimeOfDay,
+} from '@tafaddal/domain';
+import { APPOINTMENTS, STAFF } from '@tafaddal/functions/src/infrastructure/firestore/collections';
+import { getDocumentRef } from '@tafaddal/functions/src/infrastructure/firestore/references';
+import { CLINIC_DENTISTS, CLINIC_SERVICES } from './data/clinic';
+import type { SeedContext } from './seed-context';
+import { listCustomerFields } from './seed-customers';
+
+const DAYS_AROUND_TODAY = 8;
+const GAPS_MIN = [0, 15, 30, 60, 90, 150];
+const PAST_STATUSES: AppointmentStatus[] = [...Array(10).fill('done'), 'no_show', 'cancelled'];
+
+function seedShift(context: SeedContext, staffId: string, date: LocalDate, shift: HoursRange): void {
+  const { business, project, batch, random, now } = context;
+  let startMinute = parseTimeOfDay(shift.open);
+  while (true) {
+    startMinute += random.pickItem(GAPS_MIN);
+    const { service, durationMin } = random.pickItem(CLINIC_SERVICES);
+    if (startMinute + durationMin > parseTimeOfDay(shift.close)) return;
+    const start = getLocalInstant(date, project.timezone, startMinute);
+    const hasEnded = start.getTime() + durationMin * MINUTE_MS < now.getTime();
+    batch.create(getDocumentRef(project.ref, APPOINTMENTS), {
+      ...random.pickItem(listCustomerFields(business)),
+      projectId: project.id,
+      staffId,
+      service,
+      start,
+      durationMin,
+      status: hasEnded ? random.pickItem(PAST_STATUSES) : 'booked',
+    });
+    startMinute += durationMin;
+  }
+}
+
+export function seedAppointments(context: SeedContext): void {
+  const { project, batch, now } = context;
+  batch.update(getDocumentRef(project.ref, STAFF, project.ownerId), { bookable: false });
+  for (const { staffId, displayName } of CLINIC_DENTISTS) {
+    batch.create(getDocumentRef(project.ref, STAFF, staffId), {
+      displayName,
+      hasAccount: false,
+      active: true,
+      assignable: false,
+      bookable: true,
+    });
+    for (let dayOffset = -DAYS_AROUND_TODAY; dayOffset <= DAYS_AROUND_TODAY; dayOffset++) {
+      const date = addLocalDays(getLocalDate(now, project.timezone), dayOffset);
+      const shifts = project.hours.filter(({ day }) => day === new Date(date).getUTCDay());
+      for (const shift of shifts) seedShift(context, staffId, date, shift);
+    }
+  }
+}

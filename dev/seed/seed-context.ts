@@ -1,0 +1,57 @@
+import {
+  DAY_MS,
+  HOUR_MS,
+  type OperationInput,
+  type OperationName,
+  type OperationOutput,
+  type Project,
+} from '@tafaddal/domain';
+import { createDependencies } from '@tafaddal/functions/src/create-dependencies';
+import { HANDLERS } from '@tafaddal/functions/src/handlers';
+import type { Dependencies } from '@tafaddal/functions/src/infrastructure/dependencies';
+import type { Stored } from '@tafaddal/functions/src/infrastructure/firestore/read';
+import { runOperation } from '@tafaddal/functions/src/infrastructure/operations/run-operation';
+import type { Settings } from '@tafaddal/functions/src/infrastructure/settings';
+import type { WriteBatch } from 'firebase-admin/firestore';
+import type { FakeGraphApi } from '../fakes/graph/graph-api';
+import type { Stack } from '../launcher/stack';
+import type { SeededRandom } from './random';
+import type { SampleBusiness } from './sample-business';
+import type { TestUserId } from './test-logins';
+
+export const HISTORY_DAYS = 180;
+
+export interface SeedServer extends Dependencies {
+  graphApi: FakeGraphApi;
+  callOperation<Name extends OperationName>(
+    userId: TestUserId,
+    name: Name,
+    input: OperationInput<Name>,
+  ): Promise<OperationOutput<Name>>;
+}
+
+export interface SeedContext extends SeedServer {
+  business: SampleBusiness;
+  project: Stored<Project>;
+  batch: WriteBatch;
+  random: SeededRandom;
+  now: Date;
+}
+
+/** Runs the real operations in this process. Its clock starts `HISTORY_DAYS` ago and advances an hour per call. */
+export function createSeedServer({ db, auth, fakes }: Stack, settings: Settings): SeedServer {
+  let time = Date.now() - HISTORY_DAYS * DAY_MS;
+  const dependencies: Dependencies = {
+    ...createDependencies(settings, { db, auth, clock: { now: () => new Date(time) } }),
+    mailer: { send: async () => {} },
+  };
+  return {
+    ...dependencies,
+    graphApi: fakes.graphApi,
+    async callOperation(userId, name, data) {
+      time += HOUR_MS;
+      const output = await runOperation(dependencies, HANDLERS.operations, { name, data, userId, clientIp: 'seed' });
+      return output as OperationOutput<typeof name>;
+    },
+  };
+}

@@ -1,0 +1,41 @@
+import type { Settings } from '@tafaddal/functions/src/infrastructure/settings';
+import type { Stack } from '../launcher/stack';
+import { CLINIC } from './data/clinic';
+import { SHOP } from './data/shop';
+import { SeededRandom } from './random';
+import type { SampleBusiness } from './sample-business';
+import { seedAnalytics } from './seed-analytics';
+import { seedAppointments } from './seed-appointments';
+import { createSeedServer, type SeedServer } from './seed-context';
+import { seedConversation } from './seed-conversation';
+import { seedCustomers } from './seed-customers';
+import { seedOrders } from './seed-orders';
+import { seedProject } from './seed-project';
+import { seedUser } from './seed-user';
+import { TEST_LOGINS } from './test-logins';
+
+async function seedBusiness(server: SeedServer, business: SampleBusiness): Promise<void> {
+  const project = await seedProject(server, business);
+  const context = {
+    ...server,
+    business,
+    project,
+    batch: server.db.batch(),
+    random: new SeededRandom(),
+    now: new Date(),
+  };
+  seedCustomers(context);
+  for (const conversation of business.conversations) seedConversation(context, conversation);
+  if (business.type === 'shop') seedOrders(context);
+  else seedAppointments(context);
+  seedAnalytics(context);
+  await context.batch.commit();
+}
+
+export async function seedDatabase(stack: Stack, settings: Settings): Promise<void> {
+  for (const [userId, { email, displayName }] of Object.entries(TEST_LOGINS)) {
+    await seedUser(stack.db, userId, { email, displayName, locale: 'ar' });
+  }
+  // The project that a user joined last opens first.
+  for (const business of [CLINIC, SHOP]) await seedBusiness(createSeedServer(stack, settings), business);
+}
