@@ -19,6 +19,8 @@ export interface User {
   locale: Locale;
   lastProjectId: string | null;
   notificationSettings: NotificationSettings;
+  /** Set by each invitation to this address, so that a signed-in app refetches its invitations without polling. */
+  lastInvitedAt?: Date;
   deletionScheduledAt: Date | null;
   createdAt: Date;
 }

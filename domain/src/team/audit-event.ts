@@ -6,6 +6,10 @@ export type AuditEventType =
   | 'invitation_updated'
   | 'invitation_resent'
   | 'invitation_revoked'
+  /** Its inviter, who is `actorUserId`, could no longer issue it. */
+  | 'invitation_voided'
+  /** It had expired, and a new invitation needed its slot in `limits.members`. */
+  | 'invitation_evicted'
   | 'invitation_accepted'
   | 'invitation_declined'
   | 'member_updated'

@@ -42,3 +42,16 @@ export interface Staff {
   assignable: boolean;
   bookable: boolean;
 }
+
+/** Returns only the `Grant` fields of `source`. */
+export function getGrant(source: Grant): Grant {
+  return { permissions: source.permissions, inboxScope: source.inboxScope };
+}
+
+export function getFullGrant(): Grant {
+  return { permissions: [...PERMISSIONS], inboxScope: 'all' };
+}
+
+export function isInvitationExpired({ expiresAt }: Pick<Member, 'expiresAt'>, now: Date): boolean {
+  return expiresAt !== null && expiresAt <= now;
+}

@@ -32,7 +32,7 @@ export const teamOperations = {
   declineInvitation: defineOperation('user', { projectId: idSchema }),
   updateMember: defineOperation('team', { memberId: idSchema, ...grantShape }),
   removeMember: defineOperation('owner', { memberId: idSchema }),
-  /** A member may ask about themselves; asking about another member needs `team`. */
+  /** A member may ask about themselves; asking about another member needs the right to manage them. */
   getMemberImpact: defineOperation('member', { memberId: idSchema }).withOutput<MemberImpact>(),
   requestOwnershipCode: defineOperation('owner', {}),
   transferOwnership: defineOperation('owner', { memberId: idSchema, code: codeSchema }),
@@ -43,6 +43,7 @@ export const teamErrors = {
   cannot_invite_self: 'invalid-argument',
   already_member: 'failed-precondition',
   member_limit_reached: 'resource-exhausted',
+  invitation_limit_reached: 'resource-exhausted',
   grant_not_allowed: 'permission-denied',
   member_not_manageable: 'permission-denied',
   owner_protected: 'failed-precondition',

@@ -1,3 +1,31 @@
 import type { Feature } from '../../infrastructure/feature';
+import { acceptInvitation } from './accept-invitation';
+import { copyDisplayName } from './copy-display-name';
+import { declineInvitation } from './decline-invitation';
+import { getMemberImpact } from './get-member-impact';
+import { inviteMember } from './invite-member';
+import { leaveProject } from './leave-project';
+import { listInvitations } from './list-invitations';
+import { releaseConversations } from './release-conversations';
+import { removeMember } from './remove-member';
+import { revokeInvitation } from './revoke-invitation';
+import { requestOwnershipCode, transferOwnership } from './transfer-ownership';
+import { updateMember } from './update-member';
 
-export const teamFeature: Feature = {};
+export const teamFeature: Feature = {
+  operations: [
+    inviteMember,
+    revokeInvitation,
+    listInvitations,
+    acceptInvitation,
+    declineInvitation,
+    updateMember,
+    removeMember,
+    getMemberImpact,
+    requestOwnershipCode,
+    transferOwnership,
+    leaveProject,
+  ],
+  tasks: [releaseConversations],
+  updateTriggers: [copyDisplayName],
+};

@@ -1,0 +1,24 @@
+import { displayNameSchema } from '@tafaddal/domain';
+import type { UpdateTrigger } from '../../infrastructure/feature';
+import { getParentProjectRef, MEMBERS, STAFF, USERS } from '../../infrastructure/firestore/collections';
+import { processDocuments } from '../../infrastructure/firestore/process-documents';
+import { readDocuments } from '../../infrastructure/firestore/read';
+import { getCollectionGroup, getDocumentRef } from '../../infrastructure/firestore/references';
+
+/** Copies a changed `displayName` to the directory of each project in which the user is an active member. */
+export const copyDisplayName: UpdateTrigger = {
+  name: 'copyDisplayName',
+  document: 'users/{userId}',
+  async run({ db }, { id: userId, before, after }) {
+    if (before.displayName === after.displayName) return;
+    await processDocuments(getCollectionGroup(db, MEMBERS).where('userId', '==', userId), ({ ref: memberRef }) =>
+      db.runTransaction(async (transaction) => {
+        // Triggers are unordered, so the name comes from the current document and not from `after`.
+        const [user, member] = await readDocuments([getDocumentRef(db, USERS, userId), memberRef], transaction);
+        const { data: displayName } = displayNameSchema.safeParse(user?.displayName);
+        if (!member || !displayName) return;
+        transaction.update(getDocumentRef(getParentProjectRef(memberRef), STAFF, userId), { displayName });
+      }),
+    );
+  },
+};

@@ -1,0 +1,31 @@
+import { LIMITS } from '@tafaddal/domain';
+import { APPOINTMENTS, CHANNELS } from '../../infrastructure/firestore/collections';
+import { countDocuments, readQuery } from '../../infrastructure/firestore/read';
+import { getCollection } from '../../infrastructure/firestore/references';
+import { defineProcedure } from '../../infrastructure/operations/define-operation';
+import { assertCanManageMember } from './delegation';
+import { requireActiveMember } from './membership';
+import { getAssignedConversationsQuery } from './release-conversations';
+
+export const getMemberImpact = defineProcedure('getMemberImpact', async (context) => {
+  const { input, project, caller, now } = context;
+  const { memberId } = input;
+  if (memberId !== caller.userId) assertCanManageMember(caller, await requireActiveMember(context, memberId));
+
+  const futureAppointments = getCollection(project.ref, APPOINTMENTS)
+    .where('staffId', '==', memberId)
+    .where('status', '==', 'booked')
+    .where('start', '>', now);
+  const connectedChannels = getCollection(project.ref, CHANNELS)
+    .where('connectedBy', '==', memberId)
+    .where('connected', '==', true)
+    .limit(LIMITS.channelCount);
+  const [conversationCount, appointmentCount, channels] = await Promise.all([
+    countDocuments(getAssignedConversationsQuery(project.ref, memberId)),
+    countDocuments(futureAppointments),
+    readQuery(connectedChannels),
+  ]);
+  // Web chat has no secrets.
+  const channelNames = channels.filter(({ kind }) => kind !== 'webchat').map(({ name }) => name);
+  return { conversationCount, appointmentCount, channelNames };
+});

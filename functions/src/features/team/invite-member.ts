@@ -1,0 +1,115 @@
+import {
+  DAY_MS,
+  getGrant,
+  INVITATION_LIFETIME_DAYS,
+  LIMITS,
+  OperationError,
+  type Grant,
+  type Member,
+  type ParsedOperationInput,
+} from '@tafaddal/domain';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import type { Firestore } from 'firebase-admin/firestore';
+import { MEMBERS, USERS } from '../../infrastructure/firestore/collections';
+import { countDocuments, readQuery, type Stored } from '../../infrastructure/firestore/read';
+import { getCollection } from '../../infrastructure/firestore/references';
+import { requireUser } from '../../infrastructure/operations/authorize';
+import type { MemberTransaction } from '../../infrastructure/operations/context';
+import { defineProcedure } from '../../infrastructure/operations/define-operation';
+import { checkRateLimit } from '../../infrastructure/rate-limit';
+import { appendAuditEvent } from './append-audit-event';
+import { assertCanGrant, assertCanManageMember } from './delegation';
+import { composeInvitationMail } from './invitation-mail';
+import { deleteInvitation, getInvitationRef } from './invitations';
+
+type InviteContext = MemberTransaction & { db: Firestore; input: ParsedOperationInput<'inviteMember'> };
+
+/** Returns the invitation that this call re-sends, if there is one. */
+async function readPreviousInvitation({ input, project, caller, transaction }: InviteContext): Promise<Member | null> {
+  if (input.email === caller.invitedEmail) {
+    throw new OperationError('cannot_invite_self', `email=${input.email} belongs to the caller`);
+  }
+  const matches = getCollection(project.ref, MEMBERS).where('invitedEmail', '==', input.email).limit(1);
+  const [member] = await readQuery(matches, transaction);
+  if (!member) return null;
+  if (member.status === 'active') {
+    throw new OperationError('already_member', `email=${input.email} belongs to memberId=${member.id}`);
+  }
+  assertCanManageMember(caller, member);
+  return member;
+}
+
+/** Returns the expired invitations to delete so that one more document fits `limits.members`. */
+async function readEvictedInvitations({ project, transaction, now }: InviteContext): Promise<Stored<Member>[]> {
+  const members = getCollection(project.ref, MEMBERS);
+  const excessCount = (await countDocuments(members, transaction)) + 1 - project.limits.members;
+  if (excessCount <= 0) return [];
+  const expiredInvitations = await readQuery(members.where('expiresAt', '<=', now).limit(excessCount), transaction);
+  if (expiredInvitations.length < excessCount) {
+    throw new OperationError(
+      'member_limit_reached',
+      `projectId=${project.id} reached limits.members=${project.limits.members}`,
+    );
+  }
+  return expiredInvitations;
+}
+
+async function saveInvitation(context: InviteContext): Promise<string> {
+  const { db, input, project, caller, transaction, now } = context;
+  const previous = await readPreviousInvitation(context);
+  const grant: Grant = {
+    permissions: input.permissions,
+    inboxScope: input.inboxScope ?? previous?.inboxScope ?? 'all',
+  };
+  assertCanGrant(caller, grant);
+  const evictedInvitations = previous ? [] : await readEvictedInvitations(context);
+  const [invitee] = await readQuery(getCollection(db, USERS).where('email', '==', input.email).limit(1), transaction);
+  const countEmail = await checkRateLimit(context, {
+    name: 'invitationEmailsPerDay',
+    subject: caller.userId,
+    limit: LIMITS.invitationEmailsPerDay,
+    windowMs: DAY_MS,
+    reason: 'invitation_limit_reached',
+  });
+
+  const actorUserId = caller.userId;
+  const ref = getInvitationRef(project.ref, input.email);
+  countEmail();
+  for (const evicted of evictedInvitations)
+    deleteInvitation(context, evicted, { type: 'invitation_evicted', actorUserId });
+  transaction.set(ref, {
+    ...grant,
+    projectId: project.id,
+    userId: null,
+    role: 'employee',
+    status: 'invited',
+    invitedEmail: input.email,
+    invitedBy: actorUserId,
+    expiresAt: addMilliseconds(now, INVITATION_LIFETIME_DAYS * DAY_MS),
+    aiConsentAt: null,
+    aiDisclosureId: null,
+    createdAt: previous?.createdAt ?? now,
+  });
+  if (invitee) transaction.update(invitee.ref, { lastInvitedAt: now });
+  appendAuditEvent(context, {
+    type: previous ? 'invitation_resent' : 'member_invited',
+    actorUserId,
+    subjectLabel: input.email,
+    before: previous && getGrant(previous),
+    after: grant,
+  });
+  return ref.id;
+}
+
+export const inviteMember = defineProcedure('inviteMember', async (context) => {
+  const { db, input, project, caller, mailer, settings } = context;
+  const inviter = await requireUser(db, caller.userId);
+  const memberId = await context.runMutation(saveInvitation);
+  const mail = composeInvitationMail({ to: input.email, inviter, projectName: project.name, appUrl: settings.APP_URL });
+  // The mailer logs its failure; the invitation stays, ready to re-send.
+  const emailSent = await mailer.send(mail).then(
+    () => true,
+    () => false,
+  );
+  return { memberId, emailSent };
+});

@@ -1,0 +1,35 @@
+import { getGrant, type InvitationSummary, type Member } from '@tafaddal/domain';
+import { MEMBERS, STAFF } from '../../infrastructure/firestore/collections';
+import { readDocument, readQuery, type Stored } from '../../infrastructure/firestore/read';
+import { getCollectionGroup, getDocumentRef } from '../../infrastructure/firestore/references';
+import { defineProcedure } from '../../infrastructure/operations/define-operation';
+import { readInvitationOffer } from './invitations';
+
+const MAX_INVITATION_COUNT = 50;
+
+async function readInvitationSummary(invitation: Stored<Member>): Promise<InvitationSummary | null> {
+  const offer = await readInvitationOffer(invitation);
+  if (!offer || !invitation.expiresAt) return null;
+  const { project, inviter } = offer;
+  const inviterStaff = await readDocument(getDocumentRef(project.ref, STAFF, inviter.id));
+  return {
+    ...getGrant(invitation),
+    projectId: project.id,
+    projectName: project.name,
+    projectType: project.type,
+    inviterName: inviterStaff?.displayName || inviter.invitedEmail,
+    expiresAt: invitation.expiresAt.toISOString(),
+  };
+}
+
+export const listInvitations = defineProcedure('listInvitations', async ({ db, user, now }) => {
+  const invitations = await readQuery(
+    getCollectionGroup(db, MEMBERS)
+      .where('invitedEmail', '==', user.email)
+      .where('expiresAt', '>', now)
+      .orderBy('expiresAt', 'desc')
+      .limit(MAX_INVITATION_COUNT),
+  );
+  const summaries = await Promise.all(invitations.map(readInvitationSummary));
+  return { invitations: summaries.filter((summary) => summary !== null) };
+});

@@ -1,0 +1,71 @@
+import { getGrant, hasAccess, OperationError, type Grant, type Member } from '@tafaddal/domain';
+import { MEMBERS, STAFF } from '../../infrastructure/firestore/collections';
+import { readDocument, type Stored } from '../../infrastructure/firestore/read';
+import { getDocumentRef } from '../../infrastructure/firestore/references';
+import type { MemberRead, ProjectTransaction } from '../../infrastructure/operations/context';
+import { enqueueTask } from '../../infrastructure/tasks/task';
+import { appendAuditEvent } from './append-audit-event';
+import { assertIsNotOwner } from './delegation';
+import { deleteInvitation, readVoidedInvitations } from './invitations';
+import { RELEASE_CONVERSATIONS } from './tasks';
+
+/** Null ends the membership. */
+type NextAccess = (Grant & Pick<Member, 'role'>) | null;
+
+export async function requireActiveMember(
+  { project, transaction }: MemberRead,
+  memberId: string,
+): Promise<Stored<Member>> {
+  const member = await readDocument(getDocumentRef(project.ref, MEMBERS, memberId), transaction);
+  if (member?.status !== 'active')
+    throw new OperationError('not_found', `memberId=${memberId} is not an active member`);
+  return member;
+}
+
+/**
+ * Every change to an active member's access goes through here, so that the directory, their invitations and their
+ * conversations always follow. Returns the function that writes it, to be called after the transaction's last read.
+ */
+export async function prepareAccessChange(
+  context: ProjectTransaction,
+  member: Stored<Member>,
+  nextAccess: NextAccess,
+): Promise<() => void> {
+  const { transaction, project } = context;
+  const nextMember = nextAccess && { ...member, ...nextAccess };
+  const assignable = nextMember !== null && hasAccess(nextMember, 'inbox');
+  const staffRef = getDocumentRef(project.ref, STAFF, member.id);
+  const voidedInvitations = await readVoidedInvitations(context, member.id, nextMember);
+
+  return () => {
+    if (nextAccess) {
+      transaction.update(member.ref, nextAccess);
+      transaction.update(staffRef, { assignable });
+    } else {
+      transaction.delete(member.ref);
+      // The entry stays, so that past messages and reports keep the name.
+      transaction.update(staffRef, { active: false, assignable, bookable: false });
+    }
+    for (const invitation of voidedInvitations) {
+      deleteInvitation(context, invitation, { type: 'invitation_voided', actorUserId: member.id });
+    }
+    if (hasAccess(member, 'inbox') && !assignable) enqueueTask(context, RELEASE_CONVERSATIONS, { userId: member.id });
+  };
+}
+
+/** Reads and then writes, so it must follow the transaction's other reads and precede its other writes. */
+export async function endMembership(
+  context: ProjectTransaction,
+  member: Stored<Member>,
+  actorUserId: string,
+): Promise<void> {
+  assertIsNotOwner(member);
+  const writeAccessChange = await prepareAccessChange(context, member, null);
+  writeAccessChange();
+  appendAuditEvent(context, {
+    type: actorUserId === member.id ? 'member_left' : 'member_removed',
+    actorUserId,
+    subjectUserId: member.id,
+    before: getGrant(member),
+  });
+}

@@ -1,0 +1,30 @@
+import { hasAccess, type Conversation, type Project } from '@tafaddal/domain';
+import type { Query } from 'firebase-admin/firestore';
+import { CONVERSATIONS, MEMBERS } from '../../infrastructure/firestore/collections';
+import { processDocuments } from '../../infrastructure/firestore/process-documents';
+import { readDocument } from '../../infrastructure/firestore/read';
+import { getCollection, getDocumentRef, type DocumentRef } from '../../infrastructure/firestore/references';
+import { defineTaskHandler } from '../../infrastructure/tasks/task-handler';
+import { applyConversationEvent } from '../conversations/apply-conversation-event';
+import { runConversationTransaction } from '../conversations/run-conversation-transaction';
+import { RELEASE_CONVERSATIONS } from './tasks';
+
+export function getAssignedConversationsQuery(
+  projectRef: DocumentRef<Project>,
+  userId: string,
+): Query<Conversation, Conversation> {
+  return getCollection(projectRef, CONVERSATIONS).where('assigneeId', '==', userId).where('status', '==', 'assigned');
+}
+
+export const releaseConversations = defineTaskHandler(RELEASE_CONVERSATIONS, (taskContext) => {
+  const { projectRef, payload } = taskContext;
+  const memberRef = getDocumentRef(projectRef, MEMBERS, payload.userId);
+  return processDocuments(getAssignedConversationsQuery(projectRef, payload.userId), ({ ref }) =>
+    runConversationTransaction(taskContext, ref, async (context, conversation) => {
+      // The conversation may have been reassigned, or `inbox` granted again, since the task was enqueued.
+      const member = await readDocument(memberRef, context.transaction);
+      if (conversation.assigneeId !== payload.userId || (member && hasAccess(member, 'inbox'))) return;
+      applyConversationEvent(context, conversation, { type: 'handover', reason: 'assignee_unavailable' });
+    }),
+  );
+});

@@ -1,0 +1,7 @@
+import { defineMutation } from '../../infrastructure/operations/define-operation';
+import { endMembership, requireActiveMember } from './membership';
+
+export const removeMember = defineMutation('removeMember', async (context) => {
+  const member = await requireActiveMember(context, context.input.memberId);
+  await endMembership(context, member, context.caller.userId);
+});

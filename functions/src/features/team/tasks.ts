@@ -1,0 +1,3 @@
+import { defineTask } from '../../infrastructure/tasks/task';
+
+export const RELEASE_CONVERSATIONS = defineTask<{ userId: string }>('releaseConversations');

@@ -1,0 +1,31 @@
+import { getGrant, type Grant } from '@tafaddal/domain';
+import { isDeepStrictEqual } from 'node:util';
+import { MEMBERS } from '../../infrastructure/firestore/collections';
+import { requireDocument } from '../../infrastructure/firestore/read';
+import { getDocumentRef } from '../../infrastructure/firestore/references';
+import { defineMutation } from '../../infrastructure/operations/define-operation';
+import { appendAuditEvent } from './append-audit-event';
+import { assertCanGrant, assertCanManageMember, assertIsNotOwner } from './delegation';
+import { prepareAccessChange } from './membership';
+
+export const updateMember = defineMutation('updateMember', async (context) => {
+  const { input, project, caller, transaction } = context;
+  const member = await requireDocument(getDocumentRef(project.ref, MEMBERS, input.memberId), transaction);
+  // An omitted inboxScope keeps its value, so that it never widens by omission.
+  const grant: Grant = { permissions: input.permissions, inboxScope: input.inboxScope ?? member.inboxScope };
+  assertIsNotOwner(member);
+  assertCanManageMember(caller, member);
+  assertCanGrant(caller, grant);
+
+  const change = { actorUserId: caller.userId, before: getGrant(member), after: grant };
+  if (isDeepStrictEqual(change.before, change.after)) return;
+  if (member.status === 'invited') {
+    // The editor becomes the inviter, since the invitation is valid only while its inviter could issue it.
+    transaction.update(member.ref, { ...grant, invitedBy: caller.userId });
+    appendAuditEvent(context, { ...change, type: 'invitation_updated', subjectLabel: member.invitedEmail });
+    return;
+  }
+  const writeAccessChange = await prepareAccessChange(context, member, { ...grant, role: 'employee' });
+  writeAccessChange();
+  appendAuditEvent(context, { ...change, type: 'member_updated', subjectUserId: member.id });
+});
