@@ -51,6 +51,12 @@ export interface MessageLocation {
   label: string | null;
 }
 
+export interface TemplateUse {
+  name: string;
+  language: string;
+  parameters: string[];
+}
+
 export interface Message {
   conversationId: string;
   sender: MessageSender;
@@ -66,7 +72,12 @@ export interface Message {
   editedAt: Date | null;
   deliveryState: DeliveryState;
   failureCode: DeliveryFailureCode | null;
+  /** The provider's id. For a message that is sent in parts it is that of the last part, and null until then. */
   externalId: string | null;
+  /** The provider's id of each part that it has accepted. */
+  externalIds?: string[];
+  /** The WhatsApp template of which `text` is the rendering. */
+  template?: TemplateUse;
   /** A customer message's index in order of arrival, starting at 1. */
   inboundSequence: number | null;
   sourceFaqIds: string[];

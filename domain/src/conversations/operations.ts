@@ -9,7 +9,6 @@ const templateUseSchema = z.object({
   language: z.string().regex(/^[\w-]{2,15}$/),
   parameters: z.array(createLineSchema(1, 500)).max(20).default([]),
 });
-export type TemplateUse = z.infer<typeof templateUseSchema>;
 
 const conversationShape = { conversationId: idSchema };
 

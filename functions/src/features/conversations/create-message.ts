@@ -1,0 +1,39 @@
+import type { Conversation, Message } from '@tafaddal/domain';
+
+const PREVIEW_LENGTH = 120;
+
+type LastMessageFields = Pick<
+  Conversation,
+  'lastMessageId' | 'lastMessageAt' | 'lastPreview' | 'lastContentType' | 'lastSender' | 'lastSenderUserId'
+>;
+
+export function createMessage(
+  fields: Pick<Message, 'conversationId' | 'sender' | 'text' | 'sentAt' | 'deliveryState'> & Partial<Message>,
+): Message {
+  return {
+    senderUserId: null,
+    contentType: 'text',
+    attachments: [],
+    location: null,
+    linkPreview: null,
+    reaction: null,
+    editedAt: null,
+    failureCode: null,
+    externalId: null,
+    inboundSequence: null,
+    sourceFaqIds: [],
+    handoverReason: null,
+    ...fields,
+  };
+}
+
+export function getLastMessageFields(messageId: string, message: Message): LastMessageFields {
+  return {
+    lastMessageId: messageId,
+    lastMessageAt: message.sentAt,
+    lastPreview: [...message.text.replace(/\s+/g, ' ').trim()].slice(0, PREVIEW_LENGTH).join(''),
+    lastContentType: message.contentType,
+    lastSender: message.sender,
+    lastSenderUserId: message.senderUserId,
+  };
+}

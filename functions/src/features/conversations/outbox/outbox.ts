@@ -1,0 +1,28 @@
+import type { AssistantAuthorization, Conversation } from '@tafaddal/domain';
+import type { InboundEvent } from '../../../infrastructure/channels/inbound-event';
+import { getParentProjectRef } from '../../../infrastructure/firestore/collections';
+import { defineCollection, getDocumentRef, type DocumentRef } from '../../../infrastructure/firestore/references';
+
+export interface OutboxEntry {
+  messageId: string;
+  /** Null for an employee's message. */
+  authorization: AssistantAuthorization | null;
+}
+
+/** The undelivered messages of one conversation, oldest first. The document is deleted when none is left. */
+export interface Outbox {
+  channelId: string;
+  entries: OutboxEntry[];
+  /** The attempts started for the first entry. */
+  attemptCount?: number;
+  /** Held by the worker that is sending the first entry. */
+  lease?: { id: string; expiresAt: Date };
+  /** Echoes and receipts that arrived under the lease. They may concern the message in flight, whose id is unknown. */
+  deferredEvents?: InboundEvent[];
+}
+
+export const OUTBOXES = defineCollection<Outbox>('outboxes');
+
+export function getOutboxRef(conversationRef: DocumentRef<Conversation>): DocumentRef<Outbox> {
+  return getDocumentRef(getParentProjectRef(conversationRef), OUTBOXES, conversationRef.id);
+}

@@ -1,0 +1,55 @@
+import {
+  createAssistantAuthorization,
+  type Conversation,
+  type ConversationEvent,
+  type Message,
+} from '@tafaddal/domain';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { max } from 'date-fns/max';
+import { FieldValue } from 'firebase-admin/firestore';
+import { MESSAGES } from '../../../infrastructure/firestore/collections';
+import type { Stored } from '../../../infrastructure/firestore/read';
+import { getDocumentRef } from '../../../infrastructure/firestore/references';
+import type { ProjectTransaction } from '../../../infrastructure/operations/context';
+import { applyConversationEvent } from '../apply-conversation-event';
+import { createMessage, getLastMessageFields } from '../create-message';
+import { getOutboxRef, type OutboxEntry } from './outbox';
+
+type OptionalField = 'senderUserId' | 'contentType' | 'attachments' | 'template' | 'sourceFaqIds' | 'handoverReason';
+
+export interface OutgoingMessage extends Partial<Pick<Message, OptionalField | 'externalIds'>> {
+  messageId: string;
+  sender: 'assistant' | 'employee';
+  text: string;
+}
+
+/**
+ * Stores the message as `queued`, applies `event`, and returns the updated conversation. It reads nothing. Call
+ * `deliverMessages` after the commit; if the instance dies first, `recoverStalledConversations` does.
+ */
+export function queueOutgoingMessage(
+  context: ProjectTransaction,
+  conversation: Stored<Conversation>,
+  { messageId, ...fields }: OutgoingMessage,
+  event: ConversationEvent,
+  otherChanges: Partial<Conversation> = {},
+): Stored<Conversation> {
+  const { transaction, project, now } = context;
+  // A provider's clock may be ahead of ours, and a reply must sort after the message that it answers.
+  const sentAt = max([now, addMilliseconds(conversation.lastMessageAt, 1)]);
+  const message = createMessage({ ...fields, conversationId: conversation.id, sentAt, deliveryState: 'queued' });
+  transaction.set(getDocumentRef(conversation.ref, MESSAGES, messageId), message);
+
+  const changes = { ...otherChanges, ...getLastMessageFields(messageId, message) };
+  const updatedConversation = applyConversationEvent(context, conversation, event, changes);
+  const entry: OutboxEntry = {
+    messageId,
+    authorization: fields.sender === 'assistant' ? createAssistantAuthorization(project, updatedConversation) : null,
+  };
+  transaction.set(
+    getOutboxRef(conversation.ref),
+    { channelId: conversation.channelId, entries: FieldValue.arrayUnion(entry) },
+    { merge: true },
+  );
+  return updatedConversation;
+}

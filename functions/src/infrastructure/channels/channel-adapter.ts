@@ -1,0 +1,57 @@
+import type { ChannelKind, Conversation, MessageTemplate, TemplateUse } from '@tafaddal/domain';
+import type { InboundEvent } from './inbound-event';
+
+export type MetaChannelKind = Exclude<ChannelKind, 'webchat'>;
+
+export interface ChannelCredentials {
+  externalId: string;
+  /** The object that owns the webhook subscription: the business account on WhatsApp, otherwise `externalId`. */
+  accountId: string;
+  accessToken: string;
+  appSecret: string;
+}
+
+export interface MediaFile {
+  bytes: Buffer;
+  mime: string;
+}
+
+export type MediaDownload = ({ state: 'stored' } & MediaFile) | { state: 'too_large' | 'unavailable' };
+
+/** The content of one request to the provider. */
+export type MessagePart =
+  | { type: 'text'; text: string }
+  | { type: 'photo'; file: MediaFile }
+  | { type: 'template'; template: TemplateUse };
+
+export interface SendRequest {
+  recipient: Pick<Conversation, 'customerExternalId'>;
+  part: MessagePart;
+  /** Set on a message's last part. WhatsApp returns it in each receipt. */
+  messageId?: string;
+}
+
+/** The events of one webhook entry, which are unverified until the channel's secret matches the signature. */
+export interface WebhookEntry {
+  channelExternalId: string;
+  events: InboundEvent[];
+}
+
+/** Every method that calls the provider rejects with a `ProviderError`. */
+export interface ChannelAdapter {
+  /** The value of `object` in this provider's webhook bodies. */
+  webhookObject: string;
+  /** Skips whatever is invalid or irrelevant in one element of a body's `entry`. */
+  parseWebhookEntry(entry: unknown): WebhookEntry[];
+  /** Checks that the credentials control `externalId`, then subscribes to its events. */
+  connect(credentials: ChannelCredentials): Promise<{ accountName: string | null }>;
+  splitText(text: string): string[];
+  /** Resolves with the provider's message id. */
+  sendPart(credentials: ChannelCredentials, request: SendRequest): Promise<string>;
+  /** Rejects only if a later attempt may succeed. */
+  downloadMedia(credentials: ChannelCredentials, source: string): Promise<MediaDownload>;
+  fetchProfileName?(credentials: ChannelCredentials, customerExternalId: string): Promise<string | null>;
+  listTemplates?(credentials: ChannelCredentials): Promise<MessageTemplate[]>;
+  /** Resolves with the new access token. Only a provider whose tokens expire has it. */
+  renewToken?(credentials: ChannelCredentials): Promise<string>;
+}

@@ -1,0 +1,61 @@
+import type { DeliveryFailureCode, MessageContentType, MessageLocation } from '@tafaddal/domain';
+
+/** The customer as one event names them. */
+export interface ChannelContact {
+  /** On WhatsApp the business-scoped user id, or the phone digits if the event has none. */
+  externalId: string;
+  /** E.164, verified by the provider. */
+  phone: string | null;
+  name: string | null;
+}
+
+export interface InboundMedia {
+  /** The argument for `downloadMedia`: a media id on WhatsApp, a URL on Messenger and Instagram. */
+  source: string;
+  /** As the provider declares it, or a wildcard such as `image/*`. */
+  mime: string;
+  fileName: string | null;
+}
+
+export interface InboundContent {
+  contentType: MessageContentType;
+  text: string;
+  media?: InboundMedia[];
+  location?: MessageLocation;
+}
+
+interface EventBase {
+  contact: ChannelContact;
+  occurredAt: Date;
+}
+
+/** An `echo` is a message from the business, sent through this server or from the provider's own app. */
+export interface MessageEvent extends EventBase {
+  type: 'message' | 'echo';
+  externalId: string;
+  content: InboundContent;
+}
+
+export interface ReceiptEvent extends EventBase {
+  type: 'receipt';
+  externalId: string;
+  deliveryState: 'sent' | 'delivered' | 'seen' | 'failed';
+  failureCode?: DeliveryFailureCode;
+  /** Our own message id, if the provider returns it. */
+  messageId?: string;
+}
+
+/** A receipt for every outgoing message that was sent until `occurredAt`. */
+export interface WatermarkEvent extends EventBase {
+  type: 'watermark';
+  deliveryState: 'delivered' | 'seen';
+}
+
+/** A change to the stored message that has `externalId`. */
+export type AmendmentEvent = EventBase & { externalId: string } & (
+    | { type: 'edit'; text: string }
+    | { type: 'deletion' }
+    | { type: 'reaction'; emoji: string | null }
+  );
+
+export type InboundEvent = MessageEvent | ReceiptEvent | WatermarkEvent | AmendmentEvent;
