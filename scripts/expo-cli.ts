@@ -3,7 +3,13 @@ import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
 
 export const EXPO_CLI_PATH = require.resolve('expo/bin/cli');
-export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+export const EXPO_ENVIRONMENT = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_NO_TYPESCRIPT_SETUP: '1',
+  // Otherwise the CLI downloads the debugger's desktop shell and advertises the server over Bonjour.
+  EXPO_UNSTABLE_HEADLESS: '1',
+};
 
 const TREE_SHAKING_ENVIRONMENT = { EXPO_UNSTABLE_TREE_SHAKING: '1', EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1' };
 
