@@ -28,6 +28,7 @@ export * from './conversations/operations';
 export * from './conversations/transition';
 export * from './customers/customer';
 export * from './customers/operations';
+export * from './customers/search-tokens';
 export * from './durations';
 export * from './knowledge/faq-entry';
 export * from './knowledge/operations';

@@ -12,14 +12,20 @@ export interface CustomerMatch {
 
 export const CUSTOMER_ACCESS = ['inbox', 'orders', 'appointments'] as const;
 
+export const CUSTOMER_NAME_MAX_LENGTH = 100;
+
+export const customerDetailsSchema = z.object({
+  name: createLineSchema(0, CUSTOMER_NAME_MAX_LENGTH).nullable(),
+  phone: createLineSchema(0, 40).nullable(),
+});
+
 export const customersOperations = {
   searchCustomers: defineOperation(CUSTOMER_ACCESS, { query: z.string().max(100) }).withOutput<{
     customers: CustomerMatch[];
   }>(),
   saveCustomer: defineOperation(CUSTOMER_ACCESS, {
     customerId: idSchema.optional(),
-    name: createLineSchema(0, 100).nullable(),
-    phone: createLineSchema(0, 40).nullable(),
+    ...customerDetailsSchema.shape,
   }).withOutput<{ customerId: string }>(),
 };
 

@@ -1,3 +1,9 @@
 import type { Feature } from '../../infrastructure/feature';
+import { propagateCustomerDetails } from './propagate-customer-details';
+import { saveCustomer } from './save-customer';
+import { searchCustomers } from './search-customers';
 
-export const customersFeature: Feature = {};
+export const customersFeature: Feature = {
+  operations: [saveCustomer, searchCustomers],
+  tasks: [propagateCustomerDetails],
+};

@@ -1,3 +1,4 @@
 import type { Feature } from '../../infrastructure/feature';
+import { buildLinkPreview } from './build-link-preview';
 
-export const linkPreviewsFeature: Feature = {};
+export const linkPreviewsFeature: Feature = { tasks: [buildLinkPreview] };

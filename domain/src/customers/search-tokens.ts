@@ -1,0 +1,62 @@
+import { normalizeText } from '../text/normalize';
+import type { Customer, CustomerDetails } from './customer';
+
+/** "عبد الله" is one name however it is spaced, and separators inside a number do not split it. */
+function normalizeWords(text: string): string {
+  return normalizeText(text)
+    .replace(/[^\p{L}\p{N}]+/gu, ' ')
+    .trim()
+    .replace(/(^| )عبد /g, '$1عبد')
+    .replace(/(\d) (?=\d)/g, '$1');
+}
+
+/** Joins compounds whose parts are names too, such as "أبو بكر" and "نور الدين". */
+function joinCompounds(words: string): string {
+  return words.replace(/(^| )ابو /g, '$1ابو').replace(/ (الدين|الله)(?= |$)/g, '$1');
+}
+
+function removeArticle(word: string): string {
+  return word.replace(/^ال(?=.{3})/, '');
+}
+
+function removeDialingPrefix(word: string): string {
+  return word.replace(/^00?(?=\d+$)/, '');
+}
+
+function listPrefixes(word: string): string[] {
+  return [...word].map((_character, index, characters) => characters.slice(0, index + 1).join(''));
+}
+
+function createFullNameToken(words: string): string {
+  return `=${words.replaceAll(' ', '')}`;
+}
+
+/** Every prefix of each word in `name`, the whole of `name`, and every substring of `phone`. */
+export function createSearchTokens({ name, phone }: CustomerDetails): Customer['searchTokens'] {
+  const words = normalizeWords(name ?? '');
+  const wordVariants = `${words} ${joinCompounds(words)}`
+    .split(' ')
+    .flatMap((word) => [word, removeArticle(word), removeDialingPrefix(word)]);
+  const digits = normalizeWords(phone ?? '');
+  const digitSuffixes = [...digits].map((_digit, index) => digits.slice(index));
+  const tokens = [...wordVariants, ...digitSuffixes].flatMap(listPrefixes);
+  if (words) tokens.push(createFullNameToken(words));
+  return Object.fromEntries(tokens.map((token) => [token, true]));
+}
+
+/**
+ * A customer matches `query` if they have all tokens of any one set. The exact set comes first, so that a customer
+ * named only "محمد" is not lost among the many whose name begins with it.
+ */
+export function createQueryTokenSets(query: string): string[][] {
+  const words = normalizeWords(query);
+  if (!words) return [];
+  const exactToken = /^\d+$/.test(words) ? words : createFullNameToken(words);
+  const prefixTokens = joinCompounds(words).split(' ').map(removeArticle).map(removeDialingPrefix);
+  return prefixTokens[0] === exactToken ? [[exactToken]] : [[exactToken], [...new Set(prefixTokens)]];
+}
+
+export function matchesCustomerQuery(customer: CustomerDetails, query: string): boolean {
+  const searchTokens = createSearchTokens(customer);
+  return createQueryTokenSets(query).some((tokens) => tokens.every((token) => searchTokens[token] === true));
+}

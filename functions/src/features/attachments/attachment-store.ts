@@ -1,0 +1,102 @@
+import { OperationError, type Project } from '@tafaddal/domain';
+import type { Transaction } from 'firebase-admin/firestore';
+import { createHash } from 'node:crypto';
+import { readDocument, requireDocument, type Stored } from '../../infrastructure/firestore/read';
+import { defineCollection, getDocumentRef, type DocumentRef } from '../../infrastructure/firestore/references';
+import { addStorageUsage, assertStorageAvailable } from './storage-quota';
+
+/** Leaves room for the document's name under Firestore's 1 MiB limit. */
+const CHUNK_BYTES = 1_000_000;
+
+export interface AttachmentRecord {
+  conversationId: string;
+  /** Null until a message claims the upload. */
+  messageId: string | null;
+  /** Null for a file from a channel. */
+  uploadedBy: string | null;
+  mime: string;
+  fileName: string | null;
+  byteCount: number;
+  sha256: string;
+  /** False until every chunk is written. */
+  isComplete: boolean;
+}
+
+interface Chunk {
+  bytes: Buffer;
+}
+
+export const ATTACHMENTS = defineCollection<AttachmentRecord>('attachments');
+const CHUNKS = defineCollection<Chunk>('chunks');
+
+type NewAttachment = Omit<AttachmentRecord, 'byteCount' | 'sha256' | 'isComplete'> & { bytes: Buffer };
+
+/** The files of one project. It authorizes nothing. */
+export interface AttachmentStore {
+  /**
+   * Idempotent for the same bytes, and resumes an interrupted save. `onCreate` runs in the transaction that creates
+   * the record, where it may read, write, or throw to refuse the file.
+   */
+  save(id: string, attachment: NewAttachment, onCreate?: (transaction: Transaction) => Promise<void>): Promise<void>;
+  /** Throws `not_found` unless the file is complete and belongs to `conversationId`. */
+  requireRecord(id: string, conversationId: string, transaction?: Transaction): Promise<Stored<AttachmentRecord>>;
+  readBytes(record: Stored<AttachmentRecord>): Promise<Buffer>;
+  delete(id: string, options?: { unlessClaimed: boolean }): Promise<void>;
+}
+
+function getChunkRefs(ref: DocumentRef<AttachmentRecord>, byteCount: number): DocumentRef<Chunk>[] {
+  const length = Math.ceil(byteCount / CHUNK_BYTES);
+  return Array.from({ length }, (_value, index) => getDocumentRef(ref, CHUNKS, String(index)));
+}
+
+export function getAttachmentStore(projectRef: DocumentRef<Project>): AttachmentStore {
+  const db = projectRef.firestore;
+  return {
+    // A commit holds at most 10 MiB, so the chunks follow their record; `delete` finds them even after a crash.
+    async save(id, { bytes, ...fields }, onCreate) {
+      const ref = getDocumentRef(projectRef, ATTACHMENTS, id);
+      const sha256 = createHash('sha256').update(bytes).digest('hex');
+      const existingRecord = await db.runTransaction(async (transaction) => {
+        const record = await readDocument(ref, transaction);
+        if (record) return record;
+        await assertStorageAvailable(projectRef, bytes.length);
+        await onCreate?.(transaction);
+        transaction.create(ref, { ...fields, byteCount: bytes.length, sha256, isComplete: false });
+        addStorageUsage(transaction, projectRef, bytes.length);
+        return null;
+      });
+      if (existingRecord) {
+        if (existingRecord.sha256 !== sha256 || existingRecord.conversationId !== fields.conversationId) {
+          throw new OperationError('invalid_input', `attachmentId=${id} already identifies another file`);
+        }
+        if (existingRecord.isComplete) return;
+      }
+      await Promise.all(
+        getChunkRefs(ref, bytes.length).map((chunkRef, index) =>
+          chunkRef.set({ bytes: bytes.subarray(index * CHUNK_BYTES, (index + 1) * CHUNK_BYTES) }),
+        ),
+      );
+      await ref.update({ isComplete: true });
+    },
+
+    async requireRecord(id, conversationId, transaction) {
+      const record = await readDocument(getDocumentRef(projectRef, ATTACHMENTS, id), transaction);
+      if (record?.isComplete && record.conversationId === conversationId) return record;
+      throw new OperationError('not_found', `attachmentId=${id} does not exist in conversationId=${conversationId}`);
+    },
+
+    async readBytes({ ref, byteCount }) {
+      const chunks = await Promise.all(getChunkRefs(ref, byteCount).map((chunkRef) => requireDocument(chunkRef)));
+      return Buffer.concat(chunks.map((chunk) => chunk.bytes));
+    },
+
+    delete: (id, options) =>
+      db.runTransaction(async (transaction) => {
+        const record = await readDocument(getDocumentRef(projectRef, ATTACHMENTS, id), transaction);
+        if (!record || (options?.unlessClaimed && record.messageId !== null)) return;
+        for (const chunkRef of getChunkRefs(record.ref, record.byteCount)) transaction.delete(chunkRef);
+        transaction.delete(record.ref);
+        addStorageUsage(transaction, projectRef, -record.byteCount);
+      }),
+  };
+}

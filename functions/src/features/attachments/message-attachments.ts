@@ -1,0 +1,79 @@
+import { MINUTE_MS, OperationError, type Attachment } from '@tafaddal/domain';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { createHashedId } from '../../infrastructure/hash';
+import type { MemberTransaction, ProjectTransaction } from '../../infrastructure/operations/context';
+import type { Settings } from '../../infrastructure/settings';
+import { enqueueTask } from '../../infrastructure/tasks/task';
+import { getAttachmentStore } from './attachment-store';
+import { DELETE_ATTACHMENT, DOWNLOAD_ATTACHMENT, type MediaSource } from './tasks';
+
+const DOWNLOAD_RETRY_PERIOD_MS = 5 * MINUTE_MS;
+
+interface MessageKey {
+  conversationId: string;
+  messageId: string;
+}
+
+function getAttachmentUrl(
+  { settings, project }: ProjectTransaction & { settings: Settings },
+  conversationId: string,
+  attachmentId: string,
+): string {
+  return `${settings.FUNCTIONS_URL}/attachments/${project.id}/${conversationId}/${attachmentId}`;
+}
+
+/** Returns a message's `pending` attachments, and enqueues the download of each. It reads nothing. */
+export function enqueueAttachmentDownloads(
+  context: ProjectTransaction & { settings: Settings },
+  { channelId, conversationId, messageId }: MessageKey & { channelId: string },
+  media: { source: MediaSource; mime: string; fileName: string | null }[],
+): Attachment[] {
+  const retryUntil = addMilliseconds(context.now, DOWNLOAD_RETRY_PERIOD_MS);
+  return media.map(({ source, mime, fileName }, index) => {
+    const id = createHashedId(conversationId, messageId, String(index));
+    enqueueTask(context, DOWNLOAD_ATTACHMENT, {
+      attachmentId: id,
+      channelId,
+      conversationId,
+      messageId,
+      source,
+      retryUntil,
+    });
+    return { id, url: getAttachmentUrl(context, conversationId, id), mime, fileName, state: 'pending' };
+  });
+}
+
+/** Resolves the caller's uploads for a message. `claim` must be called after the transaction's last read. */
+export async function prepareAttachmentClaim(
+  context: MemberTransaction & { settings: Settings },
+  { conversationId, messageId, attachmentIds = [] }: MessageKey & { attachmentIds?: string[] },
+): Promise<{ attachments: Attachment[]; claim(): void }> {
+  const { project, caller, transaction } = context;
+  const store = getAttachmentStore(project.ref);
+  const records = await Promise.all(
+    [...new Set(attachmentIds)].map((id) => store.requireRecord(id, conversationId, transaction)),
+  );
+  for (const record of records) {
+    if (record.uploadedBy !== caller.userId || (record.messageId ?? messageId) !== messageId) {
+      throw new OperationError(
+        'not_found',
+        `attachmentId=${record.id} is not an unclaimed upload of userId=${caller.userId}`,
+      );
+    }
+  }
+  return {
+    attachments: records.map(({ id, mime, fileName }) => ({
+      id,
+      url: getAttachmentUrl(context, conversationId, id),
+      mime,
+      fileName,
+      state: 'stored',
+    })),
+    claim: () => records.forEach(({ ref }) => transaction.update(ref, { messageId })),
+  };
+}
+
+/** Deletes the bytes of `attachments`, which the same transaction must remove from their message. */
+export function enqueueAttachmentDeletions(context: ProjectTransaction, attachments: Attachment[]): void {
+  for (const { id } of attachments) enqueueTask(context, DELETE_ATTACHMENT, { attachmentId: id, unlessClaimed: false });
+}

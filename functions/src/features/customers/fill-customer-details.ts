@@ -1,0 +1,42 @@
+import {
+  CUSTOMER_NAME_MAX_LENGTH,
+  removeInvisibleCharacters,
+  type CustomerDetails,
+  type Project,
+} from '@tafaddal/domain';
+import type { Dependencies } from '../../infrastructure/dependencies';
+import { CUSTOMERS } from '../../infrastructure/firestore/collections';
+import { readDocuments } from '../../infrastructure/firestore/read';
+import { getDocumentRef, type DocumentRef } from '../../infrastructure/firestore/references';
+import { updateCustomerDetails } from './write-customer';
+
+function normalizeProfileName(name: string): string | null {
+  const line = removeInvisibleCharacters(name).replace(/\s+/g, ' ').trim();
+  return [...line].slice(0, CUSTOMER_NAME_MAX_LENGTH).join('') || null;
+}
+
+/** What a provider or a visitor reports only fills empty fields, so it never overwrites what staff saved. */
+export function mergeReportedDetails(
+  stored: CustomerDetails | null,
+  reported: Partial<CustomerDetails>,
+): CustomerDetails {
+  return {
+    name: stored?.name ?? normalizeProfileName(reported.name ?? ''),
+    phone: stored?.phone ?? reported.phone ?? null,
+  };
+}
+
+/** Runs its own transaction. `reported.phone` gets no identity, so it never merges two customers. */
+export function fillCustomerDetails(
+  { db, clock, projectRef }: Pick<Dependencies, 'db' | 'clock'> & { projectRef: DocumentRef<Project> },
+  customerId: string,
+  reported: Partial<CustomerDetails>,
+): Promise<void> {
+  return db.runTransaction(async (transaction) => {
+    const customerRef = getDocumentRef(projectRef, CUSTOMERS, customerId);
+    const [project, customer] = await readDocuments([projectRef, customerRef], transaction);
+    if (!project || !customer) return;
+    const context = { transaction, project, now: clock.now() };
+    updateCustomerDetails(context, customer, mergeReportedDetails(customer, reported));
+  });
+}

@@ -1,0 +1,45 @@
+import {
+  canReadAllCustomers,
+  canReadConversation,
+  hasAccess,
+  LIMITS,
+  OperationError,
+  type Conversation,
+  type Customer,
+} from '@tafaddal/domain';
+import { CONVERSATIONS, CUSTOMERS } from '../../infrastructure/firestore/collections';
+import { readQuery, requireDocument, type Stored } from '../../infrastructure/firestore/read';
+import { getCollection, getDocumentRef } from '../../infrastructure/firestore/references';
+import type { MemberRead } from '../../infrastructure/operations/context';
+
+/** The conversations of `customerIds` (at most 30) that the caller may read, the most recent first. */
+export async function readCustomerConversations(
+  { project, caller, transaction }: MemberRead,
+  customerIds: string[],
+): Promise<Stored<Conversation>[]> {
+  if (customerIds.length === 0 || !hasAccess(caller, 'inbox')) return [];
+  const query = getCollection(project.ref, CONVERSATIONS).where('customerId', 'in', customerIds);
+  const conversations = await readQuery(query.limit(customerIds.length * LIMITS.channelCount), transaction);
+  return conversations
+    .filter((conversation) => canReadConversation(caller, conversation))
+    .sort((first, second) => second.lastMessageAt.getTime() - first.lastMessageAt.getTime());
+}
+
+/** Resolves `customerId` inside the project and the caller's inbox scope. */
+export async function requireCustomer(context: MemberRead, customerId: string): Promise<Stored<Customer>> {
+  const customer = await requireDocument(
+    getDocumentRef(context.project.ref, CUSTOMERS, customerId),
+    context.transaction,
+  );
+  await assertCanReadCustomer(context, customerId);
+  return customer;
+}
+
+export async function assertCanReadCustomer(context: MemberRead, customerId: string): Promise<void> {
+  if (canReadAllCustomers(context.caller)) return;
+  if ((await readCustomerConversations(context, [customerId])).length > 0) return;
+  throw new OperationError(
+    'permission_denied',
+    `customerId=${customerId} is outside the inbox scope of userId=${context.caller.userId}`,
+  );
+}

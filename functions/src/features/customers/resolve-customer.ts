@@ -1,0 +1,72 @@
+import type { ChannelKind, Conversation, CustomerDetails, Project } from '@tafaddal/domain';
+import type { Transaction } from 'firebase-admin/firestore';
+import { CUSTOMERS } from '../../infrastructure/firestore/collections';
+import { readDocument, readDocuments } from '../../infrastructure/firestore/read';
+import { getDocumentRef, type DocumentRef } from '../../infrastructure/firestore/references';
+import type { ProjectTransaction } from '../../infrastructure/operations/context';
+import { mergeReportedDetails } from './fill-customer-details';
+import { getIdentityRef, type Identity } from './identities';
+import { createCustomer, updateCustomerDetails } from './write-customer';
+
+/** A customer as a channel reports them. The provider must have verified `phone`. */
+interface CustomerProfile extends CustomerDetails {
+  channelId: string;
+  channelKind: ChannelKind;
+  /** The provider's ids for this customer, the most stable first. */
+  externalIds: string[];
+}
+
+interface ResolvedCustomer {
+  customerId: string;
+  /** If true, `customerId` is a new id that nothing refers to yet. */
+  isNew: boolean;
+  profile: CustomerProfile;
+  missingIdentityRefs: DocumentRef<Identity>[];
+}
+
+/** Looks up all of the identities of `profile` in one round trip. */
+export async function resolveCustomer(
+  projectRef: DocumentRef<Project>,
+  profile: CustomerProfile,
+  transaction?: Transaction,
+): Promise<ResolvedCustomer> {
+  const refs = [...new Set(profile.externalIds)].map((id) => getIdentityRef(projectRef, profile.channelKind, id));
+  if (profile.phone) refs.push(getIdentityRef(projectRef, 'phone', profile.phone));
+  const identities = await readDocuments(refs, transaction);
+  const customerId = identities.find((identity) => identity !== null)?.customerId;
+  return {
+    customerId: customerId ?? getDocumentRef(projectRef, CUSTOMERS).id,
+    isNew: customerId === undefined,
+    profile,
+    missingIdentityRefs: refs.filter((_ref, index) => identities[index] === null),
+  };
+}
+
+/**
+ * Returns the customer's resulting details, and `write`, to be called after the transaction's last read. The customer
+ * is read only if they have no `conversation` on this channel yet, or if their profile adds a detail to it.
+ */
+export async function prepareCustomerUpsert(
+  context: ProjectTransaction,
+  { customerId, isNew, profile, missingIdentityRefs }: ResolvedCustomer,
+  conversation: Pick<Conversation, 'customerName' | 'customerPhone'> | null,
+): Promise<CustomerDetails & { write(): void }> {
+  const { transaction, project } = context;
+  const ref = getDocumentRef(project.ref, CUSTOMERS, customerId);
+  const copiedDetails = conversation && { name: conversation.customerName, phone: conversation.customerPhone };
+  const { name, phone } = mergeReportedDetails(copiedDetails, profile);
+  const isUnchanged = name === copiedDetails?.name && phone === copiedDetails.phone;
+  const customer = isNew || isUnchanged ? null : await readDocument(ref, transaction);
+  const details = mergeReportedDetails(customer ?? copiedDetails, profile);
+
+  function write(): void {
+    for (const identityRef of missingIdentityRefs) transaction.create(identityRef, { customerId });
+    if (isNew) createCustomer(context, ref, { ...details, channelIds: [profile.channelId] });
+    if (!customer) return;
+    updateCustomerDetails(context, customer, details);
+    if (!customer.channelIds.includes(profile.channelId)) {
+      transaction.update(ref, { channelIds: [...customer.channelIds, profile.channelId] });
+    }
+  }
+  return { ...details, write };
+}

@@ -1,0 +1,89 @@
+import {
+  canReadAllCustomers,
+  createQueryTokenSets,
+  hasAccess,
+  matchesCustomerQuery,
+  type CustomerDetails,
+  type CustomerMatch,
+  type WithId,
+} from '@tafaddal/domain';
+import { FieldPath, Filter } from 'firebase-admin/firestore';
+import { CONVERSATIONS, CUSTOMERS } from '../../infrastructure/firestore/collections';
+import { readQuery } from '../../infrastructure/firestore/read';
+import { getCollection } from '../../infrastructure/firestore/references';
+import type { ProjectAuthorization } from '../../infrastructure/operations/authorize';
+import { defineProcedure } from '../../infrastructure/operations/define-operation';
+import { normalizePhone } from './phone';
+import { readCustomerConversations } from './require-customer';
+
+/** Also the most values that one `in` filter takes. */
+const MAX_RESULT_COUNT = 30;
+const MAX_SCANNED_CONVERSATION_COUNT = 500;
+
+type Candidate = WithId<CustomerDetails>;
+
+function selectDistinct<Item extends Candidate>(items: Item[]): Item[] {
+  return [...new Map(items.map((item) => [item.id, item])).values()].slice(0, MAX_RESULT_COUNT);
+}
+
+/** Equality filters without an order need no composite index: Firestore merges the single-field indexes. */
+async function queryByTokens({ project }: ProjectAuthorization, query: string): Promise<Candidate[]> {
+  const tokenSets = [normalizePhone(query, project.timezone) ?? '', query].flatMap(createQueryTokenSets);
+  const results = await Promise.all(
+    tokenSets.map((tokens) => {
+      const filters = tokens.map((token) => Filter.where(new FieldPath('searchTokens', token), '==', true));
+      return readQuery(
+        getCollection(project.ref, CUSTOMERS)
+          .where(Filter.and(...filters))
+          .limit(MAX_RESULT_COUNT),
+      );
+    }),
+  );
+  return selectDistinct(results.flat());
+}
+
+async function scanAssignedScope({ project, caller }: ProjectAuthorization, query: string): Promise<Candidate[]> {
+  const conversations = await readQuery(
+    getCollection(project.ref, CONVERSATIONS)
+      .where(Filter.or(Filter.where('assigneeId', '==', caller.userId), Filter.where('status', '==', 'waiting')))
+      .orderBy('lastMessageAt', 'desc')
+      .limit(MAX_SCANNED_CONVERSATION_COUNT),
+  );
+  return selectDistinct(
+    conversations
+      .map(({ customerId, customerName, customerPhone }) => ({
+        id: customerId,
+        name: customerName,
+        phone: customerPhone,
+      }))
+      .filter((candidate) => matchesCustomerQuery(candidate, query)),
+  );
+}
+
+async function addConversationIds(context: ProjectAuthorization, candidates: Candidate[]): Promise<CustomerMatch[]> {
+  const conversations = await readCustomerConversations(
+    context,
+    candidates.map(({ id }) => id),
+  );
+  return candidates.map(({ id, name, phone }) => ({
+    id,
+    name,
+    phone,
+    conversationIds: conversations.filter(({ customerId }) => customerId === id).map((conversation) => conversation.id),
+  }));
+}
+
+/** Up to 30 customers whose name or number matches `query`, within the caller's inbox scope, exact matches first. */
+export async function findCustomers(context: ProjectAuthorization, query: string): Promise<CustomerMatch[]> {
+  const matches = await addConversationIds(context, await queryByTokens(context, query));
+  if (canReadAllCustomers(context.caller)) return matches;
+  // Customers outside the caller's scope may have filled the result and displaced those inside it.
+  if (matches.length === MAX_RESULT_COUNT && hasAccess(context.caller, 'inbox')) {
+    matches.push(...(await addConversationIds(context, await scanAssignedScope(context, query))));
+  }
+  return selectDistinct(matches.filter(({ conversationIds }) => conversationIds.length > 0));
+}
+
+export const searchCustomers = defineProcedure('searchCustomers', async (context) => ({
+  customers: await findCustomers(context, context.input.query),
+}));

@@ -1,0 +1,28 @@
+import { createSearchTokens, type Customer, type CustomerDetails } from '@tafaddal/domain';
+import type { Stored } from '../../infrastructure/firestore/read';
+import type { DocumentRef } from '../../infrastructure/firestore/references';
+import type { ProjectTransaction } from '../../infrastructure/operations/context';
+import { enqueueTask } from '../../infrastructure/tasks/task';
+import { appendAnalyticsEvent } from '../analytics/append-analytics-event';
+import { PROPAGATE_CUSTOMER_DETAILS } from './tasks';
+
+export function createCustomer(
+  context: ProjectTransaction,
+  ref: DocumentRef<Customer>,
+  { name, phone, channelIds }: Pick<Customer, 'name' | 'phone' | 'channelIds'>,
+): void {
+  const { transaction, project, now } = context;
+  const searchTokens = createSearchTokens({ name, phone });
+  transaction.create(ref, { projectId: project.id, name, phone, channelIds, searchTokens, firstSeenAt: now });
+  appendAnalyticsEvent(context, { type: 'customer_created', occurredAt: now });
+}
+
+export function updateCustomerDetails(
+  context: ProjectTransaction,
+  customer: Stored<Customer>,
+  { name, phone }: CustomerDetails,
+): void {
+  if (name === customer.name && phone === customer.phone) return;
+  context.transaction.update(customer.ref, { name, phone, searchTokens: createSearchTokens({ name, phone }) });
+  enqueueTask(context, PROPAGATE_CUSTOMER_DETAILS, { customerId: customer.id });
+}

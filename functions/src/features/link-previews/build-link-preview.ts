@@ -1,0 +1,42 @@
+import { HOUR_MS, type LinkPreview } from '@tafaddal/domain';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { CONVERSATIONS, MESSAGES } from '../../infrastructure/firestore/collections';
+import { readDocument } from '../../infrastructure/firestore/read';
+import { defineCollection, getDocumentRef } from '../../infrastructure/firestore/references';
+import { createHashedId } from '../../infrastructure/hash';
+import { FetchError } from '../../infrastructure/http/fetch-error';
+import { defineTaskHandler, type TaskContext } from '../../infrastructure/tasks/task-handler';
+import { fetchLinkPreview } from './fetch-link-preview';
+import { findFirstLink } from './find-first-link';
+import { BUILD_LINK_PREVIEW } from './tasks';
+
+const CACHE_LIFETIME_MS = HOUR_MS;
+
+/** Failures are cached too, so that neither a repeated link nor a repeated task fetches a page again. */
+const LINK_PREVIEWS = defineCollection<{ preview: LinkPreview | null; expiresAt: Date }>('linkPreviews');
+
+async function loadLinkPreview(context: TaskContext<object>, url: string): Promise<LinkPreview | null> {
+  const cacheRef = getDocumentRef(context.projectRef, LINK_PREVIEWS, createHashedId(url));
+  const cached = await readDocument(cacheRef);
+  if (cached && cached.expiresAt > context.clock.now()) return cached.preview;
+  const preview = await fetchLinkPreview(context, url).catch((error: unknown) => {
+    if (error instanceof FetchError) return null;
+    throw error;
+  });
+  await cacheRef.set({ preview, expiresAt: addMilliseconds(context.clock.now(), CACHE_LIFETIME_MS) });
+  return preview;
+}
+
+export const buildLinkPreview = defineTaskHandler(BUILD_LINK_PREVIEW, async (context) => {
+  const { db, projectRef, payload } = context;
+  const conversationRef = getDocumentRef(projectRef, CONVERSATIONS, payload.conversationId);
+  const messageRef = getDocumentRef(conversationRef, MESSAGES, payload.messageId);
+  const url = findFirstLink((await readDocument(messageRef))?.text ?? '');
+  const linkPreview = url && (await loadLinkPreview(context, url));
+  if (!linkPreview) return;
+  await db.runTransaction(async (transaction) => {
+    // The customer may have edited or deleted the message during the fetch.
+    const message = await readDocument(messageRef, transaction);
+    if (message && findFirstLink(message.text) === url) transaction.update(messageRef, { linkPreview });
+  });
+});

@@ -1,0 +1,50 @@
+import { removeInvisibleCharacters, SECOND_MS, type LinkPreview } from '@tafaddal/domain';
+import { isIP } from 'node:net';
+import type { Dependencies } from '../../infrastructure/dependencies';
+import type { FetchedResource } from '../../infrastructure/http/fetch-public-url';
+
+const MAX_TITLE_LENGTH = 200;
+const MAX_IMAGE_URL_LENGTH = 2048;
+
+const FETCH_OPTIONS = {
+  maxBytes: 1024 * 1024,
+  truncate: true,
+  timeoutMs: 5 * SECOND_MS,
+  headers: { accept: 'text/html', 'accept-language': 'ar, en;q=0.8', 'user-agent': 'TafaddalBot/1.0 (link preview)' },
+};
+
+/** Only `<head>` is parsed: it holds the metadata, and the time to parse a hostile body is not linear in its size. */
+async function decodeHead({ bytes, contentType }: FetchedResource): Promise<string> {
+  const { decodeBuffer } = await import('encoding-sniffer');
+  const transportLayerEncodingLabel = /charset="?([\w-]+)/i.exec(contentType)?.[1];
+  const html = decodeBuffer(bytes, { transportLayerEncodingLabel, defaultEncoding: 'utf-8' });
+  return html.split(/<\/head>/i, 1).join('');
+}
+
+/** Staff devices load the image themselves, so it must be HTTPS on a public name, which a LAN device cannot serve. */
+function resolveImageUrl(reference: string | undefined, pageUrl: string): string | null {
+  const url = reference ? URL.parse(reference, pageUrl) : null;
+  if (url?.protocol !== 'https:' || url.href.length > MAX_IMAGE_URL_LENGTH) return null;
+  return url.hostname.includes('.') && !isIP(url.hostname) ? url.href : null;
+}
+
+/** Returns null if `url` is not an HTML page with a title. */
+export async function fetchLinkPreview(
+  { fetchPublicUrl }: Pick<Dependencies, 'fetchPublicUrl'>,
+  url: string,
+): Promise<LinkPreview | null> {
+  const page = await fetchPublicUrl(url, FETCH_OPTIONS);
+  const html = /html/i.test(page.contentType) ? await decodeHead(page) : '';
+  if (!html) return null;
+  const { default: scrapeOpenGraph } = await import('open-graph-scraper');
+  const { result } = await scrapeOpenGraph({ html });
+  const title = removeInvisibleCharacters(result.ogTitle ?? '')
+    .replace(/\s+/g, ' ')
+    .trim();
+  if (!title) return null;
+  return {
+    url,
+    title: [...title].slice(0, MAX_TITLE_LENGTH).join(''),
+    image: resolveImageUrl(result.ogImage?.[0]?.url, page.url),
+  };
+}

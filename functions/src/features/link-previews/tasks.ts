@@ -1,0 +1,13 @@
+import type { ProjectTransaction } from '../../infrastructure/operations/context';
+import { defineTask, enqueueTask } from '../../infrastructure/tasks/task';
+import { findFirstLink } from './find-first-link';
+
+export const BUILD_LINK_PREVIEW = defineTask<{ conversationId: string; messageId: string }>('buildLinkPreview');
+
+/** Does nothing if `text` has no link. */
+export function enqueueLinkPreview(
+  context: ProjectTransaction,
+  { conversationId, messageId, text }: { conversationId: string; messageId: string; text: string },
+): void {
+  if (findFirstLink(text)) enqueueTask(context, BUILD_LINK_PREVIEW, { conversationId, messageId });
+}
