@@ -1,6 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { LoadingState } from '../components/ui/loading-state';
+import { useLocaleSync } from '../features/auth/hooks/use-locale-sync.hook';
 import { createQueryClient } from '../infrastructure/api/query-client';
 import { useAuthUserId } from '../infrastructure/session/account.hook';
 import { ProjectSessionProvider } from '../infrastructure/session/project-session-provider';
@@ -25,6 +26,7 @@ function SignedOutFlow(): ReactNode {
 
 function SignedInFlow(): ReactNode {
   const user = useCurrentUser();
+  useLocaleSync();
   if (!user.displayName) return <DisplayNameScreen />;
   if (user.deletionScheduledAt) return <AccountDeletionScreen />;
   return (

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { LoadingState } from '../components/ui/loading-state';
 import { ConversationScreen } from '../features/conversations/screens/conversation.screen';
+import { SettingsLayout } from '../features/settings/components/settings-layout';
 import { useOperationQuery } from '../infrastructure/api/operation.hook';
 import { useOptionalProject } from '../infrastructure/session/session.hook';
 import { RailLayout } from './components/rail-layout';
@@ -50,7 +51,11 @@ export function RootStack(): ReactNode {
       initialRouteName={project ? 'Tabs' : onboardingRouteName}
       screenOptions={SCREEN_OPTIONS}
       screenLayout={renderGuardedScreen}
-      layout={({ state, children }) => <RailLayout state={state}>{children}</RailLayout>}
+      layout={({ state, children }) => (
+        <RailLayout state={state}>
+          <SettingsLayout state={state}>{children}</SettingsLayout>
+        </RailLayout>
+      )}
     >
       {project && (
         // A new navigationKey closes every screen of the previous project.

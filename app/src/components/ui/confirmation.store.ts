@@ -5,7 +5,7 @@ import { i18n } from '../../infrastructure/i18n/i18n';
 interface ConfirmationOptions {
   title: string;
   message?: string;
-  /** Rendered below `message`. */
+  /** Rendered below `message`, outside the session and query providers. */
   details?: ReactNode;
   confirmLabel: string;
   cancelLabel?: string;

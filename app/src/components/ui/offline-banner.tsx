@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from './notice';
-import { useIsOnline } from './use-is-online.hook';
+import { useIsOnline } from '../../infrastructure/network/online.hook';
 
 export function OfflineBanner(): ReactNode {
   const { t } = useTranslation();

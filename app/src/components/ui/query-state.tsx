@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from './empty-state';
 import { ErrorState } from './error-state';
 import { LoadingState } from './loading-state';
-import { useIsOnline } from './use-is-online.hook';
+import { useIsOnline } from '../../infrastructure/network/online.hook';
 
 /** The part of a React Query result that determines what a screen shows. */
 export interface QueryResult<Data> {

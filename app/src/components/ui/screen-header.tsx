@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from './icon';
@@ -7,6 +7,9 @@ import { Pressable } from './pressable';
 import { useStyles } from './screen-header.styles';
 import { Row } from './stack';
 import { Text } from './text';
+
+/** False where an adjacent pane already provides the navigation. */
+export const BackButtonVisibilityContext = createContext(true);
 
 interface ScreenHeaderProps {
   title: string;
@@ -34,9 +37,10 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const hasBackButton = use(BackButtonVisibilityContext) && onBack !== undefined;
   return (
-    <View style={[styles.header, onBack && styles.withBackButton, variant === 'compact' && styles.divider]}>
-      {onBack && <IconButton icon="arrow-back" label={t('actions.back')} onPress={onBack} />}
+    <View style={[styles.header, hasBackButton && styles.withBackButton, variant === 'compact' && styles.divider]}>
+      {hasBackButton && <IconButton icon="arrow-back" label={t('actions.back')} onPress={onBack} />}
       {leading ? <View style={styles.leading}>{leading}</View> : null}
       <Row flex>
         <View style={styles.titles}>

@@ -23,7 +23,9 @@ export function Section({ title, description, action, children }: PropsWithChild
             </Text>
           ) : null}
         </Column>
-        {action && <Button variant="text" size="compact" {...action} />}
+        {action && (
+          <Button variant="text" size="compact" accessibilityLabel={`${action.label}: ${title}`} {...action} />
+        )}
       </Row>
       {children}
     </Column>

@@ -7,6 +7,9 @@ import { DEFAULT_LOCALE, i18n } from './i18n';
 
 const STORAGE_KEY = 'preferences.locale';
 
+/** Each language's name in that language. */
+export const LOCALE_NAMES: Record<Locale, string> = { ar: 'العربية', en: 'English' };
+
 /** `selectedLocale` is null until a language has been selected on this device. */
 export const useLocaleStore = create<{ selectedLocale: Locale | null; isRestored: boolean }>(() => ({
   selectedLocale: null,

@@ -1,8 +1,34 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScreenHeader } from '../../../components/ui/screen-header';
+import { Button } from '../../../components/ui/button';
+import { Notice } from '../../../components/ui/notice';
+import { useOperation } from '../../../infrastructure/api/operation.hook';
+import { getDeviceTimezone } from '../../../infrastructure/i18n/device-timezone';
+import { getErrorMessage } from '../../../infrastructure/i18n/error-message';
+import { useFormatters } from '../../../infrastructure/i18n/use-formatters.hook';
+import { useCurrentUser } from '../../../infrastructure/session/session.hook';
+import { OnboardingLayout } from '../components/onboarding-layout';
+import { OwnedProjectList } from '../components/owned-project-list';
+import { SignedInAccount } from '../components/signed-in-account';
 
 export function AccountDeletionScreen(): ReactNode {
-  const { t } = useTranslation('navigation');
-  return <ScreenHeader title={t('titles.Tabs')} />;
+  const { t } = useTranslation('auth');
+  const { formatDate } = useFormatters();
+  const { deletionScheduledAt } = useCurrentUser();
+  const cancelDeletion = useOperation('cancelAccountDeletion');
+  if (!deletionScheduledAt) return null;
+
+  const date = formatDate(deletionScheduledAt, getDeviceTimezone(), 'weekdayDayMonth');
+  return (
+    <OnboardingLayout title={t('deletion.pendingTitle')} message={t('deletion.pendingMessage', { date })}>
+      <OwnedProjectList />
+      {cancelDeletion.error && <Notice tone="danger" message={getErrorMessage(cancelDeletion.error)} />}
+      <Button
+        label={t('deletion.cancel')}
+        isLoading={cancelDeletion.isPending}
+        onPress={() => cancelDeletion.mutate({})}
+      />
+      <SignedInAccount />
+    </OnboardingLayout>
+  );
 }

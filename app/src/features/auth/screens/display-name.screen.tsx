@@ -1,8 +1,31 @@
+import { FormikProvider } from 'formik';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScreenHeader } from '../../../components/ui/screen-header';
+import { FormTextField } from '../../../components/form/form-text-field';
+import { Button } from '../../../components/ui/button';
+import { Notice } from '../../../components/ui/notice';
+import { OnboardingLayout } from '../components/onboarding-layout';
+import { SignedInAccount } from '../components/signed-in-account';
+import { useDisplayNameForm } from '../hooks/use-display-name-form.hook';
 
 export function DisplayNameScreen(): ReactNode {
-  const { t } = useTranslation('navigation');
-  return <ScreenHeader title={t('titles.Tabs')} />;
+  const { t } = useTranslation(['auth', 'common']);
+  const form = useDisplayNameForm();
+  return (
+    <OnboardingLayout title={t('displayName.title')} message={t('displayName.message')}>
+      <FormikProvider value={form}>
+        <FormTextField
+          autoFocus
+          name="displayName"
+          label={t('displayName.label')}
+          autoComplete="name"
+          autoCapitalize="words"
+          onSubmitEditing={form.submit}
+        />
+      </FormikProvider>
+      {form.submitError && <Notice tone="danger" message={form.submitError} />}
+      <Button label={t('common:actions.continue')} isLoading={form.isSubmitting} onPress={form.submit} />
+      <SignedInAccount />
+    </OnboardingLayout>
+  );
 }

@@ -1,8 +1,11 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ScreenHeader } from '../../../components/ui/screen-header';
+import { useState, type ReactNode } from 'react';
+import { CodeStep } from '../components/code-step';
+import { EmailStep } from '../components/email-step';
 
 export function SignInScreen(): ReactNode {
-  const { t } = useTranslation('navigation');
-  return <ScreenHeader title={t('titles.Tabs')} />;
+  const [{ email, isCodeSent }, setProgress] = useState({ email: '', isCodeSent: false });
+  if (isCodeSent) return <CodeStep email={email} onBack={() => setProgress({ email, isCodeSent: false })} />;
+  return (
+    <EmailStep initialEmail={email} onCodeSent={(recipient) => setProgress({ email: recipient, isCodeSent: true })} />
+  );
 }

@@ -1,7 +1,54 @@
-import type { authErrors } from '@tafaddal/domain';
+import { ACCOUNT_DELETION_GRACE_DAYS, CODE_LENGTH, CODE_LIFETIME_MIN, type authErrors } from '@tafaddal/domain';
 import type { ErrorTranslations } from '../../../infrastructure/i18n/translation-types';
 
 export const authEn = {
+  brand: {
+    headline: 'Every customer conversation in one inbox',
+    summary:
+      'An Arabic assistant answers at any hour from your own information, and hands over to your team when a customer needs a person.',
+    question: 'Hello, are you open on Friday?',
+    assistant: 'Assistant',
+    answer: 'Welcome! Yes, on Friday we are open from 4 to 11 in the evening.',
+  },
+  email: {
+    title: 'Sign in',
+    message: 'Enter your email and we will send you a code. No password needed.',
+    label: 'Email',
+    submit: 'Send code',
+    newUserHint: 'New here? The same code creates your account.',
+  },
+  code: {
+    title: 'Check your email',
+    message: `We sent a ${CODE_LENGTH}-digit code to {{email}}`,
+    label: 'Sign-in code',
+    hint: `It works for ${CODE_LIFETIME_MIN} minutes. If you cannot find it, look in your spam folder.`,
+    incomplete: `Enter all ${CODE_LENGTH} digits.`,
+    submit: 'Sign in',
+    resend: 'Send a new code',
+    resendIn: 'Send a new code in {{time}}',
+    resent: 'We sent you a new code.',
+  },
+  displayName: {
+    title: 'What is your name?',
+    message: 'Your team sees it on your replies and in reports.',
+    label: 'Your name',
+  },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    message: 'Drafts and unsent messages will be removed from this device.',
+  },
+  deletion: {
+    action: 'Delete account',
+    confirmTitle: 'Delete your account?',
+    confirmMessage: `It will be deleted for good after ${ACCOUNT_DELETION_GRACE_DAYS} days. Until then you can sign in and cancel.`,
+    confirm: 'Delete my account',
+    ownedProjects: 'Projects deleted with it',
+    ownedProjectsDetail: 'With all their conversations, customers, orders and appointments, for the whole team.',
+    pendingTitle: 'Your account is scheduled for deletion',
+    pendingMessage: 'It will be deleted for good on {{date}}. Cancel before then to keep everything.',
+    cancel: 'Cancel deletion',
+  },
   errors: {
     code_incorrect: 'That code is not right. Check it and try again.',
     code_expired: 'That code has expired or was already used. Ask for a new one.',

@@ -1,8 +1,79 @@
-import type { ReactNode } from 'react';
+import { MINUTE_MS } from '@tafaddal/domain';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ButtonAction } from '../../../components/ui/button';
+import { Card } from '../../../components/ui/card';
+import { Screen } from '../../../components/ui/screen';
 import { ScreenHeader } from '../../../components/ui/screen-header';
+import { Section } from '../../../components/ui/section';
+import { Text } from '../../../components/ui/text';
+import { useFormatters } from '../../../infrastructure/i18n/use-formatters.hook';
+import { useProject } from '../../../infrastructure/session/session.hook';
+import type { StackScreenProps } from '../../../navigation/routes';
+import { BusinessInfoSheet } from '../components/business-info-sheet';
+import { HoursSheet } from '../components/hours-sheet';
+import { HoursSummary } from '../components/hours-summary';
+import { ProjectDetailsSheet } from '../components/project-details-sheet';
+import { ValueRow } from '../components/value-row';
+import { WaitThresholdSheet } from '../components/wait-threshold-sheet';
+import { useSaveProject } from '../hooks/use-project-form.hook';
+import { useRegionLabels } from '../hooks/use-region-labels.hook';
 
-export function BusinessSettingsScreen(): ReactNode {
-  const { t } = useTranslation('navigation');
-  return <ScreenHeader title={t('titles.BusinessSettings')} />;
+type SheetName = 'details' | 'businessInfo' | 'hours' | 'waitThreshold';
+
+export function BusinessSettingsScreen({ navigation }: StackScreenProps<'BusinessSettings'>): ReactNode {
+  const { t } = useTranslation(['projects', 'common', 'navigation']);
+  const { formatDuration } = useFormatters();
+  const { getTimezoneLabel, getCurrencyLabel } = useRegionLabels();
+  const project = useProject();
+  const saveProject = useSaveProject();
+  const [sheetName, setSheetName] = useState<SheetName | null>(null);
+
+  const closeSheet = (): void => setSheetName(null);
+  const getEditAction = (name: SheetName): ButtonAction => ({
+    label: t('common:actions.edit'),
+    onPress: () => setSheetName(name),
+  });
+
+  return (
+    <Screen header={<ScreenHeader title={t('navigation:titles.BusinessSettings')} onBack={navigation.goBack} />}>
+      <Section title={t('settings.details')} action={getEditAction('details')}>
+        <Card>
+          <ValueRow label={t('fields.name')} value={project.name} />
+          <ValueRow label={t('fields.type')} value={t(`types.${project.type}`)} />
+          <ValueRow label={t('fields.timezone')} value={getTimezoneLabel(project.timezone)} />
+          <ValueRow label={t('fields.currency')} value={getCurrencyLabel(project.currency)} />
+        </Card>
+      </Section>
+      <Section
+        title={t('businessInfo.title')}
+        description={t('businessInfo.description')}
+        action={getEditAction('businessInfo')}
+      >
+        <Card>
+          <Text color={project.businessInfo ? 'text' : 'textMuted'} numberOfLines={6}>
+            {project.businessInfo || t('businessInfo.empty')}
+          </Text>
+        </Card>
+      </Section>
+      <Section title={t('hours.title')} action={getEditAction('hours')}>
+        <Card>
+          <HoursSummary hours={project.hours} />
+        </Card>
+      </Section>
+      <Section
+        title={t('waitThreshold.title')}
+        description={t('waitThreshold.description')}
+        action={getEditAction('waitThreshold')}
+      >
+        <Card>
+          <ValueRow label={t('waitThreshold.value')} value={formatDuration(project.waitThresholdMin * MINUTE_MS)} />
+        </Card>
+      </Section>
+      {sheetName === 'details' && <ProjectDetailsSheet onClose={closeSheet} />}
+      {sheetName === 'businessInfo' && <BusinessInfoSheet onClose={closeSheet} />}
+      {sheetName === 'hours' && <HoursSheet hours={project.hours} onSave={saveProject} onClose={closeSheet} />}
+      {sheetName === 'waitThreshold' && <WaitThresholdSheet onClose={closeSheet} />}
+    </Screen>
+  );
 }

@@ -1,8 +1,62 @@
-import type { ReactNode } from 'react';
+import { findRegion } from '@tafaddal/domain';
+import { FormikProvider } from 'formik';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScreenHeader } from '../../../components/ui/screen-header';
+import { FormError } from '../../../components/form/form-error';
+import { FormTextField } from '../../../components/form/form-text-field';
+import { Button } from '../../../components/ui/button';
+import { Card } from '../../../components/ui/card';
+import { Section } from '../../../components/ui/section';
+import { useDiscardGuard } from '../../../components/ui/use-discard-guard.hook';
+import type { StackScreenProps } from '../../../navigation/routes';
+import { OnboardingLayout } from '../../auth/components/onboarding-layout';
+import { SignedInAccount } from '../../auth/components/signed-in-account';
+import { HoursSheet } from '../components/hours-sheet';
+import { HoursSummary } from '../components/hours-summary';
+import { ProjectTypeField } from '../components/project-type-field';
+import { RegionFields } from '../components/region-fields';
+import { useCreateProjectForm } from '../hooks/use-create-project-form.hook';
 
-export function CreateProjectScreen(): ReactNode {
-  const { t } = useTranslation('navigation');
-  return <ScreenHeader title={t('titles.CreateProject')} />;
+export function CreateProjectScreen({ navigation }: StackScreenProps<'CreateProject'>): ReactNode {
+  const { t } = useTranslation(['projects', 'common']);
+  const form = useCreateProjectForm();
+  const [isEditingHours, setIsEditingHours] = useState(false);
+  const canGoBack = navigation.canGoBack();
+  useDiscardGuard(form.dirty && !form.isSubmitting);
+
+  function changeTimezone(timezone: string): void {
+    void form.setValues({ ...form.values, timezone, currency: findRegion(timezone)?.currency ?? form.values.currency });
+  }
+
+  return (
+    <OnboardingLayout
+      title={t('create.title')}
+      message={t('create.message')}
+      onBack={canGoBack ? navigation.goBack : undefined}
+    >
+      <FormikProvider value={form}>
+        <FormTextField name="name" label={t('fields.name')} autoComplete="organization" autoCapitalize="words" />
+        <ProjectTypeField />
+        <RegionFields onTimezoneChange={changeTimezone} />
+      </FormikProvider>
+      <Section
+        title={t('hours.title')}
+        action={{ label: t('common:actions.edit'), onPress: () => setIsEditingHours(true) }}
+      >
+        <Card>
+          <HoursSummary hours={form.values.hours} />
+        </Card>
+      </Section>
+      <FormError form={form} />
+      <Button label={t('create.submit')} isLoading={form.isSubmitting} onPress={form.submit} />
+      {!canGoBack && <SignedInAccount />}
+      {isEditingHours && (
+        <HoursSheet
+          hours={form.values.hours}
+          onSave={({ hours }) => form.setFieldValue('hours', hours)}
+          onClose={() => setIsEditingHours(false)}
+        />
+      )}
+    </OnboardingLayout>
+  );
 }

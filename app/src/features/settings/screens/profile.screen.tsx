@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ScreenHeader } from '../../../components/ui/screen-header';
+import type { StackScreenProps } from '../../../navigation/routes';
+import { Profile } from '../components/profile';
 
-export function ProfileScreen(): ReactNode {
-  const { t } = useTranslation('navigation');
-  return <ScreenHeader title={t('titles.Profile')} />;
+export function ProfileScreen({ navigation }: StackScreenProps<'Profile'>): ReactNode {
+  return <Profile onBack={navigation.goBack} />;
 }

@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ScreenHeader } from '../../../components/ui/screen-header';
+import type { StackScreenProps } from '../../../navigation/routes';
+import { useIsWideLayout } from '../../../theme/use-is-wide-layout.hook';
+import { Profile } from '../components/profile';
+import { SettingsMenu } from '../components/settings-menu';
 
-export function SettingsScreen(): ReactNode {
-  const { t } = useTranslation('navigation');
-  return <ScreenHeader title={t('titles.Settings')} />;
+export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): ReactNode {
+  // SettingsLayout already shows the menu on a wide screen.
+  if (useIsWideLayout()) return <Profile />;
+  return <SettingsMenu onSelect={(routeName) => navigation.navigate(routeName)} onBack={navigation.goBack} />;
 }

@@ -2,5 +2,23 @@ import type { ArabicTranslations } from '../../../infrastructure/i18n/translatio
 import type { settingsEn } from './settings.en';
 
 export const settingsAr: ArabicTranslations<typeof settingsEn> = {
-  title: 'الإعدادات',
+  descriptions: {
+    Profile: 'الاسم واللغة والتنبيهات والحساب',
+    BusinessSettings: 'البيانات وساعات العمل وحد الانتظار',
+    Faq: 'الأجوبة التي يرد بها المساعد على العملاء',
+    Channels: 'من أين يراسلك عملاؤك',
+    AiSettings: 'موافقتك، وما الذي يُرسَل',
+    Team: 'الموظفون وصلاحياتهم',
+    AuditLog: 'من غيّر ماذا ومتى',
+  },
+  editName: 'تعديل الاسم',
+  account: 'الحساب',
+  language: { title: 'اللغة', restartHint: 'يُعاد تشغيل التطبيق عند تغييرها.' },
+  appearance: { title: 'المظهر', system: 'تلقائي', light: 'فاتح', dark: 'داكن' },
+  notifications: {
+    title: 'التنبيهات',
+    description: 'عندما ينتظر عميل أكثر من حد الانتظار.',
+    waitAlerts: 'نبّهني في التطبيق',
+    waitAlertEmails: 'نبّهني بالبريد',
+  },
 };

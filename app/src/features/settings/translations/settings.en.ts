@@ -1,3 +1,21 @@
 export const settingsEn = {
-  title: 'Settings',
+  descriptions: {
+    Profile: 'Name, language, notifications and account',
+    BusinessSettings: 'Details, hours and waiting threshold',
+    Faq: 'Answers that the assistant gives customers',
+    Channels: 'Where your customers write to you',
+    AiSettings: 'Your approval, and what is sent',
+    Team: 'Employees and their permissions',
+    AuditLog: 'Who changed what, and when',
+  },
+  editName: 'Edit name',
+  account: 'Account',
+  language: { title: 'Language', restartHint: 'The app restarts when you change it.' },
+  appearance: { title: 'Appearance', system: 'Automatic', light: 'Light', dark: 'Dark' },
+  notifications: {
+    title: 'Notifications',
+    description: 'When a customer has waited longer than the threshold.',
+    waitAlerts: 'Alert me in the app',
+    waitAlertEmails: 'Alert me by email',
+  },
 } as const;

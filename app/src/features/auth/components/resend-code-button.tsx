@@ -1,0 +1,47 @@
+import { SECOND_MS } from '@tafaddal/domain';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/ui/button';
+import { showErrorToast, showToast } from '../../../components/ui/toast.store';
+import { useOperation } from '../../../infrastructure/api/operation.hook';
+import { useLocale } from '../../../infrastructure/i18n/locale.store';
+
+// A new code replaces the previous one, whose e-mail may still be in transit.
+const RESEND_DELAY_MS = 30 * SECOND_MS;
+
+export function ResendCodeButton({ email, onCodeSent }: { email: string; onCodeSent: () => void }): ReactNode {
+  const { t } = useTranslation('auth');
+  const locale = useLocale();
+  // Timers pause while the user is in their mail app, so the countdown compares instants.
+  const [now, setNow] = useState(Date.now);
+  const [sentAt, setSentAt] = useState(now);
+  const remainingSeconds = Math.ceil((RESEND_DELAY_MS - Math.max(0, now - sentAt)) / SECOND_MS);
+
+  useEffect(() => {
+    const timer = setInterval(() => setNow(Date.now()), SECOND_MS);
+    return () => clearInterval(timer);
+  }, []);
+
+  const requestCode = useOperation('requestCode', {
+    onError: showErrorToast,
+    onSuccess() {
+      setSentAt(Date.now());
+      showToast({ message: t('code.resent') });
+      onCodeSent();
+    },
+  });
+
+  return (
+    <Button
+      variant="text"
+      label={
+        remainingSeconds > 0
+          ? t('code.resendIn', { time: `0:${String(remainingSeconds).padStart(2, '0')}` })
+          : t('code.resend')
+      }
+      disabled={remainingSeconds > 0}
+      isLoading={requestCode.isPending}
+      onPress={() => requestCode.mutate({ email, locale })}
+    />
+  );
+}

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormSheet } from '../../../components/form/form-sheet';
+import { FormTextField } from '../../../components/form/form-text-field';
+import { Notice } from '../../../components/ui/notice';
+import { useProject } from '../../../infrastructure/session/session.hook';
+import { useProjectForm } from '../hooks/use-project-form.hook';
+
+export function BusinessInfoSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const { t } = useTranslation('projects');
+  const form = useProjectForm({ businessInfo: useProject().businessInfo });
+  return (
+    <FormSheet form={form} title={t('businessInfo.title')} onClose={onClose}>
+      <Notice tone="assistant" message={t('businessInfo.guidance')} />
+      <FormTextField
+        multiline
+        isLabelHidden
+        name="businessInfo"
+        label={t('businessInfo.title')}
+        placeholder={t('businessInfo.placeholder')}
+        lineCount={14}
+      />
+    </FormSheet>
+  );
+}

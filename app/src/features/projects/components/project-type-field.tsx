@@ -1,0 +1,51 @@
+import { projectTypeSchema, type ProjectType } from '@tafaddal/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormField } from '../../../components/form/use-form-field.hook';
+import { Field } from '../../../components/ui/field';
+import { Icon } from '../../../components/ui/icon';
+import { Pressable } from '../../../components/ui/pressable';
+import { Row } from '../../../components/ui/stack';
+import { Text } from '../../../components/ui/text';
+import { useStyles } from './project-type-field.styles';
+import { PROJECT_TYPE_ICONS } from './project-type-icons';
+
+export function ProjectTypeField(): ReactNode {
+  const { t } = useTranslation('projects');
+  const styles = useStyles();
+  const { value, onChange } = useFormField<ProjectType>('type');
+  return (
+    <Field label={t('fields.type')} hint={t('fields.typeHint')}>
+      <Row role="radiogroup" aria-label={t('fields.type')} gap="sm" align="stretch">
+        {projectTypeSchema.options.map((type) => {
+          const isSelected = type === value;
+          return (
+            <Pressable
+              key={type}
+              role="radio"
+              aria-label={t(`types.${type}`)}
+              aria-checked={isSelected}
+              feedback={isSelected ? 'dim' : 'highlight'}
+              onPress={() => onChange(type)}
+              style={[styles.option, isSelected && styles.selected]}
+            >
+              <Row gap="sm">
+                <Icon name={PROJECT_TYPE_ICONS[type]} color={isSelected ? 'primary' : 'textMuted'} />
+                <Text flex variant="label">
+                  {t(`types.${type}`)}
+                </Text>
+                <Icon
+                  name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+                  color={isSelected ? 'primary' : 'outline'}
+                />
+              </Row>
+              <Text variant="secondary" color="textMuted">
+                {t(`typeDetails.${type}`)}
+              </Text>
+            </Pressable>
+          );
+        })}
+      </Row>
+    </Field>
+  );
+}

@@ -1,0 +1,34 @@
+import { MINUTE_MS } from '@tafaddal/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormNumberField } from '../../../components/form/form-number-field';
+import { FormSheet } from '../../../components/form/form-sheet';
+import { Chip, ChipRow } from '../../../components/ui/chip';
+import { Text } from '../../../components/ui/text';
+import { useFormatters } from '../../../infrastructure/i18n/use-formatters.hook';
+import { useProject } from '../../../infrastructure/session/session.hook';
+import { useProjectForm } from '../hooks/use-project-form.hook';
+
+const PRESET_THRESHOLDS_MIN = [5, 10, 15, 30, 60];
+
+export function WaitThresholdSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const { t } = useTranslation('projects');
+  const { formatDuration } = useFormatters();
+  const form = useProjectForm({ waitThresholdMin: useProject().waitThresholdMin });
+  return (
+    <FormSheet form={form} title={t('waitThreshold.title')} onClose={onClose}>
+      <Text color="textMuted">{t('waitThreshold.description')}</Text>
+      <FormNumberField isInteger name="waitThresholdMin" label={t('waitThreshold.minutes')} />
+      <ChipRow wrap>
+        {PRESET_THRESHOLDS_MIN.map((thresholdMin) => (
+          <Chip
+            key={thresholdMin}
+            label={formatDuration(thresholdMin * MINUTE_MS)}
+            isSelected={thresholdMin === form.values.waitThresholdMin}
+            onPress={() => form.setFieldValue('waitThresholdMin', thresholdMin)}
+          />
+        ))}
+      </ChipRow>
+    </FormSheet>
+  );
+}

@@ -1,0 +1,39 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { requestConfirmation } from '../../../components/ui/confirmation.store';
+import { IconTile } from '../../../components/ui/icon-tile';
+import { ListRow } from '../../../components/ui/list-row';
+import { RowGroup } from '../../../components/ui/row-group';
+import { Section } from '../../../components/ui/section';
+import { useSignOut } from '../../../infrastructure/session/account.hook';
+import { DeleteAccountDialog } from '../../auth/components/delete-account-dialog';
+
+export function AccountSection(): ReactNode {
+  const { t } = useTranslation(['auth', 'settings']);
+  const signOut = useSignOut();
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+
+  async function confirmSignOut(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('signOut.title'),
+      message: t('signOut.message'),
+      confirmLabel: t('signOut.action'),
+    });
+    if (isConfirmed) await signOut();
+  }
+
+  return (
+    <Section title={t('settings:account')}>
+      <RowGroup>
+        <ListRow title={t('signOut.action')} leading={<IconTile icon="log-out-outline" />} onPress={confirmSignOut} />
+        <ListRow
+          title={t('deletion.action')}
+          titleColor="danger"
+          leading={<IconTile icon="trash-outline" tone="danger" />}
+          onPress={() => setIsConfirmingDeletion(true)}
+        />
+      </RowGroup>
+      {isConfirmingDeletion && <DeleteAccountDialog onClose={() => setIsConfirmingDeletion(false)} />}
+    </Section>
+  );
+}

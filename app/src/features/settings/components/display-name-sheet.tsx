@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormSheet } from '../../../components/form/form-sheet';
+import { FormTextField } from '../../../components/form/form-text-field';
+import { useDisplayNameForm } from '../../auth/hooks/use-display-name-form.hook';
+
+export function DisplayNameSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const { t } = useTranslation(['settings', 'auth']);
+  const form = useDisplayNameForm();
+  return (
+    <FormSheet form={form} title={t('editName')} onClose={onClose}>
+      <FormTextField
+        autoFocus
+        name="displayName"
+        label={t('auth:displayName.label')}
+        hint={t('auth:displayName.message')}
+        autoComplete="name"
+        autoCapitalize="words"
+      />
+    </FormSheet>
+  );
+}

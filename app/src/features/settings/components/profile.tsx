@@ -1,0 +1,44 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../../components/ui/avatar';
+import { Button } from '../../../components/ui/button';
+import { ListRow } from '../../../components/ui/list-row';
+import { RowGroup } from '../../../components/ui/row-group';
+import { Screen } from '../../../components/ui/screen';
+import { ScreenHeader } from '../../../components/ui/screen-header';
+import { useCurrentUser, useHasAccess } from '../../../infrastructure/session/session.hook';
+import { AccountSection } from './account-section';
+import { DisplayNameSheet } from './display-name-sheet';
+import { DisplaySections } from './display-sections';
+import { NotificationsSection } from './notifications-section';
+
+export function Profile({ onBack }: { onBack?: () => void }): ReactNode {
+  const { t } = useTranslation(['settings', 'common', 'navigation']);
+  const user = useCurrentUser();
+  const receivesWaitAlerts = useHasAccess('inbox');
+  const [isEditingName, setIsEditingName] = useState(false);
+  return (
+    <Screen header={<ScreenHeader title={t('navigation:titles.Profile')} onBack={onBack} />}>
+      <RowGroup>
+        <ListRow
+          title={user.displayName}
+          subtitle={user.email}
+          leading={<Avatar name={user.displayName} seed={user.id} size={52} />}
+          actions={
+            <Button
+              variant="text"
+              size="compact"
+              label={t('common:actions.edit')}
+              accessibilityLabel={t('editName')}
+              onPress={() => setIsEditingName(true)}
+            />
+          }
+        />
+      </RowGroup>
+      <DisplaySections />
+      {receivesWaitAlerts && <NotificationsSection />}
+      <AccountSection />
+      {isEditingName && <DisplayNameSheet onClose={() => setIsEditingName(false)} />}
+    </Screen>
+  );
+}

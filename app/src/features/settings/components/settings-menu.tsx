@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { Avatar } from '../../../components/ui/avatar';
+import { IconTile } from '../../../components/ui/icon-tile';
+import { ListRow } from '../../../components/ui/list-row';
+import { Screen } from '../../../components/ui/screen';
+import { ScreenHeader } from '../../../components/ui/screen-header';
+import { useCurrentUser, useMember, useProject } from '../../../infrastructure/session/session.hook';
+import { openProjectSwitcher } from '../../../navigation/project-switcher.store';
+import { canOpenRoute } from '../../../navigation/route-access';
+import { SETTINGS_ENTRIES, type SettingsRouteName } from '../settings-entries';
+
+interface SettingsMenuProps {
+  /** Set when the menu is a pane beside that route's screen. */
+  selectedRoute?: SettingsRouteName;
+  onSelect: (routeName: SettingsRouteName) => void;
+  onBack?: () => void;
+}
+
+export function SettingsMenu({ selectedRoute, onSelect, onBack }: SettingsMenuProps): ReactNode {
+  const { t } = useTranslation(['settings', 'navigation']);
+  const user = useCurrentUser();
+  const project = useProject();
+  const member = useMember();
+
+  const renderRow = (routeName: SettingsRouteName, leading: ReactNode): ReactNode => (
+    <ListRow
+      key={routeName}
+      label={t(`navigation:titles.${routeName}`)}
+      title={t(`navigation:titles.${routeName}`)}
+      subtitle={t(`descriptions.${routeName}`)}
+      leading={leading}
+      hasChevron={!selectedRoute}
+      isSelected={routeName === selectedRoute}
+      onPress={() => onSelect(routeName)}
+    />
+  );
+
+  return (
+    <Screen
+      layout="fill"
+      hasOfflineBanner={!selectedRoute}
+      header={
+        <ScreenHeader
+          title={t('navigation:titles.Settings')}
+          subtitle={project.name}
+          onSubtitlePress={openProjectSwitcher}
+          onBack={onBack}
+        />
+      }
+    >
+      <ScrollView>
+        {renderRow('Profile', <Avatar name={user.displayName} seed={user.id} size={40} />)}
+        {SETTINGS_ENTRIES.filter(({ routeName }) => canOpenRoute({ project, member }, routeName)).map(
+          ({ routeName, icon, tone }) => renderRow(routeName, <IconTile icon={icon} tone={tone} />),
+        )}
+      </ScrollView>
+    </Screen>
+  );
+}
