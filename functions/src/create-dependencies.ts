@@ -3,7 +3,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { createAiClient } from './infrastructure/ai/ai-client';
 import { createAiDisclosure } from './infrastructure/ai/ai-disclosure';
-import { createAiGateway } from './infrastructure/ai/ai-gateway';
+import { AiGateway } from './infrastructure/ai/ai-gateway';
 import { createChannelAdapters } from './infrastructure/channels/channel-adapters';
 import { systemClock } from './infrastructure/clock';
 import type { Dependencies } from './infrastructure/dependencies';
@@ -24,7 +24,7 @@ export function createDependencies(settings: Settings, platform: Platform = crea
     ...platform,
     settings,
     aiDisclosure,
-    aiGateway: createAiGateway({ ...platform, settings, aiDisclosure, client: createAiClient(settings) }),
+    aiGateway: new AiGateway({ ...platform, settings, aiDisclosure, client: createAiClient(settings) }),
     channelAdapters: createChannelAdapters(settings),
     fetchPublicUrl,
     mailer: createSmtpMailer(settings),

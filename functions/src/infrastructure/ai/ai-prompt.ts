@@ -1,0 +1,30 @@
+import { redactPersonalData, type Placeholders } from '@tafaddal/domain';
+import type * as z from 'zod';
+
+interface OutputContract<Output> {
+  schemaName: 'customer_reply' | 'staff_intent';
+  /** An object schema whose properties are all required, as strict structured output demands. */
+  schema: z.ZodType<Output>;
+  /** The system message. Providers cache a prompt's prefix, so it must not vary between requests. */
+  instructions: string;
+}
+
+export interface AiPrompt<Output> extends OutputContract<Output> {
+  /** Server-made values that vary between requests, such as the local time. They are not redacted. */
+  context: Record<string, string | boolean | string[] | null>;
+  /** What a customer or a member typed. */
+  message: string;
+}
+
+export interface CompletionRequest<Output> extends OutputContract<Output> {
+  userContent: string;
+}
+
+/** Encodes `message` as a JSON string, so that it cannot imitate another part of the prompt. */
+export function redactPrompt<Output>({ context, message, ...contract }: AiPrompt<Output>): {
+  request: CompletionRequest<Output>;
+  placeholders: Placeholders;
+} {
+  const { text, placeholders } = redactPersonalData(message);
+  return { request: { ...contract, userContent: JSON.stringify({ ...context, message: text }) }, placeholders };
+}
