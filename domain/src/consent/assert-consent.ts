@@ -4,7 +4,10 @@ import { getConsentState, type ConsentRecord } from './consent';
 export function assertProjectConsent(project: ConsentRecord, currentDisclosureId: string): void {
   const state = getConsentState(project, currentDisclosureId);
   if (state !== 'granted') {
-    throw new OperationError('ai_consent_required', `Project consent is ${state} for disclosureId=${currentDisclosureId}`);
+    throw new OperationError(
+      'ai_consent_required',
+      `Project consent is ${state} for disclosureId=${currentDisclosureId}`,
+    );
   }
 }
 

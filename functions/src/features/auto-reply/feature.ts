@@ -1,3 +1,5 @@
 import type { Feature } from '../../infrastructure/feature';
+import { generateAssistantReply } from './generate-assistant-reply';
+import { previewAssistantReply } from './preview-assistant-reply';
 
-export const autoReplyFeature: Feature = {};
+export const autoReplyFeature: Feature = { operations: [previewAssistantReply], tasks: [generateAssistantReply] };

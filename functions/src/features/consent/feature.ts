@@ -1,3 +1,13 @@
 import type { Feature } from '../../infrastructure/feature';
+import { cancelProposedActions } from './cancel-proposed-actions';
+import { getAiDisclosure } from './get-ai-disclosure';
+import { getAiUsage } from './get-ai-usage';
+import { grantAiConsent } from './grant-ai-consent';
+import { handOverBotConversations } from './hand-over-bot-conversations';
+import { setMemberAiConsent } from './set-member-ai-consent';
+import { withdrawAiConsent } from './withdraw-ai-consent';
 
-export const consentFeature: Feature = {};
+export const consentFeature: Feature = {
+  operations: [getAiDisclosure, getAiUsage, grantAiConsent, setMemberAiConsent, withdrawAiConsent],
+  tasks: [cancelProposedActions, handOverBotConversations],
+};

@@ -1,3 +1,5 @@
 import type { Feature } from '../../infrastructure/feature';
+import { deleteFaqEntry } from './delete-faq-entry';
+import { saveFaqEntry } from './save-faq-entry';
 
-export const knowledgeFeature: Feature = {};
+export const knowledgeFeature: Feature = { operations: [deleteFaqEntry, saveFaqEntry] };

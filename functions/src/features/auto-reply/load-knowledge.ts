@@ -1,0 +1,24 @@
+import { LIMITS, type Project } from '@tafaddal/domain';
+import { LRUCache } from 'lru-cache';
+import { FAQ_ENTRIES } from '../../infrastructure/firestore/collections';
+import { readQuery, type Stored } from '../../infrastructure/firestore/read';
+import { getCollection } from '../../infrastructure/firestore/references';
+import { createKnowledge, type Knowledge } from './knowledge';
+
+const MAX_CACHED_CHARACTERS = 10_000_000;
+
+const cache = new LRUCache<string, Knowledge, Stored<Project>>({
+  maxSize: MAX_CACHED_CHARACTERS,
+  sizeCalculation: ({ instructions }) => instructions.length,
+  ignoreFetchAbort: true,
+  async fetchMethod(_key, _staleValue, { context: project }) {
+    const faqEntries = getCollection(project.ref, FAQ_ENTRIES).orderBy('createdAt').limit(LIMITS.faqEntryCount);
+    return createKnowledge(project, await readQuery(faqEntries));
+  },
+});
+
+export function loadKnowledge(project: Stored<Project>): Promise<Knowledge> {
+  // `createdAt` is part of the key because a client chooses project ids, and can reuse that of a deleted project.
+  const key = `${project.id}/${project.createdAt.getTime()}/${project.knowledgeVersion}`;
+  return cache.forceFetch(key, { context: project });
+}

@@ -1,0 +1,16 @@
+import { LIMITS, type Channel } from '@tafaddal/domain';
+import { CHANNELS } from '../../infrastructure/firestore/collections';
+import { readQuery, type Stored } from '../../infrastructure/firestore/read';
+import { getCollection } from '../../infrastructure/firestore/references';
+import type { ProjectTransaction } from '../../infrastructure/operations/context';
+
+export function readAssistantChannels({ project, transaction }: ProjectTransaction): Promise<Stored<Channel>[]> {
+  const channels = getCollection(project.ref, CHANNELS).where('assistantEnabled', '==', true);
+  return readQuery(channels.limit(LIMITS.channelCount), transaction);
+}
+
+/** Reads and then writes, so it must precede the transaction's other writes. */
+export async function disableChannelAssistants(context: ProjectTransaction): Promise<void> {
+  const channels = await readAssistantChannels(context);
+  for (const channel of channels) context.transaction.update(channel.ref, { assistantEnabled: false });
+}

@@ -1,0 +1,16 @@
+import { defineMutation } from '../../infrastructure/operations/define-operation';
+import { enqueueTask } from '../../infrastructure/tasks/task';
+import { appendAuditEvent } from '../team/append-audit-event';
+import { disableChannelAssistants } from './assistant-channels';
+import { CANCEL_PROPOSED_ACTIONS, HAND_OVER_BOT_CONVERSATIONS } from './tasks';
+
+export const withdrawAiConsent = defineMutation('withdrawAiConsent', async (context) => {
+  const { project, caller, transaction } = context;
+  if (!project.aiConsentAt) return;
+
+  await disableChannelAssistants(context);
+  transaction.update(project.ref, { aiConsentAt: null, aiConsentUserId: null, aiDisclosureId: null });
+  appendAuditEvent(context, { type: 'ai_consent_withdrawn', actorUserId: caller.userId });
+  enqueueTask(context, HAND_OVER_BOT_CONVERSATIONS, { channelId: null });
+  enqueueTask(context, CANCEL_PROPOSED_ACTIONS, { userId: null });
+});

@@ -1,0 +1,8 @@
+import { FAQ_ENTRIES } from '../../infrastructure/firestore/collections';
+import { getDocumentRef } from '../../infrastructure/firestore/references';
+import { defineMutation } from '../../infrastructure/operations/define-operation';
+import { writeFaqEntry } from './write-faq-entry';
+
+export const deleteFaqEntry = defineMutation('deleteFaqEntry', (context) =>
+  writeFaqEntry(context, getDocumentRef(context.project.ref, FAQ_ENTRIES, context.input.faqEntryId), null),
+);

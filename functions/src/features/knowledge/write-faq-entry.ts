@@ -1,0 +1,36 @@
+import { LIMITS, OperationError, type FaqEntry } from '@tafaddal/domain';
+import { readDocuments } from '../../infrastructure/firestore/read';
+import { defineCollection, getDocumentRef, type DocumentRef } from '../../infrastructure/firestore/references';
+import type { ProjectTransaction } from '../../infrastructure/operations/context';
+
+type FaqText = Pick<FaqEntry, 'question' | 'answer'>;
+
+/** Running totals in one document, so that the limits are checked without reading the entries. */
+const FAQ_TOTALS = defineCollection<{ entryCount: number; totalLength: number }>('faqTotals');
+
+function getTextLength(text: FaqText | null): number {
+  return text ? text.question.length + text.answer.length : 0;
+}
+
+/** Creates or replaces the entry at `ref`, or deletes it if `text` is null. */
+export async function writeFaqEntry(
+  { transaction, project, now }: ProjectTransaction,
+  ref: DocumentRef<FaqEntry>,
+  text: FaqText | null,
+): Promise<void> {
+  const totalsRef = getDocumentRef(project.ref, FAQ_TOTALS, 'current');
+  const [storedEntry, totals] = await readDocuments([ref, totalsRef], transaction);
+  const entryCount = (totals?.entryCount ?? 0) + (text ? 1 : 0) - (storedEntry ? 1 : 0);
+  const totalLength = (totals?.totalLength ?? 0) + getTextLength(text) - getTextLength(storedEntry);
+  if (entryCount > LIMITS.faqEntryCount) {
+    throw new OperationError('faq_entry_limit_reached', `entryCount=${entryCount} exceeds ${LIMITS.faqEntryCount}`);
+  }
+  if (totalLength > LIMITS.faqTotalLength) {
+    throw new OperationError('faq_length_limit_reached', `totalLength=${totalLength} exceeds ${LIMITS.faqTotalLength}`);
+  }
+
+  if (text) transaction.set(ref, { ...text, projectId: project.id, createdAt: storedEntry?.createdAt ?? now });
+  else transaction.delete(ref);
+  transaction.set(totalsRef, { entryCount, totalLength });
+  transaction.update(project.ref, { knowledgeVersion: project.knowledgeVersion + 1 });
+}
