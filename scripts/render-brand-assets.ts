@@ -1,0 +1,31 @@
+// Renders app/assets/brand-mark.svg to the PNG files that app.config.ts names: npx tsx scripts/render-brand-assets.ts
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+import { chromium } from '@playwright/test';
+import { lightColors } from '../app/src/theme/colors';
+import { getLaunchOptions } from '../tests/e2e/support/chromium';
+import { runMain } from './run-main';
+
+const ASSETS_DIRECTORY = path.join(__dirname, '../app/assets');
+
+const IMAGES = [
+  { name: 'icon', size: 1024, markScale: 0.68, background: lightColors.brand, radius: 0 },
+  // Android may crop an adaptive icon to a circle of 61% of its width.
+  { name: 'adaptive-icon', size: 1024, markScale: 0.48, background: 'none', radius: 0 },
+  { name: 'splash-icon', size: 480, markScale: 1, background: 'none', radius: 0 },
+  { name: 'favicon', size: 96, markScale: 0.8, background: lightColors.brand, radius: 22 },
+];
+
+runMain(async () => {
+  const mark = await readFile(path.join(ASSETS_DIRECTORY, 'brand-mark.svg'), 'utf8');
+  const browser = await chromium.launch(getLaunchOptions());
+  for (const { name, size, markScale, background, radius } of IMAGES) {
+    const page = await browser.newPage({ viewport: { width: size, height: size } });
+    await page.setContent(`
+      <div style="position:fixed;inset:0;display:grid;place-items:center;background:${background};border-radius:${radius}px">
+        <div style="display:grid;width:${size * markScale}px">${mark}</div>
+      </div>`);
+    await page.screenshot({ path: path.join(ASSETS_DIRECTORY, `${name}.png`), omitBackground: true });
+  }
+  await browser.close();
+});
