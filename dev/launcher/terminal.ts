@@ -23,7 +23,7 @@ export function printEmulatorLine(line: string): void {
 }
 
 export function printMetroLine(line: string): void {
-  const isStartupNotice = /^(Starting|Waiting on|Logs for|Networking has|Skipping dependency)|[░▓]/.test(line);
+  const isStartupNotice = /^(Starting|Waiting on|Logs for|Networking has|Skipping)|[░▓]/.test(line);
   if (line.trim() && !isStartupNotice) console.log(`[app] ${line}`);
 }
 

@@ -1,0 +1,60 @@
+import type { MetaCustomer } from '../../fakes/graph/graph-store';
+import type { CustomerContent } from '../../fakes/graph/webhook-sender';
+import { callConsole } from './api';
+import { createCaption, createElement, createListener, formatTime, getElement, renderList } from './dom';
+
+interface Bubble {
+  text: string;
+  sentAt: number;
+  state: 'own' | 'read' | 'unread';
+}
+
+const SAMPLE_MESSAGES: Record<string, CustomerContent> = {
+  'Ask for the hours': 'شو أوقات الدوام عندكم؟',
+  'Ask for a person': 'بدي أحكي مع موظف',
+  Photo: { type: 'photo' },
+  'Voice note': { type: 'voice' },
+  Location: { type: 'location', latitude: 31.9539, longitude: 35.9106, name: 'جبل عمّان' },
+};
+
+let currentCustomerId = '';
+
+async function loadBubbles(customerId: string): Promise<Bubble[]> {
+  const ownBubbles = (await callConsole('listCustomerMessages', customerId)).map(({ content, sentAt }): Bubble => {
+    return { text: typeof content === 'string' ? content : `[${content.type}]`, sentAt, state: 'own' };
+  });
+  const replies = (await callConsole('listSentMessages', customerId)).map(({ type, text, sentAt, isRead }): Bubble => {
+    return { text: type === 'text' ? text : `[${type}] ${text}`, sentAt, state: isRead ? 'read' : 'unread' };
+  });
+  return [...ownBubbles, ...replies].sort((first, second) => second.sentAt - first.sentAt);
+}
+
+function renderBubble({ text, sentAt, state }: Bubble): Node {
+  const caption = createCaption(formatTime(sentAt), ...(state === 'own' ? [] : [state]));
+  return createElement('div', { className: `bubble ${state}` }, createElement('p', { dir: 'auto' }, text), caption);
+}
+
+/** Shows what `customer` has sent to and received from the fake Graph API. */
+export async function refreshChat(customer: MetaCustomer | undefined): Promise<void> {
+  currentCustomerId = customer?.id ?? '';
+  const bubbles = customer ? await loadBubbles(customer.id) : [];
+  getElement('#chat-title').textContent = customer?.name ?? customer?.phone ?? 'No customer';
+  getElement<HTMLFieldSetElement>('#composer fieldset').disabled = !customer;
+  getElement<HTMLButtonElement>('#mark-read').disabled = !bubbles.some(({ state }) => state === 'unread');
+  renderList('#messages', bubbles, renderBubble, customer ? 'Write a message below.' : 'Add a customer first.');
+}
+
+export function initializeChat(): void {
+  const input = getElement<HTMLInputElement>('#composer input');
+  const sendMessage = (content: CustomerContent): Promise<void> =>
+    callConsole('sendCustomerMessage', currentCustomerId, content);
+
+  getElement('#mark-read').onclick = createListener(() => callConsole('markRead', currentCustomerId));
+  getElement('#composer').onsubmit = createListener(async () => {
+    await sendMessage(input.value);
+    input.value = '';
+  });
+  renderList('#samples', Object.entries(SAMPLE_MESSAGES), ([label, content]) =>
+    createElement('button', { type: 'button', onclick: createListener(() => sendMessage(content)) }, label),
+  );
+}
