@@ -2,6 +2,30 @@ import type { customersErrors } from '@tafaddal/domain';
 import type { ErrorTranslations } from '../../../infrastructure/i18n/translation-types';
 
 export const customersEn = {
+  unnamed: {
+    whatsapp: 'WhatsApp customer',
+    instagram: 'Instagram customer',
+    messenger: 'Messenger customer',
+    webchat: 'Website visitor',
+    other: 'Customer without a name',
+  },
+  searchPlaceholder: 'Search by name or number',
+  noMatch: 'No customer has this name or number',
+  newCustomer: 'New customer',
+  editCustomer: 'Edit details',
+  name: 'Name',
+  phone: 'Phone number',
+  phoneHint: 'A local number, or one with its country code.',
+  call: 'Call',
+  firstSeen: 'First contact: {{date}}',
+  picker: {
+    label: 'Customer',
+    title: 'Choose the customer',
+    required: 'Choose a customer or add a new one.',
+    prompt: 'Find the customer',
+    promptHint: 'Type part of a name or a phone number.',
+    noMatchHint: 'Check the spelling, or add them as a new customer.',
+  },
   errors: {
     phone_invalid: 'This phone number is not valid. Check it, or add the country code.',
     phone_in_use: 'Another customer already has this phone number.',

@@ -1,0 +1,25 @@
+import type { CustomerMatch } from '@tafaddal/domain';
+import type { ReactNode } from 'react';
+import { Avatar } from '../../../components/ui/avatar';
+import { ListRow } from '../../../components/ui/list-row';
+import { useCustomerTitle, usePhoneLabel } from '../hooks/customer-labels.hook';
+
+interface CustomerRowProps {
+  customer: CustomerMatch;
+  trailing?: ReactNode;
+  onPress?: () => void;
+}
+
+export function CustomerRow({ customer, ...rowProps }: CustomerRowProps): ReactNode {
+  const title = useCustomerTitle(customer);
+  const phoneLabel = usePhoneLabel(customer.name ? customer.phone : null);
+  return (
+    <ListRow
+      {...rowProps}
+      title={title}
+      subtitle={phoneLabel ?? undefined}
+      lineCount={1}
+      leading={<Avatar name={customer.name} seed={customer.id} />}
+    />
+  );
+}
