@@ -1,11 +1,12 @@
 import { MINUTE_MS, OperationError, type Attachment } from '@tafaddal/domain';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
+import type { InboundMedia } from '../../infrastructure/channels/inbound-event';
 import { createHashedId } from '../../infrastructure/hash';
 import type { MemberTransaction, ProjectTransaction } from '../../infrastructure/operations/context';
 import type { Settings } from '../../infrastructure/settings';
 import { enqueueTask } from '../../infrastructure/tasks/task';
 import { getAttachmentStore } from './attachment-store';
-import { DELETE_ATTACHMENT, DOWNLOAD_ATTACHMENT, type MediaSource } from './tasks';
+import { DELETE_ATTACHMENT, DOWNLOAD_ATTACHMENT } from './tasks';
 
 const DOWNLOAD_RETRY_PERIOD_MS = 5 * MINUTE_MS;
 
@@ -26,7 +27,7 @@ function getAttachmentUrl(
 export function enqueueAttachmentDownloads(
   context: ProjectTransaction & { settings: Settings },
   { channelId, conversationId, messageId }: MessageKey & { channelId: string },
-  media: { source: MediaSource; mime: string; fileName: string | null }[],
+  media: InboundMedia[],
 ): Attachment[] {
   const retryUntil = addMilliseconds(context.now, DOWNLOAD_RETRY_PERIOD_MS);
   return media.map(({ source, mime, fileName }, index) => {

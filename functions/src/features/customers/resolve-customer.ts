@@ -3,6 +3,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { CUSTOMERS } from '../../infrastructure/firestore/collections';
 import { readDocument, readDocuments } from '../../infrastructure/firestore/read';
 import { getDocumentRef, type DocumentRef } from '../../infrastructure/firestore/references';
+import { createHashedId } from '../../infrastructure/hash';
 import type { ProjectTransaction } from '../../infrastructure/operations/context';
 import { mergeReportedDetails } from './fill-customer-details';
 import { getIdentityRef, type Identity } from './identities';
@@ -24,6 +25,14 @@ interface ResolvedCustomer {
   missingIdentityRefs: DocumentRef<Identity>[];
 }
 
+/** The id of a customer whose first message matched no identity. */
+export function deriveCustomerId({
+  channelKind,
+  externalIds,
+}: Pick<CustomerProfile, 'channelKind' | 'externalIds'>): string {
+  return createHashedId('customer', channelKind, ...externalIds);
+}
+
 /** Looks up all of the identities of `profile` in one round trip. */
 export async function resolveCustomer(
   projectRef: DocumentRef<Project>,
@@ -35,7 +44,7 @@ export async function resolveCustomer(
   const identities = await readDocuments(refs, transaction);
   const customerId = identities.find((identity) => identity !== null)?.customerId;
   return {
-    customerId: customerId ?? getDocumentRef(projectRef, CUSTOMERS).id,
+    customerId: customerId ?? deriveCustomerId(profile),
     isNew: customerId === undefined,
     profile,
     missingIdentityRefs: refs.filter((_ref, index) => identities[index] === null),

@@ -1,7 +1,6 @@
 import {
   canReadAllCustomers,
   createQueryTokenSets,
-  hasAccess,
   matchesCustomerQuery,
   type CustomerDetails,
   type CustomerMatch,
@@ -78,7 +77,7 @@ export async function findCustomers(context: ProjectAuthorization, query: string
   const matches = await addConversationIds(context, await queryByTokens(context, query));
   if (canReadAllCustomers(context.caller)) return matches;
   // Customers outside the caller's scope may have filled the result and displaced those inside it.
-  if (matches.length === MAX_RESULT_COUNT && hasAccess(context.caller, 'inbox')) {
+  if (matches.length === MAX_RESULT_COUNT) {
     matches.push(...(await addConversationIds(context, await scanAssignedScope(context, query))));
   }
   return selectDistinct(matches.filter(({ conversationIds }) => conversationIds.length > 0));

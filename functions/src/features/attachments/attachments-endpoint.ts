@@ -1,0 +1,89 @@
+import { DAY_MS, idSchema, LIMITS, OperationError } from '@tafaddal/domain';
+import type { Transaction } from 'firebase-admin/firestore';
+import type { Request } from 'firebase-functions/v2/https';
+import * as z from 'zod';
+import type { Dependencies } from '../../infrastructure/dependencies';
+import { defineJsonEndpoint, requireBearerToken } from '../../infrastructure/http/json-endpoint';
+import { authorizeMember, type ProjectAuthorization } from '../../infrastructure/operations/authorize';
+import { enqueueTask } from '../../infrastructure/tasks/task';
+import { requireConversation } from '../conversations/require-conversation';
+import { getAttachmentStore } from './attachment-store';
+import { sendAttachment } from './send-attachment';
+import { sniffMime } from './sniff-mime';
+import { DELETE_ATTACHMENT } from './tasks';
+
+/** The photo formats that every channel delivers. */
+const UPLOAD_MIMES = ['image/jpeg', 'image/png'];
+const UNCLAIMED_LIFETIME_MS = DAY_MS;
+
+const pathSchema = z
+  .tuple([idSchema, idSchema, idSchema])
+  .transform(([projectId, conversationId, attachmentId]) => ({ projectId, conversationId, attachmentId }));
+
+type AttachmentRequest = z.output<typeof pathSchema> & { userId: string };
+
+async function parseRequest({ auth }: Dependencies, request: Request): Promise<AttachmentRequest> {
+  const { data: ids } = pathSchema.safeParse(request.path.split('/').slice(1));
+  if (!ids || !['GET', 'HEAD', 'PUT'].includes(request.method)) {
+    throw new OperationError(
+      'not_found',
+      `method=${request.method} path=${request.path} is not GET or PUT /{projectId}/{conversationId}/{attachmentId}`,
+    );
+  }
+  const { uid } = await auth.verifyIdToken(requireBearerToken(request)).catch(() => {
+    throw new OperationError('unauthenticated', 'Bearer token is not a valid ID token');
+  });
+  return { ...ids, userId: uid };
+}
+
+async function authorizeRequest(
+  { db }: Dependencies,
+  { projectId, conversationId, userId }: AttachmentRequest,
+  transaction?: Transaction,
+): Promise<ProjectAuthorization> {
+  const authorization = await authorizeMember(db, { projectId, userId, access: 'inbox' }, transaction);
+  await requireConversation({ ...authorization, transaction }, conversationId);
+  return authorization;
+}
+
+async function sniffUploadMime(bytes: Buffer): Promise<string> {
+  if (bytes.length > LIMITS.outgoingAttachmentBytes) {
+    throw new OperationError(
+      'attachment_too_large',
+      `byteCount=${bytes.length} exceeds limit=${LIMITS.outgoingAttachmentBytes}`,
+    );
+  }
+  const mime = await sniffMime(bytes);
+  if (UPLOAD_MIMES.includes(mime)) return mime;
+  throw new OperationError('attachment_type_unsupported', `mime=${mime} is not one of ${UPLOAD_MIMES.join(', ')}`);
+}
+
+export const attachmentsEndpoint = defineJsonEndpoint({
+  name: 'attachments',
+  // A request may hold a 16 MB file in memory twice, which bounds the concurrency.
+  options: { cors: true, memory: '1GiB', concurrency: 16 },
+  async handle(dependencies, request, response) {
+    const attachmentRequest = await parseRequest(dependencies, request);
+    const { conversationId, attachmentId, userId } = attachmentRequest;
+    const { project } = await authorizeRequest(dependencies, attachmentRequest);
+    const store = getAttachmentStore(project.ref);
+    if (request.method !== 'PUT')
+      return sendAttachment(response, await store.requireRecord(attachmentId, conversationId));
+
+    // The runtime sets no `rawBody` for an empty request.
+    const bytes = request.rawBody ?? Buffer.alloc(0);
+    const mime = await sniffUploadMime(bytes);
+    const upload = { conversationId, messageId: null, uploadedBy: userId, mime, fileName: null, bytes };
+    await store.save(attachmentId, upload, async (transaction) => {
+      await authorizeRequest(dependencies, attachmentRequest, transaction);
+      const context = { transaction, project, now: dependencies.clock.now() };
+      enqueueTask(
+        context,
+        DELETE_ATTACHMENT,
+        { attachmentId, unlessClaimed: true },
+        { delayMs: UNCLAIMED_LIFETIME_MS },
+      );
+    });
+    response.status(204).end();
+  },
+});

@@ -1,0 +1,7 @@
+import { defineTaskHandler } from '../../infrastructure/tasks/task-handler';
+import { getAttachmentStore } from './attachment-store';
+import { DELETE_ATTACHMENT } from './tasks';
+
+export const deleteAttachment = defineTaskHandler(DELETE_ATTACHMENT, ({ projectRef, payload }) =>
+  getAttachmentStore(projectRef).delete(payload.attachmentId, payload),
+);
