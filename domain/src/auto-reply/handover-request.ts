@@ -1,9 +1,14 @@
 import { classifyWords } from './handover/classify-words';
+import { applyRewrites, type Rewrite } from './lexicon/rewrites';
 
 // Every pattern below matches a sequence of `WordClass` names, each followed by one space.
 
 /** Applied in order: noun phrases shrink to one class, then whatever is declined or only narrated is removed. */
-const REWRITES: [pattern: RegExp, replacement: string][] = [
+const REWRITES: Rewrite[] = [
+  // "Give me one" orders an item.
+  [/(want|fetch) one boundary /g, 'other boundary '],
+  [/\bone /g, 'someone '],
+  [/(?<=talk |talk with |(staff|human|someone) (not|or) )machine /g, 'bot '],
   [/\b(\w+ )\1+/g, '$1'],
   [/(real (someone|human) |(someone|human|department) real |someone human |human department )/g, 'human '],
   [/(someone (from )?)?((real|human|department) ){0,2}staff ((real|human|staff|department) ){0,2}/g, 'staff '],
@@ -13,11 +18,14 @@ const REWRITES: [pattern: RegExp, replacement: string][] = [
   [/(staff|human|someone) or (with )?bot |bot or (with )?(staff|human|someone) /g, 'other '],
   [/talk (\w+ ){1,5}getBack /g, 'other '],
   [/narration (talk|transfer|respond) /g, 'other '],
+  // The past tense is spelled like the imperative: "the doctor referred me", "they called me yesterday".
+  [/(?<=boundary )(staff|professional) transferMe |(callMe|transferMe) yesterday /g, 'other '],
+  [/(talk|respond) language /g, 'other '],
   [/not can talk (with )?someone /g, 'other '],
   [/not want /g, 'refuse '],
   [/not (?=talk|transfer|callMe|fetch)/g, 'refuse '],
   [
-    /refuse ((can|talk|transfer|transferMe|fetch|respond|with|exists|not|refuse) ){0,4}((staff|human|someone|department|professional) (with )?(respond |callMe )?|callMe )/g,
+    /refuse ((can|talk|transfer|transferMe|fetch|respond|with|exists|not|refuse) ){0,4}((staff|human|someone|department|professional) (with )?(respond |converse |callMe )?|callMe )/g,
     'other boundary ',
   ],
 ];
@@ -25,25 +33,31 @@ const REWRITES: [pattern: RegExp, replacement: string][] = [
 const REQUEST_PATTERNS: RegExp[] = [
   // "Talk to the manager."
   /talk (with )?(staff|human|department|professional) /,
+  /(want|can) talk (with )?from (staff|human|department) /,
   /(boundary|want|can|with|exists) talk (with )?someone /,
   // "Transfer me to an employee."
   /transferMe with (staff|human|department|professional|someone) /,
   /transfer (\w+ )?with (staff|human|department) /,
   /transferMe (staff|human|department) boundary /,
-  // "I want an employee", unless a verb or an English noun follows: "to deliver it", "discount".
-  /(want|fetch) (with )?(staff|human) (?!action|latin)/,
+  // "I want an employee", unless a task or an English noun follows: "to install it", "discount".
+  /(want|fetch) (staff|human) (?!task|latin)/,
+  /(want|fetch) with (staff|human) (boundary|from) /,
   /(want|fetch|can|exists) (staff|human) boundary /,
-  /(want|fetch) department boundary /,
+  /exists human (?!task|latin)/,
+  /(want|fetch) (department|someone) boundary /,
   // "Can someone reply?"
   /(want|fetch|can|exists) (with )?(staff|human|someone|department) (from (\w+ ){1,2})?(with |can )?(respond|talk|callMe) (?!(with )?when)/,
-  /(want|can) professional (respond|callMe) (?!(with )?when)/,
+  /(staff|human|someone|department) (from (\w+ ){1,2})?(can )?converse (?!when)/,
+  /want from (respond|converse) /,
+  /(want|can) professional (respond|converse|callMe) (?!(with )?when)/,
   /boundary (human|someone) (from (\w+ ){1,2})?(respond|callMe) /,
   /boundary staff (respond|callMe) (with )?boundary /,
-  /(want|can) respond (with )?(staff|human|someone|department|professional) (?!when)/,
+  /(want|can) (respond|converse) (with )?(staff|human|someone|department|professional) (?!when)/,
   // "Call me."
-  /(boundary|want|can|fetch) callMe (?!when|latin)/,
+  /(boundary|want|can|fetch) callMe (?!when|latin|staff|professional|someone)/,
   // "I don't want a bot."
-  /(refuse|stop) ((talk|with|from) ){0,2}bot /,
+  /(refuse|stop) ((talk|with|from) ){0,3}bot /,
+  /boundary not (can talk (with )?)?bot boundary /,
   /bot useless |useless bot /,
   /(staff|human|someone) (boundary )?not bot /,
   // The whole message is the noun.
@@ -55,9 +69,6 @@ const REQUEST_PATTERNS: RegExp[] = [
  * It prefers precision: a request that it misses still reaches the model, which can hand over too.
  */
 export function isHandoverRequest(text: string): boolean {
-  const sequence = REWRITES.reduce(
-    (current, [pattern, replacement]) => current.replace(pattern, replacement),
-    ['boundary', ...classifyWords(text), 'boundary', ''].join(' '),
-  );
+  const sequence = applyRewrites(['boundary', ...classifyWords(text), 'boundary', ''].join(' '), REWRITES);
   return REQUEST_PATTERNS.some((pattern) => pattern.test(sequence));
 }

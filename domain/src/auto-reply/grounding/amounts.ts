@@ -1,11 +1,12 @@
 import type { Unit } from './lexeme';
 import { getAddedFraction, parseNumber } from './parse-number';
 import { getLexeme, type Span, type Token } from './tokenize';
+import { PERCENT } from './unit-words';
 
 /** Folded number words that are also "lady" and "water", or stand for "many". */
 const AMBIGUOUS_NUMBER_WORD = /^(ست|ميه|ميت|الف|الاف|مليون|ملايين|صفر|k)$/;
-/** An unlisted word that has no article, conjunction or preposition. */
-const POSSIBLE_NOUN = /^(?!ال|[وبل])[ء-يa-z]{3}/;
+/** An unlisted word that has no article, and either no conjunction or preposition, or a counted noun's ending. */
+const POSSIBLE_NOUN = /^(?!ال|[وبل])[ء-يa-z]{3}|^(?![وب]?ال|لل|و)[ء-ي]{3,}ات?$/;
 
 export interface AmountMention extends Span {
   type: 'amount';
@@ -61,22 +62,25 @@ function parseInflectedUnit(tokens: Token[], start: number): AmountMention | und
   if (isDuration && (token.hasArticle || (count === 1 && precedesNumeral))) return undefined;
   const isCountRepeated = getLexeme(nextToken, 'cardinal')?.value === count && !nextToken?.hasConjunction;
   const hasCue = token.preposition === 'ب' || getLexeme(previousToken, 'durationCue') || getLexeme(previousToken, 'to');
+  // A predicate needs no cue: "مدة الشحن أسبوع".
+  const isPredicate = /^و?ال/.test(previousToken?.stem ?? '') && !/^[ء-ي]/.test(nextToken?.stem ?? '');
   // Before a definite noun the unit is a date: "قبل يوم الزفاف".
-  const isStatedDuration = isDuration && Boolean(hasCue) && !/^(ال|رمضان)/.test(nextToken?.stem ?? '');
-  const isStated = (count > 1 && !token.hasArticle) || (isCountRepeated && !token.hasArticle) || isStatedDuration;
+  const isStatedDuration = isDuration && Boolean(hasCue || isPredicate) && !/^(ال|رمضان)/.test(nextToken?.stem ?? '');
+  const isStatedPrice = unit.kind === 'currency' && token.preposition === 'ب';
+  const isStated = !token.hasArticle && (count > 1 || isCountRepeated || isStatedDuration || isStatedPrice);
   const end = start + 1 + Number(isCountRepeated);
   return addRemainder(tokens, { type: 'amount', start, end, values: [count], unit, isStated }, unit);
 }
 
-/** An ordinal is a fact as a label ("الطابق الثالث") or as an hour in a range ("من التاسعة"). */
+/** An ordinal is a fact as a label ("الطابق الثالث") or as an hour ("من التاسعة"). */
 function parseOrdinal(tokens: Token[], start: number): AmountMention | undefined {
   const [previousToken, token] = [tokens[start - 1], tokens[start]];
   const ordinal = getLexeme(token, 'ordinal');
   if (!token || !ordinal) return undefined;
-  const isHour =
-    token.hasArticle &&
-    /ه( |$)/.test(token.stem) &&
-    (getLexeme(previousToken, 'from') ?? getLexeme(previousToken, 'to'));
+  const isInRange = getLexeme(previousToken, 'from') ?? getLexeme(previousToken, 'to');
+  // After a feminine noun the ordinal is its adjective: "الجلسة الثالثة".
+  const isStandalone = ordinal.value > 2 && !token.hasConjunction && /[ء-نوي]$/.test(previousToken?.stem ?? '');
+  const isHour = token.hasArticle && /ه( |$)/.test(token.stem) && (isInRange ?? isStandalone);
   const fraction = getAddedFraction(tokens, start + 1);
   return {
     type: 'amount',
@@ -102,6 +106,8 @@ function parseCountedAmount(tokens: Token[], start: number): AmountMention | und
   const nextToken = tokens[number.end];
   const unit = getUnitAfterNumber(nextToken);
   if (unit) return addRemainder(tokens, { ...mention, end: number.end + 1, unit }, unit);
+  if (number.value < 1 && getLexeme(nextToken, 'total'))
+    return { ...mention, values: [number.value * 100], unit: PERCENT };
   if (getLexeme(tokens[start - 1], 'label')) return { ...mention, unit: 'label' };
 
   const precedesWord = nextToken !== undefined && !nextToken.entry && /^[ء-يa-z]/.test(nextToken.stem);

@@ -5,7 +5,7 @@ const WEB_ADDRESS =
   /https?:\/\/[^\s،؛؟<>()[\]«»"*]+|(?<![\w.-])(?:[a-z\d-]{1,63}\.){1,8}(?![ap]m\b)[a-z]{2,24}\b(?:[/?#][^\s،؛؟<>()[\]«»"*]*)?/gi;
 // Separators are accepted only until the number is long enough, so that a following number is not absorbed.
 const PHONE_NUMBER =
-  /(?<!\d[.,:]?)(?:(?:\+ ?|00)\d(?:[ ().-]{0,2}\d){8,10}|0(?:[ ().-]{0,2}\d){7,8}|[1-9](?:[ -]?\d){7,8})\d*(?!:?\d)/g;
+  /(?<!\d[.,:]?)(?:(?:\+ ?|00)\d(?:[ ().-]{0,2}\d){8,10}|0(?:[ ().-]{0,2}\d){7,8}|[1-9](?:\)?[ -]?\d){7,8})\d*(?!:?\d)/g;
 /** Dates, ranges of round prices, lists of sizes and amounts with spaces between the thousands. */
 const NOT_PHONE_NUMBER =
   /^(?:\d{4}-\d\d?-\d\d?\b.*|\d\d?[.-]\d\d?[.-]\d{4}\b.*|[1-9]\d*0-\d+0|\d\d(?: \d\d)+(?<!^0.*)|\d{1,3}(?: \d{3})* 000|\d\d\.\d\d ?- ?\d\d\.\d\d)$/;

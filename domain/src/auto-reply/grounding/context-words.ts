@@ -54,10 +54,11 @@ export function listFunctionWords(): Vocabulary {
     [{ type: 'between' }, 'بين between'],
     [{ type: 'or' }, 'أو or'],
     [{ type: 'minus' }, 'إلا'],
+    [{ type: 'total' }, 'مبلغ سعر قيمة الثمن تكلفة فاتورة price amount'],
     [
       { type: 'neutral' },
       `في على عن مع عند ما لا ثم أما إذا كل يا فقط بس تقريبا حسب شامل شاملة شاملا حاليا غير دون
-      only each per for on in at with except including`,
+      only each per are is plus if for on in at with except including`,
     ],
     [
       { type: 'neutral' },

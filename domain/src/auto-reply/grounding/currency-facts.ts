@@ -3,6 +3,7 @@ import { getLexeme, type Token } from './tokenize';
 
 /** Extracts each named currency. "ريال" supports "ريال سعودي", but "ريال قطري" does not. */
 export function extractCurrencyFacts(tokens: Token[]): Fact[] {
+  const namesCountry = tokens.some((token) => getLexeme(token, 'unit')?.unit.currencyCode);
   return tokens.flatMap((token, index) => {
     const lexeme = getLexeme(token, 'unit');
     if (lexeme?.unit.kind !== 'currency') return [];
@@ -12,7 +13,7 @@ export function extractCurrencyFacts(tokens: Token[]): Fact[] {
     const key = `currency:${baseUnit}`;
     const acceptedKeys = currencyCode ? [`${key}:${currencyCode}`, `${key}:unspecified`] : [key];
     return {
-      providedKeys: [key, `${key}:${currencyCode ?? 'unspecified'}`],
+      providedKeys: namesCountry && !currencyCode ? [key] : [key, `${key}:${currencyCode ?? 'unspecified'}`],
       acceptedKeys: lexeme.isAbbreviation && !isBesideNumeral ? null : acceptedKeys,
     };
   });

@@ -38,6 +38,8 @@ export type Lexeme =
   | { type: 'between' }
   | { type: 'or' }
   | { type: 'minus' }
+  /** A noun that turns the fraction before it into a percentage: "half the price". */
+  | { type: 'total' }
   /** Neither a number nor a counted noun. Idioms that contain a number word are listed under this type. */
   | { type: 'neutral' };
 

@@ -1,5 +1,6 @@
 import { createLexicon, foldSpelling } from '../lexicon/lexicon';
 import { matchTerms, type Term } from '../lexicon/match-terms';
+import { applyRewrites, type Rewrite } from '../lexicon/rewrites';
 import { listCalendarWords, listFunctionWords } from './context-words';
 import type { Lexeme } from './lexeme';
 import { listNumberWords } from './number-words';
@@ -18,14 +19,14 @@ const WORD = new RegExp(`${CLITICS}(?:${NUMERAL_FORMS.map((form) => form.source)
 const SPACED_THOUSANDS = /(?<![\d:.,])\d{1,3}(?: \d{3}){1,3}(?![\d:])/g;
 
 /** Applied before folding, which would merge د.إ with د.أ, ج.م with جم (grams), and 1½ into 11/2. */
-const REWRITES_BEFORE_FOLDING: [RegExp, string][] = [
+const REWRITES_BEFORE_FOLDING: Rewrite[] = [
   [/(?<![ء-ي])د\. ?إ(?![ء-ي])/g, ' AED '],
   [/(?<![ء-ي])ج\. ?م(?![ء-ي])/g, ' EGP '],
   [/(?<=\d) ?(?=[½¼¾])/g, ' و'],
   [/\n/g, ' ; '],
 ];
 
-const REWRITES_AFTER_FOLDING: [RegExp, string][] = [
+const REWRITES_AFTER_FOLDING: Rewrite[] = [
   [/[*_"«»]/g, ' '],
   [/[‐-―−~]/g, '-'],
   [/٪/g, '%'],
@@ -55,7 +56,7 @@ function parseNumeral(text: string): Lexeme | undefined {
   const readings = [
     text.replace(/[,٬](?=\d{3}(?!\d))/g, '').replace(/[,٫]/g, '.'),
     // Dinars have three decimals and several countries group thousands with a point, so 1.500 has two readings.
-    /^[1-9]\d{0,2}(\.\d{3})+(,\d+)?$/.test(text) ? text.replaceAll('.', '').replace(',', '.') : undefined,
+    /^[1-9]\d{0,2}([.٫]\d{3})+(,\d+)?$/.test(text) ? text.replace(/[.٫]/g, '').replace(',', '.') : undefined,
   ];
   const values = readings.map(Number).filter((value) => !Number.isNaN(value));
   return {
@@ -66,14 +67,10 @@ function parseNumeral(text: string): Lexeme | undefined {
   };
 }
 
-function applyRewrites(text: string, rewrites: [RegExp, string][]): string {
-  return rewrites.reduce((current, [pattern, replacement]) => current.replace(pattern, replacement), text);
-}
-
 export function tokenize(text: string): Token[] {
   const folded = applyRewrites(foldSpelling(applyRewrites(text, REWRITES_BEFORE_FOLDING)), REWRITES_AFTER_FOLDING);
   const words = folded.replace(SPACED_THOUSANDS, (numeral) => numeral.replaceAll(' ', '')).match(WORD) ?? [];
-  return matchTerms(words, ({ stem }) => findLexeme(stem) ?? parseNumeral(stem));
+  return matchTerms(words, (stem) => findLexeme(stem) ?? parseNumeral(stem));
 }
 
 /** Returns the lexeme of `token` if it has the given `type`. */

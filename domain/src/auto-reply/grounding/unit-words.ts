@@ -5,6 +5,8 @@ type UnitRow = [baseUnit: string, factor: number, singulars: TermList, otherForm
 
 const MINUTES_PER_DAY = 24 * 60;
 
+export const PERCENT: Unit = { kind: 'percentage', baseUnit: 'percent', factor: 1 };
+
 const UNIT_ROWS: [Unit['kind'], UnitRow[]][] = [
   [
     'currency',
@@ -24,7 +26,7 @@ const UNIT_ROWS: [Unit['kind'], UnitRow[]][] = [
       ['rupee', 1, 'روبية', 'rupee rupees'],
     ],
   ],
-  ['percentage', [['percent', 1, '%', 'بالمئة بالمائة في_المئة في_المائة فالمية percent per_cent']]],
+  [PERCENT.kind, [[PERCENT.baseUnit, 1, '%', 'بالمئة بالمائة في_المئة في_المائة فالمية percent per_cent']]],
   [
     'duration',
     [

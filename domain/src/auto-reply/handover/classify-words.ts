@@ -1,14 +1,24 @@
 import { createLexicon, foldSpelling } from '../lexicon/lexicon';
-import { matchTerms, type Segmentation, type Term } from '../lexicon/match-terms';
+import { matchTerms, type Clitics, type Term } from '../lexicon/match-terms';
 import { listArabicVerbs } from './arabic-verbs';
 import { listArabicNouns, listArabicParticles } from './arabic-words';
 import { listArabiziWords, listEuropeanWords, SHORT_ARABIZI_WORDS } from './latin-words';
 import type { WordClass } from './word-class';
 
-const WORD_OR_PUNCTUATION = /[ء-ي]+|[a-z\d]+|[.,;:!?،؛؟]/g;
+// People omit the space after a word whose last letter does not join the next: اريدالتحدث.
+const WORD_OR_PUNCTUATION = /(?:اريد|عايز|عاوز)(?=[ام][ء-ي]{3})|[ء-ي]+|[a-z\d]+|[.,;:!?،؛؟]/g;
 const MIN_MISSPELLED_WORD_LENGTH = 5;
-const CLASSES_WITH_ARTICLE: WordClass[] = ['staff', 'department', 'professional', 'human', 'bot', 'real', 'useless'];
-const CLASSES_WITH_PREPOSITION: WordClass[] = [...CLASSES_WITH_ARTICLE, 'someone', 'filler'];
+const CLASSES_WITH_ARTICLE: WordClass[] = [
+  'staff',
+  'department',
+  'professional',
+  'human',
+  'bot',
+  'machine',
+  'real',
+  'useless',
+];
+const CLASSES_WITH_PREPOSITION: WordClass[] = [...CLASSES_WITH_ARTICLE, 'someone', 'one', 'filler'];
 const CLASSES_WITH_MISSPELLINGS: WordClass[] = ['staff', 'human', 'someone', 'talk'];
 
 /** Drops the inner vowels and doubled letters of a Latin-script word, which Arabizi writers choose freely. */
@@ -45,12 +55,13 @@ const findMisspelled = createLexicon(
   listMisspellings,
 );
 
-function findWordClass({ stem, preposition, hasArticle }: Segmentation): WordClass | undefined {
+function findWordClass(stem: string, { preposition, hasArticle }: Clitics): WordClass | undefined {
   const wordClass =
     findExact(stem) ??
     findExact(stem.replace(/(.)\1{2,}/g, '$1$1')) ??
     findExact(stem.replace(/(.)\1{2,}/g, '$1')) ??
-    findExact(stem.replace(/(.)\1+/g, '$1')) ??
+    // A doubled final ت is the past tense, not an elongation.
+    findExact(stem.replace(/(?!تت$)(.)\1+/g, '$1')) ??
     findBySkeleton(getSkeleton(stem)) ??
     findMisspelled(stem);
   if (wordClass === undefined) return undefined;
@@ -61,7 +72,6 @@ function findWordClass({ stem, preposition, hasArticle }: Segmentation): WordCla
 
 function classifyUnlistedWord(word: string): WordClass {
   if (/^[a-z\d]/.test(word)) return 'latin';
-  if (/^ب?[يت].{2}/.test(word)) return 'action';
   return /^[ء-ي]/.test(word) ? 'other' : 'boundary';
 }
 

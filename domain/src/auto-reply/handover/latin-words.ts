@@ -7,7 +7,7 @@ export function listEuropeanWords(): Vocabulary {
     [
       'staff',
       `${combineTerms('agent representative rep operator employee manager supervisor receptionist advisor', '- s')} owner
-      secretary staff staff_member team_member admin boss person_in_charge someone_in_charge
+      secretary staff staff_member team_member admin boss person_in_charge someone_in_charge whoever_is_in_charge live_chat
       ${combineTerms('customer_', 'service services support care')} call_center call_centre
       service_client service_clientele conseiller conseillere responsable secretaire gerant directeur operateur`,
     ],
@@ -15,20 +15,21 @@ export function listEuropeanWords(): Vocabulary {
     ['professional', 'doctor dr dentist nurse pharmacist chef driver assistant specialist docteur medecin'],
     ['human', 'human humans human_being humain'],
     ['someone', 'someone somebody anyone anybody some_one person people member quelquun personne'],
+    ['machine', 'machine computer'],
     ['real', 'real live actual vrai vraie reel reelle'],
     [
       'bot',
-      `bot bots chatbot robot robots machine ai ${combineTerms('auto_ automated_ automatic_ canned_', 'reply replies response responses answers message messages system')}`,
+      `bot bots chatbot robot robots ai ${combineTerms('auto_ automated_ automatic_ canned_', 'reply replies response responses answers message messages system')}`,
     ],
     ['useless', 'useless stupid unhelpful not_helping isnt_helping not_helpful'],
     ['want', 'want wanna need would_like id_like prefer rather demand request require veux voudrais besoin'],
-    ['can', 'can could may possible how let have help assistance peux puis'],
+    ['can', 'can could may possible how what_do_i_have what_do_i_need let have help assistance peux puis'],
     ['exists', 'is_there are_there where_is'],
     [
       'talk',
       'talk talking speak speek speaking chat chatting contact contacting reach call get_in_touch get_through parler contacter joindre',
     ],
-    ['respond', 'reply respond answer help_me assist take_over get_back_to_me there available'],
+    ['respond', 'reply respond answer look_at assist take_over get_back_to_me there available'],
     ['callMe', 'call_me ring_me phone_me contact_me give_me_a_call callback call_back appelez_moi rappelez_moi'],
     [
       'transferMe',
@@ -36,14 +37,15 @@ export function listEuropeanWords(): Vocabulary {
     ],
     ['transfer', 'transfer transferred connect connected escalate switch forward hand_over put_through'],
     ['fetch', 'get give_me bring find_me'],
-    ['refuse', 'no_need without instead_of rather_not'],
+    ['refuse', 'no_need do_i_have do_i_need without instead_of rather_not'],
     ['not', 'not dont do_not never no pas'],
-    ['stop', 'stop enough no_more turn_off disable tired sick done_with'],
+    ['stop', 'stop stop_sending enough no_more turn_off disable tired sick done_with'],
     ['narration', 'am_i ill i_will was were been after already nice thanks_for'],
     ['getBack', 'get_back_to_you let_you_know'],
     ['when', 'when if once before upon'],
     ['with', 'to with w avec au'],
     ['from', 'from of in at on de du'],
+    ['language', 'english arabic french urdu hindi'],
     ['or', 'or ou'],
     ['my', 'my our mon'],
     ['boundary', 'but because about regarding and so'],

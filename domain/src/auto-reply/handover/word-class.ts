@@ -9,7 +9,11 @@ export type WordClass =
   | 'professional'
   | 'human'
   | 'someone'
+  /** Someone, or a quantity: واحد. */
+  | 'one'
   | 'bot'
+  /** The bot, or a product that a shop sells. */
+  | 'machine'
   | 'real'
   | 'useless'
   | 'want'
@@ -18,8 +22,13 @@ export type WordClass =
   | 'exists'
   /** The customer talks: "I speak", "speaking". */
   | 'talk'
-  /** The other party talks: "replies", "calls me". */
+  /** The other party talks: "replies", "calls". */
   | 'respond'
+  /** A verb whose attached pronoun names both parties: "he talks to me", "I talk to him". */
+  | 'converse'
+  /** Work for which a customer wants a person without talking to them: delivering, installing. */
+  | 'task'
+  | 'language'
   /** A transfer whose object may be money. */
   | 'transfer'
   | 'transferMe'
@@ -33,6 +42,7 @@ export type WordClass =
   | 'narration'
   /** "And get back to you": the customer will consult a person on their own side. */
   | 'getBack'
+  | 'yesterday'
   | 'when'
   | 'with'
   | 'from'
@@ -43,8 +53,6 @@ export type WordClass =
   | 'boundary'
   /** Has no effect on the request: articles, pronouns, courtesies. */
   | 'filler'
-  /** An unlisted Arabic word with the form of a third-person verb. */
-  | 'action'
   /** An unlisted word in Latin script. */
   | 'latin'
   | 'other';

@@ -1,20 +1,23 @@
 const MAX_PHRASE_WORD_COUNT = 4;
 
-/** A word or phrase split into its stem and the particles that Arabic attaches in front of it. */
-export interface Segmentation {
-  stem: string;
+/** The particles that Arabic attaches in front of a word. */
+export interface Clitics {
   hasConjunction: boolean;
   preposition: string | null;
   hasArticle: boolean;
+}
+
+interface Segmentation extends Clitics {
+  stem: string;
 }
 
 export interface Term<Entry> extends Segmentation {
   entry: Entry | undefined;
 }
 
-/** Lists each possible segmentation of `text`, starting with the one that removes nothing. */
-function listSegmentations(text: string): Segmentation[] {
-  const segmentations: Segmentation[] = [{ stem: text, hasConjunction: false, preposition: null, hasArticle: false }];
+/** Lists each possible segmentation of `word`, starting with the one that removes nothing. */
+function listSegmentations(word: string): Segmentation[] {
+  const segmentations: Segmentation[] = [{ stem: word, hasConjunction: false, preposition: null, hasArticle: false }];
   const addSegmentations = (clitic: RegExp, getChanges: (stem: string) => Partial<Segmentation>): void => {
     for (const segmentation of segmentations.filter(({ stem }) => clitic.test(stem))) {
       segmentations.push({ ...segmentation, ...getChanges(segmentation.stem) });
@@ -30,13 +33,16 @@ function listSegmentations(text: string): Segmentation[] {
   return segmentations;
 }
 
-type FindEntry<Entry> = (segmentation: Segmentation) => Entry | undefined;
+type FindEntry<Entry> = (stem: string, clitics: Clitics) => Entry | undefined;
 
 function matchLongestTerm<Entry>(words: string[], findEntry: FindEntry<Entry>): Term<Entry> {
+  const segmentations = listSegmentations(words[0] ?? '');
   for (let wordCount = words.length; wordCount > 0; wordCount--) {
-    for (const segmentation of listSegmentations(words.slice(0, wordCount).join(' '))) {
-      const entry = findEntry(segmentation);
-      if (entry !== undefined) return { ...segmentation, entry };
+    const followingWords = ['', ...words.slice(1, wordCount)].join(' ');
+    for (const segmentation of segmentations) {
+      const stem = segmentation.stem + followingWords;
+      const entry = findEntry(stem, segmentation);
+      if (entry !== undefined) return { ...segmentation, stem, entry };
     }
   }
   return { stem: words[0] ?? '', hasConjunction: false, preposition: null, hasArticle: false, entry: undefined };

@@ -9,21 +9,21 @@ const CURRENCY_CONTEXT_LENGTH = 16;
 
 const INVISIBLE = String.raw`\u061C\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF`;
 const EMAIL_CHARACTER = String.raw`\p{Script=Latin}\d_${INVISIBLE}\-`;
-const EMAIL = String.raw`[${EMAIL_CHARACTER}.+%']{1,64} ?[@＠] ?[${EMAIL_CHARACTER}]{1,63}(?:\.[${EMAIL_CHARACTER}]{1,63}){0,8}\.[A-Za-z]{2,24}`;
+const EMAIL = String.raw`[${EMAIL_CHARACTER}.+%']{1,64} ?[@＠] ?[${EMAIL_CHARACTER}]{1,63}(?:\.[${EMAIL_CHARACTER}]{1,63}){0,8}[.,][A-Za-z]{2,24}`;
 const DAY = String.raw`(?:[0-2]?\d|3[01])`;
 const YEAR = String.raw`(?:19|20|14)\d\d`;
 const DATE = String.raw`${YEAR}[./\-]${DAY}[./\-]${DAY}|${DAY}[./\-]${DAY}[./\-]${YEAR}|${DAY}/${DAY}(?:/\d\d)?`;
 const TIME = String.raw`[0-2]?\d:[0-5]\d|[0-2]?\d\.[0-5]\d ?[\-–] ?[0-2]?\d\.[0-5]\d`;
 const SEPARATOR = String.raw`[\p{Zs}\t\p{Pd}ـ_./\(\)\[\]${INVISIBLE}]`;
 const DATE_OR_TIME = String.raw`(?:${DATE}|${TIME})(?![./]?\d|-\d{3})`;
-const DIGIT_RUN = String.raw`(?:\((?=\+?\d{1,5}\)))?\+?\p{Nd}(?:\p{Nd}|${SEPARATOR}{1,4}(?!(?<=\s)${DATE_OR_TIME})\p{Nd})*`;
+const DIGIT_RUN = String.raw`0\d{1,4}(?:[,،]\d{2,8})+|(?:\((?=\+?\d{1,5}\)))?\+?\p{Nd}(?:\p{Nd}|${SEPARATOR}{1,4}(?!(?<=\s)${DATE_OR_TIME})\p{Nd})*`;
 const IBAN = String.raw`\b[A-Za-z]{2}\d\d ?[A-Za-z\d]{4}(?:[ \-]?(?=[A-Za-z]{0,3}\d)[A-Za-z\d]{4}){3,6}(?:[ \-]?\d{1,3})?\b`;
 
 /** Dates and times are matched too, so that their digits never start or join a digit run. */
 const CANDIDATE = `(?<email>${EMAIL})|(?<iban>${IBAN})|${DATE_OR_TIME}|(?<digitRun>${DIGIT_RUN})`;
 
 const GROUPED_ROUND_AMOUNT = /^[1-9]\d{0,2}(?:[. ]\d{3})?[. ]000$/;
-const ROUND_RANGE = /^([1-9][\d.]{0,5}[05]0) ?[-–/] ?([1-9][\d.]{0,5}00)$/;
+const ROUND_RANGE = /^([1-9]50|[1-9][\d.]{0,5}00) ?[-–/] ?([1-9][\d.]{0,5}00)$/;
 
 export interface PersonalDataSpan {
   kind: PlaceholderKind;
