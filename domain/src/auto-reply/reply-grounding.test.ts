@@ -82,7 +82,6 @@ const CASES = [
       '١- نقداً\n٢- بالبطاقة',
       '1) نقداً 2) بالبطاقة',
       'نقبل Apple Pay',
-      'سجلنا رقمك [NUMBER_1]',
     ],
     ungrounded: ['نقسط على ست دفعات', 'عندنا ثلاثة فروع', 'الرسوم 7. شكراً لك', 'استخدم كود SAVE20'],
   },
@@ -97,6 +96,10 @@ it.each(['', '👍', '200', 'It is 200', 'el se3er 200', 'The price is 200 يا 
   'rejects the non-Arabic reply %j',
   (reply) => expect(isReplyGrounded(reply, ['200'])).toBe(false),
 );
+
+it('rejects a reply with an unresolved placeholder', () => {
+  expect(isReplyGrounded('سجلنا رقمك [NUMBER_1]', ['1'])).toBe(false);
+});
 
 it('combines the facts of several sources', () => {
   expect(isReplyGrounded('السعر 80 ريالاً يوم السبت', ['السعر: 80', 'أسعارنا بالريال', 'نعمل السبت'])).toBe(true);
@@ -122,7 +125,8 @@ describe('properties', () => {
   });
 
   it('accepts a 12-hour time only with the correct half of the day', () => {
-    const hours = fc.integer({ min: 1, max: 23 }).filter((hour) => hour !== 12);
+    // Without a leading zero, 10:00 to 12:59 may be either half of the day.
+    const hours = fc.integer({ min: 1, max: 23 }).filter((hour) => hour < 10 || hour > 12);
     const property = fc.property(hours, fc.integer({ min: 10, max: 59 }), fc.boolean(), (hour, minute, isMorning) => {
       const source = `نفتح ${String(hour).padStart(2, '0')}:${minute}`;
       const reply = `نفتح ${hour % 12}:${minute} ${isMorning ? 'صباحاً' : 'مساءً'}`;

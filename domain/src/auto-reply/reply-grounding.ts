@@ -34,11 +34,11 @@ function analyzeText(text: string): { facts: Fact[]; prose: string } {
 /**
  * Whether `reply` is Arabic and `sourceTexts` support each of its numbers, prices, times, percentages, phone numbers,
  * addresses, currencies and weekdays, in any notation. It does not check which item a supported value belongs to.
- * Placeholders from `redactPersonalData` are ignored.
+ * A reply that still contains a placeholder from `redactPersonalData` is rejected.
  */
 export function isReplyGrounded(reply: string, sourceTexts: readonly string[]): boolean {
-  const { facts, prose } = analyzeText(reply.replace(PLACEHOLDER, ' ; '));
-  if (!isArabicText(prose)) return false;
+  const { facts, prose } = analyzeText(reply);
+  if (!isArabicText(prose) || reply.match(PLACEHOLDER)) return false;
   const sourceKeys = new Set(
     sourceTexts.flatMap((text) => analyzeText(text).facts.flatMap((fact) => fact.providedKeys)),
   );

@@ -30,6 +30,7 @@ export function listEuropeanWords(): Vocabulary {
       'talk talking speak speek speaking chat chatting contact contacting reach call get_in_touch get_through parler contacter joindre',
     ],
     ['respond', 'reply respond answer look_at assist take_over get_back_to_me there available'],
+    ['converse', 'to_help_me'],
     ['callMe', 'call_me ring_me phone_me contact_me give_me_a_call callback call_back appelez_moi rappelez_moi'],
     [
       'transferMe',
