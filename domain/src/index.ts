@@ -47,6 +47,7 @@ export * from './projects/regions';
 export * from './region';
 export * from './team/audit-event';
 export * from './team/delegation';
+export * from './team/grant-changes';
 export * from './team/member';
 export * from './team/operations';
 export * from './team/permissions';

@@ -7,6 +7,7 @@ export interface InvitationSummary extends Grant {
   projectId: string;
   projectName: string;
   projectType: ProjectType;
+  projectTimezone: string;
   inviterName: string;
   expiresAt: string;
 }

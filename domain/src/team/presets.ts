@@ -18,3 +18,11 @@ export function getPresetGrant(preset: RolePreset, projectType: ProjectType): Gr
   };
   return grants[preset];
 }
+
+/** The preset that has exactly `permissions`, with either inbox scope. */
+export function findRolePreset(permissions: Permission[], projectType: ProjectType): RolePreset | undefined {
+  return ROLE_PRESETS.find((preset) => {
+    const expected = getPresetGrant(preset, projectType).permissions;
+    return expected.length === permissions.length && expected.every((permission) => permissions.includes(permission));
+  });
+}

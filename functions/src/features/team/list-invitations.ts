@@ -17,6 +17,7 @@ async function readInvitationSummary(invitation: Stored<Member>): Promise<Invita
     projectId: project.id,
     projectName: project.name,
     projectType: project.type,
+    projectTimezone: project.timezone,
     inviterName: inviterStaff?.displayName || inviter.invitedEmail,
     expiresAt: invitation.expiresAt.toISOString(),
   };

@@ -1,4 +1,4 @@
-import { CODE_LIFETIME_MIN, getFullGrant, getGrant, type Member } from '@tafaddal/domain';
+import { CODE_LIFETIME_MIN, getFullGrant, getGrant, getPresetGrant, type Member } from '@tafaddal/domain';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { Stored } from '../../infrastructure/firestore/read';
 import { composeMail } from '../../infrastructure/mail/compose-mail';
@@ -44,7 +44,10 @@ async function moveOwnership(context: TransferContext): Promise<void> {
   const { project, caller, transaction } = context;
   const nextOwner = await requireNextOwner(context);
   const writePromotion = await prepareAccessChange(context, nextOwner, { ...getFullGrant(), role: 'owner' });
-  const writeDemotion = await prepareAccessChange(context, caller, { ...getFullGrant(), role: 'employee' });
+  const writeDemotion = await prepareAccessChange(context, caller, {
+    ...getPresetGrant('manager', project.type),
+    role: 'employee',
+  });
   writePromotion();
   writeDemotion();
   // A project is deleted with its owner's account, and the next owner's is not scheduled for deletion.
@@ -54,7 +57,6 @@ async function moveOwnership(context: TransferContext): Promise<void> {
     actorUserId: caller.userId,
     subjectUserId: nextOwner.id,
     before: getGrant(nextOwner),
-    after: getFullGrant(),
   });
 }
 

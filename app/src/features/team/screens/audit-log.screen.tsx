@@ -1,8 +1,34 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../components/ui/empty-state';
+import { ListScreen } from '../../../components/ui/list-screen';
 import { ScreenHeader } from '../../../components/ui/screen-header';
+import { useStaffNames } from '../../../infrastructure/session/directory.hook';
+import type { StackScreenProps } from '../../../navigation/routes';
+import { AuditEventRow } from '../components/audit-event-row';
+import { useAuditEvents } from '../hooks/team.hook';
 
-export function AuditLogScreen(): ReactNode {
-  const { t } = useTranslation('navigation');
-  return <ScreenHeader title={t('titles.AuditLog')} />;
+export function AuditLogScreen({ navigation }: StackScreenProps<'AuditLog'>): ReactNode {
+  const { t } = useTranslation(['team', 'navigation']);
+  const events = useAuditEvents();
+  const staffNames = useStaffNames();
+  return (
+    <ListScreen
+      header={
+        <ScreenHeader
+          title={t('navigation:titles.AuditLog')}
+          subtitle={t('audit.subtitle')}
+          onBack={navigation.goBack}
+        />
+      }
+      query={events}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <AuditEventRow event={item} staffNames={staffNames} />}
+      onEndReached={events.loadMore}
+      isLoadingMore={events.hasMore}
+      emptyState={
+        <EmptyState icon="document-text-outline" title={t('audit.emptyTitle')} message={t('audit.emptyMessage')} />
+      }
+    />
+  );
 }

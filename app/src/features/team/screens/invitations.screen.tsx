@@ -1,8 +1,63 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/ui/button';
+import { EmptyState } from '../../../components/ui/empty-state';
+import { QueryState } from '../../../components/ui/query-state';
+import { Screen } from '../../../components/ui/screen';
 import { ScreenHeader } from '../../../components/ui/screen-header';
+import { isolateLtr } from '../../../infrastructure/i18n/direction';
+import { useSignOut } from '../../../infrastructure/session/account.hook';
+import { useCurrentUser, useOptionalProject } from '../../../infrastructure/session/session.hook';
+import type { StackScreenProps } from '../../../navigation/routes';
+import { InvitationCard } from '../components/invitation-card';
+import { useInvitations } from '../hooks/invitations.hook';
 
-export function InvitationsScreen(): ReactNode {
-  const { t } = useTranslation('navigation');
-  return <ScreenHeader title={t('titles.Invitations')} />;
+export function InvitationsScreen({ navigation }: StackScreenProps<'Invitations'>): ReactNode {
+  const { t } = useTranslation(['team', 'navigation']);
+  const { email } = useCurrentUser();
+  const hasProject = useOptionalProject() !== null;
+  const invitationsQuery = useInvitations();
+  const signOut = useSignOut();
+  return (
+    <Screen
+      width="form"
+      header={
+        <ScreenHeader
+          title={t('navigation:titles.Invitations')}
+          subtitle={email}
+          onBack={navigation.canGoBack() ? navigation.goBack : undefined}
+          actions={
+            !hasProject && <Button variant="text" size="compact" label={t('invitations.signOut')} onPress={signOut} />
+          }
+        />
+      }
+      footer={
+        !hasProject && (
+          <Button
+            flex
+            variant="text"
+            icon="add"
+            label={t('invitations.createProject')}
+            onPress={() => navigation.navigate('CreateProject', undefined, { pop: true })}
+          />
+        )
+      }
+    >
+      <QueryState query={invitationsQuery}>
+        {(invitations) =>
+          invitations.length === 0 ? (
+            <EmptyState
+              icon="mail-open-outline"
+              title={t('invitations.emptyTitle')}
+              message={t('invitations.emptyMessage', { email: isolateLtr(email) })}
+            />
+          ) : (
+            invitations.map((invitation) => (
+              <InvitationCard key={invitation.projectId} invitation={invitation} onSettled={invitationsQuery.refetch} />
+            ))
+          )
+        }
+      </QueryState>
+    </Screen>
+  );
 }

@@ -1,0 +1,79 @@
+import { getGrantChanges, type AuditEvent, type AuditEventType, type Grant, type Permission } from '@tafaddal/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { IconName } from '../../../components/ui/icon';
+import { IconTile } from '../../../components/ui/icon-tile';
+import { ListRow } from '../../../components/ui/list-row';
+import { Text } from '../../../components/ui/text';
+import { isolateText } from '../../../infrastructure/i18n/direction';
+import { useDirection } from '../../../infrastructure/i18n/locale.store';
+import { useProjectFormatters } from '../../../infrastructure/session/project-formatters.hook';
+import type { Tone } from '../../../theme/theme';
+
+const EVENT_TILES: Record<AuditEventType, { icon: IconName; tone: Tone }> = {
+  project_created: { icon: 'flag-outline', tone: 'success' },
+  member_invited: { icon: 'mail-outline', tone: 'primary' },
+  invitation_updated: { icon: 'options-outline', tone: 'primary' },
+  invitation_resent: { icon: 'mail-outline', tone: 'primary' },
+  invitation_revoked: { icon: 'close-circle-outline', tone: 'neutral' },
+  invitation_voided: { icon: 'close-circle-outline', tone: 'neutral' },
+  invitation_evicted: { icon: 'time-outline', tone: 'neutral' },
+  invitation_accepted: { icon: 'person-add-outline', tone: 'success' },
+  invitation_declined: { icon: 'close-circle-outline', tone: 'neutral' },
+  member_updated: { icon: 'options-outline', tone: 'primary' },
+  member_removed: { icon: 'person-remove-outline', tone: 'danger' },
+  member_left: { icon: 'exit-outline', tone: 'neutral' },
+  ownership_transferred: { icon: 'key-outline', tone: 'warning' },
+  ai_consent_granted: { icon: 'sparkles', tone: 'assistant' },
+  ai_consent_withdrawn: { icon: 'sparkles-outline', tone: 'danger' },
+  member_ai_consent_granted: { icon: 'sparkles', tone: 'assistant' },
+  member_ai_consent_withdrawn: { icon: 'sparkles-outline', tone: 'neutral' },
+  channel_connected: { icon: 'link-outline', tone: 'success' },
+  channel_disconnected: { icon: 'unlink-outline', tone: 'danger' },
+  channel_assistant_enabled: { icon: 'sparkles', tone: 'assistant' },
+  channel_assistant_disabled: { icon: 'sparkles-outline', tone: 'neutral' },
+};
+
+function GrantChangeLines({ before, after }: { before: Grant | null; after: Grant }): ReactNode {
+  const { t } = useTranslation('team');
+  const { formatList } = useProjectFormatters();
+  const { added, removed, inboxScope } = getGrantChanges(before, after);
+  const formatPermissions = (permissions: Permission[]): string =>
+    formatList(permissions.map((permission) => t(`permissions.${permission}.label`)));
+  const lines = [
+    { label: t('audit.added'), color: 'success', text: formatPermissions(added) },
+    { label: t('audit.removed'), color: 'danger', text: formatPermissions(removed) },
+    { label: t('audit.scope'), color: 'textMuted', text: inboxScope && t(`scopes.${inboxScope}`) },
+  ] as const;
+  return lines
+    .filter(({ text }) => text)
+    .map(({ label, color, text }) => (
+      <Text key={label} variant="secondary" color={color}>
+        {label}: {text}
+      </Text>
+    ));
+}
+
+interface AuditEventRowProps {
+  event: AuditEvent;
+  staffNames: ReadonlyMap<string, string>;
+}
+
+export function AuditEventRow({ event, staffNames }: AuditEventRowProps): ReactNode {
+  const { t } = useTranslation('team');
+  const direction = useDirection();
+  const { formatDateTime } = useProjectFormatters();
+  const getName = (userId: string): string => staffNames.get(userId) || t('audit.formerMember');
+  const actor = isolateText(getName(event.actorUserId));
+  const subject = isolateText(event.subjectUserId ? getName(event.subjectUserId) : (event.subjectLabel ?? ''));
+  return (
+    <ListRow leading={<IconTile {...EVENT_TILES[event.type]} />}>
+      {/* A sentence can start with a name in the other script, so its direction is explicit. */}
+      <Text direction={direction}>{t(`audit.events.${event.type}`, { actor, subject })}</Text>
+      {event.after && <GrantChangeLines before={event.before} after={event.after} />}
+      <Text variant="caption" color="textMuted">
+        {formatDateTime(event.createdAt)}
+      </Text>
+    </ListRow>
+  );
+}

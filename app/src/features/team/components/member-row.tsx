@@ -1,0 +1,98 @@
+import { canManageMember, isInvitationExpired } from '@tafaddal/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../../components/ui/avatar';
+import { Badge } from '../../../components/ui/badge';
+import { IconButton } from '../../../components/ui/icon-button';
+import { ListRow } from '../../../components/ui/list-row';
+import { Row } from '../../../components/ui/stack';
+import { Text } from '../../../components/ui/text';
+import { showToast } from '../../../components/ui/toast.store';
+import { isolateText } from '../../../infrastructure/i18n/direction';
+import { useProjectFormatters } from '../../../infrastructure/session/project-formatters.hook';
+import { useMember, useProject } from '../../../infrastructure/session/session.hook';
+import { getRoleName } from '../services/role-name';
+import type { NamedMember } from '../services/team-list';
+import { RoleBadge } from './role-badge';
+
+function PermissionSummary({ member }: { member: NamedMember }): ReactNode {
+  const { t } = useTranslation('team');
+  const { formatList } = useProjectFormatters();
+  const labels = member.permissions.map((permission) =>
+    permission === 'inbox' && member.inboxScope === 'assigned'
+      ? t('list.assignedInbox')
+      : t(`permissions.${permission}.label`),
+  );
+  return (
+    <Text variant="caption" color="textMuted">
+      {member.role === 'owner' ? t('list.allPermissions') : formatList(labels) || t('list.noPermissions')}
+    </Text>
+  );
+}
+
+function ExpiryBadge({ expiresAt }: { expiresAt: Date }): ReactNode {
+  const { t } = useTranslation('team');
+  const { formatDate } = useProjectFormatters();
+  if (isInvitationExpired({ expiresAt }, new Date())) {
+    return <Badge tone="danger" icon="alert-circle-outline" label={t('list.expired')} />;
+  }
+  return (
+    <Badge tone="warning" icon="time-outline" label={t('list.expires', { date: formatDate(expiresAt, 'dayMonth') })} />
+  );
+}
+
+function LockButton({ member, isSelf }: { member: NamedMember; isSelf: boolean }): ReactNode {
+  const { t } = useTranslation('team');
+  const employeeReason = isSelf ? 'self' : 'other';
+  const message = t(`list.lockReasons.${member.role === 'owner' ? 'owner' : employeeReason}`);
+  return (
+    <IconButton
+      icon="lock-closed-outline"
+      color="textMuted"
+      label={t('list.locked', { name: member.name })}
+      onPress={() => showToast({ message, tone: 'neutral' })}
+    />
+  );
+}
+
+interface MemberRowProps {
+  member: NamedMember;
+  hasPendingAction: boolean;
+  onEdit: () => void;
+  onOpenMenu: () => void;
+}
+
+/** A member or an invitation. */
+export function MemberRow({ member, hasPendingAction, onEdit, onOpenMenu }: MemberRowProps): ReactNode {
+  const { t } = useTranslation('team');
+  const project = useProject();
+  const currentMember = useMember();
+  const isSelf = member.id === currentMember.id;
+  const isManageable = canManageMember(currentMember, member);
+  return (
+    <ListRow
+      title={isSelf ? t('list.you', { name: isolateText(member.name) }) : member.name}
+      subtitle={member.name === member.invitedEmail ? undefined : member.invitedEmail}
+      leading={<Avatar name={member.name} seed={member.id} />}
+      onPress={isManageable ? onEdit : undefined}
+      actions={
+        isManageable ? (
+          <IconButton
+            icon="ellipsis-vertical"
+            label={t('list.options', { name: member.name })}
+            isLoading={hasPendingAction}
+            onPress={onOpenMenu}
+          />
+        ) : (
+          <LockButton member={member} isSelf={isSelf} />
+        )
+      }
+    >
+      <PermissionSummary member={member} />
+      <Row gap="xs" wrap>
+        <RoleBadge roleName={getRoleName(member, project.type)} />
+        {member.expiresAt && <ExpiryBadge expiresAt={member.expiresAt} />}
+      </Row>
+    </ListRow>
+  );
+}

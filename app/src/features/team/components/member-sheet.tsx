@@ -1,0 +1,73 @@
+import {
+  canGrant,
+  getGrant,
+  getPresetGrant,
+  inboxScopeSchema,
+  OPERATIONS,
+  type Grant,
+  type Principal,
+  type ProjectType,
+} from '@tafaddal/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormSheet } from '../../../components/form/form-sheet';
+import { FormTextField } from '../../../components/form/form-text-field';
+import { useForm } from '../../../components/form/use-form.hook';
+import { Column } from '../../../components/ui/stack';
+import { useMember, useProject } from '../../../infrastructure/session/session.hook';
+import { useSaveGrant } from '../hooks/save-grant.hook';
+import { useSendInvitation } from '../hooks/send-invitation.hook';
+import type { NamedMember } from '../services/team-list';
+import { AccessPreview } from './access-preview';
+import { PermissionSwitches } from './permission-switches';
+import { RolePicker } from './role-picker';
+
+const memberSchema = OPERATIONS.inviteMember.input.omit({ projectId: true }).extend({ inboxScope: inboxScopeSchema });
+
+function getDefaultGrant(grantor: Principal, projectType: ProjectType): Grant {
+  const agentGrant = getPresetGrant('agent', projectType);
+  return canGrant(grantor, agentGrant) ? agentGrant : { ...agentGrant, permissions: [] };
+}
+
+interface MemberSheetProps {
+  /** The member or invitation to edit. Without it, the sheet creates an invitation. */
+  member?: NamedMember;
+  onClose: () => void;
+}
+
+export function MemberSheet({ member, onClose }: MemberSheetProps): ReactNode {
+  const { t } = useTranslation('team');
+  const defaultGrant = getDefaultGrant(useMember(), useProject().type);
+  const { mutateAsync: sendInvitation } = useSendInvitation();
+  const saveGrant = useSaveGrant();
+  const form = useForm({
+    schema: memberSchema,
+    initialValues: { email: member?.invitedEmail ?? '', ...getGrant(member ?? defaultGrant) },
+    errorFields: { cannot_invite_self: 'email', already_member: 'email' },
+    async onSubmit(input) {
+      if (!member) await sendInvitation(input);
+      else if (!(await saveGrant(member, getGrant(input)))) return;
+      onClose();
+    },
+  });
+  const grant = getGrant(form.values);
+  const setGrant = (nextGrant: Grant): void => void form.setValues({ ...form.values, ...nextGrant });
+
+  return (
+    <FormSheet
+      form={form}
+      title={member ? t('form.editTitle') : t('form.inviteTitle')}
+      subtitle={member?.name}
+      submitLabel={member ? undefined : t('form.send')}
+      closesOnSuccess={false}
+      onClose={onClose}
+    >
+      {!member && <FormTextField name="email" kind="email" label={t('form.email')} autoComplete="off" />}
+      <Column>
+        <RolePicker grant={grant} onChange={setGrant} />
+        <PermissionSwitches grant={grant} initialPermissions={form.initialValues.permissions} onChange={setGrant} />
+      </Column>
+      <AccessPreview grant={grant} isNewInvitation={!member} />
+    </FormSheet>
+  );
+}

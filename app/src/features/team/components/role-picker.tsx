@@ -1,0 +1,50 @@
+import {
+  canGrant,
+  canReadAllConversations,
+  findRolePreset,
+  getPresetGrant,
+  ROLE_PRESETS,
+  type Grant,
+  type RolePreset,
+} from '@tafaddal/domain';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip, ChipRow } from '../../../components/ui/chip';
+import { Field } from '../../../components/ui/field';
+import { useMember, useProject } from '../../../infrastructure/session/session.hook';
+import { getPresetName } from '../services/role-name';
+
+export function RolePicker({ grant, onChange }: { grant: Grant; onChange: (grant: Grant) => void }): ReactNode {
+  const { t } = useTranslation('team');
+  const grantor = useMember();
+  const projectType = useProject().type;
+  const [isCustomSelected, setIsCustomSelected] = useState(false);
+  const selectedPreset = isCustomSelected ? undefined : findRolePreset(grant.permissions, projectType);
+
+  function getOfferedGrant(preset: RolePreset): Grant {
+    const presetGrant = getPresetGrant(preset, projectType);
+    return canReadAllConversations(grantor) ? presetGrant : { ...presetGrant, inboxScope: 'assigned' };
+  }
+
+  function selectPreset(preset: RolePreset): void {
+    setIsCustomSelected(false);
+    onChange(getOfferedGrant(preset));
+  }
+
+  return (
+    <Field label={t('form.role')}>
+      <ChipRow wrap label={t('form.role')}>
+        {ROLE_PRESETS.map((preset) => (
+          <Chip
+            key={preset}
+            label={t(`roles.${getPresetName(preset, projectType)}`)}
+            isSelected={preset === selectedPreset}
+            disabled={!canGrant(grantor, getOfferedGrant(preset))}
+            onPress={() => selectPreset(preset)}
+          />
+        ))}
+        <Chip label={t('roles.custom')} isSelected={!selectedPreset} onPress={() => setIsCustomSelected(true)} />
+      </ChipRow>
+    </Field>
+  );
+}

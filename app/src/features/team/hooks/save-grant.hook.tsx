@@ -1,0 +1,43 @@
+import { getGrantChanges, type Grant, type MemberImpact } from '@tafaddal/domain';
+import { useTranslation } from 'react-i18next';
+import { requestConfirmation } from '../../../components/ui/confirmation.store';
+import { showToast } from '../../../components/ui/toast.store';
+import { useOperation } from '../../../infrastructure/api/operation.hook';
+import { isolateText } from '../../../infrastructure/i18n/direction';
+import { ImpactSummary } from '../components/impact-summary';
+import type { NamedMember } from '../services/team-list';
+
+/** Returns a function that resolves to false if the user cancels on seeing what the change affects. */
+export function useSaveGrant(): (member: NamedMember, grant: Grant) => Promise<boolean> {
+  const { t } = useTranslation(['team', 'common']);
+  const { mutateAsync: getMemberImpact } = useOperation('getMemberImpact');
+  const { mutateAsync: updateMember } = useOperation('updateMember');
+
+  async function confirmImpact(member: NamedMember, grant: Grant): Promise<boolean> {
+    const { removed } = getGrantChanges(member, grant);
+    const [losesInbox, losesSettings] = [removed.includes('inbox'), removed.includes('settings')];
+    if (member.status === 'invited' || !(losesInbox || losesSettings)) return true;
+
+    const { conversationCount, channelNames } = await getMemberImpact({ memberId: member.id });
+    const impact: MemberImpact = {
+      conversationCount: losesInbox ? conversationCount : 0,
+      channelNames: losesSettings ? channelNames : [],
+      // A member stays bookable whatever their permissions.
+      appointmentCount: 0,
+    };
+    if (impact.conversationCount === 0 && impact.channelNames.length === 0) return true;
+    return requestConfirmation({
+      title: t('reduce.title', { name: isolateText(member.name) }),
+      details: <ImpactSummary impact={impact} />,
+      confirmLabel: t('common:actions.confirm'),
+      isDestructive: true,
+    });
+  }
+
+  return async (member, grant) => {
+    if (!(await confirmImpact(member, grant))) return false;
+    await updateMember({ memberId: member.id, ...grant });
+    showToast({ message: t('form.saved') });
+    return true;
+  };
+}

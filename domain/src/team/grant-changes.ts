@@ -1,0 +1,21 @@
+import type { Grant, InboxScope, Permission } from './member';
+
+export interface GrantChanges {
+  added: Permission[];
+  removed: Permission[];
+  /** The scope that now applies, or null if it is unchanged or `inbox` is not held. */
+  inboxScope: InboxScope | null;
+}
+
+function getEffectiveScope(grant: Grant | null): InboxScope | null {
+  return grant?.permissions.includes('inbox') ? grant.inboxScope : null;
+}
+
+export function getGrantChanges(before: Grant | null, after: Grant): GrantChanges {
+  const previousPermissions = before?.permissions ?? [];
+  return {
+    added: after.permissions.filter((permission) => !previousPermissions.includes(permission)),
+    removed: previousPermissions.filter((permission) => !after.permissions.includes(permission)),
+    inboxScope: getEffectiveScope(before) === getEffectiveScope(after) ? null : getEffectiveScope(after),
+  };
+}
