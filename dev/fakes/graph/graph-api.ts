@@ -44,6 +44,7 @@ export interface FakeGraphApi
   requestScript: ResponseScript<GraphRequest, ScriptedGraphResponse>;
   /** Mutable. `reset` restores the initial values. */
   behavior: GraphBehavior;
+  getMediaUrl(mediaId: string): string;
   /** `createAccount` with the same `externalId` issues a valid token again. */
   expireTokens(account: MetaAccount): void;
   /** Resolves when the automatic echoes and receipts of all sends so far have been delivered. */
@@ -115,6 +116,7 @@ export async function startFakeGraphApi(options: FakeGraphApiOptions = {}): Prom
     getAccount: store.getAccount.bind(store),
     createCustomer: store.createCustomer.bind(store),
     addMedia: store.addMedia.bind(store),
+    getMediaUrl,
     expireTokens: ({ externalId }) => store.expireTokens(externalId),
     async waitForWebhooks() {
       while (pendingDeliveries.size > 0) await Promise.all(pendingDeliveries);
