@@ -1,3 +1,6 @@
 import type { Feature } from '../../infrastructure/feature';
+import { notifyWaitAlerts } from './notify-wait-alerts';
+import { rescheduleWaitAlerts } from './reschedule-wait-alerts';
+import { sendWaitAlerts } from './send-wait-alerts';
 
-export const alertsFeature: Feature = {};
+export const alertsFeature: Feature = { jobs: [sendWaitAlerts], tasks: [notifyWaitAlerts, rescheduleWaitAlerts] };

@@ -1,3 +1,10 @@
 import { defineTask } from '../../infrastructure/tasks/task';
 
+/** The alerts that one run of the job fired in one project. */
+export interface AlertBatch {
+  batchId: string;
+  conversationIds: string[];
+}
+
+export const NOTIFY_WAIT_ALERTS = defineTask<AlertBatch>('notifyWaitAlerts');
 export const RESCHEDULE_WAIT_ALERTS = defineTask<object>('rescheduleWaitAlerts');

@@ -1,0 +1,69 @@
+import type { Firestore } from 'firebase-admin/firestore';
+import { randomUUID } from 'node:crypto';
+import pMap from 'p-map';
+import type { Dependencies } from '../../infrastructure/dependencies';
+import type { ScheduledJob } from '../../infrastructure/feature';
+import { ALERTS, CONVERSATIONS, PROJECTS } from '../../infrastructure/firestore/collections';
+import { readDocument, readDocuments, readQuery } from '../../infrastructure/firestore/read';
+import { getCollection, getCollectionGroup, getDocumentRef } from '../../infrastructure/firestore/references';
+import { enqueueTask } from '../../infrastructure/tasks/task';
+import { applyConversationEvent } from '../conversations/apply-conversation-event';
+import { NOTIFY_WAIT_ALERTS } from './tasks';
+
+const PAGE_SIZE = 100;
+/** The rest of a project's due alerts fire in the following runs, the oldest first. */
+const MAX_ALERTS_PER_PROJECT = 100;
+const PROJECT_CONCURRENCY = 16;
+
+/** Each page starts after the previous page's last project, so one project's flood costs at most one page. */
+async function* listDueProjectIds(db: Firestore, now: Date): AsyncGenerator<string> {
+  let page = getCollectionGroup(db, CONVERSATIONS)
+    .where('status', '==', 'waiting')
+    .where('alertDueAt', '<=', now)
+    .orderBy('projectId')
+    .orderBy('alertDueAt')
+    .limit(PAGE_SIZE);
+  for (;;) {
+    const projectIds = (await readQuery(page)).map(({ projectId }) => projectId);
+    yield* new Set(projectIds);
+    if (projectIds.length < PAGE_SIZE) return;
+    page = page.startAfter(projectIds.at(-1));
+  }
+}
+
+async function fireProjectAlerts({ db, clock }: Dependencies, projectId: string): Promise<void> {
+  const now = clock.now();
+  const projectRef = getDocumentRef(db, PROJECTS, projectId);
+  const dueQuery = getCollection(projectRef, CONVERSATIONS).where('alertDueAt', '<=', now).orderBy('alertDueAt');
+  const candidateRefs = (await readQuery(dueQuery.limit(MAX_ALERTS_PER_PROJECT))).map(({ ref }) => ref);
+
+  await db.runTransaction(async (transaction) => {
+    const project = await readDocument(projectRef, transaction);
+    // An overlapping run, or an employee, may have cleared `alertDueAt` since the query.
+    const conversations = (await readDocuments(candidateRefs, transaction)).flatMap((conversation) =>
+      conversation?.alertDueAt && conversation.alertDueAt <= now ? conversation : [],
+    );
+    if (!project || conversations.length === 0) return;
+    const context = { transaction, project, now };
+    for (const conversation of conversations) {
+      applyConversationEvent(context, conversation, { type: 'alert_fired' });
+      transaction.create(getDocumentRef(projectRef, ALERTS), { conversationId: conversation.id, createdAt: now });
+    }
+    enqueueTask(context, NOTIFY_WAIT_ALERTS, {
+      batchId: randomUUID(),
+      conversationIds: conversations.map(({ id }) => id),
+    });
+  });
+}
+
+export const sendWaitAlerts: ScheduledJob = {
+  name: 'sendWaitAlerts',
+  schedule: 'every 1 minutes',
+  async run(dependencies) {
+    const projectIds = listDueProjectIds(dependencies.db, dependencies.clock.now());
+    await pMap(projectIds, (projectId) => fireProjectAlerts(dependencies, projectId), {
+      concurrency: PROJECT_CONCURRENCY,
+      stopOnError: false,
+    });
+  },
+};
