@@ -24,7 +24,7 @@ const ROUTE_REQUIREMENTS: Record<RouteName, RouteRequirement | null> = {
   Channels: { access: 'settings' },
   AiSettings: { access: 'settings' },
   AiActivity: { access: 'settings' },
-  AiConsent: { access: 'member' },
+  AiConsent: { access: 'owner' },
   Team: { access: 'team' },
   AuditLog: { access: 'team' },
   Invitations: null,

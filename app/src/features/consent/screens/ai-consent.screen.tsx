@@ -1,8 +1,19 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ScreenHeader } from '../../../components/ui/screen-header';
+import { useChannels } from '../../../infrastructure/session/directory.hook';
+import { useProject } from '../../../infrastructure/session/session.hook';
+import type { StackScreenProps } from '../../../navigation/routes';
+import { ConsentForm } from '../components/consent-form';
 
-export function AiConsentScreen(): ReactNode {
-  const { t } = useTranslation('navigation');
-  return <ScreenHeader title={t('titles.AiConsent')} />;
+/** Continues to the AI settings when a step remains there: turning channels on, or withdrawing an earlier approval. */
+export function AiConsentScreen({ navigation }: StackScreenProps<'AiConsent'>): ReactNode {
+  const hasConnectedChannel = useChannels().data?.some(({ connected }) => connected);
+  const hasEarlierApproval = useProject().aiConsentAt !== null;
+  const openAiSettings = (): void => navigation.popTo('AiSettings');
+  return (
+    <ConsentForm
+      scope="project"
+      onApproved={hasConnectedChannel ? openAiSettings : navigation.goBack}
+      onDecline={hasEarlierApproval ? openAiSettings : navigation.goBack}
+    />
+  );
 }
