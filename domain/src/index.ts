@@ -31,6 +31,7 @@ export * from './customers/operations';
 export * from './customers/search-tokens';
 export * from './durations';
 export * from './knowledge/faq-entry';
+export * from './knowledge/faq-search';
 export * from './knowledge/operations';
 export * from './limits';
 export * from './operations/definition';

@@ -1,8 +1,66 @@
-import type { ReactNode } from 'react';
+import { createFaqSearch } from '@tafaddal/domain';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/ui/button';
+import { EmptyState } from '../../../components/ui/empty-state';
+import { ListRow } from '../../../components/ui/list-row';
+import { ListScreen } from '../../../components/ui/list-screen';
 import { ScreenHeader } from '../../../components/ui/screen-header';
+import { SearchField } from '../../../components/ui/search-field';
+import { useLiveQuery } from '../../../infrastructure/firestore/live-query.hook';
+import { useProjectScope } from '../../../infrastructure/session/session.hook';
+import type { StackScreenProps } from '../../../navigation/routes';
+import { FaqEmptyState } from '../components/faq-empty-state';
+import { FaqEntrySheet, type FaqEntryDraft } from '../components/faq-entry-sheet';
+import { PreviewSheet } from '../components/preview-sheet';
+import { getFaqEntriesQuery } from '../services/faq.service';
 
-export function FaqScreen(): ReactNode {
-  const { t } = useTranslation('navigation');
-  return <ScreenHeader title={t('titles.Faq')} />;
+export function FaqScreen({ navigation }: StackScreenProps<'Faq'>): ReactNode {
+  const { t } = useTranslation(['knowledge', 'common', 'navigation']);
+  const [searchText, setSearchText] = useState('');
+  const [openSheet, setOpenSheet] = useState<FaqEntryDraft | 'preview' | null>(null);
+  const { data: entries, ...queryState } = useLiveQuery(getFaqEntriesQuery(useProjectScope()));
+  const searchEntries = useMemo(() => entries && createFaqSearch(entries), [entries]);
+  const entryCount = entries?.length ?? 0;
+  const closeSheet = (): void => setOpenSheet(null);
+  const addQuestion = (question: string): void => setOpenSheet({ question });
+
+  return (
+    <ListScreen
+      header={
+        <ScreenHeader
+          title={t('navigation:titles.Faq')}
+          subtitle={entryCount > 0 ? t('entryCount', { count: entryCount }) : undefined}
+          onBack={navigation.goBack}
+        />
+      }
+      toolbar={
+        entryCount > 0 && <SearchField value={searchText} onChangeText={setSearchText} placeholder={t('search')} />
+      }
+      footer={
+        <>
+          <Button flex label={t('add')} icon="add" onPress={() => addQuestion('')} />
+          <Button flex label={t('preview.title')} variant="secondary" onPress={() => setOpenSheet('preview')} />
+        </>
+      }
+      query={{ ...queryState, data: searchEntries?.(searchText) }}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => (
+        <ListRow title={item.question} subtitle={item.answer} hasChevron onPress={() => setOpenSheet(item)} />
+      )}
+      emptyState={
+        entryCount > 0 ? (
+          <EmptyState icon="search" title={t('common:states.noResults')} message={t('common:states.noResultsHint')} />
+        ) : (
+          <FaqEmptyState onSelectQuestion={addQuestion} />
+        )
+      }
+    >
+      {openSheet === 'preview' ? (
+        <PreviewSheet onAddAnswer={addQuestion} onClose={closeSheet} />
+      ) : (
+        openSheet && <FaqEntrySheet draft={openSheet} onClose={closeSheet} />
+      )}
+    </ListScreen>
+  );
 }

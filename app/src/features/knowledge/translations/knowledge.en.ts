@@ -2,6 +2,52 @@ import type { knowledgeErrors } from '@tafaddal/domain';
 import type { ErrorTranslations } from '../../../infrastructure/i18n/translation-types';
 
 export const knowledgeEn = {
+  entryCount_one: '{{count}} question',
+  entryCount_other: '{{count}} questions',
+  search: 'Search the FAQ',
+  add: 'Add a question',
+  empty: {
+    title: 'No questions yet',
+    message:
+      'The assistant answers only from what you write here and in your business info. Start with what customers ask most.',
+  },
+  suggestions: {
+    location: 'Where are you located?',
+    payment: 'How can I pay?',
+    shop: 'Do you deliver?',
+    clinic: 'Do you accept insurance?',
+  },
+  editor: {
+    newTitle: 'New question',
+    editTitle: 'Edit question',
+    question: 'Question',
+    answer: 'Answer',
+    answerHint: 'Write prices, times and links in full. The assistant states none that you did not write.',
+    saved: 'Question saved',
+    delete: 'Delete question',
+    deleteTitle: 'Delete this question?',
+    deleteMessage: 'The assistant will no longer answer from it.',
+    deleted: 'Question deleted',
+  },
+  preview: {
+    title: 'Try a question',
+    question: 'Write as a customer would',
+    hint: 'Nothing is sent to a customer.',
+    submit: 'Ask the assistant',
+    assistant: 'Assistant',
+    source: 'Source: {{source}}',
+    businessInfo: 'Business info',
+    handover: 'This would go to an employee',
+    addAnswer: 'Write an answer',
+    reasons: {
+      customer_request: 'The customer is asking for a person.',
+      needs_person: 'It needs a person to act or decide, such as an order, a booking or a complaint.',
+      no_answer: 'The assistant found no clear answer in your FAQ or business info.',
+      unverified_answer: 'The reply could not be matched to what you wrote, so it was withheld.',
+      ai_unavailable: 'The AI service gave no usable reply. Try again.',
+      ai_daily_limit: 'The assistant has reached its limit for today.',
+    },
+  },
   errors: {
     faq_entry_limit_reached: 'You have reached the limit of questions. Delete one to add another.',
     faq_length_limit_reached: 'The questions and answers are too long in total. Shorten or delete some.',
