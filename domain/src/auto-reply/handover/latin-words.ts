@@ -19,7 +19,8 @@ export function listEuropeanWords(): Vocabulary {
     ['real', 'real live actual vrai vraie reel reelle'],
     [
       'bot',
-      `bot bots chatbot robot robots ai ${combineTerms('auto_ automated_ automatic_ canned_', 'reply replies response responses answers message messages system')}`,
+      `bot bots chatbot robot robots ai
+      ${combineTerms('auto_ automated_ automatic_ canned_', 'reply replies response responses answers message messages system')}`,
     ],
     ['useless', 'useless stupid unhelpful not_helping isnt_helping not_helpful'],
     ['want', 'want wanna need would_like id_like prefer rather demand request require veux voudrais besoin'],
