@@ -8,6 +8,7 @@ import { useProjectSelectionStore } from '../infrastructure/session/project-sele
 import { ProjectSessionContext } from '../infrastructure/session/session.hook';
 import type { Theme } from '../theme/theme';
 import { useTheme } from '../theme/use-theme.hook';
+import { BackgroundServices } from './components/background-services';
 import { ProjectSwitcherHost } from './components/project-switcher-host';
 import { loadDeferredComponents } from './lazy-component';
 import { linking } from './linking';
@@ -17,6 +18,11 @@ import type { RouteName } from './routes';
 
 const PRELOAD_DELAY_MS = 3 * SECOND_MS;
 const HOME_STATE = { routes: [{ name: 'Tabs' }] };
+const LANDING_STATES = {
+  Tabs: HOME_STATE,
+  AiConsent: { routes: [{ name: 'Tabs' }, { name: 'AiConsent' }] },
+  Waiting: { routes: [{ name: 'Tabs', params: { screen: 'Waiting' } }] },
+};
 
 // After a sign-out or a removal the browser still shows the URL of the last screen, which must not open again.
 let hasHandledLaunchUrl = false;
@@ -43,8 +49,7 @@ export function NavigationRoot(): ReactNode {
 
   useEffect(() => {
     if (!landingRoute || session?.project.id !== projectId) return;
-    const routeNames = [...new Set(['Tabs', landingRoute])];
-    if (navigation.isReady()) navigation.resetRoot({ routes: routeNames.map((name) => ({ name })) });
+    if (navigation.isReady()) navigation.resetRoot(LANDING_STATES[landingRoute]);
     useProjectSelectionStore.setState({ landingRoute: null });
   }, [navigation, session, projectId, landingRoute]);
 
@@ -68,6 +73,7 @@ export function NavigationRoot(): ReactNode {
       }}
     >
       <RootStack />
+      <BackgroundServices />
       {session && <ProjectSwitcherHost />}
     </NavigationContainer>
   );

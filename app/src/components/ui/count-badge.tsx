@@ -8,19 +8,21 @@ const MAX_DISPLAYED_COUNT = 99;
 
 interface CountBadgeProps {
   count: number;
+  /** More items exist than were counted. */
+  isLowerBound?: boolean;
   tone?: 'primary' | 'danger';
   /** What a screen reader announces in place of the bare number. */
   label?: string;
 }
 
-export function CountBadge({ count, tone = 'primary', label }: CountBadgeProps): ReactNode {
+export function CountBadge({ count, isLowerBound, tone = 'primary', label }: CountBadgeProps): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
   if (count <= 0) return null;
   return (
     <View role={label ? 'img' : undefined} aria-label={label} style={[styles.count, { backgroundColor: colors[tone] }]}>
       <Text variant="caption" weight="semibold" color="onPrimary" align="center" direction="ltr">
-        {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
+        {isLowerBound || count > MAX_DISPLAYED_COUNT ? `${Math.min(count, MAX_DISPLAYED_COUNT)}+` : count}
       </Text>
     </View>
   );

@@ -1,6 +1,6 @@
 import { createUserStore } from '../storage/user-storage';
 
-type LandingRoute = 'Tabs' | 'AiConsent';
+type LandingRoute = 'Tabs' | 'AiConsent' | 'Waiting';
 
 interface ProjectSelection {
   /** The project open on this device. */

@@ -1,3 +1,6 @@
 export const alertsEn = {
-  title: 'Alerts',
+  namedCustomer: '{{name}} has waited more than {{threshold}}.',
+  oneCustomer: 'A customer has waited more than {{threshold}}.',
+  severalCustomers: 'Several customers have waited more than {{threshold}}.',
+  open: 'View',
 } as const;

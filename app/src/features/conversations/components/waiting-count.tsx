@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { CountBadge } from '../../../components/ui/count-badge';
-import { usePagedLiveQuery } from '../../../infrastructure/firestore/live-query.hook';
-import { useProjectScope } from '../../../infrastructure/session/session.hook';
-import { getWaitingQuery } from '../services/conversations.service';
+import { useWaitingConversations } from '../hooks/conversation.hook';
 
+/** Counts the loaded pages of the Waiting list, whose listener it shares. */
 export function WaitingCount(): ReactNode {
-  const { data: conversations } = usePagedLiveQuery(getWaitingQuery(useProjectScope()));
-  return conversations?.length ? <CountBadge count={conversations.length} tone="danger" /> : null;
+  const { data: conversations = [], hasMore } = useWaitingConversations();
+  return <CountBadge count={conversations.length} isLowerBound={hasMore} tone="danger" />;
 }

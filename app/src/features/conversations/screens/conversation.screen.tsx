@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ScreenHeader } from '../../../components/ui/screen-header';
+import type { StackScreenProps } from '../../../navigation/routes';
+import { ConversationView } from '../components/conversation-view';
 
-export function ConversationScreen(): ReactNode {
-  const { t } = useTranslation('navigation');
-  return <ScreenHeader title={t('titles.Conversation')} />;
+export function ConversationScreen({ route, navigation }: StackScreenProps<'Conversation'>): ReactNode {
+  const { conversationId } = route.params;
+  return <ConversationView key={conversationId} conversationId={conversationId} onBack={navigation.goBack} />;
 }

@@ -1,8 +1,53 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Screen } from '../../../components/ui/screen';
+import { useStyles } from '../../../components/ui/screen.styles';
+import { SearchField } from '../../../components/ui/search-field';
 import { TabHeader } from '../../../navigation/components/tab-header';
+import { ConversationSplitView } from '../components/conversation-split-view';
+import { ConversationList } from '../components/inbox/conversation-list';
+import { ConversationRow } from '../components/inbox/conversation-row';
+import { InboxEmptyState } from '../components/inbox/inbox-empty-state';
+import { InboxFilters } from '../components/inbox/inbox-filters';
+import { InboxNotices } from '../components/inbox/inbox-notices';
+import { SearchResults } from '../components/inbox/search-results';
+import { useInbox } from '../hooks/conversation.hook';
+import type { InboxFilter } from '../services/conversations.service';
+
+function InboxPane(): ReactNode {
+  const { t } = useTranslation(['navigation', 'customers']);
+  const styles = useStyles();
+  const [searchText, setSearchText] = useState('');
+  const [filter, setFilter] = useState<InboxFilter>(null);
+  const inbox = useInbox(filter);
+  const isSearching = searchText.trim() !== '';
+
+  return (
+    <Screen layout="fill" header={<TabHeader title={t('titles.Conversations')} />}>
+      <View style={styles.toolbar}>
+        <SearchField value={searchText} onChangeText={setSearchText} placeholder={t('customers:searchPlaceholder')} />
+        {!isSearching && <InboxFilters filter={filter} onChange={setFilter} />}
+      </View>
+      <InboxNotices />
+      {isSearching ? (
+        <SearchResults searchText={searchText} />
+      ) : (
+        <ConversationList
+          key={filter?.id}
+          query={inbox}
+          RowComponent={ConversationRow}
+          emptyState={<InboxEmptyState onClearFilter={filter ? () => setFilter(null) : undefined} />}
+        />
+      )}
+    </Screen>
+  );
+}
 
 export function InboxScreen(): ReactNode {
-  const { t } = useTranslation('navigation');
-  return <TabHeader title={t('titles.Conversations')} />;
+  return (
+    <ConversationSplitView>
+      <InboxPane />
+    </ConversationSplitView>
+  );
 }

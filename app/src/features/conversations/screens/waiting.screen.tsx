@@ -1,8 +1,38 @@
+import { MINUTE_MS } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../components/ui/empty-state';
+import { Notice } from '../../../components/ui/notice';
+import { Screen } from '../../../components/ui/screen';
+import { useFormatters } from '../../../infrastructure/i18n/use-formatters.hook';
+import { useProject } from '../../../infrastructure/session/session.hook';
 import { TabHeader } from '../../../navigation/components/tab-header';
+import { ConversationSplitView } from '../components/conversation-split-view';
+import { ConversationList } from '../components/inbox/conversation-list';
+import { WaitingRow } from '../components/inbox/waiting-row';
+import { useWaitingConversations } from '../hooks/conversation.hook';
 
 export function WaitingScreen(): ReactNode {
-  const { t } = useTranslation('navigation');
-  return <TabHeader title={t('titles.Waiting')} />;
+  const { t } = useTranslation(['conversations', 'navigation']);
+  const threshold = useFormatters().formatDuration(useProject().waitThresholdMin * MINUTE_MS);
+  const waiting = useWaitingConversations();
+  return (
+    <ConversationSplitView>
+      <Screen layout="fill" header={<TabHeader title={t('navigation:titles.Waiting')} />}>
+        {Boolean(waiting.data?.length) && <Notice variant="banner" message={t('waiting.hint', { threshold })} />}
+        <ConversationList
+          query={waiting}
+          RowComponent={WaitingRow}
+          emptyState={
+            <EmptyState
+              icon="checkmark-done"
+              tone="success"
+              title={t('waiting.emptyTitle')}
+              message={t('waiting.emptyMessage')}
+            />
+          }
+        />
+      </Screen>
+    </ConversationSplitView>
+  );
 }

@@ -2,24 +2,25 @@ import { createUserStore } from '../../../infrastructure/storage/user-storage';
 import type { OutgoingMessage } from './send-queue';
 
 type Draft = Omit<OutgoingMessage, 'template'>;
-type DraftTarget = Pick<Draft, 'projectId' | 'conversationId'>;
+export type DraftTarget = Pick<Draft, 'projectId' | 'conversationId'>;
 
-const draftStore = createUserStore<{ drafts: Draft[] }>('drafts', { drafts: [] });
+export const useDraftStore = createUserStore<{ drafts: Draft[] }>('drafts', { drafts: [] });
 
-function hasSameTarget(first: DraftTarget, second: DraftTarget): boolean {
-  return first.projectId === second.projectId && first.conversationId === second.conversationId;
+export function findDraft(drafts: Draft[], { projectId, conversationId }: DraftTarget): Draft {
+  const draft = drafts.find((entry) => entry.projectId === projectId && entry.conversationId === conversationId);
+  return draft ?? { projectId, conversationId, text: '', photos: [] };
 }
 
-export function getDraft(target: DraftTarget): Draft {
-  return draftStore.getState().drafts.find((draft) => hasSameTarget(draft, target)) ?? { ...target, text: '', photos: [] };
-}
-
-/** Saving an empty draft deletes it. */
-export function saveDraft(draft: Draft): void {
-  const otherDrafts = draftStore.getState().drafts.filter((other) => !hasSameTarget(other, draft));
-  draftStore.setState({ drafts: draft.text || draft.photos.length > 0 ? [...otherDrafts, draft] : otherDrafts });
+/** A draft that becomes empty is deleted. */
+export function updateDraft(target: DraftTarget, getChanges: (draft: Draft) => Partial<Draft>): void {
+  useDraftStore.setState(({ drafts }) => {
+    const previous = findDraft(drafts, target);
+    const next = { ...previous, ...getChanges(previous) };
+    const otherDrafts = drafts.filter((draft) => draft !== previous);
+    return { drafts: next.text || next.photos.length > 0 ? [...otherDrafts, next] : otherDrafts };
+  });
 }
 
 export function removeDrafts(predicate: (draft: Draft) => boolean): void {
-  draftStore.setState(({ drafts }) => ({ drafts: drafts.filter((draft) => !predicate(draft)) }));
+  useDraftStore.setState(({ drafts }) => ({ drafts: drafts.filter((draft) => !predicate(draft)) }));
 }

@@ -37,7 +37,10 @@ describe('buildTimeline', () => {
 
   it('shows a handover without a holding line after the message that preceded it', () => {
     const conversation = { handoverReason: 'assistant_off', waitingSince: new Date('2026-03-01T10:01Z') };
-    const entries = buildEntries({ conversation, messages: [createMessage('a', '10:00'), createMessage('b', '10:02')] });
+    const entries = buildEntries({
+      conversation,
+      messages: [createMessage('a', '10:00'), createMessage('b', '10:02')],
+    });
     expect(entries.map((entry) => entry.handoverReason)).toEqual(['assistant_off', null]);
   });
 

@@ -1,0 +1,33 @@
+import type { Attachment, MessageContentType } from '@tafaddal/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconTile } from '../../../../components/ui/icon-tile';
+import { CONTENT_ICONS } from '../messages/message-appearance';
+import { MessageCard } from '../messages/message-card';
+import { FileAttachment } from './file-attachment';
+import { PhotoAttachment } from './photo-attachment';
+import { VoiceNote } from './voice-note';
+
+// SVG is excluded because it can contain script.
+const PHOTO_MIME = /^image\/(jpeg|png|webp|gif)\b/;
+
+interface MessageAttachmentProps {
+  attachment: Attachment;
+  contentType: MessageContentType;
+}
+
+export function MessageAttachment({ attachment, contentType }: MessageAttachmentProps): ReactNode {
+  const { t } = useTranslation('conversations');
+  if (attachment.state !== 'stored') {
+    return (
+      <MessageCard
+        leading={<IconTile icon={CONTENT_ICONS[contentType]} tone="neutral" />}
+        title={attachment.fileName ?? t(`contentTypes.${contentType}`)}
+        subtitle={t(`attachments.${attachment.state}`)}
+      />
+    );
+  }
+  if (PHOTO_MIME.test(attachment.mime)) return <PhotoAttachment attachment={attachment} />;
+  if (attachment.mime.startsWith('audio/')) return <VoiceNote attachment={attachment} />;
+  return <FileAttachment attachment={attachment} contentType={contentType} />;
+}

@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Channel, WithId } from '@tafaddal/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../../components/ui/notice';
+import { isolateText } from '../../../infrastructure/i18n/direction';
+import { useCanOpenRoute } from '../../../navigation/hooks/route-access.hook';
+
+/** Says why replies cannot be delivered on a disconnected or failing `channel`. */
+export function ChannelNotice({ channel }: { channel: WithId<Channel> }): ReactNode {
+  const { t } = useTranslation('conversations', { keyPrefix: 'channelNotice' });
+  const navigation = useNavigation();
+  const canReconnect = useCanOpenRoute('Channels');
+  const cause = (channel.connected && channel.lastError) || 'disconnected';
+  const message = t(cause, { name: isolateText(channel.name) });
+  const action = {
+    label: t(cause === 'account_restricted' ? 'details' : 'reconnect'),
+    onPress: () => navigation.navigate('Channels', { channelId: channel.id }),
+  };
+  return (
+    <Notice
+      variant="banner"
+      tone="danger"
+      message={canReconnect ? message : `${message} ${t('tellOwner')}`}
+      action={canReconnect ? action : undefined}
+    />
+  );
+}

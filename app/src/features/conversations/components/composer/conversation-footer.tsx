@@ -1,0 +1,66 @@
+import { isReplyWindowOpen, type Conversation, type WithId } from '@tafaddal/domain';
+import { Suspense, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Chip, ChipRow } from '../../../../components/ui/chip';
+import { Notice } from '../../../../components/ui/notice';
+import { useChannels } from '../../../../infrastructure/session/directory.hook';
+import { createLazyComponent } from '../../../../navigation/lazy-component';
+import type { ConversationAction } from '../../hooks/conversation-actions.hook';
+import { useClockValue } from '../../hooks/elapsed-time.hook';
+import { ChannelNotice } from '../channel-notice';
+import { Composer } from './composer';
+import { useStyles } from './composer.styles';
+
+const TemplateSheet = createLazyComponent('TemplateSheet');
+
+function ClosedWindowNotice({ conversation }: { conversation: WithId<Conversation> }): ReactNode {
+  const { t } = useTranslation('conversations');
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const hasTemplates = conversation.channelKind === 'whatsapp';
+  return (
+    <>
+      <Notice
+        variant="banner"
+        tone="warning"
+        icon="hourglass-outline"
+        title={t('composer.windowClosed')}
+        message={t(hasTemplates ? 'composer.windowClosedTemplates' : 'composer.windowClosedWait')}
+        action={hasTemplates ? { label: t('templates.choose'), onPress: () => setIsSheetOpen(true) } : undefined}
+      />
+      <Suspense>
+        {isSheetOpen && <TemplateSheet conversation={conversation} onClose={() => setIsSheetOpen(false)} />}
+      </Suspense>
+    </>
+  );
+}
+
+function ReplyArea({ conversation }: { conversation: WithId<Conversation> }): ReactNode {
+  const channel = useChannels().data?.find(({ id }) => id === conversation.channelId);
+  const isWindowOpen = useClockValue((now) => isReplyWindowOpen(conversation, now));
+  if (channel && !channel.connected) return <ChannelNotice channel={channel} />;
+  if (!isWindowOpen) return <ClosedWindowNotice conversation={conversation} />;
+  return <Composer projectId={conversation.projectId} conversationId={conversation.id} />;
+}
+
+interface ConversationFooterProps {
+  conversation: WithId<Conversation>;
+  actions: ConversationAction[];
+}
+
+export function ConversationFooter({ conversation, actions }: ConversationFooterProps): ReactNode {
+  const { t } = useTranslation('conversations');
+  const styles = useStyles();
+  return (
+    <View style={styles.footer}>
+      <View style={styles.actions}>
+        <ChipRow label={t('actions.shortcuts')}>
+          {actions.map(({ label, icon, disabled, onPress }) => (
+            <Chip key={label} label={label} icon={icon} disabled={disabled} onPress={onPress} />
+          ))}
+        </ChipRow>
+      </View>
+      <ReplyArea conversation={conversation} />
+    </View>
+  );
+}

@@ -1,0 +1,61 @@
+import { OPERATIONS, type Conversation, type MessageTemplate, type WithId } from '@tafaddal/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormSheet } from '../../../../components/form/form-sheet';
+import { FormTextField } from '../../../../components/form/form-text-field';
+import { useForm } from '../../../../components/form/use-form.hook';
+import { Card } from '../../../../components/ui/card';
+import { Section } from '../../../../components/ui/section';
+import { enqueueSend } from '../../services/send-queue.store';
+import { MessageText } from '../messages/message-text';
+
+const templateUseSchema = OPERATIONS.sendMessage.input.shape.template.unwrap();
+
+/** Replaces each `{{n}}` with its parameter, or with `[n]` while that parameter is empty. */
+export function fillTemplate({ body }: MessageTemplate, parameters: string[]): string {
+  return body.replace(/\{\{\s*(\d+)\s*\}\}/g, (_, number: string) => parameters[Number(number) - 1] || `[${number}]`);
+}
+
+interface TemplateFormProps {
+  conversation: WithId<Conversation>;
+  template: MessageTemplate;
+  onSent: () => void;
+  onClose: () => void;
+}
+
+export function TemplateForm({ conversation, template, onSent, onClose }: TemplateFormProps): ReactNode {
+  const { t } = useTranslation('conversations');
+  const { name, language, parameterCount } = template;
+  const form = useForm({
+    schema: templateUseSchema,
+    initialValues: { name, language, parameters: Array<string>(parameterCount).fill('') },
+    async onSubmit(templateUse) {
+      const text = fillTemplate(template, templateUse.parameters);
+      enqueueSend({
+        projectId: conversation.projectId,
+        conversationId: conversation.id,
+        text,
+        photos: [],
+        template: templateUse,
+      });
+      onSent();
+    },
+  });
+
+  return (
+    <FormSheet form={form} title={t('templates.title')} submitLabel={t('composer.send')} onClose={onClose}>
+      <Section title={t('templates.preview')} description={t('templates.cost')}>
+        <Card variant="filled">
+          <MessageText text={fillTemplate(template, form.values.parameters)} />
+        </Card>
+      </Section>
+      {form.values.parameters.map((_, index) => (
+        <FormTextField
+          key={index}
+          name={`parameters.${index}`}
+          label={t('templates.parameter', { number: index + 1 })}
+        />
+      ))}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,78 @@
+import type { Conversation, WithId } from '@tafaddal/domain';
+import { Suspense, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ActionMenu } from '../../../components/ui/action-menu';
+import { Avatar } from '../../../components/ui/avatar';
+import { IconButton } from '../../../components/ui/icon-button';
+import { Screen } from '../../../components/ui/screen';
+import { ScreenHeader } from '../../../components/ui/screen-header';
+import { usePhoneLabel } from '../../customers/hooks/customer-labels.hook';
+import { useConversationActions, type ConversationOverlay } from '../hooks/conversation-actions.hook';
+import { useConversationTitle } from '../hooks/conversation.hook';
+import { useCustomerPanel } from '../hooks/customer-panel.hook';
+import { useMarkRead } from '../hooks/mark-read.hook';
+import { AssigneePicker } from './assignee-picker';
+import { ConversationFooter } from './composer/conversation-footer';
+import { useStyles } from './conversation-layout.styles';
+import { CustomerPanel } from './customer-panel';
+import { MessageList } from './messages/message-list';
+import { StatusBadge } from './status-badge';
+
+interface ConversationPaneProps {
+  conversation: WithId<Conversation>;
+  onBack?: () => void;
+}
+
+export function ConversationPane({ conversation, onBack }: ConversationPaneProps): ReactNode {
+  const { customerId, customerName, customerPhone, channelKind } = conversation;
+  const { t } = useTranslation(['conversations', 'common']);
+  const styles = useStyles();
+  const title = useConversationTitle(conversation);
+  const phoneLabel = usePhoneLabel(customerName ? customerPhone : null);
+  const [overlay, setOverlay] = useState<ConversationOverlay | 'menu' | null>(null);
+  const actions = useConversationActions(conversation, setOverlay);
+  const customerPanel = useCustomerPanel();
+  const closeOverlay = (): void => setOverlay(null);
+  useMarkRead(conversation);
+
+  const header = (
+    <ScreenHeader
+      variant="compact"
+      title={title}
+      subtitle={phoneLabel ?? t(`common:channelKinds.${channelKind}`)}
+      leading={<Avatar name={title} seed={customerId} channelKind={channelKind} />}
+      onBack={onBack}
+      actions={
+        <>
+          <StatusBadge conversation={conversation} />
+          <IconButton icon="ellipsis-vertical" label={t('actions.menu')} onPress={() => setOverlay('menu')} />
+        </>
+      }
+    />
+  );
+
+  return (
+    <View testID="conversation" style={styles.panes}>
+      <Screen layout="fill" header={header} hasOfflineBanner={onBack !== undefined}>
+        <View style={styles.messagesPane}>
+          <MessageList conversation={conversation} />
+        </View>
+        <ConversationFooter conversation={conversation} actions={actions.filter((action) => !action.isMenuOnly)} />
+      </Screen>
+      <CustomerPanel conversation={conversation} placement={customerPanel.placement} onClose={customerPanel.close} />
+      {overlay === 'menu' && (
+        <ActionMenu
+          title={t('actions.menu')}
+          actions={[
+            { label: t('actions.customerDetails'), icon: 'id-card-outline', onPress: customerPanel.open },
+            ...actions,
+          ]}
+          onClose={closeOverlay}
+        />
+      )}
+      {overlay === 'assignee' && <AssigneePicker conversation={conversation} onClose={closeOverlay} />}
+      <Suspense></Suspense>
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import { canReadConversation } from '@tafaddal/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../components/ui/empty-state';
+import { QueryState } from '../../../components/ui/query-state';
+import { Screen } from '../../../components/ui/screen';
+import { ScreenHeader } from '../../../components/ui/screen-header';
+import { hasErrorReason } from '../../../infrastructure/api/operation-error';
+import { useMember } from '../../../infrastructure/session/session.hook';
+import { useConversation } from '../hooks/conversation.hook';
+import { ConversationPane } from './conversation-pane';
+
+interface ConversationViewProps {
+  conversationId: string;
+  /** Undefined beside the list on a wide screen. */
+  onBack?: () => void;
+}
+
+/** Loads a conversation, and closes it when it leaves the member's inbox scope. */
+export function ConversationView({ conversationId, onBack }: ConversationViewProps): ReactNode {
+  const { t } = useTranslation(['conversations', 'navigation']);
+  const member = useMember();
+  const query = useConversation(conversationId);
+  if (query.data && canReadConversation(member, query.data)) {
+    return <ConversationPane conversation={query.data} onBack={onBack} />;
+  }
+
+  const isOutOfScope = Boolean(query.data) || hasErrorReason(query.error, 'permission_denied');
+  return (
+    <Screen
+      layout="fill"
+      hasOfflineBanner={false}
+      header={onBack && <ScreenHeader variant="compact" title={t('navigation:titles.Conversation')} onBack={onBack} />}
+    >
+      {isOutOfScope ? (
+        <EmptyState icon="lock-closed-outline" title={t('outOfScope.title')} message={t('outOfScope.message')} />
+      ) : (
+        <QueryState query={query}>
+          {() => <EmptyState icon="compass-outline" title={t('notFound.title')} message={t('notFound.message')} />}
+        </QueryState>
+      )}
+    </Screen>
+  );
+}

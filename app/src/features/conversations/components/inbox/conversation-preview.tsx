@@ -1,0 +1,34 @@
+import type { Conversation, WithId } from '@tafaddal/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Icon } from '../../../../components/ui/icon';
+import { Text } from '../../../../components/ui/text';
+import { isolateText } from '../../../../infrastructure/i18n/direction';
+import { useMember } from '../../../../infrastructure/session/session.hook';
+import { useSendQueueStore } from '../../services/send-queue.store';
+import { DELIVERY_APPEARANCE } from '../messages/message-appearance';
+
+/** One line of the last message, or of the member's own message that is still in the send queue. */
+export function ConversationPreview({ conversation }: { conversation: WithId<Conversation> }): ReactNode {
+  const { t } = useTranslation('conversations');
+  const userId = useMember().id;
+  const pendingSend = useSendQueueStore(({ sends }) =>
+    sends.findLast((send) => send.conversationId === conversation.id && send.state !== 'stored'),
+  );
+  const deliveryState = pendingSend?.state === 'failed' ? 'failed' : 'queued';
+  const text = pendingSend
+    ? pendingSend.text || t('contentTypes.image')
+    : conversation.lastPreview || t(`contentTypes.${conversation.lastContentType}`);
+  const isOwnMessage = pendingSend !== undefined || conversation.lastSenderUserId === userId;
+
+  return (
+    <>
+      {pendingSend && (
+        <Icon {...DELIVERY_APPEARANCE[deliveryState]} size={15} label={t(`deliveryStates.${deliveryState}`)} />
+      )}
+      <Text flex variant="secondary" color={conversation.unreadCount > 0 ? 'text' : 'textMuted'} numberOfLines={1}>
+        {isOwnMessage ? t('inbox.ownPreview', { text: isolateText(text) }) : text}
+      </Text>
+    </>
+  );
+}

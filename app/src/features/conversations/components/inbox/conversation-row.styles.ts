@@ -1,0 +1,5 @@
+import { createStyles } from '../../../../theme/create-styles';
+
+export const useStyles = createStyles(({ colors }) => ({
+  overdue: { backgroundColor: colors.dangerTint },
+}));

@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import { canReadAllConversations } from '@tafaddal/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../../components/ui/empty-state';
+import { useChannels } from '../../../../infrastructure/session/directory.hook';
+import { useMember } from '../../../../infrastructure/session/session.hook';
+import { useCanOpenRoute } from '../../../../navigation/hooks/route-access.hook';
+
+/** `onClearFilter` is set while a filter is applied. */
+export function InboxEmptyState({ onClearFilter }: { onClearFilter?: () => void }): ReactNode {
+  const { t } = useTranslation('conversations', { keyPrefix: 'inbox.empty' });
+  const navigation = useNavigation();
+  const canConnect = useCanOpenRoute('Channels');
+  const canReadAll = canReadAllConversations(useMember());
+  const { data: channels, isPending } = useChannels();
+
+  if (onClearFilter) {
+    const action = { label: t('clearFilter'), onPress: onClearFilter };
+    return <EmptyState icon="funnel-outline" tone="neutral" title={t('filteredTitle')} action={action} />;
+  }
+  if (isPending) return null;
+  if (channels?.some((channel) => channel.connected)) {
+    return (
+      <EmptyState icon="chatbubbles-outline" title={t('title')} message={t(canReadAll ? 'connected' : 'scoped')} />
+    );
+  }
+  return (
+    <EmptyState
+      icon="chatbubbles-outline"
+      title={t('connectTitle')}
+      message={t(canConnect ? 'connectMessage' : 'askOwner')}
+      action={
+        canConnect ? { label: t('connect'), icon: 'add', onPress: () => navigation.navigate('Channels') } : undefined
+      }
+    />
+  );
+}

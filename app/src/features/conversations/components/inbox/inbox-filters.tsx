@@ -1,0 +1,49 @@
+import { canReadAllConversations, type Channel } from '@tafaddal/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip, ChipRow } from '../../../../components/ui/chip';
+import { useChannels, useStaff } from '../../../../infrastructure/session/directory.hook';
+import { useMember } from '../../../../infrastructure/session/session.hook';
+import type { InboxFilter } from '../../services/conversations.service';
+
+interface InboxFiltersProps {
+  filter: InboxFilter;
+  onChange: (filter: InboxFilter) => void;
+}
+
+export function InboxFilters({ filter, onChange }: InboxFiltersProps): ReactNode {
+  const { t } = useTranslation(['conversations', 'common']);
+  const member = useMember();
+  const { data: channels = [] } = useChannels();
+  const { data: staff = [] } = useStaff();
+  const colleagues = canReadAllConversations(member)
+    ? staff.filter(({ id, active, assignable }) => active && assignable && id !== member.id)
+    : [];
+
+  function getChipProps(target: InboxFilter): { isSelected: boolean; onPress: () => void } {
+    const isSelected = filter?.id === target?.id;
+    return { isSelected, onPress: () => onChange(isSelected ? null : target) };
+  }
+
+  function getChannelLabel({ kind, name }: Channel): string {
+    return channels.filter((channel) => channel.kind === kind).length > 1 ? name : t(`common:channelKinds.${kind}`);
+  }
+
+  return (
+    <ChipRow label={t('inbox.filters')}>
+      <Chip label={t('inbox.allFilter')} {...getChipProps(null)} />
+      <Chip label={t('inbox.ownFilter')} {...getChipProps({ field: 'assigneeId', id: member.id })} />
+      {channels.map((channel) => (
+        <Chip
+          key={channel.id}
+          label={getChannelLabel(channel)}
+          channelKind={channel.kind}
+          {...getChipProps({ field: 'channelId', id: channel.id })}
+        />
+      ))}
+      {colleagues.map(({ id, displayName }) => (
+        <Chip key={id} label={displayName} {...getChipProps({ field: 'assigneeId', id })} />
+      ))}
+    </ChipRow>
+  );
+}

@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+import { useChannels } from '../../../../infrastructure/session/directory.hook';
+import { ChannelNotice } from '../channel-notice';
+
+export function InboxNotices(): ReactNode {
+  const { data: channels = [] } = useChannels();
+  const failingChannels = channels.filter((channel) => channel.connected && channel.lastError);
+  return (
+    <>
+      {failingChannels.map((channel) => (
+        <ChannelNotice key={channel.id} channel={channel} />
+      ))}
+    </>
+  );
+}

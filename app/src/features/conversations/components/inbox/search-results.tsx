@@ -1,0 +1,81 @@
+import { matchesCustomerQuery, type CustomerMatch } from '@tafaddal/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../../../components/ui/badge';
+import { EmptyState } from '../../../../components/ui/empty-state';
+import { QueryList } from '../../../../components/ui/query-list';
+import { useIsOnline } from '../../../../infrastructure/network/online.hook';
+import { CustomerRow } from '../../../customers/components/customer-row';
+import { useCustomerSearch } from '../../../customers/hooks/customer-search.hook';
+import { useConversationSelection } from '../../hooks/conversation-selection.hook';
+import { useConversation, useInbox } from '../../hooks/conversation.hook';
+import { ConversationList } from './conversation-list';
+import { ConversationRow } from './conversation-row';
+
+interface SearchResult {
+  customer: CustomerMatch;
+  conversationId?: string;
+}
+
+function toSearchResults(customer: CustomerMatch): SearchResult[] {
+  const { conversationIds } = customer;
+  return conversationIds.length > 0
+    ? conversationIds.map((conversationId) => ({ customer, conversationId }))
+    : [{ customer }];
+}
+
+function ConversationResult({ customer, conversationId }: Required<SearchResult>): ReactNode {
+  const { data: conversation } = useConversation(conversationId);
+  const { selectedId, openConversation } = useConversationSelection();
+  if (!conversation) return <CustomerRow customer={customer} onPress={() => openConversation(conversationId)} />;
+  return (
+    <ConversationRow conversation={conversation} isSelected={conversationId === selectedId} onOpen={openConversation} />
+  );
+}
+
+function CachedResults({ searchText }: { searchText: string }): ReactNode {
+  const { t } = useTranslation(['conversations', 'common']);
+  const inbox = useInbox(null);
+  const data = inbox.data?.filter(({ customerName: name, customerPhone: phone }) =>
+    matchesCustomerQuery({ name, phone }, searchText),
+  );
+  return (
+    <ConversationList
+      query={{ ...inbox, data, hasMore: false }}
+      RowComponent={ConversationRow}
+      emptyState={
+        <EmptyState
+          icon="search"
+          tone="neutral"
+          title={t('common:states.noResults')}
+          message={t('inbox.offlineNoMatchHint')}
+        />
+      }
+    />
+  );
+}
+
+function ServerResults({ searchText }: { searchText: string }): ReactNode {
+  const { t } = useTranslation(['conversations', 'customers']);
+  const search = useCustomerSearch(searchText);
+  return (
+    <QueryList
+      query={{ ...search, data: search.data?.flatMap(toSearchResults) }}
+      keyExtractor={({ customer, conversationId }) => conversationId ?? customer.id}
+      renderItem={({ item: { customer, conversationId } }) =>
+        conversationId ? (
+          <ConversationResult customer={customer} conversationId={conversationId} />
+        ) : (
+          <CustomerRow customer={customer} trailing={<Badge label={t('inbox.noConversation')} />} />
+        )
+      }
+      emptyState={
+        <EmptyState icon="search" tone="neutral" title={t('customers:noMatch')} message={t('inbox.noMatchHint')} />
+      }
+    />
+  );
+}
+
+export function SearchResults({ searchText }: { searchText: string }): ReactNode {
+  return useIsOnline() ? <ServerResults searchText={searchText} /> : <CachedResults searchText={searchText} />;
+}

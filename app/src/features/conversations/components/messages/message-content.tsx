@@ -1,0 +1,66 @@
+import type { Message, MessageContentType, MessageLocation } from '@tafaddal/domain';
+import { Suspense, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { Icon } from '../../../../components/ui/icon';
+import { IconTile } from '../../../../components/ui/icon-tile';
+import { Row } from '../../../../components/ui/stack';
+import { Text } from '../../../../components/ui/text';
+import { createLazyComponent } from '../../../../navigation/lazy-component';
+import { isWebUrl } from '../../services/message-links';
+import { openLink } from '../../services/open-link';
+import { LinkPreviewCard } from './link-preview-card';
+import { CONTENT_ICONS } from './message-appearance';
+import { MessageCard } from './message-card';
+import { MessageText } from './message-text';
+
+const MessageAttachment = createLazyComponent('MessageAttachment');
+
+function getMapUrl({ latitude, longitude }: MessageLocation): string {
+  const coordinates = `${latitude},${longitude}`;
+  return Platform.select({
+    ios: `https://maps.apple.com/?q=${coordinates}`,
+    android: `geo:${coordinates}?q=${coordinates}`,
+    default: `https://www.google.com/maps/search/?api=1&query=${coordinates}`,
+  });
+}
+
+function ContentLabel({ contentType }: { contentType: MessageContentType }): ReactNode {
+  const { t } = useTranslation('conversations');
+  return (
+    <Row gap="xs">
+      <Icon name={CONTENT_ICONS[contentType]} size={16} color="textMuted" />
+      <Text variant="secondary" color="textMuted">
+        {t(`contentTypes.${contentType}`)}
+      </Text>
+    </Row>
+  );
+}
+
+export function MessageContent({ message }: { message: Message }): ReactNode {
+  const { t } = useTranslation('conversations');
+  const { contentType, attachments, location, linkPreview, text } = message;
+  const isSelfDescribing = contentType === 'text' || location !== null || attachments.length > 0;
+  const hasLabel = !isSelfDescribing || contentType === 'story' || contentType === 'share';
+  return (
+    <>
+      {hasLabel && <ContentLabel contentType={contentType} />}
+      {attachments.map((attachment) => (
+        <Suspense key={attachment.id} fallback={<ContentLabel contentType={contentType} />}>
+          <MessageAttachment attachment={attachment} contentType={contentType} />
+        </Suspense>
+      ))}
+      {location && (
+        <MessageCard
+          role="link"
+          leading={<IconTile icon="location" tone="success" />}
+          title={location.label ?? t('contentTypes.location')}
+          subtitle={t('attachments.openMap')}
+          onPress={() => openLink(getMapUrl(location))}
+        />
+      )}
+      {text !== '' && text !== location?.label && <MessageText text={text} />}
+      {linkPreview && isWebUrl(linkPreview.url) && <LinkPreviewCard preview={linkPreview} />}
+    </>
+  );
+}

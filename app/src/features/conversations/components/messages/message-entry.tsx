@@ -1,0 +1,78 @@
+import type { Message } from '@tafaddal/domain';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, View } from 'react-native';
+import { Icon } from '../../../../components/ui/icon';
+import { Row } from '../../../../components/ui/stack';
+import { Text } from '../../../../components/ui/text';
+import { useStaffNames } from '../../../../infrastructure/session/directory.hook';
+import { useProjectFormatters } from '../../../../infrastructure/session/project-formatters.hook';
+import type { TimelineEntry } from '../../services/timeline';
+import { MessageCaption } from './message-caption';
+import { MessageContent } from './message-content';
+import { MessageFailure } from './message-failure';
+import { useStyles } from './message.styles';
+
+function SenderName({ message: { sender, senderUserId } }: { message: Message }): ReactNode {
+  const { t } = useTranslation('conversations');
+  const staffNames = useStaffNames();
+  const isAssistant = sender === 'assistant';
+  const employeeName = senderUserId
+    ? staffNames.get(senderUserId) || t('messages.employee')
+    : t('messages.providerApp');
+  return (
+    <Row gap="xs">
+      {isAssistant && <Icon name="sparkles" size={13} color="assistant" />}
+      <Text variant="caption" weight="semibold" color={isAssistant ? 'assistant' : 'primary'} numberOfLines={1}>
+        {isAssistant ? t('statuses.bot') : employeeName}
+      </Text>
+    </Row>
+  );
+}
+
+/** One message, with the day separator before it and the handover marker after it. */
+export const MessageEntry = memo(function MessageEntry({
+  message,
+  send,
+  startsDay,
+  handoverReason,
+}: TimelineEntry): ReactNode {
+  const { t } = useTranslation('conversations');
+  const { formatRelativeDay } = useProjectFormatters();
+  const styles = useStyles();
+  const isOutgoing = message.sender !== 'customer';
+  const hasFailed = isOutgoing && message.deliveryState === 'failed';
+
+  return (
+    <View style={styles.entry}>
+      {startsDay && (
+        <View style={styles.marker}>
+          <Text variant="caption" color="textMuted">
+            {formatRelativeDay(message.sentAt)}
+          </Text>
+        </View>
+      )}
+      <View testID="message" style={isOutgoing ? styles.outgoing : styles.incoming}>
+        <View style={styles.bubbleRow}>
+          <View style={[styles.bubble, styles[message.sender], hasFailed && styles.failed]}>
+            {isOutgoing && <SenderName message={message} />}
+            {send?.photos.map(({ attachmentId, uri }) => (
+              <Image key={attachmentId} source={{ uri }} aria-label={t('contentTypes.image')} style={styles.photo} />
+            ))}
+            <MessageContent message={message} />
+          </View>
+        </View>
+        <MessageCaption message={message} />
+        {hasFailed && <MessageFailure key={message.id} message={message} send={send} />}
+      </View>
+      {handoverReason && (
+        <Row gap="xs" style={styles.handover}>
+          <Icon name="swap-horizontal" size={13} color="warning" />
+          <Text variant="caption" color="warning">
+            {t('messages.handover', { reason: t(`handoverReasons.${handoverReason}`) })}
+          </Text>
+        </Row>
+      )}
+    </View>
+  );
+});

@@ -1,0 +1,59 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { Conversation, WithId } from '@tafaddal/domain';
+import { memo, useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { QueryState } from '../../../../components/ui/query-state';
+import { Spinner } from '../../../../components/ui/spinner';
+import { useIsOnline } from '../../../../infrastructure/network/online.hook';
+import { useTimeline } from '../../hooks/timeline.hook';
+import type { TimelineEntry } from '../../services/timeline';
+import { MessageEntry } from './message-entry';
+import { useStyles } from './message.styles';
+
+const CHAT_SCROLLING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
+
+export const MessageList = memo(function MessageList({
+  conversation,
+}: {
+  conversation: WithId<Conversation>;
+}): ReactNode {
+  const { t } = useTranslation('conversations');
+  const styles = useStyles();
+  const isOnline = useIsOnline();
+  const timeline = useTimeline(conversation);
+  const listRef = useRef<FlashListRef<TimelineEntry>>(null);
+
+  const pendingMessageId = timeline.data?.at(-1)?.send?.messageId;
+  useEffect(() => {
+    if (pendingMessageId) listRef.current?.scrollToEnd();
+  }, [pendingMessageId]);
+
+  return (
+    <QueryState query={timeline}>
+      {(entries) => (
+        <FlashList
+          ref={listRef}
+          role="region"
+          aria-label={t('messages.list')}
+          tabIndex={0}
+          data={entries}
+          keyExtractor={(entry) => entry.message.id}
+          getItemType={(entry) => entry.message.contentType}
+          renderItem={({ item }) => <MessageEntry {...item} />}
+          maintainVisibleContentPosition={CHAT_SCROLLING}
+          onStartReached={timeline.loadMore}
+          ListHeaderComponent={
+            timeline.hasMore && isOnline ? (
+              <View style={styles.marker}>
+                <Spinner />
+              </View>
+            ) : null
+          }
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.list}
+        />
+      )}
+    </QueryState>
+  );
+});

@@ -1,0 +1,30 @@
+import type { Conversation } from '@tafaddal/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Badge } from '../../../components/ui/badge';
+import { useStaffNames } from '../../../infrastructure/session/directory.hook';
+import { useStyles } from './conversation-layout.styles';
+
+const STATUS_APPEARANCE = {
+  bot: { icon: 'sparkles', tone: 'assistant' },
+  waiting: { icon: 'time-outline', tone: 'warning' },
+  assigned: { icon: 'person', tone: 'primary' },
+  closed: { icon: 'checkmark', tone: 'success' },
+} as const;
+
+export function StatusBadge({ conversation: { status, assigneeId } }: { conversation: Conversation }): ReactNode {
+  const { t } = useTranslation('conversations');
+  const styles = useStyles();
+  const staffNames = useStaffNames();
+  const assigneeName = status === 'assigned' && assigneeId ? staffNames.get(assigneeId) : undefined;
+  return (
+    <View style={styles.statusBadge}>
+      <Badge
+        {...STATUS_APPEARANCE[status]}
+        label={assigneeName || t(`statuses.${status}`)}
+        testID="conversation-status"
+      />
+    </View>
+  );
+}

@@ -1,0 +1,74 @@
+import { hasAccess, type Conversation, type WithId } from '@tafaddal/domain';
+import { useTranslation } from 'react-i18next';
+import type { MenuAction } from '../../../components/ui/action-menu';
+import { showErrorToast, showToast } from '../../../components/ui/toast.store';
+import { useOperation } from '../../../infrastructure/api/operation.hook';
+import { useChannels } from '../../../infrastructure/session/directory.hook';
+import { useMember, useProject } from '../../../infrastructure/session/session.hook';
+import { useCanOpenRoute } from '../../../navigation/hooks/route-access.hook';
+
+export type ConversationOverlay = 'assignee' | 'order' | 'appointment';
+
+export interface ConversationAction extends MenuAction {
+  isMenuOnly?: boolean;
+}
+
+/** Why the assistant cannot take the conversation, and who can change that. */
+function useAssistantOffReason(channelId: string): string | undefined {
+  const { t } = useTranslation('conversations', { keyPrefix: 'assistantOff' });
+  const member = useMember();
+  const { aiConsentAt } = useProject();
+  const channel = useChannels().data?.find(({ id }) => id === channelId);
+  if (!aiConsentAt) return t(hasAccess(member, 'owner') ? 'noConsent' : 'noConsentAskOwner');
+  if (channel?.assistantEnabled !== false) return undefined;
+  return t(hasAccess(member, 'settings') ? 'channelOff' : 'channelOffAskOwner');
+}
+
+/** The actions that the conversation's status and the member's permissions allow. */
+export function useConversationActions(
+  { id: conversationId, status, assigneeId, channelId, inboundSequence }: WithId<Conversation>,
+  openOverlay: (overlay: ConversationOverlay) => void,
+): ConversationAction[] {
+  const { t } = useTranslation('conversations', { keyPrefix: 'actions' });
+  const takeOver = useOperation('takeOverConversation', { onError: showErrorToast });
+  const returnToAssistant = useOperation('returnConversationToAssistant', { onError: showErrorToast });
+  const close = useOperation('closeConversation', { onError: showErrorToast });
+  const assistantOffReason = useAssistantOffReason(channelId);
+  const canCreateOrder = useCanOpenRoute('Orders');
+  const canCreateAppointment = useCanOpenRoute('Calendar');
+  const isAssignedToMember = useMember().id === assigneeId && status === 'assigned';
+  const disabled = takeOver.isPending || returnToAssistant.isPending || close.isPending;
+
+  const actions: (ConversationAction | false)[] = [
+    !isAssignedToMember && {
+      label: t(status === 'closed' ? 'reopen' : 'takeOver'),
+      icon: 'hand-left-outline',
+      disabled,
+      onPress: () => takeOver.mutate({ conversationId }),
+    },
+    { label: t('assign'), icon: 'person-add-outline', isMenuOnly: true, onPress: () => openOverlay('assignee') },
+    canCreateOrder && { label: t('createOrder'), icon: 'bag-add-outline', onPress: () => openOverlay('order') },
+    canCreateAppointment && {
+      label: t('createAppointment'),
+      icon: 'calendar-outline',
+      onPress: () => openOverlay('appointment'),
+    },
+    status === 'assigned' && {
+      label: t('returnToAssistant'),
+      icon: 'sparkles-outline',
+      description: assistantOffReason,
+      disabled,
+      onPress: () =>
+        assistantOffReason
+          ? showToast({ message: assistantOffReason, tone: 'assistant' })
+          : returnToAssistant.mutate({ conversationId }),
+    },
+    status !== 'closed' && {
+      label: t('close'),
+      icon: 'checkmark',
+      disabled,
+      onPress: () => close.mutate({ conversationId, lastSeenSequence: inboundSequence }),
+    },
+  ];
+  return actions.filter((action) => action !== false);
+}

@@ -1,0 +1,28 @@
+import { useNavigation, useRoute, type CompositeNavigationProp } from '@react-navigation/native';
+import { useCallback } from 'react';
+import type { StackScreenProps, TabScreenProps } from '../../../navigation/routes';
+import { useIsWideLayout } from '../../../theme/use-is-wide-layout.hook';
+
+type ListTabProps = TabScreenProps<'Conversations' | 'Waiting'>;
+type ListTabNavigation = CompositeNavigationProp<ListTabProps['navigation'], StackScreenProps<'Tabs'>['navigation']>;
+
+interface ConversationSelection {
+  selectedId: string | undefined;
+  /** Selects the conversation beside the list on a wide screen, and pushes its own screen on a phone. */
+  openConversation: (conversationId: string) => void;
+  clearSelection: () => void;
+}
+
+export function useConversationSelection(): ConversationSelection {
+  const navigation = useNavigation<ListTabNavigation>();
+  const selectedId = useRoute<ListTabProps['route']>().params?.conversationId;
+  const isWideLayout = useIsWideLayout();
+  const openConversation = useCallback(
+    (conversationId: string) =>
+      isWideLayout
+        ? navigation.pushParams({ conversationId })
+        : navigation.navigate('Conversation', { conversationId }),
+    [navigation, isWideLayout],
+  );
+  return { selectedId, openConversation, clearSelection: () => navigation.replaceParams({}) };
+}

@@ -1,0 +1,18 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { Conversation, WithId } from '@tafaddal/domain';
+import { useEffect } from 'react';
+import { useOperation } from '../../../infrastructure/api/operation.hook';
+import { useIsAppFocused } from '../../../infrastructure/network/app-focus.hook';
+import { useIsOnline } from '../../../infrastructure/network/online.hook';
+
+/** Clears the unread count while the conversation is on screen and the app is in the foreground. */
+export function useMarkRead({ id, unreadCount, inboundSequence }: WithId<Conversation>): void {
+  const { mutate: markRead } = useOperation('markConversationRead');
+  const isScreenFocused = useIsFocused();
+  const isAppFocused = useIsAppFocused();
+  const isOnline = useIsOnline();
+  const shouldMarkRead = unreadCount > 0 && isScreenFocused && isAppFocused && isOnline;
+  useEffect(() => {
+    if (shouldMarkRead) markRead({ conversationId: id });
+  }, [shouldMarkRead, id, inboundSequence, markRead]);
+}

@@ -1,0 +1,52 @@
+import { hasAccess, type OperationError } from '@tafaddal/domain';
+import { onlineManager } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { showToast } from '../../../components/ui/toast.store';
+import { callOperation } from '../../../infrastructure/api/operation-client';
+import { useFirebase } from '../../../infrastructure/dependencies';
+import type { FirebaseClient } from '../../../infrastructure/firebase/firebase-client';
+import { getErrorMessage } from '../../../infrastructure/i18n/error-message';
+import { i18n } from '../../../infrastructure/i18n/i18n';
+import { useMemberships } from '../../../infrastructure/session/session.hook';
+import { uploadPhoto } from '../services/attachments';
+import { removeDrafts } from '../services/drafts.store';
+import { removeSends, startSendQueue, type QueuedSend } from '../services/send-queue';
+import { discardSend, useSendQueueStore } from '../services/send-queue.store';
+
+async function submitSend(firebase: FirebaseClient, send: QueuedSend): Promise<unknown> {
+  const { projectId, conversationId, messageId, text, template, photos } = send;
+  await Promise.all(photos.map((photo) => uploadPhoto(firebase, send, photo)));
+  const attachmentIds = photos.map((photo) => photo.attachmentId);
+  const input = { projectId, conversationId, messageId, text, template, attachmentIds, skipIfStored: true };
+  return callOperation(firebase, 'sendMessage', input);
+}
+
+function reportFailure(send: QueuedSend, error: OperationError): void {
+  // The member can no longer open this conversation, so its bubble could never be retried or deleted.
+  if (error.reason === 'permission_denied') discardSend(send.messageId);
+  showToast({ tone: 'danger', message: i18n.t('conversations:sendFailed', { reason: getErrorMessage(error) }) });
+}
+
+/** Runs the send queue for all of the user's projects, and deletes the sends and drafts of those without `inbox`. */
+export function useSendQueue(): void {
+  const firebase = useFirebase();
+  const memberships = useMemberships();
+
+  useEffect(() => {
+    const isForbidden = ({ projectId }: { projectId: string }): boolean =>
+      !memberships.some((member) => member.projectId === projectId && hasAccess(member, 'inbox'));
+    removeSends(useSendQueueStore, isForbidden);
+    removeDrafts(isForbidden);
+  }, [memberships]);
+
+  useEffect(
+    () =>
+      startSendQueue({
+        store: useSendQueueStore,
+        connectivity: onlineManager,
+        submit: (send) => submitSend(firebase, send),
+        onFailure: reportFailure,
+      }),
+    [firebase],
+  );
+}

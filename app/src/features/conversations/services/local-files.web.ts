@@ -1,0 +1,32 @@
+import type { Attachment } from '@tafaddal/domain';
+import { getAttachmentFileName } from './attachment-file-name';
+
+// A blob URL has the app's origin, so a type that can contain script, such as HTML or SVG, must not keep its type.
+const PASSIVE_MIME = /^(image\/(jpeg|png|webp|gif)|audio\/\w+)(;|$)/;
+
+const objectUrls = new Set<string>();
+
+export async function readLocalFile(uri: string): Promise<ArrayBuffer> {
+  return (await fetch(uri)).arrayBuffer();
+}
+
+export function writeLocalFile({ mime }: Attachment, bytes: ArrayBuffer): string {
+  const uri = URL.createObjectURL(
+    new Blob([bytes], { type: PASSIVE_MIME.exec(mime)?.[1] ?? 'application/octet-stream' }),
+  );
+  objectUrls.add(uri);
+  return uri;
+}
+
+export function deleteLocalFile(uri: string): void {
+  URL.revokeObjectURL(uri);
+  objectUrls.delete(uri);
+}
+
+export function deleteAllLocalFiles(): void {
+  objectUrls.forEach(deleteLocalFile);
+}
+
+export async function openLocalFile(uri: string, attachment: Attachment): Promise<void> {
+  Object.assign(document.createElement('a'), { href: uri, download: getAttachmentFileName(attachment) }).click();
+}
