@@ -3,6 +3,7 @@ import path from 'node:path';
 import { type BuildContext, context } from 'esbuild';
 import { BUILD_DIRECTORY, ROOT_DIRECTORY } from '../dev/paths';
 import functionsManifest from '../functions/package.json';
+import { createEsbuildBrowserBundlePlugin } from './browser-bundle';
 
 interface FunctionsBuild {
   entryPoint: string;
@@ -46,6 +47,7 @@ export async function createFunctionsBundler({ entryPoint, outputDirectory }: Fu
     platform: 'node',
     target: 'node20',
     format: 'cjs',
+    plugins: [createEsbuildBrowserBundlePlugin()],
     logLevel: 'warning',
   });
 }
