@@ -15,22 +15,17 @@ import { TabNavigator } from './tab-navigator';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
-const PROJECT_ROUTES = (
-  [
-    'Performance',
-    'Settings',
-    'Profile',
-    'BusinessSettings',
-    'Faq',
-    'Channels',
-    'AiSettings',
-    'AiActivity',
-    'AiConsent',
-    'Team',
-    'AuditLog',
-  ] as const
-).map((name) => ({ name, component: createLazyComponent(`${name}Screen`) }));
-
+const PerformanceScreen = createLazyComponent('PerformanceScreen');
+const SettingsScreen = createLazyComponent('SettingsScreen');
+const ProfileScreen = createLazyComponent('ProfileScreen');
+const BusinessSettingsScreen = createLazyComponent('BusinessSettingsScreen');
+const FaqScreen = createLazyComponent('FaqScreen');
+const ChannelsScreen = createLazyComponent('ChannelsScreen');
+const AiSettingsScreen = createLazyComponent('AiSettingsScreen');
+const AiActivityScreen = createLazyComponent('AiActivityScreen');
+const AiConsentScreen = createLazyComponent('AiConsentScreen');
+const TeamScreen = createLazyComponent('TeamScreen');
+const AuditLogScreen = createLazyComponent('AuditLogScreen');
 const InvitationsScreen = createLazyComponent('InvitationsScreen');
 const CreateProjectScreen = createLazyComponent('CreateProjectScreen');
 
@@ -62,9 +57,17 @@ export function RootStack(): ReactNode {
         <Stack.Group navigationKey={project.id}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="Conversation" component={ConversationScreen} />
-          {PROJECT_ROUTES.map(({ name, component }) => (
-            <Stack.Screen key={name} name={name} component={component} />
-          ))}
+          <Stack.Screen name="Performance" component={PerformanceScreen} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="Profile" component={ProfileScreen} />
+          <Stack.Screen name="BusinessSettings" component={BusinessSettingsScreen} />
+          <Stack.Screen name="Faq" component={FaqScreen} />
+          <Stack.Screen name="Channels" component={ChannelsScreen} />
+          <Stack.Screen name="AiSettings" component={AiSettingsScreen} />
+          <Stack.Screen name="AiActivity" component={AiActivityScreen} />
+          <Stack.Screen name="AiConsent" component={AiConsentScreen} />
+          <Stack.Screen name="Team" component={TeamScreen} />
+          <Stack.Screen name="AuditLog" component={AuditLogScreen} />
         </Stack.Group>
       )}
       <Stack.Screen name="CreateProject" component={CreateProjectScreen} />

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/ui/icon-button';
 import { ScreenHeader } from '../../components/ui/screen-header';
+import { InvitationNotice } from '../../features/team/components/invitation-notice';
 import { useProject } from '../../infrastructure/session/session.hook';
 import { useIsWideLayout } from '../../theme/use-is-wide-layout.hook';
 import { openProjectSwitcher } from '../project-switcher.store';
@@ -13,22 +14,25 @@ export function TabHeader({ title, actions }: { title: string; actions?: ReactNo
   const navigation = useNavigation();
   const isWideLayout = useIsWideLayout();
   return (
-    <ScreenHeader
-      title={title}
-      subtitle={useProject().name}
-      onSubtitlePress={openProjectSwitcher}
-      actions={
-        <>
-          {actions}
-          {!isWideLayout && (
-            <IconButton
-              icon="settings-outline"
-              label={t('titles.Settings')}
-              onPress={() => navigation.navigate('Settings')}
-            />
-          )}
-        </>
-      }
-    />
+    <>
+      <ScreenHeader
+        title={title}
+        subtitle={useProject().name}
+        onSubtitlePress={openProjectSwitcher}
+        actions={
+          <>
+            {actions}
+            {!isWideLayout && (
+              <IconButton
+                icon="settings-outline"
+                label={t('titles.Settings')}
+                onPress={() => navigation.navigate('Settings')}
+              />
+            )}
+          </>
+        }
+      />
+      <InvitationNotice />
+    </>
   );
 }

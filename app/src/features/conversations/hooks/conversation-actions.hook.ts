@@ -4,8 +4,9 @@ import type { MenuAction } from '../../../components/ui/action-menu';
 import { showErrorToast, showToast } from '../../../components/ui/toast.store';
 import { useOperation } from '../../../infrastructure/api/operation.hook';
 import { useChannels } from '../../../infrastructure/session/directory.hook';
-import { useMember, useProject } from '../../../infrastructure/session/session.hook';
+import { useMember } from '../../../infrastructure/session/session.hook';
 import { useCanOpenRoute } from '../../../navigation/hooks/route-access.hook';
+import { useProjectConsentState } from '../../consent/hooks/ai-consent.hook';
 
 export type ConversationOverlay = 'assignee' | 'order' | 'appointment';
 
@@ -17,9 +18,9 @@ export interface ConversationAction extends MenuAction {
 function useAssistantOffReason(channelId: string): string | undefined {
   const { t } = useTranslation('conversations', { keyPrefix: 'assistantOff' });
   const member = useMember();
-  const { aiConsentAt } = useProject();
+  const hasConsent = useProjectConsentState() === 'granted';
   const channel = useChannels().data?.find(({ id }) => id === channelId);
-  if (!aiConsentAt) return t(hasAccess(member, 'owner') ? 'noConsent' : 'noConsentAskOwner');
+  if (!hasConsent) return t(hasAccess(member, 'owner') ? 'noConsent' : 'noConsentAskOwner');
   if (channel?.assistantEnabled !== false) return undefined;
   return t(hasAccess(member, 'settings') ? 'channelOff' : 'channelOffAskOwner');
 }

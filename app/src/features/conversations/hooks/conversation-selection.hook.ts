@@ -19,9 +19,7 @@ export function useConversationSelection(): ConversationSelection {
   const isWideLayout = useIsWideLayout();
   const openConversation = useCallback(
     (conversationId: string) =>
-      isWideLayout
-        ? navigation.pushParams({ conversationId })
-        : navigation.navigate('Conversation', { conversationId }),
+      isWideLayout ? navigation.setParams({ conversationId }) : navigation.navigate('Conversation', { conversationId }),
     [navigation, isWideLayout],
   );
   return { selectedId, openConversation, clearSelection: () => navigation.replaceParams({}) };

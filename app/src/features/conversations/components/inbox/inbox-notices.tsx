@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useChannels } from '../../../../infrastructure/session/directory.hook';
+import { ConsentNotice } from '../../../consent/components/consent-notice';
 import { ChannelNotice } from '../channel-notice';
 
 export function InboxNotices(): ReactNode {
@@ -10,6 +11,7 @@ export function InboxNotices(): ReactNode {
       {failingChannels.map((channel) => (
         <ChannelNotice key={channel.id} channel={channel} />
       ))}
+      <ConsentNotice />
     </>
   );
 }
