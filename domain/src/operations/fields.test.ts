@@ -53,3 +53,7 @@ describe('createLineSchema', () => {
     expect(schema.safeParse(text).success).toBe(false);
   });
 });
+
+it('removes control characters from a line', () => {
+  expect(createLineSchema(1, 10).parse('نو\u0000ر\u001B')).toBe('نور');
+});

@@ -27,7 +27,12 @@ export type Locale = z.infer<typeof localeSchema>;
 export function createLineSchema(minLength: number, maxLength: number): z.ZodString {
   return z
     .string()
-    .overwrite((text) => removeInvisibleCharacters(text).replace(/\s+/g, ' ').trim())
+    .overwrite((text) =>
+      removeInvisibleCharacters(text)
+        .replace(/(?!\s)\p{Cc}/gu, '')
+        .replace(/\s+/g, ' ')
+        .trim(),
+    )
     .min(minLength)
     .max(maxLength);
 }
