@@ -5,20 +5,32 @@ import * as z from 'zod';
 /** A fault in the command's argument or data files, which is reported without a stack trace. */
 export class DatasetError extends Error {}
 
-/** Reads and validates a JSON Lines file. */
-export function readRows<Row>(dataDirectory: string, fileName: string, rowSchema: z.ZodType<Row>): Row[] {
+function readDataFile(dataDirectory: string, fileName: string): string {
   const filePath = path.join(dataDirectory, fileName);
   if (!existsSync(filePath)) throw new DatasetError(`data_directory=${dataDirectory} has no file ${fileName}`);
-  return readFileSync(filePath, 'utf8')
+  return readFileSync(filePath, 'utf8');
+}
+
+function parseJson<Value>(json: string, schema: z.ZodType<Value>, failureMessage: string): Value {
+  try {
+    return schema.parse(JSON.parse(json));
+  } catch (error) {
+    const reason = error instanceof z.ZodError ? z.prettifyError(error) : String(error);
+    throw new DatasetError(`${failureMessage}: ${reason}`);
+  }
+}
+
+export function readJsonFile<Value>(dataDirectory: string, fileName: string, schema: z.ZodType<Value>): Value {
+  return parseJson(readDataFile(dataDirectory, fileName), schema, `${fileName} is not valid`);
+}
+
+/** Reads and validates a JSON Lines file. */
+export function readRows<Row>(dataDirectory: string, fileName: string, rowSchema: z.ZodType<Row>): Row[] {
+  return readDataFile(dataDirectory, fileName)
     .split('\n')
-    .flatMap((line, index) => {
-      try {
-        return line.trim() === '' ? [] : [rowSchema.parse(JSON.parse(line))];
-      } catch (error) {
-        const reason = error instanceof z.ZodError ? z.prettifyError(error) : String(error);
-        throw new DatasetError(`${filePath}:${index + 1} is not a valid row: ${reason}`);
-      }
-    });
+    .flatMap((line, index) =>
+      line.trim() === '' ? [] : [parseJson(line, rowSchema, `${fileName}:${index + 1} is not a valid row`)],
+    );
 }
 
 /** Every third row of a file is held out: rules must be written without reading it or its result. */

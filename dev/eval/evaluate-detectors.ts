@@ -20,7 +20,11 @@ interface GroupedOutcome extends Outcome {
 
 type FormatColumns = (outcomes: Outcome[]) => Record<string, string>;
 
-function printTable(title: string, outcomes: GroupedOutcome[], formatColumns: FormatColumns): void {
+export function printTable<Row extends { group: string }>(
+  title: string,
+  outcomes: Row[],
+  formatColumns: (outcomes: Row[]) => Record<string, string>,
+): void {
   const groups = [...new Set(outcomes.map(({ group }) => group))];
   const groupRows = groups.map((group) => [
     group,

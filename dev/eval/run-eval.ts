@@ -2,6 +2,7 @@ import { statSync } from 'node:fs';
 import path from 'node:path';
 import { DatasetError } from './dataset';
 import { evaluateGrounding, evaluateHandover } from './evaluate-detectors';
+import { printModelReport } from './evaluate-model';
 
 function resolveDataDirectory(argument: string | undefined): string {
   if (!argument) throw new DatasetError('data_directory is missing. Usage: npm run eval -- <data_directory>');
@@ -17,6 +18,8 @@ async function runEvaluation(): Promise<void> {
   const dataDirectory = resolveDataDirectory(process.argv[2]);
   evaluateHandover(dataDirectory);
   evaluateGrounding(dataDirectory);
+  if (process.env.AI_BASE_URL) await printModelReport(dataDirectory, process.env);
+  else console.log('\nSet AI_BASE_URL, AI_API_KEY and AI_MODEL to evaluate a model on faq-queries.jsonl as well.');
 }
 
 runEvaluation().catch((error: unknown) => {

@@ -27,6 +27,9 @@ export interface FakeAiService extends HttpServer, ResponseScript<ChatCompletion
   reset(): void;
 }
 
+/** Set on the response to `HEAD {url}`, so that the evaluation cannot mistake the fake for a model. */
+export const FAKE_AI_HEADER = 'x-fake-ai-service';
+
 const RESPONDERS_BY_SCHEMA_NAME: Record<string, (messages: ChatMessage[]) => object> = {
   customer_reply: answerCustomer,
   staff_intent: parseStaffRequest,
@@ -71,6 +74,8 @@ export async function startFakeAiService({ port }: { port?: number } = {}): Prom
       choices: [{ index: 0, ...createChoice(completionRequest, scripted) }],
     });
   });
+
+  app.head('/v1', (_request, response) => void response.set(FAKE_AI_HEADER, 'true').end());
 
   const server = await startHttpServer(app, port);
   return {

@@ -16,7 +16,7 @@ const baseUrlSchema = textSchema
   })
   .transform((url) => url.replace(/\/+$/, ''));
 
-const settingsSchema = z.object({
+export const settingsSchema = z.object({
   AI_BASE_URL: baseUrlSchema,
   AI_API_KEY: textSchema,
   AI_MODEL: textSchema,

@@ -1,0 +1,64 @@
+import express from 'express';
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { afterAll, expect, it, onTestFinished } from 'vitest';
+import { startFakeAiService } from '../fakes/ai/ai-service';
+import { startHttpServer } from '../http-server';
+import { evaluateModel } from './evaluate-model';
+
+const dataDirectory = mkdtempSync(path.join(tmpdir(), 'tafaddal-eval-'));
+afterAll(() => rmSync(dataDirectory, { recursive: true }));
+
+const BUSINESS = {
+  name: 'متجر',
+  timezone: 'Asia/Riyadh',
+  hours: [],
+  businessInfo: 'نحن في الرياض.',
+  faqEntries: [{ id: 'delivery', question: 'هل عندكم توصيل؟', answer: 'التوصيل بـ 15 ريالاً.' }],
+};
+const ANSWER = { decision: 'answer', reply: 'التوصيل بـ 15 ريالاً.', sourceIds: ['delivery'] };
+const CASES = [
+  { expectedFaqId: 'delivery', output: ANSWER },
+  { expectedFaqId: null, output: ANSWER },
+  { expectedFaqId: 'delivery', output: { ...ANSWER, reply: 'نحن في الرياض.', sourceIds: ['businessInfo'] } },
+  { expectedFaqId: 'delivery', output: { ...ANSWER, reply: 'التوصيل بـ 10 ريالات.' } },
+  { expectedFaqId: 'delivery', output: {} },
+];
+
+const getEnvironment = (url: string) => ({ AI_BASE_URL: url, AI_API_KEY: 'key', AI_MODEL: 'model' });
+
+it('judges each reply after verification', async () => {
+  const queries = CASES.map(({ expectedFaqId }) => ({
+    business: 'shop',
+    text: 'توصلون؟',
+    dialect: 'gulf',
+    expectedFaqId,
+  }));
+  mkdirSync(path.join(dataDirectory, 'businesses'));
+  writeFileSync(path.join(dataDirectory, 'businesses/shop.json'), JSON.stringify(BUSINESS));
+  writeFileSync(path.join(dataDirectory, 'faq-queries.jsonl'), queries.map((row) => JSON.stringify(row)).join('\n'));
+  const contents = CASES.map(({ output }) => JSON.stringify(output));
+  const model = await startHttpServer(
+    express().post('/chat/completions', (_request, response) => {
+      response.json({ choices: [{ finish_reason: 'stop', message: { content: contents.shift() } }] });
+    }),
+  );
+  onTestFinished(model.stop);
+
+  const outcomes = await evaluateModel(dataDirectory, getEnvironment(model.url));
+  expect(outcomes.map(({ verdict }) => verdict)).toEqual([
+    'answeredCorrectly',
+    'answeredWrongly',
+    'fromBusinessInfo',
+    'handedOver',
+    'requestFailed',
+  ]);
+}, 30_000);
+
+it('refuses to score the development fake', async () => {
+  const fake = await startFakeAiService();
+  onTestFinished(fake.stop);
+  await expect(evaluateModel(dataDirectory, getEnvironment(fake.url))).rejects.toThrow('is the development fake');
+  expect(fake.requests).toEqual([]);
+});
