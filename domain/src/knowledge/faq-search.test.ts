@@ -1,0 +1,18 @@
+import { expect, it } from 'vitest';
+import { createFaqSearch } from './faq-search';
+
+const searchEntries = createFaqSearch([
+  { id: 'prices', question: 'ما هي الأسعار؟', answer: 'القطعة بـ 15 ريالاً' },
+  { id: 'hours', question: 'Opening hours?', answer: '9 to 5' },
+]);
+
+it.each([
+  ['  ', ['prices', 'hours']],
+  ['اسعار قطعه', ['prices']],
+  ['١٥', ['prices']],
+  ['HOURS open', ['hours']],
+  ['اسعار hours', []],
+  ['.*', []],
+])('finds the entries that contain every word of "%s"', (query, expectedIds) => {
+  expect(searchEntries(query).map(({ id }) => id)).toEqual(expectedIds);
+});

@@ -1,0 +1,113 @@
+import { delay, http, HttpResponse } from 'msw';
+import { setupServer } from 'msw/node';
+import { afterAll, afterEach, beforeAll, expect, it, vi } from 'vitest';
+import * as z from 'zod';
+// Loaded ahead, so that the lazy import does not count against the first test's timeout.
+import 'openai';
+import { createAiClient } from './ai-client';
+
+vi.mock('firebase-functions/logger');
+
+const BASE_URL = 'http://127.0.0.1:9/v1';
+const server = setupServer();
+
+beforeAll(() => server.listen({ onUnhandledRequest: 'error' }));
+afterEach(() => {
+  server.resetHandlers();
+  vi.restoreAllMocks();
+});
+afterAll(() => server.close());
+
+function createResponse(message: object, finishReason = 'stop') {
+  return HttpResponse.json({ choices: [{ message, finish_reason: finishReason }] });
+}
+
+async function requestCompletion(
+  respond: () => Response | Promise<Response>,
+  responseFormat: 'json_schema' | 'json_object' = 'json_schema',
+) {
+  const requests: Request[] = [];
+  server.use(
+    http.post(`${BASE_URL}/*`, ({ request }) => {
+      requests.push(request.clone());
+      return respond();
+    }),
+  );
+  const client = createAiClient({
+    AI_BASE_URL: BASE_URL,
+    AI_API_KEY: 'test-key',
+    AI_MODEL: 'test-model',
+    AI_RESPONSE_FORMAT: responseFormat,
+  });
+  const completion = await client.requestCompletion({
+    schemaName: 'customer_reply',
+    schema: z.object({ reply: z.string() }),
+    instructions: 'Instructions',
+    userContent: 'Question',
+  });
+  return { completion, requests };
+}
+
+it('requests strict structured output and returns the validated object', async () => {
+  const { completion, requests } = await requestCompletion(() => createResponse({ content: '{"reply":"نعم"}' }));
+  expect(completion).toEqual({ outcome: 'completed', output: { reply: 'نعم' } });
+  expect(requests[0]?.headers.get('authorization')).toBe('Bearer test-key');
+  expect(await requests[0]?.json()).toEqual({
+    model: 'test-model',
+    response_format: {
+      type: 'json_schema',
+      json_schema: {
+        name: 'customer_reply',
+        strict: true,
+        schema: expect.objectContaining({ required: ['reply'], additionalProperties: false }),
+      },
+    },
+    messages: [
+      { role: 'system', content: 'Instructions' },
+      { role: 'user', content: 'Question' },
+    ],
+  });
+});
+
+it('moves the schema into the prompt when AI_RESPONSE_FORMAT is json_object', async () => {
+  const respond = () => createResponse({ content: '{"reply":"نعم"}' });
+  const { completion, requests } = await requestCompletion(respond, 'json_object');
+  expect(completion).toEqual({ outcome: 'completed', output: { reply: 'نعم' } });
+  expect(await requests[0]?.json()).toMatchObject({
+    response_format: { type: 'json_object' },
+    messages: [
+      { content: expect.stringMatching(/JSON.*"required":\["reply"\].*Instructions$/s) },
+      { content: 'Question' },
+    ],
+  });
+});
+
+it.each([
+  ['status 429', 'rate_limited', () => new HttpResponse(null, { status: 429, headers: { 'retry-after': '3600' } })],
+  ['status 500', 'failed', () => new HttpResponse(null, { status: 500 })],
+  ['a dropped connection', 'failed', () => HttpResponse.error()],
+  ['a redirect', 'failed', () => HttpResponse.redirect(`${BASE_URL}/elsewhere`, 307)],
+  ['a refusal', 'refused', () => createResponse({ content: null, refusal: 'No.' })],
+  ['filtered content', 'refused', () => createResponse({ content: null }, 'content_filter')],
+  ['truncated output that still parses', 'malformed', () => createResponse({ content: '{"reply":"ن"}' }, 'length')],
+  ['output that is not JSON', 'malformed', () => createResponse({ content: 'نعم' })],
+  ['output of another shape', 'malformed', () => createResponse({ content: '{"reply":1}' })],
+  ['a body without choices', 'malformed', () => HttpResponse.json({ error: 'overloaded' })],
+  ['an HTML page', 'malformed', () => HttpResponse.html('<h1>Gateway</h1>')],
+])('reports %s as %s after one request', async (_description, outcome, respond) => {
+  const { completion, requests } = await requestCompletion(respond);
+  expect(completion).toEqual({ outcome });
+  expect(requests).toHaveLength(1);
+});
+
+it('times out after 15 seconds', async () => {
+  const controller = new AbortController();
+  const createTimeoutSignal = vi.spyOn(AbortSignal, 'timeout').mockReturnValue(controller.signal);
+  const { completion } = await requestCompletion(async () => {
+    controller.abort();
+    await delay('infinite');
+    return HttpResponse.error();
+  });
+  expect(createTimeoutSignal).toHaveBeenCalledWith(15_000);
+  expect(completion).toEqual({ outcome: 'timeout' });
+});
