@@ -1,4 +1,6 @@
-import { existsSync } from 'node:fs';
+import { createHash } from 'node:crypto';
+import { existsSync, mkdirSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { parseFirebaseConfig } from '@tafaddal/app/src/infrastructure/firebase/firebase-config';
 import { BUILD_DIRECTORY, ROOT_DIRECTORY } from '../dev/paths';
@@ -10,14 +12,18 @@ runMain(async () => {
   const outputDirectory = path.join(BUILD_DIRECTORY, 'app');
   const environmentFile = path.join(projectDirectory, '.env');
   if (existsSync(environmentFile)) process.loadEnvFile(environmentFile);
-  const { projectId } = parseFirebaseConfig(process.env.EXPO_PUBLIC_FIREBASE_CONFIG);
+  const firebaseConfig = parseFirebaseConfig(process.env.EXPO_PUBLIC_FIREBASE_CONFIG);
 
-  // Metro's cache key omits the EXPO_PUBLIC_ values that it inlines, so a cached module could hold another config.
-  const args = ['--platform', 'all', '--clear'];
+  // Metro's cache key omits the EXPO_PUBLIC_ values that it inlines, so each config needs its own cache.
+  const configHash = createHash('sha256').update(JSON.stringify(firebaseConfig)).digest('hex').slice(0, 16);
+  const cacheDirectory = path.join(tmpdir(), `tafaddal-build-${configHash}`);
+  mkdirSync(cacheDirectory, { recursive: true });
+
+  const args = ['--platform', 'all'];
   // React Native ships no Hermes compiler for Linux on Arm.
   if (process.platform === 'linux' && process.arch === 'arm64') args.push('--no-bytecode');
 
-  console.log(`Exporting the web, iOS and Android bundles for the Firebase project ${projectId}…`);
-  await exportApp({ projectDirectory, outputDirectory, args, treeShaking: true });
+  console.log(`Exporting the web, iOS and Android bundles for the Firebase project ${firebaseConfig.projectId}…`);
+  await exportApp({ projectDirectory, outputDirectory, args, cacheDirectory, treeShaking: true });
   console.log(`Built ${outputDirectory}`);
 });

@@ -19,6 +19,8 @@ interface ExportOptions {
   args: string[];
   /** Makes the bundle smaller and the export several times slower. */
   treeShaking: boolean;
+  /** Replaces the temporary directory, in which Metro keeps its cache. */
+  cacheDirectory?: string;
 }
 
 /** Runs `expo export`. Its output is reported only if it fails. */
@@ -27,10 +29,16 @@ export async function exportApp({
   outputDirectory,
   args,
   treeShaking,
+  cacheDirectory,
 }: ExportOptions): Promise<void> {
   const child = spawn(process.execPath, [EXPO_CLI_PATH, 'export', '--output-dir', outputDirectory, ...args], {
     cwd: projectDirectory,
-    env: { ...process.env, ...EXPO_ENVIRONMENT, ...(treeShaking && TREE_SHAKING_ENVIRONMENT) },
+    env: {
+      ...process.env,
+      ...EXPO_ENVIRONMENT,
+      ...(treeShaking && TREE_SHAKING_ENVIRONMENT),
+      ...(cacheDirectory && { TMPDIR: cacheDirectory, TEMP: cacheDirectory }),
+    },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
   const [stdout, stderr, [exitCode]] = await Promise.all([
