@@ -22,6 +22,7 @@ export * from './consent/assistant-authorization';
 export * from './consent/consent';
 export * from './consent/operations';
 export * from './conversations/conversation';
+export * from './conversations/delivery-state';
 export * from './conversations/handover-reason';
 export * from './conversations/message';
 export * from './conversations/operations';

@@ -1,4 +1,7 @@
-export const CHANNEL_KINDS = ['whatsapp', 'instagram', 'messenger', 'webchat'] as const;
+export const META_CHANNEL_KINDS = ['whatsapp', 'instagram', 'messenger'] as const;
+export type MetaChannelKind = (typeof META_CHANNEL_KINDS)[number];
+
+export const CHANNEL_KINDS = [...META_CHANNEL_KINDS, 'webchat'] as const;
 export type ChannelKind = (typeof CHANNEL_KINDS)[number];
 
 export type ChannelError = 'token_expired' | 'account_restricted';

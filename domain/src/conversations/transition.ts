@@ -34,6 +34,8 @@ export type ConversationEvent =
   /** `userId` is null for a reply sent from the provider's own app. */
   | { type: 'employee_message'; userId: string | null }
   | { type: 'handover'; reason: HandoverReason }
+  /** The reply that counted as the answer did not reach the customer. */
+  | { type: 'reply_failed'; reason: HandoverReason }
   | { type: 'assign'; assigneeId: string }
   | { type: 'return_to_assistant' }
   | { type: 'close'; lastSeenSequence?: number }
@@ -155,6 +157,10 @@ function recordEmployeeReply(userId: string | null): Step {
   };
 }
 
+const revokeAnswer: Step = ({ answeredSequence, inboundSequence }) => ({
+  changes: { answeredSequence: Math.max(0, Math.min(answeredSequence, inboundSequence - 1)) },
+});
+
 const rescheduleAlert: Step = ({ waitingSince, alertDueAt }, { waitThresholdMin }) =>
   waitingSince && alertDueAt
     ? { changes: { alertDueAt: addMilliseconds(waitingSince, waitThresholdMin * MINUTE_MS) } }
@@ -181,6 +187,9 @@ function selectSteps(state: ConversationState, event: ConversationEvent): Step[]
     }
     case 'handover':
       return status === 'bot' || status === 'assigned' ? [enterWaiting(event.reason)] : [];
+    case 'reply_failed':
+      if (status === 'waiting' || status === 'assigned') return [revokeAnswer, scheduleDeadline];
+      return [openIfClosed('employee'), revokeAnswer, enterWaiting(event.reason)];
     case 'assign':
       return [openIfClosed('employee'), enterAssigned(event.assigneeId), scheduleDeadline];
     case 'return_to_assistant':

@@ -17,6 +17,8 @@ export interface ChannelRoute extends ChannelKey {
   kind: ChannelKind;
   /** Null for web chat. */
   credentials: ChannelCredentials | null;
+  /** What Meta must present in its webhook handshake. Null for web chat. */
+  verifyToken: string | null;
   tokenRenewalDueAt: Date | null;
 }
 

@@ -1,3 +1,24 @@
 import type { Feature } from '../../infrastructure/feature';
+import { assignConversation } from './assign-conversation';
+import { closeConversation } from './close-conversation';
+import { closeIdleConversations } from './close-idle-conversations';
+import { fetchCustomerName } from './ingest/fetch-customer-name';
+import { replayInboundEvents } from './ingest/replay-inbound-events';
+import { markConversationRead } from './mark-conversation-read';
+import { recoverStalledConversations } from './recover-stalled-conversations';
+import { returnConversationToAssistant } from './return-conversation-to-assistant';
+import { sendMessage } from './send-message';
+import { takeOverConversation } from './take-over-conversation';
 
-export const conversationsFeature: Feature = {};
+export const conversationsFeature: Feature = {
+  operations: [
+    assignConversation,
+    closeConversation,
+    markConversationRead,
+    returnConversationToAssistant,
+    sendMessage,
+    takeOverConversation,
+  ],
+  tasks: [fetchCustomerName, replayInboundEvents],
+  jobs: [closeIdleConversations, recoverStalledConversations],
+};

@@ -1,7 +1,6 @@
-import type { ChannelKind, Conversation, MessageTemplate, TemplateUse } from '@tafaddal/domain';
+import type { MessageTemplate, TemplateUse } from '@tafaddal/domain';
 import type { InboundEvent } from './inbound-event';
-
-export type MetaChannelKind = Exclude<ChannelKind, 'webchat'>;
+import type { TextLimit } from './split-text';
 
 export interface ChannelCredentials {
   externalId: string;
@@ -11,9 +10,13 @@ export interface ChannelCredentials {
   appSecret: string;
 }
 
-export interface MediaFile {
+interface MediaFile {
   bytes: Buffer;
   mime: string;
+}
+
+export interface OutgoingFile extends MediaFile {
+  fileName: string;
 }
 
 export type MediaDownload = ({ state: 'stored' } & MediaFile) | { state: 'too_large' | 'unavailable' };
@@ -21,11 +24,11 @@ export type MediaDownload = ({ state: 'stored' } & MediaFile) | { state: 'too_la
 /** The content of one request to the provider. */
 export type MessagePart =
   | { type: 'text'; text: string }
-  | { type: 'photo'; file: MediaFile }
+  | { type: 'image' | 'document'; file: OutgoingFile; caption?: string }
   | { type: 'template'; template: TemplateUse };
 
-export interface SendRequest {
-  recipient: Pick<Conversation, 'customerExternalId'>;
+interface SendRequest {
+  customerExternalId: string;
   part: MessagePart;
   /** Set on a message's last part. WhatsApp returns it in each receipt. */
   messageId?: string;
@@ -41,11 +44,13 @@ export interface WebhookEntry {
 export interface ChannelAdapter {
   /** The value of `object` in this provider's webhook bodies. */
   webhookObject: string;
+  textLimit: TextLimit;
+  /** Absent if the provider has no captions. */
+  maxCaptionLength?: number;
   /** Skips whatever is invalid or irrelevant in one element of a body's `entry`. */
-  parseWebhookEntry(entry: unknown): WebhookEntry[];
+  parseWebhookEntry(entry: unknown, receivedAt: Date): WebhookEntry[];
   /** Checks that the credentials control `externalId`, then subscribes to its events. */
   connect(credentials: ChannelCredentials): Promise<{ accountName: string | null }>;
-  splitText(text: string): string[];
   /** Resolves with the provider's message id. */
   sendPart(credentials: ChannelCredentials, request: SendRequest): Promise<string>;
   /** Rejects only if a later attempt may succeed. */

@@ -1,4 +1,4 @@
-import type { DeliveryFailureCode, MessageContentType, MessageLocation } from '@tafaddal/domain';
+import type { DeliveryFailureCode, LinkPreview, MessageContentType, MessageLocation } from '@tafaddal/domain';
 
 /** The customer as one event names them. */
 export interface ChannelContact {
@@ -22,6 +22,8 @@ export interface InboundContent {
   text: string;
   media?: InboundMedia[];
   location?: MessageLocation;
+  /** A shared post or story, which is linked and not copied. */
+  linkPreview?: LinkPreview;
 }
 
 interface EventBase {
@@ -53,9 +55,13 @@ export interface WatermarkEvent extends EventBase {
 
 /** A change to the stored message that has `externalId`. */
 export type AmendmentEvent = EventBase & { externalId: string } & (
-    | { type: 'edit'; text: string }
-    | { type: 'deletion' }
-    | { type: 'reaction'; emoji: string | null }
+    { type: 'edit'; text: string } | { type: 'deletion' } | { type: 'reaction'; emoji: string | null }
   );
 
 export type InboundEvent = MessageEvent | ReceiptEvent | WatermarkEvent | AmendmentEvent;
+
+export const UNSUPPORTED_CONTENT: InboundContent = { contentType: 'unsupported', text: '' };
+
+export function createTextContent(text: string): InboundContent {
+  return text.trim() ? { contentType: 'text', text } : UNSUPPORTED_CONTENT;
+}

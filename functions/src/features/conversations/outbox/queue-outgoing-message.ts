@@ -11,6 +11,7 @@ import { MESSAGES } from '../../../infrastructure/firestore/collections';
 import type { Stored } from '../../../infrastructure/firestore/read';
 import { getDocumentRef } from '../../../infrastructure/firestore/references';
 import type { ProjectTransaction } from '../../../infrastructure/operations/context';
+import { enqueueLinkPreview } from '../../link-previews/tasks';
 import { applyConversationEvent } from '../apply-conversation-event';
 import { createMessage, getLastMessageFields } from '../create-message';
 import { getOutboxRef, type OutboxEntry } from './outbox';
@@ -39,6 +40,7 @@ export function queueOutgoingMessage(
   const sentAt = max([now, addMilliseconds(conversation.lastMessageAt, 1)]);
   const message = createMessage({ ...fields, conversationId: conversation.id, sentAt, deliveryState: 'queued' });
   transaction.set(getDocumentRef(conversation.ref, MESSAGES, messageId), message);
+  enqueueLinkPreview(context, { ...message, messageId });
 
   const changes = { ...otherChanges, ...getLastMessageFields(messageId, message) };
   const updatedConversation = applyConversationEvent(context, conversation, event, changes);

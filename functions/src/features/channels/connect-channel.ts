@@ -1,0 +1,31 @@
+import { OperationError, type ParsedOperationInput } from '@tafaddal/domain';
+import type { ChannelCredentials } from '../../infrastructure/channels/channel-adapter';
+import { defineProcedure } from '../../infrastructure/operations/define-operation';
+import { saveChannel } from './save-channel';
+import { throwOperationError } from './throw-operation-error';
+
+type Input = ParsedOperationInput<'connectChannel'>;
+
+function requireField(input: Input, field: keyof Input): string {
+  const value = input[field];
+  if (!value) throw new OperationError('invalid_input', `${field} is required for kind=${input.kind}`);
+  return value;
+}
+
+function requireCredentials(input: Input): ChannelCredentials {
+  return {
+    externalId: requireField(input, 'externalId'),
+    accountId: requireField(input, input.kind === 'whatsapp' ? 'businessAccountId' : 'externalId'),
+    accessToken: requireField(input, 'accessToken'),
+    appSecret: requireField(input, 'appSecret'),
+  };
+}
+
+export const connectChannel = defineProcedure('connectChannel', async ({ input, channelAdapters, runMutation }) => {
+  if (input.kind === 'webchat') {
+    return runMutation((context) => saveChannel(context, { ...input, credentials: null, accountName: null }));
+  }
+  const credentials = requireCredentials(input);
+  const { accountName } = await channelAdapters[input.kind].connect(credentials).catch(throwOperationError);
+  return runMutation((context) => saveChannel(context, { ...input, credentials, accountName }));
+});

@@ -1,0 +1,17 @@
+import { defineMutation } from '../../infrastructure/operations/define-operation';
+import { enqueueTask } from '../../infrastructure/tasks/task';
+import { HAND_OVER_BOT_CONVERSATIONS } from '../consent/tasks';
+import { appendAuditEvent } from '../team/append-audit-event';
+import { getChannelRouteRef } from './channel-routes';
+import { requireChannel } from './require-channel';
+
+/** Deletes the secrets and frees the provider's id. The conversations remain. */
+export const disconnectChannel = defineMutation('disconnectChannel', async (context) => {
+  const { db, input, caller, transaction } = context;
+  const channel = await requireChannel(context, input.channelId);
+  if (!channel.connected) return;
+  transaction.update(channel.ref, { connected: false, assistantEnabled: false, lastError: null });
+  transaction.delete(getChannelRouteRef(db, channel));
+  enqueueTask(context, HAND_OVER_BOT_CONVERSATIONS, { channelId: channel.id });
+  appendAuditEvent(context, { type: 'channel_disconnected', actorUserId: caller.userId, subjectLabel: channel.name });
+});

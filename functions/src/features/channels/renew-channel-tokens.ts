@@ -1,0 +1,43 @@
+import { DAY_MS } from '@tafaddal/domain';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { ProviderError } from '../../infrastructure/channels/provider-error';
+import type { Dependencies } from '../../infrastructure/dependencies';
+import type { ScheduledJob } from '../../infrastructure/feature';
+import { processDocuments } from '../../infrastructure/firestore/process-documents';
+import { readDocument, type Stored } from '../../infrastructure/firestore/read';
+import { getCollection } from '../../infrastructure/firestore/references';
+import { CHANNEL_ROUTES, getChannelRef, type ChannelRoute } from './channel-routes';
+
+/** An Instagram token lasts 60 days, which leaves weeks of daily retries. */
+const RENEWAL_INTERVAL_MS = 7 * DAY_MS;
+
+async function renewToken({ db, clock, channelAdapters }: Dependencies, route: Stored<ChannelRoute>): Promise<void> {
+  const { kind, credentials, ref } = route;
+  if (kind === 'webchat' || !credentials) return;
+  const accessToken = await channelAdapters[kind].renewToken?.(credentials).catch((error: unknown) => {
+    if (error instanceof ProviderError && error.failureCode === 'token_expired') return null;
+    throw error;
+  });
+  await db.runTransaction(async (transaction) => {
+    const currentRoute = await readDocument(ref, transaction);
+    // The channel may have been disconnected or reconnected during the request.
+    if (currentRoute?.credentials?.accessToken !== credentials.accessToken) return;
+    if (accessToken) {
+      const tokenRenewalDueAt = addMilliseconds(clock.now(), RENEWAL_INTERVAL_MS);
+      transaction.update(ref, { credentials: { ...credentials, accessToken }, tokenRenewalDueAt });
+    } else {
+      transaction.update(ref, { tokenRenewalDueAt: null });
+      transaction.update(getChannelRef(db, currentRoute), { lastError: 'token_expired' });
+    }
+  });
+}
+
+export const renewChannelTokens: ScheduledJob = {
+  name: 'renewChannelTokens',
+  schedule: 'every 24 hours',
+  run(dependencies) {
+    const { db, clock } = dependencies;
+    const dueRoutes = getCollection(db, CHANNEL_ROUTES).where('tokenRenewalDueAt', '<=', clock.now());
+    return processDocuments(dueRoutes.orderBy('tokenRenewalDueAt'), (route) => renewToken(dependencies, route));
+  },
+};

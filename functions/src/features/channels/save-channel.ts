@@ -1,0 +1,88 @@
+import { DAY_MS, LIMITS, OperationError, type Channel, type ChannelKind, type ChannelSetup } from '@tafaddal/domain';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { randomBytes } from 'node:crypto';
+import type { ChannelCredentials } from '../../infrastructure/channels/channel-adapter';
+import type { Dependencies } from '../../infrastructure/dependencies';
+import { CHANNELS } from '../../infrastructure/firestore/collections';
+import { readDocument, readQuery, type Stored } from '../../infrastructure/firestore/read';
+import { getCollection, getDocumentRef } from '../../infrastructure/firestore/references';
+import type { MemberTransaction } from '../../infrastructure/operations/context';
+import { appendAuditEvent } from '../team/append-audit-event';
+import { getChannelRouteRef } from './channel-routes';
+import { createChannelSetup } from './channel-setup';
+
+/** Meta renews only a token that is more than a day old. */
+const FIRST_RENEWAL_DELAY_MS = 2 * DAY_MS;
+
+interface VerifiedChannel {
+  channelId?: string;
+  kind: ChannelKind;
+  name?: string;
+  /** The provider's name for the account, which is the default for `name`. */
+  accountName: string | null;
+  credentials: ChannelCredentials | null;
+}
+
+/** Returns the channel that is being reconnected, or null if a new one may be created. */
+async function findExistingChannel(
+  { project, transaction }: MemberTransaction,
+  { channelId, kind, credentials }: VerifiedChannel,
+): Promise<Stored<Channel> | null> {
+  const channels = await readQuery(getCollection(project.ref, CHANNELS).limit(LIMITS.channelCount), transaction);
+  const existingChannel = channels.find(
+    (channel) =>
+      channel.kind === kind && (credentials ? channel.externalId === credentials.externalId : channel.id === channelId),
+  );
+  if (existingChannel) return existingChannel;
+  if (channels.some(({ id }) => id === channelId)) {
+    throw new OperationError('invalid_input', `channelId=${channelId} has another kind or externalId`);
+  }
+  if (channels.length >= LIMITS.channelCount) {
+    throw new OperationError('channel_limit_reached', `projectId=${project.id} has ${channels.length} channels`);
+  }
+  return null;
+}
+
+/** A reconnected channel keeps its id, and so its conversations. */
+export async function saveChannel(
+  context: MemberTransaction & Dependencies,
+  verifiedChannel: VerifiedChannel,
+): Promise<ChannelSetup> {
+  const { db, settings, channelAdapters, project, caller, transaction, now } = context;
+  const { kind, credentials } = verifiedChannel;
+  const existingChannel = await findExistingChannel(context, verifiedChannel);
+  const ref = existingChannel?.ref ?? getDocumentRef(project.ref, CHANNELS, verifiedChannel.channelId);
+  const externalId = credentials?.externalId ?? existingChannel?.externalId ?? randomBytes(10).toString('hex');
+
+  const routeRef = getChannelRouteRef(db, { kind, externalId });
+  const route = await readDocument(routeRef, transaction);
+  if (route && route.projectId !== project.id) {
+    throw new OperationError('channel_already_connected', `externalId=${externalId} is connected to another project`);
+  }
+
+  const channel: Channel = {
+    projectId: project.id,
+    kind,
+    name: verifiedChannel.name || (existingChannel?.name ?? verifiedChannel.accountName ?? project.name),
+    externalId,
+    connected: true,
+    assistantEnabled: existingChannel?.assistantEnabled ?? false,
+    lastError: null,
+    connectedBy: caller.userId,
+    firstEventAt: null,
+    createdAt: existingChannel?.createdAt ?? now,
+  };
+  const setup = createChannelSetup(settings, { ...channel, id: ref.id });
+  const hasExpiringToken = kind !== 'webchat' && channelAdapters[kind].renewToken !== undefined;
+  transaction.set(ref, channel);
+  transaction.set(routeRef, {
+    projectId: project.id,
+    channelId: ref.id,
+    kind,
+    credentials,
+    verifyToken: setup.verifyToken ?? null,
+    tokenRenewalDueAt: hasExpiringToken ? addMilliseconds(now, FIRST_RENEWAL_DELAY_MS) : null,
+  });
+  appendAuditEvent(context, { type: 'channel_connected', actorUserId: caller.userId, subjectLabel: channel.name });
+  return setup;
+}

@@ -1,0 +1,35 @@
+import {
+  getInactiveAssistantReason,
+  isChannelError,
+  type AiDisclosure,
+  type Conversation,
+  type DeliveryFailureCode,
+  type Message,
+} from '@tafaddal/domain';
+import { CHANNELS } from '../../../infrastructure/firestore/collections';
+import type { Stored } from '../../../infrastructure/firestore/read';
+import { getDocumentRef } from '../../../infrastructure/firestore/references';
+import type { ProjectTransaction } from '../../../infrastructure/operations/context';
+import { applyConversationEvent } from '../apply-conversation-event';
+
+/** Marks `message` as failed, and makes its conversation need an answer again. It reads nothing. */
+export function applyDeliveryFailure(
+  context: ProjectTransaction & { aiDisclosure: AiDisclosure },
+  conversation: Stored<Conversation>,
+  message: Stored<Message>,
+  failureCode: DeliveryFailureCode,
+): void {
+  const { transaction, project, aiDisclosure } = context;
+  transaction.update(message.ref, { deliveryState: 'failed', failureCode });
+  if (isChannelError(failureCode)) {
+    transaction.update(getDocumentRef(project.ref, CHANNELS, conversation.channelId), { lastError: failureCode });
+  }
+
+  const isStopped = failureCode === 'assistant_stopped';
+  const isActiveAssistantReply = message.sender === 'assistant' && conversation.status === 'bot';
+  // A newer message is either unanswered already, or a reply with an outcome of its own.
+  const isSuperseded = conversation.lastMessageId !== message.id && !isActiveAssistantReply;
+  if (isSuperseded || (isStopped && conversation.status === 'closed')) return;
+  const reason = isStopped ? getInactiveAssistantReason(project, aiDisclosure.disclosureId) : 'delivery_failed';
+  applyConversationEvent(context, conversation, { type: 'reply_failed', reason });
+}

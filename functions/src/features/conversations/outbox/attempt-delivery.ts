@@ -1,0 +1,50 @@
+import { isReplyWindowOpen, type DeliveryFailureCode } from '@tafaddal/domain';
+import * as logger from 'firebase-functions/logger';
+import { ProviderError } from '../../../infrastructure/channels/provider-error';
+import type { Dependencies } from '../../../infrastructure/dependencies';
+import { MESSAGES } from '../../../infrastructure/firestore/collections';
+import { requireDocument } from '../../../infrastructure/firestore/read';
+import { getDocumentRef } from '../../../infrastructure/firestore/references';
+import { readProviderConnection } from '../../channels/channel-routes';
+import type { Claim } from './claim-message';
+import { createMessageParts } from './create-message-parts';
+
+export interface AttemptResult {
+  /** Null if the provider accepted every part. */
+  failureCode: DeliveryFailureCode | null;
+  /** The accepted parts, those of earlier attempts included. Absent if no request was made. */
+  externalIds?: string[];
+}
+
+/** Sends the parts of the claimed message that the provider has not accepted yet. */
+export async function attemptDelivery(dependencies: Dependencies, claim: Claim): Promise<AttemptResult> {
+  const { conversation, channel, messageId, refusal } = claim;
+  if (refusal || !channel?.connected) return { failureCode: refusal ?? 'channel_disconnected' };
+  // A visitor reads the stored message, so marking it as sent is its delivery.
+  if (channel.kind === 'webchat') return { failureCode: null, externalIds: [messageId] };
+
+  const [message, connection] = await Promise.all([
+    requireDocument(getDocumentRef(conversation.ref, MESSAGES, messageId)),
+    readProviderConnection(dependencies, channel),
+  ]);
+  if (!connection) return { failureCode: 'channel_disconnected' };
+  if (!message.template && !isReplyWindowOpen(conversation, dependencies.clock.now())) {
+    return { failureCode: 'window_closed' };
+  }
+
+  const { adapter, credentials } = connection;
+  const { customerExternalId } = conversation;
+  const parts = await createMessageParts(message, adapter);
+  const externalIds = [...(message.externalIds ?? [])];
+  try {
+    for (const part of parts.slice(externalIds.length)) {
+      const request = { customerExternalId, part, messageId: part === parts.at(-1) ? messageId : undefined };
+      externalIds.push(await adapter.sendPart(credentials, request));
+    }
+    return { failureCode: null, externalIds };
+  } catch (error) {
+    if (!(error instanceof ProviderError)) throw error;
+    logger.warn('Delivery attempt failed', { path: message.ref.path, cause: error.message });
+    return { failureCode: error.failureCode, externalIds };
+  }
+}

@@ -1,0 +1,23 @@
+import type { Conversation } from '@tafaddal/domain';
+import { FieldValue, GrpcStatus } from 'firebase-admin/firestore';
+import type { InboundEvent } from '../../../infrastructure/channels/inbound-event';
+import { readDocument } from '../../../infrastructure/firestore/read';
+import type { DocumentRef } from '../../../infrastructure/firestore/references';
+import { getOutboxRef } from './outbox';
+
+/** Returns true if a send is in flight, in which case `events` are replayed once its provider id is recorded. */
+export async function deferEventsDuringSend(
+  conversationRef: DocumentRef<Conversation>,
+  events: InboundEvent[],
+): Promise<boolean> {
+  const outbox = await readDocument(getOutboxRef(conversationRef));
+  if (!outbox?.lease) return false;
+  try {
+    await outbox.ref.update({ deferredEvents: FieldValue.arrayUnion(...events) });
+    return true;
+  } catch (error) {
+    // The send was recorded in the meantime, which deleted the outbox.
+    if (error instanceof Error && 'code' in error && error.code === GrpcStatus.NOT_FOUND) return false;
+    throw error;
+  }
+}

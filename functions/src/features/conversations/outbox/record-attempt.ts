@@ -1,0 +1,57 @@
+import type { DeliveryState } from '@tafaddal/domain';
+import type { InboundEvent } from '../../../infrastructure/channels/inbound-event';
+import type { Dependencies } from '../../../infrastructure/dependencies';
+import { getParentProjectRef, MESSAGES } from '../../../infrastructure/firestore/collections';
+import { readDocument, readDocuments } from '../../../infrastructure/firestore/read';
+import { getDocumentRef } from '../../../infrastructure/firestore/references';
+import { enqueueTask } from '../../../infrastructure/tasks/task';
+import { REPLAY_INBOUND_EVENTS } from '../tasks';
+import { applyDeliveryFailure } from './apply-delivery-failure';
+import type { AttemptResult } from './attempt-delivery';
+import type { Claim } from './claim-message';
+import { getOutboxRef } from './outbox';
+
+/** Whether `event` only repeats that the provider accepted one of `externalIds`. */
+function isAcknowledgement(event: InboundEvent, externalIds: string[] = []): boolean {
+  const isEchoOrSent = event.type === 'echo' || (event.type === 'receipt' && event.deliveryState === 'sent');
+  return isEchoOrSent && externalIds.includes(event.externalId);
+}
+
+/**
+ * Releases the lease and sets the message's `deliveryState`; `queued` keeps it first in the outbox. Returns the number
+ * of messages left to deliver, or null if the lease has passed to another worker.
+ */
+export function recordAttempt(
+  { db, clock, aiDisclosure }: Dependencies,
+  { leaseId, messageId, channel, conversation: { ref, channelId } }: Claim,
+  { deliveryState, failureCode, externalIds }: AttemptResult & { deliveryState: DeliveryState },
+): Promise<number | null> {
+  const projectRef = getParentProjectRef(ref);
+  const messageRef = getDocumentRef(ref, MESSAGES, messageId);
+  return db.runTransaction(async (transaction) => {
+    const outbox = await readDocument(getOutboxRef(ref), transaction);
+    if (outbox?.lease?.id !== leaseId) return null;
+    const now = clock.now();
+
+    if (!failureCode) {
+      transaction.update(messageRef, { deliveryState, externalIds, externalId: externalIds?.at(-1) });
+      if (channel?.lastError) transaction.update(channel.ref, { lastError: null });
+    } else {
+      const [project, conversation, message] = await readDocuments([projectRef, ref, messageRef], transaction);
+      if (!project || !conversation || !message) return null;
+      if (externalIds) transaction.update(messageRef, { externalIds });
+      if (deliveryState === 'failed') {
+        applyDeliveryFailure({ transaction, project, now, aiDisclosure }, conversation, message, failureCode);
+      }
+    }
+
+    const events = outbox.deferredEvents?.filter((event) => !isAcknowledgement(event, externalIds)) ?? [];
+    if (events.length > 0) {
+      enqueueTask({ transaction, project: { ref: projectRef }, now }, REPLAY_INBOUND_EVENTS, { channelId, events });
+    }
+    const { entries, attemptCount = 0 } = deliveryState === 'queued' ? outbox : { entries: outbox.entries.slice(1) };
+    if (entries.length === 0) transaction.delete(outbox.ref);
+    else transaction.set(outbox.ref, { channelId, entries, attemptCount });
+    return entries.length;
+  });
+}

@@ -1,0 +1,83 @@
+import {
+  isReplyWindowOpen,
+  OperationError,
+  type Conversation,
+  type DeliveryState,
+  type Message,
+  type ParsedOperationInput,
+} from '@tafaddal/domain';
+import { CONVERSATIONS, MESSAGES } from '../../infrastructure/firestore/collections';
+import { readDocument, type Stored } from '../../infrastructure/firestore/read';
+import { getDocumentRef } from '../../infrastructure/firestore/references';
+import type { MemberTransaction } from '../../infrastructure/operations/context';
+import type { Settings } from '../../infrastructure/settings';
+import { prepareAttachmentClaim } from '../attachments/message-attachments';
+import { getUploadContentType } from './outbox/create-message-parts';
+import { queueOutgoingMessage } from './outbox/queue-outgoing-message';
+import { requireConversation } from './require-conversation';
+
+type Context = MemberTransaction & { settings: Settings };
+type MessageInput = Omit<ParsedOperationInput<'sendMessage'>, 'projectId'>;
+type Content = Pick<Message, 'text' | 'contentType' | 'attachments' | 'template' | 'externalIds'>;
+
+async function createContent(context: Context, input: MessageInput): Promise<Content> {
+  const { text, template, messageId } = input;
+  const { attachments, claim } = await prepareAttachmentClaim(context, input);
+  const [attachment] = attachments;
+  if (!text && !attachment && !template) {
+    throw new OperationError('message_empty', `messageId=${messageId} has no text, attachmentIds or template`);
+  }
+  if (template && attachment) {
+    throw new OperationError('invalid_input', `template=${template.name} cannot be combined with attachmentIds`);
+  }
+  claim();
+  const contentType = attachment ? getUploadContentType(attachment) : 'text';
+  return { text, contentType, attachments, ...(template && { template, text: text || template.name }) };
+}
+
+function getRetryContent({ text, contentType, attachments, template, externalId, externalIds = [] }: Message): Content {
+  // A send that stopped between two parts resumes there. One that failed after its last part starts again.
+  return { text, contentType, attachments, externalIds: externalId ? [] : externalIds, ...(template && { template }) };
+}
+
+function assertChannelAccepts(conversation: Stored<Conversation>, { template }: Content, now: Date): void {
+  const { channelKind, lastCustomerMessageAt } = conversation;
+  if (template && channelKind !== 'whatsapp') {
+    throw new OperationError('invalid_input', `template=${template.name} cannot be sent on channelKind=${channelKind}`);
+  }
+  if (!template && !isReplyWindowOpen(conversation, now)) {
+    throw new OperationError(
+      'reply_window_closed',
+      `lastCustomerMessageAt=${lastCustomerMessageAt?.toISOString()} is not within the last 24 hours`,
+    );
+  }
+}
+
+/**
+ * Queues the caller's message, or queues a failed one again. It reads, so it must precede the transaction's writes.
+ * If the result is `queued`, pass its `conversation` to `deliverMessages` after the commit.
+ */
+export async function queueEmployeeMessage(
+  context: Context,
+  input: MessageInput,
+): Promise<{ conversation: Stored<Conversation>; deliveryState: DeliveryState }> {
+  const { project, caller, transaction, now } = context;
+  const { conversationId, messageId } = input;
+  const conversationRef = getDocumentRef(project.ref, CONVERSATIONS, conversationId);
+  const [conversation, storedMessage] = await Promise.all([
+    requireConversation(context, conversationId),
+    readDocument(getDocumentRef(conversationRef, MESSAGES, messageId), transaction),
+  ]);
+  if (storedMessage && storedMessage.senderUserId === null) {
+    throw new OperationError('invalid_input', `messageId=${messageId} identifies a message that no member sent`);
+  }
+  if (storedMessage && (storedMessage.deliveryState !== 'failed' || input.skipIfStored)) {
+    return { conversation, deliveryState: storedMessage.deliveryState };
+  }
+
+  const content = storedMessage ? getRetryContent(storedMessage) : await createContent(context, input);
+  assertChannelAccepts(conversation, content, now);
+  const message = { ...content, messageId, sender: 'employee', senderUserId: caller.userId } as const;
+  const event = { type: 'employee_message', userId: caller.userId } as const;
+  return { conversation: queueOutgoingMessage(context, conversation, message, event), deliveryState: 'queued' };
+}

@@ -1,0 +1,24 @@
+import type { Dependencies } from '../../infrastructure/dependencies';
+import type { ScheduledJob } from '../../infrastructure/feature';
+import { CONVERSATIONS, getParentProjectRef } from '../../infrastructure/firestore/collections';
+import { processDocuments } from '../../infrastructure/firestore/process-documents';
+import { getCollectionGroup, getDocumentRef } from '../../infrastructure/firestore/references';
+import { applyDeadlines } from './apply-deadlines';
+import { deliverMessages } from './outbox/deliver-messages';
+import { OUTBOXES } from './outbox/outbox';
+
+/** An outbox exists only while it has messages, so the query needs no filter. */
+function resumeOutboxes(dependencies: Dependencies): Promise<void> {
+  return processDocuments(getCollectionGroup(dependencies.db, OUTBOXES), ({ ref, channelId }) =>
+    deliverMessages(dependencies, { ref: getDocumentRef(getParentProjectRef(ref), CONVERSATIONS, ref.id), channelId }),
+  );
+}
+
+export const recoverStalledConversations: ScheduledJob = {
+  name: 'recoverStalledConversations',
+  schedule: 'every 1 minutes',
+  run: (dependencies) =>
+    applyDeadlines(dependencies, 'replyDueAt', { type: 'handover', reason: 'reply_overdue' }).finally(() =>
+      resumeOutboxes(dependencies),
+    ),
+};

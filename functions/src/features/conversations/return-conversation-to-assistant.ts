@@ -1,0 +1,22 @@
+import { hasValidConsent, isAssistantActive, OperationError } from '@tafaddal/domain';
+import { CHANNELS } from '../../infrastructure/firestore/collections';
+import { readDocument } from '../../infrastructure/firestore/read';
+import { getDocumentRef } from '../../infrastructure/firestore/references';
+import { defineMutation } from '../../infrastructure/operations/define-operation';
+import { applyConversationEvent } from './apply-conversation-event';
+import { requestAssistantReply } from './request-assistant-reply';
+import { requireConversation } from './require-conversation';
+
+export const returnConversationToAssistant = defineMutation('returnConversationToAssistant', async (context) => {
+  const { input, project, transaction, aiDisclosure } = context;
+  const conversation = await requireConversation(context, input.conversationId);
+  if (!hasValidConsent(project, aiDisclosure.disclosureId)) {
+    throw new OperationError('ai_consent_required', `projectId=${project.id} has no valid AI consent`);
+  }
+  const channel = await readDocument(getDocumentRef(project.ref, CHANNELS, conversation.channelId), transaction);
+  if (!channel || !isAssistantActive(project, channel, aiDisclosure.disclosureId)) {
+    throw new OperationError('channel_assistant_off', `channelId=${conversation.channelId} has its assistant off`);
+  }
+  if (conversation.status === 'bot') return;
+  requestAssistantReply(context, applyConversationEvent(context, conversation, { type: 'return_to_assistant' }));
+});

@@ -1,0 +1,96 @@
+import { SECOND_MS, type DeliveryFailureCode } from '@tafaddal/domain';
+import { createHmac } from 'node:crypto';
+import * as z from 'zod';
+import type { ChannelCredentials, OutgoingFile } from '../channel-adapter';
+import { ProviderError } from '../provider-error';
+import { classifyGraphError } from './classify-graph-error';
+
+const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
+
+/** These occur before any byte of the request is written. */
+const connectionErrorSchema = z.object({
+  cause: z.object({
+    code: z.enum(['ECONNREFUSED', 'ENOTFOUND', 'EAI_AGAIN', 'EHOSTUNREACH', 'ENETUNREACH', 'UND_ERR_CONNECT_TIMEOUT']),
+  }),
+});
+
+const errorBodySchema = z.object({ error: z.object({ code: z.number(), error_subcode: z.number().optional() }) });
+
+interface GraphRequest<Result> {
+  path: string;
+  query?: Record<string, string>;
+  /** Makes the request a POST. */
+  body?: object | FormData;
+  responseSchema: z.ZodType<Result>;
+  /** False for a send: Meta has no idempotency key, so repeating one whose outcome is unknown may deliver it twice. */
+  isRepeatable?: boolean;
+}
+
+export interface GraphClient {
+  origin: string;
+  request<Result>(credentials: ChannelCredentials, request: GraphRequest<Result>): Promise<Result>;
+}
+
+function classifyStatus(status: number, noResponseCode: DeliveryFailureCode): DeliveryFailureCode {
+  // A gateway may report these after it has forwarded the request.
+  if (status === 502 || status === 504) return noResponseCode;
+  return status === 429 || status >= 500 ? 'provider_unavailable' : 'rejected';
+}
+
+/** Omits Meta's own message, which may quote the token. */
+function createResponseError(
+  path: string,
+  status: number,
+  body: unknown,
+  noResponseCode: DeliveryFailureCode,
+): ProviderError {
+  const error = errorBodySchema.safeParse(body).data?.error;
+  const failureCode = error ? classifyGraphError(error.code, error.error_subcode) : 'rejected';
+  return new ProviderError(
+    failureCode === 'rejected' ? classifyStatus(status, noResponseCode) : failureCode,
+    `Graph API path=${path} returned status=${status}, code=${error?.code}, subcode=${error?.error_subcode}`,
+  );
+}
+
+function createRequestInit(accessToken: string, body: GraphRequest<unknown>['body']): RequestInit {
+  const headers = { authorization: `Bearer ${accessToken}` };
+  if (!body) return { headers };
+  if (body instanceof FormData) return { method: 'POST', headers, body };
+  return { method: 'POST', headers: { ...headers, 'content-type': 'application/json' }, body: JSON.stringify(body) };
+}
+
+export function createGraphClient(baseUrl: string): GraphClient {
+  return {
+    origin: new URL(baseUrl).origin,
+    async request({ accessToken }, { path, query, body, responseSchema, isRepeatable = true }) {
+      const noResponseCode = isRepeatable ? 'provider_unavailable' : 'outcome_unknown';
+      const url = new URL(`${baseUrl}/${path}`);
+      url.search = new URLSearchParams(query).toString();
+      const response = await fetch(url, {
+        ...createRequestInit(accessToken, body),
+        redirect: 'manual',
+        signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
+      }).catch((error: unknown) => {
+        const failureCode = connectionErrorSchema.safeParse(error).success ? 'provider_unavailable' : noResponseCode;
+        throw new ProviderError(failureCode, `Graph API path=${path} gave no response: ${error}`);
+      });
+      const responseBody: unknown = await response.json().catch(() => null);
+      if (!response.ok) throw createResponseError(path, response.status, responseBody, noResponseCode);
+      const result = responseSchema.safeParse(responseBody);
+      if (result.success) return result.data;
+      throw new ProviderError(noResponseCode, `Graph API path=${path} returned a body that has an unexpected shape`);
+    },
+  };
+}
+
+/** Meta refuses a request whose proof is not keyed by the secret of the token's app, which verifies `appSecret`. */
+export function createAppSecretProof({ accessToken, appSecret }: ChannelCredentials): string {
+  return createHmac('sha256', appSecret).update(accessToken).digest('hex');
+}
+
+export function createUploadForm(fields: Record<string, string>, fileField: string, file: OutgoingFile): FormData {
+  const form = new FormData();
+  for (const [name, value] of Object.entries(fields)) form.set(name, value);
+  form.set(fileField, new Blob([new Uint8Array(file.bytes)], { type: file.mime }), file.fileName);
+  return form;
+}

@@ -1,0 +1,34 @@
+import * as z from 'zod';
+import type { ChannelAdapter } from '../channel-adapter';
+import { createAppSecretProof, type GraphClient } from '../graph/graph-client';
+import { externalIdSchema, joinTexts, labelSchema } from '../graph/webhook-fields';
+import { createMessengerPlatformMethods, subscribeAccount } from './messenger-platform';
+
+const SUBSCRIBED_FIELDS = ['message_echoes', 'message_deliveries', 'message_reads', 'message_edits'];
+
+export function createMessengerAdapter(graph: GraphClient): ChannelAdapter {
+  return {
+    ...createMessengerPlatformMethods(graph, { messaging_type: 'RESPONSE' }),
+    webhookObject: 'page',
+    textLimit: { maxSize: 2000, unit: 'characters' },
+
+    async connect(credentials) {
+      const page = await graph.request(credentials, {
+        path: 'me',
+        query: { fields: 'id,name', appsecret_proof: createAppSecretProof(credentials) },
+        responseSchema: z.object({ id: externalIdSchema.optional(), name: labelSchema }),
+      });
+      await subscribeAccount(graph, credentials, { tokenOwnerId: page.id, fields: SUBSCRIBED_FIELDS });
+      return { accountName: page.name || null };
+    },
+
+    async fetchProfileName(credentials, customerExternalId) {
+      const profile = await graph.request(credentials, {
+        path: encodeURIComponent(customerExternalId),
+        query: { fields: 'first_name,last_name' },
+        responseSchema: z.object({ first_name: labelSchema, last_name: labelSchema }),
+      });
+      return joinTexts([profile.first_name, profile.last_name], ' ') || null;
+    },
+  };
+}

@@ -1,0 +1,89 @@
+import * as z from 'zod';
+import type { WebhookEntry } from '../channel-adapter';
+import {
+  createListSchema,
+  createOptionalSchema,
+  createTimestampSchema,
+  externalIdSchema,
+  labelSchema,
+  textSchema,
+} from '../graph/webhook-fields';
+import { createTextContent, type InboundEvent } from '../inbound-event';
+import { messageContentShape, parseMessengerContent } from './parse-messenger-content';
+
+const timestampSchema = createTimestampSchema(1);
+const flagSchema = z.boolean().catch(false);
+const partySchema = createOptionalSchema({ id: externalIdSchema });
+
+const receiptSchema = createOptionalSchema({
+  watermark: timestampSchema,
+  mid: externalIdSchema.optional(),
+  mids: createListSchema(externalIdSchema),
+});
+
+const messagingEventSchema = z.object({
+  sender: partySchema,
+  recipient: partySchema,
+  timestamp: timestampSchema,
+  message: createOptionalSchema({
+    mid: externalIdSchema,
+    is_echo: flagSchema,
+    is_deleted: flagSchema,
+    ...messageContentShape,
+  }),
+  postback: createOptionalSchema({ mid: externalIdSchema.optional(), title: textSchema }),
+  message_edit: createOptionalSchema({ mid: externalIdSchema, text: textSchema }),
+  reaction: createOptionalSchema({ mid: externalIdSchema, action: labelSchema, emoji: labelSchema }),
+  delivery: receiptSchema,
+  read: receiptSchema,
+});
+
+const entrySchema = z.object({
+  id: externalIdSchema,
+  time: timestampSchema,
+  messaging: createListSchema(messagingEventSchema),
+});
+
+function parseMessagingEvent(event: z.infer<typeof messagingEventSchema>, defaultTime: Date): InboundEvent[] {
+  const { message, postback, message_edit: edit, reaction } = event;
+  const customer = message?.is_echo ? event.recipient : event.sender;
+  if (!customer) return [];
+  const occurredAt = event.timestamp ?? defaultTime;
+  const base = { contact: { externalId: customer.id, phone: null, name: null }, occurredAt };
+
+  if (message?.is_deleted) return [{ ...base, type: 'deletion', externalId: message.mid }];
+  if (message) {
+    const type = message.is_echo ? 'echo' : 'message';
+    return [{ ...base, type, externalId: message.mid, content: parseMessengerContent(message) }];
+  }
+  if (postback) {
+    const externalId = postback.mid ?? `postback.${occurredAt.getTime()}`;
+    return [{ ...base, type: 'message', externalId, content: createTextContent(postback.title) }];
+  }
+  if (edit?.text) return [{ ...base, type: 'edit', externalId: edit.mid, text: edit.text }];
+  if (reaction) {
+    const emoji = reaction.action === 'unreact' ? null : reaction.emoji || null;
+    return [{ ...base, type: 'reaction', externalId: reaction.mid, emoji }];
+  }
+
+  const receipt = event.read ?? event.delivery;
+  if (!receipt) return [];
+  const deliveryState = event.read ? 'seen' : 'delivered';
+  const externalIds = receipt.mid ? [receipt.mid] : receipt.mids;
+  const receipts = externalIds.map((externalId): InboundEvent => ({
+    ...base,
+    type: 'receipt',
+    externalId,
+    deliveryState,
+  }));
+  if (!receipt.watermark) return receipts;
+  return [...receipts, { ...base, type: 'watermark', deliveryState, occurredAt: receipt.watermark }];
+}
+
+/** Messenger and Instagram share this format. */
+export function parseMessengerEntry(entry: unknown, receivedAt: Date): WebhookEntry[] {
+  const { data } = entrySchema.safeParse(entry);
+  if (!data) return [];
+  const events = data.messaging.flatMap((event) => parseMessagingEvent(event, data.time ?? receivedAt));
+  return [{ channelExternalId: data.id, events: events.filter(({ contact }) => contact.externalId !== data.id) }];
+}

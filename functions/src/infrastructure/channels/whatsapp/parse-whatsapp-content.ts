@@ -1,0 +1,78 @@
+import * as z from 'zod';
+import {
+  createListSchema,
+  createOptionalSchema,
+  externalIdSchema,
+  joinTexts,
+  labelSchema,
+  latitudeSchema,
+  longitudeSchema,
+  textSchema,
+} from '../graph/webhook-fields';
+import { createTextContent, UNSUPPORTED_CONTENT, type InboundContent } from '../inbound-event';
+
+function createMediaSchema(contentType: InboundContent['contentType']): z.ZodType<InboundContent> {
+  return z
+    .object({ id: externalIdSchema.optional(), mime_type: labelSchema, caption: textSchema, filename: labelSchema })
+    .transform(({ id, mime_type: mime, caption, filename }) => ({
+      contentType,
+      text: caption,
+      media: id ? [{ source: id, mime: mime || 'application/octet-stream', fileName: filename || null }] : [],
+    }));
+}
+
+const locationSchema = z
+  .object({ latitude: latitudeSchema, longitude: longitudeSchema, name: labelSchema, address: labelSchema })
+  .transform(({ name, address, ...coordinates }): InboundContent => ({
+    contentType: 'location',
+    text: '',
+    location: { ...coordinates, label: joinTexts([name, address], ' – ') || null },
+  }));
+
+const contactCardSchema = z
+  .object({
+    name: createOptionalSchema({ formatted_name: labelSchema }),
+    phones: createListSchema(z.object({ phone: labelSchema })),
+  })
+  .transform(({ name, phones }) => joinTexts([name?.formatted_name, ...phones.map(({ phone }) => phone)]));
+
+const orderItemSchema = z
+  .object({ product_retailer_id: labelSchema, quantity: z.coerce.number() })
+  .transform((item) => `${item.quantity} × ${item.product_retailer_id}`);
+
+const replySchema = createOptionalSchema({ title: textSchema });
+
+const CONTENT_SCHEMAS = new Map<string, z.ZodType<InboundContent>>([
+  ['text', z.object({ body: textSchema }).transform(({ body }) => createTextContent(body))],
+  ['button', z.object({ text: textSchema }).transform(({ text }) => createTextContent(text))],
+  [
+    'interactive',
+    z
+      .object({ button_reply: replySchema, list_reply: replySchema })
+      .transform((reply) => createTextContent((reply.button_reply ?? reply.list_reply)?.title ?? '')),
+  ],
+  ['image', createMediaSchema('image')],
+  ['video', createMediaSchema('video')],
+  ['audio', createMediaSchema('audio')],
+  ['document', createMediaSchema('document')],
+  ['sticker', createMediaSchema('sticker')],
+  ['location', locationSchema],
+  [
+    'contacts',
+    createListSchema(contactCardSchema).transform((cards) => ({ contentType: 'contact', text: joinTexts(cards) })),
+  ],
+  [
+    'order',
+    z
+      .object({ text: textSchema, product_items: createListSchema(orderItemSchema) })
+      .transform((order) => ({ contentType: 'order', text: joinTexts([order.text, ...order.product_items]) })),
+  ],
+]);
+
+const typedMessageSchema = z.looseObject({ type: z.string() });
+
+/** A message holds its content in the property that its `type` names. */
+export function parseWhatsAppContent(message: unknown): InboundContent {
+  const { data } = typedMessageSchema.safeParse(message);
+  return (data && CONTENT_SCHEMAS.get(data.type)?.safeParse(data[data.type]).data) ?? UNSUPPORTED_CONTENT;
+}

@@ -1,0 +1,144 @@
+import { SECOND_MS } from '@tafaddal/domain';
+import * as z from 'zod';
+import type { WebhookEntry } from '../channel-adapter';
+import { classifyGraphError } from '../graph/classify-graph-error';
+import {
+  createListSchema,
+  createOptionalSchema,
+  createTimestampSchema,
+  externalIdSchema,
+  labelSchema,
+} from '../graph/webhook-fields';
+import type { ChannelContact, InboundEvent, MessageEvent } from '../inbound-event';
+import { parseWhatsAppContent } from './parse-whatsapp-content';
+
+const DELIVERY_STATES = {
+  sent: 'sent',
+  delivered: 'delivered',
+  read: 'seen',
+  played: 'seen',
+  failed: 'failed',
+} as const;
+
+const optionalIdSchema = externalIdSchema.optional().catch(undefined);
+const timestampSchema = createTimestampSchema(SECOND_MS);
+
+const profileSchema = z.object({
+  wa_id: optionalIdSchema,
+  user_id: optionalIdSchema,
+  profile: createOptionalSchema({ name: labelSchema, username: labelSchema }),
+});
+
+const messageSchema = z.looseObject({
+  id: externalIdSchema,
+  timestamp: timestampSchema,
+  from: optionalIdSchema,
+  from_user_id: optionalIdSchema,
+  to: optionalIdSchema,
+  to_user_id: optionalIdSchema,
+  reaction: createOptionalSchema({ message_id: externalIdSchema, emoji: labelSchema }),
+  edit: createOptionalSchema({ original_message_id: externalIdSchema, message: z.looseObject({}) }),
+  revoke: createOptionalSchema({ original_message_id: externalIdSchema }),
+});
+
+const statusSchema = z.object({
+  id: externalIdSchema,
+  status: z.enum(['sent', 'delivered', 'read', 'played', 'failed']),
+  timestamp: timestampSchema,
+  recipient_id: optionalIdSchema,
+  recipient_user_id: optionalIdSchema,
+  biz_opaque_callback_data: optionalIdSchema,
+  errors: createListSchema(z.object({ code: z.number() })),
+});
+
+const valueSchema = z.object({
+  metadata: z.object({ phone_number_id: externalIdSchema }),
+  contacts: createListSchema(profileSchema),
+  messages: createListSchema(messageSchema),
+  message_echoes: createListSchema(messageSchema),
+  statuses: createListSchema(statusSchema),
+});
+
+const entrySchema = z.object({
+  changes: createListSchema(z.object({ field: z.enum(['messages', 'smb_message_echoes']), value: valueSchema })),
+});
+
+interface ParseContext {
+  namesById: Map<string | undefined, string>;
+  receivedAt: Date;
+}
+
+function indexNames(profiles: z.infer<typeof profileSchema>[]): ParseContext['namesById'] {
+  const namesById: ParseContext['namesById'] = new Map();
+  for (const { user_id: userId, wa_id: phoneDigits, profile } of profiles) {
+    const name = profile?.name || profile?.username;
+    for (const id of [userId, phoneDigits]) if (id && name) namesById.set(id, name);
+  }
+  return namesById;
+}
+
+function createContact({ namesById }: ParseContext, userId?: string, phoneId?: string): ChannelContact | null {
+  const phoneDigits = phoneId?.match(/^\+?(\d{5,15})$/)?.[1];
+  const externalId = userId ?? phoneDigits;
+  if (!externalId) return null;
+  const name = namesById.get(userId) ?? namesById.get(phoneId) ?? null;
+  return { externalId, phone: phoneDigits ? `+${phoneDigits}` : null, name };
+}
+
+function parseMessage(
+  context: ParseContext,
+  message: z.infer<typeof messageSchema>,
+  type: MessageEvent['type'],
+): InboundEvent | undefined {
+  const contact =
+    type === 'echo'
+      ? createContact(context, message.to_user_id, message.to)
+      : createContact(context, message.from_user_id, message.from);
+  if (!contact || message.group_id) return undefined;
+  const base = { contact, occurredAt: message.timestamp ?? context.receivedAt };
+  const { reaction, edit, revoke } = message;
+  switch (message.type) {
+    case 'system':
+    case 'request_welcome':
+      return undefined;
+    case 'reaction':
+      if (!reaction || type === 'echo') return undefined;
+      return { ...base, type: 'reaction', externalId: reaction.message_id, emoji: reaction.emoji || null };
+    case 'edit': {
+      const { text } = parseWhatsAppContent(edit?.message);
+      return edit && { ...base, type: 'edit', externalId: edit.original_message_id, text };
+    }
+    case 'revoke':
+      return revoke && { ...base, type: 'deletion', externalId: revoke.original_message_id };
+    default:
+      return { ...base, type, externalId: message.id, content: parseWhatsAppContent(message) };
+  }
+}
+
+function parseStatus(context: ParseContext, status: z.infer<typeof statusSchema>): InboundEvent | undefined {
+  const contact = createContact(context, status.recipient_user_id, status.recipient_id);
+  if (!contact) return undefined;
+  const [error] = status.errors;
+  return {
+    type: 'receipt',
+    contact,
+    occurredAt: status.timestamp ?? context.receivedAt,
+    externalId: status.id,
+    deliveryState: DELIVERY_STATES[status.status],
+    ...(error && { failureCode: classifyGraphError(error.code) }),
+    ...(status.biz_opaque_callback_data && { messageId: status.biz_opaque_callback_data }),
+  };
+}
+
+export function parseWhatsAppEntry(entry: unknown, receivedAt: Date): WebhookEntry[] {
+  const changes = entrySchema.safeParse(entry).data?.changes ?? [];
+  return changes.map(({ value }) => {
+    const context = { namesById: indexNames(value.contacts), receivedAt };
+    const events = [
+      ...value.messages.map((message) => parseMessage(context, message, 'message')),
+      ...value.message_echoes.map((message) => parseMessage(context, message, 'echo')),
+      ...value.statuses.map((status) => parseStatus(context, status)),
+    ];
+    return { channelExternalId: value.metadata.phone_number_id, events: events.filter((event) => event !== undefined) };
+  });
+}

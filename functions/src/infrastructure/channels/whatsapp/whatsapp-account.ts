@@ -1,0 +1,72 @@
+import type { MessageTemplate } from '@tafaddal/domain';
+import * as z from 'zod';
+import type { ChannelCredentials } from '../channel-adapter';
+import { createAppSecretProof, type GraphClient } from '../graph/graph-client';
+import { createListSchema, createOptionalSchema, externalIdSchema, labelSchema } from '../graph/webhook-fields';
+import { ProviderError } from '../provider-error';
+
+const MAX_PAGE_COUNT = 10;
+const POSITIONAL_PLACEHOLDER = /\{\{\d+\}\}/g;
+
+const templateSchema = z.object({
+  name: z.string(),
+  language: z.string(),
+  status: z.literal('APPROVED'),
+  components: z.array(z.looseObject({ type: z.string(), format: z.string().optional(), text: z.string().optional() })),
+});
+
+async function listEdge<Item>(
+  graph: GraphClient,
+  credentials: ChannelCredentials,
+  edge: string,
+  itemSchema: z.ZodType<Item>,
+): Promise<Item[]> {
+  const responseSchema = z.object({
+    data: createListSchema(itemSchema),
+    paging: createOptionalSchema({ next: z.string(), cursors: z.object({ after: z.string() }) }),
+  });
+  const query: Record<string, string> = { limit: '100', appsecret_proof: createAppSecretProof(credentials) };
+  const items: Item[] = [];
+  for (let pageIndex = 0; pageIndex < MAX_PAGE_COUNT; pageIndex++) {
+    const page = await graph.request(credentials, { path: `${credentials.accountId}/${edge}`, query, responseSchema });
+    items.push(...page.data);
+    if (!page.paging) break;
+    query.after = page.paging.cursors.after;
+  }
+  return items;
+}
+
+export async function connectWhatsAppNumber(
+  graph: GraphClient,
+  credentials: ChannelCredentials,
+): Promise<{ accountName: string | null }> {
+  const { externalId, accountId } = credentials;
+  const phoneNumberSchema = z.object({ id: externalIdSchema, verified_name: labelSchema });
+  const phoneNumbers = await listEdge(graph, credentials, 'phone_numbers', phoneNumberSchema);
+  const phoneNumber = phoneNumbers.find(({ id }) => id === externalId);
+  if (!phoneNumber) {
+    throw new ProviderError('rejected', `businessAccountId=${accountId} has no number with externalId=${externalId}`);
+  }
+  await graph.request(credentials, { path: `${accountId}/subscribed_apps`, body: {}, responseSchema: z.unknown() });
+  return { accountName: phoneNumber.verified_name || null };
+}
+
+/** Omits a template that needs anything but positional body parameters, such as a header image. */
+function toMessageTemplate({ name, language, components }: z.infer<typeof templateSchema>): MessageTemplate | null {
+  const body = components.find(({ type }) => type === 'BODY')?.text;
+  const needsOtherParameters = components.some(
+    (component) =>
+      component.type !== 'BODY' &&
+      ((component.format ?? 'TEXT') !== 'TEXT' || JSON.stringify(component).includes('{{')),
+  );
+  if (!body || needsOtherParameters || body.replace(POSITIONAL_PLACEHOLDER, '').includes('{{')) return null;
+  return { name, language, body, parameterCount: new Set(body.match(POSITIONAL_PLACEHOLDER)).size };
+}
+
+export async function listWhatsAppTemplates(
+  graph: GraphClient,
+  credentials: ChannelCredentials,
+): Promise<MessageTemplate[]> {
+  const templates = await listEdge(graph, credentials, 'message_templates', templateSchema);
+  return templates.flatMap((template) => toMessageTemplate(template) ?? []);
+}

@@ -1,0 +1,73 @@
+import * as z from 'zod';
+import type { ChannelAdapter, ChannelCredentials, MessagePart } from '../channel-adapter';
+import { downloadFile } from '../graph/download-file';
+import { createUploadForm, type GraphClient } from '../graph/graph-client';
+import { ProviderError } from '../provider-error';
+import { parseWhatsAppEntry } from './parse-whatsapp-entry';
+import { connectWhatsAppNumber, listWhatsAppTemplates } from './whatsapp-account';
+
+const createdObjectSchema = z.object({ id: z.string() });
+
+async function createContent(graph: GraphClient, credentials: ChannelCredentials, part: MessagePart): Promise<object> {
+  switch (part.type) {
+    case 'text':
+      return { type: 'text', text: { body: part.text } };
+    case 'image':
+    case 'document': {
+      const { id } = await graph.request(credentials, {
+        path: `${credentials.externalId}/media`,
+        body: createUploadForm({ messaging_product: 'whatsapp', type: part.file.mime }, 'file', part.file),
+        responseSchema: createdObjectSchema,
+      });
+      const filename = part.type === 'document' ? part.file.fileName : undefined;
+      return { type: part.type, [part.type]: { id, caption: part.caption, filename } };
+    }
+    case 'template': {
+      const { name, language } = part.template;
+      const parameters = part.template.parameters.map((text) => ({ type: 'text', text }));
+      const components = parameters.length > 0 ? [{ type: 'body', parameters }] : [];
+      return { type: 'template', template: { name, language: { code: language }, components } };
+    }
+  }
+}
+
+export function createWhatsAppAdapter(graph: GraphClient): ChannelAdapter {
+  return {
+    webhookObject: 'whatsapp_business_account',
+    textLimit: { maxSize: 4096, unit: 'characters' },
+    maxCaptionLength: 1024,
+    parseWebhookEntry: parseWhatsAppEntry,
+    connect: (credentials) => connectWhatsAppNumber(graph, credentials),
+    listTemplates: (credentials) => listWhatsAppTemplates(graph, credentials),
+
+    async sendPart(credentials, { customerExternalId, part, messageId }) {
+      const isPhoneNumber = /^\d+$/.test(customerExternalId);
+      const { messages } = await graph.request(credentials, {
+        path: `${credentials.externalId}/messages`,
+        body: {
+          messaging_product: 'whatsapp',
+          ...(isPhoneNumber ? { to: `+${customerExternalId}` } : { recipient: customerExternalId }),
+          ...(await createContent(graph, credentials, part)),
+          biz_opaque_callback_data: messageId,
+        },
+        responseSchema: z.object({ messages: z.tuple([createdObjectSchema]) }),
+        isRepeatable: false,
+      });
+      return messages[0].id;
+    },
+
+    async downloadMedia(credentials, mediaId) {
+      try {
+        // The download needs the token, so its URL comes from the Graph API and never from a webhook body.
+        const { url } = await graph.request(credentials, {
+          path: encodeURIComponent(mediaId),
+          responseSchema: z.object({ url: z.url() }),
+        });
+        return await downloadFile(graph, url, { authorization: `Bearer ${credentials.accessToken}` });
+      } catch (error) {
+        if (error instanceof ProviderError && !error.isRetryable) return { state: 'unavailable' };
+        throw error;
+      }
+    },
+  };
+}
