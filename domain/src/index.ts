@@ -28,6 +28,7 @@ export * from './conversations/message';
 export * from './conversations/operations';
 export * from './conversations/transition';
 export * from './customers/customer';
+export * from './customers/customer-link';
 export * from './customers/operations';
 export * from './customers/search-tokens';
 export * from './durations';

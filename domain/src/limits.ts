@@ -13,6 +13,7 @@ export const LIMITS = {
   faqTotalLength: 100_000,
   orderItemCount: 200,
   memberCount: 200,
+  staffWithoutAccountCount: 200,
   channelCount: 20,
   invitationEmailsPerDay: 100,
   ownedProjectCount: 20,

@@ -11,7 +11,7 @@ export const appointmentsOperations = {
     conversationId: idSchema.nullish(),
     staffId: idSchema,
     service: createLineSchema(1, 120),
-    start: instantSchema,
+    start: instantSchema.pipe(z.date().min(new Date('2000-01-01')).max(new Date('2100-01-01'))),
     durationMin: z.int().min(MIN_APPOINTMENT_DURATION_MIN).max(MAX_APPOINTMENT_DURATION_MIN),
     status: z.enum(APPOINTMENT_STATUSES).optional(),
   }).withOutput<{ appointmentId: string }>(),
@@ -25,5 +25,6 @@ export const appointmentsOperations = {
 export const appointmentsErrors = {
   appointment_overlap: 'failed-precondition',
   outside_business_hours: 'failed-precondition',
+  staff_limit_reached: 'resource-exhausted',
   staff_not_bookable: 'failed-precondition',
 } satisfies ErrorTable;

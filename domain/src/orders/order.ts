@@ -1,9 +1,13 @@
 import Big from 'big.js';
 import * as z from 'zod';
+import type { CustomerLink } from '../customers/customer-link';
 import { createLineSchema } from '../operations/fields';
 
 export const ORDER_STATUSES = ['new', 'preparing', 'ready', 'delivered', 'cancelled'] as const;
 export type OrderStatus = (typeof ORDER_STATUSES)[number];
+
+/** A `number` holds 15 significant digits exactly, of which 2 are the decimals. */
+export const MAX_ORDER_TOTAL = 1e12;
 
 export const orderItemSchema = z.object({
   name: createLineSchema(1, 120),
@@ -12,12 +16,9 @@ export const orderItemSchema = z.object({
 });
 export type OrderItem = z.infer<typeof orderItemSchema>;
 
-export interface Order {
+export interface Order extends CustomerLink {
   projectId: string;
   number: number;
-  customerId: string;
-  customerName: string | null;
-  conversationId: string | null;
   items: OrderItem[];
   total: number;
   status: OrderStatus;

@@ -1,3 +1,5 @@
 import type { Feature } from '../../infrastructure/feature';
+import { saveOrder } from './save-order';
+import { setOrderStatus } from './set-order-status';
 
-export const ordersFeature: Feature = {};
+export const ordersFeature: Feature = { operations: [saveOrder, setOrderStatus] };

@@ -1,0 +1,54 @@
+import type { Appointment, AppointmentSlot, AppointmentStatus, ParsedOperationInput } from '@tafaddal/domain';
+import { APPOINTMENTS } from '../../infrastructure/firestore/collections';
+import { readDocument } from '../../infrastructure/firestore/read';
+import { getDocumentRef } from '../../infrastructure/firestore/references';
+import type { MemberTransaction } from '../../infrastructure/operations/context';
+import { defineMutation } from '../../infrastructure/operations/define-operation';
+import { resolveCustomerLink } from '../customers/resolve-customer-link';
+import { assertProjectType } from '../projects/assert-project-type';
+import { assertNoOverlap, assertSlotAvailable, assertSlotBookable } from './availability';
+
+type AppointmentInput = Omit<ParsedOperationInput<'saveAppointment'>, 'projectId'>;
+
+function isSameSlot(first: AppointmentSlot, second: AppointmentSlot): boolean {
+  return first.staffId === second.staffId && +first.start === +second.start && first.durationMin === second.durationMin;
+}
+
+/** A slot that is already held is not checked again, so later changes to the hours or staff block no status change. */
+async function validateSlotChange(
+  context: MemberTransaction,
+  request: AppointmentInput & { status: AppointmentStatus },
+  storedAppointment: Appointment | null,
+): Promise<void> {
+  const { status } = request;
+  if (!storedAppointment || !isSameSlot(storedAppointment, request)) {
+    return status === 'cancelled' ? assertSlotBookable(context, request) : assertSlotAvailable(context, request);
+  }
+  if (storedAppointment.status === 'cancelled' && status !== 'cancelled') {
+    return status === 'booked' ? assertSlotAvailable(context, request) : assertNoOverlap(context, request);
+  }
+}
+
+/**
+ * Creates the appointment, or updates it if `appointmentId` exists. Requires a caller authorized for `appointments`.
+ * Reads and then writes, so it must follow the transaction's other reads.
+ */
+export async function bookAppointment(
+  context: MemberTransaction,
+  input: AppointmentInput,
+): Promise<{ appointmentId: string }> {
+  const { project, transaction } = context;
+  const { staffId, service, start, durationMin } = input;
+  assertProjectType(project, 'clinic');
+
+  const ref = getDocumentRef(project.ref, APPOINTMENTS, input.appointmentId);
+  const storedAppointment = input.appointmentId ? await readDocument(ref, transaction) : null;
+  const status = input.status ?? storedAppointment?.status ?? 'booked';
+  const customerLink = await resolveCustomerLink(context, input, storedAppointment);
+  await validateSlotChange(context, { ...input, status }, storedAppointment);
+
+  transaction.set(ref, { ...customerLink, projectId: project.id, staffId, service, start, durationMin, status });
+  return { appointmentId: ref.id };
+}
+
+export const saveAppointment = defineMutation('saveAppointment', (context) => bookAppointment(context, context.input));

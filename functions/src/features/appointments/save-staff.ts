@@ -1,0 +1,31 @@
+import { LIMITS, OperationError } from '@tafaddal/domain';
+import { STAFF } from '../../infrastructure/firestore/collections';
+import { countDocuments, readDocument } from '../../infrastructure/firestore/read';
+import { getCollection, getDocumentRef } from '../../infrastructure/firestore/references';
+import type { ProjectTransaction } from '../../infrastructure/operations/context';
+import { defineMutation } from '../../infrastructure/operations/define-operation';
+
+async function assertCanAddStaff({ project, transaction }: ProjectTransaction): Promise<void> {
+  const limit = LIMITS.staffWithoutAccountCount;
+  const query = getCollection(project.ref, STAFF).where('hasAccount', '==', false).limit(limit);
+  if ((await countDocuments(query, transaction)) < limit) return;
+  throw new OperationError('staff_limit_reached', `projectId=${project.id} has ${limit} staff with hasAccount=false`);
+}
+
+export const saveStaff = defineMutation('saveStaff', async (context) => {
+  const { input, project, transaction } = context;
+  const { displayName, bookable } = input;
+  const ref = getDocumentRef(project.ref, STAFF, input.staffId);
+  const staff = input.staffId ? await readDocument(ref, transaction) : null;
+
+  if (!staff) {
+    await assertCanAddStaff(context);
+    transaction.create(ref, { displayName, bookable, hasAccount: false, active: true, assignable: false });
+  } else if (bookable && !staff.active) {
+    throw new OperationError('staff_not_bookable', `staffId=${staff.id} has active=false`);
+  } else {
+    // A member's `displayName` is a copy of their own profile.
+    transaction.update(ref, staff.hasAccount ? { bookable } : { displayName, bookable });
+  }
+  return { staffId: ref.id };
+});

@@ -1,0 +1,29 @@
+import { calculateOrderTotal, MAX_ORDER_TOTAL, OperationError } from '@tafaddal/domain';
+import { ORDERS } from '../../infrastructure/firestore/collections';
+import { readDocument } from '../../infrastructure/firestore/read';
+import { getDocumentRef } from '../../infrastructure/firestore/references';
+import { defineMutation } from '../../infrastructure/operations/define-operation';
+import { resolveCustomerLink } from '../customers/resolve-customer-link';
+import { assertProjectType } from '../projects/assert-project-type';
+import { allocateOrderNumber } from './order-number';
+
+export const saveOrder = defineMutation('saveOrder', async (context) => {
+  const { input, project, transaction, now } = context;
+  const { items, notes, status } = input;
+  assertProjectType(project, 'shop');
+  const total = calculateOrderTotal(items);
+  if (total > MAX_ORDER_TOTAL) {
+    throw new OperationError('order_total_too_large', `total=${total} exceeds the maximum of ${MAX_ORDER_TOTAL}`);
+  }
+
+  const ref = getDocumentRef(project.ref, ORDERS, input.orderId);
+  const storedOrder = input.orderId ? await readDocument(ref, transaction) : null;
+  const fields = { ...(await resolveCustomerLink(context, input, storedOrder)), items, total, notes, status };
+  if (storedOrder) {
+    transaction.update(ref, fields);
+  } else {
+    const number = await allocateOrderNumber(context);
+    transaction.create(ref, { ...fields, projectId: project.id, number, createdAt: now });
+  }
+  return { orderId: ref.id, total };
+});
