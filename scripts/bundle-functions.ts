@@ -1,7 +1,9 @@
+import { existsSync } from 'node:fs';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { type BuildContext, context } from 'esbuild';
 import { BUILD_DIRECTORY, ROOT_DIRECTORY } from '../dev/paths';
+import domainManifest from '../domain/package.json';
 import functionsManifest from '../functions/package.json';
 import { createEsbuildBrowserBundlePlugin } from './browser-bundle';
 
@@ -20,8 +22,17 @@ export const DEV_FUNCTIONS_BUILD: FunctionsBuild = {
   outputDirectory: path.join(BUILD_DIRECTORY, 'functions-dev'),
 };
 
-// The Firebase runtime loads these itself. All other packages are bundled, so the lock file decides what is deployed.
-const RUNTIME_PACKAGES = ['firebase-admin', 'firebase-functions'] as const;
+// The emulator resolves a build's imports from the root node_modules, which lacks the versions that npm did not hoist.
+function isBundled(packageName: string): boolean {
+  return (
+    packageName.startsWith('@tafaddal/') || existsSync(path.join(ROOT_DIRECTORY, 'functions/node_modules', packageName))
+  );
+}
+
+const EXTERNAL_DEPENDENCIES = Object.entries({
+  ...domainManifest.dependencies,
+  ...functionsManifest.dependencies,
+}).filter(([packageName]) => !isBundled(packageName));
 
 const DEPLOYED_MANIFEST = {
   name: 'tafaddal-functions',
@@ -29,7 +40,7 @@ const DEPLOYED_MANIFEST = {
   private: true,
   main: 'index.js',
   engines: { node: '22' },
-  dependencies: Object.fromEntries(RUNTIME_PACKAGES.map((name) => [name, functionsManifest.dependencies[name]])),
+  dependencies: Object.fromEntries(EXTERNAL_DEPENDENCIES),
   // The cloud build has no lock file, and later releases of these dependencies of firebase-admin need a newer Node.js.
   overrides: { '@firebase/database-compat': '2.1.7', '@firebase/database-types': '1.0.22' },
 };
@@ -43,7 +54,7 @@ export async function createFunctionsBundler({ entryPoint, outputDirectory }: Fu
     entryPoints: [entryPoint],
     outfile: path.join(outputDirectory, DEPLOYED_MANIFEST.main),
     bundle: true,
-    external: [...RUNTIME_PACKAGES],
+    external: Object.keys(DEPLOYED_MANIFEST.dependencies),
     platform: 'node',
     target: 'node20',
     format: 'cjs',

@@ -65,6 +65,7 @@ export async function startBackgroundProcess(options: BackgroundProcessOptions):
   });
   if (failure === null) return { exited, stop };
 
+  const message = `${options.command} ${failure}. From ${options.logFile}:\n${recentLines.join('\n')}`;
   await stop();
-  throw new Error(`${options.command} ${failure}. Last lines of ${options.logFile}:\n${recentLines.join('\n')}`);
+  throw new Error(message);
 }
