@@ -1,0 +1,172 @@
+import { getConversationRow, getMessage, openConversation } from './support/conversations';
+import { expect, test } from './support/fixtures';
+
+const owner = { locale: 'en' } as const;
+
+test('acceptance check 2: a request for a person appears in Waiting with a timer', async ({
+  page,
+  createProject,
+  signIn,
+}) => {
+  const project = await createProject({ owner: { locale: 'ar' }, aiConsent: true });
+  const customer = await (await project.connectChannel('whatsapp')).createCustomer({ name: 'نورة السالم' });
+  await signIn(page, project.owner);
+
+  await customer.sendMessage('أبغى أكلم موظف لو سمحت');
+
+  await expect(getConversationRow(page, 'نورة السالم').getByTestId('conversation-status')).toContainText('بالانتظار');
+  await page.getByRole('tab', { name: 'الانتظار 1' }).click();
+  const row = page.getByTestId('waiting-row');
+  await expect(row).toContainText('العميل طلب موظفاً');
+  const timer = row.getByRole('timer');
+  await expect(timer).not.toHaveText(await timer.innerText());
+});
+
+test('acceptance check 3: with the assistant off a message waits and gets no reply', async ({
+  page,
+  createProject,
+  signIn,
+}) => {
+  const project = await createProject({
+    owner,
+    aiConsent: true,
+    faq: [{ question: 'Opening hours?', answer: '9 to 5' }],
+  });
+  const channel = await project.connectChannel('whatsapp', { assistantEnabled: false });
+  const customer = await channel.createCustomer({ name: 'Omar' });
+  await customer.sendMessage('ما هي ساعات العمل؟');
+  await signIn(page, project.owner);
+
+  await expect(getConversationRow(page, 'Omar').getByTestId('conversation-status')).toContainText('Waiting');
+  await openConversation(page, 'Omar');
+  await expect(page.getByText('Handed to staff: The assistant is off on this channel')).toBeVisible();
+  await expect(page.getByTestId('message')).toHaveCount(1);
+  expect(await customer.listReplies()).toEqual([]);
+});
+
+test('acceptance check 4: a question about hours gets an Arabic FAQ answer', async ({
+  page,
+  createProject,
+  signIn,
+}) => {
+  const project = await createProject({
+    owner,
+    aiConsent: true,
+    faq: [{ question: 'Opening hours?', answer: '9 to 5' }],
+  });
+  const customer = await (await project.connectChannel('whatsapp')).createCustomer({ name: 'Omar' });
+  await customer.sendMessage('ما هي ساعات العمل؟');
+  await signIn(page, project.owner);
+
+  await openConversation(page, 'Omar');
+  await expect.poll(customer.listReplies).toEqual([expect.stringMatching(/\p{Script=Arabic}.*9.*5/su)]);
+  const [reply] = await customer.listReplies();
+  await expect(getMessage(page, reply)).toContainText('Source: Opening hours?');
+  await expect(page.getByTestId('conversation').getByTestId('conversation-status')).toContainText('Assistant');
+});
+
+test('acceptance check 5: a wait of 11 minutes turns the row red and fires one alert', async ({
+  page,
+  stack,
+  createProject,
+  signIn,
+}) => {
+  const project = await createProject({ owner });
+  const channel = await project.connectChannel('whatsapp');
+  await (await channel.createCustomer({ name: 'Omar' })).sendMessage('مرحبا');
+  const [conversation] = (await project.ref.collection('conversations').get()).docs;
+  await (await channel.createCustomer({ name: 'Lina' })).sendMessage('مرحبا');
+  await signIn(page, project.owner, '/waiting');
+  const rows = page.getByTestId('waiting-row');
+  await expect(rows).toHaveCount(2);
+
+  await conversation.ref.update({
+    waitingSince: new Date(Date.now() - 11 * 60_000),
+    alertDueAt: new Date(Date.now() - 60_000),
+  });
+  const alert = page.getByText(/Omar.* has waited more than 10 min/);
+  await Promise.all([expect(alert).toBeVisible(), stack.runScheduledJobs('sendWaitAlerts')]);
+  await stack.runScheduledJobs('sendWaitAlerts');
+
+  await page.reload();
+  await expect(rows.filter({ hasText: 'Omar' }).getByRole('timer')).toHaveText(/^1[12] min$/);
+  await expect(rows.filter({ hasText: 'Omar' })).toHaveCSS('background-color', 'rgb(253, 233, 231)');
+  await expect(rows.filter({ hasText: 'Lina' })).toHaveCSS('background-color', 'rgba(0, 0, 0, 0)');
+  expect((await project.ref.collection('alerts').get()).size).toBe(1);
+  await expect.poll(() => stack.callConsole('listPushNotifications', project.owner.userId)).toHaveLength(1);
+  expect(await alert.count()).toBe(0);
+});
+
+test('acceptance check 7: a channel chip lists only that channel, beyond the loaded page', async ({
+  page,
+  stack,
+  createProject,
+  signIn,
+}) => {
+  const project = await createProject({ owner });
+  await (await (await project.connectChannel('messenger')).createCustomer({ name: 'Reem' })).sendMessage('مرحبا');
+  await (await (await project.connectChannel('whatsapp')).createCustomer({ name: 'Omar' })).sendMessage('مرحبا');
+  const conversations = project.ref.collection('conversations');
+  const [template] = (await conversations.where('channelKind', '==', 'whatsapp').get()).docs;
+  const batch = stack.db.batch();
+  for (let index = 0; index < 60; index += 1) {
+    batch.set(conversations.doc(`copy${index}`), {
+      ...template.data(),
+      customerName: `Customer ${index}`,
+      lastMessageAt: new Date(Date.now() + index),
+    });
+  }
+  await batch.commit();
+  await signIn(page, project.owner);
+  await expect(getConversationRow(page, 'Customer 59')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Messenger', exact: true }).click();
+  await expect(page.getByTestId('conversation-row')).toHaveText([/Reem/]);
+
+  await page.getByRole('button', { name: 'All', exact: true }).click();
+  await getConversationRow(page, 'Customer 59').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(getConversationRow(page, 'Reem')).toBeInViewport({ timeout: 500 });
+  }).toPass();
+});
+
+test('search finds a customer by a spelling variant and by a local number in Arabic-Indic digits', async ({
+  page,
+  createProject,
+  signIn,
+}) => {
+  const project = await createProject({ owner });
+  const channel = await project.connectChannel('whatsapp');
+  await (await channel.createCustomer({ name: 'أسامة الأحمد', phone: '962791234567' })).sendMessage('مرحبا');
+  await (await channel.createCustomer({ name: 'ليلى حداد', phone: '962785550123' })).sendMessage('مرحبا');
+  await signIn(page, project.owner);
+  const rows = page.getByTestId('conversation-row');
+  await expect(rows).toHaveCount(2);
+
+  await page.getByRole('searchbox').fill('اسامه');
+  await expect(rows).toHaveText([/أسامة الأحمد/]);
+  await page.getByRole('searchbox').fill('٠٧٨ ٥٥٥ ٠١٢٣');
+  await expect(rows).toHaveText([/ليلى حداد/]);
+  await page.getByRole('searchbox').fill('زياد');
+  await expect(page.getByText('No customer has this name or number')).toBeVisible();
+});
+
+test('an assigned-scope member loses the open conversation when a colleague takes it', async ({
+  page,
+  createProject,
+  signIn,
+}) => {
+  const project = await createProject({ owner });
+  await (
+    await (await project.connectChannel('whatsapp')).createCustomer({ name: 'Omar' })
+  ).sendMessage('private question');
+  await signIn(page, await project.addEmployee({ permissions: ['inbox'], inboxScope: 'assigned' }));
+  await page.getByRole('button', { name: 'WhatsApp', exact: true }).click();
+  await openConversation(page, 'Omar');
+
+  await project.owner.call('takeOverConversation', { conversationId: page.url().split('/').at(-1) });
+
+  await expect(page.getByText('This conversation is not available to you')).toBeVisible();
+  await expect(page.getByText('private question')).toHaveCount(0);
+});

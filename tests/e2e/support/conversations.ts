@@ -1,0 +1,21 @@
+import { expect, type Page } from '@playwright/test';
+
+export function getConversationRow(page: Page, customerName: string) {
+  return page.getByTestId('conversation-row').filter({ hasText: customerName });
+}
+
+export function getMessage(page: Page, text: string) {
+  return page.getByTestId('message').filter({ hasText: text });
+}
+
+export async function openConversation(page: Page, customerName: string) {
+  await getConversationRow(page, customerName).click();
+  await expect(page.getByTestId('message').first()).toBeVisible();
+}
+
+/** Requires the English locale. */
+export async function sendReply(page: Page, text: string) {
+  const composer = page.getByRole('textbox', { name: 'Your reply' });
+  await composer.fill(text);
+  await composer.press('Enter');
+}
