@@ -14,7 +14,9 @@ export function isWebUrl(url: string): boolean {
 
 /** Splits `text` into plain segments and http(s) links. Any other scheme stays plain text. */
 export function splitLinks(text: string): TextSegment[] {
-  const links = POSSIBLE_LINK.test(text) ? find(text, 'url', { defaultProtocol: 'https' }) : [];
+  // linkifyjs would include trailing Arabic punctuation and direction marks in a link.
+  const searchText = text.replace(/[،؛؟\p{Bidi_Control}]/gu, ' ');
+  const links = POSSIBLE_LINK.test(text) ? find(searchText, 'url', { defaultProtocol: 'https' }) : [];
   const segments: TextSegment[] = [];
   let offset = 0;
   for (const { start, end, value, href } of links.filter((link) => isWebUrl(link.href))) {
