@@ -6,6 +6,11 @@ export type ChannelKind = (typeof CHANNEL_KINDS)[number];
 
 export type ChannelError = 'token_expired' | 'account_restricted';
 
+/** Whether a failure concerns the whole channel and not only one message. */
+export function isChannelError(failureCode: string): failureCode is ChannelError {
+  return failureCode === 'token_expired' || failureCode === 'account_restricted';
+}
+
 export interface Channel {
   projectId: string;
   kind: ChannelKind;

@@ -1,3 +1,14 @@
 import type { Feature } from '../../infrastructure/feature';
+import { channelWebhook } from './channel-webhook';
+import { connectChannel } from './connect-channel';
+import { disconnectChannel } from './disconnect-channel';
+import { getChannelSetup } from './get-channel-setup';
+import { listMessageTemplates } from './list-message-templates';
+import { renewChannelTokens } from './renew-channel-tokens';
+import { setChannelAssistant } from './set-channel-assistant';
 
-export const channelsFeature: Feature = {};
+export const channelsFeature: Feature = {
+  operations: [connectChannel, disconnectChannel, getChannelSetup, listMessageTemplates, setChannelAssistant],
+  endpoints: [channelWebhook],
+  jobs: [renewChannelTokens],
+};

@@ -12,7 +12,6 @@ import { getDocumentRef } from '../../infrastructure/firestore/references';
 import type { MemberTransaction } from '../../infrastructure/operations/context';
 import type { Settings } from '../../infrastructure/settings';
 import { prepareAttachmentClaim } from '../attachments/message-attachments';
-import { getUploadContentType } from './outbox/create-message-parts';
 import { queueOutgoingMessage } from './outbox/queue-outgoing-message';
 import { requireConversation } from './require-conversation';
 
@@ -31,7 +30,7 @@ async function createContent(context: Context, input: MessageInput): Promise<Con
     throw new OperationError('invalid_input', `template=${template.name} cannot be combined with attachmentIds`);
   }
   claim();
-  const contentType = attachment ? getUploadContentType(attachment) : 'text';
+  const contentType = attachment ? 'image' : 'text';
   return { text, contentType, attachments, ...(template && { template, text: text || template.name }) };
 }
 

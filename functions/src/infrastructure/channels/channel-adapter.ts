@@ -10,13 +10,9 @@ export interface ChannelCredentials {
   appSecret: string;
 }
 
-interface MediaFile {
+export interface MediaFile {
   bytes: Buffer;
   mime: string;
-}
-
-export interface OutgoingFile extends MediaFile {
-  fileName: string;
 }
 
 export type MediaDownload = ({ state: 'stored' } & MediaFile) | { state: 'too_large' | 'unavailable' };
@@ -24,7 +20,7 @@ export type MediaDownload = ({ state: 'stored' } & MediaFile) | { state: 'too_la
 /** The content of one request to the provider. */
 export type MessagePart =
   | { type: 'text'; text: string }
-  | { type: 'image' | 'document'; file: OutgoingFile; caption?: string }
+  | { type: 'photo'; file: MediaFile; caption?: string }
   | { type: 'template'; template: TemplateUse };
 
 interface SendRequest {

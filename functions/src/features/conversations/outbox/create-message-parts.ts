@@ -1,18 +1,14 @@
 import type { Attachment, Message } from '@tafaddal/domain';
-import type { ChannelAdapter, MessagePart, OutgoingFile } from '../../../infrastructure/channels/channel-adapter';
+import type { ChannelAdapter, MessagePart, MediaFile } from '../../../infrastructure/channels/channel-adapter';
 import { splitText } from '../../../infrastructure/channels/split-text';
 import { getParentProjectRef } from '../../../infrastructure/firestore/collections';
 import type { Stored } from '../../../infrastructure/firestore/read';
 import { getAttachmentStore } from '../../attachments/attachment-store';
 
-export function getUploadContentType({ mime }: Pick<Attachment, 'mime'>): 'image' | 'document' {
-  return mime.startsWith('image/') ? 'image' : 'document';
-}
-
-async function readFile(message: Stored<Message>, { id, mime, fileName }: Attachment): Promise<OutgoingFile> {
+async function readFile(message: Stored<Message>, { id, mime }: Attachment): Promise<MediaFile> {
   const store = getAttachmentStore(getParentProjectRef(message.ref));
   const bytes = await store.readBytes(await store.requireRecord(id, message.conversationId));
-  return { bytes, mime, fileName: fileName ?? mime.replace('/', '.') };
+  return { bytes, mime };
 }
 
 /** The same message always gives the same parts, so that a later attempt can resume by index. */
@@ -20,11 +16,11 @@ export async function createMessageParts(message: Stored<Message>, adapter: Chan
   if (message.template) return [{ type: 'template', template: message.template }];
   const files = await Promise.all(message.attachments.map((attachment) => readFile(message, attachment)));
   const isCaption = files.length > 0 && message.text !== '' && message.text.length <= (adapter.maxCaptionLength ?? 0);
-  const fileParts = files.map((file, index) => ({
-    type: getUploadContentType(file),
+  const photoParts = files.map((file, index): MessagePart => ({
+    type: 'photo',
     file,
     caption: isCaption && index === files.length - 1 ? message.text : undefined,
   }));
   const texts = isCaption ? [] : splitText(message.text, adapter.textLimit);
-  return [...fileParts, ...texts.map((text): MessagePart => ({ type: 'text', text }))];
+  return [...photoParts, ...texts.map((text): MessagePart => ({ type: 'text', text }))];
 }

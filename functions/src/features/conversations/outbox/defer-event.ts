@@ -5,15 +5,15 @@ import { readDocument } from '../../../infrastructure/firestore/read';
 import type { DocumentRef } from '../../../infrastructure/firestore/references';
 import { getOutboxRef } from './outbox';
 
-/** Returns true if a send is in flight, in which case `events` are replayed once its provider id is recorded. */
-export async function deferEventsDuringSend(
+/** Returns true if a send is in flight, in which case `event` is replayed once that send is recorded. */
+export async function deferEventDuringSend(
   conversationRef: DocumentRef<Conversation>,
-  events: InboundEvent[],
+  event: InboundEvent,
 ): Promise<boolean> {
   const outbox = await readDocument(getOutboxRef(conversationRef));
   if (!outbox?.lease) return false;
   try {
-    await outbox.ref.update({ deferredEvents: FieldValue.arrayUnion(...events) });
+    await outbox.ref.update({ deferredEvents: FieldValue.arrayUnion(event) });
     return true;
   } catch (error) {
     // The send was recorded in the meantime, which deleted the outbox.

@@ -1,7 +1,7 @@
 import { SECOND_MS, type DeliveryFailureCode } from '@tafaddal/domain';
 import { createHmac } from 'node:crypto';
 import * as z from 'zod';
-import type { ChannelCredentials, OutgoingFile } from '../channel-adapter';
+import type { ChannelCredentials, MediaFile } from '../channel-adapter';
 import { ProviderError } from '../provider-error';
 import { classifyGraphError } from './classify-graph-error';
 
@@ -88,9 +88,9 @@ export function createAppSecretProof({ accessToken, appSecret }: ChannelCredenti
   return createHmac('sha256', appSecret).update(accessToken).digest('hex');
 }
 
-export function createUploadForm(fields: Record<string, string>, fileField: string, file: OutgoingFile): FormData {
+export function createUploadForm(fields: Record<string, string>, fileField: string, file: MediaFile): FormData {
   const form = new FormData();
   for (const [name, value] of Object.entries(fields)) form.set(name, value);
-  form.set(fileField, new Blob([new Uint8Array(file.bytes)], { type: file.mime }), file.fileName);
+  form.set(fileField, new Blob([new Uint8Array(file.bytes)], { type: file.mime }), file.mime.replace('/', '.'));
   return form;
 }

@@ -10,14 +10,13 @@ const COMMON_SUBSCRIBED_FIELDS = ['messages', 'messaging_postbacks', 'message_re
 async function createContent(graph: GraphClient, credentials: ChannelCredentials, part: MessagePart): Promise<object> {
   if (part.type === 'text') return { text: part.text };
   if (part.type === 'template') throw new ProviderError('rejected', `template=${part.template.name} needs WhatsApp`);
-  const type = part.type === 'image' ? 'image' : 'file';
-  const description = JSON.stringify({ attachment: { type, payload: { is_reusable: true } } });
+  const description = JSON.stringify({ attachment: { type: 'image', payload: { is_reusable: true } } });
   const payload = await graph.request(credentials, {
     path: `${credentials.externalId}/message_attachments`,
     body: createUploadForm({ message: description }, 'filedata', part.file),
     responseSchema: z.object({ attachment_id: z.string() }),
   });
-  return { attachment: { type, payload } };
+  return { attachment: { type: 'image', payload } };
 }
 
 /** `tokenOwnerId` comes from `/me`: any token can read a public Page, so reading the Page would prove nothing. */

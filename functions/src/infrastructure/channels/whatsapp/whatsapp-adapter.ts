@@ -12,15 +12,13 @@ async function createContent(graph: GraphClient, credentials: ChannelCredentials
   switch (part.type) {
     case 'text':
       return { type: 'text', text: { body: part.text } };
-    case 'image':
-    case 'document': {
+    case 'photo': {
       const { id } = await graph.request(credentials, {
         path: `${credentials.externalId}/media`,
         body: createUploadForm({ messaging_product: 'whatsapp', type: part.file.mime }, 'file', part.file),
         responseSchema: createdObjectSchema,
       });
-      const filename = part.type === 'document' ? part.file.fileName : undefined;
-      return { type: part.type, [part.type]: { id, caption: part.caption, filename } };
+      return { type: 'image', image: { id, caption: part.caption } };
     }
     case 'template': {
       const { name, language } = part.template;

@@ -1,0 +1,71 @@
+import { HOUR_MS, SECOND_MS, type Conversation, type ConversationEvent } from '@tafaddal/domain';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import type { MessageEvent } from '../../../infrastructure/channels/inbound-event';
+import { MESSAGES } from '../../../infrastructure/firestore/collections';
+import type { Stored } from '../../../infrastructure/firestore/read';
+import { getDocumentRef } from '../../../infrastructure/firestore/references';
+import { createHashedId } from '../../../infrastructure/hash';
+import type { ProjectTransaction } from '../../../infrastructure/operations/context';
+import type { Settings } from '../../../infrastructure/settings';
+import { enqueueAttachmentDownloads } from '../../attachments/message-attachments';
+import { enqueueLinkPreview } from '../../link-previews/tasks';
+import { applyConversationEvent } from '../apply-conversation-event';
+import { createMessage, getLastMessageFields } from '../create-message';
+
+const MAX_CLOCK_SKEW_MS = HOUR_MS;
+
+type IngestContext = ProjectTransaction & { settings: Settings; isAssistantActive: boolean };
+
+/** Derived from the provider's id, so that a repeated webhook stores nothing twice. */
+export function getInboundMessageId({ externalId }: MessageEvent): string {
+  return createHashedId(externalId);
+}
+
+function getSentAt({ lastMessageAt }: Conversation, occurredAt: Date, now: Date): Date {
+  if (occurredAt > addMilliseconds(now, MAX_CLOCK_SKEW_MS)) return now;
+  // WhatsApp's timestamps are whole seconds, so within one second the order of arrival decides.
+  const isSameSecond = occurredAt.getTime() === Math.floor(lastMessageAt.getTime() / SECOND_MS) * SECOND_MS;
+  return isSameSecond ? addMilliseconds(lastMessageAt, 1) : occurredAt;
+}
+
+/** Stores a customer's message or a reply from the provider's own app, and returns the updated conversation. */
+export function appendInboundMessage(
+  context: IngestContext,
+  conversation: Stored<Conversation>,
+  event: MessageEvent,
+): Stored<Conversation> {
+  const { externalId, contact } = event;
+  const { media = [], ...content } = event.content;
+  const { id: conversationId, channelId, lastMessageAt, lastCustomerMessageAt } = conversation;
+  const messageId = getInboundMessageId(event);
+  const sentAt = getSentAt(conversation, event.occurredAt, context.now);
+  const message = createMessage({
+    ...content,
+    ...(event.type === 'message'
+      ? { sender: 'customer', deliveryState: 'delivered', inboundSequence: conversation.inboundSequence + 1 }
+      : { sender: 'employee', deliveryState: 'sent' }),
+    conversationId,
+    sentAt,
+    externalId,
+    externalIds: [externalId],
+    attachments: enqueueAttachmentDownloads(context, { channelId, conversationId, messageId }, media),
+  });
+  context.transaction.create(getDocumentRef(conversation.ref, MESSAGES, messageId), message);
+  if (!message.linkPreview) enqueueLinkPreview(context, { ...message, messageId });
+
+  const isBeforeLastCustomerMessage = lastCustomerMessageAt !== null && sentAt < lastCustomerMessageAt;
+  const changes: Partial<Conversation> = sentAt < lastMessageAt ? {} : getLastMessageFields(messageId, message);
+  const applyEvent = (conversationEvent: ConversationEvent): Stored<Conversation> =>
+    applyConversationEvent(context, conversation, conversationEvent, changes);
+
+  if (event.type === 'message') {
+    if (!isBeforeLastCustomerMessage) {
+      changes.lastCustomerMessageAt = sentAt;
+      changes.customerExternalId = contact.externalId;
+    }
+    return applyEvent({ type: 'customer_message', isAssistantActive: context.isAssistantActive });
+  }
+  if (!isBeforeLastCustomerMessage) return applyEvent({ type: 'employee_message', userId: null });
+  // A delayed echo stops the assistant, but does not answer what the customer wrote after it.
+  return conversation.status === 'bot' ? applyEvent({ type: 'handover', reason: 'needs_person' }) : conversation;
+}

@@ -1,0 +1,47 @@
+import type { Conversation, Message } from '@tafaddal/domain';
+import type { AmendmentEvent } from '../../../infrastructure/channels/inbound-event';
+import type { Dependencies } from '../../../infrastructure/dependencies';
+import { readDocument } from '../../../infrastructure/firestore/read';
+import type { DocumentRef } from '../../../infrastructure/firestore/references';
+import { enqueueAttachmentDeletions } from '../../attachments/message-attachments';
+import { enqueueLinkPreview } from '../../link-previews/tasks';
+import { getLastMessageFields } from '../create-message';
+import { runConversationTransaction } from '../run-conversation-transaction';
+import { findMessageByExternalId } from './find-message';
+
+function getChanges(message: Message, event: AmendmentEvent): Partial<Message> | null {
+  if (message.contentType === 'deleted') return null;
+  switch (event.type) {
+    case 'reaction':
+      return { reaction: event.emoji };
+    case 'deletion':
+      return { contentType: 'deleted', text: '', attachments: [], location: null, linkPreview: null, reaction: null };
+    case 'edit':
+      if (event.text === message.text || (message.editedAt && message.editedAt > event.occurredAt)) return null;
+      return { text: event.text, editedAt: event.occurredAt, linkPreview: null };
+  }
+}
+
+/** Returns false if the message is not stored. It changes no status. */
+export async function applyAmendment(
+  dependencies: Dependencies,
+  conversationRef: DocumentRef<Conversation>,
+  event: AmendmentEvent,
+): Promise<boolean> {
+  const match = await findMessageByExternalId(conversationRef, event.externalId);
+  if (!match) return false;
+  await runConversationTransaction(dependencies, conversationRef, async (context, conversation) => {
+    const { transaction } = context;
+    const message = await readDocument(match.ref, transaction);
+    const changes = message && getChanges(message, event);
+    if (!changes) return;
+    const amendedMessage = { ...message, ...changes };
+    transaction.update(message.ref, changes);
+    if (event.type === 'deletion') enqueueAttachmentDeletions(context, message.attachments);
+    if (event.type === 'edit') enqueueLinkPreview(context, { ...amendedMessage, messageId: message.id });
+    if (event.type !== 'reaction' && conversation.lastMessageId === message.id) {
+      transaction.update(conversation.ref, getLastMessageFields(message.id, amendedMessage));
+    }
+  });
+  return true;
+}

@@ -1,0 +1,61 @@
+import { canApplyReceipt, type Conversation, type DeliveryState, type Message } from '@tafaddal/domain';
+import type { ReceiptEvent, WatermarkEvent } from '../../../infrastructure/channels/inbound-event';
+import type { Dependencies } from '../../../infrastructure/dependencies';
+import { MESSAGES } from '../../../infrastructure/firestore/collections';
+import { readDocument, readDocuments, readQuery, type Stored } from '../../../infrastructure/firestore/read';
+import { getCollection, type DocumentRef } from '../../../infrastructure/firestore/references';
+import { applyDeliveryFailure } from '../outbox/apply-delivery-failure';
+import { runConversationTransaction } from '../run-conversation-transaction';
+import { matchOutgoingMessage } from './match-outgoing-message';
+
+const WATERMARK_MESSAGE_COUNT = 100;
+
+function advanceMessages(
+  { db }: Dependencies,
+  matches: Stored<Message>[],
+  deliveryState: DeliveryState,
+): Promise<void> {
+  const refs = matches.map(({ ref }) => ref);
+  return db.runTransaction(async (transaction) => {
+    for (const message of await readDocuments(refs, transaction)) {
+      if (!message || !canApplyReceipt(message.deliveryState, deliveryState)) continue;
+      transaction.update(message.ref, { deliveryState, failureCode: null });
+    }
+  });
+}
+
+export async function applyReceipt(
+  dependencies: Dependencies,
+  conversationRef: DocumentRef<Conversation>,
+  event: ReceiptEvent,
+): Promise<void> {
+  const { deliveryState, failureCode = 'rejected' } = event;
+  const match = await matchOutgoingMessage(conversationRef, event);
+  if (!match || match.sender === 'customer' || !canApplyReceipt(match.deliveryState, deliveryState)) return;
+  if (deliveryState === 'failed') {
+    await runConversationTransaction(dependencies, conversationRef, async (context, conversation) => {
+      const message = await readDocument(match.ref, context.transaction);
+      if (message?.externalId !== match.externalId || !canApplyReceipt(message.deliveryState, deliveryState)) return;
+      applyDeliveryFailure({ ...dependencies, ...context }, conversation, message, failureCode);
+    });
+  } else if (match.externalId === event.externalId) {
+    // Any part can fail a message, but only its last part shows that all of it arrived.
+    await advanceMessages(dependencies, [match], deliveryState);
+  }
+}
+
+export async function applyWatermark(
+  dependencies: Dependencies,
+  conversationRef: DocumentRef<Conversation>,
+  { deliveryState, occurredAt }: WatermarkEvent,
+): Promise<void> {
+  const matches = await readQuery(
+    getCollection(conversationRef, MESSAGES)
+      .where('sender', 'in', ['assistant', 'employee'])
+      .where('deliveryState', 'in', deliveryState === 'seen' ? ['sent', 'delivered'] : ['sent'])
+      .where('sentAt', '<=', occurredAt)
+      .orderBy('sentAt', 'desc')
+      .limit(WATERMARK_MESSAGE_COUNT),
+  );
+  if (matches.length > 0) await advanceMessages(dependencies, matches, deliveryState);
+}

@@ -1,0 +1,49 @@
+import { MINUTE_MS } from '@tafaddal/domain';
+import type { InboundEvent } from '../../../infrastructure/channels/inbound-event';
+import type { Dependencies } from '../../../infrastructure/dependencies';
+import { PROJECTS } from '../../../infrastructure/firestore/collections';
+import { getDocumentRef } from '../../../infrastructure/firestore/references';
+import { enqueueTask } from '../../../infrastructure/tasks/task';
+import { getConversationRef } from '../conversation-ref';
+import { deferEventDuringSend } from '../outbox/defer-event';
+import { REPLAY_INBOUND_EVENTS } from '../tasks';
+import { applyAmendment } from './apply-amendment';
+import { applyReceipt, applyWatermark } from './apply-receipt';
+import { matchOutgoingMessage } from './match-outgoing-message';
+import { resolveContact, type SourceChannel } from './resolve-contact';
+import { storeInboundMessages } from './store-inbound-messages';
+
+const REORDERING_DELAY_MS = MINUTE_MS;
+
+/** Idempotent. An event that arrives before the message it concerns is replayed once, with `isReplay`. */
+export async function ingestInboundEvent(
+  dependencies: Dependencies,
+  source: SourceChannel,
+  event: InboundEvent,
+  { isReplay = false } = {},
+): Promise<void> {
+  if (event.type === 'message') return storeInboundMessages(dependencies, source, event.contact, [event]);
+
+  const { db, clock } = dependencies;
+  const { projectId, channelId } = source;
+  const projectRef = getDocumentRef(db, PROJECTS, projectId);
+  const { customerId } = await resolveContact(db, source, event.contact);
+  const conversationRef = getConversationRef(projectRef, { channelId, customerId });
+  if (!isReplay && (await deferEventDuringSend(conversationRef, event))) return;
+
+  switch (event.type) {
+    case 'echo':
+      if (await matchOutgoingMessage(conversationRef, event)) return;
+      return storeInboundMessages(dependencies, source, event.contact, [event]);
+    case 'receipt':
+      return applyReceipt(dependencies, conversationRef, event);
+    case 'watermark':
+      return applyWatermark(dependencies, conversationRef, event);
+    default:
+      if ((await applyAmendment(dependencies, conversationRef, event)) || isReplay) return;
+      return db.runTransaction(async (transaction) => {
+        const context = { transaction, project: { ref: projectRef }, now: clock.now() };
+        enqueueTask(context, REPLAY_INBOUND_EVENTS, { channelId, events: [event] }, { delayMs: REORDERING_DELAY_MS });
+      });
+  }
+}

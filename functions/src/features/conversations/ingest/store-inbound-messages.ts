@@ -1,0 +1,96 @@
+import { INITIAL_CONVERSATION_STATE, isAssistantActive, type Conversation } from '@tafaddal/domain';
+import type { ChannelContact, MessageEvent } from '../../../infrastructure/channels/inbound-event';
+import type { Dependencies } from '../../../infrastructure/dependencies';
+import { getParentProjectRef, MESSAGES } from '../../../infrastructure/firestore/collections';
+import { readDocuments, type Stored } from '../../../infrastructure/firestore/read';
+import { getDocumentRef, type DocumentRef } from '../../../infrastructure/firestore/references';
+import type { ProjectTransaction } from '../../../infrastructure/operations/context';
+import { enqueueTask } from '../../../infrastructure/tasks/task';
+import { getChannelRef } from '../../channels/channel-routes';
+import { prepareCustomerUpsert } from '../../customers/resolve-customer';
+import { getConversationRef } from '../conversation-ref';
+import { requestAssistantReply } from '../request-assistant-reply';
+import { FETCH_CUSTOMER_NAME } from '../tasks';
+import { appendInboundMessage, getInboundMessageId } from './append-inbound-message';
+import { resolveContact, type SourceChannel } from './resolve-contact';
+
+type Participants = Pick<
+  Conversation,
+  'channelId' | 'channelKind' | 'customerId' | 'customerExternalId' | 'customerName' | 'customerPhone'
+>;
+
+/** The same transaction must append a message, which sets the `last…` fields. */
+function createConversation(
+  { transaction, project }: ProjectTransaction,
+  ref: DocumentRef<Conversation>,
+  participants: Participants,
+): Stored<Conversation> {
+  const conversation: Conversation = {
+    ...INITIAL_CONVERSATION_STATE,
+    ...participants,
+    projectId: project.id,
+    lastMessageId: '',
+    lastMessageAt: new Date(0),
+    lastPreview: '',
+    lastContentType: 'text',
+    lastSender: 'customer',
+    lastSenderUserId: null,
+    lastCustomerMessageAt: null,
+    topicSourceIds: [],
+  };
+  transaction.create(ref, conversation);
+  return { ...conversation, id: ref.id, ref };
+}
+
+/** Stores those of `events` that are new, with their customer and conversation, in one transaction. */
+export async function storeInboundMessages(
+  { db, clock, settings, aiDisclosure }: Dependencies,
+  source: SourceChannel,
+  contact: ChannelContact,
+  events: MessageEvent[],
+): Promise<void> {
+  const channelRef = getChannelRef(db, source);
+  const eventsById = new Map(events.map((event) => [getInboundMessageId(event), event]));
+
+  const isFirstEvent = await db.runTransaction(async (transaction) => {
+    const [[project, channel], resolvedCustomer] = await Promise.all([
+      readDocuments([getParentProjectRef(channelRef), channelRef], transaction),
+      resolveContact(db, source, contact, transaction),
+    ]);
+    if (!project || !channel?.connected) return false;
+
+    const key = {
+      channelId: channel.id,
+      customerId: resolvedCustomer.customerId,
+      customerExternalId: contact.externalId,
+    };
+    const ref = getConversationRef(project.ref, key);
+    const messageRefs = [...eventsById.keys()].map((messageId) => getDocumentRef(ref, MESSAGES, messageId));
+    const [storedConversation = null, ...storedMessages] = resolvedCustomer.isNew
+      ? []
+      : await readDocuments([ref, ...messageRefs], transaction);
+    const newEvents = [...eventsById.values()].filter((_event, index) => !storedMessages[index]);
+    if (newEvents.length === 0) return channel.firstEventAt === null;
+
+    const context = {
+      transaction,
+      project,
+      settings,
+      now: clock.now(),
+      isAssistantActive: isAssistantActive(project, channel, aiDisclosure.disclosureId),
+    };
+    const customer = await prepareCustomerUpsert(context, resolvedCustomer, storedConversation);
+    customer.write();
+    const details = { channelKind: channel.kind, customerName: customer.name, customerPhone: customer.phone };
+    let conversation = storedConversation ?? createConversation(context, ref, { ...key, ...details });
+    const hasProfileApi = channel.kind === 'messenger' || channel.kind === 'instagram';
+    if (hasProfileApi && !customer.name && conversation.status === 'closed') {
+      enqueueTask(context, FETCH_CUSTOMER_NAME, key);
+    }
+    for (const event of newEvents) conversation = appendInboundMessage(context, conversation, event);
+    requestAssistantReply(context, conversation);
+    return channel.firstEventAt === null;
+  });
+  // Every ingest transaction reads the channel, so concurrent first messages would deadlock if they also wrote it.
+  if (isFirstEvent) await channelRef.update({ firstEventAt: clock.now() });
+}
