@@ -1,10 +1,12 @@
 import { defineConfig } from 'vitest/config';
+import { createViteBrowserBundlePlugin } from './scripts/browser-bundle';
 
 export default defineConfig({
   test: {
     projects: [
       { test: { name: 'unit', include: ['{domain,functions,app}/src/**/*.test.ts', '{dev,scripts}/**/*.test.ts'] } },
       {
+        plugins: [createViteBrowserBundlePlugin()],
         test: {
           name: 'server',
           include: ['tests/{rules,integration}/**/*.test.ts'],

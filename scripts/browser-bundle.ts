@@ -15,7 +15,7 @@ async function createBundleModule(specifier: string): Promise<{ contents: string
     bundle: true,
     minify: true,
     charset: 'utf8',
-    target: ['chrome100', 'firefox101', 'safari16.4'],
+    target: ['chrome103', 'firefox101', 'safari16.4'],
   });
   const getOutput = (extension: string): string =>
     outputFiles.find((file) => file.path.endsWith(extension))?.text ?? '';

@@ -7,7 +7,7 @@ import { createHashedId } from '../../infrastructure/hash';
 import { FetchError } from '../../infrastructure/http/fetch-error';
 import { defineTaskHandler, type TaskContext } from '../../infrastructure/tasks/task-handler';
 import { fetchLinkPreview } from './fetch-link-preview';
-import { findFirstLink } from './find-first-link';
+import { findFirstLink } from './find-links';
 import { BUILD_LINK_PREVIEW } from './tasks';
 
 const CACHE_LIFETIME_MS = HOUR_MS;

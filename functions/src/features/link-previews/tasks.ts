@@ -1,6 +1,6 @@
 import type { ProjectTransaction } from '../../infrastructure/operations/context';
 import { defineTask, enqueueTask } from '../../infrastructure/tasks/task';
-import { findFirstLink } from './find-first-link';
+import { findFirstLink } from './find-links';
 
 export const BUILD_LINK_PREVIEW = defineTask<{ conversationId: string; messageId: string }>('buildLinkPreview');
 

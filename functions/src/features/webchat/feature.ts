@@ -1,3 +1,4 @@
 import type { Feature } from '../../infrastructure/feature';
+import { webchatEndpoint } from './webchat-endpoint';
 
-export const webchatFeature: Feature = {};
+export const webchatFeature: Feature = { endpoints: [webchatEndpoint] };

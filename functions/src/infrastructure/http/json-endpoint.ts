@@ -1,6 +1,7 @@
-import { ERROR_CODES, OperationError } from '@tafaddal/domain';
+import { OperationError } from '@tafaddal/domain';
 import { HttpsError, type Request } from 'firebase-functions/v2/https';
 import type { HttpEndpoint } from '../feature';
+import { toCallableError } from '../operations/run-operation';
 
 /** An endpoint that reports a thrown `OperationError` with the callable protocol's status and JSON body. */
 export function defineJsonEndpoint({ handle, ...endpoint }: HttpEndpoint): HttpEndpoint {
@@ -11,8 +12,8 @@ export function defineJsonEndpoint({ handle, ...endpoint }: HttpEndpoint): HttpE
       try {
         await handle(dependencies, request, response);
       } catch (cause) {
-        if (!(cause instanceof OperationError)) throw cause;
-        const error = new HttpsError(ERROR_CODES[cause.reason], cause.message, { reason: cause.reason });
+        const error = toCallableError(cause);
+        if (!(error instanceof HttpsError)) throw error;
         response.status(error.httpErrorCode.status).json({ error });
       }
     },

@@ -12,9 +12,13 @@ function describeIssue({ path, input, message }: z.core.$ZodIssue): string {
 }
 
 /** Removes unknown fields and normalizes the others. */
-export function parseInput<Name extends OperationName>(name: Name, data: unknown): ParsedOperationInput<Name> {
-  const result = OPERATIONS[name].input.safeParse(data ?? {}, { reportInput: true });
-  if (result.success) return result.data as ParsedOperationInput<Name>;
+export function parseWithSchema<Schema extends z.ZodType>(schema: Schema, data: unknown): z.output<Schema> {
+  const result = schema.safeParse(data ?? {}, { reportInput: true });
+  if (result.success) return result.data;
   const issues = result.error.issues.slice(0, REPORTED_ISSUE_COUNT);
   throw new OperationError('invalid_input', issues.map(describeIssue).join('; '));
+}
+
+export function parseInput<Name extends OperationName>(name: Name, data: unknown): ParsedOperationInput<Name> {
+  return parseWithSchema<z.ZodType>(OPERATIONS[name].input, data) as ParsedOperationInput<Name>;
 }

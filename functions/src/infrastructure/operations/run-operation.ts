@@ -6,7 +6,7 @@ import type { OperationHandler, OperationRequest } from './define-operation';
 
 const TRANSIENT_STATUSES: unknown[] = [GrpcStatus.ABORTED, GrpcStatus.DEADLINE_EXCEEDED, GrpcStatus.UNAVAILABLE];
 
-function toCallableError(error: unknown): unknown {
+export function toCallableError(error: unknown): unknown {
   if (error instanceof OperationError) {
     return new HttpsError(ERROR_CODES[error.reason], error.message, { reason: error.reason });
   }

@@ -1,0 +1,7 @@
+/** A browser entry, minified by `scripts/browser-bundle.ts`. */
+declare module '*?bundle' {
+  const bundle: { script: string; style: string };
+  export default bundle;
+}
+
+declare module '*.css';

@@ -1,0 +1,72 @@
+import { SECOND_MS, type ErrorReason } from '@tafaddal/domain';
+import type { ReceiptState, VisitorMessage, VisitorMessagePage } from '../protocol';
+import { CHAT_PATH } from './page';
+import { createStoredValue } from './stored-value';
+
+const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
+
+const visitorToken = createStoredValue<string | null>(CHAT_PATH, 'token', null);
+
+class ApiError extends Error {
+  constructor(
+    readonly reason: ErrorReason,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+/** Null for a network error or a timeout. */
+export function getErrorReason(error: unknown): ErrorReason | null {
+  return error instanceof ApiError ? error.reason : null;
+}
+
+async function requestApi(path: string, body?: object): Promise<Response> {
+  const response = await fetch(`${CHAT_PATH}/${path}`, {
+    method: body ? 'POST' : 'GET',
+    headers: { Authorization: `Bearer ${visitorToken.get() ?? ''}`, 'Content-Type': 'application/json' },
+    body: JSON.stringify(body),
+    signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
+  });
+  if (response.ok) return response;
+  const { error } = (await response.json()) as { error: { message: string; details: { reason: ErrorReason } } };
+  // The server's signing secret has changed, so the next message starts a new conversation.
+  if (error.details.reason === 'unauthenticated') visitorToken.set(null);
+  throw new ApiError(error.details.reason, error.message);
+}
+
+async function requestJson<Result>(path: string, body?: object): Promise<Result> {
+  return (await requestApi(path, body)).json() as Promise<Result>;
+}
+
+export function hasConversation(): boolean {
+  return visitorToken.get() !== null;
+}
+
+/** A visitor gets their token with their first message, so that opening the page stores nothing. */
+export async function postMessage(
+  message: Pick<VisitorMessage, 'id' | 'text'>,
+): Promise<Pick<VisitorMessage, 'sentAt'>> {
+  if (!hasConversation()) {
+    const { token } = await requestJson<{ token: string }>('visitors', {});
+    // Another tab may have stored its token during the request.
+    visitorToken.set(visitorToken.get() ?? token);
+  }
+  return requestJson('messages', message);
+}
+
+export function fetchMessages(since?: string): Promise<VisitorMessagePage> {
+  return requestJson(since ? `messages?since=${since}` : 'messages');
+}
+
+export async function fetchPhoto(photoId: string): Promise<Blob> {
+  return (await requestApi(`photos/${photoId}`)).blob();
+}
+
+export async function postReceipt(deliveryState: ReceiptState, until: string): Promise<void> {
+  await requestApi('receipts', { deliveryState, until });
+}
+
+export async function postDetails(details: { name: string; phone: string }): Promise<void> {
+  await requestApi('details', details);
+}

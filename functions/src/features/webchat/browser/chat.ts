@@ -1,0 +1,69 @@
+import type { VisitorMessage } from '../protocol';
+import { getErrorReason } from './api-client';
+import { focusComposer, setUpComposer } from './composer';
+import { createConversationSync } from './conversation-sync';
+import { setUpDetailsDialog, showDetailsPrompt } from './details-dialog';
+import { renderMessages } from './message-list';
+import { requireElement, TEXTS } from './page';
+import { enqueueMessage, listQueuedMessages } from './send-queue';
+import { isChatVisible, notifyWidget, watchVisibility } from './visibility';
+import './styles/base.css';
+import './styles/layout.css';
+import './styles/messages.css';
+import './styles/forms.css';
+
+let storedMessages: VisitorMessage[] = [];
+
+function renderConversation(): void {
+  // A message whose response was lost is both stored and still queued.
+  const unsentMessages = listQueuedMessages().filter((queued) => !storedMessages.some(({ id }) => id === queued.id));
+  renderMessages([...storedMessages, ...unsentMessages]);
+  if (storedMessages.length === 0) return;
+  showDetailsPrompt();
+  const unreadReplies = storedMessages.filter(
+    ({ sender, deliveryState }) => sender !== 'customer' && deliveryState !== 'seen',
+  );
+  notifyWidget({ type: 'conversation', unreadCount: unreadReplies.length });
+}
+
+function getNoticeText(error: unknown): string {
+  if (!error) return '';
+  const reason = getErrorReason(error);
+  if (reason === 'rate_limited') return TEXTS.rateLimited;
+  return reason === 'not_found' ? TEXTS.unavailable : TEXTS.disconnected;
+}
+
+function renderNotice(error: unknown): void {
+  const text = getNoticeText(error);
+  const alert = requireElement('#notice p');
+  requireElement('#notice').hidden = !text;
+  if (alert.textContent !== text) alert.textContent = text;
+}
+
+const syncNow = createConversationSync({
+  isVisible: isChatVisible,
+  onMessages(messages) {
+    storedMessages = messages;
+    renderConversation();
+  },
+  onSettled: renderNotice,
+});
+
+setUpComposer((text) => {
+  enqueueMessage(text);
+  renderConversation();
+  // The scroller's direction is reversed, so 0 is its bottom.
+  requireElement('#scroller').scrollTop = 0;
+  syncNow();
+});
+setUpDetailsDialog();
+watchVisibility(() => {
+  if (!isChatVisible()) return;
+  focusComposer();
+  syncNow();
+});
+requireElement('#retry').addEventListener('click', syncNow);
+window.addEventListener('online', syncNow);
+
+renderConversation();
+syncNow();

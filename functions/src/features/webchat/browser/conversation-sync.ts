@@ -1,0 +1,80 @@
+import type { VisitorMessage } from '../protocol';
+import { fetchMessages, hasConversation, postReceipt } from './api-client';
+import { getPollDelayMs } from './poll-delay';
+import { flushQueue } from './send-queue';
+
+interface SyncOptions {
+  isVisible(): boolean;
+  /** Receives every stored message, oldest first. */
+  onMessages(messages: VisitorMessage[]): void;
+  /** Receives the error of each cycle, or null if it succeeded. */
+  onSettled(error: unknown): void;
+}
+
+/** Sends, polls and acknowledges, one cycle at a time. Returns the function that starts a cycle now. */
+export function createConversationSync({ isVisible, onMessages, onSettled }: SyncOptions): () => void {
+  const messagesById = new Map<string, VisitorMessage>();
+  let cursor: string | undefined;
+  let lastActivityTime = 0;
+  let failureCount = 0;
+  let timer: number | undefined;
+  let isRunning = false;
+  let isRerunRequested = false;
+
+  function listMessages(): VisitorMessage[] {
+    return [...messagesById.values()].sort((first, second) => Date.parse(first.sentAt) - Date.parse(second.sentAt));
+  }
+
+  function mergeMessages(...messages: VisitorMessage[]): void {
+    if (messages.some(({ id }) => !messagesById.has(id))) lastActivityTime = Date.now();
+    for (const message of messages) messagesById.set(message.id, message);
+    onMessages(listMessages());
+  }
+
+  async function acknowledgeReplies(): Promise<void> {
+    const deliveryState = isVisible() ? 'seen' : 'delivered';
+    const replies = listMessages().filter(
+      (message) => message.sender !== 'customer' && !['seen', deliveryState].includes(message.deliveryState),
+    );
+    const newestReply = replies.at(-1);
+    if (!newestReply) return;
+    await postReceipt(deliveryState, newestReply.sentAt);
+    mergeMessages(...replies.map((reply): VisitorMessage => ({ ...reply, deliveryState })));
+  }
+
+  async function exchangeMessages(): Promise<void> {
+    // A send that is refused, as by the rate limit, must not keep replies from arriving.
+    try {
+      await flushQueue(mergeMessages);
+    } finally {
+      if (hasConversation()) {
+        const page = await fetchMessages(cursor);
+        cursor = page.cursor;
+        mergeMessages(...page.messages);
+        await acknowledgeReplies();
+      }
+    }
+  }
+
+  async function runCycle(): Promise<void> {
+    clearTimeout(timer);
+    isRunning = true;
+    isRerunRequested = false;
+    const error = await exchangeMessages().then(
+      () => null,
+      (cause: unknown) => cause,
+    );
+    isRunning = false;
+    failureCount = error ? failureCount + 1 : 0;
+    onSettled(error);
+    const idleMs = Date.now() - lastActivityTime;
+    const delayMs = isRerunRequested ? 0 : getPollDelayMs({ idleMs, isVisible: isVisible(), failureCount });
+    if (delayMs !== null) timer = window.setTimeout(runCycle, delayMs);
+  }
+
+  return () => {
+    lastActivityTime = Date.now();
+    if (isRunning) isRerunRequested = true;
+    else void runCycle();
+  };
+}

@@ -1,0 +1,6 @@
+export const CHAT_ICON_PATH =
+  'M12 3.5a8.5 8.5 0 0 0-7.4 12.7L3.5 20.5l4.4-1.05A8.5 8.5 0 1 0 12 3.5zM8.5 10.5h7M8.5 14h4.5';
+export const CLOSE_ICON_PATH = 'M6 6l12 12M18 6L6 18';
+export const PERSON_ICON_PATH = 'M12 4a4 4 0 1 0 0 8 4 4 0 0 0 0-8zM4.5 20.5c1-3.5 4-5 7.5-5s6.5 1.5 7.5 5';
+export const SEND_ICON_PATH = 'M21 12L4.5 4.5 7 12l-2.5 7.5zM7 12h6';
+export const SPARKLES_ICON_PATH = 'M10.5 6l2 5.5 5.5 2-5.5 2-2 5.5-2-5.5-5.5-2 5.5-2zM19 3v4M17 5h4';

@@ -1,0 +1,23 @@
+import type { MessageSender } from '@tafaddal/domain';
+import type { TextLink } from '../link-previews/find-links';
+
+export type ReceiptState = 'delivered' | 'seen';
+
+/** All that a visitor may know of a message. */
+export interface VisitorMessage {
+  /** For the visitor's own message, the id that their browser chose. */
+  id: string;
+  sender: MessageSender;
+  text: string;
+  links: TextLink[];
+  photoIds: string[];
+  sentAt: string;
+  deliveryState: 'sent' | ReceiptState;
+}
+
+export interface VisitorMessagePage {
+  /** Oldest first. Consecutive pages overlap. */
+  messages: VisitorMessage[];
+  /** The `since` parameter of the next request. */
+  cursor: string;
+}

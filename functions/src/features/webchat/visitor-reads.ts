@@ -1,0 +1,72 @@
+import { instantSchema, OperationError, SECOND_MS, type Message, type WithId } from '@tafaddal/domain';
+import { min } from 'date-fns/min';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
+import * as z from 'zod';
+import type { Dependencies } from '../../infrastructure/dependencies';
+import { MESSAGES } from '../../infrastructure/firestore/collections';
+import { readDocument, readQuery, type Stored } from '../../infrastructure/firestore/read';
+import { getCollection, getDocumentRef } from '../../infrastructure/firestore/references';
+import { parseWithSchema } from '../../infrastructure/operations/parse-input';
+import { getAttachmentStore, type AttachmentRecord } from '../attachments/attachment-store';
+import { findLinks } from '../link-previews/find-links';
+import type { VisitorMessage, VisitorMessagePage } from './protocol';
+import type { Visitor } from './visitor';
+
+const MAX_MESSAGE_COUNT = 100;
+/** A message's `sentAt` is taken before its transaction commits, so the cursor stays this far behind the clock. */
+const COMMIT_LAG_MS = 15 * SECOND_MS;
+
+const querySchema = z.object({ since: instantSchema.pipe(z.date().min(0)).optional() });
+
+type ReleasedMessage = WithId<Message> & Pick<VisitorMessage, 'deliveryState'>;
+
+/** The outbox checks consent as it moves a message on from `queued`. */
+function isReleased<Candidate extends WithId<Message>>(message: Candidate): message is Candidate & ReleasedMessage {
+  return message.deliveryState !== 'queued' && message.deliveryState !== 'failed';
+}
+
+function toVisitorMessage({
+  id,
+  externalId,
+  sender,
+  text,
+  attachments,
+  sentAt,
+  deliveryState,
+}: ReleasedMessage): VisitorMessage {
+  return {
+    id: sender === 'customer' && externalId ? externalId : id,
+    sender,
+    text,
+    links: findLinks(text),
+    photoIds: attachments.map((attachment) => attachment.id),
+    sentAt: sentAt.toISOString(),
+    deliveryState,
+  };
+}
+
+export async function listVisitorMessages(
+  { clock }: Dependencies,
+  visitor: Visitor,
+  query: unknown,
+): Promise<VisitorMessagePage> {
+  const { since = new Date(0) } = parseWithSchema(querySchema, query);
+  const settledUntil = subMilliseconds(clock.now(), COMMIT_LAG_MS);
+  const recentMessages = getCollection(visitor.conversationRef, MESSAGES).where('sentAt', '>=', since);
+  const messages = await readQuery(recentMessages.orderBy('sentAt', 'desc').limit(MAX_MESSAGE_COUNT));
+  const queuedInstants = messages.filter(({ deliveryState }) => deliveryState === 'queued').map(({ sentAt }) => sentAt);
+  return {
+    messages: messages.filter(isReleased).map(toVisitorMessage).reverse(),
+    cursor: min([settledUntil, ...queuedInstants]).toISOString(),
+  };
+}
+
+export async function requireVisitorPhoto(
+  { projectRef, conversationRef }: Visitor,
+  photoId: string,
+): Promise<Stored<AttachmentRecord>> {
+  const record = await getAttachmentStore(projectRef).requireRecord(photoId, conversationRef.id);
+  const message = record.messageId && (await readDocument(getDocumentRef(conversationRef, MESSAGES, record.messageId)));
+  if (message && isReleased(message)) return record;
+  throw new OperationError('not_found', `attachmentId=${photoId} belongs to no sent message`);
+}

@@ -1,0 +1,51 @@
+import { HOUR_MS, LIMITS, OperationError, type Conversation, type Project } from '@tafaddal/domain';
+import { randomBytes } from 'node:crypto';
+import type { Dependencies } from '../../infrastructure/dependencies';
+import { PROJECTS } from '../../infrastructure/firestore/collections';
+import { getDocumentRef, type DocumentRef } from '../../infrastructure/firestore/references';
+import { createKeyedHash, isSameSecret } from '../../infrastructure/hash';
+import type { ChannelKey } from '../channels/channel-routes';
+import { getConversationRef } from '../conversations/conversation-ref';
+import { deriveCustomerId } from '../customers/resolve-customer';
+import { consumeRateLimit } from './consume-rate-limit';
+
+const VISITOR_ID_BYTES = 16;
+
+export interface Visitor {
+  id: string;
+  channel: ChannelKey;
+  customerId: string;
+  projectRef: DocumentRef<Project>;
+  conversationRef: DocumentRef<Conversation>;
+}
+
+/** Staff can read a visitor's id, so the token adds a signature. Checking it costs no document read. */
+function createToken({ settings }: Dependencies, { projectId, channelId }: ChannelKey, visitorId: string): string {
+  return `${visitorId}.${createKeyedHash(settings.SIGNING_SECRET, 'webchat_visitor', projectId, channelId, visitorId)}`;
+}
+
+export async function issueVisitorToken(
+  dependencies: Dependencies,
+  channel: ChannelKey,
+  clientIp: string,
+): Promise<string> {
+  await consumeRateLimit(dependencies, {
+    name: 'webchatVisitorsPerHourPerIp',
+    subject: clientIp,
+    limit: LIMITS.webchatVisitorsPerHourPerIp,
+    windowMs: HOUR_MS,
+  });
+  return createToken(dependencies, channel, randomBytes(VISITOR_ID_BYTES).toString('hex'));
+}
+
+export function authenticateVisitor(dependencies: Dependencies, channel: ChannelKey, token: string): Visitor {
+  const [id = ''] = token.split('.');
+  if (!isSameSecret(token, createToken(dependencies, channel, id))) {
+    throw new OperationError('unauthenticated', 'Bearer token is not a visitor token of this web chat');
+  }
+  // A visitor has no verified phone number, so they are never merged into an existing customer.
+  const customerId = deriveCustomerId({ channelKind: 'webchat', externalIds: [id] });
+  const projectRef = getDocumentRef(dependencies.db, PROJECTS, channel.projectId);
+  const conversationRef = getConversationRef(projectRef, { channelId: channel.channelId, customerId });
+  return { id, channel, customerId, projectRef, conversationRef };
+}

@@ -1,0 +1,54 @@
+import { idSchema, OperationError } from '@tafaddal/domain';
+import type { Response } from 'express';
+import type { Request } from 'firebase-functions/v2/https';
+import type { Dependencies } from '../../infrastructure/dependencies';
+import { readDocument } from '../../infrastructure/firestore/read';
+import { getClientIp } from '../../infrastructure/http/client-ip';
+import { defineJsonEndpoint, requireBearerToken } from '../../infrastructure/http/json-endpoint';
+import { parseWithSchema } from '../../infrastructure/operations/parse-input';
+import { sendAttachment } from '../attachments/send-attachment';
+import { getChannelRouteRef, type ChannelKey } from '../channels/channel-routes';
+import { sendChatPage, sendWidgetScript } from './send-pages';
+import { authenticateVisitor, issueVisitorToken, type Visitor } from './visitor';
+import { listVisitorMessages, requireVisitorPhoto } from './visitor-reads';
+import { receiveVisitorMessage, receiveVisitorReceipt, saveVisitorDetails } from './visitor-writes';
+
+async function readChannelKey({ db }: Dependencies, externalId: string): Promise<ChannelKey | null> {
+  const route = await readDocument(getChannelRouteRef(db, { kind: 'webchat', externalId }));
+  return route && { projectId: route.projectId, channelId: route.channelId };
+}
+
+async function routeRequest(dependencies: Dependencies, request: Request, response: Response): Promise<unknown> {
+  const [externalId = '', resource = '', resourceId] = request.path.split('/').slice(1);
+  const route = `${request.method === 'HEAD' ? 'GET' : request.method} /${resource}`;
+  const channel = await readChannelKey(dependencies, externalId);
+  if (route === 'GET /') return sendChatPage(dependencies, channel, response);
+  if (!channel) throw new OperationError('not_found', `externalId=${externalId} is not a connected web chat`);
+  const authenticate = (): Visitor => authenticateVisitor(dependencies, channel, requireBearerToken(request));
+
+  switch (route) {
+    case 'GET /widget.js':
+      return sendWidgetScript(response);
+    case 'POST /visitors':
+      return response.json({ token: await issueVisitorToken(dependencies, channel, getClientIp(request)) });
+    case 'GET /messages':
+      return response.json(await listVisitorMessages(dependencies, authenticate(), request.query));
+    case 'POST /messages':
+      return response.json(await receiveVisitorMessage(dependencies, authenticate(), request.body));
+    case 'POST /receipts':
+      await receiveVisitorReceipt(dependencies, authenticate(), request.body);
+      return response.sendStatus(204);
+    case 'POST /details':
+      await saveVisitorDetails(dependencies, authenticate(), request.body);
+      return response.sendStatus(204);
+    case 'GET /photos':
+      return sendAttachment(response, await requireVisitorPhoto(authenticate(), parseWithSchema(idSchema, resourceId)));
+    default:
+      throw new OperationError('not_found', `route=${route} does not exist`);
+  }
+}
+
+export const webchatEndpoint = defineJsonEndpoint({
+  name: 'webchat',
+  handle: async (dependencies, request, response) => void (await routeRequest(dependencies, request, response)),
+});
