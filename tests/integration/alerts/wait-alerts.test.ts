@@ -1,0 +1,186 @@
+import { MINUTE_MS } from '@tafaddal/domain';
+import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { createTestProject } from '../../support/test-project';
+import { startTestServer } from '../../support/test-server';
+
+const server = await startTestServer();
+const { clock, smtp, pushGateway } = server;
+let project;
+
+beforeEach(async () => {
+  project = await createTestProject(server);
+});
+// The job covers all projects.
+afterEach(() => server.db.recursiveDelete(server.db.collection('projects')));
+
+function insertWaiting(waitedMin, fields = {}, targetProject = project) {
+  const waitingSince = new Date(clock.now() - waitedMin * MINUTE_MS);
+  const alertDueAt = new Date(waitingSince.getTime() + 10 * MINUTE_MS);
+  return targetProject.insertConversation({
+    status: 'waiting',
+    inboundSequence: 1,
+    waitingSince,
+    alertDueAt,
+    ...fields,
+  });
+}
+
+async function sendAlerts() {
+  await server.runJob('sendWaitAlerts');
+  await server.runTasks();
+}
+
+const listPushedUserIds = () => pushGateway.notifications.map(({ userId }) => userId).sort();
+const listMailedAddresses = () => smtp.mails.map(({ to }) => to).sort();
+
+describe('crossings', () => {
+  it('fires one alert at the threshold, and none before or after', async () => {
+    const conversationId = await insertWaiting(9);
+    for (let run = 0; run < 3; run++) {
+      await sendAlerts();
+      clock.advance(MINUTE_MS);
+    }
+    expect(await project.listDocuments('alerts')).toEqual([
+      { id: expect.any(String), conversationId, createdAt: new Date('2030-01-16T09:01:00Z') },
+    ]);
+    expect(pushGateway.notifications).toEqual([
+      {
+        userId: project.owner.id,
+        payload: {
+          projectId: project.id,
+          conversationId,
+          title: 'عميل ينتظر الرد في متجر الياسمين',
+          body: 'نورة — مدة الانتظار: 10 دقائق',
+        },
+      },
+    ]);
+  });
+
+  it('alerts once when runs overlap and the task is delivered twice', async () => {
+    await insertWaiting(11);
+    await Promise.all([server.runJob('sendWaitAlerts'), server.runJob('sendWaitAlerts')]);
+    const tasks = await server.listTasks();
+    await Promise.all([...tasks, ...tasks].map(server.triggerTask));
+    expect(await project.listDocuments('alerts')).toHaveLength(1);
+    expect([pushGateway.notifications.length, smtp.mails.length]).toEqual([1, 1]);
+  });
+
+  it('alerts again when a conversation waits a second time', async () => {
+    const conversationId = await insertWaiting(11);
+    await sendAlerts();
+    await project.owner.call('takeOverConversation', { conversationId });
+    clock.advance(10 * MINUTE_MS);
+    await server.runJob('recoverStalledConversations');
+    clock.advance(10 * MINUTE_MS);
+    await sendAlerts();
+    expect(await project.listDocuments('alerts')).toHaveLength(2);
+  });
+
+  it.each([
+    [5, 6, 1],
+    [30, 11, 0],
+  ])(
+    'with a new threshold of %i minutes, gives a wait of %i minutes %i alerts',
+    async (waitThresholdMin, waitedMin, alertCount) => {
+      await insertWaiting(11);
+      await sendAlerts();
+      await insertWaiting(waitedMin);
+      await project.owner.call('updateProject', { waitThresholdMin });
+      await server.runTasks();
+      await sendAlerts();
+      expect(await project.listDocuments('alerts')).toHaveLength(1 + alertCount);
+    },
+  );
+
+  it("fires another project's alert in the same run as a flood", async () => {
+    // This id sorts before every generated one.
+    const floodedProject = await createTestProject(server, { projectId: '-flooded' });
+    await Promise.all(Array.from({ length: 130 }, () => insertWaiting(60, {}, floodedProject)));
+    await insertWaiting(10);
+    const countAlerts = () =>
+      Promise.all([floodedProject, project].map(async ({ listDocuments }) => (await listDocuments('alerts')).length));
+    await sendAlerts();
+    expect(await countAlerts()).toEqual([100, 1]);
+    expect(smtp.mails).toHaveLength(2);
+    await sendAlerts();
+    expect(await countAlerts()).toEqual([130, 1]);
+  });
+});
+
+describe('notifications', () => {
+  async function insertRecipient(profile, inboxScope = 'all') {
+    const member = await project.insertMember({ permissions: ['inbox'], inboxScope });
+    await server.db.doc(`users/${member.id}`).update(profile);
+    return member;
+  }
+
+  it("mails one digest in the recipient's language, with names as text", async () => {
+    await server.db.doc(`users/${project.owner.id}`).update({ locale: 'en' });
+    await insertWaiting(11, { customerName: '<b>Sam</b>' });
+    await insertWaiting(25, { customerName: null });
+    await sendAlerts();
+    expect(smtp.mails).toMatchObject([{ subject: '2 customers are waiting at متجر الياسمين' }]);
+    expect(smtp.mails[0].text.split('\n\n').slice(0, 3)).toEqual([
+      'A customer has waited 25 minutes',
+      '<b>Sam</b> has waited 11 minutes',
+      'Open the waiting list: https://app.example.com/waiting',
+    ]);
+    expect(smtp.mails[0].html).toContain('&lt;b&gt;Sam&lt;/b&gt;');
+  });
+
+  it("follows each member's permissions and notification settings", async () => {
+    const pushOnly = await insertRecipient({ 'notificationSettings.waitAlertEmails': false }, 'assigned');
+    const mailOnly = await insertRecipient({ 'notificationSettings.waitAlerts': false });
+    await project.insertMember({ permissions: ['orders', 'settings'] });
+    await insertWaiting(11);
+    await sendAlerts();
+    expect(listPushedUserIds()).toEqual([project.owner.id, pushOnly.id].sort());
+    expect(listMailedAddresses()).toEqual([project.owner.email, mailOnly.email].sort());
+  });
+
+  it('skips a member who loses inbox after the alert fires', async () => {
+    const member = await project.insertMember({ permissions: ['inbox'] });
+    await insertWaiting(11);
+    await server.runJob('sendWaitAlerts');
+    await project.ref.collection('members').doc(member.id).update({ permissions: [] });
+    await server.runTasks();
+    expect([listPushedUserIds(), listMailedAddresses()]).toEqual([[project.owner.id], [project.owner.email]]);
+  });
+
+  it('tells nobody about a conversation that is taken over after the alert fires', async () => {
+    const conversationId = await insertWaiting(11);
+    await server.runJob('sendWaitAlerts');
+    await project.owner.call('takeOverConversation', { conversationId });
+    await server.runTasks();
+    expect([pushGateway.notifications, smtp.mails]).toEqual([[], []]);
+  });
+
+  it('mails while the push gateway is slow, and does not retry its refusal', async () => {
+    const push = pushGateway.deferNextResponse();
+    await insertWaiting(11);
+    const sending = sendAlerts();
+    await vi.waitUntil(() => smtp.mails.length === 1, { timeout: 30_000 });
+    push.respond({ refuse: true });
+    await sending;
+    expect([pushGateway.notifications, await server.listTasks()]).toEqual([[], []]);
+  });
+
+  it('mails without a push gateway', async ({ onTestFinished }) => {
+    server.dependencies.pushGateway = null;
+    onTestFinished(() => void (server.dependencies.pushGateway = pushGateway));
+    await insertWaiting(11);
+    await sendAlerts();
+    expect(listMailedAddresses()).toEqual([project.owner.email]);
+  });
+
+  it('retries only the mail that SMTP refused', async () => {
+    const member = await project.insertMember({ permissions: ['inbox'] });
+    smtp.enqueueResponse({ responseCode: 451 }, { containing: member.email });
+    await insertWaiting(11);
+    await expect(sendAlerts()).rejects.toMatchObject({ errors: [{ reason: 'mail_unavailable' }] });
+    clock.advance(MINUTE_MS);
+    await server.runJob('runDueTasks');
+    expect(listMailedAddresses()).toEqual([project.owner.email, member.email].sort());
+    expect(pushGateway.notifications).toHaveLength(2);
+  });
+});

@@ -1,0 +1,117 @@
+import { HOUR_MS } from '@tafaddal/domain';
+import { http, HttpResponse, passthrough } from 'msw';
+import { setupServer } from 'msw/node';
+import { randomUUID } from 'node:crypto';
+import { afterAll, expect, it, onTestFinished, vi } from 'vitest';
+import { startHttpServer } from '../../../dev/http-server';
+import { fetchPublicUrl, PUBLIC_NETWORK } from '../../../functions/src/infrastructure/http/fetch-public-url';
+import { connectTestChannel } from '../../support/test-channel';
+import { createTestProject } from '../../support/test-project';
+import { startTestServer } from '../../support/test-server';
+
+const server = await startTestServer();
+const project = await createTestProject(server);
+const channel = await connectTestChannel(server, project);
+
+const web = setupServer(...[server.url, server.graphApi.url].map((url) => http.all(`${url}/*`, passthrough)));
+web.listen({ onUnhandledRequest: 'error' });
+afterAll(() => web.close());
+// msw intercepts the global fetch, and not the one of the undici package.
+const fetchMock = vi
+  .spyOn(server.dependencies, 'fetchPublicUrl')
+  .mockImplementation((url, options) => fetchPublicUrl(url, options, { ...PUBLIC_NETWORK, fetch }));
+
+/** "عطر" in windows-1256. */
+const LEGACY_TITLE = Buffer.concat([Buffer.from('<title>'), Buffer.from([0xda, 0xd8, 0xd1]), Buffer.from('</title>')]);
+
+function servePage(body, { contentType = 'text/html', status = 200 } = {}) {
+  const url = `https://shop.test/items/${randomUUID()}`;
+  const respond = vi.fn(async () => new HttpResponse(body, { status, headers: { 'content-type': contentType } }));
+  web.use(http.get(url, respond));
+  return { url, respond };
+}
+
+async function receiveLink(url) {
+  const { listMessages } = await channel.startConversation(`هل هذا متوفر ${url}؟`);
+  await server.runTasks();
+  return (await listMessages())[0].linkPreview;
+}
+
+it('builds a preview from Open Graph tags, with an absolute image URL', async () => {
+  const { url } = servePage(
+    '<title>المتجر</title><meta property="og:title" content="عود &amp; مسك"><meta property="og:image" content="/oud.jpg">',
+  );
+  expect(await receiveLink(url)).toEqual({ url, title: 'عود & مسك', image: 'https://shop.test/oud.jpg' });
+});
+
+it("builds a preview for an employee's message", async () => {
+  const { url } = servePage('<title>قائمة الأسعار</title>');
+  const { conversationId, readMessage } = await channel.startConversation();
+  await project.owner.call('sendMessage', { conversationId, messageId: 'reply', text: url });
+  await server.runTasks();
+  expect((await readMessage('reply')).linkPreview).toEqual({ url, title: 'قائمة الأسعار', image: null });
+});
+
+it.each([
+  ['header', LEGACY_TITLE, 'text/html; charset=windows-1256'],
+  ['meta element', Buffer.concat([Buffer.from('<meta charset="windows-1256">'), LEGACY_TITLE]), 'text/html'],
+])('decodes windows-1256 that the %s declares', async (_source, body, contentType) => {
+  expect(await receiveLink(servePage(body, { contentType }).url)).toMatchObject({ title: 'عطر' });
+});
+
+it('shortens a long title on a page of 10 MB of unclosed elements', async () => {
+  const { url } = servePage(`<title>${'ع'.repeat(1000)}</title>${'<div>'.repeat(2_000_000)}`);
+  expect(await receiveLink(url)).toMatchObject({ title: 'ع'.repeat(200) });
+});
+
+it.each(['http://shop.test/a.png', 'https://127.0.0.1/a.png', 'https://[::1]/a.png', 'https://localhost/a.png'])(
+  'omits the image %s',
+  async (image) => {
+    const { url } = servePage(`<title>عطر</title><meta property="og:image" content="${image}">`);
+    expect(await receiveLink(url)).toEqual({ url, title: 'عطر', image: null });
+  },
+);
+
+it.each([
+  ['an error page', '<title>خطأ</title>', { status: 500 }],
+  ['a file', '<title>ملف</title>', { contentType: 'application/pdf' }],
+  ['a page without a title', '<p>نص</p>', {}],
+  ['an empty page', '', {}],
+])('gives %s no preview and no retry', async (_description, body, options) => {
+  expect(await receiveLink(servePage(body, options).url)).toBeNull();
+  expect(await server.listTasks()).toEqual([]);
+});
+
+it('fetches a repeated link once an hour', async () => {
+  const { url, respond } = servePage('<title>عطر</title>');
+  await receiveLink(url);
+  expect(await receiveLink(url)).toMatchObject({ title: 'عطر' });
+  expect(respond).toHaveBeenCalledTimes(1);
+  server.clock.advance(HOUR_MS);
+  await receiveLink(url);
+  expect(respond).toHaveBeenCalledTimes(2);
+});
+
+it('adds no preview to a message that loses its link during the fetch', async () => {
+  const { url, respond } = servePage('');
+  const { conversationId, listMessages } = await channel.startConversation(url);
+  const [{ id }] = await listMessages();
+  respond.mockImplementation(async () => {
+    await project.ref.collection(`conversations/${conversationId}/messages`).doc(id).update({ text: '' });
+    return HttpResponse.html('<title>عطر</title>');
+  });
+  await server.runTasks();
+  expect(await listMessages()).toMatchObject([{ text: '', linkPreview: null }]);
+});
+
+it('sends no request to a private address', async () => {
+  const respond = vi.fn((_request, response) =>
+    response.setHeader('content-type', 'text/html').end('<title>Admin</title>'),
+  );
+  const privateServer = await startHttpServer(respond);
+  onTestFinished(privateServer.stop);
+  fetchMock.mockImplementationOnce(fetchPublicUrl);
+  expect(await receiveLink(`${privateServer.url}/admin`)).toBeNull();
+  expect(fetchMock.mock.settledResults.at(-1).value).toMatchObject({ failure: 'forbidden_url' });
+  expect(respond).not.toHaveBeenCalled();
+});
