@@ -1,9 +1,19 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import * as z from 'zod';
 
 /** A fault in the command's argument or data files, which is reported without a stack trace. */
 export class DatasetError extends Error {}
+
+export function resolveDataDirectory(argument: string | undefined, scriptName: string): string {
+  if (!argument) throw new DatasetError(`data_directory is missing. Usage: npm run ${scriptName} -- <data_directory>`);
+  // npm runs scripts in the package root; INIT_CWD is the directory in which the command was typed.
+  const dataDirectory = path.resolve(process.env.INIT_CWD ?? '', argument);
+  if (!statSync(dataDirectory, { throwIfNoEntry: false })?.isDirectory()) {
+    throw new DatasetError(`data_directory=${dataDirectory} does not exist or is not a directory`);
+  }
+  return dataDirectory;
+}
 
 function readDataFile(dataDirectory: string, fileName: string): string {
   const filePath = path.join(dataDirectory, fileName);

@@ -1,21 +1,9 @@
-import { statSync } from 'node:fs';
-import path from 'node:path';
-import { DatasetError } from './dataset';
+import { DatasetError, resolveDataDirectory } from './dataset';
 import { evaluateGrounding, evaluateHandover } from './evaluate-detectors';
 import { printModelReport } from './evaluate-model';
 
-function resolveDataDirectory(argument: string | undefined): string {
-  if (!argument) throw new DatasetError('data_directory is missing. Usage: npm run eval -- <data_directory>');
-  // npm runs scripts in the package root; INIT_CWD is the directory in which the command was typed.
-  const dataDirectory = path.resolve(process.env.INIT_CWD ?? '', argument);
-  if (!statSync(dataDirectory, { throwIfNoEntry: false })?.isDirectory()) {
-    throw new DatasetError(`data_directory=${dataDirectory} does not exist or is not a directory`);
-  }
-  return dataDirectory;
-}
-
 async function runEvaluation(): Promise<void> {
-  const dataDirectory = resolveDataDirectory(process.argv[2]);
+  const dataDirectory = resolveDataDirectory(process.argv[2], 'eval');
   evaluateHandover(dataDirectory);
   evaluateGrounding(dataDirectory);
   if (process.env.AI_BASE_URL) await printModelReport(dataDirectory, process.env);

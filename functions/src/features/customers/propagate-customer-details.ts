@@ -1,5 +1,4 @@
-import type { CustomerDetails } from '@tafaddal/domain';
-import type { DocumentData } from 'firebase-admin/firestore';
+import type { CustomerLink } from '@tafaddal/domain';
 import { APPOINTMENTS, CONVERSATIONS, CUSTOMERS, ORDERS } from '../../infrastructure/firestore/collections';
 import { processDocuments } from '../../infrastructure/firestore/process-documents';
 import { readDocument } from '../../infrastructure/firestore/read';
@@ -7,29 +6,23 @@ import { getCollection, getDocumentRef, type CollectionDefinition } from '../../
 import { defineTaskHandler } from '../../infrastructure/tasks/task-handler';
 import { PROPAGATE_CUSTOMER_DETAILS } from './tasks';
 
-export const propagateCustomerDetails = defineTaskHandler(
-  PROPAGATE_CUSTOMER_DETAILS,
-  async ({ db, projectRef, payload }) => {
-    const customerRef = getDocumentRef(projectRef, CUSTOMERS, payload.customerId);
+const COLLECTIONS_WITH_COPIES: CollectionDefinition<Omit<CustomerLink, 'conversationId'>>[] = [
+  CONVERSATIONS,
+  ORDERS,
+  APPOINTMENTS,
+];
 
-    function updateCopies(
-      collection: CollectionDefinition<DocumentData>,
-      selectFields: (customer: CustomerDetails) => DocumentData,
-    ): Promise<void> {
-      const records = getCollection(projectRef, collection).where('customerId', '==', customerRef.id);
-      // Each transaction reads the customer, so that the task of an earlier rename cannot overwrite a later one.
-      return processDocuments(records, ({ ref }) =>
-        db.runTransaction(async (transaction) => {
-          const customer = await readDocument(customerRef, transaction);
-          if (customer) transaction.update(ref, selectFields(customer));
-        }),
-      );
-    }
-
-    await Promise.all([
-      updateCopies(CONVERSATIONS, ({ name, phone }) => ({ customerName: name, customerPhone: phone })),
-      updateCopies(ORDERS, ({ name }) => ({ customerName: name })),
-      updateCopies(APPOINTMENTS, ({ name }) => ({ customerName: name })),
-    ]);
-  },
-);
+export const propagateCustomerDetails = defineTaskHandler(PROPAGATE_CUSTOMER_DETAILS, async (context) => {
+  const { db, projectRef, payload } = context;
+  const customerRef = getDocumentRef(projectRef, CUSTOMERS, payload.customerId);
+  for (const collection of COLLECTIONS_WITH_COPIES) {
+    const records = getCollection(projectRef, collection).where('customerId', '==', customerRef.id);
+    // Each transaction reads the customer, so that the task of an earlier rename cannot overwrite a later one.
+    await processDocuments(records, ({ ref }) =>
+      db.runTransaction(async (transaction) => {
+        const customer = await readDocument(customerRef, transaction);
+        if (customer) transaction.update(ref, { customerName: customer.name, customerPhone: customer.phone });
+      }),
+    );
+  }
+});

@@ -5,6 +5,8 @@ import type { FetchedResource } from '../../infrastructure/http/fetch-public-url
 
 const MAX_TITLE_LENGTH = 200;
 const MAX_IMAGE_URL_LENGTH = 2048;
+const MAX_ELEMENT_COUNT = 200;
+const METADATA_ELEMENT_PATTERN = /<title[^<>]{0,200}>[^<]*<\/title>|<meta\s[^<]{0,4000}>/gi;
 
 const FETCH_OPTIONS = {
   maxBytes: 1024 * 1024,
@@ -13,12 +15,12 @@ const FETCH_OPTIONS = {
   headers: { accept: 'text/html', 'accept-language': 'ar, en;q=0.8', 'user-agent': 'TafaddalBot/1.0 (link preview)' },
 };
 
-/** Only `<head>` is parsed: it holds the metadata, and the time to parse a hostile body is not linear in its size. */
-async function decodeHead({ bytes, contentType }: FetchedResource): Promise<string> {
+/** Keeps only the metadata elements, because parsing deeply nested markup takes quadratic time. */
+async function extractMetadataHtml({ bytes, contentType }: FetchedResource): Promise<string> {
   const { decodeBuffer } = await import('encoding-sniffer');
   const transportLayerEncodingLabel = /charset="?([\w-]+)/i.exec(contentType)?.[1];
   const html = decodeBuffer(bytes, { transportLayerEncodingLabel, defaultEncoding: 'utf-8' });
-  return html.split(/<\/head>/i, 1).join('');
+  return (html.match(METADATA_ELEMENT_PATTERN) ?? []).slice(0, MAX_ELEMENT_COUNT).join('');
 }
 
 /** Staff devices load the image themselves, so it must be HTTPS on a public name, which a LAN device cannot serve. */
@@ -34,7 +36,7 @@ export async function fetchLinkPreview(
   url: string,
 ): Promise<LinkPreview | null> {
   const page = await fetchPublicUrl(url, FETCH_OPTIONS);
-  const html = /html/i.test(page.contentType) ? await decodeHead(page) : '';
+  const html = /html/i.test(page.contentType) ? await extractMetadataHtml(page) : '';
   if (!html) return null;
   const { default: scrapeOpenGraph } = await import('open-graph-scraper');
   const { result } = await scrapeOpenGraph({ html });

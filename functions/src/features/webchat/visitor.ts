@@ -6,6 +6,7 @@ import { getDocumentRef, type DocumentRef } from '../../infrastructure/firestore
 import { createKeyedHash, isSameSecret } from '../../infrastructure/hash';
 import type { ChannelKey } from '../channels/channel-routes';
 import { getConversationRef } from '../conversations/conversation-ref';
+import type { SourceChannel } from '../conversations/ingest/resolve-contact';
 import { deriveCustomerId } from '../customers/resolve-customer';
 import { consumeRateLimit } from './consume-rate-limit';
 
@@ -13,7 +14,7 @@ const VISITOR_ID_BYTES = 16;
 
 export interface Visitor {
   id: string;
-  channel: ChannelKey;
+  channel: SourceChannel;
   customerId: string;
   projectRef: DocumentRef<Project>;
   conversationRef: DocumentRef<Conversation>;
@@ -47,5 +48,5 @@ export function authenticateVisitor(dependencies: Dependencies, channel: Channel
   const customerId = deriveCustomerId({ channelKind: 'webchat', externalIds: [id] });
   const projectRef = getDocumentRef(dependencies.db, PROJECTS, channel.projectId);
   const conversationRef = getConversationRef(projectRef, { channelId: channel.channelId, customerId });
-  return { id, channel, customerId, projectRef, conversationRef };
+  return { id, channel: { ...channel, kind: 'webchat' }, customerId, projectRef, conversationRef };
 }
