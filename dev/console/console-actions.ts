@@ -1,5 +1,6 @@
+import type { MetaChannelKind } from '@tafaddal/domain';
 import type { ChatCompletionRequest, ScriptedAiResponse } from '../fakes/ai/ai-service';
-import type { MetaAccount, MetaChannelKind, MetaCustomer, SentMessage } from '../fakes/graph/graph-store';
+import type { MetaAccount, MetaCustomer, SentMessage } from '../fakes/graph/graph-store';
 import type { ScriptedGraphResponse } from '../fakes/graph/scripted-response';
 import type { CustomerContent } from '../fakes/graph/webhook-sender';
 import type { PushNotification, ScriptedPushResponse } from '../fakes/push-gateway';

@@ -5,19 +5,23 @@ import { HANDLERS } from '@tafaddal/functions/src/handlers';
 import type { Dependencies } from '@tafaddal/functions/src/infrastructure/dependencies';
 import { onRequest } from 'firebase-functions/v2/https';
 import { createConsoleClient } from '../console/console-client';
+import { registerAccountsOnConnect } from './register-accounts';
 
-let dependencies: Dependencies | undefined;
-
-function loadDependencies(): Dependencies {
+function createDevDependencies(): Dependencies {
   const { DEV_SETTINGS, DEV_CONSOLE_URL } = process.env;
   if (!DEV_SETTINGS || !DEV_CONSOLE_URL) throw new Error('DEV_SETTINGS and DEV_CONSOLE_URL must be set by startStack');
   const callConsole = createConsoleClient(DEV_CONSOLE_URL);
-  return (dependencies ??= {
-    ...createDependencies(JSON.parse(DEV_SETTINGS)),
+  const realDependencies = createDependencies(JSON.parse(DEV_SETTINGS));
+  return {
+    ...realDependencies,
+    channelAdapters: registerAccountsOnConnect(realDependencies.channelAdapters, callConsole),
     // Each function has its own worker process, so the fake's state is kept by the dev console.
     pushGateway: { send: (userId, payload) => callConsole('sendPushNotification', { userId, payload }) },
-  });
+  };
 }
+
+let dependencies: Dependencies | undefined;
+const loadDependencies = (): Dependencies => (dependencies ??= createDevDependencies());
 
 // The emulator never fires a schedule. `?name=` selects one job; without it all jobs run.
 const runScheduledJobs = onRequest({ region: FUNCTIONS_REGION, timeoutSeconds: 300 }, async (request, response) => {

@@ -11,14 +11,14 @@ import type { TestUserId } from './test-logins';
 
 /** One event of a conversation: a message, or an action of the staff. */
 export type SampleStep =
-  | { type: 'customer'; text: string; media?: 'photo' | 'voice'; location?: MessageLocation; linkTitle?: string }
+  | { type: 'customer'; text: string; media?: 'photo' | 'voice'; location?: MessageLocation }
   | { type: 'answer'; faqEntryId: string }
   | { type: 'handover'; reason: HandoverReason }
   | { type: 'employee'; userId: TestUserId; text: string; linkTitle?: string }
   | { type: 'close' };
 
 export interface SampleConversation {
-  /** Also the customer's id. */
+  /** The customer's id. */
   id: string;
   kind: ChannelKind;
   name: string | null;

@@ -7,7 +7,7 @@ import { HISTORY_DAYS, type SeedContext } from './seed-context';
 const WEEKDAY_FACTORS = [0.9, 0.85, 0.9, 1, 1.35, 0.7, 1.15];
 const DAILY_GROWTH_FACTOR = 1.004;
 
-export function seedAnalytics({ business, project, batch, random, now }: SeedContext): void {
+export function seedAnalytics({ business, project, transaction, random, now }: SeedContext): void {
   const responderIds = [...business.employees.map(({ userId }) => userId), project.ownerId];
   const varyCount = (mean: number): number => Math.round(mean * random.getNumber(0.8, 1.2));
 
@@ -30,6 +30,6 @@ export function seedAnalytics({ business, project, batch, random, now }: SeedCon
       handover: handoverCount,
       assistant_resolved: Math.round((openedCount - handoverCount) * 0.9),
     };
-    batch.create(getDocumentRef(project.ref, DAILY_STATS, date), { date, counts, firstResponseMsByUserId });
+    transaction.create(getDocumentRef(project.ref, DAILY_STATS, date), { date, counts, firstResponseMsByUserId });
   }
 }

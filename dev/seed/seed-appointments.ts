@@ -12,14 +12,15 @@ import { APPOINTMENTS, STAFF } from '@tafaddal/functions/src/infrastructure/fire
 import { getDocumentRef } from '@tafaddal/functions/src/infrastructure/firestore/references';
 import { CLINIC_DENTISTS, CLINIC_SERVICES } from './data/clinic';
 import type { SeedContext } from './seed-context';
-import { listCustomerFields } from './seed-customers';
+import { listCustomerLinks } from './seed-customers';
 
 const DAYS_AROUND_TODAY = 8;
 const GAPS_MIN = [0, 15, 30, 60, 90, 150];
 const PAST_STATUSES: AppointmentStatus[] = [...Array(10).fill('done'), 'no_show', 'cancelled'];
 
 function seedShift(context: SeedContext, staffId: string, date: LocalDate, shift: HoursRange): void {
-  const { business, project, batch, random, now } = context;
+  const { project, transaction, random, now } = context;
+  const customers = listCustomerLinks(context);
   let startMinute = parseTimeOfDay(shift.open);
   while (true) {
     startMinute += random.pickItem(GAPS_MIN);
@@ -27,8 +28,8 @@ function seedShift(context: SeedContext, staffId: string, date: LocalDate, shift
     if (startMinute + durationMin > parseTimeOfDay(shift.close)) return;
     const start = getLocalInstant(date, project.timezone, startMinute);
     const hasEnded = start.getTime() + durationMin * MINUTE_MS < now.getTime();
-    batch.create(getDocumentRef(project.ref, APPOINTMENTS), {
-      ...random.pickItem(listCustomerFields(business)),
+    transaction.create(getDocumentRef(project.ref, APPOINTMENTS), {
+      ...random.pickItem(customers),
       projectId: project.id,
       staffId,
       service,
@@ -41,10 +42,10 @@ function seedShift(context: SeedContext, staffId: string, date: LocalDate, shift
 }
 
 export function seedAppointments(context: SeedContext): void {
-  const { project, batch, now } = context;
-  batch.update(getDocumentRef(project.ref, STAFF, project.ownerId), { bookable: false });
+  const { project, transaction, now } = context;
+  transaction.update(getDocumentRef(project.ref, STAFF, project.ownerId), { bookable: false });
   for (const { staffId, displayName } of CLINIC_DENTISTS) {
-    batch.create(getDocumentRef(project.ref, STAFF, staffId), {
+    transaction.create(getDocumentRef(project.ref, STAFF, staffId), {
       displayName,
       hasAccount: false,
       active: true,

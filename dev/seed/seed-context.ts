@@ -1,4 +1,6 @@
 import {
+  type Channel,
+  type ChannelKind,
   DAY_MS,
   HOUR_MS,
   type OperationInput,
@@ -7,12 +9,17 @@ import {
   type Project,
 } from '@tafaddal/domain';
 import { createDependencies } from '@tafaddal/functions/src/create-dependencies';
-import { HANDLERS } from '@tafaddal/functions/src/handlers';
+import { channelsFeature } from '@tafaddal/functions/src/features/channels/feature';
+import { consentFeature } from '@tafaddal/functions/src/features/consent/feature';
+import { knowledgeFeature } from '@tafaddal/functions/src/features/knowledge/feature';
+import { ordersFeature } from '@tafaddal/functions/src/features/orders/feature';
+import { projectsFeature } from '@tafaddal/functions/src/features/projects/feature';
+import { teamFeature } from '@tafaddal/functions/src/features/team/feature';
 import type { Dependencies } from '@tafaddal/functions/src/infrastructure/dependencies';
 import type { Stored } from '@tafaddal/functions/src/infrastructure/firestore/read';
 import { runOperation } from '@tafaddal/functions/src/infrastructure/operations/run-operation';
 import type { Settings } from '@tafaddal/functions/src/infrastructure/settings';
-import type { WriteBatch } from 'firebase-admin/firestore';
+import type { Transaction } from 'firebase-admin/firestore';
 import type { FakeGraphApi } from '../fakes/graph/graph-api';
 import type { Stack } from '../launcher/stack';
 import type { SeededRandom } from './random';
@@ -20,6 +27,10 @@ import type { SampleBusiness } from './sample-business';
 import type { TestUserId } from './test-logins';
 
 export const HISTORY_DAYS = 180;
+
+// Not `HANDLERS`, because the web chat feature imports browser code that only a bundler can load.
+const FEATURES = [channelsFeature, consentFeature, knowledgeFeature, ordersFeature, projectsFeature, teamFeature];
+const OPERATION_HANDLERS = FEATURES.flatMap((feature) => feature.operations ?? []);
 
 export interface SeedServer extends Dependencies {
   graphApi: FakeGraphApi;
@@ -33,7 +44,8 @@ export interface SeedServer extends Dependencies {
 export interface SeedContext extends SeedServer {
   business: SampleBusiness;
   project: Stored<Project>;
-  batch: WriteBatch;
+  channels: Record<ChannelKind, Stored<Channel>>;
+  transaction: Transaction;
   random: SeededRandom;
   now: Date;
 }
@@ -50,7 +62,7 @@ export function createSeedServer({ db, auth, fakes }: Stack, settings: Settings)
     graphApi: fakes.graphApi,
     async callOperation(userId, name, data) {
       time += HOUR_MS;
-      const output = await runOperation(dependencies, HANDLERS.operations, { name, data, userId, clientIp: 'seed' });
+      const output = await runOperation(dependencies, OPERATION_HANDLERS, { name, data, userId, clientIp: 'seed' });
       return output as OperationOutput<typeof name>;
     },
   };

@@ -1,26 +1,26 @@
 import {
+  type Conversation,
   type ConversationEvent,
-  type ConversationState,
   INITIAL_CONVERSATION_STATE,
-  type Message,
   MINUTE_MS,
   transitionConversation,
 } from '@tafaddal/domain';
-import {
-  ANALYTICS_EVENTS,
-  CONVERSATIONS,
-  MESSAGES,
-} from '@tafaddal/functions/src/infrastructure/firestore/collections';
-import { getDocumentRef } from '@tafaddal/functions/src/infrastructure/firestore/references';
+import { appendAnalyticsEvent } from '@tafaddal/functions/src/features/analytics/append-analytics-event';
+import { getConversationRef } from '@tafaddal/functions/src/features/conversations/conversation-ref';
+import { getLastMessageFields } from '@tafaddal/functions/src/features/conversations/create-message';
+import { getIdentityRef } from '@tafaddal/functions/src/features/customers/identities';
 import type { SampleConversation, SampleStep } from './sample-business';
 import type { SeedContext } from './seed-context';
+import { seedMessage } from './seed-message';
 
-function toEvent(step: SampleStep, state: ConversationState, isAssistantActive: boolean): ConversationEvent {
+type ReplayedFields = Omit<Conversation, 'projectId' | `channel${string}` | `customer${string}`>;
+
+function createEvent(step: SampleStep, inboundSequence: number, isAssistantActive: boolean): ConversationEvent {
   switch (step.type) {
     case 'customer':
       return { type: 'customer_message', isAssistantActive };
     case 'answer':
-      return { type: 'assistant_answer', answeredSequence: state.inboundSequence };
+      return { type: 'assistant_answer', answeredSequence: inboundSequence };
     case 'employee':
       return { type: 'employee_message', userId: step.userId };
     default:
@@ -28,94 +28,49 @@ function toEvent(step: SampleStep, state: ConversationState, isAssistantActive: 
   }
 }
 
-function getMessageFields({ business }: SeedContext, step: SampleStep): Partial<Message> | null {
-  switch (step.type) {
-    case 'customer':
-      return {
-        text: step.text,
-        location: step.location ?? null,
-        contentType: step.location ? 'location' : step.media === 'photo' ? 'image' : step.media ? 'audio' : 'text',
-        deliveryState: 'delivered',
-      };
-    case 'answer':
-      return { sender: 'assistant', text: business.faq[step.faqEntryId]?.answer, sourceFaqIds: [step.faqEntryId] };
-    case 'handover':
-      return {
-        sender: 'assistant',
-        text: 'شكراً لتواصلك. سيتابع معك أحد موظفينا بعد قليل.',
-        handoverReason: step.reason,
-      };
-    case 'employee':
-      return {
-        sender: 'employee',
-        senderUserId: step.userId,
-        text: step.text,
-        linkPreview: step.linkTitle
-          ? { url: /https:\S+/.exec(step.text)?.[0] ?? '', title: step.linkTitle, image: null }
-          : null,
-      };
-    case 'close':
-      return null;
+/** Runs the steps through the real state machine, one minute apart, and writes their messages. */
+function replaySteps(context: SeedContext, { id, kind, ageMin, steps }: SampleConversation): ReplayedFields {
+  const { project, channels } = context;
+  const conversationRef = getConversationRef(project.ref, { channelId: kind, customerId: id });
+  const fields = { ...INITIAL_CONVERSATION_STATE, topicSourceIds: [] as string[] } as ReplayedFields;
+
+  for (const [index, step] of steps.entries()) {
+    const now = new Date(context.now.getTime() - (ageMin + steps.length - 1 - index) * MINUTE_MS);
+    const event = createEvent(step, fields.inboundSequence, channels[kind].assistantEnabled);
+    const { changes, analyticsEvents } = transitionConversation(fields, event, { ...project, now });
+    const { inboundSequence } = Object.assign(fields, changes);
+    for (const analyticsEvent of analyticsEvents) appendAnalyticsEvent({ ...context, now }, analyticsEvent);
+    if (step.type === 'close') continue;
+
+    const ids = { channelId: kind, messageId: `message-${index}`, previousMessageId: `message-${index - 1}` };
+    const message = seedMessage({ ...context, ...ids, conversationRef, inboundSequence, now }, step);
+    Object.assign(fields, getLastMessageFields(ids.messageId, message));
+    if (step.type === 'customer') fields.lastCustomerMessageAt = now;
+    if (step.type === 'answer') fields.topicSourceIds = message.sourceFaqIds;
   }
+  return fields;
 }
 
 export function seedConversation(context: SeedContext, sample: SampleConversation): void {
-  const { business, project, batch, now } = context;
-  const ref = getDocumentRef(project.ref, CONVERSATIONS, sample.id);
-  const isAssistantActive = business.channels.some(
-    ({ kind, assistantEnabled }) => kind === sample.kind && assistantEnabled,
-  );
-  const state = { ...INITIAL_CONVERSATION_STATE };
-  const messages: Message[] = [];
-  sample.steps.forEach((step, index) => {
-    const sentAt = new Date(now.getTime() - (sample.ageMin + sample.steps.length - 1 - index) * MINUTE_MS);
-    const transition = transitionConversation(state, toEvent(step, state, isAssistantActive), {
-      ...project,
-      now: sentAt,
-    });
-    Object.assign(state, transition.changes);
-    for (const event of transition.analyticsEvents) batch.create(getDocumentRef(project.ref, ANALYTICS_EVENTS), event);
-    const fields = getMessageFields(context, step);
-    if (!fields) return;
-    const message: Message = {
-      conversationId: ref.id,
-      sender: 'customer',
-      senderUserId: null,
-      contentType: 'text',
-      text: '',
-      attachments: [],
-      location: null,
-      linkPreview: null,
-      reaction: null,
-      sentAt,
-      editedAt: null,
-      deliveryState: 'seen',
-      failureCode: null,
-      externalId: null,
-      inboundSequence: step.type === 'customer' ? state.inboundSequence : null,
-      sourceFaqIds: [],
-      handoverReason: null,
-      ...fields,
-    };
-    batch.create(getDocumentRef(ref, MESSAGES, `message-${messages.push(message)}`), message);
-  });
-  const lastMessage = messages.at(-1) as Message;
-  batch.create(ref, {
-    ...state,
+  const { project, transaction, graphApi } = context;
+  const { id: customerId, kind, name, phone = null } = sample;
+  const channel = context.channels[kind];
+  const fields = replaySteps(context, sample);
+
+  // Registered with the fake Graph API, so that the customer can continue the conversation from the dev console.
+  const profile = { name, phone, lastMessageAt: fields.lastCustomerMessageAt?.getTime() };
+  const customerExternalId =
+    kind === 'webchat' ? customerId : graphApi.createCustomer(graphApi.getAccount(channel.externalId), profile).id;
+  transaction.create(getIdentityRef(project.ref, kind, customerExternalId), { customerId });
+  transaction.update(channel.ref, { firstEventAt: channel.createdAt });
+  transaction.create(getConversationRef(project.ref, { channelId: channel.id, customerId }), {
+    ...fields,
     projectId: project.id,
-    channelId: sample.kind,
-    channelKind: sample.kind,
-    customerId: sample.id,
-    customerName: sample.name,
-    customerPhone: sample.phone ?? null,
-    customerExternalId: sample.id,
-    lastMessageId: `message-${messages.length}`,
-    lastMessageAt: lastMessage.sentAt,
-    lastPreview: lastMessage.text,
-    lastContentType: lastMessage.contentType,
-    lastSender: lastMessage.sender,
-    lastSenderUserId: lastMessage.senderUserId,
-    lastCustomerMessageAt: messages.findLast(({ sender }) => sender === 'customer')?.sentAt ?? null,
-    topicSourceIds: lastMessage.sourceFaqIds,
+    channelId: channel.id,
+    channelKind: kind,
+    customerId,
+    customerName: name,
+    customerPhone: phone,
+    customerExternalId,
   });
 }

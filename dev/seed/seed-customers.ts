@@ -1,32 +1,30 @@
-import { DAY_MS } from '@tafaddal/domain';
+import { type CustomerLink, DAY_MS, MINUTE_MS } from '@tafaddal/domain';
+import { getConversationRef } from '@tafaddal/functions/src/features/conversations/conversation-ref';
+import { getIdentityRef } from '@tafaddal/functions/src/features/customers/identities';
+import { createCustomer } from '@tafaddal/functions/src/features/customers/write-customer';
 import { CUSTOMERS } from '@tafaddal/functions/src/infrastructure/firestore/collections';
 import { getDocumentRef } from '@tafaddal/functions/src/infrastructure/firestore/references';
-import type { SampleBusiness } from './sample-business';
 import type { SeedContext } from './seed-context';
 
-interface CustomerFields {
-  customerId: string;
-  customerName: string | null;
-  conversationId: string | null;
+const WALK_IN_AGE_MS = 10 * DAY_MS;
+
+export function listCustomerLinks({ business, project }: SeedContext): CustomerLink[] {
+  return [...business.conversations, ...business.walkInCustomers].map((sample) => ({
+    customerId: sample.id,
+    customerName: sample.name,
+    customerPhone: sample.phone ?? null,
+    conversationId:
+      'kind' in sample ? getConversationRef(project.ref, { channelId: sample.kind, customerId: sample.id }).id : null,
+  }));
 }
 
-/** The customer fields of an order or an appointment. */
-export function listCustomerFields({ conversations, walkInCustomers }: SampleBusiness): CustomerFields[] {
-  return [
-    ...conversations.map(({ id, name }) => ({ customerId: id, customerName: name, conversationId: id })),
-    ...walkInCustomers.map(({ id, name }) => ({ customerId: id, customerName: name, conversationId: null })),
-  ];
-}
-
-export function seedCustomers({ business, project, batch, now }: SeedContext): void {
-  for (const customer of [...business.conversations, ...business.walkInCustomers]) {
-    batch.create(getDocumentRef(project.ref, CUSTOMERS, customer.id), {
-      projectId: project.id,
-      name: customer.name,
-      phone: customer.phone ?? null,
-      channelIds: 'kind' in customer ? [customer.kind] : [],
-      searchTokens: [],
-      firstSeenAt: new Date(now.getTime() - 7 * DAY_MS),
-    });
+export function seedCustomers({ business, project, transaction, now }: SeedContext): void {
+  for (const sample of [...business.conversations, ...business.walkInCustomers]) {
+    const { id: customerId, name, phone = null } = sample;
+    const ageMs = 'kind' in sample ? (sample.ageMin + sample.steps.length) * MINUTE_MS : WALK_IN_AGE_MS;
+    const channelIds = 'kind' in sample ? [sample.kind] : [];
+    const context = { project, transaction, now: new Date(now.getTime() - ageMs) };
+    createCustomer(context, getDocumentRef(project.ref, CUSTOMERS, customerId), { name, phone, channelIds });
+    if (phone) transaction.create(getIdentityRef(project.ref, 'phone', phone), { customerId });
   }
 }

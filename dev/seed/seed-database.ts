@@ -1,3 +1,6 @@
+import { CHANNELS } from '@tafaddal/functions/src/infrastructure/firestore/collections';
+import { readQuery } from '@tafaddal/functions/src/infrastructure/firestore/read';
+import { getCollection } from '@tafaddal/functions/src/infrastructure/firestore/references';
 import type { Settings } from '@tafaddal/functions/src/infrastructure/settings';
 import type { Stack } from '../launcher/stack';
 import { CLINIC } from './data/clinic';
@@ -6,7 +9,7 @@ import { SeededRandom } from './random';
 import type { SampleBusiness } from './sample-business';
 import { seedAnalytics } from './seed-analytics';
 import { seedAppointments } from './seed-appointments';
-import { createSeedServer, type SeedServer } from './seed-context';
+import { createSeedServer, type SeedContext, type SeedServer } from './seed-context';
 import { seedConversation } from './seed-conversation';
 import { seedCustomers } from './seed-customers';
 import { seedOrders } from './seed-orders';
@@ -16,20 +19,24 @@ import { TEST_LOGINS } from './test-logins';
 
 async function seedBusiness(server: SeedServer, business: SampleBusiness): Promise<void> {
   const project = await seedProject(server, business);
-  const context = {
-    ...server,
-    business,
-    project,
-    batch: server.db.batch(),
-    random: new SeededRandom(),
-    now: new Date(),
-  };
-  seedCustomers(context);
-  for (const conversation of business.conversations) seedConversation(context, conversation);
-  if (business.type === 'shop') seedOrders(context);
-  else seedAppointments(context);
-  seedAnalytics(context);
-  await context.batch.commit();
+  const channelList = await readQuery(getCollection(project.ref, CHANNELS));
+  const channels = Object.fromEntries(channelList.map((channel) => [channel.kind, channel])) as SeedContext['channels'];
+  await server.db.runTransaction(async (transaction) => {
+    const context = {
+      ...server,
+      business,
+      project,
+      channels,
+      transaction,
+      random: new SeededRandom(),
+      now: new Date(),
+    };
+    seedCustomers(context);
+    for (const conversation of business.conversations) seedConversation(context, conversation);
+    if (business.type === 'shop') seedOrders(context);
+    else seedAppointments(context);
+    seedAnalytics(context);
+  });
 }
 
 export async function seedDatabase(stack: Stack, settings: Settings): Promise<void> {

@@ -1,20 +1,23 @@
 import { calculateOrderTotal, MINUTE_MS } from '@tafaddal/domain';
+import { FIRST_ORDER_NUMBER, getOrderCounterRef } from '@tafaddal/functions/src/features/orders/order-number';
 import { ORDERS } from '@tafaddal/functions/src/infrastructure/firestore/collections';
 import { getDocumentRef } from '@tafaddal/functions/src/infrastructure/firestore/references';
 import { SHOP_ORDERS } from './data/shop-orders';
 import type { SeedContext } from './seed-context';
-import { listCustomerFields } from './seed-customers';
+import { listCustomerLinks } from './seed-customers';
 
-export function seedOrders({ business, project, batch, now }: SeedContext): void {
+export function seedOrders(context: SeedContext): void {
+  const { project, transaction, now } = context;
+  transaction.set(getOrderCounterRef(project.ref), { nextNumber: FIRST_ORDER_NUMBER + SHOP_ORDERS.length });
   SHOP_ORDERS.forEach(({ customerId, ageMin, status, items, notes = '' }, index) => {
-    const customer = listCustomerFields(business).find((candidate) => candidate.customerId === customerId);
+    const customer = listCustomerLinks(context).find((candidate) => candidate.customerId === customerId);
     if (!customer) throw new Error(`Sample order refers to unknown customerId=${customerId}`);
     const createdAt = new Date(now.getTime() - ageMin * MINUTE_MS);
     const total = calculateOrderTotal(items);
-    batch.create(getDocumentRef(project.ref, ORDERS), {
+    transaction.create(getDocumentRef(project.ref, ORDERS), {
       ...customer,
       projectId: project.id,
-      number: index + 1,
+      number: FIRST_ORDER_NUMBER + index,
       items,
       total,
       status,

@@ -1,4 +1,4 @@
-import type { MetaChannelKind } from '../../fakes/graph/graph-store';
+import type { MetaChannelKind } from '@tafaddal/domain';
 import { callConsole, CHANNEL_LABELS } from './api';
 import { createElement, createListener, renderList } from './dom';
 

@@ -1,7 +1,5 @@
 import { randomBytes, randomInt } from 'node:crypto';
-import type { ChannelKind } from '@tafaddal/domain';
-
-export type MetaChannelKind = Exclude<ChannelKind, 'webchat'>;
+import type { MetaChannelKind } from '@tafaddal/domain';
 
 /** Has the fields of the `connectChannel` input. */
 export interface MetaAccount {

@@ -1,6 +1,7 @@
+import type { MetaChannelKind } from '@tafaddal/domain';
 import * as z from 'zod';
 import { GraphError, INVALID_PARAMETER } from './graph-error';
-import type { MetaChannelKind, SentMessage } from './graph-store';
+import type { SentMessage } from './graph-store';
 import { renderTemplate } from './message-templates';
 
 interface SendRequest extends Pick<SentMessage, 'recipient' | 'type' | 'text' | 'mediaId' | 'callbackData'> {

@@ -1,13 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import {
-  createMessageId,
-  type GraphStore,
-  type MediaFile,
-  type MetaChannelKind,
-  type MetaCustomer,
-  type SentMessage,
-} from './graph-store';
+import type { MetaChannelKind } from '@tafaddal/domain';
+import { createMessageId, type GraphStore, type MediaFile, type MetaCustomer, type SentMessage } from './graph-store';
 import {
   createWebhookPayload,
   type ReceiptStatus,
