@@ -10,6 +10,7 @@ const ASSIGN = { type: 'assign', assigneeId: 'sara' };
 const REPLY = { type: 'employee_message', userId: 'sara' };
 const COLLEAGUE_REPLY = { type: 'employee_message', userId: 'omar' };
 const ECHO = { type: 'employee_message', userId: null };
+const FAILURE = { type: 'reply_failed', reason: 'delivery_failed' };
 const RETURN = { type: 'return_to_assistant' };
 const CLOSE = { type: 'close' };
 const READ = { type: 'read' };
@@ -50,6 +51,13 @@ describe('status', () => {
     ['reopens in bot', [MESSAGE, HANDOVER, CLOSE, MESSAGE], { status: 'bot', hasEnteredWaiting: false }],
     ['reopens in waiting', [REPLY, CLOSE, MESSAGE_WITHOUT_ASSISTANT], { status: 'waiting', assigneeId: null }],
     ['ignores a handover after closing', [MESSAGE, CLOSE, HANDOVER], { status: 'closed' }],
+    ['hands over a failed assistant reply', [MESSAGE, ANSWER, FAILURE], { status: 'waiting', answeredSequence: 0 }],
+    [
+      'keeps the reason when a holding line fails',
+      [MESSAGE, HANDOVER, FAILURE],
+      { handoverReason: 'customer_request' },
+    ],
+    ['reopens in waiting when the last reply fails', [MESSAGE, REPLY, CLOSE, FAILURE], { status: 'waiting' }],
     ['is unchanged by reading', [MESSAGE, READ], { status: 'bot', unreadCount: 0, answeredSequence: 0 }],
   ])('%s', (_, events, expected) => {
     expect(applyEvents(...events).state).toMatchObject(expected);
@@ -75,6 +83,7 @@ describe('deadlines', () => {
     ['gives the assignee the threshold to reply', [REPLY, MESSAGE], { replyDueAt: getInstant(11) }],
     ['restarts replyDueAt on a takeover', [MESSAGE, ASSIGN], { replyDueAt: getInstant(11) }],
     ['restarts replyDueAt on a return to the assistant', [REPLY, MESSAGE, RETURN], { replyDueAt: getInstant(4) }],
+    ['restarts replyDueAt when a reply fails', [MESSAGE, REPLY, FAILURE], { replyDueAt: getInstant(12) }],
     ['closes 24 hours after an answer', [MESSAGE, ANSWER], { replyDueAt: null, closeDueAt: getInstant(1441) }],
     ['alerts at the threshold', [MESSAGE, HANDOVER], { alertDueAt: getInstant(11) }],
     ['alerts only once', [MESSAGE, HANDOVER, ALERT_FIRED, MESSAGE, THRESHOLD_CHANGED], { alertDueAt: null }],
@@ -114,12 +123,19 @@ describe('analytics', () => {
       { type: 'first_response', occurredAt: getInstant(3), userId: 'sara', durationMs: 120_000 },
     ]);
   });
+
+  it('measures a response from the customer message, and not the message that opened the conversation', () => {
+    const { analyticsEvents } = applyEvents(REPLY, MESSAGE, READ, COLLEAGUE_REPLY);
+    expect(analyticsEvents.filter(({ type }) => type === 'first_response')).toEqual([
+      { type: 'first_response', occurredAt: getInstant(3), userId: 'omar', durationMs: 120_000 },
+    ]);
+  });
 });
 
 it('preserves the invariants over any sequence of events', () => {
   const anyEvent = fc.constantFrom(
     ...[MESSAGE, MESSAGE_WITHOUT_ASSISTANT, ANSWER, HANDOVER, ALERT_FIRED, THRESHOLD_CHANGED],
-    ...[ASSIGN, REPLY, COLLEAGUE_REPLY, ECHO, RETURN, CLOSE, READ],
+    ...[ASSIGN, REPLY, COLLEAGUE_REPLY, ECHO, FAILURE, RETURN, CLOSE, READ],
   );
   const property = fc.property(fc.array(anyEvent, { minLength: 20, maxLength: 40 }), (events) => {
     let previous = INITIAL_CONVERSATION_STATE;

@@ -118,6 +118,8 @@ function enterAssigned(assigneeId: string | null): Step {
   });
 }
 
+const requirePerson: Step = (state, { now }) => ({ changes: { needsPersonSince: state.needsPersonSince ?? now } });
+
 const enterClosed: Step = (state, { now }) => {
   // A conversation that an employee opened skips `waiting` too, but the assistant had no part in it.
   const resolvedByAssistant = !state.hasEnteredWaiting && state.openedBy === 'customer';
@@ -174,7 +176,7 @@ function selectSteps(state: ConversationState, event: ConversationEvent): Step[]
         inboundSequence: state.inboundSequence + 1,
         unreadCount: state.unreadCount + 1,
       });
-      if (status === 'waiting' || status === 'assigned') return [countMessage, scheduleDeadline];
+      if (status === 'waiting' || status === 'assigned') return [countMessage, requirePerson, scheduleDeadline];
       const route = event.isAssistantActive ? enterBot : enterWaiting('assistant_off');
       return [openIfClosed('customer'), countMessage, route, scheduleDeadline];
     }
@@ -183,7 +185,9 @@ function selectSteps(state: ConversationState, event: ConversationEvent): Step[]
       return [setFields({ answeredSequence: event.answeredSequence }), scheduleDeadline];
     case 'employee_message': {
       const assigneeId = event.userId ?? (status === 'assigned' ? state.assigneeId : null);
-      return [openIfClosed('employee'), enterAssigned(assigneeId), recordEmployeeReply(event.userId), scheduleDeadline];
+      // A message that opens a conversation responds to nothing, so it has no response time.
+      const responderId = status === 'closed' ? null : event.userId;
+      return [openIfClosed('employee'), enterAssigned(assigneeId), recordEmployeeReply(responderId), scheduleDeadline];
     }
     case 'handover':
       return status === 'bot' || status === 'assigned' ? [enterWaiting(event.reason)] : [];

@@ -39,7 +39,9 @@ export async function ingestInboundEvent(
       return applyReceipt(dependencies, conversationRef, event);
     case 'watermark':
       return applyWatermark(dependencies, conversationRef, event);
-    default:
+    case 'edit':
+    case 'deletion':
+    case 'reaction':
       if ((await applyAmendment(dependencies, conversationRef, event)) || isReplay) return;
       return db.runTransaction(async (transaction) => {
         const context = { transaction, project: { ref: projectRef }, now: clock.now() };
