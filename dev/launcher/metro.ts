@@ -15,7 +15,8 @@ export function startMetro(
     command: process.execPath,
     args: [EXPO_CLI_PATH, 'start', '--port', String(getPorts(portOffset).app), '--host', hostType],
     cwd: DEV_DIRECTORY,
-    environment: { ...EXPO_ENVIRONMENT, REACT_NATIVE_PACKAGER_HOSTNAME: host },
+    // Lazy bundling would make the first visit to a deferred screen wait for a second bundle.
+    environment: { ...EXPO_ENVIRONMENT, EXPO_NO_METRO_LAZY: '1', REACT_NATIVE_PACKAGER_HOSTNAME: host },
     logFile: path.join(getLogDirectory(portOffset), 'metro.log'),
     readyPattern: /Waiting on http/,
     onOutputLine,

@@ -39,7 +39,10 @@ async function startBackend(portOffset: number, host: string): Promise<Stack> {
     onOutputLine: printEmulatorLine,
   });
   const stack = await runStep('Starting the Firebase emulators', services.add(startingStack));
-  await runStep('Seeding a shop and a clinic', Promise.all([seedDatabase(stack, settings), warmUpFunctions(stack)]));
+  await Promise.all([
+    runStep('Seeding a shop and a clinic', seedDatabase({ ...stack, ...stack.fakes, settings })),
+    runStep('Loading the functions', warmUpFunctions(stack)),
+  ]);
   return stack;
 }
 

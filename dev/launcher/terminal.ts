@@ -4,6 +4,9 @@ import { getLogDirectory } from '../paths';
 import { getPorts, getStackUrls, LOOPBACK_HOST } from '../ports';
 import { TEST_LOGINS } from '../seed/test-logins';
 
+const METRO_NOTICE_PATTERN =
+  /^(Starting|Waiting on|Logs for|Networking has|Skipping|Development-level|Performance opt)|React DevTools|appParams|rootTag|[░▓]/;
+
 export async function runStep<Result>(label: string, step: Promise<Result>): Promise<Result> {
   const startTime = performance.now();
   console.log(styleText('dim', `… ${label}`));
@@ -23,8 +26,7 @@ export function printEmulatorLine(line: string): void {
 }
 
 export function printMetroLine(line: string): void {
-  const isStartupNotice = /^(Starting|Waiting on|Logs for|Networking has|Skipping)|[░▓]/.test(line);
-  if (line.trim() && !isStartupNotice) console.log(`[app] ${line}`);
+  if (line.trim() && !METRO_NOTICE_PATTERN.test(line)) console.log(`[app] ${line}`);
 }
 
 export function printSummary(portOffset: number, host: string): void {

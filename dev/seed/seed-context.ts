@@ -18,10 +18,8 @@ import { teamFeature } from '@tafaddal/functions/src/features/team/feature';
 import type { Dependencies } from '@tafaddal/functions/src/infrastructure/dependencies';
 import type { Stored } from '@tafaddal/functions/src/infrastructure/firestore/read';
 import { runOperation } from '@tafaddal/functions/src/infrastructure/operations/run-operation';
-import type { Settings } from '@tafaddal/functions/src/infrastructure/settings';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { FakeGraphApi } from '../fakes/graph/graph-api';
-import type { Stack } from '../launcher/stack';
 import type { SeededRandom } from './random';
 import type { SampleBusiness } from './sample-business';
 import type { TestUserId } from './test-logins';
@@ -31,6 +29,8 @@ export const HISTORY_DAYS = 180;
 // Not `HANDLERS`, because the web chat feature imports browser code that only a bundler can load.
 const FEATURES = [channelsFeature, consentFeature, knowledgeFeature, ordersFeature, projectsFeature, teamFeature];
 const OPERATION_HANDLERS = FEATURES.flatMap((feature) => feature.operations ?? []);
+
+export type SeedTarget = Pick<Dependencies, 'db' | 'auth' | 'settings'> & { graphApi: FakeGraphApi };
 
 export interface SeedServer extends Dependencies {
   graphApi: FakeGraphApi;
@@ -51,7 +51,7 @@ export interface SeedContext extends SeedServer {
 }
 
 /** Runs the real operations in this process. Its clock starts `HISTORY_DAYS` ago and advances an hour per call. */
-export function createSeedServer({ db, auth, fakes }: Stack, settings: Settings): SeedServer {
+export function createSeedServer({ db, auth, settings, graphApi }: SeedTarget): SeedServer {
   let time = Date.now() - HISTORY_DAYS * DAY_MS;
   const dependencies: Dependencies = {
     ...createDependencies(settings, { db, auth, clock: { now: () => new Date(time) } }),
@@ -59,7 +59,7 @@ export function createSeedServer({ db, auth, fakes }: Stack, settings: Settings)
   };
   return {
     ...dependencies,
-    graphApi: fakes.graphApi,
+    graphApi,
     async callOperation(userId, name, data) {
       time += HOUR_MS;
       const output = await runOperation(dependencies, OPERATION_HANDLERS, { name, data, userId, clientIp: 'seed' });

@@ -1,15 +1,13 @@
 import { CHANNELS } from '@tafaddal/functions/src/infrastructure/firestore/collections';
 import { readQuery } from '@tafaddal/functions/src/infrastructure/firestore/read';
 import { getCollection } from '@tafaddal/functions/src/infrastructure/firestore/references';
-import type { Settings } from '@tafaddal/functions/src/infrastructure/settings';
-import type { Stack } from '../launcher/stack';
 import { CLINIC } from './data/clinic';
 import { SHOP } from './data/shop';
 import { SeededRandom } from './random';
 import type { SampleBusiness } from './sample-business';
 import { seedAnalytics } from './seed-analytics';
 import { seedAppointments } from './seed-appointments';
-import { createSeedServer, type SeedContext, type SeedServer } from './seed-context';
+import { createSeedServer, type SeedContext, type SeedServer, type SeedTarget } from './seed-context';
 import { seedConversation } from './seed-conversation';
 import { seedCustomers } from './seed-customers';
 import { seedOrders } from './seed-orders';
@@ -39,10 +37,10 @@ async function seedBusiness(server: SeedServer, business: SampleBusiness): Promi
   });
 }
 
-export async function seedDatabase(stack: Stack, settings: Settings): Promise<void> {
+export async function seedDatabase(target: SeedTarget): Promise<void> {
   for (const [userId, { email, displayName }] of Object.entries(TEST_LOGINS)) {
-    await seedUser(stack.db, userId, { email, displayName, locale: 'ar' });
+    await seedUser(target.db, userId, { email, displayName, locale: 'ar' });
   }
   // The project that a user joined last opens first.
-  for (const business of [CLINIC, SHOP]) await seedBusiness(createSeedServer(stack, settings), business);
+  for (const business of [CLINIC, SHOP]) await seedBusiness(createSeedServer(target), business);
 }

@@ -28,6 +28,13 @@
           <label>New customer's name <input name="name" dir="auto" autocomplete="off" required /></label>
           <button>Add</button>
         </form>
+        <h2>Connect a channel</h2>
+        <p class="muted">
+          Create an account on the fake Graph API and paste its values into the app. Made-up values work too, unless the
+          access token contains “invalid”.
+        </p>
+        <div id="account-kinds"></div>
+        <dl id="account"></dl>
       </section>
 
       <section id="chat" aria-labelledby="chat-title">
@@ -49,17 +56,12 @@
       <iframe id="webchat" title="Web chat" hidden></iframe>
 
       <aside>
+        <h2>Latest code</h2>
+        <div id="latest-code"></div>
         <h2>Mail</h2>
         <div id="mail"></div>
         <h2>Push notifications</h2>
         <div id="push"></div>
-        <h2>Connect a channel</h2>
-        <p class="muted">
-          Create an account on the fake Graph API and paste its values into the app. Made-up values work too, unless the
-          access token contains “invalid”.
-        </p>
-        <div id="account-kinds"></div>
-        <dl id="account"></dl>
       </aside>
     </main>
   </body>

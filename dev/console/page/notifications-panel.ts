@@ -26,6 +26,12 @@ function renderPushNotification({ userId, payload }: PushNotification): Node {
 export async function refreshNotifications(): Promise<void> {
   const [mails, notifications] = await Promise.all([callConsole('listMail'), callConsole('listPushNotifications')]);
   const selectNewest = <Item>(items: Item[]): Item[] => items.slice(-VISIBLE_ENTRY_COUNT).reverse();
-  renderList('#mail', selectNewest(mails), renderMail, 'Sign-in codes and invitations appear here.');
+  renderList(
+    '#latest-code',
+    mails.filter(({ code }) => code).slice(-1),
+    renderMail,
+    'Request a sign-in code in the app.',
+  );
+  renderList('#mail', selectNewest(mails), renderMail, 'Codes, invitations and alerts appear here.');
   renderList('#push', selectNewest(notifications), renderPushNotification, 'Wait alerts appear here.');
 }

@@ -9,6 +9,7 @@
   }
 }
 #new-customer {
+  margin-bottom: 16px;
   display: flex;
   align-items: end;
   gap: 8px;
@@ -55,7 +56,7 @@ fieldset {
 }
 #mail,
 #push {
-  max-height: 40dvh;
+  max-height: 32dvh;
   margin-bottom: 12px;
   overflow-y: auto;
 }
