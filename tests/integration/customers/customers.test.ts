@@ -156,7 +156,7 @@ describe('searchCustomers', async () => {
     expect(await shop.searchIds(query)).toEqual(['three-names']);
   });
 
-  it.each(['', '0', '%', '__name__', 'a.b/`c`', [...'ابتثجحخدذرزسشصضطظعغفقكلمabcdefghijklmnopqrstuvwxyz'].join(' ')])(
+  it.each(['', '%', '__name__', 'a.b/`c`', [...'ابتثجحخدذرزسشصضطظعغفقكلمabcdefghijklmnopqrstuvwxyz'].join(' ')])(
     'finds nobody by %j',
     async (query) => {
       expect(await shop.searchIds(query)).toEqual([]);

@@ -34,7 +34,7 @@ export async function receiveVisitorMessage(
     limit: LIMITS.webchatMessagesPerMinute,
     windowMs: MINUTE_MS,
   });
-  const occurredAt = clock.now();
+  const occurredAt = dependencies.clock.now();
   await ingestInboundEvent(dependencies, visitor.channel, {
     type: 'message',
     externalId: id,

@@ -36,7 +36,8 @@ export const PUBLIC_NETWORK: Network = {
 async function readBody(response: Response, { maxBytes, truncate }: FetchOptions): Promise<Buffer> {
   const chunks: Uint8Array[] = [];
   let byteCount = 0;
-  for await (const chunk of response.body ?? []) {
+  // The caller destroys the connection, so an early exit need not wait for the stream to cancel.
+  for await (const chunk of response.body?.values({ preventCancel: true }) ?? []) {
     chunks.push(chunk);
     byteCount += chunk.length;
     if (byteCount <= maxBytes) continue;
