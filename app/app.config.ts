@@ -1,14 +1,78 @@
-import type { ExpoConfig } from 'expo/config';
+import path from 'node:path';
+import type { ConfigContext, ExpoConfig } from 'expo/config';
 
-const config: ExpoConfig = {
-  name: 'Tafaddal',
-  slug: 'tafaddal',
-  version: '1.0.0',
-  scheme: 'tafaddal',
-  userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: 'app.tafaddal.inbox', supportsTablet: true },
-  android: { package: 'app.tafaddal.inbox' },
-  web: { output: 'single', lang: 'ar' },
+const APPLICATION_ID = 'app.tafaddal.inbox';
+const BRAND_COLOR = '#0B3A8F';
+
+const TEXTS = {
+  en: {
+    CFBundleDisplayName: 'Tafaddal',
+    NSPhotoLibraryUsageDescription: 'Tafaddal uses the photos you choose to send them to a customer.',
+    NSMicrophoneUsageDescription: 'Tafaddal uses the microphone when you dictate a request to the assistant.',
+    NSSpeechRecognitionUsageDescription: 'Tafaddal turns your speech into text on this device.',
+  },
+  ar: {
+    CFBundleDisplayName: 'تفضّل',
+    NSPhotoLibraryUsageDescription: 'يستخدم تفضّل الصور التي تختارها لإرسالها إلى العميل.',
+    NSMicrophoneUsageDescription: 'يستخدم تفضّل الميكروفون عندما تُملي طلبك على المساعد.',
+    NSSpeechRecognitionUsageDescription: 'يحوّل تفضّل كلامك إلى نص على هذا الجهاز.',
+  },
 };
 
-export default config;
+// `false` in any one plugin would remove the microphone permission for all of them.
+const microphonePermission = TEXTS.en.NSMicrophoneUsageDescription;
+
+export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig {
+  // Expo resolves assets from the root of the project that uses this configuration.
+  const getAssetPath = (name: string): string =>
+    `./${path.relative(projectRoot, path.join(__dirname, 'assets', name))}`;
+
+  return {
+    name: TEXTS.en.CFBundleDisplayName,
+    slug: 'tafaddal',
+    version: '1.0.0',
+    scheme: 'tafaddal',
+    icon: getAssetPath('icon.png'),
+    primaryColor: BRAND_COLOR,
+    userInterfaceStyle: 'automatic',
+    locales: {
+      en: { ios: TEXTS.en, android: { app_name: TEXTS.en.CFBundleDisplayName } },
+      ar: { ios: TEXTS.ar, android: { app_name: TEXTS.ar.CFBundleDisplayName } },
+    },
+    ios: {
+      bundleIdentifier: APPLICATION_ID,
+      supportsTablet: true,
+      infoPlist: { CFBundleAllowMixedLocalizations: true },
+    },
+    android: {
+      package: APPLICATION_ID,
+      adaptiveIcon: {
+        foregroundImage: getAssetPath('adaptive-icon.png'),
+        monochromeImage: getAssetPath('adaptive-icon.png'),
+        backgroundColor: BRAND_COLOR,
+      },
+      // The offline cache holds customers' messages.
+      allowBackup: false,
+      // Added by Expo's template and modules. The system photo picker needs no storage permission.
+      blockedPermissions: [
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+      ],
+    },
+    web: { name: TEXTS.ar.CFBundleDisplayName, output: 'single', lang: 'ar', favicon: getAssetPath('favicon.png') },
+    plugins: [
+      ['expo-splash-screen', { image: getAssetPath('splash-icon.png'), imageWidth: 120, backgroundColor: BRAND_COLOR }],
+      [
+        'expo-image-picker',
+        { photosPermission: TEXTS.en.NSPhotoLibraryUsageDescription, cameraPermission: false, microphonePermission },
+      ],
+      [
+        'expo-speech-recognition',
+        { speechRecognitionPermission: TEXTS.en.NSSpeechRecognitionUsageDescription, microphonePermission },
+      ],
+      ['expo-audio', { enableBackgroundPlayback: false, microphonePermission }],
+      ['expo-secure-store', { faceIDPermission: false }],
+    ],
+  };
+}
