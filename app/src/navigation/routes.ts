@@ -7,7 +7,7 @@ export type TabParamList = {
   Conversations: { conversationId?: string } | undefined;
   Waiting: { conversationId?: string } | undefined;
   Orders: { orderId?: string } | undefined;
-  Calendar: { appointmentId?: string; date?: LocalDate } | undefined;
+  Calendar: { appointmentId?: string; date?: LocalDate; view?: 'day' | 'week' } | undefined;
   Assistant: undefined;
   Analytics: undefined;
 };

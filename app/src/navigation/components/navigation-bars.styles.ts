@@ -16,6 +16,6 @@ export const useStyles = createStyles(({ colors, sizes, spacing }) => ({
     width: sizes.selectionBar,
     backgroundColor: colors.primary,
   },
-  count: { position: 'absolute', top: spacing.xs, start: '50%', marginStart: spacing.xs },
+  count: { position: 'absolute', top: 2, start: '50%', marginStart: spacing.sm },
   fill: { flex: 1 },
 }));

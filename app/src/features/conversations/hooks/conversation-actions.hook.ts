@@ -44,6 +44,7 @@ export function useConversationActions(
     !isAssignedToMember && {
       label: t(status === 'closed' ? 'reopen' : 'takeOver'),
       icon: 'hand-left-outline',
+      isMenuOnly: status === 'assigned',
       disabled,
       onPress: () => takeOver.mutate({ conversationId }),
     },

@@ -22,5 +22,6 @@ export function useConversationSelection(): ConversationSelection {
       isWideLayout ? navigation.setParams({ conversationId }) : navigation.navigate('Conversation', { conversationId }),
     [navigation, isWideLayout],
   );
-  return { selectedId, openConversation, clearSelection: () => navigation.replaceParams({}) };
+  const clearSelection = useCallback(() => navigation.replaceParams({}), [navigation]);
+  return { selectedId, openConversation, clearSelection };
 }

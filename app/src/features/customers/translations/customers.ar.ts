@@ -18,6 +18,8 @@ export const customersAr: ArabicTranslations<typeof customersEn> = {
   phoneHint: 'رقم محلي، أو مع رمز الدولة.',
   call: 'اتصال',
   firstSeen: 'أول تواصل: {{date}}',
+  openConversation: 'فتح المحادثة',
+  showOlder: 'عرض الأقدم',
   picker: {
     label: 'العميل',
     title: 'اختر العميل',

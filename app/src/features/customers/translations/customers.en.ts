@@ -18,6 +18,8 @@ export const customersEn = {
   phoneHint: 'A local number, or one with its country code.',
   call: 'Call',
   firstSeen: 'First contact: {{date}}',
+  openConversation: 'Open conversation',
+  showOlder: 'Show older',
   picker: {
     label: 'Customer',
     title: 'Choose the customer',

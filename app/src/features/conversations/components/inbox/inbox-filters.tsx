@@ -1,4 +1,4 @@
-import { canReadAllConversations, type Channel } from '@tafaddal/domain';
+import { canReadAllConversations, CHANNEL_KINDS, type Channel } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '../../../../components/ui/chip';
@@ -16,6 +16,7 @@ export function InboxFilters({ filter, onChange }: InboxFiltersProps): ReactNode
   const member = useMember();
   const { data: channels = [] } = useChannels();
   const { data: staff = [] } = useStaff();
+  const sortedChannels = CHANNEL_KINDS.flatMap((kind) => channels.filter((channel) => channel.kind === kind));
   const colleagues = canReadAllConversations(member)
     ? staff.filter(({ id, active, assignable }) => active && assignable && id !== member.id)
     : [];
@@ -33,7 +34,7 @@ export function InboxFilters({ filter, onChange }: InboxFiltersProps): ReactNode
     <ChipRow label={t('inbox.filters')}>
       <Chip label={t('inbox.allFilter')} {...getChipProps(null)} />
       <Chip label={t('inbox.ownFilter')} {...getChipProps({ field: 'assigneeId', id: member.id })} />
-      {channels.map((channel) => (
+      {sortedChannels.map((channel) => (
         <Chip
           key={channel.id}
           label={getChannelLabel(channel)}
