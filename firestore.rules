@@ -23,7 +23,7 @@ service cloud.firestore {
       allow update: if isUser(userId) && isValidProfile(request.resource.data);
     }
 
-    // The project switcher lists a user's memberships across projects.
+    // The app listens to a user's memberships across projects, for the switcher and to learn of a revocation.
     match /{path=**}/members/{memberId} {
       allow list: if isUser(resource.data.userId);
     }
@@ -55,9 +55,9 @@ service cloud.firestore {
 
       allow get: if isMember();
 
-      // A user may get their own member document after its deletion, which is how the app learns of a removal.
+      // A user may get their own member document after its deletion, so that a listener observes the removal.
       match /members/{memberId} {
-        allow get: if isUser(memberId);
+        allow get: if isUser(memberId) && (resource == null || resource.data.status == 'active');
         allow read: if hasPermission('team');
       }
 

@@ -1,0 +1,112 @@
+import {
+  ALL_CUSTOMERS,
+  ANALYTICS,
+  APPOINTMENTS,
+  INBOX,
+  MEMBERS,
+  ORDERS,
+  SETTINGS,
+  TEAM,
+  WHOLE_INBOX,
+} from '../support/principals';
+
+export interface PathRow {
+  path: string;
+  /** The stored fields that the rules depend on. */
+  data?: object;
+  get?: string[];
+  /** Who may list the document's collection without a filter. */
+  list?: string[];
+  create?: string[];
+  update?: string[];
+  delete?: string[];
+}
+
+const SHOP = 'projects/shop';
+
+/** Who may do what at each path. A method that a row omits is expected to be denied to every principal. */
+export const PATH_MATRIX: PathRow[] = [
+  { path: 'users/onlyInbox', get: ['onlyInbox'], update: ['onlyInbox'] },
+  { path: SHOP, get: MEMBERS },
+  { path: 'projects/other', get: ['otherOwner'] },
+  { path: 'projects/other/orders/order', get: ['otherOwner'], list: ['otherOwner'] },
+
+  { path: `${SHOP}/members/owner`, get: TEAM, list: TEAM },
+  { path: `${SHOP}/members/onlyInbox`, get: [...TEAM, 'onlyInbox'], list: TEAM },
+  { path: `${SHOP}/members/openInvitation`, get: TEAM, list: TEAM },
+  { path: `${SHOP}/auditEvents/event`, get: TEAM, list: TEAM },
+  { path: `${SHOP}/staff/removed`, get: MEMBERS, list: MEMBERS },
+  { path: `${SHOP}/channels/channel`, get: MEMBERS, list: MEMBERS },
+  { path: `${SHOP}/customers/customer`, get: ALL_CUSTOMERS, list: ALL_CUSTOMERS },
+  { path: `${SHOP}/faqEntries/entry`, get: [...SETTINGS, ...INBOX], list: [...SETTINGS, ...INBOX] },
+  { path: `${SHOP}/orders/order`, get: ORDERS, list: ORDERS },
+  { path: `${SHOP}/appointments/appointment`, get: APPOINTMENTS, list: APPOINTMENTS },
+  { path: `${SHOP}/alerts/alert`, get: INBOX, list: INBOX },
+  { path: `${SHOP}/dailyStats/2030-01-15`, get: ANALYTICS, list: ANALYTICS },
+  { path: `${SHOP}/aiRequests/request`, get: SETTINGS, list: SETTINGS },
+
+  { path: `${SHOP}/conversations/bot`, data: { status: 'bot', assigneeId: null }, get: WHOLE_INBOX, list: WHOLE_INBOX },
+  { path: `${SHOP}/conversations/bot/messages/message`, get: WHOLE_INBOX, list: WHOLE_INBOX },
+  {
+    path: `${SHOP}/conversations/waiting`,
+    data: { status: 'waiting', assigneeId: null },
+    get: INBOX,
+    list: WHOLE_INBOX,
+  },
+  { path: `${SHOP}/conversations/waiting/messages/message`, get: INBOX, list: INBOX },
+  {
+    path: `${SHOP}/conversations/own`,
+    data: { status: 'assigned', assigneeId: 'scopedInbox' },
+    get: [...WHOLE_INBOX, 'scopedInbox'],
+    list: WHOLE_INBOX,
+  },
+  {
+    path: `${SHOP}/conversations/own/messages/message`,
+    get: [...WHOLE_INBOX, 'scopedInbox'],
+    list: [...WHOLE_INBOX, 'scopedInbox'],
+  },
+  // Their assignees have lost access, and the task that returns them to waiting has not run yet.
+  {
+    path: `${SHOP}/conversations/ofRemoved`,
+    data: { status: 'assigned', assigneeId: 'removed' },
+    get: WHOLE_INBOX,
+    list: WHOLE_INBOX,
+  },
+  {
+    path: `${SHOP}/conversations/ofReduced`,
+    data: { status: 'assigned', assigneeId: 'allButInbox' },
+    get: WHOLE_INBOX,
+    list: WHOLE_INBOX,
+  },
+
+  { path: `${SHOP}/assistantActions/1`, data: { userId: 'onlyOrders', kind: 'update_order' }, get: ['onlyOrders'] },
+  { path: `${SHOP}/assistantActions/2`, data: { userId: 'onlyInbox', kind: 'send_message' }, get: ['onlyInbox'] },
+  {
+    path: `${SHOP}/assistantActions/3`,
+    data: { userId: 'onlyAppointments', kind: 'create_appointment' },
+    get: ['onlyAppointments'],
+  },
+  {
+    path: `${SHOP}/assistantActions/4`,
+    data: { userId: 'onlyAppointments', kind: 'move_appointment' },
+    get: ['onlyAppointments'],
+  },
+  { path: `${SHOP}/assistantActions/5`, data: { userId: 'allButOrders', kind: 'update_order' } },
+
+  // Server only.
+  { path: 'channelRoutes/route' },
+  { path: 'rateLimits/limit' },
+  { path: 'signInCodes/code' },
+  { path: `${SHOP}/aiUsageShards/shard` },
+  { path: `${SHOP}/alertDeliveries/delivery` },
+  { path: `${SHOP}/analyticsEvents/event` },
+  { path: `${SHOP}/attachments/attachment` },
+  { path: `${SHOP}/attachments/attachment/chunks/0` },
+  { path: `${SHOP}/attachmentUsage/usage` },
+  { path: `${SHOP}/counters/orders` },
+  { path: `${SHOP}/faqTotals/totals` },
+  { path: `${SHOP}/identities/identity` },
+  { path: `${SHOP}/linkPreviews/preview` },
+  { path: `${SHOP}/outboxes/waiting` },
+  { path: `${SHOP}/tasks/task` },
+];
