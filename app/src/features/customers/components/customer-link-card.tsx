@@ -1,0 +1,57 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import type { CustomerLink } from '@tafaddal/domain';
+import { openURL } from 'expo-linking';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../../components/ui/avatar';
+import { Card } from '../../../components/ui/card';
+import { IconButton } from '../../../components/ui/icon-button';
+import { Column, Row } from '../../../components/ui/stack';
+import { Text } from '../../../components/ui/text';
+import { showErrorToast } from '../../../components/ui/toast.store';
+import { useHasAccess } from '../../../infrastructure/session/session.hook';
+import type { TabScreenProps } from '../../../navigation/routes';
+import { useCustomerTitle, usePhoneLabel } from '../hooks/customer-labels.hook';
+
+/** The customer of an order or appointment, with buttons to call them and to open the linked conversation. */
+export function CustomerLinkCard({ link }: { link: CustomerLink }): ReactNode {
+  const { customerId, customerName: name, customerPhone: phone, conversationId } = link;
+  const { t } = useTranslation('customers');
+  const navigation = useNavigation();
+  const openConversationId = useRoute<TabScreenProps<'Conversations'>['route']>().params?.conversationId;
+  const canOpenConversation = useHasAccess('inbox') && conversationId !== openConversationId;
+  const title = useCustomerTitle({ name, phone });
+  const phoneLabel = usePhoneLabel(name ? phone : null);
+
+  return (
+    <Card>
+      <Row gap="sm">
+        <Avatar name={name} seed={customerId} />
+        <Column flex>
+          <Text variant="label">{title}</Text>
+          {phoneLabel && (
+            <Text variant="secondary" color="textMuted" selectable>
+              {phoneLabel}
+            </Text>
+          )}
+        </Column>
+        {phone && (
+          <IconButton
+            icon="call-outline"
+            variant="tinted"
+            label={t('call')}
+            onPress={() => openURL(`tel:${phone}`).catch(showErrorToast)}
+          />
+        )}
+        {conversationId && canOpenConversation && (
+          <IconButton
+            icon="chatbubbles-outline"
+            variant="tinted"
+            label={t('openConversation')}
+            onPress={() => navigation.navigate('Conversation', { conversationId })}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+}

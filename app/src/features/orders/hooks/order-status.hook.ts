@@ -1,0 +1,48 @@
+import type { Order, OrderStatus, WithId } from '@tafaddal/domain';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { requestConfirmation } from '../../../components/ui/confirmation.store';
+import { showErrorToast, showToast } from '../../../components/ui/toast.store';
+import { useOperation } from '../../../infrastructure/api/operation.hook';
+
+interface OrderStatusChange {
+  /** Asks before cancelling, and reports the result in a toast that offers Undo. */
+  changeStatus: (order: WithId<Order>, status: OrderStatus) => Promise<void>;
+  pendingOrderId: string | null;
+}
+
+export function useOrderStatusChange(): OrderStatusChange {
+  const { t } = useTranslation('orders');
+  const { mutateAsync, isPending, variables } = useOperation('setOrderStatus');
+
+  const changeStatus = useCallback<OrderStatusChange['changeStatus']>(
+    async ({ id: orderId, number, status: previousStatus }, status) => {
+      if (status === previousStatus) return;
+      if (status === 'cancelled') {
+        const isConfirmed = await requestConfirmation({
+          title: t('cancel.title', { number }),
+          message: t('cancel.message'),
+          confirmLabel: t('statusActions.cancelled'),
+          cancelLabel: t('cancel.keep'),
+          isDestructive: true,
+        });
+        if (!isConfirmed) return;
+      }
+      try {
+        await mutateAsync({ orderId, status });
+        showToast({
+          message: t('statusChanged', { number, status: t(`statuses.${status}`) }),
+          action: {
+            label: t('undo'),
+            onPress: () => mutateAsync({ orderId, status: previousStatus }).catch(showErrorToast),
+          },
+        });
+      } catch (error) {
+        showErrorToast(error);
+      }
+    },
+    [mutateAsync, t],
+  );
+
+  return { changeStatus, pendingOrderId: isPending ? variables.orderId : null };
+}

@@ -1,0 +1,17 @@
+import { calculateOrderTotal, orderItemSchema } from '@tafaddal/domain';
+import type { NumberFieldValue } from '../../../components/form/form-number-field';
+
+export interface OrderItemDraft {
+  /** Identifies the item's inputs when an earlier item is removed. */
+  key: string;
+  name: string;
+  qty: NumberFieldValue;
+  unitPrice: NumberFieldValue;
+}
+
+const amountsSchema = orderItemSchema.pick({ qty: true, unitPrice: true });
+
+/** The total of the items whose `qty` and `unitPrice` are both valid. */
+export function calculateDraftTotal(items: Pick<OrderItemDraft, 'qty' | 'unitPrice'>[]): number {
+  return calculateOrderTotal(items.flatMap((item) => amountsSchema.safeParse(item).data ?? []));
+}
