@@ -15,6 +15,10 @@ export const appointmentsOperations = {
     durationMin: z.int().min(MIN_APPOINTMENT_DURATION_MIN).max(MAX_APPOINTMENT_DURATION_MIN),
     status: z.enum(APPOINTMENT_STATUSES).optional(),
   }).withOutput<{ appointmentId: string }>(),
+  setAppointmentStatus: defineOperation('appointments', {
+    appointmentId: idSchema,
+    status: z.enum(APPOINTMENT_STATUSES),
+  }),
   saveStaff: defineOperation('appointments', {
     staffId: idSchema.optional(),
     displayName: displayNameSchema,

@@ -28,8 +28,8 @@ export function DateTimeField({ mode, value, onChange, ...fieldProps }: DateTime
   return (
     <>
       <PickerField
-        {...fieldProps}
         {...display}
+        {...fieldProps}
         onPress={() => (Platform.OS === 'android' ? DateTimePickerAndroid.open(pickerProps) : setIsOpen(true))}
       />
       {isOpen && (

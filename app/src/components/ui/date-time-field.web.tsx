@@ -45,7 +45,7 @@ export function DateTimeField({ mode, value, onChange, disabled, ...fieldProps }
         ]}
       >
         <Text aria-hidden flex color={disabled ? 'textMuted' : 'text'} numberOfLines={1}>
-          {valueLabel}
+          {fieldProps.valueLabel ?? valueLabel}
         </Text>
         <Icon name={icon} size={18} color="textMuted" />
         <input

@@ -2,11 +2,13 @@ import { addLocalDays, DAY_MS, getLocalDate, HOUR_MS, MINUTE_MS, type Locale, ty
 import { i18n } from './i18n';
 
 const DATE_STYLES = {
+  hour: { hour: 'numeric', hour12: true },
   weekday: { weekday: 'long' },
   weekdayShort: { weekday: 'short' },
   dayMonth: { day: 'numeric', month: 'short' },
   monthYear: { month: 'long', year: 'numeric' },
   weekdayDayMonth: { weekday: 'long', day: 'numeric', month: 'long' },
+  weekdayDayMonthShort: { weekday: 'short', day: 'numeric', month: 'short' },
   dayMonthYear: { day: 'numeric', month: 'short', year: 'numeric' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 

@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../../components/ui/empty-state';
+import { Notice } from '../../../../components/ui/notice';
+import { useHasAccess, useProject } from '../../../../infrastructure/session/session.hook';
+import type { CalendarData } from '../../hooks/calendar-data.hook';
+import type { CalendarRange } from '../../hooks/calendar-range.hook';
+import { findNextOpenStart } from '../../services/calendar-day';
+import { listRows } from '../../services/calendar-layout';
+import type { CalendarFilter } from './calendar-filters';
+import { TimeGrid, type TimeGridProps } from './time-grid';
+
+function ClosedState({ range }: { range: CalendarRange }): ReactNode {
+  const { t } = useTranslation('appointments');
+  const navigation = useNavigation();
+  const canEditHours = useHasAccess('settings');
+  const nextOpenStart = findNextOpenStart(range.period.end, useProject());
+  if (nextOpenStart) {
+    return (
+      <EmptyState
+        icon="moon-outline"
+        tone="neutral"
+        title={t('closed.title')}
+        message={t('closed.message')}
+        action={{ label: t('closed.action'), onPress: () => range.showInstant(nextOpenStart) }}
+      />
+    );
+  }
+  const editHoursAction = { label: t('noHours.action'), onPress: () => navigation.navigate('BusinessSettings') };
+  return (
+    <EmptyState
+      icon="time-outline"
+      title={t('noHours.title')}
+      message={t(canEditHours ? 'noHours.message' : 'noHours.askOwner')}
+      action={canEditHours ? editHoursAction : undefined}
+    />
+  );
+}
+
+interface CalendarBodyProps extends Omit<TimeGridProps, 'rows' | 'staff' | 'appointments'> {
+  data: CalendarData;
+  filter: CalendarFilter;
+  onManageStaff: () => void;
+}
+
+export function CalendarBody({ data, filter, range, onManageStaff, ...gridProps }: CalendarBodyProps): ReactNode {
+  const { t } = useTranslation('appointments');
+  const staff = data.staff.filter(({ id }) => filter.staffId === null || id === filter.staffId);
+  const appointments = data.appointments.filter(
+    ({ staffId, status }) =>
+      (filter.staffId === null || staffId === filter.staffId) && (filter.includesCancelled || status !== 'cancelled'),
+  );
+  const rows = listRows(range.days, appointments);
+
+  return (
+    <>
+      {data.isTruncated && <Notice variant="banner" tone="warning" message={t('calendar.truncated')} />}
+      {!data.staff.some(({ bookable }) => bookable) && (
+        <Notice
+          variant="banner"
+          tone="warning"
+          message={t('staff.noneBookable')}
+          action={{ label: t('staff.manage'), onPress: onManageStaff }}
+        />
+      )}
+      {rows.length === 0 ? (
+        <ClosedState range={range} />
+      ) : (
+        <TimeGrid
+          key={`${range.view}:${+range.period.start}`}
+          {...gridProps}
+          range={range}
+          rows={rows}
+          staff={staff}
+          appointments={appointments}
+        />
+      )}
+    </>
+  );
+}

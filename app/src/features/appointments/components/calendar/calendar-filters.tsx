@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip, ChipRow } from '../../../../components/ui/chip';
+import type { CalendarData } from '../../hooks/calendar-data.hook';
+
+export interface CalendarFilter {
+  /** Null matches all staff. */
+  staffId: string | null;
+  includesCancelled: boolean;
+}
+
+interface CalendarFiltersProps extends Pick<CalendarData, 'staff' | 'appointments'> {
+  filter: CalendarFilter;
+  onChange: (filter: CalendarFilter) => void;
+}
+
+export function CalendarFilters({ staff, appointments, filter, onChange }: CalendarFiltersProps): ReactNode {
+  const { t } = useTranslation('appointments');
+  const staffOptions = [{ id: null, displayName: t('calendar.allStaff') }, ...staff];
+  const cancelledCount = appointments.filter(
+    ({ staffId, status }) => status === 'cancelled' && (filter.staffId === null || staffId === filter.staffId),
+  ).length;
+
+  return (
+    <ChipRow label={t('calendar.filters')}>
+      {staffOptions.map(({ id, displayName }) => (
+        <Chip
+          key={id}
+          label={displayName}
+          isSelected={id === filter.staffId}
+          onPress={() => onChange({ ...filter, staffId: id })}
+        />
+      ))}
+      {cancelledCount > 0 && (
+        <Chip
+          icon="close-circle-outline"
+          label={t('calendar.cancelledFilter', { cancelledCount })}
+          isSelected={filter.includesCancelled}
+          onPress={() => onChange({ ...filter, includesCancelled: !filter.includesCancelled })}
+        />
+      )}
+    </ChipRow>
+  );
+}

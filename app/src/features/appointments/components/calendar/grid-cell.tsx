@@ -1,0 +1,51 @@
+import { MIN_APPOINTMENT_DURATION_MIN, type AppointmentSlot, type Staff, type WithId } from '@tafaddal/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Pressable } from '../../../../components/ui/pressable';
+import { Text } from '../../../../components/ui/text';
+import { useProjectFormatters } from '../../../../infrastructure/session/project-formatters.hook';
+import type { CalendarCell } from '../../services/calendar-day';
+import { findFreeSlot, type Booking } from '../../services/free-slots';
+import { useStyles } from './time-grid.styles';
+
+interface GridCellProps {
+  /** Undefined if the row's wall-clock time is not part of the column's day. */
+  cell: CalendarCell | undefined;
+  height: number;
+  endsHour: boolean;
+  bookableStaff: WithId<Staff>[];
+  appointments: Booking[];
+  onBook: (slot: AppointmentSlot) => void;
+}
+
+/** A button if one of `bookableStaff` is free in the cell. */
+export function GridCell({ cell, height, endsHour, bookableStaff, appointments, onBook }: GridCellProps): ReactNode {
+  const { t } = useTranslation('appointments');
+  const styles = useStyles();
+  const { formatDate, formatTime } = useProjectFormatters();
+  const cellStyle = [styles.cell, endsHour ? styles.hourEnd : styles.halfHourEnd, { height }];
+  if (!cell?.openPeriod) return <View style={[cellStyle, styles.closedCell]} />;
+
+  for (const { id: staffId, displayName } of bookableStaff) {
+    const slot = findFreeSlot(cell, { staffId, minDurationMin: MIN_APPOINTMENT_DURATION_MIN, appointments });
+    if (!slot) continue;
+    const time = formatTime(slot.start);
+    return (
+      <Pressable
+        aria-label={t('calendar.bookSlot', { time, date: formatDate(slot.start, 'weekdayDayMonth'), displayName })}
+        onPress={() => onBook(slot)}
+        style={cellStyle}
+      >
+        {({ hovered, pressed }) =>
+          (hovered || pressed) && (
+            <Text variant="caption" weight="semibold" color="primary" align="center">
+              {time}
+            </Text>
+          )
+        }
+      </Pressable>
+    );
+  }
+  return <View style={cellStyle} />;
+}

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from '../../../../components/ui/text';
+import { useProjectFormatters } from '../../../../infrastructure/session/project-formatters.hook';
+import { useGridMetrics } from '../../hooks/grid-metrics.hook';
+import { getRowKey, type CalendarRow } from '../../services/calendar-layout';
+import { useStyles } from './time-grid.styles';
+
+/** Hidden from screen readers, because each slot and appointment names its own time. */
+export function TimeAxis({ rows }: { rows: CalendarRow[] }): ReactNode {
+  const styles = useStyles();
+  const { formatDate } = useProjectFormatters();
+  const { axisWidth, rowHeight } = useGridMetrics();
+  return (
+    <View aria-hidden style={{ width: axisWidth }}>
+      {rows.map((row) => {
+        const startsHour = row.minute % 60 === 0;
+        return (
+          <View key={getRowKey(row)} style={[styles.axisRow, !startsHour && styles.hourEnd, { height: rowHeight }]}>
+            {startsHour && (
+              <Text variant="caption" color="textMuted" align="center">
+                {formatDate(row.start, 'hour')}
+              </Text>
+            )}
+          </View>
+        );
+      })}
+    </View>
+  );
+}

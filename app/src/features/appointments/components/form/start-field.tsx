@@ -1,0 +1,46 @@
+import { TZDate } from '@date-fns/tz';
+import { getLocalDate, getLocalInstant, parseTimeOfDay, type LocalDate } from '@tafaddal/domain';
+import { lightFormat } from 'date-fns/lightFormat';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormField } from '../../../../components/form/use-form-field.hook';
+import { DateTimeField } from '../../../../components/ui/date-time-field';
+import { Row } from '../../../../components/ui/stack';
+import { useProjectFormatters } from '../../../../infrastructure/session/project-formatters.hook';
+import { useProject } from '../../../../infrastructure/session/session.hook';
+
+/** The form holds an ISO instant, because a wall-clock time is ambiguous on a day when the clock is set back. */
+export function StartField(): ReactNode {
+  const { t } = useTranslation('appointments');
+  const { timezone } = useProject();
+  const { formatLocalDate } = useProjectFormatters();
+  const { value, onChange, error } = useFormField<string>('start');
+  const start = new Date(value);
+  const date = getLocalDate(start, timezone);
+  const time = lightFormat(new TZDate(start, timezone), 'HH:mm');
+
+  function changeStart(nextDate: LocalDate, nextTime: string): void {
+    onChange(getLocalInstant(nextDate, timezone, parseTimeOfDay(nextTime)).toISOString());
+  }
+
+  return (
+    <Row gap="sm" align="flex-start">
+      <DateTimeField
+        flex
+        mode="date"
+        label={t('date')}
+        hint={formatLocalDate(date, 'weekday')}
+        value={date}
+        onChange={(nextDate) => changeStart(nextDate, time)}
+      />
+      <DateTimeField
+        flex
+        mode="time"
+        label={t('time')}
+        error={error}
+        value={time}
+        onChange={(nextTime) => changeStart(date, nextTime)}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,43 @@
+import { OPERATIONS, type Staff, type WithId } from '@tafaddal/domain';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormSheet } from '../../../../components/form/form-sheet';
+import { FormTextField } from '../../../../components/form/form-text-field';
+import { useForm } from '../../../../components/form/use-form.hook';
+import { createId } from '../../../../infrastructure/api/create-id';
+import { useOperation } from '../../../../infrastructure/api/operation.hook';
+
+const staffNameSchema = OPERATIONS.saveStaff.input.pick({ displayName: true });
+
+interface StaffNameSheetProps {
+  /** The staff member to rename. Without it the sheet creates a bookable one. */
+  staff?: WithId<Staff>;
+  onSaved?: (staffId: string) => void;
+  onClose: () => void;
+}
+
+export function StaffNameSheet({ staff, onSaved, onClose }: StaffNameSheetProps): ReactNode {
+  const { t } = useTranslation('appointments');
+  const saveStaff = useOperation('saveStaff');
+  const [staffId] = useState(() => staff?.id ?? createId());
+  const form = useForm({
+    schema: staffNameSchema,
+    initialValues: { displayName: staff?.displayName ?? '' },
+    async onSubmit({ displayName }) {
+      await saveStaff.mutateAsync({ staffId, displayName, bookable: staff?.bookable ?? true });
+      onSaved?.(staffId);
+    },
+  });
+
+  return (
+    <FormSheet form={form} title={t(staff ? 'staff.rename' : 'staff.add')} onClose={onClose}>
+      <FormTextField
+        name="displayName"
+        label={t('staff.name')}
+        hint={t('staff.nameHint')}
+        autoComplete="off"
+        autoFocus
+      />
+    </FormSheet>
+  );
+}

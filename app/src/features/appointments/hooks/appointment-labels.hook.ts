@@ -1,0 +1,15 @@
+import { getAppointmentEnd, type Appointment } from '@tafaddal/domain';
+import { isolateText } from '../../../infrastructure/i18n/direction';
+import { useStaffNames } from '../../../infrastructure/session/directory.hook';
+import { useProjectFormatters } from '../../../infrastructure/session/project-formatters.hook';
+
+/** The service followed by the staff member's name. */
+export function useAppointmentSummary({ service, staffId }: Pick<Appointment, 'service' | 'staffId'>): string {
+  const staffName = useStaffNames().get(staffId);
+  return staffName ? `${service} · ${isolateText(staffName)}` : service;
+}
+
+export function useTimeRangeLabel(appointment: Pick<Appointment, 'start' | 'durationMin'>): string {
+  const { formatTime } = useProjectFormatters();
+  return `${formatTime(appointment.start)} – ${formatTime(getAppointmentEnd(appointment))}`;
+}

@@ -1,0 +1,37 @@
+import { getEarliestOverlappingStart, type Appointment, type WithId } from '@tafaddal/domain';
+import { orderBy, query, where } from 'firebase/firestore';
+import { getProjectCollection, type ProjectScope } from '../../../infrastructure/firestore/collections';
+import { defineQuery, type QueryDefinition } from '../../../infrastructure/firestore/query-definition';
+import type { Period } from './calendar-day';
+
+export const PERIOD_APPOINTMENT_LIMIT = 1000;
+const CUSTOMER_PAGE_SIZE = 10;
+
+/** Ordered by `start`. Includes the appointments that start early enough to reach into the period. */
+export function getAppointmentsQuery(
+  scope: ProjectScope,
+  { start, end }: Period,
+): QueryDefinition<WithId<Appointment>> {
+  return defineQuery(getProjectCollection(scope, 'appointments'), {
+    parameters: ['byPeriod', start.toISOString(), end.toISOString()],
+    limit: PERIOD_APPOINTMENT_LIMIT,
+    build: (appointments) =>
+      query(
+        appointments,
+        where('start', '>', getEarliestOverlappingStart(start)),
+        where('start', '<', end),
+        orderBy('start'),
+      ),
+  });
+}
+
+export function getCustomerAppointmentsQuery(
+  scope: ProjectScope,
+  customerId: string,
+): QueryDefinition<WithId<Appointment>> {
+  return defineQuery(getProjectCollection(scope, 'appointments'), {
+    parameters: ['byCustomer', customerId],
+    limit: CUSTOMER_PAGE_SIZE,
+    build: (appointments) => query(appointments, where('customerId', '==', customerId), orderBy('start', 'desc')),
+  });
+}

@@ -1,0 +1,86 @@
+import { getAppointmentEnd, MINUTE_MS, type AppointmentSlot } from '@tafaddal/domain';
+import { addMinutes } from 'date-fns/addMinutes';
+import { CELL_DURATION_MIN, type CalendarCell, type CalendarDay, type Period } from './calendar-day';
+
+const CELL_DURATION_MS = CELL_DURATION_MIN * MINUTE_MS;
+
+/** A shorter appointment is drawn with this height, which is one touch target. */
+export const MIN_BLOCK_HEIGHT_MIN = 20;
+
+type TimedItem = Pick<AppointmentSlot, 'start' | 'durationMin'>;
+
+export type CalendarRow = Pick<CalendarCell, 'start' | 'minute' | 'isRepeated'>;
+
+/** `top` and `bottom` are minutes of grid height from the first row. */
+export interface CalendarBlock<Item> {
+  appointment: Item;
+  top: number;
+  bottom: number;
+  laneIndex: number;
+  laneCount: number;
+}
+
+/** Orders a repeated hour directly after its first occurrence. */
+export function getRowKey({ minute, isRepeated }: CalendarRow): number {
+  return minute + 60 * (Math.floor(minute / 60) + Number(isRepeated));
+}
+
+export function overlapsPeriod(appointment: TimedItem, { start, end }: Period): boolean {
+  return appointment.start < end && getAppointmentEnd(appointment) > start;
+}
+
+/** The rows that `days` share: whole hours, from the first to the last that is open or has an appointment. */
+export function listRows(days: CalendarDay[], appointments: TimedItem[]): CalendarRow[] {
+  const cells = days.flatMap((day) => day.cells);
+  const usedHours = cells
+    .filter(({ start, openPeriod }) => {
+      const period = { start, end: addMinutes(start, CELL_DURATION_MIN) };
+      return openPeriod !== null || appointments.some((appointment) => overlapsPeriod(appointment, period));
+    })
+    .map(({ minute }) => Math.floor(minute / 60));
+  const startMinute = Math.min(...usedHours) * 60;
+  const endMinute = (Math.max(...usedHours) + 1) * 60;
+  const visibleCells = cells.filter(({ minute }) => minute >= startMinute && minute < endMinute);
+  const rowsByKey = new Map(visibleCells.map((cell) => [getRowKey(cell), cell]));
+  return [...rowsByKey.values()].sort((first, second) => getRowKey(first) - getRowKey(second));
+}
+
+/** The offset of `instant` from the first row in minutes of grid height; null outside `day` or `rows`. */
+export function getGridOffset(instant: Date, day: CalendarDay, rows: CalendarRow[]): number | null {
+  const cell = day.cells[Math.floor((+instant - +day.start) / CELL_DURATION_MS)];
+  const rowIndex = cell ? rows.findIndex((row) => getRowKey(row) === getRowKey(cell)) : -1;
+  if (!cell || rowIndex === -1) return null;
+  return rowIndex * CELL_DURATION_MIN + Math.round((+instant - +cell.start) / MINUTE_MS);
+}
+
+/** Each block takes the first free lane. Blocks that overlap, directly or transitively, share a `laneCount`. */
+function assignLanes<Item>(blocks: Omit<CalendarBlock<Item>, 'laneIndex' | 'laneCount'>[]): CalendarBlock<Item>[] {
+  let laneBottoms: number[] = [];
+  return blocks
+    .map((block) => {
+      if (laneBottoms.every((bottom) => bottom <= block.top)) laneBottoms = [];
+      const freeLaneIndex = laneBottoms.findIndex((bottom) => bottom <= block.top);
+      const laneIndex = freeLaneIndex === -1 ? laneBottoms.length : freeLaneIndex;
+      laneBottoms[laneIndex] = block.bottom;
+      return { block, laneIndex, groupLanes: laneBottoms };
+    })
+    .map(({ block, laneIndex, groupLanes }) => ({ ...block, laneIndex, laneCount: groupLanes.length }));
+}
+
+/** Positions the part of each appointment that is in `day`. `appointments` is ordered by `start`. */
+export function layOutBlocks<Item extends TimedItem>(
+  appointments: Item[],
+  day: CalendarDay,
+  rows: CalendarRow[],
+): CalendarBlock<Item>[] {
+  const blocks = appointments
+    .filter((appointment) => overlapsPeriod(appointment, day))
+    .flatMap((appointment) => {
+      const top = getGridOffset(new Date(Math.max(+appointment.start, +day.start)), day, rows);
+      // The exclusive end can belong to a cell that is not the next row, so the last millisecond is located instead.
+      const bottom = getGridOffset(new Date(Math.min(+getAppointmentEnd(appointment), +day.end) - 1), day, rows);
+      if (top === null || bottom === null) return [];
+      return { appointment, top, bottom: Math.max(bottom, top + MIN_BLOCK_HEIGHT_MIN) };
+    });
+  return assignLanes(blocks);
+}

@@ -1,0 +1,15 @@
+import { APPOINTMENTS } from '../../infrastructure/firestore/collections';
+import { requireDocument } from '../../infrastructure/firestore/read';
+import { getDocumentRef } from '../../infrastructure/firestore/references';
+import { defineMutation } from '../../infrastructure/operations/define-operation';
+import { bookAppointment } from './save-appointment';
+
+/** Takes the other fields from the stored document, so that a stale client cannot revert a colleague's move. */
+export const setAppointmentStatus = defineMutation('setAppointmentStatus', async (context) => {
+  const { input, project, transaction } = context;
+  const appointment = await requireDocument(
+    getDocumentRef(project.ref, APPOINTMENTS, input.appointmentId),
+    transaction,
+  );
+  await bookAppointment(context, { ...appointment, ...input });
+});
