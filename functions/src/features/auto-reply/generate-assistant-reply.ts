@@ -3,6 +3,7 @@ import { MESSAGES } from '../../infrastructure/firestore/collections';
 import { readQuery } from '../../infrastructure/firestore/read';
 import { getCollection } from '../../infrastructure/firestore/references';
 import { defineTaskHandler } from '../../infrastructure/tasks/task-handler';
+import { deliverMessages } from '../conversations/outbox/deliver-messages';
 import { loadKnowledge } from './load-knowledge';
 import { planReply } from './plan-reply';
 import { storeReply } from './store-reply';
@@ -34,5 +35,6 @@ export const generateAssistantReply = defineTaskHandler(GENERATE_ASSISTANT_REPLY
   const { aiGateway, clock, projectRef, payload } = context;
   const turn = { projectRef, ...payload };
   const reply = await aiGateway.draftCustomerReply(turn, (pendingTurn) => planCustomerReply(pendingTurn, clock.now()));
-  if (reply) await storeReply(context, turn, reply);
+  const conversation = reply && (await storeReply(context, turn, reply));
+  if (conversation) await deliverMessages(context, conversation);
 });
