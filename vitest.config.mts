@@ -4,7 +4,12 @@ import { createViteBrowserBundlePlugin } from './scripts/browser-bundle';
 export default defineConfig({
   test: {
     projects: [
-      { test: { name: 'unit', include: ['{domain,functions,app}/src/**/*.test.ts', '{dev,scripts}/**/*.test.ts'] } },
+      {
+        test: {
+          name: 'unit',
+          include: ['{domain,functions,app}/src/**/*.test.ts', '{dev,scripts,tests/support}/**/*.test.ts'],
+        },
+      },
       {
         plugins: [createViteBrowserBundlePlugin()],
         test: {
