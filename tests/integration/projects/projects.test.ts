@@ -50,3 +50,8 @@ it('updates only the given fields, and ignores fields that only the server write
   });
   expect(await project.readDocument()).toEqual({ ...before, businessInfo: 'توصيل مجاني', knowledgeVersion: 1 });
 });
+
+it('stores text that ends with half of an emoji', async () => {
+  const project = await createTestProject(server, { name: 'متجر \ud83c' });
+  expect((await project.readDocument()).name).toBe('متجر \ufffd');
+});

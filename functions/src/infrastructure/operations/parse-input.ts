@@ -1,6 +1,7 @@
 import { OperationError, OPERATIONS, type OperationName, type ParsedOperationInput } from '@tafaddal/domain';
 import { inspect } from 'node:util';
 import type * as z from 'zod';
+import { parseWellFormedJson } from '../json';
 
 const REPORTED_ISSUE_COUNT = 3;
 const SECRET_PARAMETERS = ['accessToken', 'appSecret', 'code'];
@@ -13,7 +14,7 @@ function describeIssue({ path, input, message }: z.core.$ZodIssue): string {
 
 /** Removes unknown fields and normalizes the others. */
 export function parseWithSchema<Schema extends z.ZodType>(schema: Schema, data: unknown): z.output<Schema> {
-  const result = schema.safeParse(data ?? {}, { reportInput: true });
+  const result = schema.safeParse(parseWellFormedJson(JSON.stringify(data ?? {})), { reportInput: true });
   if (result.success) return result.data;
   const issues = result.error.issues.slice(0, REPORTED_ISSUE_COUNT);
   throw new OperationError('invalid_input', issues.map(describeIssue).join('; '));
