@@ -86,7 +86,9 @@ function getOpenPeriod(cellStart: Date, minute: number, openRanges: MinuteRange[
 export function createCalendarDay(date: LocalDate, schedule: Schedule): CalendarDay {
   const start = getDayStart(date, schedule);
   const end = getDayStart(addLocalDays(date, 1), schedule);
-  const openRanges = [-1, 0].flatMap((dayOffset) => listOpenRanges(date, schedule, dayOffset));
+  const openRanges = [-1, 0]
+    .flatMap((dayOffset) => listOpenRanges(date, schedule, dayOffset))
+    .sort((first, second) => first.open - second.open);
   const cells: CalendarCell[] = [];
   for (let cellStart = start; cellStart < end; cellStart = addMinutes(cellStart, CELL_DURATION_MIN)) {
     const minute = (+cellStart - Date.parse(date)) / MINUTE_MS + tzOffset(schedule.timezone, cellStart);
