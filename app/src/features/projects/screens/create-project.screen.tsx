@@ -11,6 +11,7 @@ import { useDiscardGuard } from '../../../components/ui/use-discard-guard.hook';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { OnboardingLayout } from '../../auth/components/onboarding-layout';
 import { SignedInAccount } from '../../auth/components/signed-in-account';
+import { InvitationNotice } from '../../team/components/invitation-notice';
 import { HoursSheet } from '../components/hours-sheet';
 import { HoursSummary } from '../components/hours-summary';
 import { ProjectTypeField } from '../components/project-type-field';
@@ -34,6 +35,7 @@ export function CreateProjectScreen({ navigation }: StackScreenProps<'CreateProj
       message={t('create.message')}
       onBack={canGoBack ? navigation.goBack : undefined}
     >
+      <InvitationNotice />
       <FormikProvider value={form}>
         <FormTextField name="name" label={t('fields.name')} autoComplete="organization" autoCapitalize="words" />
         <ProjectTypeField />

@@ -7,6 +7,8 @@ import { RowGroup } from '../../../components/ui/row-group';
 import { Screen } from '../../../components/ui/screen';
 import { ScreenHeader } from '../../../components/ui/screen-header';
 import { useCurrentUser, useHasAccess } from '../../../infrastructure/session/session.hook';
+import { MemberConsentSection } from '../../consent/components/member-consent-section';
+import { LeaveProjectSection } from '../../team/components/leave-project-section';
 import { AccountSection } from './account-section';
 import { DisplayNameSheet } from './display-name-sheet';
 import { DisplaySections } from './display-sections';
@@ -37,6 +39,8 @@ export function Profile({ onBack }: { onBack?: () => void }): ReactNode {
       </RowGroup>
       <DisplaySections />
       {receivesWaitAlerts && <NotificationsSection />}
+      <MemberConsentSection />
+      <LeaveProjectSection />
       <AccountSection />
       {isEditingName && <DisplayNameSheet onClose={() => setIsEditingName(false)} />}
     </Screen>
