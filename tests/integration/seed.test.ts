@@ -1,0 +1,27 @@
+import { beforeAll, expect, it } from 'vitest';
+import { seedDatabase } from '../../dev/seed/seed-database';
+import { startTestServer } from '../support/test-server';
+
+const server = await startTestServer();
+const { db, graphApi } = server;
+
+beforeAll(() => seedDatabase({ ...server.dependencies, graphApi }));
+
+it.each(['shop', 'clinic'])('seeds the %s with a conversation in every status', async (projectId) => {
+  const { docs } = await db.collection(`projects/${projectId}/conversations`).get();
+  expect(new Set(docs.map((document) => document.get('status')))).toEqual(
+    new Set(['bot', 'waiting', 'assigned', 'closed']),
+  );
+});
+
+it('lets a seeded customer continue their conversation and get an answer', async () => {
+  const customer = [...graphApi.customers.values()].find(({ name }) => name === 'طارق زيدان');
+  await graphApi.sendCustomerMessage(customer, 'ما هي طرق الدفع؟');
+  await server.runTasks();
+
+  expect(graphApi.sentMessages).toMatchObject([
+    { text: 'نقبل الدفع نقداً وبالبطاقة وعبر كليك، في المحل وعند التوصيل.' },
+  ]);
+  const { docs } = await db.collection('projects/shop/conversations').where('customerId', '==', 'tareq').get();
+  expect(docs.map((document) => document.data())).toMatchObject([{ status: 'bot', inboundSequence: 2 }]);
+});
