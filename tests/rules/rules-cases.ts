@@ -12,11 +12,9 @@ import {
   updateDoc,
   where,
 } from 'firebase/firestore';
-import { INBOX, NOBODY, USERS, WHOLE_INBOX } from '../support/principals';
+import { INBOX, NOBODY, SIGNED_IN, USERS, WHOLE_INBOX } from '../support/principals';
 import { PATH_MATRIX } from './path-matrix';
 import { DOCUMENTS, type RulesCase } from './rules-environment';
-
-const SIGNED_IN = [...USERS, 'authAccountOnly'];
 
 const METHODS = {
   get: (reference) => getDocFromServer(reference),

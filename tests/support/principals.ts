@@ -49,4 +49,5 @@ export const USERS = [...MEMBERS, 'outsider', 'otherOwner', 'invited', 'expiredI
  * `authAccountOnly` has no `users` document. Its token carries the address of `invited`, and its uid is the id of
  * that invitation.
  */
-export const EVERYONE = [...USERS, 'authAccountOnly', 'signedOut'];
+export const SIGNED_IN = [...USERS, 'authAccountOnly'];
+export const EVERYONE = [...SIGNED_IN, 'signedOut'];

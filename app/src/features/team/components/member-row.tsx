@@ -8,7 +8,6 @@ import { ListRow } from '../../../components/ui/list-row';
 import { Row } from '../../../components/ui/stack';
 import { Text } from '../../../components/ui/text';
 import { showToast } from '../../../components/ui/toast.store';
-import { isolateText } from '../../../infrastructure/i18n/direction';
 import { useProjectFormatters } from '../../../infrastructure/session/project-formatters.hook';
 import { useMember, useProject } from '../../../infrastructure/session/session.hook';
 import { getRoleName } from '../services/role-name';
@@ -69,10 +68,9 @@ export function MemberRow({ member, hasPendingAction, onEdit, onOpenMenu }: Memb
   const currentMember = useMember();
   const isSelf = member.id === currentMember.id;
   const isManageable = canManageMember(currentMember, member);
+  const roleBadge = <RoleBadge roleName={getRoleName(member, project.type)} />;
   return (
     <ListRow
-      title={isSelf ? t('list.you', { name: isolateText(member.name) }) : member.name}
-      subtitle={member.name === member.invitedEmail ? undefined : member.invitedEmail}
       leading={<Avatar name={member.name} seed={member.id} />}
       onPress={isManageable ? onEdit : undefined}
       actions={
@@ -88,11 +86,28 @@ export function MemberRow({ member, hasPendingAction, onEdit, onOpenMenu }: Memb
         )
       }
     >
-      <PermissionSummary member={member} />
       <Row gap="xs" wrap>
-        <RoleBadge roleName={getRoleName(member, project.type)} />
-        {member.expiresAt && <ExpiryBadge expiresAt={member.expiresAt} />}
+        <Text variant="label" numberOfLines={2}>
+          {member.name}
+        </Text>
+        {isSelf && (
+          <Text variant="secondary" color="textMuted">
+            {t('list.you')}
+          </Text>
+        )}
+        {!member.expiresAt && roleBadge}
       </Row>
+      {member.expiresAt ? (
+        <Row gap="xs" wrap>
+          {roleBadge}
+          <ExpiryBadge expiresAt={member.expiresAt} />
+        </Row>
+      ) : (
+        <Text variant="secondary" color="textMuted" numberOfLines={1}>
+          {member.invitedEmail}
+        </Text>
+      )}
+      <PermissionSummary member={member} />
     </ListRow>
   );
 }

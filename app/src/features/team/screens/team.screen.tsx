@@ -58,15 +58,8 @@ export function TeamScreen({ navigation }: StackScreenProps<'Team'>): ReactNode 
 
   return (
     <ListScreen
-      header={
-        <ScreenHeader
-          title={t('navigation:titles.Team')}
-          onBack={navigation.goBack}
-          actions={
-            <Button size="compact" icon="add" label={t('list.invite')} onPress={() => setOverlay({ type: 'invite' })} />
-          }
-        />
-      }
+      header={<ScreenHeader title={t('navigation:titles.Team')} onBack={navigation.goBack} />}
+      footer={<Button flex icon="add" label={t('form.inviteTitle')} onPress={() => setOverlay({ type: 'invite' })} />}
       toolbar={<SearchField value={searchText} onChangeText={setSearchText} placeholder={t('list.search')} />}
       query={teamList}
       keyExtractor={({ id }) => id}

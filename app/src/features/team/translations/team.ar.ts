@@ -21,11 +21,10 @@ export const teamAr: ArabicTranslations<typeof teamEn> = {
   },
   scopes: { all: 'كل المحادثات', assigned: 'محادثاته والمنتظِرة فقط' },
   list: {
-    invite: 'دعوة موظف',
     search: 'ابحث بالاسم أو البريد',
     members: 'الأعضاء ({{total}})',
     invitations: 'الدعوات ({{total}})',
-    you: '{{name}} (أنت)',
+    you: '(أنت)',
     allPermissions: 'كل الصلاحيات',
     noPermissions: 'بلا صلاحيات',
     assignedInbox: 'محادثاته والمنتظِرة',

@@ -21,11 +21,10 @@ export const teamEn = {
   },
   scopes: { all: 'All conversations', assigned: 'Own and waiting only' },
   list: {
-    invite: 'Invite',
     search: 'Search by name or email',
     members: 'Members ({{total}})',
     invitations: 'Invitations ({{total}})',
-    you: '{{name}} (you)',
+    you: '(you)',
     allPermissions: 'All permissions',
     noPermissions: 'No permissions',
     assignedInbox: 'Own and waiting conversations',

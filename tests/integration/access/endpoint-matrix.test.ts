@@ -1,0 +1,43 @@
+import { expect, it } from 'vitest';
+import { readSample } from '../../../dev/fakes/graph/webhook-sender';
+import { HANDLERS } from '../../../functions/src/handlers';
+import { createAttachmentsClient } from '../../support/attachments-client';
+import { takeDatabaseSnapshot } from '../../support/database-snapshot';
+import { INBOX, SIGNED_IN, WHOLE_INBOX } from '../../support/principals';
+import { startAccessFixture } from './access-fixture';
+
+const { server, project, userIds, ids } = await startAccessFixture();
+const clients = {};
+for (const name of SIGNED_IN) clients[name] = await createAttachmentsClient(server, project, userIds[name]);
+
+/** These accept no ID token: the caller is Meta, with a signature, or a visitor, with their own token. */
+const ENDPOINTS_WITHOUT_PRINCIPAL = ['channelWebhook', 'webchat'];
+
+it('covers every HTTP endpoint', () => {
+  expect(HANDLERS.endpoints.map(({ name }) => name).sort()).toEqual(['attachments', ...ENDPOINTS_WITHOUT_PRINCIPAL]);
+});
+
+it.each([
+  ['assigned to the owner', ids.conversationId, WHOLE_INBOX],
+  ['assigned to scopedInbox', ids.ownConversationId, [...WHOLE_INBOX, 'scopedInbox']],
+  ['waiting', ids.waitingConversationId, INBOX],
+])(
+  'attachments (%s) serves and stores files for the conversation’s audience only',
+  async (_variant, conversationId, allowed) => {
+    const { bytes } = readSample('photo');
+    await clients.owner.upload(conversationId, 'stored', bytes);
+    const url = clients.owner.getUrl(conversationId, 'stored');
+    const snapshot = await takeDatabaseSnapshot(server);
+    const getStatuses = async (name) => [
+      (await clients[name].download(url)).status,
+      (await clients[name].upload(conversationId, name, bytes)).status,
+    ];
+
+    expect((await fetch(url)).status).toBe(401);
+    for (const name of SIGNED_IN.filter((principal) => !allowed.includes(principal))) {
+      expect(await getStatuses(name), name).toEqual([403, 403]);
+    }
+    expect(await snapshot.revertChanges()).toEqual([]);
+    for (const name of allowed) expect(await getStatuses(name), name).toEqual([200, 204]);
+  },
+);

@@ -1,0 +1,72 @@
+import { OPERATIONS } from '@tafaddal/domain';
+import { expect, it } from 'vitest';
+import { takeDatabaseSnapshot } from '../../support/database-snapshot';
+import { EVERYONE } from '../../support/principals';
+import { startAccessFixture } from './access-fixture';
+import { OPERATION_MATRIX } from './operation-matrix';
+
+const fixture = await startAccessFixture();
+const { server, project, userIds, ids } = fixture;
+
+const callAs = (principal, name, input) =>
+  server.call(name, { projectId: project.id, ...input }, { userId: userIds[principal] });
+
+const countOutgoingRequests = () =>
+  server.smtp.mails.length + server.aiService.requests.length + server.graphApi.requests.length;
+
+it('has a row in OPERATION_MATRIX for every operation', () => {
+  expect(new Set(OPERATION_MATRIX.map(({ name }) => name))).toEqual(new Set(Object.keys(OPERATIONS)));
+});
+
+it.each(OPERATION_MATRIX.map((row) => [row.variant ? `${row.name} (${row.variant})` : row.name, row]))(
+  '%s succeeds for its audience, and refuses all others without a side effect',
+  async (_title, { name, allowed, refusals = [], createInput }) => {
+    const input = await createInput?.(fixture);
+    const getOutcome = (principal) =>
+      callAs(principal, name, input).then(
+        () => 'succeeded',
+        (error) => error.details?.reason ?? Promise.reject(error),
+      );
+    const snapshot = await takeDatabaseSnapshot(server);
+    const requestCount = countOutgoingRequests();
+
+    await Promise.all(
+      EVERYONE.filter((principal) => !allowed.includes(principal)).map(async (principal) => {
+        expect
+          .soft(await getOutcome(principal), principal)
+          .toBeOneOf(['unauthenticated', 'permission_denied', ...refusals]);
+      }),
+    );
+    expect(await snapshot.revertChanges()).toEqual([]);
+    expect(countOutgoingRequests()).toBe(requestCount);
+
+    for (const principal of allowed) {
+      expect(await getOutcome(principal), principal).toBe('succeeded');
+      await snapshot.revertChanges();
+    }
+  },
+);
+
+it('detects the documents that a successful call creates, changes and deletes', async () => {
+  const snapshot = await takeDatabaseSnapshot(server);
+  await callAs('noPermission', 'leaveProject');
+  const changedCollections = (await snapshot.revertChanges()).map((path) => path.split('/').at(-2));
+  expect(changedCollections.sort()).toEqual(['auditEvents', 'members', 'staff']);
+});
+
+it.each([
+  [
+    'onlyInbox',
+    {
+      'Customer Waiting': [ids.waitingConversationId],
+      'Customer Own': [ids.ownConversationId],
+      'Customer Other': [ids.conversationId],
+    },
+  ],
+  ['scopedInbox', { 'Customer Waiting': [ids.waitingConversationId], 'Customer Own': [ids.ownConversationId] }],
+  ['scopedAll', { 'Customer Waiting': [ids.waitingConversationId], 'Customer Own': [], 'Customer Other': [] }],
+  ['onlyOrders', { 'Customer Waiting': [], 'Customer Own': [], 'Customer Other': [] }],
+])('limits the search results of %s to their scope', async (principal, expected) => {
+  const { customers } = await callAs(principal, 'searchCustomers', { query: 'Customer' });
+  expect(Object.fromEntries(customers.map(({ name, conversationIds }) => [name, conversationIds]))).toEqual(expected);
+});

@@ -1,0 +1,214 @@
+import type { ErrorReason, OperationName } from '@tafaddal/domain';
+import {
+  ALL_CUSTOMERS,
+  ANALYTICS,
+  APPOINTMENTS,
+  EMPLOYEES,
+  EVERYONE,
+  INBOX,
+  MEMBERS,
+  NOBODY,
+  ORDERS,
+  OWNER,
+  SETTINGS,
+  TEAM,
+  USERS,
+  WHOLE_INBOX,
+} from '../../support/principals';
+import { PROJECT_INPUT, type TestProject } from '../../support/test-project';
+import type { TestServer } from '../../support/test-server';
+import { APPOINTMENT_FIELDS, ORDER_FIELDS, type AccessFixture } from './access-fixture';
+
+export interface OperationRow {
+  name: OperationName;
+  variant?: string;
+  /** The principals whose call succeeds. Every other principal must be refused. */
+  allowed: string[];
+  /** The expected refusals besides `unauthenticated` and `permission_denied`. */
+  refusals?: ErrorReason[];
+  /** Returns a valid input without `projectId`, after any further set-up that it needs. */
+  createInput?: (fixture: AccessFixture) => object | Promise<object>;
+}
+
+const withFields = (fields: object) => () => fields;
+const withId =
+  (field: string, fields = {}) =>
+  ({ ids }: AccessFixture) => ({ [field]: ids[field], ...fields });
+
+export async function proposeAction(server: TestServer, project: TestProject, userId: string) {
+  const callAsUser = (name, input) => server.call(name, { projectId: project.id, ...input }, { userId });
+  await callAsUser('setMemberAiConsent', await callAsUser('getAiDisclosure', {}));
+  await callAsUser('assistantAsk', { text: 'mark order 1 as ready' });
+  const actions = await project.listDocuments('assistantActions');
+  return { actionId: actions.find((action) => action.userId === userId).id };
+}
+
+function createActionInput(changeAccess?: (owner: TestProject['owner'], memberId: string) => Promise<unknown>) {
+  return async ({ server, project, userIds }: AccessFixture) => {
+    const input = await proposeAction(server, project, userIds.onlyOrders);
+    await changeAccess?.(project.owner, userIds.onlyOrders);
+    return input;
+  };
+}
+
+async function createAppointmentInput({ project, ids: { appointmentId, customerId, staffId } }: AccessFixture) {
+  await project.ref.update({ type: 'clinic' });
+  return { ...APPOINTMENT_FIELDS, start: '2030-01-17T10:00:00Z', appointmentId, customerId, staffId };
+}
+
+/** One row for each relation of a conversation to the scope `assigned`. */
+function createConversationRows(name: OperationName, createFields = (_fixture: AccessFixture) => ({})): OperationRow[] {
+  return [
+    { variant: 'assigned to the owner', idName: 'conversationId', allowed: WHOLE_INBOX },
+    { variant: 'assigned to scopedInbox', idName: 'ownConversationId', allowed: [...WHOLE_INBOX, 'scopedInbox'] },
+    { variant: 'waiting', idName: 'waitingConversationId', allowed: INBOX },
+  ].map(({ idName, ...row }) => ({
+    ...row,
+    name,
+    createInput: (fixture) => ({ conversationId: fixture.ids[idName], ...createFields(fixture) }),
+  }));
+}
+
+export const OPERATION_MATRIX: OperationRow[] = [
+  { name: 'requestCode', allowed: EVERYONE, createInput: withFields({ email: 'new@example.com' }) },
+  {
+    name: 'verifyCode',
+    allowed: EVERYONE,
+    async createInput({ server }) {
+      await server.call('requestCode', { email: 'new@example.com' });
+      return { email: 'new@example.com', code: server.smtp.getLatestCode('new@example.com') };
+    },
+  },
+  { name: 'deleteAccount', allowed: USERS },
+  { name: 'cancelAccountDeletion', allowed: USERS },
+  { name: 'createProject', allowed: USERS, createInput: withFields({ ...PROJECT_INPUT, projectId: 'new' }) },
+  { name: 'createProject', variant: 'existing projectId', allowed: OWNER, createInput: withFields(PROJECT_INPUT) },
+  { name: 'updateProject', allowed: SETTINGS, createInput: withFields({ waitThresholdMin: 5 }) },
+
+  { name: 'inviteMember', allowed: TEAM, createInput: withFields({ email: 'new@example.com', permissions: [] }) },
+  {
+    name: 'inviteMember',
+    variant: 'granting team',
+    allowed: OWNER,
+    refusals: ['grant_not_allowed'],
+    createInput: withFields({ email: 'new@example.com', permissions: ['team'] }),
+  },
+  { name: 'revokeInvitation', allowed: TEAM, createInput: ({ ids }) => ({ memberId: ids.invitationId }) },
+  { name: 'listInvitations', allowed: USERS },
+  // For a member it is a repeated call, which changes nothing.
+  {
+    name: 'acceptInvitation',
+    allowed: ['invited', ...MEMBERS],
+    refusals: ['invitation_not_found', 'invitation_expired'],
+  },
+  { name: 'declineInvitation', allowed: ['invited', 'expiredInvitation'], refusals: ['invitation_not_found'] },
+  {
+    name: 'updateMember',
+    allowed: TEAM,
+    createInput: ({ userIds }) => ({ memberId: userIds.noPermission, permissions: [], inboxScope: 'assigned' }),
+  },
+  {
+    name: 'getMemberImpact',
+    allowed: [...TEAM, 'noPermission'],
+    refusals: ['member_not_manageable'],
+    createInput: ({ userIds }) => ({ memberId: userIds.noPermission }),
+  },
+  { name: 'removeMember', allowed: OWNER, createInput: ({ userIds }) => ({ memberId: userIds.noPermission }) },
+  { name: 'leaveProject', allowed: EMPLOYEES, refusals: ['owner_protected'] },
+  { name: 'requestOwnershipCode', allowed: OWNER },
+  {
+    name: 'transferOwnership',
+    allowed: OWNER,
+    async createInput({ server, project: { owner }, userIds }) {
+      await owner.call('requestOwnershipCode');
+      return { memberId: userIds.all, code: server.smtp.getLatestCode(owner.email) };
+    },
+  },
+
+  { name: 'getAiDisclosure', allowed: USERS },
+  { name: 'grantAiConsent', allowed: OWNER, createInput: withId('disclosureId') },
+  { name: 'withdrawAiConsent', allowed: SETTINGS },
+  { name: 'getAiUsage', allowed: SETTINGS },
+  { name: 'setMemberAiConsent', allowed: MEMBERS, createInput: withId('disclosureId') },
+  { name: 'saveFaqEntry', allowed: SETTINGS, createInput: withId('faqEntryId', { question: 'أين؟', answer: 'هنا' }) },
+  { name: 'deleteFaqEntry', allowed: SETTINGS, createInput: withId('faqEntryId') },
+  { name: 'previewAssistantReply', allowed: SETTINGS, createInput: withFields({ text: 'متى تفتحون؟' }) },
+
+  { name: 'connectChannel', allowed: SETTINGS, createInput: ({ server }) => server.graphApi.createAccount('whatsapp') },
+  { name: 'getChannelSetup', allowed: SETTINGS, createInput: withId('channelId') },
+  { name: 'disconnectChannel', allowed: SETTINGS, createInput: withId('channelId') },
+  { name: 'setChannelAssistant', allowed: SETTINGS, createInput: withId('channelId', { enabled: false }) },
+  { name: 'listMessageTemplates', allowed: INBOX, createInput: withId('channelId') },
+
+  ...createConversationRows('sendMessage', withFields({ messageId: 'reply', text: 'أهلاً' })),
+  ...createConversationRows('takeOverConversation'),
+  ...createConversationRows('assignConversation', ({ userIds }) => ({ assigneeId: userIds.all })),
+  ...createConversationRows('closeConversation'),
+  ...createConversationRows('markConversationRead'),
+  ...createConversationRows('returnConversationToAssistant').filter(({ variant }) => variant !== 'waiting'),
+
+  { name: 'searchCustomers', allowed: [...ALL_CUSTOMERS, 'scopedInbox'], createInput: withFields({ query: 'Own' }) },
+  { name: 'saveCustomer', allowed: ALL_CUSTOMERS, createInput: withId('customerId', { name: 'نورة', phone: null }) },
+  {
+    name: 'saveCustomer',
+    variant: 'new customer',
+    allowed: [...ALL_CUSTOMERS, 'scopedInbox'],
+    createInput: withFields({ name: 'نورة', phone: null }),
+  },
+  { name: 'saveOrder', allowed: ORDERS, createInput: withId('customerId', ORDER_FIELDS) },
+  {
+    name: 'saveOrder',
+    variant: 'linked to the owner’s conversation',
+    allowed: ['owner', 'all', 'allButAppointments', 'allButAnalytics', 'allButSettings', 'allButTeam'],
+    createInput: ({ ids: { customerId, conversationId } }) => ({ ...ORDER_FIELDS, customerId, conversationId }),
+  },
+  { name: 'setOrderStatus', allowed: ORDERS, createInput: withId('orderId', { status: 'ready' }) },
+  {
+    name: 'saveStaff',
+    allowed: APPOINTMENTS,
+    createInput: withId('staffId', { displayName: 'د. منى', bookable: true }),
+  },
+  { name: 'saveAppointment', allowed: APPOINTMENTS, createInput: createAppointmentInput },
+  {
+    name: 'saveAppointment',
+    variant: 'linked to the owner’s conversation',
+    allowed: ['owner', 'all', 'allButOrders', 'allButAnalytics', 'allButSettings', 'allButTeam'],
+    createInput: async (fixture) => ({
+      ...(await createAppointmentInput(fixture)),
+      conversationId: fixture.ids.conversationId,
+    }),
+  },
+  {
+    name: 'setAppointmentStatus',
+    allowed: APPOINTMENTS,
+    createInput: async (fixture) => ({ ...(await createAppointmentInput(fixture)), status: 'done' }),
+  },
+  { name: 'getAnalytics', allowed: ANALYTICS, createInput: withFields({ periodDays: 7 }) },
+  { name: 'getPerformance', allowed: ANALYTICS, createInput: withFields({ periodDays: 7 }) },
+
+  {
+    name: 'assistantAsk',
+    allowed: MEMBERS,
+    async createInput({ server, project, userIds, ids: { disclosureId } }) {
+      const input = { projectId: project.id, disclosureId };
+      for (const name of MEMBERS) await server.call('setMemberAiConsent', input, { userId: userIds[name] });
+      return { text: 'who is waiting?' };
+    },
+  },
+  { name: 'cancelAction', allowed: ['onlyOrders'], refusals: ['not_found'], createInput: createActionInput() },
+  { name: 'confirmAction', allowed: ['onlyOrders'], refusals: ['not_found'], createInput: createActionInput() },
+  {
+    name: 'confirmAction',
+    variant: 'proposer lost the permission',
+    allowed: NOBODY,
+    refusals: ['not_found'],
+    createInput: createActionInput((owner, memberId) => owner.call('updateMember', { memberId, permissions: [] })),
+  },
+  {
+    name: 'confirmAction',
+    variant: 'proposer was removed',
+    allowed: NOBODY,
+    refusals: ['not_found'],
+    createInput: createActionInput((owner, memberId) => owner.call('removeMember', { memberId })),
+  },
+];

@@ -1,0 +1,96 @@
+import { getDocFromServer, getDocsFromServer } from 'firebase/firestore';
+import { afterAll, expect, it } from 'vitest';
+import { getRecentAlertsQuery } from '../../app/src/features/alerts/services/alerts.service';
+import {
+  getAppointmentsQuery,
+  getCustomerAppointmentsQuery,
+} from '../../app/src/features/appointments/services/appointments.service';
+import { getAiRequestsQuery } from '../../app/src/features/consent/services/ai-requests.service';
+import {
+  getInboxQuery,
+  getMessagesQuery,
+  getWaitingQuery,
+} from '../../app/src/features/conversations/services/conversations.service';
+import { getFaqEntriesQuery } from '../../app/src/features/knowledge/services/faq.service';
+import { getCustomerOrdersQuery, getOrdersQuery } from '../../app/src/features/orders/services/orders.service';
+import { getAuditEventsQuery, getMembersQuery } from '../../app/src/features/team/services/team.service';
+import {
+  getChannelsQuery,
+  getMembershipsQuery,
+  getProjectReference,
+  getStaffQuery,
+  getUserReference,
+} from '../../app/src/infrastructure/session/session.service';
+import {
+  APPOINTMENTS,
+  EMPLOYEE_GRANTS,
+  INBOX,
+  MEMBERS,
+  ORDERS,
+  SETTINGS,
+  TEAM,
+  WHOLE_INBOX,
+} from '../support/principals';
+import { findSourceMatches } from '../support/source-matches';
+import { startRulesEnvironment } from './rules-environment';
+
+const environment = await startRulesEnvironment();
+afterAll(() => environment.stop());
+
+const withScope =
+  (...parameters) =>
+  ({ scope }) => [scope, ...parameters];
+const withFilter =
+  (filter) =>
+  ({ scope, member }) => [scope, member, filter];
+const withUser =
+  (userId) =>
+  ({ scope }) => [scope.firestore, userId];
+
+/** The builder, a variant's name, its arguments, and who may run the query. */
+const QUERY_MATRIX = [
+  [getUserReference, '', withUser('onlyInbox'), ['onlyInbox']],
+  [getMembershipsQuery, '', withUser('onlyInbox'), ['onlyInbox']],
+  [getProjectReference, '', withScope(), MEMBERS],
+  [getStaffQuery, '', withScope(), MEMBERS],
+  [getChannelsQuery, '', withScope(), MEMBERS],
+  [getMembersQuery, '', withScope(200), TEAM],
+  [getAuditEventsQuery, '', withScope(), TEAM],
+  [getInboxQuery, 'unfiltered', withFilter(null), INBOX],
+  [getInboxQuery, 'by channel', withFilter({ field: 'channelId', id: 'channel' }), INBOX],
+  [getInboxQuery, 'by employee', withFilter({ field: 'assigneeId', id: 'scopedInbox' }), INBOX],
+  [getWaitingQuery, '', withScope(), INBOX],
+  [getMessagesQuery, 'bot', withScope('bot'), WHOLE_INBOX],
+  [getMessagesQuery, 'assigned to scopedInbox', withScope('own'), [...WHOLE_INBOX, 'scopedInbox']],
+  [getMessagesQuery, 'waiting', withScope('waiting'), INBOX],
+  [getRecentAlertsQuery, '', withScope(), INBOX],
+  [getFaqEntriesQuery, '', withScope(), [...SETTINGS, ...INBOX]],
+  [getAiRequestsQuery, '', withScope(), SETTINGS],
+  [getOrdersQuery, 'unfiltered', withScope(null), ORDERS],
+  [getOrdersQuery, 'by status', withScope('new'), ORDERS],
+  [getCustomerOrdersQuery, '', withScope('customer'), ORDERS],
+  [getAppointmentsQuery, '', withScope({ start: new Date('2030-01-16'), end: new Date('2030-01-17') }), APPOINTMENTS],
+  [getCustomerAppointmentsQuery, '', withScope('customer'), APPOINTMENTS],
+].map(([build, variant, getArguments, allowed]) => ({ build, variant, getArguments, allowed }));
+
+it('has a row in QUERY_MATRIX for every query that a service of the app builds', () => {
+  const builderNames = findSourceMatches('app/src', '.service.ts', /^export function (get\w+(?:Query|Reference))\(/gm);
+  expect(new Set(QUERY_MATRIX.map(({ build }) => build.name))).toEqual(new Set(builderNames));
+});
+
+it.each(QUERY_MATRIX.map((row) => [`${row.build.name} ${row.variant}`.trim(), row]))(
+  '%s is allowed to its audience only',
+  async (name, { build, getArguments, allowed }) => {
+    function send({ firestore, userId }) {
+      const member = {
+        ...(EMPLOYEE_GRANTS[userId] ?? EMPLOYEE_GRANTS.all),
+        userId,
+        role: 'employee',
+        status: 'active',
+      };
+      const source = build(...getArguments({ scope: { firestore, projectId: 'shop' }, member }));
+      return source.type === 'document' ? getDocFromServer(source) : getDocsFromServer(source.query);
+    }
+    expect(await environment.findMismatches({ name, allowed, send })).toEqual([]);
+  },
+);
