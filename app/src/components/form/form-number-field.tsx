@@ -2,7 +2,7 @@ import { parseNumberInput } from '@tafaddal/domain';
 import { useState, type ReactNode } from 'react';
 import { TextField } from '../ui/text-field';
 import type { FormTextFieldProps } from './form-text-field';
-import { useFocusOnError, useFormField } from './use-form-field.hook';
+import { useFocusOnError, useFormField, useSubmitOnEnter } from './use-form-field.hook';
 
 /** The parsed number, or the typed text while it is empty, ambiguous or invalid. A number schema rejects the text. */
 export type NumberFieldValue = number | string;
@@ -18,6 +18,7 @@ export function FormNumberField({
   ...props
 }: FormTextFieldProps & { isInteger?: boolean }): ReactNode {
   const { value, onChange, error } = useFormField<NumberFieldValue | undefined>(name);
+  const submitProps = useSubmitOnEnter();
   const inputRef = useFocusOnError(name);
   const [typedText, setTypedText] = useState('');
   return (
@@ -25,6 +26,7 @@ export function FormNumberField({
       inputMode={isInteger ? 'numeric' : 'decimal'}
       direction="ltr"
       autoComplete="off"
+      {...submitProps}
       {...props}
       ref={inputRef}
       // Keeps text such as `12.` or `١٢`, unless the form has since changed the value.

@@ -28,8 +28,10 @@ export function FormSheet<Values>({
 }: PropsWithChildren<FormSheetProps<Values>>): ReactNode {
   const { t } = useTranslation();
 
-  async function submitForm(): Promise<void> {
-    if ((await form.submit()) && closesOnSuccess) onClose();
+  async function submitForm(): Promise<boolean> {
+    const isSaved = await form.submit();
+    if (isSaved && closesOnSuccess) onClose();
+    return isSaved;
   }
 
   // Closing during a submission would hide its failure and lose the input.
@@ -43,8 +45,9 @@ export function FormSheet<Values>({
     if (!isDirty || (await confirmDiscard())) closeIfIdle();
   }
 
+  const sheetForm: FormController<Values> = { ...form, submit: submitForm };
   return (
-    <FormikProvider value={form}>
+    <FormikProvider value={sheetForm}>
       <Sheet
         {...sheetProps}
         isDirty={isDirty}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { TextField, type TextFieldProps } from '../ui/text-field';
-import { useFocusOnError, useFormField } from './use-form-field.hook';
+import { useFocusOnError, useFormField, useSubmitOnEnter } from './use-form-field.hook';
 
 const LITERAL_INPUT = { direction: 'ltr', autoCapitalize: 'none', autoCorrect: false } as const;
 
@@ -21,9 +21,11 @@ export function FormTextField({
   ...props
 }: FormTextFieldProps & { kind?: keyof typeof INPUT_KINDS }): ReactNode {
   const { value, onChange, error } = useFormField<string | null>(name);
+  const submitProps = useSubmitOnEnter();
   const inputRef = useFocusOnError(name);
   return (
     <TextField
+      {...submitProps}
       {...INPUT_KINDS[kind]}
       {...props}
       ref={inputRef}

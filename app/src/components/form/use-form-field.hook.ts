@@ -1,7 +1,7 @@
 import { useField, useFormikContext } from 'formik';
 import { useEffect, useRef, type RefObject } from 'react';
-import type { TextInput } from 'react-native';
-import type { FormStatus } from './use-form.hook';
+import { Platform, type TextInput, type TextInputProps } from 'react-native';
+import type { FormController, FormStatus } from './use-form.hook';
 
 interface FormField<Value> {
   value: Value;
@@ -28,4 +28,10 @@ export function useFocusOnError(name: string): RefObject<TextInput | null> {
     if (status?.invalidField === name) inputRef.current?.focus();
   }, [status, name]);
   return inputRef;
+}
+
+/** Enter submits in a browser. A phone's return key only closes the keyboard. */
+export function useSubmitOnEnter(): TextInputProps {
+  const { submit } = useFormikContext() as FormController<unknown>;
+  return Platform.OS === 'web' ? { onSubmitEditing: submit, blurOnSubmit: false } : {};
 }

@@ -9,7 +9,7 @@ export const useStyles = createStyles(({ colors, spacing, radius, sizes }) => ({
     paddingVertical: spacing.xs,
     borderRadius: radius.control,
   },
-  regular: { minHeight: sizes.control, gap: spacing.sm, paddingHorizontal: spacing.xl },
+  regular: { minWidth: 104, minHeight: sizes.control, gap: spacing.sm, paddingHorizontal: spacing.xl },
   compact: { gap: spacing.xs, paddingHorizontal: spacing.md },
   flex: { flexGrow: 1, flexShrink: 1 },
   disabled: { opacity: 0.45 },

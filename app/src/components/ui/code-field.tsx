@@ -7,6 +7,13 @@ import { Field, type FieldProps } from './field';
 import { useStyles as useFieldStyles } from './field.styles';
 import { Text } from './text';
 
+/** The caret is always at the end, so digits that would overflow `currentCode` replace it. */
+function getNextCode(currentCode: string, text: string): string {
+  const digits = normalizeDigits(text).replace(/\D/g, '');
+  const isOverflowing = digits.length > CODE_LENGTH && digits.startsWith(currentCode);
+  return digits.slice(isOverflowing ? currentCode.length : 0).slice(0, CODE_LENGTH);
+}
+
 interface CodeFieldProps extends FieldProps {
   value: string;
   /** Receives ASCII digits only, at most CODE_LENGTH of them. */
@@ -31,7 +38,7 @@ export function CodeField({
         aria-label={fieldProps.label}
         aria-invalid={isInvalid}
         value={value}
-        onChangeText={(text) => onChangeText(normalizeDigits(text).replace(/\D/g, '').slice(0, CODE_LENGTH))}
+        onChangeText={(text) => onChangeText(getNextCode(value, text))}
         onSubmitEditing={onSubmitEditing}
         autoFocus={autoFocus}
         cellCount={CODE_LENGTH}

@@ -13,9 +13,8 @@ export function DateTimeField({ mode, value, onChange, disabled, ...fieldProps }
   const { colors, fonts, spacing, radius } = useTheme();
   const styles = useStyles();
   const { valueLabel, icon } = useDateTimeDisplay(mode, value);
-  // Non-null while focused. It is empty while the typed value is incomplete.
-  const [draft, setDraft] = useState<string | null>(null);
-  const isFocused = draft !== null;
+  const [isFocused, setIsFocused] = useState(false);
+  const [incompleteValue, setIncompleteValue] = useState<string | null>(null);
 
   const inputStyle: CSSProperties = {
     position: 'absolute',
@@ -56,14 +55,17 @@ export function DateTimeField({ mode, value, onChange, disabled, ...fieldProps }
           aria-invalid={Boolean(fieldProps.error)}
           {...(mode === 'date' && { min: '2000-01-01', max: '2099-12-31' })}
           disabled={disabled}
-          value={draft ?? value}
+          value={incompleteValue ?? value}
           onChange={({ target }) => {
-            if (isFocused) setDraft(target.value);
+            setIncompleteValue(target.validity.valid ? null : target.value);
             if (target.validity.valid) onChange(target.value);
           }}
           onClick={({ currentTarget }) => currentTarget.showPicker()}
-          onFocus={() => setDraft(value)}
-          onBlur={() => setDraft(null)}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => {
+            setIsFocused(false);
+            setIncompleteValue(null);
+          }}
           style={inputStyle}
         />
       </View>

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Button, type ButtonAction } from './button';
+import { useStyles } from './section.styles';
 import { Column, Row } from './stack';
 import { Text } from './text';
 
@@ -10,8 +11,9 @@ interface SectionProps {
 }
 
 export function Section({ title, description, action, children }: PropsWithChildren<SectionProps>): ReactNode {
+  const styles = useStyles();
   return (
-    <Column gap="sm">
+    <Column gap="sm" style={styles.section}>
       <Row gap="sm">
         <Column flex>
           <Text role="heading" aria-level={2} variant="label">
@@ -24,7 +26,13 @@ export function Section({ title, description, action, children }: PropsWithChild
           ) : null}
         </Column>
         {action && (
-          <Button variant="text" size="compact" accessibilityLabel={`${action.label}: ${title}`} {...action} />
+          <Button
+            variant="text"
+            size="compact"
+            accessibilityLabel={`${action.label}: ${title}`}
+            style={styles.action}
+            {...action}
+          />
         )}
       </Row>
       {children}

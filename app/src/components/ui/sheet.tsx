@@ -45,7 +45,7 @@ export function Sheet({
       label={title}
       placement={isWideLayout ? 'side' : 'fill'}
       onClose={requestClose}
-      panelStyle={{ paddingTop: insets.top }}
+      panelStyle={{ paddingTop: insets.top, paddingHorizontal: Math.max(insets.left, insets.right) }}
       overlay={<OverlayHost />}
     >
       <PanelHeader

@@ -2,6 +2,8 @@ import { SECOND_MS } from '@tafaddal/domain';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/button';
+import { Column } from '../../../components/ui/stack';
+import { Text } from '../../../components/ui/text';
 import { showErrorToast, showToast } from '../../../components/ui/toast.store';
 import { useOperation } from '../../../infrastructure/api/operation.hook';
 import { useLocale } from '../../../infrastructure/i18n/locale.store';
@@ -31,15 +33,19 @@ export function ResendCodeButton({ email, onCodeSent }: { email: string; onCodeS
     },
   });
 
+  if (remainingSeconds > 0) {
+    return (
+      <Column padding="md">
+        <Text color="textMuted" align="center">
+          {t('code.resendIn', { time: `0:${String(remainingSeconds).padStart(2, '0')}` })}
+        </Text>
+      </Column>
+    );
+  }
   return (
     <Button
       variant="text"
-      label={
-        remainingSeconds > 0
-          ? t('code.resendIn', { time: `0:${String(remainingSeconds).padStart(2, '0')}` })
-          : t('code.resend')
-      }
-      disabled={remainingSeconds > 0}
+      label={t('code.resend')}
       isLoading={requestCode.isPending}
       onPress={() => requestCode.mutate({ email, locale })}
     />

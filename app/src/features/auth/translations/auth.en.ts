@@ -12,7 +12,7 @@ export const authEn = {
   },
   email: {
     title: 'Sign in',
-    message: 'Enter your email and we will send you a code. No password needed.',
+    message: 'We will email you a code. No password needed.',
     label: 'Email',
     submit: 'Send code',
     newUserHint: 'New here? The same code creates your account.',
