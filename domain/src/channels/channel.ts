@@ -4,6 +4,15 @@ export type MetaChannelKind = (typeof META_CHANNEL_KINDS)[number];
 export const CHANNEL_KINDS = [...META_CHANNEL_KINDS, 'webchat'] as const;
 export type ChannelKind = (typeof CHANNEL_KINDS)[number];
 
+const MESSENGER_PLATFORM_FIELDS = ['messages', 'messaging_postbacks', 'message_reactions'];
+
+/** The webhook fields to which both the Meta app and the account must be subscribed. */
+export const WEBHOOK_FIELDS: Record<MetaChannelKind, string[]> = {
+  whatsapp: ['messages', 'smb_message_echoes'],
+  instagram: [...MESSENGER_PLATFORM_FIELDS, 'messaging_seen'],
+  messenger: [...MESSENGER_PLATFORM_FIELDS, 'message_echoes', 'message_deliveries', 'message_reads', 'message_edits'],
+};
+
 export type ChannelError = 'token_expired' | 'account_restricted';
 
 /** Whether a failure concerns the whole channel and not only one message. */
@@ -24,6 +33,13 @@ export interface Channel {
   /** Set once, when the first event arrives after connecting. */
   firstEventAt: Date | null;
   createdAt: Date;
+}
+
+export type ChannelStatus = 'connected' | 'awaiting_event' | 'disconnected' | ChannelError;
+
+export function getChannelStatus({ connected, lastError, firstEventAt }: Channel): ChannelStatus {
+  if (!connected) return 'disconnected';
+  return lastError ?? (firstEventAt ? 'connected' : 'awaiting_event');
 }
 
 /** An approved WhatsApp template. `body` has placeholders such as `{{1}}`. */

@@ -13,13 +13,13 @@ export interface ChannelSetup {
   embedCode?: string;
 }
 
-export const providerIdSchema = z
+const providerIdSchema = z
   .string()
   .overwrite((text) => normalizeDigits(removeInvisibleCharacters(text)).replace(/\s/g, ''))
   .min(1)
   .regex(/^\d{1,32}$/);
 
-export const providerSecretSchema = createLineSchema(1, 2048).regex(/^[!-~]+$/);
+const providerSecretSchema = createLineSchema(1, 2048).regex(/^[!-~]+$/);
 
 export const channelsOperations = {
   connectChannel: defineOperation('settings', {

@@ -1,8 +1,46 @@
-import type { ReactNode } from 'react';
+import type { ChannelKind } from '@tafaddal/domain';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { QueryState } from '../../../components/ui/query-state';
+import { Screen } from '../../../components/ui/screen';
 import { ScreenHeader } from '../../../components/ui/screen-header';
+import { useChannels } from '../../../infrastructure/session/directory.hook';
+import type { StackScreenProps } from '../../../navigation/routes';
+import { ConsentRequiredNotice } from '../../consent/components/consent-notice';
+import { AddChannelSection } from '../components/add-channel-section';
+import { ChannelCard } from '../components/channel-card';
+import { ChannelSheet } from '../components/channel-sheet';
+import { ConnectChannelSheet } from '../components/connect-channel-sheet';
 
-export function ChannelsScreen(): ReactNode {
+export function ChannelsScreen({ navigation, route }: StackScreenProps<'Channels'>): ReactNode {
   const { t } = useTranslation('navigation');
-  return <ScreenHeader title={t('titles.Channels')} />;
+  const channelsQuery = useChannels();
+  const [newChannelKind, setNewChannelKind] = useState<ChannelKind | null>(null);
+  const selectedChannel = channelsQuery.data?.find(({ id }) => id === route.params?.channelId);
+  const selectChannel = (channelId?: string): void => navigation.setParams({ channelId });
+
+  return (
+    <Screen header={<ScreenHeader title={t('titles.Channels')} onBack={navigation.goBack} />}>
+      <QueryState query={channelsQuery}>
+        {(channels) => (
+          <>
+            {channels.some(({ connected }) => connected) && <ConsentRequiredNotice />}
+            {channels.map((channel) => (
+              <ChannelCard key={channel.id} channel={channel} onPress={() => selectChannel(channel.id)} />
+            ))}
+            <AddChannelSection isFirstChannel={channels.length === 0} onSelect={setNewChannelKind} />
+          </>
+        )}
+      </QueryState>
+      {newChannelKind ? (
+        <ConnectChannelSheet
+          kind={newChannelKind}
+          onConnected={selectChannel}
+          onClose={() => setNewChannelKind(null)}
+        />
+      ) : (
+        selectedChannel && <ChannelSheet channel={selectedChannel} onClose={() => selectChannel()} />
+      )}
+    </Screen>
+  );
 }

@@ -40,7 +40,8 @@ export async function applyAmendment(
     if (event.type === 'deletion') enqueueAttachmentDeletions(context, message.attachments);
     if (event.type === 'edit') enqueueLinkPreview(context, { ...amendedMessage, messageId: message.id });
     if (event.type !== 'reaction' && conversation.lastMessageId === message.id) {
-      transaction.update(conversation.ref, getLastMessageFields(message.id, amendedMessage));
+      const { lastPreview, lastContentType } = getLastMessageFields(message.id, amendedMessage);
+      transaction.update(conversation.ref, { lastPreview, lastContentType });
     }
   });
   return true;

@@ -5,12 +5,14 @@ const MAX_TEXT_LENGTH = 65_536;
 const MAX_LABEL_LENGTH = 200;
 const MAX_TIMESTAMP_MS = Date.UTC(3000, 0);
 
-export const externalIdSchema = z.union([z.string().min(1).max(512), z.int().transform(String)]);
-
 /** Encoding replaces unpaired surrogates, which Firestore refuses. */
 function truncateText(text: string, maxLength = MAX_TEXT_LENGTH): string {
   return Buffer.from(text.slice(0, maxLength)).toString();
 }
+
+export const externalIdSchema = z
+  .union([z.string().min(1).max(512), z.int()])
+  .transform((id) => truncateText(String(id)));
 
 /** An absent or malformed value is the empty string, so that it does not invalidate its message. */
 export const textSchema = z

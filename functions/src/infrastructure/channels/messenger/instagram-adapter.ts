@@ -1,3 +1,4 @@
+import { WEBHOOK_FIELDS } from '@tafaddal/domain';
 import * as z from 'zod';
 import type { ChannelAdapter } from '../channel-adapter';
 import type { GraphClient } from '../graph/graph-client';
@@ -18,7 +19,7 @@ export function createInstagramAdapter(graph: GraphClient): ChannelAdapter {
         query: { fields: 'user_id,username' },
         responseSchema: z.object({ user_id: externalIdSchema.optional(), username: labelSchema }),
       });
-      await subscribeAccount(graph, credentials, { tokenOwnerId: account.user_id, fields: ['messaging_seen'] });
+      await subscribeAccount(graph, credentials, { tokenOwnerId: account.user_id, fields: WEBHOOK_FIELDS.instagram });
       return { accountName: account.username || null };
     },
 

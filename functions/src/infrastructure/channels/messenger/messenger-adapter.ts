@@ -1,10 +1,9 @@
+import { WEBHOOK_FIELDS } from '@tafaddal/domain';
 import * as z from 'zod';
 import type { ChannelAdapter } from '../channel-adapter';
 import { createAppSecretProof, type GraphClient } from '../graph/graph-client';
 import { externalIdSchema, joinTexts, labelSchema } from '../graph/webhook-fields';
 import { createMessengerPlatformMethods, subscribeAccount } from './messenger-platform';
-
-const SUBSCRIBED_FIELDS = ['message_echoes', 'message_deliveries', 'message_reads', 'message_edits'];
 
 export function createMessengerAdapter(graph: GraphClient): ChannelAdapter {
   return {
@@ -18,7 +17,7 @@ export function createMessengerAdapter(graph: GraphClient): ChannelAdapter {
         query: { fields: 'id,name', appsecret_proof: createAppSecretProof(credentials) },
         responseSchema: z.object({ id: externalIdSchema.optional(), name: labelSchema }),
       });
-      await subscribeAccount(graph, credentials, { tokenOwnerId: page.id, fields: SUBSCRIBED_FIELDS });
+      await subscribeAccount(graph, credentials, { tokenOwnerId: page.id, fields: WEBHOOK_FIELDS.messenger });
       return { accountName: page.name || null };
     },
 

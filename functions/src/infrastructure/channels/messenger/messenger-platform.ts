@@ -5,8 +5,6 @@ import { createUploadForm, type GraphClient } from '../graph/graph-client';
 import { ProviderError } from '../provider-error';
 import { parseMessengerEntry } from './parse-messenger-entry';
 
-const COMMON_SUBSCRIBED_FIELDS = ['messages', 'messaging_postbacks', 'message_reactions'];
-
 async function createContent(graph: GraphClient, credentials: ChannelCredentials, part: MessagePart): Promise<object> {
   if (part.type === 'text') return { text: part.text };
   if (part.type === 'template') throw new ProviderError('rejected', `template=${part.template.name} needs WhatsApp`);
@@ -31,7 +29,7 @@ export async function subscribeAccount(
   }
   await graph.request(credentials, {
     path: `${externalId}/subscribed_apps`,
-    body: { subscribed_fields: [...COMMON_SUBSCRIBED_FIELDS, ...fields].join(',') },
+    body: { subscribed_fields: fields.join(',') },
     responseSchema: z.unknown(),
   });
 }

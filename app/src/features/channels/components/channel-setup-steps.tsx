@@ -1,0 +1,35 @@
+import type { Channel, WithId } from '@tafaddal/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../../components/ui/notice';
+import { QueryState } from '../../../components/ui/query-state';
+import { useOperationQuery } from '../../../infrastructure/api/operation.hook';
+import { ConsentRequiredNotice } from '../../consent/components/consent-notice';
+import { AddressSteps } from './address-steps';
+import { AssistantSwitch } from './assistant-switch';
+import { SetupStep } from './setup-step';
+
+export function ChannelSetupSteps({ channel }: { channel: WithId<Channel> }): ReactNode {
+  const { t } = useTranslation('channels', { keyPrefix: 'setup' });
+  const setupQuery = useOperationQuery('getChannelSetup', { channelId: channel.id });
+  return (
+    <QueryState query={setupQuery}>
+      {(setup) => (
+        <>
+          <AddressSteps kind={channel.kind} setup={setup} />
+          <SetupStep number={3} title={t('testTitle')} description={t('testDescription')}>
+            {channel.firstEventAt ? (
+              <Notice tone="success" message={t('eventReceived')} />
+            ) : (
+              <Notice tone="primary" icon="time-outline" message={t('awaitingEvent')} />
+            )}
+          </SetupStep>
+          <SetupStep number={4} title={t('assistantTitle')}>
+            <AssistantSwitch channel={channel} />
+            <ConsentRequiredNotice />
+          </SetupStep>
+        </>
+      )}
+    </QueryState>
+  );
+}

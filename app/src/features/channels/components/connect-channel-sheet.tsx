@@ -1,0 +1,57 @@
+import { OPERATIONS, type Channel, type ChannelKind, type WithId } from '@tafaddal/domain';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormSheet } from '../../../components/form/form-sheet';
+import { FormTextField } from '../../../components/form/form-text-field';
+import { useForm } from '../../../components/form/use-form.hook';
+import { Text } from '../../../components/ui/text';
+import { createId } from '../../../infrastructure/api/create-id';
+import { useOperation } from '../../../infrastructure/api/operation.hook';
+import { CredentialSteps } from './credential-steps';
+
+const formSchema = OPERATIONS.connectChannel.input.omit({ projectId: true });
+
+interface ConnectChannelSheetProps {
+  kind: ChannelKind;
+  /** The channel to reconnect. */
+  channel?: WithId<Channel>;
+  onConnected?: (channelId: string) => void;
+  onClose: () => void;
+}
+
+export function ConnectChannelSheet({ kind, channel, onConnected, onClose }: ConnectChannelSheetProps): ReactNode {
+  const { t } = useTranslation(['channels', 'common']);
+  const kindName = t(`common:channelKinds.${kind}`);
+  const [channelId] = useState(() => channel?.id ?? createId());
+  const { mutateAsync: connectChannel } = useOperation('connectChannel');
+  const form = useForm({
+    schema: formSchema,
+    initialValues: {
+      channelId,
+      kind,
+      name: channel?.name ?? kindName,
+      ...(kind !== 'webchat' && { externalId: channel?.externalId ?? '', accessToken: '', appSecret: '' }),
+      ...(kind === 'whatsapp' && { businessAccountId: '' }),
+    },
+    onSubmit: async (input) => {
+      const setup = await connectChannel(input);
+      onConnected?.(setup.channelId);
+    },
+  });
+
+  return (
+    <FormSheet
+      form={form}
+      title={t(channel ? 'form.reconnectTitle' : 'add.connect', { kind: kindName })}
+      submitLabel={t(kind === 'webchat' ? 'form.createWebchat' : 'form.submit')}
+      onClose={onClose}
+    >
+      {kind === 'webchat' ? (
+        <Text color="textMuted">{t('form.webchatIntroduction')}</Text>
+      ) : (
+        <CredentialSteps kind={kind} isReconnecting={channel !== undefined} />
+      )}
+      <FormTextField name="name" label={t('form.name')} hint={t('form.nameHint')} />
+    </FormSheet>
+  );
+}

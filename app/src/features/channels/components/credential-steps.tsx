@@ -1,0 +1,50 @@
+import type { MetaChannelKind } from '@tafaddal/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormTextField } from '../../../components/form/form-text-field';
+import { Notice } from '../../../components/ui/notice';
+import { ExternalLinkButton } from './external-link-button';
+import { SetupStep } from './setup-step';
+
+const META_DASHBOARD_URL = 'https://developers.facebook.com/apps';
+
+export function CredentialSteps({
+  kind,
+  isReconnecting,
+}: {
+  kind: MetaChannelKind;
+  isReconnecting: boolean;
+}): ReactNode {
+  const { t } = useTranslation('channels');
+  return (
+    <>
+      <SetupStep number={1} title={t('form.appTitle')} description={isReconnecting ? undefined : t(`${kind}.app`)}>
+        <ExternalLinkButton label={t('form.openDashboard')} url={META_DASHBOARD_URL} />
+      </SetupStep>
+      <SetupStep number={2} title={t('form.idTitle')} description={t(`${kind}.id`)}>
+        <FormTextField
+          name="externalId"
+          kind="identifier"
+          inputMode="numeric"
+          label={t(`${kind}.externalId`)}
+          readOnly={isReconnecting}
+        />
+        {kind === 'whatsapp' && (
+          <FormTextField
+            name="businessAccountId"
+            kind="identifier"
+            inputMode="numeric"
+            label={t('form.businessAccountId')}
+          />
+        )}
+      </SetupStep>
+      <SetupStep number={3} title={t('form.tokenTitle')} description={t(`${kind}.token`)}>
+        <FormTextField name="accessToken" kind="identifier" secureTextEntry label={t('form.accessToken')} />
+      </SetupStep>
+      <SetupStep number={4} title={t('form.secretTitle')} description={t(`${kind}.secret`)}>
+        <FormTextField name="appSecret" kind="identifier" secureTextEntry label={t('form.appSecret')} />
+      </SetupStep>
+      <Notice icon="lock-closed-outline" message={t('form.secretsNotice')} />
+    </>
+  );
+}

@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+import { Button } from '../../../components/ui/button';
+import { Row } from '../../../components/ui/stack';
+import { openLink } from '../../conversations/services/open-link';
+
+export function ExternalLinkButton({ label, url }: { label: string; url: string }): ReactNode {
+  return (
+    <Row>
+      <Button label={label} icon="open-outline" variant="secondary" size="compact" onPress={() => openLink(url)} />
+    </Row>
+  );
+}

@@ -1,0 +1,184 @@
+import { DAY_MS } from '@tafaddal/domain';
+import { describe, expect, it } from 'vitest';
+import { expectRefusal } from '../../support/expect-refusal';
+import { connectTestChannel } from '../../support/test-channel';
+import { createTestProject } from '../../support/test-project';
+import { startTestServer } from '../../support/test-server';
+
+const server = await startTestServer();
+const { graphApi, clock } = server;
+const { disclosureId } = server.dependencies.aiDisclosure;
+
+describe('connectChannel', () => {
+  it.each([
+    ['whatsapp', 'رقمنا'],
+    ['messenger', 'صفحتنا'],
+    ['instagram', 'our.business'],
+  ])('subscribes a %s account and keeps its secrets out of readable documents', async (kind, name) => {
+    const project = await createTestProject(server);
+    const channel = await connectTestChannel(server, project, kind);
+
+    const channels = await project.listDocuments('channels');
+    const auditEvents = await project.listDocuments('auditEvents');
+    expect(channel.webhookUrl).toBe(`${server.url}/channelWebhook`);
+    expect(channels).toMatchObject([{ kind, name, connected: true, assistantEnabled: false, firstEventAt: null }]);
+    expect(auditEvents).toContainEqual(expect.objectContaining({ type: 'channel_connected', subjectLabel: name }));
+    expect(graphApi.requests.at(-1).path).toMatch(/\/subscribed_apps$/);
+    const setup = await project.owner.call('getChannelSetup', { channelId: channel.id });
+    const readableJson = JSON.stringify([channels, auditEvents, setup]);
+    expect(readableJson).not.toContain(channel.account.accessToken);
+    expect(readableJson).not.toContain(channel.account.appSecret);
+  });
+
+  it.each([
+    ['an invalid accessToken', 'whatsapp', { accessToken: 'invalid' }, 'channel_credentials_invalid'],
+    ['a number outside the business account', 'whatsapp', { externalId: '123' }, 'channel_credentials_invalid'],
+    ['the token of another Page', 'messenger', { externalId: '123' }, 'channel_credentials_invalid'],
+    ['the token of another Instagram account', 'instagram', { externalId: '123' }, 'channel_credentials_invalid'],
+    ['a missing businessAccountId', 'whatsapp', { businessAccountId: undefined }, 'invalid_input'],
+    ['a missing appSecret', 'messenger', { appSecret: undefined }, 'invalid_input'],
+  ])('refuses %s and saves nothing', async (_, kind, overrides, reason) => {
+    const project = await createTestProject(server);
+    await expectRefusal(
+      project.owner.call('connectChannel', { ...graphApi.createAccount(kind), ...overrides }),
+      reason,
+    );
+    expect(await project.listDocuments('channels')).toEqual([]);
+  });
+
+  it('distinguishes an outage of the provider from invalid credentials', async () => {
+    const { owner } = await createTestProject(server);
+    graphApi.requestScript.enqueueResponse({ status: 503 }, { containing: '/subscribed_apps' });
+    await expectRefusal(
+      owner.call('connectChannel', graphApi.createAccount('whatsapp')),
+      'channel_provider_unavailable',
+    );
+  });
+
+  it('accepts an externalId in Arabic-Indic digits and a token with surrounding spaces', async () => {
+    const project = await createTestProject(server);
+    const account = graphApi.createAccount('messenger', { externalId: '4071' });
+    await project.owner.call('connectChannel', {
+      ...account,
+      externalId: ' ٤٠ ٧١',
+      accessToken: ` ${account.accessToken}\n`,
+    });
+    expect(await project.listDocuments('channels')).toMatchObject([{ externalId: '4071' }]);
+  });
+
+  it('refuses an account of another project until that project disconnects it', async () => {
+    const [first, second] = [await createTestProject(server), await createTestProject(server)];
+    const channel = await connectTestChannel(server, first);
+    await expectRefusal(second.owner.call('connectChannel', channel.account), 'channel_already_connected');
+
+    await first.owner.call('disconnectChannel', { channelId: channel.id });
+    await second.owner.call('connectChannel', channel.account);
+    await first.owner.call('disconnectChannel', { channelId: channel.id });
+    await channel.createCustomer().sendMessage('مرحبا');
+    expect(await first.listDocuments('conversations')).toHaveLength(0);
+    expect(await second.listDocuments('conversations')).toHaveLength(1);
+  });
+
+  it('clears lastError and keeps the history on a reconnection', async () => {
+    const project = await createTestProject(server);
+    const channel = await connectTestChannel(server, project);
+    const { conversationId, customer } = await channel.startConversation();
+    const reply = { conversationId, messageId: 'reply', text: 'أهلاً' };
+    graphApi.expireTokens(channel.account);
+    await project.owner.call('sendMessage', reply);
+    expect(await project.listDocuments('channels')).toMatchObject([{ lastError: 'token_expired' }]);
+
+    const account = graphApi.createAccount('whatsapp', { ...channel.account, accessToken: 'renewed' });
+    const setup = await project.owner.call('connectChannel', account);
+    expect(setup).toMatchObject({ channelId: channel.id, verifyToken: channel.verifyToken });
+    expect(await project.listDocuments('channels')).toMatchObject([{ lastError: null }]);
+    await project.owner.call('sendMessage', reply);
+    expect(customer.getReceivedTexts()).toEqual(['أهلاً']);
+  });
+
+  it('creates one web chat for a repeated channelId, and keeps its address after a disconnection', async () => {
+    const project = await createTestProject(server);
+    const input = { kind: 'webchat', channelId: 'site' };
+    const setup = await project.owner.call('connectChannel', input);
+    await project.owner.call('disconnectChannel', input);
+    expect(await project.owner.call('connectChannel', input)).toEqual(setup);
+    expect(setup.embedCode).toBe(`<script src="${setup.chatUrl}/widget.js" async></script>`);
+    expect(await project.listDocuments('channels')).toMatchObject([{ name: 'متجر الياسمين', connected: true }]);
+    const otherAccount = { ...graphApi.createAccount('messenger'), channelId: 'site' };
+    await expectRefusal(project.owner.call('connectChannel', otherAccount), 'invalid_input');
+  });
+
+  it('refuses the 21st channel', async () => {
+    const { owner } = await createTestProject(server);
+    for (let index = 0; index < 20; index++) await owner.call('connectChannel', { kind: 'webchat' });
+    await expectRefusal(owner.call('connectChannel', { kind: 'webchat' }), 'channel_limit_reached');
+  });
+});
+
+describe('disconnectChannel', () => {
+  it('deletes the secrets, hands over bot conversations and fails later replies', async () => {
+    const project = await createTestProject(server);
+    const { id: channelId, startConversation } = await connectTestChannel(server, project);
+    await project.owner.call('grantAiConsent', { disclosureId });
+    await project.owner.call('setChannelAssistant', { channelId, enabled: true });
+    const chat = await startConversation();
+
+    await project.owner.call('disconnectChannel', { channelId });
+    await server.runTasks({ type: 'handOverBotConversations' });
+    expect((await server.db.collection('channelRoutes').where('projectId', '==', project.id).get()).size).toBe(0);
+    expect(await chat.readConversation()).toMatchObject({ status: 'waiting' });
+    await project.owner.call('sendMessage', { ...chat, messageId: 'reply', text: 'أهلاً' });
+    expect(await chat.readMessage('reply')).toMatchObject({ failureCode: 'channel_disconnected' });
+    await expectRefusal(
+      project.owner.call('setChannelAssistant', { channelId, enabled: true }),
+      'channel_disconnected',
+    );
+  });
+});
+
+describe('setChannelAssistant', () => {
+  it('requires current consent, and audits each change once', async () => {
+    const project = await createTestProject(server);
+    const { id: channelId } = await connectTestChannel(server, project);
+    const setAssistant = (enabled) => project.owner.call('setChannelAssistant', { channelId, enabled });
+    await expectRefusal(setAssistant(true), 'ai_consent_required');
+    await project.ref.update({ aiConsentAt: clock.now(), aiDisclosureId: 'outdated' });
+    await expectRefusal(setAssistant(true), 'ai_consent_required');
+
+    await project.owner.call('grantAiConsent', { disclosureId });
+    for (const enabled of [true, true, false]) await setAssistant(enabled);
+    const types = (await project.listDocuments('auditEvents')).map(({ type }) => type);
+    expect(types.filter((type) => type.startsWith('channel_assistant')).sort()).toEqual([
+      'channel_assistant_disabled',
+      'channel_assistant_enabled',
+    ]);
+  });
+});
+
+it('lists only approved templates', async () => {
+  const project = await createTestProject(server);
+  const { id: channelId } = await connectTestChannel(server, project);
+  const { templates } = await project.owner.call('listMessageTemplates', { channelId });
+  expect(templates).toMatchObject([
+    { name: 'follow_up', parameterCount: 0 },
+    { name: 'order_ready', parameterCount: 2 },
+    { name: 'appointment_reminder', parameterCount: 2 },
+  ]);
+});
+
+it('renews an Instagram token when it is due, and reports one that has expired', async () => {
+  const project = await createTestProject(server);
+  const { account } = await connectTestChannel(server, project, 'instagram');
+  const routes = server.db.collection('channelRoutes').where('projectId', '==', project.id);
+  async function runRenewalAfter(durationMs) {
+    clock.advance(durationMs);
+    await server.runJob('renewChannelTokens');
+    return (await routes.get()).docs[0].get('credentials.accessToken');
+  }
+
+  expect(await runRenewalAfter(DAY_MS)).toBe(account.accessToken);
+  expect(await runRenewalAfter(DAY_MS)).not.toBe(account.accessToken);
+  graphApi.expireTokens(account);
+  await runRenewalAfter(7 * DAY_MS);
+  expect(await project.listDocuments('channels')).toMatchObject([{ lastError: 'token_expired' }]);
+});
