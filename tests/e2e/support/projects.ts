@@ -40,7 +40,7 @@ async function createCustomer(stack: StackClient, accountId: string, overrides: 
 export async function createProject(stack: StackClient, options: ProjectOptions = {}) {
   const { owner: ownerOption = {}, aiConsent = false, businessInfo, faq = [], ...input } = options;
   const owner = 'userId' in ownerOption ? ownerOption : await createUser(stack, ownerOption);
-  const { projectId } = await owner.call('createProject', { ...DEFAULT_PROJECT, ...input });
+  const { projectId } = await owner.call('createProject', { projectId: undefined, ...DEFAULT_PROJECT, ...input });
   owner.projectId = projectId;
 
   if (aiConsent) await owner.call('grantAiConsent', await owner.call('getAiDisclosure'));
