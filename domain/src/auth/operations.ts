@@ -18,4 +18,5 @@ export const authErrors = {
   code_attempts_exceeded: 'resource-exhausted',
   mail_unavailable: 'unavailable',
   account_deletion_pending: 'failed-precondition',
+  grace_period_ended: 'failed-precondition',
 } satisfies ErrorTable;

@@ -1,3 +1,6 @@
 import type { Feature } from '../../infrastructure/feature';
+import { aggregateAnalytics } from './aggregate-analytics';
+import { getAnalytics } from './get-analytics';
+import { getPerformance } from './get-performance';
 
-export const analyticsFeature: Feature = {};
+export const analyticsFeature: Feature = { operations: [getAnalytics, getPerformance], jobs: [aggregateAnalytics] };

@@ -1,8 +1,26 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../components/ui/empty-state';
+import { ListScreen } from '../../../components/ui/list-screen';
 import { ScreenHeader } from '../../../components/ui/screen-header';
+import type { StackScreenProps } from '../../../navigation/routes';
+import { EmployeePerformanceRow } from '../components/employee-performance-row';
+import { PeriodPicker } from '../components/period-picker';
+import { useReport } from '../hooks/report.hook';
 
-export function PerformanceScreen(): ReactNode {
-  const { t } = useTranslation('navigation');
-  return <ScreenHeader title={t('titles.Performance')} />;
+export function PerformanceScreen({ navigation }: StackScreenProps<'Performance'>): ReactNode {
+  const { t } = useTranslation('analytics');
+  const { data, error, refetch } = useReport('getPerformance');
+  return (
+    <ListScreen
+      header={<ScreenHeader title={t('performance.title')} onBack={navigation.goBack} />}
+      toolbar={<PeriodPicker />}
+      query={{ data: data?.employees, error, refetch }}
+      keyExtractor={({ userId }) => userId}
+      renderItem={({ item }) => <EmployeePerformanceRow employee={item} />}
+      emptyState={
+        <EmptyState icon="people-outline" title={t('performance.emptyTitle')} message={t('performance.emptyMessage')} />
+      }
+    />
+  );
 }

@@ -50,6 +50,7 @@ export const authAr: ArabicTranslations<typeof authEn> = {
     code_expired: 'انتهت صلاحية الرمز أو سبق استخدامه. اطلب رمزاً جديداً.',
     code_attempts_exceeded: 'محاولات خاطئة كثيرة. اطلب رمزاً جديداً.',
     mail_unavailable: 'تعذّر إرسال البريد. حاول مرة أخرى بعد قليل.',
+    grace_period_ended: 'انتهت المهلة، ولم يعد إلغاء الحذف ممكناً.',
     account_deletion_pending: 'هذا الحساب بانتظار الحذف. ألغِ الحذف للمتابعة.',
   },
 };

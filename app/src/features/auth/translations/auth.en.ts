@@ -54,6 +54,7 @@ export const authEn = {
     code_expired: 'That code has expired or was already used. Ask for a new one.',
     code_attempts_exceeded: 'Too many wrong tries. Ask for a new code.',
     mail_unavailable: 'We could not send the email. Try again in a moment.',
+    grace_period_ended: 'The grace period has ended, so the deletion can no longer be cancelled.',
     account_deletion_pending: 'This account is scheduled for deletion. Cancel the deletion to continue.',
   } satisfies ErrorTranslations<typeof authErrors>,
 } as const;

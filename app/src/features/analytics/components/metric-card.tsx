@@ -1,0 +1,51 @@
+import type { Metric, MetricComparison } from '@tafaddal/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconTile } from '../../../components/ui/icon-tile';
+import { Pressable } from '../../../components/ui/pressable';
+import { Column, Row } from '../../../components/ui/stack';
+import { Text } from '../../../components/ui/text';
+import { useFormatters } from '../../../infrastructure/i18n/use-formatters.hook';
+import { useIsWideLayout } from '../../../theme/use-is-wide-layout.hook';
+import { ChangeBadge } from './change-badge';
+import { METRIC_APPEARANCE } from './metric-appearance';
+import { useStyles } from './metric-card.styles';
+
+interface MetricCardProps {
+  metric: Metric;
+  comparison: MetricComparison;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function MetricCard({ metric, comparison, isSelected, onPress }: MetricCardProps): ReactNode {
+  const { t } = useTranslation('analytics');
+  const styles = useStyles();
+  const isWideLayout = useIsWideLayout();
+  const { formatNumber } = useFormatters();
+  const { icon, tone, isIncreaseGood } = METRIC_APPEARANCE[metric];
+  return (
+    <Pressable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.card, isWideLayout && styles.wideCard, isSelected && styles.selected]}
+    >
+      <Row gap="sm">
+        <IconTile icon={icon} tone={tone} size={32} />
+        <Text variant="secondary" weight="semibold" flex>
+          {t(`metrics.${metric}`)}
+        </Text>
+      </Row>
+      <Column>
+        <Row gap="sm" justify="space-between" wrap>
+          <Text variant="display">{formatNumber(comparison.current)}</Text>
+          <ChangeBadge changePercent={comparison.changePercent} isIncreaseGood={isIncreaseGood} />
+        </Row>
+        <Text variant="caption" color="textMuted">
+          {t('previous', { value: formatNumber(comparison.previous) })}
+        </Text>
+      </Column>
+    </Pressable>
+  );
+}

@@ -1,0 +1,18 @@
+import { defineProcedure } from '../../infrastructure/operations/define-operation';
+import { readDailyStats } from './read-daily-stats';
+
+function calculateMedian(values: number[]): number | null {
+  const sorted = Float64Array.from(values).sort();
+  const [lower, upper] = [sorted[Math.ceil(sorted.length / 2) - 1], sorted[Math.floor(sorted.length / 2)]];
+  return lower === undefined || upper === undefined ? null : (lower + upper) / 2;
+}
+
+export const getPerformance = defineProcedure('getPerformance', async (context) => {
+  const days = await readDailyStats(context, context.input.periodDays);
+  const userIds = new Set(days.flatMap((day) => Object.keys(day.firstResponseMsByUserId)));
+  const employees = [...userIds].map((userId) => {
+    const durationsMs = days.flatMap((day) => day.firstResponseMsByUserId[userId] ?? []);
+    return { userId, conversationCount: durationsMs.length, medianFirstResponseMs: calculateMedian(durationsMs) };
+  });
+  return { employees: employees.sort((first, second) => second.conversationCount - first.conversationCount) };
+});

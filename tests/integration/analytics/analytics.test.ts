@@ -1,0 +1,90 @@
+import { DAY_MS, MINUTE_MS } from '@tafaddal/domain';
+import { expect, it } from 'vitest';
+import { createTestProject } from '../../support/test-project';
+import { startTestServer } from '../../support/test-server';
+
+const server = await startTestServer();
+
+const getDaysAgo = (dayCount) => new Date(+server.clock.now() - dayCount * DAY_MS);
+const repeatEvent = (count, type, occurredAt) => Array(count).fill({ type, occurredAt });
+const createResponse = (userId, durationMin, occurredAt) => ({
+  type: 'first_response',
+  userId,
+  durationMs: durationMin * MINUTE_MS,
+  occurredAt,
+});
+
+async function insertEvents(project, events) {
+  const batch = server.db.batch();
+  for (const event of events.flat()) batch.create(project.ref.collection('analyticsEvents').doc(), event);
+  await batch.commit();
+}
+
+const readReports = ({ owner }, periodDays) =>
+  Promise.all([owner.call('getAnalytics', { periodDays }), owner.call('getPerformance', { periodDays })]);
+
+it('compares the last 7 days, today included, with the 7 before', async () => {
+  const project = await createTestProject(server);
+  await insertEvents(project, [
+    repeatEvent(5, 'conversation_opened', getDaysAgo(0)),
+    repeatEvent(10, 'conversation_opened', getDaysAgo(6)),
+    repeatEvent(9, 'conversation_opened', getDaysAgo(7)),
+    repeatEvent(1, 'conversation_opened', getDaysAgo(13)),
+    repeatEvent(3, 'conversation_opened', getDaysAgo(14)),
+    repeatEvent(2, 'customer_created', getDaysAgo(1)),
+    repeatEvent(4, 'handover', getDaysAgo(8)),
+  ]);
+  const { days, ...metrics } = await project.owner.call('getAnalytics', { periodDays: 7 });
+  expect(metrics).toEqual({
+    conversations: { current: 15, previous: 10, changePercent: 50 },
+    newCustomers: { current: 2, previous: 0, changePercent: null },
+    assistantResolved: { current: 0, previous: 0, changePercent: null },
+    handovers: { current: 0, previous: 4, changePercent: -100 },
+  });
+  expect(days.map((day) => day.conversations)).toEqual([10, 0, 0, 0, 0, 0, 5]);
+});
+
+it('assigns events to local days when Cairo skips midnight', async () => {
+  server.clock.set('2030-05-02T09:00:00Z');
+  const project = await createTestProject(server, { timezone: 'Africa/Cairo' });
+  await insertEvents(project, [
+    repeatEvent(1, 'handover', new Date('2030-04-25T21:59:59Z')),
+    repeatEvent(2, 'handover', new Date('2030-04-25T22:00:00Z')),
+    repeatEvent(3, 'handover', new Date('2030-04-26T21:00:00Z')),
+  ]);
+  const { days, handovers } = await project.owner.call('getAnalytics', { periodDays: 7 });
+  expect(handovers).toMatchObject({ current: 5, previous: 1 });
+  expect(days.slice(0, 2)).toMatchObject([
+    { date: '2030-04-26', handovers: 2 },
+    { date: '2030-04-27', handovers: 3 },
+  ]);
+});
+
+it('reports the median first response of each employee within the period', async () => {
+  const project = await createTestProject(server);
+  await insertEvents(project, [
+    [1, 2, 10, 100].map((durationMin, index) => createResponse('sara', durationMin, getDaysAgo(index))),
+    [9, 3, 20].map((durationMin) => createResponse('omar', durationMin, getDaysAgo(1))),
+    createResponse('omar', 500, getDaysAgo(7)),
+  ]);
+  expect((await project.owner.call('getPerformance', { periodDays: 7 })).employees).toEqual([
+    { userId: 'sara', conversationCount: 4, medianFirstResponseMs: 360_000 },
+    { userId: 'omar', conversationCount: 3, medianFirstResponseMs: 540_000 },
+  ]);
+});
+
+it('gives the same reports before aggregation, after it, and after repeating it', async () => {
+  const project = await createTestProject(server);
+  for (const eventCount of [450, 1]) {
+    await insertEvents(project, [
+      repeatEvent(eventCount, 'conversation_opened', getDaysAgo(2)),
+      [0, 2, 40].map((ageDays) => createResponse('sara', eventCount + ageDays, getDaysAgo(ageDays))),
+    ]);
+    const reports = await readReports(project, 30);
+    await server.runJob('aggregateAnalytics');
+    expect(await project.listDocuments('analyticsEvents')).toEqual([]);
+    await server.runJob('aggregateAnalytics');
+    expect(await readReports(project, 30)).toEqual(reports);
+  }
+  expect((await project.readDocument('dailyStats/2030-01-14')).counts.conversation_opened).toBe(451);
+});
