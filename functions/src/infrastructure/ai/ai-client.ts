@@ -1,6 +1,7 @@
 import { SECOND_MS, type AiRequestOutcome } from '@tafaddal/domain';
 import * as logger from 'firebase-functions/logger';
 import type { ChatCompletion, ChatCompletionCreateParamsNonStreaming } from 'openai/resources/chat/completions';
+import { parseWellFormedJson } from '../json';
 import type { Settings } from '../settings';
 import type { CompletionRequest } from './ai-prompt';
 
@@ -42,7 +43,7 @@ function parseCompletion<Output>(response: ChatCompletion, { schema }: Completio
     const [{ message, finish_reason: finishReason }] = response.choices as [ChatCompletion.Choice];
     if (message.refusal || finishReason === 'content_filter') return { outcome: 'refused' };
     if (finishReason !== 'stop') return { outcome: 'malformed' };
-    return { outcome: 'completed', output: schema.parse(JSON.parse(message.content ?? '')) };
+    return { outcome: 'completed', output: schema.parse(parseWellFormedJson(message.content ?? '')) };
   } catch {
     return { outcome: 'malformed' };
   }

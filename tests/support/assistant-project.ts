@@ -1,0 +1,32 @@
+import { connectTestChannel } from './test-channel';
+import { createTestProject, type TestProject } from './test-project';
+import type { TestServer } from './test-server';
+
+export const DELIVERY_QUESTION = 'هل عندكم توصيل؟';
+export const DELIVERY_ANSWER = 'نعم، التوصيل بـ 15 ريالاً.';
+export const HOLDING_LINE = 'شكراً لتواصلك. سيتابع معك أحد موظفينا بعد قليل.';
+
+/** Advances the clock first, because an approval is identified by its time. */
+export function grantConsent(server: TestServer, project: TestProject) {
+  server.clock.advance(1);
+  return project.owner.call('grantAiConsent', server.dependencies.aiDisclosure);
+}
+
+/** Leaves the project as a deployment with another AI provider would find it. */
+export function outdateConsent(project: TestProject) {
+  return project.ref.update({ aiDisclosureId: 'v1-previous-provider' });
+}
+
+/** A project with consent, one FAQ entry (id `delivery`), and a WhatsApp channel whose assistant is on. */
+export async function createAssistantProject(server: TestServer) {
+  const project = await createTestProject(server);
+  await grantConsent(server, project);
+  await project.owner.call('saveFaqEntry', {
+    faqEntryId: 'delivery',
+    question: DELIVERY_QUESTION,
+    answer: DELIVERY_ANSWER,
+  });
+  const channel = await connectTestChannel(server, project);
+  await project.owner.call('setChannelAssistant', { channelId: channel.id, enabled: true });
+  return { project, channel };
+}
