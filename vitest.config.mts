@@ -1,5 +1,8 @@
+import { require as tsxRequire } from 'tsx/cjs/api';
 import { defineConfig } from 'vitest/config';
-import { createViteBrowserBundlePlugin } from './scripts/browser-bundle';
+
+// Vite warns when a config imports TypeScript from a CommonJS package.
+const { createViteBrowserBundlePlugin } = tsxRequire('./scripts/browser-bundle.ts', import.meta.url);
 
 export default defineConfig({
   test: {

@@ -51,6 +51,14 @@ test('a staff reply turns seen, markup stays text, and both survive a reload', a
   }
 });
 
+test('an assistant reply is labelled as automated', async ({ page, createProject }) => {
+  const faq = [{ question: 'هل يوجد توصيل؟', answer: 'نعم، نوصل داخل عمّان.' }];
+  const project = await createProject({ aiConsent: true, faq });
+  await page.goto((await project.connectChannel('webchat')).chatUrl);
+  await sendVisitorMessage(page, 'هل يوجد توصيل؟');
+  await expect(page.getByRole('log')).toContainText(/رد آلي.*نوصل داخل عمّان/);
+});
+
 test('messages whose responses were lost are stored once and in order after a reload', async ({ page, chat }) => {
   await page.goto(chat.chatUrl);
   await page.route('**/messages', (route) => route.fetch().then(() => route.abort()));

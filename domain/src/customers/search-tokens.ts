@@ -20,7 +20,7 @@ function removeArticle(word: string): string {
 }
 
 function removeDialingPrefix(word: string): string {
-  return word.replace(/^00?(?=\d+$)/, '');
+  return word.replace(/^(00|0(?!0))(?=\d+$)/, '');
 }
 
 function listPrefixes(word: string): string[] {

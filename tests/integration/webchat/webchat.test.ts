@@ -102,6 +102,22 @@ describe('messages', () => {
     expect(await visitor.listTexts(page.cursor)).toEqual(['queued']);
   });
 
+  it('shows no assistant reply when consent is withdrawn during the AI request', async () => {
+    const shop = await createTestProject(server);
+    const shopChat = await connectWebchat(shop);
+    await shop.owner.call('grantAiConsent', await shop.owner.call('getAiDisclosure'));
+    await shop.owner.call('saveFaqEntry', { question: 'هل يوجد توصيل؟', answer: 'نعم، يوجد توصيل.' });
+    await shop.owner.call('setChannelAssistant', { channelId: shopChat.channelId, enabled: true });
+    const aiRequest = server.aiService.deferNextResponse();
+    const visitor = await shopChat.startVisitor('هل يوجد توصيل؟');
+    const tasks = server.runTasks();
+    await aiRequest.received;
+    await shop.owner.call('withdrawAiConsent');
+    aiRequest.respond();
+    await tasks;
+    expect(await visitor.listTexts()).toEqual(['هل يوجد توصيل؟']);
+  });
+
   it('applies receipts up to the message shown, and never downgrades one', async () => {
     const visitor = await chat.startVisitor();
     for (const text of ['1', '2', '3']) await visitor.sendStaffReply({ text });

@@ -23,7 +23,7 @@ const TEXTS = {
   },
 };
 
-export interface AlertText {
+interface AlertText {
   title: string;
   lines: string[];
   linkLabel: string;

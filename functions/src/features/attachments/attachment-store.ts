@@ -26,13 +26,13 @@ interface Chunk {
   bytes: Buffer;
 }
 
-export const ATTACHMENTS = defineCollection<AttachmentRecord>('attachments');
+const ATTACHMENTS = defineCollection<AttachmentRecord>('attachments');
 const CHUNKS = defineCollection<Chunk>('chunks');
 
 type NewAttachment = Omit<AttachmentRecord, 'byteCount' | 'sha256' | 'isComplete'> & { bytes: Buffer };
 
 /** The files of one project. It authorizes nothing. */
-export interface AttachmentStore {
+interface AttachmentStore {
   /**
    * Idempotent for the same bytes, and resumes an interrupted save. `onCreate` runs in the transaction that creates
    * the record, where it may read, write, or throw to refuse the file.

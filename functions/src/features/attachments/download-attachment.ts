@@ -1,4 +1,5 @@
 import { OperationError, type Attachment } from '@tafaddal/domain';
+import * as logger from 'firebase-functions/logger';
 import { CHANNELS, CONVERSATIONS, MESSAGES } from '../../infrastructure/firestore/collections';
 import { readDocument } from '../../infrastructure/firestore/read';
 import { getDocumentRef } from '../../infrastructure/firestore/references';
@@ -32,8 +33,9 @@ async function copyFromProvider(
     });
     return { state: 'stored', mime };
   } catch (error) {
-    if (error instanceof OperationError || clock.now() >= retryUntil) return { state: 'unavailable' };
-    throw error;
+    if (!(error instanceof OperationError) && clock.now() < retryUntil) throw error;
+    logger.warn('Attachment download abandoned', { projectId: projectRef.id, attachmentId: id, cause: String(error) });
+    return { state: 'unavailable' };
   }
 }
 

@@ -1,5 +1,6 @@
 import { HOUR_MS, type LinkPreview } from '@tafaddal/domain';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
+import * as logger from 'firebase-functions/logger';
 import { CONVERSATIONS, MESSAGES } from '../../infrastructure/firestore/collections';
 import { readDocument } from '../../infrastructure/firestore/read';
 import { defineCollection, getDocumentRef } from '../../infrastructure/firestore/references';
@@ -20,8 +21,9 @@ async function loadLinkPreview(context: TaskContext<object>, url: string): Promi
   const cached = await readDocument(cacheRef);
   if (cached && cached.expiresAt > context.clock.now()) return cached.preview;
   const preview = await fetchLinkPreview(context, url).catch((error: unknown) => {
-    if (error instanceof FetchError) return null;
-    throw error;
+    // The error's message is not logged, because it may quote the page or its URL.
+    if (!(error instanceof FetchError)) logger.warn('Linked page could not be parsed', { path: cacheRef.path });
+    return null;
   });
   await cacheRef.set({ preview, expiresAt: addMilliseconds(context.clock.now(), CACHE_LIFETIME_MS) });
   return preview;

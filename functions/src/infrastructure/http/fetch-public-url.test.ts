@@ -45,6 +45,19 @@ describe('private addresses', () => {
     expect(target.requests).toEqual([]);
   });
 
+  it('refuses a host if only one of its addresses is forbidden', async () => {
+    const server = await startServer();
+    const network = {
+      ...PUBLIC_NETWORK,
+      resolveHost: async () => [
+        { address: '127.0.0.1', family: 4 },
+        { address: '::ffff:127.0.0.1', family: 6 },
+      ],
+      isAllowedAddress: (address) => address === '127.0.0.1',
+    };
+    await expectFailure(fetchPublicUrl(`http://shop.test:${server.port}`, OPTIONS, network), 'forbidden_url');
+  });
+
   it.each(['data:text/html,page', 'not a url'])('refuses the URL %s', async (url) => {
     await expectFailure(fetchPublicUrl(url, OPTIONS, LOOPBACK_DNS), 'forbidden_url');
   });
