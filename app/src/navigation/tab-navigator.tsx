@@ -7,6 +7,7 @@ import { renderGuardedScreen } from './components/route-guard';
 import { usePermittedTabs } from './hooks/route-access.hook';
 import { createLazyComponent } from './lazy-component';
 import type { TabParamList } from './routes';
+import { withParamHistory } from './tab-history';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -22,6 +23,7 @@ export function TabNavigator(): ReactNode {
     <Tab.Navigator
       initialRouteName={homeTab}
       backBehavior="fullHistory"
+      UNSTABLE_router={withParamHistory}
       screenOptions={{ headerShown: false }}
       screenLayout={renderGuardedScreen}
       tabBar={(props) => <BottomTabBar {...props} />}

@@ -15,13 +15,15 @@ interface ConversationSelection {
 
 export function useConversationSelection(): ConversationSelection {
   const navigation = useNavigation<ListTabNavigation>();
-  const selectedId = useRoute<ListTabProps['route']>().params?.conversationId;
+  const { name: tabName, params } = useRoute<ListTabProps['route']>();
   const isWideLayout = useIsWideLayout();
   const openConversation = useCallback(
     (conversationId: string) =>
-      isWideLayout ? navigation.setParams({ conversationId }) : navigation.navigate('Conversation', { conversationId }),
-    [navigation, isWideLayout],
+      isWideLayout
+        ? navigation.navigate(tabName, { conversationId })
+        : navigation.navigate('Conversation', { conversationId }),
+    [navigation, tabName, isWideLayout],
   );
   const clearSelection = useCallback(() => navigation.replaceParams({}), [navigation]);
-  return { selectedId, openConversation, clearSelection };
+  return { selectedId: params?.conversationId, openConversation, clearSelection };
 }

@@ -1,0 +1,40 @@
+import { getConversationRow, getMessage, openConversation } from './support/conversations';
+import { expect, test } from './support/fixtures';
+
+const owner = { locale: 'en' } as const;
+
+test("a conversation's URL survives Back, a reload and a change of layout", async ({ page, createProject, signIn }) => {
+  const project = await createProject({ owner });
+  const channel = await project.connectChannel('whatsapp');
+  await (await channel.createCustomer({ name: 'Omar' })).sendMessage('First question');
+  await (await channel.createCustomer({ name: 'Lina' })).sendMessage('Second question');
+  await page.setViewportSize({ width: 1440, height: 900 });
+  await signIn(page, project.owner);
+
+  await openConversation(page, 'Omar');
+  await openConversation(page, 'Lina');
+  await page.getByRole('tab', { name: 'Waiting' }).click();
+  await expect(page).toHaveURL('/waiting');
+  await page.goBack();
+  await expect(getMessage(page, 'Second question')).toBeVisible();
+  await page.goBack();
+  await expect(getMessage(page, 'First question')).toBeVisible();
+  await page.reload();
+  await expect(getMessage(page, 'First question')).toBeVisible();
+
+  await page.setViewportSize({ width: 390, height: 844 });
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(getConversationRow(page, 'Lina')).toBeVisible();
+  await expect(page).toHaveURL('/conversations');
+});
+
+test('an unknown URL and a forbidden URL lead back to the home tab', async ({ page, createProject, signIn }) => {
+  const project = await createProject({ owner });
+  await signIn(page, await project.addEmployee({ permissions: ['orders'] }), '/no/such/page');
+  await expect(page.getByText('This page does not exist')).toBeVisible();
+
+  await page.goto('/waiting');
+  await expect(page.getByText('You do not have access to this screen')).toBeVisible();
+  await page.getByRole('button', { name: 'Go to the home screen' }).click();
+  await expect(page).toHaveURL('/orders');
+});
