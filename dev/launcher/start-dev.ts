@@ -1,5 +1,5 @@
 import { isIPv4 } from 'node:net';
-import { setInterval } from 'node:timers/promises';
+import { setTimeout } from 'node:timers/promises';
 import { createFunctionsBundler, DEV_FUNCTIONS_BUILD } from '../../scripts/bundle-functions';
 import { runMain } from '../../scripts/run-main';
 import { getLogDirectory } from '../paths';
@@ -53,7 +53,8 @@ async function startApp(portOffset: number, host: string): Promise<{ exited: Pro
 }
 
 async function runJobsPeriodically(stack: Stack): Promise<void> {
-  for await (const _tick of setInterval(JOB_INTERVAL_MS)) {
+  for (;;) {
+    await setTimeout(JOB_INTERVAL_MS);
     await stack.runScheduledJobs().catch((error: Error) => console.warn(`[jobs] ${error.message}`));
   }
 }

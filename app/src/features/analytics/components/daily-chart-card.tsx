@@ -30,7 +30,7 @@ export function DailyChartCard({ days, metric }: { days: AnalyticsDay[]; metric:
           {t('chart.title', { metric: t(`metrics.${metric}`) })}
         </Text>
         <Text variant="secondary" color={selectedBar ? 'text' : 'textMuted'}>
-          {selectedBar?.description ?? t('chart.range', { from: bars[0]?.label, to: bars.at(-1)?.label })}
+          {selectedBar?.description ?? t('chart.range', { from: bars[0]?.label ?? '', to: bars.at(-1)?.label ?? '' })}
         </Text>
       </Column>
       {bars.some(({ value }) => value > 0) ? (

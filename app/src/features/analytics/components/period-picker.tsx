@@ -9,7 +9,7 @@ export function PeriodPicker(): ReactNode {
   return (
     <SegmentedControl
       label={t('period')}
-      options={PERIOD_DAYS.map((value) => ({ value, label: t(`periods.${value}`) }))}
+      options={PERIOD_DAYS.map((value) => ({ value, label: t(`periods.days${value}`) }))}
       value={usePeriodStore().periodDays}
       onChange={(periodDays) => usePeriodStore.setState({ periodDays })}
     />

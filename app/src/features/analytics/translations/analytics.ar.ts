@@ -4,7 +4,7 @@ import type { analyticsEn } from './analytics.en';
 export const analyticsAr: ArabicTranslations<typeof analyticsEn> = {
   title: 'التحليلات',
   period: 'الفترة',
-  periods: { 7: '7 أيام', 30: '30 يوماً', 90: '90 يوماً' },
+  periods: { days7: '7 أيام', days30: '30 يوماً', days90: '90 يوماً' },
   metricPicker: 'الرقم المعروض في الرسم',
   metrics: {
     conversations: 'المحادثات',

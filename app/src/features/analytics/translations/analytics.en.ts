@@ -1,7 +1,7 @@
 export const analyticsEn = {
   title: 'Analytics',
   period: 'Period',
-  periods: { 7: '7 days', 30: '30 days', 90: '90 days' },
+  periods: { days7: '7 days', days30: '30 days', days90: '90 days' },
   metricPicker: 'Figure shown in the chart',
   metrics: {
     conversations: 'Conversations',
