@@ -3,13 +3,15 @@ import { EXPO_CLI_PATH, EXPO_ENVIRONMENT } from '../../scripts/expo-cli';
 import { DEV_DIRECTORY, getLogDirectory } from '../paths';
 import { getPorts, LOOPBACK_HOST } from '../ports';
 import { type BackgroundProcess, startBackgroundProcess } from './background-process';
+import { copyPublicDirectory } from './public-directory';
 
 /** `host` is the address that the app's manifest gives to a device. */
-export function startMetro(
+export async function startMetro(
   portOffset: number,
   host: string,
   onOutputLine: (line: string) => void,
 ): Promise<BackgroundProcess> {
+  await copyPublicDirectory();
   const hostType = host === LOOPBACK_HOST ? 'localhost' : 'lan';
   return startBackgroundProcess({
     command: process.execPath,

@@ -6,12 +6,14 @@ import { type HttpServer, startHttpServer } from '../http-server';
 import { BUILD_DIRECTORY, DEV_DIRECTORY } from '../paths';
 import { getPorts } from '../ports';
 import { assertPortsAvailable } from './prerequisites';
+import { copyPublicDirectory } from './public-directory';
 
 /** Exports the dev entry for the web, minified as in production, and serves it as a static host would. */
 export async function startExportedWebApp(portOffset: number, { treeShaking = false } = {}): Promise<HttpServer> {
   const port = getPorts(portOffset).app;
   await assertPortsAvailable({ app: port });
   const outputDirectory = path.join(BUILD_DIRECTORY, `app-dev-${portOffset}`);
+  await copyPublicDirectory();
   await exportApp({ projectDirectory: DEV_DIRECTORY, outputDirectory, args: ['--platform', 'web'], treeShaking });
 
   const app = express().use(compression(), express.static(outputDirectory));
