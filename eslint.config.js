@@ -16,7 +16,10 @@ const FUNCTIONS_IMPORT = {
 
 module.exports = defineConfig([
   globalIgnores(['build', '**/.expo', 'app/ios', 'app/android', 'test-results']),
-  expoConfig,
+  // Expo's TypeScript configuration omits .mts.
+  expoConfig.map((config) =>
+    config.files?.includes('**/*.ts') ? { ...config, files: [...config.files, '**/*.mts'] } : config,
+  ),
   {
     settings: { react: { version: '19.2' }, 'import/ignore': ['node_modules'] },
     rules: {
@@ -40,7 +43,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,mts,tsx}'],
     ignores: TEST_FILES,
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],

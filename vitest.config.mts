@@ -1,11 +1,9 @@
-import { require as tsxRequire } from 'tsx/cjs/api';
 import { defineConfig } from 'vitest/config';
-
-// Vite warns when a config imports TypeScript from a CommonJS package.
-const { createViteBrowserBundlePlugin } = tsxRequire('./scripts/browser-bundle.ts', import.meta.url);
+import { createViteBrowserBundlePlugin } from './scripts/browser-bundle.mts';
 
 export default defineConfig({
   test: {
+    silent: 'passed-only',
     projects: [
       {
         test: {

@@ -5,7 +5,7 @@ import { type BuildContext, context } from 'esbuild';
 import { BUILD_DIRECTORY, ROOT_DIRECTORY } from '../dev/paths';
 import domainManifest from '../domain/package.json';
 import functionsManifest from '../functions/package.json';
-import { createEsbuildBrowserBundlePlugin } from './browser-bundle';
+import { createEsbuildBrowserBundlePlugin } from './browser-bundle.mjs';
 
 interface FunctionsBuild {
   entryPoint: string;
