@@ -2,6 +2,7 @@
 // lazy chunks share, such as formik or reanimated, into the first load. Only lazy-component.ts imports this file.
 export { AnalyticsScreen } from '../features/analytics/screens/analytics.screen';
 export { PerformanceScreen } from '../features/analytics/screens/performance.screen';
+export { AppointmentSheet } from '../features/appointments/components/appointment-sheet';
 export { CalendarScreen } from '../features/appointments/screens/calendar.screen';
 export { AssistantScreen } from '../features/assistant/screens/assistant.screen';
 export { AccountDeletionScreen } from '../features/auth/screens/account-deletion.screen';
@@ -15,6 +16,7 @@ export { MessageAttachment } from '../features/conversations/components/attachme
 export { TemplateSheet } from '../features/conversations/components/composer/template-sheet';
 export { CustomerDetails } from '../features/customers/components/customer-details';
 export { FaqScreen } from '../features/knowledge/screens/faq.screen';
+export { OrderSheet } from '../features/orders/components/order-sheet';
 export { OrdersScreen } from '../features/orders/screens/orders.screen';
 export { ProjectSwitcher } from '../features/projects/components/project-switcher';
 export { BusinessSettingsScreen } from '../features/projects/screens/business-settings.screen';

@@ -7,6 +7,7 @@ import { Avatar } from '../../../components/ui/avatar';
 import { IconButton } from '../../../components/ui/icon-button';
 import { Screen } from '../../../components/ui/screen';
 import { ScreenHeader } from '../../../components/ui/screen-header';
+import { createLazyComponent } from '../../../navigation/lazy-component';
 import { usePhoneLabel } from '../../customers/hooks/customer-labels.hook';
 import { useConversationActions, type ConversationOverlay } from '../hooks/conversation-actions.hook';
 import { useConversationTitle } from '../hooks/conversation.hook';
@@ -18,6 +19,9 @@ import { useStyles } from './conversation-layout.styles';
 import { CustomerPanel } from './customer-panel';
 import { MessageList } from './messages/message-list';
 import { StatusBadge } from './status-badge';
+
+const AppointmentSheet = createLazyComponent('AppointmentSheet');
+const OrderSheet = createLazyComponent('OrderSheet');
 
 interface ConversationPaneProps {
   conversation: WithId<Conversation>;
@@ -34,6 +38,7 @@ export function ConversationPane({ conversation, onBack }: ConversationPaneProps
   const actions = useConversationActions(conversation, setOverlay);
   const customerPanel = useCustomerPanel();
   const closeOverlay = (): void => setOverlay(null);
+  const recordSheetProps = { customer: { id: customerId, name: title }, conversationId: conversation.id };
   useMarkRead(conversation);
 
   const header = (
@@ -72,7 +77,10 @@ export function ConversationPane({ conversation, onBack }: ConversationPaneProps
         />
       )}
       {overlay === 'assignee' && <AssigneePicker conversation={conversation} onClose={closeOverlay} />}
-      <Suspense></Suspense>
+      <Suspense>
+        {overlay === 'order' && <OrderSheet {...recordSheetProps} onClose={closeOverlay} />}
+        {overlay === 'appointment' && <AppointmentSheet {...recordSheetProps} onClose={closeOverlay} />}
+      </Suspense>
     </View>
   );
 }

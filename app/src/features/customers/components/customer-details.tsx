@@ -11,6 +11,9 @@ import { getProjectDocument } from '../../../infrastructure/firestore/collection
 import { useLiveDocument } from '../../../infrastructure/firestore/live-query.hook';
 import { useProjectFormatters } from '../../../infrastructure/session/project-formatters.hook';
 import { useMember, useProjectScope } from '../../../infrastructure/session/session.hook';
+import { useCanOpenRoute } from '../../../navigation/hooks/route-access.hook';
+import { CustomerAppointments } from '../../appointments/components/customer-appointments';
+import { CustomerOrders } from '../../orders/components/customer-orders';
 import { useCustomerTitle, usePhoneLabel } from '../hooks/customer-labels.hook';
 import { CustomerSheet } from './customer-sheet';
 
@@ -26,6 +29,8 @@ export function CustomerDetails({ conversation }: { conversation: Conversation }
   );
   const title = useCustomerTitle({ name, phone, channelKind });
   const phoneLabel = usePhoneLabel(name ? phone : null);
+  const canReadOrders = useCanOpenRoute('Orders');
+  const canReadAppointments = useCanOpenRoute('Calendar');
   const [isEditing, setIsEditing] = useState(false);
 
   return (
@@ -52,6 +57,8 @@ export function CustomerDetails({ conversation }: { conversation: Conversation }
           <Chip icon="create-outline" label={t('editCustomer')} onPress={() => setIsEditing(true)} />
         </Row>
       </Column>
+      {canReadOrders && <CustomerOrders customerId={customerId} />}
+      {canReadAppointments && <CustomerAppointments customerId={customerId} />}
       {isEditing && <CustomerSheet customer={{ id: customerId, name, phone }} onClose={() => setIsEditing(false)} />}
     </Column>
   );
