@@ -27,7 +27,9 @@ export function createMessage(
   };
 }
 
-export function getLastMessageFields(messageId: string, message: Message): LastMessageFields {
+export function getLastMessageFields(messageId: string, message: Message): Partial<LastMessageFields> {
+  // After a holding line the preview still shows what the customer is waiting about.
+  if (message.handoverReason) return { lastMessageAt: message.sentAt };
   return {
     lastMessageId: messageId,
     lastMessageAt: message.sentAt,

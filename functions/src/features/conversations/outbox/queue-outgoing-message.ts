@@ -42,11 +42,7 @@ export function queueOutgoingMessage(
   transaction.set(getDocumentRef(conversation.ref, MESSAGES, messageId), message);
   enqueueLinkPreview(context, { ...message, messageId });
 
-  // After a holding line the preview still shows what the customer is waiting about.
-  const lastMessageFields = message.handoverReason
-    ? { lastMessageAt: sentAt }
-    : getLastMessageFields(messageId, message);
-  const changes = { ...otherChanges, ...lastMessageFields };
+  const changes = { ...otherChanges, ...getLastMessageFields(messageId, message) };
   const updatedConversation = applyConversationEvent(context, conversation, event, changes);
   const entry: OutboxEntry = {
     messageId,
