@@ -1,4 +1,4 @@
-import { HOUR_MS, type LinkPreview } from '@tafaddal/domain';
+import { findFirstLink, HOUR_MS, type LinkPreview } from '@tafaddal/domain';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import * as logger from 'firebase-functions/logger';
 import { CONVERSATIONS, MESSAGES } from '../../infrastructure/firestore/collections';
@@ -8,7 +8,6 @@ import { createHashedId } from '../../infrastructure/hash';
 import { FetchError } from '../../infrastructure/http/fetch-error';
 import { defineTaskHandler, type TaskContext } from '../../infrastructure/tasks/task-handler';
 import { fetchLinkPreview } from './fetch-link-preview';
-import { findFirstLink } from './find-links';
 import { BUILD_LINK_PREVIEW } from './tasks';
 
 const CACHE_LIFETIME_MS = HOUR_MS;

@@ -1,6 +1,6 @@
+import { findFirstLink } from '@tafaddal/domain';
 import type { ProjectTransaction } from '../../infrastructure/operations/context';
 import { defineTask, enqueueTask } from '../../infrastructure/tasks/task';
-import { findFirstLink } from './find-links';
 
 export const BUILD_LINK_PREVIEW = defineTask<{ conversationId: string; messageId: string }>('buildLinkPreview');
 

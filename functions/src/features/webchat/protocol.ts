@@ -1,5 +1,4 @@
-import type { MessageSender } from '@tafaddal/domain';
-import type { TextLink } from '../link-previews/find-links';
+import type { MessageSender, TextLink } from '@tafaddal/domain';
 
 export type ReceiptState = 'delivered' | 'seen';
 

@@ -1,4 +1,4 @@
-import { instantSchema, OperationError, SECOND_MS, type Message, type WithId } from '@tafaddal/domain';
+import { findLinks, instantSchema, OperationError, SECOND_MS, type Message, type WithId } from '@tafaddal/domain';
 import { min } from 'date-fns/min';
 import { subMilliseconds } from 'date-fns/subMilliseconds';
 import * as z from 'zod';
@@ -8,7 +8,6 @@ import { readDocument, readQuery, type Stored } from '../../infrastructure/fires
 import { getCollection, getDocumentRef } from '../../infrastructure/firestore/references';
 import { parseWithSchema } from '../../infrastructure/operations/parse-input';
 import { getAttachmentStore, type AttachmentRecord } from '../attachments/attachment-store';
-import { findLinks } from '../link-previews/find-links';
 import type { VisitorMessage, VisitorMessagePage } from './protocol';
 import type { Visitor } from './visitor';
 

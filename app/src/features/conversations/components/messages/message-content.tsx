@@ -1,4 +1,4 @@
-import type { Message, MessageContentType, MessageLocation } from '@tafaddal/domain';
+import { isWebUrl, type Message, type MessageContentType, type MessageLocation } from '@tafaddal/domain';
 import { Suspense, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
@@ -7,7 +7,6 @@ import { IconTile } from '../../../../components/ui/icon-tile';
 import { Row } from '../../../../components/ui/stack';
 import { Text } from '../../../../components/ui/text';
 import { createLazyComponent } from '../../../../navigation/lazy-component';
-import { isWebUrl } from '../../services/message-links';
 import { openLink } from '../../services/open-link';
 import { LinkPreviewCard } from './link-preview-card';
 import { CONTENT_ICONS } from './message-appearance';

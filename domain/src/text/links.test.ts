@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { findFirstLink } from './find-links';
+import { findFirstLink } from './links';
 
 it.each([
   ['هل عندكم https://shop.example.com/item?id=4؟', 'https://shop.example.com/item?id=4'],
