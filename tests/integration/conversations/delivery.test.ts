@@ -113,6 +113,18 @@ describe('failures', () => {
     expect(chat.customer.getReceivedTexts()).toEqual(parts);
   });
 
+  it('does not repeat a part with an unknown outcome that its echo confirms', async () => {
+    const chat = await startConversation('instagram');
+    const parts = ['أ', 'ب', 'ت'].map((letter) => letter.repeat(400));
+    graphApi.enqueueResponse({ fault: 'drop' }, { containing: 'ببب' });
+    await chat.sendReply({ text: parts.join(' ') });
+    await graphApi.sendEcho(graphApi.sentMessages[1]);
+    expect(await chat.listMessages()).toMatchObject([{ sender: 'customer' }, { deliveryState: 'failed' }]);
+
+    expect(await chat.sendReply()).toBe('sent');
+    expect(chat.customer.getReceivedTexts()).toEqual(parts);
+  });
+
   it('fails the message of an expired lease and delivers the next one', async () => {
     const chat = await startConversation();
     const pendingSend = graphApi.deferNextResponse();

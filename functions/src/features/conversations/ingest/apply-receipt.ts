@@ -6,7 +6,6 @@ import { readDocument, readDocuments, readQuery, type Stored } from '../../../in
 import { getCollection, type DocumentRef } from '../../../infrastructure/firestore/references';
 import { applyDeliveryFailure } from '../outbox/apply-delivery-failure';
 import { runConversationTransaction } from '../run-conversation-transaction';
-import { matchOutgoingMessage } from './match-outgoing-message';
 
 const WATERMARK_MESSAGE_COUNT = 100;
 
@@ -27,11 +26,11 @@ function advanceMessages(
 export async function applyReceipt(
   dependencies: Dependencies,
   conversationRef: DocumentRef<Conversation>,
+  match: Stored<Message>,
   event: ReceiptEvent,
 ): Promise<void> {
   const { deliveryState, failureCode = 'rejected' } = event;
-  const match = await matchOutgoingMessage(conversationRef, event);
-  if (!match || match.sender === 'customer' || !canApplyReceipt(match.deliveryState, deliveryState)) return;
+  if (match.sender === 'customer' || !canApplyReceipt(match.deliveryState, deliveryState)) return;
   if (deliveryState === 'failed') {
     await runConversationTransaction(dependencies, conversationRef, async (context, conversation) => {
       const message = await readDocument(match.ref, context.transaction);

@@ -24,8 +24,8 @@ export async function ingestInboundEvent(
 ): Promise<void> {
   if (event.type === 'message') return storeInboundMessages(dependencies, source, event.contact, [event]);
 
-  const { db, clock } = dependencies;
-  const { projectId, channelId } = source;
+  const { db, clock, channelAdapters } = dependencies;
+  const { projectId, channelId, kind } = source;
   const projectRef = getDocumentRef(db, PROJECTS, projectId);
   const { customerId } = await resolveContact(db, source, event.contact);
   const conversationRef = getConversationRef(projectRef, { channelId, customerId });
@@ -33,10 +33,13 @@ export async function ingestInboundEvent(
 
   switch (event.type) {
     case 'echo':
-      if (await matchOutgoingMessage(conversationRef, event)) return;
-      return storeInboundMessages(dependencies, source, event.contact, [event]);
-    case 'receipt':
-      return applyReceipt(dependencies, conversationRef, event);
+    case 'receipt': {
+      if (kind === 'webchat') throw new Error(`event.type=${event.type} does not exist for kind=webchat`);
+      const match = await matchOutgoingMessage(conversationRef, event, channelAdapters[kind]);
+      if (event.type === 'receipt' && match) await applyReceipt(dependencies, conversationRef, match, event);
+      if (event.type === 'echo' && !match) await storeInboundMessages(dependencies, source, event.contact, [event]);
+      return;
+    }
     case 'watermark':
       return applyWatermark(dependencies, conversationRef, event);
     case 'edit':

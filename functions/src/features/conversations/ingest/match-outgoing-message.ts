@@ -1,26 +1,33 @@
 import { MINUTE_MS, type Conversation, type Message } from '@tafaddal/domain';
+import type { ChannelAdapter } from '../../../infrastructure/channels/channel-adapter';
 import type { MessageEvent, ReceiptEvent } from '../../../infrastructure/channels/inbound-event';
 import { MESSAGES } from '../../../infrastructure/firestore/collections';
 import { readDocument, readQuery, type Stored } from '../../../infrastructure/firestore/read';
 import { getCollection, type DocumentRef } from '../../../infrastructure/firestore/references';
+import { planMessageParts } from '../outbox/message-parts';
 import { findMessageByExternalId } from './find-message';
 
 const CANDIDATE_COUNT = 10;
 const MAX_ECHO_DELAY_MS = 5 * MINUTE_MS;
 
-function isEvidenceOfSend(event: MessageEvent | ReceiptEvent, message: Stored<Message>): boolean {
+/** Whether `event` concerns the first part of `message` that the provider has not confirmed. */
+function isEvidenceOfSend(event: MessageEvent | ReceiptEvent, message: Stored<Message>, adapter: ChannelAdapter): boolean {
   if (event.type === 'receipt') return event.messageId === message.id;
-  const delayMs = Math.abs(event.occurredAt.getTime() - message.sentAt.getTime());
-  return event.content.text === message.text && message.attachments.length <= 1 && delayMs < MAX_ECHO_DELAY_MS;
+  if (Math.abs(event.occurredAt.getTime() - message.sentAt.getTime()) > MAX_ECHO_DELAY_MS) return false;
+  const part = planMessageParts(message, adapter)[message.externalIds?.length ?? 0];
+  const { contentType, text } = event.content;
+  if (part?.type === 'photo') return contentType === 'image' && text === (part.caption ?? '');
+  return part?.type === 'text' && text === part.text;
 }
 
 /**
  * Finds the stored message that an echo or a receipt concerns. If the event proves that a send with an unknown outcome
- * succeeded, that message becomes `sent`, so that nobody retries it.
+ * succeeded, that part is recorded, so that a retry skips it; after its last part the message becomes `sent`.
  */
 export async function matchOutgoingMessage(
   conversationRef: DocumentRef<Conversation>,
   event: MessageEvent | ReceiptEvent,
+  adapter: ChannelAdapter,
 ): Promise<Stored<Message> | null> {
   const { externalId } = event;
   const knownMessage = await findMessageByExternalId(conversationRef, externalId);
@@ -28,13 +35,14 @@ export async function matchOutgoingMessage(
 
   const unconfirmed = getCollection(conversationRef, MESSAGES).where('failureCode', '==', 'outcome_unknown');
   const candidates = await readQuery(unconfirmed.orderBy('sentAt', 'desc').limit(CANDIDATE_COUNT));
-  const candidate = candidates.find((message) => isEvidenceOfSend(event, message));
+  const candidate = candidates.find((message) => isEvidenceOfSend(event, message, adapter));
   if (!candidate) return null;
   return conversationRef.firestore.runTransaction(async (transaction) => {
     const message = await readDocument(candidate.ref, transaction);
-    if (message?.failureCode !== 'outcome_unknown') return message;
+    if (message?.failureCode !== 'outcome_unknown' || message.externalIds?.includes(externalId)) return message;
     const externalIds = [...(message.externalIds ?? []), externalId];
-    const changes = { deliveryState: 'sent', failureCode: null, externalId, externalIds } satisfies Partial<Message>;
+    const isComplete = event.type === 'receipt' || externalIds.length >= planMessageParts(message, adapter).length;
+    const changes: Partial<Message> = isComplete ? { deliveryState: 'sent', failureCode: null, externalId, externalIds } : { externalIds };
     transaction.update(message.ref, changes);
     return { ...message, ...changes };
   });

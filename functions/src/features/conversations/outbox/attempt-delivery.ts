@@ -7,7 +7,7 @@ import { requireDocument } from '../../../infrastructure/firestore/read';
 import { getDocumentRef } from '../../../infrastructure/firestore/references';
 import { readProviderConnection } from '../../channels/channel-routes';
 import type { Claim } from './claim-message';
-import { createMessageParts } from './create-message-parts';
+import { loadMessagePart, planMessageParts } from './message-parts';
 
 export interface AttemptResult {
   /** Null if the provider accepted every part. */
@@ -34,10 +34,11 @@ export async function attemptDelivery(dependencies: Dependencies, claim: Claim):
 
   const { adapter, credentials } = connection;
   const { customerExternalId } = conversation;
-  const parts = await createMessageParts(message, adapter);
   const externalIds = [...(message.externalIds ?? [])];
+  const remainingParts = planMessageParts(message, adapter).slice(externalIds.length);
+  const parts = await Promise.all(remainingParts.map((part) => loadMessagePart(message, part)));
   try {
-    for (const part of parts.slice(externalIds.length)) {
+    for (const part of parts) {
       const request = { customerExternalId, part, messageId: part === parts.at(-1) ? messageId : undefined };
       externalIds.push(await adapter.sendPart(credentials, request));
     }

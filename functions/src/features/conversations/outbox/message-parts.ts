@@ -1,0 +1,30 @@
+import type { Attachment, Message } from '@tafaddal/domain';
+import type { ChannelAdapter, MessagePart } from '../../../infrastructure/channels/channel-adapter';
+import { splitText } from '../../../infrastructure/channels/split-text';
+import { getParentProjectRef } from '../../../infrastructure/firestore/collections';
+import type { Stored } from '../../../infrastructure/firestore/read';
+import { getAttachmentStore } from '../../attachments/attachment-store';
+
+/** A `MessagePart` whose photo has not been read yet. */
+type PlannedPart = Exclude<MessagePart, { type: 'photo' }> | { type: 'photo'; attachment: Attachment; caption?: string };
+
+/** The same message always gives the same parts, so that a later attempt can resume by index. */
+export function planMessageParts({ template, attachments, text }: Message, adapter: ChannelAdapter): PlannedPart[] {
+  if (template) return [{ type: 'template', template }];
+  const isCaption = attachments.length > 0 && text !== '' && text.length <= (adapter.maxCaptionLength ?? 0);
+  const photoParts = attachments.map((attachment, index): PlannedPart => ({
+    type: 'photo',
+    attachment,
+    caption: isCaption && index === attachments.length - 1 ? text : undefined,
+  }));
+  const texts = isCaption ? [] : splitText(text, adapter.textLimit);
+  return [...photoParts, ...texts.map((partText): PlannedPart => ({ type: 'text', text: partText }))];
+}
+
+export async function loadMessagePart(message: Stored<Message>, part: PlannedPart): Promise<MessagePart> {
+  if (part.type !== 'photo') return part;
+  const { attachment, caption } = part;
+  const store = getAttachmentStore(getParentProjectRef(message.ref));
+  const bytes = await store.readBytes(await store.requireRecord(attachment.id, message.conversationId));
+  return { type: 'photo', file: { bytes, mime: attachment.mime }, caption };
+}
