@@ -12,6 +12,9 @@ const templateUseSchema = z.object({
 
 const conversationShape = { conversationId: idSchema };
 
+/** The conversation's `inboundSequence` as the caller's screen showed it. */
+const lastSeenSequenceSchema = z.int().min(0).optional();
+
 export const conversationsOperations = {
   sendMessage: defineOperation('inbox', {
     ...conversationShape,
@@ -19,13 +22,14 @@ export const conversationsOperations = {
     text: z.string().trim().max(LIMITS.messageTextLength),
     attachmentIds: z.array(idSchema).max(LIMITS.attachmentsPerMessage).optional(),
     template: templateUseSchema.optional(),
+    lastSeenSequence: lastSeenSequenceSchema,
     /** Set by the app's send queue: a stored message is left as it is, because only a person may retry a failed one. */
     skipIfStored: z.boolean().optional(),
   }).withOutput<{ deliveryState: DeliveryState }>(),
   takeOverConversation: defineOperation('inbox', conversationShape),
   assignConversation: defineOperation('inbox', { ...conversationShape, assigneeId: idSchema }),
   returnConversationToAssistant: defineOperation('inbox', conversationShape),
-  closeConversation: defineOperation('inbox', { ...conversationShape, lastSeenSequence: z.int().min(0).optional() }),
+  closeConversation: defineOperation('inbox', { ...conversationShape, lastSeenSequence: lastSeenSequenceSchema }),
   markConversationRead: defineOperation('inbox', conversationShape),
 };
 

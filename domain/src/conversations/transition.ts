@@ -32,7 +32,7 @@ export type ConversationEvent =
   | { type: 'customer_message'; isAssistantActive: boolean }
   | { type: 'assistant_answer'; answeredSequence: number }
   /** `userId` is null for a reply sent from the provider's own app. */
-  | { type: 'employee_message'; userId: string | null }
+  | { type: 'employee_message'; userId: string | null; lastSeenSequence?: number }
   | { type: 'handover'; reason: HandoverReason }
   /** The reply that counted as the answer did not reach the customer. */
   | { type: 'reply_failed'; reason: HandoverReason }
@@ -147,9 +147,16 @@ const scheduleDeadline: Step = (state, { now, waitThresholdMin }) => {
   return { changes: { replyDueAt: state.replyDueAt ?? addMilliseconds(now, timeoutMs), closeDueAt: null } };
 };
 
-function recordEmployeeReply(userId: string | null): Step {
+/** A reply that was queued offline does not answer the customer messages after `lastSeenSequence`. */
+function recordEmployeeReply(userId: string | null, lastSeenSequence = Infinity): Step {
   return (state, { now }) => {
-    const changes = { answeredSequence: state.inboundSequence, unreadCount: 0, needsPersonSince: null };
+    const answeredSequence = Math.max(state.answeredSequence, Math.min(lastSeenSequence, state.inboundSequence));
+    const unansweredCount = state.inboundSequence - answeredSequence;
+    const changes = {
+      answeredSequence,
+      unreadCount: Math.min(state.unreadCount, unansweredCount),
+      needsPersonSince: unansweredCount > 0 ? now : null,
+    };
     if (userId === null || state.responderIds.includes(userId)) return { changes };
     const durationMs = now.getTime() - (state.needsPersonSince ?? now).getTime();
     return {
@@ -187,7 +194,7 @@ function selectSteps(state: ConversationState, event: ConversationEvent): Step[]
       const assigneeId = event.userId ?? (status === 'assigned' ? state.assigneeId : null);
       // A message that opens a conversation responds to nothing, so it has no response time.
       const responderId = status === 'closed' ? null : event.userId;
-      return [openIfClosed('employee'), enterAssigned(assigneeId), recordEmployeeReply(responderId), scheduleDeadline];
+      return [openIfClosed('employee'), enterAssigned(assigneeId), recordEmployeeReply(responderId, event.lastSeenSequence), scheduleDeadline];
     }
     case 'handover':
       return status === 'bot' || status === 'assigned' ? [enterWaiting(event.reason)] : [];

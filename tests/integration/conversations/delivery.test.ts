@@ -64,6 +64,17 @@ describe('sendMessage', () => {
     expect(await chat.listMessages()).toHaveLength(1);
   });
 
+  it('leaves a customer message after lastSeenSequence unread and unanswered', async () => {
+    const chat = await startConversation();
+    await chat.customer.sendMessage('ألغوا الطلب');
+    await chat.sendReply({ lastSeenSequence: 1 });
+    expect(await chat.readConversation()).toMatchObject({ status: 'assigned', unreadCount: 1, answeredSequence: 1 });
+
+    clock.advance(10 * MINUTE_MS);
+    await server.runJob('recoverStalledConversations');
+    expect(await chat.readConversation()).toMatchObject({ status: 'waiting', handoverReason: 'reply_overdue' });
+  });
+
   it("refuses the messageId of a customer's message", async () => {
     const chat = await startConversation();
     const { lastMessageId } = await chat.readConversation();

@@ -61,7 +61,7 @@ export async function queueEmployeeMessage(
   input: MessageInput,
 ): Promise<{ conversation: Stored<Conversation>; deliveryState: DeliveryState }> {
   const { project, caller, transaction, now } = context;
-  const { conversationId, messageId } = input;
+  const { conversationId, messageId, lastSeenSequence } = input;
   const conversationRef = getDocumentRef(project.ref, CONVERSATIONS, conversationId);
   const [conversation, storedMessage] = await Promise.all([
     requireConversation(context, conversationId),
@@ -77,6 +77,6 @@ export async function queueEmployeeMessage(
   const content = storedMessage ? getRetryContent(storedMessage) : await createContent(context, input);
   assertChannelAccepts(conversation, content, now);
   const message = { ...content, messageId, sender: 'employee', senderUserId: caller.userId } as const;
-  const event = { type: 'employee_message', userId: caller.userId } as const;
+  const event = { type: 'employee_message', userId: caller.userId, lastSeenSequence } as const;
   return { conversation: queueOutgoingMessage(context, conversation, message, event), deliveryState: 'queued' };
 }

@@ -46,7 +46,7 @@ async function pickPhotos(maxCount: number): Promise<LocalPhoto[]> {
 }
 
 /** The conversation's draft, which survives navigation and restarts. */
-export function useDraft(target: DraftTarget): DraftEditor {
+export function useDraft(target: DraftTarget, lastSeenSequence: number): DraftEditor {
   const draft = findDraft(useDraftStore().drafts, target);
   const trimmedText = draft.text.trim();
   const isTooLong = trimmedText.length > LIMITS.messageTextLength;
@@ -66,7 +66,7 @@ export function useDraft(target: DraftTarget): DraftEditor {
       updateDraft(target, ({ photos }) => ({ photos: photos.filter((photo) => photo !== removedPhoto) })),
     send() {
       if (!canSend) return;
-      enqueueSend({ ...draft, text: trimmedText });
+      enqueueSend({ ...draft, text: trimmedText, lastSeenSequence });
       updateDraft(target, () => ({ text: '', photos: [] }));
     },
   };

@@ -14,11 +14,11 @@ import { removeSends, startSendQueue, type QueuedSend } from '../services/send-q
 import { discardSend, useSendQueueStore } from '../services/send-queue.store';
 
 async function submitSend(firebase: FirebaseClient, send: QueuedSend): Promise<unknown> {
-  const { projectId, conversationId, messageId, text, template, photos } = send;
+  const { projectId, conversationId, messageId, text, template, photos, lastSeenSequence } = send;
   await Promise.all(photos.map((photo) => uploadPhoto(firebase, send, photo)));
   const attachmentIds = photos.map((photo) => photo.attachmentId);
-  const input = { projectId, conversationId, messageId, text, template, attachmentIds, skipIfStored: true };
-  return callOperation(firebase, 'sendMessage', input);
+  const input = { projectId, conversationId, messageId, text, template, attachmentIds, lastSeenSequence };
+  return callOperation(firebase, 'sendMessage', { ...input, skipIfStored: true });
 }
 
 function reportFailure(send: QueuedSend, error: OperationError): void {

@@ -18,6 +18,8 @@ export interface OutgoingMessage {
   text: string;
   photos: LocalPhoto[];
   template?: TemplateUse;
+  /** The conversation's `inboundSequence` when the message was written. */
+  lastSeenSequence: number;
 }
 
 export interface QueuedSend extends OutgoingMessage {

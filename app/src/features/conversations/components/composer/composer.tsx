@@ -17,13 +17,17 @@ import { useStyles } from './composer.styles';
 
 const IS_WEB = Platform.OS === 'web';
 
-export const Composer = memo(function Composer(target: DraftTarget): ReactNode {
+interface ComposerProps extends DraftTarget {
+  inboundSequence: number;
+}
+
+export const Composer = memo(function Composer({ inboundSequence, ...target }: ComposerProps): ReactNode {
   const { t } = useTranslation('conversations');
   const { colors } = useTheme();
   const styles = useStyles();
   const layoutDirection = useDirection();
   const isWideLayout = useIsWideLayout();
-  const draft = useDraft(target);
+  const draft = useDraft(target, inboundSequence);
 
   // In a browser Enter sends and Shift+Enter adds a line. A phone's return key always adds a line.
   function sendOnEnter(event: TextInputKeyPressEvent): void {

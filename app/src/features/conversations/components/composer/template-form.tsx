@@ -37,6 +37,7 @@ export function TemplateForm({ conversation, template, onSent, onClose }: Templa
         text,
         photos: [],
         template: templateUse,
+        lastSeenSequence: conversation.inboundSequence,
       });
       onSent();
     },
