@@ -81,6 +81,17 @@ describe('identities', () => {
     expect(await shop.countCreatedEvents()).toBe(1);
   });
 
+  it("keeps two senders apart when staff saved one's number for the other", async () => {
+    const shop = await createShop();
+    const channel = await connectTestChannel(server, shop);
+    const first = await channel.startConversation('مرحبا', { phone: '+962795550148' });
+    await shop.saveCustomer({ customerId: (await first.readConversation()).customerId, phone: '0795550199' });
+    const second = await channel.startConversation('مرحبا', { phone: '+962795550199' });
+
+    await shop.owner.call('sendMessage', { conversationId: first.conversationId, messageId: 'reply', text: 'أهلاً' });
+    expect([first, second].map(({ customer }) => customer.getReceivedTexts())).toEqual([['أهلاً'], []]);
+  });
+
   it('names a nameless walk-in from their profile', async () => {
     const shop = await createShop();
     const channel = await connectTestChannel(server, shop);

@@ -33,16 +33,32 @@ export function deriveCustomerId({
   return createHashedId('customer', channelKind, ...externalIds);
 }
 
-/** Looks up all of the identities of `profile` in one round trip. */
+/**
+ * A number does not identify a customer who already writes on this channel under another id: staff may have saved it
+ * for them, and two senders in one conversation would receive each other's replies.
+ */
+async function matchByPhone(
+  projectRef: DocumentRef<Project>,
+  { channelId }: CustomerProfile,
+  identity: Identity | null | undefined,
+  transaction?: Transaction,
+): Promise<string | undefined> {
+  if (!identity) return undefined;
+  const customer = await readDocument(getDocumentRef(projectRef, CUSTOMERS, identity.customerId), transaction);
+  return customer?.channelIds.includes(channelId) ? undefined : customer?.id;
+}
+
+/** Takes one round trip for a customer who has written before. */
 export async function resolveCustomer(
   projectRef: DocumentRef<Project>,
   profile: CustomerProfile,
   transaction?: Transaction,
 ): Promise<ResolvedCustomer> {
   const refs = [...new Set(profile.externalIds)].map((id) => getIdentityRef(projectRef, profile.channelKind, id));
+  const phoneIndex = refs.length;
   if (profile.phone) refs.push(getIdentityRef(projectRef, 'phone', profile.phone));
   const identities = await readDocuments(refs, transaction);
-  const customerId = identities.find((identity) => identity !== null)?.customerId;
+  const customerId = identities.slice(0, phoneIndex).find((identity) => identity !== null)?.customerId ?? (await matchByPhone(projectRef, profile, identities[phoneIndex], transaction));
   return {
     customerId: customerId ?? deriveCustomerId(profile),
     isNew: customerId === undefined,
