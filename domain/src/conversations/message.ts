@@ -76,6 +76,8 @@ export interface Message {
   externalId: string | null;
   /** The provider's id of each part that it has accepted. */
   externalIds?: string[];
+  /** The provider's id of the message that this one quotes. */
+  quotedExternalId?: string;
   /** The WhatsApp template of which `text` is the rendering. */
   template?: TemplateUse;
   /** A customer message's index in order of arrival, starting at 1. */

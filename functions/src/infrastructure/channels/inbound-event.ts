@@ -24,6 +24,7 @@ export interface InboundContent {
   location?: MessageLocation;
   /** A shared post or story, which is linked and not copied. */
   linkPreview?: LinkPreview;
+  quotedExternalId?: string;
 }
 
 interface EventBase {
@@ -64,4 +65,8 @@ export const UNSUPPORTED_CONTENT: InboundContent = { contentType: 'unsupported',
 
 export function createTextContent(text: string): InboundContent {
   return text.trim() ? { contentType: 'text', text } : UNSUPPORTED_CONTENT;
+}
+
+export function addQuote(content: InboundContent, quotedExternalId: string | undefined): InboundContent {
+  return quotedExternalId ? { ...content, quotedExternalId } : content;
 }

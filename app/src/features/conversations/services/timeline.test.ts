@@ -29,6 +29,15 @@ describe('buildTimeline', () => {
     expect(buildEntries({ messages }).map((entry) => entry.startsDay)).toEqual([true, false, true]);
   });
 
+  it('resolves a quote of any part of a split message', () => {
+    const messages = [
+      createMessage('a', '10:00', { externalIds: ['part1', 'part2'] }),
+      createMessage('b', '10:01', { quotedExternalId: 'part1' }),
+      createMessage('c', '10:02', { quotedExternalId: 'unloaded' }),
+    ];
+    expect(buildEntries({ messages }).map((entry) => entry.quotedMessage?.id)).toEqual([undefined, 'a', undefined]);
+  });
+
   it('replaces a queued send with its stored message', () => {
     const messages = [createMessage('m1', '10:05', { sender: 'employee', deliveryState: 'sent' })];
     const entries = buildEntries({ messages, sends: [createSend('m1'), createSend('m2'), createSend('m3', 'failed')] });

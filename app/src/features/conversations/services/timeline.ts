@@ -5,6 +5,8 @@ export interface TimelineEntry {
   message: WithId<Message>;
   /** Set while the message exists only in the send queue. */
   send?: QueuedSend;
+  /** The message that `message.quotedExternalId` identifies, if it is loaded. */
+  quotedMessage?: Message;
   startsDay: boolean;
   /** The reason for a handover that followed this message. */
   handoverReason: HandoverReason | null;
@@ -55,9 +57,13 @@ export function buildTimeline({ conversation, messages, sends, userId, timezone 
       .filter((send) => !storedIds.has(send.messageId))
       .map((send) => ({ send, message: toPendingMessage(send, userId) })),
   ];
+  const messagesByExternalId = new Map<string | undefined, Message>(
+    messages.flatMap((message) => message.externalIds?.map((externalId) => [externalId, message] as const) ?? []),
+  );
   const dates = items.map(({ message }) => getLocalDate(message.sentAt, timezone));
   const entries = items.map((item, index) => ({
     ...item,
+    quotedMessage: messagesByExternalId.get(item.message.quotedExternalId),
     startsDay: dates[index] !== dates[index - 1],
     handoverReason: item.message.handoverReason,
   }));

@@ -64,6 +64,8 @@ export const conversationsAr: ArabicTranslations<typeof conversationsEn> = {
     employee: 'موظف',
     providerApp: 'رد من خارج تفضّل',
     edited: 'معدّلة',
+    quote: 'رد على رسالة الساعة {{time}}',
+    earlierQuote: 'رد على رسالة سابقة',
     reaction: 'تفاعل: {{reaction}}',
     source: 'المصدر:',
     businessInfoSource: 'معلومات النشاط',

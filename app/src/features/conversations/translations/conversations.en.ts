@@ -70,6 +70,8 @@ export const conversationsEn = {
     employee: 'Employee',
     providerApp: 'Sent outside Tafaddal',
     edited: 'Edited',
+    quote: 'Reply to the message of {{time}}',
+    earlierQuote: 'Reply to an earlier message',
     reaction: 'Reaction: {{reaction}}',
     source: 'Source:',
     businessInfoSource: 'Business info',

@@ -76,7 +76,7 @@ type ParsedAttachment = z.infer<typeof attachmentSchema>;
 export const messageContentShape = {
   text: textSchema,
   attachments: createListSchema(attachmentSchema),
-  reply_to: createOptionalSchema({ story: z.object({ url: urlSchema }) }),
+  reply_to: createOptionalSchema({ mid: externalIdSchema.optional(), story: createOptionalSchema({ url: urlSchema }) }),
 };
 
 function createLink(url: string | undefined, title = ''): { linkPreview?: LinkPreview } {
@@ -101,7 +101,7 @@ export function parseMessengerContent(message: z.infer<z.ZodObject<typeof messag
   const attachments = message.attachments.filter(({ isLink }) => !isLink || !text);
   const media = listMedia(attachments);
   const attachment = attachments.find(({ url }) => url && url === media[0]?.source) ?? attachments[0];
-  if (replyTo) return { contentType: 'story', text, media, ...createLink(replyTo.story.url) };
+  if (replyTo?.story) return { contentType: 'story', text, media, ...createLink(replyTo.story.url) };
   if (!attachment) return createTextContent(text);
 
   const { contentType, url, title, coordinates } = attachment;

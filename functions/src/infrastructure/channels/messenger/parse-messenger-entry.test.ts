@@ -44,7 +44,7 @@ it.each([
   [
     'a quoted reply',
     { message: { mid: 'm', text: 'a', reply_to: { mid: 'n' } } },
-    [{ content: { contentType: 'text' } }],
+    [{ content: { contentType: 'text', quotedExternalId: 'n' } }],
   ],
   [
     'a postback without mid',

@@ -8,7 +8,7 @@ import {
   labelSchema,
   textSchema,
 } from '../graph/webhook-fields';
-import { createTextContent, type InboundEvent } from '../inbound-event';
+import { addQuote, createTextContent, type InboundEvent } from '../inbound-event';
 import { messageContentShape, parseMessengerContent } from './parse-messenger-content';
 
 const timestampSchema = createTimestampSchema(1);
@@ -54,7 +54,8 @@ function parseMessagingEvent(event: z.infer<typeof messagingEventSchema>, defaul
   if (message?.is_deleted) return [{ ...base, type: 'deletion', externalId: message.mid }];
   if (message) {
     const type = message.is_echo ? 'echo' : 'message';
-    return [{ ...base, type, externalId: message.mid, content: parseMessengerContent(message) }];
+    const content = addQuote(parseMessengerContent(message), message.reply_to?.mid);
+    return [{ ...base, type, externalId: message.mid, content }];
   }
   if (postback) {
     const externalId = postback.mid ?? `postback.${occurredAt.getTime()}`;

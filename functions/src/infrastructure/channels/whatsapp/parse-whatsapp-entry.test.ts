@@ -60,6 +60,13 @@ it.each([
   expect(parseMessage(type, content)).toMatchObject([{ ...expected, externalId: 'target' }]);
 });
 
+it.each([
+  [{ id: 'target' }, 'target'],
+  [{ forwarded: true }, undefined],
+])('reads the quoted id from context=%j', (context, expected) => {
+  expect(parseMessage('text', { body: 'هذا' }, { context })[0].content.quotedExternalId).toBe(expected);
+});
+
 it('ignores system notices, group messages and other fields', () => {
   expect(parseMessage('system', {})).toEqual([]);
   expect(parseMessage('text', { body: 'a' }, { group_id: 'group' })).toEqual([]);

@@ -11,6 +11,7 @@ import type { TimelineEntry } from '../../services/timeline';
 import { MessageCaption } from './message-caption';
 import { MessageContent } from './message-content';
 import { MessageFailure } from './message-failure';
+import { MessageQuote } from './message-quote';
 import { useStyles } from './message.styles';
 
 function SenderName({ message: { sender, senderUserId } }: { message: Message }): ReactNode {
@@ -34,6 +35,7 @@ function SenderName({ message: { sender, senderUserId } }: { message: Message })
 export const MessageEntry = memo(function MessageEntry({
   message,
   send,
+  quotedMessage,
   startsDay,
   handoverReason,
 }: TimelineEntry): ReactNode {
@@ -56,6 +58,7 @@ export const MessageEntry = memo(function MessageEntry({
         <View style={styles.bubbleRow}>
           <View style={[styles.bubble, styles[message.sender], hasFailed && styles.failed]}>
             {isOutgoing && <SenderName message={message} />}
+            {message.quotedExternalId ? <MessageQuote message={quotedMessage} /> : null}
             {send?.photos.map(({ attachmentId, uri }) => (
               <Image key={attachmentId} source={{ uri }} aria-label={t('contentTypes.image')} style={styles.photo} />
             ))}

@@ -1,0 +1,26 @@
+import type { Message } from '@tafaddal/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from '../../../../components/ui/text';
+import { useProjectFormatters } from '../../../../infrastructure/session/project-formatters.hook';
+import { useStyles } from './message.styles';
+
+/** `message` is undefined if the quoted message is not among the loaded ones. */
+export function MessageQuote({ message }: { message: Message | undefined }): ReactNode {
+  const { t } = useTranslation('conversations');
+  const { formatTime } = useProjectFormatters();
+  const styles = useStyles();
+  return (
+    <View style={styles.quote}>
+      <Text variant="caption" weight="semibold" color="primary">
+        {message ? t('messages.quote', { time: formatTime(message.sentAt) }) : t('messages.earlierQuote')}
+      </Text>
+      {message && (
+        <Text variant="secondary" color="textMuted" numberOfLines={2}>
+          {message.text || t(`contentTypes.${message.contentType}`)}
+        </Text>
+      )}
+    </View>
+  );
+}
