@@ -1,4 +1,4 @@
-import { getConversationRow, getMessage, openConversation, sendReply } from './support/conversations';
+import { attachPhoto, getConversationRow, getMessage, openConversation, sendReply } from './support/conversations';
 import { test as base, expect } from './support/fixtures';
 
 const test = base.extend({
@@ -49,7 +49,9 @@ test('cached messages, queued sends and the draft survive an offline restart', a
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('deliveryState');
   await context.setOffline(true);
   await sendReply(page, 'First reply');
+  await attachPhoto(page);
   await sendReply(page, 'Second reply');
+  await expect(getMessage(page, 'Second reply').locator('img')).toBeAttached();
   await page.getByRole('textbox', { name: 'Your reply' }).fill('Unfinished');
 
   // A phone has the app installed, so only the app's own files stay reachable during the restart.
@@ -72,7 +74,10 @@ test('cached messages, queued sends and the draft survive an offline restart', a
 
   await page.unrouteAll();
   await page.evaluate(() => dispatchEvent(new Event('online')));
-  await expect.poll(customer.listReplies).toEqual(['First reply', 'Second reply']);
+  await expect.poll(() => stack.callConsole('listSentMessages', customer.id)).toMatchObject([
+    { type: 'text', text: 'First reply' },
+    { type: 'image', text: 'Second reply' },
+  ]);
 });
 
 test('a corrupt cache is discarded without losing a queued send', async ({ page, context, chat: { customer } }) => {
@@ -103,10 +108,7 @@ test('photos, voice notes and locations open, and a photo can be sent', async ({
   const photo = getMessage(page, 'This one').locator('img');
   await expect.poll(() => photo.evaluate((image: HTMLImageElement) => image.naturalWidth)).toBeGreaterThan(0);
 
-  const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Attach a photo' }).click();
-  await (await fileChooser).setFiles('dev/fakes/graph/samples/photo.jpg');
-  await expect(page.getByRole('button', { name: 'Remove the photo' })).toBeVisible();
+  await attachPhoto(page);
   await page.getByRole('button', { name: 'Send', exact: true }).click();
   await expect.poll(() => stack.callConsole('listSentMessages', customer.id)).toMatchObject([{ type: 'image' }]);
 });

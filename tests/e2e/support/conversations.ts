@@ -19,3 +19,11 @@ export async function sendReply(page: Page, text: string) {
   await composer.fill(text);
   await composer.press('Enter');
 }
+
+/** Requires the English locale. */
+export async function attachPhoto(page: Page) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Attach a photo' }).click();
+  await (await fileChooser).setFiles('dev/fakes/graph/samples/photo.jpg');
+  await expect(page.getByRole('button', { name: 'Remove the photo' })).toBeVisible();
+}

@@ -2,6 +2,7 @@ import { MINUTE_MS, OperationError, type Attachment } from '@tafaddal/domain';
 import { toOperationError } from '../../../infrastructure/api/operation-error';
 import type { FirebaseClient } from '../../../infrastructure/firebase/firebase-client';
 import { readLocalFile } from './local-files';
+import { resolvePhotoUri } from './local-photos';
 import type { LocalPhoto, OutgoingMessage } from './send-queue';
 
 const TRANSFER_TIMEOUT_MS = 2 * MINUTE_MS;
@@ -34,9 +35,10 @@ export function downloadAttachment(firebase: FirebaseClient, attachment: Attachm
 export async function uploadPhoto(
   firebase: FirebaseClient,
   { projectId, conversationId }: OutgoingMessage,
-  { attachmentId, uri, mime }: LocalPhoto,
+  photo: LocalPhoto,
 ): Promise<void> {
-  const body = await readLocalFile(uri).catch(() => {
+  const { attachmentId, mime } = photo;
+  const body = await readLocalFile(await resolvePhotoUri(photo)).catch(() => {
     throw new OperationError('attachment_unreadable', `cannot read the file of attachmentId=${attachmentId}`);
   });
   const url = `${firebase.functionsUrl}/attachments/${projectId}/${conversationId}/${attachmentId}`;

@@ -1,7 +1,7 @@
 import { LIMITS } from '@tafaddal/domain';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, Platform, TextInput, View, type TextInputKeyPressEvent } from 'react-native';
+import { Platform, TextInput, View, type TextInputKeyPressEvent } from 'react-native';
 import { Icon } from '../../../../components/ui/icon';
 import { IconButton } from '../../../../components/ui/icon-button';
 import { Pressable } from '../../../../components/ui/pressable';
@@ -13,6 +13,7 @@ import { useIsWideLayout } from '../../../../theme/use-is-wide-layout.hook';
 import { useTheme } from '../../../../theme/use-theme.hook';
 import { useDraft } from '../../hooks/draft.hook';
 import type { DraftTarget } from '../../services/drafts.store';
+import { LocalPhotoImage } from '../local-photo-image';
 import { useStyles } from './composer.styles';
 
 const IS_WEB = Platform.OS === 'web';
@@ -48,7 +49,7 @@ export const Composer = memo(function Composer({ inboundSequence, ...target }: C
               feedback="dim"
               onPress={() => draft.removePhoto(photo)}
             >
-              <Image aria-hidden source={{ uri: photo.uri }} style={styles.thumbnail} />
+              <LocalPhotoImage aria-hidden photo={photo} style={styles.thumbnail} />
               <View style={styles.removeMark}>
                 <Icon name="close-circle" />
               </View>

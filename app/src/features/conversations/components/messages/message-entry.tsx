@@ -1,13 +1,14 @@
 import type { Message } from '@tafaddal/domain';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '../../../../components/ui/icon';
 import { Row } from '../../../../components/ui/stack';
 import { Text } from '../../../../components/ui/text';
 import { useStaffNames } from '../../../../infrastructure/session/directory.hook';
 import { useProjectFormatters } from '../../../../infrastructure/session/project-formatters.hook';
 import type { TimelineEntry } from '../../services/timeline';
+import { LocalPhotoImage } from '../local-photo-image';
 import { MessageCaption } from './message-caption';
 import { MessageContent } from './message-content';
 import { MessageFailure } from './message-failure';
@@ -59,8 +60,8 @@ export const MessageEntry = memo(function MessageEntry({
           <View style={[styles.bubble, styles[message.sender], hasFailed && styles.failed]}>
             {isOutgoing && <SenderName message={message} />}
             {message.quotedExternalId ? <MessageQuote message={quotedMessage} /> : null}
-            {send?.photos.map(({ attachmentId, uri }) => (
-              <Image key={attachmentId} source={{ uri }} aria-label={t('contentTypes.image')} style={styles.photo} />
+            {send?.photos.map((photo) => (
+              <LocalPhotoImage key={photo.attachmentId} photo={photo} aria-label={t('contentTypes.image')} style={styles.photo} />
             ))}
             <MessageContent message={message} />
           </View>
