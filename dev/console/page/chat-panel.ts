@@ -14,6 +14,7 @@ const SAMPLE_MESSAGES: Record<string, CustomerContent> = {
   'Ask for a person': 'بدي أحكي مع موظف',
   Photo: { type: 'photo' },
   'Voice note': { type: 'voice' },
+  Document: { type: 'document', fileName: 'طلبية الخميس.txt' },
   Location: { type: 'location', latitude: 31.9539, longitude: 35.9106, name: 'جبل عمّان' },
 };
 

@@ -5,7 +5,7 @@ export type ReceiptStatus = 'sent' | 'delivered' | 'read' | 'failed';
 
 export type WebhookContent =
   | { type: 'text'; text: string }
-  | { type: 'photo' | 'voice'; mediaId: string; mime: string; url: string; caption?: string }
+  | { type: 'photo' | 'voice' | 'document'; mediaId: string; mime: string; url: string; caption?: string; fileName?: string }
   | { type: 'location'; latitude: number; longitude: number; name?: string };
 
 export type WebhookEvent = { messageId: string; timestamp: number } & (
@@ -37,6 +37,10 @@ function createWhatsAppContent(content: WebhookContent): object {
       return { type: 'image', image: { id: content.mediaId, mime_type: content.mime, caption: content.caption } };
     case 'voice':
       return { type: 'audio', audio: { id: content.mediaId, mime_type: content.mime, voice: true } };
+    case 'document': {
+      const { mediaId, mime, caption, fileName } = content;
+      return { type: 'document', document: { id: mediaId, mime_type: mime, caption, filename: fileName } };
+    }
     case 'location': {
       const { type, ...location } = content;
       return { type, location };
@@ -77,7 +81,7 @@ function createMessengerContent(content: WebhookContent): object {
     const coordinates = { lat: content.latitude, long: content.longitude };
     return { attachments: [{ type: 'location', payload: { coordinates } }] };
   }
-  const type = content.type === 'photo' ? 'image' : 'audio';
+  const type = { photo: 'image', voice: 'audio', document: 'file' }[content.type];
   return { text: content.caption, attachments: [{ type, payload: { url: content.url } }] };
 }
 

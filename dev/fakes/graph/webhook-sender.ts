@@ -11,10 +11,10 @@ import {
   type WebhookEvent,
 } from './webhook-payloads';
 
-/** A string is a text message. A photo or voice note without `file` uses a sample. */
+/** A string is a text message. Media without `file` uses a sample. */
 export type CustomerContent =
   | string
-  | { type: 'photo' | 'voice'; caption?: string; file?: MediaFile }
+  | { type: keyof typeof SAMPLES; caption?: string; fileName?: string; file?: MediaFile }
   | Extract<WebhookContent, { type: 'location' }>;
 
 type CustomerReference = Pick<MetaCustomer, 'id'>;
@@ -43,6 +43,7 @@ const RECEIPT_STATUSES: Record<MetaChannelKind, ReceiptStatus[]> = {
 const SAMPLES = {
   photo: { mime: 'image/jpeg', fileName: 'photo.jpg' },
   voice: { mime: 'audio/ogg; codecs=opus', fileName: 'voice-note.ogg' },
+  document: { mime: 'text/plain', fileName: 'document.txt' },
 };
 
 export function readSample(type: keyof typeof SAMPLES): MediaFile {
@@ -63,9 +64,9 @@ export function createWebhookSender(
   function resolveContent(accountId: string, content: CustomerContent): WebhookContent {
     if (typeof content === 'string') return { type: 'text', text: content };
     if (content.type === 'location') return content;
-    const { type, caption, file = readSample(type) } = content;
+    const { type, caption, fileName, file = readSample(type) } = content;
     const mediaId = store.addMedia(accountId, file);
-    return { type, caption, mediaId, mime: file.mime, url: getMediaUrl(mediaId) };
+    return { type, caption, fileName, mediaId, mime: file.mime, url: getMediaUrl(mediaId) };
   }
 
   const sender: WebhookSender = {
