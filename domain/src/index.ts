@@ -55,5 +55,6 @@ export * from './team/member';
 export * from './team/operations';
 export * from './team/permissions';
 export * from './team/presets';
+export * from './text/links';
 export * from './text/normalize';
 export * from './text/number-input';

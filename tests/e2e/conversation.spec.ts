@@ -74,10 +74,12 @@ test('cached messages, queued sends and the draft survive an offline restart', a
 
   await page.unrouteAll();
   await page.evaluate(() => dispatchEvent(new Event('online')));
-  await expect.poll(() => stack.callConsole('listSentMessages', customer.id)).toMatchObject([
-    { type: 'text', text: 'First reply' },
-    { type: 'image', text: 'Second reply' },
-  ]);
+  await expect
+    .poll(() => stack.callConsole('listSentMessages', customer.id))
+    .toMatchObject([
+      { type: 'text', text: 'First reply' },
+      { type: 'image', text: 'Second reply' },
+    ]);
 });
 
 test('a corrupt cache is discarded without losing a queued send', async ({ page, context, chat: { customer } }) => {

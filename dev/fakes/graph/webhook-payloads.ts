@@ -5,7 +5,14 @@ export type ReceiptStatus = 'sent' | 'delivered' | 'read' | 'failed';
 
 export type WebhookContent =
   | { type: 'text'; text: string }
-  | { type: 'photo' | 'voice' | 'document'; mediaId: string; mime: string; url: string; caption?: string; fileName?: string }
+  | {
+      type: 'photo' | 'voice' | 'document';
+      mediaId: string;
+      mime: string;
+      url: string;
+      caption?: string;
+      fileName?: string;
+    }
   | { type: 'location'; latitude: number; longitude: number; name?: string };
 
 export type WebhookEvent = { messageId: string; timestamp: number } & (

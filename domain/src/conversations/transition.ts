@@ -194,7 +194,12 @@ function selectSteps(state: ConversationState, event: ConversationEvent): Step[]
       const assigneeId = event.userId ?? (status === 'assigned' ? state.assigneeId : null);
       // A message that opens a conversation responds to nothing, so it has no response time.
       const responderId = status === 'closed' ? null : event.userId;
-      return [openIfClosed('employee'), enterAssigned(assigneeId), recordEmployeeReply(responderId, event.lastSeenSequence), scheduleDeadline];
+      return [
+        openIfClosed('employee'),
+        enterAssigned(assigneeId),
+        recordEmployeeReply(responderId, event.lastSeenSequence),
+        scheduleDeadline,
+      ];
     }
     case 'handover':
       return status === 'bot' || status === 'assigned' ? [enterWaiting(event.reason)] : [];

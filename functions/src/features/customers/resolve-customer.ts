@@ -58,7 +58,9 @@ export async function resolveCustomer(
   const phoneIndex = refs.length;
   if (profile.phone) refs.push(getIdentityRef(projectRef, 'phone', profile.phone));
   const identities = await readDocuments(refs, transaction);
-  const customerId = identities.slice(0, phoneIndex).find((identity) => identity !== null)?.customerId ?? (await matchByPhone(projectRef, profile, identities[phoneIndex], transaction));
+  const customerId =
+    identities.slice(0, phoneIndex).find((identity) => identity !== null)?.customerId ??
+    (await matchByPhone(projectRef, profile, identities[phoneIndex], transaction));
   return {
     customerId: customerId ?? deriveCustomerId(profile),
     isNew: customerId === undefined,

@@ -11,7 +11,11 @@ const CANDIDATE_COUNT = 10;
 const MAX_ECHO_DELAY_MS = 5 * MINUTE_MS;
 
 /** Whether `event` concerns the first part of `message` that the provider has not confirmed. */
-function isEvidenceOfSend(event: MessageEvent | ReceiptEvent, message: Stored<Message>, adapter: ChannelAdapter): boolean {
+function isEvidenceOfSend(
+  event: MessageEvent | ReceiptEvent,
+  message: Stored<Message>,
+  adapter: ChannelAdapter,
+): boolean {
   if (event.type === 'receipt') return event.messageId === message.id;
   if (Math.abs(event.occurredAt.getTime() - message.sentAt.getTime()) > MAX_ECHO_DELAY_MS) return false;
   const part = planMessageParts(message, adapter)[message.externalIds?.length ?? 0];
@@ -42,7 +46,9 @@ export async function matchOutgoingMessage(
     if (message?.failureCode !== 'outcome_unknown' || message.externalIds?.includes(externalId)) return message;
     const externalIds = [...(message.externalIds ?? []), externalId];
     const isComplete = event.type === 'receipt' || externalIds.length >= planMessageParts(message, adapter).length;
-    const changes: Partial<Message> = isComplete ? { deliveryState: 'sent', failureCode: null, externalId, externalIds } : { externalIds };
+    const changes: Partial<Message> = isComplete
+      ? { deliveryState: 'sent', failureCode: null, externalId, externalIds }
+      : { externalIds };
     transaction.update(message.ref, changes);
     return { ...message, ...changes };
   });

@@ -6,7 +6,8 @@ import type { Stored } from '../../../infrastructure/firestore/read';
 import { getAttachmentStore } from '../../attachments/attachment-store';
 
 /** A `MessagePart` whose photo has not been read yet. */
-type PlannedPart = Exclude<MessagePart, { type: 'photo' }> | { type: 'photo'; attachment: Attachment; caption?: string };
+type PlannedPart =
+  Exclude<MessagePart, { type: 'photo' }> | { type: 'photo'; attachment: Attachment; caption?: string };
 
 /** The same message always gives the same parts, so that a later attempt can resume by index. */
 export function planMessageParts({ template, attachments, text }: Message, adapter: ChannelAdapter): PlannedPart[] {

@@ -5,6 +5,7 @@ import * as z from 'zod';
 import {
   createListSchema,
   createOptionalSchema,
+  externalIdSchema,
   joinTexts,
   labelSchema,
   latitudeSchema,

@@ -112,7 +112,12 @@ function parseMessage(
     case 'revoke':
       return revoke && { ...base, type: 'deletion', externalId: revoke.original_message_id };
     default:
-      return { ...base, type, externalId: message.id, content: addQuote(parseWhatsAppContent(message), message.context?.id) };
+      return {
+        ...base,
+        type,
+        externalId: message.id,
+        content: addQuote(parseWhatsAppContent(message), message.context?.id),
+      };
   }
 }
 

@@ -40,7 +40,13 @@ function ReplyArea({ conversation }: { conversation: WithId<Conversation> }): Re
   const isWindowOpen = useClockValue((now) => isReplyWindowOpen(conversation, now));
   if (channel && !channel.connected) return <ChannelNotice channel={channel} />;
   if (!isWindowOpen) return <ClosedWindowNotice conversation={conversation} />;
-  return <Composer projectId={conversation.projectId} conversationId={conversation.id} inboundSequence={conversation.inboundSequence} />;
+  return (
+    <Composer
+      projectId={conversation.projectId}
+      conversationId={conversation.id}
+      inboundSequence={conversation.inboundSequence}
+    />
+  );
 }
 
 interface ConversationFooterProps {

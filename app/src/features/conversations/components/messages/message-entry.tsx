@@ -61,7 +61,12 @@ export const MessageEntry = memo(function MessageEntry({
             {isOutgoing && <SenderName message={message} />}
             {message.quotedExternalId ? <MessageQuote message={quotedMessage} /> : null}
             {send?.photos.map((photo) => (
-              <LocalPhotoImage key={photo.attachmentId} photo={photo} aria-label={t('contentTypes.image')} style={styles.photo} />
+              <LocalPhotoImage
+                key={photo.attachmentId}
+                photo={photo}
+                aria-label={t('contentTypes.image')}
+                style={styles.photo}
+              />
             ))}
             <MessageContent message={message} />
           </View>
