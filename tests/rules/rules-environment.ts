@@ -41,6 +41,9 @@ export const DOCUMENTS = Object.fromEntries([
   ],
 ]);
 
+// An update of a missing document fails with `not-found` only after the rules have allowed it.
+const RESULTS_BY_ERROR_CODE = { 'permission-denied': 'denied', 'not-found': 'allowed' };
+
 /** One request, which every principal sends. */
 export interface RulesCase {
   name: string;
@@ -79,7 +82,7 @@ export async function startRulesEnvironment(rules = RULES) {
       clients.map(async (client) => {
         const result = await send(client).then(
           () => 'allowed',
-          (error) => (error.code === 'permission-denied' ? 'denied' : Promise.reject(error)),
+          (error) => RESULTS_BY_ERROR_CODE[error.code] ?? Promise.reject(error),
         );
         const expected = allowed.includes(client.name) ? 'allowed' : 'denied';
         return result === expected ? [] : [`${client.name} was ${result}`];
