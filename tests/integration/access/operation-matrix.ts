@@ -38,7 +38,7 @@ const withId =
 export async function proposeAction(server: TestServer, project: TestProject, userId: string) {
   const callAsUser = (name, input) => server.call(name, { projectId: project.id, ...input }, { userId });
   await callAsUser('setMemberAiConsent', await callAsUser('getAiDisclosure', {}));
-  await callAsUser('assistantAsk', { text: 'mark order 1 as ready' });
+  await callAsUser('assistantAsk', { text: 'mark order 1001 as ready' });
   const actions = await project.listDocuments('assistantActions');
   return { actionId: actions.find((action) => action.userId === userId).id };
 }
