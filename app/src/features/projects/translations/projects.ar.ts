@@ -18,6 +18,10 @@ export const projectsAr: ArabicTranslations<typeof projectsEn> = {
     timezoneWarning: 'ستُعرض كل الأوقات بالتوقيت الجديد، ومنها المحفوظة سابقاً.',
     currencyWarning: 'تبقى مبالغ الطلبات السابقة كما هي، ولا تُحوَّل إلى العملة الجديدة.',
   },
+  deletion: {
+    title: 'سيُحذف هذا المشروع يوم {{date}}',
+    message: 'طلب المالك حذف حسابه، وهو وحده من يلغي الحذف. يعمل المشروع كالمعتاد حتى ذلك اليوم.',
+  },
   businessInfo: {
     title: 'عن النشاط',
     description: 'يرد المساعد على العملاء من هذا النص ومن الأسئلة الشائعة.',

@@ -22,6 +22,10 @@ export const projectsEn = {
     timezoneWarning: 'All times, including those already saved, will be shown in the new timezone.',
     currencyWarning: 'Existing orders keep their amounts. They are not converted to the new currency.',
   },
+  deletion: {
+    title: 'This project will be deleted on {{date}}',
+    message: 'Its owner is deleting their account, and only they can cancel. It works as usual until then.',
+  },
   businessInfo: {
     title: 'About the business',
     description: 'The assistant answers customers from this and from the FAQ.',
