@@ -21,6 +21,7 @@ import {
   getStaffQuery,
   getUserReference,
 } from '../../app/src/infrastructure/session/session.service';
+import { findMissingIndexes } from '../support/indexes/find-missing-indexes';
 import {
   APPOINTMENTS,
   EMPLOYEE_GRANTS,
@@ -78,10 +79,16 @@ it('has a row in QUERY_MATRIX for every query that a service of the app builds',
   expect(new Set(QUERY_MATRIX.map(({ build }) => build.name))).toEqual(new Set(builderNames));
 });
 
+/** A serialized snapshot is a Firestore bundle: JSON elements, each preceded by its length. */
+function getStructuredQuery(snapshot) {
+  return JSON.parse(/\{"namedQuery":.*?\}(?=\d|$)/.exec(snapshot.toJSON().bundle)[0]).namedQuery.bundledQuery
+    .structuredQuery;
+}
+
 it.each(QUERY_MATRIX.map((row) => [`${row.build.name} ${row.variant}`.trim(), row]))(
-  '%s is allowed to its audience only',
+  '%s is allowed to its audience only, and has its indexes',
   async (name, { build, getArguments, allowed }) => {
-    function send({ firestore, userId }) {
+    async function send({ firestore, userId }) {
       const member = {
         ...(EMPLOYEE_GRANTS[userId] ?? EMPLOYEE_GRANTS.all),
         userId,
@@ -89,7 +96,8 @@ it.each(QUERY_MATRIX.map((row) => [`${row.build.name} ${row.variant}`.trim(), ro
         status: 'active',
       };
       const source = build(...getArguments({ scope: { firestore, projectId: 'shop' }, member }));
-      return source.type === 'document' ? getDocFromServer(source) : getDocsFromServer(source.query);
+      if (source.type === 'document') return getDocFromServer(source);
+      expect(findMissingIndexes(getStructuredQuery(await getDocsFromServer(source.query)))).toEqual([]);
     }
     expect(await environment.findMismatches({ name, allowed, send })).toEqual([]);
   },

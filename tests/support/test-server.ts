@@ -4,7 +4,7 @@ import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
-import { afterAll, afterEach } from 'vitest';
+import { afterAll, afterEach, expect } from 'vitest';
 import { startFakeAiService } from '../../dev/fakes/ai/ai-service';
 import { postWebhook, startFakeGraphApi } from '../../dev/fakes/graph/graph-api';
 import { createFakePushGateway } from '../../dev/fakes/push-gateway';
@@ -15,6 +15,7 @@ import { createDependencies } from '../../functions/src/create-dependencies';
 import { HANDLERS } from '../../functions/src/handlers';
 import { runOperation } from '../../functions/src/infrastructure/operations/run-operation';
 import { parseSettings } from '../../functions/src/infrastructure/settings';
+import { recordMissingIndexes } from './indexes/record-missing-indexes';
 import { createTaskRunner } from './task-runner';
 import { createTestClock } from './test-clock';
 
@@ -29,7 +30,8 @@ function createFunctionsApp() {
 /**
  * Runs the functions in this process with their real adapters, against the fakes and a Firestore project of their own.
  * Call it at the top level of a test file. Tasks and jobs run only when a test runs them. After each test the fakes
- * and the clock are reset and pending tasks are dropped; other documents remain.
+ * and the clock are reset and pending tasks are dropped; other documents remain. The file fails if the server ran a
+ * query that has no index.
  */
 export async function startTestServer(settingOverrides: Record<string, string> = {}) {
   const clock = createTestClock();
@@ -60,9 +62,16 @@ export async function startTestServer(settingOverrides: Record<string, string> =
   // The Auth emulator signs users in to its default project only.
   const authApp = initializeApp({ projectId: DEV_PROJECT_ID }, randomUUID());
   const firebaseProjectId = `demo-${randomUUID().slice(0, 13)}`;
-  const firestoreApp = initializeApp({ projectId: firebaseProjectId }, randomUUID());
-  const db = getFirestore(firestoreApp);
-  const dependencies = { ...createDependencies(settings, { db, auth: getAuth(authApp), clock }), pushGateway };
+  // The tests have their own client, because their queries need no index.
+  const firestoreApps = [randomUUID(), randomUUID()].map((name) =>
+    initializeApp({ projectId: firebaseProjectId }, name),
+  );
+  const [db, serverDb] = firestoreApps.map((firestoreApp) => getFirestore(firestoreApp));
+  const missingIndexes = recordMissingIndexes(serverDb);
+  const dependencies = {
+    ...createDependencies(settings, { db: serverDb, auth: getAuth(authApp), clock }),
+    pushGateway,
+  };
   for (const { name, handle } of HANDLERS.endpoints) {
     app.use(`/${name}`, (request, response) => handle(dependencies, request, response));
   }
@@ -75,7 +84,8 @@ export async function startTestServer(settingOverrides: Record<string, string> =
   });
   afterAll(async () => {
     await Promise.all([httpServer, aiService, graphApi, smtp].map((server) => server.stop()));
-    await Promise.all([authApp, firestoreApp].map(deleteApp));
+    await Promise.all([authApp, ...firestoreApps].map(deleteApp));
+    expect([...missingIndexes], 'indexes missing from firestore.indexes.json').toEqual([]);
   });
 
   return {
