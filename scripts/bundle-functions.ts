@@ -45,7 +45,6 @@ const DEPLOYED_MANIFEST = {
   overrides: { '@firebase/database-compat': '2.1.7', '@firebase/database-types': '1.0.22' },
 };
 
-/** Other files in `outputDirectory` are kept, because the Firebase CLI reads a deployment's `.env` files from there. */
 export async function createFunctionsBundler({ entryPoint, outputDirectory }: FunctionsBuild): Promise<BuildContext> {
   await mkdir(outputDirectory, { recursive: true });
   await writeFile(path.join(outputDirectory, 'package.json'), JSON.stringify(DEPLOYED_MANIFEST, null, 2));

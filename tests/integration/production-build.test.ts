@@ -13,6 +13,7 @@ const POLL_OPTIONS = { timeout: 60_000, interval: 200 };
 const HOURS_ANSWER = 'نفتح من 9 صباحاً حتى 5 مساءً.';
 
 let stack: Stack;
+const logLines: string[] = [];
 
 /** Writes the two files from which the Functions emulator reads a deployment's settings and secrets. */
 async function writeSettingsFiles(outputDirectory: string, settings: Record<string, string>) {
@@ -28,54 +29,74 @@ beforeAll(async () => {
   const outputDirectory = path.join(BUILD_DIRECTORY, 'functions-production-test');
   await bundleFunctions({ ...PRODUCTION_FUNCTIONS_BUILD, outputDirectory });
   await writeSettingsFiles(outputDirectory, getFakeServiceSettings(portOffset));
-  stack = await startStack({ portOffset, functionsSource: outputDirectory });
+  stack = await startStack({
+    portOffset,
+    functionsSource: outputDirectory,
+    onOutputLine: (line) => logLines.push(line),
+  });
   return () => stack.stop();
 }, TIMEOUT_MS);
 
-it('runs the main flow on the production functions build', { timeout: TIMEOUT_MS }, async () => {
-  const { smtpServer, graphApi, aiService } = stack.fakes;
-  const email = 'owner@example.com';
-  await stack.callOperation('requestCode', { email });
-  const { token } = await stack.callOperation('verifyCode', { email, code: smtpServer.getLatestCode(email) });
-  const { idToken } = await stack.signInWithCustomToken(token);
+it(
+  'runs the main flow on the production functions build, and logs no message, code or secret',
+  { timeout: TIMEOUT_MS },
+  async () => {
+    const { smtpServer, graphApi, aiService } = stack.fakes;
+    const email = 'owner@example.com';
+    await stack.callOperation('requestCode', { email });
+    const code = smtpServer.getLatestCode(email);
+    const { token } = await stack.callOperation('verifyCode', { email, code });
+    const { idToken } = await stack.signInWithCustomToken(token);
 
-  const hours = [{ day: 0, open: '09:00', close: '17:00' }];
-  const projectInput = { name: 'Demo Clinic', type: 'clinic' as const, timezone: 'Asia/Amman', hours };
-  const { projectId } = await stack.callOperation('createProject', projectInput, idToken);
-  const callOperation = (name, input = {}) => stack.callOperation(name, { projectId, ...input }, idToken);
-  await callOperation('grantAiConsent', await callOperation('getAiDisclosure'));
-  await callOperation('saveFaqEntry', { question: 'ما هي ساعات العمل؟', answer: HOURS_ANSWER });
+    const hours = [{ day: 0, open: '09:00', close: '17:00' }];
+    const projectInput = { name: 'Demo Clinic', type: 'clinic' as const, timezone: 'Asia/Amman', hours };
+    const { projectId } = await stack.callOperation('createProject', projectInput, idToken);
+    const callOperation = (name, input = {}) => stack.callOperation(name, { projectId, ...input }, idToken);
+    await callOperation('grantAiConsent', await callOperation('getAiDisclosure'));
+    await callOperation('saveFaqEntry', { question: 'ما هي ساعات العمل؟', answer: HOURS_ANSWER });
 
-  const account = graphApi.createAccount('whatsapp');
-  const { channelId, webhookUrl, verifyToken } = await callOperation('connectChannel', account);
-  const handshake = new URLSearchParams({
-    'hub.mode': 'subscribe',
-    'hub.verify_token': verifyToken,
-    'hub.challenge': '42',
-  });
-  expect(await (await fetch(`${webhookUrl}?${handshake}`)).text()).toBe('42');
-  await callOperation('setChannelAssistant', { channelId, enabled: true });
+    const account = graphApi.createAccount('whatsapp');
+    const { channelId, webhookUrl, verifyToken } = await callOperation('connectChannel', account);
+    const handshake = new URLSearchParams({
+      'hub.mode': 'subscribe',
+      'hub.verify_token': verifyToken,
+      'hub.challenge': '42',
+    });
+    expect(await (await fetch(`${webhookUrl}?${handshake}`)).text()).toBe('42');
+    await callOperation('setChannelAssistant', { channelId, enabled: true });
 
-  const customer = graphApi.createCustomer(account);
-  const listReplies = () => graphApi.sentMessages.map(({ text }) => text);
-  await graphApi.sendCustomerMessage(customer, 'ما هي ساعات العمل؟');
-  await expect.poll(listReplies, POLL_OPTIONS).toEqual([HOURS_ANSWER]);
-  const [conversationRef] = await stack.db.collection(`projects/${projectId}/conversations`).listDocuments();
-  expect((await conversationRef.get()).get('status')).toBe('bot');
+    const customer = graphApi.createCustomer(account);
+    const listReplies = () => graphApi.sentMessages.map(({ text }) => text);
+    await graphApi.sendCustomerMessage(customer, 'ما هي ساعات العمل؟');
+    await expect.poll(listReplies, POLL_OPTIONS).toEqual([HOURS_ANSWER]);
+    const [conversationRef] = await stack.db.collection(`projects/${projectId}/conversations`).listDocuments();
+    expect((await conversationRef.get()).get('status')).toBe('bot');
 
-  await graphApi.sendCustomerMessage(customer, 'أريد التحدث مع موظف');
-  await expect.poll(listReplies, POLL_OPTIONS).toHaveLength(2);
-  expect((await conversationRef.get()).data()).toMatchObject({ status: 'waiting', handoverReason: 'customer_request' });
+    await graphApi.sendCustomerMessage(customer, 'أريد التحدث مع موظف');
+    await expect.poll(listReplies, POLL_OPTIONS).toHaveLength(2);
+    expect((await conversationRef.get()).data()).toMatchObject({
+      status: 'waiting',
+      handoverReason: 'customer_request',
+    });
 
-  await callOperation('sendMessage', {
-    conversationId: conversationRef.id,
-    messageId: 'reply',
-    text: 'أهلاً، معك هبة.',
-  });
-  await expect.poll(() => listReplies()[2], POLL_OPTIONS).toBe('أهلاً، معك هبة.');
-  await graphApi.markRead(customer);
-  const replyRef = conversationRef.collection('messages').doc('reply');
-  await expect.poll(async () => (await replyRef.get()).get('deliveryState'), POLL_OPTIONS).toBe('seen');
-  expect((await conversationRef.get()).get('status')).toBe('assigned');
-  expect(aiService.requests).toHaveLength(1);
-});
+    await callOperation('sendMessage', {
+      conversationId: conversationRef.id,
+      messageId: 'reply',
+      text: 'أهلاً، معك هبة.',
+    });
+    await expect.poll(() => listReplies()[2], POLL_OPTIONS).toBe('أهلاً، معك هبة.');
+    await graphApi.markRead(customer);
+    const replyRef = conversationRef.collection('messages').doc('reply');
+    await expect.poll(async () => (await replyRef.get()).get('deliveryState'), POLL_OPTIONS).toBe('seen');
+    expect((await conversationRef.get()).get('status')).toBe('assigned');
+    expect(aiService.requests).toHaveLength(1);
+
+    // The emulator prints durations with six decimals, which could equal the code.
+    const log = logLines.join('\n').replaceAll(/[\d.]+ms/g, '');
+    expect(log).toContain('channelWebhook');
+    expect(log).not.toMatch(/\p{Script=Arabic}/u);
+    for (const secret of [code, email, idToken, verifyToken, account.accessToken, account.appSecret]) {
+      expect(log).not.toContain(secret);
+    }
+  },
+);
