@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Row } from './stack';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement.hook';
 
 export interface FieldProps {
   label: string;
@@ -27,6 +28,7 @@ export function Field({
 }: PropsWithChildren<FieldProps & { descriptionId?: string }>): ReactNode {
   const { t } = useTranslation();
   const description = error || hint;
+  useAnnouncement(error);
   return (
     <Column gap="xs" flex={flex}>
       {!isLabelHidden && (

@@ -1,7 +1,8 @@
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { Animated, Easing, Modal, Platform, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Animated, Easing, Platform, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useDirection } from '../../infrastructure/i18n/locale.store';
 import { useStyles } from './modal-layer.styles';
+import { TransparentModal } from './transparent-modal';
 
 const ENTER_DURATION_MS = 160;
 const ENTER_DISTANCE = 24;
@@ -45,7 +46,7 @@ export function ModalLayer({
   const transform = placement === 'side' ? [{ translateX: offset }] : [{ translateY: offset }];
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
+    <TransparentModal label={label} onClose={onClose}>
       <View dir={direction} onAccessibilityEscape={onClose} style={[styles.container, styles[`${placement}Container`]]}>
         {/* A responder and not a Pressable, so that the backdrop never receives the keyboard focus. */}
         <Animated.View
@@ -58,6 +59,6 @@ export function ModalLayer({
         </Animated.View>
         {overlay}
       </View>
-    </Modal>
+    </TransparentModal>
   );
 }

@@ -7,6 +7,7 @@ import { Icon, type IconName } from './icon';
 import { useStyles } from './notice.styles';
 import { Column } from './stack';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement.hook';
 
 export const TONE_ICONS: Record<Tone, IconName> = {
   neutral: 'information-circle-outline',
@@ -38,6 +39,7 @@ export function Notice({
   const { colors } = useTheme();
   const styles = useStyles();
   const { foreground, background } = TONES[tone];
+  useAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}

@@ -1,19 +1,16 @@
-import { NavigationContext } from '@react-navigation/native';
-import { use, useEffect } from 'react';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import { confirmDiscard } from './confirmation.store';
 
 /** While `isDirty`, asks for confirmation before the enclosing screen is removed or the browser tab is unloaded. */
 export function useDiscardGuard(isDirty: boolean): void {
-  const navigation = use(NavigationContext);
+  const navigation = useNavigation();
 
-  useEffect(() => {
-    if (!isDirty) return;
-    return navigation?.addListener('beforeRemove', async (event) => {
-      event.preventDefault();
-      if (await confirmDiscard()) navigation.dispatch(event.data.action);
-    });
-  }, [isDirty, navigation]);
+  // A `beforeRemove` listener alone cannot cancel the back swipe on iOS.
+  usePreventRemove(isDirty, async ({ data }) => {
+    if (await confirmDiscard()) navigation.dispatch(data.action);
+  });
 
   useEffect(() => {
     if (!isDirty || Platform.OS !== 'web') return;

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/button';
 import { CodeField } from '../../../components/ui/code-field';
 import { Column } from '../../../components/ui/stack';
+import { useAndroidBack } from '../../../components/ui/use-android-back.hook';
 import { hasErrorReason } from '../../../infrastructure/api/operation-error';
 import { isolateLtr } from '../../../infrastructure/i18n/direction';
 import { getErrorMessage } from '../../../infrastructure/i18n/error-message';
@@ -17,6 +18,7 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
   const [code, setCode] = useState('');
   const [isIncomplete, setIsIncomplete] = useState(false);
   const signInError = signIn.error ? getErrorMessage(signIn.error) : undefined;
+  useAndroidBack(onBack);
 
   function changeCode(nextCode: string): void {
     if (signIn.isPending || nextCode === code) return;

@@ -5,12 +5,13 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MenuPanel } from '../../../components/ui/menu-panel';
 import { PanelHeader } from '../../../components/ui/panel-header';
 import { Column } from '../../../components/ui/stack';
+import { TransparentModal } from '../../../components/ui/transparent-modal';
 import { useDirection } from '../../../infrastructure/i18n/locale.store';
 import { useIsWideLayout } from '../../../theme/use-is-wide-layout.hook';
 import { useTheme } from '../../../theme/use-theme.hook';
@@ -42,7 +43,7 @@ function Handle(): ReactNode {
   );
 }
 
-/** The Modal traps the focus and handles Escape and Android's back button, which BottomSheet does not. */
+/** The modal traps the focus and handles Escape and Android's back button, which BottomSheet does not. */
 function DraggablePanel({
   title,
   onClose,
@@ -53,7 +54,7 @@ function DraggablePanel({
   const insets = useSafeAreaInsets();
   const direction = useDirection();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <TransparentModal label={title} onClose={onClose}>
       <GestureHandlerRootView style={styles.root}>
         <BottomSheet
           enablePanDownToClose
@@ -76,7 +77,7 @@ function DraggablePanel({
           </BottomSheetScrollView>
         </BottomSheet>
       </GestureHandlerRootView>
-    </Modal>
+    </TransparentModal>
   );
 }
 

@@ -1,0 +1,14 @@
+import { useEffect } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** Handles Android's back button on a step that is not a route, where it would otherwise leave the app. */
+export function useAndroidBack(onBack: () => void): void {
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onBack]);
+}
