@@ -1,6 +1,7 @@
 import { OperationError } from '@tafaddal/domain';
 import type { QueryClient, QueryFunctionContext, QueryKey } from '@tanstack/react-query';
 import { toOperationError } from '../api/operation-error';
+import { MEMBERSHIPS_KEY } from './query-definition';
 import type { SnapshotObserver } from './snapshot-listeners';
 
 interface Listener {
@@ -39,6 +40,9 @@ function evictEntries(client: QueryClient, queryKey: QueryKey, error: OperationE
     stopListener(entry);
     entry.setState({ status: 'error', error, data: undefined });
   }
+  // A denial means that access may have changed. The snapshot that says so can be held back when a listener is denied
+  // by the same commit, so the memberships listener is restarted.
+  if (queryKey[0] !== MEMBERSHIPS_KEY) void client.invalidateQueries({ queryKey: [MEMBERSHIPS_KEY] });
 }
 
 /** A query function that resolves with the listener's first result and writes later results to the cache. */

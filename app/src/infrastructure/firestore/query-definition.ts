@@ -28,6 +28,9 @@ export function defineQuery<Item>(
   };
 }
 
+/** The first segment of the cache key of the user's member documents. */
+export const MEMBERSHIPS_KEY = 'memberships';
+
 /** The prefix of every cache key that holds data of the project. */
 export function getProjectKey(projectId: string): QueryKey {
   return ['projects', projectId];

@@ -10,7 +10,7 @@ import {
   type Firestore,
 } from 'firebase/firestore';
 import { createConverter, getProjectCollection, type ProjectScope } from '../firestore/collections';
-import { defineQuery, type QueryDefinition } from '../firestore/query-definition';
+import { defineQuery, MEMBERSHIPS_KEY, type QueryDefinition } from '../firestore/query-definition';
 
 const MEMBERSHIP_LIMIT = 100;
 // The directory also holds former members and staff without an account.
@@ -29,7 +29,7 @@ export function getProjectReference({ firestore, projectId }: ProjectScope): Doc
 export function getMembershipsQuery(firestore: Firestore, userId: string): QueryDefinition<WithId<Member>> {
   const members = collectionGroup(firestore, 'members').withConverter(createConverter<Member>());
   return {
-    key: ['memberships', userId],
+    key: [MEMBERSHIPS_KEY, userId],
     query: query(members, where('userId', '==', userId), limit(MEMBERSHIP_LIMIT)),
     limit: MEMBERSHIP_LIMIT,
   };
