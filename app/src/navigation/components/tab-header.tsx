@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/ui/icon-button';
 import { ScreenHeader } from '../../components/ui/screen-header';
+import { ProjectDeletionNotice } from '../../features/projects/components/project-deletion-notice';
 import { InvitationNotice } from '../../features/team/components/invitation-notice';
 import { useProject } from '../../infrastructure/session/session.hook';
 import { useIsWideLayout } from '../../theme/use-is-wide-layout.hook';
@@ -32,6 +33,7 @@ export function TabHeader({ title, actions }: { title: string; actions?: ReactNo
           </>
         }
       />
+      <ProjectDeletionNotice />
       <InvitationNotice />
     </>
   );
