@@ -20,16 +20,21 @@ const PAST_STATUSES: AppointmentStatus[] = [...Array(10).fill('done'), 'no_show'
 
 function seedShift(context: SeedContext, staffId: string, date: LocalDate, shift: HoursRange): void {
   const { project, transaction, random, now } = context;
-  const customers = listCustomerLinks(context);
+  // Each dentist has their own patients, so that no patient has two appointments at once.
+  const customers = listCustomerLinks(context).filter(
+    (_, index) => CLINIC_DENTISTS[index % CLINIC_DENTISTS.length]?.staffId === staffId,
+  );
   let startMinute = parseTimeOfDay(shift.open);
-  while (true) {
+  while (customers.length > 0) {
     startMinute += random.pickItem(GAPS_MIN);
     const { service, durationMin } = random.pickItem(CLINIC_SERVICES);
     if (startMinute + durationMin > parseTimeOfDay(shift.close)) return;
     const start = getLocalInstant(date, project.timezone, startMinute);
     const hasEnded = start.getTime() + durationMin * MINUTE_MS < now.getTime();
+    const customer = random.pickItem(customers);
+    customers.splice(customers.indexOf(customer), 1);
     transaction.create(getDocumentRef(project.ref, APPOINTMENTS), {
-      ...random.pickItem(customers),
+      ...customer,
       projectId: project.id,
       staffId,
       service,
@@ -42,8 +47,10 @@ function seedShift(context: SeedContext, staffId: string, date: LocalDate, shift
 }
 
 export function seedAppointments(context: SeedContext): void {
-  const { project, transaction, now } = context;
-  transaction.update(getDocumentRef(project.ref, STAFF, project.ownerId), { bookable: false });
+  const { business, project, transaction, now } = context;
+  for (const memberId of [project.ownerId, ...business.employees.map(({ userId }) => userId)]) {
+    transaction.update(getDocumentRef(project.ref, STAFF, memberId), { bookable: false });
+  }
   for (const { staffId, displayName } of CLINIC_DENTISTS) {
     transaction.create(getDocumentRef(project.ref, STAFF, staffId), {
       displayName,

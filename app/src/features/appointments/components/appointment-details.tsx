@@ -52,6 +52,7 @@ export function AppointmentDetails({ appointment }: { appointment: WithId<Appoin
             icon={APPOINTMENT_STATUS_APPEARANCE[status].icon}
             label={t(`statusActions.${status}`)}
             isLoading={status === pendingStatus}
+            disabled={pendingStatus !== undefined && status !== pendingStatus}
             onPress={() => changeStatus(status)}
           />
         ))}

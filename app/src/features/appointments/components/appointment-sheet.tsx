@@ -6,6 +6,7 @@ import { FormNumberField, type NumberFieldValue } from '../../../components/form
 import { FormSheet } from '../../../components/form/form-sheet';
 import { FormTextField } from '../../../components/form/form-text-field';
 import { useForm } from '../../../components/form/use-form.hook';
+import { Row } from '../../../components/ui/stack';
 import { showToast } from '../../../components/ui/toast.store';
 import { createId } from '../../../infrastructure/api/create-id';
 import { useOperation } from '../../../infrastructure/api/operation.hook';
@@ -29,7 +30,7 @@ interface AppointmentSheetProps {
   /** The initial customer, who is fixed when `conversationId` is set. */
   customer?: { id: string; name: string | null };
   conversationId?: string;
-  onSaved?: (start: Date) => void;
+  onSaved?: (appointmentId: string, start: Date) => void;
   onClose: () => void;
 }
 
@@ -62,9 +63,18 @@ export function AppointmentSheet({
     initialValues,
     errorFields: { appointment_overlap: 'start', outside_business_hours: 'start', staff_not_bookable: 'staffId' },
     async onSubmit({ start, ...input }) {
-      await saveAppointment.mutateAsync({ ...input, start: start.toISOString(), appointmentId, conversationId });
+      // A cancelled or missed appointment that gets a new time is expected to take place.
+      const isRescheduled = appointment && appointment.status !== 'done' && +appointment.start !== +start;
+      const status = isRescheduled ? 'booked' : undefined;
+      await saveAppointment.mutateAsync({
+        ...input,
+        start: start.toISOString(),
+        status,
+        appointmentId,
+        conversationId,
+      });
       showToast({ message: t('form.saved', { time: formatDateTime(start) }) });
-      onSaved?.(start);
+      onSaved?.(appointmentId, start);
     },
   });
   const { staffId, start } = form.values;
@@ -73,16 +83,19 @@ export function AppointmentSheet({
   return (
     <FormSheet form={form} title={t(appointment ? 'form.editTitle' : 'newAppointment')} onClose={onClose}>
       <CustomerPicker name="customerId" initialLabel={customer?.name} disabled={conversationId !== undefined} />
-      <FormTextField name="service" label={t('service')} placeholder={t('form.servicePlaceholder')} />
+      <Row gap="sm" align="flex-start">
+        <FormTextField flex name="service" label={t('service')} placeholder={t('form.servicePlaceholder')} />
+        <FormNumberField
+          flex
+          isInteger
+          selectTextOnFocus
+          name="durationMin"
+          label={t('form.duration')}
+          suffix={t('form.minutes')}
+        />
+      </Row>
       <StaffField />
       <StartField />
-      <FormNumberField
-        isInteger
-        selectTextOnFocus
-        name="durationMin"
-        label={t('form.duration')}
-        suffix={t('form.minutes')}
-      />
       {staffId && durationMin ? (
         <FreeTimes
           appointmentId={appointmentId}

@@ -1,5 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { MINUTE_MS, type LocalDate } from '@tafaddal/domain';
+import { addLocalDays, MINUTE_MS, type LocalDate } from '@tafaddal/domain';
 import { max } from 'date-fns/max';
 import { min } from 'date-fns/min';
 import { useEffect, useEffectEvent, useMemo } from 'react';
@@ -32,6 +32,7 @@ export interface CalendarRange {
   /** Undefined follows the current day. */
   showDate: (date: LocalDate | undefined) => void;
   showDay: (date: LocalDate) => void;
+  showAdjacentPeriod: (step: 1 | -1) => void;
   showInstant: (instant: Date) => void;
 }
 
@@ -73,6 +74,7 @@ export function useCalendarRange(): CalendarRange {
     showView: (nextView) => navigation.setParams({ view: nextView }),
     showDate: (nextDate) => navigation.setParams({ date: nextDate }),
     showDay: (nextDate) => navigation.setParams({ date: nextDate, view: 'day' }),
+    showAdjacentPeriod: (step) => navigation.setParams({ date: addLocalDays(date, step * days.length) }),
     showInstant,
   };
 }

@@ -8,34 +8,54 @@ import { Screen } from '../../../components/ui/screen';
 import { useProject } from '../../../infrastructure/session/session.hook';
 import { TabHeader } from '../../../navigation/components/tab-header';
 import type { TabScreenProps } from '../../../navigation/routes';
+import { useIsWideLayout } from '../../../theme/use-is-wide-layout.hook';
 import { AppointmentDetailsSheet } from '../components/appointment-details-sheet';
+import { AppointmentSearch } from '../components/appointment-search';
 import { AppointmentSheet } from '../components/appointment-sheet';
 import { CalendarBody } from '../components/calendar/calendar-body';
 import { CalendarFilters, type CalendarFilter } from '../components/calendar/calendar-filters';
 import { CalendarToolbar } from '../components/calendar/calendar-toolbar';
+import { SwipePager } from '../components/calendar/swipe-pager';
+import { WeekStrip } from '../components/calendar/week-strip';
 import { StaffSheet } from '../components/staff/staff-sheet';
 import { useCalendarData } from '../hooks/calendar-data.hook';
 import { useCalendarRange } from '../hooks/calendar-range.hook';
-import { findNextOpenStart } from '../services/calendar-day';
+import { findDefaultStart } from '../services/calendar-day';
 
 export function CalendarScreen({ navigation, route }: TabScreenProps<'Calendar'>): ReactNode {
   const { t } = useTranslation(['appointments', 'navigation']);
   const openAppointmentId = route.params?.appointmentId;
   const project = useProject();
+  const isWideLayout = useIsWideLayout();
   const range = useCalendarRange();
   const { query, staff } = useCalendarData(range.period);
   const [selectedFilter, setSelectedFilter] = useState<CalendarFilter>({ staffId: null, includesCancelled: false });
   const [newSlot, setNewSlot] = useState<Partial<AppointmentSlot> | null>(null);
-  const [isManagingStaff, setIsManagingStaff] = useState(false);
+  const [lastAppointmentId, setLastAppointmentId] = useState<string>();
+  const [openSheet, setOpenSheet] = useState<'staff' | 'search' | null>(null);
   // A staff member who is not bookable is listed only in a period in which they have appointments.
   const selectedStaffId = staff.find(({ id }) => id === selectedFilter.staffId)?.id;
   const filter = { ...selectedFilter, staffId: selectedStaffId ?? null };
 
-  function createAppointment(): void {
-    const { now, period } = range;
-    const earliestStart = now >= period.start && now < period.end ? now : period.start;
-    setNewSlot({ staffId: selectedStaffId, start: findNextOpenStart(earliestStart, project) ?? undefined });
+  function startBooking(slot: Partial<AppointmentSlot>): void {
+    setNewSlot({ staffId: selectedStaffId, ...slot });
   }
+
+  function openAppointment(appointmentId: string): void {
+    setLastAppointmentId(appointmentId);
+    navigation.setParams({ appointmentId });
+  }
+
+  function showSavedAppointment(appointmentId: string, start: Date): void {
+    setLastAppointmentId(appointmentId);
+    range.showInstant(start);
+  }
+
+  const createAction = {
+    icon: 'add',
+    label: t('newAppointment'),
+    onPress: () => startBooking({ start: findDefaultStart(range.period, range.now, project) }),
+  } as const;
 
   return (
     <Screen
@@ -45,14 +65,13 @@ export function CalendarScreen({ navigation, route }: TabScreenProps<'Calendar'>
           title={t('navigation:titles.Calendar')}
           actions={
             <>
-              <Button
-                size="compact"
-                icon="add"
-                label={t('book')}
-                accessibilityLabel={t('newAppointment')}
-                onPress={createAppointment}
-              />
-              <IconButton icon="people-outline" label={t('staff.title')} onPress={() => setIsManagingStaff(true)} />
+              {isWideLayout ? (
+                <Button size="compact" {...createAction} />
+              ) : (
+                <IconButton variant="primary" {...createAction} />
+              )}
+              <IconButton icon="search" label={t('search')} onPress={() => setOpenSheet('search')} />
+              <IconButton icon="people-outline" label={t('staff.title')} onPress={() => setOpenSheet('staff')} />
             </>
           }
         />
@@ -66,27 +85,31 @@ export function CalendarScreen({ navigation, route }: TabScreenProps<'Calendar'>
           onChange={setSelectedFilter}
         />
       </CalendarToolbar>
-      <QueryState query={query}>
-        {(data) => (
-          <CalendarBody
-            data={data}
-            filter={filter}
-            range={range}
-            openAppointmentId={openAppointmentId}
-            onOpen={(appointmentId) => navigation.setParams({ appointmentId })}
-            onBook={setNewSlot}
-            onManageStaff={() => setIsManagingStaff(true)}
-          />
-        )}
-      </QueryState>
-      {newSlot && <AppointmentSheet slot={newSlot} onSaved={range.showInstant} onClose={() => setNewSlot(null)} />}
+      <SwipePager onSwipe={range.showAdjacentPeriod}>
+        {range.view === 'day' && !isWideLayout && <WeekStrip range={range} />}
+        <QueryState query={query}>
+          {(data) => (
+            <CalendarBody
+              data={data}
+              filter={filter}
+              range={range}
+              selectedAppointmentId={openAppointmentId ?? lastAppointmentId}
+              onOpen={openAppointment}
+              onBook={startBooking}
+              onManageStaff={() => setOpenSheet('staff')}
+            />
+          )}
+        </QueryState>
+      </SwipePager>
+      {newSlot && <AppointmentSheet slot={newSlot} onSaved={showSavedAppointment} onClose={() => setNewSlot(null)} />}
       {openAppointmentId ? (
         <AppointmentDetailsSheet
           appointmentId={openAppointmentId}
           onClose={() => navigation.setParams({ appointmentId: undefined })}
         />
       ) : null}
-      {isManagingStaff && <StaffSheet onClose={() => setIsManagingStaff(false)} />}
+      {openSheet === 'staff' && <StaffSheet onClose={() => setOpenSheet(null)} />}
+      {openSheet === 'search' && <AppointmentSearch onClose={() => setOpenSheet(null)} />}
     </Screen>
   );
 }

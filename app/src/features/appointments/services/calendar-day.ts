@@ -114,3 +114,12 @@ export function findNextOpenStart(instant: Date, schedule: Schedule): Date | nul
   }
   return null;
 }
+
+/** The start proposed for a new appointment in `period`. */
+export function findDefaultStart({ start, end }: Period, now: Date, schedule: Schedule): Date | undefined {
+  return findNextOpenStart(now >= start && now < end ? now : start, schedule) ?? undefined;
+}
+
+export function isClosedDay({ cells }: CalendarDay): boolean {
+  return cells.every(({ openPeriod }) => openPeriod === null);
+}

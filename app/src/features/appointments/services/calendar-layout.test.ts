@@ -34,6 +34,19 @@ describe('rows', () => {
     expect(createLayout({ appointments }).rowHours).toEqual([7, 8, 9, 10, 11, 12]);
   });
 
+  it('collapse the gap between two shifts into one row', () => {
+    const hours = [
+      { day: 3, open: '09:00', close: '10:00' },
+      { day: 3, open: '16:00', close: '17:00' },
+    ];
+    const day = createCalendarDay('2025-01-15', { timezone: 'Asia/Riyadh', hours });
+    const rows = listRows([day], []);
+    expect(rows.map(({ minute }) => minute / 60)).toEqual([9, 9.5, 10, 16, 16.5]);
+    expect(layOutBlocks([createAppointment('2025-01-15T16:15+03:00', 30)], day, rows)).toMatchObject([
+      { top: 105, bottom: 135 },
+    ]);
+  });
+
   it('are empty on a closed day without appointments', () => {
     expect(listRows([createCalendarDay('2025-01-15', { timezone: 'Asia/Riyadh', hours: [] })], [])).toEqual([]);
   });

@@ -9,7 +9,7 @@ export const MIN_BLOCK_HEIGHT_MIN = 20;
 
 type TimedItem = Pick<AppointmentSlot, 'start' | 'durationMin'>;
 
-export type CalendarRow = Pick<CalendarCell, 'start' | 'minute' | 'isRepeated'>;
+export type CalendarRow = Pick<CalendarCell, 'start' | 'minute' | 'isRepeated'> & { endsHour: boolean };
 
 /** `top` and `bottom` are minutes of grid height from the first row. */
 export interface CalendarBlock<Item> {
@@ -21,7 +21,7 @@ export interface CalendarBlock<Item> {
 }
 
 /** Orders a repeated hour directly after its first occurrence. */
-export function getRowKey({ minute, isRepeated }: CalendarRow): number {
+export function getRowKey({ minute, isRepeated }: CalendarCell | CalendarRow): number {
   return minute + 60 * (Math.floor(minute / 60) + Number(isRepeated));
 }
 
@@ -29,7 +29,7 @@ export function overlapsPeriod(appointment: TimedItem, { start, end }: Period): 
   return appointment.start < end && getAppointmentEnd(appointment) > start;
 }
 
-/** The rows that `days` share: whole hours, from the first to the last that is open or has an appointment. */
+/** The rows that `days` share: each whole hour that is open or has an appointment, and one row for each gap. */
 export function listRows(days: CalendarDay[], appointments: TimedItem[]): CalendarRow[] {
   const cells = days.flatMap((day) => day.cells);
   const usedHours = cells
@@ -38,11 +38,15 @@ export function listRows(days: CalendarDay[], appointments: TimedItem[]): Calend
       return openPeriod !== null || appointments.some((appointment) => overlapsPeriod(appointment, period));
     })
     .map(({ minute }) => Math.floor(minute / 60));
-  const startMinute = Math.min(...usedHours) * 60;
-  const endMinute = (Math.max(...usedHours) + 1) * 60;
-  const visibleCells = cells.filter(({ minute }) => minute >= startMinute && minute < endMinute);
+  const lastHour = Math.max(...usedHours);
+  const startsGap = (hour: number): boolean => hour < lastHour && usedHours.includes(hour - 1);
+  const visibleCells = cells.filter(
+    ({ minute }) => usedHours.includes(Math.floor(minute / 60)) || startsGap(minute / 60),
+  );
   const rowsByKey = new Map(visibleCells.map((cell) => [getRowKey(cell), cell]));
-  return [...rowsByKey.values()].sort((first, second) => getRowKey(first) - getRowKey(second));
+  return [...rowsByKey.values()]
+    .sort((first, second) => getRowKey(first) - getRowKey(second))
+    .map((row, index, rows) => ({ ...row, endsHour: (rows[index + 1]?.minute ?? 0) % 60 === 0 }));
 }
 
 /** The offset of `instant` from the first row in minutes of grid height; null outside `day` or `rows`. */

@@ -3,7 +3,7 @@ import type { appointmentsEn } from './appointments.en';
 
 export const appointmentsAr: ArabicTranslations<typeof appointmentsEn> = {
   appointment: 'الموعد',
-  book: 'حجز',
+  search: 'البحث عن مواعيد عميل',
   newAppointment: 'حجز موعد',
   edit: 'نقل الموعد أو تعديله',
   service: 'الخدمة',
@@ -25,6 +25,13 @@ export const appointmentsAr: ArabicTranslations<typeof appointmentsEn> = {
     goToDate: 'الانتقال إلى تاريخ',
     filters: 'تصفية المواعيد',
     allStaff: 'كل الطاقم',
+    closed: 'مغلق',
+    count_zero: 'لا مواعيد',
+    count_one: 'موعد واحد',
+    count_two: 'موعدان',
+    count_few: '{{count}} مواعيد',
+    count_many: '{{count}} موعداً',
+    count_other: '{{count}} موعد',
     cancelledFilter: 'الملغاة ({{cancelledCount}})',
     bookSlot: 'حجز {{time}}، {{date}}، مع {{displayName}}',
     truncated: 'المواعيد أكثر مما يمكن عرضه، فلا يظهر آخرها. اعرض كل يوم وحده.',
@@ -64,7 +71,7 @@ export const appointmentsAr: ArabicTranslations<typeof appointmentsEn> = {
     noneBookable: 'لا يوجد من يستقبل المواعيد بعد.',
   },
   customer: { title: 'المواعيد', empty: 'لا توجد مواعيد لهذا العميل بعد.' },
-  notFound: { title: 'لم نجد هذا الموعد', message: 'تأكد من الرابط، ومن أنك في النشاط الصحيح.' },
+  notFound: { title: 'لم نجد هذا الموعد', message: 'تأكد من الرابط، ومن أنك في المشروع الصحيح.' },
   errors: {
     appointment_overlap: 'هذا الوقت يتعارض مع موعد آخر لمقدّم الخدمة نفسه.',
     outside_business_hours: 'هذا الوقت خارج ساعات العمل.',

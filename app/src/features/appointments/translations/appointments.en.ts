@@ -3,7 +3,7 @@ import type { ErrorTranslations } from '../../../infrastructure/i18n/translation
 
 export const appointmentsEn = {
   appointment: 'Appointment',
-  book: 'Book',
+  search: 'Find a customer’s appointments',
   newAppointment: 'Book appointment',
   edit: 'Move or edit',
   service: 'Service',
@@ -30,6 +30,9 @@ export const appointmentsEn = {
     goToDate: 'Go to date',
     filters: 'Filter appointments',
     allStaff: 'All staff',
+    closed: 'Closed',
+    count_one: '{{count}} visit',
+    count_other: '{{count}} visits',
     cancelledFilter: 'Cancelled ({{cancelledCount}})',
     bookSlot: 'Book {{time}}, {{date}}, with {{displayName}}',
     truncated: 'There are too many appointments to show, so the last ones are missing. View one day at a time.',
@@ -71,7 +74,7 @@ export const appointmentsEn = {
   customer: { title: 'Appointments', empty: 'This customer has no appointments yet.' },
   notFound: {
     title: 'We could not find this appointment',
-    message: 'Check the link, and that the right business is open.',
+    message: 'Check the link, and that the right project is open.',
   },
   errors: {
     appointment_overlap: 'This time overlaps another appointment for the same staff member.',

@@ -1,15 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { EmptyState } from '../../../../components/ui/empty-state';
 import { Notice } from '../../../../components/ui/notice';
 import { useHasAccess, useProject } from '../../../../infrastructure/session/session.hook';
+import { useIsWideLayout } from '../../../../theme/use-is-wide-layout.hook';
+import { useTheme } from '../../../../theme/use-theme.hook';
 import type { CalendarData } from '../../hooks/calendar-data.hook';
 import type { CalendarRange } from '../../hooks/calendar-range.hook';
 import { findNextOpenStart } from '../../services/calendar-day';
 import { listRows } from '../../services/calendar-layout';
 import type { CalendarFilter } from './calendar-filters';
-import { TimeGrid, type TimeGridProps } from './time-grid';
+import { TimeGrid } from './time-grid';
+import { WeekAgenda, type CalendarViewProps } from './week-agenda';
 
 function ClosedState({ range }: { range: CalendarRange }): ReactNode {
   const { t } = useTranslation('appointments');
@@ -38,20 +42,32 @@ function ClosedState({ range }: { range: CalendarRange }): ReactNode {
   );
 }
 
-interface CalendarBodyProps extends Omit<TimeGridProps, 'rows' | 'staff' | 'appointments'> {
+interface CalendarBodyProps extends Omit<CalendarViewProps, 'appointments'> {
   data: CalendarData;
   filter: CalendarFilter;
   onManageStaff: () => void;
 }
 
-export function CalendarBody({ data, filter, range, onManageStaff, ...gridProps }: CalendarBodyProps): ReactNode {
+export function CalendarBody({ data, filter, range, onManageStaff, ...props }: CalendarBodyProps): ReactNode {
   const { t } = useTranslation('appointments');
   const staff = data.staff.filter(({ id }) => filter.staffId === null || id === filter.staffId);
   const appointments = data.appointments.filter(
     ({ staffId, status }) =>
       (filter.staffId === null || staffId === filter.staffId) && (filter.includesCancelled || status !== 'cancelled'),
   );
-  const rows = listRows(range.days, appointments);
+  const { touchTarget } = useTheme().sizes;
+  const isWideLayout = useIsWideLayout();
+  const dayWidth = useWindowDimensions().width / range.days.length;
+  const showsAgenda = range.view === 'week' && !isWideLayout && dayWidth / staff.length < touchTarget;
+
+  function renderView(): ReactNode {
+    const key = `${range.view}:${+range.period.start}`;
+    const viewProps = { ...props, range, appointments };
+    const rows = listRows(range.days, appointments);
+    if (rows.length === 0) return <ClosedState range={range} />;
+    if (showsAgenda) return <WeekAgenda key={key} {...viewProps} />;
+    return <TimeGrid key={key} {...viewProps} rows={rows} staff={staff} />;
+  }
 
   return (
     <>
@@ -64,18 +80,7 @@ export function CalendarBody({ data, filter, range, onManageStaff, ...gridProps 
           action={{ label: t('staff.manage'), onPress: onManageStaff }}
         />
       )}
-      {rows.length === 0 ? (
-        <ClosedState range={range} />
-      ) : (
-        <TimeGrid
-          key={`${range.view}:${+range.period.start}`}
-          {...gridProps}
-          range={range}
-          rows={rows}
-          staff={staff}
-          appointments={appointments}
-        />
-      )}
+      {renderView()}
     </>
   );
 }

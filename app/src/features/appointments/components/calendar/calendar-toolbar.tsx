@@ -1,4 +1,3 @@
-import { addLocalDays } from '@tafaddal/domain';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,7 +13,7 @@ import { useStyles } from './calendar-toolbar.styles';
 
 /** `children` are the filter chips. */
 export function CalendarToolbar({ range, children }: PropsWithChildren<{ range: CalendarRange }>): ReactNode {
-  const { view, date, days, today, showDate, showView } = range;
+  const { view, date, days, today, showAdjacentPeriod, showDate, showView } = range;
   const { t } = useTranslation(['appointments', 'common']);
   const styles = useStyles();
   const isWideLayout = useIsWideLayout();
@@ -40,17 +39,9 @@ export function CalendarToolbar({ range, children }: PropsWithChildren<{ range: 
           valueLabel={formatRange()}
           onChange={showDate}
         />
-        <IconButton
-          icon="chevron-back"
-          label={t(`calendar.previous.${view}`)}
-          onPress={() => showDate(addLocalDays(date, -days.length))}
-        />
+        <IconButton icon="chevron-back" label={t(`calendar.previous.${view}`)} onPress={() => showAdjacentPeriod(-1)} />
         <Button variant="text" size="compact" label={t('common:days.today')} onPress={() => showDate(undefined)} />
-        <IconButton
-          icon="chevron-forward"
-          label={t(`calendar.next.${view}`)}
-          onPress={() => showDate(addLocalDays(date, days.length))}
-        />
+        <IconButton icon="chevron-forward" label={t(`calendar.next.${view}`)} onPress={() => showAdjacentPeriod(1)} />
       </Row>
       <Row flex={isWideLayout}>
         <SegmentedControl

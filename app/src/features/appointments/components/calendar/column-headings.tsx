@@ -9,19 +9,28 @@ import { useStyles } from './time-grid.styles';
 interface DayHeadingProps {
   date: LocalDate;
   isToday: boolean;
+  /** Undefined where no day can be selected; today is then emphasized instead. */
+  isSelected?: boolean;
   onPress: () => void;
 }
 
-export function DayHeading({ date, isToday, onPress }: DayHeadingProps): ReactNode {
+export function DayHeading({ date, isToday, isSelected, onPress }: DayHeadingProps): ReactNode {
   const styles = useStyles();
   const { formatLocalDate } = useProjectFormatters();
+  const isEmphasized = isSelected ?? isToday;
   return (
-    <Pressable aria-label={formatLocalDate(date, 'weekdayDayMonth')} onPress={onPress} style={styles.heading}>
+    <Pressable
+      aria-label={formatLocalDate(date, 'weekdayDayMonth')}
+      aria-pressed={isSelected}
+      accessibilityState={{ selected: isSelected }}
+      onPress={onPress}
+      style={styles.heading}
+    >
       <Text variant="caption" color={isToday ? 'primary' : 'textMuted'} numberOfLines={1}>
         {formatLocalDate(date, 'weekdayShort')}
       </Text>
-      <View style={[styles.dayNumber, isToday && styles.todayNumber]}>
-        <Text variant="label" color={isToday ? 'onPrimary' : 'text'} align="center">
+      <View style={[styles.dayNumber, isToday && styles.todayNumber, isEmphasized && styles.emphasizedNumber]}>
+        <Text variant="label" color={isEmphasized ? 'onPrimary' : 'text'} align="center">
           {new Date(date).getUTCDate()}
         </Text>
       </View>

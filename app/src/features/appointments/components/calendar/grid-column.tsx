@@ -20,7 +20,7 @@ interface GridColumnProps {
   appointments: WithId<Appointment>[];
   width: number;
   now: Date;
-  openAppointmentId: string | undefined;
+  selectedAppointmentId: string | undefined;
   onOpen: (appointmentId: string) => void;
   onBook: (slot: AppointmentSlot) => void;
 }
@@ -32,7 +32,7 @@ export function GridColumn({
   appointments,
   width,
   now,
-  openAppointmentId,
+  selectedAppointmentId,
   onOpen,
   onBook,
 }: GridColumnProps): ReactNode {
@@ -53,7 +53,7 @@ export function GridColumn({
           key={getRowKey(row)}
           cell={cellsByRowKey.get(getRowKey(row))}
           height={rowHeight}
-          endsHour={row.minute % 60 !== 0}
+          endsHour={row.endsHour}
           bookableStaff={bookableStaff}
           appointments={dayAppointments}
           onBook={onBook}
@@ -66,7 +66,7 @@ export function GridColumn({
           availableWidth={isShared ? width * SHARED_COLUMN_FILL_RATIO : width - 1}
           staffName={staffNames.get(block.appointment.staffId) ?? ''}
           showsStaffName={isShared}
-          isSelected={block.appointment.id === openAppointmentId}
+          isSelected={block.appointment.id === selectedAppointmentId}
           onOpen={onOpen}
         />
       ))}

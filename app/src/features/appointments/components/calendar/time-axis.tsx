@@ -13,18 +13,15 @@ export function TimeAxis({ rows }: { rows: CalendarRow[] }): ReactNode {
   const { axisWidth, rowHeight } = useGridMetrics();
   return (
     <View aria-hidden style={{ width: axisWidth }}>
-      {rows.map((row) => {
-        const startsHour = row.minute % 60 === 0;
-        return (
-          <View key={getRowKey(row)} style={[styles.axisRow, !startsHour && styles.hourEnd, { height: rowHeight }]}>
-            {startsHour && (
-              <Text variant="caption" color="textMuted" align="center">
-                {formatDate(row.start, 'hour')}
-              </Text>
-            )}
-          </View>
-        );
-      })}
+      {rows.map((row) => (
+        <View key={getRowKey(row)} style={[styles.axisRow, row.endsHour && styles.hourEnd, { height: rowHeight }]}>
+          {row.minute % 60 === 0 && (
+            <Text variant="caption" color="textMuted" align="center">
+              {formatDate(row.start, 'hour')}
+            </Text>
+          )}
+        </View>
+      ))}
     </View>
   );
 }

@@ -1,59 +1,45 @@
-import type { Appointment, AppointmentSlot, Staff, WithId } from '@tafaddal/domain';
-import { useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { Staff, WithId } from '@tafaddal/domain';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Row } from '../../../../components/ui/stack';
-import type { CalendarRange } from '../../hooks/calendar-range.hook';
 import { useGridMetrics } from '../../hooks/grid-metrics.hook';
-import { getGridOffset, type CalendarRow } from '../../services/calendar-layout';
+import { useGridScroll } from '../../hooks/grid-scroll.hook';
+import type { CalendarRow } from '../../services/calendar-layout';
 import { DayHeading, StaffHeading } from './column-headings';
 import { GridColumn } from './grid-column';
 import { TimeAxis } from './time-axis';
 import { useStyles } from './time-grid.styles';
+import type { CalendarViewProps } from './week-agenda';
 
 /** Below this width, the day view shows all staff in one column. */
 const MIN_STAFF_COLUMN_WIDTH = 76;
-const VISIBLE_PAST_MIN = 60;
 
-export interface TimeGridProps {
-  range: CalendarRange;
+interface TimeGridProps extends CalendarViewProps {
   rows: CalendarRow[];
   staff: WithId<Staff>[];
-  appointments: WithId<Appointment>[];
-  openAppointmentId: string | undefined;
-  onOpen: (appointmentId: string) => void;
-  onBook: (slot: AppointmentSlot) => void;
 }
 
-/** One column per day in the week view, and one per staff member in the day view. Opens at the current time. */
+/** One column per day in the week view, and one per staff member in the day view. */
 export function TimeGrid({ range, rows, staff, appointments, ...columnProps }: TimeGridProps): ReactNode {
   const { view, days, now, today } = range;
-  const { t } = useTranslation('appointments');
   const styles = useStyles();
-  const { axisWidth, minuteHeight } = useGridMetrics();
-  const scrollViewRef = useRef<ScrollView>(null);
+  const { axisWidth } = useGridMetrics();
   const [contentWidth, setContentWidth] = useState<number | null>(null);
 
   const columnsWidth = (contentWidth ?? 0) - axisWidth;
   const hasStaffColumns = view === 'day' && staff.length > 0 && columnsWidth / staff.length >= MIN_STAFF_COLUMN_WIDTH;
   const staffGroups = hasStaffColumns ? staff.map((member) => [member]) : [staff];
   const columns = contentWidth === null ? [] : days.flatMap((day) => staffGroups.map((group) => ({ day, group })));
-
-  function handleContentSizeChange(width: number): void {
-    // A hidden tab reports a width of 0.
-    if (width === 0) return;
-    setContentWidth(width);
-    const [nowOffset] = days.flatMap((day) => getGridOffset(now, day, rows) ?? []);
-    if (contentWidth !== null || nowOffset === undefined) return;
-    scrollViewRef.current?.scrollTo({ y: Math.max(0, nowOffset - VISIBLE_PAST_MIN) * minuteHeight, animated: false });
-  }
+  const selectedStart = appointments.find(({ id }) => id === columnProps.selectedAppointmentId)?.start;
+  const scrollProps = useGridScroll({ range, rows, selectedStart, isMeasured: contentWidth !== null });
 
   return (
     <ScrollView
-      ref={scrollViewRef}
+      {...scrollProps}
       stickyHeaderIndices={[0]}
       contentContainerStyle={styles.scrollContent}
-      onContentSizeChange={handleContentSizeChange}
+      // A hidden tab reports a width of 0.
+      onContentSizeChange={(width) => width > 0 && setContentWidth(width)}
     >
       {/* React Native moves the style of a sticky child to its wrapper, so the row is nested. */}
       <View>
@@ -67,7 +53,7 @@ export function TimeGrid({ range, rows, staff, appointments, ...columnProps }: T
                 onPress={() => range.showDay(day.date)}
               />
             ) : (
-              <StaffHeading key={index} name={(hasStaffColumns && group[0]?.displayName) || t('calendar.allStaff')} />
+              columns.length > 1 && <StaffHeading key={index} name={group[0]?.displayName ?? ''} />
             ),
           )}
         </View>

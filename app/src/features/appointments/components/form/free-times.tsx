@@ -7,7 +7,7 @@ import { useLiveQuery } from '../../../../infrastructure/firestore/live-query.ho
 import { useProjectFormatters } from '../../../../infrastructure/session/project-formatters.hook';
 import { useProject, useProjectScope } from '../../../../infrastructure/session/session.hook';
 import { getAppointmentsQuery } from '../../services/appointments.service';
-import { createCalendarDay, getCalendarDate } from '../../services/calendar-day';
+import { createCalendarDay, getCalendarDate, isClosedDay } from '../../services/calendar-day';
 import { findFreeSlot } from '../../services/free-slots';
 
 interface FreeTimesProps extends AppointmentSlot {
@@ -31,12 +31,11 @@ export function FreeTimes({ appointmentId, staffId, start, durationMin, onSelect
   const freeStarts = day.cells
     .flatMap((cell) => findFreeSlot(cell, { staffId, minDurationMin: durationMin, appointments })?.start ?? [])
     .filter((freeStart) => freeStart >= openedAt);
-  const isClosed = day.cells.every(({ openPeriod }) => openPeriod === null);
 
   return (
     <Field
       label={t('form.freeTimes')}
-      hint={freeStarts.length === 0 ? t(isClosed ? 'form.closedDay' : 'form.noFreeTimes') : undefined}
+      hint={freeStarts.length === 0 ? t(isClosedDay(day) ? 'form.closedDay' : 'form.noFreeTimes') : undefined}
     >
       <ChipRow wrap label={t('form.freeTimes')}>
         {freeStarts.map((freeStart) => (

@@ -1,0 +1,40 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/ui/button';
+import { Sheet } from '../../../components/ui/sheet';
+import { CustomerSearchSheet } from '../../customers/components/customer-search-sheet';
+import type { CustomerSummary } from '../../customers/components/customer-sheet';
+import { useCustomerTitle } from '../../customers/hooks/customer-labels.hook';
+import { AppointmentSheet } from './appointment-sheet';
+import { CustomerAppointments } from './customer-appointments';
+
+function CustomerAppointmentsSheet({
+  customer,
+  onClose,
+}: {
+  customer: CustomerSummary;
+  onClose: () => void;
+}): ReactNode {
+  const { t } = useTranslation('appointments');
+  const title = useCustomerTitle(customer);
+  const [isBooking, setIsBooking] = useState(false);
+  return (
+    <Sheet
+      title={title}
+      footer={<Button flex icon="add" label={t('newAppointment')} onPress={() => setIsBooking(true)} />}
+      onClose={onClose}
+    >
+      <CustomerAppointments customerId={customer.id} />
+      {isBooking && (
+        <AppointmentSheet customer={{ id: customer.id, name: title }} onClose={() => setIsBooking(false)} />
+      )}
+    </Sheet>
+  );
+}
+
+/** Finds a customer, then lists their appointments on all dates. */
+export function AppointmentSearch({ onClose }: { onClose: () => void }): ReactNode {
+  const [customer, setCustomer] = useState<CustomerSummary>();
+  if (customer) return <CustomerAppointmentsSheet customer={customer} onClose={onClose} />;
+  return <CustomerSearchSheet onSelect={setCustomer} onClose={onClose} />;
+}

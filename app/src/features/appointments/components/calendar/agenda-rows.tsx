@@ -1,0 +1,76 @@
+import { MINUTE_MS, type Appointment } from '@tafaddal/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../../../components/ui/icon-button';
+import { ListRow } from '../../../../components/ui/list-row';
+import { Pressable } from '../../../../components/ui/pressable';
+import { Column, Row } from '../../../../components/ui/stack';
+import { Text } from '../../../../components/ui/text';
+import { useProjectFormatters } from '../../../../infrastructure/session/project-formatters.hook';
+import { useCustomerTitle } from '../../../customers/hooks/customer-labels.hook';
+import { useAppointmentSummary } from '../../hooks/appointment-labels.hook';
+import { isClosedDay, type CalendarDay } from '../../services/calendar-day';
+import { AppointmentStatusBadge } from '../appointment-status-badge';
+import { useStyles } from './agenda-rows.styles';
+
+interface AgendaDayHeaderProps {
+  day: CalendarDay;
+  isToday: boolean;
+  appointmentCount: number;
+  onOpen: () => void;
+  onBook: () => void;
+}
+
+export function AgendaDayHeader({ day, isToday, appointmentCount, onOpen, onBook }: AgendaDayHeaderProps): ReactNode {
+  const { t } = useTranslation('appointments');
+  const styles = useStyles();
+  const dateLabel = useProjectFormatters().formatLocalDate(day.date, 'weekdayDayMonth');
+  const isClosed = isClosedDay(day);
+  return (
+    <Row style={[styles.dayHeader, isToday && styles.todayHeader]}>
+      <Pressable style={styles.dayButton} onPress={onOpen}>
+        <Text flex variant="label" color={isToday ? 'primary' : 'text'}>
+          {dateLabel}
+        </Text>
+        <Text variant="secondary" color="textMuted">
+          {isClosed && appointmentCount === 0 ? t('calendar.closed') : t('calendar.count', { count: appointmentCount })}
+        </Text>
+      </Pressable>
+      {!isClosed && (
+        <IconButton icon="add" color="primary" label={`${t('newAppointment')}: ${dateLabel}`} onPress={onBook} />
+      )}
+    </Row>
+  );
+}
+
+interface AgendaRowProps {
+  appointment: Appointment;
+  isSelected: boolean;
+  onOpen: () => void;
+}
+
+export function AgendaRow({ appointment, isSelected, onOpen }: AgendaRowProps): ReactNode {
+  const { start, durationMin, status } = appointment;
+  const styles = useStyles();
+  const { formatTime, formatDuration } = useProjectFormatters();
+  return (
+    <ListRow
+      testID="agenda-row"
+      title={useCustomerTitle({ name: appointment.customerName, phone: appointment.customerPhone })}
+      subtitle={useAppointmentSummary(appointment)}
+      leading={
+        <Column style={styles.time}>
+          <Text variant="secondary" weight="semibold">
+            {formatTime(start)}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {formatDuration(durationMin * MINUTE_MS)}
+          </Text>
+        </Column>
+      }
+      trailing={status !== 'booked' && <AppointmentStatusBadge status={status} />}
+      isSelected={isSelected}
+      onPress={onOpen}
+    />
+  );
+}
