@@ -73,6 +73,18 @@ it('reports the median first response of each employee within the period', async
   ]);
 });
 
+it('counts a reply that no customer waited for as handled, and excludes it from the median', async () => {
+  const project = await createTestProject(server);
+  await insertEvents(project, [
+    [0, 0, 8].map((durationMin) => createResponse('sara', durationMin, getDaysAgo(1))),
+    createResponse('omar', 0, getDaysAgo(1)),
+  ]);
+  expect((await project.owner.call('getPerformance', { periodDays: 7 })).employees).toEqual([
+    { userId: 'sara', conversationCount: 3, medianFirstResponseMs: 480_000 },
+    { userId: 'omar', conversationCount: 1, medianFirstResponseMs: null },
+  ]);
+});
+
 it('gives the same reports before aggregation, after it, and after repeating it', async () => {
   const project = await createTestProject(server);
   for (const eventCount of [450, 1]) {

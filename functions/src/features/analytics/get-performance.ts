@@ -12,7 +12,9 @@ export const getPerformance = defineProcedure('getPerformance', async (context) 
   const userIds = new Set(days.flatMap((day) => Object.keys(day.firstResponseMsByUserId)));
   const employees = [...userIds].map((userId) => {
     const durationsMs = days.flatMap((day) => day.firstResponseMsByUserId[userId] ?? []);
-    return { userId, conversationCount: durationsMs.length, medianFirstResponseMs: calculateMedian(durationsMs) };
+    // The duration is 0 when the employee joins a conversation in which no customer is waiting for a person.
+    const medianFirstResponseMs = calculateMedian(durationsMs.filter((durationMs) => durationMs > 0));
+    return { userId, conversationCount: durationsMs.length, medianFirstResponseMs };
   });
   return { employees: employees.sort((first, second) => second.conversationCount - first.conversationCount) };
 });

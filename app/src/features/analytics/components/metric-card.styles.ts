@@ -13,5 +13,7 @@ export const useStyles = createStyles(({ colors, spacing, radius }) => ({
     backgroundColor: colors.card,
   },
   wideCard: { flexBasis: 0, padding: spacing.lg },
+  figures: { alignItems: 'flex-start', paddingBottom: spacing.xs },
+  wideFigures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
   selected: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
 }));

@@ -1,6 +1,7 @@
 import type { Metric, MetricComparison } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { IconTile } from '../../../components/ui/icon-tile';
 import { Pressable } from '../../../components/ui/pressable';
 import { Column, Row } from '../../../components/ui/stack';
@@ -38,10 +39,10 @@ export function MetricCard({ metric, comparison, isSelected, onPress }: MetricCa
         </Text>
       </Row>
       <Column>
-        <Row gap="sm" justify="space-between" wrap>
+        <View style={[styles.figures, isWideLayout && styles.wideFigures]}>
           <Text variant="display">{formatNumber(comparison.current)}</Text>
           <ChangeBadge changePercent={comparison.changePercent} isIncreaseGood={isIncreaseGood} />
-        </Row>
+        </View>
         <Text variant="caption" color="textMuted">
           {t('previous', { value: formatNumber(comparison.previous) })}
         </Text>
