@@ -36,7 +36,8 @@ export interface Attachment {
   url: string;
   mime: string;
   fileName: string | null;
-  state: 'pending' | 'stored' | 'too_large' | 'unavailable';
+  /** A download in state `token_expired` is repeated until the channel is reconnected. */
+  state: 'pending' | 'token_expired' | 'stored' | 'too_large' | 'unavailable';
 }
 
 export interface LinkPreview {

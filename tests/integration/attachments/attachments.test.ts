@@ -206,6 +206,21 @@ describe('media from a channel', () => {
     expect(await readAttachment()).toMatchObject({ state });
   });
 
+  it('reports an expired token on the channel, and stores the file after reconnection', async () => {
+    const channel = await connectTestChannel(server, project);
+    server.graphApi.expireTokens(channel.account);
+    const { readAttachment } = await receiveMedia({ type: 'voice' }, channel);
+    await server.runTasks();
+    expect(await readAttachment()).toMatchObject({ state: 'token_expired' });
+    expect(await project.readDocument(`channels/${channel.id}`)).toMatchObject({ lastError: 'token_expired' });
+
+    const account = server.graphApi.createAccount('whatsapp', { externalId: channel.account.externalId });
+    await project.owner.call('connectChannel', account);
+    server.clock.advance(MINUTE_MS);
+    await server.runJob('runDueTasks');
+    expect(await readAttachment()).toMatchObject({ state: 'stored' });
+  });
+
   it('fetches once when its task is delivered twice', async () => {
     await receiveMedia({ type: 'photo' });
     const task = (await server.listTasks()).find(({ type }) => type === 'downloadAttachment');

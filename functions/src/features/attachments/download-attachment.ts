@@ -1,13 +1,22 @@
-import { OperationError, type Attachment } from '@tafaddal/domain';
+import { DAY_MS, MINUTE_MS, OperationError, type Attachment } from '@tafaddal/domain';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
 import * as logger from 'firebase-functions/logger';
 import { CHANNELS, CONVERSATIONS, MESSAGES } from '../../infrastructure/firestore/collections';
 import { readDocument } from '../../infrastructure/firestore/read';
 import { getDocumentRef } from '../../infrastructure/firestore/references';
+import { enqueueTask } from '../../infrastructure/tasks/task';
 import { defineTaskHandler, type TaskContext } from '../../infrastructure/tasks/task-handler';
 import { readProviderConnection } from '../channels/channel-routes';
 import { getAttachmentStore } from './attachment-store';
 import { sniffMime } from './sniff-mime';
 import { DOWNLOAD_ATTACHMENT, type AttachmentDownload } from './tasks';
+
+/** How long WhatsApp keeps a received file. */
+const MEDIA_LIFETIME_MS = 7 * DAY_MS;
+
+function isDownloadDue(attachment: Attachment | undefined): attachment is Attachment {
+  return attachment?.state === 'pending' || attachment?.state === 'token_expired';
+}
 
 async function copyFromProvider(
   context: TaskContext<AttachmentDownload>,
@@ -40,20 +49,35 @@ async function copyFromProvider(
 }
 
 export const downloadAttachment = defineTaskHandler(DOWNLOAD_ATTACHMENT, async (context) => {
-  const { db, projectRef } = context;
-  const { attachmentId, conversationId, messageId } = context.payload;
+  const { db, projectRef, clock } = context;
+  const { attachmentId, channelId, conversationId, messageId } = context.payload;
   const messageRef = getDocumentRef(getDocumentRef(projectRef, CONVERSATIONS, conversationId), MESSAGES, messageId);
   const attachment = (await readDocument(messageRef))?.attachments.find(({ id }) => id === attachmentId);
-  const changes = attachment?.state === 'pending' ? await copyFromProvider(context, attachment) : {};
+  const changes = isDownloadDue(attachment) ? await copyFromProvider(context, attachment) : {};
 
   const isReferenced = await db.runTransaction(async (transaction) => {
-    const attachments = (await readDocument(messageRef, transaction))?.attachments ?? [];
-    const index = attachments.findIndex(({ id }) => id === attachmentId);
-    const current = attachments[index];
-    if (current?.state === 'pending') {
-      transaction.update(messageRef, { attachments: attachments.with(index, { ...current, ...changes }) });
+    const message = await readDocument(messageRef, transaction);
+    const index = message?.attachments.findIndex(({ id }) => id === attachmentId) ?? -1;
+    const current = message?.attachments[index];
+    if (!message || !isDownloadDue(current)) return index >= 0;
+
+    const now = clock.now();
+    const ageMs = now.getTime() - message.sentAt.getTime();
+    const updated = { ...current, ...changes };
+    if (updated.state === 'token_expired' && ageMs > MEDIA_LIFETIME_MS) updated.state = 'unavailable';
+    transaction.update(messageRef, { attachments: message.attachments.with(index, updated) });
+    if (updated.state === 'token_expired') {
+      transaction.update(getDocumentRef(projectRef, CHANNELS, channelId), { lastError: 'token_expired' });
+      const delayMs = Math.max(MINUTE_MS, ageMs / 10);
+      const retryUntil = addMilliseconds(message.sentAt, MEDIA_LIFETIME_MS);
+      enqueueTask(
+        { transaction, project: { ref: projectRef }, now },
+        DOWNLOAD_ATTACHMENT,
+        { ...context.payload, retryUntil },
+        { delayMs },
+      );
     }
-    return current !== undefined;
+    return true;
   });
   // The customer deleted the message during the download.
   if (!isReferenced) await getAttachmentStore(projectRef).delete(attachmentId);

@@ -15,7 +15,8 @@ export interface MediaFile {
   mime: string;
 }
 
-export type MediaDownload = ({ state: 'stored' } & MediaFile) | { state: 'too_large' | 'unavailable' };
+export type MediaDownload =
+  ({ state: 'stored' } & MediaFile) | { state: 'token_expired' | 'too_large' | 'unavailable' };
 
 /** The content of one request to the provider. */
 export type MessagePart =
@@ -49,7 +50,7 @@ export interface ChannelAdapter {
   connect(credentials: ChannelCredentials): Promise<{ accountName: string | null }>;
   /** Resolves with the provider's message id. */
   sendPart(credentials: ChannelCredentials, request: SendRequest): Promise<string>;
-  /** Rejects only if a later attempt may succeed. */
+  /** Rejects only if the failure is transient. */
   downloadMedia(credentials: ChannelCredentials, source: string): Promise<MediaDownload>;
   fetchProfileName?(credentials: ChannelCredentials, customerExternalId: string): Promise<string | null>;
   listTemplates?(credentials: ChannelCredentials): Promise<MessageTemplate[]>;

@@ -119,6 +119,7 @@ export const conversationsAr: ArabicTranslations<typeof conversationsEn> = {
   },
   attachments: {
     pending: 'جارٍ التنزيل…',
+    token_expired: 'سيُحمَّل الملف بعد إعادة ربط القناة.',
     too_large: 'الملف كبير جداً. اطلب نسخة أصغر.',
     unavailable: 'تعذّر جلب الملف. اطلب من العميل إرساله من جديد.',
     loadFailed: 'تعذّر التحميل. اضغط للمحاولة من جديد.',

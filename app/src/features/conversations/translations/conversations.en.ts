@@ -125,6 +125,7 @@ export const conversationsEn = {
   },
   attachments: {
     pending: 'Downloading…',
+    token_expired: 'Will be downloaded after the channel is reconnected.',
     too_large: 'Too large to show. Ask for a smaller file.',
     unavailable: 'Could not be fetched. Ask the customer to send it again.',
     loadFailed: 'Could not be loaded. Tap to try again.',

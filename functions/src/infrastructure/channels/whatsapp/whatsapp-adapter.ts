@@ -63,8 +63,8 @@ export function createWhatsAppAdapter(graph: GraphClient): ChannelAdapter {
         });
         return await downloadFile(graph, url, { authorization: `Bearer ${credentials.accessToken}` });
       } catch (error) {
-        if (error instanceof ProviderError && !error.isRetryable) return { state: 'unavailable' };
-        throw error;
+        if (!(error instanceof ProviderError) || error.isRetryable) throw error;
+        return { state: error.failureCode === 'token_expired' ? 'token_expired' : 'unavailable' };
       }
     },
   };
