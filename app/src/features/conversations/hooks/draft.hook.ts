@@ -8,6 +8,7 @@ import { showErrorToast, showToast } from '../../../components/ui/toast.store';
 import { createId } from '../../../infrastructure/api/create-id';
 import { i18n } from '../../../infrastructure/i18n/i18n';
 import { findDraft, updateDraft, useDraftStore, type DraftTarget } from '../services/drafts.store';
+import { getPhotoMetadata } from '../services/local-photos';
 import type { LocalPhoto } from '../services/send-queue';
 import { enqueueSend } from '../services/send-queue.store';
 
@@ -25,8 +26,9 @@ interface DraftEditor {
   send(): void;
 }
 
-function isSendablePhoto({ mimeType = 'image/jpeg', fileSize = 0 }: ImagePickerAsset): boolean {
-  return PHOTO_MIME_TYPES.includes(mimeType) && fileSize <= LIMITS.outgoingAttachmentBytes;
+function isSendablePhoto(asset: ImagePickerAsset): boolean {
+  const { type, size } = getPhotoMetadata(asset);
+  return PHOTO_MIME_TYPES.includes(type) && size <= LIMITS.outgoingAttachmentBytes;
 }
 
 async function pickPhotos(maxCount: number): Promise<LocalPhoto[]> {
@@ -42,7 +44,11 @@ async function pickPhotos(maxCount: number): Promise<LocalPhoto[]> {
     const limits = { photoLimit: LIMITS.attachmentsPerMessage, megabytes: LIMITS.outgoingAttachmentBytes / 2 ** 20 };
     showToast({ tone: 'warning', message: i18n.t('conversations:composer.photoRejected', limits) });
   }
-  return acceptedAssets.map(({ uri, mimeType = 'image/jpeg' }) => ({ attachmentId: createId(), uri, mime: mimeType }));
+  return acceptedAssets.map((asset) => ({
+    attachmentId: createId(),
+    uri: asset.uri,
+    mime: getPhotoMetadata(asset).type,
+  }));
 }
 
 /** The conversation's draft, which survives navigation and restarts. */

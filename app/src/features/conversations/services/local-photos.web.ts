@@ -1,4 +1,5 @@
 // The picker's blob URL ends with the page, so the photos of drafts and queued sends are mirrored in Cache Storage.
+import type { ImagePickerAsset } from 'expo-image-picker';
 import { useDraftStore } from './drafts.store';
 import type { LocalPhoto } from './send-queue';
 import { useSendQueueStore } from './send-queue.store';
@@ -39,6 +40,10 @@ function synchronizePhotos(): void {
 
 useDraftStore.subscribe(synchronizePhotos);
 useSendQueueStore.subscribe(synchronizePhotos);
+
+export function getPhotoMetadata({ mimeType = '', fileSize = 0 }: ImagePickerAsset): Pick<Blob, 'type' | 'size'> {
+  return { type: mimeType, size: fileSize };
+}
 
 export async function resolvePhotoUri(photo: LocalPhoto): Promise<string> {
   return urisByAttachmentId.get(photo.attachmentId) ?? photo.uri;
