@@ -16,6 +16,8 @@ export interface SheetProps extends Omit<PageBodyProps, 'width'> {
   onClose: () => void;
   /** Asks for confirmation before `onClose`. */
   isDirty?: boolean;
+  /** Fills a wide screen too. */
+  isFullScreen?: boolean;
 }
 
 /** Full screen on a phone and a side sheet on a wide screen. Open while mounted. */
@@ -25,6 +27,7 @@ export function Sheet({
   headerActions,
   onClose,
   isDirty = false,
+  isFullScreen = false,
   ...bodyProps
 }: PropsWithChildren<SheetProps>): ReactNode {
   const insets = useSafeAreaInsets();
@@ -43,7 +46,7 @@ export function Sheet({
   return (
     <ModalLayer
       label={title}
-      placement={isWideLayout ? 'side' : 'fill'}
+      placement={isWideLayout && !isFullScreen ? 'side' : 'fill'}
       onClose={requestClose}
       panelStyle={{ paddingTop: insets.top, paddingHorizontal: Math.max(insets.left, insets.right) }}
       overlay={<OverlayHost />}

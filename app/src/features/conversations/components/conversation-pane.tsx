@@ -50,7 +50,7 @@ export function ConversationPane({ conversation, onBack }: ConversationPaneProps
       onBack={onBack}
       actions={
         <>
-          <StatusBadge conversation={conversation} />
+          <StatusBadge conversation={conversation} isCompact={onBack !== undefined} />
           <IconButton icon="ellipsis-vertical" label={t('actions.menu')} onPress={() => setOverlay('menu')} />
         </>
       }

@@ -39,7 +39,9 @@ export function CustomerPanel({ conversation, placement, onClose }: CustomerPane
   return (
     <SafeAreaView edges={['top', 'bottom']} role="complementary" aria-label={title} style={styles.customerPane}>
       <PanelHeader title={title} titleVariant="heading" onClose={onClose} />
-      <ScrollView contentContainerStyle={styles.customerPaneContent}>{details}</ScrollView>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.customerPaneContent}>
+        {details}
+      </ScrollView>
     </SafeAreaView>
   );
 }

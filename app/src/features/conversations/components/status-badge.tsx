@@ -13,7 +13,16 @@ const STATUS_APPEARANCE = {
   closed: { icon: 'checkmark', tone: 'success' },
 } as const;
 
-export function StatusBadge({ conversation: { status, assigneeId } }: { conversation: Conversation }): ReactNode {
+/** The first word, with any title or first part of a compound name before it. */
+const GIVEN_NAME = /^(?:(?:عبد|[أا]بو|[أا]م|\S+\.)\s+)*\S+/;
+
+interface StatusBadgeProps {
+  conversation: Conversation;
+  /** Shows only the assignee's given name. */
+  isCompact?: boolean;
+}
+
+export function StatusBadge({ conversation: { status, assigneeId }, isCompact }: StatusBadgeProps): ReactNode {
   const { t } = useTranslation('conversations');
   const styles = useStyles();
   const staffNames = useStaffNames();
@@ -22,7 +31,7 @@ export function StatusBadge({ conversation: { status, assigneeId } }: { conversa
     <View style={styles.statusBadge}>
       <Badge
         {...STATUS_APPEARANCE[status]}
-        label={assigneeName || t(`statuses.${status}`)}
+        label={(isCompact ? assigneeName?.match(GIVEN_NAME)?.[0] : assigneeName) || t(`statuses.${status}`)}
         testID="conversation-status"
       />
     </View>

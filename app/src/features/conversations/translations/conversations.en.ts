@@ -42,7 +42,7 @@ export const conversationsEn = {
   channelNotice: {
     token_expired: 'The connection to {{name}} has expired, so replies are not delivered.',
     account_restricted: 'Meta has restricted {{name}}, so replies are not delivered.',
-    disconnected: '{{name}} is disconnected, so you cannot reply here.',
+    disconnected: 'The channel {{name}} is disconnected, so you cannot reply here.',
     tellOwner: 'Let the owner know.',
     reconnect: 'Reconnect',
     details: 'Details',

@@ -40,6 +40,7 @@ export function PhotoAttachment({ attachment }: { attachment: Attachment }): Rea
         <Sheet
           title={title}
           layout="fill"
+          isFullScreen
           headerActions={
             <IconButton
               icon="download-outline"

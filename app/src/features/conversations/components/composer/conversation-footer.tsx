@@ -41,11 +41,14 @@ function ReplyArea({ conversation }: { conversation: WithId<Conversation> }): Re
   if (channel && !channel.connected) return <ChannelNotice channel={channel} />;
   if (!isWindowOpen) return <ClosedWindowNotice conversation={conversation} />;
   return (
-    <Composer
-      projectId={conversation.projectId}
-      conversationId={conversation.id}
-      inboundSequence={conversation.inboundSequence}
-    />
+    <>
+      {channel?.lastError && <ChannelNotice channel={channel} />}
+      <Composer
+        projectId={conversation.projectId}
+        conversationId={conversation.id}
+        inboundSequence={conversation.inboundSequence}
+      />
+    </>
   );
 }
 

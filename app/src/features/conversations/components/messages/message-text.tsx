@@ -10,7 +10,7 @@ import { useStyles } from './message.styles';
 // An anchor element gives the browser's own link behaviour: Enter, the context menu and the URL preview.
 function getLinkProps(url: string): object {
   return Platform.select<object>({
-    web: { href: url, hrefAttrs: { target: '_blank', rel: 'noopener noreferrer' } },
+    web: { href: url, dir: 'ltr', hrefAttrs: { target: '_blank', rel: 'noopener noreferrer' } },
     default: { role: 'link', onPress: () => openLink(url) },
   });
 }
