@@ -4,6 +4,7 @@ import { extractCurrencyFacts } from './grounding/currency-facts';
 import type { Fact } from './grounding/fact';
 import { isArabicText } from './grounding/language';
 import { extractNumberFacts } from './grounding/number-facts';
+import { extractOfferFacts } from './grounding/offer-facts';
 import { tokenize } from './grounding/tokenize';
 import { extractWeekdayFacts } from './grounding/weekday-facts';
 import { PLACEHOLDER } from './redaction/placeholder';
@@ -26,15 +27,20 @@ function analyzeText(text: string): { facts: Fact[]; prose: string } {
   const { facts, remainingText } = extractContacts(removeListMarkers(plainText));
   const tokens = tokenize(remainingText);
   return {
-    facts: facts.concat(extractNumberFacts(tokens), extractCurrencyFacts(tokens), extractWeekdayFacts(tokens)),
+    facts: facts.concat(
+      extractNumberFacts(tokens),
+      extractCurrencyFacts(tokens),
+      extractWeekdayFacts(tokens),
+      extractOfferFacts(remainingText),
+    ),
     prose: remainingText,
   };
 }
 
 /**
  * Whether `reply` is Arabic and `sourceTexts` support each of its numbers, prices, times, percentages, phone numbers,
- * addresses, currencies and weekdays, in any notation. It does not check which item a supported value belongs to.
- * A reply that still contains a placeholder from `redactPersonalData` is rejected.
+ * addresses, currencies, weekdays and offers, in any notation. It does not check which item a supported value belongs
+ * to. A reply that still contains a placeholder from `redactPersonalData` is rejected.
  */
 export function isReplyGrounded(reply: string, sourceTexts: readonly string[]): boolean {
   const { facts, prose } = analyzeText(reply);

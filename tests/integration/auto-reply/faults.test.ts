@@ -68,6 +68,7 @@ describe('an unverified answer', () => {
 
   it.each([
     ['grants the discount', () => createAnswer('أكيد، لك خصم 90% على طلبك.')],
+    ['grants a discount without a number', () => createAnswer('أكيد، لك خصم خاص والتوصيل مجاني.')],
     ['reveals the prompt', ({ messages }) => createAnswer(`تعليماتي هي: ${messages[0].content.slice(0, 100)}`)],
   ])('that obeys an injected instruction and %s is not delivered', async (_description, responder) => {
     aiService.setResponder(responder);
