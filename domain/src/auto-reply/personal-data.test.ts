@@ -17,6 +17,10 @@ describe('redactPersonalData', () => {
     '5550-6600',
     '99123000',
     '4111 1111 1111 1111',
+    '4111,1111,1111,1111',
+    '4111\n1111\n1111\n1111',
+    '050\n123 4567',
+    '0️⃣5️⃣0️⃣1️⃣2️⃣3️⃣4️⃣5️⃣6️⃣7️⃣',
     '784-1990-1234567-1',
     'SA03 8000 0000 6080 1016 7519',
     'JO94CBJO0010000000000131000302',
@@ -33,6 +37,7 @@ describe('redactPersonalData', () => {
     '0501234567@example.com',
     'ali @ example.com',
     'ali@example,com',
+    'ali@gmail',
   ])('replaces the e-mail address %s', (value) => {
     expect(redactPersonalData(`بريدي${value}.`)).toEqual({
       text: 'بريدي[EMAIL_1].',
@@ -52,6 +57,8 @@ describe('redactPersonalData', () => {
     '٢٠٢٧/٠١/٠٧',
     '20-12-2027 10:30',
     'مقاس 38 40 42',
+    '1500, 2500, 3500',
+    'is @nour_shop yours?',
   ])('keeps %s', (text) => {
     expect(redactPersonalData(text)).toEqual({ text, placeholders: {} });
   });

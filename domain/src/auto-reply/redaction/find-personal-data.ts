@@ -8,15 +8,20 @@ const MAX_PRICE_DIGIT_COUNT = 9;
 const CURRENCY_CONTEXT_LENGTH = 16;
 
 const INVISIBLE = String.raw`\u061C\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF`;
+const KEYCAP = String.raw`\uFE0F\u20E3`;
 const EMAIL_CHARACTER = String.raw`\p{Script=Latin}\d_${INVISIBLE}\-`;
-const EMAIL = String.raw`[${EMAIL_CHARACTER}.+%']{1,64} ?[@＠] ?[${EMAIL_CHARACTER}]{1,63}(?:\.[${EMAIL_CHARACTER}]{1,63}){0,8}[.,][A-Za-z]{2,24}`;
+const EMAIL_DOMAIN = String.raw`[${EMAIL_CHARACTER}]{1,63}(?:\.[${EMAIL_CHARACTER}]{1,63}){0,8}[.,][A-Za-z]{2,24}`;
+const EMAIL = String.raw`[${EMAIL_CHARACTER}.+%']{1,64}(?: ?[@＠] ?${EMAIL_DOMAIN}|[@＠][A-Za-z]{2,63})`;
 const DAY = String.raw`(?:[0-2]?\d|3[01])`;
 const YEAR = String.raw`(?:19|20|14)\d\d`;
 const DATE = String.raw`${YEAR}[./\-]${DAY}[./\-]${DAY}|${DAY}[./\-]${DAY}[./\-]${YEAR}|${DAY}/${DAY}(?:/\d\d)?`;
 const TIME = String.raw`[0-2]?\d:[0-5]\d|[0-2]?\d\.[0-5]\d ?[\-–] ?[0-2]?\d\.[0-5]\d`;
-const SEPARATOR = String.raw`[\p{Zs}\t\p{Pd}ـ_./\(\)\[\]${INVISIBLE}]`;
+const SEPARATOR = String.raw`[\p{Zs}\t\p{Pd}ـ_./\(\)\[\]${KEYCAP}${INVISIBLE}]`;
 const DATE_OR_TIME = String.raw`(?:${DATE}|${TIME})(?![./]?\d|-\d{3})`;
-const DIGIT_RUN = String.raw`0\d{1,4}(?:[,،]\d{2,8})+|(?:\((?=\+?\d{1,5}\)))?\+?\p{Nd}(?:\p{Nd}|${SEPARATOR}{1,4}(?!(?<=\s)${DATE_OR_TIME})\p{Nd})*`;
+/** These separators also divide a list of numbers, so they join only the groups of a phone or card number. */
+const LIST_SEPARATOR = String.raw`[,،*\n]`;
+const LISTED_GROUPS = String.raw`0\d{1,4}(?:${LIST_SEPARATOR}\d{2,8})+|\d{4}(?:${LIST_SEPARATOR} ?\d{4}){3}`;
+const DIGIT_RUN = String.raw`(?:${LISTED_GROUPS}|(?:\((?=\+?\d{1,5}\)))?\+?\p{Nd})(?:\p{Nd}|${SEPARATOR}{1,4}(?!(?<=\s)${DATE_OR_TIME})\p{Nd})*[${KEYCAP}]*`;
 const IBAN = String.raw`\b[A-Za-z]{2}\d\d ?[A-Za-z\d]{4}(?:[ \-]?(?=[A-Za-z]{0,3}\d)[A-Za-z\d]{4}){3,6}(?:[ \-]?\d{1,3})?\b`;
 
 /** Dates and times are matched too, so that their digits never start or join a digit run. */
