@@ -9,7 +9,7 @@ async function submitEmail(page: Page, email: string) {
   await page.getByRole('button', { name: 'إرسال الرمز' }).click();
 }
 
-test('a new user signs up, creates a clinic, and sees AI consent and then the empty Inbox', async ({
+test('acceptance check 1: a new user signs up, creates a clinic, and sees AI consent and then the empty Inbox', async ({
   page,
   waitForCode,
 }) => {

@@ -4,7 +4,7 @@ import { createEmail } from './support/users';
 
 const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
 
-test('the employee’s open screen follows as the owner invites, narrows and removes, in Arabic', async ({
+test('two browsers: the employee’s open screen follows as the owner invites, narrows and removes, in Arabic', async ({
   page: ownerPage,
   openPage,
   createProject,
