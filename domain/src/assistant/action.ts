@@ -1,3 +1,8 @@
+import type { AppointmentSlot } from '../appointments/appointment';
+import type { ChannelKind } from '../channels/channel';
+import type { CustomerLink } from '../customers/customer-link';
+import { MINUTE_MS } from '../durations';
+import type { OrderStatus } from '../orders/order';
 import type { Permission } from '../team/member';
 
 export const ACTION_PERMISSIONS = {
@@ -7,15 +12,44 @@ export const ACTION_PERMISSIONS = {
   send_message: 'inbox',
 } as const satisfies Record<string, Permission>;
 
-export type AssistantActionKind = keyof typeof ACTION_PERMISSIONS;
-export type AssistantActionState = 'proposed' | 'confirmed' | 'cancelled' | 'done' | 'failed';
+export const ACTION_LIFETIME_MS = 10 * MINUTE_MS;
 
-export interface AssistantAction {
+/** The refusals of `confirmAction` that end an action. After any other error it can be confirmed again. */
+export const ACTION_FAILURE_REASONS = [
+  'action_expired',
+  'action_record_changed',
+  'appointment_overlap',
+  'outside_business_hours',
+  'staff_not_bookable',
+  'reply_window_closed',
+] as const;
+
+export type AssistantActionKind = keyof typeof ACTION_PERMISSIONS;
+
+/** Confirmation and execution are one transaction, so there is no state between `proposed` and `done`. */
+export type AssistantActionState = 'proposed' | 'cancelled' | 'done' | 'failed';
+
+export type ActionCustomer = Omit<CustomerLink, 'conversationId'>;
+
+interface ActionPayloads {
+  update_order: { orderNumber: number; before: OrderStatus; after: OrderStatus };
+  create_appointment: { service: string; after: AppointmentSlot };
+  move_appointment: { service: string; before: AppointmentSlot; after: AppointmentSlot };
+  send_message: { channelKind: ChannelKind; text: string };
+}
+
+/** `recordId` identifies the order, appointment or conversation that the action writes. */
+export type ActionProposal = {
+  [Kind in AssistantActionKind]: { kind: Kind; payload: ActionPayloads[Kind] & ActionCustomer & { recordId: string } };
+}[AssistantActionKind];
+
+export type AssistantAction = ActionProposal & {
   userId: string;
   projectId: string;
-  kind: AssistantActionKind;
-  payload: Record<string, unknown>;
+  /** A hash of the record when the action was proposed; null if the record did not exist. */
+  recordVersion: string | null;
   state: AssistantActionState;
+  failureReason: (typeof ACTION_FAILURE_REASONS)[number] | null;
   createdAt: Date;
   expiresAt: Date;
-}
+};

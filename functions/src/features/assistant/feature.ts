@@ -1,3 +1,6 @@
 import type { Feature } from '../../infrastructure/feature';
+import { assistantAsk } from './assistant-ask';
+import { cancelAction } from './cancel-action';
+import { confirmAction } from './confirm-action';
 
-export const assistantFeature: Feature = {};
+export const assistantFeature: Feature = { operations: [assistantAsk, cancelAction, confirmAction] };

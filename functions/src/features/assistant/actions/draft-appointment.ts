@@ -1,0 +1,62 @@
+import { OPERATIONS } from '@tafaddal/domain';
+import { isDeepStrictEqual } from 'node:util';
+import { APPOINTMENTS } from '../../../infrastructure/firestore/collections';
+import { getDocumentRef } from '../../../infrastructure/firestore/references';
+import { UnresolvedRequestError, type AssistantRequest } from '../assistant-request';
+import { createContactCard, selectCandidate } from '../lookup/cards';
+import { findAppointments } from '../lookup/find-appointments';
+import { requireCustomers } from '../lookup/record-filter';
+import { getAppointmentVersion } from './record-version';
+import { resolveSlot } from './resolve-slot';
+import { hasTargetCondition, selectTarget } from './select-target';
+import { getActionCustomer, type ActionDraft } from './stored-action';
+
+export async function draftAppointmentCreation(request: AssistantRequest): Promise<ActionDraft> {
+  const { intent, project, texts } = request;
+  const customer = selectCandidate(request, await requireCustomers(request), createContactCard);
+  const service = OPERATIONS.saveAppointment.input.shape.service.safeParse(intent.service || texts.defaultService).data;
+  if (!service) throw new UnresolvedRequestError(texts.askService, { followUp: 'detail' });
+  const recordId = getDocumentRef(project.ref, APPOINTMENTS).id;
+  return {
+    kind: 'create_appointment',
+    payload: {
+      customerId: customer.id,
+      customerName: customer.name,
+      customerPhone: customer.phone,
+      recordId,
+      service,
+      after: await resolveSlot(request, recordId),
+    },
+    recordVersion: null,
+  };
+}
+
+export async function draftAppointmentMove(request: AssistantRequest): Promise<ActionDraft> {
+  const { intent, contextRecords, texts, now } = request;
+  const booking = contextRecords[0]?.unconfirmedBooking;
+  if (booking && !hasTargetCondition(intent)) {
+    // Both proposals have one `recordId`, so at most one of them can be confirmed.
+    const after = await resolveSlot(request, booking.recordId, booking.after);
+    return { kind: 'create_appointment', payload: { ...booking, after }, recordVersion: null };
+  }
+
+  const appointment = await selectTarget(request, 'appointment', async (filter) => {
+    const result = await findAppointments(request, filter, 'booked');
+    if (intent.date || intent.time || intent.only) return result;
+    // A late arrival's appointment, which began earlier today, is a candidate only if none is upcoming.
+    const upcoming = result.records.filter(({ start }) => start >= now);
+    return upcoming.length > 0 ? { ...result, records: upcoming } : result;
+  });
+  const { id, service, staffId, start, durationMin } = appointment;
+  const cards = [{ kind: 'appointment' as const, id }];
+  if (appointment.status !== 'booked') throw new UnresolvedRequestError(texts.appointmentNotBooked, { cards });
+  const before = { staffId, start, durationMin };
+  const after = await resolveSlot(request, id, before);
+  if (isDeepStrictEqual(before, after))
+    throw new UnresolvedRequestError(texts.askNewTime, { cards, followUp: 'detail' });
+  return {
+    kind: 'move_appointment',
+    payload: { ...getActionCustomer(appointment), recordId: id, service, before, after },
+    recordVersion: getAppointmentVersion(appointment),
+  };
+}

@@ -1,0 +1,24 @@
+import { isReplyWindowOpen, OPERATIONS } from '@tafaddal/domain';
+import { UnresolvedRequestError, type AssistantRequest } from '../assistant-request';
+import { findConversations } from '../lookup/find-conversations';
+import { requireCustomers } from '../lookup/record-filter';
+import { getConversationVersion } from './record-version';
+import { selectTarget } from './select-target';
+import { getActionCustomer, type ActionDraft } from './stored-action';
+
+export async function draftMessage(request: AssistantRequest): Promise<ActionDraft> {
+  const { intent, texts, now } = request;
+  const conversation = await selectTarget(request, 'conversation', async (filter) =>
+    findConversations(request, { ...filter, customers: filter.customers ?? (await requireCustomers(request)) }),
+  );
+  const { id, channelKind } = conversation;
+  const cards = [{ kind: 'conversation' as const, id }];
+  if (!isReplyWindowOpen(conversation, now)) throw new UnresolvedRequestError(texts.replyWindowClosed, { cards });
+  const text = OPERATIONS.sendMessage.input.shape.text.safeParse(intent.messageText).data;
+  if (!text) throw new UnresolvedRequestError(texts.askMessageText, { cards, followUp: 'detail' });
+  return {
+    kind: 'send_message',
+    payload: { ...getActionCustomer(conversation), recordId: id, channelKind, text },
+    recordVersion: getConversationVersion(conversation),
+  };
+}

@@ -1,0 +1,31 @@
+import type { OrderStatus } from '@tafaddal/domain';
+import { UnresolvedRequestError, type AssistantRequest } from '../assistant-request';
+import { findOrders } from '../lookup/find-orders';
+import { getOrderVersion } from './record-version';
+import { selectTarget } from './select-target';
+import { getActionCustomer, type ActionDraft } from './stored-action';
+
+const OPEN_STATUSES: OrderStatus[] = ['new', 'preparing', 'ready'];
+
+export async function draftOrderUpdate(request: AssistantRequest): Promise<ActionDraft> {
+  const { intent, texts } = request;
+  const order = await selectTarget(request, 'order', async (filter) => {
+    if (intent.orderNumber !== null || intent.only) return findOrders(request, filter, null);
+    const openOrders = await findOrders(request, filter, OPEN_STATUSES);
+    return openOrders.records.length > 0 ? openOrders : findOrders(request, filter, null);
+  });
+  const cards = [{ kind: 'order' as const, id: order.id }];
+  if (!intent.orderStatus) throw new UnresolvedRequestError(texts.askOrderStatus, { cards, followUp: 'detail' });
+  if (intent.orderStatus === order.status) throw new UnresolvedRequestError(texts.orderUnchanged, { cards });
+  return {
+    kind: 'update_order',
+    payload: {
+      ...getActionCustomer(order),
+      recordId: order.id,
+      orderNumber: order.number,
+      before: order.status,
+      after: intent.orderStatus,
+    },
+    recordVersion: getOrderVersion(order),
+  };
+}

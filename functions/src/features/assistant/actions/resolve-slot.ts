@@ -1,0 +1,75 @@
+import {
+  addLocalDays,
+  getLocalDate,
+  getLocalInstant,
+  MINUTE_MS,
+  OperationError,
+  OPERATIONS,
+  parseTimeOfDay,
+  type AppointmentSlot,
+} from '@tafaddal/domain';
+import { assertSlotAvailable } from '../../appointments/availability';
+import { UnresolvedRequestError, type AssistantRequest } from '../assistant-request';
+import { getLocalTime } from '../lookup/find-appointments';
+import { findStaff, listStaff } from '../lookup/find-staff';
+
+const DEFAULT_DURATION_MIN = 30;
+/** With more bookable staff than this, the member must name one. */
+const MAX_TRIED_STAFF_COUNT = 10;
+
+const FIELD_SCHEMAS = OPERATIONS.saveAppointment.input.shape;
+
+function createDetailError(text: string): UnresolvedRequestError {
+  return new UnresolvedRequestError(text, { followUp: 'detail' });
+}
+
+function getRequestedStart({ intent, project, now, texts }: AssistantRequest, currentStart?: Date): Date {
+  const { newDate, newTime, shiftMin } = intent;
+  const { timezone } = project;
+  if (currentStart && !newDate && !newTime) return new Date(currentStart.getTime() + (shiftMin ?? 0) * MINUTE_MS);
+
+  const time = newTime ?? (currentStart && getLocalTime(currentStart, timezone));
+  if (!time) throw createDetailError(texts.askTime);
+  const date = newDate ?? getLocalDate(currentStart ?? now, timezone);
+  const start = getLocalInstant(date, timezone, parseTimeOfDay(time));
+  const isNextDay = !newDate && !currentStart && start < now;
+  return isNextDay ? getLocalInstant(addLocalDays(date, 1), timezone, parseTimeOfDay(time)) : start;
+}
+
+async function listCandidateStaffIds(request: AssistantRequest, currentStaffId?: string): Promise<string[]> {
+  const staffId = (await findStaff(request, request.intent.newStaffSpellings, 'bookable'))?.id ?? currentStaffId;
+  if (staffId) return [staffId];
+  const staff = await listStaff(request, 'bookable');
+  if (staff.length === 0) throw new UnresolvedRequestError(request.texts.noBookableStaff);
+  if (staff.length > MAX_TRIED_STAFF_COUNT) throw createDetailError(request.texts.askStaff);
+  return staff.map(({ id }) => id);
+}
+
+/**
+ * Applies the request to `currentSlot` and runs the booking form's checks on the result. A new booking that names no
+ * staff member gets the first one who is free.
+ */
+export async function resolveSlot(
+  request: AssistantRequest,
+  appointmentId: string,
+  currentSlot?: AppointmentSlot,
+): Promise<AppointmentSlot> {
+  const { intent, texts } = request;
+  const start = FIELD_SCHEMAS.start.safeParse(getRequestedStart(request, currentSlot?.start).toJSON()).data;
+  if (!start) throw createDetailError(texts.askTime);
+  const durationMin = intent.durationMin ?? currentSlot?.durationMin ?? DEFAULT_DURATION_MIN;
+  if (!FIELD_SCHEMAS.durationMin.safeParse(durationMin).success) throw createDetailError(texts.askDuration);
+
+  for (const staffId of await listCandidateStaffIds(request, currentSlot?.staffId)) {
+    try {
+      await assertSlotAvailable(request, { appointmentId, staffId, start, durationMin });
+      return { staffId, start, durationMin };
+    } catch (error) {
+      const reason = error instanceof OperationError ? error.reason : null;
+      if (reason === 'outside_business_hours') throw createDetailError(texts.outsideBusinessHours);
+      if (reason === 'staff_not_bookable') throw createDetailError(texts.staffNotBookable);
+      if (reason !== 'appointment_overlap') throw error;
+    }
+  }
+  throw createDetailError(texts.appointmentOverlap);
+}

@@ -1,0 +1,58 @@
+import {
+  ACTION_LIFETIME_MS,
+  ACTION_PERMISSIONS,
+  hasAccess,
+  OperationError,
+  type ActionCustomer,
+  type ActionProposal,
+  type AssistantAction,
+  type AssistantActionKind,
+} from '@tafaddal/domain';
+import { ASSISTANT_ACTIONS } from '../../../infrastructure/firestore/collections';
+import { readDocument, type Stored } from '../../../infrastructure/firestore/read';
+import { getDocumentRef } from '../../../infrastructure/firestore/references';
+import type { MemberRead, MemberTransaction } from '../../../infrastructure/operations/context';
+
+export type ActionDraft = ActionProposal & Pick<AssistantAction, 'recordVersion'>;
+
+/** Returns only the `ActionCustomer` fields of a record. */
+export function getActionCustomer({ customerId, customerName, customerPhone }: ActionCustomer): ActionCustomer {
+  return { customerId, customerName, customerPhone };
+}
+
+export function assertActionPermission({ caller }: MemberRead, kind: AssistantActionKind): void {
+  const permission = ACTION_PERMISSIONS[kind];
+  if (hasAccess(caller, permission)) return;
+  throw new OperationError('permission_denied', `userId=${caller.userId} lacks access=${permission} for kind=${kind}`);
+}
+
+export function assertActionProposed({ id, state }: Stored<AssistantAction>): void {
+  if (state !== 'proposed') throw new OperationError('action_not_pending', `actionId=${id} has state=${state}`);
+}
+
+/** Returns the id of the new action. */
+export function createAction(context: MemberTransaction, draft: ActionDraft): string {
+  const { project, caller, transaction, now } = context;
+  assertActionPermission(context, draft.kind);
+  const ref = getDocumentRef(project.ref, ASSISTANT_ACTIONS);
+  transaction.create(ref, {
+    ...draft,
+    userId: caller.userId,
+    projectId: project.id,
+    state: 'proposed',
+    failureReason: null,
+    createdAt: now,
+    expiresAt: new Date(now.getTime() + ACTION_LIFETIME_MS),
+  });
+  return ref.id;
+}
+
+/** Another member's action gives the same error as one that does not exist. */
+export async function requireOwnAction(
+  { project, caller, transaction }: MemberRead,
+  actionId: string,
+): Promise<Stored<AssistantAction>> {
+  const action = await readDocument(getDocumentRef(project.ref, ASSISTANT_ACTIONS, actionId), transaction);
+  if (action?.userId === caller.userId) return action;
+  throw new OperationError('not_found', `actionId=${actionId} is not an action of userId=${caller.userId}`);
+}

@@ -1,0 +1,78 @@
+import {
+  ACTION_FAILURE_REASONS,
+  assertStaffAssistantConsent,
+  OperationError,
+  type AiDisclosure,
+  type AssistantAction,
+  type Conversation,
+} from '@tafaddal/domain';
+import type { Stored } from '../../infrastructure/firestore/read';
+import type { MemberTransaction } from '../../infrastructure/operations/context';
+import { defineProcedure } from '../../infrastructure/operations/define-operation';
+import type { Settings } from '../../infrastructure/settings';
+import { bookAppointment } from '../appointments/save-appointment';
+import { deliverMessages } from '../conversations/outbox/deliver-messages';
+import { queueEmployeeMessage } from '../conversations/queue-employee-message';
+import { updateOrderStatus } from '../orders/set-order-status';
+import { readRecordVersion } from './actions/record-version';
+import { assertActionPermission, assertActionProposed, requireOwnAction } from './actions/stored-action';
+
+type Context = MemberTransaction & { settings: Settings; aiDisclosure: AiDisclosure; input: { actionId: string } };
+
+/** Returns the conversation whose outbox must be delivered after the commit, if any. */
+async function executeAction(context: Context, action: Stored<AssistantAction>): Promise<Stored<Conversation> | null> {
+  const { recordId, customerId } = action.payload;
+  switch (action.kind) {
+    case 'update_order':
+      await updateOrderStatus(context, { orderId: recordId, status: action.payload.after });
+      return null;
+    case 'create_appointment':
+    case 'move_appointment': {
+      const { service, after } = action.payload;
+      await bookAppointment(context, { appointmentId: recordId, customerId, service, ...after });
+      return null;
+    }
+    case 'send_message': {
+      const message = { conversationId: recordId, messageId: action.id, text: action.payload.text };
+      return (await queueEmployeeMessage(context, message)).conversation;
+    }
+  }
+}
+
+async function confirmOnce(context: Context): Promise<Stored<Conversation> | null> {
+  const { input, aiDisclosure, transaction, now } = context;
+  const action = await requireOwnAction(context, input.actionId);
+  assertActionPermission(context, action.kind);
+  if (action.state === 'done') return null;
+  assertStaffAssistantConsent(context, aiDisclosure.disclosureId);
+  if (action.failureReason) throw new OperationError(action.failureReason, `actionId=${action.id} has state=failed`);
+  assertActionProposed(action);
+  if (action.expiresAt <= now) {
+    throw new OperationError('action_expired', `actionId=${action.id} has expiresAt=${action.expiresAt.toISOString()}`);
+  }
+  if ((await readRecordVersion(context, action)) !== action.recordVersion) {
+    throw new OperationError(
+      'action_record_changed',
+      `recordId=${action.payload.recordId} changed after actionId=${action.id} was proposed`,
+    );
+  }
+  const conversation = await executeAction(context, action);
+  transaction.update(action.ref, { state: 'done' });
+  return conversation;
+}
+
+async function markActionFailed(context: Context, failureReason: AssistantAction['failureReason']): Promise<void> {
+  const action = await requireOwnAction(context, context.input.actionId);
+  if (action.state === 'proposed') context.transaction.update(action.ref, { state: 'failed', failureReason });
+}
+
+export const confirmAction = defineProcedure('confirmAction', async (context) => {
+  const { runMutation } = context;
+  const conversation = await runMutation(confirmOnce).catch(async (error: unknown) => {
+    const reason = ACTION_FAILURE_REASONS.find((item) => error instanceof OperationError && error.reason === item);
+    if (reason) await runMutation((mutation) => markActionFailed(mutation, reason));
+    throw error;
+  });
+  if (conversation) await deliverMessages(context, conversation);
+  return { state: 'done' as const };
+});

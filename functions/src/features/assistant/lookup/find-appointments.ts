@@ -1,0 +1,54 @@
+import { TZDate } from '@date-fns/tz';
+import { getLocalDate, getLocalInstant, type Appointment, type AppointmentStatus } from '@tafaddal/domain';
+import { lightFormat } from 'date-fns/lightFormat';
+import type { Query } from 'firebase-admin/firestore';
+import { APPOINTMENTS } from '../../../infrastructure/firestore/collections';
+import type { Stored } from '../../../infrastructure/firestore/read';
+import { getCollection } from '../../../infrastructure/firestore/references';
+import type { AssistantRequest } from '../assistant-request';
+import { getCustomerIds, type RecordFilter } from './record-filter';
+import { scanRecords, type ScanResult } from './scan-records';
+
+/** The wall clock time as `HH:mm`. */
+export function getLocalTime(instant: Date, timezone: string): string {
+  return lightFormat(new TZDate(instant, timezone), 'HH:mm');
+}
+
+function getStartRange(
+  { intent: { only }, project: { timezone }, now }: AssistantRequest,
+  { period }: RecordFilter,
+): { start?: Date; end?: Date } {
+  if (only === 'next') return { start: period && period.start > now ? period.start : now, end: period?.end };
+  if (period) return period;
+  return only === 'latest' ? { end: now } : { start: getLocalInstant(getLocalDate(now, timezone), timezone) };
+}
+
+/**
+ * The earliest first, or the most recent first for `only=latest`. Without a period the search starts today. A null
+ * `status` means any but `cancelled`.
+ */
+export async function findAppointments(
+  request: AssistantRequest,
+  filter: RecordFilter,
+  status: AppointmentStatus | null,
+): Promise<ScanResult<Stored<Appointment>>> {
+  const { project, intent } = request;
+  const customerIds = getCustomerIds(filter);
+  const { start, end } = getStartRange(request, filter);
+  const isLatest = intent.only === 'latest';
+
+  let query: Query<Appointment, Appointment> = getCollection(project.ref, APPOINTMENTS);
+  if (customerIds) query = query.where('customerId', 'in', customerIds);
+  if (start) query = query.where('start', '>=', start);
+  if (end) query = query.where('start', '<', end);
+  // The index on `customerId` and `start` is descending.
+  const result = await scanRecords(
+    query.orderBy('start', isLatest || customerIds ? 'desc' : 'asc'),
+    (appointment) =>
+      (status ? appointment.status === status : appointment.status !== 'cancelled') &&
+      (!filter.staffId || appointment.staffId === filter.staffId) &&
+      (!intent.time || getLocalTime(appointment.start, project.timezone) === intent.time),
+  );
+  if (customerIds && !isLatest) result.records.reverse();
+  return result;
+}
