@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import type { Direction } from '../../infrastructure/i18n/direction';
+import { getSentenceDirection, type Direction } from '../../infrastructure/i18n/direction';
 import type { ColorName } from '../../theme/colors';
 import type { Theme } from '../../theme/theme';
 import { useTheme } from '../../theme/use-theme.hook';
@@ -30,6 +30,8 @@ export function Text({
 }: TextProps): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
+  // Unlike iOS and Android, a browser takes the direction from the first letter even if that letter is isolated.
+  const textDirection = direction ?? (typeof props.children === 'string' ? getSentenceDirection(props.children) : null);
   return (
     <NativeText
       {...props}
@@ -38,7 +40,7 @@ export function Text({
         styles[variant],
         styles[align],
         weight && styles[weight],
-        direction && styles[direction],
+        textDirection && styles[textDirection],
         flex && styles.flex,
         { color: colors[color] },
         style,

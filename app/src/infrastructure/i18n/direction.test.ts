@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { getTextDirection } from './direction';
+import { getSentenceDirection, getTextDirection, isolateLtr, isolateText } from './direction';
 
 it.each([
   ['2 كيلو cheesecake', 'rtl'],
@@ -8,4 +8,13 @@ it.each([
   ['', null],
 ])('takes the direction of %j from its first letter', (text, expected) => {
   expect(getTextDirection(text)).toBe(expected);
+});
+
+it.each([
+  [`${isolateText('عمر')} is waiting`, 'ltr'],
+  [`${isolateText('Omar')} ينتظر`, 'rtl'],
+  [isolateLtr('omar@example.com'), null],
+  ['Omar ينتظر', null],
+])('the sentence direction of %s is %s', (text, expected) => {
+  expect(getSentenceDirection(text)).toBe(expected);
 });

@@ -3,6 +3,7 @@ import type { Locale } from '@tafaddal/domain';
 export type Direction = 'ltr' | 'rtl';
 
 const RTL_LETTER = /[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/;
+const ISOLATED_TEXT = /[\u2066-\u2068][^\u2069]*\u2069/g;
 
 export function getLocaleDirection(locale: Locale): Direction {
   return locale === 'ar' ? 'rtl' : 'ltr';
@@ -13,6 +14,12 @@ export function getTextDirection(text: string): Direction | null {
   const firstLetter = /\p{L}/u.exec(text)?.[0];
   if (!firstLetter) return null;
   return RTL_LETTER.test(firstLetter) ? 'rtl' : 'ltr';
+}
+
+/** The direction of the sentence around the isolated parts of `text`, or null if it has none. */
+export function getSentenceDirection(text: string): Direction | null {
+  const sentence = text.replace(ISOLATED_TEXT, '');
+  return sentence === text ? null : getTextDirection(sentence);
 }
 
 /** Keeps a phone number, an address or a code left to right inside right-to-left text. */
