@@ -1,11 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { createJSONStorage, persist, type PersistStorage } from 'zustand/middleware';
 
 const KEY_PREFIX = 'tafaddal.user.';
 
 let activeUserId: string | null = null;
-const stores: { reset(): void; rehydrate(): Promise<void> | void }[] = [];
+/** Makes reads synchronous, so a store whose module loads after sign-in has its stored state before its first write. */
+const valuesByName = new Map<string, string>();
+const stores: { reset(): void; rehydrate(): void }[] = [];
 
 function getStorageKey(userId: string | null, name = ''): string {
   return `${KEY_PREFIX}${userId}.${name}`;
@@ -13,13 +15,15 @@ function getStorageKey(userId: string | null, name = ''): string {
 
 /** The signed-in user's storage. It ignores writes while signed out, so a late write cannot outlive a sign-out. */
 export const userStorage = {
-  async getItem(name: string): Promise<string | null> {
-    return activeUserId ? AsyncStorage.getItem(getStorageKey(activeUserId, name)) : null;
-  },
+  listNames: (): string[] => [...valuesByName.keys()],
+  getItem: (name: string): string | null => valuesByName.get(name) ?? null,
   async setItem(name: string, value: string): Promise<void> {
-    if (activeUserId) await AsyncStorage.setItem(getStorageKey(activeUserId, name), value);
+    if (!activeUserId || valuesByName.get(name) === value) return;
+    valuesByName.set(name, value);
+    await AsyncStorage.setItem(getStorageKey(activeUserId, name), value);
   },
   async removeItem(name: string): Promise<void> {
+    valuesByName.delete(name);
     if (activeUserId) await AsyncStorage.removeItem(getStorageKey(activeUserId, name));
   },
 };
@@ -28,8 +32,9 @@ export const userStorage = {
 export function createUserStore<State extends object>(
   name: string,
   initialState: State,
+  storage: PersistStorage<State> | undefined = createJSONStorage(() => userStorage),
 ): UseBoundStore<StoreApi<State>> {
-  const store = create(persist(() => initialState, { name, storage: createJSONStorage(() => userStorage) }));
+  const store = create(persist(() => initialState, { name, storage }));
   stores.push({ reset: () => store.setState(initialState, true), rehydrate: store.persist.rehydrate });
   return store;
 }
@@ -37,10 +42,19 @@ export function createUserStore<State extends object>(
 /** Deletes the stored data of every user except `userId`, then loads that user's stores. */
 export async function switchStorageUser(userId: string | null): Promise<void> {
   activeUserId = null;
+  valuesByName.clear();
   stores.forEach((store) => store.reset());
-  const keys = await AsyncStorage.getAllKeys();
-  const staleKeys = keys.filter((key) => key.startsWith(KEY_PREFIX) && !key.startsWith(getStorageKey(userId)));
-  await Promise.all(staleKeys.map((key) => AsyncStorage.removeItem(key)));
+
+  const userPrefix = getStorageKey(userId);
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+  // One unreadable value, such as a damaged cache, must not keep the others from loading.
+  await Promise.allSettled(
+    keys.map(async (key) => {
+      if (!key.startsWith(userPrefix)) return AsyncStorage.removeItem(key);
+      const value = await AsyncStorage.getItem(key);
+      if (value !== null) valuesByName.set(key.slice(userPrefix.length), value);
+    }),
+  );
   activeUserId = userId;
-  await Promise.all(stores.map((store) => store.rehydrate()));
+  stores.forEach((store) => store.rehydrate());
 }

@@ -1,8 +1,9 @@
 import { createId } from '../../../infrastructure/api/create-id';
 import { createUserStore } from '../../../infrastructure/storage/user-storage';
 import { removeSends, updateSend, type OutgoingMessage, type QueuedSend } from './send-queue';
+import { sendQueueStorage } from './send-queue-storage';
 
-export const useSendQueueStore = createUserStore<{ sends: QueuedSend[] }>('sendQueue', { sends: [] });
+export const useSendQueueStore = createUserStore<{ sends: QueuedSend[] }>('sendQueue', { sends: [] }, sendQueueStorage);
 
 export function enqueueSend(message: OutgoingMessage): void {
   const send: QueuedSend = {
