@@ -1,5 +1,5 @@
 // Everything that the Inbox does not need for its first paint. It is one chunk because Expo moves any module that two
-// lazy chunks share, such as formik or reanimated, into the first load. Only lazy-component.ts imports this file.
+// lazy chunks share, such as formik or reanimated, into the first load. Only lazy-component.tsx imports this file.
 export { AnalyticsScreen } from '../features/analytics/screens/analytics.screen';
 export { PerformanceScreen } from '../features/analytics/screens/performance.screen';
 export { AppointmentSheet } from '../features/appointments/components/appointment-sheet';

@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { SECOND_MS } from '@tafaddal/domain';
+import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useContext, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRevocation } from '../infrastructure/access/revocation.hook';
@@ -10,7 +11,7 @@ import type { Theme } from '../theme/theme';
 import { useTheme } from '../theme/use-theme.hook';
 import { BackgroundServices } from './components/background-services';
 import { ProjectSwitcherHost } from './components/project-switcher-host';
-import { loadDeferredComponents } from './lazy-component';
+import { deferredComponentsQuery } from './lazy-component';
 import { linking } from './linking';
 import { RootStack } from './root-stack';
 import { canOpenRoute } from './route-access';
@@ -33,6 +34,7 @@ function createNavigationTheme({ colors, colorScheme }: Theme): ReactNavigation.
 
 export function NavigationRoot(): ReactNode {
   const { t } = useTranslation('navigation');
+  const client = useQueryClient();
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const navigation = useNavigationContainerRef();
@@ -43,9 +45,9 @@ export function NavigationRoot(): ReactNode {
   useEffect(() => {
     hasHandledLaunchUrl = true;
     // Preloading lets every screen open offline later. If it fails, the first screen that needs the chunk loads it.
-    const timer = setTimeout(() => loadDeferredComponents().catch(() => null), PRELOAD_DELAY_MS);
+    const timer = setTimeout(() => client.prefetchQuery(deferredComponentsQuery), PRELOAD_DELAY_MS);
     return () => clearTimeout(timer);
-  }, []);
+  }, [client]);
 
   useEffect(() => {
     if (!landingRoute || session?.project.id !== projectId) return;

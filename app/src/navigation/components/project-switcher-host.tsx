@@ -1,10 +1,10 @@
-import { Suspense, type ReactNode } from 'react';
-import { createLazyComponent } from '../lazy-component';
+import type { ReactNode } from 'react';
+import { createLazySheet } from '../lazy-component';
 import { closeProjectSwitcher, useProjectSwitcherStore } from '../project-switcher.store';
 
-const ProjectSwitcher = createLazyComponent('ProjectSwitcher');
+const ProjectSwitcher = createLazySheet('ProjectSwitcher');
 
 export function ProjectSwitcherHost(): ReactNode {
   const { isOpen } = useProjectSwitcherStore();
-  return <Suspense>{isOpen && <ProjectSwitcher onClose={closeProjectSwitcher} />}</Suspense>;
+  return isOpen && <ProjectSwitcher onClose={closeProjectSwitcher} />;
 }

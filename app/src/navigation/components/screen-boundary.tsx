@@ -1,8 +1,7 @@
-import { Component, Suspense, type PropsWithChildren, type ReactNode } from 'react';
-import { LoadingState } from '../../components/ui/loading-state';
+import { Component, type PropsWithChildren, type ReactNode } from 'react';
 import { RecoveryScreen } from '../screens/recovery.screen';
 
-/** Shows progress while `children` suspend, and the recovery screen if they throw. */
+/** Shows the recovery screen if `children` throw. */
 export class ScreenBoundary extends Component<PropsWithChildren, { hasFailed: boolean }> {
   state = { hasFailed: false };
 
@@ -11,7 +10,7 @@ export class ScreenBoundary extends Component<PropsWithChildren, { hasFailed: bo
   }
 
   render(): ReactNode {
-    if (this.state.hasFailed) return <RecoveryScreen />;
-    return <Suspense fallback={<LoadingState />}>{this.props.children}</Suspense>;
+    if (!this.state.hasFailed) return this.props.children;
+    return <RecoveryScreen onRetry={() => this.setState({ hasFailed: false })} />;
   }
 }

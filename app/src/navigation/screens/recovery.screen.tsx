@@ -1,7 +1,9 @@
 import { reloadAppAsync } from 'expo';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/ui/button';
 import { EmptyState } from '../../components/ui/empty-state';
+import { useIsOnline } from '../../infrastructure/network/online.hook';
 import { deletePersistedQueries } from '../../infrastructure/storage/persisted-query-provider';
 
 // Cached data can be the cause of the error. Drafts and queued sends are stored separately and remain.
@@ -10,14 +12,18 @@ async function restartApp(): Promise<void> {
   await reloadAppAsync();
 }
 
-export function RecoveryScreen(): ReactNode {
-  const { t } = useTranslation('navigation');
+export function RecoveryScreen({ onRetry }: { onRetry: () => void }): ReactNode {
+  const { t } = useTranslation(['navigation', 'common']);
+  // Offline, a restart would delete the only copy of the lists, and a browser could not load the app again.
+  const canRestart = useIsOnline();
   return (
     <EmptyState
       icon="alert-circle-outline"
       title={t('recovery.title')}
       message={t('recovery.message')}
-      action={{ label: t('recovery.action'), onPress: restartApp }}
-    />
+      action={{ label: t('common:actions.retry'), icon: 'refresh', onPress: onRetry }}
+    >
+      {canRestart && <Button variant="secondary" label={t('recovery.action')} onPress={restartApp} />}
+    </EmptyState>
   );
 }

@@ -32,7 +32,7 @@ export const navigationAr: ArabicTranslations<typeof navigationEn> = {
   notFound: { title: 'هذه الصفحة غير موجودة', message: 'قد يكون الرابط ناقصاً أو قديماً.' },
   recovery: {
     title: 'تعذّر عرض هذه الصفحة',
-    message: 'تأكد من الاتصال وأعد تشغيل التطبيق. مسوداتك ورسائلك التي لم تُرسل محفوظة.',
+    message: 'تأكد من الاتصال وحاول مرة أخرى. مسوداتك ورسائلك التي لم تُرسل محفوظة.',
     action: 'إعادة تشغيل التطبيق',
   },
   revocation: {

@@ -29,7 +29,7 @@ export const navigationEn = {
   notFound: { title: 'This page does not exist', message: 'The link may be incomplete or out of date.' },
   recovery: {
     title: 'This screen could not be shown',
-    message: 'Check your connection and restart the app. Your drafts and unsent messages are kept.',
+    message: 'Check your connection and try again. Your drafts and unsent messages are kept.',
     action: 'Restart the app',
   },
   revocation: {

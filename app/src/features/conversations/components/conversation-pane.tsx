@@ -1,5 +1,5 @@
 import type { Conversation, WithId } from '@tafaddal/domain';
-import { Suspense, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionMenu } from '../../../components/ui/action-menu';
@@ -7,7 +7,7 @@ import { Avatar } from '../../../components/ui/avatar';
 import { IconButton } from '../../../components/ui/icon-button';
 import { Screen } from '../../../components/ui/screen';
 import { ScreenHeader } from '../../../components/ui/screen-header';
-import { createLazyComponent } from '../../../navigation/lazy-component';
+import { createLazySheet } from '../../../navigation/lazy-component';
 import { usePhoneLabel } from '../../customers/hooks/customer-labels.hook';
 import { useConversationActions, type ConversationOverlay } from '../hooks/conversation-actions.hook';
 import { useConversationTitle } from '../hooks/conversation.hook';
@@ -20,8 +20,8 @@ import { CustomerPanel } from './customer-panel';
 import { MessageList } from './messages/message-list';
 import { StatusBadge } from './status-badge';
 
-const AppointmentSheet = createLazyComponent('AppointmentSheet');
-const OrderSheet = createLazyComponent('OrderSheet');
+const AppointmentSheet = createLazySheet('AppointmentSheet');
+const OrderSheet = createLazySheet('OrderSheet');
 
 interface ConversationPaneProps {
   conversation: WithId<Conversation>;
@@ -77,10 +77,8 @@ export function ConversationPane({ conversation, onBack }: ConversationPaneProps
         />
       )}
       {overlay === 'assignee' && <AssigneePicker conversation={conversation} onClose={closeOverlay} />}
-      <Suspense>
-        {overlay === 'order' && <OrderSheet {...recordSheetProps} onClose={closeOverlay} />}
-        {overlay === 'appointment' && <AppointmentSheet {...recordSheetProps} onClose={closeOverlay} />}
-      </Suspense>
+      {overlay === 'order' && <OrderSheet {...recordSheetProps} onClose={closeOverlay} />}
+      {overlay === 'appointment' && <AppointmentSheet {...recordSheetProps} onClose={closeOverlay} />}
     </View>
   );
 }

@@ -1,18 +1,18 @@
 import { isReplyWindowOpen, type Conversation, type WithId } from '@tafaddal/domain';
-import { Suspense, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip, ChipRow } from '../../../../components/ui/chip';
 import { Notice } from '../../../../components/ui/notice';
 import { useChannels } from '../../../../infrastructure/session/directory.hook';
-import { createLazyComponent } from '../../../../navigation/lazy-component';
+import { createLazySheet } from '../../../../navigation/lazy-component';
 import type { ConversationAction } from '../../hooks/conversation-actions.hook';
 import { useClockValue } from '../../hooks/elapsed-time.hook';
 import { ChannelNotice } from '../channel-notice';
 import { Composer } from './composer';
 import { useStyles } from './composer.styles';
 
-const TemplateSheet = createLazyComponent('TemplateSheet');
+const TemplateSheet = createLazySheet('TemplateSheet');
 
 function ClosedWindowNotice({ conversation }: { conversation: WithId<Conversation> }): ReactNode {
   const { t } = useTranslation('conversations');
@@ -28,9 +28,7 @@ function ClosedWindowNotice({ conversation }: { conversation: WithId<Conversatio
         message={t(hasTemplates ? 'composer.windowClosedTemplates' : 'composer.windowClosedWait')}
         action={hasTemplates ? { label: t('templates.choose'), onPress: () => setIsSheetOpen(true) } : undefined}
       />
-      <Suspense>
-        {isSheetOpen && <TemplateSheet conversation={conversation} onClose={() => setIsSheetOpen(false)} />}
-      </Suspense>
+      {isSheetOpen && <TemplateSheet conversation={conversation} onClose={() => setIsSheetOpen(false)} />}
     </>
   );
 }

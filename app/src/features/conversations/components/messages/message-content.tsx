@@ -1,5 +1,5 @@
 import { isWebUrl, type Message, type MessageContentType, type MessageLocation } from '@tafaddal/domain';
-import { Suspense, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Icon } from '../../../../components/ui/icon';
@@ -13,7 +13,7 @@ import { CONTENT_ICONS } from './message-appearance';
 import { MessageCard } from './message-card';
 import { MessageText } from './message-text';
 
-const MessageAttachment = createLazyComponent('MessageAttachment');
+const MessageAttachment = createLazyComponent('MessageAttachment', ContentLabel);
 
 function getMapUrl({ latitude, longitude }: MessageLocation): string {
   const coordinates = `${latitude},${longitude}`;
@@ -45,9 +45,7 @@ export function MessageContent({ message }: { message: Message }): ReactNode {
     <>
       {hasLabel && <ContentLabel contentType={contentType} />}
       {attachments.map((attachment) => (
-        <Suspense key={attachment.id} fallback={<ContentLabel contentType={contentType} />}>
-          <MessageAttachment attachment={attachment} contentType={contentType} />
-        </Suspense>
+        <MessageAttachment key={attachment.id} attachment={attachment} contentType={contentType} />
       ))}
       {location && (
         <MessageCard

@@ -1,0 +1,55 @@
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import { useEffect, type ComponentProps, type ComponentType, type ReactNode } from 'react';
+import { LoadingState } from '../components/ui/loading-state';
+import { showErrorToast } from '../components/ui/toast.store';
+import { RecoveryScreen } from './screens/recovery.screen';
+
+type DeferredComponents = typeof import('./deferred-components');
+type ComponentName = keyof DeferredComponents;
+type DeferredProps<Name extends ComponentName> = ComponentProps<DeferredComponents[Name]> & object;
+
+interface ChunkState {
+  /** Null while the chunk is loading. */
+  chunkError: Error | null;
+  onRetry: () => void;
+}
+
+// React.lazy is not used: it never retries a failed import, and Suspense shows its fallback for at least 300 ms.
+export const deferredComponentsQuery = queryOptions({
+  queryKey: ['deferredComponents'],
+  queryFn: (): Promise<DeferredComponents> => import('./deferred-components'),
+  staleTime: Infinity,
+  structuralSharing: false,
+});
+
+function ScreenFallback({ chunkError, onRetry }: ChunkState): ReactNode {
+  return chunkError ? <RecoveryScreen onRetry={onRetry} /> : <LoadingState />;
+}
+
+/** Opening the sheet again retries the import. */
+function SheetFallback({ chunkError, onClose }: ChunkState & { onClose?: () => void }): null {
+  useEffect(() => {
+    if (!chunkError) return;
+    showErrorToast(chunkError);
+    onClose?.();
+  }, [chunkError, onClose]);
+  return null;
+}
+
+/** Returns a component that renders `Fallback` until the deferred chunk has loaded. */
+export function createLazyComponent<Name extends ComponentName>(
+  name: Name,
+  Fallback: ComponentType<DeferredProps<Name> & ChunkState> = ScreenFallback,
+): DeferredComponents[Name] {
+  function LazyComponent(props: DeferredProps<Name>): ReactNode {
+    const { data: components, error, refetch } = useQuery(deferredComponentsQuery);
+    if (!components) return <Fallback {...props} chunkError={error} onRetry={refetch} />;
+    const Component = components[name] as ComponentType<typeof props>;
+    return <Component {...props} />;
+  }
+  return LazyComponent as DeferredComponents[Name];
+}
+
+export function createLazySheet<Name extends ComponentName>(name: Name): DeferredComponents[Name] {
+  return createLazyComponent(name, SheetFallback);
+}
