@@ -1,8 +1,19 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getCapabilities } from '../../../infrastructure/access/access-loss';
+import { useMember } from '../../../infrastructure/session/session.hook';
 import { TabHeader } from '../../../navigation/components/tab-header';
+import { AiConsentGate } from '../../consent/components/ai-consent-gate';
+import { AssistantChat } from '../components/assistant-chat';
 
 export function AssistantScreen(): ReactNode {
   const { t } = useTranslation('navigation');
-  return <TabHeader title={t('titles.Assistant')} />;
+  const member = useMember();
+  // The history is component state, so a change of project or permissions discards it, as does a sign-out.
+  const historyKey = [member.projectId, ...getCapabilities(member)].join();
+  return (
+    <AiConsentGate header={<TabHeader title={t('titles.Assistant')} />}>
+      <AssistantChat key={historyKey} />
+    </AiConsentGate>
+  );
 }

@@ -2,6 +2,74 @@ import type { ArabicTranslations } from '../../../infrastructure/i18n/translatio
 import type { assistantEn } from './assistant.en';
 
 export const assistantAr: ArabicTranslations<typeof assistantEn> = {
+  welcome: {
+    title: 'تفضّل، كيف أساعدك؟',
+    message: 'اسألني عن عملائك أو اطلب مني ما تريد. لن يتغير شيء قبل تأكيدك.',
+    noAccess: 'لتستفيد من المساعد، اطلب من المالك صلاحية المحادثات أو الطلبات أو المواعيد.',
+  },
+  suggestionsLabel: 'أسئلة مقترحة',
+  suggestions: {
+    waiting: 'من ينتظر الرد؟',
+    unread: 'المحادثات غير المقروءة',
+    newOrders: 'اعرض الطلبات الجديدة',
+    latestOrder: 'ما آخر طلب؟',
+    todayAppointments: 'مواعيد اليوم',
+    nextAppointment: 'متى الموعد القادم؟',
+  },
+  examples: {
+    title: 'ويمكنك أن تقول',
+    contact: '«ما رقم نورة؟»',
+    orders: '«خلّي الطلب 1007 جاهز»',
+    appointments: '«احجز لنورة بكرة الساعة 10»',
+    inbox: '«أرسل لنورة: نحن بانتظارك»',
+  },
+  newChat: 'محادثة جديدة',
+  thinking: 'لحظة من فضلك…',
+  retry: 'إعادة المحاولة',
+  composer: {
+    label: 'طلبك',
+    placeholder: 'اسأل أو اطلب…',
+    offlinePlaceholder: 'يحتاج المساعد إلى اتصال',
+    send: 'إرسال',
+  },
+  dictation: {
+    start: 'إملاء صوتي',
+    stop: 'إيقاف الإملاء',
+    listening: 'أسمعك…',
+    failures: {
+      permission_denied: 'لم يُسمح باستخدام الميكروفون. اكتب طلبك، أو اسمح به من إعدادات جهازك.',
+      unavailable: 'لا يستطيع هذا الجهاز تحويل الكلام العربي إلى نص بنفسه. اكتب طلبك بدلاً من ذلك.',
+      no_speech: 'لم أسمع شيئاً. حاول مرة أخرى أو اكتب طلبك.',
+      failed: 'توقف الإملاء. حاول مرة أخرى أو اكتب طلبك.',
+    },
+  },
+  cards: {
+    choose: 'اختيار',
+    unavailable: 'لم يعد هذا متاحاً لك.',
+    noPhone: 'لا يوجد رقم',
+    waitDuration: 'مدة الانتظار: {{duration}}',
+  },
+  action: {
+    titles: {
+      update_order: 'تغيير حالة الطلب {{number}}',
+      create_appointment: 'حجز موعد',
+      move_appointment: 'نقل الموعد إلى {{time}}',
+      send_message: 'إرسال رسالة',
+    },
+    before: 'من',
+    after: 'إلى',
+    notice: 'لن يتغير شيء قبل تأكيدك.',
+    messageNotice: 'لن تُرسل قبل تأكيدك. بإرسالها تُسند المحادثة إليك.',
+    done: {
+      update_order: 'تم تحديث الطلب',
+      create_appointment: 'تم حجز الموعد',
+      move_appointment: 'تم نقل الموعد',
+      send_message: 'تم إرسال الرسالة',
+    },
+    delivery: { queued: 'جارٍ إرسال الرسالة…', failed: 'لم تصل الرسالة. افتحها لتعيد المحاولة.' },
+    cancelled: 'تم الإلغاء، ولم يتغير شيء.',
+    open: 'فتح',
+  },
   errors: {
     action_expired: 'انتهت صلاحية هذا الاقتراح. اطلبه من المساعد مرة أخرى.',
     action_record_changed: 'تغيّرت البيانات بعد هذا الاقتراح. اطلبه من المساعد مرة أخرى.',

@@ -1,0 +1,89 @@
+import type { AssistantAction, WithId } from '@tafaddal/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../../components/ui/button';
+import { Card } from '../../../../components/ui/card';
+import { ChannelIcon } from '../../../../components/ui/channel-icon';
+import { Notice } from '../../../../components/ui/notice';
+import { Column, Row } from '../../../../components/ui/stack';
+import { Text } from '../../../../components/ui/text';
+import { toOperationError } from '../../../../infrastructure/api/operation-error';
+import { isolateText } from '../../../../infrastructure/i18n/direction';
+import { getErrorMessage } from '../../../../infrastructure/i18n/error-message';
+import { useIsOnline } from '../../../../infrastructure/network/online.hook';
+import { useProjectFormatters } from '../../../../infrastructure/session/project-formatters.hook';
+import { useCustomerTitle } from '../../../customers/hooks/customer-labels.hook';
+import { useActionDecision } from '../../hooks/action-decision.hook';
+import { ActionChange } from './action-change';
+import { ActionResult } from './action-result';
+
+interface ActionProps {
+  action: WithId<AssistantAction>;
+}
+
+function ActionHeading({ action }: ActionProps): ReactNode {
+  const { t } = useTranslation('assistant');
+  const { formatTime } = useProjectFormatters();
+  const { kind, payload } = action;
+  const customerTitle = useCustomerTitle({ name: payload.customerName, phone: payload.customerPhone });
+  const title = t(`action.titles.${kind}`, {
+    number: kind === 'update_order' ? payload.orderNumber : undefined,
+    time: kind === 'move_appointment' ? formatTime(payload.after.start) : undefined,
+  });
+  return (
+    <Column>
+      <Text variant="label">{title}</Text>
+      <Row gap="xs">
+        {kind === 'send_message' && <ChannelIcon kind={payload.channelKind} />}
+        <Text flex variant="secondary" color="textMuted">
+          {'service' in payload ? `${customerTitle} · ${isolateText(payload.service)}` : customerTitle}
+        </Text>
+      </Row>
+    </Column>
+  );
+}
+
+function ActionButtons({ action }: ActionProps): ReactNode {
+  const { t } = useTranslation(['assistant', 'common']);
+  const isOnline = useIsOnline();
+  const { isConfirming, isCancelling, confirmAction, cancelAction } = useActionDecision(action.id);
+  return (
+    <>
+      <Text variant="secondary" color="textMuted">
+        {t(action.kind === 'send_message' ? 'action.messageNotice' : 'action.notice')}
+      </Text>
+      <Row gap="sm">
+        <Button
+          flex
+          label={t('common:actions.confirm')}
+          isLoading={isConfirming}
+          disabled={!isOnline || isCancelling}
+          onPress={confirmAction}
+        />
+        <Button
+          flex
+          variant="secondary"
+          label={t('common:actions.cancel')}
+          isLoading={isCancelling}
+          disabled={!isOnline || isConfirming}
+          onPress={cancelAction}
+        />
+      </Row>
+    </>
+  );
+}
+
+export function ActionCard({ action }: ActionProps): ReactNode {
+  const { t } = useTranslation('assistant');
+  const { state, failureReason: reason } = action;
+  return (
+    <Card testID="action-card" variant={state === 'proposed' ? 'highlighted' : 'outlined'}>
+      <ActionHeading action={action} />
+      <ActionChange action={action} />
+      {state === 'proposed' && <ActionButtons action={action} />}
+      {state === 'done' && <ActionResult action={action} />}
+      {state === 'cancelled' && <Notice icon="close-circle-outline" message={t('action.cancelled')} />}
+      {reason && <Notice tone="danger" message={getErrorMessage(toOperationError({ details: { reason } }))} />}
+    </Card>
+  );
+}

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import type { AssistantAction, Message, WithId } from '@tafaddal/domain';
+import { doc } from 'firebase/firestore';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../../../components/ui/notice';
+import { createConverter, getProjectDocument } from '../../../../infrastructure/firestore/collections';
+import { useLiveDocument } from '../../../../infrastructure/firestore/live-query.hook';
+import { useProjectScope } from '../../../../infrastructure/session/session.hook';
+import { AppointmentDetailsSheet } from '../../../appointments/components/appointment-details-sheet';
+import { OrderDetailsSheet } from '../../../orders/components/order-details-sheet';
+
+/** A confirmed message is only queued, so its delivery can still fail. */
+function DeliveryResult({ conversationId, messageId }: { conversationId: string; messageId: string }): ReactNode {
+  const { t } = useTranslation('assistant');
+  const navigation = useNavigation();
+  const conversation = getProjectDocument(useProjectScope(), 'conversations', conversationId);
+  const message = useLiveDocument(doc(conversation, 'messages', messageId).withConverter(createConverter<Message>()));
+  if (message.error?.reason === 'permission_denied') return <Notice message={t('cards.unavailable')} />;
+  const state = message.data?.deliveryState ?? 'queued';
+  const action = { label: t('action.open'), onPress: () => navigation.navigate('Conversation', { conversationId }) };
+  if (state === 'queued' || state === 'failed') {
+    return (
+      <Notice
+        tone={state === 'failed' ? 'danger' : 'neutral'}
+        message={t(`action.delivery.${state}`)}
+        action={action}
+      />
+    );
+  }
+  return <Notice tone="success" message={t('action.done.send_message')} action={action} />;
+}
+
+/** The outcome of an action in `done`, with a button that opens its record. */
+export function ActionResult({ action: { id, kind, payload } }: { action: WithId<AssistantAction> }): ReactNode {
+  const { t } = useTranslation('assistant');
+  const [isOpen, setIsOpen] = useState(false);
+  const closeSheet = (): void => setIsOpen(false);
+  if (kind === 'send_message') return <DeliveryResult conversationId={payload.recordId} messageId={id} />;
+  return (
+    <>
+      <Notice
+        tone="success"
+        message={t(`action.done.${kind}`)}
+        action={{ label: t('action.open'), onPress: () => setIsOpen(true) }}
+      />
+      {isOpen && kind === 'update_order' && <OrderDetailsSheet orderId={payload.recordId} onClose={closeSheet} />}
+      {isOpen && kind !== 'update_order' && (
+        <AppointmentDetailsSheet appointmentId={payload.recordId} onClose={closeSheet} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import type { Appointment, WithId } from '@tafaddal/domain';
+import { useState, type ReactNode } from 'react';
+import { IconTile } from '../../../../components/ui/icon-tile';
+import { Text } from '../../../../components/ui/text';
+import { useProjectFormatters } from '../../../../infrastructure/session/project-formatters.hook';
+import { AppointmentDetailsSheet } from '../../../appointments/components/appointment-details-sheet';
+import { AppointmentStatusBadge } from '../../../appointments/components/appointment-status-badge';
+import { useAppointmentSummary } from '../../../appointments/hooks/appointment-labels.hook';
+import { useCustomerTitle } from '../../../customers/hooks/customer-labels.hook';
+import { RecordCard, type ChoiceProps } from './record-card';
+
+export function AppointmentCard({
+  appointment,
+  onChoose,
+}: ChoiceProps & { appointment: WithId<Appointment> }): ReactNode {
+  const { formatDateTime } = useProjectFormatters();
+  const title = useCustomerTitle({ name: appointment.customerName, phone: appointment.customerPhone });
+  const summary = useAppointmentSummary(appointment);
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <RecordCard
+        title={title}
+        leading={<IconTile icon="calendar-outline" />}
+        badge={<AppointmentStatusBadge status={appointment.status} />}
+        onOpen={() => setIsOpen(true)}
+        onChoose={onChoose}
+      >
+        <Text variant="secondary">{formatDateTime(appointment.start)}</Text>
+        <Text variant="secondary" color="textMuted" numberOfLines={2}>
+          {summary}
+        </Text>
+      </RecordCard>
+      {isOpen && <AppointmentDetailsSheet appointmentId={appointment.id} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}

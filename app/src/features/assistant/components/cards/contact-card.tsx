@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import type { CustomerMatch } from '@tafaddal/domain';
+import { openURL } from 'expo-linking';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../../../components/ui/avatar';
+import { IconButton } from '../../../../components/ui/icon-button';
+import { Text } from '../../../../components/ui/text';
+import { showErrorToast } from '../../../../components/ui/toast.store';
+import { CustomerSheet, type CustomerSummary } from '../../../customers/components/customer-sheet';
+import { useCustomerTitle, usePhoneLabel } from '../../../customers/hooks/customer-labels.hook';
+import { RecordCard, type ChoiceProps } from './record-card';
+
+export function ContactCard({ contact, onChoose }: ChoiceProps & { contact: CustomerMatch }): ReactNode {
+  const { t } = useTranslation(['customers', 'assistant']);
+  const navigation = useNavigation();
+  const [customer, setCustomer] = useState<CustomerSummary>(contact);
+  const [isOpen, setIsOpen] = useState(false);
+  const { id, name, phone } = customer;
+  const title = useCustomerTitle({ name, phone: null });
+  const phoneLabel = usePhoneLabel(phone);
+  const [conversationId] = contact.conversationIds;
+  const actions = (
+    <>
+      {phone && (
+        <IconButton
+          icon="call-outline"
+          color="primary"
+          label={t('call')}
+          onPress={() => openURL(`tel:${phone}`).catch(showErrorToast)}
+        />
+      )}
+      {conversationId && (
+        <IconButton
+          icon="chatbubbles-outline"
+          color="primary"
+          label={t('openConversation')}
+          onPress={() => navigation.navigate('Conversation', { conversationId })}
+        />
+      )}
+    </>
+  );
+  return (
+    <>
+      <RecordCard
+        title={title}
+        leading={<Avatar name={name} seed={id} />}
+        actions={actions}
+        onOpen={() => setIsOpen(true)}
+        onChoose={onChoose}
+      >
+        <Text variant="secondary" color={phone ? 'text' : 'textMuted'}>
+          {phoneLabel ?? t('assistant:cards.noPhone')}
+        </Text>
+      </RecordCard>
+      {isOpen && <CustomerSheet customer={customer} onSaved={setCustomer} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import type { Order, WithId } from '@tafaddal/domain';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconTile } from '../../../../components/ui/icon-tile';
+import { Text } from '../../../../components/ui/text';
+import { useDirection } from '../../../../infrastructure/i18n/locale.store';
+import { useCustomerTitle } from '../../../customers/hooks/customer-labels.hook';
+import { OrderDetailsSheet } from '../../../orders/components/order-details-sheet';
+import { OrderStatusBadge } from '../../../orders/components/order-status-badge';
+import { useOrderSummary } from '../../../orders/hooks/order-labels.hook';
+import { RecordCard, type ChoiceProps } from './record-card';
+
+export function OrderCard({ order, onChoose }: ChoiceProps & { order: WithId<Order> }): ReactNode {
+  const { t } = useTranslation('orders');
+  const direction = useDirection();
+  const customerTitle = useCustomerTitle({ name: order.customerName, phone: order.customerPhone });
+  const summary = useOrderSummary(order);
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <RecordCard
+        title={t('orderNumber', { number: order.number })}
+        leading={<IconTile icon="bag-handle-outline" />}
+        badge={<OrderStatusBadge status={order.status} />}
+        onOpen={() => setIsOpen(true)}
+        onChoose={onChoose}
+      >
+        <Text variant="secondary" numberOfLines={1}>
+          {customerTitle}
+        </Text>
+        <Text variant="secondary" color="textMuted" direction={direction}>
+          {summary}
+        </Text>
+      </RecordCard>
+      {isOpen && <OrderDetailsSheet orderId={order.id} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
