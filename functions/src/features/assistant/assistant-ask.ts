@@ -5,6 +5,8 @@ import {
   getRecordsPermission,
   hasAccess,
   type AssistantAnswer,
+  type CardReference,
+  type ParsedOperationInput,
   type Permission,
 } from '@tafaddal/domain';
 import { requireUser } from '../../infrastructure/operations/authorize';
@@ -51,6 +53,17 @@ async function runIntent(request: AssistantRequest): Promise<AssistantAnswer | A
   return run(request);
 }
 
+function selectContextCards(
+  { contextCards, pendingTexts }: ParsedOperationInput<'assistantAsk'>,
+  { cardPosition }: StaffIntent,
+): CardReference[] {
+  // A position in one of `pendingTexts` refers to an earlier list, from which the only card was already selected.
+  const isSelected = pendingTexts.length > 0 && contextCards.length === 1;
+  return cardPosition === null || isSelected
+    ? contextCards
+    : contextCards.filter((_card, index) => index + 1 === cardPosition);
+}
+
 export const assistantAsk = defineProcedure('assistantAsk', async (context) => {
   const { db, clock, aiGateway, aiDisclosure, input, runMutation } = context;
   const { userId } = context.caller;
@@ -60,10 +73,7 @@ export const assistantAsk = defineProcedure('assistantAsk', async (context) => {
     { projectId: input.projectId, userId },
     createIntentPrompt(context, [...input.pendingTexts, input.text]),
   );
-  const cards = input.contextCards.filter(
-    (_card, index) => intent.cardPosition === null || intent.cardPosition === index + 1,
-  );
-  const contextRecords = await readContextRecords(authorization, cards);
+  const contextRecords = await readContextRecords(authorization, selectContextCards(input, intent));
 
   try {
     const result = await runIntent({ ...authorization, now: clock.now(), intent, contextRecords, texts });

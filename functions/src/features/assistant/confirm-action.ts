@@ -40,13 +40,17 @@ async function executeAction(context: Context, action: Stored<AssistantAction>):
 }
 
 async function confirmOnce(context: Context): Promise<Stored<Conversation> | null> {
-  const { input, aiDisclosure, transaction, now } = context;
+  const { input, project, caller, aiDisclosure, transaction, now } = context;
   const action = await requireOwnAction(context, input.actionId);
   assertActionPermission(context, action.kind);
   if (action.state === 'done') return null;
   assertStaffAssistantConsent(context, aiDisclosure.disclosureId);
   if (action.failureReason) throw new OperationError(action.failureReason, `actionId=${action.id} has state=failed`);
   assertActionProposed(action);
+  // A withdrawal cancels proposals in a task, which a new approval can precede.
+  if ([project, caller].some(({ aiConsentAt }) => aiConsentAt && aiConsentAt > action.createdAt)) {
+    throw new OperationError('action_not_pending', `actionId=${action.id} was proposed before the current aiConsentAt`);
+  }
   if (action.expiresAt <= now) {
     throw new OperationError('action_expired', `actionId=${action.id} has expiresAt=${action.expiresAt.toISOString()}`);
   }

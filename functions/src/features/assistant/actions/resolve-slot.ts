@@ -7,6 +7,7 @@ import {
   OPERATIONS,
   parseTimeOfDay,
   type AppointmentSlot,
+  type Project,
 } from '@tafaddal/domain';
 import { assertSlotAvailable } from '../../appointments/availability';
 import { UnresolvedRequestError, type AssistantRequest } from '../assistant-request';
@@ -23,6 +24,14 @@ function createDetailError(text: string): UnresolvedRequestError {
   return new UnresolvedRequestError(text, { followUp: 'detail' });
 }
 
+/** With hours past midnight a business day ends at closing time, so 01:00 follows 23:00 in the same one. */
+function getInstantInBusinessDay({ hours, timezone }: Project, instant: Date, minuteOfDay: number): Date {
+  const dayEndMinute = Math.max(0, ...hours.map(({ open, close }) => (close < open ? parseTimeOfDay(close) : 0)));
+  const getDayOffset = (minute: number): number => (minute < dayEndMinute ? 1 : 0);
+  const dayCount = getDayOffset(minuteOfDay) - getDayOffset(parseTimeOfDay(getLocalTime(instant, timezone)));
+  return getLocalInstant(addLocalDays(getLocalDate(instant, timezone), dayCount), timezone, minuteOfDay);
+}
+
 function getRequestedStart({ intent, project, now, texts }: AssistantRequest, currentStart?: Date): Date {
   const { newDate, newTime, shiftMin } = intent;
   const { timezone } = project;
@@ -30,10 +39,12 @@ function getRequestedStart({ intent, project, now, texts }: AssistantRequest, cu
 
   const time = newTime ?? (currentStart && getLocalTime(currentStart, timezone));
   if (!time) throw createDetailError(texts.askTime);
-  const date = newDate ?? getLocalDate(currentStart ?? now, timezone);
-  const start = getLocalInstant(date, timezone, parseTimeOfDay(time));
-  const isNextDay = !newDate && !currentStart && start < now;
-  return isNextDay ? getLocalInstant(addLocalDays(date, 1), timezone, parseTimeOfDay(time)) : start;
+  const minuteOfDay = parseTimeOfDay(time);
+  if (newDate) return getLocalInstant(newDate, timezone, minuteOfDay);
+  if (currentStart) return getInstantInBusinessDay(project, currentStart, minuteOfDay);
+  const today = getLocalDate(now, timezone);
+  const startToday = getLocalInstant(today, timezone, minuteOfDay);
+  return startToday < now ? getLocalInstant(addLocalDays(today, 1), timezone, minuteOfDay) : startToday;
 }
 
 async function listCandidateStaffIds(request: AssistantRequest, currentStaffId?: string): Promise<string[]> {

@@ -5,7 +5,7 @@ import * as z from 'zod';
 const createDateSchema = (): z.ZodNullable<z.ZodString> =>
   z
     .string()
-    .refine((text) => z.iso.date().safeParse(text).success)
+    .refine((text) => text.startsWith('20') && z.iso.date().safeParse(text).success)
     .nullable();
 const createTimeSchema = (): z.ZodNullable<z.ZodString> =>
   z

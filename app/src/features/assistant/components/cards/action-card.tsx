@@ -27,8 +27,8 @@ function ActionHeading({ action }: ActionProps): ReactNode {
   const { kind, payload } = action;
   const customerTitle = useCustomerTitle({ name: payload.customerName, phone: payload.customerPhone });
   const title = t(`action.titles.${kind}`, {
-    number: kind === 'update_order' ? payload.orderNumber : undefined,
-    time: kind === 'move_appointment' ? formatTime(payload.after.start) : undefined,
+    number: kind === 'update_order' ? payload.orderNumber : '',
+    time: kind === 'move_appointment' ? formatTime(payload.after.start) : '',
   });
   return (
     <Column>
