@@ -78,3 +78,14 @@ test('typed text survives a failed save, Escape and the back button', async ({ p
   await expect(businessInfoField).toBeHidden();
   await expect(page.getByText('Free <b>parking</b> behind the shop')).toBeVisible();
 });
+
+test('members see the deletion date until the owner cancels', async ({ page, createProject, signIn }) => {
+  const project = await createProject({ owner: { locale: 'en' } });
+  await signIn(page, await project.addEmployee({ permissions: ['inbox'] }));
+  const notice = page.getByText(/This project will be deleted on \w+day/);
+
+  await project.owner.call('deleteAccount');
+  await expect(notice).toBeVisible();
+  await project.owner.call('cancelAccountDeletion');
+  await expect(notice).toBeHidden();
+});

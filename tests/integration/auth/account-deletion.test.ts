@@ -29,7 +29,7 @@ it('leaves no document or Auth account, even if the first purge is interrupted',
   expect(await project.listDocuments('attachments')).toHaveLength(1);
   await project.owner.call('deleteAccount');
 
-  vi.spyOn(server.db, 'recursiveDelete').mockRejectedValueOnce(new Error('instance stopped'));
+  vi.spyOn(server.dependencies.db, 'recursiveDelete').mockRejectedValueOnce(new Error('instance stopped'));
   await expect(purgeAfter(7 * DAY_MS)).rejects.toThrow();
   await expectRefusal(project.owner.call('cancelAccountDeletion'), 'grace_period_ended');
   await purgeAfter(DAY_MS);
