@@ -8,25 +8,26 @@ import { EmptyState } from '../../../components/ui/empty-state';
 import { Icon } from '../../../components/ui/icon';
 import { ListScreen } from '../../../components/ui/list-screen';
 import { OptionPicker } from '../../../components/ui/option-picker';
-import { usePagedLiveQuery } from '../../../infrastructure/firestore/live-query.hook';
-import { useProjectScope } from '../../../infrastructure/session/session.hook';
+import { SearchField } from '../../../components/ui/search-field';
 import { TabHeader } from '../../../navigation/components/tab-header';
 import type { TabScreenProps } from '../../../navigation/routes';
 import { OrderDetailsSheet } from '../components/order-details-sheet';
 import { OrderRow } from '../components/order-row';
 import { OrderSheet } from '../components/order-sheet';
+import { useOrderList } from '../hooks/order-list.hook';
 import { useOrderStatusChange } from '../hooks/order-status.hook';
 import { ORDER_STATUS_APPEARANCE } from '../services/order-status';
-import { getOrdersQuery } from '../services/orders.service';
 
 export function OrdersScreen({ navigation, route }: TabScreenProps<'Orders'>): ReactNode {
   const { t } = useTranslation(['orders', 'navigation']);
   const openOrderId = route.params?.orderId;
   const [statusFilter, setStatusFilter] = useState<OrderStatus | null>(null);
+  const [searchText, setSearchText] = useState('');
   const [swipedOrderId, setSwipedOrderId] = useState<string | null>(null);
   const [menuOrderId, setMenuOrderId] = useState<string | null>(null);
   const [isCreating, setIsCreating] = useState(false);
-  const orders = usePagedLiveQuery(getOrdersQuery(useProjectScope(), statusFilter));
+  const searchTerm = searchText.trim();
+  const orders = useOrderList(statusFilter, searchTerm);
   const { changeStatus, pendingOrderId } = useOrderStatusChange();
   const menuOrder = orders.data?.find(({ id }) => id === menuOrderId);
 
@@ -37,9 +38,11 @@ export function OrdersScreen({ navigation, route }: TabScreenProps<'Orders'>): R
   }, []);
   const createAction: ButtonAction = { icon: 'add', label: t('newOrder'), onPress: () => setIsCreating(true) };
 
-  function applyFilter(status: OrderStatus | null): void {
+  // A search covers every status, so each of the two resets the other.
+  function applyFilter(status: OrderStatus | null, text = ''): void {
     setSwipedOrderId(null);
     setStatusFilter(status);
+    setSearchText(text);
   }
 
   return (
@@ -49,16 +52,23 @@ export function OrdersScreen({ navigation, route }: TabScreenProps<'Orders'>): R
           <TabHeader title={t('navigation:titles.Orders')} actions={<Button size="compact" {...createAction} />} />
         }
         toolbar={
-          <ChipRow label={t('filter')}>
-            {[null, ...ORDER_STATUSES].map((status) => (
-              <Chip
-                key={status ?? 'all'}
-                label={status ? t(`statuses.${status}`) : t('allStatuses')}
-                isSelected={status === statusFilter}
-                onPress={() => applyFilter(status)}
-              />
-            ))}
-          </ChipRow>
+          <>
+            <SearchField
+              value={searchText}
+              onChangeText={(text) => applyFilter(null, text)}
+              placeholder={t('search')}
+            />
+            <ChipRow label={t('filter')}>
+              {[null, ...ORDER_STATUSES].map((status) => (
+                <Chip
+                  key={status ?? 'all'}
+                  label={status ? t(`statuses.${status}`) : t('allStatuses')}
+                  isSelected={status === statusFilter}
+                  onPress={() => applyFilter(status)}
+                />
+              ))}
+            </ChipRow>
+          </>
         }
         query={orders}
         keyExtractor={({ id }) => id}
@@ -79,11 +89,11 @@ export function OrdersScreen({ navigation, route }: TabScreenProps<'Orders'>): R
         onEndReached={orders.loadMore}
         isLoadingMore={orders.hasMore}
         emptyState={
-          statusFilter ? (
+          statusFilter || searchTerm ? (
             <EmptyState
-              icon={ORDER_STATUS_APPEARANCE[statusFilter].icon}
+              icon={statusFilter ? ORDER_STATUS_APPEARANCE[statusFilter].icon : 'search'}
               tone="neutral"
-              title={t('empty.filtered')}
+              title={t(statusFilter ? 'empty.filtered' : 'empty.noMatch')}
               action={{ label: t('empty.showAll'), onPress: () => applyFilter(null) }}
             />
           ) : (

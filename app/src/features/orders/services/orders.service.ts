@@ -1,10 +1,12 @@
 import type { Order, OrderStatus, WithId } from '@tafaddal/domain';
-import { orderBy, query, where } from 'firebase/firestore';
+import { or, orderBy, query, where } from 'firebase/firestore';
 import { getProjectCollection, type ProjectScope } from '../../../infrastructure/firestore/collections';
 import { defineQuery, type QueryDefinition } from '../../../infrastructure/firestore/query-definition';
 
 const PAGE_SIZE = 30;
 const CUSTOMER_PAGE_SIZE = 10;
+/** Firestore allows 30 disjunctions in a query, and the order number takes one. */
+const MAX_SEARCH_CUSTOMER_COUNT = 29;
 
 /** A null `status` matches every order. */
 export function getOrdersQuery(scope: ProjectScope, status: OrderStatus | null): QueryDefinition<WithId<Order>> {
@@ -20,5 +22,20 @@ export function getCustomerOrdersQuery(scope: ProjectScope, customerId: string):
     parameters: ['byCustomer', customerId],
     limit: CUSTOMER_PAGE_SIZE,
     build: (orders) => query(orders, where('customerId', '==', customerId), orderBy('number', 'desc')),
+  });
+}
+
+/** Matches the order with `number` and the orders of `customerIds`. At least one of the two must be given. */
+export function getOrderSearchQuery(
+  scope: ProjectScope,
+  number: number | null,
+  customerIds: string[],
+): QueryDefinition<WithId<Order>> {
+  const conditions = customerIds.slice(0, MAX_SEARCH_CUSTOMER_COUNT).map((id) => where('customerId', '==', id));
+  if (number !== null) conditions.push(where('number', '==', number));
+  return defineQuery(getProjectCollection(scope, 'orders'), {
+    parameters: ['search', number, ...customerIds],
+    limit: PAGE_SIZE,
+    build: (orders) => query(orders, or(...conditions), orderBy('number', 'desc')),
   });
 }
