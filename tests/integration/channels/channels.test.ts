@@ -91,7 +91,9 @@ describe('connectChannel', () => {
     const account = graphApi.createAccount('whatsapp', { ...channel.account, accessToken: 'renewed' });
     const setup = await project.owner.call('connectChannel', account);
     expect(setup).toMatchObject({ channelId: channel.id, verifyToken: channel.verifyToken });
-    expect(await project.listDocuments('channels')).toMatchObject([{ lastError: null }]);
+    expect(await project.listDocuments('channels')).toMatchObject([
+      { lastError: null, firstEventAt: expect.any(Date) },
+    ]);
     await project.owner.call('sendMessage', reply);
     expect(customer.getReceivedTexts()).toEqual(['أهلاً']);
   });

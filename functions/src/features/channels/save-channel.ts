@@ -60,6 +60,8 @@ export async function saveChannel(
     throw new OperationError('channel_already_connected', `externalId=${externalId} is connected to another project`);
   }
 
+  // A new token for the same Meta app leaves the webhook as it is.
+  const isWebhookUnchanged = route !== null && route.credentials?.appSecret === credentials?.appSecret;
   const channel: Channel = {
     projectId: project.id,
     kind,
@@ -69,7 +71,7 @@ export async function saveChannel(
     assistantEnabled: existingChannel?.assistantEnabled ?? false,
     lastError: null,
     connectedBy: caller.userId,
-    firstEventAt: null,
+    firstEventAt: isWebhookUnchanged ? (existingChannel?.firstEventAt ?? null) : null,
     createdAt: existingChannel?.createdAt ?? now,
   };
   const setup = createChannelSetup(settings, { ...channel, id: ref.id });
