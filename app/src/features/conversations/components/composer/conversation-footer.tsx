@@ -1,4 +1,4 @@
-import { isReplyWindowOpen, type Conversation, type WithId } from '@tafaddal/domain';
+import { isReplyWindowOpen, type Channel, type Conversation, type WithId } from '@tafaddal/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -33,20 +33,21 @@ function ClosedWindowNotice({ conversation }: { conversation: WithId<Conversatio
   );
 }
 
-function ReplyArea({ conversation }: { conversation: WithId<Conversation> }): ReactNode {
-  const channel = useChannels().data?.find(({ id }) => id === conversation.channelId);
+interface ReplyAreaProps {
+  conversation: WithId<Conversation>;
+  channel: WithId<Channel> | undefined;
+}
+
+function ReplyArea({ conversation, channel }: ReplyAreaProps): ReactNode {
   const isWindowOpen = useClockValue((now) => isReplyWindowOpen(conversation, now));
   if (channel && !channel.connected) return <ChannelNotice channel={channel} />;
   if (!isWindowOpen) return <ClosedWindowNotice conversation={conversation} />;
   return (
-    <>
-      {channel?.lastError && <ChannelNotice channel={channel} />}
-      <Composer
-        projectId={conversation.projectId}
-        conversationId={conversation.id}
-        inboundSequence={conversation.inboundSequence}
-      />
-    </>
+    <Composer
+      projectId={conversation.projectId}
+      conversationId={conversation.id}
+      inboundSequence={conversation.inboundSequence}
+    />
   );
 }
 
@@ -58,8 +59,10 @@ interface ConversationFooterProps {
 export function ConversationFooter({ conversation, actions }: ConversationFooterProps): ReactNode {
   const { t } = useTranslation('conversations');
   const styles = useStyles();
+  const channel = useChannels().data?.find(({ id }) => id === conversation.channelId);
   return (
     <View style={styles.footer}>
+      {channel?.connected && channel.lastError && <ChannelNotice channel={channel} />}
       <View style={styles.actions}>
         <ChipRow label={t('actions.shortcuts')}>
           {actions.map(({ label, icon, disabled, onPress }) => (
@@ -67,7 +70,7 @@ export function ConversationFooter({ conversation, actions }: ConversationFooter
           ))}
         </ChipRow>
       </View>
-      <ReplyArea conversation={conversation} />
+      <ReplyArea conversation={conversation} channel={channel} />
     </View>
   );
 }
