@@ -12,7 +12,11 @@ import {
   getWaitingQuery,
 } from '../../app/src/features/conversations/services/conversations.service';
 import { getFaqEntriesQuery } from '../../app/src/features/knowledge/services/faq.service';
-import { getCustomerOrdersQuery, getOrdersQuery } from '../../app/src/features/orders/services/orders.service';
+import {
+  getCustomerOrdersQuery,
+  getOrderSearchQuery,
+  getOrdersQuery,
+} from '../../app/src/features/orders/services/orders.service';
 import { getAuditEventsQuery, getMembersQuery } from '../../app/src/features/team/services/team.service';
 import {
   getChannelsQuery,
@@ -69,6 +73,7 @@ const QUERY_MATRIX = [
   [getAiRequestsQuery, '', withScope(), SETTINGS],
   [getOrdersQuery, 'unfiltered', withScope(null), ORDERS],
   [getOrdersQuery, 'by status', withScope('new'), ORDERS],
+  [getOrderSearchQuery, '', withScope(1001, ['customer']), ORDERS],
   [getCustomerOrdersQuery, '', withScope('customer'), ORDERS],
   [getAppointmentsQuery, '', withScope({ start: new Date('2030-01-16'), end: new Date('2030-01-17') }), APPOINTMENTS],
   [getCustomerAppointmentsQuery, '', withScope('customer'), APPOINTMENTS],
