@@ -115,6 +115,19 @@ describe('the daily limit', () => {
     expect(visitorReplies).toEqual([DELIVERY_ANSWER, DELIVERY_ANSWER, HOLDING_LINE]);
     expect(customer.getReceivedTexts()).toEqual([DELIVERY_ANSWER]);
   });
+
+  it('lets the in-app assistant use half, so that an employee cannot stop the replies to customers', async () => {
+    const limited = await createAssistantProject(server);
+    await limited.project.ref.update({ 'limits.aiRequestsPerDay': 2 });
+    const employee = await limited.project.insertMember();
+    await employee.call('setMemberAiConsent', server.dependencies.aiDisclosure);
+    const askAssistant = () => employee.call('assistantAsk', { text: 'من ينتظر؟' });
+    await askAssistant();
+    await expectRefusal(askAssistant(), 'ai_daily_limit_reached');
+    const { customer } = await limited.channel.startConversation(DELIVERY_QUESTION);
+    await server.runTasks();
+    expect(customer.getReceivedTexts()).toEqual([DELIVERY_ANSWER]);
+  });
 });
 
 describe('an unreliable trigger or instance', () => {

@@ -82,7 +82,7 @@ export class AiGateway {
           conversationId: conversation.id,
           messageIds: plan.messageIds,
         },
-        channel.kind === 'webchat' ? ['project', 'webchat'] : ['project'],
+        channel.kind === 'webchat' ? ['webchat'] : [],
       );
       return { authorization, plan, logRef };
     });
@@ -140,7 +140,8 @@ export class AiGateway {
     return db.runTransaction(async (transaction) => {
       const { project, caller } = await this.#authorizeRequester(purpose, requester, transaction);
       const context = { transaction, project, now: clock.now() };
-      return recordRequest(this.#dependencies, context, { purpose, userId: caller.userId });
+      const subject = { purpose, userId: caller.userId };
+      return recordRequest(this.#dependencies, context, subject, purpose === 'preview' ? [] : ['staff']);
     });
   }
 

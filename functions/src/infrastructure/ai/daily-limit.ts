@@ -15,9 +15,9 @@ const AI_USAGE_SHARDS = defineCollection<UsageShard>('aiUsageShards');
 const SHARD_COUNT = 16;
 const SHARD_INDEXES = Array.from({ length: SHARD_COUNT }, (_, index) => index);
 
-/** A web chat request counts against both quotas, so that anonymous visitors cannot exhaust the project's limit. */
-export type QuotaName = 'project' | 'webchat';
-const LIMIT_FRACTIONS: Record<QuotaName, number> = { project: 1, webchat: 0.5 };
+/** Every request counts against `project`. The others keep anonymous visitors, or a member, from exhausting it. */
+export type QuotaName = 'project' | 'webchat' | 'staff';
+const LIMIT_FRACTIONS: Record<QuotaName, number> = { project: 1, webchat: 0.5, staff: 0.5 };
 
 type QuotaContext = Omit<ProjectTransaction, 'transaction'> & Partial<ProjectTransaction>;
 

@@ -13,9 +13,9 @@ export async function recordRequest(
   { settings, aiDisclosure }: { settings: Settings; aiDisclosure: AiDisclosure },
   context: ProjectTransaction,
   subject: RequestSubject,
-  quotaNames: QuotaName[] = ['project'],
+  extraQuotaNames: QuotaName[],
 ): Promise<DocumentRef<AiRequest> | null> {
-  const countRequest = await checkDailyLimit(context, quotaNames);
+  const countRequest = await checkDailyLimit(context, ['project', ...extraQuotaNames]);
   if (!countRequest) return null;
   countRequest();
   const ref = getDocumentRef(context.project.ref, AI_REQUESTS);
