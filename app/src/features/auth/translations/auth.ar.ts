@@ -19,7 +19,7 @@ export const authAr: ArabicTranslations<typeof authEn> = {
   },
   code: {
     title: 'تفقّد بريدك',
-    message: `أرسلنا رمزاً من ${CODE_LENGTH} أرقام إلى {{email}}`,
+    message: `أرسلنا رمزاً من ${CODE_LENGTH} أرقام إلى\n{{email}}`,
     label: 'رمز الدخول',
     hint: `صالح لمدة ${CODE_LIFETIME_MIN} دقائق. إن لم تجده فابحث في البريد غير المرغوب فيه.`,
     incomplete: `اكتب الرمز كاملاً، ${CODE_LENGTH} أرقام.`,

@@ -19,7 +19,7 @@ export const authEn = {
   },
   code: {
     title: 'Check your email',
-    message: `We sent a ${CODE_LENGTH}-digit code to {{email}}`,
+    message: `We sent a ${CODE_LENGTH}-digit code to\n{{email}}`,
     label: 'Sign-in code',
     hint: `It works for ${CODE_LIFETIME_MIN} minutes. If you cannot find it, look in your spam folder.`,
     incomplete: `Enter all ${CODE_LENGTH} digits.`,

@@ -9,6 +9,7 @@ import { isolateLtr } from '../../../infrastructure/i18n/direction';
 import { useSignOut } from '../../../infrastructure/session/account.hook';
 import { useCurrentUser, useOptionalProject } from '../../../infrastructure/session/session.hook';
 import type { StackScreenProps } from '../../../navigation/routes';
+import { useFirstProjectRedirect } from '../../auth/hooks/use-first-project-redirect.hook';
 import { InvitationCard } from '../components/invitation-card';
 import { useInvitations } from '../hooks/invitations.hook';
 
@@ -18,6 +19,7 @@ export function InvitationsScreen({ navigation }: StackScreenProps<'Invitations'
   const hasProject = useOptionalProject() !== null;
   const invitationsQuery = useInvitations();
   const signOut = useSignOut();
+  useFirstProjectRedirect();
   return (
     <Screen
       width="form"
