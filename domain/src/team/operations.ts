@@ -2,6 +2,7 @@ import { defineOperation, type ErrorTable } from '../operations/definition';
 import { codeSchema, emailSchema, idSchema } from '../operations/fields';
 import type { ProjectType } from '../projects/project';
 import { inboxScopeSchema, permissionsSchema, type Grant } from './member';
+import type { MemberImpact } from './member-impact';
 
 export interface InvitationSummary extends Grant {
   projectId: string;
@@ -10,14 +11,6 @@ export interface InvitationSummary extends Grant {
   projectTimezone: string;
   inviterName: string;
   expiresAt: string;
-}
-
-/** What a member leaves behind when they lose access. */
-export interface MemberImpact {
-  conversationCount: number;
-  appointmentCount: number;
-  /** Connected channels whose secrets the member supplied. */
-  channelNames: string[];
 }
 
 const grantShape = { permissions: permissionsSchema, inboxScope: inboxScopeSchema.optional() };

@@ -82,9 +82,23 @@ describe('getMemberImpact', () => {
     ]) {
       await project.ref.collection('appointments').add({ staffId, status, start: new Date(start) });
     }
-    const expected = { conversationCount: 1, appointmentCount: 2, channelNames: ['Sales line'] };
+    const expected = { conversationCount: 1, appointmentCount: 2, channelNames: ['Sales line'], inviteeEmails: [] };
     expect(await owner.call('getMemberImpact', { memberId: member.id })).toEqual(expected);
     expect(await member.call('getMemberImpact', { memberId: member.id })).toEqual(expected);
+  });
+
+  it('lists the employees who joined on their invitation', async () => {
+    const { project, owner, member, setPermissions } = await setUpAssignee();
+    const invitee = await project.insertMember();
+    await invitee.call('leaveProject');
+    await setPermissions(['team']);
+    for (const email of [invitee.email, 'pending@example.com']) {
+      await member.call('inviteMember', { email, permissions: [] });
+    }
+    await invitee.call('acceptInvitation');
+    expect(await owner.call('getMemberImpact', { memberId: member.id })).toMatchObject({
+      inviteeEmails: [invitee.email],
+    });
   });
 });
 

@@ -1,5 +1,5 @@
 import { LIMITS } from '@tafaddal/domain';
-import { APPOINTMENTS, CHANNELS } from '../../infrastructure/firestore/collections';
+import { APPOINTMENTS, CHANNELS, MEMBERS } from '../../infrastructure/firestore/collections';
 import { countDocuments, readQuery } from '../../infrastructure/firestore/read';
 import { getCollection } from '../../infrastructure/firestore/references';
 import { defineProcedure } from '../../infrastructure/operations/define-operation';
@@ -20,12 +20,23 @@ export const getMemberImpact = defineProcedure('getMemberImpact', async (context
     .where('connectedBy', '==', memberId)
     .where('connected', '==', true)
     .limit(LIMITS.channelCount);
-  const [conversationCount, appointmentCount, channels] = await Promise.all([
+  const invitedEmployees = getCollection(project.ref, MEMBERS)
+    .where('invitedBy', '==', memberId)
+    .where('status', '==', 'active')
+    .where('role', '==', 'employee')
+    .limit(project.limits.members);
+  const [conversationCount, appointmentCount, channels, invitees] = await Promise.all([
     countDocuments(getAssignedConversationsQuery(project.ref, memberId)),
     countDocuments(futureAppointments),
     readQuery(connectedChannels),
+    memberId === caller.userId ? [] : readQuery(invitedEmployees),
   ]);
   // Web chat has no secrets.
   const channelNames = channels.filter(({ kind }) => kind !== 'webchat').map(({ name }) => name);
-  return { conversationCount, appointmentCount, channelNames };
+  return {
+    conversationCount,
+    appointmentCount,
+    channelNames,
+    inviteeEmails: invitees.map(({ invitedEmail }) => invitedEmail),
+  };
 });

@@ -34,14 +34,17 @@ const EVENT_TILES: Record<AuditEventType, { icon: IconName; tone: Tone }> = {
   channel_assistant_disabled: { icon: 'sparkles-outline', tone: 'neutral' },
 };
 
-function GrantChangeLines({ before, after }: { before: Grant | null; after: Grant }): ReactNode {
+const OFFER_EVENT_TYPES: AuditEventType[] = ['member_invited', 'invitation_updated', 'invitation_resent'];
+
+function GrantChangeLines({ type, before, after }: Pick<AuditEvent, 'type' | 'before'> & { after: Grant }): ReactNode {
   const { t } = useTranslation('team');
   const { formatList } = useProjectFormatters();
   const { added, removed, inboxScope } = getGrantChanges(before, after);
   const formatPermissions = (permissions: Permission[]): string =>
     formatList(permissions.map((permission) => t(`permissions.${permission}.label`)));
+  const addedLabel = t(OFFER_EVENT_TYPES.includes(type) ? 'audit.offered' : 'audit.added');
   const lines = [
-    { label: t('audit.added'), color: 'success', text: formatPermissions(added) },
+    { label: addedLabel, color: 'success', text: formatPermissions(added) },
     { label: t('audit.removed'), color: 'danger', text: formatPermissions(removed) },
     { label: t('audit.scope'), color: 'textMuted', text: inboxScope && t(`scopes.${inboxScope}`) },
   ] as const;
@@ -70,7 +73,7 @@ export function AuditEventRow({ event, staffNames }: AuditEventRowProps): ReactN
     <ListRow leading={<IconTile {...EVENT_TILES[event.type]} />}>
       {/* A sentence can start with a name in the other script, so its direction is explicit. */}
       <Text direction={direction}>{t(`audit.events.${event.type}`, { actor, subject })}</Text>
-      {event.after && <GrantChangeLines before={event.before} after={event.after} />}
+      {event.after && <GrantChangeLines type={event.type} before={event.before} after={event.after} />}
       <Text variant="caption" color="textMuted">
         {formatDateTime(event.createdAt)}
       </Text>

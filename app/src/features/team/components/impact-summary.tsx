@@ -1,16 +1,16 @@
-import type { MemberImpact } from '@tafaddal/domain';
+import { hasImpact, type MemberImpact } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/ui/notice';
 import { Column } from '../../../components/ui/stack';
-import { isolateText } from '../../../infrastructure/i18n/direction';
+import { isolateLtr, isolateText } from '../../../infrastructure/i18n/direction';
 import { useFormatters } from '../../../infrastructure/i18n/use-formatters.hook';
 
 export function ImpactSummary({ impact }: { impact: MemberImpact }): ReactNode {
   const { t } = useTranslation('team');
   const { formatList } = useFormatters();
-  const { conversationCount, appointmentCount, channelNames } = impact;
-  if (conversationCount + appointmentCount + channelNames.length === 0) return <Notice message={t('impact.none')} />;
+  const { conversationCount, appointmentCount, channelNames, inviteeEmails } = impact;
+  if (!hasImpact(impact)) return <Notice message={t('impact.none')} />;
   return (
     <Column gap="sm">
       {conversationCount > 0 && (
@@ -32,6 +32,13 @@ export function ImpactSummary({ impact }: { impact: MemberImpact }): ReactNode {
           tone="warning"
           icon="key-outline"
           message={t('impact.channels', { names: formatList(channelNames.map(isolateText)) })}
+        />
+      )}
+      {inviteeEmails.length > 0 && (
+        <Notice
+          tone="warning"
+          icon="people-outline"
+          message={t('impact.invitees', { emails: formatList(inviteeEmails.map(isolateLtr)) })}
         />
       )}
     </Column>

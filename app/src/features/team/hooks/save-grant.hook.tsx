@@ -1,4 +1,4 @@
-import { getGrantChanges, type Grant, type MemberImpact } from '@tafaddal/domain';
+import { getGrantChanges, hasImpact, type Grant, type MemberImpact } from '@tafaddal/domain';
 import { useTranslation } from 'react-i18next';
 import { requestConfirmation } from '../../../components/ui/confirmation.store';
 import { showToast } from '../../../components/ui/toast.store';
@@ -15,17 +15,17 @@ export function useSaveGrant(): (member: NamedMember, grant: Grant) => Promise<b
 
   async function confirmImpact(member: NamedMember, grant: Grant): Promise<boolean> {
     const { removed } = getGrantChanges(member, grant);
-    const [losesInbox, losesSettings] = [removed.includes('inbox'), removed.includes('settings')];
-    if (member.status === 'invited' || !(losesInbox || losesSettings)) return true;
+    if (member.status === 'invited' || removed.length === 0) return true;
 
-    const { conversationCount, channelNames } = await getMemberImpact({ memberId: member.id });
+    const { conversationCount, channelNames, inviteeEmails } = await getMemberImpact({ memberId: member.id });
     const impact: MemberImpact = {
-      conversationCount: losesInbox ? conversationCount : 0,
-      channelNames: losesSettings ? channelNames : [],
+      conversationCount: removed.includes('inbox') ? conversationCount : 0,
+      channelNames: removed.includes('settings') ? channelNames : [],
+      inviteeEmails: removed.includes('team') ? inviteeEmails : [],
       // A member stays bookable whatever their permissions.
       appointmentCount: 0,
     };
-    if (impact.conversationCount === 0 && impact.channelNames.length === 0) return true;
+    if (!hasImpact(impact)) return true;
     return requestConfirmation({
       title: t('reduce.title', { name: isolateText(member.name) }),
       details: <ImpactSummary impact={impact} />,

@@ -94,6 +94,7 @@ export const teamAr: ArabicTranslations<typeof teamEn> = {
     appointments_many: 'يبقى {{count}} موعداً قادماً محجوزاً، وتحتاج إلى موظف آخر.',
     appointments_other: 'يبقى {{count}} موعد قادم محجوزاً، وتحتاج إلى موظف آخر.',
     channels: 'أُدخلت من هذا الحساب مفاتيح: {{names}}. جدّدها في ميتا وأعد الربط.',
+    invitees: 'يبقى في الفريق من انضم بدعوة من هذا الحساب: {{emails}}. تأكد أنك تعرفهم.',
     none: 'لن تتأثر أي محادثة أو موعد أو قناة.',
   },
   transfer: {
@@ -138,6 +139,7 @@ export const teamAr: ArabicTranslations<typeof teamEn> = {
     emptyMessage: 'تظهر هنا تغييرات الفريق والقنوات والموافقة على الذكاء الاصطناعي.',
     formerMember: 'عضو سابق',
     added: 'مُنحت',
+    offered: 'تشمل الدعوة',
     removed: 'سُحبت',
     scope: 'يظهر له',
     // The passive voice, because a verb would have to agree with the actor's gender, which is not stored.

@@ -86,6 +86,7 @@ export const teamEn = {
     appointments_one: '{{count}} upcoming appointment stays booked and needs another staff member.',
     appointments_other: '{{count}} upcoming appointments stay booked and need another staff member.',
     channels: 'This account supplied the keys of: {{names}}. Renew them at Meta and connect again.',
+    invitees: 'The people they invited stay in the team: {{emails}}. Check that you know them.',
     none: 'No conversation, appointment or channel is affected.',
   },
   transfer: {
@@ -127,6 +128,7 @@ export const teamEn = {
     emptyMessage: 'Changes to the team, channels and AI approval will be listed here.',
     formerMember: 'a former member',
     added: 'Given',
+    offered: 'Offered',
     removed: 'Taken away',
     scope: 'Sees',
     events: {
