@@ -52,6 +52,7 @@ export * from './team/audit-event';
 export * from './team/delegation';
 export * from './team/grant-changes';
 export * from './team/member';
+export * from './team/member-impact';
 export * from './team/operations';
 export * from './team/permissions';
 export * from './team/presets';
