@@ -1,0 +1,40 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import type { ReactTestRendererNode } from 'react-test-renderer';
+import { renderApp } from './support/render-app';
+
+/** React Native rejects a string outside Text, which a browser renders. */
+function findStringsOutsideText(node: ReactTestRendererNode | ReactTestRendererNode[] | null): string[] {
+  if (typeof node === 'string') return [node];
+  if (Array.isArray(node)) return node.flatMap(findStringsOutsideText);
+  return !node || node.type === 'Text' ? [] : findStringsOutsideText(node.children);
+}
+
+it.each([
+  ['conversations', 'shop', ['عمر الخطيب', 'بدي أحكي مع موظف', '9:53 ص', 'بالانتظار']],
+  // Without Intl.PluralRules, i18next would choose دقيقة.
+  ['waiting', 'shop', ['7 دقائق', 'العميل طلب موظفاً']],
+  ['conversation/conversation', 'shop', ['rayhan.example.com', 'مثل هذه الكعكة', 'اليوم', /\+962 7 9123 4567/]],
+  ['orders', 'shop', [/12\.75 د\.أ/, /^3 × .كنافة/]],
+  ['orders/order', 'shop', ['كنافة', /4\.25 د\.أ/]],
+  ['calendar', 'clinic', [/الثلاثاء، 10 مارس/]],
+  ['calendar/appointment', 'clinic', [/تنظيف أسنان/, /3:00 م/]],
+  ['analytics', 'shop', ['15', /\+50%/]],
+  ['analytics/performance', 'shop', ['ليلى الحوراني', 'دقيقتان']],
+  ['settings', 'shop', ['القنوات', 'الفريق']],
+  ['settings/profile', 'shop', ['layla@tafaddal.test']],
+  ['settings/business', 'shop', ['دينار أردني', /9:00 ص/]],
+  ['settings/faq', 'shop', ['هل يوجد توصيل؟']],
+  ['settings/channels', 'shop', ['واتساب الفرع']],
+  ['settings/team', 'shop', [/ليلى الحوراني/]],
+  ['ai-consent', 'shop', [/Test AI/]],
+] as const)('the deep link tafaddal://%s shows the data of the %s', async (path, projectType, expectedTexts) => {
+  await renderApp(path, projectType);
+  for (const text of expectedTexts) expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
+  expect(findStringsOutsideText(screen.toJSON())).toEqual([]);
+});
+
+it('opens the project switcher on a long press of the Conversations tab', async () => {
+  await renderApp('waiting');
+  await userEvent.longPress(screen.getByRole('tab', { name: 'المحادثات' }));
+  expect(await screen.findByRole('heading', { name: 'مشاريعك' })).toBeOnTheScreen();
+});
