@@ -110,7 +110,7 @@ const CASES = {
         intent: 'create_appointment',
         ...NOURA,
         newTime: '14:30',
-        newStaffSpellings: ['Rana'],
+        newStaffSpellings: ['Rana', 'رنا'],
         service: 'cleaning',
         durationMin: 45,
       },

@@ -1,6 +1,7 @@
 import { normalizeText, type LocalDate } from '@tafaddal/domain';
 import type { StaffIntent } from '../../../functions/src/features/assistant/intent/staff-intent';
 import type { ChatMessage } from './chat-message';
+import { listSpellings } from './staff-request/list-spellings';
 import { createPhraseReader, type PhraseReader } from './staff-request/phrase-reader';
 import { takeDurationMin, takePeriod, takeTime } from './staff-request/take-schedule';
 import * as words from './staff-request/vocabulary';
@@ -77,7 +78,11 @@ function takeCustomer(reader: PhraseReader): Fields {
     .filter((word) => word === 'علي' || !words.FILLER_WORDS.has(normalizeText(word)))
     .join(' ');
   // A leading "ل" is a preposition in "لنورة" and a letter of the name in "ليلى".
-  const spellings = new Set([name, name.replace(/^لـ?(?=\S{3})/, '')]);
+  const spellings = new Set([
+    name.replace(/^ل(?![يم][لنىي])ـ?(?=\S{3})/, ''),
+    name.replace(/^ل(?=\S{3})/, ''),
+    ...listSpellings(name),
+  ]);
   return { cardPosition: position && Number(position), customerSpellings: [...spellings].filter(Boolean) };
 }
 
@@ -86,7 +91,7 @@ function takeStaff(reader: PhraseReader, preposition?: string): string[] {
     reader.takePhrase(`(?:${words.STAFF_TITLE}) (\\S+)`) ??
     (preposition ? reader.takePhrase(`(?:${preposition}) (\\S+)`) : null) ??
     [];
-  return name ? [reader.restoreSpelling(name)] : [];
+  return name ? listSpellings(reader.restoreSpelling(name)) : [];
 }
 
 function parseMessageRequest(text: string): Fields {

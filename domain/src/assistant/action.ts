@@ -31,10 +31,21 @@ export type AssistantActionState = 'proposed' | 'cancelled' | 'done' | 'failed';
 
 export type ActionCustomer = Omit<CustomerLink, 'conversationId'>;
 
+/** `start` is an ISO string, because the app converts only top-level timestamps. */
+export type ActionSlot = Omit<AppointmentSlot, 'start'> & { start: string };
+
+export function serializeSlot({ staffId, start, durationMin }: AppointmentSlot): ActionSlot {
+  return { staffId, start: start.toISOString(), durationMin };
+}
+
+export function deserializeSlot(slot: ActionSlot): AppointmentSlot {
+  return { ...slot, start: new Date(slot.start) };
+}
+
 interface ActionPayloads {
   update_order: { orderNumber: number; before: OrderStatus; after: OrderStatus };
-  create_appointment: { service: string; after: AppointmentSlot };
-  move_appointment: { service: string; before: AppointmentSlot; after: AppointmentSlot };
+  create_appointment: { service: string; after: ActionSlot };
+  move_appointment: { service: string; before: ActionSlot; after: ActionSlot };
   send_message: { channelKind: ChannelKind; text: string };
 }
 

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import type { CustomerMatch } from '../customers/operations';
 import { idSchema } from '../operations/fields';
 
-export const MAX_CARD_COUNT = 10;
+export const MAX_CARD_COUNT = 20;
 
 export const cardReferenceSchema = z.object({
   kind: z.enum(['conversation', 'order', 'appointment', 'contact', 'action']),

@@ -7,23 +7,23 @@ import { createAssistantFixture, getCardIds } from './assistant-fixture';
 
 const server = await startTestServer();
 
-it('counts the waiting conversations in the member’s language, and shows the ten longest waits', async () => {
+it('counts the waiting conversations in the member’s language, and shows the 20 longest waits', async () => {
   const { project, owner } = await createAssistantFixture(server);
   const conversationIds = await Promise.all(
-    Array.from({ length: 12 }, (_, index) =>
+    Array.from({ length: 22 }, (_, index) =>
       project.insertConversation({
         status: 'waiting',
-        waitingSince: new Date(+server.clock.now() - (12 - index) * MINUTE_MS),
+        waitingSince: new Date(+server.clock.now() - (22 - index) * MINUTE_MS),
       }),
     ),
   );
   await project.insertConversation({ status: 'closed' });
 
   const answer = await owner.askAssistant('how many conversations are waiting');
-  expect(answer.text).toBe('I found 12 conversations waiting for a reply. Here are the first 10.');
-  expect(getCardIds(answer)).toEqual(conversationIds.slice(0, 10));
+  expect(answer.text).toBe('I found 22 conversations waiting for a reply. Here are the first 20.');
+  expect(getCardIds(answer)).toEqual(conversationIds.slice(0, 20));
   await server.db.doc(`users/${owner.id}`).update({ locale: 'ar' });
-  expect((await owner.askAssistant('من ينتظر؟')).text).toBe('وجدت 12 محادثة بانتظار الرد. هذه أول 10 نتائج.');
+  expect((await owner.askAssistant('من ينتظر؟')).text).toBe('وجدت 22 محادثة بانتظار الرد. هذه أول 20 نتيجة.');
 });
 
 it('finds orders by status, number, customer and day', async () => {

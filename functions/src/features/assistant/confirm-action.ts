@@ -1,6 +1,7 @@
 import {
   ACTION_FAILURE_REASONS,
   assertStaffAssistantConsent,
+  deserializeSlot,
   OperationError,
   type AiDisclosure,
   type AssistantAction,
@@ -29,7 +30,7 @@ async function executeAction(context: Context, action: Stored<AssistantAction>):
     case 'create_appointment':
     case 'move_appointment': {
       const { service, after } = action.payload;
-      await bookAppointment(context, { appointmentId: recordId, customerId, service, ...after });
+      await bookAppointment(context, { appointmentId: recordId, customerId, service, ...deserializeSlot(after) });
       return null;
     }
     case 'send_message': {

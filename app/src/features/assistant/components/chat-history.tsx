@@ -1,6 +1,6 @@
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
+import { ScrollView, View, type LayoutRectangle } from 'react-native';
 import { Notice } from '../../../components/ui/notice';
 import { Spinner } from '../../../components/ui/spinner';
 import { Column, Row } from '../../../components/ui/stack';
@@ -38,17 +38,17 @@ function RequestState({ chat: { error, retryLastTurn }, canSend }: ChatHistoryPr
 export function ChatHistory({ chat, canSend }: ChatHistoryProps): ReactNode {
   const styles = useStyles();
   const scrollViewRef = useRef<ScrollView>(null);
-  const lastTurnOffset = useRef(0);
+  const lastTurnLayout = useRef({ id: '', y: 0, height: 0 });
 
   // The offset is clamped, so a short answer ends at the composer and a long one is shown from its start.
   function scrollToLastTurn(): void {
-    scrollViewRef.current?.scrollTo({ y: lastTurnOffset.current, animated: false });
+    requestAnimationFrame(() => scrollViewRef.current?.scrollTo({ y: lastTurnLayout.current.y, animated: false }));
   }
 
-  function trackTurnLayout({ nativeEvent }: LayoutChangeEvent, isLast: boolean): void {
-    if (!isLast) return;
-    lastTurnOffset.current = nativeEvent.layout.y;
-    scrollToLastTurn();
+  function trackLastTurn(id: string, { y, height }: LayoutRectangle): void {
+    const previous = lastTurnLayout.current;
+    lastTurnLayout.current = { id, y, height };
+    if (id !== previous.id || height !== previous.height) scrollToLastTurn();
   }
 
   return (
@@ -58,13 +58,17 @@ export function ChatHistory({ chat, canSend }: ChatHistoryProps): ReactNode {
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.history}
       onLayout={scrollToLastTurn}
-      onContentSizeChange={scrollToLastTurn}
     >
       {chat.turns.map(({ id, label, answer }, index) => {
         const isLast = index === chat.turns.length - 1;
         const isChoice = isLast && canSend && answer?.followUp === 'choice';
         return (
-          <Column key={id} gap="md" testID="assistant-turn" onLayout={(event) => trackTurnLayout(event, isLast)}>
+          <Column
+            key={id}
+            gap="md"
+            testID="assistant-turn"
+            onLayout={({ nativeEvent }) => isLast && trackLastTurn(id, nativeEvent.layout)}
+          >
             <View style={styles.bubble}>
               <Text selectable>{label}</Text>
             </View>

@@ -6,7 +6,7 @@ import { useOperation } from '../../../infrastructure/api/operation.hook';
 import { createChatRequest, type ChatRequest, type ChatTurn } from '../services/chat-history';
 
 /** Bounds the number of cards, each of which listens to its document. */
-const MAX_TURN_COUNT = 15;
+const MAX_TURN_COUNT = 10;
 
 export interface Chat {
   turns: ChatTurn[];

@@ -1,4 +1,4 @@
-import { OPERATIONS } from '@tafaddal/domain';
+import { deserializeSlot, OPERATIONS, serializeSlot } from '@tafaddal/domain';
 import { isDeepStrictEqual } from 'node:util';
 import { APPOINTMENTS } from '../../../infrastructure/firestore/collections';
 import { getDocumentRef } from '../../../infrastructure/firestore/references';
@@ -36,7 +36,7 @@ export async function draftAppointmentMove(request: AssistantRequest): Promise<A
   const booking = contextRecords[0]?.unconfirmedBooking;
   if (booking && !hasTargetCondition(intent)) {
     // Both proposals have one `recordId`, so at most one of them can be confirmed.
-    const after = await resolveSlot(request, booking.recordId, booking.after);
+    const after = await resolveSlot(request, booking.recordId, deserializeSlot(booking.after));
     return { kind: 'create_appointment', payload: { ...booking, after }, recordVersion: null };
   }
 
@@ -47,11 +47,11 @@ export async function draftAppointmentMove(request: AssistantRequest): Promise<A
     const upcoming = result.records.filter(({ start }) => start >= now);
     return upcoming.length > 0 ? { ...result, records: upcoming } : result;
   });
-  const { id, service, staffId, start, durationMin } = appointment;
+  const { id, service } = appointment;
   const cards = [{ kind: 'appointment' as const, id }];
   if (appointment.status !== 'booked') throw new UnresolvedRequestError(texts.appointmentNotBooked, { cards });
-  const before = { staffId, start, durationMin };
-  const after = await resolveSlot(request, id, before);
+  const before = serializeSlot(appointment);
+  const after = await resolveSlot(request, id, appointment);
   if (isDeepStrictEqual(before, after))
     throw new UnresolvedRequestError(texts.askNewTime, { cards, followUp: 'detail' });
   return {

@@ -11,7 +11,11 @@ export async function draftOrderUpdate(request: AssistantRequest): Promise<Actio
   const { intent, texts } = request;
   const order = await selectTarget(request, 'order', async (filter) => {
     if (intent.orderNumber !== null || intent.only) return findOrders(request, filter, null);
-    const openOrders = await findOrders(request, filter, OPEN_STATUSES);
+    const openOrders = await findOrders(
+      request,
+      filter,
+      OPEN_STATUSES.filter((status) => status !== intent.orderStatus),
+    );
     return openOrders.records.length > 0 ? openOrders : findOrders(request, filter, null);
   });
   const cards = [{ kind: 'order' as const, id: order.id }];

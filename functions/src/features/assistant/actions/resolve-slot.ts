@@ -6,6 +6,8 @@ import {
   OperationError,
   OPERATIONS,
   parseTimeOfDay,
+  serializeSlot,
+  type ActionSlot,
   type AppointmentSlot,
   type Project,
 } from '@tafaddal/domain';
@@ -64,7 +66,7 @@ export async function resolveSlot(
   request: AssistantRequest,
   appointmentId: string,
   currentSlot?: AppointmentSlot,
-): Promise<AppointmentSlot> {
+): Promise<ActionSlot> {
   const { intent, texts } = request;
   const start = FIELD_SCHEMAS.start.safeParse(getRequestedStart(request, currentSlot?.start).toJSON()).data;
   if (!start) throw createDetailError(texts.askTime);
@@ -74,7 +76,7 @@ export async function resolveSlot(
   for (const staffId of await listCandidateStaffIds(request, currentSlot?.staffId)) {
     try {
       await assertSlotAvailable(request, { appointmentId, staffId, start, durationMin });
-      return { staffId, start, durationMin };
+      return serializeSlot({ staffId, start, durationMin });
     } catch (error) {
       const reason = error instanceof OperationError ? error.reason : null;
       if (reason === 'outside_business_hours') throw createDetailError(texts.outsideBusinessHours);

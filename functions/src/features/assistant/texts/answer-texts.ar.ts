@@ -26,7 +26,7 @@ export const answerTextsAr: AnswerTexts = {
   getNotFound: (noun) => `لم أجد ${NOUNS[noun].zero}`,
   getOnly: (noun, only) =>
     `${noun === 'conversation' ? 'هذه' : 'هذا'} ${only === 'latest' ? 'آخر' : 'أقرب'} ${NOUNS[noun].other}`,
-  getShownCount: (count) => `هذه أول ${count} نتائج.`,
+  getShownCount: (count) => `هذه أول ${count} نتيجة.`,
   partialSearch: 'العدد كبير فلم أبحث في الكل. حدّد عميلاً أو يوماً لنتيجة أدق.',
   conditions: {
     conversationStatus: {
@@ -97,7 +97,7 @@ export const answerTextsAr: AnswerTexts = {
   appointmentOverlap: 'هذا الوقت يتعارض مع موعد آخر. أي وقت آخر يناسبك؟',
   outsideBusinessHours: 'هذا الوقت خارج ساعات العمل. أي وقت آخر يناسبك؟',
   staffNotBookable: 'هذا الموظف لم يعد يستقبل مواعيد. مع من يكون الموعد؟',
-  noBookableStaff: 'لا يوجد من يستقبل المواعيد بعد. أضف موظفاً من التقويم أولاً.',
+  noBookableStaff: 'لا يوجد من يستقبل المواعيد بعد. أضف موظفاً من شاشة المواعيد أولاً.',
   replyWindowClosed:
     'مرّت أكثر من 24 ساعة على آخر رسالة من العميل، فلن توصل القناة رسالتك. افتح المحادثة لترى الخيارات.',
 

@@ -1,4 +1,4 @@
-import type { ActionProposal, AppointmentSlot } from '@tafaddal/domain';
+import { deserializeSlot, type ActionProposal, type AppointmentSlot } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../../components/ui/card';
@@ -48,12 +48,12 @@ export function ActionChange({ action: { kind, payload } }: { action: ActionProp
         </Row>
       );
     case 'create_appointment':
-      return <SlotRow slot={payload.after} />;
+      return <SlotRow slot={deserializeSlot(payload.after)} />;
     case 'move_appointment':
       return (
         <>
-          <SlotRow slot={payload.before} side="before" />
-          <SlotRow slot={payload.after} side="after" />
+          <SlotRow slot={deserializeSlot(payload.before)} side="before" />
+          <SlotRow slot={deserializeSlot(payload.after)} side="after" />
         </>
       );
     case 'send_message':
