@@ -7,7 +7,7 @@ import {
 } from '@tafaddal/domain';
 import { appendAnalyticsEvent } from '@tafaddal/functions/src/features/analytics/append-analytics-event';
 import { getConversationRef } from '@tafaddal/functions/src/features/conversations/conversation-ref';
-import { getLastMessageFields } from '@tafaddal/functions/src/features/conversations/create-message';
+import { getLastMessageChanges } from '@tafaddal/functions/src/features/conversations/create-message';
 import { getIdentityRef } from '@tafaddal/functions/src/features/customers/identities';
 import type { SampleConversation, SampleStep } from './sample-business';
 import type { SeedContext } from './seed-context';
@@ -44,7 +44,7 @@ function replaySteps(context: SeedContext, { id, kind, ageMin, steps }: SampleCo
 
     const ids = { channelId: kind, messageId: `message-${index}`, previousMessageId: `message-${index - 1}` };
     const message = seedMessage({ ...context, ...ids, conversationRef, inboundSequence, now }, step);
-    Object.assign(fields, getLastMessageFields(ids.messageId, message));
+    Object.assign(fields, getLastMessageChanges(ids.messageId, message));
     if (step.type === 'customer') fields.lastCustomerMessageAt = now;
     if (step.type === 'answer') fields.topicSourceIds = message.sourceFaqIds;
   }

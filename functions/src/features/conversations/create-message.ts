@@ -27,9 +27,7 @@ export function createMessage(
   };
 }
 
-export function getLastMessageFields(messageId: string, message: Message): Partial<LastMessageFields> {
-  // After a holding line the preview still shows what the customer is waiting about.
-  if (message.handoverReason) return { lastMessageAt: message.sentAt };
+export function getLastMessageFields(messageId: string, message: Message): LastMessageFields {
   return {
     lastMessageId: messageId,
     lastMessageAt: message.sentAt,
@@ -38,4 +36,9 @@ export function getLastMessageFields(messageId: string, message: Message): Parti
     lastSender: message.sender,
     lastSenderUserId: message.senderUserId,
   };
+}
+
+/** After a holding line the preview still shows what the customer is waiting about. */
+export function getLastMessageChanges(messageId: string, message: Message): Partial<LastMessageFields> {
+  return message.handoverReason ? { lastMessageAt: message.sentAt } : getLastMessageFields(messageId, message);
 }

@@ -13,7 +13,7 @@ import { getDocumentRef } from '../../../infrastructure/firestore/references';
 import type { ProjectTransaction } from '../../../infrastructure/operations/context';
 import { enqueueLinkPreview } from '../../link-previews/tasks';
 import { applyConversationEvent } from '../apply-conversation-event';
-import { createMessage, getLastMessageFields } from '../create-message';
+import { createMessage, getLastMessageChanges } from '../create-message';
 import { getOutboxRef, type OutboxEntry } from './outbox';
 
 type OptionalField = 'senderUserId' | 'contentType' | 'attachments' | 'template' | 'sourceFaqIds' | 'handoverReason';
@@ -42,7 +42,7 @@ export function queueOutgoingMessage(
   transaction.set(getDocumentRef(conversation.ref, MESSAGES, messageId), message);
   enqueueLinkPreview(context, { ...message, messageId });
 
-  const changes = { ...otherChanges, ...getLastMessageFields(messageId, message) };
+  const changes = { ...otherChanges, ...getLastMessageChanges(messageId, message) };
   const updatedConversation = applyConversationEvent(context, conversation, event, changes);
   const entry: OutboxEntry = {
     messageId,
