@@ -108,3 +108,9 @@ it("opens a message's link in the browser", async () => {
   fireEvent.press(await screen.findByRole('link', { name: 'rayhan.example.com' }));
   expect(Linking.openURL).toHaveBeenCalledWith('https://rayhan.example.com');
 });
+
+it('offers typing when the device cannot transcribe speech itself', async () => {
+  await renderApp('assistant');
+  await pressButton('إملاء صوتي');
+  expect(await screen.findByText(/اكتب طلبك بدلاً من ذلك/)).toBeOnTheScreen();
+});

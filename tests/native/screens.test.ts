@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import type { ReactTestRendererNode } from 'react-test-renderer';
-import { renderApp } from './support/render-app';
+import { pressButton, renderApp } from './support/render-app';
 
 /** React Native rejects a string outside Text, which a browser renders. */
 function findStringsOutsideText(node: ReactTestRendererNode | ReactTestRendererNode[] | null): string[] {
@@ -37,4 +37,12 @@ it('opens the project switcher on a long press of the Conversations tab', async 
   await renderApp('waiting');
   await userEvent.longPress(screen.getByRole('tab', { name: 'المحادثات' }));
   expect(await screen.findByRole('heading', { name: 'مشاريعك' })).toBeOnTheScreen();
+});
+
+it("shows the assistant's answer with its card", async () => {
+  await renderApp('assistant');
+  await pressButton('اعرض الطلبات الجديدة');
+  expect(await screen.findByText('طلب واحد جديد.')).toBeOnTheScreen();
+  expect(await screen.findByText(/12\.75 د\.أ/)).toBeOnTheScreen();
+  expect(findStringsOutsideText(screen.toJSON())).toEqual([]);
 });

@@ -12,6 +12,7 @@ const metrics = { conversations: 15, newCustomers: 15, assistantResolved: 15, ha
 
 const OPERATION_RESULTS: Partial<Record<OperationName, object>> = {
   verifyCode: { token: 'custom-token' },
+  assistantAsk: { text: 'طلب واحد جديد.', cards: [{ kind: 'order', id: 'order' }] },
   listInvitations: { invitations: [] },
   getAiDisclosure: { disclosureId: 'disclosure', providerName: 'Test AI', providerHost: 'ai.test' },
   getAnalytics: {

@@ -33,6 +33,9 @@ jest.mock('expo-constants', () => ({
   },
 }));
 jest.mock('expo-audio', () => ({}));
+jest.mock('expo-speech-recognition', () => ({
+  ExpoSpeechRecognitionModule: { supportsOnDeviceRecognition: () => false },
+}));
 jest.mock('expo-secure-store', () => jest.requireActual('./fake-secure-store'));
 jest.mock('firebase/firestore', () => jest.requireActual('./fake-firestore'));
 
