@@ -21,9 +21,10 @@ const tokens = {
     content: 760,
     wideContent: 1120,
   },
+  // A line height below 1.5 times the font size clips the dots of a final ي, which then reads as ى.
   typography: {
-    display: { fontFamily: fonts.semibold, fontSize: 26, lineHeight: 38 },
-    title: { fontFamily: fonts.semibold, fontSize: 22, lineHeight: 30 },
+    display: { fontFamily: fonts.semibold, fontSize: 26, lineHeight: 40 },
+    title: { fontFamily: fonts.semibold, fontSize: 22, lineHeight: 36 },
     heading: { fontFamily: fonts.semibold, fontSize: 17, lineHeight: 26 },
     label: { fontFamily: fonts.semibold, fontSize: 15, lineHeight: 24 },
     body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 24 },

@@ -21,7 +21,7 @@ export function CountBadge({ count, isLowerBound, tone = 'primary', label }: Cou
   if (count <= 0) return null;
   return (
     <View role={label ? 'img' : undefined} aria-label={label} style={[styles.count, { backgroundColor: colors[tone] }]}>
-      <Text variant="caption" weight="semibold" color="onPrimary" align="center" direction="ltr">
+      <Text hasLimitedScale variant="caption" weight="semibold" color="onPrimary" align="center" direction="ltr">
         {isLowerBound || count > MAX_DISPLAYED_COUNT ? `${Math.min(count, MAX_DISPLAYED_COUNT)}+` : count}
       </Text>
     </View>

@@ -43,7 +43,7 @@ export function DateTimeField({ mode, value, onChange, disabled, ...fieldProps }
           Boolean(fieldProps.error) && styles.invalid,
         ]}
       >
-        <Text aria-hidden flex color={disabled ? 'textMuted' : 'text'} numberOfLines={1}>
+        <Text aria-hidden flex color={disabled ? 'textMuted' : 'text'} numberOfLines={2}>
           {fieldProps.valueLabel ?? valueLabel}
         </Text>
         <Icon name={icon} size={18} color="textMuted" />

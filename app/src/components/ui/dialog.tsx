@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useStyles } from './dialog.styles';
 import { ModalLayer } from './modal-layer';
+import { Column } from './stack';
 import { Text } from './text';
 
 interface DialogProps {
@@ -22,8 +23,12 @@ export function Dialog({ title, message, footer, onClose, children }: PropsWithC
         <Text role="heading" aria-level={2} tabIndex={-1} variant="heading" style={styles.title}>
           {title}
         </Text>
-        {message ? <Text color="textMuted">{message}</Text> : null}
-        {children}
+        {message || children ? (
+          <Column gap="sm" tabIndex={0}>
+            {message ? <Text color="textMuted">{message}</Text> : null}
+            {children}
+          </Column>
+        ) : null}
       </ScrollView>
       <View style={styles.footer}>{footer}</View>
     </ModalLayer>

@@ -32,6 +32,8 @@ export function PageBody({
     <KeyboardAvoidingView bottomInset={bottomInset}>
       {layout === 'scroll' ? (
         <KeyboardAwareScrollView
+          // Lets the keyboard scroll content that has no control.
+          tabIndex={0}
           bottomOffset={FOCUSED_FIELD_OFFSET}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[columnStyle, styles.scrollContent]}

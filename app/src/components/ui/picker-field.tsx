@@ -39,7 +39,7 @@ export function PickerField({
         }}
         style={[styles.frame, disabled && styles.disabled, Boolean(fieldProps.error) && styles.invalid]}
       >
-        <Text flex color={valueLabel && !disabled ? 'text' : 'textMuted'} numberOfLines={1}>
+        <Text flex color={valueLabel && !disabled ? 'text' : 'textMuted'} numberOfLines={2}>
           {text}
         </Text>
         <Icon name={icon} size={18} color="textMuted" />

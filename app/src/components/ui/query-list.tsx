@@ -26,6 +26,8 @@ export function QueryList<Item>({
           emptyState
         ) : (
           <FlashList
+            // Lets the keyboard scroll rows that are not controls.
+            tabIndex={0}
             data={items}
             keyboardShouldPersistTaps="handled"
             onEndReachedThreshold={0.5}

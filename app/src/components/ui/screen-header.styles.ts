@@ -8,7 +8,7 @@ export const useStyles = createStyles(({ colors, spacing, radius }) => ({
     minHeight: 66,
     paddingStart: spacing.lg,
     paddingEnd: spacing.md,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.xs,
   },
   withBackButton: { paddingStart: spacing.xs },
   divider: { borderBottomWidth: 1, borderColor: colors.border },

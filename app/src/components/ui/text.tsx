@@ -6,6 +6,8 @@ import type { Theme } from '../../theme/theme';
 import { useTheme } from '../../theme/use-theme.hook';
 import { useStyles } from './text.styles';
 
+const LIMITED_FONT_SCALE = 1.25;
+
 interface TextProps extends NativeTextProps {
   variant?: keyof Theme['typography'];
   color?: ColorName;
@@ -16,6 +18,8 @@ interface TextProps extends NativeTextProps {
   direction?: Direction;
   /** Takes the remaining width of a row. */
   flex?: boolean;
+  /** For a bar whose width is fixed: a phone's text size setting enlarges the text only slightly. */
+  hasLimitedScale?: boolean;
 }
 
 export function Text({
@@ -25,6 +29,7 @@ export function Text({
   align = 'start',
   direction,
   flex,
+  hasLimitedScale = variant === 'title',
   style,
   ...props
 }: TextProps): ReactNode {
@@ -34,6 +39,7 @@ export function Text({
   const textDirection = direction ?? (typeof props.children === 'string' ? getSentenceDirection(props.children) : null);
   return (
     <NativeText
+      maxFontSizeMultiplier={hasLimitedScale ? LIMITED_FONT_SCALE : undefined}
       {...props}
       style={[
         styles.base,

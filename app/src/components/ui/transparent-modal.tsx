@@ -1,6 +1,8 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { createContext, use, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { Modal } from 'react-native';
 import { useFocusReturn } from './use-focus-return.hook';
+
+const SetCoveredContext = createContext<((isCovered: boolean) => void) | null>(null);
 
 interface TransparentModalProps {
   /** The accessible name of the dialog. */
@@ -9,9 +11,17 @@ interface TransparentModalProps {
   onClose: () => void;
 }
 
-/** Covers the whole window and traps the focus. Open while mounted. */
+/** Covers the whole window and traps the focus. Open while mounted. iOS shows a second one only inside the first. */
 export function TransparentModal({ label, onClose, children }: PropsWithChildren<TransparentModalProps>): ReactNode {
+  const [isCovered, setIsCovered] = useState(false);
+  const setIsParentCovered = use(SetCoveredContext);
   useFocusReturn();
+
+  useEffect(() => {
+    setIsParentCovered?.(true);
+    return () => setIsParentCovered?.(false);
+  }, [setIsParentCovered]);
+
   return (
     <Modal
       transparent
@@ -20,9 +30,10 @@ export function TransparentModal({ label, onClose, children }: PropsWithChildren
       // By default a modal rotates an iPhone to portrait.
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={label}
+      aria-hidden={isCovered}
       onRequestClose={onClose}
     >
-      {children}
+      <SetCoveredContext value={setIsCovered}>{children}</SetCoveredContext>
     </Modal>
   );
 }

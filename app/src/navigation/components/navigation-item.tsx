@@ -43,6 +43,7 @@ export function NavigationItem({ routeName, isSelected, onPress }: NavigationIte
       {isRailItem && isSelected && <View style={styles.selectionBar} />}
       <Icon name={isSelected ? ICONS[routeName] : `${ICONS[routeName]}-outline`} size={24} color={color} />
       <Text
+        hasLimitedScale
         variant="caption"
         color={color}
         weight={isSelected ? 'semibold' : 'regular'}

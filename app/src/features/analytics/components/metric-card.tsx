@@ -1,7 +1,7 @@
 import type { Metric, MetricComparison } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { IconTile } from '../../../components/ui/icon-tile';
 import { Pressable } from '../../../components/ui/pressable';
 import { Column, Row } from '../../../components/ui/stack';
@@ -11,6 +11,8 @@ import { useIsWideLayout } from '../../../theme/use-is-wide-layout.hook';
 import { ChangeBadge } from './change-badge';
 import { METRIC_APPEARANCE } from './metric-appearance';
 import { useStyles } from './metric-card.styles';
+
+const MIN_CARD_WIDTH = 130;
 
 interface MetricCardProps {
   metric: Metric;
@@ -23,6 +25,7 @@ export function MetricCard({ metric, comparison, isSelected, onPress }: MetricCa
   const { t } = useTranslation('analytics');
   const styles = useStyles();
   const isWideLayout = useIsWideLayout();
+  const minWidth = MIN_CARD_WIDTH * Math.min(useWindowDimensions().fontScale, 2);
   const { formatNumber } = useFormatters();
   const { icon, tone, isIncreaseGood } = METRIC_APPEARANCE[metric];
   return (
@@ -30,7 +33,7 @@ export function MetricCard({ metric, comparison, isSelected, onPress }: MetricCa
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.card, isWideLayout && styles.wideCard, isSelected && styles.selected]}
+      style={[styles.card, { minWidth }, isWideLayout && styles.wideCard, isSelected && styles.selected]}
     >
       <Row gap="sm">
         <IconTile icon={icon} tone={tone} size={32} />

@@ -26,11 +26,11 @@ export function DayHeading({ date, isToday, isSelected, onPress }: DayHeadingPro
       onPress={onPress}
       style={styles.heading}
     >
-      <Text variant="caption" color={isToday ? 'primary' : 'textMuted'} numberOfLines={1}>
+      <Text hasLimitedScale variant="caption" color={isToday ? 'primary' : 'textMuted'} numberOfLines={1}>
         {formatLocalDate(date, 'weekdayShort')}
       </Text>
       <View style={[styles.dayNumber, isToday && styles.todayNumber, isEmphasized && styles.emphasizedNumber]}>
-        <Text variant="label" color={isEmphasized ? 'onPrimary' : 'text'} align="center">
+        <Text hasLimitedScale variant="label" color={isEmphasized ? 'onPrimary' : 'text'} align="center">
           {new Date(date).getUTCDate()}
         </Text>
       </View>

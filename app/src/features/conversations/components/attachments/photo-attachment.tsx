@@ -19,7 +19,7 @@ export function PhotoAttachment({ attachment }: { attachment: Attachment }): Rea
   const [isExpanded, setIsExpanded] = useState(false);
   const title = t('contentTypes.image');
   // The app deletes the downloaded file itself; expo-image's disk cache would outlive a sign-out.
-  const imageProps = { source: uri, alt: title, cachePolicy: 'memory', style: styles.fill } as const;
+  const imageProps = { source: uri, accessibilityLabel: title, cachePolicy: 'memory', style: styles.fill } as const;
 
   if (isError) {
     const leading = <IconTile icon="refresh" tone="neutral" />;
