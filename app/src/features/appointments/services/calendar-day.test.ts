@@ -57,8 +57,8 @@ describe('findNextOpenStart', () => {
   });
 });
 
-it('lists the dates of a week from Sunday, across a year boundary', () => {
+it('lists the dates of a week from Saturday, across a year boundary', () => {
   expect(listWeekDates('2025-01-01').join(' ')).toBe(
-    '2024-12-29 2024-12-30 2024-12-31 2025-01-01 2025-01-02 2025-01-03 2025-01-04',
+    '2024-12-28 2024-12-29 2024-12-30 2024-12-31 2025-01-01 2025-01-02 2025-01-03',
   );
 });

@@ -11,9 +11,9 @@ import {
   type Project,
 } from '@tafaddal/domain';
 import { addMinutes } from 'date-fns/addMinutes';
+import { WEEK_DAYS } from '../../projects/services/weekly-hours';
 
 export const CELL_DURATION_MIN = 30;
-export const DAYS_PER_WEEK = 7;
 const MINUTES_PER_DAY = DAY_MS / MINUTE_MS;
 
 type Schedule = Pick<Project, 'hours' | 'timezone'>;
@@ -52,7 +52,7 @@ export function getWeekday(date: LocalDate): number {
 }
 
 export function listWeekDates(date: LocalDate): LocalDate[] {
-  return Array.from({ length: DAYS_PER_WEEK }, (_, weekday) => addLocalDays(date, weekday - getWeekday(date)));
+  return WEEK_DAYS.map((_, index) => addLocalDays(date, index - WEEK_DAYS.indexOf(getWeekday(date))));
 }
 
 /** The hours that open `dayOffset` days after `date`, in wall-clock minutes since 00:00 on `date`. */
@@ -107,7 +107,7 @@ export function getCalendarDate(instant: Date, schedule: Schedule): LocalDate {
 /** The start of the first open cell at or after `instant`; null if there are no business hours. */
 export function findNextOpenStart(instant: Date, schedule: Schedule): Date | null {
   const firstDate = getCalendarDate(instant, schedule);
-  for (let dayOffset = 0; dayOffset <= DAYS_PER_WEEK; dayOffset++) {
+  for (let dayOffset = 0; dayOffset <= WEEK_DAYS.length; dayOffset++) {
     for (const { openPeriod } of createCalendarDay(addLocalDays(firstDate, dayOffset), schedule).cells) {
       if (openPeriod && openPeriod.start >= instant) return openPeriod.start;
     }
