@@ -14,6 +14,9 @@ const test = base.extend({
       for (const start of starts) await project.owner.call('saveAppointment', { ...appointment, start });
       await signIn(page, project.owner, `/calendar?date=${date}`);
       return {
+        async updateAppointments(fields) {
+          for (const ref of await project.ref.collection('appointments').listDocuments()) await ref.update(fields);
+        },
         async listStarts() {
           const { docs } = await project.ref.collection('appointments').orderBy('start').get();
           return docs.map((document) => document.get('start').toDate());
@@ -80,13 +83,15 @@ test('a cancelled appointment frees its slot, and moving it books it again', asy
   await page.getByRole('button', { name: 'Cancelled (1)' }).click();
   await block.click();
   await page.getByRole('button', { name: 'Move or edit' }).click();
+  await clinic.updateAppointments({ service: 'Concurrent edit' });
+  await expect(block).toContainText('Concurrent edit');
   await page.getByLabel('Date', { exact: true }).fill('2090-01-12');
   await page.getByRole('button', { name: /^4:30\sPM$/ }).click();
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByLabel('Duration')).toBeHidden();
   await page.keyboard.press('Escape');
 
-  await expect(block).toHaveAccessibleName(/4:30\sPM.*January 12.*Booked/);
+  await expect(block).toHaveAccessibleName(/4:30\sPM.*January 12.*Concurrent edit.*Booked/);
   await expect(block).toBeInViewport();
   expect(await clinic.listStarts()).toEqual([new Date('2090-01-12T16:30+03:00')]);
   await selectCustomer(page, 'Find a customer’s appointments');

@@ -43,6 +43,17 @@ test('the order form rejects invalid amounts, keeps the input and saves a walk-i
 
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(page.getByTestId('order-row')).toHaveText([/Huda.*51\.01.*3 × .Knafeh.*Order 1001.*New/]);
+
+  await test.step('an edit keeps a concurrent change to another field', async () => {
+    await page.getByTestId('order-row').click();
+    await page.getByRole('button', { name: 'Edit order' }).click();
+    await page.getByRole('button', { name: 'Remove item 3' }).click();
+    const [orderRef] = await project.ref.collection('orders').listDocuments();
+    await orderRef.update({ notes: 'No nuts' });
+    await expect(page.getByText('No nuts')).toBeAttached();
+    await page.getByRole('button', { name: 'Save' }).click();
+    await expect.poll(async () => (await orderRef.get()).data()).toMatchObject({ total: 50, notes: 'No nuts' });
+  });
 });
 
 test('an order from a conversation shows beside it, changes status by swipe and menu, and is searchable', async ({

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FormNumberField, type NumberFieldValue } from '../../../components/form/form-number-field';
 import { FormSheet } from '../../../components/form/form-sheet';
 import { FormTextField } from '../../../components/form/form-text-field';
+import { mergeEdits } from '../../../components/form/merge-edits';
 import { useForm } from '../../../components/form/use-form.hook';
 import { Row } from '../../../components/ui/stack';
 import { showToast } from '../../../components/ui/toast.store';
@@ -20,7 +21,11 @@ import { FreeTimes } from './form/free-times';
 import { StaffField } from './form/staff-field';
 import { StartField } from './form/start-field';
 
-const appointmentSchema = OPERATIONS.saveAppointment.input.omit({ projectId: true });
+const appointmentSchema = OPERATIONS.saveAppointment.input.omit({
+  projectId: true,
+  conversationId: true,
+  status: true,
+});
 
 interface AppointmentSheetProps {
   /** The appointment to edit. Without it the sheet creates one. */
@@ -61,6 +66,10 @@ export function AppointmentSheet({
   const form = useForm({
     schema: appointmentSchema,
     initialValues,
+    toInput: (values) =>
+      appointment
+        ? mergeEdits(initialValues, values, { ...appointment, start: appointment.start.toISOString() })
+        : values,
     errorFields: { appointment_overlap: 'start', outside_business_hours: 'start', staff_not_bookable: 'staffId' },
     async onSubmit({ start, ...input }) {
       // A cancelled or missed appointment that gets a new time is expected to take place.

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormSheet } from '../../../components/form/form-sheet';
 import { FormTextField } from '../../../components/form/form-text-field';
+import { mergeEdits } from '../../../components/form/merge-edits';
 import { useForm } from '../../../components/form/use-form.hook';
 import { showToast } from '../../../components/ui/toast.store';
 import { createId } from '../../../infrastructure/api/create-id';
@@ -32,14 +33,17 @@ export function OrderSheet({ order, customer, conversationId, onClose }: OrderSh
     customerId: customer?.id ?? '',
     items: order?.items.map(createItemDraft) ?? [createItemDraft()],
     notes: order?.notes ?? '',
-    // Null until the user selects one, so that saving does not revert a colleague's concurrent status change.
+    // Null until the user selects one, so that the field follows a colleague's concurrent status change.
     status: null as OrderStatus | null,
   }));
   const currentStatus = order?.status ?? 'new';
   const form = useForm({
     schema: orderSchema,
     initialValues,
-    toInput: (values) => ({ ...values, status: values.status ?? currentStatus }),
+    toInput: (values) => ({
+      ...(order ? mergeEdits<object>(initialValues, values, order) : values),
+      status: values.status ?? currentStatus,
+    }),
     async onSubmit(input) {
       await saveOrder.mutateAsync({ ...input, orderId, conversationId });
       showToast({ message: t('form.saved') });
