@@ -77,7 +77,7 @@ test('a cancelled appointment frees its slot, and moving it books it again', asy
   await expect(page.getByText('Cancel this appointment?')).toBeVisible();
   await page.getByRole('button', { name: 'Cancel appointment' }).last().click();
   await expect(page.getByRole('button', { name: 'Mark as booked again' })).toBeVisible();
-  await page.keyboard.press('Escape');
+  await page.getByRole('button', { name: 'Close', exact: true }).click();
   await expect(page.getByRole('button', { name: /^Book 10:00\sAM/ })).toBeVisible();
 
   await page.getByRole('button', { name: 'Cancelled (1)' }).click();
@@ -89,7 +89,7 @@ test('a cancelled appointment frees its slot, and moving it books it again', asy
   await page.getByRole('button', { name: /^4:30\sPM$/ }).click();
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByLabel('Duration')).toBeHidden();
-  await page.keyboard.press('Escape');
+  await page.getByRole('button', { name: 'Close', exact: true }).click();
 
   await expect(block).toHaveAccessibleName(/4:30\sPM.*January 12.*Concurrent edit.*Booked/);
   await expect(block).toBeInViewport();
@@ -109,7 +109,7 @@ test('the week view books staff without an account past midnight on a day with a
   await page.getByRole('textbox', { name: 'Name' }).fill('Dr Adel');
   await page.keyboard.press('Enter');
   await expect(page.getByRole('textbox', { name: 'Name' })).toBeHidden();
-  await page.keyboard.press('Escape');
+  await page.getByRole('button', { name: 'Close', exact: true }).click();
 
   await page.getByRole('radio', { name: 'Week' }).click();
   await page.getByRole('button', { name: /^Thursday, October 30/ }).click();
