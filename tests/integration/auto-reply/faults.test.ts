@@ -160,9 +160,10 @@ describe('an unreliable trigger or instance', () => {
     ['recording the delivery', 3, 'waiting'],
   ])('replies once after a crash before %s', async (_step, completedTransactionCount, status) => {
     const chat = await channel.startConversation(DELIVERY_QUESTION);
-    const runTransaction = server.db.runTransaction.bind(server.db);
+    const { db } = server.dependencies;
+    const runTransaction = db.runTransaction.bind(db);
     let transactionCount = 0;
-    vi.spyOn(server.db, 'runTransaction').mockImplementation((update) =>
+    vi.spyOn(db, 'runTransaction').mockImplementation((update) =>
       transactionCount++ === completedTransactionCount
         ? Promise.reject(new Error('Instance terminated'))
         : runTransaction(update),
