@@ -38,8 +38,8 @@ async function createCustomer(stack: StackClient, accountId: string, overrides: 
 
 /** Creates a project with its own owner through the real operations, so tests that run in parallel share no data. */
 export async function createProject(stack: StackClient, options: ProjectOptions = {}) {
-  const { owner: ownerOption = {}, aiConsent = false, businessInfo, faq = [], ...input } = options;
-  const owner = 'call' in ownerOption ? ownerOption : await createUser(stack, ownerOption);
+  const { owner: ownerOption, aiConsent = false, businessInfo, faq = [], ...input } = options;
+  const owner = ownerOption && 'userId' in ownerOption ? ownerOption : await createUser(stack, ownerOption);
   const { projectId } = await owner.call('createProject', { projectId: undefined, ...DEFAULT_PROJECT, ...input });
   owner.projectId = projectId;
 
