@@ -1,7 +1,8 @@
+import type { Conversation, Message } from '@tafaddal/domain';
 import type { PendingTurn, ReplyPlan } from '../../infrastructure/ai/customer-turn';
 import { MESSAGES } from '../../infrastructure/firestore/collections';
-import { readQuery } from '../../infrastructure/firestore/read';
-import { getCollection } from '../../infrastructure/firestore/references';
+import { readDocument, readQuery, type Stored } from '../../infrastructure/firestore/read';
+import { getCollection, getDocumentRef } from '../../infrastructure/firestore/references';
 import { defineTaskHandler } from '../../infrastructure/tasks/task-handler';
 import { deliverMessages } from '../conversations/outbox/deliver-messages';
 import { loadKnowledge } from './load-knowledge';
@@ -12,16 +13,22 @@ import type { ModelReply } from './verify-reply';
 
 const MAX_MESSAGES_PER_TURN = 20;
 
+async function readUnansweredMessages(conversation: Stored<Conversation>): Promise<Stored<Message>[]> {
+  const { ref, inboundSequence, answeredSequence, lastMessageId } = conversation;
+  const unansweredCount = inboundSequence - answeredSequence;
+  if (unansweredCount === 1) {
+    const lastMessage = await readDocument(getDocumentRef(ref, MESSAGES, lastMessageId));
+    if (lastMessage?.inboundSequence === inboundSequence) return [lastMessage];
+  }
+  const unansweredMessages = getCollection(ref, MESSAGES).where('inboundSequence', '>', answeredSequence);
+  return readQuery(unansweredMessages.orderBy('inboundSequence').limit(unansweredCount));
+}
+
 async function planCustomerReply({ project, conversation }: PendingTurn, now: Date): Promise<ReplyPlan<ModelReply>> {
   const { inboundSequence, answeredSequence, topicSourceIds } = conversation;
-  const unansweredCount = inboundSequence - answeredSequence;
-  if (unansweredCount > MAX_MESSAGES_PER_TURN) return { type: 'handover', reason: 'needs_person' };
+  if (inboundSequence - answeredSequence > MAX_MESSAGES_PER_TURN) return { type: 'handover', reason: 'needs_person' };
 
-  const unansweredMessages = getCollection(conversation.ref, MESSAGES)
-    .where('inboundSequence', '>', answeredSequence)
-    .orderBy('inboundSequence')
-    .limit(unansweredCount);
-  const [messages, knowledge] = await Promise.all([readQuery(unansweredMessages), loadKnowledge(project)]);
+  const [messages, knowledge] = await Promise.all([readUnansweredMessages(conversation), loadKnowledge(project)]);
   if (messages.some(({ contentType }) => contentType !== 'text')) {
     return { type: 'handover', reason: 'unsupported_content' };
   }

@@ -84,6 +84,19 @@ export function defineMutation<Name extends OperationName>(
   return { name, run: (dependencies, request) => createInvocation(name, dependencies, request).runMutation(mutation) };
 }
 
+/** A mutation whose `effect`, such as a call to an outside service, runs once after the commit. */
+export function defineMutationWithEffect<Name extends OperationName, Result>(
+  name: Name,
+  mutation: Mutation<Name, Result>,
+  effect: (dependencies: Dependencies, result: Result) => Promise<OperationOutput<Name>>,
+): OperationHandler {
+  return {
+    name,
+    run: async (dependencies, request) =>
+      effect(dependencies, await createInvocation(name, dependencies, request).runMutation(mutation)),
+  };
+}
+
 /** An operation that only reads, or that calls an outside service. It writes project data through `runMutation`. */
 export function defineProcedure<Name extends OperationName>(
   name: Name,

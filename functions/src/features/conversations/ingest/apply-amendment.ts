@@ -28,7 +28,7 @@ export async function applyAmendment(
   conversationRef: DocumentRef<Conversation>,
   event: AmendmentEvent,
 ): Promise<boolean> {
-  const match = await findMessageByExternalId(conversationRef, event.externalId);
+  const match = await findMessageByExternalId(conversationRef, event);
   if (!match) return false;
   await runConversationTransaction(dependencies, conversationRef, async (context, conversation) => {
     const { transaction } = context;

@@ -1,12 +1,17 @@
-import type { Conversation, Message } from '@tafaddal/domain';
+import { idSchema, type Conversation, type Message } from '@tafaddal/domain';
 import { MESSAGES } from '../../../infrastructure/firestore/collections';
-import { readQuery, type Stored } from '../../../infrastructure/firestore/read';
-import { getCollection, type DocumentRef } from '../../../infrastructure/firestore/references';
+import { readDocument, readQuery, type Stored } from '../../../infrastructure/firestore/read';
+import { getCollection, getDocumentRef, type DocumentRef } from '../../../infrastructure/firestore/references';
 
+/** `messageId` is the provider's callback data, which another app on the same account may have set to any text. */
 export async function findMessageByExternalId(
   conversationRef: DocumentRef<Conversation>,
-  externalId: string,
+  { externalId, messageId }: { externalId: string; messageId?: string },
 ): Promise<Stored<Message> | null> {
+  if (idSchema.safeParse(messageId).success) {
+    const candidate = await readDocument(getDocumentRef(conversationRef, MESSAGES, messageId));
+    if (candidate?.externalIds?.includes(externalId)) return candidate;
+  }
   const messages = getCollection(conversationRef, MESSAGES);
   const [message] = await readQuery(messages.where('externalIds', 'array-contains', externalId).limit(1));
   return message ?? null;

@@ -2,8 +2,10 @@ import { MINUTE_MS } from '@tafaddal/domain';
 import type { InboundEvent } from '../../../infrastructure/channels/inbound-event';
 import type { Dependencies } from '../../../infrastructure/dependencies';
 import { PROJECTS } from '../../../infrastructure/firestore/collections';
+import { readDocument } from '../../../infrastructure/firestore/read';
 import { getDocumentRef } from '../../../infrastructure/firestore/references';
 import { enqueueTask } from '../../../infrastructure/tasks/task';
+import { getIdentityRef } from '../../customers/identities';
 import { getConversationRef } from '../conversation-ref';
 import { deferEventDuringSend } from '../outbox/defer-event';
 import { REPLAY_INBOUND_EVENTS } from '../tasks';
@@ -27,7 +29,9 @@ export async function ingestInboundEvent(
   const { db, clock, channelAdapters } = dependencies;
   const { projectId, channelId, kind } = source;
   const projectRef = getDocumentRef(db, PROJECTS, projectId);
-  const { customerId } = await resolveContact(db, source, event.contact);
+  // Receipts are most of the webhooks, and the first identity nearly always resolves them.
+  const identity = await readDocument(getIdentityRef(projectRef, kind, event.contact.externalId));
+  const { customerId } = identity ?? (await resolveContact(db, source, event.contact));
   const conversationRef = getConversationRef(projectRef, { channelId, customerId });
   if (!isReplay && (await deferEventDuringSend(conversationRef, event))) return;
 

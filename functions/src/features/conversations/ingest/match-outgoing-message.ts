@@ -34,7 +34,7 @@ export async function matchOutgoingMessage(
   adapter: ChannelAdapter,
 ): Promise<Stored<Message> | null> {
   const { externalId } = event;
-  const knownMessage = await findMessageByExternalId(conversationRef, externalId);
+  const knownMessage = await findMessageByExternalId(conversationRef, event);
   if (knownMessage) return knownMessage;
 
   const unconfirmed = getCollection(conversationRef, MESSAGES).where('failureCode', '==', 'outcome_unknown');
