@@ -28,7 +28,7 @@ function ActionHeading({ action }: ActionProps): ReactNode {
   const customerTitle = useCustomerTitle({ name: payload.customerName, phone: payload.customerPhone });
   const title = t(`action.titles.${kind}`, {
     number: kind === 'update_order' ? payload.orderNumber : '',
-    time: kind === 'move_appointment' ? formatTime(payload.after.start) : '',
+    time: kind === 'move_appointment' ? formatTime(new Date(payload.after.start)) : '',
   });
   return (
     <Column>
