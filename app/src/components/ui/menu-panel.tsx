@@ -20,7 +20,9 @@ export function MenuPanel({
       label={title}
       placement={isWideLayout ? 'center' : 'bottom'}
       onClose={onClose}
-      panelStyle={!isWideLayout && { paddingBottom: insets.bottom }}
+      panelStyle={
+        !isWideLayout && { paddingBottom: insets.bottom, paddingHorizontal: Math.max(insets.left, insets.right) }
+      }
     >
       <PanelHeader title={title} titleVariant="heading" onClose={onClose} />
       <ScrollView
