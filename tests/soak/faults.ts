@@ -19,6 +19,7 @@ const GRAPH_FAULTS = [
   { name: 'Graph API gateway error', probability: 0.005, response: { status: 502 } },
   { name: 'Graph API response lost after delivery', probability: 0.01, response: { fault: 'drop' } },
   { name: 'Graph API receipts before the response', probability: 0.01, response: { webhooksFirst: true } },
+  { name: 'Graph API send with a worker kill', probability: 0.008, killsWorker: true },
 ];
 
 const WHATSAPP_FAULTS = [
@@ -45,10 +46,14 @@ export function injectServiceFaults(run: SoakRun, projectsByTag: Map<string, Soa
     return { content, ...pickEvent(`ai/${countEvent('AI request')}`, AI_FAULTS)?.response };
   });
 
-  graphApi.setResponder(
-    ({ kind }) =>
-      pickEvent(`send/${countEvent('Graph API send')}`, kind === 'whatsapp' ? WHATSAPP_FAULTS : GRAPH_FAULTS)?.response,
-  );
+  graphApi.setResponder(({ kind }) => {
+    const fault = pickEvent(
+      `send/${countEvent('Graph API send')}`,
+      kind === 'whatsapp' ? WHATSAPP_FAULTS : GRAPH_FAULTS,
+    );
+    if (fault?.killsWorker) killActiveWorker(run);
+    return fault?.response;
+  });
 
   const { deliverWebhook } = graphApi.behavior;
   graphApi.behavior.deliverWebhook = (webhook) => {

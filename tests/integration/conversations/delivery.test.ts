@@ -177,6 +177,13 @@ describe('receipts', () => {
     expect(await chat.readReply()).toMatchObject({ deliveryState });
   });
 
+  it.each(['crm/42', 'unknown', undefined])('matches by the provider id if callbackData=%s', async (callbackData) => {
+    const chat = await startConversation();
+    await chat.sendReply();
+    await graphApi.sendReceipt({ ...graphApi.sentMessages[0], callbackData }, 'read');
+    expect(await chat.readReply()).toMatchObject({ deliveryState: 'seen' });
+  });
+
   it('ignores a repeated failure of the attempt before a retry', async () => {
     const chat = await startConversation();
     await chat.sendReply();
