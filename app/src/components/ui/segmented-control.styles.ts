@@ -1,7 +1,7 @@
 import { createStyles } from '../../theme/create-styles';
 
 export const useStyles = createStyles(({ colors, spacing, radius }) => ({
-  track: { flexDirection: 'row', borderRadius: radius.card, backgroundColor: colors.surface },
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.card, backgroundColor: colors.surface },
   target: { flexGrow: 1, flexShrink: 1, padding: spacing.xs, borderRadius: radius.card },
   segment: {
     flexGrow: 1,

@@ -76,7 +76,7 @@ export function TextField({
           ]}
         />
         {suffix ? (
-          <Text variant="secondary" color="textMuted">
+          <Text hasLimitedScale variant="secondary" color="textMuted">
             {suffix}
           </Text>
         ) : null}

@@ -18,7 +18,7 @@ interface TextProps extends NativeTextProps {
   direction?: Direction;
   /** Takes the remaining width of a row. */
   flex?: boolean;
-  /** For a bar whose width is fixed: a phone's text size setting enlarges the text only slightly. */
+  /** For a bar or a unit, which cannot wrap: a phone's text size setting enlarges the text only slightly. */
   hasLimitedScale?: boolean;
 }
 

@@ -47,10 +47,8 @@ export function AiRequestRow({ request }: { request: AiRequest }): ReactNode {
       leading={<IconTile icon={PURPOSE_ICONS[request.purpose]} tone="assistant" />}
       onPress={canOpenConversation ? () => navigation.navigate('Conversation', { conversationId }) : undefined}
     >
-      <Row gap="sm">
-        <Text variant="label" flex>
-          {t(`activity.purposes.${request.purpose}`)}
-        </Text>
+      <Row wrap gap="xs" justify="space-between">
+        <Text variant="label">{t(`activity.purposes.${request.purpose}`)}</Text>
         <Text variant="caption" color="textMuted" direction={direction}>
           {formatDateTime(request.createdAt)}
         </Text>

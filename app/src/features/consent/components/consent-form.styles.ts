@@ -4,5 +4,5 @@ export const useStyles = createStyles(({ spacing }) => ({
   introduction: { gap: spacing.sm },
   withoutHeader: { paddingTop: spacing.xl },
   // Approve and Decline have the same width, whatever the length of their labels.
-  choice: { flexGrow: 1, flexShrink: 1, width: '40%' },
+  choice: { flexGrow: 1, minWidth: '45%' },
 }));

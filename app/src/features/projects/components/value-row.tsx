@@ -4,11 +4,9 @@ import { Text } from '../../../components/ui/text';
 
 export function ValueRow({ label, value }: { label: string; value: string }): ReactNode {
   return (
-    <Row gap="lg" align="flex-start">
+    <Row wrap gap="sm" justify="space-between">
       <Text color="textMuted">{label}</Text>
-      <Text flex align="end">
-        {value}
-      </Text>
+      <Text>{value}</Text>
     </Row>
   );
 }
