@@ -1,5 +1,5 @@
 import type { Order, OrderStatus, WithId } from '@tafaddal/domain';
-import { or, orderBy, query, where } from 'firebase/firestore';
+import { and, or, orderBy, query, where } from 'firebase/firestore';
 import { getProjectCollection, type ProjectScope } from '../../../infrastructure/firestore/collections';
 import { defineQuery, type QueryDefinition } from '../../../infrastructure/firestore/query-definition';
 
@@ -31,11 +31,12 @@ export function getOrderSearchQuery(
   number: number | null,
   customerIds: string[],
 ): QueryDefinition<WithId<Order>> {
-  const conditions = customerIds.slice(0, MAX_SEARCH_CUSTOMER_COUNT).map((id) => where('customerId', '==', id));
-  if (number !== null) conditions.push(where('number', '==', number));
+  const customerConditions = customerIds.slice(0, MAX_SEARCH_CUSTOMER_COUNT).map((id) => where('customerId', '==', id));
+  // A range, so that the query does not sort by a field that has an equality filter.
+  const numberConditions = number === null ? [] : [and(where('number', '>=', number), where('number', '<=', number))];
   return defineQuery(getProjectCollection(scope, 'orders'), {
     parameters: ['search', number, ...customerIds],
     limit: PAGE_SIZE,
-    build: (orders) => query(orders, or(...conditions), orderBy('number', 'desc')),
+    build: (orders) => query(orders, or(...numberConditions, ...customerConditions), orderBy('number', 'desc')),
   });
 }
