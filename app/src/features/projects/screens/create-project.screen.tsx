@@ -11,6 +11,7 @@ import { useDiscardGuard } from '../../../components/ui/use-discard-guard.hook';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { OnboardingLayout } from '../../auth/components/onboarding-layout';
 import { SignedInAccount } from '../../auth/components/signed-in-account';
+import { useFirstProjectRedirect } from '../../auth/hooks/use-first-project-redirect.hook';
 import { InvitationNotice } from '../../team/components/invitation-notice';
 import { HoursSheet } from '../components/hours-sheet';
 import { HoursSummary } from '../components/hours-summary';
@@ -24,6 +25,7 @@ export function CreateProjectScreen({ navigation }: StackScreenProps<'CreateProj
   const [isEditingHours, setIsEditingHours] = useState(false);
   const canGoBack = navigation.canGoBack();
   useDiscardGuard(form.dirty && !form.isSubmitting);
+  useFirstProjectRedirect(!form.dirty && !form.isSubmitting);
 
   function changeTimezone(timezone: string): void {
     void form.setValues({ ...form.values, timezone, currency: findRegion(timezone)?.currency ?? form.values.currency });
