@@ -67,6 +67,7 @@ const CASES = {
         ...listExamples('inbox'),
         'tell Noura that we are expecting you',
         'tell Noura we are expecting you',
+        'send we are expecting you to Noura',
         'send a message to Noura saying we are expecting you',
         'message Noura "we are expecting you"',
         'قل لنورة نحن بانتظارك',
@@ -96,6 +97,7 @@ const CASES = {
       [
         ...listExamples('appointments'),
         'book an appointment for Noura on Thursday at 10am',
+        'book an appointment with Noura tomorrow at 10',
         'Create an appointment for Noura on 17 January at 10:00',
         'احجز موعد لنورة غداً الساعة ١٠ صباحاً',
         'احجزي لنورة بكرة الساعة عشرة',

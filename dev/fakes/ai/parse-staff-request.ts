@@ -94,10 +94,12 @@ function takeStaff(reader: PhraseReader, preposition?: string): string[] {
   return name ? listSpellings(reader.restoreSpelling(name)) : [];
 }
 
-function parseMessageRequest(text: string): Fields {
+function parseMessageRequest(typedText: string): Fields {
+  const text = typedText.replace(/^send (?!to |an? |message )([^:]+) to (\S+(?: \S+)?)$/i, 'send $2: $1');
   const [, recipient = text, messageText] =
     /^(.*?)(?::(?!\d)|["“«])\s*(.*?)["”»]?$/su.exec(text) ??
     /^(.*?) (?:that|saying|[اأإ]نّ?ه?|بأن) (.*)$/isu.exec(text) ??
+    /^(\S+ .+?) ((?:his|her|their|your|the|we|طلبك|موعدك) .*)$/isu.exec(text) ??
     /^((?:please )?\S+(?: a message| message| رسالة)?(?: to| إلى| الى| على)? (?!a |message |to |رسالة |إلى |الى |على )\S+) (?!a message$|رسالة$)(.*)$/isu.exec(
       text,
     ) ??
@@ -175,6 +177,10 @@ function parseFields(intent: IntentName, text: string, today: LocalDate): Fields
   if (intent === 'send_message') Object.assign(fields, parseMessageRequest(text));
   else if (intent === 'move_appointment') Object.assign(fields, parseMoveRequest(text, today));
   else Object.assign(fields, takeConditions(intent, reader, today), takeCustomer(reader));
+  // In "book an appointment with Noura" the only name is the customer's.
+  if (/appointment with (?!dr)/i.test(text) && intent === 'create_appointment' && !fields.customerSpellings?.length) {
+    Object.assign(fields, { customerSpellings: fields.newStaffSpellings, newStaffSpellings: [] });
+  }
   return Object.fromEntries(
     Object.entries(fields).filter(([, value]) =>
       Array.isArray(value) ? value.length > 0 : value !== null && value !== false,

@@ -1,5 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '@tafaddal/domain';
 import { describe, expect, it } from 'vitest';
+import { EMPTY_INTENT } from '../../../dev/fakes/ai/parse-staff-request';
 import { grantConsent } from '../../support/assistant-project';
 import { expectRefusal } from '../../support/expect-refusal';
 import { connectTestChannel } from '../../support/test-channel';
@@ -155,6 +156,15 @@ describe('an appointment', () => {
     expect(appointments.filter((appointment) => appointment.staffId === staffId)).toMatchObject([
       { customerName: 'Noura', start: new Date('2030-01-16T16:00:00+03:00'), status: 'booked' },
     ]);
+  });
+
+  it('is booked for the stated day and staff member if the model used the fields of an existing record', async () => {
+    const { owner, readAction } = await createClinic();
+    const { staffId } = await owner.call('saveStaff', { displayName: 'د. رنا', bookable: true });
+    const fields = { customerSpellings: ['Noura'], staffSpellings: ['Rana', 'رنا'], date: '2030-01-20', time: '14:00' };
+    server.aiService.enqueueResponse({ content: { ...EMPTY_INTENT, intent: 'create_appointment', ...fields } });
+    const action = await readAction(await owner.proposeAction('book Noura with Rana on Sunday at 2'));
+    expect(action.payload.after).toEqual({ staffId, start: '2030-01-20T11:00:00.000Z', durationMin: 30 });
   });
 
   it('is refused if its slot was taken, or if it was cancelled, after the proposal', async () => {

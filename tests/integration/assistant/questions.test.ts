@@ -26,13 +26,35 @@ it('counts the waiting conversations in the member’s language, and shows the 2
   expect((await owner.askAssistant('من ينتظر؟')).text).toBe('وجدت 22 محادثة بانتظار الرد. هذه أول 20 نتيجة.');
 });
 
+it('finds conversations by status, assignee, channel and day', async () => {
+  const { project, owner } = await createAssistantFixture(server);
+  const closed = await project.insertConversation({ status: 'closed', channelKind: 'instagram' });
+  server.clock.advance(DAY_MS);
+  const own = await project.insertConversation({ status: 'assigned', assigneeId: owner.id });
+  server.clock.advance(MINUTE_MS);
+  const unread = await project.insertConversation({ status: 'bot', unreadCount: 2 });
+
+  for (const [text, expectedIds] of [
+    ['closed conversations', [closed]],
+    ['open conversations', [unread, own]],
+    ['unread conversations', [unread]],
+    ['my conversations today', [own]],
+    ['Instagram chats', [closed]],
+    ['محادثات أمس', [closed]],
+  ] as const) {
+    expect(getCardIds(await owner.askAssistant(text)), text).toEqual(expectedIds);
+  }
+});
+
 it('finds orders by status, number, customer and day', async () => {
   const { owner, addCustomer, addOrder } = await createAssistantFixture(server);
   const noura = await addCustomer('نورة السالم');
   const earlier = await addOrder(noura, { status: 'ready' });
   server.clock.advance(DAY_MS);
   const latest = await addOrder(noura);
-  const other = await addOrder(await addCustomer('خالد'));
+  const khaled = await addCustomer('خالد');
+  const other = await addOrder(khaled);
+  await addOrder(khaled, { status: 'delivered' });
 
   for (const [text, expectedIds] of [
     ['show new orders', [other, latest]],
@@ -40,6 +62,7 @@ it('finds orders by status, number, customer and day', async () => {
     ['وش آخر طلب لنوره؟', [latest]],
     ['orders yesterday', [earlier]],
     ['order 9999', []],
+    ['pending orders', [other, latest, earlier]],
   ] as const) {
     expect(getCardIds(await owner.askAssistant(text)), text).toEqual(expectedIds);
   }

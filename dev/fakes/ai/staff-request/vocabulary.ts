@@ -2,8 +2,8 @@ const ARTICLE = '(?:ال|لل|بال)?';
 const PRONOUN = '(?:ه|ها|و|هم)';
 
 export const NOUNS = {
-  contact: `(?:phone |mobile )?numbers?|phone|mobile|contact|call|${ARTICLE}(?:رقم|نمره|نمرت|جوال|هاتف|تلي?فون|موبايل)${PRONOUN}?|بيانات`,
-  order: `orders?|ordered|${ARTICLE}(?:طلب|طلبات|طلبيه|طلبيات|طلبت|اوردر|اوردرات)(?:${PRONOUN}|ي|نا)?`,
+  contact: `(?:phone |mobile )?numbers?|phone|mobile|contact|call|^find|^search|^look up|^ابحث|${ARTICLE}(?:رقم|نمره|نمرت|جوال|هاتف|تلي?فون|موبايل)${PRONOUN}?|بيانات`,
+  order: `orders?|ordered|${ARTICLE}(?:طلب|طلبات|طلبيه|طلبيات|طلبت|اوردر|اوردرات)(?:${PRONOUN}|ي|ا|نا)?`,
   appointment: `appointments?|bookings?|schedule|calendar|agenda|visit|${ARTICLE}(?:موعد|مواعيد|مي?عاد|حجز|حجوزات|جدول)(?:${PRONOUN}|ي|ا|نا)?`,
   conversation: `conversations?|chats?|messages?|inbox|wrote|said|say|${ARTICLE}(?:محادثه|محادثت|محادثات|رساله|رسايل|دردشات)(?:${PRONOUN}|ي)?`,
 };
@@ -12,18 +12,19 @@ export const VERBS = {
   send: `send|tell|text|message|reply|write|notify|inform|(?:ارسل|ابعت|ابعث|راسل|رد|قل|قول|اكتب|بلغ|ابلغ|خبر|اخبر)ي?ل?${PRONOUN}?`,
   book: `book|reserve|^schedule(?! for)|(?:create|add|make|new|set up)(?: an?)?(?: new)? (?:appointment|booking)|احجزي?ل?${PRONOUN}?|^حجز|(?:سجل|اضف|ضيف|اعمل|سوي?|حط) (?:موعدا?|ميعاد|حجز)|موعد جديد`,
   advance: `bring forward|earlier|قدمي?${PRONOUN}?`,
-  move: `move|reschedule|postpone|delay|push|shift|(?:انقل|نقل|اجل|حرك|رحل)ي?${PRONOUN}?|اخر${PRONOUN}|تاجيل`,
-  change: `mark|set|make|change|update|put|(?:خل|خلي|اجعل|غير|حول|حدث|عدل|علم|حط)ي?${PRONOUN}?|تغيير`,
+  move: `move|reschedule|postpone|delay|push|shift|(?:انقل|نقل|اجل|حرك|رحل)ي?${PRONOUN}?|اخر${PRONOUN}|تاجيل|اخر الموعد`,
+  change: `^deliver|^سلم|^جهز|mark|set|make|change|update|put|(?:خل|خلي|اجعل|غير|حول|حدث|عدل|علم|حط)ي?${PRONOUN}?|تغيير`,
   cancel: `cancel|(?:الغ|الغي|كنسل)${PRONOUN}?|الغاء`,
   unsupported: `don['’]?t|do not|never|delete|remove|refund|create|add|close|assign|invite|لا|(?:احذف|امسح|انشي|اضف|اغلق|سكر)${PRONOUN}?`,
 };
 
 export const ORDER_STATUS_WORDS = {
-  delivered: `delivered|completed?|done|picked up|تم (?:ال)?(?:تسليم|توصيل)${PRONOUN}?|${ARTICLE}(?:مسلم|مكتمل)ه?|اتسلم|تسلم`,
+  delivered: `deliver(?:ed)?|سلم|completed?|done|picked up|تم (?:ال)?(?:تسليم|توصيل)${PRONOUN}?|${ARTICLE}(?:مسلم|مكتمل)ه?|اتسلم|تسلم`,
   preparing: `preparing|being prepared|in progress|in preparation|(?:قيد |جاري |تحت )?${ARTICLE}(?:تحضير|تجهيز)`,
-  ready: `ready|(?:ال|ل|ك)?جاهز[ها]?`,
+  ready: `ready|جهز|(?:ال|ل|ك)?جاهز[ها]?`,
   cancelled: `cancell?ed|${ARTICLE}(?:ملغيه?|ملغاه)`,
   new: `new|${ARTICLE}جديد[ها]?`,
+  open: `pending|outstanding|active|open(?= orders|$)|${ARTICLE}(?:معلقه|مفتوحه|حاليه)`,
 };
 
 export const APPOINTMENT_STATUS_WORDS = {
@@ -33,7 +34,7 @@ export const APPOINTMENT_STATUS_WORDS = {
 };
 
 export const CONVERSATION_STATUS_WORDS = {
-  waiting: `waiting|waited|wait|pending|unanswered|needs? (?:a )?reply|[يت]نتظر(?:ون|وا|نا|ني)?|${ARTICLE}(?:ب?انتظار|منتظر(?:ه|ين)?|معلقه)|[يم]ستني(?:ه|ين|ن)?|ناطر(?:ه|ين)?`,
+  waiting: `waiting|waited|wait|pending|unanswered|needs? (?:a )?reply|[يت]نتظر(?:ون|وا|نا|ني)?|${ARTICLE}(?:ب?انتظار|منتظر(?:ه|ين|ون)?|معلقه)|[يم]ستني(?:ه|ين|ن)?|ناطر(?:ه|ين)?`,
   unread: `unread|new|(?:ال)?غير ${ARTICLE}مقروءه|${ARTICLE}جديده`,
   closed: `closed|resolved|${ARTICLE}(?:مغلقه|مقفوله)`,
   bot: `bot|assistant|${ARTICLE}(?:مساعد|بوت)`,
@@ -71,12 +72,12 @@ export const QUESTION =
 /** What remains of a request after its keywords and these words is the customer's name. */
 export const FILLER_WORDS = new Set(
   `a about all an and any anyone are as at back belong belongs by can coming could count currently customer customers
-  details did do does find for forward from get give got has have how i in instead is later latest list long longest look
-  many me much named now of on open our patient patients please recent right search see show so status still tell that the
+  details did do does employee an human find for forward from get give got has have how i in instead is later latest list long longest look
+  many me much named new now of on open our patient patients please recent right search see show so status still tell that the
   then there this time to total try up upcoming us want was we were what whats when where which who whose with would you
   ابغي ابي احد احدث اخر اريد اعرض اعطني الان الحين الزبون الزبونه الساعه العملاء العميل العميله القادمه اللي الي المريض
   المريضه امتي ان اي ايش اين ايه ابحث بدي بتاع جرب حاله حالته حد حق دلوقتي ساعه سمحت شنو شو صاحب صار طيب عايز عدد عرض عطني علي
-  عميل عن عند عندنا عندي فضلك في فين فيه قديش كام كل كم ل لدينا للساعه للعميل للعميله للمريض للمريضه لمده لمن لمين لو لي ما
+  عميل عن عند عنده عندها موظف موظفا عندنا عندي فضلك في فين فيه قديش كام كل كم ل لدينا للساعه للعميل للعميله للمريض للمريضه لمده لمن لمين لو لي ما
   ماذا متي مع ممكن من منو مين هات هذا هذه هل هو هي ورني وريني وش وين يا يوجد يوم الرد رد الجايه التي الذي اصبح`.split(
     /\s+/,
   ),

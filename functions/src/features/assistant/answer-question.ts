@@ -3,7 +3,7 @@ import type { AssistantRequest } from './assistant-request';
 import { createContactCard, type RecordKind } from './lookup/cards';
 import { findAppointments } from './lookup/find-appointments';
 import { findConversations } from './lookup/find-conversations';
-import { findOrders } from './lookup/find-orders';
+import { findOrders, OPEN_STATUSES } from './lookup/find-orders';
 import { requireCustomers, resolveFilter, type RecordFilter } from './lookup/record-filter';
 import type { ScanResult } from './lookup/scan-records';
 import { describeResult } from './texts/describe-result';
@@ -24,8 +24,13 @@ export function listConversations(request: AssistantRequest): Promise<AssistantA
 }
 
 export function listOrders(request: AssistantRequest): Promise<AssistantAnswer> {
-  const { orderStatus } = request.intent;
-  return listRecords(request, 'order', (filter) => findOrders(request, filter, orderStatus && [orderStatus]));
+  const { intent } = request;
+  // "Is order 1007 ready?" is answered by that order's card, whatever its status.
+  const orderStatus = intent.orderNumber === null ? intent.orderStatus : null;
+  const statuses = orderStatus === 'open' ? OPEN_STATUSES : orderStatus && [orderStatus];
+  return listRecords({ ...request, intent: { ...intent, orderStatus } }, 'order', (filter) =>
+    findOrders(request, filter, statuses),
+  );
 }
 
 export function listAppointments(request: AssistantRequest): Promise<AssistantAnswer> {

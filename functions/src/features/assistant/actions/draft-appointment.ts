@@ -17,6 +17,13 @@ export async function draftAppointmentCreation(request: AssistantRequest): Promi
   const service = OPERATIONS.saveAppointment.input.shape.service.safeParse(intent.service || texts.defaultService).data;
   if (!service) throw new UnresolvedRequestError(texts.askService, { followUp: 'detail' });
   const recordId = getDocumentRef(project.ref, APPOINTMENTS).id;
+  // A booking has no existing record, so a model that filled those fields meant the new slot.
+  const slotIntent = {
+    ...intent,
+    newDate: intent.newDate ?? intent.date,
+    newTime: intent.newTime ?? intent.time,
+    newStaffSpellings: [...intent.newStaffSpellings, ...intent.staffSpellings],
+  };
   return {
     kind: 'create_appointment',
     payload: {
@@ -25,7 +32,7 @@ export async function draftAppointmentCreation(request: AssistantRequest): Promi
       customerPhone: customer.phone,
       recordId,
       service,
-      after: await resolveSlot(request, recordId),
+      after: await resolveSlot({ ...request, intent: slotIntent }, recordId),
     },
     recordVersion: null,
   };

@@ -1,11 +1,8 @@
-import type { OrderStatus } from '@tafaddal/domain';
 import { UnresolvedRequestError, type AssistantRequest } from '../assistant-request';
-import { findOrders } from '../lookup/find-orders';
+import { findOrders, OPEN_STATUSES } from '../lookup/find-orders';
 import { getOrderVersion } from './record-version';
 import { selectTarget } from './select-target';
 import { getActionCustomer, type ActionDraft } from './stored-action';
-
-const OPEN_STATUSES: OrderStatus[] = ['new', 'preparing', 'ready'];
 
 export async function draftOrderUpdate(request: AssistantRequest): Promise<ActionDraft> {
   const { intent, texts } = request;
@@ -19,7 +16,9 @@ export async function draftOrderUpdate(request: AssistantRequest): Promise<Actio
     return openOrders.records.length > 0 ? openOrders : findOrders(request, filter, null);
   });
   const cards = [{ kind: 'order' as const, id: order.id }];
-  if (!intent.orderStatus) throw new UnresolvedRequestError(texts.askOrderStatus, { cards, followUp: 'detail' });
+  if (!intent.orderStatus || intent.orderStatus === 'open') {
+    throw new UnresolvedRequestError(texts.askOrderStatus, { cards, followUp: 'detail' });
+  }
   if (intent.orderStatus === order.status) throw new UnresolvedRequestError(texts.orderUnchanged, { cards });
   return {
     kind: 'update_order',

@@ -33,7 +33,7 @@ Fill only the fields that the request states. Every other field is null, false o
 - "cardPosition": 1 for "the first one", 2 for "الثاني", and so on.
 - "only": "latest" if only the most recent record is asked for, "next" if only the next appointment.
 - "conversationStatus": "waiting" for an employee, "assigned" to one, with the "bot", "closed", "open" or "unread". "channelKind": the channel, if named.
-- "orderNumber". "orderStatus": the filter of "list_orders", or the new status of "update_order". "appointmentStatus": the filter of "list_appointments".
+- "orderNumber". "orderStatus": the filter of "list_orders" ("open" means not yet delivered), or the new status of "update_order". "appointmentStatus": the filter of "list_appointments".
 - "date", "endDate", "time": when the existing records are. "endDate" is the inclusive last day of a period, and null for one day.
 - "newDate", "newTime", "newStaffSpellings": when and with whom to book, or where to move to. In "move the 3 pm appointment to tomorrow", "time" is "15:00", "newDate" is tomorrow and "newTime" is null.
 - "shiftMin": a relative move in minutes: 30 for "أخّره نص ساعة", -60 for "an hour earlier".

@@ -36,7 +36,7 @@ export const staffIntentSchema = z.object({
   conversationStatus: z.enum(['waiting', 'assigned', 'bot', 'closed', 'open', 'unread']).nullable(),
   channelKind: z.enum(['whatsapp', 'instagram', 'messenger', 'webchat']).nullable(),
   orderNumber: z.number().nullable(),
-  orderStatus: z.enum(ORDER_STATUSES).nullable(),
+  orderStatus: z.enum([...ORDER_STATUSES, 'open']).nullable(),
   appointmentStatus: z.enum(APPOINTMENT_STATUSES).nullable(),
   date: createDateSchema(),
   endDate: createDateSchema(),

@@ -7,6 +7,8 @@ import type { AssistantRequest } from '../assistant-request';
 import { getCustomerIds, isInPeriod, type RecordFilter } from './record-filter';
 import { scanRecords, type ScanResult } from './scan-records';
 
+export const OPEN_STATUSES: OrderStatus[] = ['new', 'preparing', 'ready'];
+
 /** The most recent first. Null `statuses` means any status. */
 export function findOrders(
   { project, intent: { orderNumber } }: AssistantRequest,

@@ -38,6 +38,7 @@ export const answerTextsAr: AnswerTexts = {
       unread: 'برسائل غير مقروءة',
     },
     orderStatus: {
+      open: 'بانتظار التسليم',
       new: 'بحالة «جديد»',
       preparing: 'قيد التحضير',
       ready: 'بحالة «جاهز»',

@@ -22,6 +22,7 @@ export const answerTextsEn = {
       unread: 'with unread messages',
     },
     orderStatus: {
+      open: 'still open',
       new: 'marked new',
       preparing: 'being prepared',
       ready: 'marked ready',
