@@ -16,10 +16,13 @@ interface KnownAccess {
 /** The last known access to each project opened on this device. Persisted, so a change made meanwhile is detected. */
 const knownAccessStore = createUserStore<Record<string, KnownAccess>>('knownAccess', {});
 
-/** The route guards have unmounted the forbidden screens, so their entries are inactive; the rules recheck the rest. */
-function evictProjectData(client: QueryClient, projectId: string): void {
+/**
+ * The route guards have unmounted a member's forbidden screens, so their entries are inactive; the rules recheck the
+ * rest. A former member's listeners stop before the rules can deny them, so all of their entries are removed.
+ */
+function evictProjectData(client: QueryClient, projectId: string, isMember: boolean): void {
   const queryKey = getProjectKey(projectId);
-  client.removeQueries({ queryKey, type: 'inactive' });
+  client.removeQueries({ queryKey, type: isMember ? 'inactive' : 'all' });
   void client.invalidateQueries({ queryKey });
 }
 
@@ -52,7 +55,7 @@ export function useRevocation(onRevoked: () => void): void {
     for (const [projectId, previous] of Object.entries(previousAccess)) {
       const message = getRevocationMessage(previous, currentAccess[projectId]?.capabilities);
       if (!message) continue;
-      evictProjectData(client, projectId);
+      evictProjectData(client, projectId, projectId in currentAccess);
       showToast({ message, tone: 'warning' });
       onRevoked();
     }
