@@ -19,11 +19,18 @@ runMain(async () => {
   const cacheDirectory = path.join(tmpdir(), `tafaddal-build-${configHash}`);
   mkdirSync(cacheDirectory, { recursive: true });
 
-  const args = ['--platform', 'all'];
+  const nativeArgs = ['--platform', 'ios', '--platform', 'android'];
   // React Native ships no Hermes compiler for Linux on Arm.
-  if (process.platform === 'linux' && process.arch === 'arm64') args.push('--no-bytecode');
+  if (process.platform === 'linux' && process.arch === 'arm64') nativeArgs.push('--no-bytecode');
 
   console.log(`Exporting the web, iOS and Android bundles for the Firebase project ${firebaseConfig.projectId}…`);
-  await exportApp({ projectDirectory, outputDirectory, args, cacheDirectory, treeShaking: true });
+  const targets = {
+    web: { args: ['--platform', 'web'], treeShaking: true },
+    // A phone does not download its bundle, so tree shaking is not worth its minutes there.
+    native: { args: nativeArgs, treeShaking: false },
+  };
+  for (const [name, target] of Object.entries(targets)) {
+    await exportApp({ ...target, projectDirectory, cacheDirectory, outputDirectory: path.join(outputDirectory, name) });
+  }
   console.log(`Built ${outputDirectory}`);
 });
