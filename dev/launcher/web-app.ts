@@ -8,15 +8,19 @@ import { getPorts } from '../ports';
 import { assertPortsAvailable } from './prerequisites';
 import { copyPublicDirectory } from './public-directory';
 
-/** Exports the dev entry for the web, minified as in production, and serves it as a static host would. */
+/** Serves `directory` as a static host would. */
+export function serveWebExport(directory: string, port?: number): Promise<HttpServer> {
+  const app = express().use(compression(), express.static(directory));
+  app.use((_request, response) => response.sendFile('index.html', { root: directory }));
+  return startHttpServer(app, port);
+}
+
+/** Exports the dev entry for the web, minified as in production, and serves it. */
 export async function startExportedWebApp(portOffset: number, { treeShaking = false } = {}): Promise<HttpServer> {
   const port = getPorts(portOffset).app;
   await assertPortsAvailable({ app: port });
   const outputDirectory = path.join(BUILD_DIRECTORY, `app-dev-${portOffset}`);
   await copyPublicDirectory();
   await exportApp({ projectDirectory: DEV_DIRECTORY, outputDirectory, args: ['--platform', 'web'], treeShaking });
-
-  const app = express().use(compression(), express.static(outputDirectory));
-  app.use((_request, response) => response.sendFile('index.html', { root: outputDirectory }));
-  return startHttpServer(app, port);
+  return serveWebExport(outputDirectory, port);
 }

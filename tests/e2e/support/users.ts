@@ -44,8 +44,8 @@ export async function createUser(stack: StackClient, options: UserOptions = {}) 
   return createSession(stack, userId);
 }
 
-/** Opens `path` with a stored session and language, as on a device where `user` has signed in before. */
-export async function signIn(stack: StackClient, page: Page, user: TestUser, path = '/') {
+/** The stored session and language of a device where `user` has signed in before. */
+export function createStorageState(stack: StackClient, user: TestUser) {
   const { idToken: accessToken, refreshToken } = user.tokens;
   const authUser = {
     uid: user.userId,
@@ -57,6 +57,10 @@ export async function signIn(stack: StackClient, page: Page, user: TestUser, pat
     { name: `firebase:authUser:${DEV_API_KEY}:[DEFAULT]`, value: JSON.stringify(authUser) },
     { name: 'preferences.locale', value: user.locale },
   ];
-  await page.context().setStorageState({ cookies: [], origins: [{ origin: stack.urls.app, localStorage }] });
+  return { cookies: [], origins: [{ origin: stack.urls.app, localStorage }] };
+}
+
+export async function signIn(stack: StackClient, page: Page, user: TestUser, path = '/') {
+  await page.context().setStorageState(createStorageState(stack, user));
   await page.goto(stack.urls.app + path);
 }
