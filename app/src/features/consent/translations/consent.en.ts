@@ -15,7 +15,8 @@ export const consentEn = {
       title: 'What is sent',
       project:
         'Your business info, your FAQ and the text of the message, including any name or symptom that a customer types.',
-      member: 'What you type or dictate to the assistant, including any name that you mention, and the local time.',
+      member:
+        'What you type or dictate to the assistant, including any name that you mention. The business’s type and hours, and the local time.',
     },
     neverSent: {
       title: 'What is never sent',
