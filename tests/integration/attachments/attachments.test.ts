@@ -1,6 +1,7 @@
 import { DAY_MS, LIMITS, MINUTE_MS } from '@tafaddal/domain';
+import { getAttachmentStore } from '@tafaddal/functions/src/features/attachments/attachment-store';
 import { randomBytes, randomUUID } from 'node:crypto';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { readSample } from '../../../dev/fakes/graph/webhook-sender';
 import { createAttachmentsClient } from '../../support/attachments-client';
 import { expectHttpRefusal, expectRefusal } from '../../support/expect-refusal';
@@ -167,6 +168,20 @@ describe('media from a channel', () => {
     const bytes = createPhoto(LIMITS.incomingAttachmentBytes);
     const { url } = await downloadMedia({ type: 'photo', file: { mime: 'image/jpeg', bytes } });
     expect(await hasBody(await client.download(url), bytes)).toBe(true);
+  });
+
+  it("deletes a 16 MB file's chunks outside a transaction, which production Firestore limits to 10 MiB", async () => {
+    const usedBytes = await readUsedBytes();
+    const file = { mime: 'image/jpeg', bytes: createPhoto(LIMITS.incomingAttachmentBytes) };
+    const { id } = await downloadMedia({ type: 'photo', file });
+    const { db } = server.dependencies;
+    let chunkCountAtTransaction;
+    vi.spyOn(db, 'runTransaction').mockImplementationOnce(async (update) => {
+      chunkCountAtTransaction = (await project.ref.collection(`attachments/${id}/chunks`).count().get()).data().count;
+      return db.runTransaction(update);
+    });
+    await getAttachmentStore(db.doc(project.ref.path)).delete(id);
+    expect([chunkCountAtTransaction, await readUsedBytes()]).toEqual([0, usedBytes]);
   });
 
   it('leaves a placeholder for a larger file', async () => {

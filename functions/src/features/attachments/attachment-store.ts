@@ -90,13 +90,20 @@ export function getAttachmentStore(projectRef: DocumentRef<Project>): Attachment
       return Buffer.concat(chunks.map((chunk) => chunk.bytes));
     },
 
-    delete: (id, options) =>
-      db.runTransaction(async (transaction) => {
-        const record = await readDocument(getDocumentRef(projectRef, ATTACHMENTS, id), transaction);
+    async delete(id, options) {
+      const ref = getDocumentRef(projectRef, ATTACHMENTS, id);
+      // Deleted documents count towards a transaction's 10 MiB. An upload fits in that, but a channel's file may not.
+      if (!options?.unlessClaimed) {
+        const byteCount = (await readDocument(ref))?.byteCount ?? 0;
+        await Promise.all(getChunkRefs(ref, byteCount).map((chunkRef) => chunkRef.delete()));
+      }
+      await db.runTransaction(async (transaction) => {
+        const record = await readDocument(ref, transaction);
         if (!record || (options?.unlessClaimed && record.messageId !== null)) return;
-        for (const chunkRef of getChunkRefs(record.ref, record.byteCount)) transaction.delete(chunkRef);
-        transaction.delete(record.ref);
+        for (const chunkRef of getChunkRefs(ref, record.byteCount)) transaction.delete(chunkRef);
+        transaction.delete(ref);
         addStorageUsage(transaction, projectRef, -record.byteCount);
-      }),
+      });
+    },
   };
 }
