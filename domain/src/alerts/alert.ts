@@ -2,6 +2,8 @@
 export interface Alert {
   conversationId: string;
   createdAt: Date;
+  /** The field of the collection's TTL policy. */
+  expiresAt: Date;
 }
 
 export interface PushPayload {

@@ -53,20 +53,20 @@ export interface Transition {
   analyticsEvents: AnalyticsEvent[];
 }
 
-type Step = (state: ConversationState, context: TransitionContext) => Partial<Transition>;
+type TransitionStep = (state: ConversationState, context: TransitionContext) => Partial<Transition>;
 
 export function hasUnansweredMessage(state: ConversationState): boolean {
   return state.inboundSequence > state.answeredSequence;
 }
 
-function setFields(changes: Partial<ConversationState>): Step {
+function setFields(changes: Partial<ConversationState>): TransitionStep {
   return () => ({ changes });
 }
 
 const NOT_WAITING = { waitingSince: null, alertDueAt: null };
 const NO_DEADLINES = { replyDueAt: null, closeDueAt: null };
 
-function openIfClosed(openedBy: ConversationState['openedBy']): Step {
+function openIfClosed(openedBy: ConversationState['openedBy']): TransitionStep {
   return (state, { now }) => {
     if (state.status !== 'closed') return {};
     return {
@@ -90,7 +90,7 @@ const enterBot = setFields({
   needsPersonSince: null,
 });
 
-function enterWaiting(handoverReason: HandoverReason): Step {
+function enterWaiting(handoverReason: HandoverReason): TransitionStep {
   return (state, { now, waitThresholdMin }) => ({
     changes: {
       ...NO_DEADLINES,
@@ -106,7 +106,7 @@ function enterWaiting(handoverReason: HandoverReason): Step {
   });
 }
 
-function enterAssigned(assigneeId: string | null): Step {
+function enterAssigned(assigneeId: string | null): TransitionStep {
   return (state, { now }) => ({
     changes: {
       ...NOT_WAITING,
@@ -118,9 +118,11 @@ function enterAssigned(assigneeId: string | null): Step {
   });
 }
 
-const requirePerson: Step = (state, { now }) => ({ changes: { needsPersonSince: state.needsPersonSince ?? now } });
+const requirePerson: TransitionStep = (state, { now }) => ({
+  changes: { needsPersonSince: state.needsPersonSince ?? now },
+});
 
-const enterClosed: Step = (state, { now }) => {
+const enterClosed: TransitionStep = (state, { now }) => {
   // A conversation that an employee opened skips `waiting` too, but the assistant had no part in it.
   const resolvedByAssistant = !state.hasEnteredWaiting && state.openedBy === 'customer';
   return {
@@ -138,7 +140,7 @@ const enterClosed: Step = (state, { now }) => {
 };
 
 /** Gives a `bot` or `assigned` conversation exactly one deadline: to reply, or to close. */
-const scheduleDeadline: Step = (state, { now, waitThresholdMin }) => {
+const scheduleDeadline: TransitionStep = (state, { now, waitThresholdMin }) => {
   if (state.status !== 'bot' && state.status !== 'assigned') return {};
   if (!hasUnansweredMessage(state)) {
     return { changes: { replyDueAt: null, closeDueAt: addMilliseconds(now, IDLE_TIMEOUT_MS) } };
@@ -148,7 +150,7 @@ const scheduleDeadline: Step = (state, { now, waitThresholdMin }) => {
 };
 
 /** A reply that was queued offline does not answer the customer messages after `lastSeenSequence`. */
-function recordEmployeeReply(userId: string | null, lastSeenSequence = Infinity): Step {
+function recordEmployeeReply(userId: string | null, lastSeenSequence = Infinity): TransitionStep {
   return (state, { now }) => {
     const answeredSequence = Math.max(state.answeredSequence, Math.min(lastSeenSequence, state.inboundSequence));
     const unansweredCount = state.inboundSequence - answeredSequence;
@@ -166,16 +168,16 @@ function recordEmployeeReply(userId: string | null, lastSeenSequence = Infinity)
   };
 }
 
-const revokeAnswer: Step = ({ answeredSequence, inboundSequence }) => ({
+const revokeAnswer: TransitionStep = ({ answeredSequence, inboundSequence }) => ({
   changes: { answeredSequence: Math.max(0, Math.min(answeredSequence, inboundSequence - 1)) },
 });
 
-const rescheduleAlert: Step = ({ waitingSince, alertDueAt }, { waitThresholdMin }) =>
+const rescheduleAlert: TransitionStep = ({ waitingSince, alertDueAt }, { waitThresholdMin }) =>
   waitingSince && alertDueAt
     ? { changes: { alertDueAt: addMilliseconds(waitingSince, waitThresholdMin * MINUTE_MS) } }
     : {};
 
-function selectSteps(state: ConversationState, event: ConversationEvent): Step[] {
+function selectSteps(state: ConversationState, event: ConversationEvent): TransitionStep[] {
   const { status } = state;
   switch (event.type) {
     case 'customer_message': {
@@ -231,7 +233,7 @@ function selectSteps(state: ConversationState, event: ConversationEvent): Step[]
   throw new OperationError('invalid_transition', `event=${event.type} is not allowed in status=${status}`);
 }
 
-/** The only code that sets a conversation's `status`. Pure: it returns the changed fields and the facts to count. */
+/** The only code that sets a conversation's `status`. It returns the changed fields and the analytics events. */
 export function transitionConversation(
   conversation: ConversationState,
   event: ConversationEvent,

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { matchesCustomerQuery } from './search-tokens';
+import { createSearchTokens, matchesCustomerQuery } from './search-tokens';
 
 it.each([
   ['أسامة الكيلاني', 'اسامه'],
@@ -51,4 +51,11 @@ it('finds any name that has a letter by that name', () => {
     fc.property(names, (name) => matchesCustomerQuery({ name, phone: null }, name)),
     { seed: 1 },
   );
+});
+
+it('keeps each token of a name of 100 ligatures within the 1,500 bytes of a field name', () => {
+  const customer = { name: 'ﷺ'.repeat(100), phone: null };
+  const byteCounts = Object.keys(createSearchTokens(customer)).map((token) => new TextEncoder().encode(token).length);
+  expect(Math.max(...byteCounts)).toBeLessThan(1500);
+  expect(matchesCustomerQuery(customer, customer.name)).toBe(true);
 });

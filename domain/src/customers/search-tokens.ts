@@ -1,9 +1,12 @@
-import { normalizeText } from '../text/normalize';
+import { normalizeText, truncateText } from '../text/normalize';
 import type { Customer, CustomerDetails } from './customer';
+
+/** A token is a field name, which Firestore limits to 1,500 bytes, and normalization expands ligatures such as ﷺ. */
+const MAX_NORMALIZED_LENGTH = 200;
 
 /** "عبد الله" is one name however it is spaced, and separators inside a number do not split it. */
 function normalizeWords(text: string): string {
-  return normalizeText(text)
+  return truncateText(normalizeText(text), MAX_NORMALIZED_LENGTH)
     .replace(/[^\p{L}\p{N}]+/gu, ' ')
     .trim()
     .replace(/(^| )عبد /g, '$1عبد')

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { normalizeDigits, removeInvisibleCharacters } from '../text/normalize';
+import { normalizeDigits, normalizeLine, removeInvisibleCharacters } from '../text/normalize';
 
 /** Firestore reserves ids of the form `__name__`. */
 export const idSchema = z.string().regex(/^(?!__.*__$)[\w-]{1,128}$/);
@@ -23,18 +23,9 @@ export const instantSchema = z.iso.datetime({ offset: true }).transform((text) =
 export const localeSchema = z.enum(['ar', 'en']);
 export type Locale = z.infer<typeof localeSchema>;
 
-/** Single-line text such as a name: control characters are removed and whitespace is collapsed. */
+/** Single-line text such as a name. */
 export function createLineSchema(minLength: number, maxLength: number): z.ZodString {
-  return z
-    .string()
-    .overwrite((text) =>
-      removeInvisibleCharacters(text)
-        .replace(/(?!\s)\p{Cc}/gu, '')
-        .replace(/\s+/g, ' ')
-        .trim(),
-    )
-    .min(minLength)
-    .max(maxLength);
+  return z.string().overwrite(normalizeLine).min(minLength).max(maxLength);
 }
 
 /** A stored document together with its document id. */

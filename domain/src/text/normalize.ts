@@ -14,6 +14,19 @@ export function removeInvisibleCharacters(text: string): string {
   return text.replace(/[\u061C\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g, '');
 }
 
+/** Removes invisible and control characters, and collapses whitespace. */
+export function normalizeLine(text: string): string {
+  return removeInvisibleCharacters(text)
+    .replace(/(?!\s)\p{Cc}/gu, '')
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+/** `maxLength` counts code points, so that no surrogate pair is split. */
+export function truncateText(text: string, maxLength: number): string {
+  return text.length <= maxLength ? text : [...text].slice(0, maxLength).join('');
+}
+
 /** Folds letter case, digit script, diacritics, tatweel and Arabic spelling variants, for comparison only. */
 export function normalizeText(text: string): string {
   return normalizeDigits(removeInvisibleCharacters(text))

@@ -1,4 +1,4 @@
-import { normalizeDigits, removeInvisibleCharacters } from './normalize';
+import { normalizeDigits, normalizeLine } from './normalize';
 
 export type NumberInputResult =
   | { status: 'valid'; value: number }
@@ -19,11 +19,7 @@ function parseNotation(text: string, notation: RegExp, decimalSeparator: RegExp)
 
 /** Reads a typed number in any digit script. A single point is always the decimal separator. */
 export function parseNumberInput(input: string): NumberInputResult {
-  const text = normalizeDigits(removeInvisibleCharacters(input))
-    .replace(/\s+/g, ' ')
-    .replace(/،/g, ',')
-    .replace(/−/g, '-')
-    .trim();
+  const text = normalizeDigits(normalizeLine(input)).replace(/،/g, ',').replace(/−/g, '-');
   if (text === '') return { status: 'empty' };
 
   const pointValue = parseNotation(text, POINT_DECIMAL, /[.٫]/);

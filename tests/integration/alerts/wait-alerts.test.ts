@@ -13,7 +13,7 @@ beforeEach(async () => {
 // The job covers all projects.
 afterEach(() => server.db.recursiveDelete(server.db.collection('projects')));
 
-function insertWaiting(waitedMin, fields = {}, targetProject = project) {
+function insertWaitingConversation(waitedMin, fields = {}, targetProject = project) {
   const waitingSince = new Date(clock.now() - waitedMin * MINUTE_MS);
   const alertDueAt = new Date(waitingSince.getTime() + 10 * MINUTE_MS);
   return targetProject.insertConversation({
@@ -35,13 +35,18 @@ const listMailedAddresses = () => smtp.mails.map(({ to }) => to).sort();
 
 describe('crossings', () => {
   it('fires one alert at the threshold, and none before or after', async () => {
-    const conversationId = await insertWaiting(9);
+    const conversationId = await insertWaitingConversation(9);
     for (let run = 0; run < 3; run++) {
       await sendAlerts();
       clock.advance(MINUTE_MS);
     }
     expect(await project.listDocuments('alerts')).toEqual([
-      { id: expect.any(String), conversationId, createdAt: new Date('2030-01-16T09:01:00Z') },
+      {
+        id: expect.any(String),
+        conversationId,
+        createdAt: new Date('2030-01-16T09:01:00Z'),
+        expiresAt: new Date('2030-02-15T09:01:00Z'),
+      },
     ]);
     expect(pushGateway.notifications).toEqual([
       {
@@ -57,7 +62,7 @@ describe('crossings', () => {
   });
 
   it('alerts once when runs overlap and the task is delivered twice', async () => {
-    await insertWaiting(11);
+    await insertWaitingConversation(11);
     await Promise.all([server.runJob('sendWaitAlerts'), server.runJob('sendWaitAlerts')]);
     const tasks = await server.listTasks();
     await Promise.all([...tasks, ...tasks].map(server.triggerTask));
@@ -66,7 +71,7 @@ describe('crossings', () => {
   });
 
   it('alerts again when a conversation waits a second time', async () => {
-    const conversationId = await insertWaiting(11);
+    const conversationId = await insertWaitingConversation(11);
     await sendAlerts();
     await project.owner.call('takeOverConversation', { conversationId });
     clock.advance(10 * MINUTE_MS);
@@ -82,9 +87,9 @@ describe('crossings', () => {
   ])(
     'with a new threshold of %i minutes, gives a wait of %i minutes %i alerts',
     async (waitThresholdMin, waitedMin, alertCount) => {
-      await insertWaiting(11);
+      await insertWaitingConversation(11);
       await sendAlerts();
-      await insertWaiting(waitedMin);
+      await insertWaitingConversation(waitedMin);
       await project.owner.call('updateProject', { waitThresholdMin });
       await server.runTasks();
       await sendAlerts();
@@ -92,13 +97,13 @@ describe('crossings', () => {
     },
   );
 
-  it("fires another project's alert in the same run as a flood", async () => {
+  it("fires another project's alert in the same run as a backlog of 130", async () => {
     // This id sorts before every generated one.
-    const floodedProject = await createTestProject(server, { projectId: '-flooded' });
-    await Promise.all(Array.from({ length: 130 }, () => insertWaiting(60, {}, floodedProject)));
-    await insertWaiting(10);
+    const backlogProject = await createTestProject(server, { projectId: '-backlog' });
+    await Promise.all(Array.from({ length: 130 }, () => insertWaitingConversation(60, {}, backlogProject)));
+    await insertWaitingConversation(10);
     const countAlerts = () =>
-      Promise.all([floodedProject, project].map(async ({ listDocuments }) => (await listDocuments('alerts')).length));
+      Promise.all([backlogProject, project].map(async ({ listDocuments }) => (await listDocuments('alerts')).length));
     await sendAlerts();
     expect(await countAlerts()).toEqual([100, 1]);
     expect(smtp.mails).toHaveLength(2);
@@ -116,8 +121,8 @@ describe('notifications', () => {
 
   it("mails one digest in the recipient's language, with names as text", async () => {
     await server.db.doc(`users/${project.owner.id}`).update({ locale: 'en' });
-    await insertWaiting(11, { customerName: '<b>Sam</b>' });
-    await insertWaiting(25, { customerName: null });
+    await insertWaitingConversation(11, { customerName: '<b>Sam</b>' });
+    await insertWaitingConversation(25, { customerName: null });
     await sendAlerts();
     expect(smtp.mails).toMatchObject([{ subject: '2 customers are waiting at متجر الياسمين' }]);
     expect(smtp.mails[0].text.split('\n\n').slice(0, 3)).toEqual([
@@ -132,7 +137,7 @@ describe('notifications', () => {
     const pushOnly = await insertRecipient({ 'notificationSettings.waitAlertEmails': false }, 'assigned');
     const mailOnly = await insertRecipient({ 'notificationSettings.waitAlerts': false });
     await project.insertMember({ permissions: ['orders', 'settings'] });
-    await insertWaiting(11);
+    await insertWaitingConversation(11);
     await sendAlerts();
     expect(listPushedUserIds()).toEqual([project.owner.id, pushOnly.id].sort());
     expect(listMailedAddresses()).toEqual([project.owner.email, mailOnly.email].sort());
@@ -140,15 +145,15 @@ describe('notifications', () => {
 
   it('skips a member who loses inbox after the alert fires', async () => {
     const member = await project.insertMember({ permissions: ['inbox'] });
-    await insertWaiting(11);
+    await insertWaitingConversation(11);
     await server.runJob('sendWaitAlerts');
     await project.ref.collection('members').doc(member.id).update({ permissions: [] });
     await server.runTasks();
     expect([listPushedUserIds(), listMailedAddresses()]).toEqual([[project.owner.id], [project.owner.email]]);
   });
 
-  it('tells nobody about a conversation that is taken over after the alert fires', async () => {
-    const conversationId = await insertWaiting(11);
+  it('notifies nobody about a conversation that is taken over after the alert fires', async () => {
+    const conversationId = await insertWaitingConversation(11);
     await server.runJob('sendWaitAlerts');
     await project.owner.call('takeOverConversation', { conversationId });
     await server.runTasks();
@@ -157,7 +162,7 @@ describe('notifications', () => {
 
   it('mails while the push gateway is slow, and does not retry its refusal', async () => {
     const push = pushGateway.deferNextResponse();
-    await insertWaiting(11);
+    await insertWaitingConversation(11);
     const sending = sendAlerts();
     await vi.waitUntil(() => smtp.mails.length === 1, { timeout: 30_000 });
     push.respond({ refuse: true });
@@ -168,7 +173,7 @@ describe('notifications', () => {
   it('mails without a push gateway', async ({ onTestFinished }) => {
     server.dependencies.pushGateway = null;
     onTestFinished(() => void (server.dependencies.pushGateway = pushGateway));
-    await insertWaiting(11);
+    await insertWaitingConversation(11);
     await sendAlerts();
     expect(listMailedAddresses()).toEqual([project.owner.email]);
   });
@@ -176,7 +181,7 @@ describe('notifications', () => {
   it('retries only the mail that SMTP refused', async () => {
     const member = await project.insertMember({ permissions: ['inbox'] });
     smtp.enqueueResponse({ responseCode: 451 }, { containing: member.email });
-    await insertWaiting(11);
+    await insertWaitingConversation(11);
     await expect(sendAlerts()).rejects.toMatchObject({ errors: [{ reason: 'mail_unavailable' }] });
     clock.advance(MINUTE_MS);
     await server.runJob('runDueTasks');

@@ -5,6 +5,7 @@ import * as logger from 'firebase-functions/logger';
 import { setTimeout as sleep } from 'node:timers/promises';
 import pMap from 'p-map';
 import { CONVERSATIONS, MEMBERS, USERS } from '../../infrastructure/firestore/collections';
+import { hasGrpcStatus } from '../../infrastructure/firestore/grpc-status';
 import { readDocument, readDocuments, readQuery, type Stored } from '../../infrastructure/firestore/read';
 import { defineCollection, getCollection, getDocumentRef } from '../../infrastructure/firestore/references';
 import { createHashedId } from '../../infrastructure/hash';
@@ -21,13 +22,13 @@ const CLAIM_LIFETIME_MS = 2 * DAY_MS;
 /** One claim per batch, recipient and medium, so that a repeated task notifies nobody twice. */
 const ALERT_DELIVERIES = defineCollection<{ expiresAt: Date }>('alertDeliveries');
 
-interface Delivery {
+interface AlertDelivery {
   userId: string;
   medium: 'push' | 'mail';
   send(): Promise<void>;
 }
 
-/** Every inbox scope covers waiting conversations, so `inbox` alone decides who may be told about them. */
+/** Every inbox scope covers waiting conversations, so `inbox` alone decides who may be notified of them. */
 async function readRecipients({ db, projectRef }: TaskContext<AlertBatch>): Promise<Stored<User>[]> {
   const activeMembers = getCollection(projectRef, MEMBERS).where('status', '==', 'active');
   const members = await readQuery(activeMembers.limit(LIMITS.memberCount));
@@ -44,15 +45,15 @@ async function sendPush(gateway: Pick<PushGateway, 'send'>, userId: string, payl
 }
 
 /** A failed delivery releases its claim, so that the task's retry repeats only that delivery. */
-async function deliverOnce(
+async function deliverAlertOnce(
   { projectRef, payload, clock }: TaskContext<AlertBatch>,
-  { userId, medium, send }: Delivery,
+  { userId, medium, send }: AlertDelivery,
 ): Promise<void> {
   const claimRef = getDocumentRef(projectRef, ALERT_DELIVERIES, createHashedId(payload.batchId, userId, medium));
   try {
     await claimRef.create({ expiresAt: addMilliseconds(clock.now(), CLAIM_LIFETIME_MS) });
   } catch (error) {
-    if ((error as { code?: number }).code === GrpcStatus.ALREADY_EXISTS) return;
+    if (hasGrpcStatus(error, GrpcStatus.ALREADY_EXISTS)) return;
     throw error;
   }
   try {
@@ -76,7 +77,7 @@ export const notifyWaitAlerts = defineTaskHandler(NOTIFY_WAIT_ALERTS, async (con
   const [oldestConversation] = conversations;
   if (!project || !oldestConversation) return;
 
-  const deliveries: Delivery[] = [];
+  const deliveries: AlertDelivery[] = [];
   for (const { id: userId, email, locale, notificationSettings } of recipients) {
     const { title, lines, linkLabel, footnote } = composeAlertText(locale, {
       projectName: project.name,
@@ -93,7 +94,7 @@ export const notifyWaitAlerts = defineTaskHandler(NOTIFY_WAIT_ALERTS, async (con
       deliveries.push({ userId, medium: 'mail', send: () => mailer.send(mail) });
     }
   }
-  await pMap(deliveries, (delivery) => deliverOnce(context, delivery), {
+  await pMap(deliveries, (delivery) => deliverAlertOnce(context, delivery), {
     concurrency: DELIVERY_CONCURRENCY,
     stopOnError: false,
   });

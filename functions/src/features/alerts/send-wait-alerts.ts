@@ -1,3 +1,5 @@
+import { DAY_MS } from '@tafaddal/domain';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
 import type { Firestore } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 import pMap from 'p-map';
@@ -14,8 +16,9 @@ const PAGE_SIZE = 100;
 /** The rest of a project's due alerts fire in the following runs, the oldest first. */
 const MAX_ALERTS_PER_PROJECT = 100;
 const PROJECT_CONCURRENCY = 16;
+const ALERT_LIFETIME_MS = 30 * DAY_MS;
 
-/** Each page starts after the previous page's last project, so one project's flood costs at most one page. */
+/** Each page starts after the previous page's last project, so one project's backlog reads at most one page. */
 async function* listDueProjectIds(db: Firestore, now: Date): AsyncGenerator<string> {
   let page = getCollectionGroup(db, CONVERSATIONS)
     .where('status', '==', 'waiting')
@@ -45,9 +48,10 @@ async function fireProjectAlerts({ db, clock }: Dependencies, projectId: string)
     );
     if (!project || conversations.length === 0) return;
     const context = { transaction, project, now };
+    const timestamps = { createdAt: now, expiresAt: addMilliseconds(now, ALERT_LIFETIME_MS) };
     for (const conversation of conversations) {
       applyConversationEvent(context, conversation, { type: 'alert_fired' });
-      transaction.create(getDocumentRef(projectRef, ALERTS), { conversationId: conversation.id, createdAt: now });
+      transaction.create(getDocumentRef(projectRef, ALERTS), { conversationId: conversation.id, ...timestamps });
     }
     enqueueTask(context, NOTIFY_WAIT_ALERTS, {
       batchId: randomUUID(),

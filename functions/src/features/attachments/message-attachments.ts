@@ -44,11 +44,11 @@ export function enqueueAttachmentDownloads(
   });
 }
 
-/** Resolves the caller's uploads for a message. `claim` must be called after the transaction's last read. */
+/** Resolves the caller's uploads for a message. `claimAttachments` must be called after the transaction's last read. */
 export async function prepareAttachmentClaim(
   context: MemberTransaction & { settings: Settings },
   { conversationId, messageId, attachmentIds = [] }: MessageKey & { attachmentIds?: string[] },
-): Promise<{ attachments: Attachment[]; claim(): void }> {
+): Promise<{ attachments: Attachment[]; claimAttachments(): void }> {
   const { project, caller, transaction } = context;
   const store = getAttachmentStore(project.ref);
   const records = await Promise.all(
@@ -70,7 +70,7 @@ export async function prepareAttachmentClaim(
       fileName,
       state: 'stored',
     })),
-    claim: () => records.forEach(({ ref }) => transaction.update(ref, { messageId })),
+    claimAttachments: () => records.forEach(({ ref }) => transaction.update(ref, { messageId })),
   };
 }
 

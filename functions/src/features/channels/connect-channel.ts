@@ -4,15 +4,15 @@ import { defineProcedure } from '../../infrastructure/operations/define-operatio
 import { saveChannel } from './save-channel';
 import { throwOperationError } from './throw-operation-error';
 
-type Input = ParsedOperationInput<'connectChannel'>;
+type ChannelInput = ParsedOperationInput<'connectChannel'>;
 
-function requireField(input: Input, field: keyof Input): string {
+function requireField(input: ChannelInput, field: keyof ChannelInput): string {
   const value = input[field];
   if (!value) throw new OperationError('invalid_input', `${field} is required for kind=${input.kind}`);
   return value;
 }
 
-function requireCredentials(input: Input): ChannelCredentials {
+function requireCredentials(input: ChannelInput): ChannelCredentials {
   return {
     externalId: requireField(input, 'externalId'),
     accountId: requireField(input, input.kind === 'whatsapp' ? 'businessAccountId' : 'externalId'),

@@ -1,19 +1,17 @@
-import { hasValidConsent, OperationError } from '@tafaddal/domain';
+import { assertProjectConsent } from '@tafaddal/domain';
 import { defineMutation } from '../../infrastructure/operations/define-operation';
 import { enqueueTask } from '../../infrastructure/tasks/task';
 import { HAND_OVER_BOT_CONVERSATIONS } from '../consent/tasks';
 import { appendAuditEvent } from '../team/append-audit-event';
-import { requireChannel } from './require-channel';
+import { assertChannelConnected, requireChannel } from './require-channel';
 
 export const setChannelAssistant = defineMutation('setChannelAssistant', async (context) => {
   const { project, caller, transaction, aiDisclosure } = context;
   const { channelId, enabled } = context.input;
   const channel = await requireChannel(context, channelId);
-  if (enabled && !hasValidConsent(project, aiDisclosure.disclosureId)) {
-    throw new OperationError('ai_consent_required', `projectId=${project.id} has no valid AI consent`);
-  }
-  if (enabled && !channel.connected) {
-    throw new OperationError('channel_disconnected', `channelId=${channelId} is disconnected`);
+  if (enabled) {
+    assertProjectConsent(project, aiDisclosure.disclosureId);
+    assertChannelConnected(channel);
   }
   if (channel.assistantEnabled === enabled) return;
 

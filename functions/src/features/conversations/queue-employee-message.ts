@@ -15,13 +15,13 @@ import { prepareAttachmentClaim } from '../attachments/message-attachments';
 import { queueOutgoingMessage } from './outbox/queue-outgoing-message';
 import { requireConversation } from './require-conversation';
 
-type Context = MemberTransaction & { settings: Settings };
+type SendContext = MemberTransaction & { settings: Settings };
 type MessageInput = Omit<ParsedOperationInput<'sendMessage'>, 'projectId'>;
-type Content = Pick<Message, 'text' | 'contentType' | 'attachments' | 'template' | 'externalIds'>;
+type MessageContent = Pick<Message, 'text' | 'contentType' | 'attachments' | 'template' | 'externalIds'>;
 
-async function createContent(context: Context, input: MessageInput): Promise<Content> {
+async function createContent(context: SendContext, input: MessageInput): Promise<MessageContent> {
   const { text, template, messageId } = input;
-  const { attachments, claim } = await prepareAttachmentClaim(context, input);
+  const { attachments, claimAttachments } = await prepareAttachmentClaim(context, input);
   const [attachment] = attachments;
   if (!text && !attachment && !template) {
     throw new OperationError('message_empty', `messageId=${messageId} has no text, attachmentIds or template`);
@@ -29,17 +29,28 @@ async function createContent(context: Context, input: MessageInput): Promise<Con
   if (template && attachment) {
     throw new OperationError('invalid_input', `template=${template.name} cannot be combined with attachmentIds`);
   }
-  claim();
+  claimAttachments();
   const contentType = attachment ? 'image' : 'text';
   return { text, contentType, attachments, ...(template && { template, text: text || template.name }) };
 }
 
-function getRetryContent({ text, contentType, attachments, template, externalId, externalIds = [] }: Message): Content {
+function getRetryContent({
+  text,
+  contentType,
+  attachments,
+  template,
+  externalId,
+  externalIds = [],
+}: Message): MessageContent {
   // A send that stopped between two parts resumes there. One that failed after its last part starts again.
   return { text, contentType, attachments, externalIds: externalId ? [] : externalIds, ...(template && { template }) };
 }
 
-function assertChannelAccepts(conversation: Stored<Conversation>, { template }: Content, now: Date): void {
+function assertChannelAcceptsContent(
+  conversation: Stored<Conversation>,
+  { template }: MessageContent,
+  now: Date,
+): void {
   const { channelKind, lastCustomerMessageAt } = conversation;
   if (template && channelKind !== 'whatsapp') {
     throw new OperationError('invalid_input', `template=${template.name} cannot be sent on channelKind=${channelKind}`);
@@ -57,7 +68,7 @@ function assertChannelAccepts(conversation: Stored<Conversation>, { template }: 
  * If the result is `queued`, pass its `conversation` to `deliverMessages` after the commit.
  */
 export async function queueEmployeeMessage(
-  context: Context,
+  context: SendContext,
   input: MessageInput,
 ): Promise<{ conversation: Stored<Conversation>; deliveryState: DeliveryState }> {
   const { project, caller, transaction, now } = context;
@@ -75,7 +86,7 @@ export async function queueEmployeeMessage(
   }
 
   const content = storedMessage ? getRetryContent(storedMessage) : await createContent(context, input);
-  assertChannelAccepts(conversation, content, now);
+  assertChannelAcceptsContent(conversation, content, now);
   const message = { ...content, messageId, sender: 'employee', senderUserId: caller.userId } as const;
   const event = { type: 'employee_message', userId: caller.userId, lastSeenSequence } as const;
   return { conversation: queueOutgoingMessage(context, conversation, message, event), deliveryState: 'queued' };

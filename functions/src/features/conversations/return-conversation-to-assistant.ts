@@ -1,4 +1,4 @@
-import { hasValidConsent, isAssistantActive, OperationError } from '@tafaddal/domain';
+import { assertProjectConsent, isAssistantActive, OperationError } from '@tafaddal/domain';
 import { CHANNELS } from '../../infrastructure/firestore/collections';
 import { readDocument } from '../../infrastructure/firestore/read';
 import { getDocumentRef } from '../../infrastructure/firestore/references';
@@ -10,9 +10,7 @@ import { requireConversation } from './require-conversation';
 export const returnConversationToAssistant = defineMutation('returnConversationToAssistant', async (context) => {
   const { input, project, transaction, aiDisclosure } = context;
   const conversation = await requireConversation(context, input.conversationId);
-  if (!hasValidConsent(project, aiDisclosure.disclosureId)) {
-    throw new OperationError('ai_consent_required', `projectId=${project.id} has no valid AI consent`);
-  }
+  assertProjectConsent(project, aiDisclosure.disclosureId);
   const channel = await readDocument(getDocumentRef(project.ref, CHANNELS, conversation.channelId), transaction);
   if (!channel || !isAssistantActive(project, channel, aiDisclosure.disclosureId)) {
     throw new OperationError('channel_assistant_off', `channelId=${conversation.channelId} has its assistant off`);

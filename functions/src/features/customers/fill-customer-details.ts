@@ -1,6 +1,7 @@
 import {
   CUSTOMER_NAME_MAX_LENGTH,
-  removeInvisibleCharacters,
+  normalizeLine,
+  truncateText,
   type CustomerDetails,
   type Project,
 } from '@tafaddal/domain';
@@ -10,18 +11,13 @@ import { readDocuments } from '../../infrastructure/firestore/read';
 import { getDocumentRef, type DocumentRef } from '../../infrastructure/firestore/references';
 import { updateCustomerDetails } from './write-customer';
 
-function normalizeProfileName(name: string): string | null {
-  const line = removeInvisibleCharacters(name).replace(/\s+/g, ' ').trim();
-  return [...line].slice(0, CUSTOMER_NAME_MAX_LENGTH).join('') || null;
-}
-
 /** What a provider or a visitor reports only fills empty fields, so it never overwrites what staff saved. */
 export function mergeReportedDetails(
   stored: CustomerDetails | null,
   reported: Partial<CustomerDetails>,
 ): CustomerDetails {
   return {
-    name: stored?.name ?? normalizeProfileName(reported.name ?? ''),
+    name: stored?.name ?? (truncateText(normalizeLine(reported.name ?? ''), CUSTOMER_NAME_MAX_LENGTH) || null),
     phone: stored?.phone ?? reported.phone ?? null,
   };
 }

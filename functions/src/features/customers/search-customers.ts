@@ -21,7 +21,7 @@ const MAX_SCANNED_CONVERSATION_COUNT = 500;
 
 type Candidate = WithId<CustomerDetails>;
 
-function selectDistinct<Item extends Candidate>(items: Item[]): Item[] {
+function selectDistinctCustomers<Item extends Candidate>(items: Item[]): Item[] {
   return [...new Map(items.map((item) => [item.id, item])).values()].slice(0, MAX_RESULT_COUNT);
 }
 
@@ -38,7 +38,7 @@ async function queryByTokens({ project }: ProjectAuthorization, query: string): 
       );
     }),
   );
-  return selectDistinct(results.flat());
+  return selectDistinctCustomers(results.flat());
 }
 
 async function scanAssignedScope({ project, caller }: ProjectAuthorization, query: string): Promise<Candidate[]> {
@@ -48,7 +48,7 @@ async function scanAssignedScope({ project, caller }: ProjectAuthorization, quer
       .orderBy('lastMessageAt', 'desc')
       .limit(MAX_SCANNED_CONVERSATION_COUNT),
   );
-  return selectDistinct(
+  return selectDistinctCustomers(
     conversations
       .map(({ customerId, customerName, customerPhone }) => ({
         id: customerId,
@@ -80,7 +80,7 @@ export async function findCustomers(context: ProjectAuthorization, query: string
   if (matches.length === MAX_RESULT_COUNT) {
     matches.push(...(await addConversationIds(context, await scanAssignedScope(context, query))));
   }
-  return selectDistinct(matches.filter(({ conversationIds }) => conversationIds.length > 0));
+  return selectDistinctCustomers(matches.filter(({ conversationIds }) => conversationIds.length > 0));
 }
 
 export const searchCustomers = defineProcedure('searchCustomers', async (context) => ({

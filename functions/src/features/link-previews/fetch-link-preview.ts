@@ -1,4 +1,4 @@
-import { removeInvisibleCharacters, SECOND_MS, type LinkPreview } from '@tafaddal/domain';
+import { normalizeLine, SECOND_MS, truncateText, type LinkPreview } from '@tafaddal/domain';
 import { isIP } from 'node:net';
 import type { Dependencies } from '../../infrastructure/dependencies';
 import type { FetchedResource } from '../../infrastructure/http/fetch-public-url';
@@ -40,13 +40,6 @@ export async function fetchLinkPreview(
   if (!html) return null;
   const { default: scrapeOpenGraph } = await import('open-graph-scraper');
   const { result } = await scrapeOpenGraph({ html });
-  const title = removeInvisibleCharacters(result.ogTitle ?? '')
-    .replace(/\s+/g, ' ')
-    .trim();
-  if (!title) return null;
-  return {
-    url,
-    title: [...title].slice(0, MAX_TITLE_LENGTH).join(''),
-    image: resolveImageUrl(result.ogImage?.[0]?.url, page.url),
-  };
+  const title = truncateText(normalizeLine(result.ogTitle ?? ''), MAX_TITLE_LENGTH);
+  return title ? { url, title, image: resolveImageUrl(result.ogImage?.[0]?.url, page.url) } : null;
 }

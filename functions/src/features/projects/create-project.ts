@@ -1,9 +1,9 @@
 import {
   DEFAULT_WAIT_THRESHOLD_MIN,
   findRegion,
+  getFullGrant,
   LIMITS,
   OperationError,
-  PERMISSIONS,
   PROJECT_SCHEMA_VERSION,
 } from '@tafaddal/domain';
 import { MEMBERS, PROJECTS, STAFF } from '../../infrastructure/firestore/collections';
@@ -43,8 +43,7 @@ export const createProject = defineMutation('createProject', async ({ db, input,
     userId: user.id,
     role: 'owner',
     status: 'active',
-    permissions: [...PERMISSIONS],
-    inboxScope: 'all',
+    ...getFullGrant(),
     invitedEmail: user.email,
     invitedBy: null,
     expiresAt: null,

@@ -17,10 +17,10 @@ const COMMIT_LAG_MS = 15 * SECOND_MS;
 
 const querySchema = z.object({ since: instantSchema.pipe(z.date().min(0)).optional() });
 
-type ReleasedMessage = WithId<Message> & Pick<VisitorMessage, 'deliveryState'>;
+type SentMessage = WithId<Message> & Pick<VisitorMessage, 'deliveryState'>;
 
-/** The outbox checks consent as it moves a message on from `queued`. */
-function isReleased<Candidate extends WithId<Message>>(message: Candidate): message is Candidate & ReleasedMessage {
+/** The outbox checks consent before a message leaves `queued`. */
+function isSentMessage<Candidate extends WithId<Message>>(message: Candidate): message is Candidate & SentMessage {
   return message.deliveryState !== 'queued' && message.deliveryState !== 'failed';
 }
 
@@ -32,7 +32,7 @@ function toVisitorMessage({
   attachments,
   sentAt,
   deliveryState,
-}: ReleasedMessage): VisitorMessage {
+}: SentMessage): VisitorMessage {
   return {
     id: sender === 'customer' && externalId ? externalId : id,
     sender,
@@ -55,7 +55,7 @@ export async function listVisitorMessages(
   const messages = await readQuery(recentMessages.orderBy('sentAt', 'desc').limit(MAX_MESSAGE_COUNT));
   const queuedInstants = messages.filter(({ deliveryState }) => deliveryState === 'queued').map(({ sentAt }) => sentAt);
   return {
-    messages: messages.filter(isReleased).map(toVisitorMessage).reverse(),
+    messages: messages.filter(isSentMessage).map(toVisitorMessage).reverse(),
     cursor: min([settledUntil, ...queuedInstants]).toISOString(),
   };
 }
@@ -66,6 +66,6 @@ export async function requireVisitorPhoto(
 ): Promise<Stored<AttachmentRecord>> {
   const record = await getAttachmentStore(projectRef).requireRecord(photoId, conversationRef.id);
   const message = record.messageId && (await readDocument(getDocumentRef(conversationRef, MESSAGES, record.messageId)));
-  if (message && isReleased(message)) return record;
+  if (message && isSentMessage(message)) return record;
   throw new OperationError('not_found', `attachmentId=${photoId} belongs to no sent message`);
 }

@@ -1,5 +1,7 @@
-import { HOUR_MS, SECOND_MS, type Conversation, type ConversationEvent } from '@tafaddal/domain';
+import { HOUR_MS, type Conversation, type ConversationEvent } from '@tafaddal/domain';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { isEqual } from 'date-fns/isEqual';
+import { startOfSecond } from 'date-fns/startOfSecond';
 import type { MessageEvent } from '../../../infrastructure/channels/inbound-event';
 import { MESSAGES } from '../../../infrastructure/firestore/collections';
 import type { Stored } from '../../../infrastructure/firestore/read';
@@ -24,8 +26,7 @@ export function getInboundMessageId({ externalId }: MessageEvent): string {
 function getSentAt({ lastMessageAt }: Conversation, occurredAt: Date, now: Date): Date {
   if (occurredAt > addMilliseconds(now, MAX_CLOCK_SKEW_MS)) return now;
   // WhatsApp's timestamps are whole seconds, so within one second the order of arrival decides.
-  const isSameSecond = occurredAt.getTime() === Math.floor(lastMessageAt.getTime() / SECOND_MS) * SECOND_MS;
-  return isSameSecond ? addMilliseconds(lastMessageAt, 1) : occurredAt;
+  return isEqual(occurredAt, startOfSecond(lastMessageAt)) ? addMilliseconds(lastMessageAt, 1) : occurredAt;
 }
 
 /** Stores a customer's message or a reply from the provider's own app, and returns the updated conversation. */

@@ -6,7 +6,7 @@ import { MESSAGES } from '../../../infrastructure/firestore/collections';
 import { requireDocument } from '../../../infrastructure/firestore/read';
 import { getDocumentRef } from '../../../infrastructure/firestore/references';
 import { readProviderConnection } from '../../channels/channel-routes';
-import type { Claim } from './claim-message';
+import type { DeliveryClaim } from './claim-message';
 import { loadMessagePart, planMessageParts } from './message-parts';
 
 export interface AttemptResult {
@@ -17,7 +17,7 @@ export interface AttemptResult {
 }
 
 /** Sends the parts of the claimed message that the provider has not accepted yet. */
-export async function attemptDelivery(dependencies: Dependencies, claim: Claim): Promise<AttemptResult> {
+export async function attemptDelivery(dependencies: Dependencies, claim: DeliveryClaim): Promise<AttemptResult> {
   const { conversation, channel, messageId, refusal } = claim;
   if (refusal || !channel?.connected) return { failureCode: refusal ?? 'channel_disconnected' };
   // A visitor reads the stored message, so marking it as sent is its delivery.

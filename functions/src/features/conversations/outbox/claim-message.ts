@@ -17,7 +17,7 @@ const LEASE_DURATION_MS = 2 * MINUTE_MS;
 
 export type ConversationKey = Pick<Stored<Conversation>, 'ref' | 'channelId'>;
 
-export interface Claim {
+export interface DeliveryClaim {
   leaseId: string;
   messageId: string;
   /** Includes this attempt. */
@@ -32,7 +32,7 @@ export interface Claim {
 export function claimMessage(
   { db, clock, aiDisclosure }: Dependencies,
   { ref, channelId }: ConversationKey,
-): Promise<Claim | null> {
+): Promise<DeliveryClaim | null> {
   const projectRef = getParentProjectRef(ref);
   return db.runTransaction(async (transaction) => {
     const [outbox, project, channel, conversation] = await readDocuments(
@@ -49,7 +49,7 @@ export function claimMessage(
       (channel &&
         canDeliverAssistantMessage(authorization, { project, channel, conversation }, aiDisclosure.disclosureId));
     let refusal: DeliveryFailureCode | null = isAuthorized ? null : 'assistant_stopped';
-    // The holder of an expired lease may have sent the message before it died.
+    // The holder of an expired lease may have sent the message before it crashed.
     if (outbox.lease) refusal = 'outcome_unknown';
 
     const lease = { id: randomUUID(), expiresAt: addMilliseconds(now, LEASE_DURATION_MS) };

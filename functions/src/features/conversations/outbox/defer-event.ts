@@ -1,6 +1,7 @@
 import type { Conversation } from '@tafaddal/domain';
 import { FieldValue, GrpcStatus } from 'firebase-admin/firestore';
 import type { InboundEvent } from '../../../infrastructure/channels/inbound-event';
+import { hasGrpcStatus } from '../../../infrastructure/firestore/grpc-status';
 import { readDocument } from '../../../infrastructure/firestore/read';
 import type { DocumentRef } from '../../../infrastructure/firestore/references';
 import { getOutboxRef } from './outbox';
@@ -17,7 +18,7 @@ export async function deferEventDuringSend(
     return true;
   } catch (error) {
     // The send was recorded in the meantime, which deleted the outbox.
-    if (error instanceof Error && 'code' in error && error.code === GrpcStatus.NOT_FOUND) return false;
+    if (hasGrpcStatus(error, GrpcStatus.NOT_FOUND)) return false;
     throw error;
   }
 }

@@ -2,13 +2,13 @@ import type { DeliveryState } from '@tafaddal/domain';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Dependencies } from '../../../infrastructure/dependencies';
 import { attemptDelivery, type AttemptResult } from './attempt-delivery';
-import { claimMessage, type Claim, type ConversationKey } from './claim-message';
+import { claimMessage, type DeliveryClaim, type ConversationKey } from './claim-message';
 import { recordAttempt } from './record-attempt';
 
 const MAX_ATTEMPT_COUNT = 3;
 const FIRST_RETRY_DELAY_MS = 500;
 
-function getDeliveryState({ attemptCount }: Claim, { failureCode }: AttemptResult): DeliveryState {
+function getDeliveryState({ attemptCount }: DeliveryClaim, { failureCode }: AttemptResult): DeliveryState {
   if (!failureCode) return 'sent';
   return failureCode === 'provider_unavailable' && attemptCount < MAX_ATTEMPT_COUNT ? 'queued' : 'failed';
 }

@@ -26,7 +26,7 @@ export interface OutgoingMessage extends Partial<Pick<Message, OptionalField | '
 
 /**
  * Stores the message as `queued`, applies `event`, and returns the updated conversation. It reads nothing. Call
- * `deliverMessages` after the commit; if the instance dies first, `recoverStalledConversations` does.
+ * `deliverMessages` after the commit; if the instance crashes first, `recoverStalledConversations` does.
  */
 export function queueOutgoingMessage(
   context: ProjectTransaction,

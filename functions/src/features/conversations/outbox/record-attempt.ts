@@ -8,7 +8,7 @@ import { enqueueTask } from '../../../infrastructure/tasks/task';
 import { REPLAY_INBOUND_EVENTS } from '../tasks';
 import { applyDeliveryFailure } from './apply-delivery-failure';
 import type { AttemptResult } from './attempt-delivery';
-import type { Claim } from './claim-message';
+import type { DeliveryClaim } from './claim-message';
 import { getOutboxRef } from './outbox';
 
 /** Whether `event` only repeats that the provider accepted one of `externalIds`. */
@@ -23,7 +23,7 @@ function isAcknowledgement(event: InboundEvent, externalIds: string[] = []): boo
  */
 export function recordAttempt(
   { db, clock, aiDisclosure }: Dependencies,
-  { leaseId, messageId, channel, conversation: { ref, channelId } }: Claim,
+  { leaseId, messageId, channel, conversation: { ref, channelId } }: DeliveryClaim,
   { deliveryState, failureCode, externalIds }: AttemptResult & { deliveryState: DeliveryState },
 ): Promise<number | null> {
   const projectRef = getParentProjectRef(ref);

@@ -4,7 +4,7 @@ import { focusComposer, setUpComposer } from './composer';
 import { createConversationSync } from './conversation-sync';
 import { setUpDetailsDialog, showDetailsPrompt } from './details-dialog';
 import { renderMessages } from './message-list';
-import { requireElement, TEXTS } from './page';
+import { requireElement, TEXTS, updateText } from './page';
 import { enqueueMessage, listQueuedMessages } from './send-queue';
 import { isChatVisible, notifyWidget, watchVisibility } from './visibility';
 import './styles/base.css';
@@ -34,13 +34,10 @@ function getNoticeText(error: unknown): string {
 }
 
 function renderNotice(error: unknown): void {
-  const text = getNoticeText(error);
-  const alert = requireElement('#notice p');
-  requireElement('#notice').hidden = !text;
-  if (alert.textContent !== text) alert.textContent = text;
+  updateText(requireElement('#notice p'), getNoticeText(error), requireElement('#notice'));
 }
 
-const syncNow = createConversationSync({
+const syncConversation = createConversationSync({
   isVisible: isChatVisible,
   onMessages(messages) {
     storedMessages = messages;
@@ -54,16 +51,16 @@ setUpComposer((text) => {
   renderConversation();
   // The scroller's direction is reversed, so 0 is its bottom.
   requireElement('#scroller').scrollTop = 0;
-  syncNow();
+  syncConversation();
 });
 setUpDetailsDialog();
 watchVisibility(() => {
   if (!isChatVisible()) return;
   focusComposer();
-  syncNow();
+  syncConversation();
 });
-requireElement('#retry').addEventListener('click', syncNow);
-window.addEventListener('online', syncNow);
+requireElement('#retry').addEventListener('click', syncConversation);
+window.addEventListener('online', syncConversation);
 
 renderConversation();
-syncNow();
+syncConversation();

@@ -1,6 +1,6 @@
 import type { VisitorMessage } from '../protocol';
 import { fetchPhoto } from './api-client';
-import { LOCALE, requireElement, TEXTS } from './page';
+import { LOCALE, requireElement, TEXTS, updateText } from './page';
 import type { QueuedMessage } from './send-queue';
 
 /** A queued message has no `sentAt`. */
@@ -58,11 +58,6 @@ function createMessageElement(message: ListedMessage): HTMLElement {
 function formatDay({ sentAt }: ListedMessage): string {
   const day = dayFormat.format(sentAt ? new Date(sentAt) : new Date());
   return day === dayFormat.format(new Date()) ? TEXTS.today : day;
-}
-
-function updateText(element: HTMLElement, text: string): void {
-  element.hidden = !text;
-  if (element.textContent !== text) element.textContent = text;
 }
 
 /** Touches only what changed, because a screen reader announces every node that is added to the log. */

@@ -12,3 +12,9 @@ export function requireElement<Found extends Element = HTMLElement>(
   if (!element) throw new Error(`No element matches selector=${selector}`);
   return element;
 }
+
+/** Hides `container` if `text` is empty. Unchanged text is not set again, because a screen reader would repeat it. */
+export function updateText(element: HTMLElement, text: string, container = element): void {
+  container.hidden = !text;
+  if (element.textContent !== text) element.textContent = text;
+}

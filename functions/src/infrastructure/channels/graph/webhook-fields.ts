@@ -5,22 +5,22 @@ const MAX_TEXT_LENGTH = 65_536;
 const MAX_LABEL_LENGTH = 200;
 const MAX_TIMESTAMP_MS = Date.UTC(3000, 0);
 
-/** Encoding replaces unpaired surrogates, which Firestore refuses. */
-function truncateText(text: string, maxLength = MAX_TEXT_LENGTH): string {
-  return Buffer.from(text.slice(0, maxLength)).toString();
+/** Firestore refuses unpaired surrogates. */
+function toStorableText(text: string, maxLength = MAX_TEXT_LENGTH): string {
+  return text.slice(0, maxLength).toWellFormed();
 }
 
 export const externalIdSchema = z
   .union([z.string().min(1).max(512), z.int()])
-  .transform((id) => truncateText(String(id)));
+  .transform((id) => toStorableText(String(id)));
 
 /** An absent or malformed value is the empty string, so that it does not invalidate its message. */
 export const textSchema = z
   .string()
   .catch('')
-  .transform((text) => truncateText(text));
+  .transform((text) => toStorableText(text));
 
-export const labelSchema = textSchema.transform((text) => truncateText(text.trim(), MAX_LABEL_LENGTH));
+export const labelSchema = textSchema.transform((text) => toStorableText(text.trim(), MAX_LABEL_LENGTH));
 
 export const urlSchema = z
   .url({ protocol: /^https?$/ })
@@ -58,5 +58,5 @@ export function createOptionalSchema<Shape extends z.ZodRawShape>(
 }
 
 export function joinTexts(texts: (string | undefined)[], separator = '\n'): string {
-  return truncateText(texts.filter(Boolean).join(separator));
+  return toStorableText(texts.filter(Boolean).join(separator));
 }
