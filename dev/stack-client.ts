@@ -4,7 +4,7 @@ import { type Auth, getAuth } from 'firebase-admin/auth';
 import { type Firestore, getFirestore } from 'firebase-admin/firestore';
 import { type ConsoleClient, createConsoleClient } from './console/console-client';
 import { getAdminEnvironment } from './launcher/emulators';
-import { DEV_API_KEY, DEV_PROJECT_ID, getPorts, getStackUrls, LOOPBACK_HOST } from './ports';
+import { DEV_API_KEY, DEV_PROJECT_ID, getStackUrls } from './ports';
 
 export interface SessionTokens {
   idToken: string;
@@ -38,12 +38,16 @@ async function postJson<Body>(url: string, body: object, idToken?: string): Prom
   throw Object.assign(error, { reason: json?.error?.details?.reason });
 }
 
+export function signInWithCustomToken(token: string): Promise<SessionTokens> {
+  const authUrl = `http://${process.env.FIREBASE_AUTH_EMULATOR_HOST}/identitytoolkit.googleapis.com/v1`;
+  return postJson(`${authUrl}/accounts:signInWithCustomToken?key=${DEV_API_KEY}`, { token, returnSecureToken: true });
+}
+
 /** Connects to a running stack. firebase-admin reads its hosts from the environment, so a process has one stack. */
 export function createStackClient(portOffset: number): StackClient {
   Object.assign(process.env, getAdminEnvironment(portOffset));
   const app = getApps()[0] ?? initializeApp({ projectId: DEV_PROJECT_ID });
   const urls = getStackUrls(portOffset);
-  const authUrl = `http://${LOOPBACK_HOST}:${getPorts(portOffset).auth}/identitytoolkit.googleapis.com/v1`;
   return {
     urls,
     db: getFirestore(app),
@@ -53,8 +57,7 @@ export function createStackClient(portOffset: number): StackClient {
       const url = `${urls.functions}/${getCallablePath(name)}`;
       return (await postJson<{ result: OperationOutput<typeof name> }>(url, { data: input }, idToken)).result;
     },
-    signInWithCustomToken: (token) =>
-      postJson(`${authUrl}/accounts:signInWithCustomToken?key=${DEV_API_KEY}`, { token, returnSecureToken: true }),
+    signInWithCustomToken,
     runScheduledJobs: (name = '') => postJson(`${urls.functions}/runScheduledJobs?name=${name}`, {}),
   };
 }

@@ -1,12 +1,13 @@
 // Renders app/assets/brand-mark.svg to the PNG files that app.config.ts names: npx tsx scripts/render-brand-assets.ts
+import { chromium } from '@playwright/test';
+import { lightColors } from '@tafaddal/app/src/theme/colors';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { chromium } from '@playwright/test';
-import { lightColors } from '../app/src/theme/colors';
+import { ROOT_DIRECTORY } from '../dev/paths';
 import { getLaunchOptions } from '../tests/e2e/support/chromium';
 import { runMain } from './run-main';
 
-const ASSETS_DIRECTORY = path.join(__dirname, '../app/assets');
+const ASSETS_DIRECTORY = path.join(ROOT_DIRECTORY, 'app', 'assets');
 
 const IMAGES = [
   { name: 'icon', size: 1024, markScale: 0.68, background: lightColors.brand, radius: 0 },

@@ -1,27 +1,22 @@
-import { createDependencies } from '@tafaddal/functions/src/create-dependencies';
 import { channelWebhook } from '@tafaddal/functions/src/features/channels/channel-webhook';
-import { HANDLERS } from '@tafaddal/functions/src/handlers';
 import type { Dependencies } from '@tafaddal/functions/src/infrastructure/dependencies';
 import { CONVERSATIONS, MESSAGES } from '@tafaddal/functions/src/infrastructure/firestore/collections';
 import { countDocuments, readQuery } from '@tafaddal/functions/src/infrastructure/firestore/read';
 import { getCollection, getCollectionGroup } from '@tafaddal/functions/src/infrastructure/firestore/references';
-import { runOperation } from '@tafaddal/functions/src/infrastructure/operations/run-operation';
 import express from 'express';
-import { createHmac } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
 import * as z from 'zod';
 import { runMain } from '../../scripts/run-main';
+import { callOperation } from '../call-operation';
 import { type FakeGraphApi, postWebhook, startFakeGraphApi } from '../fakes/graph/graph-api';
+import { signWebhookBody } from '../fakes/graph/webhook-payloads';
 import { startHttpServer } from '../http-server';
-import { getAdminEnvironment, startEmulators } from '../launcher/emulators';
-import { ServiceGroup } from '../launcher/service-group';
 import { getPortOffset } from '../port-offset';
 import { getPorts } from '../ports';
-import { seedUser } from '../seed/seed-user';
-import { createDevSettings } from '../settings';
 import { readJsonFile, resolveDataDirectory } from './dataset';
+import { OWNER_ID, PROJECT_ID, runProjectCheck } from './run-project-check';
 
 const APP_SECRET = 'payload-check-secret';
 
@@ -40,15 +35,9 @@ const expectationSchema = z.object({
 });
 
 async function connectAccounts(dependencies: Dependencies, graphApi: FakeGraphApi): Promise<void> {
-  const caller = { userId: 'owner', clientIp: 'unknown' };
-  const callOperation = (name: string, input: object): Promise<unknown> =>
-    runOperation(dependencies, HANDLERS.operations, { ...caller, name, data: { ...input, projectId: 'shop' } });
-
-  await seedUser(dependencies.db, caller.userId, { email: 'owner@tafaddal.test', displayName: 'Owner', locale: 'ar' });
-  const hours = [{ day: 0, open: '09:00', close: '17:00' }];
-  await callOperation('createProject', { name: 'Payload check', type: 'shop', timezone: 'Asia/Riyadh', hours });
-  for (const account of ACCOUNTS) {
-    await callOperation('connectChannel', graphApi.createAccount(account.kind, { ...account, appSecret: APP_SECRET }));
+  for (const fields of ACCOUNTS) {
+    const account = graphApi.createAccount(fields.kind, { ...fields, appSecret: APP_SECRET });
+    await callOperation(dependencies, OWNER_ID, 'connectChannel', { ...account, projectId: PROJECT_ID });
   }
 }
 
@@ -61,7 +50,7 @@ async function checkPayload(
 ): Promise<void> {
   const countMessages = (): Promise<number> => countDocuments(getCollectionGroup(db, MESSAGES));
   const previousCount = await countMessages();
-  const webhook = { body, signature: `sha256=${createHmac('sha256', APP_SECRET).update(body).digest('hex')}` };
+  const webhook = signWebhookBody(body, APP_SECRET);
   await postWebhook(webhookUrl, webhook);
   await postWebhook(webhookUrl, webhook);
 
@@ -84,29 +73,21 @@ async function checkPayload(
 runMain(async () => {
   const dataDirectory = resolveDataDirectory(process.argv[2], 'eval:channel-payloads');
   const cases = Object.entries(readJsonFile(dataDirectory, 'expected.json', z.record(z.string(), expectationSchema)));
-  const portOffset = getPortOffset('server');
-  Object.assign(process.env, getAdminEnvironment(portOffset));
-  const dependencies = createDependencies(createDevSettings(portOffset));
-  const app = express().use(express.raw({ type: '*/*', limit: '32mb' }), (request, response) =>
-    channelWebhook.handle(dependencies, Object.assign(request, { rawBody: request.body }), response),
-  );
-
-  const services = new ServiceGroup();
-  const failures: string[] = [];
-  try {
-    await services.add(startEmulators({ portOffset, only: ['firestore'] }));
+  await runProjectCheck(cases.length, async (dependencies, services) => {
+    const app = express().use(express.raw({ type: '*/*', limit: '32mb' }), (request, response) =>
+      channelWebhook.handle(dependencies, Object.assign(request, { rawBody: request.body }), response),
+    );
     const { url } = await services.add(startHttpServer(app));
-    await connectAccounts(dependencies, await services.add(startFakeGraphApi({ port: getPorts(portOffset).graphApi })));
+    const port = getPorts(getPortOffset('server')).graphApi;
+    await connectAccounts(dependencies, await services.add(startFakeGraphApi({ port })));
+
+    const failures: string[] = [];
     for (const [fileName, expectation] of cases) {
       const body = readFileSync(path.join(dataDirectory, fileName), 'utf8');
       await checkPayload(dependencies, url, body, expectation).catch((error: Error) =>
         failures.push(`FAIL ${fileName}: ${error.message}`),
       );
     }
-  } finally {
-    await services.stop();
-  }
-  const summary = `${cases.length - failures.length} of ${cases.length} bodies pass`;
-  if (failures.length > 0) throw new Error([...failures, summary].join('\n'));
-  console.log(summary);
+    return failures;
+  });
 });

@@ -2,22 +2,19 @@ import { existsSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import * as z from 'zod';
 
-/** A fault in the command's argument or data files, which is reported without a stack trace. */
-export class DatasetError extends Error {}
-
 export function resolveDataDirectory(argument: string | undefined, scriptName: string): string {
-  if (!argument) throw new DatasetError(`data_directory is missing. Usage: npm run ${scriptName} -- <data_directory>`);
+  if (!argument) throw new Error(`data_directory is missing. Usage: npm run ${scriptName} -- <data_directory>`);
   // npm runs scripts in the package root; INIT_CWD is the directory in which the command was typed.
   const dataDirectory = path.resolve(process.env.INIT_CWD ?? '', argument);
   if (!statSync(dataDirectory, { throwIfNoEntry: false })?.isDirectory()) {
-    throw new DatasetError(`data_directory=${dataDirectory} does not exist or is not a directory`);
+    throw new Error(`data_directory=${dataDirectory} does not exist or is not a directory`);
   }
   return dataDirectory;
 }
 
 function readDataFile(dataDirectory: string, fileName: string): string {
   const filePath = path.join(dataDirectory, fileName);
-  if (!existsSync(filePath)) throw new DatasetError(`data_directory=${dataDirectory} has no file ${fileName}`);
+  if (!existsSync(filePath)) throw new Error(`data_directory=${dataDirectory} has no file ${fileName}`);
   return readFileSync(filePath, 'utf8');
 }
 
@@ -26,7 +23,7 @@ function parseJson<Value>(json: string, schema: z.ZodType<Value>, failureMessage
     return schema.parse(JSON.parse(json));
   } catch (error) {
     const reason = error instanceof z.ZodError ? z.prettifyError(error) : String(error);
-    throw new DatasetError(`${failureMessage}: ${reason}`);
+    throw new Error(`${failureMessage}: ${reason}`);
   }
 }
 

@@ -1,7 +1,7 @@
 import { isHandoverRequest, isReplyGrounded } from '@tafaddal/domain';
 import * as z from 'zod';
 import { isHeldOut, readRows } from './dataset';
-import { formatMetrics, type Outcome } from './metrics';
+import { formatMetrics, printTable, type Outcome } from './metrics';
 
 const HANDOVER_FILES = ['handover.jsonl', 'handover-public-negatives.jsonl', 'handover-public-english.jsonl'];
 const GROUNDING_FILE = 'grounding.jsonl';
@@ -19,20 +19,6 @@ interface GroupedOutcome extends Outcome {
 }
 
 type FormatColumns = (outcomes: Outcome[]) => Record<string, string>;
-
-export function printTable<Row extends { group: string }>(
-  title: string,
-  outcomes: Row[],
-  formatColumns: (outcomes: Row[]) => Record<string, string>,
-): void {
-  const groups = [...new Set(outcomes.map(({ group }) => group))];
-  const groupRows = groups.map((group) => [
-    group,
-    formatColumns(outcomes.filter((outcome) => outcome.group === group)),
-  ]);
-  console.log(`\n${title} (${outcomes.length} rows)`);
-  console.table({ ...Object.fromEntries(groupRows), total: formatColumns(outcomes) });
-}
 
 function printReport(title: string, outcomes: GroupedOutcome[], formatColumns: FormatColumns): void {
   const heldOutOutcomes = outcomes.filter((_, index) => isHeldOut(index));

@@ -6,9 +6,8 @@ import { redactPrompt } from '@tafaddal/functions/src/infrastructure/ai/ai-promp
 import { isLoopbackUrl, settingsSchema } from '@tafaddal/functions/src/infrastructure/settings';
 import * as z from 'zod';
 import { FAKE_AI_HEADER } from '../fakes/ai/ai-service';
-import { DatasetError, readJsonFile, readRows } from './dataset';
-import { printTable } from './evaluate-detectors';
-import { formatRate } from './metrics';
+import { readJsonFile, readRows } from './dataset';
+import { formatRate, printTable } from './metrics';
 
 type Environment = Record<string, string | undefined>;
 
@@ -35,18 +34,18 @@ async function createModelClient(environment: Environment): Promise<AiClient> {
   const { data: settings, error } = settingsSchema
     .pick({ AI_BASE_URL: true, AI_API_KEY: true, AI_MODEL: true, AI_RESPONSE_FORMAT: true })
     .safeParse(environment);
-  if (error) throw new DatasetError(`Invalid settings:\n${z.prettifyError(error)}`);
+  if (error) throw new Error(`Invalid settings:\n${z.prettifyError(error)}`);
   if (isLoopbackUrl(new URL(settings.AI_BASE_URL))) {
     const response = await fetch(settings.AI_BASE_URL, { method: 'HEAD' }).catch(() => null);
-    if (!response) throw new DatasetError(`AI_BASE_URL=${settings.AI_BASE_URL} is not reachable`);
+    if (!response) throw new Error(`AI_BASE_URL=${settings.AI_BASE_URL} is not reachable`);
     if (response.headers.has(FAKE_AI_HEADER)) {
-      throw new DatasetError(`AI_BASE_URL=${settings.AI_BASE_URL} is the development fake, not a model`);
+      throw new Error(`AI_BASE_URL=${settings.AI_BASE_URL} is the development fake, not a model`);
     }
   }
   return createAiClient(settings);
 }
 
-async function judgeQuery(
+async function evaluateQuery(
   client: AiClient,
   business: z.infer<typeof businessSchema>,
   { text, expectedFaqId }: z.infer<typeof querySchema>,
@@ -72,7 +71,7 @@ export async function evaluateModel(
   const outcomes = [];
   for (const query of readRows(dataDirectory, 'faq-queries.jsonl', querySchema)) {
     const business = readJsonFile(dataDirectory, `businesses/${query.business}.json`, businessSchema);
-    outcomes.push({ group: query.dialect, verdict: await judgeQuery(client, business, query) });
+    outcomes.push({ group: query.dialect, verdict: await evaluateQuery(client, business, query) });
   }
   return outcomes;
 }

@@ -17,3 +17,17 @@ export function formatMetrics(outcomes: Outcome[]): Record<'precision' | 'recall
     falsePositiveRate: formatRate(predictedCount - truePositiveCount, outcomes.length - positives.length),
   };
 }
+
+export function printTable<Row extends { group: string }>(
+  title: string,
+  outcomes: Row[],
+  formatColumns: (outcomes: Row[]) => Record<string, string>,
+): void {
+  const groups = [...new Set(outcomes.map(({ group }) => group))];
+  const groupRows = groups.map((group) => [
+    group,
+    formatColumns(outcomes.filter((outcome) => outcome.group === group)),
+  ]);
+  console.log(`\n${title} (${outcomes.length} rows)`);
+  console.table({ ...Object.fromEntries(groupRows), total: formatColumns(outcomes) });
+}

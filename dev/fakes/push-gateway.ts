@@ -11,32 +11,23 @@ export interface ScriptedPushResponse {
   delayMs?: number;
 }
 
-export interface FakePushGateway extends PushGateway, ResponseScript<PushNotification, ScriptedPushResponse> {
+export interface FakePushGateway
+  extends Pick<PushGateway, 'send'>, ResponseScript<PushNotification, ScriptedPushResponse> {
   notifications: PushNotification[];
   reset(): void;
 }
 
 export function createFakePushGateway(): FakePushGateway {
   const notifications: PushNotification[] = [];
-  const registeredUserIds = new Set<string>();
-  const callbacks = new Set<(payload: PushPayload) => void>();
   const { script, takeResponse } = createResponseScript<PushNotification, ScriptedPushResponse>();
 
   return {
     ...script,
     notifications,
-    async register(userId) {
-      registeredUserIds.add(userId);
-    },
-    onNotification(callback) {
-      callbacks.add(callback);
-      return () => callbacks.delete(callback);
-    },
     async send(userId, payload) {
       const scripted = await takeResponse({ userId, payload });
       if (scripted?.refuse) throw new Error(`Push gateway refused the notification for userId=${userId}`);
       notifications.push({ userId, payload });
-      if (registeredUserIds.has(userId)) callbacks.forEach((callback) => callback(payload));
     },
     reset() {
       notifications.length = 0;

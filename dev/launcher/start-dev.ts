@@ -1,5 +1,5 @@
 import { isIPv4 } from 'node:net';
-import { setTimeout } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { createFunctionsBundler, DEV_FUNCTIONS_BUILD } from '../../scripts/bundle-functions';
 import { runMain } from '../../scripts/run-main';
 import { getLogDirectory } from '../paths';
@@ -54,7 +54,7 @@ async function startApp(portOffset: number, host: string): Promise<{ exited: Pro
 
 async function runJobsPeriodically(stack: Stack): Promise<void> {
   for (;;) {
-    await setTimeout(JOB_INTERVAL_MS);
+    await sleep(JOB_INTERVAL_MS);
     await stack.runScheduledJobs().catch((error: Error) => console.warn(`[jobs] ${error.message}`));
   }
 }

@@ -1,12 +1,12 @@
 import {
   addLocalDays,
-  type AppointmentStatus,
+  getAppointmentEnd,
   getLocalDate,
   getLocalInstant,
+  parseTimeOfDay,
+  type AppointmentStatus,
   type HoursRange,
   type LocalDate,
-  MINUTE_MS,
-  parseTimeOfDay,
 } from '@tafaddal/domain';
 import { APPOINTMENTS, STAFF } from '@tafaddal/functions/src/infrastructure/firestore/collections';
 import { getDocumentRef } from '@tafaddal/functions/src/infrastructure/firestore/references';
@@ -30,7 +30,7 @@ function seedShift(context: SeedContext, staffId: string, date: LocalDate, shift
     const { service, durationMin } = random.pickItem(CLINIC_SERVICES);
     if (startMinute + durationMin > parseTimeOfDay(shift.close)) return;
     const start = getLocalInstant(date, project.timezone, startMinute);
-    const hasEnded = start.getTime() + durationMin * MINUTE_MS < now.getTime();
+    const hasEnded = getAppointmentEnd({ start, durationMin }) < now;
     const customer = random.pickItem(customers);
     customers.splice(customers.indexOf(customer), 1);
     transaction.create(getDocumentRef(project.ref, APPOINTMENTS), {

@@ -1,4 +1,4 @@
-import type { ChannelKind, Conversation, Message } from '@tafaddal/domain';
+import { findFirstLink, type ChannelKind, type Conversation, type Message } from '@tafaddal/domain';
 import { enqueueAttachmentDownloads } from '@tafaddal/functions/src/features/attachments/message-attachments';
 import { getHoldingLine } from '@tafaddal/functions/src/features/auto-reply/fixed-replies';
 import { createMessage } from '@tafaddal/functions/src/features/conversations/create-message';
@@ -56,7 +56,7 @@ function getMessageFields(
     case 'handover':
       return { sender: 'assistant', text: getHoldingLine(project, now), handoverReason: step.reason };
     case 'employee': {
-      const url = /https:\S+/.exec(step.text)?.[0];
+      const url = findFirstLink(step.text);
       const linkPreview = url && step.linkTitle ? { url, title: step.linkTitle, image: null } : null;
       return { sender: 'employee', senderUserId: step.userId, text: step.text, linkPreview };
     }

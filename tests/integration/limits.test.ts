@@ -1,10 +1,11 @@
+import { createHashedId } from '@tafaddal/functions/src/infrastructure/hash';
 import { describe, expect, it } from 'vitest';
 import { signWebhook } from '../../dev/fakes/graph/webhook-payloads';
-import { createHashedId } from '../../functions/src/infrastructure/hash';
 import { createAssistantProject, DELIVERY_ANSWER, DELIVERY_QUESTION } from '../support/assistant-project';
 import { createAttachmentsClient } from '../support/attachments-client';
 import { takeDatabaseSnapshot } from '../support/database-snapshot';
 import { expectHttpRefusal, expectRefusal } from '../support/expect-refusal';
+import { insertDocuments } from '../support/insert-documents';
 import { connectTestChannel } from '../support/test-channel';
 import { createTestProject } from '../support/test-project';
 import { startTestServer } from '../support/test-server';
@@ -15,12 +16,6 @@ const server = await startTestServer();
 const { db, graphApi } = server;
 
 const createText = (length) => 'نعم '.repeat(length / 4).replace(/ $/, '.');
-
-function insertDocuments(collection, count, fields) {
-  const batch = db.batch();
-  for (let index = 0; index < count; index++) batch.create(collection.doc(), fields);
-  return batch.commit();
-}
 
 function postPaddedWebhook({ externalId, appSecret }, messaging, byteCount) {
   const payload = { object: 'page', entry: [{ id: externalId, messaging }], padding: '' };
@@ -51,7 +46,7 @@ describe('at the limit', () => {
   it('answers from 20,000 characters of business info and 500 FAQ entries of 100,000 characters', async () => {
     const { project, channel } = await createAssistantProject(server);
     const entry = { question: createText(40), answer: createText(160), createdAt: new Date(0) };
-    await insertDocuments(project.ref.collection('faqEntries'), 499, entry);
+    await insertDocuments(project.ref.collection('faqEntries'), Array(499).fill(entry));
     await project.owner.call('updateProject', { businessInfo: createText(20_000) });
     const { customer } = await channel.startConversation(DELIVERY_QUESTION);
     await server.runTasks();
@@ -60,7 +55,7 @@ describe('at the limit', () => {
 
   it('invites a 200th member, and refuses the next', async () => {
     const { owner, ref } = await createTestProject(server);
-    await insertDocuments(ref.collection('members'), 198, { status: 'active' });
+    await insertDocuments(ref.collection('members'), Array(198).fill({ status: 'active' }));
     await owner.call('inviteMember', { email: 'last@example.com', permissions: [] });
     await expectRefusal(
       owner.call('inviteMember', { email: 'next@example.com', permissions: [] }),

@@ -12,6 +12,11 @@ export function grantConsent(server: TestServer, project: TestProject) {
   return project.owner.call('grantAiConsent', server.dependencies.aiDisclosure);
 }
 
+export async function enableAssistant(server: TestServer, project: TestProject, channelId: string) {
+  await project.owner.call('grantAiConsent', server.dependencies.aiDisclosure);
+  await project.owner.call('setChannelAssistant', { channelId, enabled: true });
+}
+
 /** Leaves the project as a deployment with another AI provider would find it. */
 export function outdateConsent(project: TestProject) {
   return project.ref.update({ aiDisclosureId: 'v1-previous-provider' });

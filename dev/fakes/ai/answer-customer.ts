@@ -55,7 +55,7 @@ function scoreEntry(entry: Entry, terms: string[]): number {
 
 function findBestEntry(entries: Entry[], terms: string[]): Entry | undefined {
   const matches = entries.map((entry) => ({ entry, score: scoreEntry(entry, terms) })).filter(({ score }) => score > 0);
-  return matches.sort((a, b) => b.score - a.score)[0]?.entry;
+  return matches.sort((first, second) => second.score - first.score)[0]?.entry;
 }
 
 /** Keeps the numbers and links of an English answer, and those of its words that the fake can translate. */

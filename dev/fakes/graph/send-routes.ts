@@ -42,11 +42,7 @@ function checkReplyWindow(store: GraphStore, { kind, type, customerId, sentAt }:
 export function createSendRoutes({ store, takeResponse, reportOutcome }: SendRouteOptions): Router {
   return Router().post('/:ownerId/messages', async (request, response) => {
     const account = authenticateRequest(store, request);
-    const { body } = request;
-    if (body?.status === 'read') return void response.json({ success: true });
-    if (body?.sender_action) return void response.json({ recipient_id: body.recipient?.id });
-
-    const message = createMessage(store, account, body);
+    const message = createMessage(store, account, request.body);
     const scripted = (await takeResponse(message)) ?? {};
     if (applyRefusal(scripted, response)) return;
     const failedStatusCode = scripted.failedStatusCode ?? checkReplyWindow(store, message);

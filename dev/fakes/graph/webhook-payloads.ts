@@ -27,13 +27,17 @@ export interface SignedWebhook {
   signature: string;
 }
 
+export function signWebhookBody(body: string, appSecret: string): SignedWebhook {
+  return { body, signature: `sha256=${createHmac('sha256', appSecret).update(body).digest('hex')}` };
+}
+
 /** Serializes `payload` with non-ASCII characters as \u escapes, as Meta does, and signs those bytes. */
 export function signWebhook(payload: object, appSecret: string): SignedWebhook {
   const body = JSON.stringify(payload).replace(
     /[\u0080-\uffff]/g,
     (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
   );
-  return { body, signature: `sha256=${createHmac('sha256', appSecret).update(body).digest('hex')}` };
+  return signWebhookBody(body, appSecret);
 }
 
 function createWhatsAppContent(content: WebhookContent): object {

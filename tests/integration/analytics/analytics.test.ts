@@ -1,5 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '@tafaddal/domain';
 import { expect, it } from 'vitest';
+import { insertDocuments } from '../../support/insert-documents';
 import { createTestProject } from '../../support/test-project';
 import { startTestServer } from '../../support/test-server';
 
@@ -7,18 +8,14 @@ const server = await startTestServer();
 
 const getDaysAgo = (dayCount) => new Date(+server.clock.now() - dayCount * DAY_MS);
 const repeatEvent = (count, type, occurredAt) => Array(count).fill({ type, occurredAt });
-const createResponse = (userId, durationMin, occurredAt) => ({
+const createResponseEvent = (userId, durationMin, occurredAt) => ({
   type: 'first_response',
   userId,
   durationMs: durationMin * MINUTE_MS,
   occurredAt,
 });
 
-async function insertEvents(project, events) {
-  const batch = server.db.batch();
-  for (const event of events.flat()) batch.create(project.ref.collection('analyticsEvents').doc(), event);
-  await batch.commit();
-}
+const insertEvents = (project, events) => insertDocuments(project.ref.collection('analyticsEvents'), events.flat());
 
 const readReports = ({ owner }, periodDays) =>
   Promise.all([owner.call('getAnalytics', { periodDays }), owner.call('getPerformance', { periodDays })]);
@@ -63,9 +60,9 @@ it('assigns events to local days when Cairo skips midnight', async () => {
 it('reports the median first response of each employee within the period', async () => {
   const project = await createTestProject(server);
   await insertEvents(project, [
-    [1, 2, 10, 100].map((durationMin, index) => createResponse('sara', durationMin, getDaysAgo(index))),
-    [9, 3, 20].map((durationMin) => createResponse('omar', durationMin, getDaysAgo(1))),
-    createResponse('omar', 500, getDaysAgo(7)),
+    [1, 2, 10, 100].map((durationMin, index) => createResponseEvent('sara', durationMin, getDaysAgo(index))),
+    [9, 3, 20].map((durationMin) => createResponseEvent('omar', durationMin, getDaysAgo(1))),
+    createResponseEvent('omar', 500, getDaysAgo(7)),
   ]);
   expect((await project.owner.call('getPerformance', { periodDays: 7 })).employees).toEqual([
     { userId: 'sara', conversationCount: 4, medianFirstResponseMs: 360_000 },
@@ -76,8 +73,8 @@ it('reports the median first response of each employee within the period', async
 it('counts a reply that no customer waited for as handled, and excludes it from the median', async () => {
   const project = await createTestProject(server);
   await insertEvents(project, [
-    [0, 0, 8].map((durationMin) => createResponse('sara', durationMin, getDaysAgo(1))),
-    createResponse('omar', 0, getDaysAgo(1)),
+    [0, 0, 8].map((durationMin) => createResponseEvent('sara', durationMin, getDaysAgo(1))),
+    createResponseEvent('omar', 0, getDaysAgo(1)),
   ]);
   expect((await project.owner.call('getPerformance', { periodDays: 7 })).employees).toEqual([
     { userId: 'sara', conversationCount: 3, medianFirstResponseMs: 480_000 },
@@ -90,7 +87,7 @@ it('gives the same reports before aggregation, after it, and after repeating it'
   for (const eventCount of [450, 1]) {
     await insertEvents(project, [
       repeatEvent(eventCount, 'conversation_opened', getDaysAgo(2)),
-      [0, 2, 40].map((ageDays) => createResponse('sara', eventCount + ageDays, getDaysAgo(ageDays))),
+      [0, 2, 40].map((ageDays) => createResponseEvent('sara', eventCount + ageDays, getDaysAgo(ageDays))),
     ]);
     const reports = await readReports(project, 30);
     await server.runJob('aggregateAnalytics');

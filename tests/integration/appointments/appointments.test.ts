@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { expectRefusal } from '../../support/expect-refusal';
+import { insertDocuments } from '../../support/insert-documents';
 import { createTestProject } from '../../support/test-project';
 import { startTestServer } from '../../support/test-server';
 
@@ -206,10 +207,7 @@ describe('saveStaff', () => {
 
   it('accepts 200 staff without an account and refuses the next', async () => {
     const { project, saveStaff } = await createClinic();
-    const batch = server.db.batch();
-    for (let index = 0; index < 198; index++)
-      batch.create(project.ref.collection('staff').doc(), { hasAccount: false });
-    await batch.commit();
+    await insertDocuments(project.ref.collection('staff'), Array(198).fill({ hasAccount: false }));
     expect(await getOutcome(saveStaff({ staffId: undefined }))).toBe('saved');
     await expectRefusal(saveStaff({ staffId: undefined }), 'staff_limit_reached');
   });

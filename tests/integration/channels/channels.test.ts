@@ -1,5 +1,6 @@
 import { DAY_MS } from '@tafaddal/domain';
 import { describe, expect, it } from 'vitest';
+import { enableAssistant, grantConsent, outdateConsent } from '../../support/assistant-project';
 import { expectRefusal } from '../../support/expect-refusal';
 import { connectTestChannel } from '../../support/test-channel';
 import { createTestProject } from '../../support/test-project';
@@ -7,7 +8,6 @@ import { startTestServer } from '../../support/test-server';
 
 const server = await startTestServer();
 const { graphApi, clock } = server;
-const { disclosureId } = server.dependencies.aiDisclosure;
 
 describe('connectChannel', () => {
   it.each([
@@ -121,8 +121,7 @@ describe('disconnectChannel', () => {
   it('deletes the secrets, hands over bot conversations and fails later replies', async () => {
     const project = await createTestProject(server);
     const { id: channelId, startConversation } = await connectTestChannel(server, project);
-    await project.owner.call('grantAiConsent', { disclosureId });
-    await project.owner.call('setChannelAssistant', { channelId, enabled: true });
+    await enableAssistant(server, project, channelId);
     const chat = await startConversation();
 
     await project.owner.call('disconnectChannel', { channelId });
@@ -144,10 +143,11 @@ describe('setChannelAssistant', () => {
     const { id: channelId } = await connectTestChannel(server, project);
     const setAssistant = (enabled) => project.owner.call('setChannelAssistant', { channelId, enabled });
     await expectRefusal(setAssistant(true), 'ai_consent_required');
-    await project.ref.update({ aiConsentAt: clock.now(), aiDisclosureId: 'outdated' });
+    await grantConsent(server, project);
+    await outdateConsent(project);
     await expectRefusal(setAssistant(true), 'ai_consent_required');
 
-    await project.owner.call('grantAiConsent', { disclosureId });
+    await grantConsent(server, project);
     for (const enabled of [true, true, false]) await setAssistant(enabled);
     const types = (await project.listDocuments('auditEvents')).map(({ type }) => type);
     expect(types.filter((type) => type.startsWith('channel_assistant')).sort()).toEqual([

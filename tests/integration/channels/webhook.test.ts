@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@tafaddal/domain';
 import { describe, expect, it } from 'vitest';
 import { signWebhook } from '../../../dev/fakes/graph/webhook-payloads';
+import { enableAssistant } from '../../support/assistant-project';
 import { connectTestChannel } from '../../support/test-channel';
 import { createTestProject } from '../../support/test-project';
 import { startTestServer } from '../../support/test-server';
@@ -47,18 +48,22 @@ describe('handshake', async () => {
 
 describe('bad input', async () => {
   const { project, account, createCustomer } = await createChannel();
-  const valid = graphApi.createCustomerWebhook(createCustomer(), 'hello');
-  const payload = JSON.parse(valid.body);
+  const validWebhook = graphApi.createCustomerWebhook(createCustomer(), 'hello');
+  const payload = JSON.parse(validWebhook.body);
   const signPayload = (overrides) => signWebhook({ ...payload, ...overrides }, account.appSecret);
   const unknownCustomer = graphApi.createCustomer(graphApi.createAccount('whatsapp'));
 
   it.each([
-    ['a missing signature', 401, { body: valid.body }],
+    ['a missing signature', 401, { body: validWebhook.body }],
     ['a signature by another secret', 401, signWebhook(payload, 'other-secret')],
-    ['a body that was changed after signing', 401, { ...valid, body: valid.body.replace('hello', 'howdy') }],
-    ['malformed JSON', 400, { ...valid, body: '{"object":' }],
-    ['JSON that is not an object', 400, { ...valid, body: '[]' }],
-    ['an empty body', 400, { ...valid, body: '' }],
+    [
+      'a body that was changed after signing',
+      401,
+      { ...validWebhook, body: validWebhook.body.replace('hello', 'howdy') },
+    ],
+    ['malformed JSON', 400, { ...validWebhook, body: '{"object":' }],
+    ['JSON that is not an object', 400, { ...validWebhook, body: '[]' }],
+    ['an empty body', 400, { ...validWebhook, body: '' }],
     ['a body above 3 MB', 413, signPayload({ padding: 'x'.repeat(3 * 1024 * 1024) })],
     ['more than 1,000 entries', 413, signPayload({ entry: Array(1001).fill(payload.entry[0]) })],
     ['an unknown channel', 200, graphApi.createCustomerWebhook(unknownCustomer, 'hello')],
@@ -111,8 +116,7 @@ describe('messages', () => {
 
   it('gives concurrent first messages one customer, one conversation and one reply', async () => {
     const { project, id: channelId, createCustomer } = await createChannel();
-    await project.owner.call('grantAiConsent', server.dependencies.aiDisclosure);
-    await project.owner.call('setChannelAssistant', { channelId, enabled: true });
+    await enableAssistant(server, project, channelId);
     const customer = createCustomer();
     await Promise.all([customer.sendMessage('مرحبا'), customer.sendMessage('السلام عليكم')]);
     await server.runTasks();

@@ -1,5 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '@tafaddal/domain';
 import { describe, expect, it } from 'vitest';
+import { enableAssistant } from '../../support/assistant-project';
 import { expectRefusal } from '../../support/expect-refusal';
 import { connectTestChannel } from '../../support/test-channel';
 import { createTestProject } from '../../support/test-project';
@@ -12,8 +13,7 @@ const GREETING = { content: { decision: 'greeting', reply: '', sourceIds: [] } }
 async function createAssistantChannel(kind = 'whatsapp') {
   const project = await createTestProject(server);
   const channel = await connectTestChannel(server, project, kind);
-  await project.owner.call('grantAiConsent', server.dependencies.aiDisclosure);
-  await project.owner.call('setChannelAssistant', { channelId: channel.id, enabled: true });
+  await enableAssistant(server, project, channel.id);
   return { project, owner: project.owner, ...channel };
 }
 

@@ -1,6 +1,7 @@
 import { createSearchTokens } from '@tafaddal/domain';
 import { describe, expect, it } from 'vitest';
 import { expectRefusal } from '../../support/expect-refusal';
+import { insertDocuments } from '../../support/insert-documents';
 import { connectTestChannel } from '../../support/test-channel';
 import { createTestProject } from '../../support/test-project';
 import { startTestServer } from '../../support/test-server';
@@ -112,16 +113,12 @@ describe('identities', () => {
 
 describe('searchCustomers', async () => {
   const shop = await createShop();
-  const batch = server.db.batch();
   // These ids sort first, so they fill any result that a filter does not narrow.
-  for (let index = 0; index < 120; index++) {
+  const commonCustomers = Array.from({ length: 120 }, (_, index) => {
     const details = { name: ['محمد أحمد', 'محمد علي', 'أحمد علي'][index % 3], phone: null };
-    batch.create(shop.ref.collection('customers').doc(`a${index}`), {
-      ...details,
-      searchTokens: createSearchTokens(details),
-    });
-  }
-  await batch.commit();
+    return { id: `a${index}`, ...details, searchTokens: createSearchTokens(details) };
+  });
+  await insertDocuments(shop.ref.collection('customers'), commonCustomers);
   await shop.saveCustomer({ customerId: 'three-names', name: 'محمد أحمد علي', phone: '0795550148' });
   await shop.saveCustomer({ customerId: 'one-name', name: 'محمد' });
   await shop.saveCustomer({ customerId: 'waiting', name: 'محمد شاهين' });
@@ -168,7 +165,7 @@ describe('searchCustomers', async () => {
   });
 
   it.each(['', '%', '__name__', 'a.b/`c`', [...'ابتثجحخدذرزسشصضطظعغفقكلمabcdefghijklmnopqrstuvwxyz'].join(' ')])(
-    'finds nobody by %j',
+    'finds no customer by %j',
     async (query) => {
       expect(await shop.searchIds(query)).toEqual([]);
     },

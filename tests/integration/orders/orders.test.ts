@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@tafaddal/domain';
 import { describe, expect, it } from 'vitest';
 import { expectRefusal } from '../../support/expect-refusal';
 import { createTestProject } from '../../support/test-project';
@@ -49,7 +50,7 @@ describe('saveOrder', () => {
   it('keeps number and createdAt on an update, and allocates no number for it', async () => {
     const { saveOrder, readOrder, listOrderNumbers } = await createShop();
     await saveOrder();
-    server.clock.advance(60_000);
+    server.clock.advance(MINUTE_MS);
     await saveOrder({ items: [ITEM, ITEM], status: 'ready' });
     await saveOrder({ orderId: undefined });
     expect(await readOrder()).toMatchObject({

@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '@tafaddal/domain';
+import { runDueTasks } from '@tafaddal/functions/src/infrastructure/tasks/run-task';
+import { defineTask, enqueueTask } from '@tafaddal/functions/src/infrastructure/tasks/task';
+import { defineTaskHandler } from '@tafaddal/functions/src/infrastructure/tasks/task-handler';
 import { expect, it, vi } from 'vitest';
-import { runDueTasks } from '../../../functions/src/infrastructure/tasks/run-task';
-import { defineTask, enqueueTask } from '../../../functions/src/infrastructure/tasks/task';
-import { defineTaskHandler } from '../../../functions/src/infrastructure/tasks/task-handler';
 import { createTestProject } from '../../support/test-project';
 import { startTestServer } from '../../support/test-server';
 
@@ -16,7 +16,7 @@ function enqueueExample(payload, options?) {
   );
 }
 
-function runAfter(durationMs, run) {
+function runDueTasksAfter(durationMs, run) {
   server.clock.advance(durationMs);
   return runDueTasks(server.dependencies, [defineTaskHandler(EXAMPLE_TASK, run)]);
 }
@@ -25,10 +25,10 @@ it('starts a delayed task once, after its delay', async () => {
   const run = vi.fn();
   await enqueueExample({}, { delayMs: 5 * MINUTE_MS });
   await server.runTasks();
-  await runAfter(4 * MINUTE_MS, run);
+  await runDueTasksAfter(4 * MINUTE_MS, run);
   expect(run).toHaveBeenCalledTimes(0);
-  await runAfter(MINUTE_MS, run);
-  await runAfter(10 * MINUTE_MS, run);
+  await runDueTasksAfter(MINUTE_MS, run);
+  await runDueTasksAfter(10 * MINUTE_MS, run);
   expect(run).toHaveBeenCalledTimes(1);
 });
 
@@ -38,8 +38,8 @@ it('retries a failed task and completes the others', async () => {
   const run = async ({ payload }) => {
     if (payload.fails) throw new Error('handler failed');
   };
-  await expect(runAfter(MINUTE_MS, run)).rejects.toThrow('1 documents failed');
+  await expect(runDueTasksAfter(MINUTE_MS, run)).rejects.toThrow('1 documents failed');
   expect(await server.listTasks()).toMatchObject([{ payload: { fails: true }, retryCount: 1 }]);
-  await runAfter(MINUTE_MS, vi.fn());
+  await runDueTasksAfter(MINUTE_MS, vi.fn());
   expect(await server.listTasks()).toEqual([]);
 });

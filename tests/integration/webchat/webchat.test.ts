@@ -1,7 +1,8 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@tafaddal/domain';
+import { createMessage } from '@tafaddal/functions/src/features/conversations/create-message';
 import { describe, expect, it } from 'vitest';
 import { readSample } from '../../../dev/fakes/graph/webhook-sender';
-import { createMessage } from '../../../functions/src/features/conversations/create-message';
+import { enableAssistant } from '../../support/assistant-project';
 import { createAttachmentsClient } from '../../support/attachments-client';
 import { expectHttpRefusal } from '../../support/expect-refusal';
 import { createTestProject } from '../../support/test-project';
@@ -105,9 +106,8 @@ describe('messages', () => {
   it('shows no assistant reply when consent is withdrawn during the AI request', async () => {
     const shop = await createTestProject(server);
     const shopChat = await connectWebchat(shop);
-    await shop.owner.call('grantAiConsent', await shop.owner.call('getAiDisclosure'));
     await shop.owner.call('saveFaqEntry', { question: 'هل يوجد توصيل؟', answer: 'نعم، يوجد توصيل.' });
-    await shop.owner.call('setChannelAssistant', { channelId: shopChat.channelId, enabled: true });
+    await enableAssistant(server, shop, shopChat.channelId);
     const aiRequest = server.aiService.deferNextResponse();
     const visitor = await shopChat.startVisitor('هل يوجد توصيل؟');
     const tasks = server.runTasks();
