@@ -36,6 +36,10 @@ function* checkExactlyOnce({ project, conversations }) {
     }
   }
   for (const { ref, outgoing, deliveries } of conversations) {
+    // The test sends no reply from a provider's own app, so such a message is the echo of one that is already stored.
+    for (const message of outgoing.filter(({ sender, senderUserId }) => sender === 'employee' && !senderUserId)) {
+      yield `${message.ref.path} is a stored echo of text=${message.text}`;
+    }
     for (const text of new Set([...outgoing, ...deliveries].map((message) => message.text))) {
       const states = outgoing
         .filter((message) => message.text === text)
