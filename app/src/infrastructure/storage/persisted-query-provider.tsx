@@ -10,7 +10,11 @@ import { userStorage } from './user-storage';
 const CACHE_VERSION = 1;
 const STORAGE_KEY = 'queryCache';
 
+let isCacheDeleted = false;
+
+/** Nothing is stored again until the app restarts, because a pending write would restore the deleted data. */
 export function deletePersistedQueries(): Promise<void> {
+  isCacheDeleted = true;
   return userStorage.removeItem(STORAGE_KEY);
 }
 
@@ -21,7 +25,7 @@ function createProviderProps(userId: string): PersistQueryClientProviderProps {
     client,
     persistOptions: {
       persister: createAsyncStoragePersister({
-        storage: userStorage,
+        storage: { ...userStorage, setItem: (key, value) => isCacheDeleted || userStorage.setItem(key, value) },
         key: STORAGE_KEY,
         serialize: (persistedClient) => serializeCache(persistedClient, isActive),
         deserialize: deserializeCache,
