@@ -3,6 +3,7 @@ import { SECOND_MS } from '@tafaddal/domain';
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useContext, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { phoneNumberParserQuery } from '../features/customers/hooks/customer-labels.hook';
 import { useRevocation } from '../infrastructure/access/revocation.hook';
 import { useDirection } from '../infrastructure/i18n/locale.store';
 import { useProjectSelectionStore } from '../infrastructure/session/project-selection.store';
@@ -45,7 +46,10 @@ export function NavigationRoot(): ReactNode {
   useEffect(() => {
     hasHandledLaunchUrl = true;
     // Preloading lets every screen open offline later. If it fails, the first screen that needs the chunk loads it.
-    const timer = setTimeout(() => client.prefetchQuery(deferredComponentsQuery), PRELOAD_DELAY_MS);
+    const timer = setTimeout(() => {
+      void client.prefetchQuery(phoneNumberParserQuery);
+      void client.prefetchQuery(deferredComponentsQuery);
+    }, PRELOAD_DELAY_MS);
     return () => clearTimeout(timer);
   }, [client]);
 

@@ -1,12 +1,11 @@
-import { TZDate } from '@date-fns/tz';
-import { lightFormat } from 'date-fns/lightFormat';
-import { DAY_MS } from '../durations';
+import { TZDate, tzOffset } from '@date-fns/tz';
+import { DAY_MS, MINUTE_MS } from '../durations';
 
 /** A calendar day as `yyyy-MM-dd`. */
 export type LocalDate = string;
 
 export function getLocalDate(instant: Date, timezone: string): LocalDate {
-  return lightFormat(new TZDate(instant, timezone), 'yyyy-MM-dd');
+  return new Date(instant.getTime() + tzOffset(timezone, instant) * MINUTE_MS).toISOString().slice(0, 10);
 }
 
 export function addLocalDays(date: LocalDate, dayCount: number): LocalDate {

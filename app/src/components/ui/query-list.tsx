@@ -1,9 +1,10 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { FlashListProps } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { LoadingState } from './loading-state';
 import { QueryState, type QueryResult } from './query-state';
 import { Spinner } from './spinner';
 import { Column } from './stack';
+import { VirtualList } from './virtual-list';
 
 export interface QueryListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
   query: QueryResult<readonly Item[]>;
@@ -25,7 +26,7 @@ export function QueryList<Item>({
         items.length === 0 ? (
           emptyState
         ) : (
-          <FlashList
+          <VirtualList
             // Lets the keyboard scroll rows that are not controls.
             tabIndex={0}
             data={items}

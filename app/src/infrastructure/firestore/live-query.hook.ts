@@ -1,10 +1,20 @@
-import { MINUTE_MS, SECOND_MS, type OperationError } from '@tafaddal/domain';
-import { skipToken, useQuery, useQueryClient, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
+import { MINUTE_MS, SECOND_MS, type OperationError, type WithId } from '@tafaddal/domain';
+import {
+  skipToken,
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+  type QueryKey,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import isEqual from 'fast-deep-equal';
 import type { DocumentReference } from 'firebase/firestore';
 import { connectListener, hasListener, loadNextPage, type StartListener } from './listener-registry';
 import { listenToPages, type PagedData } from './paged-listener';
 import type { QueryDefinition } from './query-definition';
 import { listenToDocument, listenToQuery } from './snapshot-listeners';
+
+const PAGES_KEY = 'pages';
 
 /** After a listener error, `data` still holds the cached result unless the reason is `permission_denied`. */
 export type LiveResult<Data> = Pick<
@@ -19,6 +29,8 @@ export type PagedResult<Item> = LiveResult<Item[]> & { hasMore: boolean; loadMor
 interface LiveSource<Data> {
   key: QueryKey;
   startListener: StartListener<Data>;
+  /** Shown until the listener's first result or error. */
+  findPlaceholder?: () => Data | undefined;
 }
 
 /** Binds a Firestore listener to a React Query entry. A null `source` starts nothing and stays pending. */
@@ -32,18 +44,30 @@ function useLiveData<Data>(source: LiveSource<Data> | null): LiveResult<Data> {
       state.error.reason !== 'permission_denied' &&
       Math.min(SECOND_MS * 2 ** state.errorUpdateCount, MINUTE_MS),
     retry: false,
-    structuralSharing: false,
+    // A listener's first result usually equals the cached one, and then renders nothing.
+    structuralSharing: (previous, next) => (isEqual(previous, next) ? previous : next),
     meta: { isPersisted: true },
   });
-  return { data, error, isPending, isError, refetch };
+  return { data: isPending ? source?.findPlaceholder?.() : data, error, isPending, isError, refetch };
+}
+
+/** The document's row in a paged list that is on screen. */
+function findListedItem<Item>(client: QueryClient, { id, parent }: DocumentReference<Item>): Item | undefined {
+  const lists = client.getQueriesData<PagedData<WithId<Item>>>({
+    type: 'active',
+    predicate: ({ queryKey }) => queryKey.at(-1) === PAGES_KEY && queryKey.slice(0, -2).join('/') === parent.path,
+  });
+  return lists.flatMap(([, list]) => list?.items ?? []).find((item) => item.id === id);
 }
 
 /** `data` is null when the document does not exist. */
 export function useLiveDocument<Item>(reference: DocumentReference<Item> | null): LiveResult<Item | null> {
+  const client = useQueryClient();
   return useLiveData<Item | null>(
     reference && {
       key: reference.path.split('/'),
       startListener: (observer) => ({ unsubscribe: listenToDocument(reference, observer) }),
+      findPlaceholder: () => findListedItem(client, reference),
     },
   );
 }
@@ -65,7 +89,7 @@ export function usePagedLiveQuery<Item extends { id: string }>(
 ): PagedResult<Item> {
   const client = useQueryClient();
   const source: LiveSource<PagedData<Item>> | null = definition && {
-    key: [...definition.key, 'pages'],
+    key: [...definition.key, PAGES_KEY],
     startListener: (observer) => listenToPages(definition, observer),
   };
   const { data, ...state } = useLiveData(source);

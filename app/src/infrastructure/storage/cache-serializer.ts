@@ -23,6 +23,12 @@ function serializeData(data: unknown): string {
   return text;
 }
 
+function deserializeData(text: string): unknown {
+  const data = parse(text);
+  if (typeof data === 'object' && data !== null) serializedData.set(data, text);
+  return data;
+}
+
 /** Keeps the entries that are on screen, then the most recent ones, up to `CACHE_MAX_LENGTH` characters. */
 export function serializeCache(client: PersistedClient, isActive: (queryHash: string) => boolean): string {
   const getLastUseTime = ({ queryHash, state }: PersistedQuery): number =>
@@ -48,6 +54,6 @@ export function serializeCache(client: PersistedClient, isActive: (queryHash: st
 /** Throws on corrupt `text`, which makes React Query discard the stored cache. */
 export function deserializeCache(text: string): PersistedClient {
   const client: PersistedClient = JSON.parse(text);
-  for (const { state } of client.clientState.queries) state.data = parse(state.data as string);
+  for (const { state } of client.clientState.queries) state.data = deserializeData(state.data as string);
   return client;
 }

@@ -1,5 +1,5 @@
 import type { ChannelKind } from '@tafaddal/domain';
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isolateLtr } from '../../../infrastructure/i18n/direction';
@@ -10,14 +10,15 @@ interface CustomerIdentity {
   channelKind?: ChannelKind;
 }
 
+export const phoneNumberParserQuery = queryOptions({
+  queryKey: ['phoneNumberParser'],
+  queryFn: async () => (await import('libphonenumber-js/min')).parsePhoneNumberFromString,
+  staleTime: Infinity,
+});
+
 /** Groups the digits of an E.164 `phone`. The numbering plans load on first use; until then it is ungrouped. */
 export function usePhoneLabel(phone: string | null): string | null {
-  const { data: parsePhoneNumber } = useQuery({
-    queryKey: ['phoneNumberParser'],
-    queryFn: async () => (await import('libphonenumber-js/min')).parsePhoneNumberFromString,
-    enabled: phone !== null,
-    staleTime: Infinity,
-  });
+  const { data: parsePhoneNumber } = useQuery({ ...phoneNumberParserQuery, subscribed: phone !== null });
   return useMemo(
     () => (phone ? isolateLtr(parsePhoneNumber?.(phone)?.formatInternational() ?? phone) : null),
     [phone, parsePhoneNumber],

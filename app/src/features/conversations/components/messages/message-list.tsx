@@ -1,10 +1,11 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import type { Conversation, WithId } from '@tafaddal/domain';
 import { memo, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { QueryState } from '../../../../components/ui/query-state';
 import { Spinner } from '../../../../components/ui/spinner';
+import { VirtualList } from '../../../../components/ui/virtual-list';
 import { useIsOnline } from '../../../../infrastructure/network/online.hook';
 import { useTimeline } from '../../hooks/timeline.hook';
 import type { TimelineEntry } from '../../services/timeline';
@@ -32,7 +33,7 @@ export const MessageList = memo(function MessageList({
   return (
     <QueryState query={timeline}>
       {(entries) => (
-        <FlashList
+        <VirtualList
           ref={listRef}
           role="region"
           aria-label={t('messages.list')}

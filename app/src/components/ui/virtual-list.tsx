@@ -1,0 +1,10 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useState, type ReactNode, type RefAttributes } from 'react';
+
+const DRAW_DISTANCE = 400;
+
+/** Renders the rows outside the viewport after the first paint, because they are more than half of its work. */
+export function VirtualList<Item>(props: FlashListProps<Item> & RefAttributes<FlashListRef<Item>>): ReactNode {
+  const [drawDistance, setDrawDistance] = useState(0);
+  return <FlashList {...props} drawDistance={drawDistance} onLoad={() => setDrawDistance(DRAW_DISTANCE)} />;
+}
