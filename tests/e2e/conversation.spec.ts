@@ -126,12 +126,19 @@ test('markup in a message stays text', async ({ page, chat: { customer } }) => {
   await expect(getConversationRow(page, 'Omar')).toContainText(`You: \u2068${markup}`);
 });
 
-test('a failed delivery is explained, and Retry delivers it', async ({ page, stack, chat: { customer } }) => {
+test('a failed delivery is explained and marks its row, and Retry delivers it', async ({
+  page,
+  stack,
+  chat: { customer },
+}) => {
   const text = `Reply to ${customer.id}`;
   await stack.callConsole('enqueueSendResponse', { error: { code: 131026 } }, { containing: text });
   await sendReply(page, text);
   await expect(getMessage(page, text)).toContainText('This customer cannot receive messages at the moment.');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(getConversationRow(page, 'Omar').getByRole('img', { name: 'Not sent' })).toBeVisible();
 
+  await openConversation(page, 'Omar');
   await page.getByRole('button', { name: 'Retry' }).click();
 
   await expect(getMessage(page, text)).toContainText(/Sent|Delivered/);

@@ -96,6 +96,7 @@ export async function createTestProject(server: TestServer, overrides = {}) {
         lastContentType: 'text',
         lastSender: 'customer',
         lastSenderUserId: null,
+        isLastMessageFailed: false,
         lastCustomerMessageAt: server.clock.now(),
         topicSourceIds: [],
         ...fields,

@@ -47,6 +47,7 @@ export interface Conversation extends ConversationState {
   lastContentType: MessageContentType;
   lastSender: MessageSender;
   lastSenderUserId: string | null;
+  isLastMessageFailed: boolean;
   lastCustomerMessageAt: Date | null;
   /** The sources that the previous assistant reply cited. */
   topicSourceIds: string[];

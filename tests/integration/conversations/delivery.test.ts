@@ -113,6 +113,20 @@ describe('failures', () => {
     expect(await chat.sendReply()).toBe('sent');
   });
 
+  it('marks the conversation while its last message is failed', async () => {
+    const chat = await startConversation();
+    graphApi.enqueueResponse({ error: { code: 131026 } });
+    await chat.sendReply();
+    expect(await chat.readConversation()).toMatchObject({ isLastMessageFailed: true });
+    await chat.sendReply();
+    expect(await chat.readConversation()).toMatchObject({ isLastMessageFailed: false });
+
+    await chat.customer.sendMessage('هل من رد؟');
+    await graphApi.sendReceipt(graphApi.sentMessages[0], 'failed', 131026);
+    expect(await chat.readReply()).toMatchObject({ deliveryState: 'failed' });
+    expect(await chat.readConversation()).toMatchObject({ isLastMessageFailed: false });
+  });
+
   it('resumes a split message at the part that failed', async () => {
     const chat = await startConversation('instagram');
     const parts = ['أ', 'ب', 'ت'].map((letter) => letter.repeat(400));
@@ -175,6 +189,7 @@ describe('receipts', () => {
     await chat.sendReply();
     for (const status of statuses) await graphApi.sendReceipt(graphApi.sentMessages[0], status);
     expect(await chat.readReply()).toMatchObject({ deliveryState });
+    expect(await chat.readConversation()).toMatchObject({ isLastMessageFailed: deliveryState === 'failed' });
   });
 
   it.each(['crm/42', 'unknown', undefined])('matches by the provider id if callbackData=%s', async (callbackData) => {
@@ -233,6 +248,7 @@ describe('receipts', () => {
     await graphApi.sendEcho(graphApi.sentMessages[0]);
     await graphApi.sendReceipt(graphApi.sentMessages[0], 'delivered');
     expect(await chat.listMessages()).toMatchObject([{ sender: 'customer' }, { deliveryState, failureCode: null }]);
+    expect(await chat.readConversation()).toMatchObject({ isLastMessageFailed: false });
   });
 });
 

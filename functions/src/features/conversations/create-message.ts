@@ -4,7 +4,13 @@ const PREVIEW_LENGTH = 120;
 
 type LastMessageFields = Pick<
   Conversation,
-  'lastMessageId' | 'lastMessageAt' | 'lastPreview' | 'lastContentType' | 'lastSender' | 'lastSenderUserId'
+  | 'lastMessageId'
+  | 'lastMessageAt'
+  | 'lastPreview'
+  | 'lastContentType'
+  | 'lastSender'
+  | 'lastSenderUserId'
+  | 'isLastMessageFailed'
 >;
 
 export function createMessage(
@@ -35,6 +41,7 @@ export function getLastMessageFields(messageId: string, message: Message): LastM
     lastContentType: message.contentType,
     lastSender: message.sender,
     lastSenderUserId: message.senderUserId,
+    isLastMessageFailed: message.deliveryState === 'failed',
   };
 }
 

@@ -6,20 +6,22 @@ import { readDocument, readDocuments, readQuery, type Stored } from '../../../in
 import { getCollection, type DocumentRef } from '../../../infrastructure/firestore/references';
 import { applyDeliveryFailure } from '../outbox/apply-delivery-failure';
 import { runConversationTransaction } from '../run-conversation-transaction';
+import { clearLastMessageFailure } from './clear-last-message-failure';
 
 const WATERMARK_MESSAGE_COUNT = 100;
 
 function advanceMessages(
-  { db }: Dependencies,
+  conversationRef: DocumentRef<Conversation>,
   matches: Stored<Message>[],
   deliveryState: DeliveryState,
 ): Promise<void> {
   const refs = matches.map(({ ref }) => ref);
-  return db.runTransaction(async (transaction) => {
-    for (const message of await readDocuments(refs, transaction)) {
-      if (!message || !canApplyReceipt(message.deliveryState, deliveryState)) continue;
-      transaction.update(message.ref, { deliveryState, failureCode: null });
-    }
+  return conversationRef.firestore.runTransaction(async (transaction) => {
+    const messages = (await readDocuments(refs, transaction))
+      .filter((message) => message !== null)
+      .filter((message) => canApplyReceipt(message.deliveryState, deliveryState));
+    await clearLastMessageFailure(transaction, conversationRef, messages);
+    for (const { ref } of messages) transaction.update(ref, { deliveryState, failureCode: null });
   });
 }
 
@@ -39,12 +41,11 @@ export async function applyReceipt(
     });
   } else if (match.externalId === event.externalId) {
     // Any part can fail a message, but only its last part shows that all of it arrived.
-    await advanceMessages(dependencies, [match], deliveryState);
+    await advanceMessages(conversationRef, [match], deliveryState);
   }
 }
 
 export async function applyWatermark(
-  dependencies: Dependencies,
   conversationRef: DocumentRef<Conversation>,
   { deliveryState, occurredAt }: WatermarkEvent,
 ): Promise<void> {
@@ -56,5 +57,5 @@ export async function applyWatermark(
       .orderBy('sentAt', 'desc')
       .limit(WATERMARK_MESSAGE_COUNT),
   );
-  if (matches.length > 0) await advanceMessages(dependencies, matches, deliveryState);
+  if (matches.length > 0) await advanceMessages(conversationRef, matches, deliveryState);
 }

@@ -45,7 +45,7 @@ export async function ingestInboundEvent(
       return;
     }
     case 'watermark':
-      return applyWatermark(dependencies, conversationRef, event);
+      return applyWatermark(conversationRef, event);
     case 'edit':
     case 'deletion':
     case 'reaction':

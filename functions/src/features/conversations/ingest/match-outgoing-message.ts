@@ -5,6 +5,7 @@ import { MESSAGES } from '../../../infrastructure/firestore/collections';
 import { readDocument, readQuery, type Stored } from '../../../infrastructure/firestore/read';
 import { getCollection, type DocumentRef } from '../../../infrastructure/firestore/references';
 import { planMessageParts } from '../outbox/message-parts';
+import { clearLastMessageFailure } from './clear-last-message-failure';
 import { findMessageByExternalId } from './find-message';
 
 const CANDIDATE_COUNT = 10;
@@ -49,6 +50,7 @@ export async function matchOutgoingMessage(
     const changes: Partial<Message> = isComplete
       ? { deliveryState: 'sent', failureCode: null, externalId, externalIds }
       : { externalIds };
+    if (isComplete) await clearLastMessageFailure(transaction, conversationRef, [message]);
     transaction.update(message.ref, changes);
     return { ...message, ...changes };
   });

@@ -35,6 +35,7 @@ function createConversation(
     lastContentType: 'text',
     lastSender: 'customer',
     lastSenderUserId: null,
+    isLastMessageFailed: false,
     lastCustomerMessageAt: null,
     topicSourceIds: [],
   };

@@ -20,7 +20,9 @@ export function applyDeliveryFailure(
   failureCode: DeliveryFailureCode,
 ): void {
   const { transaction, project, aiDisclosure } = context;
+  const isLastMessage = conversation.lastMessageId === message.id;
   transaction.update(message.ref, { deliveryState: 'failed', failureCode });
+  if (isLastMessage) transaction.update(conversation.ref, { isLastMessageFailed: true });
   if (isChannelError(failureCode)) {
     transaction.update(getDocumentRef(project.ref, CHANNELS, conversation.channelId), { lastError: failureCode });
   }
@@ -28,7 +30,7 @@ export function applyDeliveryFailure(
   const isStopped = failureCode === 'assistant_stopped';
   const isActiveAssistantReply = message.sender === 'assistant' && conversation.status === 'bot';
   // A newer message is either unanswered already, or a reply with an outcome of its own.
-  const isSuperseded = conversation.lastMessageId !== message.id && !isActiveAssistantReply;
+  const isSuperseded = !isLastMessage && !isActiveAssistantReply;
   if (isSuperseded || (isStopped && conversation.status === 'closed')) return;
   const reason = isStopped ? getInactiveAssistantReason(project, aiDisclosure.disclosureId) : 'delivery_failed';
   applyConversationEvent(context, conversation, { type: 'reply_failed', reason });

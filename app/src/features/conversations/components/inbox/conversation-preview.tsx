@@ -15,7 +15,9 @@ export function ConversationPreview({ conversation }: { conversation: WithId<Con
   const pendingSend = useSendQueueStore(({ sends }) =>
     sends.findLast((send) => send.conversationId === conversation.id && send.state !== 'stored'),
   );
-  const deliveryState = pendingSend?.state === 'failed' ? 'failed' : 'queued';
+  const isFailed = pendingSend ? pendingSend.state === 'failed' : conversation.isLastMessageFailed;
+  const deliveryState = isFailed ? 'failed' : 'queued';
+  const textColor = conversation.unreadCount > 0 ? 'text' : 'textMuted';
   const text = pendingSend
     ? pendingSend.text || t('contentTypes.image')
     : conversation.lastPreview || t(`contentTypes.${conversation.lastContentType}`);
@@ -23,10 +25,10 @@ export function ConversationPreview({ conversation }: { conversation: WithId<Con
 
   return (
     <>
-      {pendingSend && (
+      {(pendingSend || isFailed) && (
         <Icon {...DELIVERY_APPEARANCE[deliveryState]} size={15} label={t(`deliveryStates.${deliveryState}`)} />
       )}
-      <Text flex variant="secondary" color={conversation.unreadCount > 0 ? 'text' : 'textMuted'} numberOfLines={1}>
+      <Text flex variant="secondary" color={isFailed ? 'danger' : textColor} numberOfLines={1}>
         {isOwnMessage ? t('inbox.ownPreview', { text: isolateText(text) }) : text}
       </Text>
     </>
