@@ -1,5 +1,5 @@
-import path from 'node:path';
 import { build, type Plugin as EsbuildPlugin } from 'esbuild';
+import path from 'node:path';
 import type { Plugin as VitePlugin } from 'vitest/config';
 
 // Server code imports `./entry?bundle` to get that browser entry's minified `script` and `style` as strings.

@@ -10,8 +10,9 @@ const SETTINGS_FILE_NAME = /^\.env(?!\.example$)/;
 async function copySettingsFiles(outputDirectory: string): Promise<void> {
   const sourceDirectory = path.join(ROOT_DIRECTORY, 'functions');
   for (const name of await readdir(sourceDirectory)) {
-    if (SETTINGS_FILE_NAME.test(name))
+    if (SETTINGS_FILE_NAME.test(name)) {
       await copyFile(path.join(sourceDirectory, name), path.join(outputDirectory, name));
+    }
   }
 }
 

@@ -1,7 +1,7 @@
+import { type BuildContext, context } from 'esbuild';
 import { existsSync } from 'node:fs';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { type BuildContext, context } from 'esbuild';
 import { BUILD_DIRECTORY, ROOT_DIRECTORY } from '../dev/paths';
 import domainManifest from '../domain/package.json';
 import functionsManifest from '../functions/package.json';

@@ -1,6 +1,6 @@
-import path from 'node:path';
 import { build } from 'esbuild';
 import express, { type Express } from 'express';
+import path from 'node:path';
 import { ConsoleActions } from './console-actions';
 
 const PAGE_DIRECTORY = path.join(__dirname, 'page');

@@ -1,7 +1,7 @@
+import { simpleParser } from 'mailparser';
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { callbackify } from 'node:util';
-import { simpleParser } from 'mailparser';
 import { SMTPServer, type SMTPServerDataStream, type SMTPServerSession } from 'smtp-server';
 import { LOOPBACK_HOST } from '../ports';
 import { createResponseScript, type ResponseScript } from './response-script';

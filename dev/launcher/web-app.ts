@@ -1,6 +1,6 @@
-import path from 'node:path';
 import compression from 'compression';
 import express from 'express';
+import path from 'node:path';
 import { exportApp } from '../../scripts/expo-cli';
 import { type HttpServer, startHttpServer } from '../http-server';
 import { BUILD_DIRECTORY, DEV_DIRECTORY } from '../paths';

@@ -1,7 +1,9 @@
+import { MINUTE_MS } from '@tafaddal/domain';
 import { getConversationRow, getMessage, openConversation } from './support/conversations';
 import { expect, test } from './support/fixtures';
 
 const owner = { locale: 'en' } as const;
+const faq = [{ question: 'Opening hours?', answer: '9 to 5' }];
 
 test('acceptance check 2: a request for a person appears in Waiting with a timer', async ({
   page,
@@ -27,11 +29,7 @@ test('acceptance check 3: with the assistant off a message waits and gets no rep
   createProject,
   signIn,
 }) => {
-  const project = await createProject({
-    owner,
-    aiConsent: true,
-    faq: [{ question: 'Opening hours?', answer: '9 to 5' }],
-  });
+  const project = await createProject({ owner, aiConsent: true, faq });
   const channel = await project.connectChannel('whatsapp', { assistantEnabled: false });
   const customer = await channel.createCustomer({ name: 'Omar' });
   await customer.sendMessage('ما هي ساعات العمل؟');
@@ -49,11 +47,7 @@ test('acceptance check 4: a question about hours gets an Arabic FAQ answer', asy
   createProject,
   signIn,
 }) => {
-  const project = await createProject({
-    owner,
-    aiConsent: true,
-    faq: [{ question: 'Opening hours?', answer: '9 to 5' }],
-  });
+  const project = await createProject({ owner, aiConsent: true, faq });
   const customer = await (await project.connectChannel('whatsapp')).createCustomer({ name: 'Omar' });
   await customer.sendMessage('ما هي ساعات العمل؟');
   await signIn(page, project.owner);
@@ -73,16 +67,16 @@ test('acceptance check 5: a wait of 11 minutes turns the row red and fires one a
 }) => {
   const project = await createProject({ owner });
   const channel = await project.connectChannel('whatsapp');
-  await (await channel.createCustomer({ name: 'Omar' })).sendMessage('مرحبا');
+  await channel.startConversation('مرحبا', { name: 'Omar' });
   const [conversation] = (await project.ref.collection('conversations').get()).docs;
-  await (await channel.createCustomer({ name: 'Lina' })).sendMessage('مرحبا');
+  await channel.startConversation('مرحبا', { name: 'Lina' });
   await signIn(page, project.owner, '/waiting');
   const rows = page.getByTestId('waiting-row');
   await expect(rows).toHaveCount(2);
 
   await conversation.ref.update({
-    waitingSince: new Date(Date.now() - 11 * 60_000),
-    alertDueAt: new Date(Date.now() - 60_000),
+    waitingSince: new Date(Date.now() - 11 * MINUTE_MS),
+    alertDueAt: new Date(Date.now() - MINUTE_MS),
   });
   const alert = page.getByText(/Omar.* has waited more than 10 min/);
   await Promise.all([expect(alert).toBeVisible(), stack.runScheduledJobs('sendWaitAlerts')]);
@@ -104,8 +98,8 @@ test('acceptance check 7: a channel chip lists only that channel, beyond the loa
   signIn,
 }) => {
   const project = await createProject({ owner });
-  await (await (await project.connectChannel('messenger')).createCustomer({ name: 'Reem' })).sendMessage('مرحبا');
-  await (await (await project.connectChannel('whatsapp')).createCustomer({ name: 'Omar' })).sendMessage('مرحبا');
+  await (await project.connectChannel('messenger')).startConversation('مرحبا', { name: 'Reem' });
+  await (await project.connectChannel('whatsapp')).startConversation('مرحبا', { name: 'Omar' });
   const conversations = project.ref.collection('conversations');
   const [template] = (await conversations.where('channelKind', '==', 'whatsapp').get()).docs;
   const batch = stack.db.batch();
@@ -138,8 +132,8 @@ test('search finds a customer by a spelling variant and by a local number in Ara
 }) => {
   const project = await createProject({ owner });
   const channel = await project.connectChannel('whatsapp');
-  await (await channel.createCustomer({ name: 'أسامة الأحمد', phone: '962791234567' })).sendMessage('مرحبا');
-  await (await channel.createCustomer({ name: 'ليلى حداد', phone: '962785550123' })).sendMessage('مرحبا');
+  await channel.startConversation('مرحبا', { name: 'أسامة الأحمد', phone: '962791234567' });
+  await channel.startConversation('مرحبا', { name: 'ليلى حداد', phone: '962785550123' });
   await signIn(page, project.owner);
   const rows = page.getByTestId('conversation-row');
   await expect(rows).toHaveCount(2);
@@ -158,9 +152,7 @@ test('an assigned-scope member loses the open conversation when a colleague take
   signIn,
 }) => {
   const project = await createProject({ owner });
-  await (
-    await (await project.connectChannel('whatsapp')).createCustomer({ name: 'Omar' })
-  ).sendMessage('private question');
+  await (await project.connectChannel('whatsapp')).startConversation('private question', { name: 'Omar' });
   await signIn(page, await project.addEmployee({ permissions: ['inbox'], inboxScope: 'assigned' }));
   await page.getByRole('button', { name: 'WhatsApp', exact: true }).click();
   await openConversation(page, 'Omar');

@@ -6,8 +6,8 @@ const owner = { locale: 'en' } as const;
 test("a conversation's URL survives Back, a reload and a change of layout", async ({ page, createProject, signIn }) => {
   const project = await createProject({ owner });
   const channel = await project.connectChannel('whatsapp');
-  await (await channel.createCustomer({ name: 'Omar' })).sendMessage('First question');
-  await (await channel.createCustomer({ name: 'Lina' })).sendMessage('Second question');
+  await channel.startConversation('First question', { name: 'Omar' });
+  await channel.startConversation('Second question', { name: 'Lina' });
   await page.setViewportSize({ width: 1440, height: 900 });
   await signIn(page, project.owner);
 

@@ -1,6 +1,6 @@
+import { SECRET_NAMES } from '@tafaddal/functions/src/infrastructure/settings';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { SECRET_NAMES } from '@tafaddal/functions/src/infrastructure/settings';
 import { beforeAll, expect, it } from 'vitest';
 import { startStack, type Stack } from '../../dev/launcher/stack';
 import { BUILD_DIRECTORY } from '../../dev/paths';

@@ -9,3 +9,11 @@ export async function expectHttpRefusal(request: Promise<Response>, status: numb
   const response = await request;
   expect([response.status, await response.json()]).toMatchObject([status, { error: { details: { reason } } }]);
 }
+
+/** Resolves with `succeeded` or the refusal's reason. Any other error is rethrown. */
+export function getOutcome(call: Promise<unknown>) {
+  return call.then(
+    () => 'succeeded',
+    (error) => error.details?.reason ?? Promise.reject(error),
+  );
+}

@@ -1,10 +1,10 @@
-import { HANDLERS } from '../../functions/src/handlers';
-import type { Dependencies } from '../../functions/src/infrastructure/dependencies';
-import { getParentProjectRef } from '../../functions/src/infrastructure/firestore/collections';
-import { readQuery } from '../../functions/src/infrastructure/firestore/read';
-import { getCollectionGroup } from '../../functions/src/infrastructure/firestore/references';
-import { startTask } from '../../functions/src/infrastructure/tasks/run-task';
-import { TASKS } from '../../functions/src/infrastructure/tasks/task';
+import { HANDLERS } from '@tafaddal/functions/src/handlers';
+import type { Dependencies } from '@tafaddal/functions/src/infrastructure/dependencies';
+import { getParentProjectRef } from '@tafaddal/functions/src/infrastructure/firestore/collections';
+import { readQuery } from '@tafaddal/functions/src/infrastructure/firestore/read';
+import { getCollectionGroup } from '@tafaddal/functions/src/infrastructure/firestore/references';
+import { startTask } from '@tafaddal/functions/src/infrastructure/tasks/run-task';
+import { TASKS } from '@tafaddal/functions/src/infrastructure/tasks/task';
 
 /** Takes the role of the Firestore trigger, so that a test decides when and how often each task starts. */
 export function createTaskRunner(dependencies: Dependencies) {

@@ -1,6 +1,6 @@
 import { INITIAL_CONVERSATION_STATE, type Conversation, type Grant, type OperationName } from '@tafaddal/domain';
+import { createConverter } from '@tafaddal/functions/src/infrastructure/firestore/converter';
 import { randomUUID } from 'node:crypto';
-import { createConverter } from '../../functions/src/infrastructure/firestore/converter';
 import type { TestServer } from './test-server';
 
 export const PROJECT_INPUT = {

@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import express from 'express';
+import { randomUUID } from 'node:crypto';
 import { type HttpServer, startHttpServer } from '../../http-server';
 import { createResponseScript, type ResponseScript } from '../response-script';
 import { answerCustomer } from './answer-customer';

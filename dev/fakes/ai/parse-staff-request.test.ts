@@ -1,6 +1,6 @@
+import { assistantAr } from '@tafaddal/app/src/features/assistant/translations/assistant.ar';
+import { assistantEn } from '@tafaddal/app/src/features/assistant/translations/assistant.en';
 import { describe, expect, it } from 'vitest';
-import { assistantAr } from '../../../app/src/features/assistant/translations/assistant.ar';
-import { assistantEn } from '../../../app/src/features/assistant/translations/assistant.en';
 import { EMPTY_INTENT, parseStaffRequest } from './parse-staff-request';
 
 const TODAY = '2030-01-16';

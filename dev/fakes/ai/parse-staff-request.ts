@@ -1,5 +1,5 @@
 import { normalizeText, type LocalDate } from '@tafaddal/domain';
-import type { StaffIntent } from '../../../functions/src/features/assistant/intent/staff-intent';
+import type { StaffIntent } from '@tafaddal/functions/src/features/assistant/intent/staff-intent';
 import type { ChatMessage } from './chat-message';
 import { listSpellings } from './staff-request/list-spellings';
 import { createPhraseReader, type PhraseReader } from './staff-request/phrase-reader';
@@ -55,14 +55,16 @@ function classifyRequest(text: string, isClinic: boolean): IntentName {
     if (isAboutOrders) return 'update_order';
     return hasAny(words.APPOINTMENT_STATUS_WORDS) ? 'unsupported' : 'move_appointment';
   }
-  if (hasPhrase('\\d{4,6}') && hasOrderStatus && !hasPhrase(words.QUESTION) && !/[?؟]/.test(text))
+  if (hasPhrase('\\d{4,6}') && hasOrderStatus && !hasPhrase(words.QUESTION) && !/[?؟]/.test(text)) {
     return 'update_order';
+  }
   if (hasPhrase(NOUNS.order)) return 'list_orders';
   if (hasPhrase(NOUNS.appointment)) return 'list_appointments';
   if (hasAny([NOUNS.conversation, words.CONVERSATION_STATUS_WORDS.waiting])) return 'list_conversations';
   if (hasAny([NOUNS.contact, '\\[number_\\d+\\]'])) return 'find_contact';
-  if (isClinic && hasAny([words.ONLY_WORDS.next, 'coming|booked|patients|do (?:i|we) have|عندنا|عندي']))
+  if (isClinic && hasAny([words.ONLY_WORDS.next, 'coming|booked|patients|do (?:i|we) have|عندنا|عندي'])) {
     return 'list_appointments';
+  }
   return hasPhrase(words.GREETING) ? 'greeting' : 'unsupported';
 }
 

@@ -1,5 +1,5 @@
-import { randomBytes, randomInt } from 'node:crypto';
 import type { MetaChannelKind } from '@tafaddal/domain';
+import { randomBytes, randomInt } from 'node:crypto';
 
 /** Has the fields of the `connectChannel` input. */
 export interface MetaAccount {

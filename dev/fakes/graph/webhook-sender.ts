@@ -1,6 +1,6 @@
+import type { MetaChannelKind } from '@tafaddal/domain';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import type { MetaChannelKind } from '@tafaddal/domain';
 import { createMessageId, type GraphStore, type MediaFile, type MetaCustomer, type SentMessage } from './graph-store';
 import {
   createWebhookPayload,

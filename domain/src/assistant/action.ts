@@ -63,4 +63,6 @@ export type AssistantAction = ActionProposal & {
   failureReason: (typeof ACTION_FAILURE_REASONS)[number] | null;
   createdAt: Date;
   expiresAt: Date;
+  /** The field of the collection's TTL policy. An action's card is still shown after `expiresAt`. */
+  retainUntil: Date;
 };

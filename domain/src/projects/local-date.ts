@@ -8,6 +8,11 @@ export function getLocalDate(instant: Date, timezone: string): LocalDate {
   return new Date(instant.getTime() + tzOffset(timezone, instant) * MINUTE_MS).toISOString().slice(0, 10);
 }
 
+/** The wall clock time as `HH:mm`. */
+export function getLocalTime(instant: Date, timezone: string): string {
+  return lightFormat(new TZDate(instant, timezone), 'HH:mm');
+}
+
 export function addLocalDays(date: LocalDate, dayCount: number): LocalDate {
   return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
 }

@@ -1,8 +1,8 @@
 import { OperationError, type ErrorReason } from '@tafaddal/domain';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
-import { defineCollection, getDocumentRef } from './firestore/references';
 import { readDocument } from './firestore/read';
+import { defineCollection, getDocumentRef } from './firestore/references';
 import { createHashedId } from './hash';
 
 const RATE_LIMITS = defineCollection<{ count: number; expiresAt: Date }>('rateLimits');

@@ -64,6 +64,12 @@ export async function createProject(stack: StackClient, options: ProjectOptions 
           if (!account) throw new Error('A web chat visitor has no Meta identity; open chatUrl instead');
           return createCustomer(stack, account.externalId, overrides);
         },
+        /** Sends the first message of a new customer, and returns that customer. */
+        async startConversation(content: CustomerContent, overrides?: Partial<MetaCustomer>) {
+          const customer = await this.createCustomer(overrides);
+          await customer.sendMessage(content);
+          return customer;
+        },
       };
     },
 

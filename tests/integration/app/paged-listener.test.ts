@@ -1,9 +1,9 @@
-import { randomUUID } from 'node:crypto';
+import { getInboxQuery } from '@tafaddal/app/src/features/conversations/services/conversations.service';
+import { listenToPages } from '@tafaddal/app/src/infrastructure/firestore/paged-listener';
 import { deleteApp, initializeApp } from 'firebase/app';
 import { connectFirestoreEmulator, doc, getFirestore, writeBatch } from 'firebase/firestore';
+import { randomUUID } from 'node:crypto';
 import { expect, it, onTestFinished } from 'vitest';
-import { getInboxQuery } from '../../../app/src/features/conversations/services/conversations.service';
-import { listenToPages } from '../../../app/src/infrastructure/firestore/paged-listener';
 
 const POLL_OPTIONS = { timeout: 30_000 };
 const createIds = (start, end) => Array.from({ length: end - start }, (_, index) => `c${start + index}`);
@@ -24,7 +24,11 @@ async function openInbox() {
 
   let result = { items: [], hasMore: false };
   const definition = getInboxQuery({ firestore, projectId: 'p1' }, { role: 'owner', status: 'active' }, null);
-  const listener = listenToPages(definition, { onData: (data) => (result = data), onUnreachable() {}, onError: expect.unreachable });
+  const listener = listenToPages(definition, {
+    onData: (data) => (result = data),
+    onUnreachable() {},
+    onError: expect.unreachable,
+  });
   onTestFinished(() => {
     listener.unsubscribe();
     return deleteApp(app);

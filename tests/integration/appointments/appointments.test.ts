@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { expectRefusal } from '../../support/expect-refusal';
+import { expectRefusal, getOutcome } from '../../support/expect-refusal';
 import { insertDocuments } from '../../support/insert-documents';
 import { createTestProject } from '../../support/test-project';
 import { startTestServer } from '../../support/test-server';
@@ -8,12 +8,6 @@ const server = await startTestServer();
 
 /** A Wednesday in Riyadh, where the clinic is open from 09:00 to 17:00. */
 const getStart = (time: string) => `2030-01-16T${time}:00+03:00`;
-
-const getOutcome = (call: Promise<unknown>) =>
-  call.then(
-    () => 'saved',
-    (error) => error.details.reason,
-  );
 
 async function createClinic(projectOverrides = {}) {
   const project = await createTestProject(server, { type: 'clinic', ...projectOverrides });
@@ -58,13 +52,13 @@ describe('saveAppointment', () => {
 
   it.each([
     [{ durationMin: 4 }, 'invalid_input'],
-    [{ durationMin: 5 }, 'saved'],
-    [{ durationMin: 240 }, 'saved'],
+    [{ durationMin: 5 }, 'succeeded'],
+    [{ durationMin: 240 }, 'succeeded'],
     [{ durationMin: 241 }, 'invalid_input'],
     [{ start: '2030-01-16T10:00:00' }, 'invalid_input'],
     [{ start: '0001-01-01T00:00:00Z' }, 'invalid_input'],
     [{ start: getStart('08:59') }, 'outside_business_hours'],
-    [{ start: getStart('16:59') }, 'saved'],
+    [{ start: getStart('16:59') }, 'succeeded'],
     [{ start: getStart('17:00') }, 'outside_business_hours'],
     [{ customerId: 'unknown' }, 'not_found'],
     [{ staffId: 'unknown', status: 'cancelled' }, 'not_found'],
@@ -90,7 +84,7 @@ describe('saveAppointment', () => {
   ])('opens at 09:00 on the day of a clock change in %s', async (timezone, day, closedStart, openStart) => {
     const { saveAppointment } = await createClinic({ timezone, hours: [{ day, open: '09:00', close: '17:00' }] });
     await expectRefusal(saveAppointment({ start: closedStart }), 'outside_business_hours');
-    expect(await getOutcome(saveAppointment({ start: openStart }))).toBe('saved');
+    expect(await getOutcome(saveAppointment({ start: openStart }))).toBe('succeeded');
   });
 });
 
@@ -99,8 +93,8 @@ describe('overlap check', () => {
     ['10:15', 30, 'appointment_overlap', 1],
     ['09:45', 16, 'appointment_overlap', 1],
     ['09:00', 240, 'appointment_overlap', 1],
-    ['09:30', 30, 'saved', 2],
-    ['10:30', 30, 'saved', 2],
+    ['09:30', 30, 'succeeded', 2],
+    ['10:30', 30, 'succeeded', 2],
   ])('against 10:00–10:30, %s for %i min results in %s', async (time, durationMin, expectedOutcome, expectedCount) => {
     const { saveAppointment, listAppointments } = await createClinic();
     await saveAppointment();
@@ -112,7 +106,7 @@ describe('overlap check', () => {
     const { saveAppointment } = await createClinic({ hours: [{ day: 3, open: '20:00', close: '04:00' }] });
     await saveAppointment({ start: getStart('22:00'), durationMin: 240 });
     await expectRefusal(saveAppointment({ start: '2030-01-17T01:59:00+03:00' }), 'appointment_overlap');
-    expect(await getOutcome(saveAppointment({ start: '2030-01-17T02:00:00+03:00' }))).toBe('saved');
+    expect(await getOutcome(saveAppointment({ start: '2030-01-17T02:00:00+03:00' }))).toBe('succeeded');
   });
 
   it('applies per staff member, also when an appointment is reassigned', async () => {
@@ -126,7 +120,7 @@ describe('overlap check', () => {
     const { saveAppointment } = await createClinic();
     await saveAppointment({ start: getStart('11:00') });
     const movedSlot = { ...(await saveAppointment()), start: getStart('10:15') };
-    expect(await getOutcome(saveAppointment(movedSlot))).toBe('saved');
+    expect(await getOutcome(saveAppointment(movedSlot))).toBe('succeeded');
     await expectRefusal(saveAppointment({ ...movedSlot, durationMin: 46 }), 'appointment_overlap');
   });
 
@@ -134,7 +128,7 @@ describe('overlap check', () => {
     const { saveAppointment, setStatus } = await createClinic();
     const { appointmentId } = await saveAppointment();
     await setStatus(appointmentId, 'cancelled');
-    expect(await getOutcome(saveAppointment())).toBe('saved');
+    expect(await getOutcome(saveAppointment())).toBe('succeeded');
     await expectRefusal(setStatus(appointmentId, status), 'appointment_overlap');
   });
 
@@ -142,7 +136,7 @@ describe('overlap check', () => {
     const { saveAppointment, listAppointments } = await createClinic();
     const times = ['10:00', '10:00', '10:10', '10:20'];
     const outcomes = await Promise.all(times.map((time) => getOutcome(saveAppointment({ start: getStart(time) }))));
-    expect(outcomes.sort()).toEqual(['appointment_overlap', 'appointment_overlap', 'appointment_overlap', 'saved']);
+    expect(outcomes.sort()).toEqual(['appointment_overlap', 'appointment_overlap', 'appointment_overlap', 'succeeded']);
     expect(await listAppointments()).toHaveLength(1);
   });
 });
@@ -208,7 +202,7 @@ describe('saveStaff', () => {
   it('accepts 200 staff without an account and refuses the next', async () => {
     const { project, saveStaff } = await createClinic();
     await insertDocuments(project.ref.collection('staff'), Array(198).fill({ hasAccount: false }));
-    expect(await getOutcome(saveStaff({ staffId: undefined }))).toBe('saved');
+    expect(await getOutcome(saveStaff({ staffId: undefined }))).toBe('succeeded');
     await expectRefusal(saveStaff({ staffId: undefined }), 'staff_limit_reached');
   });
 });

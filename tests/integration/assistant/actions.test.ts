@@ -22,7 +22,11 @@ describe('an order update', () => {
 
   it('changes nothing until it is confirmed, and runs once', async () => {
     const { owner, employee, orderId, action, readAction, readStatus } = await proposeOrderUpdate();
-    expect(await readAction(action)).toMatchObject({ state: 'proposed', payload: { before: 'new', after: 'ready' } });
+    expect(await readAction(action)).toMatchObject({
+      state: 'proposed',
+      payload: { before: 'new', after: 'ready' },
+      retainUntil: new Date(+server.clock.now() + 30 * DAY_MS),
+    });
     expect(await readStatus()).toBe('new');
     await expectRefusal(owner.call('confirmAction', action), 'not_found');
     server.clock.advance(10 * MINUTE_MS - 1);

@@ -2,6 +2,7 @@ import { DAY_MS, MINUTE_MS } from '@tafaddal/domain';
 import { expect, it } from 'vitest';
 import { EMPTY_INTENT } from '../../../dev/fakes/ai/parse-staff-request';
 import { expectRefusal } from '../../support/expect-refusal';
+import { insertDocuments } from '../../support/insert-documents';
 import { startTestServer } from '../../support/test-server';
 import { createAssistantFixture, getCardIds } from './assistant-fixture';
 
@@ -70,10 +71,8 @@ it('finds orders by status, number, customer and day', async () => {
 
 it('says "at least" when it stops at the scan limit', async () => {
   const { project, owner } = await createAssistantFixture(server);
-  const batch = server.db.batch();
-  for (let number = 1001; number <= 1301; number++)
-    batch.create(project.ref.collection('orders').doc(), { number, status: 'new' });
-  await batch.commit();
+  const orders = Array.from({ length: 301 }, (_, index) => ({ number: 1001 + index, status: 'new' }));
+  await insertDocuments(project.ref.collection('orders'), orders);
   expect((await owner.askAssistant('new orders')).text).toMatch(/^I found at least 300 orders marked new\./);
 });
 
@@ -88,7 +87,7 @@ it('finds a contact by name, by a local number and by the card last shown', asyn
   expect(await owner.askAssistant('what is her number?')).toMatchObject({ cards: [], followUp: 'detail' });
 });
 
-it('reads "today" in the project’s timezone, and leaves out cancelled appointments', async () => {
+it('reads "today" in the project’s timezone, and excludes cancelled appointments', async () => {
   const { owner, addCustomer, addAppointment } = await createAssistantFixture(server, { type: 'clinic' });
   const customerId = await addCustomer('Noura');
   await addAppointment(customerId, '2030-01-16T15:00:00+03:00');

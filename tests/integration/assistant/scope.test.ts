@@ -1,5 +1,5 @@
+import { staffIntentSchema } from '@tafaddal/functions/src/features/assistant/intent/staff-intent';
 import { expect, it } from 'vitest';
-import { staffIntentSchema } from '../../../functions/src/features/assistant/intent/staff-intent';
 import { startTestServer } from '../../support/test-server';
 import { createAssistantFixture } from './assistant-fixture';
 

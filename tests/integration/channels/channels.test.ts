@@ -37,7 +37,7 @@ describe('connectChannel', () => {
     ['the token of another Instagram account', 'instagram', { externalId: '123' }, 'channel_credentials_invalid'],
     ['a missing businessAccountId', 'whatsapp', { businessAccountId: undefined }, 'invalid_input'],
     ['a missing appSecret', 'messenger', { appSecret: undefined }, 'invalid_input'],
-  ])('refuses %s and saves nothing', async (_, kind, overrides, reason) => {
+  ])('refuses %s and saves nothing', async (_description, kind, overrides, reason) => {
     const project = await createTestProject(server);
     await expectRefusal(
       project.owner.call('connectChannel', { ...graphApi.createAccount(kind), ...overrides }),

@@ -68,7 +68,7 @@ describe('bad input', async () => {
     ['more than 1,000 entries', 413, signPayload({ entry: Array(1001).fill(payload.entry[0]) })],
     ['an unknown channel', 200, graphApi.createCustomerWebhook(unknownCustomer, 'hello')],
     ['an unknown object', 200, signPayload({ object: 'permissions' })],
-  ])('answers %s with %i and stores nothing', async (_, status, webhook) => {
+  ])('answers %s with %i and stores nothing', async (_description, status, webhook) => {
     // With this content type the body reaches the handler even if it is not JSON.
     expect(await postBody(webhook, 'text/plain')).toBe(status);
     expect(await project.listDocuments('customers')).toEqual([]);

@@ -58,7 +58,7 @@ describe('sendMessage', () => {
     ['text of 4,097 characters', 'whatsapp', { text: 'x'.repeat(4097) }, 'invalid_input'],
     ['an unknown attachmentId', 'whatsapp', { attachmentIds: ['unknown'] }, 'not_found'],
     ['a template on Messenger', 'messenger', { template: { name: 'follow_up', language: 'ar' } }, 'invalid_input'],
-  ])('refuses %s', async (_, kind, overrides, reason) => {
+  ])('refuses %s', async (_description, kind, overrides, reason) => {
     const chat = await startConversation(kind);
     await expectRefusal(chat.sendReply(overrides), reason);
     expect(await chat.listMessages()).toHaveLength(1);

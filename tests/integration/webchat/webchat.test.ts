@@ -11,10 +11,10 @@ import { connectWebchat } from './webchat-client';
 
 const server = await startTestServer();
 const project = await createTestProject(server, { name: '<i>ورد</i> & عود' });
-const chat = await connectWebchat(project);
+const webchat = await connectWebchat(project);
 
 describe('page and widget', () => {
-  const fetchPage = (language) => fetch(chat.chatUrl, { headers: { 'accept-language': language } });
+  const fetchPage = (language) => fetch(webchat.chatUrl, { headers: { 'accept-language': language } });
 
   it.each([
     ['ar-JO,en;q=0.8', '<html lang="ar" dir="rtl">'],
@@ -33,7 +33,7 @@ describe('page and widget', () => {
   });
 
   it('transfers at most 20 kB', async () => {
-    const responses = await Promise.all([fetchPage('ar'), chat.request('widget.js')]);
+    const responses = await Promise.all([fetchPage('ar'), webchat.request('widget.js')]);
     expect(responses.map(({ headers }) => headers.get('content-encoding'))).toEqual(['gzip', 'gzip']);
     const [pageBytes, widgetBytes] = responses.map(({ headers }) => parseInt(headers.get('content-length')));
     expect(pageBytes + widgetBytes).toBeLessThanOrEqual(20_000);
@@ -41,10 +41,10 @@ describe('page and widget', () => {
 
   it('closes the page and the API of a disconnected channel', async () => {
     const otherProject = await createTestProject(server);
-    const otherChat = await connectWebchat(otherProject);
-    const visitor = await otherChat.startVisitor();
-    await otherProject.owner.call('disconnectChannel', { channelId: otherChat.channelId });
-    const response = await fetch(otherChat.chatUrl);
+    const otherWebchat = await connectWebchat(otherProject);
+    const visitor = await otherWebchat.startVisitor();
+    await otherProject.owner.call('disconnectChannel', { channelId: otherWebchat.channelId });
+    const response = await fetch(otherWebchat.chatUrl);
     expect([response.status, await response.text()]).toEqual([404, expect.stringContaining('المحادثة غير متاحة')]);
     await expectHttpRefusal(visitor.sendMessage('مرحبا'), 404, 'not_found');
     await expectHttpRefusal(visitor.call('messages'), 404, 'not_found');
@@ -53,8 +53,8 @@ describe('page and widget', () => {
 
 describe('messages', () => {
   it('shows a visitor their own conversation, without staff data', async () => {
-    await chat.startVisitor('رسالة زائر آخر');
-    const visitor = await chat.startVisitor('أين القائمة؟');
+    await webchat.startVisitor('رسالة زائر آخر');
+    const visitor = await webchat.startVisitor('أين القائمة؟');
     server.clock.advance(SECOND_MS);
     await visitor.sendStaffReply({ messageId: 'reply', text: 'هنا example.com' });
     expect((await visitor.poll()).messages).toEqual([
@@ -72,13 +72,13 @@ describe('messages', () => {
   });
 
   it('stores a retried message once', async () => {
-    const visitor = await chat.startVisitor('مرحبا');
+    const visitor = await webchat.startVisitor('مرحبا');
     expect((await visitor.sendMessage('مرحبا', 'first')).status).toBe(200);
     expect(await visitor.listTexts()).toEqual(['مرحبا']);
   });
 
   it('returns no old message after the cursor', async () => {
-    const visitor = await chat.startVisitor();
+    const visitor = await webchat.startVisitor();
     server.clock.advance(MINUTE_MS);
     const { cursor } = await visitor.poll();
     await visitor.sendStaffReply({ text: 'أهلاً' });
@@ -86,7 +86,7 @@ describe('messages', () => {
   });
 
   it('hides failed and queued messages, and shows a queued one once it is sent', async () => {
-    const visitor = await chat.startVisitor('مرحبا');
+    const visitor = await webchat.startVisitor('مرحبا');
     const messages = visitor.conversationRef.collection('messages');
     const fields = {
       conversationId: visitor.conversationRef.id,
@@ -105,11 +105,11 @@ describe('messages', () => {
 
   it('shows no assistant reply when consent is withdrawn during the AI request', async () => {
     const shop = await createTestProject(server);
-    const shopChat = await connectWebchat(shop);
+    const shopWebchat = await connectWebchat(shop);
     await shop.owner.call('saveFaqEntry', { question: 'هل يوجد توصيل؟', answer: 'نعم، يوجد توصيل.' });
-    await enableAssistant(server, shop, shopChat.channelId);
+    await enableAssistant(server, shop, shopWebchat.channelId);
     const aiRequest = server.aiService.deferNextResponse();
-    const visitor = await shopChat.startVisitor('هل يوجد توصيل؟');
+    const visitor = await shopWebchat.startVisitor('هل يوجد توصيل؟');
     const tasks = server.runTasks();
     await aiRequest.received;
     await shop.owner.call('withdrawAiConsent');
@@ -119,7 +119,7 @@ describe('messages', () => {
   });
 
   it('applies receipts up to the message shown, and never downgrades one', async () => {
-    const visitor = await chat.startVisitor();
+    const visitor = await webchat.startVisitor();
     for (const text of ['1', '2', '3']) await visitor.sendStaffReply({ text });
     const [, firstReply, secondReply] = (await visitor.poll()).messages;
     await visitor.call('receipts', { deliveryState: 'seen', until: firstReply.sentAt });
@@ -129,7 +129,7 @@ describe('messages', () => {
   });
 
   it('serves a photo only to its visitor, and only once it is sent', async () => {
-    const [visitor, otherVisitor] = [await chat.startVisitor(), await chat.startVisitor()];
+    const [visitor, otherVisitor] = [await webchat.startVisitor(), await webchat.startVisitor()];
     const { bytes } = readSample('photo');
     await (await createAttachmentsClient(server, project)).upload(visitor.conversationRef.id, 'photo', bytes);
     await expectHttpRefusal(visitor.call('photos/photo'), 404, 'not_found');
@@ -142,11 +142,11 @@ describe('messages', () => {
 
 describe('visitors', () => {
   it("refuses a missing token, a bare visitor id and another chat's token", async () => {
-    const visitor = await chat.startVisitor();
+    const visitor = await webchat.startVisitor();
     const foreignVisitor = await (await connectWebchat(await createTestProject(server))).startVisitor();
     for (const token of ['', visitor.token.split('.')[0], foreignVisitor.token]) {
       await expectHttpRefusal(
-        chat.request('messages', { headers: { authorization: `Bearer ${token}` } }),
+        webchat.request('messages', { headers: { authorization: `Bearer ${token}` } }),
         401,
         'unauthenticated',
       );
@@ -155,7 +155,7 @@ describe('visitors', () => {
 
   it("shows staff a visitor's details, without merging them into the number's owner", async () => {
     await project.owner.call('saveCustomer', { name: 'هبة', phone: '0505550148' });
-    const visitor = await chat.startVisitor();
+    const visitor = await webchat.startVisitor();
     await visitor.call('details', { name: ' رامي ', phone: '٠٥٠ ٥٥٥ ٠١٤٨' });
     await server.runTasks();
     expect((await visitor.conversationRef.get()).data()).toMatchObject({
@@ -181,12 +181,12 @@ describe('limits and bad input', () => {
     ['a photo without an id', 'photos', undefined, 'invalid_input'],
     ['an incomplete number', 'details', { name: 'رامي', phone: '050' }, 'phone_invalid'],
   ])('refuses %s', async (_description, path, body, reason) => {
-    await expectHttpRefusal((await chat.startVisitor()).call(path, body), 400, reason);
+    await expectHttpRefusal((await webchat.startVisitor()).call(path, body), 400, reason);
   });
 
   it('accepts 30 messages of 4,096 characters a minute from a visitor', async () => {
     const text = 'ب'.repeat(4096);
-    const visitor = await chat.startVisitor(text);
+    const visitor = await webchat.startVisitor(text);
     for (let count = 1; count < 30; count++) await visitor.sendMessage(text);
     await expectHttpRefusal(visitor.sendMessage(text), 429, 'rate_limited');
     expect(await visitor.listTexts()).toHaveLength(30);
@@ -195,10 +195,10 @@ describe('limits and bad input', () => {
   });
 
   it('accepts 60 new visitors an hour from a client IP', async () => {
-    for (let count = 0; count < 60; count++) expect((await chat.requestToken('203.0.113.7')).status).toBe(200);
-    await expectHttpRefusal(chat.requestToken('198.51.100.1, 203.0.113.7'), 429, 'rate_limited');
-    expect((await chat.requestToken('203.0.113.8')).status).toBe(200);
+    for (let count = 0; count < 60; count++) expect((await webchat.requestToken('203.0.113.7')).status).toBe(200);
+    await expectHttpRefusal(webchat.requestToken('198.51.100.1, 203.0.113.7'), 429, 'rate_limited');
+    expect((await webchat.requestToken('203.0.113.8')).status).toBe(200);
     server.clock.advance(HOUR_MS);
-    expect((await chat.requestToken('203.0.113.7')).status).toBe(200);
+    expect((await webchat.requestToken('203.0.113.7')).status).toBe(200);
   });
 });

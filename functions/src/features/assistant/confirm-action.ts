@@ -18,10 +18,17 @@ import { updateOrderStatus } from '../orders/set-order-status';
 import { readRecordVersion } from './actions/record-version';
 import { assertActionPermission, assertActionProposed, requireOwnAction } from './actions/stored-action';
 
-type Context = MemberTransaction & { settings: Settings; aiDisclosure: AiDisclosure; input: { actionId: string } };
+type ActionContext = MemberTransaction & {
+  settings: Settings;
+  aiDisclosure: AiDisclosure;
+  input: { actionId: string };
+};
 
 /** Returns the conversation whose outbox must be delivered after the commit, if any. */
-async function executeAction(context: Context, action: Stored<AssistantAction>): Promise<Stored<Conversation> | null> {
+async function executeAction(
+  context: ActionContext,
+  action: Stored<AssistantAction>,
+): Promise<Stored<Conversation> | null> {
   const { recordId, customerId } = action.payload;
   switch (action.kind) {
     case 'update_order':
@@ -40,7 +47,7 @@ async function executeAction(context: Context, action: Stored<AssistantAction>):
   }
 }
 
-async function confirmOnce(context: Context): Promise<Stored<Conversation> | null> {
+async function confirmActionOnce(context: ActionContext): Promise<Stored<Conversation> | null> {
   const { input, project, caller, aiDisclosure, transaction, now } = context;
   const action = await requireOwnAction(context, input.actionId);
   assertActionPermission(context, action.kind);
@@ -66,14 +73,17 @@ async function confirmOnce(context: Context): Promise<Stored<Conversation> | nul
   return conversation;
 }
 
-async function markActionFailed(context: Context, failureReason: AssistantAction['failureReason']): Promise<void> {
+async function markActionFailed(
+  context: ActionContext,
+  failureReason: AssistantAction['failureReason'],
+): Promise<void> {
   const action = await requireOwnAction(context, context.input.actionId);
   if (action.state === 'proposed') context.transaction.update(action.ref, { state: 'failed', failureReason });
 }
 
 export const confirmAction = defineProcedure('confirmAction', async (context) => {
   const { runMutation } = context;
-  const conversation = await runMutation(confirmOnce).catch(async (error: unknown) => {
+  const conversation = await runMutation(confirmActionOnce).catch(async (error: unknown) => {
     const reason = ACTION_FAILURE_REASONS.find((item) => error instanceof OperationError && error.reason === item);
     if (reason) await runMutation((mutation) => markActionFailed(mutation, reason));
     throw error;

@@ -67,8 +67,9 @@ export const attachmentsEndpoint = defineJsonEndpoint({
     const { conversationId, attachmentId, userId } = attachmentRequest;
     const { project } = await authorizeRequest(dependencies, attachmentRequest);
     const store = getAttachmentStore(project.ref);
-    if (request.method !== 'PUT')
+    if (request.method !== 'PUT') {
       return sendAttachment(response, await store.requireRecord(attachmentId, conversationId));
+    }
 
     // The runtime sets no `rawBody` for an empty request.
     const bytes = request.rawBody ?? Buffer.alloc(0);

@@ -12,6 +12,7 @@ import { readQuery } from '../../infrastructure/firestore/read';
 import { getCollection } from '../../infrastructure/firestore/references';
 import type { ProjectAuthorization } from '../../infrastructure/operations/authorize';
 import { defineProcedure } from '../../infrastructure/operations/define-operation';
+import { createAssignedScopeFilter } from '../conversations/assigned-scope-filter';
 import { normalizePhone } from './phone';
 import { readCustomerConversations } from './require-customer';
 
@@ -44,7 +45,7 @@ async function queryByTokens({ project }: ProjectAuthorization, query: string): 
 async function scanAssignedScope({ project, caller }: ProjectAuthorization, query: string): Promise<Candidate[]> {
   const conversations = await readQuery(
     getCollection(project.ref, CONVERSATIONS)
-      .where(Filter.or(Filter.where('assigneeId', '==', caller.userId), Filter.where('status', '==', 'waiting')))
+      .where(createAssignedScopeFilter(caller.userId))
       .orderBy('lastMessageAt', 'desc')
       .limit(MAX_SCANNED_CONVERSATION_COUNT),
   );

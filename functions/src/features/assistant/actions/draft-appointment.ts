@@ -59,8 +59,9 @@ export async function draftAppointmentMove(request: AssistantRequest): Promise<A
   if (appointment.status !== 'booked') throw new UnresolvedRequestError(texts.appointmentNotBooked, { cards });
   const before = serializeSlot(appointment);
   const after = await resolveSlot(request, id, appointment);
-  if (isDeepStrictEqual(before, after))
+  if (isDeepStrictEqual(before, after)) {
     throw new UnresolvedRequestError(texts.askNewTime, { cards, followUp: 'detail' });
+  }
   return {
     kind: 'move_appointment',
     payload: { ...getActionCustomer(appointment), recordId: id, service, before, after },

@@ -2,6 +2,7 @@ import {
   addLocalDays,
   getLocalDate,
   getLocalInstant,
+  getLocalTime,
   MINUTE_MS,
   OperationError,
   OPERATIONS,
@@ -13,7 +14,6 @@ import {
 } from '@tafaddal/domain';
 import { assertSlotAvailable } from '../../appointments/availability';
 import { UnresolvedRequestError, type AssistantRequest } from '../assistant-request';
-import { getLocalTime } from '../lookup/find-appointments';
 import { findStaff, listStaff } from '../lookup/find-staff';
 
 const DEFAULT_DURATION_MIN = 30;

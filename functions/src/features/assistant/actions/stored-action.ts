@@ -1,6 +1,7 @@
 import {
   ACTION_LIFETIME_MS,
   ACTION_PERMISSIONS,
+  DAY_MS,
   hasAccess,
   OperationError,
   type ActionCustomer,
@@ -8,10 +9,13 @@ import {
   type AssistantAction,
   type AssistantActionKind,
 } from '@tafaddal/domain';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { ASSISTANT_ACTIONS } from '../../../infrastructure/firestore/collections';
 import { readDocument, type Stored } from '../../../infrastructure/firestore/read';
 import { getDocumentRef } from '../../../infrastructure/firestore/references';
 import type { MemberRead, MemberTransaction } from '../../../infrastructure/operations/context';
+
+const ACTION_RETENTION_MS = 30 * DAY_MS;
 
 export type ActionDraft = ActionProposal & Pick<AssistantAction, 'recordVersion'>;
 
@@ -42,7 +46,8 @@ export function createAction(context: MemberTransaction, draft: ActionDraft): st
     state: 'proposed',
     failureReason: null,
     createdAt: now,
-    expiresAt: new Date(now.getTime() + ACTION_LIFETIME_MS),
+    expiresAt: addMilliseconds(now, ACTION_LIFETIME_MS),
+    retainUntil: addMilliseconds(now, ACTION_RETENTION_MS),
   });
   return ref.id;
 }

@@ -1,4 +1,4 @@
-import { APPOINTMENT_STATUSES, ORDER_STATUSES } from '@tafaddal/domain';
+import { APPOINTMENT_STATUSES, CHANNEL_KINDS, ORDER_STATUSES } from '@tafaddal/domain';
 import * as z from 'zod';
 
 // Factories, because a reused schema becomes a JSON Schema `$ref`, which some providers reject.
@@ -34,7 +34,7 @@ export const staffIntentSchema = z.object({
   cardPosition: z.number().nullable(),
   only: z.enum(['latest', 'next']).nullable(),
   conversationStatus: z.enum(['waiting', 'assigned', 'bot', 'closed', 'open', 'unread']).nullable(),
-  channelKind: z.enum(['whatsapp', 'instagram', 'messenger', 'webchat']).nullable(),
+  channelKind: z.enum(CHANNEL_KINDS).nullable(),
   orderNumber: z.number().nullable(),
   orderStatus: z.enum([...ORDER_STATUSES, 'open']).nullable(),
   appointmentStatus: z.enum(APPOINTMENT_STATUSES).nullable(),

@@ -1,6 +1,10 @@
-import { TZDate } from '@date-fns/tz';
-import { getLocalDate, getLocalInstant, type Appointment, type AppointmentStatus } from '@tafaddal/domain';
-import { lightFormat } from 'date-fns/lightFormat';
+import {
+  getLocalDate,
+  getLocalInstant,
+  getLocalTime,
+  type Appointment,
+  type AppointmentStatus,
+} from '@tafaddal/domain';
 import type { Query } from 'firebase-admin/firestore';
 import { APPOINTMENTS } from '../../../infrastructure/firestore/collections';
 import type { Stored } from '../../../infrastructure/firestore/read';
@@ -8,11 +12,6 @@ import { getCollection } from '../../../infrastructure/firestore/references';
 import type { AssistantRequest } from '../assistant-request';
 import { getCustomerIds, type RecordFilter } from './record-filter';
 import { scanRecords, type ScanResult } from './scan-records';
-
-/** The wall clock time as `HH:mm`. */
-export function getLocalTime(instant: Date, timezone: string): string {
-  return lightFormat(new TZDate(instant, timezone), 'HH:mm');
-}
 
 function getStartRange(
   { intent: { only }, project: { timezone }, now }: AssistantRequest,

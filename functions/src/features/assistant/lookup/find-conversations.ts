@@ -1,8 +1,9 @@
 import { canReadAllConversations, canReadConversation, type Conversation } from '@tafaddal/domain';
-import { Filter, type Query } from 'firebase-admin/firestore';
+import type { Query } from 'firebase-admin/firestore';
 import { CONVERSATIONS } from '../../../infrastructure/firestore/collections';
 import type { Stored } from '../../../infrastructure/firestore/read';
 import { getCollection } from '../../../infrastructure/firestore/references';
+import { createAssignedScopeFilter } from '../../conversations/assigned-scope-filter';
 import { readCustomerConversations } from '../../customers/require-customer';
 import type { AssistantRequest } from '../assistant-request';
 import type { StaffIntent } from '../intent/staff-intent';
@@ -25,9 +26,7 @@ function createQuery(
   let query = conversations.orderBy('lastMessageAt', 'desc');
   if (period) query = query.where('lastMessageAt', '>=', period.start).where('lastMessageAt', '<', period.end);
   if (!canReadAllConversations(caller)) {
-    return query.where(
-      Filter.or(Filter.where('assigneeId', '==', caller.userId), Filter.where('status', '==', 'waiting')),
-    );
+    return query.where(createAssignedScopeFilter(caller.userId));
   }
   if (staffId) return query.where('assigneeId', '==', staffId);
   if (status === 'open') return query.where('status', 'in', ['bot', 'waiting', 'assigned']);

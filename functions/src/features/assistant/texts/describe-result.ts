@@ -20,8 +20,9 @@ function isolateText(text: string): string {
 function describeStatus({ intent, texts: { conditions } }: AssistantRequest): Phrase {
   const { conversationStatus, orderStatus, appointmentStatus } = intent;
   if (intent.intent === 'list_orders') return orderStatus && conditions.orderStatus[orderStatus];
-  if (intent.intent === 'list_appointments')
+  if (intent.intent === 'list_appointments') {
     return appointmentStatus && conditions.appointmentStatus[appointmentStatus];
+  }
   return conversationStatus && conditions.conversationStatus[conversationStatus];
 }
 
