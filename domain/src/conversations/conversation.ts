@@ -21,6 +21,8 @@ export interface ConversationState {
   inboundSequence: number;
   /** The `inboundSequence` of the newest customer message that has an answer. */
   answeredSequence: number;
+  /** The number of assistant answers since the conversation last entered `bot`. */
+  assistantAnswerCount: number;
   /** When an unanswered `bot` or `assigned` conversation moves to `waiting`. */
   replyDueAt: Date | null;
   /** When an answered `bot` or `assigned` conversation closes itself. */

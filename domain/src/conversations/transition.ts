@@ -21,6 +21,7 @@ export const INITIAL_CONVERSATION_STATE: ConversationState = {
   unreadCount: 0,
   inboundSequence: 0,
   answeredSequence: 0,
+  assistantAnswerCount: 0,
   replyDueAt: null,
   closeDueAt: null,
   alertDueAt: null,
@@ -82,12 +83,15 @@ function openIfClosed(openedBy: ConversationState['openedBy']): TransitionStep {
   };
 }
 
-const enterBot = setFields({
-  ...NOT_WAITING,
-  status: 'bot',
-  assigneeId: null,
-  handoverReason: null,
-  needsPersonSince: null,
+const enterBot: TransitionStep = (state) => ({
+  changes: {
+    ...NOT_WAITING,
+    status: 'bot',
+    assigneeId: null,
+    handoverReason: null,
+    needsPersonSince: null,
+    assistantAnswerCount: state.status === 'bot' ? state.assistantAnswerCount : 0,
+  },
 });
 
 function enterWaiting(handoverReason: HandoverReason): TransitionStep {
@@ -191,7 +195,10 @@ function selectSteps(state: ConversationState, event: ConversationEvent): Transi
     }
     case 'assistant_answer':
       if (status !== 'bot') break;
-      return [setFields({ answeredSequence: event.answeredSequence }), scheduleDeadline];
+      return [
+        setFields({ answeredSequence: event.answeredSequence, assistantAnswerCount: state.assistantAnswerCount + 1 }),
+        scheduleDeadline,
+      ];
     case 'employee_message': {
       const assigneeId = event.userId ?? (status === 'assigned' ? state.assigneeId : null);
       // A message that opens a conversation responds to nothing, so it has no response time.

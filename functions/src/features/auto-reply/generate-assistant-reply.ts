@@ -12,6 +12,8 @@ import { GENERATE_ASSISTANT_REPLY } from './tasks';
 import type { ModelReply } from './verify-reply';
 
 const MAX_MESSAGES_PER_TURN = 20;
+/** Ends a loop with a customer's own auto-responder, which would otherwise exhaust the daily request limit. */
+const MAX_CONSECUTIVE_ANSWERS = 50;
 
 async function readUnansweredMessages(conversation: Stored<Conversation>): Promise<Stored<Message>[]> {
   const { ref, inboundSequence, answeredSequence, lastMessageId } = conversation;
@@ -25,8 +27,10 @@ async function readUnansweredMessages(conversation: Stored<Conversation>): Promi
 }
 
 async function planCustomerReply({ project, conversation }: PendingTurn, now: Date): Promise<ReplyPlan<ModelReply>> {
-  const { inboundSequence, answeredSequence, topicSourceIds } = conversation;
-  if (inboundSequence - answeredSequence > MAX_MESSAGES_PER_TURN) return { type: 'handover', reason: 'needs_person' };
+  const { inboundSequence, answeredSequence, assistantAnswerCount, topicSourceIds } = conversation;
+  if (inboundSequence - answeredSequence > MAX_MESSAGES_PER_TURN || assistantAnswerCount >= MAX_CONSECUTIVE_ANSWERS) {
+    return { type: 'handover', reason: 'needs_person' };
+  }
 
   const [messages, knowledge] = await Promise.all([readUnansweredMessages(conversation), loadKnowledge(project)]);
   if (messages.some(({ contentType }) => contentType !== 'text')) {
