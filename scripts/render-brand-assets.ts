@@ -1,4 +1,4 @@
-// Renders app/assets/brand-mark.svg to the PNG files that app.config.ts names: npx tsx scripts/render-brand-assets.ts
+// Renders app/assets/brand-mark.svg to the PNG files that app.config.ts names.
 import { chromium } from '@playwright/test';
 import { lightColors } from '@tafaddal/app/src/theme/colors';
 import { readFile } from 'node:fs/promises';
