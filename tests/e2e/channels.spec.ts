@@ -1,12 +1,13 @@
 import { expect, test } from './support/fixtures';
 
-test('connects WhatsApp, shows the first message arriving and turns on the assistant', async ({
+test('connects WhatsApp, and offers the assistant before the test message that it answers', async ({
   page,
   stack,
   createProject,
   signIn,
 }) => {
-  const project = await createProject({ owner: { locale: 'en' }, aiConsent: true });
+  const faq = [{ question: 'هل يوجد توصيل؟', answer: 'نعم، نوصل داخل عمّان.' }];
+  const project = await createProject({ owner: { locale: 'en' }, aiConsent: true, faq });
   const account = await stack.callConsole('createAccount', 'whatsapp');
   await signIn(page, project.owner, '/settings/channels');
 
@@ -20,13 +21,18 @@ test('connects WhatsApp, shows the first message arriving and turns on the assis
   await page.getByLabel('Access token').fill(account.accessToken);
   await page.getByRole('button', { name: 'Check and connect' }).click();
 
+  const setupSheet = page.getByRole('dialog', { name: 'WhatsApp', exact: true });
+  await expect(setupSheet.getByRole('heading').nth(1)).toHaveText('Let the assistant answer?');
+  await Promise.all([page.waitForResponse('**/setChannelAssistant'), setupSheet.getByRole('switch').click()]);
   await expect(page.getByText(`${stack.urls.functions}/channelWebhook`)).toBeVisible();
   await expect(page.getByText('Waiting for the first message')).toBeVisible();
   const customer = await stack.callConsole('createCustomer', account.externalId);
-  await stack.callConsole('sendCustomerMessage', customer.id, 'مرحبا');
+  await stack.callConsole('sendCustomerMessage', customer.id, 'هل يوجد توصيل؟');
   await expect(page.getByText('The first message arrived')).toBeVisible();
+  await expect
+    .poll(() => stack.callConsole('listSentMessages', customer.id))
+    .toMatchObject([{ text: 'نعم، نوصل داخل عمّان.' }]);
 
-  await page.getByRole('dialog').getByRole('switch', { name: 'Assistant replies' }).click();
   await page.getByRole('button', { name: 'Done' }).click();
   const card = page.getByRole('group', { name: 'WhatsApp' });
   await expect(card).toContainText('Connected');

@@ -14,11 +14,11 @@ export function AddressSteps({ kind, setup }: { kind: ChannelKind; setup: Channe
   if (kind === 'webchat') {
     return (
       <>
-        <SetupStep number={1} title={t('setup.linkTitle')} description={t('setup.linkDescription')}>
+        <SetupStep number={2} title={t('setup.linkTitle')} description={t('setup.linkDescription')}>
           <CopyField label={t('setup.chatUrl')} isLabelHidden value={chatUrl} />
           <ExternalLinkButton label={t('setup.openChat')} url={chatUrl} />
         </SetupStep>
-        <SetupStep number={2} title={t('setup.embedTitle')} description={t('setup.embedDescription')}>
+        <SetupStep number={3} title={t('setup.embedTitle')} description={t('setup.embedDescription')}>
           <CopyField label={t('setup.embedCode')} isLabelHidden value={embedCode} />
         </SetupStep>
       </>
@@ -26,11 +26,11 @@ export function AddressSteps({ kind, setup }: { kind: ChannelKind; setup: Channe
   }
   return (
     <>
-      <SetupStep number={1} title={t('setup.webhookTitle')} description={t(`${kind}.webhook`)}>
+      <SetupStep number={2} title={t('setup.webhookTitle')} description={t(`${kind}.webhook`)}>
         <CopyField label={t('setup.webhookUrl')} value={webhookUrl} />
         <CopyField label={t('setup.verifyToken')} value={verifyToken} />
       </SetupStep>
-      <SetupStep number={2} title={t('setup.fieldsTitle')} description={t('setup.fieldsDescription')}>
+      <SetupStep number={3} title={t('setup.fieldsTitle')} description={t('setup.fieldsDescription')}>
         <Row gap="sm" wrap>
           {WEBHOOK_FIELDS[kind].map((field) => (
             <Badge key={field} label={field} />

@@ -16,17 +16,18 @@ export function ChannelSetupSteps({ channel }: { channel: WithId<Channel> }): Re
     <QueryState query={setupQuery}>
       {(setup) => (
         <>
+          {/* First, because a conversation that starts while the switch is off stays in `waiting`. */}
+          <SetupStep number={1} title={t('assistantTitle')}>
+            <AssistantSwitch channel={channel} />
+            <ConsentRequiredNotice />
+          </SetupStep>
           <AddressSteps kind={channel.kind} setup={setup} />
-          <SetupStep number={3} title={t('testTitle')} description={t('testDescription')}>
+          <SetupStep number={4} title={t('testTitle')} description={t('testDescription')}>
             {channel.firstEventAt ? (
               <Notice tone="success" message={t('eventReceived')} />
             ) : (
               <Notice tone="primary" icon="time-outline" message={t('awaitingEvent')} />
             )}
-          </SetupStep>
-          <SetupStep number={4} title={t('assistantTitle')}>
-            <AssistantSwitch channel={channel} />
-            <ConsentRequiredNotice />
           </SetupStep>
         </>
       )}
