@@ -47,10 +47,8 @@ function seedShift(context: SeedContext, staffId: string, date: LocalDate, shift
 }
 
 export function seedAppointments(context: SeedContext): void {
-  const { business, project, transaction, now } = context;
-  for (const memberId of [project.ownerId, ...business.employees.map(({ userId }) => userId)]) {
-    transaction.update(getDocumentRef(project.ref, STAFF, memberId), { bookable: false });
-  }
+  const { project, transaction, now } = context;
+  transaction.update(getDocumentRef(project.ref, STAFF, project.ownerId), { bookable: false });
   for (const { staffId, displayName } of CLINIC_DENTISTS) {
     transaction.create(getDocumentRef(project.ref, STAFF, staffId), {
       displayName,

@@ -130,6 +130,14 @@ describe('inviteMember', () => {
 });
 
 describe('an invitation', () => {
+  it('does not make a new clinic employee bookable', async () => {
+    const project = await createTestProject(server, { type: 'clinic' });
+    const invitee = project.bindUser(await createTestUser(server));
+    await project.owner.call('inviteMember', { email: invitee.email, permissions: ['inbox', 'appointments'] });
+    await invitee.call('acceptInvitation');
+    expect(await project.readDocument(`staff/${invitee.id}`)).toMatchObject({ active: true, bookable: false });
+  });
+
   it('shows the business and the offered permissions to its addressee only', async () => {
     const { project, invitee } = await setUpInvitation({ inboxScope: 'assigned' });
     expect(await listInvitations(invitee)).toEqual([

@@ -39,7 +39,7 @@ export const acceptInvitation = defineMutation('acceptInvitation', async ({ db, 
     hasAccount: true,
     active: true,
     assignable: grant.permissions.includes('inbox'),
-    bookable: project.type === 'clinic',
+    bookable: false,
   });
   transaction.update(user.ref, { lastProjectId: project.id });
   appendAuditEvent(
