@@ -47,3 +47,13 @@ test('the wide layout lists only the permitted settings beside the open page', a
   await expect(page).toHaveURL('/settings/audit-log');
   await expect(entries.last()).toHaveAttribute('aria-current', 'true');
 });
+
+test('Settings opens the profile for an employee who has no other entry', async ({ page, createProject, signIn }) => {
+  const project = await createProject({ owner: { locale: 'en' } });
+  await signIn(page, await project.addEmployee({ permissions: ['inbox'] }));
+
+  await page.getByRole('button', { name: 'Settings' }).click();
+  await expect(page.getByRole('heading', { name: 'Profile' })).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page).toHaveURL('/conversations');
+});

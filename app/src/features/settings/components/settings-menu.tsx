@@ -6,10 +6,10 @@ import { IconTile } from '../../../components/ui/icon-tile';
 import { ListRow } from '../../../components/ui/list-row';
 import { Screen } from '../../../components/ui/screen';
 import { ScreenHeader } from '../../../components/ui/screen-header';
-import { useCurrentUser, useMember, useProject } from '../../../infrastructure/session/session.hook';
+import { useCurrentUser, useProject } from '../../../infrastructure/session/session.hook';
 import { openProjectSwitcher } from '../../../navigation/project-switcher.store';
-import { canOpenRoute } from '../../../navigation/route-access';
-import { SETTINGS_ENTRIES, type SettingsRouteName } from '../settings-entries';
+import { usePermittedEntries } from '../hooks/permitted-entries.hook';
+import type { SettingsRouteName } from '../settings-entries';
 
 interface SettingsMenuProps {
   /** Set when the menu is a pane beside that route's screen. */
@@ -22,7 +22,7 @@ export function SettingsMenu({ selectedRoute, onSelect, onBack }: SettingsMenuPr
   const { t } = useTranslation(['settings', 'navigation']);
   const user = useCurrentUser();
   const project = useProject();
-  const member = useMember();
+  const entries = usePermittedEntries();
 
   const renderRow = (routeName: SettingsRouteName, leading: ReactNode): ReactNode => (
     <ListRow
@@ -52,9 +52,7 @@ export function SettingsMenu({ selectedRoute, onSelect, onBack }: SettingsMenuPr
     >
       <ScrollView>
         {renderRow('Profile', <Avatar name={user.displayName} seed={user.id} size={40} />)}
-        {SETTINGS_ENTRIES.filter(({ routeName }) => canOpenRoute({ project, member }, routeName)).map(
-          ({ routeName, icon, tone }) => renderRow(routeName, <IconTile icon={icon} tone={tone} />),
-        )}
+        {entries.map(({ routeName, icon, tone }) => renderRow(routeName, <IconTile icon={icon} tone={tone} />))}
       </ScrollView>
     </Screen>
   );
