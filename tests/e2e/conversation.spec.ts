@@ -116,6 +116,29 @@ test('photos, voice notes and locations open, and a photo can be sent', async ({
   await expect.poll(() => stack.callConsole('listSentMessages', customer.id)).toMatchObject([{ type: 'image' }]);
 });
 
+test("the browser's accessibility tree has the messages in order", async ({ page, context, chat: { customer } }) => {
+  const texts = ['Question 1', 'Question 2', 'Question 3'];
+  for (const text of texts) await customer.sendMessage(text);
+  await page.reload();
+  await expect(page.getByTestId('message')).toHaveCount(4);
+
+  // Playwright's own ARIA snapshot ignores the order in `aria-owns`.
+  const session = await context.newCDPSession(page);
+  const { result } = await session.send('Runtime.evaluate', {
+    expression: `document.querySelector('[aria-label=Messages]')`,
+  });
+  const { nodes } = await session.send('Accessibility.queryAXTree', { objectId: result.objectId, role: 'StaticText' });
+  expect(nodes.map(({ name }) => name?.value).filter((text) => texts.includes(text))).toEqual(texts);
+});
+
+test('"Close conversation" in the menu closes the conversation', async ({ page, chat: { project } }) => {
+  await page.getByRole('button', { name: 'Conversation options' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Close conversation' }).click();
+
+  await expect(page.getByRole('button', { name: 'Reopen' })).toBeVisible();
+  expect((await project.ref.collection('conversations').get()).docs[0].get('status')).toBe('closed');
+});
+
 test('markup in a message stays text', async ({ page, chat: { customer } }) => {
   const markup = '<img src=x onerror=alert(1)><b>bold</b> {{name}} $t(appName) javascript://alert(1)';
   await customer.sendMessage(markup);

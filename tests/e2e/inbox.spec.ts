@@ -162,3 +162,42 @@ test('an assigned-scope member loses the open conversation when a colleague take
   await expect(page.getByText('This conversation is not available to you')).toBeVisible();
   await expect(page.getByText('private question')).toHaveCount(0);
 });
+
+test('an assigned-scope member gets a confirmation after assigning or returning a conversation', async ({
+  page,
+  createProject,
+  signIn,
+}) => {
+  const project = await createProject({ owner: { ...owner, displayName: 'Sara' }, aiConsent: true });
+  const channel = await project.connectChannel('whatsapp');
+  for (const name of ['Omar', 'Lina']) await (await channel.createCustomer({ name })).sendMessage('بدي احكي مع موظف');
+  await project.addEmployee({ permissions: ['inbox'], displayName: 'Zaid' });
+  await signIn(
+    page,
+    await project.addEmployee({ permissions: ['inbox'], inboxScope: 'assigned', displayName: 'Adam' }),
+  );
+
+  await openConversation(page, 'Omar');
+  await page.getByRole('button', { name: 'Conversation options' }).click();
+  await page.getByText('Assign to…').click();
+  await expect(page.getByRole('radio')).toHaveText([/Adam/, /Sara/, /Zaid/]);
+  await page.getByRole('radio', { name: 'Sara' }).click();
+  await expect(page.getByText('Assigned to Sara')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await openConversation(page, 'Lina');
+  await page.getByRole('button', { name: 'Take over' }).click();
+  await page.getByRole('button', { name: 'Return to assistant' }).click();
+  await expect(page.getByText('Returned to the assistant')).toBeVisible();
+});
+
+test("a wide screen shows a colleague's chip without scrolling", async ({ page, createProject, signIn }) => {
+  const project = await createProject({ owner });
+  for (const kind of ['whatsapp', 'instagram', 'webchat'] as const) await project.connectChannel(kind);
+  await project.addEmployee({ permissions: ['inbox'], displayName: 'Zaid' });
+  await page.setViewportSize({ width: 1440, height: 900 });
+  await signIn(page, project.owner);
+
+  await expect(page.getByRole('button', { name: 'Instagram', exact: true })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Zaid' })).toBeInViewport();
+});

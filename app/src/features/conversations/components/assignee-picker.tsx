@@ -3,9 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../../components/ui/avatar';
 import { OptionPicker } from '../../../components/ui/option-picker';
-import { showErrorToast } from '../../../components/ui/toast.store';
+import { showErrorToast, showToast } from '../../../components/ui/toast.store';
 import { useOperation } from '../../../infrastructure/api/operation.hook';
-import { useStaff } from '../../../infrastructure/session/directory.hook';
+import { useStaffNames } from '../../../infrastructure/session/directory.hook';
+import { useAssignableStaff } from '../hooks/assignable-staff.hook';
 
 interface AssigneePickerProps {
   conversation: WithId<Conversation>;
@@ -14,15 +15,17 @@ interface AssigneePickerProps {
 
 export function AssigneePicker({ conversation, onClose }: AssigneePickerProps): ReactNode {
   const { t } = useTranslation('conversations');
-  const { data: staff = [] } = useStaff();
-  const assignConversation = useOperation('assignConversation', { onError: showErrorToast });
-  const options = staff
-    .filter(({ active, assignable }) => active && assignable)
-    .map(({ id, displayName }) => ({
-      value: id,
-      label: displayName,
-      leading: <Avatar name={displayName} seed={id} size={36} />,
-    }));
+  const staffNames = useStaffNames();
+  const assignConversation = useOperation('assignConversation', {
+    onSuccess: (_, { assigneeId }) =>
+      showToast({ message: t('actions.assigned', { name: staffNames.get(assigneeId) ?? '' }) }),
+    onError: showErrorToast,
+  });
+  const options = useAssignableStaff().map(({ id, displayName }) => ({
+    value: id,
+    label: displayName,
+    leading: <Avatar name={displayName} seed={id} size={36} />,
+  }));
   return (
     <OptionPicker
       title={t('actions.assign')}

@@ -12,6 +12,8 @@ export type ConversationOverlay = 'assignee' | 'order' | 'appointment';
 
 export interface ConversationAction extends MenuAction {
   isMenuOnly?: boolean;
+  /** A shorter `label` for the action's chip. */
+  chipLabel?: string;
 }
 
 /** Why the assistant cannot take the conversation, and who can change that. */
@@ -32,7 +34,10 @@ export function useConversationActions(
 ): ConversationAction[] {
   const { t } = useTranslation('conversations', { keyPrefix: 'actions' });
   const takeOver = useOperation('takeOverConversation', { onError: showErrorToast });
-  const returnToAssistant = useOperation('returnConversationToAssistant', { onError: showErrorToast });
+  const returnToAssistant = useOperation('returnConversationToAssistant', {
+    onSuccess: () => showToast({ message: t('returnedToAssistant') }),
+    onError: showErrorToast,
+  });
   const close = useOperation('closeConversation', { onError: showErrorToast });
   const assistantOffReason = useAssistantOffReason(channelId);
   const canCreateOrder = useCanOpenRoute('Orders');
@@ -66,7 +71,8 @@ export function useConversationActions(
           : returnToAssistant.mutate({ conversationId }),
     },
     status !== 'closed' && {
-      label: t('close'),
+      label: t('closeConversation'),
+      chipLabel: t('close'),
       icon: 'checkmark',
       disabled,
       onPress: () => close.mutate({ conversationId, lastSeenSequence: inboundSequence }),

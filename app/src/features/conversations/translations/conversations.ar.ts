@@ -32,7 +32,10 @@ export const conversationsAr: ArabicTranslations<typeof conversationsEn> = {
   },
   noSelection: { title: 'اختر محادثة', message: 'تظهر هنا رسائلها وبيانات العميل.' },
   notFound: { title: 'هذه المحادثة غير موجودة', message: 'قد تكون في مشروع آخر. اختر محادثة من القائمة.' },
-  outOfScope: { title: 'هذه المحادثة غير متاحة لك', message: 'أُغلقت أو يتابعها غيرك. اختر محادثة أخرى من القائمة.' },
+  outOfScope: {
+    title: 'هذه المحادثة غير متاحة لك',
+    message: 'أُغلقت، أو يتابعها زميل أو المساعد. اختر محادثة أخرى من القائمة.',
+  },
   channelNotice: {
     token_expired: 'انتهت صلاحية ربط {{name}}، والردود لا تصل للعملاء.',
     account_restricted: 'قيّدت ميتا حساب {{name}}، والردود لا تصل للعملاء.',
@@ -48,10 +51,13 @@ export const conversationsAr: ArabicTranslations<typeof conversationsEn> = {
     takeOver: 'استلام المحادثة',
     reopen: 'إعادة فتح',
     assign: 'إسناد إلى…',
+    assigned: 'أُسندت المحادثة إلى {{name}}',
     createOrder: 'إنشاء طلب',
     createAppointment: 'حجز موعد',
     returnToAssistant: 'إعادة للمساعد',
+    returnedToAssistant: 'أُعيدت المحادثة للمساعد',
     close: 'إغلاق',
+    closeConversation: 'إغلاق المحادثة',
   },
   assistantOff: {
     noConsent: 'المساعد متوقف حتى توافق على استخدام الذكاء الاصطناعي من الإعدادات.',

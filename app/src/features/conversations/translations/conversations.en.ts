@@ -37,7 +37,7 @@ export const conversationsEn = {
   },
   outOfScope: {
     title: 'This conversation is not available to you',
-    message: 'It is closed or with someone else. Choose another from the list.',
+    message: 'It is closed, or with a colleague or the assistant. Choose another from the list.',
   },
   channelNotice: {
     token_expired: 'The connection to {{name}} has expired, so replies are not delivered.',
@@ -54,10 +54,13 @@ export const conversationsEn = {
     takeOver: 'Take over',
     reopen: 'Reopen',
     assign: 'Assign to…',
+    assigned: 'Assigned to {{name}}',
     createOrder: 'Create order',
     createAppointment: 'Book appointment',
     returnToAssistant: 'Return to assistant',
+    returnedToAssistant: 'Returned to the assistant',
     close: 'Close',
+    closeConversation: 'Close conversation',
   },
   assistantOff: {
     noConsent: 'The assistant is off until you approve AI use in Settings.',

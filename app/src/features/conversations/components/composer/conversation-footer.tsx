@@ -65,8 +65,8 @@ export function ConversationFooter({ conversation, actions }: ConversationFooter
       {channel?.connected && channel.lastError && <ChannelNotice channel={channel} />}
       <View style={styles.actions}>
         <ChipRow label={t('actions.shortcuts')}>
-          {actions.map(({ label, icon, disabled, onPress }) => (
-            <Chip key={label} label={label} icon={icon} disabled={disabled} onPress={onPress} />
+          {actions.map(({ label, chipLabel = label, icon, disabled, onPress }) => (
+            <Chip key={label} label={chipLabel} icon={icon} disabled={disabled} onPress={onPress} />
           ))}
         </ChipRow>
       </View>

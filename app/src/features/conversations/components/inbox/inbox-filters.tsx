@@ -2,9 +2,14 @@ import { canReadAllConversations, CHANNEL_KINDS, type Channel } from '@tafaddal/
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '../../../../components/ui/chip';
-import { useChannels, useStaff } from '../../../../infrastructure/session/directory.hook';
+import { useChannels } from '../../../../infrastructure/session/directory.hook';
 import { useMember } from '../../../../infrastructure/session/session.hook';
+import { useIsWideLayout } from '../../../../theme/use-is-wide-layout.hook';
+import { useAssignableStaff } from '../../hooks/assignable-staff.hook';
 import type { InboxFilter } from '../../services/conversations.service';
+
+/** With more channels and colleagues than this, wrapped chips would leave too little height for the list. */
+const MAX_WRAPPED_FILTER_COUNT = 9;
 
 interface InboxFiltersProps {
   filter: InboxFilter;
@@ -15,11 +20,10 @@ export function InboxFilters({ filter, onChange }: InboxFiltersProps): ReactNode
   const { t } = useTranslation(['conversations', 'common']);
   const member = useMember();
   const { data: channels = [] } = useChannels();
-  const { data: staff = [] } = useStaff();
+  const staff = useAssignableStaff();
   const sortedChannels = CHANNEL_KINDS.flatMap((kind) => channels.filter((channel) => channel.kind === kind));
-  const colleagues = canReadAllConversations(member)
-    ? staff.filter(({ id, active, assignable }) => active && assignable && id !== member.id)
-    : [];
+  const colleagues = canReadAllConversations(member) ? staff.filter(({ id }) => id !== member.id) : [];
+  const shouldWrap = useIsWideLayout() && channels.length + colleagues.length <= MAX_WRAPPED_FILTER_COUNT;
 
   function getChipProps(target: InboxFilter): { isSelected: boolean; onPress: () => void } {
     const isSelected = filter?.id === target?.id;
@@ -31,7 +35,7 @@ export function InboxFilters({ filter, onChange }: InboxFiltersProps): ReactNode
   }
 
   return (
-    <ChipRow label={t('inbox.filters')}>
+    <ChipRow wrap={shouldWrap} label={t('inbox.filters')}>
       <Chip label={t('inbox.allFilter')} {...getChipProps(null)} />
       <Chip label={t('inbox.ownFilter')} {...getChipProps({ field: 'assigneeId', id: member.id })} />
       {sortedChannels.map((channel) => (

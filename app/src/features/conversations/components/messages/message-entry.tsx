@@ -39,7 +39,8 @@ export const MessageEntry = memo(function MessageEntry({
   quotedMessage,
   startsDay,
   handoverReason,
-}: TimelineEntry): ReactNode {
+  elementId,
+}: TimelineEntry & { elementId: string }): ReactNode {
   const { t } = useTranslation('conversations');
   const { formatRelativeDay } = useProjectFormatters();
   const styles = useStyles();
@@ -47,7 +48,7 @@ export const MessageEntry = memo(function MessageEntry({
   const hasFailed = isOutgoing && message.deliveryState === 'failed';
 
   return (
-    <View style={styles.entry}>
+    <View id={elementId} style={styles.entry}>
       {startsDay && (
         <View style={styles.marker}>
           <Text variant="caption" color="textMuted">

@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import type { Conversation, WithId } from '@tafaddal/domain';
-import { memo, useEffect, useRef, type ReactNode } from 'react';
+import { memo, useEffect, useId, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { QueryState } from '../../../../components/ui/query-state';
@@ -24,6 +24,8 @@ export const MessageList = memo(function MessageList({
   const isOnline = useIsOnline();
   const timeline = useTimeline(conversation);
   const listRef = useRef<FlashListRef<TimelineEntry>>(null);
+  const listId = useId();
+  const getElementId = ({ message }: TimelineEntry): string => listId + message.id;
 
   const pendingMessageId = timeline.data?.at(-1)?.send?.messageId;
   useEffect(() => {
@@ -37,11 +39,13 @@ export const MessageList = memo(function MessageList({
           ref={listRef}
           role="region"
           aria-label={t('messages.list')}
+          // FlashList positions its cells absolutely, in any DOM order. This gives screen readers the visual order.
+          aria-owns={entries.map(getElementId).join(' ')}
           tabIndex={0}
           data={entries}
           keyExtractor={(entry) => entry.message.id}
           getItemType={(entry) => entry.message.contentType}
-          renderItem={({ item }) => <MessageEntry {...item} />}
+          renderItem={({ item }) => <MessageEntry {...item} elementId={getElementId(item)} />}
           maintainVisibleContentPosition={CHAT_SCROLLING}
           onStartReached={timeline.loadMore}
           ListHeaderComponent={
