@@ -1,4 +1,5 @@
 import { TZDate, tzOffset } from '@date-fns/tz';
+import { lightFormat } from 'date-fns/lightFormat';
 import { DAY_MS, MINUTE_MS } from '../durations';
 
 /** A calendar day as `yyyy-MM-dd`. */
