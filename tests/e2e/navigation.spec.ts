@@ -28,6 +28,25 @@ test("a conversation's URL survives Back, a reload and a change of layout", asyn
   await expect(page).toHaveURL('/conversations');
 });
 
+for (const width of [390, 1440]) {
+  test(`a tab keeps its params until it is pressed while selected, at width=${width}`, async ({
+    page,
+    createProject,
+    signIn,
+  }) => {
+    const project = await createProject({ owner, type: 'clinic' });
+    await page.setViewportSize({ width, height: 900 });
+    await signIn(page, project.owner, '/calendar?date=2031-01-12&view=week');
+
+    await page.getByRole('tab', { name: 'Waiting' }).click();
+    await expect(page).toHaveURL('/waiting');
+    await page.getByRole('tab', { name: 'Calendar' }).click();
+    await expect(page).toHaveURL('/calendar?date=2031-01-12&view=week');
+    await page.getByRole('tab', { name: 'Calendar' }).click();
+    await expect(page).toHaveURL('/calendar');
+  });
+}
+
 test('an unknown URL and a forbidden URL lead back to the home tab', async ({ page, createProject, signIn }) => {
   const project = await createProject({ owner });
   await signIn(page, await project.addEmployee({ permissions: ['orders'] }), '/no/such/page');

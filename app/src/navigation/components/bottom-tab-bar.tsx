@@ -9,6 +9,7 @@ import { NavigationItem } from './navigation-item';
 export function BottomTabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   const tabNames = usePermittedTabs();
+  const selectedTab = state.routeNames[state.index];
   if (useIsWideLayout()) return null;
   return (
     <View role="tablist" style={[styles.tabBar, { paddingBottom: insets.bottom }]}>
@@ -16,8 +17,8 @@ export function BottomTabBar({ state, navigation, insets }: BottomTabBarProps): 
         <NavigationItem
           key={tabName}
           routeName={tabName}
-          isSelected={state.routeNames[state.index] === tabName}
-          onPress={() => navigation.navigate(tabName)}
+          isSelected={selectedTab === tabName}
+          onPress={() => navigation.navigate(tabName, undefined, { merge: selectedTab !== tabName })}
         />
       ))}
     </View>

@@ -34,7 +34,9 @@ export function RailLayout({ state, children }: PropsWithChildren<{ state: Navig
                 key={tabName}
                 routeName={tabName}
                 isSelected={selectedItem === tabName}
-                onPress={() => navigation.navigate('Tabs', { screen: tabName }, { pop: true })}
+                onPress={() =>
+                  navigation.navigate('Tabs', { screen: tabName, merge: selectedItem !== tabName }, { pop: true })
+                }
               />
             ))}
             <View style={styles.fill} />
