@@ -116,11 +116,13 @@ test('photos, voice notes and locations open, and a photo can be sent', async ({
   await expect.poll(() => stack.callConsole('listSentMessages', customer.id)).toMatchObject([{ type: 'image' }]);
 });
 
-test("the browser's accessibility tree has the messages in order", async ({ page, context, chat: { customer } }) => {
+test("the browser's accessibility tree has the messages in order", async ({ page, context, chat: { channel } }) => {
+  const customer = await channel.createCustomer({ name: 'Lina' });
   const texts = ['Question 1', 'Question 2', 'Question 3'];
   for (const text of texts) await customer.sendMessage(text);
-  await page.reload();
-  await expect(page.getByTestId('message')).toHaveCount(4);
+  await page.getByRole('button', { name: 'Back' }).click();
+  await openConversation(page, 'Lina');
+  await expect(page.getByTestId('message')).toHaveCount(3);
 
   // Playwright's own ARIA snapshot ignores the order in `aria-owns`.
   const session = await context.newCDPSession(page);
