@@ -97,3 +97,10 @@ it('gives the same reports before aggregation, after it, and after repeating it'
   }
   expect((await project.readDocument('dailyStats/2030-01-14')).counts.conversation_opened).toBe(451);
 });
+
+it('counts each event once when two aggregations overlap', async () => {
+  const project = await createTestProject(server);
+  await insertEvents(project, repeatEvent(3, 'conversation_opened', getDaysAgo(2)));
+  await Promise.all([server.runJob('aggregateAnalytics'), server.runJob('aggregateAnalytics')]);
+  expect((await project.readDocument('dailyStats/2030-01-14')).counts.conversation_opened).toBe(3);
+});

@@ -14,10 +14,12 @@ import { foldEvents } from './fold-events';
 const BATCH_SIZE = 400;
 
 /** Deletes the events in the transaction that counts them, so that each is counted once. Returns their number. */
-function foldBatch(project: Stored<Project>, cutoff: Date): Promise<number> {
+async function foldBatch(project: Stored<Project>, cutoff: Date): Promise<number> {
   const batch = getCollection(project.ref, ANALYTICS_EVENTS).where('occurredAt', '<=', cutoff).limit(BATCH_SIZE);
-  return project.ref.firestore.runTransaction(async (transaction) => {
-    const events = await readQuery(batch, transaction);
+  // A query inside the transaction would lock its range against the transactions that append events.
+  const eventRefs = (await readQuery(batch)).map(({ ref }) => ref);
+  await project.ref.firestore.runTransaction(async (transaction) => {
+    const events = (await readDocuments(eventRefs, transaction)).filter((event) => event !== null);
     const dates = new Set(events.map(({ occurredAt }) => getLocalDate(occurredAt, project.timezone)));
     const dayRefs = [...dates].map((date) => getDocumentRef(project.ref, DAILY_STATS, date));
     const storedDays = (await readDocuments(dayRefs, transaction)).filter((day) => day !== null);
@@ -25,8 +27,8 @@ function foldBatch(project: Stored<Project>, cutoff: Date): Promise<number> {
       transaction.set(getDocumentRef(project.ref, DAILY_STATS, day.date), day);
     }
     for (const event of events) transaction.delete(event.ref);
-    return events.length;
   });
+  return eventRefs.length;
 }
 
 async function aggregateProject(projectRef: DocumentRef<Project>, cutoff: Date): Promise<void> {
