@@ -4,7 +4,7 @@ import type { authEn } from './auth.en';
 
 export const authAr: ArabicTranslations<typeof authEn> = {
   brand: {
-    headline: 'كل محادثات عملائك في مكان واحد',
+    headline: 'كل محادثات عملائك\nفي مكان واحد',
     summary: 'مساعد يرد بالعربية في أي وقت من معلومات نشاطك، ويحوّل المحادثة إلى فريقك متى احتاج العميل إلى موظف.',
     question: 'السلام عليكم، تفتحون يوم الجمعة؟',
     assistant: 'المساعد',

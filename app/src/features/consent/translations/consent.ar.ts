@@ -24,7 +24,7 @@ export const consentAr: ArabicTranslations<typeof consentEn> = {
     withdrawal: {
       title: 'القرار لك',
       project: 'اسحب موافقتك من الإعدادات متى شئت. يعمل صندوق المحادثات بدونها.',
-      member: 'اسحب موافقتك من ملفك الشخصي متى شئت. يعمل باقي التطبيق بدونها.',
+      member: 'اسحب موافقتك من «حسابي» متى شئت. يعمل باقي التطبيق بدونها.',
     },
   },
   missing: {
@@ -38,9 +38,9 @@ export const consentAr: ArabicTranslations<typeof consentEn> = {
       owner: 'تغيّرت خدمة الذكاء الاصطناعي أو ما يُرسَل إليها. لن نرسل شيئاً حتى توافق من جديد.',
       employee: 'تغيّرت خدمة الذكاء الاصطناعي أو ما يُرسَل إليها. لن نرسل شيئاً قبل موافقة {{owner}} من جديد.',
     },
-    namedOwner: 'صاحب النشاط ({{name}})',
-    unnamedOwner: 'صاحب النشاط',
-    review: 'راجع ووافق',
+    namedOwner: 'المالك ({{name}})',
+    unnamedOwner: 'المالك',
+    review: 'مراجعة وموافقة',
   },
   settings: {
     approvedTitle: 'الموافقة على الذكاء الاصطناعي سارية',
@@ -54,7 +54,7 @@ export const consentAr: ArabicTranslations<typeof consentEn> = {
   offer: {
     title: 'المساعد لا يرد على العملاء بعد',
     message: 'الموافقة وحدها لا تشغّله على أي قناة. شغّله عليها كلها الآن، أو اخترها واحدة واحدة من الأسفل.',
-    enable: 'شغّله على كل القنوات',
+    enable: 'تشغيله على كل القنوات',
     done: 'المساعد يرد الآن على كل القنوات',
   },
   usage: {
@@ -65,7 +65,7 @@ export const consentAr: ArabicTranslations<typeof consentEn> = {
   },
   withdraw: {
     action: 'سحب الموافقة',
-    title: 'هل تسحب الموافقة على الذكاء الاصطناعي؟',
+    title: 'سحب الموافقة على الذكاء الاصطناعي؟',
     message: 'يتوقف المساعد فوراً على كل القنوات ولكل الفريق.',
     conversations_zero: 'لا توجد محادثات معه الآن.',
     conversations_one: 'تنتقل محادثة واحدة إلى الانتظار.',
@@ -73,16 +73,16 @@ export const consentAr: ArabicTranslations<typeof consentEn> = {
     conversations_few: 'تنتقل {{count}} محادثات إلى الانتظار.',
     conversations_many: 'تنتقل {{count}} محادثة إلى الانتظار.',
     conversations_other: 'تنتقل {{count}} محادثة إلى الانتظار.',
-    confirm: 'اسحب الموافقة',
+    confirm: 'سحب الموافقة',
     done: 'سُحبت الموافقة وتوقّف المساعد.',
   },
   member: {
     title: 'استخدامك للمساعد',
     approved: 'وافقت بتاريخ {{date}} على إرسال ما تطلبه من المساعد إلى خدمة الذكاء الاصطناعي.',
     notApproved: 'لم توافق على استخدام الذكاء الاصطناعي. يطلب المساعد موافقتك عندما تفتحه.',
-    openAssistant: 'افتح المساعد',
+    openAssistant: 'فتح المساعد',
     withdraw: 'سحب موافقتي',
-    withdrawTitle: 'هل تسحب موافقتك؟',
+    withdrawTitle: 'سحب موافقتك؟',
     withdrawMessage: 'لن تستطيع سؤال المساعد حتى توافق من جديد. تستمر ردوده على العملاء.',
     withdrawn: 'سُحبت موافقتك',
     declinedTitle: 'المساعد متوقف عندك',
@@ -92,7 +92,7 @@ export const consentAr: ArabicTranslations<typeof consentEn> = {
     description: 'كل طلب أُرسل إلى خدمة الذكاء الاصطناعي، الأحدث أولاً. لا يحفظ السجل نص الرسائل.',
     emptyTitle: 'لم يُرسَل شيء بعد',
     emptyMessage: 'يظهر هنا كل طلب لحظة إرساله. جرّب سؤالاً من الأسئلة الشائعة لترى ذلك.',
-    openFaq: 'افتح الأسئلة الشائعة',
+    openFaq: 'فتح الأسئلة الشائعة',
     purposes: { customer_reply: 'رد على عميل', preview: 'سؤال تجريبي', staff_assistant: 'سؤال من الفريق' },
     outcomes: {
       sent: 'أُرسل',
@@ -112,7 +112,7 @@ export const consentAr: ArabicTranslations<typeof consentEn> = {
     duration: '{{seconds}} ث',
   },
   errors: {
-    ai_consent_required: 'يجب أن يوافق صاحب النشاط على استخدام الذكاء الاصطناعي أولاً.',
+    ai_consent_required: 'يجب أن يوافق المالك على استخدام الذكاء الاصطناعي أولاً.',
     member_ai_consent_required: 'وافق على استخدام الذكاء الاصطناعي قبل سؤال المساعد.',
     ai_disclosure_outdated: 'تغيّرت خدمة الذكاء الاصطناعي. اقرأ التفاصيل ووافق من جديد.',
     ai_daily_limit_reached: 'وصل المساعد إلى حدّه اليومي. يعود للعمل غداً.',

@@ -106,7 +106,7 @@ export const conversationsAr: ArabicTranslations<typeof conversationsEn> = {
     consent_withdrawn: 'لا موافقة على الذكاء الاصطناعي',
     delivery_failed: 'لم يصل الرد للعميل',
     reply_overdue: 'تأخر الرد على العميل',
-    assignee_unavailable: 'موظفها لم تعد لديه صلاحية',
+    assignee_unavailable: 'الموظف المسؤول لم تعد لديه صلاحية',
   },
   contentTypes: {
     text: 'رسالة',

@@ -104,7 +104,7 @@ export const commonAr: ArabicTranslations<typeof commonEn> = {
   unexpectedError: 'حدث خطأ غير متوقع. حاول مرة أخرى.',
   errors: {
     unauthenticated: 'انتهت جلستك. سجّل الدخول من جديد.',
-    permission_denied: 'ليست لديك صلاحية لهذا. اطلبها من صاحب النشاط.',
+    permission_denied: 'ليست لديك صلاحية لهذا. اطلبها من المالك.',
     invalid_input: 'بعض البيانات غير صحيحة. راجعها وحاول مرة أخرى.',
     not_found: 'لم يعد هذا موجوداً. ربما حُذف.',
     rate_limited: 'محاولات كثيرة. انتظر قليلاً ثم حاول مرة أخرى.',
