@@ -74,8 +74,9 @@ export function NavigationRoot(): ReactNode {
       direction={useDirection()}
       theme={navigationTheme}
       documentTitle={{
-        formatter: (_options, route) =>
-          t('documentTitle', { title: t(`titles.${(route?.name ?? 'Tabs') as RouteName}`) }),
+        // `route` is still Tabs while the tab navigator mounts, so a tab passes its title in `options`.
+        formatter: (options, route) =>
+          t('documentTitle', { title: options?.title ?? t(`titles.${(route?.name ?? 'Tabs') as RouteName}`) }),
       }}
     >
       <RootStack />

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { InboxScreen } from '../features/conversations/screens/inbox.screen';
 import { WaitingScreen } from '../features/conversations/screens/waiting.screen';
 import { BottomTabBar } from './components/bottom-tab-bar';
@@ -18,13 +19,14 @@ const AnalyticsScreen = createLazyComponent('AnalyticsScreen');
 
 /** Declares every tab, so that a link to a forbidden one shows "no access". The bar lists only the permitted ones. */
 export function TabNavigator(): ReactNode {
+  const { t } = useTranslation('navigation');
   const [homeTab] = usePermittedTabs();
   return (
     <Tab.Navigator
       initialRouteName={homeTab}
       backBehavior="fullHistory"
       UNSTABLE_router={withParamHistory}
-      screenOptions={{ headerShown: false }}
+      screenOptions={({ route }) => ({ headerShown: false, title: t(`titles.${route.name}`) })}
       screenLayout={renderGuardedScreen}
       tabBar={(props) => <BottomTabBar {...props} />}
     >

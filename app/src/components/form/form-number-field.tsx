@@ -25,6 +25,7 @@ export function FormNumberField({
     <TextField
       inputMode={isInteger ? 'numeric' : 'decimal'}
       direction="ltr"
+      isAlignedWithLabel
       autoComplete="off"
       {...submitProps}
       {...props}

@@ -1,11 +1,18 @@
 import { createStyles } from '../../theme/create-styles';
 
 export const useStyles = createStyles(({ colors, radius }) => ({
-  circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
+  // The border separates the circle from a selected or overdue row of the same tint.
+  circle: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderColor: colors.background,
+    borderRadius: radius.pill,
+  },
   channelMark: {
     position: 'absolute',
-    bottom: -3,
-    end: -3,
+    bottom: -4,
+    end: -4,
     padding: 3,
     borderRadius: radius.pill,
     backgroundColor: colors.background,

@@ -3,6 +3,7 @@ import { createStyles } from '../../theme/create-styles';
 export const useStyles = createStyles(({ colors, spacing, sizes }) => ({
   row: { flexDirection: 'row' },
   divider: { borderBottomWidth: 1, borderColor: colors.border },
+  hovered: { backgroundColor: colors.hover },
   selected: { backgroundColor: colors.primaryTint },
   selectionBar: {
     position: 'absolute',

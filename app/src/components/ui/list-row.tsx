@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { View, type Role } from 'react-native';
 import type { ColorName } from '../../theme/colors';
 import { Icon } from './icon';
@@ -47,6 +47,11 @@ export function ListRow({
   ...pressableProps
 }: PropsWithChildren<ListRowProps>): ReactNode {
   const styles = useStyles();
+  const [isHovered, setIsHovered] = useState(false);
+  // The pressable area ends before `actions`, so the row draws the highlight across its whole width.
+  const hoverProps = actions
+    ? ({ feedback: 'dim', onHoverIn: () => setIsHovered(true), onHoverOut: () => setIsHovered(false) } as const)
+    : undefined;
   const selectionProps =
     pressableProps.role === 'radio'
       ? { 'aria-checked': Boolean(isSelected) }
@@ -73,11 +78,15 @@ export function ListRow({
   );
 
   return (
-    <View style={[styles.row, hasDivider && styles.divider, isSelected && styles.selected]} testID={testID}>
+    <View
+      style={[styles.row, hasDivider && styles.divider, isHovered && styles.hovered, isSelected && styles.selected]}
+      testID={testID}
+    >
       {pressableProps.onPress ? (
         <Pressable
           {...pressableProps}
           {...selectionProps}
+          {...hoverProps}
           aria-label={label}
           style={[styles.content, pressableProps.disabled && styles.disabled]}
         >

@@ -10,6 +10,7 @@ export const useStyles = createStyles(({ colors, spacing, radius }) => ({
     paddingEnd: spacing.md,
     paddingVertical: spacing.xs,
   },
+  wide: { paddingEnd: spacing.lg },
   withBackButton: { paddingStart: spacing.xs },
   divider: { borderBottomWidth: 1, borderColor: colors.border },
   leading: { marginEnd: spacing.sm },

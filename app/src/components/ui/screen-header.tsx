@@ -1,6 +1,7 @@
 import { createContext, use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useIsWideLayout } from '../../theme/use-is-wide-layout.hook';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { Pressable } from './pressable';
@@ -37,9 +38,17 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isWideLayout = useIsWideLayout();
   const hasBackButton = use(BackButtonVisibilityContext) && onBack !== undefined;
   return (
-    <View style={[styles.header, hasBackButton && styles.withBackButton, variant === 'compact' && styles.divider]}>
+    <View
+      style={[
+        styles.header,
+        isWideLayout && styles.wide,
+        hasBackButton && styles.withBackButton,
+        variant === 'compact' && styles.divider,
+      ]}
+    >
       {hasBackButton && <IconButton icon="arrow-back" label={t('actions.back')} onPress={onBack} />}
       {leading ? <View style={styles.leading}>{leading}</View> : null}
       <Row flex>

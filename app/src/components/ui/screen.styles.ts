@@ -9,6 +9,7 @@ export const useStyles = createStyles(({ colors, spacing, sizes }) => ({
   wide: { maxWidth: sizes.wideContent },
   full: { maxWidth: '100%' },
   scrollContent: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg, paddingBottom: spacing.xl },
+  headerWithButtons: { paddingEnd: spacing.lg },
   footer: { borderTopWidth: 1, borderColor: colors.border },
   footerContent: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   footerButtons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },

@@ -11,6 +11,8 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
   value: string;
   /** `ltr` for addresses, phone numbers and codes. Defaults to the direction of the first letter. */
   direction?: Direction;
+  /** Puts the text under its label whatever its `direction`. */
+  isAlignedWithLabel?: boolean;
   /** The visible lines of a `multiline` field. */
   lineCount?: number;
   /** A unit such as a currency. */
@@ -27,6 +29,7 @@ export function TextField({
   error,
   flex,
   direction,
+  isAlignedWithLabel,
   lineCount = 4,
   suffix,
   trailing,
@@ -69,6 +72,7 @@ export function TextField({
           style={[
             styles.input,
             styles[direction ?? getTextDirection(inputProps.value) ?? layoutDirection],
+            isAlignedWithLabel && { textAlign: styles[layoutDirection].textAlign },
             inputProps.multiline && [
               styles.multiline,
               { minHeight: lineCount * typography.body.lineHeight + 2 * spacing.md },

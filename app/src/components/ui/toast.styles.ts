@@ -3,13 +3,15 @@ import { createStyles } from '../../theme/create-styles';
 export const useStyles = createStyles(({ colors, spacing, radius, sizes }) => ({
   container: {
     position: 'absolute',
-    top: 68,
     start: spacing.lg,
     end: spacing.lg,
     flexDirection: 'row',
     justifyContent: 'center',
     pointerEvents: 'box-none',
   },
+  overHeader: { top: 6 },
+  belowHeader: { top: 74 },
+  aboveFooter: { bottom: 80 },
   toast: {
     flexDirection: 'row',
     flexShrink: 1,

@@ -9,18 +9,19 @@ import { TONE_ICONS } from './notice';
 import { Text } from './text';
 import { dismissToast, useToastStore } from './toast.store';
 import { useStyles } from './toast.styles';
+import { useToastPlacement } from './use-toast-placement.hook';
 
-/** Shown below the header, where it covers neither the navigation, the composer nor a footer's buttons. */
 export function Toast(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const toast = useToastStore((state) => state.toast);
+  const placement = useToastPlacement();
   if (!toast) return null;
 
   const { message, tone, icon = TONE_ICONS[tone], action } = toast;
   return (
-    <View style={[styles.container, { marginTop: insets.top }]}>
+    <View style={[styles.container, styles[placement], { marginTop: insets.top, marginBottom: insets.bottom }]}>
       <View role="alert" style={styles.toast}>
         <IconTile icon={icon} tone={tone} size={32} />
         <Text variant="secondary" style={styles.message}>

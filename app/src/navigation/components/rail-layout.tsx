@@ -9,7 +9,7 @@ import { useStyles } from './navigation-bars.styles';
 import { NavigationItem } from './navigation-item';
 
 const FULL_WINDOW_ROUTES = ['CreateProject', 'Invitations', 'AiConsent'];
-const TAB_SECTION_ROUTES = ['Tabs', 'Conversation', 'Performance', 'NotFound'];
+const TAB_SECTION_ROUTES = ['Tabs', 'Conversation', 'NotFound'];
 
 /** Puts the navigation rail beside the root stack on a wide screen, so that it also shows with Settings. */
 export function RailLayout({ state, children }: PropsWithChildren<{ state: NavigationState }>): ReactNode {
@@ -19,7 +19,8 @@ export function RailLayout({ state, children }: PropsWithChildren<{ state: Navig
   const routeName = state.routes[state.index]?.name ?? 'Tabs';
   const hasRail = useIsWideLayout() && !FULL_WINDOW_ROUTES.includes(routeName);
   const focusedTab = (state.routes[0] && getFocusedRouteNameFromRoute(state.routes[0])) ?? tabNames[0];
-  const selectedItem = TAB_SECTION_ROUTES.includes(routeName) ? focusedTab : 'Settings';
+  const parentItem = routeName === 'Performance' ? 'Analytics' : 'Settings';
+  const selectedItem = TAB_SECTION_ROUTES.includes(routeName) ? focusedTab : parentItem;
 
   return (
     <View style={styles.railLayout}>

@@ -31,7 +31,11 @@ export function AppointmentDetailsSheet({ appointmentId, onClose }: AppointmentD
     <Sheet
       title={t('appointment')}
       headerActions={appointment && <AppointmentStatusBadge status={appointment.status} />}
-      footer={appointment && <Button flex icon="create-outline" label={t('edit')} onPress={() => setIsEditing(true)} />}
+      footer={
+        appointment && (
+          <Button flex variant="secondary" icon="create-outline" label={t('edit')} onPress={() => setIsEditing(true)} />
+        )
+      }
       onClose={onClose}
     >
       <QueryState query={appointmentQuery}>

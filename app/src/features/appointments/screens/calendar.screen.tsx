@@ -65,13 +65,13 @@ export function CalendarScreen({ navigation, route }: TabScreenProps<'Calendar'>
           title={t('navigation:titles.Calendar')}
           actions={
             <>
+              <IconButton icon="search" label={t('search')} onPress={() => setOpenSheet('search')} />
+              <IconButton icon="people-outline" label={t('staff.title')} onPress={() => setOpenSheet('staff')} />
               {isWideLayout ? (
                 <Button size="compact" {...createAction} />
               ) : (
                 <IconButton variant="primary" {...createAction} />
               )}
-              <IconButton icon="search" label={t('search')} onPress={() => setOpenSheet('search')} />
-              <IconButton icon="people-outline" label={t('staff.title')} onPress={() => setOpenSheet('staff')} />
             </>
           }
         />

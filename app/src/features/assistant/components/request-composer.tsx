@@ -5,6 +5,7 @@ import { Platform, TextInput } from 'react-native';
 import { IconButton } from '../../../components/ui/icon-button';
 import { Row } from '../../../components/ui/stack';
 import { Text } from '../../../components/ui/text';
+import { useToastBelowHeader } from '../../../components/ui/use-toast-placement.hook';
 import { getTextDirection } from '../../../infrastructure/i18n/direction';
 import { useDirection } from '../../../infrastructure/i18n/locale.store';
 import { useIsOnline } from '../../../infrastructure/network/online.hook';
@@ -27,6 +28,7 @@ export function RequestComposer({ canSend, onSend }: { canSend: boolean; onSend(
     onFailure: () => inputRef.current?.focus(),
   });
   const idlePlaceholder = t(isOnline ? 'composer.placeholder' : 'composer.offlinePlaceholder');
+  useToastBelowHeader();
 
   function sendDraft(): void {
     if (!canSend || !text || isTooLong || isListening) return;

@@ -41,7 +41,7 @@ export function CredentialSteps({
       <SetupStep number={3} title={t('form.tokenTitle')} description={t(`${kind}.token`)}>
         <FormTextField name="accessToken" kind="identifier" secureTextEntry label={t('form.accessToken')} />
       </SetupStep>
-      <SetupStep number={4} title={t('form.secretTitle')} description={t(`${kind}.secret`)}>
+      <SetupStep number={4} isLast title={t('form.secretTitle')} description={t(`${kind}.secret`)}>
         <FormTextField name="appSecret" kind="identifier" secureTextEntry label={t('form.appSecret')} />
       </SetupStep>
       <Notice icon="lock-closed-outline" message={t('form.secretsNotice')} />

@@ -8,9 +8,10 @@ interface SetupStepProps {
   number: number;
   title: string;
   description?: string;
+  isLast?: boolean;
 }
 
-export function SetupStep({ number, ...sectionProps }: PropsWithChildren<SetupStepProps>): ReactNode {
+export function SetupStep({ number, isLast, ...sectionProps }: PropsWithChildren<SetupStepProps>): ReactNode {
   const styles = useStyles();
   return (
     <Row gap="md" align="stretch">
@@ -20,7 +21,7 @@ export function SetupStep({ number, ...sectionProps }: PropsWithChildren<SetupSt
             {number}
           </Text>
         </Column>
-        <Column style={styles.stepLine} />
+        {!isLast && <Column style={styles.stepLine} />}
       </Column>
       <Column flex>
         <Section {...sectionProps} />

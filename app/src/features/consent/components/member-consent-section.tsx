@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/button';
 import { Card } from '../../../components/ui/card';
 import { requestConfirmation } from '../../../components/ui/confirmation.store';
+import { InlineControl } from '../../../components/ui/inline-control';
 import { Section } from '../../../components/ui/section';
 import { Text } from '../../../components/ui/text';
 import { showErrorToast, showToast } from '../../../components/ui/toast.store';
@@ -39,20 +40,22 @@ export function MemberConsentSection(): ReactNode {
         <Text variant="secondary" color="textMuted">
           {approvedAt ? t('member.approved', { date: formatDate(approvedAt) }) : t('member.notApproved')}
         </Text>
-        {approvedAt ? (
-          <Button
-            label={t('member.withdraw')}
-            variant="dangerOutline"
-            isLoading={withdrawal.isPending}
-            onPress={confirmWithdrawal}
-          />
-        ) : (
-          <Button
-            label={t('member.openAssistant')}
-            variant="secondary"
-            onPress={() => navigation.navigate('Tabs', { screen: 'Assistant' }, { pop: true })}
-          />
-        )}
+        <InlineControl>
+          {approvedAt ? (
+            <Button
+              label={t('member.withdraw')}
+              variant="dangerOutline"
+              isLoading={withdrawal.isPending}
+              onPress={confirmWithdrawal}
+            />
+          ) : (
+            <Button
+              label={t('member.openAssistant')}
+              variant="secondary"
+              onPress={() => navigation.navigate('Tabs', { screen: 'Assistant' }, { pop: true })}
+            />
+          )}
+        </InlineControl>
       </Card>
     </Section>
   );

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/button';
 import { IconTile } from '../../../components/ui/icon-tile';
+import { InlineControl } from '../../../components/ui/inline-control';
 import { ListRow } from '../../../components/ui/list-row';
 import { QueryState } from '../../../components/ui/query-state';
 import { RowGroup } from '../../../components/ui/row-group';
@@ -54,7 +55,14 @@ export function AiSettingsScreen({ navigation }: StackScreenProps<'AiSettings'>)
         />
       </RowGroup>
       {aiConsentAt && (
-        <Button label={t('withdraw.action')} variant="dangerOutline" isLoading={isPending} onPress={withdrawConsent} />
+        <InlineControl>
+          <Button
+            label={t('withdraw.action')}
+            variant="dangerOutline"
+            isLoading={isPending}
+            onPress={withdrawConsent}
+          />
+        </InlineControl>
       )}
       <Section title={t('settings.disclosure')}>
         <QueryState query={disclosureQuery}>

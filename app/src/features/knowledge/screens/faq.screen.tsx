@@ -1,7 +1,6 @@
 import { createFaqSearch } from '@tafaddal/domain';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/ui/button';
 import { EmptyState } from '../../../components/ui/empty-state';
 import { ListRow } from '../../../components/ui/list-row';
 import { ListScreen } from '../../../components/ui/list-screen';
@@ -37,12 +36,10 @@ export function FaqScreen({ navigation }: StackScreenProps<'Faq'>): ReactNode {
       toolbar={
         entryCount > 0 && <SearchField value={searchText} onChangeText={setSearchText} placeholder={t('search')} />
       }
-      footer={
-        <>
-          <Button flex label={t('add')} icon="add" onPress={() => addQuestion('')} />
-          <Button flex label={t('preview.title')} variant="secondary" onPress={() => setOpenSheet('preview')} />
-        </>
-      }
+      actions={[
+        { icon: 'add', label: t('add'), onPress: () => addQuestion('') },
+        { label: t('preview.title'), onPress: () => setOpenSheet('preview') },
+      ]}
       query={{ ...queryState, data: searchEntries?.(searchText) }}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (

@@ -94,7 +94,7 @@ export const OrderRow = memo(function OrderRow({
           </Text>
           <Text variant="label">{formatMoney(order.total)}</Text>
         </Row>
-        <Text variant="secondary" direction={direction} numberOfLines={1}>
+        <Text variant="secondary" direction={direction}>
           {itemsSummary}
         </Text>
         <Row gap="sm" justify="space-between" wrap>

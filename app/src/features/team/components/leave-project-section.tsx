@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/button';
 import { Card } from '../../../components/ui/card';
 import { requestConfirmation } from '../../../components/ui/confirmation.store';
+import { InlineControl } from '../../../components/ui/inline-control';
 import { Notice } from '../../../components/ui/notice';
 import { Section } from '../../../components/ui/section';
 import { showErrorToast } from '../../../components/ui/toast.store';
@@ -41,13 +42,15 @@ export function LeaveProjectSection(): ReactNode {
           <Card>
             <PermissionList grant={member} />
           </Card>
-          <Button
-            variant="dangerOutline"
-            icon="exit-outline"
-            label={t('leave.action')}
-            isLoading={impactRequest.isPending || departure.isPending}
-            onPress={() => leaveProject().catch(showErrorToast)}
-          />
+          <InlineControl>
+            <Button
+              variant="dangerOutline"
+              icon="exit-outline"
+              label={t('leave.action')}
+              isLoading={impactRequest.isPending || departure.isPending}
+              onPress={() => leaveProject().catch(showErrorToast)}
+            />
+          </InlineControl>
         </>
       )}
     </Section>

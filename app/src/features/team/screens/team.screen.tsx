@@ -1,7 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionMenu } from '../../../components/ui/action-menu';
-import { Button } from '../../../components/ui/button';
 import { EmptyState } from '../../../components/ui/empty-state';
 import { ListScreen } from '../../../components/ui/list-screen';
 import { ScreenHeader } from '../../../components/ui/screen-header';
@@ -59,7 +58,7 @@ export function TeamScreen({ navigation }: StackScreenProps<'Team'>): ReactNode 
   return (
     <ListScreen
       header={<ScreenHeader title={t('navigation:titles.Team')} onBack={navigation.goBack} />}
-      footer={<Button flex icon="add" label={t('form.inviteTitle')} onPress={() => setOverlay({ type: 'invite' })} />}
+      actions={[{ icon: 'add', label: t('form.inviteTitle'), onPress: () => setOverlay({ type: 'invite' }) }]}
       toolbar={<SearchField value={searchText} onChangeText={setSearchText} placeholder={t('list.search')} />}
       query={teamList}
       keyExtractor={({ id }) => id}

@@ -33,7 +33,7 @@ export function ConversationCard({
     <RecordCard
       title={title}
       leading={<Avatar name={title} seed={customerId} channelKind={channelKind} />}
-      badge={<StatusBadge conversation={conversation} />}
+      badge={<StatusBadge conversation={conversation} isCompact />}
       onOpen={() => navigation.navigate('Conversation', { conversationId: id })}
       onChoose={onChoose}
     >

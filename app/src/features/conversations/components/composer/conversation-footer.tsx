@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip, ChipRow } from '../../../../components/ui/chip';
 import { Notice } from '../../../../components/ui/notice';
+import { useToastBelowHeader } from '../../../../components/ui/use-toast-placement.hook';
 import { useChannels } from '../../../../infrastructure/session/directory.hook';
 import { createLazySheet } from '../../../../navigation/lazy-component';
 import type { ConversationAction } from '../../hooks/conversation-actions.hook';
@@ -60,6 +61,7 @@ export function ConversationFooter({ conversation, actions }: ConversationFooter
   const { t } = useTranslation('conversations');
   const styles = useStyles();
   const channel = useChannels().data?.find(({ id }) => id === conversation.channelId);
+  useToastBelowHeader();
   return (
     <View style={styles.footer}>
       {channel?.connected && channel.lastError && <ChannelNotice channel={channel} />}

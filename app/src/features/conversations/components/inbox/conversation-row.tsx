@@ -44,7 +44,7 @@ export const ConversationRow = memo(function ConversationRow({
       <Row gap="sm">
         <ConversationPreview conversation={conversation} />
         {unreadCount > 0 && <CountBadge count={unreadCount} label={t('inbox.unreadCount', { unreadCount })} />}
-        <StatusBadge conversation={conversation} />
+        <StatusBadge conversation={conversation} isCompact />
       </Row>
     </ListRow>
   );

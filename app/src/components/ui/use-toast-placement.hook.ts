@@ -1,0 +1,23 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { Keyboard } from 'react-native';
+import { create } from 'zustand';
+import { useIsWideLayout } from '../../theme/use-is-wide-layout.hook';
+
+const useComposerCountStore = create<number>(() => 0);
+
+function registerComposer(): () => void {
+  useComposerCountStore.setState((count) => count + 1);
+  return () => useComposerCountStore.setState((count) => count - 1);
+}
+
+/** Keeps toasts away from the caller's composer and the newest messages while its screen is focused. */
+export function useToastBelowHeader(): void {
+  useFocusEffect(registerComposer);
+}
+
+/** Returns the placement at which a toast covers no navigation, toolbar, composer or footer. */
+export function useToastPlacement(): 'overHeader' | 'belowHeader' | 'aboveFooter' {
+  const hasComposer = useComposerCountStore() > 0;
+  if (useIsWideLayout()) return 'overHeader';
+  return hasComposer || Keyboard.isVisible() ? 'belowHeader' : 'aboveFooter';
+}
