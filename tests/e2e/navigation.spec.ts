@@ -52,6 +52,9 @@ test('an unknown URL and a forbidden URL lead back to the home tab', async ({ pa
   await signIn(page, await project.addEmployee({ permissions: ['orders'] }), '/no/such/page');
   await expect(page.getByText('This page does not exist')).toBeVisible();
 
+  await page.goto('/calendar');
+  await expect(page.getByText('This page does not exist')).toBeVisible();
+
   await page.goto('/waiting');
   await expect(page.getByText('You do not have access to this screen')).toBeVisible();
   await page.getByRole('button', { name: 'Go to the home screen' }).click();

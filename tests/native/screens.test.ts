@@ -14,7 +14,7 @@ it.each([
   // Without Intl.PluralRules, i18next would choose دقيقة.
   ['waiting', 'shop', ['7 دقائق', 'العميل طلب موظفاً']],
   ['conversation/conversation', 'shop', ['rayhan.example.com', 'مثل هذه الكعكة', 'اليوم', /\+962 7 9123 4567/]],
-  ['orders', 'shop', [/12\.75 د\.أ/, /^3 × .كنافة/]],
+  ['orders', 'shop', [/12\.75 د\.أ/, /^3\s×\s.كنافة/]],
   ['orders/order', 'shop', ['كنافة', /4\.25 د\.أ/]],
   ['calendar', 'clinic', [/الثلاثاء، 10 مارس/]],
   ['calendar/appointment', 'clinic', [/تنظيف أسنان/, /3:00 م/]],

@@ -36,10 +36,16 @@ const TAB_NAMES: TabName[] = ['Conversations', 'Waiting', 'Orders', 'Calendar', 
 
 type RouteSession = { member: Principal; project: { type: ProjectType } } | null;
 
+/** False for a route of the other project type, which no permission can open. */
+export function hasRoute(session: RouteSession, routeName: RouteName): boolean {
+  const projectType = ROUTE_REQUIREMENTS[routeName]?.projectType;
+  return !projectType || projectType === session?.project.type;
+}
+
 export function canOpenRoute(session: RouteSession, routeName: RouteName): boolean {
   const requirement = ROUTE_REQUIREMENTS[routeName];
   if (!requirement) return true;
-  if (!session || (requirement.projectType && requirement.projectType !== session.project.type)) return false;
+  if (!session || !hasRoute(session, routeName)) return false;
   return hasAccess(session.member, requirement.access);
 }
 

@@ -168,6 +168,7 @@ async function visitScreen(page: Page, locale: Locale, visit: ScreenVisit, inspe
     : page.getByRole('heading', { name: resources[locale].navigation.titles[routeName] });
   await expect(content.filter({ visible: true }).first()).toBeVisible();
   await waitForContent(page);
+  await expect(page).toHaveTitle(new RegExp(resources[locale].navigation.titles[routeName]));
   await inspect(routeName);
 
   for (const buttonNames of dialogs) {

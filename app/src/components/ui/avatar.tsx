@@ -9,6 +9,7 @@ import { Icon } from './icon';
 import { Text } from './text';
 
 const AVATAR_TONES: Tone[] = ['primary', 'success', 'warning', 'danger', 'assistant'];
+const ABBREVIATED_TITLE = /^\p{L}{1,4}\.\s+/u;
 
 function getAvatarTone(seed: string): Tone {
   const checksum = [...seed].reduce((sum, character) => sum + character.charCodeAt(0), 0);
@@ -28,7 +29,7 @@ export function Avatar({ name, seed, channelKind, size = 44 }: AvatarProps): Rea
   const { colors } = useTheme();
   const styles = useStyles();
   const { foreground, background } = TONES[getAvatarTone(seed ?? name ?? '')];
-  const initial = name?.match(/\p{L}/u)?.[0].toUpperCase();
+  const initial = name?.replace(ABBREVIATED_TITLE, '').match(/\p{L}/u)?.[0].toUpperCase();
   return (
     <View style={[styles.circle, { width: size, height: size, backgroundColor: colors[background] }]}>
       {initial ? (

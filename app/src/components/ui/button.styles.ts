@@ -11,7 +11,7 @@ export const useStyles = createStyles(({ colors, spacing, radius, sizes }) => ({
   },
   regular: { minWidth: 104, minHeight: sizes.control, gap: spacing.sm, paddingHorizontal: spacing.xl },
   compact: { gap: spacing.xs, paddingHorizontal: spacing.md },
-  flex: { flexGrow: 1, flexShrink: 1 },
+  flex: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.md },
   disabled: { opacity: 0.45 },
   primary: { backgroundColor: colors.primary },
   secondary: { borderWidth: 1, borderColor: colors.primary },

@@ -8,7 +8,7 @@ export const useStyles = createStyles(({ spacing, radius }) => ({
     flexDirection: 'row',
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 180,
+    flexBasis: 220,
     gap: spacing.sm,
     paddingVertical: spacing.sm,
   },

@@ -16,6 +16,7 @@ export const useStyles = createStyles(({ colors, spacing, sizes }) => ({
   toolbar: {
     gap: spacing.xs,
     paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
     paddingBottom: spacing.sm,
     borderBottomWidth: 1,
     borderColor: colors.border,

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { createStyles } from '../../theme/create-styles';
 
 export const useStyles = createStyles(({ typography, fonts, textAlign }) => ({
@@ -7,7 +8,7 @@ export const useStyles = createStyles(({ typography, fonts, textAlign }) => ({
   regular: { fontFamily: fonts.regular },
   semibold: { fontFamily: fonts.semibold },
   start: { textAlign: textAlign.start },
-  center: { textAlign: textAlign.center },
+  center: { textAlign: textAlign.center, ...Platform.select({ web: { textWrapStyle: 'balance' } }) },
   end: { textAlign: textAlign.end },
   ltr: { writingDirection: 'ltr' },
   rtl: { writingDirection: 'rtl' },

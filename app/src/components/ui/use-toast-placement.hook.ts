@@ -10,7 +10,7 @@ function registerComposer(): () => void {
   return () => useComposerCountStore.setState((count) => count - 1);
 }
 
-/** Keeps toasts away from the caller's composer and the newest messages while its screen is focused. */
+/** Keeps toasts away from a chat's header, newest messages and composer while the caller's screen is focused. */
 export function useToastBelowHeader(): void {
   useFocusEffect(registerComposer);
 }
@@ -18,6 +18,7 @@ export function useToastBelowHeader(): void {
 /** Returns the placement at which a toast covers no navigation, toolbar, composer or footer. */
 export function useToastPlacement(): 'overHeader' | 'belowHeader' | 'aboveFooter' {
   const hasComposer = useComposerCountStore() > 0;
-  if (useIsWideLayout()) return 'overHeader';
-  return hasComposer || Keyboard.isVisible() ? 'belowHeader' : 'aboveFooter';
+  const isWideLayout = useIsWideLayout();
+  if (hasComposer || Keyboard.isVisible()) return 'belowHeader';
+  return isWideLayout ? 'overHeader' : 'aboveFooter';
 }

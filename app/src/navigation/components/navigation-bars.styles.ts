@@ -2,9 +2,11 @@ import { createStyles } from '../../theme/create-styles';
 
 export const useStyles = createStyles(({ colors, sizes, spacing }) => ({
   tabBar: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.background },
-  tabItem: { flex: 1, minHeight: 60, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  tabItem: { flexGrow: 1, flexShrink: 1, minHeight: 60, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  // Tabs have equal widths, except that a label longer than `minWidth` widens its tab.
+  label: { minWidth: 56 },
   railLayout: { flex: 1, flexDirection: 'row' },
-  rail: { width: 84, borderEndWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  rail: { width: 100, borderEndWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
   wordmark: { height: 64, alignItems: 'center', justifyContent: 'center' },
   railItem: { minHeight: 68, alignItems: 'center', justifyContent: 'center', gap: 2 },
   selectedRailItem: { backgroundColor: colors.primaryTint },

@@ -49,6 +49,7 @@ export function NavigationItem({ routeName, isSelected, onPress }: NavigationIte
         weight={isSelected ? 'semibold' : 'regular'}
         align="center"
         numberOfLines={1}
+        style={styles.label}
       >
         {t(`titles.${routeName}`)}
       </Text>

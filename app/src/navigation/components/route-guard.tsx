@@ -1,9 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { useCanOpenRoute } from '../hooks/route-access.hook';
+import { useCanOpenRoute, useHasRoute } from '../hooks/route-access.hook';
 import type { RouteName } from '../routes';
 import { NoAccessScreen } from '../screens/no-access.screen';
+import { NotFoundScreen } from '../screens/not-found.screen';
 import { useStyles } from './route-guard.styles';
 import { ScreenBoundary } from './screen-boundary';
 
@@ -12,9 +13,10 @@ function RouteGuard({ routeName, children }: PropsWithChildren<{ routeName: Rout
   const styles = useStyles();
   const isFocused = useIsFocused();
   const isPermitted = useCanOpenRoute(routeName);
+  const fallback = useHasRoute(routeName) ? <NoAccessScreen /> : <NotFoundScreen />;
   return (
     <View style={[styles.screen, !isFocused && styles.unfocused]}>
-      <ScreenBoundary>{isPermitted ? children : <NoAccessScreen />}</ScreenBoundary>
+      <ScreenBoundary>{isPermitted ? children : fallback}</ScreenBoundary>
     </View>
   );
 }

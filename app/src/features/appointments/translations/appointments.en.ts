@@ -50,7 +50,7 @@ export const appointmentsEn = {
   },
   form: {
     editTitle: 'Edit appointment',
-    servicePlaceholder: 'Check-up, follow-up…',
+    servicePlaceholder: 'Check-up…',
     duration: 'Duration',
     minutes: 'minutes',
     freeTimes: 'Free times',

@@ -22,7 +22,7 @@ export function ChannelSetupSteps({ channel }: { channel: WithId<Channel> }): Re
             <ConsentRequiredNotice />
           </SetupStep>
           <AddressSteps kind={channel.kind} setup={setup} />
-          <SetupStep number={4} title={t('testTitle')} description={t('testDescription')}>
+          <SetupStep number={4} isLast title={t('testTitle')} description={t('testDescription')}>
             {channel.firstEventAt ? (
               <Notice tone="success" message={t('eventReceived')} />
             ) : (

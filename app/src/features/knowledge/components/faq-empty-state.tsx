@@ -10,7 +10,7 @@ export function FaqEmptyState({ onSelectQuestion }: { onSelectQuestion: (questio
   const questions = ([useProject().type, 'location', 'payment'] as const).map((topic) => t(`suggestions.${topic}`));
   return (
     <EmptyState icon="help-circle-outline" title={t('empty.title')} message={t('empty.message')}>
-      <Row gap="sm" justify="center" wrap>
+      <Row gap="xs" justify="center" wrap>
         {questions.map((question) => (
           <Chip key={question} label={question} icon="add" onPress={() => onSelectQuestion(question)} />
         ))}

@@ -5,6 +5,7 @@ import { Button } from '../../../components/ui/button';
 import { Card } from '../../../components/ui/card';
 import { Divider } from '../../../components/ui/divider';
 import { EmptyState } from '../../../components/ui/empty-state';
+import { Paragraph } from '../../../components/ui/paragraph';
 import { QueryState } from '../../../components/ui/query-state';
 import { Section } from '../../../components/ui/section';
 import { Sheet } from '../../../components/ui/sheet';
@@ -49,7 +50,7 @@ function OrderDetails({ order }: { order: WithId<Order> }): ReactNode {
       {order.notes ? (
         <Section title={t('notes')}>
           <Card variant="filled">
-            <Text selectable>{order.notes}</Text>
+            <Paragraph selectable text={order.notes} />
           </Card>
         </Section>
       ) : null}

@@ -8,7 +8,7 @@ const SUMMARY_ITEM_COUNT = 3;
 export function useItemsSummary(items: OrderItem[]): string {
   const { t } = useTranslation('orders');
   const { formatList } = useProjectFormatters();
-  const labels = items.slice(0, SUMMARY_ITEM_COUNT).map(({ qty, name }) => `${qty} × ${isolateText(name)}`);
+  const labels = items.slice(0, SUMMARY_ITEM_COUNT).map(({ qty, name }) => `${qty}\u00A0×\u00A0${isolateText(name)}`);
   const omittedCount = items.length - labels.length;
   return formatList(omittedCount > 0 ? [...labels, t('moreItems', { count: omittedCount })] : labels);
 }

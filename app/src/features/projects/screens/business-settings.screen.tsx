@@ -3,10 +3,10 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ButtonAction } from '../../../components/ui/button';
 import { Card } from '../../../components/ui/card';
+import { Paragraph } from '../../../components/ui/paragraph';
 import { Screen } from '../../../components/ui/screen';
 import { ScreenHeader } from '../../../components/ui/screen-header';
 import { Section } from '../../../components/ui/section';
-import { Text } from '../../../components/ui/text';
 import { useFormatters } from '../../../infrastructure/i18n/use-formatters.hook';
 import { useProject } from '../../../infrastructure/session/session.hook';
 import type { StackScreenProps } from '../../../navigation/routes';
@@ -51,9 +51,11 @@ export function BusinessSettingsScreen({ navigation }: StackScreenProps<'Busines
         action={getEditAction('businessInfo')}
       >
         <Card>
-          <Text color={project.businessInfo ? 'text' : 'textMuted'} numberOfLines={6}>
-            {project.businessInfo || t('businessInfo.empty')}
-          </Text>
+          <Paragraph
+            text={project.businessInfo || t('businessInfo.empty')}
+            color={project.businessInfo ? 'text' : 'textMuted'}
+            numberOfLines={6}
+          />
         </Card>
       </Section>
       <Section title={t('hours.title')} action={getEditAction('hours')}>

@@ -25,6 +25,7 @@ export function Profile({ onBack }: { onBack?: () => void }): ReactNode {
         <ListRow
           title={user.displayName}
           subtitle={user.email}
+          lineCount={4}
           leading={<Avatar name={user.displayName} seed={user.id} size={52} />}
           actions={
             <Button

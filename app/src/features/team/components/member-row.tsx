@@ -87,9 +87,7 @@ export function MemberRow({ member, hasPendingAction, onEdit, onOpenMenu }: Memb
       }
     >
       <Row gap="xs" wrap>
-        <Text variant="label" numberOfLines={2}>
-          {member.name}
-        </Text>
+        <Text variant="label">{member.name}</Text>
         {isSelf && (
           <Text variant="secondary" color="textMuted">
             {t('list.you')}

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
+import { Paragraph } from '../../../../components/ui/paragraph';
 import { Text } from '../../../../components/ui/text';
-import { getTextDirection } from '../../../../infrastructure/i18n/direction';
-import { useDirection } from '../../../../infrastructure/i18n/locale.store';
 import { splitLinks } from '../../services/message-links';
 import { openLink } from '../../services/open-link';
 import { useStyles } from './message.styles';
@@ -15,14 +14,10 @@ function getLinkProps(url: string): object {
   });
 }
 
-/** A message takes its direction and alignment from its own text. */
 export function MessageText({ text }: { text: string }): ReactNode {
   const styles = useStyles();
-  const layoutDirection = useDirection();
-  // Text without letters is usually a phone number, whose digit groups would reverse from right to left.
-  const direction = getTextDirection(text) ?? 'ltr';
   return (
-    <Text selectable direction={direction} align={direction === layoutDirection ? 'start' : 'end'}>
+    <Paragraph selectable text={text}>
       {splitLinks(text).map((segment, index) =>
         segment.url ? (
           <Text key={index} {...getLinkProps(segment.url)} color="primary" style={styles.link}>
@@ -32,6 +27,6 @@ export function MessageText({ text }: { text: string }): ReactNode {
           segment.text
         ),
       )}
-    </Text>
+    </Paragraph>
   );
 }
