@@ -11,7 +11,8 @@ import { runOperation } from './infrastructure/operations/run-operation';
 import { startTask } from './infrastructure/tasks/run-task';
 import type { Task } from './infrastructure/tasks/task';
 
-const BACKGROUND_TIMEOUT_SECONDS = 300;
+/** Longer than the outbox's lease, because a callable sends messages too and gets no CPU after its timeout. */
+const TIMEOUT_SECONDS = 300;
 
 /** Returns every Cloud Function by its deployed name. `loadDependencies` runs once, on the first invocation. */
 export function createFunctions(
@@ -20,8 +21,9 @@ export function createFunctions(
 ): Record<string, unknown> {
   let dependencies: Dependencies | undefined;
   const getDependencies = (): Dependencies => (dependencies ??= loadDependencies());
-  const options = { region: FUNCTIONS_REGION, memory: '512MiB', secrets } as const;
-  const backgroundOptions = { ...options, timeoutSeconds: BACKGROUND_TIMEOUT_SECONDS };
+  const options = { region: FUNCTIONS_REGION, memory: '512MiB', timeoutSeconds: TIMEOUT_SECONDS, secrets } as const;
+  // `runTask` and `runDueTasks` run 16 tasks at once, and each may hold a 16 MB attachment.
+  const backgroundOptions = { ...options, memory: '1GiB' } as const;
 
   const createCallable = (getName: (request: CallableRequest) => string): HttpsFunction =>
     onCall(options, (request) =>
@@ -35,9 +37,8 @@ export function createFunctions(
 
   const functions: Record<string, unknown> = {
     api: createCallable((request) => basename(request.rawRequest.path)),
-    // A task may hold a 16 MB attachment in memory, which bounds the concurrency.
     runTask: onDocumentCreated(
-      { ...backgroundOptions, memory: '1GiB', concurrency: 16, document: 'projects/{projectId}/tasks/{taskId}' },
+      { ...backgroundOptions, concurrency: 16, document: 'projects/{projectId}/tasks/{taskId}' },
       ({ data, params }) =>
         data && startTask(getDependencies(), HANDLERS.tasks, params, createConverter<Task>().fromFirestore(data)),
     ),
