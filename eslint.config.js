@@ -52,7 +52,16 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
-  { files: ['dev/**', 'scripts/**', 'bench/**', 'tests/**'], rules: { 'no-console': 'off' } },
+  {
+    files: ['dev/**', 'scripts/**', 'bench/**', 'tests/**'],
+    rules: {
+      'no-console': 'off',
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: '^(\\.\\./)+(app|domain|functions)/src/', message: 'Import it from @tafaddal/.' }] },
+      ],
+    },
+  },
   // Playwright reads a fixture's dependencies from its destructured first parameter.
   { files: ['tests/e2e/**'], rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] } },
   { ignores: ['app/**'], rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' } },

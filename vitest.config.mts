@@ -9,6 +9,7 @@ export default defineConfig({
         test: {
           name: 'unit',
           include: ['{domain,functions,app}/src/**/*.test.ts', '{dev,scripts,tests/support}/**/*.test.ts'],
+          testTimeout: 60_000,
         },
       },
       {

@@ -12,7 +12,7 @@ beforeEach(() => {
   return () => rmSync(outputDirectory, { recursive: true });
 });
 
-describe('findDevMarkers', { timeout: 60_000 }, () => {
+describe('findDevMarkers', () => {
   it.each([
     ['a test login', 'signIn("owner@tafaddal.test")', '@tafaddal.test'],
     ['the emulator project id', '{projectId:"demo-tafaddal"}', 'demo-tafaddal'],

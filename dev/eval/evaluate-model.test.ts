@@ -54,7 +54,7 @@ it('judges each reply after verification', async () => {
     'handedOver',
     'requestFailed',
   ]);
-}, 30_000);
+});
 
 it('refuses to score the development fake', async () => {
   const fake = await startFakeAiService();

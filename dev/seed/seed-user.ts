@@ -1,4 +1,5 @@
 import type { User } from '@tafaddal/domain';
+import { createUser } from '@tafaddal/functions/src/features/auth/users';
 import { USERS } from '@tafaddal/functions/src/infrastructure/firestore/collections';
 import { getDocumentRef } from '@tafaddal/functions/src/infrastructure/firestore/references';
 import type { Firestore } from 'firebase-admin/firestore';
@@ -9,11 +10,5 @@ export async function seedUser(
   userId: string,
   profile: Pick<User, 'email' | 'displayName' | 'locale'>,
 ): Promise<void> {
-  await getDocumentRef(db, USERS, userId).create({
-    ...profile,
-    lastProjectId: null,
-    notificationSettings: { waitAlerts: true, waitAlertEmails: true },
-    deletionScheduledAt: null,
-    createdAt: new Date(),
-  });
+  await getDocumentRef(db, USERS, userId).create(createUser(profile, new Date()));
 }

@@ -65,10 +65,8 @@ test('a signed-in user accepts a second project, and a long press on Conversatio
 }) => {
   const shop = await createProject({ name: 'Basil Sweets', owner: { locale: 'en' } });
   const clinic = await createProject({ name: 'Pearl Clinic', type: 'clinic' });
-  await (await (await shop.connectChannel('whatsapp')).createCustomer({ name: 'Shop customer' })).sendMessage('Hello');
-  await (
-    await (await clinic.connectChannel('whatsapp')).createCustomer({ name: 'Clinic patient' })
-  ).sendMessage('Hello');
+  await (await shop.connectChannel('whatsapp')).startConversation('Hello', { name: 'Shop customer' });
+  await (await clinic.connectChannel('whatsapp')).startConversation('Hello', { name: 'Clinic patient' });
   const user = shop.owner;
   await signIn(page, user);
   await expect(getConversationRow(page, 'Shop customer')).toBeVisible();

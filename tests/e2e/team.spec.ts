@@ -13,10 +13,10 @@ test('two browsers: the employee’s open screen follows as the owner invites, n
 }) => {
   const project = await createProject();
   const channel = await project.connectChannel('whatsapp');
-  await (await channel.createCustomer({ name: 'نورة' })).sendMessage('سؤال للمالك');
+  await channel.startConversation('سؤال للمالك', { name: 'نورة' });
   const [ownerConversation] = await project.ref.collection('conversations').listDocuments();
   await project.owner.call('takeOverConversation', { conversationId: ownerConversation.id });
-  await (await channel.createCustomer({ name: 'خالد' })).sendMessage('هل طلبي جاهز؟');
+  await channel.startConversation('هل طلبي جاهز؟', { name: 'خالد' });
   const email = createEmail('sara');
   const employeePage = await openPage();
   const readEmployeeStorage = () => employeePage.evaluate(() => JSON.stringify(localStorage));

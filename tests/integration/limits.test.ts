@@ -9,7 +9,7 @@ import { insertDocuments } from '../support/insert-documents';
 import { connectTestChannel } from '../support/test-channel';
 import { createTestProject } from '../support/test-project';
 import { startTestServer } from '../support/test-server';
-import { connectWebchat } from './webchat/webchat-client';
+import { connectWebchat } from '../support/webchat-client';
 
 const MEGABYTE = 1024 * 1024;
 const server = await startTestServer();
@@ -70,7 +70,7 @@ describe('at the limit', () => {
     await db.doc(`rateLimits/${createHashedId('codesPerHourPerIp', clientIp)}`).update({ count: 99 });
     await requestCode('last');
     await expectRefusal(requestCode('next'), 'rate_limited');
-    expect(server.smtp.mails).toHaveLength(2);
+    expect(server.smtpServer.mails).toHaveLength(2);
   });
 });
 

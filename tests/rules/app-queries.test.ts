@@ -1,30 +1,30 @@
-import { getDocFromServer, getDocsFromServer } from 'firebase/firestore';
-import { afterAll, expect, it } from 'vitest';
-import { getRecentAlertsQuery } from '../../app/src/features/alerts/services/alerts.service';
+import { getRecentAlertsQuery } from '@tafaddal/app/src/features/alerts/services/alerts.service';
 import {
   getAppointmentsQuery,
   getCustomerAppointmentsQuery,
-} from '../../app/src/features/appointments/services/appointments.service';
-import { getAiRequestsQuery } from '../../app/src/features/consent/services/ai-requests.service';
+} from '@tafaddal/app/src/features/appointments/services/appointments.service';
+import { getAiRequestsQuery } from '@tafaddal/app/src/features/consent/services/ai-requests.service';
 import {
   getInboxQuery,
   getMessagesQuery,
   getWaitingQuery,
-} from '../../app/src/features/conversations/services/conversations.service';
-import { getFaqEntriesQuery } from '../../app/src/features/knowledge/services/faq.service';
+} from '@tafaddal/app/src/features/conversations/services/conversations.service';
+import { getFaqEntriesQuery } from '@tafaddal/app/src/features/knowledge/services/faq.service';
 import {
   getCustomerOrdersQuery,
   getOrderSearchQuery,
   getOrdersQuery,
-} from '../../app/src/features/orders/services/orders.service';
-import { getAuditEventsQuery, getMembersQuery } from '../../app/src/features/team/services/team.service';
+} from '@tafaddal/app/src/features/orders/services/orders.service';
+import { getAuditEventsQuery, getMembersQuery } from '@tafaddal/app/src/features/team/services/team.service';
 import {
   getChannelsQuery,
   getMembershipsQuery,
   getProjectReference,
   getStaffQuery,
   getUserReference,
-} from '../../app/src/infrastructure/session/session.service';
+} from '@tafaddal/app/src/infrastructure/session/session.service';
+import { getDocFromServer, getDocsFromServer } from 'firebase/firestore';
+import { afterAll, expect, it } from 'vitest';
 import { findMissingIndexes } from '../support/indexes/find-missing-indexes';
 import {
   APPOINTMENTS,

@@ -26,8 +26,9 @@ function parseExpression(text: string): ts.Expression {
     ts.ScriptTarget.Latest,
     true,
   );
-  if (statements.length !== 1 || !ts.isExpressionStatement(statements[0]))
+  if (statements.length !== 1 || !ts.isExpressionStatement(statements[0])) {
     throw new Error(`Cannot parse condition=${text}`);
+  }
   return statements[0].expression;
 }
 

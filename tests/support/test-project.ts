@@ -1,4 +1,5 @@
 import { INITIAL_CONVERSATION_STATE, type Conversation, type Grant, type OperationName } from '@tafaddal/domain';
+import { createUser } from '@tafaddal/functions/src/features/auth/users';
 import { createConverter } from '@tafaddal/functions/src/infrastructure/firestore/converter';
 import { randomUUID } from 'node:crypto';
 import type { TestServer } from './test-server';
@@ -14,16 +15,8 @@ export type TestProject = Awaited<ReturnType<typeof createTestProject>>;
 
 export async function createTestUser(server: TestServer, overrides: { email?: string; displayName?: string } = {}) {
   const id = randomUUID();
-  const user = {
-    email: `${id}@example.com`,
-    displayName: 'سلمى',
-    locale: 'ar',
-    lastProjectId: null,
-    notificationSettings: { waitAlerts: true, waitAlertEmails: true },
-    deletionScheduledAt: null,
-    createdAt: server.clock.now(),
-    ...overrides,
-  };
+  const profile = { email: `${id}@example.com`, displayName: 'سلمى', locale: 'ar', ...overrides } as const;
+  const user = createUser(profile, server.clock.now());
   await server.db.doc(`users/${id}`).create(user);
   return {
     id,

@@ -1,4 +1,8 @@
 import type { OperationName, OperationOutput } from '@tafaddal/domain';
+import { createDependencies } from '@tafaddal/functions/src/create-dependencies';
+import { HANDLERS } from '@tafaddal/functions/src/handlers';
+import { runOperation } from '@tafaddal/functions/src/infrastructure/operations/run-operation';
+import { parseSettings } from '@tafaddal/functions/src/infrastructure/settings';
 import express from 'express';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
@@ -11,10 +15,6 @@ import { createFakePushGateway } from '../../dev/fakes/push-gateway';
 import { startFakeSmtpServer } from '../../dev/fakes/smtp-server';
 import { startHttpServer } from '../../dev/http-server';
 import { DEV_PROJECT_ID } from '../../dev/ports';
-import { createDependencies } from '../../functions/src/create-dependencies';
-import { HANDLERS } from '../../functions/src/handlers';
-import { runOperation } from '../../functions/src/infrastructure/operations/run-operation';
-import { parseSettings } from '../../functions/src/infrastructure/settings';
 import { recordMissingIndexes } from './indexes/record-missing-indexes';
 import { createTaskRunner } from './task-runner';
 import { createTestClock } from './test-clock';
@@ -38,7 +38,7 @@ export async function startTestServer(settingOverrides: Record<string, string> =
   const app = createFunctionsApp();
   const httpServer = await startHttpServer(app);
   const aiService = await startFakeAiService();
-  const smtp = await startFakeSmtpServer();
+  const smtpServer = await startFakeSmtpServer();
   const pushGateway = createFakePushGateway();
   const graphApi = await startFakeGraphApi({
     getNow: clock.now,
@@ -50,7 +50,7 @@ export async function startTestServer(settingOverrides: Record<string, string> =
     AI_API_KEY: 'test-key',
     AI_MODEL: 'test-model',
     AI_PROVIDER_NAME: 'Example AI',
-    SMTP_URL: smtp.url,
+    SMTP_URL: smtpServer.url,
     MAIL_FROM: 'Tafaddal <no-reply@example.com>',
     FUNCTIONS_URL: httpServer.url,
     APP_URL: 'https://app.example.com',
@@ -80,10 +80,10 @@ export async function startTestServer(settingOverrides: Record<string, string> =
   afterEach(async () => {
     await graphApi.waitForWebhooks();
     await taskRunner.deleteTasks();
-    for (const resettable of [clock, aiService, graphApi, smtp, pushGateway]) resettable.reset();
+    for (const resettable of [clock, aiService, graphApi, smtpServer, pushGateway]) resettable.reset();
   });
   afterAll(async () => {
-    await Promise.all([httpServer, aiService, graphApi, smtp].map((server) => server.stop()));
+    await Promise.all([httpServer, aiService, graphApi, smtpServer].map((server) => server.stop()));
     await Promise.all([authApp, ...firestoreApps].map(deleteApp));
     expect([...missingIndexes], 'indexes missing from firestore.indexes.json').toEqual([]);
   });
@@ -96,7 +96,7 @@ export async function startTestServer(settingOverrides: Record<string, string> =
     clock,
     aiService,
     graphApi,
-    smtp,
+    smtpServer,
     pushGateway,
     ...taskRunner,
     /** Rejects with `{ code, details: { reason } }`, as the callable protocol reports a refusal. */

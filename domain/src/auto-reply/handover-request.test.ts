@@ -37,11 +37,11 @@ const OTHER_MESSAGES = {
   'a message without words': ['', ' \n ', '؟؟', '👍'],
 };
 
-describe.each(Object.entries(REQUESTS))('accepts %s', (_, texts) => {
+describe.each(Object.entries(REQUESTS))('accepts %s', (_description, texts) => {
   it.each(texts)('%s', (text) => expect(isHandoverRequest(text)).toBe(true));
 });
 
-describe.each(Object.entries(OTHER_MESSAGES))('rejects %s', (_, texts) => {
+describe.each(Object.entries(OTHER_MESSAGES))('rejects %s', (_description, texts) => {
   it.each(texts)('%j', (text) => expect(isHandoverRequest(text)).toBe(false));
 });
 

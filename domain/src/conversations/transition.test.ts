@@ -59,7 +59,7 @@ describe('status', () => {
     ],
     ['reopens in waiting when the last reply fails', [MESSAGE, REPLY, CLOSE, FAILURE], { status: 'waiting' }],
     ['is unchanged by reading', [MESSAGE, READ], { status: 'bot', unreadCount: 0, answeredSequence: 0 }],
-  ])('%s', (_, events, expected) => {
+  ])('%s', (_description, events, expected) => {
     expect(applyEvents(...events).state).toMatchObject(expected);
   });
 
@@ -71,7 +71,7 @@ describe('status', () => {
       [MESSAGE, MESSAGE, { ...CLOSE, lastSeenSequence: 1 }],
       'unseen_customer_message',
     ],
-  ])('refuses %s', (_, events, reason) => {
+  ])('refuses %s', (_description, events, reason) => {
     expect(() => applyEvents(...events)).toThrow(expect.objectContaining({ reason }));
   });
 });
@@ -87,7 +87,7 @@ describe('deadlines', () => {
     ['closes 24 hours after an answer', [MESSAGE, ANSWER], { replyDueAt: null, closeDueAt: getInstant(1441) }],
     ['alerts at the threshold', [MESSAGE, HANDOVER], { alertDueAt: getInstant(11) }],
     ['alerts only once', [MESSAGE, HANDOVER, ALERT_FIRED, MESSAGE, THRESHOLD_CHANGED], { alertDueAt: null }],
-  ])('%s', (_, events, expected) => {
+  ])('%s', (_description, events, expected) => {
     expect(applyEvents(...events).state).toMatchObject(expected);
   });
 
@@ -103,7 +103,7 @@ describe('analytics', () => {
     ['true without waiting', [MESSAGE, ANSWER, CLOSE], true],
     ['false after waiting', [MESSAGE, HANDOVER, ASSIGN, RETURN, CLOSE], false],
     ['false when an employee opened the conversation', [REPLY, CLOSE], false],
-  ])('sets resolvedByAssistant to %s', (_, events, expected) => {
+  ])('sets resolvedByAssistant to %s', (_description, events, expected) => {
     expect(applyEvents(...events).state.resolvedByAssistant).toBe(expected);
   });
 

@@ -38,7 +38,7 @@ describe('getLocalInstant', () => {
       540,
       '2025-02-23T09:00Z',
     ],
-  ])('resolves %s', (_, date, timezone, minuteOfDay, expected) => {
+  ])('resolves %s', (_description, date, timezone, minuteOfDay, expected) => {
     expect(getLocalInstant(date, timezone, minuteOfDay)).toEqual(new Date(expected));
   });
 

@@ -33,7 +33,7 @@ export interface Member extends Grant {
   createdAt: Date;
 }
 
-/** A name in the project's directory: a member (id = `userId`), a former member, or staff without an account. */
+/** A person in the project: a member (id = `userId`), a former member, or staff without an account. */
 export interface Staff {
   displayName: string;
   hasAccount: boolean;

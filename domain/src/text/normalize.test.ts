@@ -33,7 +33,7 @@ describe('normalizeText', () => {
     ['presentation forms', '\uFEB3\uFEFC\uFEE1', 'سلام'],
     ['letter case and accents', 'HÉLÈNE', 'helene'],
     ['digits and whitespace', ' \u200Fطلب\u00A0\n ٤٢ ', 'طلب 42'],
-  ])('folds %s', (_, text, expected) => {
+  ])('folds %s', (_description, text, expected) => {
     expect(normalizeText(text)).toBe(expected);
   });
 

@@ -1,6 +1,7 @@
 import { OPERATIONS } from '@tafaddal/domain';
 import { expect, it } from 'vitest';
 import { takeDatabaseSnapshot } from '../../support/database-snapshot';
+import { getOutcome } from '../../support/expect-refusal';
 import { startAccessFixture } from './access-fixture';
 import { OPERATION_MATRIX, proposeAction } from './operation-matrix';
 
@@ -75,11 +76,7 @@ it.each(CASES)(
     };
     expect(input[field]).toBeDefined();
     const snapshot = await takeDatabaseSnapshot(server);
-    const outcome = await project.owner.call(name, input).then(
-      () => 'succeeded',
-      (error) => error.details.reason,
-    );
-    expect(outcome).toBe(expected);
+    expect(await getOutcome(project.owner.call(name, input))).toBe(expected);
     expect((await snapshot.revertChanges()).filter((path) => path.startsWith(otherProject.ref.path))).toEqual([]);
   },
 );

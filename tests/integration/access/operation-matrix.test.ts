@@ -1,6 +1,7 @@
 import { OPERATIONS } from '@tafaddal/domain';
 import { expect, it } from 'vitest';
 import { takeDatabaseSnapshot } from '../../support/database-snapshot';
+import { getOutcome } from '../../support/expect-refusal';
 import { EVERYONE } from '../../support/principals';
 import { startAccessFixture } from './access-fixture';
 import { OPERATION_MATRIX } from './operation-matrix';
@@ -12,7 +13,7 @@ const callAs = (principal, name, input) =>
   server.call(name, { projectId: project.id, ...input }, { userId: userIds[principal] });
 
 const countOutgoingRequests = () =>
-  server.smtp.mails.length + server.aiService.requests.length + server.graphApi.requests.length;
+  server.smtpServer.mails.length + server.aiService.requests.length + server.graphApi.requests.length;
 
 it('has a row in OPERATION_MATRIX for every operation', () => {
   expect(new Set(OPERATION_MATRIX.map(({ name }) => name))).toEqual(new Set(Object.keys(OPERATIONS)));
@@ -22,18 +23,13 @@ it.each(OPERATION_MATRIX.map((row) => [row.variant ? `${row.name} (${row.variant
   '%s succeeds for its audience, and refuses all others without a side effect',
   async (_title, { name, allowed, refusals = [], createInput }) => {
     const input = await createInput?.(fixture);
-    const getOutcome = (principal) =>
-      callAs(principal, name, input).then(
-        () => 'succeeded',
-        (error) => error.details?.reason ?? Promise.reject(error),
-      );
     const snapshot = await takeDatabaseSnapshot(server);
     const requestCount = countOutgoingRequests();
 
     await Promise.all(
       EVERYONE.filter((principal) => !allowed.includes(principal)).map(async (principal) => {
         expect
-          .soft(await getOutcome(principal), principal)
+          .soft(await getOutcome(callAs(principal, name, input)), principal)
           .toBeOneOf(['unauthenticated', 'permission_denied', ...refusals]);
       }),
     );
@@ -41,7 +37,7 @@ it.each(OPERATION_MATRIX.map((row) => [row.variant ? `${row.name} (${row.variant
     expect(countOutgoingRequests()).toBe(requestCount);
 
     for (const principal of allowed) {
-      expect(await getOutcome(principal), principal).toBe('succeeded');
+      expect(await getOutcome(callAs(principal, name, input)), principal).toBe('succeeded');
       await snapshot.revertChanges();
     }
   },

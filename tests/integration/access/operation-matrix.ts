@@ -76,7 +76,7 @@ export const OPERATION_MATRIX: OperationRow[] = [
     allowed: EVERYONE,
     async createInput({ server }) {
       await server.call('requestCode', { email: 'new@example.com' });
-      return { email: 'new@example.com', code: server.smtp.getLatestCode('new@example.com') };
+      return { email: 'new@example.com', code: server.smtpServer.getLatestCode('new@example.com') };
     },
   },
   { name: 'deleteAccount', allowed: USERS },
@@ -121,7 +121,7 @@ export const OPERATION_MATRIX: OperationRow[] = [
     allowed: OWNER,
     async createInput({ server, project: { owner }, userIds }) {
       await owner.call('requestOwnershipCode');
-      return { memberId: userIds.all, code: server.smtp.getLatestCode(owner.email) };
+      return { memberId: userIds.all, code: server.smtpServer.getLatestCode(owner.email) };
     },
   },
 

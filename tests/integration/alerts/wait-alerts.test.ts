@@ -4,7 +4,7 @@ import { createTestProject } from '../../support/test-project';
 import { startTestServer } from '../../support/test-server';
 
 const server = await startTestServer();
-const { clock, smtp, pushGateway } = server;
+const { clock, smtpServer, pushGateway } = server;
 let project;
 
 beforeEach(async () => {
@@ -31,7 +31,7 @@ async function sendAlerts() {
 }
 
 const listPushedUserIds = () => pushGateway.notifications.map(({ userId }) => userId).sort();
-const listMailedAddresses = () => smtp.mails.map(({ to }) => to).sort();
+const listMailedAddresses = () => smtpServer.mails.map(({ to }) => to).sort();
 
 describe('crossings', () => {
   it('fires one alert at the threshold, and none before or after', async () => {
@@ -67,7 +67,7 @@ describe('crossings', () => {
     const tasks = await server.listTasks();
     await Promise.all([...tasks, ...tasks].map(server.triggerTask));
     expect(await project.listDocuments('alerts')).toHaveLength(1);
-    expect([pushGateway.notifications.length, smtp.mails.length]).toEqual([1, 1]);
+    expect([pushGateway.notifications.length, smtpServer.mails.length]).toEqual([1, 1]);
   });
 
   it('alerts again when a conversation waits a second time', async () => {
@@ -106,7 +106,7 @@ describe('crossings', () => {
       Promise.all([backlogProject, project].map(async ({ listDocuments }) => (await listDocuments('alerts')).length));
     await sendAlerts();
     expect(await countAlerts()).toEqual([100, 1]);
-    expect(smtp.mails).toHaveLength(2);
+    expect(smtpServer.mails).toHaveLength(2);
     await sendAlerts();
     expect(await countAlerts()).toEqual([130, 1]);
   });
@@ -124,13 +124,13 @@ describe('notifications', () => {
     await insertWaitingConversation(11, { customerName: '<b>Sam</b>' });
     await insertWaitingConversation(25, { customerName: null });
     await sendAlerts();
-    expect(smtp.mails).toMatchObject([{ subject: '2 customers are waiting at متجر الياسمين' }]);
-    expect(smtp.mails[0].text.split('\n\n').slice(0, 3)).toEqual([
+    expect(smtpServer.mails).toMatchObject([{ subject: '2 customers are waiting at متجر الياسمين' }]);
+    expect(smtpServer.mails[0].text.split('\n\n').slice(0, 3)).toEqual([
       'A customer has waited 25 minutes',
       '<b>Sam</b> has waited 11 minutes',
       'Open the waiting list: https://app.example.com/waiting',
     ]);
-    expect(smtp.mails[0].html).toContain('&lt;b&gt;Sam&lt;/b&gt;');
+    expect(smtpServer.mails[0].html).toContain('&lt;b&gt;Sam&lt;/b&gt;');
   });
 
   it("follows each member's permissions and notification settings", async () => {
@@ -157,14 +157,14 @@ describe('notifications', () => {
     await server.runJob('sendWaitAlerts');
     await project.owner.call('takeOverConversation', { conversationId });
     await server.runTasks();
-    expect([pushGateway.notifications, smtp.mails]).toEqual([[], []]);
+    expect([pushGateway.notifications, smtpServer.mails]).toEqual([[], []]);
   });
 
   it('mails while the push gateway is slow, and does not retry its refusal', async () => {
     const push = pushGateway.deferNextResponse();
     await insertWaitingConversation(11);
     const sending = sendAlerts();
-    await vi.waitUntil(() => smtp.mails.length === 1, { timeout: 30_000 });
+    await vi.waitUntil(() => smtpServer.mails.length === 1, { timeout: 30_000 });
     push.respond({ refuse: true });
     await sending;
     expect([pushGateway.notifications, await server.listTasks()]).toEqual([[], []]);
@@ -180,7 +180,7 @@ describe('notifications', () => {
 
   it('retries only the mail that SMTP refused', async () => {
     const member = await project.insertMember({ permissions: ['inbox'] });
-    smtp.enqueueResponse({ responseCode: 451 }, { containing: member.email });
+    smtpServer.enqueueResponse({ responseCode: 451 }, { containing: member.email });
     await insertWaitingConversation(11);
     await expect(sendAlerts()).rejects.toMatchObject({ errors: [{ reason: 'mail_unavailable' }] });
     clock.advance(MINUTE_MS);

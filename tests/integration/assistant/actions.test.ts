@@ -187,33 +187,33 @@ describe('a message', () => {
   async function createInbox() {
     const fixture = await createAssistantFixture(server);
     const channel = await connectTestChannel(server, fixture.project);
-    return { ...fixture, chat: await channel.startConversation('Hello', { name: 'Noura' }) };
+    return { ...fixture, conversation: await channel.startConversation('Hello', { name: 'Noura' }) };
   }
 
   it('reaches the customer once, with the number that the AI service never received', async () => {
-    const { owner, chat } = await createInbox();
+    const { owner, conversation } = await createInbox();
     const action = await owner.proposeAction('send Noura: call us on 0551234567');
-    expect(chat.customer.getReceivedTexts()).toEqual([]);
+    expect(conversation.customer.getReceivedTexts()).toEqual([]);
     await Promise.all([owner.call('confirmAction', action), owner.call('confirmAction', action)]);
     await server.runTasks();
-    expect(chat.customer.getReceivedTexts()).toEqual(['call us on 0551234567']);
-    expect(await chat.readConversation()).toMatchObject({ status: 'assigned', assigneeId: owner.id });
+    expect(conversation.customer.getReceivedTexts()).toEqual(['call us on 0551234567']);
+    expect(await conversation.readConversation()).toMatchObject({ status: 'assigned', assigneeId: owner.id });
     expect(JSON.stringify(server.aiService.requests)).not.toContain('551234567');
   });
 
   it('is refused after a new customer message, outside the inbox scope, and after 24 hours', async () => {
-    const { owner, chat, addEmployee } = await createInbox();
+    const { owner, conversation, addEmployee } = await createInbox();
     const employee = await addEmployee({ permissions: ['inbox'], inboxScope: 'assigned' });
     const outdated = await employee.proposeAction('send Noura: it is ready');
-    await chat.customer.sendMessage('Please cancel it');
+    await conversation.customer.sendMessage('Please cancel it');
     await expectRefusal(employee.call('confirmAction', outdated), 'action_record_changed');
 
     const outOfScope = await employee.proposeAction('send Noura: it is cancelled');
-    await owner.call('takeOverConversation', { conversationId: chat.conversationId });
+    await owner.call('takeOverConversation', { conversationId: conversation.conversationId });
     await expectRefusal(employee.call('confirmAction', outOfScope), 'permission_denied');
 
     server.clock.advance(DAY_MS);
     expect((await owner.askAssistant('send Noura: hello')).text).toMatch(/more than 24 hours ago/);
-    expect(chat.customer.getReceivedTexts()).toEqual([]);
+    expect(conversation.customer.getReceivedTexts()).toEqual([]);
   });
 });

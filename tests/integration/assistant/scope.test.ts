@@ -27,7 +27,10 @@ async function createBusiness(type) {
     const customerId = await fixture.addCustomer(customerName, customerPhone);
     const conversation = { customerId, customerName, customerPhone, status, assigneeId, lastPreview: 'Toothache' };
     cards[name] = { kind: 'contact', id: customerId };
-    cards[`${name} chat`] = { kind: 'conversation', id: await fixture.project.insertConversation(conversation) };
+    cards[`${name} conversation`] = {
+      kind: 'conversation',
+      id: await fixture.project.insertConversation(conversation),
+    };
   }
   const customerId = cards['Omar'].id;
   cards['record'] =
@@ -45,19 +48,22 @@ const CASES = [
     'list_conversations',
     'shop',
     'all conversations',
-    { inbox: ['Omar chat', 'Salma chat', 'Wafa chat'], scoped: ['Salma chat', 'Wafa chat'] },
+    {
+      inbox: ['Omar conversation', 'Salma conversation', 'Wafa conversation'],
+      scoped: ['Salma conversation', 'Wafa conversation'],
+    },
   ],
   [
     'list_conversations',
     'shop',
     'assigned conversations',
-    { inbox: ['Omar chat', 'Salma chat'], scoped: ['Salma chat'] },
+    { inbox: ['Omar conversation', 'Salma conversation'], scoped: ['Salma conversation'] },
   ],
-  ['list_conversations', 'shop', "Omar's conversation", { inbox: ['Omar chat'] }],
+  ['list_conversations', 'shop', "Omar's conversation", { inbox: ['Omar conversation'] }],
   ['find_contact', 'shop', "Omar's number", { inbox: ['Omar'], records: ['Omar'] }],
   ['find_contact', 'shop', 'whose number is 0500000001', { inbox: ['Wafa'], scoped: ['Wafa'], records: ['Wafa'] }],
-  ['send_message', 'shop', 'send Omar: hello', { inbox: ['Omar chat'] }],
-  ['send_message', 'shop', 'send Salma: hello', { inbox: ['Salma chat'], scoped: ['Salma chat'] }],
+  ['send_message', 'shop', 'send Omar: hello', { inbox: ['Omar conversation'] }],
+  ['send_message', 'shop', 'send Salma: hello', { inbox: ['Salma conversation'], scoped: ['Salma conversation'] }],
   ['list_orders', 'shop', 'new orders', { records: ['record'] }],
   ['update_order', 'shop', 'mark order 1001 ready', { records: ['record'] }],
   ['list_appointments', 'clinic', 'appointments today', { records: ['record'] }],
@@ -65,11 +71,11 @@ const CASES = [
   ['create_appointment', 'clinic', 'book Omar tomorrow at 10', { records: ['new record'] }],
   ['greeting', 'shop', 'hello', {}],
   ['unsupported', 'shop', 'export everything', {}],
-  ['find_contact', 'shop', 'his number', { inbox: ['Omar'] }, 'Omar chat'],
+  ['find_contact', 'shop', 'his number', { inbox: ['Omar'] }, 'Omar conversation'],
   ['find_contact', 'shop', 'his number', { inbox: ['Omar'], records: ['Omar'] }, 'Omar'],
   ['find_contact', 'shop', 'his number', { records: ['Omar'] }, 'record'],
   ['find_contact', 'clinic', 'his number', { records: ['Omar'] }, 'record'],
-  ['send_message', 'shop', 'tell him: hello', { inbox: ['Omar chat'] }, 'Omar chat'],
+  ['send_message', 'shop', 'tell him: hello', { inbox: ['Omar conversation'] }, 'Omar conversation'],
 ] as const;
 
 it('has a case for every intent', () => {

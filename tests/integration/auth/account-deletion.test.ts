@@ -8,7 +8,7 @@ import { startTestServer } from '../../support/test-server';
 const server = await startTestServer();
 const { auth } = server.dependencies;
 
-function purgeAfter(durationMs) {
+function purgeAccountsAfter(durationMs) {
   server.clock.advance(durationMs);
   return server.runJob('purgeDeletedAccounts');
 }
@@ -30,9 +30,9 @@ it('leaves no document or Auth account, even if the first purge is interrupted',
   await project.owner.call('deleteAccount');
 
   vi.spyOn(server.dependencies.db, 'recursiveDelete').mockRejectedValueOnce(new Error('instance stopped'));
-  await expect(purgeAfter(7 * DAY_MS)).rejects.toThrow();
+  await expect(purgeAccountsAfter(7 * DAY_MS)).rejects.toThrow();
   await expectRefusal(project.owner.call('cancelAccountDeletion'), 'grace_period_ended');
-  await purgeAfter(DAY_MS);
+  await purgeAccountsAfter(DAY_MS);
 
   expect(await listDocumentPaths(server.db)).toEqual(initialPaths);
   await expect(auth.getUser(project.owner.id)).rejects.toMatchObject({ code: 'auth/user-not-found' });
@@ -41,10 +41,10 @@ it('leaves no document or Auth account, even if the first purge is interrupted',
 it('keeps everything during the grace period and after a cancellation', async () => {
   const project = await createTestProject(server);
   await project.owner.call('deleteAccount');
-  await purgeAfter(7 * DAY_MS - 1);
+  await purgeAccountsAfter(7 * DAY_MS - 1);
   expect((await project.readDocument()).deletionScheduledAt).toEqual(new Date('2030-01-23T09:00:00Z'));
   await project.owner.call('cancelAccountDeletion');
-  await purgeAfter(DAY_MS);
+  await purgeAccountsAfter(DAY_MS);
   expect((await project.readDocument()).deletionScheduledAt).toBeNull();
 });
 
@@ -53,7 +53,7 @@ it("keeps another owner's history, and returns the deleted employee's conversati
   const employee = await project.insertMember({ permissions: ['inbox'] });
   const conversationId = await project.insertConversation({ status: 'assigned', assigneeId: employee.id });
   await employee.call('deleteAccount');
-  await purgeAfter(7 * DAY_MS);
+  await purgeAccountsAfter(7 * DAY_MS);
   await server.runTasks();
 
   expect(await project.listDocuments('members')).toMatchObject([{ id: project.owner.id }]);

@@ -1,14 +1,14 @@
 import { HOUR_MS, MINUTE_MS } from '@tafaddal/domain';
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
-import { expectRefusal } from '../../support/expect-refusal';
+import { expectRefusal, getOutcome } from '../../support/expect-refusal';
 import { startTestServer } from '../../support/test-server';
 
 const server = await startTestServer();
 
 async function requestCode(email = `${randomUUID()}@example.com`) {
   await server.call('requestCode', { email });
-  const code = server.smtp.getLatestCode(email);
+  const code = server.smtpServer.getLatestCode(email);
   return { email, code, wrongCode: code === '000000' ? '000001' : '000000' };
 }
 
@@ -26,14 +26,14 @@ it('creates the user on the first sign-in and returns the same user on the next'
 
 it('accepts an address with spaces and upper case, and a code in Arabic-Indic digits', async () => {
   await server.call('requestCode', { email: ' Owner@Example.COM ' });
-  const code = server.smtp.getLatestCode('owner@example.com').replace(/\d/g, (digit) => '٠١٢٣٤٥٦٧٨٩'[digit]);
+  const code = server.smtpServer.getLatestCode('owner@example.com').replace(/\d/g, (digit) => '٠١٢٣٤٥٦٧٨٩'[digit]);
   const userId = await signIn({ email: 'OWNER@example.com', code: `${code.slice(0, 3)} ${code.slice(3)}` });
   expect((await server.db.doc(`users/${userId}`).get()).get('email')).toBe('owner@example.com');
 });
 
 it('writes the mail in the requested language', async () => {
   await server.call('requestCode', { email: 'english@example.com', locale: 'en' });
-  expect(server.smtp.mails).toMatchObject([{ subject: 'Your Tafaddal sign-in code' }]);
+  expect(server.smtpServer.mails).toMatchObject([{ subject: 'Your Tafaddal sign-in code' }]);
 });
 
 it('stores neither the code nor the address', async () => {
@@ -64,9 +64,9 @@ it('refuses a code after 10 minutes', async () => {
 
 it('refuses the correct code after 5 wrong attempts, the last of which run in parallel', async () => {
   const { email, code, wrongCode } = await requestCode();
-  const getReason = () => signIn({ email, code: wrongCode }).catch((error) => error.details.reason);
-  for (let attempt = 0; attempt < 4; attempt++) expect(await getReason()).toBe('code_incorrect');
-  const reasons = await Promise.all([getReason(), getReason(), getReason()]);
+  const submitWrongCode = () => getOutcome(signIn({ email, code: wrongCode }));
+  for (let attempt = 0; attempt < 4; attempt++) expect(await submitWrongCode()).toBe('code_incorrect');
+  const reasons = await Promise.all([submitWrongCode(), submitWrongCode(), submitWrongCode()]);
   expect(reasons.sort()).toEqual(['code_attempts_exceeded', 'code_attempts_exceeded', 'code_incorrect']);
   await expectRefusal(signIn({ email, code }), 'code_attempts_exceeded');
 });
@@ -75,8 +75,9 @@ it('refuses all codes after 20 wrong attempts in a day', async () => {
   const email = 'guessed@example.com';
   for (let codeIndex = 0; codeIndex < 4; codeIndex++) {
     const { wrongCode } = await requestCode(email);
-    for (let attempt = 0; attempt < 5; attempt++)
+    for (let attempt = 0; attempt < 5; attempt++) {
       await expectRefusal(signIn({ email, code: wrongCode }), 'code_incorrect');
+    }
   }
   await expectRefusal(signIn(await requestCode(email)), 'rate_limited');
 });
@@ -87,11 +88,11 @@ it('sends at most 10 codes an hour to one address', async () => {
   await expectRefusal(requestCode(email), 'rate_limited');
   server.clock.advance(HOUR_MS);
   await requestCode(email);
-  expect(server.smtp.mails).toHaveLength(11);
+  expect(server.smtpServer.mails).toHaveLength(11);
 });
 
 it('reports a mail that the SMTP server refuses', async () => {
-  server.smtp.enqueueResponse({ responseCode: 451 });
+  server.smtpServer.enqueueResponse({ responseCode: 451 });
   await expectRefusal(requestCode(), 'mail_unavailable');
 });
 
@@ -99,6 +100,6 @@ it.each(['', 'owner', 'a@example.com\r\nBcc: b@example.com', 'a@example.com, b@e
   'refuses email=%j',
   async (email) => {
     await expectRefusal(server.call('requestCode', { email }), 'invalid_input');
-    expect(server.smtp.mails).toEqual([]);
+    expect(server.smtpServer.mails).toEqual([]);
   },
 );

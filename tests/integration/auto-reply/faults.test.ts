@@ -8,7 +8,7 @@ import {
 } from '../../support/assistant-project';
 import { expectRefusal } from '../../support/expect-refusal';
 import { startTestServer } from '../../support/test-server';
-import { connectWebchat } from '../webchat/webchat-client';
+import { connectWebchat } from '../../support/webchat-client';
 
 const server = await startTestServer();
 const { aiService } = server;
@@ -21,13 +21,15 @@ const createAnswer = (reply: string, sourceIds = ['delivery']) => ({
 });
 
 async function expectHandover(text: string, handoverReason: string, outcome: string) {
-  const chat = await channel.startConversation(text);
+  const conversation = await channel.startConversation(text);
   await server.runTasks();
   expect(aiService.requests).toHaveLength(1);
-  expect(chat.customer.getReceivedTexts()).toEqual([HOLDING_LINE]);
-  expect(await chat.readConversation()).toMatchObject({ status: 'waiting', handoverReason });
+  expect(conversation.customer.getReceivedTexts()).toEqual([HOLDING_LINE]);
+  expect(await conversation.readConversation()).toMatchObject({ status: 'waiting', handoverReason });
   const log = await project.listDocuments('aiRequests');
-  expect(log.filter(({ conversationId }) => conversationId === chat.conversationId)).toMatchObject([{ outcome }]);
+  expect(log.filter(({ conversationId }) => conversationId === conversation.conversationId)).toMatchObject([
+    { outcome },
+  ]);
 }
 
 describe('a failing AI service', () => {
@@ -86,10 +88,13 @@ describe('the daily limit', () => {
 
     expect(await previewReply()).toMatchObject({ handoverReason: 'ai_daily_limit' });
     await expectRefusal(owner.call('assistantAsk', { text: 'من ينتظر؟' }), 'ai_daily_limit_reached');
-    const chat = await limited.channel.startConversation(DELIVERY_QUESTION);
+    const conversation = await limited.channel.startConversation(DELIVERY_QUESTION);
     await server.runTasks();
-    expect(chat.customer.getReceivedTexts()).toEqual([HOLDING_LINE]);
-    expect(await chat.readConversation()).toMatchObject({ status: 'waiting', handoverReason: 'ai_daily_limit' });
+    expect(conversation.customer.getReceivedTexts()).toEqual([HOLDING_LINE]);
+    expect(await conversation.readConversation()).toMatchObject({
+      status: 'waiting',
+      handoverReason: 'ai_daily_limit',
+    });
     expect(aiService.requests).toHaveLength(35);
     expect(await limited.project.listDocuments('aiRequests')).toHaveLength(35);
     expect(await owner.call('getAiUsage')).toMatchObject({ requestCountToday: 35 });
@@ -159,7 +164,7 @@ describe('an unreliable trigger or instance', () => {
     ['claiming the reply', 2, 'bot'],
     ['recording the delivery', 3, 'waiting'],
   ])('replies once after a crash before %s', async (_step, completedTransactionCount, status) => {
-    const chat = await channel.startConversation(DELIVERY_QUESTION);
+    const conversation = await channel.startConversation(DELIVERY_QUESTION);
     const { db } = server.dependencies;
     const runTransaction = db.runTransaction.bind(db);
     let transactionCount = 0;
@@ -170,14 +175,14 @@ describe('an unreliable trigger or instance', () => {
     );
     await expect(server.runTasks()).rejects.toThrow('Instance terminated');
     await runRecoveryJobs();
-    expect(chat.customer.getReceivedTexts()).toEqual([DELIVERY_ANSWER]);
-    expect(await chat.readConversation()).toMatchObject({ status });
+    expect(conversation.customer.getReceivedTexts()).toEqual([DELIVERY_ANSWER]);
+    expect(await conversation.readConversation()).toMatchObject({ status });
   });
 
   it('moves the conversation to waiting when its task never runs', async () => {
-    const chat = await channel.startConversation(DELIVERY_QUESTION);
+    const conversation = await channel.startConversation(DELIVERY_QUESTION);
     await server.deleteTasks();
     await runRecoveryJobs();
-    expect(await chat.readConversation()).toMatchObject({ status: 'waiting', handoverReason: 'reply_overdue' });
+    expect(await conversation.readConversation()).toMatchObject({ status: 'waiting', handoverReason: 'reply_overdue' });
   });
 });

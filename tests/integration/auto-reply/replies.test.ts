@@ -15,22 +15,22 @@ const { project, channel } = await createAssistantProject(server);
 const getLastUserContent = () => JSON.parse(aiService.requests.at(-1).messages[1].content);
 
 async function askQuestion(content, customerOverrides = {}) {
-  const chat = await channel.startConversation(content, customerOverrides);
+  const conversation = await channel.startConversation(content, customerOverrides);
   await server.runTasks();
-  return chat;
+  return conversation;
 }
 
 describe('answers', () => {
   it('delivers an FAQ answer with its source after one logged request', async () => {
     aiService.setResponder(() => void server.clock.advance(1200));
-    const chat = await askQuestion(DELIVERY_QUESTION);
-    const [question, answer] = await chat.listMessages();
-    expect(chat.customer.getReceivedTexts()).toEqual([DELIVERY_ANSWER]);
+    const conversation = await askQuestion(DELIVERY_QUESTION);
+    const [question, answer] = await conversation.listMessages();
+    expect(conversation.customer.getReceivedTexts()).toEqual([DELIVERY_ANSWER]);
     expect(answer).toMatchObject({ sender: 'assistant', sourceFaqIds: ['delivery'] });
-    expect(await chat.readConversation()).toMatchObject({ status: 'bot', replyDueAt: null });
+    expect(await conversation.readConversation()).toMatchObject({ status: 'bot', replyDueAt: null });
     expect(aiService.requests).toHaveLength(1);
     const log = await project.listDocuments('aiRequests');
-    expect(log.filter(({ conversationId }) => conversationId === chat.conversationId)).toEqual([
+    expect(log.filter(({ conversationId }) => conversationId === conversation.conversationId)).toEqual([
       {
         id: expect.any(String),
         purpose: 'customer_reply',
@@ -38,7 +38,7 @@ describe('answers', () => {
         model: 'test-model',
         userId: null,
         channelId: channel.id,
-        conversationId: chat.conversationId,
+        conversationId: conversation.conversationId,
         messageIds: [question.id],
         createdAt: expect.any(Date),
         durationMs: 1200,
@@ -109,20 +109,20 @@ describe('handovers', () => {
     ['an order', 'أبغى أطلب باقتين', 'needs_person', 1],
     ['a question without an answer', 'هل تبيعون الدراجات؟', 'no_answer', 1],
   ])('hands over %s with one holding line', async (_description, content, handoverReason, requestCount) => {
-    const chat = await askQuestion(content);
-    await chat.customer.sendMessage('ألو؟');
+    const conversation = await askQuestion(content);
+    await conversation.customer.sendMessage('ألو؟');
     await server.runTasks();
     expect(aiService.requests).toHaveLength(requestCount);
-    expect(chat.customer.getReceivedTexts()).toEqual([HOLDING_LINE]);
-    expect(await chat.readConversation()).toMatchObject({ status: 'waiting', handoverReason });
+    expect(conversation.customer.getReceivedTexts()).toEqual([HOLDING_LINE]);
+    expect(await conversation.readConversation()).toMatchObject({ status: 'waiting', handoverReason });
   });
 
   it('hands over more than 20 unanswered messages without a request', async () => {
-    const chat = await channel.startConversation('1');
-    for (let number = 2; number <= 21; number++) await chat.customer.sendMessage(String(number));
+    const conversation = await channel.startConversation('1');
+    for (let number = 2; number <= 21; number++) await conversation.customer.sendMessage(String(number));
     await server.runTasks();
     expect(aiService.requests).toEqual([]);
-    expect(await chat.readConversation()).toMatchObject({ status: 'waiting', handoverReason: 'needs_person' });
+    expect(await conversation.readConversation()).toMatchObject({ status: 'waiting', handoverReason: 'needs_person' });
   });
 
   it('hands over after 50 consecutive answers, and answers again when the conversation is returned', async () => {

@@ -122,14 +122,14 @@ describe('disconnectChannel', () => {
     const project = await createTestProject(server);
     const { id: channelId, startConversation } = await connectTestChannel(server, project);
     await enableAssistant(server, project, channelId);
-    const chat = await startConversation();
+    const conversation = await startConversation();
 
     await project.owner.call('disconnectChannel', { channelId });
     await server.runTasks({ type: 'handOverBotConversations' });
     expect((await server.db.collection('channelRoutes').where('projectId', '==', project.id).get()).size).toBe(0);
-    expect(await chat.readConversation()).toMatchObject({ status: 'waiting' });
-    await project.owner.call('sendMessage', { ...chat, messageId: 'reply', text: 'أهلاً' });
-    expect(await chat.readMessage('reply')).toMatchObject({ failureCode: 'channel_disconnected' });
+    expect(await conversation.readConversation()).toMatchObject({ status: 'waiting' });
+    await project.owner.call('sendMessage', { ...conversation, messageId: 'reply', text: 'أهلاً' });
+    expect(await conversation.readMessage('reply')).toMatchObject({ failureCode: 'channel_disconnected' });
     await expectRefusal(
       project.owner.call('setChannelAssistant', { channelId, enabled: true }),
       'channel_disconnected',

@@ -99,12 +99,12 @@ describe('bad input', async () => {
 describe('messages', () => {
   it.each(['whatsapp', 'messenger', 'instagram'])('stores a %s message once if it is posted twice', async (kind) => {
     const { project, startConversation } = await createChannel(kind);
-    const chat = await startConversation('<b>كم السعر؟</b>', { name: 'هدى سالم' });
-    expect(await postBody(chat.firstWebhook)).toBe(200);
+    const conversation = await startConversation('<b>كم السعر؟</b>', { name: 'هدى سالم' });
+    expect(await postBody(conversation.firstWebhook)).toBe(200);
     await server.runTasks();
 
-    expect(await chat.listMessages()).toMatchObject([{ sender: 'customer', text: '<b>كم السعر؟</b>' }]);
-    expect(await chat.readConversation()).toMatchObject({
+    expect(await conversation.listMessages()).toMatchObject([{ sender: 'customer', text: '<b>كم السعر؟</b>' }]);
+    expect(await conversation.readConversation()).toMatchObject({
       status: 'waiting',
       unreadCount: 1,
       customerName: 'هدى سالم',
@@ -128,28 +128,31 @@ describe('messages', () => {
 
   it('stores a batch that spans several transactions in order and without its duplicates', async () => {
     const channel = await createChannel('messenger');
-    const chat = await channel.startConversation('0');
+    const conversation = await channel.startConversation('0');
     const texts = Array.from({ length: 120 }, (_, index) => String(index + 1));
-    const events = ['1', ...texts, '7'].map((text) => createTextEvent(chat.customer.id, text));
+    const events = ['1', ...texts, '7'].map((text) => createTextEvent(conversation.customer.id, text));
     await postEntries(channel, createEntry(channel, ...events));
-    expect((await chat.listMessages()).map(({ text }) => text)).toEqual(['0', ...texts]);
-    expect(await chat.readConversation()).toMatchObject({ unreadCount: 121, lastPreview: '120' });
+    expect((await conversation.listMessages()).map(({ text }) => text)).toEqual(['0', ...texts]);
+    expect(await conversation.readConversation()).toMatchObject({ unreadCount: 121, lastPreview: '120' });
   });
 
   it("orders a delayed message by the provider's timestamp", async () => {
-    const chat = await (await createChannel()).startConversation('second');
-    await chat.customer.sendMessage('first', new Date('2030-01-16T08:59:00Z'));
-    expect(await chat.listMessages()).toMatchObject([
+    const conversation = await (await createChannel()).startConversation('second');
+    await conversation.customer.sendMessage('first', new Date('2030-01-16T08:59:00Z'));
+    expect(await conversation.listMessages()).toMatchObject([
       { text: 'first', sentAt: new Date('2030-01-16T08:59:00Z') },
       { text: 'second' },
     ]);
-    expect(await chat.readConversation()).toMatchObject({ lastPreview: 'second', lastCustomerMessageAt: clock.now() });
+    expect(await conversation.readConversation()).toMatchObject({
+      lastPreview: 'second',
+      lastCustomerMessageAt: clock.now(),
+    });
   });
 
   it('keeps the message of a customer whose profile is withheld', async () => {
-    const chat = await (await createChannel('instagram')).startConversation('مرحبا', { name: null });
+    const conversation = await (await createChannel('instagram')).startConversation('مرحبا', { name: null });
     await server.runTasks();
-    expect(await chat.readConversation()).toMatchObject({ customerName: null, lastPreview: 'مرحبا' });
+    expect(await conversation.readConversation()).toMatchObject({ customerName: null, lastPreview: 'مرحبا' });
     expect(await server.listTasks()).toEqual([]);
   });
 });
@@ -160,44 +163,46 @@ describe('amendments', async () => {
     postEntries(channel, createEntry(channel, createEvent(customer.id, fields)));
 
   it('keeps the newest of two reordered edits', async () => {
-    const chat = await channel.startConversation('original');
-    const mid = chat.firstWebhook.messageId;
-    await postEvent(chat, { message_edit: { mid, text: 'newest' }, timestamp: clock.now().getTime() + 2000 });
-    await postEvent(chat, { message_edit: { mid, text: 'older' } });
-    expect(await chat.listMessages()).toMatchObject([{ text: 'newest', editedAt: new Date('2030-01-16T09:00:02Z') }]);
-    expect(await chat.readConversation()).toMatchObject({ lastPreview: 'newest', unreadCount: 1 });
+    const conversation = await channel.startConversation('original');
+    const mid = conversation.firstWebhook.messageId;
+    await postEvent(conversation, { message_edit: { mid, text: 'newest' }, timestamp: clock.now().getTime() + 2000 });
+    await postEvent(conversation, { message_edit: { mid, text: 'older' } });
+    expect(await conversation.listMessages()).toMatchObject([
+      { text: 'newest', editedAt: new Date('2030-01-16T09:00:02Z') },
+    ]);
+    expect(await conversation.readConversation()).toMatchObject({ lastPreview: 'newest', unreadCount: 1 });
   });
 
   it('sets and removes a reaction without reopening the conversation', async () => {
-    const chat = await channel.startConversation();
-    const mid = chat.firstWebhook.messageId;
-    await channel.project.owner.call('closeConversation', chat);
-    await postEvent(chat, { reaction: { mid, action: 'react', emoji: '👍' } });
-    expect(await chat.listMessages()).toMatchObject([{ reaction: '👍' }]);
-    await postEvent(chat, { reaction: { mid, action: 'unreact' } });
-    expect(await chat.listMessages()).toMatchObject([{ reaction: null }]);
-    expect(await chat.readConversation()).toMatchObject({ status: 'closed' });
+    const conversation = await channel.startConversation();
+    const mid = conversation.firstWebhook.messageId;
+    await channel.project.owner.call('closeConversation', conversation);
+    await postEvent(conversation, { reaction: { mid, action: 'react', emoji: '👍' } });
+    expect(await conversation.listMessages()).toMatchObject([{ reaction: '👍' }]);
+    await postEvent(conversation, { reaction: { mid, action: 'unreact' } });
+    expect(await conversation.listMessages()).toMatchObject([{ reaction: null }]);
+    expect(await conversation.readConversation()).toMatchObject({ status: 'closed' });
   });
 
   it('erases the text, preview and file of a deleted message', async () => {
-    const chat = await channel.startConversation({ type: 'photo', caption: 'private' });
+    const conversation = await channel.startConversation({ type: 'photo', caption: 'private' });
     await server.runTasks();
     expect(await channel.project.listDocuments('attachments')).toHaveLength(1);
-    await postEvent(chat, { message: { mid: chat.firstWebhook.messageId, is_deleted: true } });
+    await postEvent(conversation, { message: { mid: conversation.firstWebhook.messageId, is_deleted: true } });
     await server.runTasks();
-    expect(await chat.listMessages()).toMatchObject([{ contentType: 'deleted', text: '', attachments: [] }]);
-    expect(await chat.readConversation()).toMatchObject({ lastPreview: '', lastContentType: 'deleted' });
+    expect(await conversation.listMessages()).toMatchObject([{ contentType: 'deleted', text: '', attachments: [] }]);
+    expect(await conversation.readConversation()).toMatchObject({ lastPreview: '', lastContentType: 'deleted' });
     expect(await channel.project.listDocuments('attachments')).toEqual([]);
   });
 
   it('applies a deletion that arrives before its message', async () => {
-    const chat = await channel.startConversation();
-    const webhook = graphApi.createCustomerWebhook(chat.customer, 'private');
-    await postEvent(chat, { message: { mid: webhook.messageId, is_deleted: true } });
+    const conversation = await channel.startConversation();
+    const webhook = graphApi.createCustomerWebhook(conversation.customer, 'private');
+    await postEvent(conversation, { message: { mid: webhook.messageId, is_deleted: true } });
     await postBody(webhook);
     clock.advance(MINUTE_MS);
     await server.runTasks();
     await server.runJob('runDueTasks');
-    expect(await chat.listMessages()).toMatchObject([{ contentType: 'text' }, { contentType: 'deleted' }]);
+    expect(await conversation.listMessages()).toMatchObject([{ contentType: 'text' }, { contentType: 'deleted' }]);
   });
 });

@@ -1,5 +1,5 @@
+import { createAiDisclosure } from '@tafaddal/functions/src/infrastructure/ai/ai-disclosure';
 import { describe, expect, it } from 'vitest';
-import { createAiDisclosure } from '../../../functions/src/infrastructure/ai/ai-disclosure';
 import {
   createAssistantProject,
   DELIVERY_QUESTION,
@@ -7,6 +7,7 @@ import {
   outdateConsent,
 } from '../../support/assistant-project';
 import { expectRefusal } from '../../support/expect-refusal';
+import { insertDocuments } from '../../support/insert-documents';
 import { createTestProject } from '../../support/test-project';
 import { startTestServer } from '../../support/test-server';
 
@@ -59,10 +60,10 @@ describe('approval', () => {
     const { project, channel } = await createAssistantProject(server);
     await invalidateConsent(project);
     await grantConsent(server, project);
-    const chat = await channel.startConversation(DELIVERY_QUESTION);
+    const conversation = await channel.startConversation(DELIVERY_QUESTION);
     await server.runTasks();
     expect(server.aiService.requests).toEqual([]);
-    expect(await chat.readConversation()).toMatchObject({ status: 'waiting', handoverReason: 'assistant_off' });
+    expect(await conversation.readConversation()).toMatchObject({ status: 'waiting', handoverReason: 'assistant_off' });
   });
 });
 
@@ -72,11 +73,7 @@ describe('withdrawal', () => {
     const assignedId = await project.insertConversation({ status: 'assigned', channelId: channel.id });
     const { id, ...template } = await project.readDocument(`conversations/${assignedId}`);
     const conversations = project.ref.collection('conversations');
-    for (let batchIndex = 0; batchIndex < 4; batchIndex++) {
-      const batch = server.db.batch();
-      for (let index = 0; index < 500; index++) batch.create(conversations.doc(), { ...template, status: 'bot' });
-      await batch.commit();
-    }
+    await insertDocuments(conversations, Array(2000).fill({ ...template, status: 'bot' }));
     expect(await project.owner.call('getAiUsage')).toMatchObject({ botConversationCount: 2000 });
 
     const manager = await project.insertMember({ permissions: ['settings'] });
@@ -96,9 +93,9 @@ describe('withdrawal', () => {
     await project.owner.call('withdrawAiConsent');
     await grantConsent(server, project);
     await project.owner.call('setChannelAssistant', { channelId: channel.id, enabled: true });
-    const chat = await channel.startConversation(DELIVERY_QUESTION);
+    const conversation = await channel.startConversation(DELIVERY_QUESTION);
     await server.runTasks();
-    expect(await chat.readConversation()).toMatchObject({ status: 'bot' });
+    expect(await conversation.readConversation()).toMatchObject({ status: 'bot' });
   });
 
   it.each([

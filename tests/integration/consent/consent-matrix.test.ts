@@ -1,9 +1,10 @@
 import { describe, expect, it } from 'vitest';
 import { DELIVERY_ANSWER, DELIVERY_QUESTION, grantConsent, outdateConsent } from '../../support/assistant-project';
+import { getOutcome } from '../../support/expect-refusal';
 import { connectTestChannel } from '../../support/test-channel';
 import { createTestProject } from '../../support/test-project';
 import { startTestServer } from '../../support/test-server';
-import { connectWebchat } from '../webchat/webchat-client';
+import { connectWebchat } from '../../support/webchat-client';
 
 const server = await startTestServer();
 const project = await createTestProject(server);
@@ -66,8 +67,9 @@ async function resetProject(steps: string[], assistantEnabled: boolean) {
   for (const step of steps) await CONSENT_STEPS[step]();
   await server.deleteTasks();
   const batch = server.db.batch();
-  for (const { channelId } of channels)
+  for (const { channelId } of channels) {
     batch.update(project.ref.collection('channels').doc(channelId), { assistantEnabled });
+  }
   for (const { conversationRef, status } of customers) {
     const answeredSequence = (await conversationRef.get()).get('inboundSequence');
     batch.update(conversationRef, { status, answeredSequence });
@@ -82,11 +84,6 @@ async function readOutcome({ conversationRef, countReplies, earlierReplyCount = 
   return `${snapshot.get('status')}, replies=${replyCount - earlierReplyCount}`;
 }
 
-const getRefusalReason = (call: Promise<unknown>) =>
-  call.then(
-    () => null,
-    (error) => error.details.reason,
-  );
 const repeatForEveryKind = (value) => ({ whatsapp: value, instagram: value, messenger: value, webchat: value });
 
 const OUTCOMES_WHEN_ACTIVE = {
@@ -120,9 +117,7 @@ describe.each(CONSENT_STATES)('with consent $state', ({ steps, isValid }) => {
       outcomes[customer.kind][customer.status] = await readOutcome(customer);
     }
     for (const customer of cases.filter(({ status }) => status === 'assigned')) {
-      await getRefusalReason(
-        owner.call('returnConversationToAssistant', { conversationId: customer.conversationRef.id }),
-      );
+      await getOutcome(owner.call('returnConversationToAssistant', { conversationId: customer.conversationRef.id }));
       await runReplyTasks();
       outcomes[customer.kind].returned = await readOutcome(customer);
     }
@@ -134,14 +129,10 @@ describe.each(CONSENT_STATES)('with consent $state', ({ steps, isValid }) => {
 
   it('gates the preview and the channel switch', async () => {
     await resetProject(steps, false);
-    const expectedReason = isValid ? null : 'ai_consent_required';
-    expect(await getRefusalReason(employee.call('previewAssistantReply', { text: DELIVERY_QUESTION }))).toBe(
-      expectedReason,
-    );
+    const expected = isValid ? 'succeeded' : 'ai_consent_required';
+    expect(await getOutcome(employee.call('previewAssistantReply', { text: DELIVERY_QUESTION }))).toBe(expected);
     for (const { channelId } of channels) {
-      expect(await getRefusalReason(employee.call('setChannelAssistant', { channelId, enabled: true }))).toBe(
-        expectedReason,
-      );
+      expect(await getOutcome(employee.call('setChannelAssistant', { channelId, enabled: true }))).toBe(expected);
     }
     expect(server.aiService.requests).toHaveLength(isValid ? 1 : 0);
     expect(server.graphApi.sentMessages).toEqual([]);
@@ -149,7 +140,7 @@ describe.each(CONSENT_STATES)('with consent $state', ({ steps, isValid }) => {
 
   it("gates the in-app assistant on the member's own consent as well", async () => {
     await resetProject(steps, false);
-    const askAssistant = () => getRefusalReason(employee.call('assistantAsk', { text: 'من ينتظر؟' }));
+    const askAssistant = () => getOutcome(employee.call('assistantAsk', { text: 'من ينتظر؟' }));
     await employee.call('setMemberAiConsent', { disclosureId: null });
     const absent = await askAssistant();
     await employee.call('setMemberAiConsent', server.dependencies.aiDisclosure);
@@ -159,7 +150,7 @@ describe.each(CONSENT_STATES)('with consent $state', ({ steps, isValid }) => {
 
     expect([absent, granted, outdated]).toEqual(
       isValid
-        ? ['member_ai_consent_required', null, 'member_ai_consent_required']
+        ? ['member_ai_consent_required', 'succeeded', 'member_ai_consent_required']
         : Array(3).fill('ai_consent_required'),
     );
     expect(server.aiService.requests).toHaveLength(isValid ? 1 : 0);

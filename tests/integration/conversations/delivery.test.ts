@@ -18,39 +18,39 @@ beforeEach(() => {
 });
 
 async function startConversation(kind = 'whatsapp', customerOverrides = {}) {
-  const chat = await channels[kind].startConversation('مرحبا', customerOverrides);
-  const { conversationId } = chat;
+  const conversation = await channels[kind].startConversation('مرحبا', customerOverrides);
+  const { conversationId } = conversation;
   return {
-    ...chat,
+    ...conversation,
     sendReply: async (overrides = {}) =>
       (await project.owner.call('sendMessage', { conversationId, messageId: 'reply', text: 'أهلاً', ...overrides }))
         .deliveryState,
-    readReply: () => chat.readMessage('reply'),
+    readReply: () => conversation.readMessage('reply'),
   };
 }
 
 describe('sendMessage', () => {
   it.each(['whatsapp', 'messenger', 'instagram'])('delivers once on %s and assigns the sender', async (kind) => {
-    const chat = await startConversation(kind, { phone: null });
-    expect([await chat.sendReply(), await chat.sendReply()]).toEqual(['sent', 'sent']);
-    expect(chat.customer.getReceivedTexts()).toEqual(['أهلاً']);
-    expect(await chat.readConversation()).toMatchObject({ status: 'assigned', assigneeId: project.owner.id });
+    const conversation = await startConversation(kind, { phone: null });
+    expect([await conversation.sendReply(), await conversation.sendReply()]).toEqual(['sent', 'sent']);
+    expect(conversation.customer.getReceivedTexts()).toEqual(['أهلاً']);
+    expect(await conversation.readConversation()).toMatchObject({ status: 'assigned', assigneeId: project.owner.id });
     expect(await project.listDocuments('outboxes')).toEqual([]);
   });
 
   it('delivers once and in order when more sends arrive while the first attempt is in flight', async () => {
-    const chat = await startConversation();
+    const conversation = await startConversation();
     const pendingSend = graphApi.deferNextResponse();
-    const firstCall = chat.sendReply({ text: '1' });
+    const firstCall = conversation.sendReply({ text: '1' });
     await pendingSend.received;
-    expect(await chat.sendReply({ text: '1' })).toBe('queued');
-    await chat.sendReply({ messageId: 'z', text: '2' });
-    await chat.sendReply({ messageId: 'a', text: '3' });
+    expect(await conversation.sendReply({ text: '1' })).toBe('queued');
+    await conversation.sendReply({ messageId: 'z', text: '2' });
+    await conversation.sendReply({ messageId: 'a', text: '3' });
     await server.runJob('recoverStalledConversations');
-    expect(chat.customer.getReceivedTexts()).toEqual([]);
+    expect(conversation.customer.getReceivedTexts()).toEqual([]);
     pendingSend.respond();
     await firstCall;
-    expect(chat.customer.getReceivedTexts()).toEqual(['1', '2', '3']);
+    expect(conversation.customer.getReceivedTexts()).toEqual(['1', '2', '3']);
   });
 
   it.each([
@@ -59,36 +59,40 @@ describe('sendMessage', () => {
     ['an unknown attachmentId', 'whatsapp', { attachmentIds: ['unknown'] }, 'not_found'],
     ['a template on Messenger', 'messenger', { template: { name: 'follow_up', language: 'ar' } }, 'invalid_input'],
   ])('refuses %s', async (_description, kind, overrides, reason) => {
-    const chat = await startConversation(kind);
-    await expectRefusal(chat.sendReply(overrides), reason);
-    expect(await chat.listMessages()).toHaveLength(1);
+    const conversation = await startConversation(kind);
+    await expectRefusal(conversation.sendReply(overrides), reason);
+    expect(await conversation.listMessages()).toHaveLength(1);
   });
 
   it('leaves a customer message after lastSeenSequence unread and unanswered', async () => {
-    const chat = await startConversation();
-    await chat.customer.sendMessage('ألغوا الطلب');
-    await chat.sendReply({ lastSeenSequence: 1 });
-    expect(await chat.readConversation()).toMatchObject({ status: 'assigned', unreadCount: 1, answeredSequence: 1 });
+    const conversation = await startConversation();
+    await conversation.customer.sendMessage('ألغوا الطلب');
+    await conversation.sendReply({ lastSeenSequence: 1 });
+    expect(await conversation.readConversation()).toMatchObject({
+      status: 'assigned',
+      unreadCount: 1,
+      answeredSequence: 1,
+    });
 
     clock.advance(10 * MINUTE_MS);
     await server.runJob('recoverStalledConversations');
-    expect(await chat.readConversation()).toMatchObject({ status: 'waiting', handoverReason: 'reply_overdue' });
+    expect(await conversation.readConversation()).toMatchObject({ status: 'waiting', handoverReason: 'reply_overdue' });
   });
 
   it("refuses the messageId of a customer's message", async () => {
-    const chat = await startConversation();
-    const { lastMessageId } = await chat.readConversation();
-    await expectRefusal(chat.sendReply({ messageId: lastMessageId }), 'invalid_input');
+    const conversation = await startConversation();
+    const { lastMessageId } = await conversation.readConversation();
+    await expectRefusal(conversation.sendReply({ messageId: lastMessageId }), 'invalid_input');
   });
 
   it('sends only a template after 24 hours, and keeps the template for a retry', async () => {
-    const chat = await startConversation();
+    const conversation = await startConversation();
     clock.advance(DAY_MS);
-    await expectRefusal(chat.sendReply(), 'reply_window_closed');
+    await expectRefusal(conversation.sendReply(), 'reply_window_closed');
     graphApi.enqueueResponse({ error: { code: 131026 } });
-    await chat.sendReply({ template: { name: 'order_ready', language: 'ar', parameters: ['هدى', '12'] } });
-    await chat.sendReply();
-    expect(chat.customer.getReceivedTexts()).toEqual(['مرحباً هدى، طلبك رقم 12 جاهز للاستلام.']);
+    await conversation.sendReply({ template: { name: 'order_ready', language: 'ar', parameters: ['هدى', '12'] } });
+    await conversation.sendReply();
+    expect(conversation.customer.getReceivedTexts()).toEqual(['مرحباً هدى، طلبك رقم 12 جاهز للاستلام.']);
   });
 });
 
@@ -97,83 +101,89 @@ describe('failures', () => {
     [2, { deliveryState: 'sent', failureCode: null }, ['أهلاً']],
     [3, { deliveryState: 'failed', failureCode: 'provider_unavailable' }, []],
   ])('makes 3 attempts when %i are rate-limited', async (count, expectedMessage, expectedTexts) => {
-    const chat = await startConversation();
+    const conversation = await startConversation();
     graphApi.enqueueResponse({ error: { code: 130429 } }, { count });
-    await chat.sendReply();
-    expect(await chat.readReply()).toMatchObject(expectedMessage);
-    expect(chat.customer.getReceivedTexts()).toEqual(expectedTexts);
+    await conversation.sendReply();
+    expect(await conversation.readReply()).toMatchObject(expectedMessage);
+    expect(conversation.customer.getReceivedTexts()).toEqual(expectedTexts);
   });
 
   it('repeats a send with an unknown outcome only on a manual retry', async () => {
-    const chat = await startConversation();
+    const conversation = await startConversation();
     graphApi.enqueueResponse({ fault: 'drop' });
-    expect([await chat.sendReply(), await chat.sendReply({ skipIfStored: true })]).toEqual(['failed', 'failed']);
-    expect(await chat.readReply()).toMatchObject({ failureCode: 'outcome_unknown' });
+    expect([await conversation.sendReply(), await conversation.sendReply({ skipIfStored: true })]).toEqual([
+      'failed',
+      'failed',
+    ]);
+    expect(await conversation.readReply()).toMatchObject({ failureCode: 'outcome_unknown' });
     expect(graphApi.sentMessages).toHaveLength(1);
-    expect(await chat.sendReply()).toBe('sent');
+    expect(await conversation.sendReply()).toBe('sent');
   });
 
   it('marks the conversation while its last message is failed', async () => {
-    const chat = await startConversation();
+    const conversation = await startConversation();
     graphApi.enqueueResponse({ error: { code: 131026 } });
-    await chat.sendReply();
-    expect(await chat.readConversation()).toMatchObject({ isLastMessageFailed: true });
-    await chat.sendReply();
-    expect(await chat.readConversation()).toMatchObject({ isLastMessageFailed: false });
+    await conversation.sendReply();
+    expect(await conversation.readConversation()).toMatchObject({ isLastMessageFailed: true });
+    await conversation.sendReply();
+    expect(await conversation.readConversation()).toMatchObject({ isLastMessageFailed: false });
 
-    await chat.customer.sendMessage('هل من رد؟');
+    await conversation.customer.sendMessage('هل من رد؟');
     await graphApi.sendReceipt(graphApi.sentMessages[0], 'failed', 131026);
-    expect(await chat.readReply()).toMatchObject({ deliveryState: 'failed' });
-    expect(await chat.readConversation()).toMatchObject({ isLastMessageFailed: false });
+    expect(await conversation.readReply()).toMatchObject({ deliveryState: 'failed' });
+    expect(await conversation.readConversation()).toMatchObject({ isLastMessageFailed: false });
   });
 
   it('resumes a split message at the part that failed', async () => {
-    const chat = await startConversation('instagram');
+    const conversation = await startConversation('instagram');
     const parts = ['أ', 'ب', 'ت'].map((letter) => letter.repeat(400));
     graphApi.enqueueResponse({ error: { code: 551 } }, { containing: 'ببب' });
-    expect(await chat.sendReply({ text: parts.join(' ') })).toBe('failed');
-    await graphApi.markRead(chat.customer);
-    expect(await chat.readReply()).toMatchObject({ deliveryState: 'failed', failureCode: 'customer_unreachable' });
-    expect(await chat.sendReply()).toBe('sent');
-    expect(chat.customer.getReceivedTexts()).toEqual(parts);
+    expect(await conversation.sendReply({ text: parts.join(' ') })).toBe('failed');
+    await graphApi.markRead(conversation.customer);
+    expect(await conversation.readReply()).toMatchObject({
+      deliveryState: 'failed',
+      failureCode: 'customer_unreachable',
+    });
+    expect(await conversation.sendReply()).toBe('sent');
+    expect(conversation.customer.getReceivedTexts()).toEqual(parts);
   });
 
   it('does not repeat a part with an unknown outcome that its echo confirms', async () => {
-    const chat = await startConversation('instagram');
+    const conversation = await startConversation('instagram');
     const parts = ['أ', 'ب', 'ت'].map((letter) => letter.repeat(400));
     graphApi.enqueueResponse({ fault: 'drop' }, { containing: 'ببب' });
-    await chat.sendReply({ text: parts.join(' ') });
+    await conversation.sendReply({ text: parts.join(' ') });
     await graphApi.sendEcho(graphApi.sentMessages[1]);
-    expect(await chat.listMessages()).toMatchObject([{ sender: 'customer' }, { deliveryState: 'failed' }]);
+    expect(await conversation.listMessages()).toMatchObject([{ sender: 'customer' }, { deliveryState: 'failed' }]);
 
-    expect(await chat.sendReply()).toBe('sent');
-    expect(chat.customer.getReceivedTexts()).toEqual(parts);
+    expect(await conversation.sendReply()).toBe('sent');
+    expect(conversation.customer.getReceivedTexts()).toEqual(parts);
   });
 
   it('fails the message of an expired lease and delivers the next one', async () => {
-    const chat = await startConversation();
+    const conversation = await startConversation();
     const pendingSend = graphApi.deferNextResponse();
-    const stalledCall = chat.sendReply();
+    const stalledCall = conversation.sendReply();
     await pendingSend.received;
-    await chat.sendReply({ messageId: 'next', text: 'next' });
+    await conversation.sendReply({ messageId: 'next', text: 'next' });
     clock.advance(2 * MINUTE_MS);
     await server.runJob('recoverStalledConversations');
     pendingSend.respond({ status: 503 });
     await stalledCall;
-    expect(await chat.readReply()).toMatchObject({ deliveryState: 'failed', failureCode: 'outcome_unknown' });
-    expect(chat.customer.getReceivedTexts()).toEqual(['next']);
+    expect(await conversation.readReply()).toMatchObject({ deliveryState: 'failed', failureCode: 'outcome_unknown' });
+    expect(conversation.customer.getReceivedTexts()).toEqual(['next']);
   });
 
   it('moves the conversation to waiting if a failed reply is not retried within the threshold', async () => {
-    const chat = await startConversation();
+    const conversation = await startConversation();
     graphApi.enqueueResponse({ failedStatusCode: 131047, webhooksFirst: true });
-    await chat.sendReply();
+    await conversation.sendReply();
     await server.runTasks();
-    expect(await chat.readReply()).toMatchObject({ deliveryState: 'failed', failureCode: 'window_closed' });
-    expect(await chat.readConversation()).toMatchObject({ status: 'assigned' });
+    expect(await conversation.readReply()).toMatchObject({ deliveryState: 'failed', failureCode: 'window_closed' });
+    expect(await conversation.readConversation()).toMatchObject({ status: 'assigned' });
     clock.advance(10 * MINUTE_MS);
     await server.runJob('recoverStalledConversations');
-    expect(await chat.readConversation()).toMatchObject({ status: 'waiting' });
+    expect(await conversation.readConversation()).toMatchObject({ status: 'waiting' });
   });
 });
 
@@ -185,47 +195,50 @@ describe('receipts', () => {
     [['failed', 'delivered'], 'delivered'],
     [['failed', 'sent'], 'failed'],
   ])('reduces %j to %s', async (statuses, deliveryState) => {
-    const chat = await startConversation();
-    await chat.sendReply();
+    const conversation = await startConversation();
+    await conversation.sendReply();
     for (const status of statuses) await graphApi.sendReceipt(graphApi.sentMessages[0], status);
-    expect(await chat.readReply()).toMatchObject({ deliveryState });
-    expect(await chat.readConversation()).toMatchObject({ isLastMessageFailed: deliveryState === 'failed' });
+    expect(await conversation.readReply()).toMatchObject({ deliveryState });
+    expect(await conversation.readConversation()).toMatchObject({ isLastMessageFailed: deliveryState === 'failed' });
   });
 
   it.each(['crm/42', 'unknown', undefined])('matches by the provider id if callbackData=%s', async (callbackData) => {
-    const chat = await startConversation();
-    await chat.sendReply();
+    const conversation = await startConversation();
+    await conversation.sendReply();
     await graphApi.sendReceipt({ ...graphApi.sentMessages[0], callbackData }, 'read');
-    expect(await chat.readReply()).toMatchObject({ deliveryState: 'seen' });
+    expect(await conversation.readReply()).toMatchObject({ deliveryState: 'seen' });
   });
 
   it('ignores a repeated failure of the attempt before a retry', async () => {
-    const chat = await startConversation();
-    await chat.sendReply();
+    const conversation = await startConversation();
+    await conversation.sendReply();
     await graphApi.sendReceipt(graphApi.sentMessages[0], 'failed', 131026);
-    await chat.sendReply();
+    await conversation.sendReply();
     await graphApi.sendReceipt(graphApi.sentMessages[0], 'failed', 131026);
-    expect(await chat.readReply()).toMatchObject({ deliveryState: 'sent', externalId: graphApi.sentMessages[1].id });
+    expect(await conversation.readReply()).toMatchObject({
+      deliveryState: 'sent',
+      externalId: graphApi.sentMessages[1].id,
+    });
   });
 
   it('applies a Messenger watermark only to the replies before it', async () => {
-    const chat = await startConversation('messenger');
+    const conversation = await startConversation('messenger');
     for (const messageId of ['first', 'second', 'third']) {
       clock.advance(1000);
-      await chat.sendReply({ messageId });
+      await conversation.sendReply({ messageId });
     }
     clock.advance(-500);
     await graphApi.sendReceipt(graphApi.sentMessages[1], 'read');
-    const states = (await chat.listMessages()).map(({ deliveryState }) => deliveryState);
+    const states = (await conversation.listMessages()).map(({ deliveryState }) => deliveryState);
     expect(states).toEqual(['delivered', 'seen', 'seen', 'sent']);
   });
 
   it.each(['whatsapp', 'messenger', 'instagram'])(
     'drops the %s echo and applies the receipt that arrive before the send returns',
     async (kind) => {
-      const chat = await startConversation(kind);
+      const conversation = await startConversation(kind);
       const pendingSend = graphApi.deferNextResponse();
-      const call = chat.sendReply();
+      const call = conversation.sendReply();
       const sentMessage = await pendingSend.received;
       clock.advance(1000);
       await graphApi.sendEcho(sentMessage);
@@ -234,7 +247,10 @@ describe('receipts', () => {
       await call;
       await server.runTasks();
       await graphApi.sendEcho(sentMessage);
-      expect(await chat.listMessages()).toMatchObject([{ sender: 'customer' }, { id: 'reply', deliveryState: 'seen' }]);
+      expect(await conversation.listMessages()).toMatchObject([
+        { sender: 'customer' },
+        { id: 'reply', deliveryState: 'seen' },
+      ]);
     },
   );
 
@@ -242,26 +258,33 @@ describe('receipts', () => {
     ['whatsapp', 'delivered'],
     ['instagram', 'sent'],
   ])('resolves an unknown outcome on %s from a later webhook', async (kind, deliveryState) => {
-    const chat = await startConversation(kind);
+    const conversation = await startConversation(kind);
     graphApi.enqueueResponse({ fault: 'drop' });
-    expect(await chat.sendReply()).toBe('failed');
+    expect(await conversation.sendReply()).toBe('failed');
     await graphApi.sendEcho(graphApi.sentMessages[0]);
     await graphApi.sendReceipt(graphApi.sentMessages[0], 'delivered');
-    expect(await chat.listMessages()).toMatchObject([{ sender: 'customer' }, { deliveryState, failureCode: null }]);
-    expect(await chat.readConversation()).toMatchObject({ isLastMessageFailed: false });
+    expect(await conversation.listMessages()).toMatchObject([
+      { sender: 'customer' },
+      { deliveryState, failureCode: null },
+    ]);
+    expect(await conversation.readConversation()).toMatchObject({ isLastMessageFailed: false });
   });
 });
 
 describe("a reply from the provider's own app", () => {
   it('is stored even if it arrives during a send with the same text', async () => {
-    const chat = await startConversation('instagram');
+    const conversation = await startConversation('instagram');
     const pendingSend = graphApi.deferNextResponse();
-    const call = chat.sendReply();
+    const call = conversation.sendReply();
     await pendingSend.received;
-    await graphApi.sendProviderAppReply(chat.customer, 'أهلاً');
+    await graphApi.sendProviderAppReply(conversation.customer, 'أهلاً');
     pendingSend.respond();
     await call;
     await server.runTasks();
-    expect((await chat.listMessages()).map(({ senderUserId }) => senderUserId)).toEqual([null, project.owner.id, null]);
+    expect((await conversation.listMessages()).map(({ senderUserId }) => senderUserId)).toEqual([
+      null,
+      project.owner.id,
+      null,
+    ]);
   });
 });

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@tafaddal/domain';
+import { createHashedId } from '@tafaddal/functions/src/infrastructure/hash';
 import { describe, expect, it } from 'vitest';
-import { createHashedId } from '../../../functions/src/infrastructure/hash';
 import { expectRefusal } from '../../support/expect-refusal';
 import { createTestProject, createTestUser } from '../../support/test-project';
 import { startTestServer } from '../../support/test-server';
@@ -26,22 +26,22 @@ describe('inviteMember', () => {
     await server.db.doc(`users/${owner.id}`).update({ locale });
     const { emailSent } = await owner.call('inviteMember', { email: 'new@example.com', permissions: [] });
     expect(emailSent).toBe(true);
-    expect(server.smtp.mails).toMatchObject([{ to: 'new@example.com', subject }]);
-    expect(server.smtp.mails[0].text).toContain(`سلمى (${owner.email})`);
-    expect(server.smtp.mails[0].text).toContain('https://app.example.com/invitations');
+    expect(server.smtpServer.mails).toMatchObject([{ to: 'new@example.com', subject }]);
+    expect(server.smtpServer.mails[0].text).toContain(`سلمى (${owner.email})`);
+    expect(server.smtpServer.mails[0].text).toContain('https://app.example.com/invitations');
   });
 
   it('keeps markup in the business name as text', async () => {
     const { owner } = await createTestProject(server, { name: '<a href="x">Shop</a>' });
     await owner.call('inviteMember', { email: 'new@example.com', permissions: [] });
-    expect(server.smtp.mails[0].html).toContain('&lt;a href=&quot;x&quot;&gt;Shop&lt;/a&gt;');
+    expect(server.smtpServer.mails[0].html).toContain('&lt;a href=&quot;x&quot;&gt;Shop&lt;/a&gt;');
   });
 
   it('keeps the invitation when SMTP fails, ready to re-send', async () => {
     const project = await createTestProject(server);
     const invitee = await createTestUser(server);
     const input = { email: invitee.email, permissions: ['orders'] };
-    server.smtp.enqueueResponse({ responseCode: 550 });
+    server.smtpServer.enqueueResponse({ responseCode: 550 });
     const { memberId, emailSent } = await project.owner.call('inviteMember', input);
     expect(emailSent).toBe(false);
     expect(await listInvitations(invitee)).toHaveLength(1);
@@ -73,7 +73,7 @@ describe('inviteMember', () => {
       'cannot_invite_self',
     );
     await expectRefusal(owner.call('inviteMember', { email: member.email, permissions: ['team'] }), 'already_member');
-    expect(server.smtp.mails).toEqual([]);
+    expect(server.smtpServer.mails).toEqual([]);
   });
 
   it.each([
@@ -125,7 +125,7 @@ describe('inviteMember', () => {
     await expectRefusal(owner.call('inviteMember', input), 'invitation_limit_reached');
     server.clock.advance(DAY_MS);
     await owner.call('inviteMember', input);
-    expect(server.smtp.mails).toHaveLength(3);
+    expect(server.smtpServer.mails).toHaveLength(3);
   });
 });
 
@@ -155,7 +155,7 @@ describe('an invitation', () => {
     expect(await listInvitations(await createTestUser(server))).toEqual([]);
   });
 
-  it('becomes one member and one directory entry, also when accepted twice', async () => {
+  it('becomes one member and one staff entry, also when accepted twice', async () => {
     const { project, invitee, memberId } = await setUpInvitation();
     await invitee.call('acceptInvitation');
     await invitee.call('acceptInvitation');
@@ -201,7 +201,10 @@ describe('an invitation', () => {
   it.each([
     ['it is declined', ({ invitee }) => invitee.call('declineInvitation')],
     ['it is revoked', ({ owner, memberId }) => owner.call('revokeInvitation', { memberId })],
-    ['the project is scheduled for deletion', ({ project }) => project.ref.update({ deletionScheduledAt: new Date() })],
+    [
+      'the project is scheduled for deletion',
+      ({ project }) => project.ref.update({ deletionScheduledAt: server.clock.now() }),
+    ],
   ])('is not offered once %s', async (_cause, endInvitation) => {
     const setup = await setUpInvitation();
     await endInvitation(setup);

@@ -1,6 +1,6 @@
 import { HOUR_MS, SECOND_MS } from '@tafaddal/domain';
+import { copyDisplayName } from '@tafaddal/functions/src/features/team/copy-display-name';
 import { describe, expect, it } from 'vitest';
-import { copyDisplayName } from '../../../functions/src/features/team/copy-display-name';
 import { expectRefusal } from '../../support/expect-refusal';
 import { createTestProject, createTestUser } from '../../support/test-project';
 import { startTestServer } from '../../support/test-server';
@@ -102,7 +102,7 @@ describe('getMemberImpact', () => {
   });
 });
 
-describe('the directory', () => {
+describe('the staff entry', () => {
   async function renameUser(userId, displayName, eventName = displayName) {
     await server.db.doc(`users/${userId}`).update({ displayName });
     await copyDisplayName.run(server.dependencies, { id: userId, before: {}, after: { displayName: eventName } });

@@ -11,7 +11,7 @@ async function setUpTransfer() {
   const { owner } = project;
   const member = await project.insertMember({ permissions: ['orders'], inboxScope: 'assigned' });
   await owner.call('requestOwnershipCode');
-  const code = server.smtp.getLatestCode(owner.email);
+  const code = server.smtpServer.getLatestCode(owner.email);
   const transferOwnership = (overrides = {}) =>
     owner.call('transferOwnership', { memberId: member.id, code, ...overrides });
   return { project, owner, member, code, transferOwnership };
@@ -62,7 +62,7 @@ describe('transferOwnership', () => {
     const { owner, member, transferOwnership } = await setUpTransfer();
     await transferOwnership();
     await member.call('requestOwnershipCode');
-    await member.call('transferOwnership', { memberId: owner.id, code: server.smtp.getLatestCode(member.email) });
+    await member.call('transferOwnership', { memberId: owner.id, code: server.smtpServer.getLatestCode(member.email) });
     await expectRefusal(transferOwnership(), 'code_expired');
   });
 
@@ -70,7 +70,7 @@ describe('transferOwnership', () => {
     const project = await createTestProject(server);
     const { owner } = project;
     const { id: memberId } = await project.insertMember();
-    const getCode = () => server.smtp.getLatestCode(owner.email);
+    const getCode = () => server.smtpServer.getLatestCode(owner.email);
     await owner.call('requestCode', { email: owner.email });
     await expectRefusal(owner.call('transferOwnership', { memberId, code: getCode() }), 'code_expired');
     await owner.call('verifyCode', { email: owner.email, code: getCode() });

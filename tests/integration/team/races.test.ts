@@ -1,19 +1,12 @@
 import { expect, it } from 'vitest';
+import { getOutcome } from '../../support/expect-refusal';
 import { connectTestChannel } from '../../support/test-channel';
 import { createTestProject, createTestUser } from '../../support/test-project';
 import { startTestServer } from '../../support/test-server';
 
 const server = await startTestServer();
 
-const getOutcomes = (calls) =>
-  Promise.all(
-    calls.map((call) =>
-      call.then(
-        () => 'succeeded',
-        (error) => error.details.reason,
-      ),
-    ),
-  );
+const getOutcomes = (calls) => Promise.all(calls.map(getOutcome));
 
 it('lets exactly one of a concurrent accept and revoke succeed', async () => {
   const project = await createTestProject(server);

@@ -16,7 +16,7 @@ const COMMANDS = {
   leaveProject: ({ actor }) => actor.call('leaveProject'),
   async transferOwnership({ actor, memberId }) {
     await actor.call('requestOwnershipCode');
-    await actor.call('transferOwnership', { memberId, code: server.smtp.getLatestCode(actor.email) });
+    await actor.call('transferOwnership', { memberId, code: server.smtpServer.getLatestCode(actor.email) });
   },
 };
 

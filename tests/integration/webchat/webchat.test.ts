@@ -7,7 +7,7 @@ import { createAttachmentsClient } from '../../support/attachments-client';
 import { expectHttpRefusal } from '../../support/expect-refusal';
 import { createTestProject } from '../../support/test-project';
 import { startTestServer } from '../../support/test-server';
-import { connectWebchat } from './webchat-client';
+import { connectWebchat } from '../../support/webchat-client';
 
 const server = await startTestServer();
 const project = await createTestProject(server, { name: '<i>ورد</i> & عود' });

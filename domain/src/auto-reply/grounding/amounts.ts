@@ -106,8 +106,9 @@ function parseCountedAmount(tokens: Token[], start: number): AmountMention | und
   const nextToken = tokens[number.end];
   const unit = getUnitAfterNumber(nextToken);
   if (unit) return addRemainder(tokens, { ...mention, end: number.end + 1, unit }, unit);
-  if (number.value < 1 && getLexeme(nextToken, 'total'))
+  if (number.value < 1 && getLexeme(nextToken, 'total')) {
     return { ...mention, values: [number.value * 100], unit: PERCENT };
+  }
   if (getLexeme(tokens[start - 1], 'label')) return { ...mention, unit: 'label' };
 
   const precedesWord = nextToken !== undefined && !nextToken.entry && /^[ء-يa-z]/.test(nextToken.stem);

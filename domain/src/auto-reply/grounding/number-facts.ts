@@ -63,8 +63,9 @@ function createTimeRangeFacts(tokens: Token[], first: Mention, second: Mention):
   const open = convertToTime(tokens, first);
   const close = convertToTime(tokens, second);
   if (!open || !close) return undefined;
-  if (first.type === 'amount' && second.type === 'amount' && (open.value < close.value || open.value >= 13))
+  if (first.type === 'amount' && second.type === 'amount' && (open.value < close.value || open.value >= 13)) {
     return undefined;
+  }
   const [openReadings, closeReadings] = narrowRange(open, close);
   return [createTimeFact(open, openReadings), createTimeFact(close, closeReadings)];
 }

@@ -24,8 +24,9 @@ export function extractWeekdayFacts(tokens: Token[]): Fact[] {
   const allDayKeys = listDayKeys(0, DAYS_PER_WEEK - 1);
   return tokens.flatMap(({ entry }, index): Fact[] => {
     if (entry?.type === 'everyDay') return [{ providedKeys: allDayKeys, acceptedKeys: null }];
-    if (entry?.type === 'alwaysOpen')
+    if (entry?.type === 'alwaysOpen') {
       return [{ providedKeys: [...allDayKeys, FULL_DAY_KEY], acceptedKeys: [FULL_DAY_KEY] }];
+    }
     if (entry?.type !== 'weekday') return [];
     const isNearWeekday = [-2, -1, 1, 2].some((offset) => getLexeme(tokens[index + offset], 'weekday'));
     if (entry.isAmbiguous && !isNearWeekday) return [];

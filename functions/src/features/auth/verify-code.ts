@@ -1,27 +1,18 @@
 import { USERS } from '../../infrastructure/firestore/collections';
-import { readQuery } from '../../infrastructure/firestore/read';
-import { getCollection } from '../../infrastructure/firestore/references';
+import { getDocumentRef } from '../../infrastructure/firestore/references';
 import { defineProcedure } from '../../infrastructure/operations/define-operation';
 import { redeemCode } from './one-time-code';
+import { createUser, findUserByEmail } from './users';
 
 export const verifyCode = defineProcedure('verifyCode', async (context) => {
   const { email, code, locale } = context.input;
   await redeemCode(context, { email, purpose: 'sign_in' }, code);
 
   const userId = await context.runMutation(async ({ db, transaction, now }) => {
-    const users = getCollection(db, USERS);
-    const [existingUser] = await readQuery(users.where('email', '==', email).limit(1), transaction);
+    const existingUser = await findUserByEmail({ db, transaction }, email);
     if (existingUser) return existingUser.id;
-    const userRef = users.doc();
-    transaction.create(userRef, {
-      email,
-      displayName: '',
-      locale: locale ?? 'ar',
-      lastProjectId: null,
-      notificationSettings: { waitAlerts: true, waitAlertEmails: true },
-      deletionScheduledAt: null,
-      createdAt: now,
-    });
+    const userRef = getDocumentRef(db, USERS);
+    transaction.create(userRef, createUser({ email, displayName: '', locale: locale ?? 'ar' }, now));
     return userRef.id;
   });
   return { token: await context.auth.createCustomToken(userId) };

@@ -15,7 +15,9 @@ function formatRange({ open, close }: HoursRange): string {
 export function formatHours(hours: HoursRange[]): string {
   const dayNamesBySchedule = new Map<string, string[]>();
   DAY_NAMES.forEach((dayName, day) => {
-    const ranges = hours.filter((range) => range.day === day).sort((a, b) => a.open.localeCompare(b.open));
+    const ranges = hours
+      .filter((range) => range.day === day)
+      .sort((first, second) => first.open.localeCompare(second.open));
     const schedule = ranges.map(formatRange).join(' و') || 'مغلق';
     dayNamesBySchedule.set(schedule, [...(dayNamesBySchedule.get(schedule) ?? []), dayName]);
   });

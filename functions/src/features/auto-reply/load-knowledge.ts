@@ -7,7 +7,7 @@ import { createKnowledge, type Knowledge } from './knowledge';
 
 const MAX_CACHED_CHARACTERS = 10_000_000;
 
-const cache = new LRUCache<string, Knowledge, Stored<Project>>({
+const knowledgeCache = new LRUCache<string, Knowledge, Stored<Project>>({
   maxSize: MAX_CACHED_CHARACTERS,
   sizeCalculation: ({ instructions }) => instructions.length,
   ignoreFetchAbort: true,
@@ -20,5 +20,5 @@ const cache = new LRUCache<string, Knowledge, Stored<Project>>({
 export function loadKnowledge(project: Stored<Project>): Promise<Knowledge> {
   // `createdAt` is part of the key because a client chooses project ids, and can reuse that of a deleted project.
   const key = `${project.id}/${project.createdAt.getTime()}/${project.knowledgeVersion}`;
-  return cache.forceFetch(key, { context: project });
+  return knowledgeCache.forceFetch(key, { context: project });
 }

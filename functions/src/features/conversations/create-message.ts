@@ -1,4 +1,4 @@
-import type { Conversation, Message } from '@tafaddal/domain';
+import { truncateText, type Conversation, type Message } from '@tafaddal/domain';
 
 const PREVIEW_LENGTH = 120;
 
@@ -37,7 +37,7 @@ export function getLastMessageFields(messageId: string, message: Message): LastM
   return {
     lastMessageId: messageId,
     lastMessageAt: message.sentAt,
-    lastPreview: [...message.text.replace(/\s+/g, ' ').trim()].slice(0, PREVIEW_LENGTH).join(''),
+    lastPreview: truncateText(message.text.replace(/\s+/g, ' ').trim(), PREVIEW_LENGTH),
     lastContentType: message.contentType,
     lastSender: message.sender,
     lastSenderUserId: message.senderUserId,

@@ -70,14 +70,14 @@ export async function resolveCustomer(
 }
 
 /**
- * Returns the customer's resulting details, and `write`, to be called after the transaction's last read. The customer
+ * Returns the customer's resulting details, and `writeCustomer`, to be called after the transaction's last read. The customer
  * is read only if they have no `conversation` on this channel yet, or if their profile adds a detail to it.
  */
 export async function prepareCustomerUpsert(
   context: ProjectTransaction,
   { customerId, isNew, profile, missingIdentityRefs }: ResolvedCustomer,
   conversation: Pick<Conversation, 'customerName' | 'customerPhone'> | null,
-): Promise<CustomerDetails & { write(): void }> {
+): Promise<CustomerDetails & { writeCustomer(): void }> {
   const { transaction, project } = context;
   const ref = getDocumentRef(project.ref, CUSTOMERS, customerId);
   const copiedDetails = conversation && { name: conversation.customerName, phone: conversation.customerPhone };
@@ -86,7 +86,7 @@ export async function prepareCustomerUpsert(
   const customer = isNew || isUnchanged ? null : await readDocument(ref, transaction);
   const details = mergeReportedDetails(customer ?? copiedDetails, profile);
 
-  function write(): void {
+  function writeCustomer(): void {
     for (const identityRef of missingIdentityRefs) transaction.create(identityRef, { customerId });
     if (isNew) createCustomer(context, ref, { ...details, channelIds: [profile.channelId] });
     if (!customer) return;
@@ -95,5 +95,5 @@ export async function prepareCustomerUpsert(
       transaction.update(ref, { channelIds: [...customer.channelIds, profile.channelId] });
     }
   }
-  return { ...details, write };
+  return { ...details, writeCustomer };
 }

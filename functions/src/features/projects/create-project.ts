@@ -6,10 +6,11 @@ import {
   OperationError,
   PROJECT_SCHEMA_VERSION,
 } from '@tafaddal/domain';
-import { MEMBERS, PROJECTS, STAFF } from '../../infrastructure/firestore/collections';
+import { PROJECTS } from '../../infrastructure/firestore/collections';
 import { readDocument } from '../../infrastructure/firestore/read';
 import { getDocumentRef } from '../../infrastructure/firestore/references';
 import { defineMutation } from '../../infrastructure/operations/define-operation';
+import { addMember } from '../team/add-member';
 import { appendAuditEvent } from '../team/append-audit-event';
 import { assertCanOwnAnotherProject } from './owned-projects';
 
@@ -38,27 +39,8 @@ export const createProject = defineMutation('createProject', async ({ db, input,
     schemaVersion: PROJECT_SCHEMA_VERSION,
     createdAt: now,
   });
-  transaction.create(getDocumentRef(ref, MEMBERS, user.id), {
-    projectId: ref.id,
-    userId: user.id,
-    role: 'owner',
-    status: 'active',
-    ...getFullGrant(),
-    invitedEmail: user.email,
-    invitedBy: null,
-    expiresAt: null,
-    aiConsentAt: null,
-    aiDisclosureId: null,
-    createdAt: now,
-  });
-  transaction.create(getDocumentRef(ref, STAFF, user.id), {
-    displayName: user.displayName,
-    hasAccount: true,
-    active: true,
-    assignable: true,
-    bookable: input.type === 'clinic',
-  });
-  transaction.update(user.ref, { lastProjectId: ref.id });
-  appendAuditEvent({ transaction, project: { ref }, now }, { type: 'project_created', actorUserId: user.id });
+  const context = { transaction, project: { ref, type: input.type }, now };
+  addMember(context, user, { ...getFullGrant(), role: 'owner', invitedBy: null });
+  appendAuditEvent(context, { type: 'project_created', actorUserId: user.id });
   return { projectId: ref.id };
 });

@@ -3,6 +3,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { PROJECTS } from '../../infrastructure/firestore/collections';
 import { readQuery, type Stored } from '../../infrastructure/firestore/read';
 import { getCollection } from '../../infrastructure/firestore/references';
+import { assertNoPendingDeletion } from '../auth/users';
 
 export function readOwnedProjects(user: Stored<User>, transaction?: Transaction): Promise<Stored<Project>[]> {
   const ownedProjects = getCollection(user.ref.firestore, PROJECTS).where('ownerId', '==', user.id);
@@ -10,9 +11,7 @@ export function readOwnedProjects(user: Stored<User>, transaction?: Transaction)
 }
 
 export async function assertCanOwnAnotherProject(user: Stored<User>, transaction: Transaction): Promise<void> {
-  if (user.deletionScheduledAt) {
-    throw new OperationError('account_deletion_pending', `userId=${user.id} is scheduled for deletion`);
-  }
+  assertNoPendingDeletion(user);
   const { length: projectCount } = await readOwnedProjects(user, transaction);
   if (projectCount >= LIMITS.ownedProjectCount) {
     throw new OperationError('project_limit_reached', `userId=${user.id} already owns ${projectCount} projects`);

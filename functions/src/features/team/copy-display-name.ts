@@ -5,7 +5,7 @@ import { processDocuments } from '../../infrastructure/firestore/process-documen
 import { readDocuments } from '../../infrastructure/firestore/read';
 import { getCollectionGroup, getDocumentRef } from '../../infrastructure/firestore/references';
 
-/** Copies a changed `displayName` to the directory of each project in which the user is an active member. */
+/** Copies a changed `displayName` to `staff` in each project in which the user is an active member. */
 export const copyDisplayName: UpdateTrigger = {
   name: 'copyDisplayName',
   document: 'users/{userId}',

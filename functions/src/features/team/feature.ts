@@ -8,8 +8,9 @@ import { leaveProject } from './leave-project';
 import { listInvitations } from './list-invitations';
 import { releaseConversations } from './release-conversations';
 import { removeMember } from './remove-member';
+import { requestOwnershipCode } from './request-ownership-code';
 import { revokeInvitation } from './revoke-invitation';
-import { requestOwnershipCode, transferOwnership } from './transfer-ownership';
+import { transferOwnership } from './transfer-ownership';
 import { updateMember } from './update-member';
 
 export const teamFeature: Feature = {

@@ -10,13 +10,14 @@ import {
 } from '@tafaddal/domain';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import type { Firestore } from 'firebase-admin/firestore';
-import { MEMBERS, USERS } from '../../infrastructure/firestore/collections';
+import { MEMBERS } from '../../infrastructure/firestore/collections';
 import { countDocuments, readQuery, type Stored } from '../../infrastructure/firestore/read';
 import { getCollection } from '../../infrastructure/firestore/references';
 import { requireUser } from '../../infrastructure/operations/authorize';
 import type { MemberTransaction } from '../../infrastructure/operations/context';
 import { defineProcedure } from '../../infrastructure/operations/define-operation';
 import { checkRateLimit } from '../../infrastructure/rate-limit';
+import { findUserByEmail } from '../auth/users';
 import { appendAuditEvent } from './append-audit-event';
 import { assertCanGrant, assertCanManageMember } from './delegation';
 import { composeInvitationMail } from './invitation-mail';
@@ -55,7 +56,7 @@ async function readEvictedInvitations({ project, transaction, now }: InviteConte
 }
 
 async function saveInvitation(context: InviteContext): Promise<string> {
-  const { db, input, project, caller, transaction, now } = context;
+  const { input, project, caller, transaction, now } = context;
   const previous = await readPreviousInvitation(context);
   const grant: Grant = {
     permissions: input.permissions,
@@ -63,7 +64,7 @@ async function saveInvitation(context: InviteContext): Promise<string> {
   };
   assertCanGrant(caller, grant);
   const evictedInvitations = previous ? [] : await readEvictedInvitations(context);
-  const [invitee] = await readQuery(getCollection(db, USERS).where('email', '==', input.email).limit(1), transaction);
+  const invitee = await findUserByEmail(context, input.email);
   const countEmail = await checkRateLimit(context, {
     name: 'invitationEmailsPerDay',
     subject: caller.userId,
@@ -75,8 +76,9 @@ async function saveInvitation(context: InviteContext): Promise<string> {
   const actorUserId = caller.userId;
   const ref = getInvitationRef(project.ref, input.email);
   countEmail();
-  for (const evicted of evictedInvitations)
+  for (const evicted of evictedInvitations) {
     deleteInvitation(context, evicted, { type: 'invitation_evicted', actorUserId });
+  }
   transaction.set(ref, {
     ...grant,
     projectId: project.id,

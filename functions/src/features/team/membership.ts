@@ -17,14 +17,15 @@ export async function requireActiveMember(
   memberId: string,
 ): Promise<Stored<Member>> {
   const member = await readDocument(getDocumentRef(project.ref, MEMBERS, memberId), transaction);
-  if (member?.status !== 'active')
+  if (member?.status !== 'active') {
     throw new OperationError('not_found', `memberId=${memberId} is not an active member`);
+  }
   return member;
 }
 
 /**
- * Every change to an active member's access goes through here, so that the directory, their invitations and their
- * conversations always follow. Returns the function that writes it, to be called after the transaction's last read.
+ * Every change to an active member's access goes through here, so that their `staff` entry, invitations and
+ * conversations stay consistent. Returns the function that writes it, to be called after the transaction's last read.
  */
 export async function prepareAccessChange(
   context: ProjectTransaction,

@@ -1,36 +1,16 @@
-import { CODE_LIFETIME_MIN, getFullGrant, getGrant, getPresetGrant, type Member } from '@tafaddal/domain';
+import { getFullGrant, getGrant, getPresetGrant, type Member } from '@tafaddal/domain';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { Stored } from '../../infrastructure/firestore/read';
-import { composeMail } from '../../infrastructure/mail/compose-mail';
 import { requireUser } from '../../infrastructure/operations/authorize';
 import type { MemberTransaction } from '../../infrastructure/operations/context';
 import { defineProcedure } from '../../infrastructure/operations/define-operation';
-import { issueCode, redeemCode } from '../auth/one-time-code';
+import { redeemCode } from '../auth/one-time-code';
 import { assertCanOwnAnotherProject } from '../projects/owned-projects';
 import { appendAuditEvent } from './append-audit-event';
 import { assertIsNotOwner } from './delegation';
 import { prepareAccessChange, requireActiveMember } from './membership';
 
 type TransferContext = MemberTransaction & { db: Firestore; input: { memberId: string } };
-
-export const requestOwnershipCode = defineProcedure('requestOwnershipCode', async (context) => {
-  const { db, project, caller, mailer } = context;
-  const { email, locale } = await requireUser(db, caller.userId);
-  const code = await issueCode(context, { email, purpose: `transfer_ownership:${project.id}` });
-  const texts = {
-    ar: {
-      subject: `رمز نقل ملكية ${project.name}`,
-      paragraphs: [`اكتب هذا الرمز في التطبيق لنقل ملكية «${project.name}» إلى أحد موظفيك:`],
-      footnote: `الرمز صالح لمدة ${CODE_LIFETIME_MIN} دقائق. لا تشاركه مع أحد. إن لم تطلبه فهناك من يستخدم حسابك.`,
-    },
-    en: {
-      subject: `Your code to transfer ownership of ${project.name}`,
-      paragraphs: [`Enter this code in the app to make one of your employees the owner of “${project.name}”:`],
-      footnote: `It works for ${CODE_LIFETIME_MIN} minutes. Do not share it. If you did not ask for it, someone is using your account.`,
-    },
-  };
-  await mailer.send(composeMail({ to: email, locale, code, ...texts[locale] }));
-});
 
 async function requireNextOwner(context: TransferContext): Promise<Stored<Member>> {
   const { db, input, transaction } = context;

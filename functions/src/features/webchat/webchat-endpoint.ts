@@ -24,7 +24,7 @@ async function routeRequest(dependencies: Dependencies, request: Request, respon
   const channel = await readChannelKey(dependencies, externalId);
   if (route === 'GET /') return sendChatPage(dependencies, channel, response);
   if (!channel) throw new OperationError('not_found', `externalId=${externalId} is not a connected web chat`);
-  const authenticate = (): Visitor => authenticateVisitor(dependencies, channel, requireBearerToken(request));
+  const requireVisitor = (): Visitor => authenticateVisitor(dependencies, channel, requireBearerToken(request));
 
   switch (route) {
     case 'GET /widget.js':
@@ -32,17 +32,20 @@ async function routeRequest(dependencies: Dependencies, request: Request, respon
     case 'POST /visitors':
       return response.json({ token: await issueVisitorToken(dependencies, channel, getClientIp(request)) });
     case 'GET /messages':
-      return response.json(await listVisitorMessages(dependencies, authenticate(), request.query));
+      return response.json(await listVisitorMessages(dependencies, requireVisitor(), request.query));
     case 'POST /messages':
-      return response.json(await receiveVisitorMessage(dependencies, authenticate(), request.body));
+      return response.json(await receiveVisitorMessage(dependencies, requireVisitor(), request.body));
     case 'POST /receipts':
-      await receiveVisitorReceipt(dependencies, authenticate(), request.body);
+      await receiveVisitorReceipt(dependencies, requireVisitor(), request.body);
       return response.sendStatus(204);
     case 'POST /details':
-      await saveVisitorDetails(dependencies, authenticate(), request.body);
+      await saveVisitorDetails(dependencies, requireVisitor(), request.body);
       return response.sendStatus(204);
     case 'GET /photos':
-      return sendAttachment(response, await requireVisitorPhoto(authenticate(), parseWithSchema(idSchema, resourceId)));
+      return sendAttachment(
+        response,
+        await requireVisitorPhoto(requireVisitor(), parseWithSchema(idSchema, resourceId)),
+      );
     default:
       throw new OperationError('not_found', `route=${route} does not exist`);
   }

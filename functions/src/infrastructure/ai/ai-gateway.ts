@@ -39,10 +39,10 @@ type LogRef = DocumentRef<AiRequest>;
 const MEMBER_POLICIES = {
   preview: {
     access: 'settings',
-    checkConsent: ({ project }, disclosureId) => assertProjectConsent(project, disclosureId),
+    assertConsent: ({ project }, disclosureId) => assertProjectConsent(project, disclosureId),
   },
-  staff_assistant: { access: 'member', checkConsent: assertStaffAssistantConsent },
-} as const satisfies Record<string, { access: string; checkConsent(subject: ProjectAuthorization, id: string): void }>;
+  staff_assistant: { access: 'member', assertConsent: assertStaffAssistantConsent },
+} as const satisfies Record<string, { access: string; assertConsent(subject: ProjectAuthorization, id: string): void }>;
 
 /**
  * The only path to the AI service. Each entry point reads consent from Firestore in the transaction that logs and
@@ -129,9 +129,9 @@ export class AiGateway {
     transaction?: Transaction,
   ): Promise<ProjectAuthorization> {
     const { db, aiDisclosure } = this.#dependencies;
-    const { access, checkConsent } = MEMBER_POLICIES[purpose];
+    const { access, assertConsent } = MEMBER_POLICIES[purpose];
     const authorization = await authorizeMember(db, { ...requester, access }, transaction);
-    checkConsent(authorization, aiDisclosure.disclosureId);
+    assertConsent(authorization, aiDisclosure.disclosureId);
     return authorization;
   }
 

@@ -10,7 +10,7 @@ it.each([
   ['keeps an emoji sequence whole', 'abcd👨‍👩‍👧', 'characters', ['abcd', '👨‍👩‍👧']],
   ['keeps a letter with its diacritic', 'مرحباً', 'bytes', ['مرحب', 'اً']],
   ['returns no part for blank text', ' ', 'characters', []],
-])('%s', (_, text, unit, expected) => {
+])('%s', (_description, text, unit, expected) => {
   expect(splitText(text, { maxSize: 10, unit })).toEqual(expected);
 });
 

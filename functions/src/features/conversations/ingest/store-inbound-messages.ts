@@ -81,7 +81,7 @@ export async function storeInboundMessages(
       isAssistantActive: isAssistantActive(project, channel, aiDisclosure.disclosureId),
     };
     const customer = await prepareCustomerUpsert(context, resolvedCustomer, storedConversation);
-    customer.write();
+    customer.writeCustomer();
     const details = { channelKind: channel.kind, customerName: customer.name, customerPhone: customer.phone };
     let conversation = storedConversation ?? createConversation(context, ref, { ...key, ...details });
     const hasProfileApi = channel.kind === 'messenger' || channel.kind === 'instagram';

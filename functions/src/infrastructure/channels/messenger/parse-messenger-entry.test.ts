@@ -60,6 +60,6 @@ it.each([
   ['a watermark', { delivery: { watermark: 900 } }, [{ deliveryState: 'delivered', occurredAt: new Date(900) }]],
   ['a bare referral', { referral: { ref: 'a' } }, []],
   ['an event without sender', { sender: undefined, message: { mid: 'm' } }, []],
-])('parses %s', (_, fields, expected) => {
+])('parses %s', (_description, fields, expected) => {
   expect(parseEvent(fields)).toMatchObject(expected);
 });

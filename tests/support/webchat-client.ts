@@ -1,5 +1,5 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import type { TestProject } from '../../support/test-project';
+import type { TestProject } from './test-project';
 
 /** Connects a web chat, and calls its visitor API as the chat page does. */
 export async function connectWebchat(project: TestProject) {

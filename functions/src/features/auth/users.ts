@@ -1,0 +1,29 @@
+import { OperationError, type User, type WithId } from '@tafaddal/domain';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import { USERS } from '../../infrastructure/firestore/collections';
+import { readQuery, type Stored } from '../../infrastructure/firestore/read';
+import { getCollection } from '../../infrastructure/firestore/references';
+
+export function createUser(profile: Pick<User, 'email' | 'displayName' | 'locale'>, now: Date): User {
+  return {
+    ...profile,
+    lastProjectId: null,
+    notificationSettings: { waitAlerts: true, waitAlertEmails: true },
+    deletionScheduledAt: null,
+    createdAt: now,
+  };
+}
+
+export async function findUserByEmail(
+  { db, transaction }: { db: Firestore; transaction: Transaction },
+  email: string,
+): Promise<Stored<User> | null> {
+  const [user] = await readQuery(getCollection(db, USERS).where('email', '==', email).limit(1), transaction);
+  return user ?? null;
+}
+
+export function assertNoPendingDeletion(user: WithId<User>): void {
+  if (user.deletionScheduledAt) {
+    throw new OperationError('account_deletion_pending', `userId=${user.id} is scheduled for deletion`);
+  }
+}
