@@ -1,11 +1,11 @@
 import type { MetaChannelKind } from '@tafaddal/domain';
-import type { ChatCompletionRequest, ScriptedAiResponse } from '../fakes/ai/ai-service';
+import type { ScriptedAiResponse } from '../fakes/ai/ai-service';
 import type { MetaAccount, MetaCustomer, SentMessage } from '../fakes/graph/graph-store';
 import type { ScriptedGraphResponse } from '../fakes/graph/scripted-response';
 import type { CustomerContent } from '../fakes/graph/webhook-sender';
-import type { PushNotification, ScriptedPushResponse } from '../fakes/push-gateway';
+import type { PushNotification } from '../fakes/push-gateway';
 import type { RequestFilter } from '../fakes/response-script';
-import type { ReceivedMail, ScriptedSmtpResponse } from '../fakes/smtp-server';
+import type { ReceivedMail } from '../fakes/smtp-server';
 import type { Fakes } from '../fakes/start-fakes';
 import type { StackClient } from '../stack-client';
 import { type ChannelSummary, getChatUrl, listChannels } from './channel-directory';
@@ -32,10 +32,6 @@ export class ConsoleActions {
     return this.#fakes.smtpServer.mails.filter((mail) => !to || mail.to === to);
   }
 
-  listAiRequests(containing = ''): ChatCompletionRequest[] {
-    return this.#fakes.aiService.requests.filter((request) => JSON.stringify(request).includes(containing));
-  }
-
   listPushNotifications(userId?: string): PushNotification[] {
     return this.#fakes.pushGateway.notifications.filter((notification) => !userId || notification.userId === userId);
   }
@@ -54,10 +50,6 @@ export class ConsoleActions {
 
   createAccount(kind: MetaChannelKind, overrides?: Partial<MetaAccount>): MetaAccount {
     return this.#fakes.graphApi.createAccount(kind, overrides);
-  }
-
-  expireTokens(accountId: string): void {
-    this.#fakes.graphApi.expireTokens(this.#fakes.graphApi.getAccount(accountId));
   }
 
   createCustomer(accountId: string, overrides?: Partial<MetaCustomer>): MetaCustomer {
@@ -85,23 +77,11 @@ export class ConsoleActions {
     return this.#fakes.graphApi.markRead({ id: customerId });
   }
 
-  sendProviderAppReply(customerId: string, text: string): Promise<void> {
-    return this.#fakes.graphApi.sendProviderAppReply({ id: customerId }, text);
-  }
-
   enqueueAiResponse(response: ScriptedAiResponse, filter?: RequestFilter): void {
     this.#fakes.aiService.enqueueResponse(response, filter);
   }
 
   enqueueSendResponse(response: ScriptedGraphResponse, filter?: RequestFilter): void {
     this.#fakes.graphApi.enqueueResponse(response, filter);
-  }
-
-  enqueueSmtpResponse(response: ScriptedSmtpResponse, filter?: RequestFilter): void {
-    this.#fakes.smtpServer.enqueueResponse(response, filter);
-  }
-
-  enqueuePushResponse(response: ScriptedPushResponse, filter?: RequestFilter): void {
-    this.#fakes.pushGateway.enqueueResponse(response, filter);
   }
 }

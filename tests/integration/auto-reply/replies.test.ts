@@ -126,19 +126,19 @@ describe('handovers', () => {
   });
 
   it('hands over after 50 consecutive answers, and answers again when the conversation is returned', async () => {
-    const chat = await askQuestion(DELIVERY_QUESTION);
+    const conversation = await askQuestion(DELIVERY_QUESTION);
     for (let questionCount = 1; questionCount <= 50; questionCount++) {
-      await chat.customer.sendMessage(DELIVERY_QUESTION);
+      await conversation.customer.sendMessage(DELIVERY_QUESTION);
       await server.runTasks();
     }
     expect(aiService.requests).toHaveLength(50);
-    const { id: conversationId, status } = await chat.readConversation();
+    const { id: conversationId, status } = await conversation.readConversation();
     expect(status).toBe('waiting');
 
     await project.owner.call('takeOverConversation', { conversationId });
     await project.owner.call('returnConversationToAssistant', { conversationId });
     await server.runTasks();
-    expect(chat.customer.getReceivedTexts().slice(-2)).toEqual([HOLDING_LINE, DELIVERY_ANSWER]);
+    expect(conversation.customer.getReceivedTexts().slice(-2)).toEqual([HOLDING_LINE, DELIVERY_ANSWER]);
   });
 
   it('says so outside business hours', async () => {

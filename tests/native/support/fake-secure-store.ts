@@ -12,8 +12,9 @@ export async function getItemAsync(key: string) {
 }
 
 export async function setItemAsync(key: string, value: string) {
-  if (Buffer.byteLength(value) > MAX_VALUE_BYTES)
+  if (Buffer.byteLength(value) > MAX_VALUE_BYTES) {
     throw new Error(`the value of key=${key} exceeds ${MAX_VALUE_BYTES} bytes`);
+  }
   secureValues.set(validateKey(key), value);
 }
 
