@@ -47,6 +47,7 @@ export async function exportApp({
     text(child.stderr),
     once(child, 'close'),
   ]);
-  if (exitCode !== 0)
+  if (exitCode !== 0) {
     throw new Error(`expo export in ${projectDirectory} exited with code ${exitCode}:\n${stdout}${stderr}`);
+  }
 }
