@@ -19,10 +19,10 @@ test('a developer connects made-up credentials and chats as a customer in the de
   await page.goto(stack.urls.console);
   await page.getByLabel('Channel').selectOption(externalId);
   await page.getByLabel("New customer's name").fill('<b>Rana</b>');
-  await page.getByRole('button', { name: 'Add' }).click();
+  await page.getByRole('button', { name: 'Add', exact: true }).click();
   await expect(page.getByRole('heading', { name: '<b>Rana</b>' })).toBeVisible();
   await page.getByLabel('Message').fill('هل عندكم توصيل؟');
-  await page.getByRole('button', { name: 'Send' }).click();
+  await page.getByRole('button', { name: 'Send', exact: true }).click();
   await expect(page.getByRole('log')).toContainText('نعم، نوصل داخل عمّان.');
   await page.getByRole('button', { name: 'Mark replies as read' }).click();
   await expect(page.getByRole('log')).toContainText('· read');

@@ -9,7 +9,7 @@ const POLL_OPTIONS = { timeout: 30_000 };
 const createIds = (start, end) => Array.from({ length: end - start }, (_, index) => `c${start + index}`);
 
 /** Listens to an Inbox of 100 conversations, of which c0 is the newest. */
-async function openInbox() {
+async function listenToInbox() {
   const app = initializeApp({ projectId: `demo-${randomUUID().slice(0, 8)}` }, randomUUID());
   const firestore = getFirestore(app);
   const [host, port] = process.env.FIRESTORE_EMULATOR_HOST.split(':');
@@ -35,9 +35,20 @@ async function openInbox() {
   });
 
   const expectIds = (ids) => expect.poll(() => result.items.map(({ id }) => id), POLL_OPTIONS).toEqual(ids);
-  await expectIds(createIds(0, 20));
   return { ...listener, writeConversations, expectIds, getResult: () => result };
 }
+
+async function openInbox() {
+  const inbox = await listenToInbox();
+  await inbox.expectIds(createIds(0, 20));
+  return inbox;
+}
+
+it('loads the second page when it is requested before the first result', async () => {
+  const inbox = await listenToInbox();
+  inbox.loadMore();
+  await inbox.expectIds(createIds(0, 95));
+});
 
 it('loads one page per request and keeps the objects of earlier pages', async () => {
   const inbox = await openInbox();

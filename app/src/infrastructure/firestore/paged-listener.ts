@@ -29,6 +29,7 @@ export function listenToPages<Item extends { id: string }>(
 ): { unsubscribe: Unsubscribe; loadMore: () => void } {
   let lastPage: Page<Item> = { size: definition.limit };
   const pages = [lastPage];
+  let isLoadMoreDeferred = false;
 
   function publishItems(): void {
     const itemsById = new Map<string, Item>();
@@ -55,11 +56,14 @@ export function listenToPages<Item extends { id: string }>(
         if (hasShifted) return listenToPage(page);
         page.result = result;
         publishItems();
+        if (isLoadMoreDeferred) loadMore();
       },
     });
   }
 
   function loadMore(): void {
+    // A list can reach the end of its cached rows before the first result, and then does not call this again.
+    isLoadMoreDeferred = !pages[0]?.result;
     if (lastPage.result?.items.length !== lastPage.size) return;
     lastPage.endCursor = lastPage.result.lastDocument;
     lastPage = { size: LATER_PAGE_SIZE, startCursor: lastPage.endCursor };
