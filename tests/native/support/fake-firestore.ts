@@ -16,6 +16,14 @@ class Reference {
     readonly childPathPattern?: RegExp,
   ) {}
 
+  get id() {
+    return this.path.split('/').at(-1);
+  }
+
+  get parent() {
+    return new Reference(this.path.split('/').slice(0, -1).join('/'));
+  }
+
   withConverter(converter: Reference['converter']) {
     return Object.assign(this, { converter });
   }
