@@ -60,3 +60,40 @@ test('an unknown URL and a forbidden URL lead back to the home tab', async ({ pa
   await page.getByRole('button', { name: 'Go to the home screen' }).click();
   await expect(page).toHaveURL('/orders');
 });
+
+test('a screen whose chunk failed to load opens on a retry', async ({ page, createProject, signIn }) => {
+  const project = await createProject({ owner });
+  await page.route(/deferred-components/, (route) => route.abort());
+  await signIn(page, project.owner, '/settings');
+  await expect(page.getByText('This screen could not be shown')).toBeVisible();
+
+  await page.unrouteAll();
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(page.getByRole('button', { name: 'Team' })).toBeVisible();
+});
+
+test('an outdated cache that breaks a screen is deleted by a restart, and a draft is kept', async ({
+  page,
+  createProject,
+  signIn,
+}) => {
+  const project = await createProject({ owner });
+  const cacheKey = `tafaddal.user.${project.owner.userId}.queryCache`;
+  const channel = await project.connectChannel('whatsapp');
+  await (await channel.createCustomer({ name: 'Omar' })).sendMessage('First question');
+  await signIn(page, project.owner);
+  await openConversation(page, 'Omar');
+  await page.getByRole('textbox', { name: 'Your reply' }).fill('Draft reply');
+  await page.waitForFunction((key) => localStorage.getItem(key)?.includes('["inbox",false'), cacheKey);
+
+  // The app must not be running while its storage is changed.
+  await page.goto('/favicon.ico');
+  await page.evaluate(
+    (key) => localStorage.setItem(key, localStorage[key].replaceAll('lastMessageAt', 'renamed')),
+    cacheKey,
+  );
+  await page.goto('/');
+  await page.getByRole('button', { name: 'Restart the app' }).click();
+  await openConversation(page, 'Omar');
+  await expect(page.getByRole('textbox', { name: 'Your reply' })).toHaveValue('Draft reply');
+});
