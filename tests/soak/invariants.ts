@@ -60,8 +60,9 @@ function* checkNoneUnattended({ project, conversations }) {
     const hasReachedStaff = ({ createTime }) =>
       versions.some((version) => version.status !== 'bot' && version.commitTime >= createTime);
     for (const message of inbound) {
-      if (!isAnswered(message) && !hasReachedStaff(message))
+      if (!isAnswered(message) && !hasReachedStaff(message)) {
         yield `${message.ref.path} was neither answered nor handed over`;
+      }
     }
 
     const lastMessage = inbound.at(-1);
@@ -96,8 +97,9 @@ function* checkRevocations({ project, conversations, loggedAiRequests }) {
   for (const { tags, time } of project.aiRequests) {
     const { ref } = inbound.find(({ text }) => text.includes(tags.at(-1)));
     const entry = [...unmatchedEntries].find(({ messageIds }) => messageIds.at(-1) === ref.id);
-    if (!unmatchedEntries.delete(entry) || entry.createTime > time + 1)
+    if (!unmatchedEntries.delete(entry) || entry.createTime > time + 1) {
       yield `${ref.path} was in an unlogged AI request`;
+    }
   }
 
   for (const { name, userId, startTime } of project.acceptedCalls) {
@@ -109,8 +111,9 @@ function* checkRevocations({ project, conversations, loggedAiRequests }) {
   for (const { ref, versions } of conversations) {
     for (const [index, { assigneeId, commitTime }] of versions.entries()) {
       const isAssignment = assigneeId !== versions[index - 1]?.assigneeId;
-      if (isAssignment && isRemoved(assigneeId, commitTime))
+      if (isAssignment && isRemoved(assigneeId, commitTime)) {
         yield `${ref.path} was assigned to removed userId=${assigneeId}`;
+      }
     }
   }
 }
@@ -147,8 +150,9 @@ function* checkAnalytics({ project, conversations, analytics, performance }) {
   for (const { userId } of project.employees) {
     const expected = episodes.filter(({ responderIds }) => responderIds.includes(userId)).length;
     const { conversationCount = 0 } = performance.employees.find((employee) => employee.userId === userId) ?? {};
-    if (conversationCount !== expected)
+    if (conversationCount !== expected) {
       yield `userId=${userId} has conversationCount=${conversationCount}, expected=${expected}`;
+    }
   }
 }
 
