@@ -56,12 +56,13 @@ interface ChipRowProps {
 export function ChipRow({ wrap, label, children }: PropsWithChildren<ChipRowProps>): ReactNode {
   const styles = useStyles();
   const isWideLayout = useIsWideLayout();
-  if (wrap)
+  if (wrap) {
     return (
       <View role="group" aria-label={label} style={styles.wrappingRow}>
         {children}
       </View>
     );
+  }
   return (
     <ScrollView
       horizontal

@@ -10,12 +10,13 @@ const SKELETON_ROW_OPACITIES = [1, 0.85, 0.7, 0.5, 0.3, 0.15];
 export function LoadingState({ variant = 'spinner' }: { variant?: 'spinner' | 'list' }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  if (variant === 'spinner')
+  if (variant === 'spinner') {
     return (
       <View style={styles.centered}>
         <Spinner size="large" />
       </View>
     );
+  }
   return (
     <View accessible role="progressbar" aria-label={t('states.loading')} style={styles.skeleton}>
       {SKELETON_ROW_OPACITIES.map((opacity) => (

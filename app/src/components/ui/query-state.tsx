@@ -27,7 +27,7 @@ export function QueryState<Data>({
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   if (query.data !== undefined) return children(query.data);
-  if (!isOnline)
+  if (!isOnline) {
     return (
       <EmptyState
         icon="cloud-offline-outline"
@@ -36,6 +36,7 @@ export function QueryState<Data>({
         message={t('states.offlineHint')}
       />
     );
+  }
   if (query.error) return <ErrorState error={query.error} onRetry={() => query.refetch()} />;
   return loadingState;
 }

@@ -37,8 +37,9 @@ export function RequestComposer({ canSend, onSend }: { canSend: boolean; onSend(
   }
 
   function renderButton(): ReactNode {
-    if (isListening)
+    if (isListening) {
       return <IconButton variant="danger" icon="stop" label={t('dictation.stop')} onPress={stopListening} />;
+    }
     return text ? (
       <IconButton
         variant="primary"
