@@ -19,7 +19,7 @@ export function createEmail(prefix = 'user') {
 }
 
 /** Signs an existing user in without a mailed code. */
-export async function createSession(stack: StackClient, userId: string) {
+async function createSession(stack: StackClient, userId: string) {
   const tokens = await stack.signInWithCustomToken(await stack.auth.createCustomToken(userId));
   const { email, displayName, locale } = (await stack.db.doc(`users/${userId}`).get()).data() as Required<UserOptions>;
   const user = {

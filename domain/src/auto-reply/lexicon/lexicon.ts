@@ -12,7 +12,7 @@ export function foldSpelling(text: string): string {
     .replace(/[ظذثچگڭڤ]/g, (letter) => LETTER_VARIANTS[letter] ?? letter);
 }
 
-export function splitTerms(terms: TermList): string[] {
+function splitTerms(terms: TermList): string[] {
   return terms.trim().split(/\s+/);
 }
 

@@ -47,7 +47,7 @@ interface MinuteRange {
 }
 
 /** Day 0 is Sunday. */
-export function getWeekday(date: LocalDate): number {
+function getWeekday(date: LocalDate): number {
   return new Date(date).getUTCDay();
 }
 

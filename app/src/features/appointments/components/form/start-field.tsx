@@ -1,6 +1,4 @@
-import { TZDate } from '@date-fns/tz';
-import { getLocalDate, getLocalInstant, parseTimeOfDay, type LocalDate } from '@tafaddal/domain';
-import { lightFormat } from 'date-fns/lightFormat';
+import { getLocalDate, getLocalInstant, getLocalTime, parseTimeOfDay, type LocalDate } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormField } from '../../../../components/form/use-form-field.hook';
@@ -17,7 +15,7 @@ export function StartField(): ReactNode {
   const { value, onChange, error } = useFormField<string>('start');
   const start = new Date(value);
   const date = getLocalDate(start, timezone);
-  const time = lightFormat(new TZDate(start, timezone), 'HH:mm');
+  const time = getLocalTime(start, timezone);
 
   function changeStart(nextDate: LocalDate, nextTime: string): void {
     onChange(getLocalInstant(nextDate, timezone, parseTimeOfDay(nextTime)).toISOString());
