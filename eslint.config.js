@@ -23,6 +23,7 @@ module.exports = defineConfig([
   {
     settings: { react: { version: '19.2' }, 'import/ignore': ['node_modules'] },
     rules: {
+      curly: ['error', 'multi-line'],
       'no-console': 'error',
       // tsc reports these.
       'import/namespace': 'off',

@@ -56,6 +56,7 @@ export * from './team/member-impact';
 export * from './team/operations';
 export * from './team/permissions';
 export * from './team/presets';
+export * from './text/isolate-text';
 export * from './text/links';
 export * from './text/normalize';
 export * from './text/number-input';

@@ -1,8 +1,8 @@
+import { isolateText } from '@tafaddal/domain';
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { showToast } from '../../components/ui/toast.store';
 import { getProjectKey } from '../firestore/query-definition';
-import { isolateText } from '../i18n/direction';
 import { i18n } from '../i18n/i18n';
 import { useMemberships, useOptionalProject } from '../session/session.hook';
 import { createUserStore } from '../storage/user-storage';

@@ -1,5 +1,6 @@
+import { isolateText } from '@tafaddal/domain';
 import { expect, it } from 'vitest';
-import { getSentenceDirection, getTextDirection, isolateLtr, isolateText } from './direction';
+import { getSentenceDirection, getTextDirection, isolateLtr } from './direction';
 
 it.each([
   ['2 كيلو cheesecake', 'rtl'],

@@ -26,8 +26,3 @@ export function getSentenceDirection(text: string): Direction | null {
 export function isolateLtr(text: string): string {
   return `\u2066${text}\u2069`;
 }
-
-/** Prevents user-entered text of unknown direction from reordering the sentence around it. */
-export function isolateText(text: string): string {
-  return `\u2068${text}\u2069`;
-}

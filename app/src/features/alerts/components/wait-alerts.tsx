@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { MINUTE_MS, type Alert } from '@tafaddal/domain';
+import { isolateText, MINUTE_MS, type Alert } from '@tafaddal/domain';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { showToast } from '../../../components/ui/toast.store';
 import { useLiveQuery } from '../../../infrastructure/firestore/live-query.hook';
-import { isolateText } from '../../../infrastructure/i18n/direction';
 import { useFormatters } from '../../../infrastructure/i18n/use-formatters.hook';
 import { useIsAppFocused } from '../../../infrastructure/network/app-focus.hook';
 import { useProject, useProjectScope } from '../../../infrastructure/session/session.hook';

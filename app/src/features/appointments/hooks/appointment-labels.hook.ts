@@ -1,5 +1,4 @@
-import { getAppointmentEnd, type Appointment } from '@tafaddal/domain';
-import { isolateText } from '../../../infrastructure/i18n/direction';
+import { getAppointmentEnd, isolateText, type Appointment } from '@tafaddal/domain';
 import { useStaffNames } from '../../../infrastructure/session/directory.hook';
 import { useProjectFormatters } from '../../../infrastructure/session/project-formatters.hook';
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { canReadAllConversations, SECOND_MS, type AiRequest } from '@tafaddal/domain';
+import { canReadAllConversations, isolateText, SECOND_MS, type AiRequest } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/ui/badge';
@@ -7,7 +7,6 @@ import { IconTile } from '../../../components/ui/icon-tile';
 import { ListRow } from '../../../components/ui/list-row';
 import { Row } from '../../../components/ui/stack';
 import { Text } from '../../../components/ui/text';
-import { isolateText } from '../../../infrastructure/i18n/direction';
 import { useDirection } from '../../../infrastructure/i18n/locale.store';
 import { useChannels, useStaffNames } from '../../../infrastructure/session/directory.hook';
 import { useProjectFormatters } from '../../../infrastructure/session/project-formatters.hook';

@@ -1,11 +1,10 @@
-import type { AiDisclosure } from '@tafaddal/domain';
+import { isolateText, type AiDisclosure } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/ui/card';
 import { IconTile } from '../../../components/ui/icon-tile';
 import { Column, Row } from '../../../components/ui/stack';
 import { Text } from '../../../components/ui/text';
-import { isolateText } from '../../../infrastructure/i18n/direction';
 
 /** Whose consent is asked for: the project's, which only its owner gives, or a member's own. */
 export type ConsentScope = 'project' | 'member';

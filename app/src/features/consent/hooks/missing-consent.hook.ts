@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { isolateText } from '@tafaddal/domain';
 import { useTranslation } from 'react-i18next';
 import type { ButtonAction } from '../../../components/ui/button';
-import { isolateText } from '../../../infrastructure/i18n/direction';
 import { useStaffNames } from '../../../infrastructure/session/directory.hook';
 import { useHasAccess, useProject } from '../../../infrastructure/session/session.hook';
 import { useProjectConsentState } from './ai-consent.hook';

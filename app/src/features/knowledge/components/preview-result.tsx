@@ -1,4 +1,4 @@
-import { BUSINESS_INFO_SOURCE_ID, type OperationOutput } from '@tafaddal/domain';
+import { BUSINESS_INFO_SOURCE_ID, isolateText, type OperationOutput } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '../../../components/ui/icon';
@@ -6,7 +6,6 @@ import { Notice } from '../../../components/ui/notice';
 import { Column, Row } from '../../../components/ui/stack';
 import { Text } from '../../../components/ui/text';
 import { useLiveQuery } from '../../../infrastructure/firestore/live-query.hook';
-import { isolateText } from '../../../infrastructure/i18n/direction';
 import { useProjectScope } from '../../../infrastructure/session/session.hook';
 import { getFaqEntriesQuery } from '../services/faq.service';
 import { useStyles } from './preview-result.styles';

@@ -1,6 +1,5 @@
-import type { Order, OrderItem } from '@tafaddal/domain';
+import { isolateText, type Order, type OrderItem } from '@tafaddal/domain';
 import { useTranslation } from 'react-i18next';
-import { isolateText } from '../../../infrastructure/i18n/direction';
 import { useProjectFormatters } from '../../../infrastructure/session/project-formatters.hook';
 
 const SUMMARY_ITEM_COUNT = 3;

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Member } from '@tafaddal/domain';
+import { isolateText, type Member } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../../components/ui/avatar';
@@ -9,7 +9,6 @@ import { IconTile } from '../../../components/ui/icon-tile';
 import { ListRow } from '../../../components/ui/list-row';
 import { useFirebase } from '../../../infrastructure/dependencies';
 import { useLiveDocument } from '../../../infrastructure/firestore/live-query.hook';
-import { isolateText } from '../../../infrastructure/i18n/direction';
 import { openProject } from '../../../infrastructure/session/project-selection.store';
 import { useMemberships, useProject } from '../../../infrastructure/session/session.hook';
 import { getProjectReference } from '../../../infrastructure/session/session.service';

@@ -1,11 +1,17 @@
-import { getGrantChanges, type AuditEvent, type AuditEventType, type Grant, type Permission } from '@tafaddal/domain';
+import {
+  getGrantChanges,
+  isolateText,
+  type AuditEvent,
+  type AuditEventType,
+  type Grant,
+  type Permission,
+} from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../../components/ui/icon';
 import { IconTile } from '../../../components/ui/icon-tile';
 import { ListRow } from '../../../components/ui/list-row';
 import { Text } from '../../../components/ui/text';
-import { isolateText } from '../../../infrastructure/i18n/direction';
 import { useDirection } from '../../../infrastructure/i18n/locale.store';
 import { useProjectFormatters } from '../../../infrastructure/session/project-formatters.hook';
 import type { Tone } from '../../../theme/theme';

@@ -1,9 +1,9 @@
-import { hasImpact, type MemberImpact } from '@tafaddal/domain';
+import { hasImpact, isolateText, type MemberImpact } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/ui/notice';
 import { Column } from '../../../components/ui/stack';
-import { isolateLtr, isolateText } from '../../../infrastructure/i18n/direction';
+import { isolateLtr } from '../../../infrastructure/i18n/direction';
 import { useFormatters } from '../../../infrastructure/i18n/use-formatters.hook';
 
 export function ImpactSummary({ impact }: { impact: MemberImpact }): ReactNode {

@@ -1,4 +1,4 @@
-import type { InvitationSummary } from '@tafaddal/domain';
+import { isolateText, type InvitationSummary } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../../components/ui/avatar';
@@ -8,7 +8,6 @@ import { Card } from '../../../components/ui/card';
 import { Divider } from '../../../components/ui/divider';
 import { Column, Row } from '../../../components/ui/stack';
 import { Text } from '../../../components/ui/text';
-import { isolateText } from '../../../infrastructure/i18n/direction';
 import { useFormatters } from '../../../infrastructure/i18n/use-formatters.hook';
 import { useInvitationResponse } from '../hooks/invitation-response.hook';
 import { getRoleName } from '../services/role-name';

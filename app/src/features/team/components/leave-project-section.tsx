@@ -1,3 +1,4 @@
+import { isolateText } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/button';
@@ -8,7 +9,6 @@ import { Notice } from '../../../components/ui/notice';
 import { Section } from '../../../components/ui/section';
 import { showErrorToast } from '../../../components/ui/toast.store';
 import { useOperation } from '../../../infrastructure/api/operation.hook';
-import { isolateText } from '../../../infrastructure/i18n/direction';
 import { useMember, useProject } from '../../../infrastructure/session/session.hook';
 import { ImpactSummary } from './impact-summary';
 import { PermissionList } from './permission-list';

@@ -1,4 +1,4 @@
-import { CODE_LENGTH, OPERATIONS } from '@tafaddal/domain';
+import { CODE_LENGTH, isolateText, OPERATIONS } from '@tafaddal/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormSheet } from '../../../components/form/form-sheet';
@@ -12,7 +12,7 @@ import { Column, Row } from '../../../components/ui/stack';
 import { Text } from '../../../components/ui/text';
 import { showErrorToast, showToast } from '../../../components/ui/toast.store';
 import { useOperation } from '../../../infrastructure/api/operation.hook';
-import { isolateLtr, isolateText } from '../../../infrastructure/i18n/direction';
+import { isolateLtr } from '../../../infrastructure/i18n/direction';
 import { useCurrentUser, useProject } from '../../../infrastructure/session/session.hook';
 import type { NamedMember } from '../services/team-list';
 

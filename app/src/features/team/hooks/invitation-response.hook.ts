@@ -1,9 +1,8 @@
-import type { InvitationSummary } from '@tafaddal/domain';
+import { isolateText, type InvitationSummary } from '@tafaddal/domain';
 import { useTranslation } from 'react-i18next';
 import { requestConfirmation } from '../../../components/ui/confirmation.store';
 import { showErrorToast, showToast } from '../../../components/ui/toast.store';
 import { useOperation } from '../../../infrastructure/api/operation.hook';
-import { isolateText } from '../../../infrastructure/i18n/direction';
 import { openProject } from '../../../infrastructure/session/project-selection.store';
 
 interface InvitationResponse {

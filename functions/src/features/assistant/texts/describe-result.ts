@@ -1,4 +1,4 @@
-import { MAX_CARD_COUNT } from '@tafaddal/domain';
+import { isolateText, MAX_CARD_COUNT } from '@tafaddal/domain';
 import type { AssistantRequest } from '../assistant-request';
 import type { RecordKind } from '../lookup/cards';
 import type { RecordFilter } from '../lookup/record-filter';
@@ -11,11 +11,6 @@ interface SearchResult {
 }
 
 type Phrase = string | false | null | undefined;
-
-/** Keeps a name or phone number in its own direction inside a sentence of the other direction. */
-function isolateText(text: string): string {
-  return `\u2068${text}\u2069`;
-}
 
 function describeStatus({ intent, texts: { conditions } }: AssistantRequest): Phrase {
   const { conversationStatus, orderStatus, appointmentStatus } = intent;

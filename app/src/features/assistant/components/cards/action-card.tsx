@@ -1,4 +1,4 @@
-import type { AssistantAction, WithId } from '@tafaddal/domain';
+import { isolateText, type AssistantAction, type WithId } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/ui/button';
@@ -8,7 +8,6 @@ import { Notice } from '../../../../components/ui/notice';
 import { Column, Row } from '../../../../components/ui/stack';
 import { Text } from '../../../../components/ui/text';
 import { toOperationError } from '../../../../infrastructure/api/operation-error';
-import { isolateText } from '../../../../infrastructure/i18n/direction';
 import { getErrorMessage } from '../../../../infrastructure/i18n/error-message';
 import { useIsOnline } from '../../../../infrastructure/network/online.hook';
 import { useProjectFormatters } from '../../../../infrastructure/session/project-formatters.hook';

@@ -1,4 +1,4 @@
-import { deserializeSlot, type ActionProposal, type AppointmentSlot } from '@tafaddal/domain';
+import { deserializeSlot, isolateText, type ActionProposal, type AppointmentSlot } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../../components/ui/card';
@@ -7,7 +7,6 @@ import { Column, Row } from '../../../../components/ui/stack';
 import { Text } from '../../../../components/ui/text';
 import { useStaffNames } from '../../../../infrastructure/session/directory.hook';
 import { useProjectFormatters } from '../../../../infrastructure/session/project-formatters.hook';
-import { isolateText } from '../../../../infrastructure/i18n/direction';
 import { useTimeRangeLabel } from '../../../appointments/hooks/appointment-labels.hook';
 import { OrderStatusBadge } from '../../../orders/components/order-status-badge';
 import { useStyles } from '../assistant.styles';
