@@ -61,6 +61,14 @@ test('an unknown URL and a forbidden URL lead back to the home tab', async ({ pa
   await expect(page).toHaveURL('/orders');
 });
 
+test('a conversation URL with an invalid id is not found', async ({ page, createProject, signIn }) => {
+  const project = await createProject({ owner });
+  for (const conversationId of ['__reserved__', 'a%2Fb']) {
+    await signIn(page, project.owner, `/conversation/${conversationId}`);
+    await expect(page.getByText('This conversation does not exist')).toBeVisible();
+  }
+});
+
 test('a screen whose chunk failed to load opens on a retry', async ({ page, createProject, signIn }) => {
   const project = await createProject({ owner });
   await page.route(/deferred-components/, (route) => route.abort());

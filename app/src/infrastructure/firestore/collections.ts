@@ -1,17 +1,18 @@
-import type {
-  AiRequest,
-  Alert,
-  Appointment,
-  AssistantAction,
-  AuditEvent,
-  Channel,
-  Conversation,
-  Customer,
-  FaqEntry,
-  Member,
-  Order,
-  Staff,
-  WithId,
+import {
+  idSchema,
+  type AiRequest,
+  type Alert,
+  type Appointment,
+  type AssistantAction,
+  type AuditEvent,
+  type Channel,
+  type Conversation,
+  type Customer,
+  type FaqEntry,
+  type Member,
+  type Order,
+  type Staff,
+  type WithId,
 } from '@tafaddal/domain';
 import {
   collection,
@@ -23,6 +24,8 @@ import {
   type Firestore,
   type FirestoreDataConverter,
 } from 'firebase/firestore';
+
+const NONEXISTENT_ID = '~';
 
 interface ProjectCollections {
   aiRequests: AiRequest;
@@ -70,6 +73,6 @@ export function getProjectDocument<Name extends keyof ProjectCollections>(
   name: Name,
   id: string,
 ): DocumentReference<WithId<ProjectCollections[Name]>> {
-  // An id can come from a URL; encoding keeps one that contains `/` from addressing another path.
-  return doc(getProjectCollection(scope, name), encodeURIComponent(id));
+  // An id can come from a URL. One with `/` would address another path, and Firestore rejects a reserved one.
+  return doc(getProjectCollection(scope, name), idSchema.safeParse(id).data ?? NONEXISTENT_ID);
 }
