@@ -3,6 +3,8 @@ import { createViteBrowserBundlePlugin } from './scripts/browser-bundle.mts';
 
 export default defineConfig({
   test: {
+    // Integration tests mostly wait for the emulator, so the default of one worker on 2 cores leaves them idle.
+    maxWorkers: 3,
     silent: 'passed-only',
     projects: [
       {
