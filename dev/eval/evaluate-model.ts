@@ -1,4 +1,5 @@
-import { BUSINESS_INFO_SOURCE_ID, hoursSchema } from '@tafaddal/domain';
+import { BUSINESS_INFO_SOURCE_ID } from '@tafaddal/domain';
+import { hoursSchema } from '@tafaddal/domain/schemas';
 import { createKnowledge } from '@tafaddal/functions/src/features/auto-reply/knowledge';
 import { planReply } from '@tafaddal/functions/src/features/auto-reply/plan-reply';
 import { createAiClient, type AiClient } from '@tafaddal/functions/src/infrastructure/ai/ai-client';

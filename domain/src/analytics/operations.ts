@@ -1,9 +1,6 @@
 import * as z from 'zod';
 import { defineOperation } from '../operations/definition';
-import type { AnalyticsReport, EmployeePerformance } from './report';
-
-export const PERIOD_DAYS = [7, 30, 90] as const;
-export type PeriodDays = (typeof PERIOD_DAYS)[number];
+import { PERIOD_DAYS, type AnalyticsReport, type EmployeePerformance } from './report';
 
 const periodShape = { periodDays: z.literal(PERIOD_DAYS) };
 

@@ -1,3 +1,6 @@
+export const PERIOD_DAYS = [7, 30, 90] as const;
+export type PeriodDays = (typeof PERIOD_DAYS)[number];
+
 export const METRICS = ['conversations', 'newCustomers', 'assistantResolved', 'handovers'] as const;
 export type Metric = (typeof METRICS)[number];
 

@@ -1,7 +1,6 @@
 import * as z from 'zod';
-import { displayNameSchema } from '../auth/user';
-import { defineOperation, type ErrorTable } from '../operations/definition';
-import { createLineSchema, idSchema, instantSchema } from '../operations/fields';
+import { defineOperation } from '../operations/definition';
+import { createLineSchema, displayNameSchema, idSchema, instantSchema } from '../operations/fields';
 import { APPOINTMENT_STATUSES, MAX_APPOINTMENT_DURATION_MIN, MIN_APPOINTMENT_DURATION_MIN } from './appointment';
 
 export const appointmentsOperations = {
@@ -25,10 +24,3 @@ export const appointmentsOperations = {
     bookable: z.boolean(),
   }).withOutput<{ staffId: string }>(),
 };
-
-export const appointmentsErrors = {
-  appointment_overlap: 'failed-precondition',
-  outside_business_hours: 'failed-precondition',
-  staff_limit_reached: 'resource-exhausted',
-  staff_not_bookable: 'failed-precondition',
-} satisfies ErrorTable;

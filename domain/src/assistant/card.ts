@@ -1,14 +1,7 @@
-import * as z from 'zod';
 import type { CustomerMatch } from '../customers/operations';
-import { idSchema } from '../operations/fields';
+import type { CardReference } from './operations';
 
 export const MAX_CARD_COUNT = 20;
-
-export const cardReferenceSchema = z.object({
-  kind: z.enum(['conversation', 'order', 'appointment', 'contact', 'action']),
-  id: idSchema,
-});
-export type CardReference = z.infer<typeof cardReferenceSchema>;
 
 /**
  * The app listens to a card's document, so the card stays current and the security rules apply to it. A contact card

@@ -1,11 +1,15 @@
 import * as z from 'zod';
-import { defineOperation, type ErrorTable } from '../operations/definition';
+import { defineOperation } from '../operations/definition';
 import { idSchema } from '../operations/fields';
 import type { AssistantActionState } from './action';
-import { cardReferenceSchema, MAX_CARD_COUNT, type AssistantAnswer } from './card';
+import { MAX_CARD_COUNT, type AssistantAnswer } from './card';
+import { ASSISTANT_TEXT_MAX_LENGTH, MAX_PENDING_TEXT_COUNT } from './request-limits';
 
-export const ASSISTANT_TEXT_MAX_LENGTH = 1000;
-export const MAX_PENDING_TEXT_COUNT = 4;
+export const cardReferenceSchema = z.object({
+  kind: z.enum(['conversation', 'order', 'appointment', 'contact', 'action']),
+  id: idSchema,
+});
+export type CardReference = z.infer<typeof cardReferenceSchema>;
 
 const textSchema = z.string().trim().min(1).max(ASSISTANT_TEXT_MAX_LENGTH);
 
@@ -20,9 +24,3 @@ export const assistantOperations = {
   confirmAction: defineOperation('member', { actionId: idSchema }).withOutput<{ state: AssistantActionState }>(),
   cancelAction: defineOperation('member', { actionId: idSchema }).withOutput<{ state: AssistantActionState }>(),
 };
-
-export const assistantErrors = {
-  action_expired: 'failed-precondition',
-  action_record_changed: 'failed-precondition',
-  action_not_pending: 'failed-precondition',
-} satisfies ErrorTable;

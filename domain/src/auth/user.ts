@@ -1,9 +1,9 @@
-import { createLineSchema, type Locale } from '../operations/fields';
-
 export const ACCOUNT_DELETION_GRACE_DAYS = 7;
+export const CODE_LENGTH = 6;
 export const CODE_LIFETIME_MIN = 10;
 
-export const displayNameSchema = createLineSchema(1, 60);
+export const LOCALES = ['ar', 'en'] as const;
+export type Locale = (typeof LOCALES)[number];
 
 export interface NotificationSettings {
   /** Wait alerts in the app and through the push gateway. */

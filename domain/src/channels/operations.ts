@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { defineOperation, type ErrorTable } from '../operations/definition';
+import { defineOperation } from '../operations/definition';
 import { createLineSchema, idSchema } from '../operations/fields';
 import { normalizeDigits, removeInvisibleCharacters } from '../text/normalize';
 import { CHANNEL_KINDS, type MessageTemplate } from './channel';
@@ -38,11 +38,3 @@ export const channelsOperations = {
     templates: MessageTemplate[];
   }>(),
 };
-
-export const channelsErrors = {
-  channel_credentials_invalid: 'invalid-argument',
-  channel_already_connected: 'failed-precondition',
-  channel_disconnected: 'failed-precondition',
-  channel_limit_reached: 'resource-exhausted',
-  channel_provider_unavailable: 'unavailable',
-} satisfies ErrorTable;

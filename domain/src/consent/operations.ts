@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { defineOperation, type ErrorTable } from '../operations/definition';
+import { defineOperation } from '../operations/definition';
 import type { AiDisclosure } from './consent';
 
 const disclosureIdSchema = z.string().min(1).max(300);
@@ -11,11 +11,3 @@ export const consentOperations = {
   getAiUsage: defineOperation('settings', {}).withOutput<{ botConversationCount: number; requestCountToday: number }>(),
   setMemberAiConsent: defineOperation('member', { disclosureId: disclosureIdSchema.nullable() }),
 };
-
-export const consentErrors = {
-  ai_consent_required: 'failed-precondition',
-  member_ai_consent_required: 'failed-precondition',
-  ai_disclosure_outdated: 'failed-precondition',
-  ai_daily_limit_reached: 'resource-exhausted',
-  assistant_unavailable: 'unavailable',
-} satisfies ErrorTable;

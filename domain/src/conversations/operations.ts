@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
-import { defineOperation, type ErrorTable } from '../operations/definition';
+import { defineOperation } from '../operations/definition';
 import { createLineSchema, idSchema } from '../operations/fields';
 import type { DeliveryState } from './message';
 
@@ -32,17 +32,3 @@ export const conversationsOperations = {
   closeConversation: defineOperation('inbox', { ...conversationShape, lastSeenSequence: lastSeenSequenceSchema }),
   markConversationRead: defineOperation('inbox', conversationShape),
 };
-
-export const conversationsErrors = {
-  invalid_transition: 'failed-precondition',
-  unseen_customer_message: 'failed-precondition',
-  channel_assistant_off: 'failed-precondition',
-  assignee_not_eligible: 'failed-precondition',
-  reply_window_closed: 'failed-precondition',
-  message_empty: 'invalid-argument',
-  attachment_too_large: 'invalid-argument',
-  attachment_type_unsupported: 'invalid-argument',
-  /** Raised by the app when a queued photo's local file is gone. */
-  attachment_unreadable: 'invalid-argument',
-  attachment_storage_full: 'resource-exhausted',
-} satisfies ErrorTable;

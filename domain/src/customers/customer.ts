@@ -1,3 +1,7 @@
+export const CUSTOMER_ACCESS = ['inbox', 'orders', 'appointments'] as const;
+
+export const CUSTOMER_NAME_MAX_LENGTH = 100;
+
 export interface CustomerDetails {
   name: string | null;
   /** E.164. */

@@ -1,6 +1,7 @@
 import * as z from 'zod';
-import { defineOperation, type ErrorTable } from '../operations/definition';
+import { defineOperation } from '../operations/definition';
 import { createLineSchema, idSchema } from '../operations/fields';
+import { CUSTOMER_ACCESS, CUSTOMER_NAME_MAX_LENGTH } from './customer';
 
 export interface CustomerMatch {
   id: string;
@@ -9,10 +10,6 @@ export interface CustomerMatch {
   /** Only the conversations that the caller may read. */
   conversationIds: string[];
 }
-
-export const CUSTOMER_ACCESS = ['inbox', 'orders', 'appointments'] as const;
-
-export const CUSTOMER_NAME_MAX_LENGTH = 100;
 
 export const customerDetailsSchema = z.object({
   name: createLineSchema(0, CUSTOMER_NAME_MAX_LENGTH).nullable(),
@@ -28,9 +25,3 @@ export const customersOperations = {
     ...customerDetailsSchema.shape,
   }).withOutput<{ customerId: string }>(),
 };
-
-export const customersErrors = {
-  phone_invalid: 'invalid-argument',
-  phone_in_use: 'failed-precondition',
-  customer_name_or_phone_required: 'invalid-argument',
-} satisfies ErrorTable;

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
-import { defineOperation, type ErrorTable } from '../operations/definition';
+import { defineOperation } from '../operations/definition';
 import { idSchema } from '../operations/fields';
 import { BUSINESS_INFO_SOURCE_ID } from './faq-entry';
 
@@ -14,8 +14,3 @@ export const knowledgeOperations = {
   }).withOutput<{ faqEntryId: string }>(),
   deleteFaqEntry: defineOperation('settings', { faqEntryId: idSchema }),
 };
-
-export const knowledgeErrors = {
-  faq_entry_limit_reached: 'resource-exhausted',
-  faq_length_limit_reached: 'resource-exhausted',
-} satisfies ErrorTable;

@@ -30,15 +30,3 @@ export function defineOperation<const A extends Access, Shape extends z.ZodRawSh
   };
   return definition;
 }
-
-export type ErrorCode =
-  | 'unauthenticated'
-  | 'permission-denied'
-  | 'invalid-argument'
-  | 'not-found'
-  | 'failed-precondition'
-  | 'resource-exhausted'
-  | 'unavailable';
-
-/** Maps each stable `details.reason` to its callable error code. */
-export type ErrorTable = Record<string, ErrorCode>;

@@ -1,15 +1,14 @@
-import { appointmentsErrors } from '../appointments/operations';
-import { assistantErrors } from '../assistant/operations';
-import { authErrors } from '../auth/operations';
-import { channelsErrors } from '../channels/operations';
-import { consentErrors } from '../consent/operations';
-import { conversationsErrors } from '../conversations/operations';
-import { customersErrors } from '../customers/operations';
-import { knowledgeErrors } from '../knowledge/operations';
-import { ordersErrors } from '../orders/operations';
-import { projectsErrors } from '../projects/operations';
-import { teamErrors } from '../team/operations';
-import type { ErrorTable } from './definition';
+type ErrorCode =
+  | 'unauthenticated'
+  | 'permission-denied'
+  | 'invalid-argument'
+  | 'not-found'
+  | 'failed-precondition'
+  | 'resource-exhausted'
+  | 'unavailable';
+
+/** Maps each stable `details.reason` to its callable error code. */
+type ErrorTable = Record<string, ErrorCode>;
 
 export const commonErrors = {
   unauthenticated: 'unauthenticated',
@@ -18,6 +17,88 @@ export const commonErrors = {
   not_found: 'not-found',
   rate_limited: 'resource-exhausted',
   unavailable: 'unavailable',
+} satisfies ErrorTable;
+
+export const appointmentsErrors = {
+  appointment_overlap: 'failed-precondition',
+  outside_business_hours: 'failed-precondition',
+  staff_limit_reached: 'resource-exhausted',
+  staff_not_bookable: 'failed-precondition',
+} satisfies ErrorTable;
+
+export const assistantErrors = {
+  action_expired: 'failed-precondition',
+  action_record_changed: 'failed-precondition',
+  action_not_pending: 'failed-precondition',
+} satisfies ErrorTable;
+
+export const authErrors = {
+  code_incorrect: 'invalid-argument',
+  code_expired: 'failed-precondition',
+  code_attempts_exceeded: 'resource-exhausted',
+  mail_unavailable: 'unavailable',
+  account_deletion_pending: 'failed-precondition',
+  grace_period_ended: 'failed-precondition',
+} satisfies ErrorTable;
+
+export const channelsErrors = {
+  channel_credentials_invalid: 'invalid-argument',
+  channel_already_connected: 'failed-precondition',
+  channel_disconnected: 'failed-precondition',
+  channel_limit_reached: 'resource-exhausted',
+  channel_provider_unavailable: 'unavailable',
+} satisfies ErrorTable;
+
+export const consentErrors = {
+  ai_consent_required: 'failed-precondition',
+  member_ai_consent_required: 'failed-precondition',
+  ai_disclosure_outdated: 'failed-precondition',
+  ai_daily_limit_reached: 'resource-exhausted',
+  assistant_unavailable: 'unavailable',
+} satisfies ErrorTable;
+
+export const conversationsErrors = {
+  invalid_transition: 'failed-precondition',
+  unseen_customer_message: 'failed-precondition',
+  channel_assistant_off: 'failed-precondition',
+  assignee_not_eligible: 'failed-precondition',
+  reply_window_closed: 'failed-precondition',
+  message_empty: 'invalid-argument',
+  attachment_too_large: 'invalid-argument',
+  attachment_type_unsupported: 'invalid-argument',
+  /** Raised by the app when a queued photo's local file is gone. */
+  attachment_unreadable: 'invalid-argument',
+  attachment_storage_full: 'resource-exhausted',
+} satisfies ErrorTable;
+
+export const customersErrors = {
+  phone_invalid: 'invalid-argument',
+  phone_in_use: 'failed-precondition',
+  customer_name_or_phone_required: 'invalid-argument',
+} satisfies ErrorTable;
+
+export const knowledgeErrors = {
+  faq_entry_limit_reached: 'resource-exhausted',
+  faq_length_limit_reached: 'resource-exhausted',
+} satisfies ErrorTable;
+
+export const ordersErrors = { order_total_too_large: 'invalid-argument' } satisfies ErrorTable;
+
+export const projectsErrors = {
+  project_limit_reached: 'resource-exhausted',
+  wrong_project_type: 'failed-precondition',
+} satisfies ErrorTable;
+
+export const teamErrors = {
+  cannot_invite_self: 'invalid-argument',
+  already_member: 'failed-precondition',
+  member_limit_reached: 'resource-exhausted',
+  invitation_limit_reached: 'resource-exhausted',
+  grant_not_allowed: 'permission-denied',
+  member_not_manageable: 'permission-denied',
+  owner_protected: 'failed-precondition',
+  invitation_not_found: 'not-found',
+  invitation_expired: 'failed-precondition',
 } satisfies ErrorTable;
 
 export const ERROR_CODES = {

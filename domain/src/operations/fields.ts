@@ -1,8 +1,9 @@
 import * as z from 'zod';
+import { CODE_LENGTH, LOCALES } from '../auth/user';
+import { ID_PATTERN } from '../document-id';
 import { normalizeDigits, normalizeLine, removeInvisibleCharacters } from '../text/normalize';
 
-/** Firestore reserves ids of the form `__name__`. */
-export const idSchema = z.string().regex(/^(?!__.*__$)[\w-]{1,128}$/);
+export const idSchema = z.string().regex(ID_PATTERN);
 
 export const emailSchema = z
   .string()
@@ -11,8 +12,6 @@ export const emailSchema = z
   .max(254)
   .pipe(z.email());
 
-export const CODE_LENGTH = 6;
-
 export const codeSchema = z
   .string()
   .overwrite((text) => normalizeDigits(removeInvisibleCharacters(text)).replace(/[\s-]/g, ''))
@@ -20,13 +19,11 @@ export const codeSchema = z
 
 export const instantSchema = z.iso.datetime({ offset: true }).transform((text) => new Date(text));
 
-export const localeSchema = z.enum(['ar', 'en']);
-export type Locale = z.infer<typeof localeSchema>;
+export const localeSchema = z.enum(LOCALES);
 
 /** Single-line text such as a name. */
 export function createLineSchema(minLength: number, maxLength: number): z.ZodString {
   return z.string().overwrite(normalizeLine).min(minLength).max(maxLength);
 }
 
-/** A stored document together with its document id. */
-export type WithId<Data> = Data & { id: string };
+export const displayNameSchema = createLineSchema(1, 60);

@@ -1,8 +1,15 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
-import { defineOperation, type ErrorTable } from '../operations/definition';
-import { idSchema } from '../operations/fields';
-import { ORDER_STATUSES, orderItemSchema } from './order';
+import { defineOperation } from '../operations/definition';
+import { createLineSchema, idSchema } from '../operations/fields';
+import { ORDER_STATUSES } from './order';
+
+export const orderItemSchema = z.object({
+  name: createLineSchema(1, 120),
+  qty: z.int().min(1).max(100_000),
+  unitPrice: z.number().min(0).max(1_000_000_000),
+});
+export type OrderItem = z.infer<typeof orderItemSchema>;
 
 export const ordersOperations = {
   saveOrder: defineOperation('orders', {
@@ -15,5 +22,3 @@ export const ordersOperations = {
   }).withOutput<{ orderId: string; total: number }>(),
   setOrderStatus: defineOperation('orders', { orderId: idSchema, status: z.enum(ORDER_STATUSES) }),
 };
-
-export const ordersErrors = { order_total_too_large: 'invalid-argument' } satisfies ErrorTable;

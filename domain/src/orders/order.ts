@@ -1,20 +1,12 @@
 import Big from 'big.js';
-import * as z from 'zod';
 import type { CustomerLink } from '../customers/customer-link';
-import { createLineSchema } from '../operations/fields';
+import type { OrderItem } from './operations';
 
 export const ORDER_STATUSES = ['new', 'preparing', 'ready', 'delivered', 'cancelled'] as const;
 export type OrderStatus = (typeof ORDER_STATUSES)[number];
 
 /** A `number` holds 15 significant digits exactly, of which 2 are the decimals. */
 export const MAX_ORDER_TOTAL = 1e12;
-
-export const orderItemSchema = z.object({
-  name: createLineSchema(1, 120),
-  qty: z.int().min(1).max(100_000),
-  unitPrice: z.number().min(0).max(1_000_000_000),
-});
-export type OrderItem = z.infer<typeof orderItemSchema>;
 
 export interface Order extends CustomerLink {
   projectId: string;

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { getRangeDurationMin, hoursSchema, isWithinBusinessHours } from './business-hours';
+import { getRangeDurationMin, isWithinBusinessHours } from './business-hours';
+import { hoursSchema } from './hours-schema';
 
 describe('hoursSchema', () => {
   it('converts digits and pads the hour', () => {

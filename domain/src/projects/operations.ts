@@ -1,9 +1,9 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
-import { defineOperation, type ErrorTable } from '../operations/definition';
+import { defineOperation } from '../operations/definition';
 import { createLineSchema, idSchema } from '../operations/fields';
-import { hoursSchema } from './business-hours';
-import { projectTypeSchema } from './project';
+import { hoursSchema } from './hours-schema';
+import { PROJECT_TYPES } from './project';
 
 function isTimezone(timeZone: string): boolean {
   try {
@@ -25,7 +25,7 @@ export const projectsOperations = {
   createProject: defineOperation('user', {
     projectId: idSchema.optional(),
     name: nameSchema,
-    type: projectTypeSchema,
+    type: z.enum(PROJECT_TYPES),
     timezone: timezoneSchema,
     hours: hoursSchema,
     currency: currencySchema.optional(),
@@ -39,8 +39,3 @@ export const projectsOperations = {
     waitThresholdMin: z.int().min(1).max(1440).optional(),
   }),
 };
-
-export const projectsErrors = {
-  project_limit_reached: 'resource-exhausted',
-  wrong_project_type: 'failed-precondition',
-} satisfies ErrorTable;

@@ -1,11 +1,10 @@
-import * as z from 'zod';
-import type { HoursRange } from './business-hours';
+import type { HoursRange } from './hours-schema';
 
 export const PROJECT_SCHEMA_VERSION = 1;
 export const DEFAULT_WAIT_THRESHOLD_MIN = 10;
 
-export const projectTypeSchema = z.enum(['shop', 'clinic']);
-export type ProjectType = z.infer<typeof projectTypeSchema>;
+export const PROJECT_TYPES = ['shop', 'clinic'] as const;
+export type ProjectType = (typeof PROJECT_TYPES)[number];
 
 export interface Project {
   ownerId: string;

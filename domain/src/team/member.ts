@@ -1,16 +1,9 @@
-import * as z from 'zod';
-
 export const PERMISSIONS = ['inbox', 'orders', 'appointments', 'analytics', 'settings', 'team'] as const;
 export type Permission = (typeof PERMISSIONS)[number];
 
-export const permissionsSchema = z
-  .array(z.enum(PERMISSIONS))
-  .max(50)
-  .transform((selected) => PERMISSIONS.filter((permission) => selected.includes(permission)));
-
 /** `assigned` covers the member's own conversations and those in `waiting`. */
-export const inboxScopeSchema = z.enum(['all', 'assigned']);
-export type InboxScope = z.infer<typeof inboxScopeSchema>;
+export const INBOX_SCOPES = ['all', 'assigned'] as const;
+export type InboxScope = (typeof INBOX_SCOPES)[number];
 
 export const INVITATION_LIFETIME_DAYS = 7;
 

@@ -1,8 +1,16 @@
-import { defineOperation, type ErrorTable } from '../operations/definition';
+import * as z from 'zod';
+import { defineOperation } from '../operations/definition';
 import { codeSchema, emailSchema, idSchema } from '../operations/fields';
 import type { ProjectType } from '../projects/project';
-import { inboxScopeSchema, permissionsSchema, type Grant } from './member';
+import { INBOX_SCOPES, PERMISSIONS, type Grant } from './member';
 import type { MemberImpact } from './member-impact';
+
+export const permissionsSchema = z
+  .array(z.enum(PERMISSIONS))
+  .max(50)
+  .transform((selected) => PERMISSIONS.filter((permission) => selected.includes(permission)));
+
+export const inboxScopeSchema = z.enum(INBOX_SCOPES);
 
 export interface InvitationSummary extends Grant {
   projectId: string;
@@ -32,15 +40,3 @@ export const teamOperations = {
   transferOwnership: defineOperation('owner', { memberId: idSchema, code: codeSchema }),
   leaveProject: defineOperation('member', {}),
 };
-
-export const teamErrors = {
-  cannot_invite_self: 'invalid-argument',
-  already_member: 'failed-precondition',
-  member_limit_reached: 'resource-exhausted',
-  invitation_limit_reached: 'resource-exhausted',
-  grant_not_allowed: 'permission-denied',
-  member_not_manageable: 'permission-denied',
-  owner_protected: 'failed-precondition',
-  invitation_not_found: 'not-found',
-  invitation_expired: 'failed-precondition',
-} satisfies ErrorTable;

@@ -1,4 +1,4 @@
-import { OPERATIONS } from '@tafaddal/domain';
+import { OPERATIONS } from '@tafaddal/domain/schemas';
 import { expect, it } from 'vitest';
 import { takeDatabaseSnapshot } from '../../support/database-snapshot';
 import { getOutcome } from '../../support/expect-refusal';

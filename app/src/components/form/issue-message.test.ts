@@ -1,4 +1,4 @@
-import { createLineSchema, emailSchema } from '@tafaddal/domain';
+import { createLineSchema, emailSchema } from '@tafaddal/domain/schemas';
 import { beforeAll, expect, it } from 'vitest';
 import * as z from 'zod';
 import { i18n } from '../../infrastructure/i18n/i18n';

@@ -1,10 +1,9 @@
-import {
-  OPERATIONS,
-  type OperationError,
-  type OperationInput,
-  type OperationName,
-  type OperationOutput,
-  type ProjectOperationName,
+import type {
+  OperationError,
+  OperationInput,
+  OperationName,
+  OperationOutput,
+  ProjectOperationName,
 } from '@tafaddal/domain';
 import {
   useMutation,
@@ -24,10 +23,22 @@ export type OperationVariables<Name extends OperationName> = Name extends Projec
   ? Omit<OperationInput<Name>, 'projectId'>
   : OperationInput<Name>;
 
+// The operation table would load zod, so its type checks this list instead.
+const ACCOUNT_OPERATIONS: Record<Exclude<OperationName, ProjectOperationName>, true> = {
+  acceptInvitation: true,
+  cancelAccountDeletion: true,
+  createProject: true,
+  declineInvitation: true,
+  deleteAccount: true,
+  getAiDisclosure: true,
+  listInvitations: true,
+  requestCode: true,
+  verifyCode: true,
+};
+
 function useOperationProjectId(name: OperationName): string | undefined {
   const project = useOptionalProject();
-  const { access } = OPERATIONS[name];
-  return access === 'public' || access === 'user' ? undefined : project?.id;
+  return name in ACCOUNT_OPERATIONS ? undefined : project?.id;
 }
 
 function useOperationCall<Name extends OperationName>(

@@ -1,5 +1,5 @@
 import {
-  idSchema,
+  ID_PATTERN,
   type AiRequest,
   type Alert,
   type Appointment,
@@ -74,5 +74,5 @@ export function getProjectDocument<Name extends keyof ProjectCollections>(
   id: string,
 ): DocumentReference<WithId<ProjectCollections[Name]>> {
   // An id can come from a URL. One with `/` would address another path, and Firestore rejects a reserved one.
-  return doc(getProjectCollection(scope, name), idSchema.safeParse(id).data ?? NONEXISTENT_ID);
+  return doc(getProjectCollection(scope, name), ID_PATTERN.test(id) ? id : NONEXISTENT_ID);
 }

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { localeSchema, type Locale } from '@tafaddal/domain';
+import { LOCALES, type Locale } from '@tafaddal/domain';
 import { create } from 'zustand';
 import { applyLocale } from './apply-locale';
 import { getLocaleDirection, type Direction } from './direction';
@@ -25,7 +25,7 @@ async function activateLocale(selectedLocale: Locale | null): Promise<void> {
 
 export async function restoreLocale(): Promise<void> {
   const storedLocale = await AsyncStorage.getItem(STORAGE_KEY).catch(() => null);
-  await activateLocale(localeSchema.safeParse(storedLocale).data ?? null);
+  await activateLocale(LOCALES.find((locale) => locale === storedLocale) ?? null);
 }
 
 /** On a phone a change of direction reloads the app, so the selection is stored first. */

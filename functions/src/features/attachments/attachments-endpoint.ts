@@ -1,4 +1,5 @@
-import { DAY_MS, idSchema, LIMITS, OperationError } from '@tafaddal/domain';
+import { DAY_MS, LIMITS, OperationError } from '@tafaddal/domain';
+import { idSchema } from '@tafaddal/domain/schemas';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { Request } from 'firebase-functions/v2/https';
 import * as z from 'zod';

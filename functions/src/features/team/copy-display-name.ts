@@ -1,4 +1,4 @@
-import { displayNameSchema } from '@tafaddal/domain';
+import { displayNameSchema } from '@tafaddal/domain/schemas';
 import type { UpdateTrigger } from '../../infrastructure/feature';
 import { getParentProjectRef, MEMBERS, STAFF, USERS } from '../../infrastructure/firestore/collections';
 import { processDocuments } from '../../infrastructure/firestore/process-documents';

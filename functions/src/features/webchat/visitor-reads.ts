@@ -1,4 +1,5 @@
-import { findLinks, instantSchema, OperationError, SECOND_MS, type Message, type WithId } from '@tafaddal/domain';
+import { findLinks, OperationError, SECOND_MS, type Message, type WithId } from '@tafaddal/domain';
+import { instantSchema } from '@tafaddal/domain/schemas';
 import { min } from 'date-fns/min';
 import { subMilliseconds } from 'date-fns/subMilliseconds';
 import * as z from 'zod';

@@ -1,4 +1,5 @@
-import { customerDetailsSchema, idSchema, instantSchema, LIMITS, MINUTE_MS } from '@tafaddal/domain';
+import { LIMITS, MINUTE_MS } from '@tafaddal/domain';
+import { customerDetailsSchema, idSchema, instantSchema } from '@tafaddal/domain/schemas';
 import * as z from 'zod';
 import type { ChannelContact } from '../../infrastructure/channels/inbound-event';
 import type { Dependencies } from '../../infrastructure/dependencies';

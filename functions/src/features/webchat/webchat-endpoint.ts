@@ -1,4 +1,5 @@
-import { idSchema, OperationError } from '@tafaddal/domain';
+import { OperationError } from '@tafaddal/domain';
+import { idSchema } from '@tafaddal/domain/schemas';
 import type { Response } from 'express';
 import type { Request } from 'firebase-functions/v2/https';
 import type { Dependencies } from '../../infrastructure/dependencies';

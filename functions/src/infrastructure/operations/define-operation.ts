@@ -1,12 +1,12 @@
 import {
   OperationError,
-  OPERATIONS,
   type OperationAccess,
   type OperationName,
   type OperationOutput,
   type ParsedOperationInput,
   type User,
 } from '@tafaddal/domain';
+import { OPERATIONS } from '@tafaddal/domain/schemas';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { Dependencies } from '../dependencies';
 import type { Stored } from '../firestore/read';

@@ -1,5 +1,6 @@
-import { OperationError, OPERATIONS, type OperationName, type ParsedOperationInput } from '@tafaddal/domain';
+import { OperationError, type OperationName, type ParsedOperationInput } from '@tafaddal/domain';
 import { inspect } from 'node:util';
+import { OPERATIONS } from '@tafaddal/domain/schemas';
 import type * as z from 'zod';
 import { parseWellFormedJson } from '../json';
 

@@ -1,4 +1,5 @@
-import { OPERATIONS, type Appointment, type AppointmentSlot, type WithId } from '@tafaddal/domain';
+import type { Appointment, AppointmentSlot, WithId } from '@tafaddal/domain';
+import { OPERATIONS } from '@tafaddal/domain/schemas';
 import { startOfMinute } from 'date-fns/startOfMinute';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

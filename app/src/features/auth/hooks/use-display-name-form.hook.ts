@@ -1,4 +1,4 @@
-import { displayNameSchema } from '@tafaddal/domain';
+import { displayNameSchema } from '@tafaddal/domain/schemas';
 import * as z from 'zod';
 import { useForm, type FormController } from '../../../components/form/use-form.hook';
 import { useUpdateProfile } from '../../../infrastructure/session/account.hook';

@@ -1,4 +1,5 @@
-import { OPERATIONS, type Channel, type ChannelKind, type WithId } from '@tafaddal/domain';
+import type { Channel, ChannelKind, WithId } from '@tafaddal/domain';
+import { OPERATIONS } from '@tafaddal/domain/schemas';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormSheet } from '../../../components/form/form-sheet';

@@ -1,4 +1,5 @@
-import { calculateOrderTotal, orderItemSchema } from '@tafaddal/domain';
+import { calculateOrderTotal } from '@tafaddal/domain';
+import { orderItemSchema } from '@tafaddal/domain/schemas';
 import type { NumberFieldValue } from '../../../components/form/form-number-field';
 
 export interface OrderItemDraft {

@@ -1,4 +1,4 @@
-import { projectTypeSchema, type ProjectType } from '@tafaddal/domain';
+import { PROJECT_TYPES, type ProjectType } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormField } from '../../../components/form/use-form-field.hook';
@@ -17,7 +17,7 @@ export function ProjectTypeField(): ReactNode {
   return (
     <Field label={t('fields.type')} hint={t('fields.typeHint')}>
       <Row role="radiogroup" aria-label={t('fields.type')} gap="sm" align="stretch">
-        {projectTypeSchema.options.map((type) => {
+        {PROJECT_TYPES.map((type) => {
           const isSelected = type === value;
           return (
             <Pressable

@@ -1,4 +1,5 @@
-import { findRegion, OPERATIONS, type Project } from '@tafaddal/domain';
+import { findRegion, type Project } from '@tafaddal/domain';
+import { OPERATIONS } from '@tafaddal/domain/schemas';
 import { useState } from 'react';
 import { useForm, type FormController } from '../../../components/form/use-form.hook';
 import { createId } from '../../../infrastructure/api/create-id';

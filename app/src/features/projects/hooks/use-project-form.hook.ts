@@ -1,4 +1,4 @@
-import { OPERATIONS } from '@tafaddal/domain';
+import { OPERATIONS } from '@tafaddal/domain/schemas';
 import { useTranslation } from 'react-i18next';
 import { useForm, type FormController } from '../../../components/form/use-form.hook';
 import { showToast } from '../../../components/ui/toast.store';

@@ -1,4 +1,4 @@
-import { localeSchema } from '@tafaddal/domain';
+import { localeSchema } from '@tafaddal/domain/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';

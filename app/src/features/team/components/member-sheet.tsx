@@ -1,13 +1,5 @@
-import {
-  canGrant,
-  getGrant,
-  getPresetGrant,
-  inboxScopeSchema,
-  OPERATIONS,
-  type Grant,
-  type Principal,
-  type ProjectType,
-} from '@tafaddal/domain';
+import { canGrant, getGrant, getPresetGrant, type Grant, type Principal, type ProjectType } from '@tafaddal/domain';
+import { inboxScopeSchema, OPERATIONS } from '@tafaddal/domain/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormSheet } from '../../../components/form/form-sheet';

@@ -2,11 +2,11 @@ import {
   canGrant,
   canReadAllConversations,
   getPresetGrant,
-  inboxScopeSchema,
   PERMISSIONS,
   type Grant,
   type Permission,
 } from '@tafaddal/domain';
+import { inboxScopeSchema } from '@tafaddal/domain/schemas';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '../../../components/ui/chip';

@@ -1,4 +1,5 @@
-import { CODE_LENGTH, isolateText, OPERATIONS } from '@tafaddal/domain';
+import { CODE_LENGTH, isolateText } from '@tafaddal/domain';
+import { OPERATIONS } from '@tafaddal/domain/schemas';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormSheet } from '../../../components/form/form-sheet';

@@ -1,5 +1,6 @@
-import { deserializeSlot, OPERATIONS, serializeSlot } from '@tafaddal/domain';
+import { deserializeSlot, serializeSlot } from '@tafaddal/domain';
 import { isDeepStrictEqual } from 'node:util';
+import { OPERATIONS } from '@tafaddal/domain/schemas';
 import { APPOINTMENTS } from '../../../infrastructure/firestore/collections';
 import { getDocumentRef } from '../../../infrastructure/firestore/references';
 import { UnresolvedRequestError, type AssistantRequest } from '../assistant-request';

@@ -1,4 +1,5 @@
-import { isReplyWindowOpen, OPERATIONS } from '@tafaddal/domain';
+import { isReplyWindowOpen } from '@tafaddal/domain';
+import { OPERATIONS } from '@tafaddal/domain/schemas';
 import { UnresolvedRequestError, type AssistantRequest } from '../assistant-request';
 import { findConversations } from '../lookup/find-conversations';
 import { requireCustomers } from '../lookup/record-filter';

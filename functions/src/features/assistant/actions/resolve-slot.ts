@@ -5,13 +5,13 @@ import {
   getLocalTime,
   MINUTE_MS,
   OperationError,
-  OPERATIONS,
   parseTimeOfDay,
   serializeSlot,
   type ActionSlot,
   type AppointmentSlot,
   type Project,
 } from '@tafaddal/domain';
+import { OPERATIONS } from '@tafaddal/domain/schemas';
 import { assertSlotAvailable } from '../../appointments/availability';
 import { UnresolvedRequestError, type AssistantRequest } from '../assistant-request';
 import { findStaff, listStaff } from '../lookup/find-staff';

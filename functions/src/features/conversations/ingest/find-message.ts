@@ -1,4 +1,5 @@
-import { idSchema, type Conversation, type Message } from '@tafaddal/domain';
+import type { Conversation, Message } from '@tafaddal/domain';
+import { idSchema } from '@tafaddal/domain/schemas';
 import { MESSAGES } from '../../../infrastructure/firestore/collections';
 import { readDocument, readQuery, type Stored } from '../../../infrastructure/firestore/read';
 import { getCollection, getDocumentRef, type DocumentRef } from '../../../infrastructure/firestore/references';

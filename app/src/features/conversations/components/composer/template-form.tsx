@@ -1,4 +1,5 @@
-import { OPERATIONS, type Conversation, type MessageTemplate, type WithId } from '@tafaddal/domain';
+import type { Conversation, MessageTemplate, WithId } from '@tafaddal/domain';
+import { OPERATIONS } from '@tafaddal/domain/schemas';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormSheet } from '../../../../components/form/form-sheet';

@@ -1,0 +1,2 @@
+export const ASSISTANT_TEXT_MAX_LENGTH = 1000;
+export const MAX_PENDING_TEXT_COUNT = 4;
