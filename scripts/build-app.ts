@@ -25,9 +25,9 @@ runMain(async () => {
 
   console.log(`Exporting the web, iOS and Android bundles for the Firebase project ${firebaseConfig.projectId}…`);
   const targets = {
-    web: { args: ['--platform', 'web'], treeShaking: true },
+    web: { args: ['--platform', 'web'], optimizeForWeb: true },
     // A phone does not download its bundle, so tree shaking is not worth its minutes there.
-    native: { args: nativeArgs, treeShaking: false },
+    native: { args: nativeArgs, optimizeForWeb: false },
   };
   for (const [name, target] of Object.entries(targets)) {
     await exportApp({ ...target, projectDirectory, cacheDirectory, outputDirectory: path.join(outputDirectory, name) });
