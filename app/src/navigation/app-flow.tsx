@@ -2,6 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { LoadingState } from '../components/ui/loading-state';
 import { useLocaleSync } from '../features/auth/hooks/use-locale-sync.hook';
+import { useInboxPrefetch } from '../features/conversations/hooks/conversation.hook';
 import { createQueryClient } from '../infrastructure/api/query-client';
 import { useAuthUserId } from '../infrastructure/session/account.hook';
 import { ProjectSessionProvider } from '../infrastructure/session/project-session-provider';
@@ -26,11 +27,12 @@ function SignedOutFlow(): ReactNode {
 
 function SignedInFlow(): ReactNode {
   const user = useCurrentUser();
+  const prefetchInbox = useInboxPrefetch();
   useLocaleSync();
   if (!user.displayName) return <DisplayNameScreen />;
   if (user.deletionScheduledAt) return <AccountDeletionScreen />;
   return (
-    <ProjectSessionProvider>
+    <ProjectSessionProvider onProjectLoading={prefetchInbox}>
       <NavigationRoot />
     </ProjectSessionProvider>
   );

@@ -2,10 +2,10 @@ import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@r
 import { SECOND_MS } from '@tafaddal/domain';
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useContext, useEffect, useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { phoneNumberParserQuery } from '../features/customers/hooks/customer-labels.hook';
+import { loadPhoneNumberParser } from '../features/customers/hooks/customer-labels.hook';
 import { useRevocation } from '../infrastructure/access/revocation.hook';
 import { useDirection } from '../infrastructure/i18n/locale.store';
+import { useTranslation } from '../infrastructure/i18n/use-translation.hook';
 import { useProjectSelectionStore } from '../infrastructure/session/project-selection.store';
 import { ProjectSessionContext } from '../infrastructure/session/session.hook';
 import type { Theme } from '../theme/theme';
@@ -47,7 +47,7 @@ export function NavigationRoot(): ReactNode {
     hasHandledLaunchUrl = true;
     // Preloading lets every screen open offline later. If it fails, the first screen that needs the chunk loads it.
     const timer = setTimeout(() => {
-      void client.prefetchQuery(phoneNumberParserQuery);
+      loadPhoneNumberParser();
       void client.prefetchQuery(deferredComponentsQuery);
     }, PRELOAD_DELAY_MS);
     return () => clearTimeout(timer);

@@ -1,8 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { InboxScreen } from '../features/conversations/screens/inbox.screen';
 import { WaitingScreen } from '../features/conversations/screens/waiting.screen';
+import { useTranslation } from '../infrastructure/i18n/use-translation.hook';
 import { BottomTabBar } from './components/bottom-tab-bar';
 import { renderGuardedScreen } from './components/route-guard';
 import { usePermittedTabs } from './hooks/route-access.hook';

@@ -1,5 +1,6 @@
 import { IBMPlexSansArabic_400Regular } from '@expo-google-fonts/ibm-plex-sans-arabic/400Regular';
 import { IBMPlexSansArabic_600SemiBold } from '@expo-google-fonts/ibm-plex-sans-arabic/600SemiBold';
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { FontDisplay, useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
@@ -12,6 +13,7 @@ import { ThemeContext } from './use-theme.hook';
 const FONT_SOURCES = {
   [FONT_NAMES.regular]: { uri: IBMPlexSansArabic_400Regular, display: FontDisplay.SWAP },
   [FONT_NAMES.semibold]: { uri: IBMPlexSansArabic_600SemiBold, display: FontDisplay.SWAP },
+  ...Ionicons.font,
 };
 
 export function ThemeProvider({ children }: PropsWithChildren): ReactNode {

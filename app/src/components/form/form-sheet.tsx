@@ -1,6 +1,6 @@
 import { FormikProvider } from 'formik';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../infrastructure/i18n/use-translation.hook';
 import { Button } from '../ui/button';
 import { confirmDiscard } from '../ui/confirmation.store';
 import { Sheet, type SheetProps } from '../ui/sheet';

@@ -1,4 +1,4 @@
-import { createStyles } from '../../theme/create-styles';
+import { createStyles, createStyleVariants } from '../../theme/create-styles';
 
 export const useStyles = createStyles(({ spacing, radius }) => ({
   badge: {
@@ -13,3 +13,5 @@ export const useStyles = createStyles(({ spacing, radius }) => ({
   },
   count: { minWidth: 20, paddingHorizontal: spacing.xs, paddingVertical: 1, borderRadius: radius.pill },
 }));
+
+export const getBackgroundStyle = createStyleVariants((backgroundColor: string) => ({ backgroundColor }));

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { TONES, type Tone } from '../../theme/theme';
 import { useTheme } from '../../theme/use-theme.hook';
-import { useStyles } from './badge.styles';
+import { getBackgroundStyle, useStyles } from './badge.styles';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 
@@ -18,7 +18,7 @@ export function Badge({ label, icon, tone = 'neutral', testID }: BadgeProps): Re
   const styles = useStyles();
   const { foreground, background } = TONES[tone];
   return (
-    <View style={[styles.badge, { backgroundColor: colors[background] }]} testID={testID}>
+    <View style={[styles.badge, getBackgroundStyle(colors[background])]} testID={testID}>
       {icon && <Icon name={icon} size={13} color={foreground} />}
       <Text variant="caption" color={foreground} numberOfLines={1}>
         {label}

@@ -1,6 +1,6 @@
 import type { ChannelKind } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../infrastructure/i18n/use-translation.hook';
 import type { ColorName } from '../../theme/colors';
 import { Icon, type IconName } from './icon';
 

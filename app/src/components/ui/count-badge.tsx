@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../../theme/use-theme.hook';
-import { useStyles } from './badge.styles';
+import { getBackgroundStyle, useStyles } from './badge.styles';
 import { Text } from './text';
 
 const MAX_DISPLAYED_COUNT = 99;
@@ -20,7 +20,7 @@ export function CountBadge({ count, isLowerBound, tone = 'primary', label }: Cou
   const styles = useStyles();
   if (count <= 0) return null;
   return (
-    <View role={label ? 'img' : undefined} aria-label={label} style={[styles.count, { backgroundColor: colors[tone] }]}>
+    <View role={label ? 'img' : undefined} aria-label={label} style={[styles.count, getBackgroundStyle(colors[tone])]}>
       <Text hasLimitedScale variant="caption" weight="semibold" color="onPrimary" align="center" direction="ltr">
         {isLowerBound || count > MAX_DISPLAYED_COUNT ? `${Math.min(count, MAX_DISPLAYED_COUNT)}+` : count}
       </Text>

@@ -1,8 +1,8 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useLocale } from '../../infrastructure/i18n/locale.store';
+import { useTranslation } from '../../infrastructure/i18n/use-translation.hook';
 import { Button } from './button';
 import type { DateTimeFieldProps } from './date-time-field.types';
 import { MenuPanel } from './menu-panel';

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../infrastructure/i18n/use-translation.hook';
 import { Column, Row } from './stack';
 import { Text } from './text';
 import { useAnnouncement } from './use-announcement.hook';

@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { memo, type ReactNode, type Ref } from 'react';
 import type { View } from 'react-native';
 import type { ColorName } from '../../theme/colors';
 import { Icon, type IconName } from './icon';
@@ -24,7 +24,7 @@ interface IconButtonProps {
   testID?: string;
 }
 
-export function IconButton({
+export const IconButton = memo(function IconButton({
   icon,
   label,
   onPress,
@@ -46,4 +46,4 @@ export function IconButton({
       {isLoading ? <Spinner color={color} /> : <Icon name={icon} size={22} color={color} />}
     </Pressable>
   );
-}
+});

@@ -1,9 +1,10 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
+import { Text } from 'react-native';
 import { useDirection } from '../../infrastructure/i18n/locale.store';
 import type { ColorName } from '../../theme/colors';
 import { useTheme } from '../../theme/use-theme.hook';
-import { useStyles } from './icon.styles';
+import { getGlyphStyle, useStyles } from './icon.styles';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -18,19 +19,20 @@ interface IconProps {
   label?: string;
 }
 
+/** `ThemeProvider` loads the font, so an icon is one text element and needs no loading state of its own. */
 export function Icon({ name, size = 20, color = 'text', label }: IconProps): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
   const isMirrored = useDirection() === 'rtl' && DIRECTIONAL_ICON.test(name);
   return (
-    <Ionicons
-      name={name}
-      size={size}
-      color={colors[color]}
+    <Text
+      allowFontScaling={false}
       role={label ? 'img' : undefined}
       aria-label={label}
       aria-hidden={!label}
-      style={[styles.icon, { width: size, height: size, lineHeight: size }, isMirrored && styles.mirrored]}
-    />
+      style={[styles.icon, getGlyphStyle(size, colors[color]), isMirrored && styles.mirrored]}
+    >
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
   );
 }

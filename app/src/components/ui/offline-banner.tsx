@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../infrastructure/i18n/use-translation.hook';
 import { Notice } from './notice';
 import { useIsOnline } from '../../infrastructure/network/online.hook';
 

@@ -1,6 +1,6 @@
 import { createContext, use, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../infrastructure/i18n/use-translation.hook';
 import { useIsWideLayout } from '../../theme/use-is-wide-layout.hook';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { getTextDirection } from '../../infrastructure/i18n/direction';
 import { useDirection } from '../../infrastructure/i18n/locale.store';
+import { useTranslation } from '../../infrastructure/i18n/use-translation.hook';
 import { useTheme } from '../../theme/use-theme.hook';
 import { useStyles } from './field.styles';
 import { Icon } from './icon';

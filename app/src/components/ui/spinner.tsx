@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
+import { useTranslation } from '../../infrastructure/i18n/use-translation.hook';
 import type { ColorName } from '../../theme/colors';
 import { useTheme } from '../../theme/use-theme.hook';
 

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
 import type { SpacingName } from '../../theme/theme';
 import { useTheme } from '../../theme/use-theme.hook';
+import { getAlignmentStyle, getSizingStyle } from './stack.styles';
 
 interface StackProps extends ViewProps {
   gap?: SpacingName;
@@ -24,16 +25,9 @@ function Stack({
   ...props
 }: StackProps & Pick<ViewStyle, 'flexDirection'>): ReactNode {
   const { spacing } = useTheme();
-  const layout: ViewStyle = {
-    flexDirection,
-    alignItems: align,
-    justifyContent: justify,
-    gap: gap && spacing[gap],
-    padding: padding && spacing[padding],
-    flex: flex ? 1 : undefined,
-    flexWrap: wrap ? 'wrap' : undefined,
-  };
-  return <View {...props} style={[layout, style]} />;
+  const alignment = getAlignmentStyle(flexDirection, align, justify);
+  const sizing = getSizingStyle(gap && spacing[gap], padding && spacing[padding], flex, wrap);
+  return <View {...props} style={[alignment, sizing, style]} />;
 }
 
 export function Row({ align = 'center', ...props }: StackProps): ReactNode {

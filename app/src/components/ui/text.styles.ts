@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { createStyles } from '../../theme/create-styles';
+import { createStyles, createStyleVariants } from '../../theme/create-styles';
 
 export const useStyles = createStyles(({ typography, fonts, textAlign }) => ({
   ...typography,
@@ -13,3 +13,5 @@ export const useStyles = createStyles(({ typography, fonts, textAlign }) => ({
   ltr: { writingDirection: 'ltr' },
   rtl: { writingDirection: 'rtl' },
 }));
+
+export const getColorStyle = createStyleVariants((color: string) => ({ color }));

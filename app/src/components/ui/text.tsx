@@ -4,7 +4,7 @@ import { getSentenceDirection, type Direction } from '../../infrastructure/i18n/
 import type { ColorName } from '../../theme/colors';
 import type { Theme } from '../../theme/theme';
 import { useTheme } from '../../theme/use-theme.hook';
-import { useStyles } from './text.styles';
+import { getColorStyle, useStyles } from './text.styles';
 
 const LIMITED_FONT_SCALE = 1.25;
 
@@ -48,7 +48,7 @@ export function Text({
         weight && styles[weight],
         textDirection && styles[textDirection],
         flex && styles.flex,
-        { color: colors[color] },
+        getColorStyle(colors[color]),
         style,
       ]}
     />

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslation } from '../../infrastructure/i18n/use-translation.hook';
 import { Button } from './button';
 import { IconButton } from './icon-button';
 import { IconTile } from './icon-tile';

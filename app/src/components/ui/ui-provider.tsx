@@ -1,6 +1,8 @@
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
-import { restoreLocale, useDirection, useLocaleStore } from '../../infrastructure/i18n/locale.store';
+import { getLocaleDirection } from '../../infrastructure/i18n/direction';
+import { DEFAULT_LOCALE } from '../../infrastructure/i18n/i18n';
+import { LocaleContext, restoreLocale, useLocaleStore } from '../../infrastructure/i18n/locale.store';
 import { ThemeProvider } from '../../theme/theme-provider';
 import { KeyboardProvider } from './keyboard';
 import { OverlayHost } from './overlay-host';
@@ -8,8 +10,8 @@ import { Column } from './stack';
 
 /** Provides the theme, language, direction, safe areas, keyboard handling, toasts and confirmation dialogs. */
 export function UiProvider({ children }: PropsWithChildren): ReactNode {
-  const direction = useDirection();
-  const isLocaleRestored = useLocaleStore((state) => state.isRestored);
+  const { selectedLocale, isRestored } = useLocaleStore();
+  const locale = selectedLocale ?? DEFAULT_LOCALE;
 
   useEffect(() => {
     void restoreLocale();
@@ -19,11 +21,13 @@ export function UiProvider({ children }: PropsWithChildren): ReactNode {
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <KeyboardProvider>
         <ThemeProvider>
-          {isLocaleRestored && (
-            <Column flex dir={direction}>
-              {children}
-              <OverlayHost isRoot />
-            </Column>
+          {isRestored && (
+            <LocaleContext value={locale}>
+              <Column flex dir={getLocaleDirection(locale)}>
+                {children}
+                <OverlayHost isRoot />
+              </Column>
+            </LocaleContext>
           )}
         </ThemeProvider>
       </KeyboardProvider>

@@ -2,9 +2,18 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useState, type ReactNode, type RefAttributes } from 'react';
 
 const DRAW_DISTANCE = 400;
+// By default FlashList adds two rows at a time, and lays the page out after each pair.
+const OVERRIDE_PROPS = { initialDrawBatchSize: 20 };
 
 /** Renders the rows outside the viewport after the first paint, because they are more than half of its work. */
 export function VirtualList<Item>(props: FlashListProps<Item> & RefAttributes<FlashListRef<Item>>): ReactNode {
   const [drawDistance, setDrawDistance] = useState(0);
-  return <FlashList {...props} drawDistance={drawDistance} onLoad={() => setDrawDistance(DRAW_DISTANCE)} />;
+  return (
+    <FlashList
+      {...props}
+      overrideProps={OVERRIDE_PROPS}
+      drawDistance={drawDistance}
+      onLoad={() => setDrawDistance(DRAW_DISTANCE)}
+    />
+  );
 }

@@ -1,4 +1,4 @@
-import { OperationError } from '@tafaddal/domain';
+import { OperationError, SECOND_MS } from '@tafaddal/domain';
 import type { QueryClient, QueryFunctionContext, QueryKey } from '@tanstack/react-query';
 import { toOperationError } from '../api/operation-error';
 import { MEMBERSHIPS_KEY } from './query-definition';
@@ -10,6 +10,8 @@ interface Listener {
 }
 
 export type StartListener<Data> = (observer: SnapshotObserver<Data>) => Listener;
+
+const PREFETCH_TIMEOUT_MS = 10 * SECOND_MS;
 
 /** One listener per React Query entry, shared by all of the entry's observers. */
 const listenersByEntry = new WeakMap<object, Listener>();
@@ -34,6 +36,16 @@ export function stopListenersWhenUnobserved(client: QueryClient): void {
   });
 }
 
+/** Ends a prefetch whose screen has not mounted within `PREFETCH_TIMEOUT_MS`. */
+export function stopListenerUnlessObserved(client: QueryClient, queryKey: QueryKey): void {
+  setTimeout(() => {
+    const entry = client.getQueryCache().find({ queryKey });
+    if (entry?.getObserversCount() !== 0) return;
+    void entry.cancel({ revert: true });
+    stopListener(entry);
+  }, PREFETCH_TIMEOUT_MS);
+}
+
 /** Deletes the data at `queryKey` and below it, such as a conversation and its messages. */
 function evictEntries(client: QueryClient, queryKey: QueryKey, error: OperationError): void {
   for (const entry of client.getQueryCache().findAll({ queryKey })) {
@@ -46,13 +58,19 @@ function evictEntries(client: QueryClient, queryKey: QueryKey, error: OperationE
 }
 
 /** A query function that resolves with the listener's first result and writes later results to the cache. */
-export function connectListener<Data>(
+export async function connectListener<Data>(
   { client, queryKey, signal }: QueryFunctionContext,
   startListener: StartListener<Data>,
 ): Promise<Data> {
   const entry = client.getQueryCache().build(client, { queryKey });
   stopListener(entry);
   signal.addEventListener('abort', () => stopListener(entry));
+
+  if (entry.state.data !== undefined) {
+    // The SDK starts a listener in microtasks, which would delay the paint of the cached data.
+    await new Promise((resolve) => setTimeout(resolve));
+    if (signal.aborted) return entry.state.data as Data;
+  }
 
   return new Promise((resolve, reject) => {
     const listener = startListener({

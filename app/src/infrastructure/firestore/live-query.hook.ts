@@ -5,11 +5,18 @@ import {
   useQueryClient,
   type QueryClient,
   type QueryKey,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import isEqual from 'fast-deep-equal';
 import type { DocumentReference } from 'firebase/firestore';
-import { connectListener, hasListener, loadNextPage, type StartListener } from './listener-registry';
+import {
+  connectListener,
+  hasListener,
+  loadNextPage,
+  stopListenerUnlessObserved,
+  type StartListener,
+} from './listener-registry';
 import { listenToPages, type PagedData } from './paged-listener';
 import type { QueryDefinition } from './query-definition';
 import { listenToDocument, listenToQuery } from './snapshot-listeners';
@@ -34,8 +41,8 @@ interface LiveSource<Data> {
 }
 
 /** Binds a Firestore listener to a React Query entry. A null `source` starts nothing and stays pending. */
-function useLiveData<Data>(source: LiveSource<Data> | null): LiveResult<Data> {
-  const { data, error, isPending, isError, refetch } = useQuery<Data, OperationError>({
+function getLiveQueryOptions<Data>(source: LiveSource<Data> | null): UseQueryOptions<Data, OperationError> {
+  return {
     queryKey: source?.key ?? ['disabled'],
     queryFn: source ? (context) => connectListener(context, source.startListener) : skipToken,
     staleTime: (entry) => (hasListener(entry) ? Infinity : 0),
@@ -45,9 +52,13 @@ function useLiveData<Data>(source: LiveSource<Data> | null): LiveResult<Data> {
       Math.min(SECOND_MS * 2 ** state.errorUpdateCount, MINUTE_MS),
     retry: false,
     // A listener's first result usually equals the cached one, and then renders nothing.
-    structuralSharing: (previous, next) => (isEqual(previous, next) ? previous : next),
+    structuralSharing: (previous = source?.findPlaceholder?.(), next) => (isEqual(previous, next) ? previous : next),
     meta: { isPersisted: true },
-  });
+  };
+}
+
+function useLiveData<Data>(source: LiveSource<Data> | null): LiveResult<Data> {
+  const { data, error, isPending, isError, refetch } = useQuery(getLiveQueryOptions(source));
   return { data: isPending ? source?.findPlaceholder?.() : data, error, isPending, isError, refetch };
 }
 
@@ -83,15 +94,29 @@ export function useLiveQuery<Item>(definition: QueryDefinition<Item> | null): Li
   );
 }
 
+function createPagedSource<Item extends { id: string }>(
+  definition: QueryDefinition<Item>,
+): LiveSource<PagedData<Item>> {
+  return { key: [...definition.key, PAGES_KEY], startListener: (observer) => listenToPages(definition, observer) };
+}
+
+/** Starts the listener of a screen that is about to mount, so that the request runs while the screen renders. */
+export function prefetchPagedQuery<Item extends { id: string }>(
+  client: QueryClient,
+  definition: QueryDefinition<Item>,
+): void {
+  const options = getLiveQueryOptions(createPagedSource(definition));
+  if (client.getQueryData(options.queryKey)) return;
+  void client.prefetchQuery(options);
+  stopListenerUnlessObserved(client, options.queryKey);
+}
+
 /** `loadMore` does nothing while a page is loading or after the last page. */
 export function usePagedLiveQuery<Item extends { id: string }>(
   definition: QueryDefinition<Item> | null,
 ): PagedResult<Item> {
   const client = useQueryClient();
-  const source: LiveSource<PagedData<Item>> | null = definition && {
-    key: [...definition.key, PAGES_KEY],
-    startListener: (observer) => listenToPages(definition, observer),
-  };
+  const source = definition && createPagedSource(definition);
   const { data, ...state } = useLiveData(source);
   return {
     ...state,

@@ -1,14 +1,13 @@
 import './intl-polyfills';
 import type { Locale } from '@tafaddal/domain';
 import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
 import { resources } from './resources';
 
 export const DEFAULT_LOCALE: Locale = 'ar';
 
 export const i18n = createInstance();
 
-void i18n.use(initReactI18next).init({
+void i18n.init({
   resources,
   lng: DEFAULT_LOCALE,
   fallbackLng: DEFAULT_LOCALE,

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { LOCALES, type Locale } from '@tafaddal/domain';
+import { createContext, use } from 'react';
 import { create } from 'zustand';
 import { applyLocale } from './apply-locale';
 import { getLocaleDirection, type Direction } from './direction';
@@ -34,8 +35,11 @@ export async function setLocale(locale: Locale): Promise<void> {
   await activateLocale(locale);
 }
 
+/** Nearly every component reads the language, and a context costs less than a subscription to the store. */
+export const LocaleContext = createContext(DEFAULT_LOCALE);
+
 export function useLocale(): Locale {
-  return useLocaleStore((state) => state.selectedLocale ?? DEFAULT_LOCALE);
+  return use(LocaleContext);
 }
 
 export function useDirection(): Direction {

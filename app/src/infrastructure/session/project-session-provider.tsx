@@ -1,4 +1,4 @@
-import type { Project, WithId } from '@tafaddal/domain';
+import type { Member, Project, WithId } from '@tafaddal/domain';
 import { useEffect, useEffectEvent, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useFirebase } from '../dependencies';
 import { useLiveDocument } from '../firestore/live-query.hook';
@@ -7,6 +7,7 @@ import { useProjectSelectionStore } from './project-selection.store';
 import { SessionFallback } from './session-fallback';
 import { ProjectSessionContext, useCurrentUser, useMemberships } from './session.hook';
 import { getProjectReference } from './session.service';
+import { StaffNamesProvider } from './staff-names-provider';
 
 function useSelectedProjectId(): string | undefined {
   const { lastProjectId } = useCurrentUser();
@@ -28,20 +29,39 @@ function useSelectedProjectId(): string | undefined {
   return projectId;
 }
 
+interface ProjectSessionProviderProps {
+  /** Called when a project starts to load, so that its first screen's data can load at the same time. */
+  onProjectLoading: (member: WithId<Member>) => void;
+}
+
 /** Provides the current project and member, or null for a user who has no project. */
-export function ProjectSessionProvider({ children }: PropsWithChildren): ReactNode {
+export function ProjectSessionProvider({
+  onProjectLoading,
+  children,
+}: PropsWithChildren<ProjectSessionProviderProps>): ReactNode {
   const { firestore } = useFirebase();
   const projectId = useSelectedProjectId();
   const projectQuery = useLiveDocument(projectId ? getProjectReference({ firestore, projectId }) : null);
+  const memberships = useMemberships();
+
+  const reportLoading = useEffectEvent(() => {
+    const selectedMember = memberships.find((membership) => membership.projectId === projectId);
+    if (selectedMember && projectQuery.isPending) onProjectLoading(selectedMember);
+  });
+  useEffect(() => reportLoading(), [projectId]);
 
   // The previous value stays while the next project loads, so the navigator is not remounted.
   const loadedProject = projectId ? projectQuery.data : null;
   const [project, setProject] = useState<WithId<Project> | null | undefined>(loadedProject);
   if (loadedProject !== undefined && loadedProject !== project) setProject(loadedProject);
 
-  const member = useMemberships().find((membership) => membership.projectId === project?.id);
+  const member = memberships.find((membership) => membership.projectId === project?.id);
   const session = useMemo(() => (project && member ? { project, member } : null), [project, member]);
 
   if (!session && project !== null) return <SessionFallback query={projectQuery} />;
-  return <ProjectSessionContext value={session}>{children}</ProjectSessionContext>;
+  return (
+    <ProjectSessionContext value={session}>
+      <StaffNamesProvider>{children}</StaffNamesProvider>
+    </ProjectSessionContext>
+  );
 }

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../components/ui/icon';
 import { Pressable } from '../../components/ui/pressable';
 import { Text } from '../../components/ui/text';
 import { WaitingCount } from '../../features/conversations/components/waiting-count';
+import { useTranslation } from '../../infrastructure/i18n/use-translation.hook';
 import { useIsWideLayout } from '../../theme/use-is-wide-layout.hook';
 import { openProjectSwitcher } from '../project-switcher.store';
 import type { TabName } from '../routes';

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/ui/icon-button';
 import { ScreenHeader } from '../../components/ui/screen-header';
 import { ProjectDeletionNotice } from '../../features/projects/components/project-deletion-notice';
 import { InvitationNotice } from '../../features/team/components/invitation-notice';
+import { useTranslation } from '../../infrastructure/i18n/use-translation.hook';
 import { useProject } from '../../infrastructure/session/session.hook';
 import { useIsWideLayout } from '../../theme/use-is-wide-layout.hook';
 import { openProjectSwitcher } from '../project-switcher.store';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/ui/empty-state';
+import { useTranslation } from '../../infrastructure/i18n/use-translation.hook';
 
 export function NoAccessScreen(): ReactNode {
   const { t } = useTranslation('navigation');

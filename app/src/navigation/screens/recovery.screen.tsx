@@ -1,8 +1,8 @@
 import { reloadAppAsync } from 'expo';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/ui/button';
 import { EmptyState } from '../../components/ui/empty-state';
+import { useTranslation } from '../../infrastructure/i18n/use-translation.hook';
 import { useIsOnline } from '../../infrastructure/network/online.hook';
 import { deletePersistedQueries } from '../../infrastructure/storage/persisted-query-provider';
 

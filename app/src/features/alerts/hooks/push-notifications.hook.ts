@@ -1,8 +1,8 @@
 import { hasAccess, type PushPayload } from '@tafaddal/domain';
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components/ui/toast.store';
 import { useDependencies } from '../../../infrastructure/dependencies';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { openProject } from '../../../infrastructure/session/project-selection.store';
 import { useCurrentUser, useMemberships, useOptionalProject } from '../../../infrastructure/session/session.hook';
 

@@ -1,12 +1,12 @@
 import type { Metric, MetricComparison } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { IconTile } from '../../../components/ui/icon-tile';
 import { Pressable } from '../../../components/ui/pressable';
 import { Column, Row } from '../../../components/ui/stack';
 import { Text } from '../../../components/ui/text';
 import { useFormatters } from '../../../infrastructure/i18n/use-formatters.hook';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { useIsWideLayout } from '../../../theme/use-is-wide-layout.hook';
 import { ChangeBadge } from './change-badge';
 import { METRIC_APPEARANCE } from './metric-appearance';

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { METRICS, type Metric } from '@tafaddal/domain';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../../components/ui/icon-tile';
 import { ListRow } from '../../../components/ui/list-row';
 import { QueryState } from '../../../components/ui/query-state';
 import { RowGroup } from '../../../components/ui/row-group';
 import { Screen } from '../../../components/ui/screen';
 import { Row } from '../../../components/ui/stack';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { TabHeader } from '../../../navigation/components/tab-header';
 import { DailyChartCard } from '../components/daily-chart-card';
 import { MetricCard } from '../components/metric-card';

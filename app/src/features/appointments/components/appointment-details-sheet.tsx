@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/button';
 import { EmptyState } from '../../../components/ui/empty-state';
 import { QueryState } from '../../../components/ui/query-state';
 import { Sheet } from '../../../components/ui/sheet';
 import { getProjectDocument } from '../../../infrastructure/firestore/collections';
 import { useLiveDocument } from '../../../infrastructure/firestore/live-query.hook';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { useProjectScope } from '../../../infrastructure/session/session.hook';
 import { useCustomerTitle } from '../../customers/hooks/customer-labels.hook';
 import { AppointmentDetails } from './appointment-details';

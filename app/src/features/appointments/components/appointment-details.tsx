@@ -1,6 +1,5 @@
 import { MINUTE_MS, type Appointment, type AppointmentStatus, type WithId } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/button';
 import { IconTile } from '../../../components/ui/icon-tile';
 import { ListRow } from '../../../components/ui/list-row';
@@ -8,6 +7,7 @@ import { Notice } from '../../../components/ui/notice';
 import { RowGroup } from '../../../components/ui/row-group';
 import { Row } from '../../../components/ui/stack';
 import { getErrorMessage } from '../../../infrastructure/i18n/error-message';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { useStaffNames } from '../../../infrastructure/session/directory.hook';
 import { useProjectFormatters } from '../../../infrastructure/session/project-formatters.hook';
 import { CustomerLinkCard } from '../../customers/components/customer-link-card';

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/button';
 import { Sheet } from '../../../components/ui/sheet';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { CustomerSearchSheet } from '../../customers/components/customer-search-sheet';
 import type { CustomerSummary } from '../../customers/components/customer-sheet';
 import { useCustomerTitle } from '../../customers/hooks/customer-labels.hook';

@@ -1,10 +1,10 @@
 import type { Appointment } from '@tafaddal/domain';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/ui/card';
 import { Column, Row } from '../../../components/ui/stack';
 import { Text } from '../../../components/ui/text';
 import { usePagedLiveQuery } from '../../../infrastructure/firestore/live-query.hook';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { useProjectFormatters } from '../../../infrastructure/session/project-formatters.hook';
 import { useProjectScope } from '../../../infrastructure/session/session.hook';
 import { CustomerRecordsSection } from '../../customers/components/customer-records-section';

@@ -1,10 +1,10 @@
 import type { AppointmentSlot } from '@tafaddal/domain';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/button';
 import { IconButton } from '../../../components/ui/icon-button';
 import { QueryState } from '../../../components/ui/query-state';
 import { Screen } from '../../../components/ui/screen';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { useProject } from '../../../infrastructure/session/session.hook';
 import { TabHeader } from '../../../navigation/components/tab-header';
 import type { TabScreenProps } from '../../../navigation/routes';

@@ -1,6 +1,5 @@
 import { ASSISTANT_TEXT_MAX_LENGTH } from '@tafaddal/domain';
 import { useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, TextInput } from 'react-native';
 import { IconButton } from '../../../components/ui/icon-button';
 import { Row } from '../../../components/ui/stack';
@@ -8,6 +7,7 @@ import { Text } from '../../../components/ui/text';
 import { useToastBelowHeader } from '../../../components/ui/use-toast-placement.hook';
 import { getTextDirection } from '../../../infrastructure/i18n/direction';
 import { useDirection } from '../../../infrastructure/i18n/locale.store';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { useIsOnline } from '../../../infrastructure/network/online.hook';
 import { useTheme } from '../../../theme/use-theme.hook';
 import { useStyles } from '../../conversations/components/composer/composer.styles';

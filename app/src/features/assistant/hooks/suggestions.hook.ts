@@ -1,5 +1,5 @@
 import { getRecordsPermission, hasAccess } from '@tafaddal/domain';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { useMember, useProject } from '../../../infrastructure/session/session.hook';
 
 const TOPICS = [

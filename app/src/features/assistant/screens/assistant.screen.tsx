@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getCapabilities } from '../../../infrastructure/access/access-loss';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { useMember } from '../../../infrastructure/session/session.hook';
 import { TabHeader } from '../../../navigation/components/tab-header';
 import { AiConsentGate } from '../../consent/components/ai-consent-gate';

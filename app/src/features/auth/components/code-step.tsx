@@ -1,6 +1,5 @@
 import { CODE_LENGTH } from '@tafaddal/domain';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/button';
 import { CodeField } from '../../../components/ui/code-field';
 import { Column } from '../../../components/ui/stack';
@@ -8,6 +7,7 @@ import { useAndroidBack } from '../../../components/ui/use-android-back.hook';
 import { hasErrorReason } from '../../../infrastructure/api/operation-error';
 import { isolateLtr } from '../../../infrastructure/i18n/direction';
 import { getErrorMessage } from '../../../infrastructure/i18n/error-message';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { useCodeSignIn } from '../hooks/use-code-sign-in.hook';
 import { OnboardingLayout } from './onboarding-layout';
 import { ResendCodeButton } from './resend-code-button';

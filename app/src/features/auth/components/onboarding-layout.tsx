@@ -1,5 +1,4 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/ui/button';
 import { IconButton } from '../../../components/ui/icon-button';
@@ -7,6 +6,7 @@ import { Screen } from '../../../components/ui/screen';
 import { Column, Row } from '../../../components/ui/stack';
 import { Text } from '../../../components/ui/text';
 import { LOCALE_NAMES, setLocale, useLocale } from '../../../infrastructure/i18n/locale.store';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { useIsWideLayout } from '../../../theme/use-is-wide-layout.hook';
 import { BrandMark } from './brand-mark';
 import { BrandPanel } from './brand-panel';

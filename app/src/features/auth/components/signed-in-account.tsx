@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/button';
 import { Row } from '../../../components/ui/stack';
 import { Text } from '../../../components/ui/text';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { useSignOut } from '../../../infrastructure/session/account.hook';
 import { useCurrentUser } from '../../../infrastructure/session/session.hook';
 

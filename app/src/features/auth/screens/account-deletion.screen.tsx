@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/button';
 import { Notice } from '../../../components/ui/notice';
 import { useOperation } from '../../../infrastructure/api/operation.hook';
 import { getDeviceTimezone } from '../../../infrastructure/i18n/device-timezone';
 import { getErrorMessage } from '../../../infrastructure/i18n/error-message';
 import { useFormatters } from '../../../infrastructure/i18n/use-formatters.hook';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { useCurrentUser } from '../../../infrastructure/session/session.hook';
 import { OnboardingLayout } from '../components/onboarding-layout';
 import { OwnedProjectList } from '../components/owned-project-list';

@@ -1,9 +1,9 @@
 import type { Channel, WithId } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { SwitchRow } from '../../../components/ui/switch';
 import { showErrorToast } from '../../../components/ui/toast.store';
 import { useOperation } from '../../../infrastructure/api/operation.hook';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { useProjectConsentState } from '../../consent/hooks/ai-consent.hook';
 
 export function AssistantSwitch({ channel, isInset }: { channel: WithId<Channel>; isInset?: boolean }): ReactNode {

@@ -1,9 +1,9 @@
 import type { Channel, WithId } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/ui/notice';
 import { QueryState } from '../../../components/ui/query-state';
 import { useOperationQuery } from '../../../infrastructure/api/operation.hook';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { ConsentRequiredNotice } from '../../consent/components/consent-notice';
 import { AddressSteps } from './address-steps';
 import { AssistantSwitch } from './assistant-switch';

@@ -1,8 +1,8 @@
 import type { MetaChannelKind } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../../components/form/form-text-field';
 import { Notice } from '../../../components/ui/notice';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { ExternalLinkButton } from './external-link-button';
 import { SetupStep } from './setup-step';
 

@@ -1,9 +1,9 @@
 import type { ChannelKind } from '@tafaddal/domain';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { QueryState } from '../../../components/ui/query-state';
 import { Screen } from '../../../components/ui/screen';
 import { ScreenHeader } from '../../../components/ui/screen-header';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { useChannels } from '../../../infrastructure/session/directory.hook';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { ConsentRequiredNotice } from '../../consent/components/consent-notice';

@@ -1,7 +1,7 @@
 import { isolateText } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/ui/notice';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { useStaffNames } from '../../../infrastructure/session/directory.hook';
 import { useProjectFormatters } from '../../../infrastructure/session/project-formatters.hook';
 import { useProject } from '../../../infrastructure/session/session.hook';

@@ -1,6 +1,5 @@
 import type { OperationError } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/ui/button';
 import { IconTile } from '../../../components/ui/icon-tile';
@@ -10,6 +9,7 @@ import { Screen } from '../../../components/ui/screen';
 import { Text } from '../../../components/ui/text';
 import { useOperation } from '../../../infrastructure/api/operation.hook';
 import { getErrorMessage } from '../../../infrastructure/i18n/error-message';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { useAiDisclosure } from '../hooks/ai-consent.hook';
 import { useStyles } from './consent-form.styles';
 import { DisclosureCards, type ConsentScope } from './disclosure-cards';

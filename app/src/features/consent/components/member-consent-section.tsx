@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/button';
 import { Card } from '../../../components/ui/card';
 import { requestConfirmation } from '../../../components/ui/confirmation.store';
@@ -9,6 +8,7 @@ import { Section } from '../../../components/ui/section';
 import { Text } from '../../../components/ui/text';
 import { showErrorToast, showToast } from '../../../components/ui/toast.store';
 import { useOperation } from '../../../infrastructure/api/operation.hook';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { useProjectFormatters } from '../../../infrastructure/session/project-formatters.hook';
 import { useMember } from '../../../infrastructure/session/session.hook';
 import { useMemberConsentState } from '../hooks/ai-consent.hook';

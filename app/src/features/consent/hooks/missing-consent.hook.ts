@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { isolateText } from '@tafaddal/domain';
-import { useTranslation } from 'react-i18next';
 import type { ButtonAction } from '../../../components/ui/button';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { useStaffNames } from '../../../infrastructure/session/directory.hook';
 import { useHasAccess, useProject } from '../../../infrastructure/session/session.hook';
 import { useProjectConsentState } from './ai-consent.hook';

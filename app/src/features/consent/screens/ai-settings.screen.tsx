@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/button';
 import { IconTile } from '../../../components/ui/icon-tile';
 import { InlineControl } from '../../../components/ui/inline-control';
@@ -9,6 +8,7 @@ import { RowGroup } from '../../../components/ui/row-group';
 import { Screen } from '../../../components/ui/screen';
 import { ScreenHeader } from '../../../components/ui/screen-header';
 import { Section } from '../../../components/ui/section';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { useChannels } from '../../../infrastructure/session/directory.hook';
 import { useProject } from '../../../infrastructure/session/session.hook';
 import type { StackScreenProps } from '../../../navigation/routes';

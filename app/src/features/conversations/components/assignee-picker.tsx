@@ -1,10 +1,10 @@
 import type { Conversation, WithId } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../../components/ui/avatar';
 import { OptionPicker } from '../../../components/ui/option-picker';
 import { showErrorToast, showToast } from '../../../components/ui/toast.store';
 import { useOperation } from '../../../infrastructure/api/operation.hook';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { useStaffNames } from '../../../infrastructure/session/directory.hook';
 import { useAssignableStaff } from '../hooks/assignable-staff.hook';
 

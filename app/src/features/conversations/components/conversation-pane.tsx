@@ -1,12 +1,12 @@
 import type { Conversation, WithId } from '@tafaddal/domain';
-import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ActionMenu } from '../../../components/ui/action-menu';
 import { Avatar } from '../../../components/ui/avatar';
 import { IconButton } from '../../../components/ui/icon-button';
 import { Screen } from '../../../components/ui/screen';
 import { ScreenHeader } from '../../../components/ui/screen-header';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { createLazySheet } from '../../../navigation/lazy-component';
 import { usePhoneLabel } from '../../customers/hooks/customer-labels.hook';
 import { useConversationActions, type ConversationOverlay } from '../hooks/conversation-actions.hook';
@@ -28,7 +28,10 @@ interface ConversationPaneProps {
   onBack?: () => void;
 }
 
-export function ConversationPane({ conversation, onBack }: ConversationPaneProps): ReactNode {
+export const ConversationPane = memo(function ConversationPane({
+  conversation,
+  onBack,
+}: ConversationPaneProps): ReactNode {
   const { customerId, customerName, customerPhone, channelKind } = conversation;
   const { t } = useTranslation(['conversations', 'common']);
   const styles = useStyles();
@@ -81,4 +84,4 @@ export function ConversationPane({ conversation, onBack }: ConversationPaneProps
       {overlay === 'appointment' && <AppointmentSheet {...recordSheetProps} onClose={closeOverlay} />}
     </View>
   );
-}
+});

@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState } from '../../../components/ui/empty-state';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { useIsWideLayout } from '../../../theme/use-is-wide-layout.hook';
 import { useConversationSelection } from '../hooks/conversation-selection.hook';
 import { useStyles } from './conversation-layout.styles';

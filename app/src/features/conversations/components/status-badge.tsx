@@ -1,8 +1,8 @@
 import type { Conversation } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Badge } from '../../../components/ui/badge';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { useStaffNames } from '../../../infrastructure/session/directory.hook';
 import { useStyles } from './conversation-layout.styles';
 

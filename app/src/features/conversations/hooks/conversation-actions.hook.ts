@@ -1,8 +1,8 @@
 import { hasAccess, type Conversation, type WithId } from '@tafaddal/domain';
-import { useTranslation } from 'react-i18next';
 import type { MenuAction } from '../../../components/ui/action-menu';
 import { showErrorToast, showToast } from '../../../components/ui/toast.store';
 import { useOperation } from '../../../infrastructure/api/operation.hook';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { useChannels } from '../../../infrastructure/session/directory.hook';
 import { useMember } from '../../../infrastructure/session/session.hook';
 import { useCanOpenRoute } from '../../../navigation/hooks/route-access.hook';

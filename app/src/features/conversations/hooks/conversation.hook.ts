@@ -1,6 +1,9 @@
-import type { Conversation, WithId } from '@tafaddal/domain';
+import { hasAccess, type Conversation, type Member, type WithId } from '@tafaddal/domain';
+import { useQueryClient } from '@tanstack/react-query';
+import { useFirebase } from '../../../infrastructure/dependencies';
 import { getProjectDocument } from '../../../infrastructure/firestore/collections';
 import {
+  prefetchPagedQuery,
   useLiveDocument,
   usePagedLiveQuery,
   type LiveResult,
@@ -12,6 +15,16 @@ import { getInboxQuery, getWaitingQuery, type InboxFilter } from '../services/co
 
 export function useInbox(filter: InboxFilter): PagedResult<WithId<Conversation>> {
   return usePagedLiveQuery(getInboxQuery(useProjectScope(), useMember(), filter));
+}
+
+/** Returns a function that starts to load the unfiltered Inbox of `member`'s project. */
+export function useInboxPrefetch(): (member: Member) => void {
+  const client = useQueryClient();
+  const { firestore } = useFirebase();
+  return (member) => {
+    const scope = { firestore, projectId: member.projectId };
+    if (hasAccess(member, 'inbox')) prefetchPagedQuery(client, getInboxQuery(scope, member, null));
+  };
 }
 
 /** Oldest first. */

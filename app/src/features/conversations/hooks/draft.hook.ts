@@ -4,10 +4,11 @@ import {
   UIImagePickerPreferredAssetRepresentationMode,
   type ImagePickerAsset,
 } from 'expo-image-picker';
+import { useMemo } from 'react';
 import { showErrorToast, showToast } from '../../../components/ui/toast.store';
 import { createId } from '../../../infrastructure/api/create-id';
 import { i18n } from '../../../infrastructure/i18n/i18n';
-import { findDraft, updateDraft, useDraftStore, type DraftTarget } from '../services/drafts.store';
+import { findDraft, updateDraft, useDraftStore, type Draft, type DraftTarget } from '../services/drafts.store';
 import { getPhotoMetadata } from '../services/local-photos';
 import type { LocalPhoto } from '../services/send-queue';
 import { enqueueSend } from '../services/send-queue.store';
@@ -15,11 +16,14 @@ import { enqueueSend } from '../services/send-queue.store';
 // The image types that all four channels deliver.
 const PHOTO_MIME_TYPES = ['image/jpeg', 'image/png'];
 
-interface DraftEditor {
+interface DraftState {
   text: string;
   photos: LocalPhoto[];
   isTooLong: boolean;
   canSend: boolean;
+}
+
+interface DraftActions {
   setText(text: string): void;
   addPhotos(): void;
   removePhoto(photo: LocalPhoto): void;
@@ -51,29 +55,40 @@ async function pickPhotos(maxCount: number): Promise<LocalPhoto[]> {
   }));
 }
 
-/** The conversation's draft, which survives navigation and restarts. */
-export function useDraft(target: DraftTarget, lastSeenSequence: number): DraftEditor {
-  const draft = findDraft(useDraftStore().drafts, target);
-  const trimmedText = draft.text.trim();
+function getDraftState({ text, photos }: Pick<DraftState, 'text' | 'photos'>): DraftState {
+  const trimmedText = text.trim();
   const isTooLong = trimmedText.length > LIMITS.messageTextLength;
-  const canSend = !isTooLong && (trimmedText !== '' || draft.photos.length > 0);
+  return { text, photos, isTooLong, canSend: !isTooLong && (trimmedText !== '' || photos.length > 0) };
+}
+
+function createDraftActions(target: DraftTarget, lastSeenSequence: number): DraftActions {
+  const getDraft = (): Draft => findDraft(useDraftStore.getState().drafts, target);
   return {
-    text: draft.text,
-    photos: draft.photos,
-    isTooLong,
-    canSend,
     setText: (text) => updateDraft(target, () => ({ text })),
     addPhotos: () =>
-      pickPhotos(LIMITS.attachmentsPerMessage - draft.photos.length).then(
+      pickPhotos(LIMITS.attachmentsPerMessage - getDraft().photos.length).then(
         (addedPhotos) => updateDraft(target, ({ photos }) => ({ photos: [...photos, ...addedPhotos] })),
         showErrorToast,
       ),
     removePhoto: (removedPhoto) =>
       updateDraft(target, ({ photos }) => ({ photos: photos.filter((photo) => photo !== removedPhoto) })),
     send() {
-      if (!canSend) return;
-      enqueueSend({ ...draft, text: trimmedText, lastSeenSequence });
+      const draft = getDraft();
+      if (!getDraftState(draft).canSend) return;
+      enqueueSend({ ...draft, text: draft.text.trim(), lastSeenSequence });
       updateDraft(target, () => ({ text: '', photos: [] }));
     },
   };
+}
+
+/** The conversation's draft, which survives navigation and restarts. Typing keeps the identity of its functions. */
+export function useDraft(
+  { projectId, conversationId }: DraftTarget,
+  lastSeenSequence: number,
+): DraftState & DraftActions {
+  const actions = useMemo(
+    () => createDraftActions({ projectId, conversationId }, lastSeenSequence),
+    [projectId, conversationId, lastSeenSequence],
+  );
+  return { ...getDraftState(findDraft(useDraftStore().drafts, { projectId, conversationId })), ...actions };
 }

@@ -15,7 +15,7 @@ import {
 import { defineQuery, type QueryDefinition } from '../../../infrastructure/firestore/query-definition';
 
 const CONVERSATION_PAGE_SIZE = 20;
-const MESSAGE_PAGE_SIZE = 30;
+const MESSAGE_PAGE_SIZE = 20;
 
 export type InboxFilter = { field: 'channelId' | 'assigneeId'; id: string } | null;
 

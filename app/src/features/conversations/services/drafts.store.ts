@@ -1,7 +1,7 @@
 import { createUserStore } from '../../../infrastructure/storage/user-storage';
 import type { OutgoingMessage } from './send-queue';
 
-type Draft = Omit<OutgoingMessage, 'template' | 'lastSeenSequence'>;
+export type Draft = Omit<OutgoingMessage, 'template' | 'lastSeenSequence'>;
 export type DraftTarget = Pick<Draft, 'projectId' | 'conversationId'>;
 
 export const useDraftStore = createUserStore<{ drafts: Draft[] }>('drafts', { drafts: [] });

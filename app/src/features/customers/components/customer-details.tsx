@@ -1,7 +1,6 @@
 import { canReadAllCustomers, type Conversation } from '@tafaddal/domain';
 import { openURL } from 'expo-linking';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../../components/ui/avatar';
 import { Chip } from '../../../components/ui/chip';
 import { Column, Row } from '../../../components/ui/stack';
@@ -9,6 +8,7 @@ import { Text } from '../../../components/ui/text';
 import { showErrorToast } from '../../../components/ui/toast.store';
 import { getProjectDocument } from '../../../infrastructure/firestore/collections';
 import { useLiveDocument } from '../../../infrastructure/firestore/live-query.hook';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { useProjectFormatters } from '../../../infrastructure/session/project-formatters.hook';
 import { useMember, useProjectScope } from '../../../infrastructure/session/session.hook';
 import { useCanOpenRoute } from '../../../navigation/hooks/route-access.hook';

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/ui/empty-state';
 import { IconTile } from '../../../components/ui/icon-tile';
 import { ListRow } from '../../../components/ui/list-row';
@@ -7,6 +6,7 @@ import { QueryList } from '../../../components/ui/query-list';
 import { SearchField } from '../../../components/ui/search-field';
 import { Sheet } from '../../../components/ui/sheet';
 import { Column } from '../../../components/ui/stack';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { useCustomerSearch } from '../hooks/customer-search.hook';
 import { CustomerRow } from './customer-row';
 import { CustomerSheet, type CustomerSummary } from './customer-sheet';

@@ -1,8 +1,9 @@
 import type { ChannelKind } from '@tafaddal/domain';
-import { queryOptions, useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import { useEffect, useMemo } from 'react';
+import { create } from 'zustand';
 import { isolateLtr } from '../../../infrastructure/i18n/direction';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 
 interface CustomerIdentity {
   name: string | null;
@@ -10,15 +11,22 @@ interface CustomerIdentity {
   channelKind?: ChannelKind;
 }
 
-export const phoneNumberParserQuery = queryOptions({
-  queryKey: ['phoneNumberParser'],
-  queryFn: async () => (await import('libphonenumber-js/min')).parsePhoneNumberFromString,
-  staleTime: Infinity,
-});
+const useParserStore = create<{ parsePhoneNumber?: typeof parsePhoneNumberFromString }>(() => ({}));
+
+/** After a failure, as when offline, the next label that mounts tries again. */
+export function loadPhoneNumberParser(): void {
+  import('libphonenumber-js/min').then(
+    (library) => useParserStore.setState({ parsePhoneNumber: library.parsePhoneNumberFromString }),
+    () => undefined,
+  );
+}
 
 /** Groups the digits of an E.164 `phone`. The numbering plans load on first use; until then it is ungrouped. */
 export function usePhoneLabel(phone: string | null): string | null {
-  const { data: parsePhoneNumber } = useQuery({ ...phoneNumberParserQuery, subscribed: phone !== null });
+  const parsePhoneNumber = useParserStore((state) => (phone ? state.parsePhoneNumber : undefined));
+  useEffect(() => {
+    if (phone && !parsePhoneNumber) loadPhoneNumberParser();
+  }, [phone, parsePhoneNumber]);
   return useMemo(
     () => (phone ? isolateLtr(parsePhoneNumber?.(phone)?.formatInternational() ?? phone) : null),
     [phone, parsePhoneNumber],

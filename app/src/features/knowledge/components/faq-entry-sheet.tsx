@@ -1,6 +1,5 @@
 import { OPERATIONS } from '@tafaddal/domain/schemas';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FormSheet } from '../../../components/form/form-sheet';
 import { FormTextField } from '../../../components/form/form-text-field';
 import { useForm } from '../../../components/form/use-form.hook';
@@ -11,6 +10,7 @@ import { showToast } from '../../../components/ui/toast.store';
 import { createId } from '../../../infrastructure/api/create-id';
 import { useOperation } from '../../../infrastructure/api/operation.hook';
 import { getErrorMessage } from '../../../infrastructure/i18n/error-message';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 
 const faqTextSchema = OPERATIONS.saveFaqEntry.input.pick({ question: true, answer: true });
 

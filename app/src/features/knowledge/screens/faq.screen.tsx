@@ -1,12 +1,12 @@
 import { createFaqSearch } from '@tafaddal/domain';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/ui/empty-state';
 import { ListRow } from '../../../components/ui/list-row';
 import { ListScreen } from '../../../components/ui/list-screen';
 import { ScreenHeader } from '../../../components/ui/screen-header';
 import { SearchField } from '../../../components/ui/search-field';
 import { useLiveQuery } from '../../../infrastructure/firestore/live-query.hook';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { useProjectScope } from '../../../infrastructure/session/session.hook';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { FaqEmptyState } from '../components/faq-empty-state';

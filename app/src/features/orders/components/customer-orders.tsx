@@ -1,11 +1,11 @@
 import type { Order } from '@tafaddal/domain';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/ui/card';
 import { Column, Row } from '../../../components/ui/stack';
 import { Text } from '../../../components/ui/text';
 import { usePagedLiveQuery } from '../../../infrastructure/firestore/live-query.hook';
 import { useDirection } from '../../../infrastructure/i18n/locale.store';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { useProjectScope } from '../../../infrastructure/session/session.hook';
 import { CustomerRecordsSection } from '../../customers/components/customer-records-section';
 import { useOrderSummary } from '../hooks/order-labels.hook';

@@ -1,6 +1,5 @@
 import type { Order, WithId } from '@tafaddal/domain';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/button';
 import { Card } from '../../../components/ui/card';
 import { Divider } from '../../../components/ui/divider';
@@ -13,6 +12,7 @@ import { Column, Row } from '../../../components/ui/stack';
 import { Text } from '../../../components/ui/text';
 import { getProjectDocument } from '../../../infrastructure/firestore/collections';
 import { useLiveDocument } from '../../../infrastructure/firestore/live-query.hook';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { useProjectFormatters } from '../../../infrastructure/session/project-formatters.hook';
 import { useProjectScope } from '../../../infrastructure/session/session.hook';
 import { CustomerLinkCard } from '../../customers/components/customer-link-card';

@@ -1,6 +1,5 @@
 import { LIMITS, type OrderItem } from '@tafaddal/domain';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FormNumberField } from '../../../components/form/form-number-field';
 import { FormTextField } from '../../../components/form/form-text-field';
 import { useFormField } from '../../../components/form/use-form-field.hook';
@@ -10,6 +9,7 @@ import { IconButton } from '../../../components/ui/icon-button';
 import { Column, Row } from '../../../components/ui/stack';
 import { Text } from '../../../components/ui/text';
 import { createId } from '../../../infrastructure/api/create-id';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import type { OrderItemDraft } from '../services/order-draft';
 
 export function createItemDraft(item?: OrderItem): OrderItemDraft {

@@ -1,6 +1,5 @@
 import type { Order, OrderStatus, WithId } from '@tafaddal/domain';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../../components/ui/avatar';
 import { Button } from '../../../components/ui/button';
 import { IconButton } from '../../../components/ui/icon-button';
@@ -8,6 +7,7 @@ import { ListRow } from '../../../components/ui/list-row';
 import { Column, Row } from '../../../components/ui/stack';
 import { Text } from '../../../components/ui/text';
 import { useDirection } from '../../../infrastructure/i18n/locale.store';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { useProjectFormatters } from '../../../infrastructure/session/project-formatters.hook';
 import { useIsWideLayout } from '../../../theme/use-is-wide-layout.hook';
 import { useCustomerTitle } from '../../customers/hooks/customer-labels.hook';

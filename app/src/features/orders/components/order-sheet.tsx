@@ -1,7 +1,6 @@
 import type { Order, OrderStatus, WithId } from '@tafaddal/domain';
 import { OPERATIONS } from '@tafaddal/domain/schemas';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FormSheet } from '../../../components/form/form-sheet';
 import { FormTextField } from '../../../components/form/form-text-field';
 import { mergeEdits } from '../../../components/form/merge-edits';
@@ -9,6 +8,7 @@ import { useForm } from '../../../components/form/use-form.hook';
 import { showToast } from '../../../components/ui/toast.store';
 import { createId } from '../../../infrastructure/api/create-id';
 import { useOperation } from '../../../infrastructure/api/operation.hook';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { CustomerPicker } from '../../customers/components/customer-picker';
 import { calculateDraftTotal } from '../services/order-draft';
 import { createItemDraft, OrderItemsField } from './order-items-field';

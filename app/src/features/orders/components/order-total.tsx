@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Row } from '../../../components/ui/stack';
 import { Text } from '../../../components/ui/text';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { useProjectFormatters } from '../../../infrastructure/session/project-formatters.hook';
 
 export function OrderTotal({ total }: { total: number }): ReactNode {

@@ -1,5 +1,5 @@
 import { isolateText, type Order, type OrderItem } from '@tafaddal/domain';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { useProjectFormatters } from '../../../infrastructure/session/project-formatters.hook';
 
 const SUMMARY_ITEM_COUNT = 3;

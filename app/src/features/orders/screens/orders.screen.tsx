@@ -1,6 +1,5 @@
 import { ORDER_STATUSES, type OrderStatus } from '@tafaddal/domain';
 import { useCallback, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Button, type ButtonAction } from '../../../components/ui/button';
 import { Chip, ChipRow } from '../../../components/ui/chip';
@@ -9,6 +8,7 @@ import { Icon } from '../../../components/ui/icon';
 import { ListScreen } from '../../../components/ui/list-screen';
 import { OptionPicker } from '../../../components/ui/option-picker';
 import { SearchField } from '../../../components/ui/search-field';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { TabHeader } from '../../../navigation/components/tab-header';
 import type { TabScreenProps } from '../../../navigation/routes';
 import { OrderDetailsSheet } from '../components/order-details-sheet';

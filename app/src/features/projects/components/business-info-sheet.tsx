@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FormSheet } from '../../../components/form/form-sheet';
 import { FormTextField } from '../../../components/form/form-text-field';
 import { Notice } from '../../../components/ui/notice';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { useProject } from '../../../infrastructure/session/session.hook';
 import { useProjectForm } from '../hooks/use-project-form.hook';
 

@@ -1,6 +1,5 @@
 import type { HoursRange } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/button';
 import { Divider } from '../../../components/ui/divider';
 import { Icon } from '../../../components/ui/icon';
@@ -8,6 +7,7 @@ import { ListRow } from '../../../components/ui/list-row';
 import { Column, Row } from '../../../components/ui/stack';
 import { Switch } from '../../../components/ui/switch';
 import { useFormatters } from '../../../infrastructure/i18n/use-formatters.hook';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { useShiftFormatter } from '../hooks/use-shift-formatter.hook';
 import {
   appendShift,

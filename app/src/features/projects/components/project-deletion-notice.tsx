@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Notice } from '../../../components/ui/notice';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { useProjectFormatters } from '../../../infrastructure/session/project-formatters.hook';
 import { useProject } from '../../../infrastructure/session/session.hook';
 import { useTheme } from '../../../theme/use-theme.hook';

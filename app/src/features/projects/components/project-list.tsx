@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { isolateText, type Member } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../../components/ui/avatar';
 import { Badge } from '../../../components/ui/badge';
 import { Icon } from '../../../components/ui/icon';
@@ -9,6 +8,7 @@ import { IconTile } from '../../../components/ui/icon-tile';
 import { ListRow } from '../../../components/ui/list-row';
 import { useFirebase } from '../../../infrastructure/dependencies';
 import { useLiveDocument } from '../../../infrastructure/firestore/live-query.hook';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { openProject } from '../../../infrastructure/session/project-selection.store';
 import { useMemberships, useProject } from '../../../infrastructure/session/session.hook';
 import { getProjectReference } from '../../../infrastructure/session/session.service';

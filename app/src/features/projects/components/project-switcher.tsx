@@ -4,7 +4,6 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,6 +12,7 @@ import { PanelHeader } from '../../../components/ui/panel-header';
 import { Column } from '../../../components/ui/stack';
 import { TransparentModal } from '../../../components/ui/transparent-modal';
 import { useDirection } from '../../../infrastructure/i18n/locale.store';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { useIsWideLayout } from '../../../theme/use-is-wide-layout.hook';
 import { useTheme } from '../../../theme/use-theme.hook';
 import { ProjectList } from './project-list';

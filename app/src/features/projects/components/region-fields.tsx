@@ -1,9 +1,9 @@
 import { REGIONS } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormField } from '../../../components/form/use-form-field.hook';
 import { SelectField } from '../../../components/ui/select-field';
 import { getDeviceTimezone } from '../../../infrastructure/i18n/device-timezone';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { useRegionLabels } from '../hooks/use-region-labels.hook';
 
 // Hermes has no Intl.supportedValuesOf, so a phone offers REGIONS and its own timezone.

@@ -1,11 +1,11 @@
 import { MINUTE_MS } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FormNumberField } from '../../../components/form/form-number-field';
 import { FormSheet } from '../../../components/form/form-sheet';
 import { Chip, ChipRow } from '../../../components/ui/chip';
 import { Text } from '../../../components/ui/text';
 import { useFormatters } from '../../../infrastructure/i18n/use-formatters.hook';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { useProject } from '../../../infrastructure/session/session.hook';
 import { useProjectForm } from '../hooks/use-project-form.hook';
 

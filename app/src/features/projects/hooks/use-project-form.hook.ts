@@ -1,8 +1,8 @@
 import { OPERATIONS } from '@tafaddal/domain/schemas';
-import { useTranslation } from 'react-i18next';
 import { useForm, type FormController } from '../../../components/form/use-form.hook';
 import { showToast } from '../../../components/ui/toast.store';
 import { useOperation, type OperationVariables } from '../../../infrastructure/api/operation.hook';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 
 type ProjectChanges = OperationVariables<'updateProject'>;
 

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../../infrastructure/i18n/use-formatters.hook';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import type { Shift } from '../services/weekly-hours';
 
 /** Returns a function that formats a day's shifts, one per line. */

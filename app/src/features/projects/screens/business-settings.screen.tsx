@@ -1,6 +1,5 @@
 import { MINUTE_MS } from '@tafaddal/domain';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ButtonAction } from '../../../components/ui/button';
 import { Card } from '../../../components/ui/card';
 import { Paragraph } from '../../../components/ui/paragraph';
@@ -8,6 +7,7 @@ import { Screen } from '../../../components/ui/screen';
 import { ScreenHeader } from '../../../components/ui/screen-header';
 import { Section } from '../../../components/ui/section';
 import { useFormatters } from '../../../infrastructure/i18n/use-formatters.hook';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { useProject } from '../../../infrastructure/session/session.hook';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { BusinessInfoSheet } from '../components/business-info-sheet';

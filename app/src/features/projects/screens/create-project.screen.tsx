@@ -1,13 +1,13 @@
 import { findRegion } from '@tafaddal/domain';
 import { FormikProvider } from 'formik';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FormError } from '../../../components/form/form-error';
 import { FormTextField } from '../../../components/form/form-text-field';
 import { Button } from '../../../components/ui/button';
 import { Card } from '../../../components/ui/card';
 import { Section } from '../../../components/ui/section';
 import { useDiscardGuard } from '../../../components/ui/use-discard-guard.hook';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { OnboardingLayout } from '../../auth/components/onboarding-layout';
 import { SignedInAccount } from '../../auth/components/signed-in-account';

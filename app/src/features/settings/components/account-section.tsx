@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { requestConfirmation } from '../../../components/ui/confirmation.store';
 import { IconTile } from '../../../components/ui/icon-tile';
 import { ListRow } from '../../../components/ui/list-row';
 import { RowGroup } from '../../../components/ui/row-group';
 import { Section } from '../../../components/ui/section';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { useSignOut } from '../../../infrastructure/session/account.hook';
 import { DeleteAccountDialog } from '../../auth/components/delete-account-dialog';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FormSheet } from '../../../components/form/form-sheet';
 import { FormTextField } from '../../../components/form/form-text-field';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { useDisplayNameForm } from '../../auth/hooks/use-display-name-form.hook';
 
 export function DisplayNameSheet({ onClose }: { onClose: () => void }): ReactNode {

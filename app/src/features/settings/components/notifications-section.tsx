@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RowGroup } from '../../../components/ui/row-group';
 import { Section } from '../../../components/ui/section';
 import { SwitchRow } from '../../../components/ui/switch';
 import { showErrorToast } from '../../../components/ui/toast.store';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { useUpdateProfile } from '../../../infrastructure/session/account.hook';
 import { useCurrentUser } from '../../../infrastructure/session/session.hook';
 

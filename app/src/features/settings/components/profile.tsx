@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../../components/ui/avatar';
 import { Button } from '../../../components/ui/button';
 import { ListRow } from '../../../components/ui/list-row';
 import { RowGroup } from '../../../components/ui/row-group';
 import { Screen } from '../../../components/ui/screen';
 import { ScreenHeader } from '../../../components/ui/screen-header';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { useCurrentUser, useHasAccess } from '../../../infrastructure/session/session.hook';
 import { MemberConsentSection } from '../../consent/components/member-consent-section';
 import { LeaveProjectSection } from '../../team/components/leave-project-section';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Avatar } from '../../../components/ui/avatar';
 import { IconTile } from '../../../components/ui/icon-tile';
 import { ListRow } from '../../../components/ui/list-row';
 import { Screen } from '../../../components/ui/screen';
 import { ScreenHeader } from '../../../components/ui/screen-header';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { useCurrentUser, useProject } from '../../../infrastructure/session/session.hook';
 import { openProjectSwitcher } from '../../../navigation/project-switcher.store';
 import { usePermittedEntries } from '../hooks/permitted-entries.hook';

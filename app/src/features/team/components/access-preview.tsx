@@ -1,9 +1,9 @@
 import { INVITATION_LIFETIME_DAYS, type Grant, type Principal } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/ui/card';
 import { Text } from '../../../components/ui/text';
 import { useFormatters } from '../../../infrastructure/i18n/use-formatters.hook';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { useProject } from '../../../infrastructure/session/session.hook';
 import { canOpenRoute } from '../../../navigation/route-access';
 import type { RouteName } from '../../../navigation/routes';

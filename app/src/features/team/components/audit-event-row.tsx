@@ -7,12 +7,12 @@ import {
   type Permission,
 } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../../components/ui/icon';
 import { IconTile } from '../../../components/ui/icon-tile';
 import { ListRow } from '../../../components/ui/list-row';
 import { Text } from '../../../components/ui/text';
 import { useDirection } from '../../../infrastructure/i18n/locale.store';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { useProjectFormatters } from '../../../infrastructure/session/project-formatters.hook';
 import type { Tone } from '../../../theme/theme';
 

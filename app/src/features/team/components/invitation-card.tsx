@@ -1,6 +1,5 @@
 import { isolateText, type InvitationSummary } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../../components/ui/avatar';
 import { Badge } from '../../../components/ui/badge';
 import { Button } from '../../../components/ui/button';
@@ -9,6 +8,7 @@ import { Divider } from '../../../components/ui/divider';
 import { Column, Row } from '../../../components/ui/stack';
 import { Text } from '../../../components/ui/text';
 import { useFormatters } from '../../../infrastructure/i18n/use-formatters.hook';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { useInvitationResponse } from '../hooks/invitation-response.hook';
 import { getRoleName } from '../services/role-name';
 import { PermissionList } from './permission-list';

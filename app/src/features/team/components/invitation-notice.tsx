@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { isolateText } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Notice } from '../../../components/ui/notice';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { useTheme } from '../../../theme/use-theme.hook';
 import { useInvitations } from '../hooks/invitations.hook';
 

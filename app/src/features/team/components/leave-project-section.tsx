@@ -1,6 +1,5 @@
 import { isolateText } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/button';
 import { Card } from '../../../components/ui/card';
 import { requestConfirmation } from '../../../components/ui/confirmation.store';
@@ -9,6 +8,7 @@ import { Notice } from '../../../components/ui/notice';
 import { Section } from '../../../components/ui/section';
 import { showErrorToast } from '../../../components/ui/toast.store';
 import { useOperation } from '../../../infrastructure/api/operation.hook';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { useMember, useProject } from '../../../infrastructure/session/session.hook';
 import { ImpactSummary } from './impact-summary';
 import { PermissionList } from './permission-list';

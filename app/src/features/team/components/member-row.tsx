@@ -1,6 +1,5 @@
 import { canManageMember, isInvitationExpired } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../../components/ui/avatar';
 import { Badge } from '../../../components/ui/badge';
 import { IconButton } from '../../../components/ui/icon-button';
@@ -8,6 +7,7 @@ import { ListRow } from '../../../components/ui/list-row';
 import { Row } from '../../../components/ui/stack';
 import { Text } from '../../../components/ui/text';
 import { showToast } from '../../../components/ui/toast.store';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { useProjectFormatters } from '../../../infrastructure/session/project-formatters.hook';
 import { useMember, useProject } from '../../../infrastructure/session/session.hook';
 import { getRoleName } from '../services/role-name';

@@ -1,11 +1,11 @@
 import { canGrant, getGrant, getPresetGrant, type Grant, type Principal, type ProjectType } from '@tafaddal/domain';
 import { inboxScopeSchema, OPERATIONS } from '@tafaddal/domain/schemas';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FormSheet } from '../../../components/form/form-sheet';
 import { FormTextField } from '../../../components/form/form-text-field';
 import { useForm } from '../../../components/form/use-form.hook';
 import { Column } from '../../../components/ui/stack';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { useMember, useProject } from '../../../infrastructure/session/session.hook';
 import { useSaveGrant } from '../hooks/save-grant.hook';
 import { useSendInvitation } from '../hooks/send-invitation.hook';

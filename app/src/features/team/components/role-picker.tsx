@@ -8,9 +8,9 @@ import {
   type RolePreset,
 } from '@tafaddal/domain';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '../../../components/ui/chip';
 import { Field } from '../../../components/ui/field';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { useMember, useProject } from '../../../infrastructure/session/session.hook';
 import { getPresetName } from '../services/role-name';
 

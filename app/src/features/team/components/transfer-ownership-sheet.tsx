@@ -1,7 +1,6 @@
 import { CODE_LENGTH, isolateText } from '@tafaddal/domain';
 import { OPERATIONS } from '@tafaddal/domain/schemas';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FormSheet } from '../../../components/form/form-sheet';
 import { useFormField } from '../../../components/form/use-form-field.hook';
 import { useForm } from '../../../components/form/use-form.hook';
@@ -14,6 +13,7 @@ import { Text } from '../../../components/ui/text';
 import { showErrorToast, showToast } from '../../../components/ui/toast.store';
 import { useOperation } from '../../../infrastructure/api/operation.hook';
 import { isolateLtr } from '../../../infrastructure/i18n/direction';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { useCurrentUser, useProject } from '../../../infrastructure/session/session.hook';
 import type { NamedMember } from '../services/team-list';
 

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/button';
 import { EmptyState } from '../../../components/ui/empty-state';
 import { QueryState } from '../../../components/ui/query-state';
 import { Screen } from '../../../components/ui/screen';
 import { ScreenHeader } from '../../../components/ui/screen-header';
 import { isolateLtr } from '../../../infrastructure/i18n/direction';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import { useSignOut } from '../../../infrastructure/session/account.hook';
 import { useCurrentUser, useOptionalProject } from '../../../infrastructure/session/session.hook';
 import type { StackScreenProps } from '../../../navigation/routes';

@@ -1,11 +1,11 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActionMenu } from '../../../components/ui/action-menu';
 import { EmptyState } from '../../../components/ui/empty-state';
 import { ListScreen } from '../../../components/ui/list-screen';
 import { ScreenHeader } from '../../../components/ui/screen-header';
 import { SearchField } from '../../../components/ui/search-field';
 import { Text } from '../../../components/ui/text';
+import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
 import type { StackScreenProps } from '../../../navigation/routes';
 import { MemberRow } from '../components/member-row';
 import { MemberSheet } from '../components/member-sheet';

@@ -1,11 +1,11 @@
 import { MINUTE_MS, type Appointment } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../../components/ui/icon-button';
 import { ListRow } from '../../../../components/ui/list-row';
 import { Pressable } from '../../../../components/ui/pressable';
 import { Column, Row } from '../../../../components/ui/stack';
 import { Text } from '../../../../components/ui/text';
+import { useTranslation } from '../../../../infrastructure/i18n/use-translation.hook';
 import { useProjectFormatters } from '../../../../infrastructure/session/project-formatters.hook';
 import { useCustomerTitle } from '../../../customers/hooks/customer-labels.hook';
 import { useAppointmentSummary } from '../../hooks/appointment-labels.hook';

@@ -1,11 +1,11 @@
 import type { Appointment, WithId } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../../../components/ui/icon';
 import { Pressable } from '../../../../components/ui/pressable';
 import { Column, Row } from '../../../../components/ui/stack';
 import { Text } from '../../../../components/ui/text';
+import { useTranslation } from '../../../../infrastructure/i18n/use-translation.hook';
 import { useProjectFormatters } from '../../../../infrastructure/session/project-formatters.hook';
 import { TONES } from '../../../../theme/theme';
 import { useTheme } from '../../../../theme/use-theme.hook';

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { EmptyState } from '../../../../components/ui/empty-state';
 import { Notice } from '../../../../components/ui/notice';
+import { useTranslation } from '../../../../infrastructure/i18n/use-translation.hook';
 import { useHasAccess, useProject } from '../../../../infrastructure/session/session.hook';
 import { useIsWideLayout } from '../../../../theme/use-is-wide-layout.hook';
 import { useTheme } from '../../../../theme/use-theme.hook';

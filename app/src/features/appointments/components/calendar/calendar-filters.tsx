@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '../../../../components/ui/chip';
+import { useTranslation } from '../../../../infrastructure/i18n/use-translation.hook';
 import type { CalendarData } from '../../hooks/calendar-data.hook';
 
 export interface CalendarFilter {

@@ -1,9 +1,9 @@
 import type { AppointmentSlot } from '@tafaddal/domain';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '../../../../components/ui/chip';
 import { Field } from '../../../../components/ui/field';
 import { useLiveQuery } from '../../../../infrastructure/firestore/live-query.hook';
+import { useTranslation } from '../../../../infrastructure/i18n/use-translation.hook';
 import { useProjectFormatters } from '../../../../infrastructure/session/project-formatters.hook';
 import { useProject, useProjectScope } from '../../../../infrastructure/session/session.hook';
 import { getAppointmentsQuery } from '../../services/appointments.service';

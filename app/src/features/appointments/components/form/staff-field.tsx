@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FormSelectField } from '../../../../components/form/form-select-field';
 import { useFormField } from '../../../../components/form/use-form-field.hook';
 import { Notice } from '../../../../components/ui/notice';
+import { useTranslation } from '../../../../infrastructure/i18n/use-translation.hook';
 import { useStaff } from '../../../../infrastructure/session/directory.hook';
 import { sortStaffByName } from '../../services/staff-order';
 import { StaffNameSheet } from '../staff/staff-name-sheet';

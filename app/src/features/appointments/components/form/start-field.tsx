@@ -1,9 +1,9 @@
 import { getLocalDate, getLocalInstant, getLocalTime, parseTimeOfDay, type LocalDate } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormField } from '../../../../components/form/use-form-field.hook';
 import { DateTimeField } from '../../../../components/ui/date-time-field';
 import { Row } from '../../../../components/ui/stack';
+import { useTranslation } from '../../../../infrastructure/i18n/use-translation.hook';
 import { useProjectFormatters } from '../../../../infrastructure/session/project-formatters.hook';
 import { useProject } from '../../../../infrastructure/session/session.hook';
 

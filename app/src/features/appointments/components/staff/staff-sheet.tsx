@@ -1,6 +1,5 @@
 import type { Staff, WithId } from '@tafaddal/domain';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../../../components/ui/avatar';
 import { Button } from '../../../../components/ui/button';
 import { IconButton } from '../../../../components/ui/icon-button';
@@ -12,6 +11,7 @@ import { Switch } from '../../../../components/ui/switch';
 import { Text } from '../../../../components/ui/text';
 import { useOperation } from '../../../../infrastructure/api/operation.hook';
 import { getErrorMessage } from '../../../../infrastructure/i18n/error-message';
+import { useTranslation } from '../../../../infrastructure/i18n/use-translation.hook';
 import { useStaff } from '../../../../infrastructure/session/directory.hook';
 import { sortStaffByName } from '../../services/staff-order';
 import { StaffNameSheet } from './staff-name-sheet';

@@ -1,6 +1,5 @@
 import { isolateText, type AssistantAction, type WithId } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/ui/button';
 import { Card } from '../../../../components/ui/card';
 import { ChannelIcon } from '../../../../components/ui/channel-icon';
@@ -9,6 +8,7 @@ import { Column, Row } from '../../../../components/ui/stack';
 import { Text } from '../../../../components/ui/text';
 import { toOperationError } from '../../../../infrastructure/api/operation-error';
 import { getErrorMessage } from '../../../../infrastructure/i18n/error-message';
+import { useTranslation } from '../../../../infrastructure/i18n/use-translation.hook';
 import { useIsOnline } from '../../../../infrastructure/network/online.hook';
 import { useProjectFormatters } from '../../../../infrastructure/session/project-formatters.hook';
 import { useCustomerTitle } from '../../../customers/hooks/customer-labels.hook';

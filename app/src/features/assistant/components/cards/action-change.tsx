@@ -1,10 +1,10 @@
 import { deserializeSlot, isolateText, type ActionProposal, type AppointmentSlot } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '../../../../components/ui/card';
 import { Icon } from '../../../../components/ui/icon';
 import { Column, Row } from '../../../../components/ui/stack';
 import { Text } from '../../../../components/ui/text';
+import { useTranslation } from '../../../../infrastructure/i18n/use-translation.hook';
 import { useStaffNames } from '../../../../infrastructure/session/directory.hook';
 import { useProjectFormatters } from '../../../../infrastructure/session/project-formatters.hook';
 import { useTimeRangeLabel } from '../../../appointments/hooks/appointment-labels.hook';

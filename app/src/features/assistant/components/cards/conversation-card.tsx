@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Conversation, WithId } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../../../components/ui/avatar';
 import { Row } from '../../../../components/ui/stack';
 import { Text } from '../../../../components/ui/text';
 import { useFormatters } from '../../../../infrastructure/i18n/use-formatters.hook';
+import { useTranslation } from '../../../../infrastructure/i18n/use-translation.hook';
 import { ConversationPreview } from '../../../conversations/components/inbox/conversation-preview';
 import { StatusBadge } from '../../../conversations/components/status-badge';
 import { useElapsedMs } from '../../../conversations/hooks/elapsed-time.hook';

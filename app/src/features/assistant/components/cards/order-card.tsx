@@ -1,9 +1,9 @@
 import type { Order, WithId } from '@tafaddal/domain';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../../../components/ui/icon-tile';
 import { Text } from '../../../../components/ui/text';
 import { useDirection } from '../../../../infrastructure/i18n/locale.store';
+import { useTranslation } from '../../../../infrastructure/i18n/use-translation.hook';
 import { useCustomerTitle } from '../../../customers/hooks/customer-labels.hook';
 import { OrderDetailsSheet } from '../../../orders/components/order-details-sheet';
 import { OrderStatusBadge } from '../../../orders/components/order-status-badge';

@@ -1,7 +1,7 @@
 import type { Attachment, MessageContentType } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../../../components/ui/icon-tile';
+import { useTranslation } from '../../../../infrastructure/i18n/use-translation.hook';
 import { useOpenAttachment } from '../../hooks/attachment.hook';
 import { CONTENT_ICONS } from '../messages/message-appearance';
 import { MessageCard } from '../messages/message-card';

@@ -1,12 +1,12 @@
 import type { Attachment } from '@tafaddal/domain';
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../../../components/ui/icon-button';
 import { IconTile } from '../../../../components/ui/icon-tile';
 import { LoadingState } from '../../../../components/ui/loading-state';
 import { Pressable } from '../../../../components/ui/pressable';
 import { Sheet } from '../../../../components/ui/sheet';
+import { useTranslation } from '../../../../infrastructure/i18n/use-translation.hook';
 import { useAttachmentUri, useOpenAttachment } from '../../hooks/attachment.hook';
 import { MessageCard } from '../messages/message-card';
 import { useStyles } from '../messages/message.styles';

@@ -1,6 +1,5 @@
 import { LIMITS } from '@tafaddal/domain';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, TextInput, View, type TextInputKeyPressEvent } from 'react-native';
 import { Icon } from '../../../../components/ui/icon';
 import { IconButton } from '../../../../components/ui/icon-button';
@@ -9,6 +8,7 @@ import { Row } from '../../../../components/ui/stack';
 import { Text } from '../../../../components/ui/text';
 import { getTextDirection } from '../../../../infrastructure/i18n/direction';
 import { useDirection } from '../../../../infrastructure/i18n/locale.store';
+import { useTranslation } from '../../../../infrastructure/i18n/use-translation.hook';
 import { useIsWideLayout } from '../../../../theme/use-is-wide-layout.hook';
 import { useTheme } from '../../../../theme/use-theme.hook';
 import { useDraft } from '../../hooks/draft.hook';

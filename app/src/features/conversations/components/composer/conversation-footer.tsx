@@ -1,10 +1,10 @@
 import { isReplyWindowOpen, type Channel, type Conversation, type WithId } from '@tafaddal/domain';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip, ChipRow } from '../../../../components/ui/chip';
 import { Notice } from '../../../../components/ui/notice';
 import { useToastBelowHeader } from '../../../../components/ui/use-toast-placement.hook';
+import { useTranslation } from '../../../../infrastructure/i18n/use-translation.hook';
 import { useChannels } from '../../../../infrastructure/session/directory.hook';
 import { createLazySheet } from '../../../../navigation/lazy-component';
 import type { ConversationAction } from '../../hooks/conversation-actions.hook';

@@ -1,12 +1,12 @@
 import type { Conversation, MessageTemplate, WithId } from '@tafaddal/domain';
 import { OPERATIONS } from '@tafaddal/domain/schemas';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FormSheet } from '../../../../components/form/form-sheet';
 import { FormTextField } from '../../../../components/form/form-text-field';
 import { useForm } from '../../../../components/form/use-form.hook';
 import { Card } from '../../../../components/ui/card';
 import { Section } from '../../../../components/ui/section';
+import { useTranslation } from '../../../../infrastructure/i18n/use-translation.hook';
 import { enqueueSend } from '../../services/send-queue.store';
 import { MessageText } from '../messages/message-text';
 

@@ -1,8 +1,8 @@
 import { isolateText, type Conversation, type WithId } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Icon } from '../../../../components/ui/icon';
 import { Text } from '../../../../components/ui/text';
+import { useTranslation } from '../../../../infrastructure/i18n/use-translation.hook';
 import { useMember } from '../../../../infrastructure/session/session.hook';
 import { useSendQueueStore } from '../../services/send-queue.store';
 import { DELIVERY_APPEARANCE } from '../messages/message-appearance';

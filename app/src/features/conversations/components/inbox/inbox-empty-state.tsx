@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { canReadAllConversations } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../../components/ui/empty-state';
+import { useTranslation } from '../../../../infrastructure/i18n/use-translation.hook';
 import { useChannels } from '../../../../infrastructure/session/directory.hook';
 import { useMember } from '../../../../infrastructure/session/session.hook';
 import { useCanOpenRoute } from '../../../../navigation/hooks/route-access.hook';

@@ -1,7 +1,7 @@
 import { canReadAllConversations, CHANNEL_KINDS, type Channel } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '../../../../components/ui/chip';
+import { useTranslation } from '../../../../infrastructure/i18n/use-translation.hook';
 import { useChannels } from '../../../../infrastructure/session/directory.hook';
 import { useMember } from '../../../../infrastructure/session/session.hook';
 import { useIsWideLayout } from '../../../../theme/use-is-wide-layout.hook';

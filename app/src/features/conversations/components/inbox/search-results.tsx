@@ -1,9 +1,9 @@
 import { matchesCustomerQuery, type CustomerMatch } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../../components/ui/badge';
 import { EmptyState } from '../../../../components/ui/empty-state';
 import { QueryList } from '../../../../components/ui/query-list';
+import { useTranslation } from '../../../../infrastructure/i18n/use-translation.hook';
 import { useIsOnline } from '../../../../infrastructure/network/online.hook';
 import { CustomerRow } from '../../../customers/components/customer-row';
 import { useCustomerSearch } from '../../../customers/hooks/customer-search.hook';

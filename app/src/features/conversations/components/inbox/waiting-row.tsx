@@ -1,6 +1,5 @@
 import { MINUTE_MS } from '@tafaddal/domain';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar } from '../../../../components/ui/avatar';
 import { Icon } from '../../../../components/ui/icon';
@@ -8,6 +7,7 @@ import { ListRow } from '../../../../components/ui/list-row';
 import { Row } from '../../../../components/ui/stack';
 import { Text } from '../../../../components/ui/text';
 import { useFormatters } from '../../../../infrastructure/i18n/use-formatters.hook';
+import { useTranslation } from '../../../../infrastructure/i18n/use-translation.hook';
 import { useProject } from '../../../../infrastructure/session/session.hook';
 import { useConversationTitle } from '../../hooks/conversation.hook';
 import { useElapsedMs } from '../../hooks/elapsed-time.hook';

@@ -1,11 +1,11 @@
 import { isWebUrl, type Message, type MessageContentType, type MessageLocation } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { Icon } from '../../../../components/ui/icon';
 import { IconTile } from '../../../../components/ui/icon-tile';
 import { Row } from '../../../../components/ui/stack';
 import { Text } from '../../../../components/ui/text';
+import { useTranslation } from '../../../../infrastructure/i18n/use-translation.hook';
 import { createLazyComponent } from '../../../../navigation/lazy-component';
 import { openLink } from '../../services/open-link';
 import { LinkPreviewCard } from './link-preview-card';

@@ -1,10 +1,10 @@
 import type { Message } from '@tafaddal/domain';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../../../components/ui/icon';
 import { Row } from '../../../../components/ui/stack';
 import { Text } from '../../../../components/ui/text';
+import { useTranslation } from '../../../../infrastructure/i18n/use-translation.hook';
 import { useStaffNames } from '../../../../infrastructure/session/directory.hook';
 import { useProjectFormatters } from '../../../../infrastructure/session/project-formatters.hook';
 import type { TimelineEntry } from '../../services/timeline';

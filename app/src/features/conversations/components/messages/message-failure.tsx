@@ -1,6 +1,5 @@
 import { OperationError } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/ui/button';
 import { requestConfirmation } from '../../../../components/ui/confirmation.store';
 import { Row } from '../../../../components/ui/stack';
@@ -8,6 +7,7 @@ import { Text } from '../../../../components/ui/text';
 import { showErrorToast } from '../../../../components/ui/toast.store';
 import { useOperation } from '../../../../infrastructure/api/operation.hook';
 import { getErrorMessage } from '../../../../infrastructure/i18n/error-message';
+import { useTranslation } from '../../../../infrastructure/i18n/use-translation.hook';
 import { discardSend, retrySend } from '../../services/send-queue.store';
 import type { TimelineEntry } from '../../services/timeline';
 import { useStyles } from './message.styles';

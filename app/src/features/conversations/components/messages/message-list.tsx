@@ -1,11 +1,10 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import type { Conversation, WithId } from '@tafaddal/domain';
 import { memo, useEffect, useId, useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { NextPageSpinner } from '../../../../components/ui/next-page-spinner';
 import { QueryState } from '../../../../components/ui/query-state';
-import { Spinner } from '../../../../components/ui/spinner';
 import { VirtualList } from '../../../../components/ui/virtual-list';
+import { useTranslation } from '../../../../infrastructure/i18n/use-translation.hook';
 import { useIsOnline } from '../../../../infrastructure/network/online.hook';
 import { useTimeline } from '../../hooks/timeline.hook';
 import type { TimelineEntry } from '../../services/timeline';
@@ -48,13 +47,7 @@ export const MessageList = memo(function MessageList({
           renderItem={({ item }) => <MessageEntry {...item} elementId={getElementId(item)} />}
           maintainVisibleContentPosition={CHAT_SCROLLING}
           onStartReached={timeline.loadMore}
-          ListHeaderComponent={
-            timeline.hasMore && isOnline ? (
-              <View style={styles.marker}>
-                <Spinner />
-              </View>
-            ) : null
-          }
+          ListHeaderComponent={timeline.hasMore && isOnline ? NextPageSpinner : null}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.list}
         />
