@@ -29,5 +29,9 @@
       <p lang="en" dir="ltr">Enable JavaScript to use Tafaddal.</p>
     </noscript>
     <div id="root"></div>
+    <script>
+      // The first formatter loads the locale data, which is slow. Here that overlaps the download of the app.
+      new Intl.DateTimeFormat('ar');
+    </script>
   </body>
 </html>

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { InboxScreen } from '../features/conversations/screens/inbox.screen';
 import { WaitingScreen } from '../features/conversations/screens/waiting.screen';
 import { useTranslation } from '../infrastructure/i18n/use-translation.hook';
-import { BottomTabBar } from './components/bottom-tab-bar';
+import { renderBottomTabBar } from './components/bottom-tab-bar';
 import { renderGuardedScreen } from './components/route-guard';
 import { usePermittedTabs } from './hooks/route-access.hook';
 import { createLazyComponent } from './lazy-component';
@@ -28,7 +28,7 @@ export function TabNavigator(): ReactNode {
       UNSTABLE_router={withParamHistory}
       screenOptions={({ route }) => ({ headerShown: false, title: t(`titles.${route.name}`) })}
       screenLayout={renderGuardedScreen}
-      tabBar={(props) => <BottomTabBar {...props} />}
+      tabBar={renderBottomTabBar}
     >
       <Tab.Screen name="Conversations" component={InboxScreen} />
       <Tab.Screen name="Waiting" component={WaitingScreen} />

@@ -1,8 +1,9 @@
 import type { FlashListProps } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { LoadingState } from './loading-state';
-import { NextPageSpinner } from './next-page-spinner';
 import { QueryState, type QueryResult } from './query-state';
+import { Spinner } from './spinner';
+import { Column } from './stack';
 import { VirtualList } from './virtual-list';
 
 export interface QueryListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
@@ -33,7 +34,15 @@ export function QueryList<Item>({
             onEndReachedThreshold={0.5}
             // FlashList's default keeps the first visible row in position, which hides a row inserted above it.
             maintainVisibleContentPosition={{ disabled: true }}
-            ListFooterComponent={isLoadingMore ? NextPageSpinner : ListFooterComponent}
+            ListFooterComponent={
+              isLoadingMore ? (
+                <Column padding="lg">
+                  <Spinner />
+                </Column>
+              ) : (
+                ListFooterComponent
+              )
+            }
             {...listProps}
           />
         )

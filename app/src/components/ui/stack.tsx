@@ -13,27 +13,29 @@ interface StackProps extends ViewProps {
   wrap?: boolean;
 }
 
-function Stack({
-  flexDirection,
-  gap,
-  padding,
-  align,
-  justify,
-  flex,
-  wrap,
-  style,
-  ...props
-}: StackProps & Pick<ViewStyle, 'flexDirection'>): ReactNode {
+function useStackProps(
+  flexDirection: 'row' | 'column',
+  {
+    gap,
+    padding,
+    align = flexDirection === 'row' ? 'center' : undefined,
+    justify,
+    flex,
+    wrap,
+    style,
+    ...props
+  }: StackProps,
+): ViewProps {
   const { spacing } = useTheme();
   const alignment = getAlignmentStyle(flexDirection, align, justify);
   const sizing = getSizingStyle(gap && spacing[gap], padding && spacing[padding], flex, wrap);
-  return <View {...props} style={[alignment, sizing, style]} />;
+  return { ...props, style: [alignment, sizing, style] };
 }
 
-export function Row({ align = 'center', ...props }: StackProps): ReactNode {
-  return <Stack flexDirection="row" align={align} {...props} />;
+export function Row(props: StackProps): ReactNode {
+  return <View {...useStackProps('row', props)} />;
 }
 
 export function Column(props: StackProps): ReactNode {
-  return <Stack flexDirection="column" {...props} />;
+  return <View {...useStackProps('column', props)} />;
 }

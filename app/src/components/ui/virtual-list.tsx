@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useState, type ReactNode, type RefAttributes } from 'react';
 
-const DRAW_DISTANCE = 400;
+const DRAW_DISTANCE = 250;
 // By default FlashList adds two rows at a time, and lays the page out after each pair.
 const OVERRIDE_PROPS = { initialDrawBatchSize: 20 };
 

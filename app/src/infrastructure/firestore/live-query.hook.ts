@@ -10,6 +10,8 @@ import {
 } from '@tanstack/react-query';
 import isEqual from 'fast-deep-equal';
 import type { DocumentReference } from 'firebase/firestore';
+import { useState } from 'react';
+import { useIsOnline } from '../network/online.hook';
 import {
   connectListener,
   hasListener,
@@ -31,7 +33,12 @@ export type LiveResult<Data> = Pick<
   refetch: () => Promise<unknown>;
 };
 
-export type PagedResult<Item> = LiveResult<Item[]> & { hasMore: boolean; loadMore: () => void };
+export type PagedResult<Item> = LiveResult<Item[]> & {
+  hasMore: boolean;
+  /** Show a spinner only then: one that is scrolled out of view still animates, which slows every frame. */
+  isLoadingMore: boolean;
+  loadMore: () => void;
+};
 
 interface LiveSource<Data> {
   key: QueryKey;
@@ -118,11 +125,16 @@ export function usePagedLiveQuery<Item extends { id: string }>(
   const client = useQueryClient();
   const source = definition && createPagedSource(definition);
   const { data, ...state } = useLiveData(source);
+  const [requestedAtCount, setRequestedAtCount] = useState<number>();
+  const isOnline = useIsOnline();
+  const hasMore = data?.hasMore ?? false;
   return {
     ...state,
     data: data?.items,
-    hasMore: data?.hasMore ?? false,
+    hasMore,
+    isLoadingMore: hasMore && isOnline && requestedAtCount === data?.items.length,
     loadMore() {
+      setRequestedAtCount(data?.items.length);
       if (source) loadNextPage(client, source.key);
     },
   };

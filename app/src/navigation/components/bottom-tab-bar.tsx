@@ -1,18 +1,23 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useIsWideLayout } from '../../theme/use-is-wide-layout.hook';
 import { usePermittedTabs } from '../hooks/route-access.hook';
 import { useStyles } from './navigation-bars.styles';
 import { NavigationItem } from './navigation-item';
 
-export function BottomTabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+interface TabBarProps {
+  selectedTab: string | undefined;
+  navigation: BottomTabBarProps['navigation'];
+  bottomInset: number;
+}
+
+const BottomTabBar = memo(function BottomTabBar({ selectedTab, navigation, bottomInset }: TabBarProps): ReactNode {
   const styles = useStyles();
   const tabNames = usePermittedTabs();
-  const selectedTab = state.routeNames[state.index];
   if (useIsWideLayout()) return null;
   return (
-    <View role="tablist" style={[styles.tabBar, { paddingBottom: insets.bottom }]}>
+    <View role="tablist" style={[styles.tabBar, { paddingBottom: bottomInset }]}>
       {tabNames.map((tabName) => (
         <NavigationItem
           key={tabName}
@@ -22,5 +27,11 @@ export function BottomTabBar({ state, navigation, insets }: BottomTabBarProps): 
         />
       ))}
     </View>
+  );
+});
+
+export function renderBottomTabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  return (
+    <BottomTabBar selectedTab={state.routeNames[state.index]} navigation={navigation} bottomInset={insets.bottom} />
   );
 }

@@ -25,7 +25,7 @@ export function AiActivityScreen({ navigation }: StackScreenProps<'AiActivity'>)
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <AiRequestRow request={item} />}
       onEndReached={requestsQuery.loadMore}
-      isLoadingMore={requestsQuery.hasMore}
+      isLoadingMore={requestsQuery.isLoadingMore}
       emptyState={
         <EmptyState
           icon="sparkles"

@@ -15,12 +15,31 @@ import { SearchResults } from '../components/inbox/search-results';
 import { useInbox } from '../hooks/conversation.hook';
 import type { InboxFilter } from '../services/conversations.service';
 
+interface InboxListProps {
+  filter: InboxFilter;
+  /** The listener stays open, so that ending a search reads no page again. */
+  isHidden: boolean;
+  onClearFilter: () => void;
+}
+
+/** Holds the query, so that a new message renders neither the header nor the filters. */
+function InboxList({ filter, isHidden, onClearFilter }: InboxListProps): ReactNode {
+  const inbox = useInbox(filter);
+  if (isHidden) return null;
+  return (
+    <ConversationList
+      query={inbox}
+      RowComponent={ConversationRow}
+      emptyState={<InboxEmptyState onClearFilter={filter ? onClearFilter : undefined} />}
+    />
+  );
+}
+
 function InboxPane(): ReactNode {
   const { t } = useTranslation(['navigation', 'customers']);
   const styles = useStyles();
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<InboxFilter>(null);
-  const inbox = useInbox(filter);
   const isSearching = searchText.trim() !== '';
 
   return (
@@ -30,16 +49,8 @@ function InboxPane(): ReactNode {
         {!isSearching && <InboxFilters filter={filter} onChange={setFilter} />}
       </View>
       <InboxNotices />
-      {isSearching ? (
-        <SearchResults searchText={searchText} />
-      ) : (
-        <ConversationList
-          key={filter?.id}
-          query={inbox}
-          RowComponent={ConversationRow}
-          emptyState={<InboxEmptyState onClearFilter={filter ? () => setFilter(null) : undefined} />}
-        />
-      )}
+      {isSearching && <SearchResults searchText={searchText} />}
+      <InboxList key={filter?.id} filter={filter} isHidden={isSearching} onClearFilter={() => setFilter(null)} />
     </Screen>
   );
 }

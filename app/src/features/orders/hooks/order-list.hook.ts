@@ -5,7 +5,7 @@ import { useProjectScope } from '../../../infrastructure/session/session.hook';
 import { useCustomerSearch } from '../../customers/hooks/customer-search.hook';
 import { getOrderSearchQuery, getOrdersQuery } from '../services/orders.service';
 
-type OrderList = QueryResult<WithId<Order>[]> & Pick<PagedResult<Order>, 'hasMore' | 'loadMore'>;
+type OrderList = QueryResult<WithId<Order>[]> & Pick<PagedResult<Order>, 'isLoadingMore' | 'loadMore'>;
 
 /** Accepts text around the digits, as in `#1004` or `طلب ١٠٠٤`. */
 function parseOrderNumber(text: string): number | null {

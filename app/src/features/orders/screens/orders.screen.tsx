@@ -87,7 +87,7 @@ export function OrdersScreen({ navigation, route }: TabScreenProps<'Orders'>): R
         // A recycled row is closed, so the swipe state must not outlive a scroll.
         onScroll={() => setSwipedOrderId(null)}
         onEndReached={orders.loadMore}
-        isLoadingMore={orders.hasMore}
+        isLoadingMore={orders.isLoadingMore}
         emptyState={
           statusFilter || searchTerm ? (
             <EmptyState

@@ -12,7 +12,8 @@ export function InvitationNotice(): ReactNode {
   const { t } = useTranslation('team');
   const { spacing } = useTheme();
   const navigation = useNavigation();
-  const { data: invitations = [] } = useInvitations();
+  // Every tab mounts its own notice.
+  const { data: invitations = [] } = useInvitations({ refetchOnMount: false });
   const [newestInvitation] = invitations;
   if (!newestInvitation) return null;
   return (

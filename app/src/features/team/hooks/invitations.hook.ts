@@ -5,8 +5,12 @@ import { useOperationQuery } from '../../../infrastructure/api/operation.hook';
 import { useCurrentUser } from '../../../infrastructure/session/session.hook';
 
 /** The user's open invitations. An invitee cannot listen to them, so their own document signals a new one. */
-export function useInvitations(): QueryResult<InvitationSummary[]> {
-  const { data, error, refetch } = useOperationQuery('listInvitations', {}, { refetchOnWindowFocus: false });
+export function useInvitations({ refetchOnMount = true } = {}): QueryResult<InvitationSummary[]> {
+  const { data, error, refetch } = useOperationQuery(
+    'listInvitations',
+    {},
+    { refetchOnMount, refetchOnWindowFocus: false },
+  );
   const lastInvitedTime = useCurrentUser().lastInvitedAt?.getTime();
   const fetchedTimeRef = useRef(lastInvitedTime);
 

@@ -25,7 +25,7 @@ export function AuditLogScreen({ navigation }: StackScreenProps<'AuditLog'>): Re
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <AuditEventRow event={item} staffNames={staffNames} />}
       onEndReached={events.loadMore}
-      isLoadingMore={events.hasMore}
+      isLoadingMore={events.isLoadingMore}
       emptyState={
         <EmptyState icon="document-text-outline" title={t('audit.emptyTitle')} message={t('audit.emptyMessage')} />
       }

@@ -2,7 +2,6 @@ import type { Conversation, WithId } from '@tafaddal/domain';
 import type { ComponentType, ReactNode } from 'react';
 import { QueryList } from '../../../../components/ui/query-list';
 import type { PagedResult } from '../../../../infrastructure/firestore/live-query.hook';
-import { useIsOnline } from '../../../../infrastructure/network/online.hook';
 import { useConversationSelection } from '../../hooks/conversation-selection.hook';
 import type { ConversationRowProps } from './conversation-row';
 
@@ -14,7 +13,6 @@ interface ConversationListProps {
 
 export function ConversationList({ query, RowComponent, emptyState }: ConversationListProps): ReactNode {
   const { selectedId, openConversation } = useConversationSelection();
-  const isOnline = useIsOnline();
   return (
     <QueryList
       testID="conversation-list"
@@ -24,7 +22,7 @@ export function ConversationList({ query, RowComponent, emptyState }: Conversati
         <RowComponent conversation={item} isSelected={item.id === selectedId} onOpen={openConversation} />
       )}
       onEndReached={query.loadMore}
-      isLoadingMore={query.hasMore && isOnline}
+      isLoadingMore={query.isLoadingMore}
       emptyState={emptyState}
     />
   );

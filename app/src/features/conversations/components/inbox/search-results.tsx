@@ -41,7 +41,7 @@ function CachedResults({ searchText }: { searchText: string }): ReactNode {
   );
   return (
     <ConversationList
-      query={{ ...inbox, data, hasMore: false }}
+      query={{ ...inbox, data, isLoadingMore: false }}
       RowComponent={ConversationRow}
       emptyState={
         <EmptyState

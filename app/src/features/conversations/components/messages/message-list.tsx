@@ -1,11 +1,11 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import type { Conversation, WithId } from '@tafaddal/domain';
 import { memo, useEffect, useId, useRef, type ReactNode } from 'react';
-import { NextPageSpinner } from '../../../../components/ui/next-page-spinner';
+import { View } from 'react-native';
 import { QueryState } from '../../../../components/ui/query-state';
+import { Spinner } from '../../../../components/ui/spinner';
 import { VirtualList } from '../../../../components/ui/virtual-list';
 import { useTranslation } from '../../../../infrastructure/i18n/use-translation.hook';
-import { useIsOnline } from '../../../../infrastructure/network/online.hook';
 import { useTimeline } from '../../hooks/timeline.hook';
 import type { TimelineEntry } from '../../services/timeline';
 import { MessageEntry } from './message-entry';
@@ -20,7 +20,6 @@ export const MessageList = memo(function MessageList({
 }): ReactNode {
   const { t } = useTranslation('conversations');
   const styles = useStyles();
-  const isOnline = useIsOnline();
   const timeline = useTimeline(conversation);
   const listRef = useRef<FlashListRef<TimelineEntry>>(null);
   const listId = useId();
@@ -47,7 +46,9 @@ export const MessageList = memo(function MessageList({
           renderItem={({ item }) => <MessageEntry {...item} elementId={getElementId(item)} />}
           maintainVisibleContentPosition={CHAT_SCROLLING}
           onStartReached={timeline.loadMore}
-          ListHeaderComponent={timeline.hasMore && isOnline ? NextPageSpinner : null}
+          ListHeaderComponent={
+            timeline.hasMore ? <View style={styles.olderMessages}>{timeline.isLoadingMore && <Spinner />}</View> : null
+          }
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.list}
         />

@@ -6,6 +6,7 @@ export const useStyles = createStyles(({ colors, radius, spacing }) => ({
   list: { paddingVertical: spacing.sm },
   entry: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   marker: { alignItems: 'center', paddingVertical: spacing.xs },
+  olderMessages: { height: 28, justifyContent: 'center' },
   handover: {
     alignSelf: 'center',
     maxWidth: '100%',
