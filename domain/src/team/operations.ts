@@ -5,7 +5,7 @@ import type { ProjectType } from '../projects/project';
 import { INBOX_SCOPES, PERMISSIONS, type Grant } from './member';
 import type { MemberImpact } from './member-impact';
 
-export const permissionsSchema = z
+const permissionsSchema = z
   .array(z.enum(PERMISSIONS))
   .max(50)
   .transform((selected) => PERMISSIONS.filter((permission) => selected.includes(permission)));
