@@ -1,6 +1,11 @@
 import { QueryClient, QueryObserver } from '@tanstack/react-query';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
-import { connectListener, stopListenersWhenUnobserved, stopListenerUnlessObserved } from './listener-registry';
+import {
+  connectListener,
+  loadNextPage,
+  stopListenersWhenUnobserved,
+  stopListenerUnlessObserved,
+} from './listener-registry';
 
 const queryKey = ['projects', 'shop', 'orders'];
 
@@ -8,10 +13,11 @@ function createSource({ isAnswering = true } = {}) {
   const client = new QueryClient();
   stopListenersWhenUnobserved(client);
   const openListeners = new Set();
+  const loadMore = vi.fn();
   const startListener = (observer) => {
     openListeners.add(observer);
     if (isAnswering) setTimeout(() => observer.onData(['server row']), 100);
-    return { unsubscribe: () => openListeners.delete(observer) };
+    return { loadMore, unsubscribe: () => openListeners.delete(observer) };
   };
   const options = { queryKey, queryFn: (context) => connectListener(context, startListener) };
   const mountScreen = () => new QueryObserver(client, options).subscribe(() => {});
@@ -19,7 +25,7 @@ function createSource({ isAnswering = true } = {}) {
     void client.prefetchQuery(options);
     stopListenerUnlessObserved(client, queryKey);
   };
-  return { client, openListeners, mountScreen, startPrefetch };
+  return { client, openListeners, loadMore, mountScreen, startPrefetch };
 }
 
 beforeEach(() => void vi.useFakeTimers());
@@ -56,6 +62,16 @@ it('starts the listener of cached data in a later task, and then replaces the da
   expect(openListeners.size).toBe(0);
   await vi.advanceTimersByTimeAsync(200);
   expect(client.getQueryData(queryKey)).toEqual(['server row']);
+});
+
+it('loads the next page for a list that reaches the end of its cached rows before that task', async () => {
+  const { client, openListeners, loadMore, mountScreen } = createSource();
+  client.setQueryData(queryKey, ['cached row']);
+  mountScreen();
+  loadNextPage(client, queryKey);
+  await vi.advanceTimersByTimeAsync(200);
+  expect(loadMore).toHaveBeenCalledOnce();
+  expect(openListeners.size).toBe(1);
 });
 
 it.each(['unmounts', 'loses its entry'])('starts no listener for a screen that %s before that task', async (event) => {

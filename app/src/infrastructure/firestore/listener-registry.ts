@@ -57,8 +57,22 @@ function evictEntries(client: QueryClient, queryKey: QueryKey, error: OperationE
   if (queryKey[0] !== MEMBERSHIPS_KEY) void client.invalidateQueries({ queryKey: [MEMBERSHIPS_KEY] });
 }
 
+/** Calls `startListener` in a later task, or on the first `loadMore` if that is earlier. */
+function deferListener(startListener: () => Listener): Listener {
+  let listener: Listener | undefined;
+  const getListener = (): Listener => (listener ??= startListener());
+  const timer = setTimeout(getListener);
+  return {
+    loadMore: () => getListener().loadMore?.(),
+    unsubscribe() {
+      clearTimeout(timer);
+      listener?.unsubscribe();
+    },
+  };
+}
+
 /** A query function that resolves with the listener's first result and writes later results to the cache. */
-export async function connectListener<Data>(
+export function connectListener<Data>(
   { client, queryKey, signal }: QueryFunctionContext,
   startListener: StartListener<Data>,
 ): Promise<Data> {
@@ -66,14 +80,8 @@ export async function connectListener<Data>(
   stopListener(entry);
   signal.addEventListener('abort', () => stopListener(entry));
 
-  if (entry.state.data !== undefined) {
-    // The SDK starts a listener in microtasks, which would delay the paint of the cached data.
-    await new Promise((resolve) => setTimeout(resolve));
-    if (signal.aborted) return entry.state.data as Data;
-  }
-
   return new Promise((resolve, reject) => {
-    const listener = startListener({
+    const observer: SnapshotObserver<Data> = {
       onData(data) {
         client.setQueryData(queryKey, data);
         resolve(data);
@@ -88,7 +96,9 @@ export async function connectListener<Data>(
         else entry.setState({ status: 'error', error });
         reject(error);
       },
-    });
-    listenersByEntry.set(entry, listener);
+    };
+    // The SDK starts a listener in microtasks, which would delay the paint of cached data.
+    const isCached = entry.state.data !== undefined;
+    listenersByEntry.set(entry, isCached ? deferListener(() => startListener(observer)) : startListener(observer));
   });
 }

@@ -47,7 +47,6 @@ interface LiveSource<Data> {
   findPlaceholder?: () => Data | undefined;
 }
 
-/** Binds a Firestore listener to a React Query entry. A null `source` starts nothing and stays pending. */
 function getLiveQueryOptions<Data>(source: LiveSource<Data> | null): UseQueryOptions<Data, OperationError> {
   return {
     queryKey: source?.key ?? ['disabled'],
@@ -64,6 +63,7 @@ function getLiveQueryOptions<Data>(source: LiveSource<Data> | null): UseQueryOpt
   };
 }
 
+/** Binds a Firestore listener to a React Query entry. A null `source` starts nothing and stays pending. */
 function useLiveData<Data>(source: LiveSource<Data> | null): LiveResult<Data> {
   const { data, error, isPending, isError, refetch } = useQuery(getLiveQueryOptions(source));
   return { data: isPending ? source?.findPlaceholder?.() : data, error, isPending, isError, refetch };
@@ -125,16 +125,17 @@ export function usePagedLiveQuery<Item extends { id: string }>(
   const client = useQueryClient();
   const source = definition && createPagedSource(definition);
   const { data, ...state } = useLiveData(source);
-  const [requestedAtCount, setRequestedAtCount] = useState<number>();
+  const [dataAtRequest, setDataAtRequest] = useState<PagedData<Item>>();
+  if (dataAtRequest && dataAtRequest !== data) setDataAtRequest(undefined);
   const isOnline = useIsOnline();
   const hasMore = data?.hasMore ?? false;
   return {
     ...state,
     data: data?.items,
     hasMore,
-    isLoadingMore: hasMore && isOnline && requestedAtCount === data?.items.length,
+    isLoadingMore: hasMore && isOnline && dataAtRequest === data,
     loadMore() {
-      setRequestedAtCount(data?.items.length);
+      setDataAtRequest(data);
       if (source) loadNextPage(client, source.key);
     },
   };

@@ -43,7 +43,14 @@ export const MessageList = memo(function MessageList({
           data={entries}
           keyExtractor={(entry) => entry.message.id}
           getItemType={(entry) => entry.message.contentType}
-          renderItem={({ item }) => <MessageEntry {...item} elementId={getElementId(item)} />}
+          renderItem={({ item, index }) => (
+            <MessageEntry
+              {...item}
+              // The day of the oldest loaded message may have begun on an earlier page.
+              startsDay={item.startsDay && (index > 0 || !timeline.hasMore)}
+              elementId={getElementId(item)}
+            />
+          )}
           maintainVisibleContentPosition={CHAT_SCROLLING}
           onStartReached={timeline.loadMore}
           ListHeaderComponent={
