@@ -1,5 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '@tafaddal/domain';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { Query } from 'firebase-admin/firestore';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { expectRefusal } from '../../support/expect-refusal';
 import { connectTestChannel } from '../../support/test-channel';
 import { createTestProject } from '../../support/test-project';
@@ -159,6 +160,27 @@ describe('failures', () => {
     expect(await conversation.sendReply()).toBe('sent');
     expect(conversation.customer.getReceivedTexts()).toEqual(parts);
   });
+
+  it.each([1, 2])(
+    'stores no echo of a lost response when its repetition is handled after query %i',
+    async (queryNumber) => {
+      const conversation = await startConversation('instagram');
+      graphApi.enqueueResponse({ fault: 'drop' });
+      await conversation.sendReply();
+      const sendEcho = () => graphApi.sendEcho(graphApi.sentMessages[0]);
+      const { get: runQuery } = Query.prototype;
+      let queryCount = 0;
+      const spy = vi.spyOn(Query.prototype, 'get').mockImplementation(async function () {
+        const snapshot = await runQuery.call(this);
+        if (++queryCount === queryNumber) await sendEcho();
+        return snapshot;
+      });
+      await sendEcho().finally(() => spy.mockRestore());
+
+      expect(queryCount).toBeGreaterThan(queryNumber);
+      expect(await conversation.listMessages()).toMatchObject([{ sender: 'customer' }, { deliveryState: 'sent' }]);
+    },
+  );
 
   it('fails the message of an expired lease and delivers the next one', async () => {
     const conversation = await startConversation();

@@ -41,7 +41,8 @@ export async function matchOutgoingMessage(
   const unconfirmed = getCollection(conversationRef, MESSAGES).where('failureCode', '==', 'outcome_unknown');
   const candidates = await readQuery(unconfirmed.orderBy('sentAt', 'desc').limit(CANDIDATE_COUNT));
   const candidate = candidates.find((message) => isEvidenceOfSend(event, message, adapter));
-  if (!candidate) return null;
+  // A concurrent event may have confirmed the message between the two queries, so that neither found it.
+  if (!candidate) return findMessageByExternalId(conversationRef, event);
   return conversationRef.firestore.runTransaction(async (transaction) => {
     const message = await readDocument(candidate.ref, transaction);
     if (message?.failureCode !== 'outcome_unknown' || message.externalIds?.includes(externalId)) return message;
