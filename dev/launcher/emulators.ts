@@ -15,12 +15,12 @@ interface EmulatorOptions {
   environment?: Record<string, string>;
   /** Bind address of the Auth, Firestore and Functions emulators. */
   host?: string;
+  /** The number of function invocations that may run at once. Each needs its own 135 MB worker. */
+  invocationLimit?: number;
   onOutputLine?: (line: string) => void;
 }
 
 const EMULATOR_ENVIRONMENT = {
-  // Without a limit, each concurrent request starts its own 135 MB worker.
-  FUNCTIONS_EMULATOR_PARALLEL: '6',
   // In seconds. Loading the functions exceeds the default of 10 on a busy machine.
   FUNCTIONS_DISCOVERY_TIMEOUT: '120',
   JAVA_TOOL_OPTIONS: '-Xmx1536m -XX:+UseSerialGC',
@@ -62,7 +62,7 @@ function createFirebaseConfig({ portOffset, functionsSource, host = LOOPBACK_HOS
 }
 
 export async function startEmulators(options: EmulatorOptions): Promise<BackgroundProcess> {
-  const { portOffset, only } = options;
+  const { portOffset, only, invocationLimit = 6 } = options;
   const ports = getPorts(portOffset);
   assertEmulatorsInstalled();
   await assertPortsAvailable(Object.fromEntries([...only, 'hub' as const].map((name) => [name, ports[name]])));
@@ -82,7 +82,12 @@ export async function startEmulators(options: EmulatorOptions): Promise<Backgrou
       args: ['emulators:start', '--only', only.join(','), '--project', DEV_PROJECT_ID, '--config', configFile],
       // The CLI writes its debug logs to the working directory.
       cwd: getLogDirectory(portOffset),
-      environment: { ...EMULATOR_ENVIRONMENT, ...options.environment, TMPDIR: temporaryDirectory },
+      environment: {
+        ...EMULATOR_ENVIRONMENT,
+        ...options.environment,
+        FUNCTIONS_EMULATOR_PARALLEL: String(invocationLimit),
+        TMPDIR: temporaryDirectory,
+      },
       logFile: path.join(getLogDirectory(portOffset), 'emulators.log'),
       readyPattern: /All emulators ready/,
       failurePattern: /Failed to load function definition/,

@@ -19,6 +19,8 @@ interface StackOptions {
   settings?: Settings;
   /** Bind address of the emulators and the dev console. */
   host?: string;
+  /** The number of function invocations that may run at once. */
+  invocationLimit?: number;
   onMail?: (mail: ReceivedMail) => void;
   onOutputLine?: (line: string) => void;
 }

@@ -7,7 +7,7 @@ import { getPorts } from '../ports';
 import { assertPortsAvailable } from './prerequisites';
 import { copyPublicDirectory } from './public-directory';
 
-/** Serves `directory` as a static host would. */
+/** Serves `directory` as a static host would, but uncompressed, because loopback has no transfer time to save. */
 export function serveWebExport(directory: string, port?: number): Promise<HttpServer> {
   // The names of the scripts and assets contain their hashes.
   const app = express().use(express.static(directory, { index: false, immutable: true, maxAge: '1y' }));

@@ -136,7 +136,9 @@ runMain(async () => {
   }).values;
   if (!/^[1-9]\d*$/.test(customers)) throw new Error(`--customers=${customers} must be a positive integer`);
   await runWithStack((stack) => runSoak(createSoakRun(stack, seed), Number(customers)), {
-    build: INSTRUMENTED_FUNCTIONS_BUILD,
+    build: { ...INSTRUMENTED_FUNCTIONS_BUILD, entryPoint: 'tests/soak/soak-functions.ts' },
+    // Requests that wait for a killed worker's locks would otherwise block all others.
+    invocationLimit: 12,
   });
   process.exit(0);
 });
