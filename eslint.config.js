@@ -1,11 +1,16 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
+const { LAYER_ZONES } = require('./eslint.layers');
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'tests/**'];
 const DEV_IMPORT = { group: ['@tafaddal/dev', '@tafaddal/dev/*'], message: 'Production source cannot import dev.' };
+const DEEP_RELATIVE_IMPORT = {
+  regex: '^\\.\\./\\.\\./',
+  message: 'Use the alias: @/ in the app, @server/ in functions.',
+};
 
 function restrictImports(...patterns) {
-  return { 'no-restricted-imports': ['error', { patterns: [DEV_IMPORT, ...patterns] }] };
+  return { 'no-restricted-imports': ['error', { patterns: [DEV_IMPORT, DEEP_RELATIVE_IMPORT, ...patterns] }] };
 }
 
 const APP_IMPORT = { group: ['@tafaddal/app', '@tafaddal/app/*'], message: 'Only dev can import app.' };
@@ -13,6 +18,18 @@ const FUNCTIONS_IMPORT = {
   group: ['@tafaddal/functions', '@tafaddal/functions/*', 'firebase-admin', 'firebase-admin/*'],
   message: 'Server modules cannot be imported here.',
 };
+
+const WORKSPACE_ZONES = [
+  { target: './domain', from: ['./app', './functions', './dev', './tests'] },
+  { target: './app', from: ['./functions', './dev'] },
+  { target: './functions', from: ['./app', './dev'] },
+  { target: ['./bench', './dev', './scripts'], from: './tests', message: 'Shared test tooling is in dev/harness.' },
+  { target: './tests', from: './bench', message: 'Shared test tooling is in dev/harness.' },
+];
+
+function restrictPaths(zones) {
+  return { 'import/no-restricted-paths': ['error', { basePath: __dirname, zones }] };
+}
 
 module.exports = defineConfig([
   globalIgnores(['build', '**/.expo', 'app/ios', 'app/android', 'test-results']),
@@ -30,23 +47,14 @@ module.exports = defineConfig([
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
       'import/no-cycle': ['error', { ignoreExternal: true }],
-      'import/no-restricted-paths': [
-        'error',
-        {
-          basePath: __dirname,
-          zones: [
-            { target: './domain', from: ['./app', './functions', './dev', './tests'] },
-            { target: './app', from: ['./functions', './dev'] },
-            { target: './functions', from: ['./app', './dev'] },
-          ],
-        },
-      ],
+      ...restrictPaths(WORKSPACE_ZONES),
     },
   },
   {
     files: ['**/*.{ts,mts,tsx}'],
     ignores: TEST_FILES,
     rules: {
+      ...restrictPaths([...WORKSPACE_ZONES, ...LAYER_ZONES]),
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',

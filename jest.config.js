@@ -26,6 +26,7 @@ function createProject(platform) {
   return {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/tests/native'],
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/app/src/$1' },
     transform: { '\\.m?[jt]sx?$': ['babel-jest', babelOptions] },
     transformIgnorePatterns: [
       `/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`,

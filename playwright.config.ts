@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { getLaunchOptions } from './tests/e2e/support/chromium';
+import { getLaunchOptions } from './dev/harness/chromium';
 
 export default defineConfig({
   testDir: 'tests/e2e',

@@ -1,6 +1,10 @@
 import { defineConfig } from 'vitest/config';
 import { createViteBrowserBundlePlugin } from './scripts/browser-bundle.mts';
 
+const resolve = {
+  alias: { '@': `${import.meta.dirname}/app/src`, '@server': `${import.meta.dirname}/functions/src` },
+};
+
 export default defineConfig({
   test: {
     // Integration tests mostly wait for the emulator, so the default of one worker on 2 cores leaves them idle.
@@ -8,6 +12,7 @@ export default defineConfig({
     silent: 'passed-only',
     projects: [
       {
+        resolve,
         test: {
           name: 'unit',
           include: ['{domain,functions,app}/src/**/*.test.ts', '{dev,scripts,tests/support}/**/*.test.ts'],
@@ -15,6 +20,7 @@ export default defineConfig({
         },
       },
       {
+        resolve,
         plugins: [createViteBrowserBundlePlugin()],
         test: {
           name: 'server',

@@ -1,5 +1,5 @@
-import path from 'node:path';
 import type { ConfigContext, ExpoConfig } from 'expo/config';
+import path from 'node:path';
 
 const APPLICATION_ID = 'app.tafaddal.inbox';
 const BRAND_COLOR = '#0B3A8F';

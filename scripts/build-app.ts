@@ -1,8 +1,8 @@
+import { parseFirebaseConfig } from '@tafaddal/app/src/infrastructure/firebase/firebase-config';
 import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { parseFirebaseConfig } from '@tafaddal/app/src/infrastructure/firebase/firebase-config';
 import { BUILD_DIRECTORY, ROOT_DIRECTORY } from '../dev/paths';
 import { exportApp } from './expo-cli';
 import { runMain } from './run-main';

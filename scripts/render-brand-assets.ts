@@ -3,8 +3,8 @@ import { chromium } from '@playwright/test';
 import { lightColors } from '@tafaddal/app/src/theme/colors';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
+import { getLaunchOptions } from '../dev/harness/chromium';
 import { ROOT_DIRECTORY } from '../dev/paths';
-import { getLaunchOptions } from '../tests/e2e/support/chromium';
 import { runMain } from './run-main';
 
 const ASSETS_DIRECTORY = path.join(ROOT_DIRECTORY, 'app', 'assets');

@@ -1,4 +1,4 @@
-import { channelWebhook } from '@tafaddal/functions/src/features/channels/channel-webhook';
+import { channelWebhook } from '@tafaddal/functions/src/features/meta-webhook/channel-webhook';
 import type { Dependencies } from '@tafaddal/functions/src/infrastructure/dependencies';
 import { CONVERSATIONS, MESSAGES } from '@tafaddal/functions/src/infrastructure/firestore/collections';
 import { countDocuments, readQuery } from '@tafaddal/functions/src/infrastructure/firestore/read';

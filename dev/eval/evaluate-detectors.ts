@@ -1,4 +1,5 @@
-import { isHandoverRequest, isReplyGrounded } from '@tafaddal/domain';
+import { isHandoverRequest } from '@tafaddal/functions/src/features/auto-reply/handover/handover-request';
+import { isReplyGrounded } from '@tafaddal/functions/src/infrastructure/ai/grounding/reply-grounding';
 import * as z from 'zod';
 import { isHeldOut, readRows } from './dataset';
 import { formatMetrics, printTable, type Outcome } from './metrics';

@@ -10,7 +10,9 @@ import { consentFeature } from './features/consent/feature';
 import { conversationsFeature } from './features/conversations/feature';
 import { customersFeature } from './features/customers/feature';
 import { knowledgeFeature } from './features/knowledge/feature';
+import { lifecycleFeature } from './features/lifecycle/feature';
 import { linkPreviewsFeature } from './features/link-previews/feature';
+import { metaWebhookFeature } from './features/meta-webhook/feature';
 import { ordersFeature } from './features/orders/feature';
 import { projectsFeature } from './features/projects/feature';
 import { teamFeature } from './features/team/feature';
@@ -31,7 +33,9 @@ const FEATURES: Feature[] = [
   conversationsFeature,
   customersFeature,
   knowledgeFeature,
+  lifecycleFeature,
   linkPreviewsFeature,
+  metaWebhookFeature,
   ordersFeature,
   projectsFeature,
   teamFeature,

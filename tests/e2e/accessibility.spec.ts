@@ -1,10 +1,10 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Locator, Page } from '@playwright/test';
-import { resources } from '@tafaddal/app/src/infrastructure/i18n/resources';
+import { resources } from '@tafaddal/app/src/resources';
+import { createEmail } from '@tafaddal/dev/harness/users';
 import { expect, test } from './support/fixtures';
 import { createSampleProjects, listScreenVisits, visitEveryScreen } from './support/screen-visits';
 import { setTextScale } from './support/text-scale';
-import { createEmail } from './support/users';
 
 const PHONE_VIEWPORT = { width: 360, height: 740 };
 const DESKTOP_VIEWPORT = { width: 1440, height: 900 };

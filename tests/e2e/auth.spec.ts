@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
+import { createEmail } from '@tafaddal/dev/harness/users';
 import { expect, test } from './support/fixtures';
-import { createEmail } from './support/users';
 
 const toArabicIndicDigits = (text: string) => text.replace(/\d/g, (digit) => '٠١٢٣٤٥٦٧٨٩'.charAt(Number(digit)));
 

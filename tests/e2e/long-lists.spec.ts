@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { createBenchProject } from '../../bench/support/bench-project';
+import { createBenchProject } from '@tafaddal/dev/harness/bench-project';
 import { expect, test } from './support/fixtures';
 
 const countAnimations = (page: Page) => page.evaluate(() => document.getAnimations().length);

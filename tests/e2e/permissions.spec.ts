@@ -1,4 +1,4 @@
-import { DEV_PROJECT_ID } from '../../dev/ports';
+import { DEV_PROJECT_ID } from '@tafaddal/dev/ports';
 import { getConversationRow, getMessage, openConversation, sendReply } from './support/conversations';
 import { expect, test } from './support/fixtures';
 

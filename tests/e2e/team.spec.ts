@@ -1,6 +1,6 @@
+import { createEmail } from '@tafaddal/dev/harness/users';
 import { getConversationRow, getMessage, openConversation } from './support/conversations';
 import { expect, test } from './support/fixtures';
-import { createEmail } from './support/users';
 
 const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
 

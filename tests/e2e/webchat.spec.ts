@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { FrameLocator, Page } from '@playwright/test';
-import { startHttpServer } from '../../dev/http-server';
+import { startHttpServer } from '@tafaddal/dev/http-server';
 import { test as base, expect } from './support/fixtures';
 
 const MARKUP = '<img src=x onerror=alert(1)><b>عرض</b>';

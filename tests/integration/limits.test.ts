@@ -1,6 +1,6 @@
+import { signWebhook } from '@tafaddal/dev/fakes/graph/webhook-payloads';
 import { createHashedId } from '@tafaddal/functions/src/infrastructure/hash';
 import { describe, expect, it } from 'vitest';
-import { signWebhook } from '../../dev/fakes/graph/webhook-payloads';
 import { createAssistantProject, DELIVERY_ANSWER, DELIVERY_QUESTION } from '../support/assistant-project';
 import { createAttachmentsClient } from '../support/attachments-client';
 import { takeDatabaseSnapshot } from '../support/database-snapshot';

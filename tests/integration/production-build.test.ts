@@ -1,11 +1,11 @@
+import { startStack, type Stack } from '@tafaddal/dev/launcher/stack';
+import { BUILD_DIRECTORY } from '@tafaddal/dev/paths';
+import { getPortOffset } from '@tafaddal/dev/port-offset';
+import { getFakeServiceSettings } from '@tafaddal/dev/settings';
 import { SECRET_NAMES } from '@tafaddal/functions/src/infrastructure/settings';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { beforeAll, expect, it } from 'vitest';
-import { startStack, type Stack } from '../../dev/launcher/stack';
-import { BUILD_DIRECTORY } from '../../dev/paths';
-import { getPortOffset } from '../../dev/port-offset';
-import { getFakeServiceSettings } from '../../dev/settings';
 import { bundleFunctions, PRODUCTION_FUNCTIONS_BUILD } from '../../scripts/bundle-functions';
 
 const TIMEOUT_MS = 300_000;

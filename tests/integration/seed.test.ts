@@ -1,5 +1,5 @@
+import { seedDatabase } from '@tafaddal/dev/seed/seed-database';
 import { beforeAll, expect, it } from 'vitest';
-import { seedDatabase } from '../../dev/seed/seed-database';
 import { startTestServer } from '../support/test-server';
 
 const server = await startTestServer();

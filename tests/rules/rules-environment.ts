@@ -1,9 +1,9 @@
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
+import { ROOT_DIRECTORY } from '@tafaddal/dev/paths';
 import { doc, setLogLevel, writeBatch, type Firestore } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { ROOT_DIRECTORY } from '../../dev/paths';
 import { EMPLOYEE_GRANTS, EVERYONE, USERS } from '../support/principals';
 import { PATH_MATRIX } from './path-matrix';
 

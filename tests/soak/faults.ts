@@ -1,6 +1,6 @@
+import { answerCustomer } from '@tafaddal/dev/fakes/ai/answer-customer';
+import { takeRpcRecords } from '@tafaddal/dev/harness/rpc-log';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { takeRpcRecords } from '../../bench/support/rpc-log';
-import { answerCustomer } from '../../dev/fakes/ai/answer-customer';
 import { type SoakProject, toEpochMs } from './soak-project';
 import { retryRequest, type SoakRun, TAG_PATTERN } from './soak-run';
 

@@ -1,6 +1,6 @@
+import instrumentedFunctions from '@tafaddal/dev/harness/instrumented-functions';
 import { FUNCTIONS_REGION } from '@tafaddal/domain';
 import { onDocumentCreated } from 'firebase-functions/v2/firestore';
-import instrumentedFunctions from '../../bench/support/instrumented-functions';
 
 export = {
   ...instrumentedFunctions,

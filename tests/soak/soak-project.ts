@@ -1,6 +1,6 @@
+import { createProject } from '@tafaddal/dev/harness/projects';
+import { SHOP } from '@tafaddal/dev/seed/data/shop';
 import type { DocumentData, Timestamp } from 'firebase-admin/firestore';
-import { SHOP } from '../../dev/seed/data/shop';
-import { createProject } from '../e2e/support/projects';
 import type { SoakRun } from './soak-run';
 
 export type SoakProject = Awaited<ReturnType<typeof createSoakProject>>;

@@ -1,6 +1,6 @@
+import type { Stack } from '@tafaddal/dev/launcher/stack';
 import { createHash } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { Stack } from '../../dev/launcher/stack';
 
 const MAX_ATTEMPT_COUNT = 20;
 const TAG_DIGITS = 'ضصثقفغعخحج';

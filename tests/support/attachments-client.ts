@@ -1,4 +1,4 @@
-import { signInWithCustomToken } from '../../dev/stack-client';
+import { signInWithCustomToken } from '@tafaddal/dev/stack-client';
 import type { TestProject } from './test-project';
 import type { TestServer } from './test-server';
 

@@ -1,5 +1,5 @@
-import { getAdminEnvironment, startEmulators } from '../../dev/launcher/emulators';
-import { getPortOffset } from '../../dev/port-offset';
+import { getAdminEnvironment, startEmulators } from '@tafaddal/dev/launcher/emulators';
+import { getPortOffset } from '@tafaddal/dev/port-offset';
 
 export default async function setUpEmulators() {
   // Set when the emulators are already running, as under `firebase emulators:exec`.

@@ -1,6 +1,6 @@
+import { ROOT_DIRECTORY } from '@tafaddal/dev/paths';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { ROOT_DIRECTORY } from '../../dev/paths';
 
 /** The distinct, sorted first capture groups of `pattern` in the files under `directory` that end in `suffix`. */
 export function findSourceMatches(directory: string, suffix: string, pattern: RegExp) {

@@ -1,5 +1,5 @@
-import type { MetaChannelKind, MetaCustomer } from '../../dev/fakes/graph/graph-store';
-import type { CustomerContent } from '../../dev/fakes/graph/webhook-sender';
+import type { MetaChannelKind, MetaCustomer } from '@tafaddal/dev/fakes/graph/graph-store';
+import type { CustomerContent } from '@tafaddal/dev/fakes/graph/webhook-sender';
 import type { TestProject } from './test-project';
 import type { TestServer } from './test-server';
 

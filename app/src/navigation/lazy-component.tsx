@@ -1,10 +1,18 @@
-import { queryOptions, useQuery } from '@tanstack/react-query';
-import { useEffect, type ComponentProps, type ComponentType, type ReactNode } from 'react';
-import { LoadingState } from '../components/ui/loading-state';
-import { showErrorToast } from '../components/ui/toast.store';
+import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
+import { createContext, useEffect, type ComponentProps, type ComponentType, type ReactNode } from 'react';
+import { LoadingState } from '@/components/ui/loading-state';
+import { showErrorToast } from '@/components/ui/toast.store';
+import { useRequiredContext } from '@/infrastructure/required-context.hook';
 import { RecoveryScreen } from './screens/recovery.screen';
 
-type DeferredComponents = typeof import('./deferred-components');
+/**
+ * The shell augments this with `components`: the type of the module that it defers.
+ * @public
+ */
+// eslint-disable-next-line @typescript-eslint/no-empty-object-type
+export interface DeferredRegistry {}
+
+type DeferredComponents = DeferredRegistry['components'];
 type ComponentName = keyof DeferredComponents;
 type DeferredProps<Name extends ComponentName> = ComponentProps<DeferredComponents[Name]> & object;
 
@@ -14,13 +22,8 @@ interface ChunkState {
   onRetry: () => void;
 }
 
-// React.lazy is not used: it never retries a failed import, and Suspense shows its fallback for at least 300 ms.
-export const deferredComponentsQuery = queryOptions({
-  queryKey: ['deferredComponents'],
-  queryFn: (): Promise<DeferredComponents> => import('./deferred-components'),
-  staleTime: Infinity,
-  structuralSharing: false,
-});
+/** The query that imports the deferred chunk. */
+export const DeferredQueryContext = createContext<UseQueryOptions<DeferredComponents> | null>(null);
 
 function ScreenFallback({ chunkError, onRetry }: ChunkState): ReactNode {
   return chunkError ? <RecoveryScreen onRetry={onRetry} /> : <LoadingState />;
@@ -42,7 +45,11 @@ export function createLazyComponent<Name extends ComponentName>(
   Fallback: ComponentType<DeferredProps<Name> & ChunkState> = ScreenFallback,
 ): DeferredComponents[Name] {
   function LazyComponent(props: DeferredProps<Name>): ReactNode {
-    const { data: components, error, refetch } = useQuery(deferredComponentsQuery);
+    const {
+      data: components,
+      error,
+      refetch,
+    } = useQuery(useRequiredContext(DeferredQueryContext, 'DeferredQueryContext'));
     if (!components) return <Fallback {...props} chunkError={error} onRetry={refetch} />;
     const Component = components[name] as ComponentType<typeof props>;
     return <Component {...props} />;

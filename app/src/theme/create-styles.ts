@@ -1,6 +1,6 @@
 import { StyleSheet, type TextStyle } from 'react-native';
 import type { ColorScheme, Theme } from './theme';
-import { useTheme } from './use-theme.hook';
+import { useTheme } from './theme.hook';
 
 /** Returns a hook for the styles of the current theme. `factory` runs once per theme. */
 export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(

@@ -8,7 +8,7 @@ import { Platform, useColorScheme } from 'react-native';
 import { useAppearanceStore } from './appearance.store';
 import { applySystemTheme } from './apply-system-theme';
 import { FONT_NAMES, THEMES } from './theme';
-import { ThemeContext } from './use-theme.hook';
+import { ThemeContext } from './theme.hook';
 
 const FONT_SOURCES = {
   [FONT_NAMES.regular]: { uri: IBMPlexSansArabic_400Regular, display: FontDisplay.SWAP },

@@ -1,8 +1,8 @@
 import { test as base, expect, type BrowserContext, type BrowserContextOptions, type Page } from '@playwright/test';
-import { createStackClient, type StackClient } from '../../../dev/stack-client';
-import { createProject, type ProjectOptions } from './projects';
+import { createProject, type ProjectOptions } from '@tafaddal/dev/harness/projects';
+import { createUser, signIn, type TestUser, type UserOptions } from '@tafaddal/dev/harness/users';
+import { createStackClient, type StackClient } from '@tafaddal/dev/stack-client';
 import { PORT_OFFSET } from './target-stack';
-import { createUser, signIn, type TestUser, type UserOptions } from './users';
 
 interface TestFixtures {
   /** Uncaught errors of every page. The test fails unless this is empty at its end. */

@@ -1,6 +1,6 @@
-import { ServiceGroup } from '../../../dev/launcher/service-group';
-import { startStack, warmUpFunctions } from '../../../dev/launcher/stack';
-import { startExportedWebApp } from '../../../dev/launcher/web-app';
+import { ServiceGroup } from '@tafaddal/dev/launcher/service-group';
+import { startStack, warmUpFunctions } from '@tafaddal/dev/launcher/stack';
+import { startExportedWebApp } from '@tafaddal/dev/launcher/web-app';
 import { bundleFunctions, DEV_FUNCTIONS_BUILD } from '../../../scripts/bundle-functions';
 import { PORT_OFFSET, REUSES_DEV_STACK } from './target-stack';
 

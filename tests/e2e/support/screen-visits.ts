@@ -1,9 +1,9 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import { resources } from '@tafaddal/app/src/infrastructure/i18n/resources';
+import { resources } from '@tafaddal/app/src/resources';
+import { createProject } from '@tafaddal/dev/harness/projects';
+import { createEmail } from '@tafaddal/dev/harness/users';
+import type { StackClient } from '@tafaddal/dev/stack-client';
 import type { Locale } from '@tafaddal/domain';
-import type { StackClient } from '../../../dev/stack-client';
-import { createProject } from './projects';
-import { createEmail } from './users';
 
 const CUSTOMER_NAME = 'عمر الخطيب';
 const EMPLOYEE_NAME = 'يزن المصري';

@@ -1,7 +1,7 @@
+import { readSample } from '@tafaddal/dev/fakes/graph/webhook-sender';
 import { DAY_MS } from '@tafaddal/domain';
 import { randomUUID } from 'node:crypto';
 import { afterEach } from 'vitest';
-import { readSample } from '../../../dev/fakes/graph/webhook-sender';
 import { createAttachmentsClient } from '../../support/attachments-client';
 import { takeDatabaseSnapshot } from '../../support/database-snapshot';
 import { EMPLOYEE_GRANTS } from '../../support/principals';

@@ -1,6 +1,6 @@
+import { readSample } from '@tafaddal/dev/fakes/graph/webhook-sender';
 import { HANDLERS } from '@tafaddal/functions/src/handlers';
 import { expect, it } from 'vitest';
-import { readSample } from '../../../dev/fakes/graph/webhook-sender';
 import { createAttachmentsClient } from '../../support/attachments-client';
 import { takeDatabaseSnapshot } from '../../support/database-snapshot';
 import { INBOX, SIGNED_IN, WHOLE_INBOX } from '../../support/principals';

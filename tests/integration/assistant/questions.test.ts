@@ -1,6 +1,6 @@
+import { EMPTY_INTENT } from '@tafaddal/dev/fakes/ai/parse-staff-request';
 import { DAY_MS, MINUTE_MS } from '@tafaddal/domain';
 import { expect, it } from 'vitest';
-import { EMPTY_INTENT } from '../../../dev/fakes/ai/parse-staff-request';
 import { expectRefusal } from '../../support/expect-refusal';
 import { insertDocuments } from '../../support/insert-documents';
 import { startTestServer } from '../../support/test-server';

@@ -1,8 +1,8 @@
+import { readSample } from '@tafaddal/dev/fakes/graph/webhook-sender';
 import { DAY_MS, LIMITS, MINUTE_MS } from '@tafaddal/domain';
 import { getAttachmentStore } from '@tafaddal/functions/src/features/attachments/attachment-store';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
-import { readSample } from '../../../dev/fakes/graph/webhook-sender';
 import { createAttachmentsClient } from '../../support/attachments-client';
 import { expectHttpRefusal, expectRefusal } from '../../support/expect-refusal';
 import { connectTestChannel } from '../../support/test-channel';

@@ -1,6 +1,6 @@
+import { signWebhook } from '@tafaddal/dev/fakes/graph/webhook-payloads';
 import { MINUTE_MS } from '@tafaddal/domain';
 import { describe, expect, it } from 'vitest';
-import { signWebhook } from '../../../dev/fakes/graph/webhook-payloads';
 import { enableAssistant } from '../../support/assistant-project';
 import { connectTestChannel } from '../../support/test-channel';
 import { createTestProject } from '../../support/test-project';

@@ -1,10 +1,10 @@
+import { startHttpServer } from '@tafaddal/dev/http-server';
 import { HOUR_MS } from '@tafaddal/domain';
 import { fetchPublicUrl, PUBLIC_NETWORK } from '@tafaddal/functions/src/infrastructure/http/fetch-public-url';
 import { http, HttpResponse, passthrough } from 'msw';
 import { setupServer } from 'msw/node';
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, it, onTestFinished, vi } from 'vitest';
-import { startHttpServer } from '../../../dev/http-server';
 import { connectTestChannel } from '../../support/test-channel';
 import { createTestProject } from '../../support/test-project';
 import { startTestServer } from '../../support/test-server';

@@ -1,7 +1,7 @@
+import { readSample } from '@tafaddal/dev/fakes/graph/webhook-sender';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@tafaddal/domain';
 import { createMessage } from '@tafaddal/functions/src/features/conversations/create-message';
 import { describe, expect, it } from 'vitest';
-import { readSample } from '../../../dev/fakes/graph/webhook-sender';
 import { enableAssistant } from '../../support/assistant-project';
 import { createAttachmentsClient } from '../../support/attachments-client';
 import { expectHttpRefusal } from '../../support/expect-refusal';

@@ -1,8 +1,8 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createFirebaseClient } from '@tafaddal/app/src/infrastructure/firebase/firebase-client';
 import { observeDeviceState } from '@tafaddal/app/src/infrastructure/network/device-state';
 import { App } from '@tafaddal/app/src/register-app';
 import type { ProjectType } from '@tafaddal/domain';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { signInWithCustomToken, signOut } from 'firebase/auth';
 import { Dimensions, I18nManager, Linking } from 'react-native';

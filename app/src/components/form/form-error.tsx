@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from '../../infrastructure/i18n/use-translation.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { Notice } from '../ui/notice';
-import type { FormController } from './use-form.hook';
+import type { FormController } from './form.hook';
 
 /** The reason that the last submission failed, for display beside the submit button. */
 export function FormError<Values>({ form }: { form: FormController<Values> }): ReactNode {

@@ -1,8 +1,8 @@
 import { parseNumberInput } from '@tafaddal/domain';
 import { useState, type ReactNode } from 'react';
 import { TextField } from '../ui/text-field';
+import { useFocusOnError, useFormField, useSubmitOnEnter } from './form-field.hook';
 import type { FormTextFieldProps } from './form-text-field';
-import { useFocusOnError, useFormField, useSubmitOnEnter } from './use-form-field.hook';
 
 /** The parsed number, or the typed text while it is empty, ambiguous or invalid. A number schema rejects the text. */
 export type NumberFieldValue = number | string;

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { SelectField, type SelectFieldProps } from '../ui/select-field';
-import { useFormField } from './use-form-field.hook';
+import { useFormField } from './form-field.hook';
 
 type FormSelectFieldProps<Value> = Omit<SelectFieldProps<Value>, 'value' | 'onChange' | 'error'> & { name: string };
 

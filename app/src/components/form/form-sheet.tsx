@@ -1,11 +1,11 @@
 import { FormikProvider } from 'formik';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from '../../infrastructure/i18n/use-translation.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { Button } from '../ui/button';
 import { confirmDiscard } from '../ui/confirmation.store';
 import { Sheet, type SheetProps } from '../ui/sheet';
 import { FormError } from './form-error';
-import type { FormController } from './use-form.hook';
+import type { FormController } from './form.hook';
 
 interface FormSheetProps<Values> extends Pick<SheetProps, 'title' | 'subtitle' | 'headerActions' | 'onClose'> {
   form: FormController<Values>;

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { TextField, type TextFieldProps } from '../ui/text-field';
-import { useFocusOnError, useFormField, useSubmitOnEnter } from './use-form-field.hook';
+import { useFocusOnError, useFormField, useSubmitOnEnter } from './form-field.hook';
 
 const LITERAL_INPUT = { direction: 'ltr', autoCapitalize: 'none', autoCorrect: false } as const;
 

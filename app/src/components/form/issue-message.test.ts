@@ -1,8 +1,11 @@
 import { createLineSchema, emailSchema } from '@tafaddal/domain/schemas';
 import { beforeAll, expect, it } from 'vitest';
 import * as z from 'zod';
-import { i18n } from '../../infrastructure/i18n/i18n';
+import { i18n, initializeI18n } from '@/infrastructure/i18n/i18n';
+import { resources } from '@/resources';
 import { getIssueMessage } from './issue-message';
+
+initializeI18n(resources);
 
 const nameSchema = createLineSchema(2, 5);
 const quantitySchema = z.int().min(1).max(240);

@@ -1,6 +1,6 @@
 import { parseNumberInput } from '@tafaddal/domain';
 import type * as z from 'zod';
-import { i18n } from '../../infrastructure/i18n/i18n';
+import { i18n } from '@/infrastructure/i18n/i18n';
 
 function getNumberMessage(text: string): string {
   const result = parseNumberInput(text);

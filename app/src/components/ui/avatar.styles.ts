@@ -1,4 +1,4 @@
-import { createStyles } from '../../theme/create-styles';
+import { createStyles } from '@/theme/create-styles';
 
 export const useStyles = createStyles(({ colors, radius }) => ({
   // The border separates the circle from a selected or overdue row of the same tint.

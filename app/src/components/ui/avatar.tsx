@@ -1,8 +1,8 @@
 import type { ChannelKind } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { TONES, type Tone } from '../../theme/theme';
-import { useTheme } from '../../theme/use-theme.hook';
+import { TONES, type Tone } from '@/theme/theme';
+import { useTheme } from '@/theme/theme.hook';
 import { useStyles } from './avatar.styles';
 import { ChannelIcon } from './channel-icon';
 import { Icon } from './icon';

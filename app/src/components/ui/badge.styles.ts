@@ -1,4 +1,4 @@
-import { createStyles, createStyleVariants } from '../../theme/create-styles';
+import { createStyles, createStyleVariants } from '@/theme/create-styles';
 
 export const useStyles = createStyles(({ spacing, radius }) => ({
   badge: {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { TONES, type Tone } from '../../theme/theme';
-import { useTheme } from '../../theme/use-theme.hook';
+import { TONES, type Tone } from '@/theme/theme';
+import { useTheme } from '@/theme/theme.hook';
 import { getBackgroundStyle, useStyles } from './badge.styles';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';

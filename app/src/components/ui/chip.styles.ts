@@ -1,4 +1,4 @@
-import { createStyles } from '../../theme/create-styles';
+import { createStyles } from '@/theme/create-styles';
 
 export const useStyles = createStyles(({ colors, spacing, radius, sizes }) => ({
   target: { justifyContent: 'center', minWidth: sizes.touchTarget, maxWidth: '100%', borderRadius: radius.pill },

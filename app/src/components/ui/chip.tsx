@@ -1,7 +1,7 @@
+import type { ChannelKind } from '@tafaddal/domain';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import type { ChannelKind } from '@tafaddal/domain';
-import { useIsWideLayout } from '../../theme/use-is-wide-layout.hook';
+import { useIsWideLayout } from '@/theme/is-wide-layout.hook';
 import { ChannelIcon } from './channel-icon';
 import { useStyles } from './chip.styles';
 import { Icon, type IconName } from './icon';

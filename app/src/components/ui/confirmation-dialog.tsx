@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from '../../infrastructure/i18n/use-translation.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { Button } from './button';
 import { resolveConfirmation, useConfirmationStore } from './confirmation.store';
 import { Dialog } from './dialog';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { create } from 'zustand';
-import { i18n } from '../../infrastructure/i18n/i18n';
+import { i18n } from '@/infrastructure/i18n/i18n';
 
 interface ConfirmationOptions {
   title: string;

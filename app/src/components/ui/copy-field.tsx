@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useDirection } from '../../infrastructure/i18n/locale.store';
-import { useTranslation } from '../../infrastructure/i18n/use-translation.hook';
+import { useDirection } from '@/infrastructure/i18n/locale.store';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useStyles } from './copy-field.styles';
 import { copyText } from './copy-text';
 import { Field, type FieldProps } from './field';

@@ -1,5 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
-import { i18n } from '../../infrastructure/i18n/i18n';
+import { i18n } from '@/infrastructure/i18n/i18n';
 import { showToast } from './toast.store';
 
 /** Copies `text` to the clipboard and reports the result in a toast. */

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useTheme } from '../../theme/use-theme.hook';
+import { useTheme } from '@/theme/theme.hook';
 import { getBackgroundStyle, useStyles } from './badge.styles';
 import { Text } from './text';
 

@@ -1,14 +1,14 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
-import { useLocale } from '../../infrastructure/i18n/locale.store';
-import { useTranslation } from '../../infrastructure/i18n/use-translation.hook';
+import { useLocale } from '@/infrastructure/i18n/locale.store';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { Button } from './button';
+import { useDateTimeDisplay } from './date-time-display.hook';
 import type { DateTimeFieldProps } from './date-time-field.types';
 import { MenuPanel } from './menu-panel';
 import { PickerField } from './picker-field';
 import { Column, Row } from './stack';
-import { useDateTimeDisplay } from './use-date-time-display.hook';
 
 export function DateTimeField({ mode, value, onChange, ...fieldProps }: DateTimeFieldProps): ReactNode {
   const { t } = useTranslation();

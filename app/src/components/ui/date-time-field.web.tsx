@@ -1,12 +1,12 @@
 import { useState, type CSSProperties, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useTheme } from '../../theme/use-theme.hook';
+import { useTheme } from '@/theme/theme.hook';
+import { useDateTimeDisplay } from './date-time-display.hook';
 import type { DateTimeFieldProps } from './date-time-field.types';
 import { Field } from './field';
 import { useStyles } from './field.styles';
 import { Icon } from './icon';
 import { Text } from './text';
-import { useDateTimeDisplay } from './use-date-time-display.hook';
 
 /** The browser formats its input in its own language, so the input is transparent over our text until focused. */
 export function DateTimeField({ mode, value, onChange, disabled, ...fieldProps }: DateTimeFieldProps): ReactNode {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useTheme } from '../../theme/use-theme.hook';
+import { useTheme } from '@/theme/theme.hook';
 
 export function Divider(): ReactNode {
   const { colors } = useTheme();

@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import type { Tone } from '../../theme/theme';
+import type { Tone } from '@/theme/theme';
 import { Button, type ButtonAction } from './button';
 import { useStyles } from './empty-state.styles';
 import type { IconName } from './icon';

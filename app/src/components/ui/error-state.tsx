@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { getErrorMessage } from '../../infrastructure/i18n/error-message';
-import { useTranslation } from '../../infrastructure/i18n/use-translation.hook';
+import { getErrorMessage } from '@/infrastructure/i18n/error-message';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { EmptyState } from './empty-state';
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {

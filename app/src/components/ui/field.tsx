@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from '../../infrastructure/i18n/use-translation.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useAnnouncement } from './announcement.hook';
 import { Column, Row } from './stack';
 import { Text } from './text';
-import { useAnnouncement } from './use-announcement.hook';
 
 export interface FieldProps {
   label: string;

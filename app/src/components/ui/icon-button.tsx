@@ -1,6 +1,6 @@
 import { memo, type ReactNode, type Ref } from 'react';
 import type { View } from 'react-native';
-import type { ColorName } from '../../theme/colors';
+import type { ColorName } from '@/theme/colors';
 import { Icon, type IconName } from './icon';
 import { useStyles } from './icon-button.styles';
 import { Pressable } from './pressable';

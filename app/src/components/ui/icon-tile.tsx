@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { TONES, type Tone } from '../../theme/theme';
-import { useTheme } from '../../theme/use-theme.hook';
+import { TONES, type Tone } from '@/theme/theme';
+import { useTheme } from '@/theme/theme.hook';
 import { Icon, type IconName } from './icon';
 import { Column } from './stack';
 

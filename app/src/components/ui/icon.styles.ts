@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { createStyles, createStyleVariants } from '../../theme/create-styles';
+import { createStyles, createStyleVariants } from '@/theme/create-styles';
 
 export const useStyles = createStyles(() => ({
   icon: { flexShrink: 0, textAlign: 'center', fontFamily: Ionicons.getFontFamily(), userSelect: 'none' },

@@ -1,9 +1,9 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
 import { Text } from 'react-native';
-import { useDirection } from '../../infrastructure/i18n/locale.store';
-import type { ColorName } from '../../theme/colors';
-import { useTheme } from '../../theme/use-theme.hook';
+import { useDirection } from '@/infrastructure/i18n/locale.store';
+import type { ColorName } from '@/theme/colors';
+import { useTheme } from '@/theme/theme.hook';
 import { getGlyphStyle, useStyles } from './icon.styles';
 
 export type IconName = keyof typeof Ionicons.glyphMap;

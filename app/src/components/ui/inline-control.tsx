@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useIsWideLayout } from '../../theme/use-is-wide-layout.hook';
+import { useIsWideLayout } from '@/theme/is-wide-layout.hook';
 import { Column } from './stack';
 
 /** Stretches a control across a phone, and keeps its intrinsic width on a wide screen. */

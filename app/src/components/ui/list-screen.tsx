@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
-import { useIsWideLayout } from '../../theme/use-is-wide-layout.hook';
+import { useIsWideLayout } from '@/theme/is-wide-layout.hook';
 import { Button, type ButtonAction } from './button';
 import { QueryList, type QueryListProps } from './query-list';
 import { Screen, type ScreenProps } from './screen';

@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsWideLayout } from '../../theme/use-is-wide-layout.hook';
-import { useTheme } from '../../theme/use-theme.hook';
+import { useIsWideLayout } from '@/theme/is-wide-layout.hook';
+import { useTheme } from '@/theme/theme.hook';
 import { ModalLayer } from './modal-layer';
 import { PanelHeader } from './panel-header';
 

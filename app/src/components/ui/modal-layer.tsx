@@ -1,6 +1,6 @@
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { Animated, Easing, Platform, View, type StyleProp, type ViewStyle } from 'react-native';
-import { useDirection } from '../../infrastructure/i18n/locale.store';
+import { useDirection } from '@/infrastructure/i18n/locale.store';
 import { useStyles } from './modal-layer.styles';
 import { TransparentModal } from './transparent-modal';
 

@@ -1,4 +1,4 @@
-import { createStyles } from '../../theme/create-styles';
+import { createStyles } from '@/theme/create-styles';
 
 export const useStyles = createStyles(({ spacing, radius }) => ({
   notice: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { TONES, type Tone } from '../../theme/theme';
-import { useTheme } from '../../theme/use-theme.hook';
+import { TONES, type Tone } from '@/theme/theme';
+import { useTheme } from '@/theme/theme.hook';
+import { useAnnouncement } from './announcement.hook';
 import { Button, type ButtonAction } from './button';
 import { Icon, type IconName } from './icon';
 import { useStyles } from './notice.styles';
 import { Column } from './stack';
 import { Text } from './text';
-import { useAnnouncement } from './use-announcement.hook';
 
 export const TONE_ICONS: Record<Tone, IconName> = {
   neutral: 'information-circle-outline',

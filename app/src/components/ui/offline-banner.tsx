@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from '../../infrastructure/i18n/use-translation.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useIsOnline } from '@/infrastructure/network/online.hook';
 import { Notice } from './notice';
-import { useIsOnline } from '../../infrastructure/network/online.hook';
 
 export function OfflineBanner(): ReactNode {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import { normalizeText } from '@tafaddal/domain';
 import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from '../../infrastructure/i18n/use-translation.hook';
-import { useIsWideLayout } from '../../theme/use-is-wide-layout.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useIsWideLayout } from '@/theme/is-wide-layout.hook';
 import { EmptyState } from './empty-state';
 import { Icon } from './icon';
 import { ListRow } from './list-row';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useTranslation } from '../../infrastructure/i18n/use-translation.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { IconButton } from './icon-button';
 import { useStyles } from './screen-header.styles';
 import { Column } from './stack';

@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { getTextDirection } from '../../infrastructure/i18n/direction';
-import { useDirection } from '../../infrastructure/i18n/locale.store';
+import { getTextDirection } from '@/infrastructure/i18n/direction';
+import { useDirection } from '@/infrastructure/i18n/locale.store';
 import { Text } from './text';
 
 /** User-entered prose, which takes its direction and alignment from `text`. `children` default to `text`. */

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
-import { useTranslation } from '../../infrastructure/i18n/use-translation.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { Field, type FieldProps } from './field';
 import { useStyles } from './field.styles';
 import { Icon, type IconName } from './icon';

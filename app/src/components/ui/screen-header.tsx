@@ -1,7 +1,7 @@
 import { createContext, use, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useTranslation } from '../../infrastructure/i18n/use-translation.hook';
-import { useIsWideLayout } from '../../theme/use-is-wide-layout.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useIsWideLayout } from '@/theme/is-wide-layout.hook';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { Pressable } from './pressable';

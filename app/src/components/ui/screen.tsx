@@ -2,7 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsWideLayout } from '../../theme/use-is-wide-layout.hook';
+import { useIsWideLayout } from '@/theme/is-wide-layout.hook';
 import { OfflineBanner } from './offline-banner';
 import { PageBody, type PageBodyProps } from './page-body';
 import { useStyles } from './screen.styles';

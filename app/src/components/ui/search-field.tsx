@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
-import { getTextDirection } from '../../infrastructure/i18n/direction';
-import { useDirection } from '../../infrastructure/i18n/locale.store';
-import { useTranslation } from '../../infrastructure/i18n/use-translation.hook';
-import { useTheme } from '../../theme/use-theme.hook';
+import { getTextDirection } from '@/infrastructure/i18n/direction';
+import { useDirection } from '@/infrastructure/i18n/locale.store';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useTheme } from '@/theme/theme.hook';
 import { useStyles } from './field.styles';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';

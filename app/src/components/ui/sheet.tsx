@@ -1,13 +1,13 @@
 import { NavigationContext } from '@react-navigation/native';
 import { use, useEffect, useEffectEvent, type PropsWithChildren, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsWideLayout } from '../../theme/use-is-wide-layout.hook';
+import { useIsWideLayout } from '@/theme/is-wide-layout.hook';
 import { confirmDiscard } from './confirmation.store';
+import { useDiscardGuard } from './discard-guard.hook';
 import { ModalLayer } from './modal-layer';
 import { OverlayHost } from './overlay-host';
 import { PageBody, type PageBodyProps } from './page-body';
 import { PanelHeader } from './panel-header';
-import { useDiscardGuard } from './use-discard-guard.hook';
 
 export interface SheetProps extends Omit<PageBodyProps, 'width'> {
   title: string;

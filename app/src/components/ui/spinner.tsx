@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { useTranslation } from '../../infrastructure/i18n/use-translation.hook';
-import type { ColorName } from '../../theme/colors';
-import { useTheme } from '../../theme/use-theme.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import type { ColorName } from '@/theme/colors';
+import { useTheme } from '@/theme/theme.hook';
 
 export function Spinner({ color = 'primary', size }: { color?: ColorName; size?: 'small' | 'large' }): ReactNode {
   const { t } = useTranslation();

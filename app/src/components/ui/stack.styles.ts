@@ -1,5 +1,5 @@
 import type { ViewStyle } from 'react-native';
-import { createStyleVariants } from '../../theme/create-styles';
+import { createStyleVariants } from '@/theme/create-styles';
 
 export const getAlignmentStyle = createStyleVariants(
   (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
-import type { SpacingName } from '../../theme/theme';
-import { useTheme } from '../../theme/use-theme.hook';
+import type { SpacingName } from '@/theme/theme';
+import { useTheme } from '@/theme/theme.hook';
 import { getAlignmentStyle, getSizingStyle } from './stack.styles';
 
 interface StackProps extends ViewProps {

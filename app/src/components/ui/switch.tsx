@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Tone } from '../../theme/theme';
+import type { Tone } from '@/theme/theme';
 import type { IconName } from './icon';
 import { IconTile } from './icon-tile';
 import { Pressable } from './pressable';

@@ -1,8 +1,8 @@
 import { useId, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { getTextDirection, type Direction } from '../../infrastructure/i18n/direction';
-import { useDirection } from '../../infrastructure/i18n/locale.store';
-import { useTheme } from '../../theme/use-theme.hook';
+import { getTextDirection, type Direction } from '@/infrastructure/i18n/direction';
+import { useDirection } from '@/infrastructure/i18n/locale.store';
+import { useTheme } from '@/theme/theme.hook';
 import { Field, type FieldProps } from './field';
 import { useStyles } from './field.styles';
 import { Text } from './text';

@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { createStyles, createStyleVariants } from '../../theme/create-styles';
+import { createStyles, createStyleVariants } from '@/theme/create-styles';
 
 export const useStyles = createStyles(({ typography, fonts, textAlign }) => ({
   ...typography,

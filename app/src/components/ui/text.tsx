@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { getSentenceDirection, type Direction } from '../../infrastructure/i18n/direction';
-import type { ColorName } from '../../theme/colors';
-import type { Theme } from '../../theme/theme';
-import { useTheme } from '../../theme/use-theme.hook';
+import { getSentenceDirection, type Direction } from '@/infrastructure/i18n/direction';
+import type { ColorName } from '@/theme/colors';
+import type { Theme } from '@/theme/theme';
+import { useTheme } from '@/theme/theme.hook';
 import { getColorStyle, useStyles } from './text.styles';
 
 const LIMITED_FONT_SCALE = 1.25;

@@ -1,7 +1,7 @@
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
-import { getErrorMessage } from '../../infrastructure/i18n/error-message';
-import type { Tone } from '../../theme/theme';
+import { getErrorMessage } from '@/infrastructure/i18n/error-message';
+import type { Tone } from '@/theme/theme';
 import type { ButtonAction } from './button';
 import type { IconName } from './icon';
 

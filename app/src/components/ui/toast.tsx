@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTranslation } from '../../infrastructure/i18n/use-translation.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { Button } from './button';
 import { IconButton } from './icon-button';
 import { IconTile } from './icon-tile';
 import { TONE_ICONS } from './notice';
 import { Text } from './text';
+import { useToastPlacement } from './toast-placement.hook';
 import { dismissToast, useToastStore } from './toast.store';
 import { useStyles } from './toast.styles';
-import { useToastPlacement } from './use-toast-placement.hook';
 
 export function Toast(): ReactNode {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { createContext, use, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { Modal } from 'react-native';
-import { useFocusReturn } from './use-focus-return.hook';
+import { useFocusReturn } from './focus-return.hook';
 
 const SetCoveredContext = createContext<((isCovered: boolean) => void) | null>(null);
 

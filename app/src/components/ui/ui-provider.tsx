@@ -1,9 +1,9 @@
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
-import { getLocaleDirection } from '../../infrastructure/i18n/direction';
-import { DEFAULT_LOCALE } from '../../infrastructure/i18n/i18n';
-import { LocaleContext, restoreLocale, useLocaleStore } from '../../infrastructure/i18n/locale.store';
-import { ThemeProvider } from '../../theme/theme-provider';
+import { getLocaleDirection } from '@/infrastructure/i18n/direction';
+import { DEFAULT_LOCALE } from '@/infrastructure/i18n/i18n';
+import { LocaleContext, restoreLocale, useLocaleStore } from '@/infrastructure/i18n/locale.store';
+import { ThemeProvider } from '@/theme/theme-provider';
 import { KeyboardProvider } from './keyboard';
 import { OverlayHost } from './overlay-host';
 import { Column } from './stack';

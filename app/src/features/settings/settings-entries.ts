@@ -1,6 +1,6 @@
-import type { IconName } from '../../components/ui/icon';
-import type { StackParamList } from '../../navigation/routes';
-import type { Tone } from '../../theme/theme';
+import type { IconName } from '@/components/ui/icon';
+import type { StackParamList } from '@/navigation/routes';
+import type { Tone } from '@/theme/theme';
 
 export const SETTINGS_ENTRIES = [
   { routeName: 'BusinessSettings', icon: 'storefront-outline', tone: 'primary' },

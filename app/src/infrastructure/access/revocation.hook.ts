@@ -1,7 +1,7 @@
 import { isolateText } from '@tafaddal/domain';
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { showToast } from '../../components/ui/toast.store';
+import { showToast } from '@/components/ui/toast.store';
 import { getProjectKey } from '../firestore/query-definition';
 import { i18n } from '../i18n/i18n';
 import { useMemberships, useOptionalProject } from '../session/session.hook';

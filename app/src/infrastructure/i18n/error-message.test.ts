@@ -1,7 +1,10 @@
 import { ERROR_CODES, OperationError } from '@tafaddal/domain';
 import { describe, expect, it } from 'vitest';
+import { resources } from '@/resources';
 import { getErrorMessage } from './error-message';
-import { i18n } from './i18n';
+import { i18n, initializeI18n } from './i18n';
+
+initializeI18n(resources);
 
 describe.each([
   ['ar', 'حدث خطأ غير متوقع. حاول مرة أخرى.'],

@@ -1,6 +1,10 @@
 import { removeInvisibleCharacters } from '@tafaddal/domain';
 import { describe, expect, it } from 'vitest';
+import { resources } from '@/resources';
 import { getFormatters } from './formatters';
+import { initializeI18n } from './i18n';
+
+initializeI18n(resources);
 
 const arabic = getFormatters('ar');
 const english = getFormatters('en');

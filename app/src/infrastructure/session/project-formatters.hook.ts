@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import type { Formatters } from '../i18n/formatters';
-import { useFormatters } from '../i18n/use-formatters.hook';
+import { useFormatters } from '../i18n/formatters.hook';
 import { useProject } from './session.hook';
 
 interface BoundFormatters {

@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
-import { IconButton } from '../../components/ui/icon-button';
-import { ScreenHeader } from '../../components/ui/screen-header';
-import { ProjectDeletionNotice } from '../../features/projects/components/project-deletion-notice';
-import { InvitationNotice } from '../../features/team/components/invitation-notice';
-import { useTranslation } from '../../infrastructure/i18n/use-translation.hook';
-import { useProject } from '../../infrastructure/session/session.hook';
-import { useIsWideLayout } from '../../theme/use-is-wide-layout.hook';
+import { createContext, use, type ReactNode } from 'react';
+import { IconButton } from '@/components/ui/icon-button';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useProject } from '@/infrastructure/session/session.hook';
+import { useIsWideLayout } from '@/theme/is-wide-layout.hook';
 import { openProjectSwitcher } from '../project-switcher.store';
+
+/** The notices below every tab's header. The shell provides them. */
+export const TabNoticesContext = createContext<ReactNode>(null);
 
 /** The header of every tab: its title, the project's name (which opens the switcher) and, on a phone, Settings. */
 export function TabHeader({ title, actions }: { title: string; actions?: ReactNode }): ReactNode {
@@ -33,8 +34,7 @@ export function TabHeader({ title, actions }: { title: string; actions?: ReactNo
           </>
         }
       />
-      <ProjectDeletionNotice />
-      <InvitationNotice />
+      {use(TabNoticesContext)}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { useContext } from 'react';
-import { ProjectSessionContext } from '../../infrastructure/session/session.hook';
+import { ProjectSessionContext } from '@/infrastructure/session/session.hook';
 import { canOpenRoute, getPermittedTabs, hasRoute } from '../route-access';
 import type { RouteName, TabName } from '../routes';
 

@@ -1,10 +1,10 @@
 import { reloadAppAsync } from 'expo';
 import type { ReactNode } from 'react';
-import { Button } from '../../components/ui/button';
-import { EmptyState } from '../../components/ui/empty-state';
-import { useTranslation } from '../../infrastructure/i18n/use-translation.hook';
-import { useIsOnline } from '../../infrastructure/network/online.hook';
-import { deletePersistedQueries } from '../../infrastructure/storage/persisted-query-provider';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useIsOnline } from '@/infrastructure/network/online.hook';
+import { deletePersistedQueries } from '@/infrastructure/storage/persisted-query-provider';
 
 // Cached data can be the cause of the error. Drafts and queued sends are stored separately and remain.
 async function restartApp(): Promise<void> {

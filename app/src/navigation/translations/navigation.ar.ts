@@ -1,4 +1,4 @@
-import type { ArabicTranslations } from '../../infrastructure/i18n/translation-types';
+import type { ArabicTranslations } from '@/infrastructure/i18n/translation-types';
 import type { navigationEn } from './navigation.en';
 
 export const navigationAr: ArabicTranslations<typeof navigationEn> = {

@@ -1,4 +1,4 @@
-import type { Feature } from '../../infrastructure/feature';
+import type { Feature } from '@server/infrastructure/feature';
 import { notifyWaitAlerts } from './notify-wait-alerts';
 import { rescheduleWaitAlerts } from './reschedule-wait-alerts';
 import { sendWaitAlerts } from './send-wait-alerts';

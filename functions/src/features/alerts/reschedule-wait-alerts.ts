@@ -1,9 +1,9 @@
-import { CONVERSATIONS } from '../../infrastructure/firestore/collections';
-import { processDocuments } from '../../infrastructure/firestore/process-documents';
-import { getCollection } from '../../infrastructure/firestore/references';
-import { defineTaskHandler } from '../../infrastructure/tasks/task-handler';
-import { applyConversationEvent } from '../conversations/apply-conversation-event';
-import { runConversationTransaction } from '../conversations/run-conversation-transaction';
+import { applyConversationEvent } from '@server/features/conversations/apply-conversation-event';
+import { runConversationTransaction } from '@server/features/conversations/run-conversation-transaction';
+import { CONVERSATIONS } from '@server/infrastructure/firestore/collections';
+import { processDocuments } from '@server/infrastructure/firestore/process-documents';
+import { getCollection } from '@server/infrastructure/firestore/references';
+import { defineTaskHandler } from '@server/infrastructure/tasks/task-handler';
 import { RESCHEDULE_WAIT_ALERTS } from './tasks';
 
 export const rescheduleWaitAlerts = defineTaskHandler(RESCHEDULE_WAIT_ALERTS, (dependencies) => {

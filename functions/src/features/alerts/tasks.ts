@@ -1,4 +1,4 @@
-import { defineTask } from '../../infrastructure/tasks/task';
+import { defineTask } from '@server/infrastructure/tasks/task';
 
 /** The alerts that one run of the job fired in one project. */
 export interface AlertBatch {

@@ -1,14 +1,14 @@
 import { getLocalDate, type Project } from '@tafaddal/domain';
-import type { ScheduledJob } from '../../infrastructure/feature';
-import { ANALYTICS_EVENTS, DAILY_STATS, getParentProjectRef } from '../../infrastructure/firestore/collections';
-import { processDocuments } from '../../infrastructure/firestore/process-documents';
-import { readDocument, readDocuments, readQuery, type Stored } from '../../infrastructure/firestore/read';
+import type { ScheduledJob } from '@server/infrastructure/feature';
+import { ANALYTICS_EVENTS, DAILY_STATS, getParentProjectRef } from '@server/infrastructure/firestore/collections';
+import { processDocuments } from '@server/infrastructure/firestore/process-documents';
+import { readDocument, readDocuments, readQuery, type Stored } from '@server/infrastructure/firestore/read';
 import {
   getCollection,
   getCollectionGroup,
   getDocumentRef,
   type DocumentRef,
-} from '../../infrastructure/firestore/references';
+} from '@server/infrastructure/firestore/references';
 import { foldEvents } from './fold-events';
 
 const BATCH_SIZE = 400;

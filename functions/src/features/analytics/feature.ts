@@ -1,4 +1,4 @@
-import type { Feature } from '../../infrastructure/feature';
+import type { Feature } from '@server/infrastructure/feature';
 import { aggregateAnalytics } from './aggregate-analytics';
 import { getAnalytics } from './get-analytics';
 import { getPerformance } from './get-performance';

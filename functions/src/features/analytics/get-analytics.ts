@@ -5,7 +5,7 @@ import {
   type Metric,
   type MetricComparison,
 } from '@tafaddal/domain';
-import { defineProcedure } from '../../infrastructure/operations/define-operation';
+import { defineProcedure } from '@server/infrastructure/operations/define-operation';
 import { readDailyStats } from './read-daily-stats';
 
 function toAnalyticsDay({ date, counts }: DailyStats): AnalyticsDay {

@@ -1,4 +1,4 @@
-import { defineProcedure } from '../../infrastructure/operations/define-operation';
+import { defineProcedure } from '@server/infrastructure/operations/define-operation';
 import { readDailyStats } from './read-daily-stats';
 
 function calculateMedian(values: number[]): number | null {

@@ -6,9 +6,9 @@ import {
   type LocalDate,
   type Project,
 } from '@tafaddal/domain';
-import { ANALYTICS_EVENTS, DAILY_STATS } from '../../infrastructure/firestore/collections';
-import { readQuery, type Stored } from '../../infrastructure/firestore/read';
-import { getCollection } from '../../infrastructure/firestore/references';
+import { ANALYTICS_EVENTS, DAILY_STATS } from '@server/infrastructure/firestore/collections';
+import { readQuery, type Stored } from '@server/infrastructure/firestore/read';
+import { getCollection } from '@server/infrastructure/firestore/references';
 import { createDailyStats, foldEvents } from './fold-events';
 
 /** The `dayCount` days that end with today in the project's timezone, oldest first. */

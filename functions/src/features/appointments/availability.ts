@@ -6,10 +6,10 @@ import {
   OperationError,
   type AppointmentSlot,
 } from '@tafaddal/domain';
-import { APPOINTMENTS, STAFF } from '../../infrastructure/firestore/collections';
-import { readQuery, requireDocument } from '../../infrastructure/firestore/read';
-import { getCollection, getDocumentRef } from '../../infrastructure/firestore/references';
-import type { MemberRead } from '../../infrastructure/operations/context';
+import { APPOINTMENTS, STAFF } from '@server/infrastructure/firestore/collections';
+import { readQuery, requireDocument } from '@server/infrastructure/firestore/read';
+import { getCollection, getDocumentRef } from '@server/infrastructure/firestore/references';
+import type { MemberRead } from '@server/infrastructure/operations/context';
 
 const BLOCKING_STATUSES = APPOINTMENT_STATUSES.filter((status) => status !== 'cancelled');
 

@@ -1,4 +1,4 @@
-import type { Feature } from '../../infrastructure/feature';
+import type { Feature } from '@server/infrastructure/feature';
 import { saveAppointment } from './save-appointment';
 import { saveStaff } from './save-staff';
 import { setAppointmentStatus } from './set-appointment-status';

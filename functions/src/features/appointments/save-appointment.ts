@@ -1,11 +1,11 @@
 import type { Appointment, AppointmentSlot, AppointmentStatus, ParsedOperationInput } from '@tafaddal/domain';
-import { APPOINTMENTS } from '../../infrastructure/firestore/collections';
-import { readDocument } from '../../infrastructure/firestore/read';
-import { getDocumentRef } from '../../infrastructure/firestore/references';
-import type { MemberTransaction } from '../../infrastructure/operations/context';
-import { defineMutation } from '../../infrastructure/operations/define-operation';
-import { resolveCustomerLink } from '../customers/resolve-customer-link';
-import { assertProjectType } from '../projects/assert-project-type';
+import { resolveCustomerLink } from '@server/features/customers/resolve-customer-link';
+import { assertProjectType } from '@server/features/projects/assert-project-type';
+import { APPOINTMENTS } from '@server/infrastructure/firestore/collections';
+import { readDocument } from '@server/infrastructure/firestore/read';
+import { getDocumentRef } from '@server/infrastructure/firestore/references';
+import type { MemberTransaction } from '@server/infrastructure/operations/context';
+import { defineMutation } from '@server/infrastructure/operations/define-operation';
 import { assertNoOverlap, assertSlotAvailable, assertSlotBookable } from './availability';
 
 type AppointmentInput = Omit<ParsedOperationInput<'saveAppointment'>, 'projectId'>;

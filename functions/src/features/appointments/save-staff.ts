@@ -1,9 +1,9 @@
 import { LIMITS, OperationError } from '@tafaddal/domain';
-import { STAFF } from '../../infrastructure/firestore/collections';
-import { countDocuments, readDocument } from '../../infrastructure/firestore/read';
-import { getCollection, getDocumentRef } from '../../infrastructure/firestore/references';
-import type { ProjectTransaction } from '../../infrastructure/operations/context';
-import { defineMutation } from '../../infrastructure/operations/define-operation';
+import { STAFF } from '@server/infrastructure/firestore/collections';
+import { countDocuments, readDocument } from '@server/infrastructure/firestore/read';
+import { getCollection, getDocumentRef } from '@server/infrastructure/firestore/references';
+import type { ProjectTransaction } from '@server/infrastructure/operations/context';
+import { defineMutation } from '@server/infrastructure/operations/define-operation';
 
 async function assertCanAddStaff({ project, transaction }: ProjectTransaction): Promise<void> {
   const limit = LIMITS.staffWithoutAccountCount;

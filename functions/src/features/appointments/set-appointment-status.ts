@@ -1,7 +1,7 @@
-import { APPOINTMENTS } from '../../infrastructure/firestore/collections';
-import { requireDocument } from '../../infrastructure/firestore/read';
-import { getDocumentRef } from '../../infrastructure/firestore/references';
-import { defineMutation } from '../../infrastructure/operations/define-operation';
+import { APPOINTMENTS } from '@server/infrastructure/firestore/collections';
+import { requireDocument } from '@server/infrastructure/firestore/read';
+import { getDocumentRef } from '@server/infrastructure/firestore/references';
+import { defineMutation } from '@server/infrastructure/operations/define-operation';
 import { bookAppointment } from './save-appointment';
 
 /** Takes the other fields from the stored document, so that a stale client cannot revert a colleague's move. */

@@ -9,8 +9,8 @@ import {
   type ParsedOperationInput,
   type Permission,
 } from '@tafaddal/domain';
-import { requireUser } from '../../infrastructure/operations/authorize';
-import { defineProcedure } from '../../infrastructure/operations/define-operation';
+import { requireUser } from '@server/infrastructure/operations/authorize';
+import { defineProcedure } from '@server/infrastructure/operations/define-operation';
 import { draftAppointmentCreation, draftAppointmentMove } from './actions/draft-appointment';
 import { draftMessage } from './actions/draft-message';
 import { draftOrderUpdate } from './actions/draft-order-update';

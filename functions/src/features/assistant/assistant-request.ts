@@ -1,5 +1,5 @@
 import type { AssistantAnswer } from '@tafaddal/domain';
-import type { ProjectAuthorization } from '../../infrastructure/operations/authorize';
+import type { ProjectAuthorization } from '@server/infrastructure/operations/authorize';
 import type { StaffIntent } from './intent/staff-intent';
 import type { ContextRecord } from './lookup/read-context-records';
 import type { AnswerTexts } from './texts/answer-texts.en';

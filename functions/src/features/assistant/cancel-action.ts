@@ -1,4 +1,4 @@
-import { defineMutation } from '../../infrastructure/operations/define-operation';
+import { defineMutation } from '@server/infrastructure/operations/define-operation';
 import { assertActionProposed, requireOwnAction } from './actions/stored-action';
 
 export const cancelAction = defineMutation('cancelAction', async (context) => {

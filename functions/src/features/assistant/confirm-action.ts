@@ -7,14 +7,14 @@ import {
   type AssistantAction,
   type Conversation,
 } from '@tafaddal/domain';
-import type { Stored } from '../../infrastructure/firestore/read';
-import type { MemberTransaction } from '../../infrastructure/operations/context';
-import { defineProcedure } from '../../infrastructure/operations/define-operation';
-import type { Settings } from '../../infrastructure/settings';
-import { bookAppointment } from '../appointments/save-appointment';
-import { deliverMessages } from '../conversations/outbox/deliver-messages';
-import { queueEmployeeMessage } from '../conversations/queue-employee-message';
-import { updateOrderStatus } from '../orders/set-order-status';
+import { bookAppointment } from '@server/features/appointments/save-appointment';
+import { deliverMessages } from '@server/features/conversations/outbox/deliver-messages';
+import { queueEmployeeMessage } from '@server/features/conversations/queue-employee-message';
+import { updateOrderStatus } from '@server/features/orders/set-order-status';
+import type { Stored } from '@server/infrastructure/firestore/read';
+import type { MemberTransaction } from '@server/infrastructure/operations/context';
+import { defineProcedure } from '@server/infrastructure/operations/define-operation';
+import type { Settings } from '@server/infrastructure/settings';
 import { readRecordVersion } from './actions/record-version';
 import { assertActionPermission, assertActionProposed, requireOwnAction } from './actions/stored-action';
 

@@ -1,4 +1,4 @@
-import type { Feature } from '../../infrastructure/feature';
+import type { Feature } from '@server/infrastructure/feature';
 import { assistantAsk } from './assistant-ask';
 import { cancelAction } from './cancel-action';
 import { confirmAction } from './confirm-action';

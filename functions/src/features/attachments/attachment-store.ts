@@ -1,8 +1,8 @@
 import { OperationError, type Project } from '@tafaddal/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 import { createHash } from 'node:crypto';
-import { readDocument, requireDocument, type Stored } from '../../infrastructure/firestore/read';
-import { defineCollection, getDocumentRef, type DocumentRef } from '../../infrastructure/firestore/references';
+import { readDocument, requireDocument, type Stored } from '@server/infrastructure/firestore/read';
+import { defineCollection, getDocumentRef, type DocumentRef } from '@server/infrastructure/firestore/references';
 import { addStorageUsage, assertStorageAvailable } from './storage-quota';
 
 /** Leaves room for the document's name under Firestore's 1 MiB limit. */

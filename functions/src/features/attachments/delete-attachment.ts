@@ -1,4 +1,4 @@
-import { defineTaskHandler } from '../../infrastructure/tasks/task-handler';
+import { defineTaskHandler } from '@server/infrastructure/tasks/task-handler';
 import { getAttachmentStore } from './attachment-store';
 import { DELETE_ATTACHMENT } from './tasks';
 

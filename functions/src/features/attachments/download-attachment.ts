@@ -1,12 +1,12 @@
 import { DAY_MS, MINUTE_MS, OperationError, type Attachment } from '@tafaddal/domain';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import * as logger from 'firebase-functions/logger';
-import { CHANNELS, CONVERSATIONS, MESSAGES } from '../../infrastructure/firestore/collections';
-import { readDocument } from '../../infrastructure/firestore/read';
-import { getDocumentRef } from '../../infrastructure/firestore/references';
-import { enqueueTask } from '../../infrastructure/tasks/task';
-import { defineTaskHandler, type TaskContext } from '../../infrastructure/tasks/task-handler';
-import { readProviderConnection } from '../channels/channel-routes';
+import { CHANNELS, CONVERSATIONS, MESSAGES } from '@server/infrastructure/firestore/collections';
+import { readDocument } from '@server/infrastructure/firestore/read';
+import { getDocumentRef } from '@server/infrastructure/firestore/references';
+import { enqueueTask } from '@server/infrastructure/tasks/task';
+import { defineTaskHandler, type TaskContext } from '@server/infrastructure/tasks/task-handler';
+import { readProviderConnection } from '@server/shared/channel-routes';
 import { getAttachmentStore } from './attachment-store';
 import { sniffMime } from './sniff-mime';
 import { DOWNLOAD_ATTACHMENT, type AttachmentDownload } from './tasks';

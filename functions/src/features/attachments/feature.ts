@@ -1,4 +1,4 @@
-import type { Feature } from '../../infrastructure/feature';
+import type { Feature } from '@server/infrastructure/feature';
 import { attachmentsEndpoint } from './attachments-endpoint';
 import { deleteAttachment } from './delete-attachment';
 import { downloadAttachment } from './download-attachment';

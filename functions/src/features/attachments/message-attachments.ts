@@ -1,10 +1,10 @@
 import { MINUTE_MS, OperationError, type Attachment } from '@tafaddal/domain';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
-import type { InboundMedia } from '../../infrastructure/channels/inbound-event';
-import { createHashedId } from '../../infrastructure/hash';
-import type { MemberTransaction, ProjectTransaction } from '../../infrastructure/operations/context';
-import type { Settings } from '../../infrastructure/settings';
-import { enqueueTask } from '../../infrastructure/tasks/task';
+import type { InboundMedia } from '@server/infrastructure/channels/inbound-event';
+import { createHashedId } from '@server/infrastructure/hash';
+import type { MemberTransaction, ProjectTransaction } from '@server/infrastructure/operations/context';
+import type { Settings } from '@server/infrastructure/settings';
+import { enqueueTask } from '@server/infrastructure/tasks/task';
 import { getAttachmentStore } from './attachment-store';
 import { DELETE_ATTACHMENT, DOWNLOAD_ATTACHMENT } from './tasks';
 

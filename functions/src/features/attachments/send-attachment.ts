@@ -1,6 +1,6 @@
 import type { Response } from 'express';
-import { getParentProjectRef } from '../../infrastructure/firestore/collections';
-import type { Stored } from '../../infrastructure/firestore/read';
+import { getParentProjectRef } from '@server/infrastructure/firestore/collections';
+import type { Stored } from '@server/infrastructure/firestore/read';
 import { getAttachmentStore, type AttachmentRecord } from './attachment-store';
 
 /** Responds with the file of `record`, which the caller has authorized. */

@@ -6,7 +6,7 @@ import {
   getCollection,
   getDocumentRef,
   type DocumentRef,
-} from '../../infrastructure/firestore/references';
+} from '@server/infrastructure/firestore/references';
 
 /** The shards of a distributed counter, so that no document is written for every attachment of a project. */
 const ATTACHMENT_USAGE = defineCollection<{ byteCount: number }>('attachmentUsage');

@@ -1,4 +1,4 @@
-import { defineTask } from '../../infrastructure/tasks/task';
+import { defineTask } from '@server/infrastructure/tasks/task';
 
 export interface AttachmentDownload {
   attachmentId: string;

@@ -1,11 +1,11 @@
 import { CODE_LENGTH, CODE_LIFETIME_MIN, DAY_MS, HOUR_MS, LIMITS, OperationError } from '@tafaddal/domain';
 import { addMinutes } from 'date-fns/addMinutes';
 import { randomInt } from 'node:crypto';
-import type { Dependencies } from '../../infrastructure/dependencies';
-import { readDocument } from '../../infrastructure/firestore/read';
-import { defineCollection, getDocumentRef, type DocumentRef } from '../../infrastructure/firestore/references';
-import { createKeyedHash, isSameSecret } from '../../infrastructure/hash';
-import { checkRateLimit } from '../../infrastructure/rate-limit';
+import type { Dependencies } from '@server/infrastructure/dependencies';
+import { readDocument } from '@server/infrastructure/firestore/read';
+import { defineCollection, getDocumentRef, type DocumentRef } from '@server/infrastructure/firestore/references';
+import { createKeyedHash, isSameSecret } from '@server/infrastructure/hash';
+import { checkRateLimit } from '@server/infrastructure/rate-limit';
 
 interface StoredCode {
   codeHash: string;

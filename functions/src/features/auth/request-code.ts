@@ -1,6 +1,6 @@
 import { CODE_LIFETIME_MIN } from '@tafaddal/domain';
-import { composeMail } from '../../infrastructure/mail/compose-mail';
-import { defineProcedure } from '../../infrastructure/operations/define-operation';
+import { composeMail } from '@server/infrastructure/mail/compose-mail';
+import { defineProcedure } from '@server/infrastructure/operations/define-operation';
 import { issueCode } from './one-time-code';
 
 const MAIL_TEXTS = {

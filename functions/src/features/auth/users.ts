@@ -1,8 +1,8 @@
 import { OperationError, type User, type WithId } from '@tafaddal/domain';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
-import { USERS } from '../../infrastructure/firestore/collections';
-import { readQuery, type Stored } from '../../infrastructure/firestore/read';
-import { getCollection } from '../../infrastructure/firestore/references';
+import { USERS } from '@server/infrastructure/firestore/collections';
+import { readQuery, type Stored } from '@server/infrastructure/firestore/read';
+import { getCollection } from '@server/infrastructure/firestore/references';
 
 export function createUser(profile: Pick<User, 'email' | 'displayName' | 'locale'>, now: Date): User {
   return {

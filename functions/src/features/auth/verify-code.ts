@@ -1,6 +1,6 @@
-import { USERS } from '../../infrastructure/firestore/collections';
-import { getDocumentRef } from '../../infrastructure/firestore/references';
-import { defineProcedure } from '../../infrastructure/operations/define-operation';
+import { USERS } from '@server/infrastructure/firestore/collections';
+import { getDocumentRef } from '@server/infrastructure/firestore/references';
+import { defineProcedure } from '@server/infrastructure/operations/define-operation';
 import { redeemCode } from './one-time-code';
 import { createUser, findUserByEmail } from './users';
 

@@ -1,4 +1,4 @@
-import type { Feature } from '../../infrastructure/feature';
+import type { Feature } from '@server/infrastructure/feature';
 import { generateAssistantReply } from './generate-assistant-reply';
 import { previewAssistantReply } from './preview-assistant-reply';
 

@@ -1,10 +1,10 @@
 import type { Conversation, Message } from '@tafaddal/domain';
-import type { PendingTurn, ReplyPlan } from '../../infrastructure/ai/customer-turn';
-import { MESSAGES } from '../../infrastructure/firestore/collections';
-import { readDocument, readQuery, type Stored } from '../../infrastructure/firestore/read';
-import { getCollection, getDocumentRef } from '../../infrastructure/firestore/references';
-import { defineTaskHandler } from '../../infrastructure/tasks/task-handler';
-import { deliverMessages } from '../conversations/outbox/deliver-messages';
+import { deliverMessages } from '@server/features/conversations/outbox/deliver-messages';
+import type { PendingTurn, ReplyPlan } from '@server/infrastructure/ai/customer-turn';
+import { MESSAGES } from '@server/infrastructure/firestore/collections';
+import { readDocument, readQuery, type Stored } from '@server/infrastructure/firestore/read';
+import { getCollection, getDocumentRef } from '@server/infrastructure/firestore/references';
+import { defineTaskHandler } from '@server/infrastructure/tasks/task-handler';
 import { loadKnowledge } from './load-knowledge';
 import { planReply } from './plan-reply';
 import { storeReply } from './store-reply';

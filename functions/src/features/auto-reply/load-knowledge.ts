@@ -1,8 +1,8 @@
 import { LIMITS, type Project } from '@tafaddal/domain';
 import { LRUCache } from 'lru-cache';
-import { FAQ_ENTRIES } from '../../infrastructure/firestore/collections';
-import { readQuery, type Stored } from '../../infrastructure/firestore/read';
-import { getCollection } from '../../infrastructure/firestore/references';
+import { FAQ_ENTRIES } from '@server/infrastructure/firestore/collections';
+import { readQuery, type Stored } from '@server/infrastructure/firestore/read';
+import { getCollection } from '@server/infrastructure/firestore/references';
 import { createKnowledge, type Knowledge } from './knowledge';
 
 const MAX_CACHED_CHARACTERS = 10_000_000;

@@ -1,7 +1,8 @@
 import { TZDate } from '@date-fns/tz';
-import { isHandoverRequest, isWithinBusinessHours, type Project } from '@tafaddal/domain';
+import { isWithinBusinessHours, type Project } from '@tafaddal/domain';
 import { format } from 'date-fns/format';
-import type { ReplyPlan } from '../../infrastructure/ai/customer-turn';
+import type { ReplyPlan } from '@server/infrastructure/ai/customer-turn';
+import { isHandoverRequest } from './handover/handover-request';
 import type { Knowledge } from './knowledge';
 import { modelReplySchema, verifyReply, type ModelReply } from './verify-reply';
 

@@ -1,4 +1,4 @@
-import { defineProcedure } from '../../infrastructure/operations/define-operation';
+import { defineProcedure } from '@server/infrastructure/operations/define-operation';
 import { loadKnowledge } from './load-knowledge';
 import { planReply } from './plan-reply';
 

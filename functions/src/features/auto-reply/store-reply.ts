@@ -4,12 +4,12 @@ import {
   type AssistantAuthorization,
   type Conversation,
 } from '@tafaddal/domain';
-import { readPendingTurn, type CustomerTurn, type ReplyDraft } from '../../infrastructure/ai/customer-turn';
-import type { Dependencies } from '../../infrastructure/dependencies';
-import type { Stored } from '../../infrastructure/firestore/read';
-import type { ProjectTransaction } from '../../infrastructure/operations/context';
-import { applyConversationEvent } from '../conversations/apply-conversation-event';
-import { queueOutgoingMessage } from '../conversations/outbox/queue-outgoing-message';
+import { applyConversationEvent } from '@server/features/conversations/apply-conversation-event';
+import { queueOutgoingMessage } from '@server/features/conversations/outbox/queue-outgoing-message';
+import { readPendingTurn, type CustomerTurn, type ReplyDraft } from '@server/infrastructure/ai/customer-turn';
+import type { Dependencies } from '@server/infrastructure/dependencies';
+import type { Stored } from '@server/infrastructure/firestore/read';
+import type { ProjectTransaction } from '@server/infrastructure/operations/context';
 import { getHoldingLine } from './fixed-replies';
 
 function queueReply(

@@ -1,4 +1,4 @@
-import { defineTask } from '../../infrastructure/tasks/task';
+import { defineTask } from '@server/infrastructure/tasks/task';
 
 export const GENERATE_ASSISTANT_REPLY = defineTask<{
   conversationId: string;

@@ -1,6 +1,8 @@
-import { isReplyGrounded, LIMITS, restorePersonalData, type Placeholders } from '@tafaddal/domain';
+import { LIMITS } from '@tafaddal/domain';
 import * as z from 'zod';
-import type { ReplyDraft } from '../../infrastructure/ai/customer-turn';
+import type { ReplyDraft } from '@server/infrastructure/ai/customer-turn';
+import { isReplyGrounded } from '@server/infrastructure/ai/grounding/reply-grounding';
+import { restorePersonalData, type Placeholders } from '@server/infrastructure/ai/redaction/personal-data';
 import { GREETING } from './fixed-replies';
 import type { Knowledge } from './knowledge';
 

@@ -1,6 +1,6 @@
 import type { Channel, ChannelSetup, WithId } from '@tafaddal/domain';
-import { createKeyedHash } from '../../infrastructure/hash';
-import type { Settings } from '../../infrastructure/settings';
+import { createKeyedHash } from '@server/infrastructure/hash';
+import type { Settings } from '@server/infrastructure/settings';
 
 const VERIFY_TOKEN_LENGTH = 32;
 

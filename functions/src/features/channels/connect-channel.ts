@@ -1,6 +1,6 @@
 import { OperationError, type ParsedOperationInput } from '@tafaddal/domain';
-import type { ChannelCredentials } from '../../infrastructure/channels/channel-adapter';
-import { defineProcedure } from '../../infrastructure/operations/define-operation';
+import type { ChannelCredentials } from '@server/infrastructure/channels/channel-adapter';
+import { defineProcedure } from '@server/infrastructure/operations/define-operation';
 import { saveChannel } from './save-channel';
 import { throwOperationError } from './throw-operation-error';
 

@@ -1,8 +1,8 @@
-import { defineMutation } from '../../infrastructure/operations/define-operation';
-import { enqueueTask } from '../../infrastructure/tasks/task';
-import { HAND_OVER_BOT_CONVERSATIONS } from '../consent/tasks';
-import { appendAuditEvent } from '../team/append-audit-event';
-import { getChannelRouteRef } from './channel-routes';
+import { HAND_OVER_BOT_CONVERSATIONS } from '@server/features/consent/tasks';
+import { defineMutation } from '@server/infrastructure/operations/define-operation';
+import { enqueueTask } from '@server/infrastructure/tasks/task';
+import { appendAuditEvent } from '@server/shared/append-audit-event';
+import { getChannelRouteRef } from '@server/shared/channel-routes';
 import { requireChannel } from './require-channel';
 
 /** Deletes the secrets and frees the provider's id. The conversations remain. */

@@ -1,5 +1,4 @@
-import type { Feature } from '../../infrastructure/feature';
-import { channelWebhook } from './channel-webhook';
+import type { Feature } from '@server/infrastructure/feature';
 import { connectChannel } from './connect-channel';
 import { disconnectChannel } from './disconnect-channel';
 import { getChannelSetup } from './get-channel-setup';
@@ -9,6 +8,5 @@ import { setChannelAssistant } from './set-channel-assistant';
 
 export const channelsFeature: Feature = {
   operations: [connectChannel, disconnectChannel, getChannelSetup, listMessageTemplates, setChannelAssistant],
-  endpoints: [channelWebhook],
   jobs: [renewChannelTokens],
 };

@@ -1,4 +1,4 @@
-import { defineProcedure } from '../../infrastructure/operations/define-operation';
+import { defineProcedure } from '@server/infrastructure/operations/define-operation';
 import { createChannelSetup } from './channel-setup';
 import { requireChannel } from './require-channel';
 

@@ -1,5 +1,5 @@
-import { defineProcedure } from '../../infrastructure/operations/define-operation';
-import { readProviderConnection } from './channel-routes';
+import { defineProcedure } from '@server/infrastructure/operations/define-operation';
+import { readProviderConnection } from '@server/shared/channel-routes';
 import { assertChannelConnected, requireChannel } from './require-channel';
 import { throwOperationError } from './throw-operation-error';
 

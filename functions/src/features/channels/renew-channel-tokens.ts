@@ -1,12 +1,12 @@
 import { DAY_MS } from '@tafaddal/domain';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
-import { ProviderError } from '../../infrastructure/channels/provider-error';
-import type { Dependencies } from '../../infrastructure/dependencies';
-import type { ScheduledJob } from '../../infrastructure/feature';
-import { processDocuments } from '../../infrastructure/firestore/process-documents';
-import { readDocument, type Stored } from '../../infrastructure/firestore/read';
-import { getCollection } from '../../infrastructure/firestore/references';
-import { CHANNEL_ROUTES, getChannelRef, type ChannelRoute } from './channel-routes';
+import { ProviderError } from '@server/infrastructure/channels/provider-error';
+import type { Dependencies } from '@server/infrastructure/dependencies';
+import type { ScheduledJob } from '@server/infrastructure/feature';
+import { processDocuments } from '@server/infrastructure/firestore/process-documents';
+import { readDocument, type Stored } from '@server/infrastructure/firestore/read';
+import { getCollection } from '@server/infrastructure/firestore/references';
+import { CHANNEL_ROUTES, getChannelRef, type ChannelRoute } from '@server/shared/channel-routes';
 
 /** An Instagram token lasts 60 days, which leaves weeks of daily retries. */
 const RENEWAL_INTERVAL_MS = 7 * DAY_MS;

@@ -1,8 +1,8 @@
 import { OperationError, type Channel } from '@tafaddal/domain';
-import { CHANNELS } from '../../infrastructure/firestore/collections';
-import { requireDocument, type Stored } from '../../infrastructure/firestore/read';
-import { getDocumentRef } from '../../infrastructure/firestore/references';
-import type { MemberRead } from '../../infrastructure/operations/context';
+import { CHANNELS } from '@server/infrastructure/firestore/collections';
+import { requireDocument, type Stored } from '@server/infrastructure/firestore/read';
+import { getDocumentRef } from '@server/infrastructure/firestore/references';
+import type { MemberRead } from '@server/infrastructure/operations/context';
 
 export function requireChannel({ project, transaction }: MemberRead, channelId: string): Promise<Stored<Channel>> {
   return requireDocument(getDocumentRef(project.ref, CHANNELS, channelId), transaction);

@@ -1,14 +1,14 @@
 import { DAY_MS, LIMITS, OperationError, type Channel, type ChannelKind, type ChannelSetup } from '@tafaddal/domain';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { randomBytes } from 'node:crypto';
-import type { ChannelCredentials } from '../../infrastructure/channels/channel-adapter';
-import type { Dependencies } from '../../infrastructure/dependencies';
-import { CHANNELS } from '../../infrastructure/firestore/collections';
-import { readDocument, readQuery, type Stored } from '../../infrastructure/firestore/read';
-import { getCollection, getDocumentRef } from '../../infrastructure/firestore/references';
-import type { MemberTransaction } from '../../infrastructure/operations/context';
-import { appendAuditEvent } from '../team/append-audit-event';
-import { getChannelRouteRef } from './channel-routes';
+import type { ChannelCredentials } from '@server/infrastructure/channels/channel-adapter';
+import type { Dependencies } from '@server/infrastructure/dependencies';
+import { CHANNELS } from '@server/infrastructure/firestore/collections';
+import { readDocument, readQuery, type Stored } from '@server/infrastructure/firestore/read';
+import { getCollection, getDocumentRef } from '@server/infrastructure/firestore/references';
+import type { MemberTransaction } from '@server/infrastructure/operations/context';
+import { appendAuditEvent } from '@server/shared/append-audit-event';
+import { getChannelRouteRef } from '@server/shared/channel-routes';
 import { createChannelSetup } from './channel-setup';
 
 /** Meta renews only a token that is more than a day old. */

@@ -1,8 +1,8 @@
 import { assertProjectConsent } from '@tafaddal/domain';
-import { defineMutation } from '../../infrastructure/operations/define-operation';
-import { enqueueTask } from '../../infrastructure/tasks/task';
-import { HAND_OVER_BOT_CONVERSATIONS } from '../consent/tasks';
-import { appendAuditEvent } from '../team/append-audit-event';
+import { HAND_OVER_BOT_CONVERSATIONS } from '@server/features/consent/tasks';
+import { defineMutation } from '@server/infrastructure/operations/define-operation';
+import { enqueueTask } from '@server/infrastructure/tasks/task';
+import { appendAuditEvent } from '@server/shared/append-audit-event';
 import { assertChannelConnected, requireChannel } from './require-channel';
 
 export const setChannelAssistant = defineMutation('setChannelAssistant', async (context) => {

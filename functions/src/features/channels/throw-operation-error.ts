@@ -1,5 +1,5 @@
 import { OperationError } from '@tafaddal/domain';
-import { ProviderError } from '../../infrastructure/channels/provider-error';
+import { ProviderError } from '@server/infrastructure/channels/provider-error';
 
 /** Reports a `ProviderError` as the refusal of an operation. */
 export function throwOperationError(error: unknown): never {

@@ -1,8 +1,8 @@
 import { LIMITS, type Channel } from '@tafaddal/domain';
-import { CHANNELS } from '../../infrastructure/firestore/collections';
-import { readQuery, type Stored } from '../../infrastructure/firestore/read';
-import { getCollection } from '../../infrastructure/firestore/references';
-import type { ProjectTransaction } from '../../infrastructure/operations/context';
+import { CHANNELS } from '@server/infrastructure/firestore/collections';
+import { readQuery, type Stored } from '@server/infrastructure/firestore/read';
+import { getCollection } from '@server/infrastructure/firestore/references';
+import type { ProjectTransaction } from '@server/infrastructure/operations/context';
 
 export function readAssistantChannels({ project, transaction }: ProjectTransaction): Promise<Stored<Channel>[]> {
   const channels = getCollection(project.ref, CHANNELS).where('assistantEnabled', '==', true);

@@ -1,8 +1,8 @@
-import { ASSISTANT_ACTIONS } from '../../infrastructure/firestore/collections';
-import { processDocuments } from '../../infrastructure/firestore/process-documents';
-import { readDocument } from '../../infrastructure/firestore/read';
-import { getCollection } from '../../infrastructure/firestore/references';
-import { defineTaskHandler } from '../../infrastructure/tasks/task-handler';
+import { ASSISTANT_ACTIONS } from '@server/infrastructure/firestore/collections';
+import { processDocuments } from '@server/infrastructure/firestore/process-documents';
+import { readDocument } from '@server/infrastructure/firestore/read';
+import { getCollection } from '@server/infrastructure/firestore/references';
+import { defineTaskHandler } from '@server/infrastructure/tasks/task-handler';
 import { CANCEL_PROPOSED_ACTIONS } from './tasks';
 
 export const cancelProposedActions = defineTaskHandler(CANCEL_PROPOSED_ACTIONS, async ({ db, projectRef, payload }) => {

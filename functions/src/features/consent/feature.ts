@@ -1,4 +1,4 @@
-import type { Feature } from '../../infrastructure/feature';
+import type { Feature } from '@server/infrastructure/feature';
 import { cancelProposedActions } from './cancel-proposed-actions';
 import { getAiDisclosure } from './get-ai-disclosure';
 import { getAiUsage } from './get-ai-usage';

@@ -1,3 +1,3 @@
-import { defineProcedure } from '../../infrastructure/operations/define-operation';
+import { defineProcedure } from '@server/infrastructure/operations/define-operation';
 
 export const getAiDisclosure = defineProcedure('getAiDisclosure', async ({ aiDisclosure }) => aiDisclosure);

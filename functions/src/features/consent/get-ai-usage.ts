@@ -1,8 +1,8 @@
-import { countRequestsToday } from '../../infrastructure/ai/daily-limit';
-import { CONVERSATIONS } from '../../infrastructure/firestore/collections';
-import { countDocuments } from '../../infrastructure/firestore/read';
-import { getCollection } from '../../infrastructure/firestore/references';
-import { defineProcedure } from '../../infrastructure/operations/define-operation';
+import { countRequestsToday } from '@server/infrastructure/ai/daily-limit';
+import { CONVERSATIONS } from '@server/infrastructure/firestore/collections';
+import { countDocuments } from '@server/infrastructure/firestore/read';
+import { getCollection } from '@server/infrastructure/firestore/references';
+import { defineProcedure } from '@server/infrastructure/operations/define-operation';
 
 export const getAiUsage = defineProcedure('getAiUsage', async ({ project, now }) => {
   const [botConversationCount, requestCountToday] = await Promise.all([

@@ -1,6 +1,6 @@
 import { assertCurrentDisclosure, hasValidConsent } from '@tafaddal/domain';
-import { defineMutation } from '../../infrastructure/operations/define-operation';
-import { appendAuditEvent } from '../team/append-audit-event';
+import { defineMutation } from '@server/infrastructure/operations/define-operation';
+import { appendAuditEvent } from '@server/shared/append-audit-event';
 import { disableChannelAssistants } from './assistant-channels';
 
 export const grantAiConsent = defineMutation('grantAiConsent', async (context) => {

@@ -1,10 +1,10 @@
 import { isAssistantActive } from '@tafaddal/domain';
 import { FieldPath, type Transaction } from 'firebase-admin/firestore';
-import { CONVERSATIONS } from '../../infrastructure/firestore/collections';
-import { readDocument, readQuery } from '../../infrastructure/firestore/read';
-import { getCollection } from '../../infrastructure/firestore/references';
-import { defineTaskHandler, type TaskContext } from '../../infrastructure/tasks/task-handler';
-import { applyConversationEvent } from '../conversations/apply-conversation-event';
+import { applyConversationEvent } from '@server/features/conversations/apply-conversation-event';
+import { CONVERSATIONS } from '@server/infrastructure/firestore/collections';
+import { readDocument, readQuery } from '@server/infrastructure/firestore/read';
+import { getCollection } from '@server/infrastructure/firestore/references';
+import { defineTaskHandler, type TaskContext } from '@server/infrastructure/tasks/task-handler';
 import { readAssistantChannels } from './assistant-channels';
 import { HAND_OVER_BOT_CONVERSATIONS } from './tasks';
 

@@ -1,7 +1,7 @@
 import { assertCurrentDisclosure } from '@tafaddal/domain';
-import { defineMutation } from '../../infrastructure/operations/define-operation';
-import { enqueueTask } from '../../infrastructure/tasks/task';
-import { appendAuditEvent } from '../team/append-audit-event';
+import { defineMutation } from '@server/infrastructure/operations/define-operation';
+import { enqueueTask } from '@server/infrastructure/tasks/task';
+import { appendAuditEvent } from '@server/shared/append-audit-event';
 import { CANCEL_PROPOSED_ACTIONS } from './tasks';
 
 export const setMemberAiConsent = defineMutation('setMemberAiConsent', async (context) => {

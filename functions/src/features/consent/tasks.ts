@@ -1,4 +1,4 @@
-import { defineTask } from '../../infrastructure/tasks/task';
+import { defineTask } from '@server/infrastructure/tasks/task';
 
 /** Moves `bot` conversations whose assistant is no longer active to `waiting`. A null `channelId` means every channel. */
 export const HAND_OVER_BOT_CONVERSATIONS = defineTask<{ channelId: string | null }>('handOverBotConversations');

@@ -1,6 +1,6 @@
-import { defineMutation } from '../../infrastructure/operations/define-operation';
-import { enqueueTask } from '../../infrastructure/tasks/task';
-import { appendAuditEvent } from '../team/append-audit-event';
+import { defineMutation } from '@server/infrastructure/operations/define-operation';
+import { enqueueTask } from '@server/infrastructure/tasks/task';
+import { appendAuditEvent } from '@server/shared/append-audit-event';
 import { disableChannelAssistants } from './assistant-channels';
 import { CANCEL_PROPOSED_ACTIONS, HAND_OVER_BOT_CONVERSATIONS } from './tasks';
 

@@ -1,7 +1,7 @@
 import { transitionConversation, type Conversation, type ConversationEvent } from '@tafaddal/domain';
-import type { Stored } from '../../infrastructure/firestore/read';
-import type { ProjectTransaction } from '../../infrastructure/operations/context';
-import { appendAnalyticsEvent } from '../analytics/append-analytics-event';
+import { appendAnalyticsEvent } from '@server/features/analytics/append-analytics-event';
+import type { Stored } from '@server/infrastructure/firestore/read';
+import type { ProjectTransaction } from '@server/infrastructure/operations/context';
 
 /** Writes the transition for `event` together with `otherChanges`, and returns the updated conversation. */
 export function applyConversationEvent(

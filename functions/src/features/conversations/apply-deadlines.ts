@@ -1,8 +1,8 @@
 import type { ConversationEvent } from '@tafaddal/domain';
-import type { Dependencies } from '../../infrastructure/dependencies';
-import { CONVERSATIONS } from '../../infrastructure/firestore/collections';
-import { processDocuments } from '../../infrastructure/firestore/process-documents';
-import { getCollectionGroup } from '../../infrastructure/firestore/references';
+import type { Dependencies } from '@server/infrastructure/dependencies';
+import { CONVERSATIONS } from '@server/infrastructure/firestore/collections';
+import { processDocuments } from '@server/infrastructure/firestore/process-documents';
+import { getCollectionGroup } from '@server/infrastructure/firestore/references';
 import { applyConversationEvent } from './apply-conversation-event';
 import { runConversationTransaction } from './run-conversation-transaction';
 

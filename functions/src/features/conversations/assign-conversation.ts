@@ -1,10 +1,10 @@
 import { hasAccess, OperationError } from '@tafaddal/domain';
-import { MEMBERS } from '../../infrastructure/firestore/collections';
-import { readDocument } from '../../infrastructure/firestore/read';
-import { getDocumentRef } from '../../infrastructure/firestore/references';
-import { defineMutation } from '../../infrastructure/operations/define-operation';
+import { MEMBERS } from '@server/infrastructure/firestore/collections';
+import { readDocument } from '@server/infrastructure/firestore/read';
+import { getDocumentRef } from '@server/infrastructure/firestore/references';
+import { defineMutation } from '@server/infrastructure/operations/define-operation';
+import { requireConversation } from '@server/shared/require-conversation';
 import { applyConversationEvent } from './apply-conversation-event';
-import { requireConversation } from './require-conversation';
 
 export const assignConversation = defineMutation('assignConversation', async (context) => {
   const { conversationId, assigneeId } = context.input;

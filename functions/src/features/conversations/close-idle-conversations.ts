@@ -1,4 +1,4 @@
-import type { ScheduledJob } from '../../infrastructure/feature';
+import type { ScheduledJob } from '@server/infrastructure/feature';
 import { applyDeadlines } from './apply-deadlines';
 
 export const closeIdleConversations: ScheduledJob = {

@@ -1,7 +1,7 @@
 import type { Conversation, Project } from '@tafaddal/domain';
-import { CONVERSATIONS } from '../../infrastructure/firestore/collections';
-import { getDocumentRef, type DocumentRef } from '../../infrastructure/firestore/references';
-import { createHashedId } from '../../infrastructure/hash';
+import { CONVERSATIONS } from '@server/infrastructure/firestore/collections';
+import { getDocumentRef, type DocumentRef } from '@server/infrastructure/firestore/references';
+import { createHashedId } from '@server/infrastructure/hash';
 
 /** A customer has one conversation per channel. */
 export function getConversationRef(

@@ -1,4 +1,4 @@
-import type { Feature } from '../../infrastructure/feature';
+import type { Feature } from '@server/infrastructure/feature';
 import { assignConversation } from './assign-conversation';
 import { closeConversation } from './close-conversation';
 import { closeIdleConversations } from './close-idle-conversations';

@@ -1,6 +1,6 @@
-import { defineMutation } from '../../infrastructure/operations/define-operation';
+import { defineMutation } from '@server/infrastructure/operations/define-operation';
+import { requireConversation } from '@server/shared/require-conversation';
 import { applyConversationEvent } from './apply-conversation-event';
-import { requireConversation } from './require-conversation';
 
 export const markConversationRead = defineMutation('markConversationRead', async (context) => {
   const conversation = await requireConversation(context, context.input.conversationId);

@@ -6,14 +6,14 @@ import {
   type Message,
   type ParsedOperationInput,
 } from '@tafaddal/domain';
-import { CONVERSATIONS, MESSAGES } from '../../infrastructure/firestore/collections';
-import { readDocument, type Stored } from '../../infrastructure/firestore/read';
-import { getDocumentRef } from '../../infrastructure/firestore/references';
-import type { MemberTransaction } from '../../infrastructure/operations/context';
-import type { Settings } from '../../infrastructure/settings';
-import { prepareAttachmentClaim } from '../attachments/message-attachments';
+import { prepareAttachmentClaim } from '@server/features/attachments/message-attachments';
+import { CONVERSATIONS, MESSAGES } from '@server/infrastructure/firestore/collections';
+import { readDocument, type Stored } from '@server/infrastructure/firestore/read';
+import { getDocumentRef } from '@server/infrastructure/firestore/references';
+import type { MemberTransaction } from '@server/infrastructure/operations/context';
+import type { Settings } from '@server/infrastructure/settings';
+import { requireConversation } from '@server/shared/require-conversation';
 import { queueOutgoingMessage } from './outbox/queue-outgoing-message';
-import { requireConversation } from './require-conversation';
 
 type SendContext = MemberTransaction & { settings: Settings };
 type MessageInput = Omit<ParsedOperationInput<'sendMessage'>, 'projectId'>;

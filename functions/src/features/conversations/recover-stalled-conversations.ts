@@ -1,8 +1,8 @@
-import type { Dependencies } from '../../infrastructure/dependencies';
-import type { ScheduledJob } from '../../infrastructure/feature';
-import { CONVERSATIONS, getParentProjectRef } from '../../infrastructure/firestore/collections';
-import { processDocuments } from '../../infrastructure/firestore/process-documents';
-import { getCollectionGroup, getDocumentRef } from '../../infrastructure/firestore/references';
+import type { Dependencies } from '@server/infrastructure/dependencies';
+import type { ScheduledJob } from '@server/infrastructure/feature';
+import { CONVERSATIONS, getParentProjectRef } from '@server/infrastructure/firestore/collections';
+import { processDocuments } from '@server/infrastructure/firestore/process-documents';
+import { getCollectionGroup, getDocumentRef } from '@server/infrastructure/firestore/references';
 import { applyDeadlines } from './apply-deadlines';
 import { deliverMessages } from './outbox/deliver-messages';
 import { OUTBOXES } from './outbox/outbox';

@@ -1,8 +1,8 @@
 import { hasUnansweredMessage, type Conversation } from '@tafaddal/domain';
-import type { Stored } from '../../infrastructure/firestore/read';
-import type { ProjectTransaction } from '../../infrastructure/operations/context';
-import { enqueueTask } from '../../infrastructure/tasks/task';
-import { GENERATE_ASSISTANT_REPLY } from '../auto-reply/tasks';
+import { GENERATE_ASSISTANT_REPLY } from '@server/features/auto-reply/tasks';
+import type { Stored } from '@server/infrastructure/firestore/read';
+import type { ProjectTransaction } from '@server/infrastructure/operations/context';
+import { enqueueTask } from '@server/infrastructure/tasks/task';
 
 /** Does nothing unless `conversation` is a `bot` conversation with an unanswered message. */
 export function requestAssistantReply(context: ProjectTransaction, conversation: Stored<Conversation>): void {

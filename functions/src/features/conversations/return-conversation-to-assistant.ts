@@ -1,11 +1,11 @@
 import { assertProjectConsent, isAssistantActive, OperationError } from '@tafaddal/domain';
-import { CHANNELS } from '../../infrastructure/firestore/collections';
-import { readDocument } from '../../infrastructure/firestore/read';
-import { getDocumentRef } from '../../infrastructure/firestore/references';
-import { defineMutation } from '../../infrastructure/operations/define-operation';
+import { CHANNELS } from '@server/infrastructure/firestore/collections';
+import { readDocument } from '@server/infrastructure/firestore/read';
+import { getDocumentRef } from '@server/infrastructure/firestore/references';
+import { defineMutation } from '@server/infrastructure/operations/define-operation';
+import { requireConversation } from '@server/shared/require-conversation';
 import { applyConversationEvent } from './apply-conversation-event';
 import { requestAssistantReply } from './request-assistant-reply';
-import { requireConversation } from './require-conversation';
 
 export const returnConversationToAssistant = defineMutation('returnConversationToAssistant', async (context) => {
   const { input, project, transaction, aiDisclosure } = context;

@@ -1,10 +1,10 @@
 import type { Conversation } from '@tafaddal/domain';
 import type { Firestore } from 'firebase-admin/firestore';
-import type { Clock } from '../../infrastructure/clock';
-import { getParentProjectRef } from '../../infrastructure/firestore/collections';
-import { readDocuments, type Stored } from '../../infrastructure/firestore/read';
-import type { DocumentRef } from '../../infrastructure/firestore/references';
-import type { ProjectTransaction } from '../../infrastructure/operations/context';
+import type { Clock } from '@server/infrastructure/clock';
+import { getParentProjectRef } from '@server/infrastructure/firestore/collections';
+import { readDocuments, type Stored } from '@server/infrastructure/firestore/read';
+import type { DocumentRef } from '@server/infrastructure/firestore/references';
+import type { ProjectTransaction } from '@server/infrastructure/operations/context';
 
 /** A task's or job's transaction on the current state of a conversation. Returns null if that has been deleted. */
 export function runConversationTransaction<Result>(

@@ -1,4 +1,4 @@
-import { defineMutationWithEffect } from '../../infrastructure/operations/define-operation';
+import { defineMutationWithEffect } from '@server/infrastructure/operations/define-operation';
 import { deliverMessages } from './outbox/deliver-messages';
 import { queueEmployeeMessage } from './queue-employee-message';
 

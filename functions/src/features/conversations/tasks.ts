@@ -1,5 +1,5 @@
-import type { InboundEvent } from '../../infrastructure/channels/inbound-event';
-import { defineTask } from '../../infrastructure/tasks/task';
+import type { InboundEvent } from '@server/infrastructure/channels/inbound-event';
+import { defineTask } from '@server/infrastructure/tasks/task';
 
 /** Ingests one customer's events that arrived before the message they may concern was stored. */
 export const REPLAY_INBOUND_EVENTS = defineTask<{ channelId: string; events: InboundEvent[] }>('replayInboundEvents');

@@ -1,4 +1,4 @@
-import type { Feature } from '../../infrastructure/feature';
+import type { Feature } from '@server/infrastructure/feature';
 import { propagateCustomerDetails } from './propagate-customer-details';
 import { saveCustomer } from './save-customer';
 import { searchCustomers } from './search-customers';

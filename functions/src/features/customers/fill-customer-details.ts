@@ -5,10 +5,10 @@ import {
   type CustomerDetails,
   type Project,
 } from '@tafaddal/domain';
-import type { Dependencies } from '../../infrastructure/dependencies';
-import { CUSTOMERS } from '../../infrastructure/firestore/collections';
-import { readDocuments } from '../../infrastructure/firestore/read';
-import { getDocumentRef, type DocumentRef } from '../../infrastructure/firestore/references';
+import type { Dependencies } from '@server/infrastructure/dependencies';
+import { CUSTOMERS } from '@server/infrastructure/firestore/collections';
+import { readDocuments } from '@server/infrastructure/firestore/read';
+import { getDocumentRef, type DocumentRef } from '@server/infrastructure/firestore/references';
 import { updateCustomerDetails } from './write-customer';
 
 /** What a provider or a visitor reports only fills empty fields, so it never overwrites what staff saved. */

@@ -1,6 +1,6 @@
 import type { ChannelKind, Project } from '@tafaddal/domain';
-import { defineCollection, getDocumentRef, type DocumentRef } from '../../infrastructure/firestore/references';
-import { createHashedId } from '../../infrastructure/hash';
+import { defineCollection, getDocumentRef, type DocumentRef } from '@server/infrastructure/firestore/references';
+import { createHashedId } from '@server/infrastructure/hash';
 
 export interface Identity {
   customerId: string;

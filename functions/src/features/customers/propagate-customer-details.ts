@@ -1,9 +1,9 @@
 import type { CustomerLink } from '@tafaddal/domain';
-import { APPOINTMENTS, CONVERSATIONS, CUSTOMERS, ORDERS } from '../../infrastructure/firestore/collections';
-import { processDocuments } from '../../infrastructure/firestore/process-documents';
-import { readDocument } from '../../infrastructure/firestore/read';
-import { getCollection, getDocumentRef, type CollectionDefinition } from '../../infrastructure/firestore/references';
-import { defineTaskHandler } from '../../infrastructure/tasks/task-handler';
+import { APPOINTMENTS, CONVERSATIONS, CUSTOMERS, ORDERS } from '@server/infrastructure/firestore/collections';
+import { processDocuments } from '@server/infrastructure/firestore/process-documents';
+import { readDocument } from '@server/infrastructure/firestore/read';
+import { getCollection, getDocumentRef, type CollectionDefinition } from '@server/infrastructure/firestore/references';
+import { defineTaskHandler } from '@server/infrastructure/tasks/task-handler';
 import { PROPAGATE_CUSTOMER_DETAILS } from './tasks';
 
 const COLLECTIONS_WITH_COPIES: CollectionDefinition<Omit<CustomerLink, 'conversationId'>>[] = [

@@ -7,10 +7,10 @@ import {
   type Conversation,
   type Customer,
 } from '@tafaddal/domain';
-import { CONVERSATIONS, CUSTOMERS } from '../../infrastructure/firestore/collections';
-import { readQuery, requireDocument, type Stored } from '../../infrastructure/firestore/read';
-import { getCollection, getDocumentRef } from '../../infrastructure/firestore/references';
-import type { MemberRead } from '../../infrastructure/operations/context';
+import { CONVERSATIONS, CUSTOMERS } from '@server/infrastructure/firestore/collections';
+import { readQuery, requireDocument, type Stored } from '@server/infrastructure/firestore/read';
+import { getCollection, getDocumentRef } from '@server/infrastructure/firestore/references';
+import type { MemberRead } from '@server/infrastructure/operations/context';
 
 /** The conversations of `customerIds` (at most 30) that the caller may read, the most recent first. */
 export async function readCustomerConversations(

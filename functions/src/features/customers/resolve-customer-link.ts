@@ -1,6 +1,6 @@
 import { OperationError, type CustomerLink } from '@tafaddal/domain';
-import type { MemberRead } from '../../infrastructure/operations/context';
-import { requireConversation } from '../conversations/require-conversation';
+import type { MemberRead } from '@server/infrastructure/operations/context';
+import { requireConversation } from '@server/shared/require-conversation';
 import { requireCustomer } from './require-customer';
 
 interface CustomerLinkInput {

@@ -1,10 +1,10 @@
 import type { ChannelKind, Conversation, CustomerDetails, Project } from '@tafaddal/domain';
 import type { Transaction } from 'firebase-admin/firestore';
-import { CUSTOMERS } from '../../infrastructure/firestore/collections';
-import { readDocument, readDocuments } from '../../infrastructure/firestore/read';
-import { getDocumentRef, type DocumentRef } from '../../infrastructure/firestore/references';
-import { createHashedId } from '../../infrastructure/hash';
-import type { ProjectTransaction } from '../../infrastructure/operations/context';
+import { CUSTOMERS } from '@server/infrastructure/firestore/collections';
+import { readDocument, readDocuments } from '@server/infrastructure/firestore/read';
+import { getDocumentRef, type DocumentRef } from '@server/infrastructure/firestore/references';
+import { createHashedId } from '@server/infrastructure/hash';
+import type { ProjectTransaction } from '@server/infrastructure/operations/context';
 import { mergeReportedDetails } from './fill-customer-details';
 import { getIdentityRef, type Identity } from './identities';
 import { createCustomer, updateCustomerDetails } from './write-customer';

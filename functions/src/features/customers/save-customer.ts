@@ -1,9 +1,9 @@
 import { OperationError } from '@tafaddal/domain';
-import { CUSTOMERS } from '../../infrastructure/firestore/collections';
-import { readDocument } from '../../infrastructure/firestore/read';
-import { getDocumentRef } from '../../infrastructure/firestore/references';
-import type { ProjectTransaction } from '../../infrastructure/operations/context';
-import { defineMutation } from '../../infrastructure/operations/define-operation';
+import { CUSTOMERS } from '@server/infrastructure/firestore/collections';
+import { readDocument } from '@server/infrastructure/firestore/read';
+import { getDocumentRef } from '@server/infrastructure/firestore/references';
+import type { ProjectTransaction } from '@server/infrastructure/operations/context';
+import { defineMutation } from '@server/infrastructure/operations/define-operation';
 import { getIdentityRef } from './identities';
 import { parseOptionalPhone } from './phone';
 import { assertCanReadCustomer } from './require-customer';

@@ -7,12 +7,12 @@ import {
   type WithId,
 } from '@tafaddal/domain';
 import { FieldPath, Filter } from 'firebase-admin/firestore';
-import { CONVERSATIONS, CUSTOMERS } from '../../infrastructure/firestore/collections';
-import { readQuery } from '../../infrastructure/firestore/read';
-import { getCollection } from '../../infrastructure/firestore/references';
-import type { ProjectAuthorization } from '../../infrastructure/operations/authorize';
-import { defineProcedure } from '../../infrastructure/operations/define-operation';
-import { createAssignedScopeFilter } from '../conversations/assigned-scope-filter';
+import { CONVERSATIONS, CUSTOMERS } from '@server/infrastructure/firestore/collections';
+import { readQuery } from '@server/infrastructure/firestore/read';
+import { getCollection } from '@server/infrastructure/firestore/references';
+import type { ProjectAuthorization } from '@server/infrastructure/operations/authorize';
+import { defineProcedure } from '@server/infrastructure/operations/define-operation';
+import { createAssignedScopeFilter } from '@server/shared/assigned-scope-filter';
 import { normalizePhone } from './phone';
 import { readCustomerConversations } from './require-customer';
 

@@ -1,3 +1,3 @@
-import { defineTask } from '../../infrastructure/tasks/task';
+import { defineTask } from '@server/infrastructure/tasks/task';
 
 export const PROPAGATE_CUSTOMER_DETAILS = defineTask<{ customerId: string }>('propagateCustomerDetails');

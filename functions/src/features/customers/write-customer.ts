@@ -1,9 +1,9 @@
 import { createSearchTokens, type Customer, type CustomerDetails } from '@tafaddal/domain';
-import type { Stored } from '../../infrastructure/firestore/read';
-import type { DocumentRef } from '../../infrastructure/firestore/references';
-import type { ProjectTransaction } from '../../infrastructure/operations/context';
-import { enqueueTask } from '../../infrastructure/tasks/task';
-import { appendAnalyticsEvent } from '../analytics/append-analytics-event';
+import { appendAnalyticsEvent } from '@server/features/analytics/append-analytics-event';
+import type { Stored } from '@server/infrastructure/firestore/read';
+import type { DocumentRef } from '@server/infrastructure/firestore/references';
+import type { ProjectTransaction } from '@server/infrastructure/operations/context';
+import { enqueueTask } from '@server/infrastructure/tasks/task';
 import { PROPAGATE_CUSTOMER_DETAILS } from './tasks';
 
 export function createCustomer(

@@ -1,4 +1,4 @@
-import type { Feature } from '../../infrastructure/feature';
+import type { Feature } from '@server/infrastructure/feature';
 import { deleteFaqEntry } from './delete-faq-entry';
 import { saveFaqEntry } from './save-faq-entry';
 

@@ -1,6 +1,6 @@
-import { FAQ_ENTRIES } from '../../infrastructure/firestore/collections';
-import { getDocumentRef } from '../../infrastructure/firestore/references';
-import { defineMutation } from '../../infrastructure/operations/define-operation';
+import { FAQ_ENTRIES } from '@server/infrastructure/firestore/collections';
+import { getDocumentRef } from '@server/infrastructure/firestore/references';
+import { defineMutation } from '@server/infrastructure/operations/define-operation';
 import { writeFaqEntry } from './write-faq-entry';
 
 export const saveFaqEntry = defineMutation('saveFaqEntry', async (context) => {

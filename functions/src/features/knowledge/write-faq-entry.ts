@@ -1,7 +1,7 @@
 import { LIMITS, OperationError, type FaqEntry } from '@tafaddal/domain';
-import { readDocuments } from '../../infrastructure/firestore/read';
-import { defineCollection, getDocumentRef, type DocumentRef } from '../../infrastructure/firestore/references';
-import type { ProjectTransaction } from '../../infrastructure/operations/context';
+import { readDocuments } from '@server/infrastructure/firestore/read';
+import { defineCollection, getDocumentRef, type DocumentRef } from '@server/infrastructure/firestore/references';
+import type { ProjectTransaction } from '@server/infrastructure/operations/context';
 
 type FaqText = Pick<FaqEntry, 'question' | 'answer'>;
 

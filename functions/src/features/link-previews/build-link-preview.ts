@@ -1,12 +1,12 @@
 import { findFirstLink, HOUR_MS, type LinkPreview } from '@tafaddal/domain';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import * as logger from 'firebase-functions/logger';
-import { CONVERSATIONS, MESSAGES } from '../../infrastructure/firestore/collections';
-import { readDocument } from '../../infrastructure/firestore/read';
-import { defineCollection, getDocumentRef } from '../../infrastructure/firestore/references';
-import { createHashedId } from '../../infrastructure/hash';
-import { FetchError } from '../../infrastructure/http/fetch-error';
-import { defineTaskHandler, type TaskContext } from '../../infrastructure/tasks/task-handler';
+import { CONVERSATIONS, MESSAGES } from '@server/infrastructure/firestore/collections';
+import { readDocument } from '@server/infrastructure/firestore/read';
+import { defineCollection, getDocumentRef } from '@server/infrastructure/firestore/references';
+import { createHashedId } from '@server/infrastructure/hash';
+import { FetchError } from '@server/infrastructure/http/fetch-error';
+import { defineTaskHandler, type TaskContext } from '@server/infrastructure/tasks/task-handler';
 import { fetchLinkPreview } from './fetch-link-preview';
 import { BUILD_LINK_PREVIEW } from './tasks';
 

@@ -1,7 +1,7 @@
 import { normalizeLine, SECOND_MS, truncateText, type LinkPreview } from '@tafaddal/domain';
 import { isIP } from 'node:net';
-import type { Dependencies } from '../../infrastructure/dependencies';
-import type { FetchedResource } from '../../infrastructure/http/fetch-public-url';
+import type { Dependencies } from '@server/infrastructure/dependencies';
+import type { FetchedResource } from '@server/infrastructure/http/fetch-public-url';
 
 const MAX_TITLE_LENGTH = 200;
 const MAX_IMAGE_URL_LENGTH = 2048;

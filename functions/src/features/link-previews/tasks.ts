@@ -1,6 +1,6 @@
 import { findFirstLink } from '@tafaddal/domain';
-import type { ProjectTransaction } from '../../infrastructure/operations/context';
-import { defineTask, enqueueTask } from '../../infrastructure/tasks/task';
+import type { ProjectTransaction } from '@server/infrastructure/operations/context';
+import { defineTask, enqueueTask } from '@server/infrastructure/tasks/task';
 
 export const BUILD_LINK_PREVIEW = defineTask<{ conversationId: string; messageId: string }>('buildLinkPreview');
 

@@ -1,4 +1,4 @@
-import type { Feature } from '../../infrastructure/feature';
+import type { Feature } from '@server/infrastructure/feature';
 import { saveOrder } from './save-order';
 import { setOrderStatus } from './set-order-status';
 

@@ -1,7 +1,7 @@
 import type { Project } from '@tafaddal/domain';
-import { readDocument } from '../../infrastructure/firestore/read';
-import { defineCollection, getDocumentRef, type DocumentRef } from '../../infrastructure/firestore/references';
-import type { ProjectTransaction } from '../../infrastructure/operations/context';
+import { readDocument } from '@server/infrastructure/firestore/read';
+import { defineCollection, getDocumentRef, type DocumentRef } from '@server/infrastructure/firestore/references';
+import type { ProjectTransaction } from '@server/infrastructure/operations/context';
 
 interface Counter {
   nextNumber: number;

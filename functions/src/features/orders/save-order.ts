@@ -1,10 +1,10 @@
 import { calculateOrderTotal, MAX_ORDER_TOTAL, OperationError } from '@tafaddal/domain';
-import { ORDERS } from '../../infrastructure/firestore/collections';
-import { readDocument } from '../../infrastructure/firestore/read';
-import { getDocumentRef } from '../../infrastructure/firestore/references';
-import { defineMutation } from '../../infrastructure/operations/define-operation';
-import { resolveCustomerLink } from '../customers/resolve-customer-link';
-import { assertProjectType } from '../projects/assert-project-type';
+import { resolveCustomerLink } from '@server/features/customers/resolve-customer-link';
+import { assertProjectType } from '@server/features/projects/assert-project-type';
+import { ORDERS } from '@server/infrastructure/firestore/collections';
+import { readDocument } from '@server/infrastructure/firestore/read';
+import { getDocumentRef } from '@server/infrastructure/firestore/references';
+import { defineMutation } from '@server/infrastructure/operations/define-operation';
 import { allocateOrderNumber } from './order-number';
 
 export const saveOrder = defineMutation('saveOrder', async (context) => {

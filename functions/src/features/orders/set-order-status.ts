@@ -1,10 +1,10 @@
 import type { OrderStatus } from '@tafaddal/domain';
-import { ORDERS } from '../../infrastructure/firestore/collections';
-import { requireDocument } from '../../infrastructure/firestore/read';
-import { getDocumentRef } from '../../infrastructure/firestore/references';
-import type { MemberTransaction } from '../../infrastructure/operations/context';
-import { defineMutation } from '../../infrastructure/operations/define-operation';
-import { assertProjectType } from '../projects/assert-project-type';
+import { assertProjectType } from '@server/features/projects/assert-project-type';
+import { ORDERS } from '@server/infrastructure/firestore/collections';
+import { requireDocument } from '@server/infrastructure/firestore/read';
+import { getDocumentRef } from '@server/infrastructure/firestore/references';
+import type { MemberTransaction } from '@server/infrastructure/operations/context';
+import { defineMutation } from '@server/infrastructure/operations/define-operation';
 
 /** Requires a caller authorized for `orders`. Reads and then writes, so it must follow the transaction's other reads. */
 export async function updateOrderStatus(

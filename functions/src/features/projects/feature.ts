@@ -1,5 +1,4 @@
-import type { Feature } from '../../infrastructure/feature';
-import { createProject } from './create-project';
+import type { Feature } from '@server/infrastructure/feature';
 import { updateProject } from './update-project';
 
-export const projectsFeature: Feature = { operations: [createProject, updateProject] };
+export const projectsFeature: Feature = { operations: [updateProject] };

@@ -1,9 +1,9 @@
 import { LIMITS, OperationError, type Project, type User } from '@tafaddal/domain';
 import type { Transaction } from 'firebase-admin/firestore';
-import { PROJECTS } from '../../infrastructure/firestore/collections';
-import { readQuery, type Stored } from '../../infrastructure/firestore/read';
-import { getCollection } from '../../infrastructure/firestore/references';
-import { assertNoPendingDeletion } from '../auth/users';
+import { assertNoPendingDeletion } from '@server/features/auth/users';
+import { PROJECTS } from '@server/infrastructure/firestore/collections';
+import { readQuery, type Stored } from '@server/infrastructure/firestore/read';
+import { getCollection } from '@server/infrastructure/firestore/references';
 
 export function readOwnedProjects(user: Stored<User>, transaction?: Transaction): Promise<Stored<Project>[]> {
   const ownedProjects = getCollection(user.ref.firestore, PROJECTS).where('ownerId', '==', user.id);

@@ -1,6 +1,6 @@
-import { defineMutation } from '../../infrastructure/operations/define-operation';
-import { enqueueTask } from '../../infrastructure/tasks/task';
-import { RESCHEDULE_WAIT_ALERTS } from '../alerts/tasks';
+import { RESCHEDULE_WAIT_ALERTS } from '@server/features/alerts/tasks';
+import { defineMutation } from '@server/infrastructure/operations/define-operation';
+import { enqueueTask } from '@server/infrastructure/tasks/task';
 
 export const updateProject = defineMutation('updateProject', async (context) => {
   const { input, project, transaction } = context;

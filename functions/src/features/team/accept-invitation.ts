@@ -1,11 +1,11 @@
 import { getGrant, isInvitationExpired, OperationError } from '@tafaddal/domain';
-import { MEMBERS, PROJECTS } from '../../infrastructure/firestore/collections';
-import { readDocument } from '../../infrastructure/firestore/read';
-import { getDocumentRef } from '../../infrastructure/firestore/references';
-import { defineMutation } from '../../infrastructure/operations/define-operation';
-import { assertNoPendingDeletion } from '../auth/users';
+import { assertNoPendingDeletion } from '@server/features/auth/users';
+import { MEMBERS, PROJECTS } from '@server/infrastructure/firestore/collections';
+import { readDocument } from '@server/infrastructure/firestore/read';
+import { getDocumentRef } from '@server/infrastructure/firestore/references';
+import { defineMutation } from '@server/infrastructure/operations/define-operation';
+import { appendAuditEvent } from '@server/shared/append-audit-event';
 import { addMember } from './add-member';
-import { appendAuditEvent } from './append-audit-event';
 import { requireInvitationOffer } from './invitations';
 
 export const acceptInvitation = defineMutation('acceptInvitation', async ({ db, input, user, transaction, now }) => {

@@ -1,8 +1,8 @@
 import type { Grant, Member, Project, User } from '@tafaddal/domain';
 import type { Transaction } from 'firebase-admin/firestore';
-import { MEMBERS, STAFF } from '../../infrastructure/firestore/collections';
-import type { Stored } from '../../infrastructure/firestore/read';
-import { getDocumentRef } from '../../infrastructure/firestore/references';
+import { MEMBERS, STAFF } from '@server/infrastructure/firestore/collections';
+import type { Stored } from '@server/infrastructure/firestore/read';
+import { getDocumentRef } from '@server/infrastructure/firestore/references';
 
 interface AddMemberContext {
   transaction: Transaction;

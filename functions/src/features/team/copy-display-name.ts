@@ -1,9 +1,9 @@
 import { displayNameSchema } from '@tafaddal/domain/schemas';
-import type { UpdateTrigger } from '../../infrastructure/feature';
-import { getParentProjectRef, MEMBERS, STAFF, USERS } from '../../infrastructure/firestore/collections';
-import { processDocuments } from '../../infrastructure/firestore/process-documents';
-import { readDocuments } from '../../infrastructure/firestore/read';
-import { getCollectionGroup, getDocumentRef } from '../../infrastructure/firestore/references';
+import type { UpdateTrigger } from '@server/infrastructure/feature';
+import { getParentProjectRef, MEMBERS, STAFF, USERS } from '@server/infrastructure/firestore/collections';
+import { processDocuments } from '@server/infrastructure/firestore/process-documents';
+import { readDocuments } from '@server/infrastructure/firestore/read';
+import { getCollectionGroup, getDocumentRef } from '@server/infrastructure/firestore/references';
 
 /** Copies a changed `displayName` to `staff` in each project in which the user is an active member. */
 export const copyDisplayName: UpdateTrigger = {

@@ -1,4 +1,4 @@
-import { defineMutation } from '../../infrastructure/operations/define-operation';
+import { defineMutation } from '@server/infrastructure/operations/define-operation';
 import { deleteInvitation, requireInvitationOffer } from './invitations';
 
 export const declineInvitation = defineMutation('declineInvitation', async ({ input, user, transaction, now }) => {

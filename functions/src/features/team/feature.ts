@@ -1,4 +1,4 @@
-import type { Feature } from '../../infrastructure/feature';
+import type { Feature } from '@server/infrastructure/feature';
 import { acceptInvitation } from './accept-invitation';
 import { copyDisplayName } from './copy-display-name';
 import { declineInvitation } from './decline-invitation';

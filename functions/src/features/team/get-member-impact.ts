@@ -1,8 +1,8 @@
 import { LIMITS } from '@tafaddal/domain';
-import { APPOINTMENTS, CHANNELS, MEMBERS } from '../../infrastructure/firestore/collections';
-import { countDocuments, readQuery } from '../../infrastructure/firestore/read';
-import { getCollection } from '../../infrastructure/firestore/references';
-import { defineProcedure } from '../../infrastructure/operations/define-operation';
+import { APPOINTMENTS, CHANNELS, MEMBERS } from '@server/infrastructure/firestore/collections';
+import { countDocuments, readQuery } from '@server/infrastructure/firestore/read';
+import { getCollection } from '@server/infrastructure/firestore/references';
+import { defineProcedure } from '@server/infrastructure/operations/define-operation';
 import { assertCanManageMember } from './delegation';
 import { requireActiveMember } from './membership';
 import { getAssignedConversationsQuery } from './release-conversations';

@@ -1,6 +1,6 @@
 import { INVITATION_LIFETIME_DAYS, type User } from '@tafaddal/domain';
-import { composeMail } from '../../infrastructure/mail/compose-mail';
-import type { Mail } from '../../infrastructure/mail/mailer';
+import { composeMail } from '@server/infrastructure/mail/compose-mail';
+import type { Mail } from '@server/infrastructure/mail/mailer';
 
 interface InvitationMailOptions {
   to: string;

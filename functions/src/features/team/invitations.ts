@@ -9,12 +9,12 @@ import {
   type User,
 } from '@tafaddal/domain';
 import type { Transaction } from 'firebase-admin/firestore';
-import { getParentProjectRef, MEMBERS, PROJECTS } from '../../infrastructure/firestore/collections';
-import { readDocument, readDocuments, readQuery, type Stored } from '../../infrastructure/firestore/read';
-import { getCollection, getDocumentRef, type DocumentRef } from '../../infrastructure/firestore/references';
-import { createHashedId } from '../../infrastructure/hash';
-import type { ProjectTransaction } from '../../infrastructure/operations/context';
-import { appendAuditEvent } from './append-audit-event';
+import { getParentProjectRef, MEMBERS, PROJECTS } from '@server/infrastructure/firestore/collections';
+import { readDocument, readDocuments, readQuery, type Stored } from '@server/infrastructure/firestore/read';
+import { getCollection, getDocumentRef, type DocumentRef } from '@server/infrastructure/firestore/references';
+import { createHashedId } from '@server/infrastructure/hash';
+import type { ProjectTransaction } from '@server/infrastructure/operations/context';
+import { appendAuditEvent } from '@server/shared/append-audit-event';
 
 interface InvitationOffer {
   invitation: Stored<Member>;

@@ -1,4 +1,4 @@
-import { defineMutation } from '../../infrastructure/operations/define-operation';
+import { defineMutation } from '@server/infrastructure/operations/define-operation';
 import { endMembership } from './membership';
 
 export const leaveProject = defineMutation('leaveProject', (context) =>

@@ -1,8 +1,8 @@
 import { getGrant, type InvitationSummary, type Member } from '@tafaddal/domain';
-import { MEMBERS, STAFF } from '../../infrastructure/firestore/collections';
-import { readDocument, readQuery, type Stored } from '../../infrastructure/firestore/read';
-import { getCollectionGroup, getDocumentRef } from '../../infrastructure/firestore/references';
-import { defineProcedure } from '../../infrastructure/operations/define-operation';
+import { MEMBERS, STAFF } from '@server/infrastructure/firestore/collections';
+import { readDocument, readQuery, type Stored } from '@server/infrastructure/firestore/read';
+import { getCollectionGroup, getDocumentRef } from '@server/infrastructure/firestore/references';
+import { defineProcedure } from '@server/infrastructure/operations/define-operation';
 import { readInvitationOffer } from './invitations';
 
 const MAX_INVITATION_COUNT = 50;

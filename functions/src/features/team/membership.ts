@@ -1,10 +1,10 @@
 import { getGrant, hasAccess, OperationError, type Grant, type Member } from '@tafaddal/domain';
-import { MEMBERS, STAFF } from '../../infrastructure/firestore/collections';
-import { readDocument, type Stored } from '../../infrastructure/firestore/read';
-import { getDocumentRef } from '../../infrastructure/firestore/references';
-import type { MemberRead, ProjectTransaction } from '../../infrastructure/operations/context';
-import { enqueueTask } from '../../infrastructure/tasks/task';
-import { appendAuditEvent } from './append-audit-event';
+import { MEMBERS, STAFF } from '@server/infrastructure/firestore/collections';
+import { readDocument, type Stored } from '@server/infrastructure/firestore/read';
+import { getDocumentRef } from '@server/infrastructure/firestore/references';
+import type { MemberRead, ProjectTransaction } from '@server/infrastructure/operations/context';
+import { enqueueTask } from '@server/infrastructure/tasks/task';
+import { appendAuditEvent } from '@server/shared/append-audit-event';
 import { assertIsNotOwner } from './delegation';
 import { deleteInvitation, readVoidedInvitations } from './invitations';
 import { RELEASE_CONVERSATIONS } from './tasks';

@@ -1,12 +1,12 @@
 import { hasAccess, type Conversation, type Project } from '@tafaddal/domain';
 import type { Query } from 'firebase-admin/firestore';
-import { CONVERSATIONS, MEMBERS } from '../../infrastructure/firestore/collections';
-import { processDocuments } from '../../infrastructure/firestore/process-documents';
-import { readDocument } from '../../infrastructure/firestore/read';
-import { getCollection, getDocumentRef, type DocumentRef } from '../../infrastructure/firestore/references';
-import { defineTaskHandler } from '../../infrastructure/tasks/task-handler';
-import { applyConversationEvent } from '../conversations/apply-conversation-event';
-import { runConversationTransaction } from '../conversations/run-conversation-transaction';
+import { applyConversationEvent } from '@server/features/conversations/apply-conversation-event';
+import { runConversationTransaction } from '@server/features/conversations/run-conversation-transaction';
+import { CONVERSATIONS, MEMBERS } from '@server/infrastructure/firestore/collections';
+import { processDocuments } from '@server/infrastructure/firestore/process-documents';
+import { readDocument } from '@server/infrastructure/firestore/read';
+import { getCollection, getDocumentRef, type DocumentRef } from '@server/infrastructure/firestore/references';
+import { defineTaskHandler } from '@server/infrastructure/tasks/task-handler';
 import { RELEASE_CONVERSATIONS } from './tasks';
 
 export function getAssignedConversationsQuery(

@@ -1,8 +1,8 @@
 import { CODE_LIFETIME_MIN } from '@tafaddal/domain';
-import { composeMail } from '../../infrastructure/mail/compose-mail';
-import { requireUser } from '../../infrastructure/operations/authorize';
-import { defineProcedure } from '../../infrastructure/operations/define-operation';
-import { issueCode } from '../auth/one-time-code';
+import { issueCode } from '@server/features/auth/one-time-code';
+import { composeMail } from '@server/infrastructure/mail/compose-mail';
+import { requireUser } from '@server/infrastructure/operations/authorize';
+import { defineProcedure } from '@server/infrastructure/operations/define-operation';
 
 export const requestOwnershipCode = defineProcedure('requestOwnershipCode', async (context) => {
   const { db, project, caller, mailer } = context;

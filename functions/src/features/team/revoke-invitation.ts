@@ -1,8 +1,8 @@
 import { OperationError } from '@tafaddal/domain';
-import { MEMBERS } from '../../infrastructure/firestore/collections';
-import { readDocument } from '../../infrastructure/firestore/read';
-import { getDocumentRef } from '../../infrastructure/firestore/references';
-import { defineMutation } from '../../infrastructure/operations/define-operation';
+import { MEMBERS } from '@server/infrastructure/firestore/collections';
+import { readDocument } from '@server/infrastructure/firestore/read';
+import { getDocumentRef } from '@server/infrastructure/firestore/references';
+import { defineMutation } from '@server/infrastructure/operations/define-operation';
 import { assertCanManageMember } from './delegation';
 import { deleteInvitation } from './invitations';
 

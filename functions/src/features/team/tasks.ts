@@ -1,3 +1,3 @@
-import { defineTask } from '../../infrastructure/tasks/task';
+import { defineTask } from '@server/infrastructure/tasks/task';
 
 export const RELEASE_CONVERSATIONS = defineTask<{ userId: string }>('releaseConversations');

@@ -1,12 +1,12 @@
 import { getFullGrant, getGrant, getPresetGrant, type Member } from '@tafaddal/domain';
 import type { Firestore } from 'firebase-admin/firestore';
-import type { Stored } from '../../infrastructure/firestore/read';
-import { requireUser } from '../../infrastructure/operations/authorize';
-import type { MemberTransaction } from '../../infrastructure/operations/context';
-import { defineProcedure } from '../../infrastructure/operations/define-operation';
-import { redeemCode } from '../auth/one-time-code';
-import { assertCanOwnAnotherProject } from '../projects/owned-projects';
-import { appendAuditEvent } from './append-audit-event';
+import { redeemCode } from '@server/features/auth/one-time-code';
+import { assertCanOwnAnotherProject } from '@server/features/projects/owned-projects';
+import type { Stored } from '@server/infrastructure/firestore/read';
+import { requireUser } from '@server/infrastructure/operations/authorize';
+import type { MemberTransaction } from '@server/infrastructure/operations/context';
+import { defineProcedure } from '@server/infrastructure/operations/define-operation';
+import { appendAuditEvent } from '@server/shared/append-audit-event';
 import { assertIsNotOwner } from './delegation';
 import { prepareAccessChange, requireActiveMember } from './membership';
 

@@ -1,10 +1,10 @@
 import { getGrant, type Grant } from '@tafaddal/domain';
 import { isDeepStrictEqual } from 'node:util';
-import { MEMBERS } from '../../infrastructure/firestore/collections';
-import { requireDocument } from '../../infrastructure/firestore/read';
-import { getDocumentRef } from '../../infrastructure/firestore/references';
-import { defineMutation } from '../../infrastructure/operations/define-operation';
-import { appendAuditEvent } from './append-audit-event';
+import { MEMBERS } from '@server/infrastructure/firestore/collections';
+import { requireDocument } from '@server/infrastructure/firestore/read';
+import { getDocumentRef } from '@server/infrastructure/firestore/references';
+import { defineMutation } from '@server/infrastructure/operations/define-operation';
+import { appendAuditEvent } from '@server/shared/append-audit-event';
 import { assertCanGrant, assertCanManageMember, assertIsNotOwner } from './delegation';
 import { prepareAccessChange } from './membership';
 

@@ -1,5 +1,5 @@
-import type { Dependencies } from '../../infrastructure/dependencies';
-import { checkRateLimit } from '../../infrastructure/rate-limit';
+import type { Dependencies } from '@server/infrastructure/dependencies';
+import { checkRateLimit } from '@server/infrastructure/rate-limit';
 
 /** Counts one use in a transaction of its own, or throws if the limit is reached. */
 export function consumeRateLimit(

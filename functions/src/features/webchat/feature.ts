@@ -1,4 +1,4 @@
-import type { Feature } from '../../infrastructure/feature';
+import type { Feature } from '@server/infrastructure/feature';
 import { webchatEndpoint } from './webchat-endpoint';
 
 export const webchatFeature: Feature = { endpoints: [webchatEndpoint] };

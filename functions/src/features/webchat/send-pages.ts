@@ -2,10 +2,10 @@ import { isWithinBusinessHours, type Locale } from '@tafaddal/domain';
 import type { Response } from 'express';
 import { createHash } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
-import type { Dependencies } from '../../infrastructure/dependencies';
-import { getParentProjectRef } from '../../infrastructure/firestore/collections';
-import { readDocuments } from '../../infrastructure/firestore/read';
-import { getChannelRef, type ChannelKey } from '../channels/channel-routes';
+import type { Dependencies } from '@server/infrastructure/dependencies';
+import { getParentProjectRef } from '@server/infrastructure/firestore/collections';
+import { readDocuments } from '@server/infrastructure/firestore/read';
+import { getChannelRef, type ChannelKey } from '@server/shared/channel-routes';
 import { renderChatPage, renderUnavailablePage, type Business } from './chat-page';
 
 const WIDGET_CACHE_SECONDS = 600;

@@ -3,12 +3,12 @@ import { instantSchema } from '@tafaddal/domain/schemas';
 import { min } from 'date-fns/min';
 import { subMilliseconds } from 'date-fns/subMilliseconds';
 import * as z from 'zod';
-import type { Dependencies } from '../../infrastructure/dependencies';
-import { MESSAGES } from '../../infrastructure/firestore/collections';
-import { readDocument, readQuery, type Stored } from '../../infrastructure/firestore/read';
-import { getCollection, getDocumentRef } from '../../infrastructure/firestore/references';
-import { parseWithSchema } from '../../infrastructure/operations/parse-input';
-import { getAttachmentStore, type AttachmentRecord } from '../attachments/attachment-store';
+import { getAttachmentStore, type AttachmentRecord } from '@server/features/attachments/attachment-store';
+import type { Dependencies } from '@server/infrastructure/dependencies';
+import { MESSAGES } from '@server/infrastructure/firestore/collections';
+import { readDocument, readQuery, type Stored } from '@server/infrastructure/firestore/read';
+import { getCollection, getDocumentRef } from '@server/infrastructure/firestore/references';
+import { parseWithSchema } from '@server/infrastructure/operations/parse-input';
 import type { VisitorMessage, VisitorMessagePage } from './protocol';
 import type { Visitor } from './visitor';
 

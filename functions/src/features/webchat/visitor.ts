@@ -1,13 +1,13 @@
 import { HOUR_MS, LIMITS, OperationError, type Conversation, type Project } from '@tafaddal/domain';
 import { randomBytes } from 'node:crypto';
-import type { Dependencies } from '../../infrastructure/dependencies';
-import { PROJECTS } from '../../infrastructure/firestore/collections';
-import { getDocumentRef, type DocumentRef } from '../../infrastructure/firestore/references';
-import { createKeyedHash, isSameSecret } from '../../infrastructure/hash';
-import type { ChannelKey } from '../channels/channel-routes';
-import { getConversationRef } from '../conversations/conversation-ref';
-import type { SourceChannel } from '../conversations/ingest/resolve-contact';
-import { deriveCustomerId } from '../customers/resolve-customer';
+import { getConversationRef } from '@server/features/conversations/conversation-ref';
+import type { SourceChannel } from '@server/features/conversations/ingest/resolve-contact';
+import { deriveCustomerId } from '@server/features/customers/resolve-customer';
+import type { Dependencies } from '@server/infrastructure/dependencies';
+import { PROJECTS } from '@server/infrastructure/firestore/collections';
+import { getDocumentRef, type DocumentRef } from '@server/infrastructure/firestore/references';
+import { createKeyedHash, isSameSecret } from '@server/infrastructure/hash';
+import type { ChannelKey } from '@server/shared/channel-routes';
 import { consumeRateLimit } from './consume-rate-limit';
 
 const VISITOR_ID_BYTES = 16;

@@ -5,11 +5,9 @@ import {
   getInactiveAssistantReason,
   isAssistantActive,
   OperationError,
-  restorePersonalData,
   type AiDisclosure,
   type AiRequest,
   type AssistantAuthorization,
-  type Placeholders,
 } from '@tafaddal/domain';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import type { Clock } from '../clock';
@@ -19,6 +17,7 @@ import type { Settings } from '../settings';
 import type { AiClient } from './ai-client';
 import { redactPrompt, type AiPrompt } from './ai-prompt';
 import { readPendingTurn, type CustomerTurn, type PendingTurn, type ReplyDraft, type ReplyPlan } from './customer-turn';
+import { restorePersonalData, type Placeholders } from './redaction/personal-data';
 import { recordRequest } from './request-log';
 
 interface AiGatewayDependencies {

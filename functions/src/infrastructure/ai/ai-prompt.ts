@@ -1,5 +1,5 @@
-import { redactPersonalData, type Placeholders } from '@tafaddal/domain';
 import type * as z from 'zod';
+import { redactPersonalData, type Placeholders } from './redaction/personal-data';
 
 interface OutputContract<Output> {
   schemaName: 'customer_reply' | 'staff_intent';

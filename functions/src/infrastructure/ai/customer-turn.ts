@@ -3,7 +3,6 @@ import {
   type Channel,
   type Conversation,
   type HandoverReason,
-  type Placeholders,
   type Project,
 } from '@tafaddal/domain';
 import type { Transaction } from 'firebase-admin/firestore';
@@ -11,6 +10,7 @@ import { CHANNELS, CONVERSATIONS } from '../firestore/collections';
 import { readDocuments, type Stored } from '../firestore/read';
 import { getDocumentRef, type DocumentRef } from '../firestore/references';
 import type { AiPrompt } from './ai-prompt';
+import type { Placeholders } from './redaction/personal-data';
 
 /** Identifies a conversation's unanswered messages up to `inboundSequence`, which get one reply together. */
 export interface CustomerTurn {

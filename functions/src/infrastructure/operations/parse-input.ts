@@ -1,6 +1,6 @@
 import { OperationError, type OperationName, type ParsedOperationInput } from '@tafaddal/domain';
-import { inspect } from 'node:util';
 import { OPERATIONS } from '@tafaddal/domain/schemas';
+import { inspect } from 'node:util';
 import type * as z from 'zod';
 import { parseWellFormedJson } from '../json';
 

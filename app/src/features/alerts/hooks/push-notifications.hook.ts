@@ -1,10 +1,10 @@
 import { hasAccess, type PushPayload } from '@tafaddal/domain';
 import { useEffect, useEffectEvent } from 'react';
-import { showToast } from '../../../components/ui/toast.store';
-import { useDependencies } from '../../../infrastructure/dependencies';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { openProject } from '../../../infrastructure/session/project-selection.store';
-import { useCurrentUser, useMemberships, useOptionalProject } from '../../../infrastructure/session/session.hook';
+import { showToast } from '@/components/ui/toast.store';
+import { useDependencies } from '@/infrastructure/dependencies';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { openProject } from '@/infrastructure/session/project-selection.store';
+import { useCurrentUser, useMemberships, useOptionalProject } from '@/infrastructure/session/session.hook';
 
 /** Registers with the push gateway and shows the alerts of the user's other projects. */
 export function usePushNotifications(): void {

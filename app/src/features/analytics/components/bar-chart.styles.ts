@@ -1,4 +1,4 @@
-import { createStyles } from '../../../theme/create-styles';
+import { createStyles } from '@/theme/create-styles';
 
 export const CHART = { height: 240, top: 22, bottom: 26, axisWidth: 34, labelWidth: 72, labelHeight: 18 };
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Badge } from '../../../components/ui/badge';
-import { isolateLtr } from '../../../infrastructure/i18n/direction';
-import { useFormatters } from '../../../infrastructure/i18n/use-formatters.hook';
+import { Badge } from '@/components/ui/badge';
+import { isolateLtr } from '@/infrastructure/i18n/direction';
+import { useFormatters } from '@/infrastructure/i18n/formatters.hook';
 
 interface ChangeBadgeProps {
   changePercent: number | null;

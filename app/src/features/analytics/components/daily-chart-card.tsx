@@ -1,11 +1,11 @@
 import type { AnalyticsDay, LocalDate, Metric } from '@tafaddal/domain';
 import { useState, type ReactNode } from 'react';
-import { Card } from '../../../components/ui/card';
-import { Column } from '../../../components/ui/stack';
-import { Text } from '../../../components/ui/text';
-import { useFormatters } from '../../../infrastructure/i18n/use-formatters.hook';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { TONES } from '../../../theme/theme';
+import { Card } from '@/components/ui/card';
+import { Column } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { useFormatters } from '@/infrastructure/i18n/formatters.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { TONES } from '@/theme/theme';
 import { BarChart } from './bar-chart';
 import { METRIC_APPEARANCE } from './metric-appearance';
 

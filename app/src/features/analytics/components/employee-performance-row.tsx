@@ -1,12 +1,12 @@
 import type { EmployeePerformance } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { Avatar } from '../../../components/ui/avatar';
-import { ListRow } from '../../../components/ui/list-row';
-import { Column, Row } from '../../../components/ui/stack';
-import { Text } from '../../../components/ui/text';
-import { useFormatters } from '../../../infrastructure/i18n/use-formatters.hook';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { useStaff } from '../../../infrastructure/session/directory.hook';
+import { Avatar } from '@/components/ui/avatar';
+import { ListRow } from '@/components/ui/list-row';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { useFormatters } from '@/infrastructure/i18n/formatters.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useStaff } from '@/infrastructure/session/directory.hook';
 
 function Figure({ label, value }: { label: string; value: string }): ReactNode {
   return (

@@ -1,6 +1,6 @@
 import type { Metric } from '@tafaddal/domain';
-import type { IconName } from '../../../components/ui/icon';
-import type { Tone } from '../../../theme/theme';
+import type { IconName } from '@/components/ui/icon';
+import type { Tone } from '@/theme/theme';
 
 export const METRIC_APPEARANCE: Record<Metric, { icon: IconName; tone: Tone; isIncreaseGood: boolean }> = {
   conversations: { icon: 'chatbubbles-outline', tone: 'primary', isIncreaseGood: true },

@@ -1,8 +1,8 @@
 import { PERIOD_DAYS } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { InlineControl } from '../../../components/ui/inline-control';
-import { SegmentedControl } from '../../../components/ui/segmented-control';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
+import { InlineControl } from '@/components/ui/inline-control';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { usePeriodStore } from '../hooks/report.hook';
 
 export function PeriodPicker(): ReactNode {

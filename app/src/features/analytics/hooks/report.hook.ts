@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { OperationError, OperationOutput, PeriodDays } from '@tafaddal/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { create } from 'zustand';
-import { useOperationQuery, type OperationVariables } from '../../../infrastructure/api/operation.hook';
+import { useOperationQuery, type OperationVariables } from '@/infrastructure/api/operation.hook';
 
 /** Analytics and Performance show the same period. */
 export const usePeriodStore = create<{ periodDays: PeriodDays }>(() => ({ periodDays: 7 }));

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { EmptyState } from '../../../components/ui/empty-state';
-import { ListScreen } from '../../../components/ui/list-screen';
-import { ScreenHeader } from '../../../components/ui/screen-header';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import type { StackScreenProps } from '../../../navigation/routes';
+import { EmptyState } from '@/components/ui/empty-state';
+import { ListScreen } from '@/components/ui/list-screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import type { StackScreenProps } from '@/navigation/routes';
 import { EmployeePerformanceRow } from '../components/employee-performance-row';
 import { PeriodPicker } from '../components/period-picker';
 import { useReport } from '../hooks/report.hook';

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { Button } from '../../../components/ui/button';
-import { Sheet } from '../../../components/ui/sheet';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { CustomerSearchSheet } from '../../customers/components/customer-search-sheet';
-import type { CustomerSummary } from '../../customers/components/customer-sheet';
-import { useCustomerTitle } from '../../customers/hooks/customer-labels.hook';
+import { Button } from '@/components/ui/button';
+import { Sheet } from '@/components/ui/sheet';
+import { CustomerSearchSheet } from '@/features/customers/components/customer-search-sheet';
+import type { CustomerSummary } from '@/features/customers/components/customer-sheet';
+import { useCustomerTitle } from '@/features/customers/hooks/customer-labels.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { AppointmentSheet } from './appointment-sheet';
 import { CustomerAppointments } from './customer-appointments';
 

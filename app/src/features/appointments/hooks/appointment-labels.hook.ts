@@ -1,6 +1,6 @@
 import { getAppointmentEnd, isolateText, type Appointment } from '@tafaddal/domain';
-import { useStaffNames } from '../../../infrastructure/session/directory.hook';
-import { useProjectFormatters } from '../../../infrastructure/session/project-formatters.hook';
+import { useStaffNames } from '@/infrastructure/session/directory.hook';
+import { useProjectFormatters } from '@/infrastructure/session/project-formatters.hook';
 
 /** The service followed by the staff member's name. */
 export function useAppointmentSummary({ service, staffId }: Pick<Appointment, 'service' | 'staffId'>): string {

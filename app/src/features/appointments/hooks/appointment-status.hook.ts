@@ -1,7 +1,7 @@
 import type { Appointment, AppointmentStatus, OperationError, WithId } from '@tafaddal/domain';
-import { requestConfirmation } from '../../../components/ui/confirmation.store';
-import { useOperation } from '../../../infrastructure/api/operation.hook';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
+import { requestConfirmation } from '@/components/ui/confirmation.store';
+import { useOperation } from '@/infrastructure/api/operation.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 
 interface AppointmentStatusChange {
   /** Asks before cancelling. */

@@ -1,12 +1,12 @@
 import type { Appointment, Staff, WithId } from '@tafaddal/domain';
-import type { QueryResult } from '../../../components/ui/query-state';
-import { useLiveQuery } from '../../../infrastructure/firestore/live-query.hook';
-import { useStaff } from '../../../infrastructure/session/directory.hook';
-import { useProjectScope } from '../../../infrastructure/session/session.hook';
+import type { QueryResult } from '@/components/ui/query-state';
+import { useLiveQuery } from '@/infrastructure/firestore/live-query.hook';
+import { useStaff } from '@/infrastructure/session/directory.hook';
+import { useProjectScope } from '@/infrastructure/session/session.hook';
+import { sortStaffByName } from '@/infrastructure/session/staff-order';
 import { getAppointmentsQuery, PERIOD_APPOINTMENT_LIMIT } from '../services/appointments.service';
 import type { Period } from '../services/calendar-day';
 import { overlapsPeriod } from '../services/calendar-layout';
-import { sortStaffByName } from '../services/staff-order';
 
 export interface CalendarData {
   /** Ordered by `start`. */

@@ -4,11 +4,11 @@ import { max } from 'date-fns/max';
 import { min } from 'date-fns/min';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import * as z from 'zod';
-import { getProjectDocument } from '../../../infrastructure/firestore/collections';
-import { useLiveDocument } from '../../../infrastructure/firestore/live-query.hook';
-import { useProject, useProjectScope } from '../../../infrastructure/session/session.hook';
-import type { TabScreenProps } from '../../../navigation/routes';
-import { useClockValue } from '../../conversations/hooks/elapsed-time.hook';
+import { useClockValue } from '@/infrastructure/elapsed-time.hook';
+import { getProjectDocument } from '@/infrastructure/firestore/collections';
+import { useLiveDocument } from '@/infrastructure/firestore/live-query.hook';
+import { useProject, useProjectScope } from '@/infrastructure/session/session.hook';
+import type { TabScreenProps } from '@/navigation/routes';
 import {
   createCalendarDay,
   getCalendarDate,

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
-import { useIsWideLayout } from '../../../theme/use-is-wide-layout.hook';
-import { useTheme } from '../../../theme/use-theme.hook';
+import { useIsWideLayout } from '@/theme/is-wide-layout.hook';
+import { useTheme } from '@/theme/theme.hook';
 import { CELL_DURATION_MIN } from '../services/calendar-day';
 import { MIN_BLOCK_HEIGHT_MIN } from '../services/calendar-layout';
 

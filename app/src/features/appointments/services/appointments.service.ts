@@ -1,7 +1,7 @@
 import { getEarliestOverlappingStart, type Appointment, type WithId } from '@tafaddal/domain';
 import { orderBy, query, where } from 'firebase/firestore';
-import { getProjectCollection, type ProjectScope } from '../../../infrastructure/firestore/collections';
-import { defineQuery, type QueryDefinition } from '../../../infrastructure/firestore/query-definition';
+import { getProjectCollection, type ProjectScope } from '@/infrastructure/firestore/collections';
+import { defineQuery, type QueryDefinition } from '@/infrastructure/firestore/query-definition';
 import type { Period } from './calendar-day';
 
 export const PERIOD_APPOINTMENT_LIMIT = 1000;

@@ -11,7 +11,7 @@ import {
   type Project,
 } from '@tafaddal/domain';
 import { addMinutes } from 'date-fns/addMinutes';
-import { WEEK_DAYS } from '../../projects/services/weekly-hours';
+import { WEEK_DAYS } from '@/features/projects/services/weekly-hours';
 
 export const CELL_DURATION_MIN = 30;
 const MINUTES_PER_DAY = DAY_MS / MINUTE_MS;

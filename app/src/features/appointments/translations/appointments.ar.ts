@@ -1,4 +1,4 @@
-import type { ArabicTranslations } from '../../../infrastructure/i18n/translation-types';
+import type { ArabicTranslations } from '@/infrastructure/i18n/translation-types';
 import type { appointmentsEn } from './appointments.en';
 
 export const appointmentsAr: ArabicTranslations<typeof appointmentsEn> = {

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { Chip, ChipRow } from '../../../components/ui/chip';
-import { IconButton } from '../../../components/ui/icon-button';
-import { Screen } from '../../../components/ui/screen';
-import { Column } from '../../../components/ui/stack';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { useIsOnline } from '../../../infrastructure/network/online.hook';
-import { TabHeader } from '../../../navigation/components/tab-header';
+import { Chip, ChipRow } from '@/components/ui/chip';
+import { IconButton } from '@/components/ui/icon-button';
+import { Screen } from '@/components/ui/screen';
+import { Column } from '@/components/ui/stack';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useIsOnline } from '@/infrastructure/network/online.hook';
+import { TabHeader } from '@/navigation/components/tab-header';
 import { useChat } from '../hooks/chat.hook';
 import { useSuggestions } from '../hooks/suggestions.hook';
 import { useStyles } from './assistant.styles';

@@ -1,4 +1,4 @@
-import { createStyles } from '../../../theme/create-styles';
+import { createStyles } from '@/theme/create-styles';
 
 export const useStyles = createStyles(({ colors, radius, sizes, spacing }) => ({
   history: { flexGrow: 1, justifyContent: 'flex-end', gap: spacing.lg, padding: spacing.lg },

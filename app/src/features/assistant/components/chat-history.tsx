@@ -1,11 +1,11 @@
 import { useRef, type ReactNode } from 'react';
 import { ScrollView, View, type LayoutRectangle } from 'react-native';
-import { Notice } from '../../../components/ui/notice';
-import { Spinner } from '../../../components/ui/spinner';
-import { Column, Row } from '../../../components/ui/stack';
-import { Text } from '../../../components/ui/text';
-import { getErrorMessage } from '../../../infrastructure/i18n/error-message';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
+import { Notice } from '@/components/ui/notice';
+import { Spinner } from '@/components/ui/spinner';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { getErrorMessage } from '@/infrastructure/i18n/error-message';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import type { Chat } from '../hooks/chat.hook';
 import { useStyles } from './assistant.styles';
 import { AnswerCard } from './cards/answer-card';

@@ -1,16 +1,16 @@
 import { ASSISTANT_TEXT_MAX_LENGTH } from '@tafaddal/domain';
 import { useRef, useState, type ReactNode } from 'react';
 import { Platform, TextInput } from 'react-native';
-import { IconButton } from '../../../components/ui/icon-button';
-import { Row } from '../../../components/ui/stack';
-import { Text } from '../../../components/ui/text';
-import { useToastBelowHeader } from '../../../components/ui/use-toast-placement.hook';
-import { getTextDirection } from '../../../infrastructure/i18n/direction';
-import { useDirection } from '../../../infrastructure/i18n/locale.store';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { useIsOnline } from '../../../infrastructure/network/online.hook';
-import { useTheme } from '../../../theme/use-theme.hook';
-import { useStyles } from '../../conversations/components/composer/composer.styles';
+import { IconButton } from '@/components/ui/icon-button';
+import { Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { useToastBelowHeader } from '@/components/ui/toast-placement.hook';
+import { useStyles } from '@/features/conversations/components/composer/composer.styles';
+import { getTextDirection } from '@/infrastructure/i18n/direction';
+import { useDirection } from '@/infrastructure/i18n/locale.store';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useIsOnline } from '@/infrastructure/network/online.hook';
+import { useTheme } from '@/theme/theme.hook';
 import { useDictation } from '../hooks/dictation.hook';
 
 export function RequestComposer({ canSend, onSend }: { canSend: boolean; onSend(text: string): void }): ReactNode {

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { Chip } from '../../../components/ui/chip';
-import { IconTile } from '../../../components/ui/icon-tile';
-import { Column, Row } from '../../../components/ui/stack';
-import { Text } from '../../../components/ui/text';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
+import { Chip } from '@/components/ui/chip';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useSuggestions } from '../hooks/suggestions.hook';
 import { useStyles } from './assistant.styles';
 

@@ -1,7 +1,7 @@
 import { ACTION_FAILURE_REASONS, type OperationError } from '@tafaddal/domain';
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
-import { showErrorToast } from '../../../components/ui/toast.store';
-import { useOperation } from '../../../infrastructure/api/operation.hook';
+import { showErrorToast } from '@/components/ui/toast.store';
+import { useOperation } from '@/infrastructure/api/operation.hook';
 
 interface ActionDecision {
   isConfirming: boolean;

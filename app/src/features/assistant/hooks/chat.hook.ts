@@ -1,8 +1,8 @@
 import type { CardReference, OperationError } from '@tafaddal/domain';
 import { useRef, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { createId } from '../../../infrastructure/api/create-id';
-import { useOperation } from '../../../infrastructure/api/operation.hook';
+import { createId } from '@/infrastructure/api/create-id';
+import { useOperation } from '@/infrastructure/api/operation.hook';
 import { createChatRequest, type ChatRequest, type ChatTurn } from '../services/chat-history';
 
 /** Bounds the number of cards, each of which listens to its document. */

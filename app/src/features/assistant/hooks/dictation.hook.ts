@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { showToast } from '../../../components/ui/toast.store';
-import { useLocale } from '../../../infrastructure/i18n/locale.store';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
+import { showToast } from '@/components/ui/toast.store';
+import { useLocale } from '@/infrastructure/i18n/locale.store';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { startDictation } from '../services/dictation';
 import type { DictationFailure } from '../services/dictation.types';
 

@@ -1,6 +1,6 @@
 import { getRecordsPermission, hasAccess } from '@tafaddal/domain';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { useMember, useProject } from '../../../infrastructure/session/session.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useMember, useProject } from '@/infrastructure/session/session.hook';
 
 const TOPICS = [
   { permission: 'inbox', questionKeys: ['waiting', 'unread'] },

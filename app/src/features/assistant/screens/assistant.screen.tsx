@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { getCapabilities } from '../../../infrastructure/access/access-loss';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { useMember } from '../../../infrastructure/session/session.hook';
-import { TabHeader } from '../../../navigation/components/tab-header';
-import { AiConsentGate } from '../../consent/components/ai-consent-gate';
+import { AiConsentGate } from '@/features/consent/components/ai-consent-gate';
+import { getCapabilities } from '@/infrastructure/access/access-loss';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useMember } from '@/infrastructure/session/session.hook';
+import { TabHeader } from '@/navigation/components/tab-header';
 import { AssistantChat } from '../components/assistant-chat';
 
 export function AssistantScreen(): ReactNode {

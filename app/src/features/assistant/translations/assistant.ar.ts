@@ -1,4 +1,4 @@
-import type { ArabicTranslations } from '../../../infrastructure/i18n/translation-types';
+import type { ArabicTranslations } from '@/infrastructure/i18n/translation-types';
 import type { assistantEn } from './assistant.en';
 
 export const assistantAr: ArabicTranslations<typeof assistantEn> = {

@@ -1,11 +1,11 @@
 import { CHANNEL_KINDS } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { ChannelIcon } from '../../../components/ui/channel-icon';
-import { Icon } from '../../../components/ui/icon';
-import { Column, Row } from '../../../components/ui/stack';
-import { Text } from '../../../components/ui/text';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
+import { ChannelIcon } from '@/components/ui/channel-icon';
+import { Icon } from '@/components/ui/icon';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { BrandMark } from './brand-mark';
 import { useStyles } from './brand-panel.styles';
 

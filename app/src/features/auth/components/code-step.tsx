@@ -1,14 +1,14 @@
 import { CODE_LENGTH } from '@tafaddal/domain';
 import { useState, type ReactNode } from 'react';
-import { Button } from '../../../components/ui/button';
-import { CodeField } from '../../../components/ui/code-field';
-import { Column } from '../../../components/ui/stack';
-import { useAndroidBack } from '../../../components/ui/use-android-back.hook';
-import { hasErrorReason } from '../../../infrastructure/api/operation-error';
-import { isolateLtr } from '../../../infrastructure/i18n/direction';
-import { getErrorMessage } from '../../../infrastructure/i18n/error-message';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { useCodeSignIn } from '../hooks/use-code-sign-in.hook';
+import { useAndroidBack } from '@/components/ui/android-back.hook';
+import { Button } from '@/components/ui/button';
+import { CodeField } from '@/components/ui/code-field';
+import { Column } from '@/components/ui/stack';
+import { hasErrorReason } from '@/infrastructure/api/operation-error';
+import { isolateLtr } from '@/infrastructure/i18n/direction';
+import { getErrorMessage } from '@/infrastructure/i18n/error-message';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useCodeSignIn } from '../hooks/code-sign-in.hook';
 import { OnboardingLayout } from './onboarding-layout';
 import { ResendCodeButton } from './resend-code-button';
 

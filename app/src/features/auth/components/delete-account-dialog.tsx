@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { Button } from '../../../components/ui/button';
-import { Dialog } from '../../../components/ui/dialog';
-import { Notice } from '../../../components/ui/notice';
-import { useOperation } from '../../../infrastructure/api/operation.hook';
-import { getErrorMessage } from '../../../infrastructure/i18n/error-message';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
+import { Button } from '@/components/ui/button';
+import { Dialog } from '@/components/ui/dialog';
+import { Notice } from '@/components/ui/notice';
+import { useOperation } from '@/infrastructure/api/operation.hook';
+import { getErrorMessage } from '@/infrastructure/i18n/error-message';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { OwnedProjectList } from './owned-project-list';
 
 export function DeleteAccountDialog({ onClose }: { onClose: () => void }): ReactNode {

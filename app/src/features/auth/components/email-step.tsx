@@ -1,15 +1,15 @@
 import { OPERATIONS } from '@tafaddal/domain/schemas';
 import { FormikProvider } from 'formik';
 import type { ReactNode } from 'react';
-import { FormTextField } from '../../../components/form/form-text-field';
-import { useForm } from '../../../components/form/use-form.hook';
-import { Button } from '../../../components/ui/button';
-import { Notice } from '../../../components/ui/notice';
-import { Text } from '../../../components/ui/text';
-import { useOperation } from '../../../infrastructure/api/operation.hook';
-import { useLocale } from '../../../infrastructure/i18n/locale.store';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { useIsWideLayout } from '../../../theme/use-is-wide-layout.hook';
+import { FormTextField } from '@/components/form/form-text-field';
+import { useForm } from '@/components/form/form.hook';
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { Text } from '@/components/ui/text';
+import { useOperation } from '@/infrastructure/api/operation.hook';
+import { useLocale } from '@/infrastructure/i18n/locale.store';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useIsWideLayout } from '@/theme/is-wide-layout.hook';
 import { OnboardingLayout } from './onboarding-layout';
 
 interface EmailStepProps {

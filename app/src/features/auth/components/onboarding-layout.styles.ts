@@ -1,4 +1,4 @@
-import { createStyles } from '../../../theme/create-styles';
+import { createStyles } from '@/theme/create-styles';
 
 export const useStyles = createStyles(({ spacing, sizes }) => ({
   header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.lg, paddingVertical: spacing.md },

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
-import { IconTile } from '../../../components/ui/icon-tile';
-import { ListRow } from '../../../components/ui/list-row';
-import { RowGroup } from '../../../components/ui/row-group';
-import { Section } from '../../../components/ui/section';
-import { Spinner } from '../../../components/ui/spinner';
-import { useFirebase } from '../../../infrastructure/dependencies';
-import { useLiveDocument } from '../../../infrastructure/firestore/live-query.hook';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { useMemberships } from '../../../infrastructure/session/session.hook';
-import { getProjectReference } from '../../../infrastructure/session/session.service';
-import { PROJECT_TYPE_ICONS } from '../../projects/components/project-type-icons';
+import { IconTile } from '@/components/ui/icon-tile';
+import { ListRow } from '@/components/ui/list-row';
+import { PROJECT_TYPE_ICONS } from '@/components/ui/project-type-icons';
+import { RowGroup } from '@/components/ui/row-group';
+import { Section } from '@/components/ui/section';
+import { Spinner } from '@/components/ui/spinner';
+import { useFirebase } from '@/infrastructure/dependencies';
+import { useLiveDocument } from '@/infrastructure/firestore/live-query.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useMemberships } from '@/infrastructure/session/session.hook';
+import { getProjectReference } from '@/infrastructure/session/session.service';
 
 function OwnedProjectRow({ projectId }: { projectId: string }): ReactNode {
   const { t } = useTranslation();

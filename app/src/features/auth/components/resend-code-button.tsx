@@ -1,12 +1,12 @@
 import { SECOND_MS } from '@tafaddal/domain';
 import { useEffect, useState, type ReactNode } from 'react';
-import { Button } from '../../../components/ui/button';
-import { Column } from '../../../components/ui/stack';
-import { Text } from '../../../components/ui/text';
-import { showErrorToast, showToast } from '../../../components/ui/toast.store';
-import { useOperation } from '../../../infrastructure/api/operation.hook';
-import { useLocale } from '../../../infrastructure/i18n/locale.store';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
+import { Button } from '@/components/ui/button';
+import { Column } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { showErrorToast, showToast } from '@/components/ui/toast.store';
+import { useOperation } from '@/infrastructure/api/operation.hook';
+import { useLocale } from '@/infrastructure/i18n/locale.store';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 
 // A new code replaces the previous one, whose e-mail may still be in transit.
 const RESEND_DELAY_MS = 30 * SECOND_MS;

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { Button } from '../../../components/ui/button';
-import { Row } from '../../../components/ui/stack';
-import { Text } from '../../../components/ui/text';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { useSignOut } from '../../../infrastructure/session/account.hook';
-import { useCurrentUser } from '../../../infrastructure/session/session.hook';
+import { Button } from '@/components/ui/button';
+import { Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useSignOut } from '@/infrastructure/session/account.hook';
+import { useCurrentUser } from '@/infrastructure/session/session.hook';
 
 /** The current address and Sign out, for screens from which Profile cannot be opened. */
 export function SignedInAccount(): ReactNode {

@@ -1,12 +1,12 @@
 import { FormikProvider } from 'formik';
 import type { ReactNode } from 'react';
-import { FormTextField } from '../../../components/form/form-text-field';
-import { Button } from '../../../components/ui/button';
-import { Notice } from '../../../components/ui/notice';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
+import { FormTextField } from '@/components/form/form-text-field';
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { OnboardingLayout } from '../components/onboarding-layout';
 import { SignedInAccount } from '../components/signed-in-account';
-import { useDisplayNameForm } from '../hooks/use-display-name-form.hook';
+import { useDisplayNameForm } from '../hooks/display-name-form.hook';
 
 export function DisplayNameScreen(): ReactNode {
   const { t } = useTranslation(['auth', 'common']);

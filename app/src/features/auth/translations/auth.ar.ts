@@ -1,5 +1,5 @@
 import { ACCOUNT_DELETION_GRACE_DAYS, CODE_LENGTH, CODE_LIFETIME_MIN } from '@tafaddal/domain';
-import type { ArabicTranslations } from '../../../infrastructure/i18n/translation-types';
+import type { ArabicTranslations } from '@/infrastructure/i18n/translation-types';
 import type { authEn } from './auth.en';
 
 export const authAr: ArabicTranslations<typeof authEn> = {

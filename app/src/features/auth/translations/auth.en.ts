@@ -1,5 +1,5 @@
 import { ACCOUNT_DELETION_GRACE_DAYS, CODE_LENGTH, CODE_LIFETIME_MIN, type authErrors } from '@tafaddal/domain';
-import type { ErrorTranslations } from '../../../infrastructure/i18n/translation-types';
+import type { ErrorTranslations } from '@/infrastructure/i18n/translation-types';
 
 export const authEn = {
   brand: {

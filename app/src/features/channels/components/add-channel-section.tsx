@@ -1,10 +1,10 @@
 import { CHANNEL_KINDS, type ChannelKind } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { Icon } from '../../../components/ui/icon';
-import { ListRow } from '../../../components/ui/list-row';
-import { RowGroup } from '../../../components/ui/row-group';
-import { Section } from '../../../components/ui/section';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
+import { Icon } from '@/components/ui/icon';
+import { ListRow } from '@/components/ui/list-row';
+import { RowGroup } from '@/components/ui/row-group';
+import { Section } from '@/components/ui/section';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { ChannelTile } from './channel-tile';
 
 interface AddChannelSectionProps {

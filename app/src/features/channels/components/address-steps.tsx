@@ -1,9 +1,9 @@
 import { WEBHOOK_FIELDS, type ChannelKind, type ChannelSetup } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { Badge } from '../../../components/ui/badge';
-import { CopyField } from '../../../components/ui/copy-field';
-import { Row } from '../../../components/ui/stack';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
+import { Badge } from '@/components/ui/badge';
+import { CopyField } from '@/components/ui/copy-field';
+import { Row } from '@/components/ui/stack';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { ExternalLinkButton } from './external-link-button';
 import { SetupStep } from './setup-step';
 

@@ -1,10 +1,10 @@
 import type { Channel, WithId } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { SwitchRow } from '../../../components/ui/switch';
-import { showErrorToast } from '../../../components/ui/toast.store';
-import { useOperation } from '../../../infrastructure/api/operation.hook';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { useProjectConsentState } from '../../consent/hooks/ai-consent.hook';
+import { SwitchRow } from '@/components/ui/switch';
+import { showErrorToast } from '@/components/ui/toast.store';
+import { useProjectConsentState } from '@/features/consent/hooks/ai-consent.hook';
+import { useOperation } from '@/infrastructure/api/operation.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 
 export function AssistantSwitch({ channel, isInset }: { channel: WithId<Channel>; isInset?: boolean }): ReactNode {
   const { t } = useTranslation('channels', { keyPrefix: 'assistant' });

@@ -1,13 +1,13 @@
 import { getChannelStatus, type Channel, type ChannelStatus, type WithId } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { Badge } from '../../../components/ui/badge';
-import type { IconName } from '../../../components/ui/icon';
-import { ListRow } from '../../../components/ui/list-row';
-import { RowGroup } from '../../../components/ui/row-group';
-import { Column, Row } from '../../../components/ui/stack';
-import { Text } from '../../../components/ui/text';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import type { Tone } from '../../../theme/theme';
+import { Badge } from '@/components/ui/badge';
+import type { IconName } from '@/components/ui/icon';
+import { ListRow } from '@/components/ui/list-row';
+import { RowGroup } from '@/components/ui/row-group';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import type { Tone } from '@/theme/theme';
 import { AssistantSwitch } from './assistant-switch';
 import { ChannelTile } from './channel-tile';
 

@@ -1,10 +1,10 @@
 import type { Channel, WithId } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { Notice } from '../../../components/ui/notice';
-import { QueryState } from '../../../components/ui/query-state';
-import { useOperationQuery } from '../../../infrastructure/api/operation.hook';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { ConsentRequiredNotice } from '../../consent/components/consent-notice';
+import { Notice } from '@/components/ui/notice';
+import { QueryState } from '@/components/ui/query-state';
+import { ConsentRequiredNotice } from '@/features/consent/components/consent-notice';
+import { useOperationQuery } from '@/infrastructure/api/operation.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { AddressSteps } from './address-steps';
 import { AssistantSwitch } from './assistant-switch';
 import { SetupStep } from './setup-step';

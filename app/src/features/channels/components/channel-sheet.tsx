@@ -1,10 +1,10 @@
 import type { Channel, WithId } from '@tafaddal/domain';
 import { useState, type ReactNode } from 'react';
-import { Button } from '../../../components/ui/button';
-import { Divider } from '../../../components/ui/divider';
-import { Notice } from '../../../components/ui/notice';
-import { Sheet } from '../../../components/ui/sheet';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
+import { Button } from '@/components/ui/button';
+import { Divider } from '@/components/ui/divider';
+import { Notice } from '@/components/ui/notice';
+import { Sheet } from '@/components/ui/sheet';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { ChannelSetupSteps } from './channel-setup-steps';
 import { ConnectChannelSheet } from './connect-channel-sheet';
 import { DisconnectButton } from './disconnect-button';

@@ -1,7 +1,7 @@
 import type { ChannelKind } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { ChannelIcon } from '../../../components/ui/channel-icon';
-import { Column } from '../../../components/ui/stack';
+import { ChannelIcon } from '@/components/ui/channel-icon';
+import { Column } from '@/components/ui/stack';
 import { useStyles } from './channels.styles';
 
 export function ChannelTile({ kind }: { kind: ChannelKind }): ReactNode {

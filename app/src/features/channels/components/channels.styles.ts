@@ -1,4 +1,4 @@
-import { createStyles } from '../../../theme/create-styles';
+import { createStyles } from '@/theme/create-styles';
 
 const STEP_MARKER_SIZE = 28;
 const TILE_SIZE = 40;

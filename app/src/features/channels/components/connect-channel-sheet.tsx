@@ -1,13 +1,13 @@
 import type { Channel, ChannelKind, WithId } from '@tafaddal/domain';
 import { OPERATIONS } from '@tafaddal/domain/schemas';
 import { useState, type ReactNode } from 'react';
-import { FormSheet } from '../../../components/form/form-sheet';
-import { FormTextField } from '../../../components/form/form-text-field';
-import { useForm } from '../../../components/form/use-form.hook';
-import { Text } from '../../../components/ui/text';
-import { createId } from '../../../infrastructure/api/create-id';
-import { useOperation } from '../../../infrastructure/api/operation.hook';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
+import { FormSheet } from '@/components/form/form-sheet';
+import { FormTextField } from '@/components/form/form-text-field';
+import { useForm } from '@/components/form/form.hook';
+import { Text } from '@/components/ui/text';
+import { createId } from '@/infrastructure/api/create-id';
+import { useOperation } from '@/infrastructure/api/operation.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { CredentialSteps } from './credential-steps';
 
 const formSchema = OPERATIONS.connectChannel.input.omit({ projectId: true });

@@ -1,8 +1,8 @@
 import type { MetaChannelKind } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { FormTextField } from '../../../components/form/form-text-field';
-import { Notice } from '../../../components/ui/notice';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
+import { FormTextField } from '@/components/form/form-text-field';
+import { Notice } from '@/components/ui/notice';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { ExternalLinkButton } from './external-link-button';
 import { SetupStep } from './setup-step';
 

@@ -1,10 +1,10 @@
 import { isolateText, type Channel, type WithId } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { Button } from '../../../components/ui/button';
-import { requestConfirmation } from '../../../components/ui/confirmation.store';
-import { showErrorToast, showToast } from '../../../components/ui/toast.store';
-import { useOperation } from '../../../infrastructure/api/operation.hook';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
+import { Button } from '@/components/ui/button';
+import { requestConfirmation } from '@/components/ui/confirmation.store';
+import { showErrorToast, showToast } from '@/components/ui/toast.store';
+import { useOperation } from '@/infrastructure/api/operation.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 
 export function DisconnectButton({ channel }: { channel: WithId<Channel> }): ReactNode {
   const { t } = useTranslation('channels', { keyPrefix: 'disconnect' });

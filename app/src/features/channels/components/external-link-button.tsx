@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Button } from '../../../components/ui/button';
-import { Row } from '../../../components/ui/stack';
-import { openLink } from '../../conversations/services/open-link';
+import { Button } from '@/components/ui/button';
+import { openLink } from '@/components/ui/open-link';
+import { Row } from '@/components/ui/stack';
 
 export function ExternalLinkButton({ label, url }: { label: string; url: string }): ReactNode {
   return (

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Section } from '../../../components/ui/section';
-import { Column, Row } from '../../../components/ui/stack';
-import { Text } from '../../../components/ui/text';
+import { Section } from '@/components/ui/section';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
 import { useStyles } from './channels.styles';
 
 interface SetupStepProps {

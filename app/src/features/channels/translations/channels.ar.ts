@@ -1,4 +1,4 @@
-import type { ArabicTranslations } from '../../../infrastructure/i18n/translation-types';
+import type { ArabicTranslations } from '@/infrastructure/i18n/translation-types';
 import type { channelsEn } from './channels.en';
 
 export const channelsAr: ArabicTranslations<typeof channelsEn> = {

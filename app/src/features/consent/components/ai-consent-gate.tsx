@@ -1,7 +1,7 @@
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { EmptyState } from '../../../components/ui/empty-state';
-import { Screen } from '../../../components/ui/screen';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Screen } from '@/components/ui/screen';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useMemberConsentState } from '../hooks/ai-consent.hook';
 import { useMissingConsent } from '../hooks/missing-consent.hook';
 import { ConsentForm } from './consent-form';

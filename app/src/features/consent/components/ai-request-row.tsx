@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { canReadAllConversations, isolateText, SECOND_MS, type AiRequest } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { Badge } from '../../../components/ui/badge';
-import { IconTile } from '../../../components/ui/icon-tile';
-import { ListRow } from '../../../components/ui/list-row';
-import { Row } from '../../../components/ui/stack';
-import { Text } from '../../../components/ui/text';
-import { useDirection } from '../../../infrastructure/i18n/locale.store';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { useChannels, useStaffNames } from '../../../infrastructure/session/directory.hook';
-import { useProjectFormatters } from '../../../infrastructure/session/project-formatters.hook';
-import { useMember } from '../../../infrastructure/session/session.hook';
+import { Badge } from '@/components/ui/badge';
+import { IconTile } from '@/components/ui/icon-tile';
+import { ListRow } from '@/components/ui/list-row';
+import { Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { useDirection } from '@/infrastructure/i18n/locale.store';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useChannels, useStaffNames } from '@/infrastructure/session/directory.hook';
+import { useProjectFormatters } from '@/infrastructure/session/project-formatters.hook';
+import { useMember } from '@/infrastructure/session/session.hook';
 
 const PURPOSE_ICONS = {
   customer_reply: 'chatbubble-ellipses-outline',

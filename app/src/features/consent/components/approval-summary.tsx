@@ -1,10 +1,10 @@
 import { isolateText } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { Notice } from '../../../components/ui/notice';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { useStaffNames } from '../../../infrastructure/session/directory.hook';
-import { useProjectFormatters } from '../../../infrastructure/session/project-formatters.hook';
-import { useProject } from '../../../infrastructure/session/session.hook';
+import { Notice } from '@/components/ui/notice';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useStaffNames } from '@/infrastructure/session/directory.hook';
+import { useProjectFormatters } from '@/infrastructure/session/project-formatters.hook';
+import { useProject } from '@/infrastructure/session/session.hook';
 
 export function ApprovalSummary({ approvedAt }: { approvedAt: Date }): ReactNode {
   const { t } = useTranslation('consent');

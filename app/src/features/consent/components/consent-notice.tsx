@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Notice } from '../../../components/ui/notice';
+import { Notice } from '@/components/ui/notice';
 import { useProjectConsentState } from '../hooks/ai-consent.hook';
 import { useMissingConsent } from '../hooks/missing-consent.hook';
 

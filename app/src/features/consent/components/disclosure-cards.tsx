@@ -1,10 +1,10 @@
 import { isolateText, type AiDisclosure } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { Card } from '../../../components/ui/card';
-import { IconTile } from '../../../components/ui/icon-tile';
-import { Column, Row } from '../../../components/ui/stack';
-import { Text } from '../../../components/ui/text';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
+import { Card } from '@/components/ui/card';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 
 /** Whose consent is asked for: the project's, which only its owner gives, or a member's own. */
 export type ConsentScope = 'project' | 'member';

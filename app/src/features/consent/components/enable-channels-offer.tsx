@@ -1,12 +1,12 @@
 import type { Channel, WithId } from '@tafaddal/domain';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { Button } from '../../../components/ui/button';
-import { Card } from '../../../components/ui/card';
-import { Text } from '../../../components/ui/text';
-import { showErrorToast, showToast } from '../../../components/ui/toast.store';
-import { useOperation } from '../../../infrastructure/api/operation.hook';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { showErrorToast, showToast } from '@/components/ui/toast.store';
+import { useOperation } from '@/infrastructure/api/operation.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 
 /** An approval turns no channel on by itself, so this card offers to. */
 export function EnableChannelsOffer({ channels }: { channels: WithId<Channel>[] }): ReactNode {

@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Button } from '../../../components/ui/button';
-import { Card } from '../../../components/ui/card';
-import { requestConfirmation } from '../../../components/ui/confirmation.store';
-import { InlineControl } from '../../../components/ui/inline-control';
-import { Section } from '../../../components/ui/section';
-import { Text } from '../../../components/ui/text';
-import { showErrorToast, showToast } from '../../../components/ui/toast.store';
-import { useOperation } from '../../../infrastructure/api/operation.hook';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { useProjectFormatters } from '../../../infrastructure/session/project-formatters.hook';
-import { useMember } from '../../../infrastructure/session/session.hook';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { requestConfirmation } from '@/components/ui/confirmation.store';
+import { InlineControl } from '@/components/ui/inline-control';
+import { Section } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
+import { showErrorToast, showToast } from '@/components/ui/toast.store';
+import { useOperation } from '@/infrastructure/api/operation.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useProjectFormatters } from '@/infrastructure/session/project-formatters.hook';
+import { useMember } from '@/infrastructure/session/session.hook';
 import { useMemberConsentState } from '../hooks/ai-consent.hook';
 
 export function MemberConsentSection(): ReactNode {

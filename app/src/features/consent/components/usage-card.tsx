@@ -1,14 +1,14 @@
 import { getAiLimitResetTime } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Card } from '../../../components/ui/card';
-import { QueryState } from '../../../components/ui/query-state';
-import { Row } from '../../../components/ui/stack';
-import { Text } from '../../../components/ui/text';
-import { useOperationQuery } from '../../../infrastructure/api/operation.hook';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { useProjectFormatters } from '../../../infrastructure/session/project-formatters.hook';
-import { useProject } from '../../../infrastructure/session/session.hook';
+import { Card } from '@/components/ui/card';
+import { QueryState } from '@/components/ui/query-state';
+import { Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { useOperationQuery } from '@/infrastructure/api/operation.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useProjectFormatters } from '@/infrastructure/session/project-formatters.hook';
+import { useProject } from '@/infrastructure/session/session.hook';
 import { useStyles } from './usage-card.styles';
 
 /** Without `requestCount` it has the same height, so that nothing moves when the count arrives. */

@@ -1,7 +1,7 @@
 import { getConsentState, MINUTE_MS, type AiDisclosure, type ConsentRecord, type ConsentState } from '@tafaddal/domain';
-import type { QueryResult } from '../../../components/ui/query-state';
-import { useOperationQuery } from '../../../infrastructure/api/operation.hook';
-import { useMember, useProject } from '../../../infrastructure/session/session.hook';
+import type { QueryResult } from '@/components/ui/query-state';
+import { useOperationQuery } from '@/infrastructure/api/operation.hook';
+import { useMember, useProject } from '@/infrastructure/session/session.hook';
 
 export function useAiDisclosure(): QueryResult<AiDisclosure> {
   return useOperationQuery('getAiDisclosure', {}, { staleTime: 5 * MINUTE_MS, meta: { isPersisted: true } });

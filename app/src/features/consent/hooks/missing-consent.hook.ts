@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { isolateText } from '@tafaddal/domain';
-import type { ButtonAction } from '../../../components/ui/button';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { useStaffNames } from '../../../infrastructure/session/directory.hook';
-import { useHasAccess, useProject } from '../../../infrastructure/session/session.hook';
+import type { ButtonAction } from '@/components/ui/button';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useStaffNames } from '@/infrastructure/session/directory.hook';
+import { useHasAccess, useProject } from '@/infrastructure/session/session.hook';
 import { useProjectConsentState } from './ai-consent.hook';
 
 interface MissingConsent {

@@ -1,7 +1,7 @@
-import { requestConfirmation } from '../../../components/ui/confirmation.store';
-import { showErrorToast, showToast } from '../../../components/ui/toast.store';
-import { useOperation } from '../../../infrastructure/api/operation.hook';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
+import { requestConfirmation } from '@/components/ui/confirmation.store';
+import { showErrorToast, showToast } from '@/components/ui/toast.store';
+import { useOperation } from '@/infrastructure/api/operation.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 
 /** Asks for confirmation with the current number of `bot` conversations, then withdraws the project's consent. */
 export function useWithdrawConsent(): { withdrawConsent: () => void; isPending: boolean } {

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { EmptyState } from '../../../components/ui/empty-state';
-import { ListScreen } from '../../../components/ui/list-screen';
-import { ScreenHeader } from '../../../components/ui/screen-header';
-import { Text } from '../../../components/ui/text';
-import { usePagedLiveQuery } from '../../../infrastructure/firestore/live-query.hook';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { useProjectScope } from '../../../infrastructure/session/session.hook';
-import type { StackScreenProps } from '../../../navigation/routes';
+import { EmptyState } from '@/components/ui/empty-state';
+import { ListScreen } from '@/components/ui/list-screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { Text } from '@/components/ui/text';
+import { usePagedLiveQuery } from '@/infrastructure/firestore/live-query.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useProjectScope } from '@/infrastructure/session/session.hook';
+import type { StackScreenProps } from '@/navigation/routes';
 import { AiRequestRow } from '../components/ai-request-row';
 import { getAiRequestsQuery } from '../services/ai-requests.service';
 

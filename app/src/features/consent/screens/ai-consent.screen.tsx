@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useChannels } from '../../../infrastructure/session/directory.hook';
-import { useProject } from '../../../infrastructure/session/session.hook';
-import type { StackScreenProps } from '../../../navigation/routes';
+import { useChannels } from '@/infrastructure/session/directory.hook';
+import { useProject } from '@/infrastructure/session/session.hook';
+import type { StackScreenProps } from '@/navigation/routes';
 import { ConsentForm } from '../components/consent-form';
 
 /** Continues to the AI settings when a step remains there: turning channels on, or withdrawing an earlier approval. */

@@ -1,7 +1,7 @@
 import type { AiRequest, WithId } from '@tafaddal/domain';
 import { orderBy, query } from 'firebase/firestore';
-import { getProjectCollection, type ProjectScope } from '../../../infrastructure/firestore/collections';
-import { defineQuery, type QueryDefinition } from '../../../infrastructure/firestore/query-definition';
+import { getProjectCollection, type ProjectScope } from '@/infrastructure/firestore/collections';
+import { defineQuery, type QueryDefinition } from '@/infrastructure/firestore/query-definition';
 
 export function getAiRequestsQuery(scope: ProjectScope): QueryDefinition<WithId<AiRequest>> {
   return defineQuery(getProjectCollection(scope, 'aiRequests'), {

@@ -1,4 +1,4 @@
-import type { ArabicTranslations } from '../../../infrastructure/i18n/translation-types';
+import type { ArabicTranslations } from '@/infrastructure/i18n/translation-types';
 import type { consentEn } from './consent.en';
 
 export const consentAr: ArabicTranslations<typeof consentEn> = {

@@ -1,11 +1,11 @@
 import type { Conversation, WithId } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { Avatar } from '../../../components/ui/avatar';
-import { OptionPicker } from '../../../components/ui/option-picker';
-import { showErrorToast, showToast } from '../../../components/ui/toast.store';
-import { useOperation } from '../../../infrastructure/api/operation.hook';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { useStaffNames } from '../../../infrastructure/session/directory.hook';
+import { Avatar } from '@/components/ui/avatar';
+import { OptionPicker } from '@/components/ui/option-picker';
+import { showErrorToast, showToast } from '@/components/ui/toast.store';
+import { useOperation } from '@/infrastructure/api/operation.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useStaffNames } from '@/infrastructure/session/directory.hook';
 import { useAssignableStaff } from '../hooks/assignable-staff.hook';
 
 interface AssigneePickerProps {

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { isolateText, type Channel, type WithId } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { Notice } from '../../../components/ui/notice';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { useCanOpenRoute } from '../../../navigation/hooks/route-access.hook';
+import { Notice } from '@/components/ui/notice';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useCanOpenRoute } from '@/navigation/hooks/route-access.hook';
 
 /** Says why replies cannot be delivered on a disconnected or failing `channel`. */
 export function ChannelNotice({ channel }: { channel: WithId<Channel> }): ReactNode {

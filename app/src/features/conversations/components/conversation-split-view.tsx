@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { EmptyState } from '../../../components/ui/empty-state';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { useIsWideLayout } from '../../../theme/use-is-wide-layout.hook';
+import { EmptyState } from '@/components/ui/empty-state';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useIsWideLayout } from '@/theme/is-wide-layout.hook';
 import { useConversationSelection } from '../hooks/conversation-selection.hook';
 import { useStyles } from './conversation-layout.styles';
 import { ConversationView } from './conversation-view';

@@ -1,12 +1,12 @@
 import { canReadConversation } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { EmptyState } from '../../../components/ui/empty-state';
-import { QueryState } from '../../../components/ui/query-state';
-import { Screen } from '../../../components/ui/screen';
-import { ScreenHeader } from '../../../components/ui/screen-header';
-import { hasErrorReason } from '../../../infrastructure/api/operation-error';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { useMember } from '../../../infrastructure/session/session.hook';
+import { EmptyState } from '@/components/ui/empty-state';
+import { QueryState } from '@/components/ui/query-state';
+import { Screen } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { hasErrorReason } from '@/infrastructure/api/operation-error';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useMember } from '@/infrastructure/session/session.hook';
 import { useConversation } from '../hooks/conversation.hook';
 import { ConversationPane } from './conversation-pane';
 

@@ -2,11 +2,11 @@ import type { Conversation } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { PanelHeader } from '../../../components/ui/panel-header';
-import { Sheet } from '../../../components/ui/sheet';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { ScreenBoundary } from '../../../navigation/components/screen-boundary';
-import { createLazyComponent } from '../../../navigation/lazy-component';
+import { PanelHeader } from '@/components/ui/panel-header';
+import { Sheet } from '@/components/ui/sheet';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { ScreenBoundary } from '@/navigation/components/screen-boundary';
+import { createLazyComponent } from '@/navigation/lazy-component';
 import type { PanelPlacement } from '../hooks/customer-panel.hook';
 import { useStyles } from './conversation-layout.styles';
 

@@ -1,9 +1,9 @@
 import type { Conversation } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Badge } from '../../../components/ui/badge';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { useStaffNames } from '../../../infrastructure/session/directory.hook';
+import { Badge } from '@/components/ui/badge';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useStaffNames } from '@/infrastructure/session/directory.hook';
 import { useStyles } from './conversation-layout.styles';
 
 const STATUS_APPEARANCE = {

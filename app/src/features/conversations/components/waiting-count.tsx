@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { CountBadge } from '../../../components/ui/count-badge';
+import { CountBadge } from '@/components/ui/count-badge';
 import { useWaitingConversations } from '../hooks/conversation.hook';
 
 /** Counts the loaded pages of the Waiting list, whose listener it shares. */

@@ -7,10 +7,10 @@ import {
   type QueryFunctionContext,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { showErrorToast } from '../../../components/ui/toast.store';
-import { useFirebase } from '../../../infrastructure/dependencies';
-import { getProjectKey } from '../../../infrastructure/firestore/query-definition';
-import { useProject } from '../../../infrastructure/session/session.hook';
+import { showErrorToast } from '@/components/ui/toast.store';
+import { useFirebase } from '@/infrastructure/dependencies';
+import { getProjectKey } from '@/infrastructure/firestore/query-definition';
+import { useProject } from '@/infrastructure/session/session.hook';
 import { downloadAttachment } from '../services/attachments';
 import { deleteLocalFile, openLocalFile, writeLocalFile } from '../services/local-files';
 

@@ -1,12 +1,12 @@
 import { hasAccess, type Conversation, type WithId } from '@tafaddal/domain';
-import type { MenuAction } from '../../../components/ui/action-menu';
-import { showErrorToast, showToast } from '../../../components/ui/toast.store';
-import { useOperation } from '../../../infrastructure/api/operation.hook';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { useChannels } from '../../../infrastructure/session/directory.hook';
-import { useMember } from '../../../infrastructure/session/session.hook';
-import { useCanOpenRoute } from '../../../navigation/hooks/route-access.hook';
-import { useProjectConsentState } from '../../consent/hooks/ai-consent.hook';
+import type { MenuAction } from '@/components/ui/action-menu';
+import { showErrorToast, showToast } from '@/components/ui/toast.store';
+import { useProjectConsentState } from '@/features/consent/hooks/ai-consent.hook';
+import { useOperation } from '@/infrastructure/api/operation.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useChannels } from '@/infrastructure/session/directory.hook';
+import { useMember } from '@/infrastructure/session/session.hook';
+import { useCanOpenRoute } from '@/navigation/hooks/route-access.hook';
 
 export type ConversationOverlay = 'assignee' | 'order' | 'appointment';
 

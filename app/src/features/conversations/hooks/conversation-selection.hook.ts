@@ -1,10 +1,10 @@
 import { useNavigation, useRoute, type CompositeNavigationProp } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import { prefetchPagedQuery } from '../../../infrastructure/firestore/live-query.hook';
-import { useProjectScope } from '../../../infrastructure/session/session.hook';
-import type { StackScreenProps, TabScreenProps } from '../../../navigation/routes';
-import { useIsWideLayout } from '../../../theme/use-is-wide-layout.hook';
+import { prefetchPagedQuery } from '@/infrastructure/firestore/live-query.hook';
+import { useProjectScope } from '@/infrastructure/session/session.hook';
+import type { StackScreenProps, TabScreenProps } from '@/navigation/routes';
+import { useIsWideLayout } from '@/theme/is-wide-layout.hook';
 import { getMessagesQuery } from '../services/conversations.service';
 
 type ListTabProps = TabScreenProps<'Conversations' | 'Waiting'>;

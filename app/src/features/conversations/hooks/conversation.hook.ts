@@ -1,16 +1,16 @@
 import { hasAccess, type Conversation, type Member, type WithId } from '@tafaddal/domain';
 import { useQueryClient } from '@tanstack/react-query';
-import { useFirebase } from '../../../infrastructure/dependencies';
-import { getProjectDocument } from '../../../infrastructure/firestore/collections';
+import { useCustomerTitle } from '@/features/customers/hooks/customer-labels.hook';
+import { useFirebase } from '@/infrastructure/dependencies';
+import { getProjectDocument } from '@/infrastructure/firestore/collections';
 import {
   prefetchPagedQuery,
   useLiveDocument,
   usePagedLiveQuery,
   type LiveResult,
   type PagedResult,
-} from '../../../infrastructure/firestore/live-query.hook';
-import { useMember, useProjectScope } from '../../../infrastructure/session/session.hook';
-import { useCustomerTitle } from '../../customers/hooks/customer-labels.hook';
+} from '@/infrastructure/firestore/live-query.hook';
+import { useMember, useProjectScope } from '@/infrastructure/session/session.hook';
 import { getInboxQuery, getWaitingQuery, type InboxFilter } from '../services/conversations.service';
 
 export function useInbox(filter: InboxFilter): PagedResult<WithId<Conversation>> {

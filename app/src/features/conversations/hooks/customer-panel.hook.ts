@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { createUserStore } from '../../../infrastructure/storage/user-storage';
+import { createUserStore } from '@/infrastructure/storage/user-storage';
 
 // Below this width the rail, the list and the panel leave too little room for the messages.
 const DOCKED_PANEL_MIN_WIDTH = 1200;

@@ -5,9 +5,9 @@ import {
   type ImagePickerAsset,
 } from 'expo-image-picker';
 import { useMemo } from 'react';
-import { showErrorToast, showToast } from '../../../components/ui/toast.store';
-import { createId } from '../../../infrastructure/api/create-id';
-import { i18n } from '../../../infrastructure/i18n/i18n';
+import { showErrorToast, showToast } from '@/components/ui/toast.store';
+import { createId } from '@/infrastructure/api/create-id';
+import { i18n } from '@/infrastructure/i18n/i18n';
 import { findDraft, updateDraft, useDraftStore, type Draft, type DraftTarget } from '../services/drafts.store';
 import { getPhotoMetadata } from '../services/local-photos';
 import type { LocalPhoto } from '../services/send-queue';

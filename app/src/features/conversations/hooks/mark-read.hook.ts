@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { Conversation, WithId } from '@tafaddal/domain';
 import { useEffect } from 'react';
-import { useOperation } from '../../../infrastructure/api/operation.hook';
-import { useIsAppFocused } from '../../../infrastructure/network/app-focus.hook';
-import { useIsOnline } from '../../../infrastructure/network/online.hook';
+import { useOperation } from '@/infrastructure/api/operation.hook';
+import { useIsAppFocused } from '@/infrastructure/network/app-focus.hook';
+import { useIsOnline } from '@/infrastructure/network/online.hook';
 
 /** Clears the unread count while the conversation is on screen and the app is in the foreground. */
 export function useMarkRead({ id, unreadCount, inboundSequence }: WithId<Conversation>): void {

@@ -1,8 +1,8 @@
 import type { Conversation, WithId } from '@tafaddal/domain';
 import { useEffect, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { usePagedLiveQuery, type PagedResult } from '../../../infrastructure/firestore/live-query.hook';
-import { useMember, useProject, useProjectScope } from '../../../infrastructure/session/session.hook';
+import { usePagedLiveQuery, type PagedResult } from '@/infrastructure/firestore/live-query.hook';
+import { useMember, useProject, useProjectScope } from '@/infrastructure/session/session.hook';
 import { getMessagesQuery } from '../services/conversations.service';
 import { discardSend, useSendQueueStore } from '../services/send-queue.store';
 import { buildTimeline, type TimelineEntry } from '../services/timeline';

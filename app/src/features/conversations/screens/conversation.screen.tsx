@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { StackScreenProps } from '../../../navigation/routes';
+import type { StackScreenProps } from '@/navigation/routes';
 import { ConversationView } from '../components/conversation-view';
 
 export function ConversationScreen({ route, navigation }: StackScreenProps<'Conversation'>): ReactNode {

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Screen } from '../../../components/ui/screen';
-import { useStyles } from '../../../components/ui/screen.styles';
-import { SearchField } from '../../../components/ui/search-field';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { TabHeader } from '../../../navigation/components/tab-header';
+import { Screen } from '@/components/ui/screen';
+import { useStyles } from '@/components/ui/screen.styles';
+import { SearchField } from '@/components/ui/search-field';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { TabHeader } from '@/navigation/components/tab-header';
 import { ConversationSplitView } from '../components/conversation-split-view';
 import { ConversationList } from '../components/inbox/conversation-list';
 import { ConversationRow } from '../components/inbox/conversation-row';

@@ -1,6 +1,6 @@
 import { MINUTE_MS, OperationError, type Attachment } from '@tafaddal/domain';
-import { toOperationError } from '../../../infrastructure/api/operation-error';
-import type { FirebaseClient } from '../../../infrastructure/firebase/firebase-client';
+import { toOperationError } from '@/infrastructure/api/operation-error';
+import type { FirebaseClient } from '@/infrastructure/firebase/firebase-client';
 import { readLocalFile } from './local-files';
 import { resolvePhotoUri } from './local-photos';
 import type { LocalPhoto, OutgoingMessage } from './send-queue';

@@ -11,8 +11,8 @@ import {
   getProjectCollection,
   getProjectDocument,
   type ProjectScope,
-} from '../../../infrastructure/firestore/collections';
-import { defineQuery, type QueryDefinition } from '../../../infrastructure/firestore/query-definition';
+} from '@/infrastructure/firestore/collections';
+import { defineQuery, type QueryDefinition } from '@/infrastructure/firestore/query-definition';
 
 const CONVERSATION_PAGE_SIZE = 20;
 const MESSAGE_PAGE_SIZE = 20;

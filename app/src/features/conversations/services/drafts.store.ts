@@ -1,4 +1,4 @@
-import { createUserStore } from '../../../infrastructure/storage/user-storage';
+import { createUserStore } from '@/infrastructure/storage/user-storage';
 import type { OutgoingMessage } from './send-queue';
 
 export type Draft = Omit<OutgoingMessage, 'template' | 'lastSeenSequence'>;

@@ -16,7 +16,7 @@ vi.mock('@react-native-async-storage/async-storage', () => ({
 /** Starts a separate instance of the app, as a restart or a second browser tab does. The queue loads after sign-in. */
 async function startApp(userId = 'layla') {
   vi.resetModules();
-  const { switchStorageUser } = await import('../../../infrastructure/storage/user-storage');
+  const { switchStorageUser } = await import('@/infrastructure/storage/user-storage');
   await switchStorageUser(userId);
   const { discardSend, enqueueSend, useSendQueueStore } = await import('./send-queue.store');
   return {

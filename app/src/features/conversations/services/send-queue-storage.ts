@@ -1,5 +1,5 @@
 import type { PersistStorage } from 'zustand/middleware';
-import { userStorage } from '../../../infrastructure/storage/user-storage';
+import { userStorage } from '@/infrastructure/storage/user-storage';
 import type { QueuedSend } from './send-queue';
 
 function listSendNames(storeName: string): string[] {

@@ -1,5 +1,5 @@
-import { createId } from '../../../infrastructure/api/create-id';
-import { createUserStore } from '../../../infrastructure/storage/user-storage';
+import { createId } from '@/infrastructure/api/create-id';
+import { createUserStore } from '@/infrastructure/storage/user-storage';
 import { removeSends, updateSend, type OutgoingMessage, type QueuedSend } from './send-queue';
 import { sendQueueStorage } from './send-queue-storage';
 

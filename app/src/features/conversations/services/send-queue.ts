@@ -1,6 +1,6 @@
 import { SECOND_MS, type ErrorReason, type OperationError, type TemplateUse } from '@tafaddal/domain';
 import type { StoreApi } from 'zustand';
-import { toOperationError } from '../../../infrastructure/api/operation-error';
+import { toOperationError } from '@/infrastructure/api/operation-error';
 
 const RETRY_DELAYS_MS = [SECOND_MS, 4 * SECOND_MS];
 // The listener can deliver the stored message after the call returns; until then the queue entry is its bubble.

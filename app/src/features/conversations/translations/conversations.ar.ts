@@ -1,4 +1,4 @@
-import type { ArabicTranslations } from '../../../infrastructure/i18n/translation-types';
+import type { ArabicTranslations } from '@/infrastructure/i18n/translation-types';
 import type { conversationsEn } from './conversations.en';
 
 export const conversationsAr: ArabicTranslations<typeof conversationsEn> = {

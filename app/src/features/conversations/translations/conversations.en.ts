@@ -1,5 +1,5 @@
 import type { conversationsErrors } from '@tafaddal/domain';
-import type { ErrorTranslations } from '../../../infrastructure/i18n/translation-types';
+import type { ErrorTranslations } from '@/infrastructure/i18n/translation-types';
 
 export const conversationsEn = {
   statuses: { bot: 'Assistant', waiting: 'Waiting', assigned: 'With staff', closed: 'Closed' },

@@ -2,15 +2,15 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import type { CustomerLink } from '@tafaddal/domain';
 import { openURL } from 'expo-linking';
 import type { ReactNode } from 'react';
-import { Avatar } from '../../../components/ui/avatar';
-import { Card } from '../../../components/ui/card';
-import { IconButton } from '../../../components/ui/icon-button';
-import { Column, Row } from '../../../components/ui/stack';
-import { Text } from '../../../components/ui/text';
-import { showErrorToast } from '../../../components/ui/toast.store';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { useHasAccess } from '../../../infrastructure/session/session.hook';
-import type { TabScreenProps } from '../../../navigation/routes';
+import { Avatar } from '@/components/ui/avatar';
+import { Card } from '@/components/ui/card';
+import { IconButton } from '@/components/ui/icon-button';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { showErrorToast } from '@/components/ui/toast.store';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useHasAccess } from '@/infrastructure/session/session.hook';
+import type { TabScreenProps } from '@/navigation/routes';
 import { useCustomerTitle, usePhoneLabel } from '../hooks/customer-labels.hook';
 
 /** The customer of an order or appointment, with buttons to call them and to open the linked conversation. */

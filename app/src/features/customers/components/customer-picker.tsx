@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { useFormField } from '../../../components/form/use-form-field.hook';
-import { PickerField } from '../../../components/ui/picker-field';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
+import { useFormField } from '@/components/form/form-field.hook';
+import { PickerField } from '@/components/ui/picker-field';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useCustomerTitle } from '../hooks/customer-labels.hook';
 import { CustomerSearchSheet } from './customer-search-sheet';
 import type { CustomerSummary } from './customer-sheet';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { Button } from '../../../components/ui/button';
-import { QueryState } from '../../../components/ui/query-state';
-import { Section } from '../../../components/ui/section';
-import { Text } from '../../../components/ui/text';
-import type { PagedResult } from '../../../infrastructure/firestore/live-query.hook';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
+import { Button } from '@/components/ui/button';
+import { QueryState } from '@/components/ui/query-state';
+import { Section } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
+import type { PagedResult } from '@/infrastructure/firestore/live-query.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 
 interface CustomerRecordsSectionProps<Item> {
   title: string;

@@ -1,7 +1,7 @@
 import type { CustomerMatch } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { Avatar } from '../../../components/ui/avatar';
-import { ListRow } from '../../../components/ui/list-row';
+import { Avatar } from '@/components/ui/avatar';
+import { ListRow } from '@/components/ui/list-row';
 import { useCustomerTitle, usePhoneLabel } from '../hooks/customer-labels.hook';
 
 interface CustomerRowProps {

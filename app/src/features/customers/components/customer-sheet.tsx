@@ -1,12 +1,12 @@
 import type { CustomerMatch } from '@tafaddal/domain';
 import { OPERATIONS } from '@tafaddal/domain/schemas';
 import { useState, type ReactNode } from 'react';
-import { FormSheet } from '../../../components/form/form-sheet';
-import { FormTextField } from '../../../components/form/form-text-field';
-import { useForm } from '../../../components/form/use-form.hook';
-import { createId } from '../../../infrastructure/api/create-id';
-import { useOperation } from '../../../infrastructure/api/operation.hook';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
+import { FormSheet } from '@/components/form/form-sheet';
+import { FormTextField } from '@/components/form/form-text-field';
+import { useForm } from '@/components/form/form.hook';
+import { createId } from '@/infrastructure/api/create-id';
+import { useOperation } from '@/infrastructure/api/operation.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 
 const customerSchema = OPERATIONS.saveCustomer.input.pick({ name: true, phone: true });
 

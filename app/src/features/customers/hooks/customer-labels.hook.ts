@@ -2,8 +2,8 @@ import type { ChannelKind } from '@tafaddal/domain';
 import type { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { useEffect, useMemo } from 'react';
 import { create } from 'zustand';
-import { isolateLtr } from '../../../infrastructure/i18n/direction';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
+import { isolateLtr } from '@/infrastructure/i18n/direction';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 
 interface CustomerIdentity {
   name: string | null;

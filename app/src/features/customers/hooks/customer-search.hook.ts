@@ -1,8 +1,8 @@
 import { MINUTE_MS, type CustomerMatch } from '@tafaddal/domain';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import type { QueryResult } from '../../../components/ui/query-state';
-import { useOperationQuery } from '../../../infrastructure/api/operation.hook';
+import type { QueryResult } from '@/components/ui/query-state';
+import { useOperationQuery } from '@/infrastructure/api/operation.hook';
 
 const DEBOUNCE_MS = 250;
 const MAX_QUERY_LENGTH = 100;

@@ -1,4 +1,4 @@
-import type { ArabicTranslations } from '../../../infrastructure/i18n/translation-types';
+import type { ArabicTranslations } from '@/infrastructure/i18n/translation-types';
 import type { customersEn } from './customers.en';
 
 export const customersAr: ArabicTranslations<typeof customersEn> = {

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { Chip } from '../../../components/ui/chip';
-import { EmptyState } from '../../../components/ui/empty-state';
-import { Row } from '../../../components/ui/stack';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { useProject } from '../../../infrastructure/session/session.hook';
+import { Chip } from '@/components/ui/chip';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Row } from '@/components/ui/stack';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useProject } from '@/infrastructure/session/session.hook';
 
 export function FaqEmptyState({ onSelectQuestion }: { onSelectQuestion: (question: string) => void }): ReactNode {
   const { t } = useTranslation('knowledge');

@@ -1,16 +1,16 @@
 import { OPERATIONS } from '@tafaddal/domain/schemas';
 import { useState, type ReactNode } from 'react';
-import { FormSheet } from '../../../components/form/form-sheet';
-import { FormTextField } from '../../../components/form/form-text-field';
-import { useForm } from '../../../components/form/use-form.hook';
-import { Button } from '../../../components/ui/button';
-import { requestConfirmation } from '../../../components/ui/confirmation.store';
-import { Notice } from '../../../components/ui/notice';
-import { showToast } from '../../../components/ui/toast.store';
-import { createId } from '../../../infrastructure/api/create-id';
-import { useOperation } from '../../../infrastructure/api/operation.hook';
-import { getErrorMessage } from '../../../infrastructure/i18n/error-message';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
+import { FormSheet } from '@/components/form/form-sheet';
+import { FormTextField } from '@/components/form/form-text-field';
+import { useForm } from '@/components/form/form.hook';
+import { Button } from '@/components/ui/button';
+import { requestConfirmation } from '@/components/ui/confirmation.store';
+import { Notice } from '@/components/ui/notice';
+import { showToast } from '@/components/ui/toast.store';
+import { createId } from '@/infrastructure/api/create-id';
+import { useOperation } from '@/infrastructure/api/operation.hook';
+import { getErrorMessage } from '@/infrastructure/i18n/error-message';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 
 const faqTextSchema = OPERATIONS.saveFaqEntry.input.pick({ question: true, answer: true });
 

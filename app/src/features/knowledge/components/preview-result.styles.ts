@@ -1,4 +1,4 @@
-import { createStyles } from '../../../theme/create-styles';
+import { createStyles } from '@/theme/create-styles';
 
 export const useStyles = createStyles(({ colors, radius }) => ({
   bubble: { borderRadius: radius.card, backgroundColor: colors.assistantTint },

@@ -1,12 +1,12 @@
 import { BUSINESS_INFO_SOURCE_ID, isolateText, type OperationOutput } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { Icon } from '../../../components/ui/icon';
-import { Notice } from '../../../components/ui/notice';
-import { Column, Row } from '../../../components/ui/stack';
-import { Text } from '../../../components/ui/text';
-import { useLiveQuery } from '../../../infrastructure/firestore/live-query.hook';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { useProjectScope } from '../../../infrastructure/session/session.hook';
+import { Icon } from '@/components/ui/icon';
+import { Notice } from '@/components/ui/notice';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { useLiveQuery } from '@/infrastructure/firestore/live-query.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useProjectScope } from '@/infrastructure/session/session.hook';
 import { getFaqEntriesQuery } from '../services/faq.service';
 import { useStyles } from './preview-result.styles';
 

@@ -1,13 +1,13 @@
 import { OPERATIONS } from '@tafaddal/domain/schemas';
 import type { ReactNode } from 'react';
-import { FormSheet } from '../../../components/form/form-sheet';
-import { FormTextField } from '../../../components/form/form-text-field';
-import { useForm } from '../../../components/form/use-form.hook';
-import { Sheet } from '../../../components/ui/sheet';
-import { useOperation } from '../../../infrastructure/api/operation.hook';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { ConsentRequiredNotice } from '../../consent/components/consent-notice';
-import { useProjectConsentState } from '../../consent/hooks/ai-consent.hook';
+import { FormSheet } from '@/components/form/form-sheet';
+import { FormTextField } from '@/components/form/form-text-field';
+import { useForm } from '@/components/form/form.hook';
+import { Sheet } from '@/components/ui/sheet';
+import { ConsentRequiredNotice } from '@/features/consent/components/consent-notice';
+import { useProjectConsentState } from '@/features/consent/hooks/ai-consent.hook';
+import { useOperation } from '@/infrastructure/api/operation.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { PreviewResult } from './preview-result';
 
 const questionSchema = OPERATIONS.previewAssistantReply.input.pick({ text: true });

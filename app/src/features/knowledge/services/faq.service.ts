@@ -1,7 +1,7 @@
 import { LIMITS, type FaqEntry, type WithId } from '@tafaddal/domain';
 import { orderBy, query } from 'firebase/firestore';
-import { getProjectCollection, type ProjectScope } from '../../../infrastructure/firestore/collections';
-import { defineQuery, type QueryDefinition } from '../../../infrastructure/firestore/query-definition';
+import { getProjectCollection, type ProjectScope } from '@/infrastructure/firestore/collections';
+import { defineQuery, type QueryDefinition } from '@/infrastructure/firestore/query-definition';
 
 export function getFaqEntriesQuery(scope: ProjectScope): QueryDefinition<WithId<FaqEntry>> {
   return defineQuery(getProjectCollection(scope, 'faqEntries'), {

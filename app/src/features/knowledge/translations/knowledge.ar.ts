@@ -1,4 +1,4 @@
-import type { ArabicTranslations } from '../../../infrastructure/i18n/translation-types';
+import type { ArabicTranslations } from '@/infrastructure/i18n/translation-types';
 import type { knowledgeEn } from './knowledge.en';
 
 export const knowledgeAr: ArabicTranslations<typeof knowledgeEn> = {

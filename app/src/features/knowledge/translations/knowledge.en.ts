@@ -1,5 +1,5 @@
 import type { knowledgeErrors } from '@tafaddal/domain';
-import type { ErrorTranslations } from '../../../infrastructure/i18n/translation-types';
+import type { ErrorTranslations } from '@/infrastructure/i18n/translation-types';
 
 export const knowledgeEn = {
   entryCount_one: '{{count}} question',

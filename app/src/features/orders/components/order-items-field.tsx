@@ -1,15 +1,15 @@
 import { LIMITS, type OrderItem } from '@tafaddal/domain';
 import { useState, type ReactNode } from 'react';
-import { FormNumberField } from '../../../components/form/form-number-field';
-import { FormTextField } from '../../../components/form/form-text-field';
-import { useFormField } from '../../../components/form/use-form-field.hook';
-import { Button } from '../../../components/ui/button';
-import { Card } from '../../../components/ui/card';
-import { IconButton } from '../../../components/ui/icon-button';
-import { Column, Row } from '../../../components/ui/stack';
-import { Text } from '../../../components/ui/text';
-import { createId } from '../../../infrastructure/api/create-id';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
+import { useFormField } from '@/components/form/form-field.hook';
+import { FormNumberField } from '@/components/form/form-number-field';
+import { FormTextField } from '@/components/form/form-text-field';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { IconButton } from '@/components/ui/icon-button';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { createId } from '@/infrastructure/api/create-id';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import type { OrderItemDraft } from '../services/order-draft';
 
 export function createItemDraft(item?: OrderItem): OrderItemDraft {

@@ -1,7 +1,7 @@
 import type { OrderStatus } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { Badge } from '../../../components/ui/badge';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
+import { Badge } from '@/components/ui/badge';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { ORDER_STATUS_APPEARANCE } from '../services/order-status';
 
 export function OrderStatusBadge({ status }: { status: OrderStatus }): ReactNode {

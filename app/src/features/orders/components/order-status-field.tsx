@@ -1,8 +1,8 @@
 import { ORDER_STATUSES, type OrderStatus } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { Chip, ChipRow } from '../../../components/ui/chip';
-import { Field } from '../../../components/ui/field';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
+import { Chip, ChipRow } from '@/components/ui/chip';
+import { Field } from '@/components/ui/field';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { ORDER_STATUS_APPEARANCE } from '../services/order-status';
 
 interface OrderStatusFieldProps {

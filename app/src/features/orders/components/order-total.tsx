@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { Row } from '../../../components/ui/stack';
-import { Text } from '../../../components/ui/text';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { useProjectFormatters } from '../../../infrastructure/session/project-formatters.hook';
+import { Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useProjectFormatters } from '@/infrastructure/session/project-formatters.hook';
 
 export function OrderTotal({ total }: { total: number }): ReactNode {
   const { t } = useTranslation('orders');

@@ -1,12 +1,12 @@
 import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { Icon, type IconName } from '../../../components/ui/icon';
-import { Pressable } from '../../../components/ui/pressable';
-import { Text } from '../../../components/ui/text';
-import { useDirection } from '../../../infrastructure/i18n/locale.store';
-import { TONES, type Tone } from '../../../theme/theme';
-import { useTheme } from '../../../theme/use-theme.hook';
+import { Icon, type IconName } from '@/components/ui/icon';
+import { Pressable } from '@/components/ui/pressable';
+import { Text } from '@/components/ui/text';
+import { useDirection } from '@/infrastructure/i18n/locale.store';
+import { TONES, type Tone } from '@/theme/theme';
+import { useTheme } from '@/theme/theme.hook';
 import { useStyles } from './swipeable-row.styles';
 
 const ACTION_WIDTH = 96;

@@ -1,6 +1,6 @@
 import { isolateText, type Order, type OrderItem } from '@tafaddal/domain';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { useProjectFormatters } from '../../../infrastructure/session/project-formatters.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useProjectFormatters } from '@/infrastructure/session/project-formatters.hook';
 
 const SUMMARY_ITEM_COUNT = 3;
 

@@ -1,8 +1,8 @@
 import { normalizeDigits, type Order, type OrderStatus, type WithId } from '@tafaddal/domain';
-import type { QueryResult } from '../../../components/ui/query-state';
-import { usePagedLiveQuery, type PagedResult } from '../../../infrastructure/firestore/live-query.hook';
-import { useProjectScope } from '../../../infrastructure/session/session.hook';
-import { useCustomerSearch } from '../../customers/hooks/customer-search.hook';
+import type { QueryResult } from '@/components/ui/query-state';
+import { useCustomerSearch } from '@/features/customers/hooks/customer-search.hook';
+import { usePagedLiveQuery, type PagedResult } from '@/infrastructure/firestore/live-query.hook';
+import { useProjectScope } from '@/infrastructure/session/session.hook';
 import { getOrderSearchQuery, getOrdersQuery } from '../services/orders.service';
 
 type OrderList = QueryResult<WithId<Order>[]> & Pick<PagedResult<Order>, 'isLoadingMore' | 'loadMore'>;

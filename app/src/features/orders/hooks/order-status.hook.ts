@@ -1,9 +1,9 @@
 import type { Order, OrderStatus, WithId } from '@tafaddal/domain';
 import { useCallback } from 'react';
-import { requestConfirmation } from '../../../components/ui/confirmation.store';
-import { showErrorToast, showToast } from '../../../components/ui/toast.store';
-import { useOperation } from '../../../infrastructure/api/operation.hook';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
+import { requestConfirmation } from '@/components/ui/confirmation.store';
+import { showErrorToast, showToast } from '@/components/ui/toast.store';
+import { useOperation } from '@/infrastructure/api/operation.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 
 interface OrderStatusChange {
   /** Asks before cancelling, and reports the result in a toast that offers Undo. */

@@ -1,6 +1,6 @@
 import { calculateOrderTotal } from '@tafaddal/domain';
 import { orderItemSchema } from '@tafaddal/domain/schemas';
-import type { NumberFieldValue } from '../../../components/form/form-number-field';
+import type { NumberFieldValue } from '@/components/form/form-number-field';
 
 export interface OrderItemDraft {
   /** Identifies the item's inputs when an earlier item is removed. */

@@ -1,6 +1,6 @@
 import type { OrderStatus } from '@tafaddal/domain';
-import type { IconName } from '../../../components/ui/icon';
-import type { Tone } from '../../../theme/theme';
+import type { IconName } from '@/components/ui/icon';
+import type { Tone } from '@/theme/theme';
 
 export const ORDER_STATUS_APPEARANCE: Record<OrderStatus, { icon: IconName; tone: Tone }> = {
   new: { icon: 'receipt-outline', tone: 'primary' },

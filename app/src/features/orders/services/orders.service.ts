@@ -1,7 +1,7 @@
 import type { Order, OrderStatus, WithId } from '@tafaddal/domain';
 import { and, or, orderBy, query, where } from 'firebase/firestore';
-import { getProjectCollection, type ProjectScope } from '../../../infrastructure/firestore/collections';
-import { defineQuery, type QueryDefinition } from '../../../infrastructure/firestore/query-definition';
+import { getProjectCollection, type ProjectScope } from '@/infrastructure/firestore/collections';
+import { defineQuery, type QueryDefinition } from '@/infrastructure/firestore/query-definition';
 
 const PAGE_SIZE = 30;
 const CUSTOMER_PAGE_SIZE = 10;

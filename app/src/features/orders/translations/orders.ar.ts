@@ -1,4 +1,4 @@
-import type { ArabicTranslations } from '../../../infrastructure/i18n/translation-types';
+import type { ArabicTranslations } from '@/infrastructure/i18n/translation-types';
 import type { ordersEn } from './orders.en';
 
 export const ordersAr: ArabicTranslations<typeof ordersEn> = {

@@ -1,5 +1,5 @@
 import type { ordersErrors } from '@tafaddal/domain';
-import type { ErrorTranslations } from '../../../infrastructure/i18n/translation-types';
+import type { ErrorTranslations } from '@/infrastructure/i18n/translation-types';
 
 export const ordersEn = {
   order: 'Order',

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { FormSheet } from '../../../components/form/form-sheet';
-import { FormTextField } from '../../../components/form/form-text-field';
-import { Notice } from '../../../components/ui/notice';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { useProject } from '../../../infrastructure/session/session.hook';
-import { useProjectForm } from '../hooks/use-project-form.hook';
+import { FormSheet } from '@/components/form/form-sheet';
+import { FormTextField } from '@/components/form/form-text-field';
+import { Notice } from '@/components/ui/notice';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useProject } from '@/infrastructure/session/session.hook';
+import { useProjectForm } from '../hooks/project-form.hook';
 
 export function BusinessInfoSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation('projects');

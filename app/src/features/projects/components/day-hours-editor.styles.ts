@@ -1,4 +1,4 @@
-import { createStyles } from '../../../theme/create-styles';
+import { createStyles } from '@/theme/create-styles';
 
 export const useStyles = createStyles(({ spacing }) => ({
   // Cancels the sheet's padding, so that two time fields and a button fit a width of 360.

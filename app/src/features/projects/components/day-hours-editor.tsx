@@ -1,14 +1,14 @@
 import type { HoursRange } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { Button } from '../../../components/ui/button';
-import { Divider } from '../../../components/ui/divider';
-import { Icon } from '../../../components/ui/icon';
-import { ListRow } from '../../../components/ui/list-row';
-import { Column, Row } from '../../../components/ui/stack';
-import { Switch } from '../../../components/ui/switch';
-import { useFormatters } from '../../../infrastructure/i18n/use-formatters.hook';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { useShiftFormatter } from '../hooks/use-shift-formatter.hook';
+import { Button } from '@/components/ui/button';
+import { Divider } from '@/components/ui/divider';
+import { Icon } from '@/components/ui/icon';
+import { ListRow } from '@/components/ui/list-row';
+import { Column, Row } from '@/components/ui/stack';
+import { Switch } from '@/components/ui/switch';
+import { useFormatters } from '@/infrastructure/i18n/formatters.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useShiftFormatter } from '../hooks/shift-formatter.hook';
 import {
   appendShift,
   copyToOpenDays,

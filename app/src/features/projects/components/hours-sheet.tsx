@@ -1,11 +1,11 @@
 import type { HoursRange } from '@tafaddal/domain';
 import { OPERATIONS } from '@tafaddal/domain/schemas';
 import { useState, type ReactNode } from 'react';
-import { FormSheet } from '../../../components/form/form-sheet';
-import { useForm } from '../../../components/form/use-form.hook';
-import { Column } from '../../../components/ui/stack';
-import { Text } from '../../../components/ui/text';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
+import { FormSheet } from '@/components/form/form-sheet';
+import { useForm } from '@/components/form/form.hook';
+import { Column } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { getShifts, WEEK_DAYS } from '../services/weekly-hours';
 import { DayHoursEditor } from './day-hours-editor';
 

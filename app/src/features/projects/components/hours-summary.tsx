@@ -1,7 +1,7 @@
 import type { HoursRange } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { useFormatters } from '../../../infrastructure/i18n/use-formatters.hook';
-import { useShiftFormatter } from '../hooks/use-shift-formatter.hook';
+import { useFormatters } from '@/infrastructure/i18n/formatters.hook';
+import { useShiftFormatter } from '../hooks/shift-formatter.hook';
 import { groupDays } from '../services/weekly-hours';
 import { ValueRow } from './value-row';
 

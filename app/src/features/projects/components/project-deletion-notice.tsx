@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Notice } from '../../../components/ui/notice';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { useProjectFormatters } from '../../../infrastructure/session/project-formatters.hook';
-import { useProject } from '../../../infrastructure/session/session.hook';
-import { useTheme } from '../../../theme/use-theme.hook';
+import { Notice } from '@/components/ui/notice';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useProjectFormatters } from '@/infrastructure/session/project-formatters.hook';
+import { useProject } from '@/infrastructure/session/session.hook';
+import { useTheme } from '@/theme/theme.hook';
 
 /** A banner that is shown during the grace period of the owner's account deletion. */
 export function ProjectDeletionNotice(): ReactNode {

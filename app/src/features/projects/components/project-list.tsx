@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { isolateText, type Member } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { Avatar } from '../../../components/ui/avatar';
-import { Badge } from '../../../components/ui/badge';
-import { Icon } from '../../../components/ui/icon';
-import { IconTile } from '../../../components/ui/icon-tile';
-import { ListRow } from '../../../components/ui/list-row';
-import { useFirebase } from '../../../infrastructure/dependencies';
-import { useLiveDocument } from '../../../infrastructure/firestore/live-query.hook';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { openProject } from '../../../infrastructure/session/project-selection.store';
-import { useMemberships, useProject } from '../../../infrastructure/session/session.hook';
-import { getProjectReference } from '../../../infrastructure/session/session.service';
-import { useInvitations } from '../../team/hooks/invitations.hook';
-import { getRoleName } from '../../team/services/role-name';
+import { Avatar } from '@/components/ui/avatar';
+import { Badge } from '@/components/ui/badge';
+import { Icon } from '@/components/ui/icon';
+import { IconTile } from '@/components/ui/icon-tile';
+import { ListRow } from '@/components/ui/list-row';
+import { useInvitations } from '@/features/team/hooks/invitations.hook';
+import { getRoleName } from '@/features/team/services/role-name';
+import { useFirebase } from '@/infrastructure/dependencies';
+import { useLiveDocument } from '@/infrastructure/firestore/live-query.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { openProject } from '@/infrastructure/session/project-selection.store';
+import { useMemberships, useProject } from '@/infrastructure/session/session.hook';
+import { getProjectReference } from '@/infrastructure/session/session.service';
 
 function ProjectRow({ membership, onSelect }: { membership: Member; onSelect: () => void }): ReactNode {
   const { t } = useTranslation(['team', 'common']);

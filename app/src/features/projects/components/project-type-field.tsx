@@ -1,14 +1,14 @@
 import { PROJECT_TYPES, type ProjectType } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { useFormField } from '../../../components/form/use-form-field.hook';
-import { Field } from '../../../components/ui/field';
-import { Icon } from '../../../components/ui/icon';
-import { Pressable } from '../../../components/ui/pressable';
-import { Row } from '../../../components/ui/stack';
-import { Text } from '../../../components/ui/text';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
+import { useFormField } from '@/components/form/form-field.hook';
+import { Field } from '@/components/ui/field';
+import { Icon } from '@/components/ui/icon';
+import { Pressable } from '@/components/ui/pressable';
+import { PROJECT_TYPE_ICONS } from '@/components/ui/project-type-icons';
+import { Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useStyles } from './project-type-field.styles';
-import { PROJECT_TYPE_ICONS } from './project-type-icons';
 
 export function ProjectTypeField(): ReactNode {
   const { t } = useTranslation('projects');

@@ -1,10 +1,10 @@
 import { REGIONS } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { useFormField } from '../../../components/form/use-form-field.hook';
-import { SelectField } from '../../../components/ui/select-field';
-import { getDeviceTimezone } from '../../../infrastructure/i18n/device-timezone';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { useRegionLabels } from '../hooks/use-region-labels.hook';
+import { useFormField } from '@/components/form/form-field.hook';
+import { SelectField } from '@/components/ui/select-field';
+import { getDeviceTimezone } from '@/infrastructure/i18n/device-timezone';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useRegionLabels } from '../hooks/region-labels.hook';
 
 // Hermes has no Intl.supportedValuesOf, so a phone offers REGIONS and its own timezone.
 const TIMEZONES = [

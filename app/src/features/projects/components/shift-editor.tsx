@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { DateTimeField } from '../../../components/ui/date-time-field';
-import { IconButton } from '../../../components/ui/icon-button';
-import { Column, Row } from '../../../components/ui/stack';
-import { Text } from '../../../components/ui/text';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
+import { DateTimeField } from '@/components/ui/date-time-field';
+import { IconButton } from '@/components/ui/icon-button';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import type { Shift } from '../services/weekly-hours';
 
 interface ShiftEditorProps {

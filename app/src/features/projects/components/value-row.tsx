@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Row } from '../../../components/ui/stack';
-import { Text } from '../../../components/ui/text';
+import { Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
 
 export function ValueRow({ label, value }: { label: string; value: string }): ReactNode {
   return (

@@ -1,13 +1,13 @@
 import { MINUTE_MS } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { FormNumberField } from '../../../components/form/form-number-field';
-import { FormSheet } from '../../../components/form/form-sheet';
-import { Chip, ChipRow } from '../../../components/ui/chip';
-import { Text } from '../../../components/ui/text';
-import { useFormatters } from '../../../infrastructure/i18n/use-formatters.hook';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { useProject } from '../../../infrastructure/session/session.hook';
-import { useProjectForm } from '../hooks/use-project-form.hook';
+import { FormNumberField } from '@/components/form/form-number-field';
+import { FormSheet } from '@/components/form/form-sheet';
+import { Chip, ChipRow } from '@/components/ui/chip';
+import { Text } from '@/components/ui/text';
+import { useFormatters } from '@/infrastructure/i18n/formatters.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useProject } from '@/infrastructure/session/session.hook';
+import { useProjectForm } from '../hooks/project-form.hook';
 
 const PRESET_THRESHOLDS_MIN = [5, 10, 15, 30, 60];
 

@@ -1,23 +1,23 @@
 import { MINUTE_MS } from '@tafaddal/domain';
 import { useState, type ReactNode } from 'react';
-import type { ButtonAction } from '../../../components/ui/button';
-import { Card } from '../../../components/ui/card';
-import { Paragraph } from '../../../components/ui/paragraph';
-import { Screen } from '../../../components/ui/screen';
-import { ScreenHeader } from '../../../components/ui/screen-header';
-import { Section } from '../../../components/ui/section';
-import { useFormatters } from '../../../infrastructure/i18n/use-formatters.hook';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { useProject } from '../../../infrastructure/session/session.hook';
-import type { StackScreenProps } from '../../../navigation/routes';
+import type { ButtonAction } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Paragraph } from '@/components/ui/paragraph';
+import { Screen } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { Section } from '@/components/ui/section';
+import { useFormatters } from '@/infrastructure/i18n/formatters.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useProject } from '@/infrastructure/session/session.hook';
+import type { StackScreenProps } from '@/navigation/routes';
 import { BusinessInfoSheet } from '../components/business-info-sheet';
 import { HoursSheet } from '../components/hours-sheet';
 import { HoursSummary } from '../components/hours-summary';
 import { ProjectDetailsSheet } from '../components/project-details-sheet';
 import { ValueRow } from '../components/value-row';
 import { WaitThresholdSheet } from '../components/wait-threshold-sheet';
-import { useSaveProject } from '../hooks/use-project-form.hook';
-import { useRegionLabels } from '../hooks/use-region-labels.hook';
+import { useSaveProject } from '../hooks/project-form.hook';
+import { useRegionLabels } from '../hooks/region-labels.hook';
 
 type SheetName = 'details' | 'businessInfo' | 'hours' | 'waitThreshold';
 

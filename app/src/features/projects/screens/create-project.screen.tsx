@@ -1,23 +1,23 @@
 import { findRegion } from '@tafaddal/domain';
 import { FormikProvider } from 'formik';
 import { useState, type ReactNode } from 'react';
-import { FormError } from '../../../components/form/form-error';
-import { FormTextField } from '../../../components/form/form-text-field';
-import { Button } from '../../../components/ui/button';
-import { Card } from '../../../components/ui/card';
-import { Section } from '../../../components/ui/section';
-import { useDiscardGuard } from '../../../components/ui/use-discard-guard.hook';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import type { StackScreenProps } from '../../../navigation/routes';
-import { OnboardingLayout } from '../../auth/components/onboarding-layout';
-import { SignedInAccount } from '../../auth/components/signed-in-account';
-import { useFirstProjectRedirect } from '../../auth/hooks/use-first-project-redirect.hook';
-import { InvitationNotice } from '../../team/components/invitation-notice';
+import { FormError } from '@/components/form/form-error';
+import { FormTextField } from '@/components/form/form-text-field';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { useDiscardGuard } from '@/components/ui/discard-guard.hook';
+import { Section } from '@/components/ui/section';
+import { OnboardingLayout } from '@/features/auth/components/onboarding-layout';
+import { SignedInAccount } from '@/features/auth/components/signed-in-account';
+import { InvitationNotice } from '@/features/team/components/invitation-notice';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useFirstProjectRedirect } from '@/navigation/hooks/first-project-redirect.hook';
+import type { StackScreenProps } from '@/navigation/routes';
 import { HoursSheet } from '../components/hours-sheet';
 import { HoursSummary } from '../components/hours-summary';
 import { ProjectTypeField } from '../components/project-type-field';
 import { RegionFields } from '../components/region-fields';
-import { useCreateProjectForm } from '../hooks/use-create-project-form.hook';
+import { useCreateProjectForm } from '../hooks/create-project-form.hook';
 
 export function CreateProjectScreen({ navigation }: StackScreenProps<'CreateProject'>): ReactNode {
   const { t } = useTranslation(['projects', 'common']);

@@ -1,4 +1,4 @@
-import type { ArabicTranslations } from '../../../infrastructure/i18n/translation-types';
+import type { ArabicTranslations } from '@/infrastructure/i18n/translation-types';
 import type { projectsEn } from './projects.en';
 
 export const projectsAr: ArabicTranslations<typeof projectsEn> = {

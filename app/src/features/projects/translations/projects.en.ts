@@ -1,5 +1,5 @@
 import type { projectsErrors } from '@tafaddal/domain';
-import type { ErrorTranslations } from '../../../infrastructure/i18n/translation-types';
+import type { ErrorTranslations } from '@/infrastructure/i18n/translation-types';
 
 export const projectsEn = {
   types: { shop: 'Shop', clinic: 'Clinic' },

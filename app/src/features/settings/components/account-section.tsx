@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
-import { requestConfirmation } from '../../../components/ui/confirmation.store';
-import { IconTile } from '../../../components/ui/icon-tile';
-import { ListRow } from '../../../components/ui/list-row';
-import { RowGroup } from '../../../components/ui/row-group';
-import { Section } from '../../../components/ui/section';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { useSignOut } from '../../../infrastructure/session/account.hook';
-import { DeleteAccountDialog } from '../../auth/components/delete-account-dialog';
+import { requestConfirmation } from '@/components/ui/confirmation.store';
+import { IconTile } from '@/components/ui/icon-tile';
+import { ListRow } from '@/components/ui/list-row';
+import { RowGroup } from '@/components/ui/row-group';
+import { Section } from '@/components/ui/section';
+import { DeleteAccountDialog } from '@/features/auth/components/delete-account-dialog';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useSignOut } from '@/infrastructure/session/account.hook';
 
 export function AccountSection(): ReactNode {
   const { t } = useTranslation(['auth', 'settings']);

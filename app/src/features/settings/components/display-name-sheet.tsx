@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { FormSheet } from '../../../components/form/form-sheet';
-import { FormTextField } from '../../../components/form/form-text-field';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { useDisplayNameForm } from '../../auth/hooks/use-display-name-form.hook';
+import { FormSheet } from '@/components/form/form-sheet';
+import { FormTextField } from '@/components/form/form-text-field';
+import { useDisplayNameForm } from '@/features/auth/hooks/display-name-form.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 
 export function DisplayNameSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation(['settings', 'auth']);

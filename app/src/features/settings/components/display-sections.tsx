@@ -1,11 +1,11 @@
 import { localeSchema } from '@tafaddal/domain/schemas';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
-import { Section } from '../../../components/ui/section';
-import { SegmentedControl } from '../../../components/ui/segmented-control';
-import { LOCALE_NAMES, setLocale, useLocale } from '../../../infrastructure/i18n/locale.store';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { APPEARANCES, setAppearance, useAppearanceStore } from '../../../theme/appearance.store';
+import { Section } from '@/components/ui/section';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { LOCALE_NAMES, setLocale, useLocale } from '@/infrastructure/i18n/locale.store';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { APPEARANCES, setAppearance, useAppearanceStore } from '@/theme/appearance.store';
 
 const LOCALE_OPTIONS = localeSchema.options.map((value) => ({ value, label: LOCALE_NAMES[value] }));
 const APPEARANCE_ICONS = { system: 'contrast-outline', light: 'sunny-outline', dark: 'moon-outline' } as const;

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { RowGroup } from '../../../components/ui/row-group';
-import { Section } from '../../../components/ui/section';
-import { SwitchRow } from '../../../components/ui/switch';
-import { showErrorToast } from '../../../components/ui/toast.store';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { useUpdateProfile } from '../../../infrastructure/session/account.hook';
-import { useCurrentUser } from '../../../infrastructure/session/session.hook';
+import { RowGroup } from '@/components/ui/row-group';
+import { Section } from '@/components/ui/section';
+import { SwitchRow } from '@/components/ui/switch';
+import { showErrorToast } from '@/components/ui/toast.store';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useUpdateProfile } from '@/infrastructure/session/account.hook';
+import { useCurrentUser } from '@/infrastructure/session/session.hook';
 
 const NOTIFICATION_SETTINGS = [
   { key: 'waitAlerts', icon: 'notifications-outline' },

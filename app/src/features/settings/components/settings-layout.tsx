@@ -1,9 +1,9 @@
 import { CommonActions, useNavigation, type NavigationState } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
-import { BackButtonVisibilityContext } from '../../../components/ui/screen-header';
-import { Column, Row } from '../../../components/ui/stack';
-import { useIsWideLayout } from '../../../theme/use-is-wide-layout.hook';
+import { BackButtonVisibilityContext } from '@/components/ui/screen-header';
+import { Column, Row } from '@/components/ui/stack';
+import { useIsWideLayout } from '@/theme/is-wide-layout.hook';
 import { findSettingsRoute, type SettingsRouteName } from '../settings-entries';
 import { useStyles } from './settings-layout.styles';
 import { SettingsMenu } from './settings-menu';

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { Avatar } from '../../../components/ui/avatar';
-import { IconTile } from '../../../components/ui/icon-tile';
-import { ListRow } from '../../../components/ui/list-row';
-import { Screen } from '../../../components/ui/screen';
-import { ScreenHeader } from '../../../components/ui/screen-header';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { useCurrentUser, useProject } from '../../../infrastructure/session/session.hook';
-import { openProjectSwitcher } from '../../../navigation/project-switcher.store';
+import { Avatar } from '@/components/ui/avatar';
+import { IconTile } from '@/components/ui/icon-tile';
+import { ListRow } from '@/components/ui/list-row';
+import { Screen } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useCurrentUser, useProject } from '@/infrastructure/session/session.hook';
+import { openProjectSwitcher } from '@/navigation/project-switcher.store';
 import { usePermittedEntries } from '../hooks/permitted-entries.hook';
 import type { SettingsRouteName } from '../settings-entries';
 

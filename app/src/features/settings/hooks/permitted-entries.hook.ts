@@ -1,5 +1,5 @@
-import { useMember, useProject } from '../../../infrastructure/session/session.hook';
-import { canOpenRoute } from '../../../navigation/route-access';
+import { useMember, useProject } from '@/infrastructure/session/session.hook';
+import { canOpenRoute } from '@/navigation/route-access';
 import { SETTINGS_ENTRIES } from '../settings-entries';
 
 export function usePermittedEntries(): (typeof SETTINGS_ENTRIES)[number][] {

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { StackScreenProps } from '../../../navigation/routes';
+import type { StackScreenProps } from '@/navigation/routes';
 import { Profile } from '../components/profile';
 
 export function ProfileScreen({ navigation }: StackScreenProps<'Profile'>): ReactNode {

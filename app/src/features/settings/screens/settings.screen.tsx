@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import type { StackScreenProps } from '../../../navigation/routes';
-import { useIsWideLayout } from '../../../theme/use-is-wide-layout.hook';
+import type { StackScreenProps } from '@/navigation/routes';
+import { useIsWideLayout } from '@/theme/is-wide-layout.hook';
 import { Profile } from '../components/profile';
 import { SettingsMenu } from '../components/settings-menu';
 import { usePermittedEntries } from '../hooks/permitted-entries.hook';

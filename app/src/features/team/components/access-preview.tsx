@@ -1,12 +1,12 @@
 import { INVITATION_LIFETIME_DAYS, type Grant, type Principal } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { Card } from '../../../components/ui/card';
-import { Text } from '../../../components/ui/text';
-import { useFormatters } from '../../../infrastructure/i18n/use-formatters.hook';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { useProject } from '../../../infrastructure/session/session.hook';
-import { canOpenRoute } from '../../../navigation/route-access';
-import type { RouteName } from '../../../navigation/routes';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { useFormatters } from '@/infrastructure/i18n/formatters.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useProject } from '@/infrastructure/session/session.hook';
+import { canOpenRoute } from '@/navigation/route-access';
+import type { RouteName } from '@/navigation/routes';
 
 const PREVIEWED_ROUTES: RouteName[] = [
   'Conversations',

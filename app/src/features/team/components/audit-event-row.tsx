@@ -7,14 +7,14 @@ import {
   type Permission,
 } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import type { IconName } from '../../../components/ui/icon';
-import { IconTile } from '../../../components/ui/icon-tile';
-import { ListRow } from '../../../components/ui/list-row';
-import { Text } from '../../../components/ui/text';
-import { useDirection } from '../../../infrastructure/i18n/locale.store';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { useProjectFormatters } from '../../../infrastructure/session/project-formatters.hook';
-import type { Tone } from '../../../theme/theme';
+import type { IconName } from '@/components/ui/icon';
+import { IconTile } from '@/components/ui/icon-tile';
+import { ListRow } from '@/components/ui/list-row';
+import { Text } from '@/components/ui/text';
+import { useDirection } from '@/infrastructure/i18n/locale.store';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useProjectFormatters } from '@/infrastructure/session/project-formatters.hook';
+import type { Tone } from '@/theme/theme';
 
 const EVENT_TILES: Record<AuditEventType, { icon: IconName; tone: Tone }> = {
   project_created: { icon: 'flag-outline', tone: 'success' },

@@ -1,10 +1,10 @@
 import { hasImpact, isolateText, type MemberImpact } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { Notice } from '../../../components/ui/notice';
-import { Column } from '../../../components/ui/stack';
-import { isolateLtr } from '../../../infrastructure/i18n/direction';
-import { useFormatters } from '../../../infrastructure/i18n/use-formatters.hook';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
+import { Notice } from '@/components/ui/notice';
+import { Column } from '@/components/ui/stack';
+import { isolateLtr } from '@/infrastructure/i18n/direction';
+import { useFormatters } from '@/infrastructure/i18n/formatters.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 
 export function ImpactSummary({ impact }: { impact: MemberImpact }): ReactNode {
   const { t } = useTranslation('team');

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { isolateText } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Notice } from '../../../components/ui/notice';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { useTheme } from '../../../theme/use-theme.hook';
+import { Notice } from '@/components/ui/notice';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useTheme } from '@/theme/theme.hook';
 import { useInvitations } from '../hooks/invitations.hook';
 
 /** A banner that is shown while the user has open invitations. */

@@ -1,15 +1,15 @@
 import { isolateText } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { Button } from '../../../components/ui/button';
-import { Card } from '../../../components/ui/card';
-import { requestConfirmation } from '../../../components/ui/confirmation.store';
-import { InlineControl } from '../../../components/ui/inline-control';
-import { Notice } from '../../../components/ui/notice';
-import { Section } from '../../../components/ui/section';
-import { showErrorToast } from '../../../components/ui/toast.store';
-import { useOperation } from '../../../infrastructure/api/operation.hook';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { useMember, useProject } from '../../../infrastructure/session/session.hook';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { requestConfirmation } from '@/components/ui/confirmation.store';
+import { InlineControl } from '@/components/ui/inline-control';
+import { Notice } from '@/components/ui/notice';
+import { Section } from '@/components/ui/section';
+import { showErrorToast } from '@/components/ui/toast.store';
+import { useOperation } from '@/infrastructure/api/operation.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useMember, useProject } from '@/infrastructure/session/session.hook';
 import { ImpactSummary } from './impact-summary';
 import { PermissionList } from './permission-list';
 

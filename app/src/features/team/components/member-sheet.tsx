@@ -1,12 +1,12 @@
 import { canGrant, getGrant, getPresetGrant, type Grant, type Principal, type ProjectType } from '@tafaddal/domain';
 import { inboxScopeSchema, OPERATIONS } from '@tafaddal/domain/schemas';
 import type { ReactNode } from 'react';
-import { FormSheet } from '../../../components/form/form-sheet';
-import { FormTextField } from '../../../components/form/form-text-field';
-import { useForm } from '../../../components/form/use-form.hook';
-import { Column } from '../../../components/ui/stack';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { useMember, useProject } from '../../../infrastructure/session/session.hook';
+import { FormSheet } from '@/components/form/form-sheet';
+import { FormTextField } from '@/components/form/form-text-field';
+import { useForm } from '@/components/form/form.hook';
+import { Column } from '@/components/ui/stack';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useMember, useProject } from '@/infrastructure/session/session.hook';
 import { useSaveGrant } from '../hooks/save-grant.hook';
 import { useSendInvitation } from '../hooks/send-invitation.hook';
 import type { NamedMember } from '../services/team-list';

@@ -1,5 +1,5 @@
 import type { Permission } from '@tafaddal/domain';
-import type { IconName } from '../../../components/ui/icon';
+import type { IconName } from '@/components/ui/icon';
 
 export const PERMISSION_ICONS: Record<Permission, IconName> = {
   inbox: 'chatbubbles-outline',

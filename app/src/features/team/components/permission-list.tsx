@@ -1,9 +1,9 @@
 import type { Grant, Permission } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { IconTile } from '../../../components/ui/icon-tile';
-import { Column, Row } from '../../../components/ui/stack';
-import { Text } from '../../../components/ui/text';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { PERMISSION_ICONS } from './permission-icons';
 
 /** Describes `grant` to the user who holds it or is offered it. */

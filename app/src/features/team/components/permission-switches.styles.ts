@@ -1,4 +1,4 @@
-import { createStyles } from '../../../theme/create-styles';
+import { createStyles } from '@/theme/create-styles';
 
 const ICON_TILE_SIZE = 40;
 

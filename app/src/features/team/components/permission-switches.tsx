@@ -8,13 +8,13 @@ import {
 } from '@tafaddal/domain';
 import { inboxScopeSchema } from '@tafaddal/domain/schemas';
 import { Fragment, type ReactNode } from 'react';
-import { Chip, ChipRow } from '../../../components/ui/chip';
-import { Divider } from '../../../components/ui/divider';
-import { Column } from '../../../components/ui/stack';
-import { SwitchRow } from '../../../components/ui/switch';
-import { Text } from '../../../components/ui/text';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { useMember, useProject } from '../../../infrastructure/session/session.hook';
+import { Chip, ChipRow } from '@/components/ui/chip';
+import { Divider } from '@/components/ui/divider';
+import { Column } from '@/components/ui/stack';
+import { SwitchRow } from '@/components/ui/switch';
+import { Text } from '@/components/ui/text';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useMember, useProject } from '@/infrastructure/session/session.hook';
 import { PERMISSION_ICONS } from './permission-icons';
 import { useStyles } from './permission-switches.styles';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Badge } from '../../../components/ui/badge';
-import type { IconName } from '../../../components/ui/icon';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
+import { Badge } from '@/components/ui/badge';
+import type { IconName } from '@/components/ui/icon';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import type { RoleName } from '../services/role-name';
 
 const ROLE_ICONS: Record<RoleName, IconName> = {

@@ -8,10 +8,10 @@ import {
   type RolePreset,
 } from '@tafaddal/domain';
 import { useState, type ReactNode } from 'react';
-import { Chip, ChipRow } from '../../../components/ui/chip';
-import { Field } from '../../../components/ui/field';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { useMember, useProject } from '../../../infrastructure/session/session.hook';
+import { Chip, ChipRow } from '@/components/ui/chip';
+import { Field } from '@/components/ui/field';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useMember, useProject } from '@/infrastructure/session/session.hook';
 import { getPresetName } from '../services/role-name';
 
 export function RolePicker({ grant, onChange }: { grant: Grant; onChange: (grant: Grant) => void }): ReactNode {

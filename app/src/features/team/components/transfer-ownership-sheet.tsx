@@ -1,20 +1,20 @@
 import { CODE_LENGTH, isolateText } from '@tafaddal/domain';
 import { OPERATIONS } from '@tafaddal/domain/schemas';
 import { useState, type ReactNode } from 'react';
-import { FormSheet } from '../../../components/form/form-sheet';
-import { useFormField } from '../../../components/form/use-form-field.hook';
-import { useForm } from '../../../components/form/use-form.hook';
-import { Avatar } from '../../../components/ui/avatar';
-import { Button } from '../../../components/ui/button';
-import { CodeField } from '../../../components/ui/code-field';
-import { Notice } from '../../../components/ui/notice';
-import { Column, Row } from '../../../components/ui/stack';
-import { Text } from '../../../components/ui/text';
-import { showErrorToast, showToast } from '../../../components/ui/toast.store';
-import { useOperation } from '../../../infrastructure/api/operation.hook';
-import { isolateLtr } from '../../../infrastructure/i18n/direction';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { useCurrentUser, useProject } from '../../../infrastructure/session/session.hook';
+import { useFormField } from '@/components/form/form-field.hook';
+import { FormSheet } from '@/components/form/form-sheet';
+import { useForm } from '@/components/form/form.hook';
+import { Avatar } from '@/components/ui/avatar';
+import { Button } from '@/components/ui/button';
+import { CodeField } from '@/components/ui/code-field';
+import { Notice } from '@/components/ui/notice';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { showErrorToast, showToast } from '@/components/ui/toast.store';
+import { useOperation } from '@/infrastructure/api/operation.hook';
+import { isolateLtr } from '@/infrastructure/i18n/direction';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useCurrentUser, useProject } from '@/infrastructure/session/session.hook';
 import type { NamedMember } from '../services/team-list';
 
 /** `code` is absent in the first step, which requests it. */

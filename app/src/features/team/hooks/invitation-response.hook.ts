@@ -1,9 +1,9 @@
 import { isolateText, type InvitationSummary } from '@tafaddal/domain';
-import { requestConfirmation } from '../../../components/ui/confirmation.store';
-import { showErrorToast, showToast } from '../../../components/ui/toast.store';
-import { useOperation } from '../../../infrastructure/api/operation.hook';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { openProject } from '../../../infrastructure/session/project-selection.store';
+import { requestConfirmation } from '@/components/ui/confirmation.store';
+import { showErrorToast, showToast } from '@/components/ui/toast.store';
+import { useOperation } from '@/infrastructure/api/operation.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { openProject } from '@/infrastructure/session/project-selection.store';
 
 interface InvitationResponse {
   acceptInvitation: () => void;

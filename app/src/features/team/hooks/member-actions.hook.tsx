@@ -1,11 +1,11 @@
 import { getGrant, isolateText } from '@tafaddal/domain';
-import type { MenuAction } from '../../../components/ui/action-menu';
-import { requestConfirmation } from '../../../components/ui/confirmation.store';
-import { showErrorToast, showToast } from '../../../components/ui/toast.store';
-import { useOperation } from '../../../infrastructure/api/operation.hook';
-import { isolateLtr } from '../../../infrastructure/i18n/direction';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { useHasAccess } from '../../../infrastructure/session/session.hook';
+import type { MenuAction } from '@/components/ui/action-menu';
+import { requestConfirmation } from '@/components/ui/confirmation.store';
+import { showErrorToast, showToast } from '@/components/ui/toast.store';
+import { useOperation } from '@/infrastructure/api/operation.hook';
+import { isolateLtr } from '@/infrastructure/i18n/direction';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useHasAccess } from '@/infrastructure/session/session.hook';
 import { ImpactSummary } from '../components/impact-summary';
 import type { NamedMember } from '../services/team-list';
 import { useSendInvitation } from './send-invitation.hook';

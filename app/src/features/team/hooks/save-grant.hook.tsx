@@ -1,8 +1,8 @@
 import { getGrantChanges, hasImpact, isolateText, type Grant, type MemberImpact } from '@tafaddal/domain';
-import { requestConfirmation } from '../../../components/ui/confirmation.store';
-import { showToast } from '../../../components/ui/toast.store';
-import { useOperation } from '../../../infrastructure/api/operation.hook';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
+import { requestConfirmation } from '@/components/ui/confirmation.store';
+import { showToast } from '@/components/ui/toast.store';
+import { useOperation } from '@/infrastructure/api/operation.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { ImpactSummary } from '../components/impact-summary';
 import type { NamedMember } from '../services/team-list';
 

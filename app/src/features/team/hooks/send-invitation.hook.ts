@@ -1,7 +1,7 @@
-import { showToast } from '../../../components/ui/toast.store';
-import { useOperation } from '../../../infrastructure/api/operation.hook';
-import { isolateLtr } from '../../../infrastructure/i18n/direction';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
+import { showToast } from '@/components/ui/toast.store';
+import { useOperation } from '@/infrastructure/api/operation.hook';
+import { isolateLtr } from '@/infrastructure/i18n/direction';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 
 /** Sends or re-sends an invitation, and reports whether its e-mail left. */
 export function useSendInvitation(): ReturnType<typeof useOperation<'inviteMember'>> {

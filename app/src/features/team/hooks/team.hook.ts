@@ -5,9 +5,9 @@ import {
   usePagedLiveQuery,
   type LiveResult,
   type PagedResult,
-} from '../../../infrastructure/firestore/live-query.hook';
-import { useStaff, useStaffNames } from '../../../infrastructure/session/directory.hook';
-import { useProject, useProjectScope } from '../../../infrastructure/session/session.hook';
+} from '@/infrastructure/firestore/live-query.hook';
+import { useStaff, useStaffNames } from '@/infrastructure/session/directory.hook';
+import { useProject, useProjectScope } from '@/infrastructure/session/session.hook';
 import { createTeamList, type TeamListItem } from '../services/team-list';
 import { getAuditEventsQuery, getMembersQuery } from '../services/team.service';
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { EmptyState } from '../../../components/ui/empty-state';
-import { ListScreen } from '../../../components/ui/list-screen';
-import { ScreenHeader } from '../../../components/ui/screen-header';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { useStaffNames } from '../../../infrastructure/session/directory.hook';
-import type { StackScreenProps } from '../../../navigation/routes';
+import { EmptyState } from '@/components/ui/empty-state';
+import { ListScreen } from '@/components/ui/list-screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useStaffNames } from '@/infrastructure/session/directory.hook';
+import type { StackScreenProps } from '@/navigation/routes';
 import { AuditEventRow } from '../components/audit-event-row';
 import { useAuditEvents } from '../hooks/team.hook';
 

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
-import { Button } from '../../../components/ui/button';
-import { EmptyState } from '../../../components/ui/empty-state';
-import { QueryState } from '../../../components/ui/query-state';
-import { Screen } from '../../../components/ui/screen';
-import { ScreenHeader } from '../../../components/ui/screen-header';
-import { isolateLtr } from '../../../infrastructure/i18n/direction';
-import { useTranslation } from '../../../infrastructure/i18n/use-translation.hook';
-import { useSignOut } from '../../../infrastructure/session/account.hook';
-import { useCurrentUser, useOptionalProject } from '../../../infrastructure/session/session.hook';
-import type { StackScreenProps } from '../../../navigation/routes';
-import { useFirstProjectRedirect } from '../../auth/hooks/use-first-project-redirect.hook';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { QueryState } from '@/components/ui/query-state';
+import { Screen } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { isolateLtr } from '@/infrastructure/i18n/direction';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useSignOut } from '@/infrastructure/session/account.hook';
+import { useCurrentUser, useOptionalProject } from '@/infrastructure/session/session.hook';
+import { useFirstProjectRedirect } from '@/navigation/hooks/first-project-redirect.hook';
+import type { StackScreenProps } from '@/navigation/routes';
 import { InvitationCard } from '../components/invitation-card';
 import { useInvitations } from '../hooks/invitations.hook';
 

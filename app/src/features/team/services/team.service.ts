@@ -1,7 +1,7 @@
 import type { AuditEvent, Member, WithId } from '@tafaddal/domain';
 import { orderBy, query } from 'firebase/firestore';
-import { getProjectCollection, type ProjectScope } from '../../../infrastructure/firestore/collections';
-import { defineQuery, type QueryDefinition } from '../../../infrastructure/firestore/query-definition';
+import { getProjectCollection, type ProjectScope } from '@/infrastructure/firestore/collections';
+import { defineQuery, type QueryDefinition } from '@/infrastructure/firestore/query-definition';
 
 const AUDIT_PAGE_SIZE = 30;
 

@@ -1,4 +1,4 @@
-import type { ArabicTranslations } from '../../../infrastructure/i18n/translation-types';
+import type { ArabicTranslations } from '@/infrastructure/i18n/translation-types';
 import type { teamEn } from './team.en';
 
 export const teamAr: ArabicTranslations<typeof teamEn> = {

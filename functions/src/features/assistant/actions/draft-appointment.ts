@@ -1,8 +1,8 @@
 import { deserializeSlot, serializeSlot } from '@tafaddal/domain';
-import { isDeepStrictEqual } from 'node:util';
 import { OPERATIONS } from '@tafaddal/domain/schemas';
-import { APPOINTMENTS } from '../../../infrastructure/firestore/collections';
-import { getDocumentRef } from '../../../infrastructure/firestore/references';
+import { isDeepStrictEqual } from 'node:util';
+import { APPOINTMENTS } from '@server/infrastructure/firestore/collections';
+import { getDocumentRef } from '@server/infrastructure/firestore/references';
 import { UnresolvedRequestError, type AssistantRequest } from '../assistant-request';
 import { createContactCard, selectCandidate } from '../lookup/cards';
 import { findAppointments } from '../lookup/find-appointments';

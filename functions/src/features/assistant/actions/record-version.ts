@@ -1,10 +1,10 @@
 import type { ActionProposal, Appointment, Conversation, Order } from '@tafaddal/domain';
-import { APPOINTMENTS, ORDERS } from '../../../infrastructure/firestore/collections';
-import { readDocument } from '../../../infrastructure/firestore/read';
-import { getDocumentRef } from '../../../infrastructure/firestore/references';
-import { createHashedId } from '../../../infrastructure/hash';
-import type { MemberTransaction } from '../../../infrastructure/operations/context';
-import { requireConversation } from '../../conversations/require-conversation';
+import { APPOINTMENTS, ORDERS } from '@server/infrastructure/firestore/collections';
+import { readDocument } from '@server/infrastructure/firestore/read';
+import { getDocumentRef } from '@server/infrastructure/firestore/references';
+import { createHashedId } from '@server/infrastructure/hash';
+import type { MemberTransaction } from '@server/infrastructure/operations/context';
+import { requireConversation } from '@server/shared/require-conversation';
 
 // Not the document's update time, which also changes when a conversation is read or a customer is renamed.
 function hashValues(...values: unknown[]): string {

@@ -12,7 +12,7 @@ import {
   type Project,
 } from '@tafaddal/domain';
 import { OPERATIONS } from '@tafaddal/domain/schemas';
-import { assertSlotAvailable } from '../../appointments/availability';
+import { assertSlotAvailable } from '@server/features/appointments/availability';
 import { UnresolvedRequestError, type AssistantRequest } from '../assistant-request';
 import { findStaff, listStaff } from '../lookup/find-staff';
 

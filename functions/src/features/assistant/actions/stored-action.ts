@@ -10,10 +10,10 @@ import {
   type AssistantActionKind,
 } from '@tafaddal/domain';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
-import { ASSISTANT_ACTIONS } from '../../../infrastructure/firestore/collections';
-import { readDocument, type Stored } from '../../../infrastructure/firestore/read';
-import { getDocumentRef } from '../../../infrastructure/firestore/references';
-import type { MemberRead, MemberTransaction } from '../../../infrastructure/operations/context';
+import { ASSISTANT_ACTIONS } from '@server/infrastructure/firestore/collections';
+import { readDocument, type Stored } from '@server/infrastructure/firestore/read';
+import { getDocumentRef } from '@server/infrastructure/firestore/references';
+import type { MemberRead, MemberTransaction } from '@server/infrastructure/operations/context';
 
 const ACTION_RETENTION_MS = 30 * DAY_MS;
 

@@ -2,8 +2,8 @@ import { TZDate } from '@date-fns/tz';
 import type { Project } from '@tafaddal/domain';
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
-import type { AiPrompt } from '../../../infrastructure/ai/ai-prompt';
-import { formatHours } from '../../auto-reply/format-hours';
+import { formatHours } from '@server/features/auto-reply/format-hours';
+import type { AiPrompt } from '@server/infrastructure/ai/ai-prompt';
 import { staffIntentSchema, type StaffIntent } from './staff-intent';
 
 const INSTRUCTIONS = `You convert a request from a staff member of a shop or clinic into one JSON object. You see no records and answer nothing yourself: a server runs the request, and the member confirms every change. Requests are typed or dictated in any Arabic dialect, Arabizi or English.

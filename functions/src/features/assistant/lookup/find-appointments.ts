@@ -6,9 +6,9 @@ import {
   type AppointmentStatus,
 } from '@tafaddal/domain';
 import type { Query } from 'firebase-admin/firestore';
-import { APPOINTMENTS } from '../../../infrastructure/firestore/collections';
-import type { Stored } from '../../../infrastructure/firestore/read';
-import { getCollection } from '../../../infrastructure/firestore/references';
+import { APPOINTMENTS } from '@server/infrastructure/firestore/collections';
+import type { Stored } from '@server/infrastructure/firestore/read';
+import { getCollection } from '@server/infrastructure/firestore/references';
 import type { AssistantRequest } from '../assistant-request';
 import { getCustomerIds, type RecordFilter } from './record-filter';
 import { scanRecords, type ScanResult } from './scan-records';

@@ -1,10 +1,10 @@
 import { canReadAllConversations, canReadConversation, type Conversation } from '@tafaddal/domain';
 import type { Query } from 'firebase-admin/firestore';
-import { CONVERSATIONS } from '../../../infrastructure/firestore/collections';
-import type { Stored } from '../../../infrastructure/firestore/read';
-import { getCollection } from '../../../infrastructure/firestore/references';
-import { createAssignedScopeFilter } from '../../conversations/assigned-scope-filter';
-import { readCustomerConversations } from '../../customers/require-customer';
+import { readCustomerConversations } from '@server/features/customers/require-customer';
+import { CONVERSATIONS } from '@server/infrastructure/firestore/collections';
+import type { Stored } from '@server/infrastructure/firestore/read';
+import { getCollection } from '@server/infrastructure/firestore/references';
+import { createAssignedScopeFilter } from '@server/shared/assigned-scope-filter';
 import type { AssistantRequest } from '../assistant-request';
 import type { StaffIntent } from '../intent/staff-intent';
 import { getCustomerIds, isInPeriod, type RecordFilter } from './record-filter';

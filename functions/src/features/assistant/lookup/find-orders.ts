@@ -1,8 +1,8 @@
 import type { Order, OrderStatus } from '@tafaddal/domain';
 import type { Query } from 'firebase-admin/firestore';
-import { ORDERS } from '../../../infrastructure/firestore/collections';
-import type { Stored } from '../../../infrastructure/firestore/read';
-import { getCollection } from '../../../infrastructure/firestore/references';
+import { ORDERS } from '@server/infrastructure/firestore/collections';
+import type { Stored } from '@server/infrastructure/firestore/read';
+import { getCollection } from '@server/infrastructure/firestore/references';
 import type { AssistantRequest } from '../assistant-request';
 import { getCustomerIds, isInPeriod, type RecordFilter } from './record-filter';
 import { scanRecords, type ScanResult } from './scan-records';

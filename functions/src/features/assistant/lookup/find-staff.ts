@@ -1,7 +1,7 @@
 import { LIMITS, matchesCustomerQuery, type Staff } from '@tafaddal/domain';
-import { STAFF } from '../../../infrastructure/firestore/collections';
-import { readQuery, type Stored } from '../../../infrastructure/firestore/read';
-import { getCollection } from '../../../infrastructure/firestore/references';
+import { STAFF } from '@server/infrastructure/firestore/collections';
+import { readQuery, type Stored } from '@server/infrastructure/firestore/read';
+import { getCollection } from '@server/infrastructure/firestore/references';
 import { UnresolvedRequestError, type AssistantRequest } from '../assistant-request';
 
 type StaffFlag = 'active' | 'bookable';

@@ -7,12 +7,12 @@ import {
   type Conversation,
   type Order,
 } from '@tafaddal/domain';
-import { APPOINTMENTS, ORDERS } from '../../../infrastructure/firestore/collections';
-import { requireDocument, type Stored } from '../../../infrastructure/firestore/read';
-import { getDocumentRef } from '../../../infrastructure/firestore/references';
-import type { MemberRead } from '../../../infrastructure/operations/context';
-import { requireConversation } from '../../conversations/require-conversation';
-import { requireCustomer } from '../../customers/require-customer';
+import { requireCustomer } from '@server/features/customers/require-customer';
+import { APPOINTMENTS, ORDERS } from '@server/infrastructure/firestore/collections';
+import { requireDocument, type Stored } from '@server/infrastructure/firestore/read';
+import { getDocumentRef } from '@server/infrastructure/firestore/references';
+import type { MemberRead } from '@server/infrastructure/operations/context';
+import { requireConversation } from '@server/shared/require-conversation';
 import { assertActionPermission, requireOwnAction } from '../actions/stored-action';
 
 /** The record behind a card that was last shown. */

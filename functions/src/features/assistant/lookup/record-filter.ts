@@ -1,6 +1,6 @@
 import { addLocalDays, getLocalInstant, type CustomerMatch } from '@tafaddal/domain';
-import { readCustomerConversations, requireCustomer } from '../../customers/require-customer';
-import { findCustomers } from '../../customers/search-customers';
+import { readCustomerConversations, requireCustomer } from '@server/features/customers/require-customer';
+import { findCustomers } from '@server/features/customers/search-customers';
 import { UnresolvedRequestError, type AssistantRequest } from '../assistant-request';
 import { findStaff } from './find-staff';
 

@@ -1,5 +1,5 @@
 import type { DocumentData, Query } from 'firebase-admin/firestore';
-import { readQuery, type Stored } from '../../../infrastructure/firestore/read';
+import { readQuery, type Stored } from '@server/infrastructure/firestore/read';
 
 const MAX_SCANNED_COUNT = 300;
 

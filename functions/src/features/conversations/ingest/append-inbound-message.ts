@@ -2,15 +2,15 @@ import { HOUR_MS, type Conversation, type ConversationEvent } from '@tafaddal/do
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { isEqual } from 'date-fns/isEqual';
 import { startOfSecond } from 'date-fns/startOfSecond';
-import type { MessageEvent } from '../../../infrastructure/channels/inbound-event';
-import { MESSAGES } from '../../../infrastructure/firestore/collections';
-import type { Stored } from '../../../infrastructure/firestore/read';
-import { getDocumentRef } from '../../../infrastructure/firestore/references';
-import { createHashedId } from '../../../infrastructure/hash';
-import type { ProjectTransaction } from '../../../infrastructure/operations/context';
-import type { Settings } from '../../../infrastructure/settings';
-import { enqueueAttachmentDownloads } from '../../attachments/message-attachments';
-import { enqueueLinkPreview } from '../../link-previews/tasks';
+import { enqueueAttachmentDownloads } from '@server/features/attachments/message-attachments';
+import { enqueueLinkPreview } from '@server/features/link-previews/tasks';
+import type { MessageEvent } from '@server/infrastructure/channels/inbound-event';
+import { MESSAGES } from '@server/infrastructure/firestore/collections';
+import type { Stored } from '@server/infrastructure/firestore/read';
+import { getDocumentRef } from '@server/infrastructure/firestore/references';
+import { createHashedId } from '@server/infrastructure/hash';
+import type { ProjectTransaction } from '@server/infrastructure/operations/context';
+import type { Settings } from '@server/infrastructure/settings';
 import { applyConversationEvent } from '../apply-conversation-event';
 import { createMessage, getLastMessageFields } from '../create-message';
 

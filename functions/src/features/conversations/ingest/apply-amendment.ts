@@ -1,10 +1,10 @@
 import type { Conversation, Message } from '@tafaddal/domain';
-import type { AmendmentEvent } from '../../../infrastructure/channels/inbound-event';
-import type { Dependencies } from '../../../infrastructure/dependencies';
-import { readDocument } from '../../../infrastructure/firestore/read';
-import type { DocumentRef } from '../../../infrastructure/firestore/references';
-import { enqueueAttachmentDeletions } from '../../attachments/message-attachments';
-import { enqueueLinkPreview } from '../../link-previews/tasks';
+import { enqueueAttachmentDeletions } from '@server/features/attachments/message-attachments';
+import { enqueueLinkPreview } from '@server/features/link-previews/tasks';
+import type { AmendmentEvent } from '@server/infrastructure/channels/inbound-event';
+import type { Dependencies } from '@server/infrastructure/dependencies';
+import { readDocument } from '@server/infrastructure/firestore/read';
+import type { DocumentRef } from '@server/infrastructure/firestore/references';
 import { getLastMessageFields } from '../create-message';
 import { runConversationTransaction } from '../run-conversation-transaction';
 import { findMessageByExternalId } from './find-message';

@@ -1,9 +1,9 @@
 import { canApplyReceipt, type Conversation, type DeliveryState, type Message } from '@tafaddal/domain';
-import type { ReceiptEvent, WatermarkEvent } from '../../../infrastructure/channels/inbound-event';
-import type { Dependencies } from '../../../infrastructure/dependencies';
-import { MESSAGES } from '../../../infrastructure/firestore/collections';
-import { readDocument, readDocuments, readQuery, type Stored } from '../../../infrastructure/firestore/read';
-import { getCollection, type DocumentRef } from '../../../infrastructure/firestore/references';
+import type { ReceiptEvent, WatermarkEvent } from '@server/infrastructure/channels/inbound-event';
+import type { Dependencies } from '@server/infrastructure/dependencies';
+import { MESSAGES } from '@server/infrastructure/firestore/collections';
+import { readDocument, readDocuments, readQuery, type Stored } from '@server/infrastructure/firestore/read';
+import { getCollection, type DocumentRef } from '@server/infrastructure/firestore/references';
 import { applyDeliveryFailure } from '../outbox/apply-delivery-failure';
 import { runConversationTransaction } from '../run-conversation-transaction';
 import { clearLastMessageFailure } from './clear-last-message-failure';

@@ -1,7 +1,7 @@
 import type { Conversation, Message } from '@tafaddal/domain';
 import type { Transaction } from 'firebase-admin/firestore';
-import { readDocument, type Stored } from '../../../infrastructure/firestore/read';
-import type { DocumentRef } from '../../../infrastructure/firestore/references';
+import { readDocument, type Stored } from '@server/infrastructure/firestore/read';
+import type { DocumentRef } from '@server/infrastructure/firestore/references';
 
 /** Resets `isLastMessageFailed` if the last message is among `confirmedMessages`. It must precede the other writes. */
 export async function clearLastMessageFailure(

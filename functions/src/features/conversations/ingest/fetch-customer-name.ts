@@ -1,10 +1,10 @@
-import { ProviderError } from '../../../infrastructure/channels/provider-error';
-import { CHANNELS } from '../../../infrastructure/firestore/collections';
-import { readDocument } from '../../../infrastructure/firestore/read';
-import { getDocumentRef } from '../../../infrastructure/firestore/references';
-import { defineTaskHandler } from '../../../infrastructure/tasks/task-handler';
-import { readProviderConnection } from '../../channels/channel-routes';
-import { fillCustomerDetails } from '../../customers/fill-customer-details';
+import { fillCustomerDetails } from '@server/features/customers/fill-customer-details';
+import { ProviderError } from '@server/infrastructure/channels/provider-error';
+import { CHANNELS } from '@server/infrastructure/firestore/collections';
+import { readDocument } from '@server/infrastructure/firestore/read';
+import { getDocumentRef } from '@server/infrastructure/firestore/references';
+import { defineTaskHandler } from '@server/infrastructure/tasks/task-handler';
+import { readProviderConnection } from '@server/shared/channel-routes';
 import { FETCH_CUSTOMER_NAME } from '../tasks';
 
 export const fetchCustomerName = defineTaskHandler(FETCH_CUSTOMER_NAME, async (context) => {

@@ -1,8 +1,8 @@
 import type { Conversation, Message } from '@tafaddal/domain';
 import { idSchema } from '@tafaddal/domain/schemas';
-import { MESSAGES } from '../../../infrastructure/firestore/collections';
-import { readDocument, readQuery, type Stored } from '../../../infrastructure/firestore/read';
-import { getCollection, getDocumentRef, type DocumentRef } from '../../../infrastructure/firestore/references';
+import { MESSAGES } from '@server/infrastructure/firestore/collections';
+import { readDocument, readQuery, type Stored } from '@server/infrastructure/firestore/read';
+import { getCollection, getDocumentRef, type DocumentRef } from '@server/infrastructure/firestore/references';
 
 /** `messageId` is the provider's callback data, which another app on the same account may have set to any text. */
 export async function findMessageByExternalId(

@@ -1,6 +1,6 @@
 import pMap from 'p-map';
-import type { InboundEvent, MessageEvent } from '../../../infrastructure/channels/inbound-event';
-import type { Dependencies } from '../../../infrastructure/dependencies';
+import type { InboundEvent, MessageEvent } from '@server/infrastructure/channels/inbound-event';
+import type { Dependencies } from '@server/infrastructure/dependencies';
 import { ingestInboundEvent } from './ingest-inbound-event';
 import type { SourceChannel } from './resolve-contact';
 import { storeInboundMessages } from './store-inbound-messages';

@@ -1,11 +1,11 @@
 import { MINUTE_MS } from '@tafaddal/domain';
-import type { InboundEvent } from '../../../infrastructure/channels/inbound-event';
-import type { Dependencies } from '../../../infrastructure/dependencies';
-import { PROJECTS } from '../../../infrastructure/firestore/collections';
-import { readDocument } from '../../../infrastructure/firestore/read';
-import { getDocumentRef } from '../../../infrastructure/firestore/references';
-import { enqueueTask } from '../../../infrastructure/tasks/task';
-import { getIdentityRef } from '../../customers/identities';
+import { getIdentityRef } from '@server/features/customers/identities';
+import type { InboundEvent } from '@server/infrastructure/channels/inbound-event';
+import type { Dependencies } from '@server/infrastructure/dependencies';
+import { PROJECTS } from '@server/infrastructure/firestore/collections';
+import { readDocument } from '@server/infrastructure/firestore/read';
+import { getDocumentRef } from '@server/infrastructure/firestore/references';
+import { enqueueTask } from '@server/infrastructure/tasks/task';
 import { getConversationRef } from '../conversation-ref';
 import { deferEventDuringSend } from '../outbox/defer-event';
 import { REPLAY_INBOUND_EVENTS } from '../tasks';

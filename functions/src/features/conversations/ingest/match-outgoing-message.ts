@@ -1,9 +1,9 @@
 import { MINUTE_MS, type Conversation, type Message } from '@tafaddal/domain';
-import type { ChannelAdapter } from '../../../infrastructure/channels/channel-adapter';
-import type { MessageEvent, ReceiptEvent } from '../../../infrastructure/channels/inbound-event';
-import { MESSAGES } from '../../../infrastructure/firestore/collections';
-import { readDocument, readQuery, type Stored } from '../../../infrastructure/firestore/read';
-import { getCollection, type DocumentRef } from '../../../infrastructure/firestore/references';
+import type { ChannelAdapter } from '@server/infrastructure/channels/channel-adapter';
+import type { MessageEvent, ReceiptEvent } from '@server/infrastructure/channels/inbound-event';
+import { MESSAGES } from '@server/infrastructure/firestore/collections';
+import { readDocument, readQuery, type Stored } from '@server/infrastructure/firestore/read';
+import { getCollection, type DocumentRef } from '@server/infrastructure/firestore/references';
 import { planMessageParts } from '../outbox/message-parts';
 import { clearLastMessageFailure } from './clear-last-message-failure';
 import { findMessageByExternalId } from './find-message';

@@ -1,7 +1,7 @@
-import { CHANNELS } from '../../../infrastructure/firestore/collections';
-import { readDocument } from '../../../infrastructure/firestore/read';
-import { getDocumentRef } from '../../../infrastructure/firestore/references';
-import { defineTaskHandler } from '../../../infrastructure/tasks/task-handler';
+import { CHANNELS } from '@server/infrastructure/firestore/collections';
+import { readDocument } from '@server/infrastructure/firestore/read';
+import { getDocumentRef } from '@server/infrastructure/firestore/references';
+import { defineTaskHandler } from '@server/infrastructure/tasks/task-handler';
 import { REPLAY_INBOUND_EVENTS } from '../tasks';
 import { ingestInboundEvent } from './ingest-inbound-event';
 

@@ -1,10 +1,10 @@
 import type { ChannelKind } from '@tafaddal/domain';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
-import type { ChannelContact } from '../../../infrastructure/channels/inbound-event';
-import { PROJECTS } from '../../../infrastructure/firestore/collections';
-import { getDocumentRef } from '../../../infrastructure/firestore/references';
-import type { ChannelKey } from '../../channels/channel-routes';
-import { resolveCustomer } from '../../customers/resolve-customer';
+import { resolveCustomer } from '@server/features/customers/resolve-customer';
+import type { ChannelContact } from '@server/infrastructure/channels/inbound-event';
+import { PROJECTS } from '@server/infrastructure/firestore/collections';
+import { getDocumentRef } from '@server/infrastructure/firestore/references';
+import type { ChannelKey } from '@server/shared/channel-routes';
 
 export interface SourceChannel extends ChannelKey {
   kind: ChannelKind;

@@ -6,10 +6,10 @@ import {
   type DeliveryFailureCode,
   type Message,
 } from '@tafaddal/domain';
-import { CHANNELS } from '../../../infrastructure/firestore/collections';
-import type { Stored } from '../../../infrastructure/firestore/read';
-import { getDocumentRef } from '../../../infrastructure/firestore/references';
-import type { ProjectTransaction } from '../../../infrastructure/operations/context';
+import { CHANNELS } from '@server/infrastructure/firestore/collections';
+import type { Stored } from '@server/infrastructure/firestore/read';
+import { getDocumentRef } from '@server/infrastructure/firestore/references';
+import type { ProjectTransaction } from '@server/infrastructure/operations/context';
 import { applyConversationEvent } from '../apply-conversation-event';
 
 /** Marks `message` as failed, and makes its conversation need an answer again. It reads nothing. */

@@ -1,11 +1,11 @@
 import { isReplyWindowOpen, type DeliveryFailureCode } from '@tafaddal/domain';
 import * as logger from 'firebase-functions/logger';
-import { ProviderError } from '../../../infrastructure/channels/provider-error';
-import type { Dependencies } from '../../../infrastructure/dependencies';
-import { MESSAGES } from '../../../infrastructure/firestore/collections';
-import { requireDocument } from '../../../infrastructure/firestore/read';
-import { getDocumentRef } from '../../../infrastructure/firestore/references';
-import { readProviderConnection } from '../../channels/channel-routes';
+import { ProviderError } from '@server/infrastructure/channels/provider-error';
+import type { Dependencies } from '@server/infrastructure/dependencies';
+import { MESSAGES } from '@server/infrastructure/firestore/collections';
+import { requireDocument } from '@server/infrastructure/firestore/read';
+import { getDocumentRef } from '@server/infrastructure/firestore/references';
+import { readProviderConnection } from '@server/shared/channel-routes';
 import type { DeliveryClaim } from './claim-message';
 import { loadMessagePart, planMessageParts } from './message-parts';
 

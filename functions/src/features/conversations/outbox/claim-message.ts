@@ -7,10 +7,10 @@ import {
 } from '@tafaddal/domain';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { randomUUID } from 'node:crypto';
-import type { Dependencies } from '../../../infrastructure/dependencies';
-import { CHANNELS, getParentProjectRef } from '../../../infrastructure/firestore/collections';
-import { readDocuments, type Stored } from '../../../infrastructure/firestore/read';
-import { getDocumentRef } from '../../../infrastructure/firestore/references';
+import type { Dependencies } from '@server/infrastructure/dependencies';
+import { CHANNELS, getParentProjectRef } from '@server/infrastructure/firestore/collections';
+import { readDocuments, type Stored } from '@server/infrastructure/firestore/read';
+import { getDocumentRef } from '@server/infrastructure/firestore/references';
 import { getOutboxRef } from './outbox';
 
 const LEASE_DURATION_MS = 2 * MINUTE_MS;

@@ -1,9 +1,9 @@
 import type { Conversation } from '@tafaddal/domain';
 import { FieldValue, GrpcStatus } from 'firebase-admin/firestore';
-import type { InboundEvent } from '../../../infrastructure/channels/inbound-event';
-import { hasGrpcStatus } from '../../../infrastructure/firestore/grpc-status';
-import { readDocument } from '../../../infrastructure/firestore/read';
-import type { DocumentRef } from '../../../infrastructure/firestore/references';
+import type { InboundEvent } from '@server/infrastructure/channels/inbound-event';
+import { hasGrpcStatus } from '@server/infrastructure/firestore/grpc-status';
+import { readDocument } from '@server/infrastructure/firestore/read';
+import type { DocumentRef } from '@server/infrastructure/firestore/references';
 import { getOutboxRef } from './outbox';
 
 /** Returns true if a send is in flight, in which case `event` is replayed once that send is recorded. */

@@ -1,6 +1,6 @@
 import type { DeliveryState } from '@tafaddal/domain';
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { Dependencies } from '../../../infrastructure/dependencies';
+import type { Dependencies } from '@server/infrastructure/dependencies';
 import { attemptDelivery, type AttemptResult } from './attempt-delivery';
 import { claimMessage, type DeliveryClaim, type ConversationKey } from './claim-message';
 import { recordAttempt } from './record-attempt';

@@ -1,9 +1,9 @@
 import type { Attachment, Message } from '@tafaddal/domain';
-import type { ChannelAdapter, MessagePart } from '../../../infrastructure/channels/channel-adapter';
-import { splitText } from '../../../infrastructure/channels/split-text';
-import { getParentProjectRef } from '../../../infrastructure/firestore/collections';
-import type { Stored } from '../../../infrastructure/firestore/read';
-import { getAttachmentStore } from '../../attachments/attachment-store';
+import { getAttachmentStore } from '@server/features/attachments/attachment-store';
+import type { ChannelAdapter, MessagePart } from '@server/infrastructure/channels/channel-adapter';
+import { splitText } from '@server/infrastructure/channels/split-text';
+import { getParentProjectRef } from '@server/infrastructure/firestore/collections';
+import type { Stored } from '@server/infrastructure/firestore/read';
 
 /** A `MessagePart` whose photo has not been read yet. */
 type PlannedPart =

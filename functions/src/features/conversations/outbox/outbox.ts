@@ -1,7 +1,7 @@
 import type { AssistantAuthorization, Conversation } from '@tafaddal/domain';
-import type { InboundEvent } from '../../../infrastructure/channels/inbound-event';
-import { getParentProjectRef } from '../../../infrastructure/firestore/collections';
-import { defineCollection, getDocumentRef, type DocumentRef } from '../../../infrastructure/firestore/references';
+import type { InboundEvent } from '@server/infrastructure/channels/inbound-event';
+import { getParentProjectRef } from '@server/infrastructure/firestore/collections';
+import { defineCollection, getDocumentRef, type DocumentRef } from '@server/infrastructure/firestore/references';
 
 export interface OutboxEntry {
   messageId: string;

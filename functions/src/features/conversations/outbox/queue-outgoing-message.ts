@@ -7,11 +7,11 @@ import {
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { max } from 'date-fns/max';
 import { FieldValue } from 'firebase-admin/firestore';
-import { MESSAGES } from '../../../infrastructure/firestore/collections';
-import type { Stored } from '../../../infrastructure/firestore/read';
-import { getDocumentRef } from '../../../infrastructure/firestore/references';
-import type { ProjectTransaction } from '../../../infrastructure/operations/context';
-import { enqueueLinkPreview } from '../../link-previews/tasks';
+import { enqueueLinkPreview } from '@server/features/link-previews/tasks';
+import { MESSAGES } from '@server/infrastructure/firestore/collections';
+import type { Stored } from '@server/infrastructure/firestore/read';
+import { getDocumentRef } from '@server/infrastructure/firestore/references';
+import type { ProjectTransaction } from '@server/infrastructure/operations/context';
 import { applyConversationEvent } from '../apply-conversation-event';
 import { createMessage, getLastMessageChanges } from '../create-message';
 import { getOutboxRef, type OutboxEntry } from './outbox';

@@ -1,10 +1,10 @@
 import type { DeliveryState } from '@tafaddal/domain';
-import type { InboundEvent } from '../../../infrastructure/channels/inbound-event';
-import type { Dependencies } from '../../../infrastructure/dependencies';
-import { getParentProjectRef, MESSAGES } from '../../../infrastructure/firestore/collections';
-import { readDocument, readDocuments } from '../../../infrastructure/firestore/read';
-import { getDocumentRef } from '../../../infrastructure/firestore/references';
-import { enqueueTask } from '../../../infrastructure/tasks/task';
+import type { InboundEvent } from '@server/infrastructure/channels/inbound-event';
+import type { Dependencies } from '@server/infrastructure/dependencies';
+import { getParentProjectRef, MESSAGES } from '@server/infrastructure/firestore/collections';
+import { readDocument, readDocuments } from '@server/infrastructure/firestore/read';
+import { getDocumentRef } from '@server/infrastructure/firestore/references';
+import { enqueueTask } from '@server/infrastructure/tasks/task';
 import { REPLAY_INBOUND_EVENTS } from '../tasks';
 import { applyDeliveryFailure } from './apply-delivery-failure';
 import type { AttemptResult } from './attempt-delivery';

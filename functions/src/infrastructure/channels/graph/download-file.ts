@@ -1,6 +1,6 @@
 import { LIMITS, MINUTE_MS } from '@tafaddal/domain';
-import { FetchError } from '../../http/fetch-error';
-import { fetchPublicUrl } from '../../http/fetch-public-url';
+import { FetchError } from '@server/infrastructure/http/fetch-error';
+import { fetchPublicUrl } from '@server/infrastructure/http/fetch-public-url';
 import type { MediaDownload } from '../channel-adapter';
 import { ProviderError } from '../provider-error';
 import type { GraphClient } from './graph-client';

@@ -1,6 +1,6 @@
 import { createHmac } from 'node:crypto';
 import * as z from 'zod';
-import { isSameSecret } from '../../hash';
+import { isSameSecret } from '@server/infrastructure/hash';
 
 const STRING_OR_NUMBER_TOKEN = /"[^"\\]*(?:\\.[^"\\]*)*"|-?\d[\d.e+-]*/gi;
 const UNSAFE_INTEGER = /^\d{16,}$/;

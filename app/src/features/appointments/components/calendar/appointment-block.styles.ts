@@ -1,4 +1,4 @@
-import { createStyles } from '../../../../theme/create-styles';
+import { createStyles } from '@/theme/create-styles';
 
 export const useStyles = createStyles(({ colors, spacing, radius, sizes }) => ({
   target: { position: 'absolute', padding: 1, borderRadius: radius.control },

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Chip, ChipRow } from '../../../../components/ui/chip';
-import { useTranslation } from '../../../../infrastructure/i18n/use-translation.hook';
-import type { CalendarData } from '../../hooks/calendar-data.hook';
+import { Chip, ChipRow } from '@/components/ui/chip';
+import type { CalendarData } from '@/features/appointments/hooks/calendar-data.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 
 export interface CalendarFilter {
   /** Null matches all staff. */

@@ -1,14 +1,14 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button } from '../../../../components/ui/button';
-import { DateTimeField } from '../../../../components/ui/date-time-field';
-import { IconButton } from '../../../../components/ui/icon-button';
-import { SegmentedControl } from '../../../../components/ui/segmented-control';
-import { Row } from '../../../../components/ui/stack';
-import { useTranslation } from '../../../../infrastructure/i18n/use-translation.hook';
-import { useProjectFormatters } from '../../../../infrastructure/session/project-formatters.hook';
-import { useIsWideLayout } from '../../../../theme/use-is-wide-layout.hook';
-import type { CalendarRange } from '../../hooks/calendar-range.hook';
+import { Button } from '@/components/ui/button';
+import { DateTimeField } from '@/components/ui/date-time-field';
+import { IconButton } from '@/components/ui/icon-button';
+import { SegmentedControl } from '@/components/ui/segmented-control';
+import { Row } from '@/components/ui/stack';
+import type { CalendarRange } from '@/features/appointments/hooks/calendar-range.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useProjectFormatters } from '@/infrastructure/session/project-formatters.hook';
+import { useIsWideLayout } from '@/theme/is-wide-layout.hook';
 import { useStyles } from './calendar-toolbar.styles';
 
 /** `children` are the filter chips. */

@@ -1,9 +1,9 @@
 import type { LocalDate } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Pressable } from '../../../../components/ui/pressable';
-import { Text } from '../../../../components/ui/text';
-import { useProjectFormatters } from '../../../../infrastructure/session/project-formatters.hook';
+import { Pressable } from '@/components/ui/pressable';
+import { Text } from '@/components/ui/text';
+import { useProjectFormatters } from '@/infrastructure/session/project-formatters.hook';
 import { useStyles } from './time-grid.styles';
 
 interface DayHeadingProps {

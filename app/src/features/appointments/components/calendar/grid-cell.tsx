@@ -1,12 +1,12 @@
 import { MIN_APPOINTMENT_DURATION_MIN, type AppointmentSlot, type Staff, type WithId } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Pressable } from '../../../../components/ui/pressable';
-import { Text } from '../../../../components/ui/text';
-import { useTranslation } from '../../../../infrastructure/i18n/use-translation.hook';
-import { useProjectFormatters } from '../../../../infrastructure/session/project-formatters.hook';
-import type { CalendarCell } from '../../services/calendar-day';
-import { findFreeSlot, type Booking } from '../../services/free-slots';
+import { Pressable } from '@/components/ui/pressable';
+import { Text } from '@/components/ui/text';
+import type { CalendarCell } from '@/features/appointments/services/calendar-day';
+import { findFreeSlot, type Booking } from '@/features/appointments/services/free-slots';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useProjectFormatters } from '@/infrastructure/session/project-formatters.hook';
 import { useStyles } from './time-grid.styles';
 
 interface GridCellProps {

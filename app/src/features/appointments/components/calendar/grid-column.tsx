@@ -1,10 +1,15 @@
 import type { Appointment, AppointmentSlot, Staff, WithId } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useStaffNames } from '../../../../infrastructure/session/directory.hook';
-import { useGridMetrics } from '../../hooks/grid-metrics.hook';
-import type { CalendarDay } from '../../services/calendar-day';
-import { getGridOffset, getRowKey, layOutBlocks, type CalendarRow } from '../../services/calendar-layout';
+import { useGridMetrics } from '@/features/appointments/hooks/grid-metrics.hook';
+import type { CalendarDay } from '@/features/appointments/services/calendar-day';
+import {
+  getGridOffset,
+  getRowKey,
+  layOutBlocks,
+  type CalendarRow,
+} from '@/features/appointments/services/calendar-layout';
+import { useStaffNames } from '@/infrastructure/session/directory.hook';
 import { AppointmentBlock } from './appointment-block';
 import { GridCell } from './grid-cell';
 import { useStyles } from './time-grid.styles';

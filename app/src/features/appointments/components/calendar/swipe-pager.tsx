@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Gesture, GestureDetector, GestureHandlerRootView, PointerType } from 'react-native-gesture-handler';
-import { Column } from '../../../../components/ui/stack';
-import { useDirection } from '../../../../infrastructure/i18n/locale.store';
+import { Column } from '@/components/ui/stack';
+import { useDirection } from '@/infrastructure/i18n/locale.store';
 
 const ACTIVATION_DISTANCE = 24;
 const MIN_SWIPE_DISTANCE = 40;

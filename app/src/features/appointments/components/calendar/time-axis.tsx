@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Text } from '../../../../components/ui/text';
-import { useProjectFormatters } from '../../../../infrastructure/session/project-formatters.hook';
-import { useGridMetrics } from '../../hooks/grid-metrics.hook';
-import { getRowKey, type CalendarRow } from '../../services/calendar-layout';
+import { Text } from '@/components/ui/text';
+import { useGridMetrics } from '@/features/appointments/hooks/grid-metrics.hook';
+import { getRowKey, type CalendarRow } from '@/features/appointments/services/calendar-layout';
+import { useProjectFormatters } from '@/infrastructure/session/project-formatters.hook';
 import { useStyles } from './time-grid.styles';
 
 /** Hidden from screen readers, because each slot and appointment names its own time. */

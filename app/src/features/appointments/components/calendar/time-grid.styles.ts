@@ -1,4 +1,4 @@
-import { createStyles } from '../../../../theme/create-styles';
+import { createStyles } from '@/theme/create-styles';
 
 const NOW_DOT_SIZE = 10;
 

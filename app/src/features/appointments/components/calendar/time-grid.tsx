@@ -1,10 +1,10 @@
 import type { Staff, WithId } from '@tafaddal/domain';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Row } from '../../../../components/ui/stack';
-import { useGridMetrics } from '../../hooks/grid-metrics.hook';
-import { useGridScroll } from '../../hooks/grid-scroll.hook';
-import type { CalendarRow } from '../../services/calendar-layout';
+import { Row } from '@/components/ui/stack';
+import { useGridMetrics } from '@/features/appointments/hooks/grid-metrics.hook';
+import { useGridScroll } from '@/features/appointments/hooks/grid-scroll.hook';
+import type { CalendarRow } from '@/features/appointments/services/calendar-layout';
 import { DayHeading, StaffHeading } from './column-headings';
 import { GridColumn } from './grid-column';
 import { TimeAxis } from './time-axis';

@@ -1,9 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import type { Appointment, AppointmentSlot, WithId } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { useProject } from '../../../../infrastructure/session/session.hook';
-import type { CalendarRange } from '../../hooks/calendar-range.hook';
-import { findDefaultStart, type CalendarDay } from '../../services/calendar-day';
+import type { CalendarRange } from '@/features/appointments/hooks/calendar-range.hook';
+import { findDefaultStart, type CalendarDay } from '@/features/appointments/services/calendar-day';
+import { useProject } from '@/infrastructure/session/session.hook';
 import { AgendaDayHeader, AgendaRow } from './agenda-rows';
 
 type AgendaItem =

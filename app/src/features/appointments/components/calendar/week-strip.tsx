@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { CalendarRange } from '../../hooks/calendar-range.hook';
-import { listWeekDates } from '../../services/calendar-day';
+import type { CalendarRange } from '@/features/appointments/hooks/calendar-range.hook';
+import { listWeekDates } from '@/features/appointments/services/calendar-day';
 import { DayHeading } from './column-headings';
 import { useStyles } from './time-grid.styles';
 

@@ -1,14 +1,14 @@
 import type { AppointmentSlot } from '@tafaddal/domain';
 import { useMemo, useState, type ReactNode } from 'react';
-import { Chip, ChipRow } from '../../../../components/ui/chip';
-import { Field } from '../../../../components/ui/field';
-import { useLiveQuery } from '../../../../infrastructure/firestore/live-query.hook';
-import { useTranslation } from '../../../../infrastructure/i18n/use-translation.hook';
-import { useProjectFormatters } from '../../../../infrastructure/session/project-formatters.hook';
-import { useProject, useProjectScope } from '../../../../infrastructure/session/session.hook';
-import { getAppointmentsQuery } from '../../services/appointments.service';
-import { createCalendarDay, getCalendarDate, isClosedDay } from '../../services/calendar-day';
-import { findFreeSlot } from '../../services/free-slots';
+import { Chip, ChipRow } from '@/components/ui/chip';
+import { Field } from '@/components/ui/field';
+import { getAppointmentsQuery } from '@/features/appointments/services/appointments.service';
+import { createCalendarDay, getCalendarDate, isClosedDay } from '@/features/appointments/services/calendar-day';
+import { findFreeSlot } from '@/features/appointments/services/free-slots';
+import { useLiveQuery } from '@/infrastructure/firestore/live-query.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useProjectFormatters } from '@/infrastructure/session/project-formatters.hook';
+import { useProject, useProjectScope } from '@/infrastructure/session/session.hook';
 
 interface FreeTimesProps extends AppointmentSlot {
   /** The appointment being saved, whose own time counts as free. */

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { FormSelectField } from '../../../../components/form/form-select-field';
-import { useFormField } from '../../../../components/form/use-form-field.hook';
-import { Notice } from '../../../../components/ui/notice';
-import { useTranslation } from '../../../../infrastructure/i18n/use-translation.hook';
-import { useStaff } from '../../../../infrastructure/session/directory.hook';
-import { sortStaffByName } from '../../services/staff-order';
+import { useFormField } from '@/components/form/form-field.hook';
+import { FormSelectField } from '@/components/form/form-select-field';
+import { Notice } from '@/components/ui/notice';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useStaff } from '@/infrastructure/session/directory.hook';
+import { sortStaffByName } from '@/infrastructure/session/staff-order';
 import { StaffNameSheet } from '../staff/staff-name-sheet';
 
 export function StaffField(): ReactNode {

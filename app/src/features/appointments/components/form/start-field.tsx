@@ -1,11 +1,11 @@
 import { getLocalDate, getLocalInstant, getLocalTime, parseTimeOfDay, type LocalDate } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { useFormField } from '../../../../components/form/use-form-field.hook';
-import { DateTimeField } from '../../../../components/ui/date-time-field';
-import { Row } from '../../../../components/ui/stack';
-import { useTranslation } from '../../../../infrastructure/i18n/use-translation.hook';
-import { useProjectFormatters } from '../../../../infrastructure/session/project-formatters.hook';
-import { useProject } from '../../../../infrastructure/session/session.hook';
+import { useFormField } from '@/components/form/form-field.hook';
+import { DateTimeField } from '@/components/ui/date-time-field';
+import { Row } from '@/components/ui/stack';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useProjectFormatters } from '@/infrastructure/session/project-formatters.hook';
+import { useProject } from '@/infrastructure/session/session.hook';
 
 /** The form holds an ISO instant, because a wall-clock time is ambiguous on a day when the clock is set back. */
 export function StartField(): ReactNode {

@@ -1,19 +1,19 @@
 import type { Staff, WithId } from '@tafaddal/domain';
 import { useState, type ReactNode } from 'react';
-import { Avatar } from '../../../../components/ui/avatar';
-import { Button } from '../../../../components/ui/button';
-import { IconButton } from '../../../../components/ui/icon-button';
-import { ListRow } from '../../../../components/ui/list-row';
-import { QueryState } from '../../../../components/ui/query-state';
-import { RowGroup } from '../../../../components/ui/row-group';
-import { Sheet } from '../../../../components/ui/sheet';
-import { Switch } from '../../../../components/ui/switch';
-import { Text } from '../../../../components/ui/text';
-import { useOperation } from '../../../../infrastructure/api/operation.hook';
-import { getErrorMessage } from '../../../../infrastructure/i18n/error-message';
-import { useTranslation } from '../../../../infrastructure/i18n/use-translation.hook';
-import { useStaff } from '../../../../infrastructure/session/directory.hook';
-import { sortStaffByName } from '../../services/staff-order';
+import { Avatar } from '@/components/ui/avatar';
+import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
+import { ListRow } from '@/components/ui/list-row';
+import { QueryState } from '@/components/ui/query-state';
+import { RowGroup } from '@/components/ui/row-group';
+import { Sheet } from '@/components/ui/sheet';
+import { Switch } from '@/components/ui/switch';
+import { Text } from '@/components/ui/text';
+import { useOperation } from '@/infrastructure/api/operation.hook';
+import { getErrorMessage } from '@/infrastructure/i18n/error-message';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useStaff } from '@/infrastructure/session/directory.hook';
+import { sortStaffByName } from '@/infrastructure/session/staff-order';
 import { StaffNameSheet } from './staff-name-sheet';
 
 function StaffRow({ staff, onRename }: { staff: WithId<Staff>; onRename: () => void }): ReactNode {

@@ -1,14 +1,14 @@
 import { deserializeSlot, isolateText, type ActionProposal, type AppointmentSlot } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { Card } from '../../../../components/ui/card';
-import { Icon } from '../../../../components/ui/icon';
-import { Column, Row } from '../../../../components/ui/stack';
-import { Text } from '../../../../components/ui/text';
-import { useTranslation } from '../../../../infrastructure/i18n/use-translation.hook';
-import { useStaffNames } from '../../../../infrastructure/session/directory.hook';
-import { useProjectFormatters } from '../../../../infrastructure/session/project-formatters.hook';
-import { useTimeRangeLabel } from '../../../appointments/hooks/appointment-labels.hook';
-import { OrderStatusBadge } from '../../../orders/components/order-status-badge';
+import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { useTimeRangeLabel } from '@/features/appointments/hooks/appointment-labels.hook';
+import { OrderStatusBadge } from '@/features/orders/components/order-status-badge';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useStaffNames } from '@/infrastructure/session/directory.hook';
+import { useProjectFormatters } from '@/infrastructure/session/project-formatters.hook';
 import { useStyles } from '../assistant.styles';
 
 function SlotRow({ slot, side }: { slot: AppointmentSlot; side?: 'before' | 'after' }): ReactNode {

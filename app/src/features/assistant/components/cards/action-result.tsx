@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { AssistantAction, Message, WithId } from '@tafaddal/domain';
 import { doc } from 'firebase/firestore';
 import { useState, type ReactNode } from 'react';
-import { Notice } from '../../../../components/ui/notice';
-import { createConverter, getProjectDocument } from '../../../../infrastructure/firestore/collections';
-import { useLiveDocument } from '../../../../infrastructure/firestore/live-query.hook';
-import { useTranslation } from '../../../../infrastructure/i18n/use-translation.hook';
-import { useProjectScope } from '../../../../infrastructure/session/session.hook';
-import { AppointmentDetailsSheet } from '../../../appointments/components/appointment-details-sheet';
-import { OrderDetailsSheet } from '../../../orders/components/order-details-sheet';
+import { Notice } from '@/components/ui/notice';
+import { AppointmentDetailsSheet } from '@/features/appointments/components/appointment-details-sheet';
+import { OrderDetailsSheet } from '@/features/orders/components/order-details-sheet';
+import { createConverter, getProjectDocument } from '@/infrastructure/firestore/collections';
+import { useLiveDocument } from '@/infrastructure/firestore/live-query.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useProjectScope } from '@/infrastructure/session/session.hook';
 
 /** A confirmed message is only queued, so its delivery can still fail. */
 function DeliveryResult({ conversationId, messageId }: { conversationId: string; messageId: string }): ReactNode {

@@ -1,7 +1,7 @@
 import type { AssistantCard } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { getProjectDocument } from '../../../../infrastructure/firestore/collections';
-import { useProjectScope } from '../../../../infrastructure/session/session.hook';
+import { getProjectDocument } from '@/infrastructure/firestore/collections';
+import { useProjectScope } from '@/infrastructure/session/session.hook';
 import { ActionCard } from './action-card';
 import { AppointmentCard } from './appointment-card';
 import { ContactCard } from './contact-card';

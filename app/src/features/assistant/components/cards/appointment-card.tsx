@@ -1,12 +1,12 @@
 import type { Appointment, WithId } from '@tafaddal/domain';
 import { useState, type ReactNode } from 'react';
-import { IconTile } from '../../../../components/ui/icon-tile';
-import { Text } from '../../../../components/ui/text';
-import { useProjectFormatters } from '../../../../infrastructure/session/project-formatters.hook';
-import { AppointmentDetailsSheet } from '../../../appointments/components/appointment-details-sheet';
-import { AppointmentStatusBadge } from '../../../appointments/components/appointment-status-badge';
-import { useAppointmentSummary } from '../../../appointments/hooks/appointment-labels.hook';
-import { useCustomerTitle } from '../../../customers/hooks/customer-labels.hook';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Text } from '@/components/ui/text';
+import { AppointmentDetailsSheet } from '@/features/appointments/components/appointment-details-sheet';
+import { AppointmentStatusBadge } from '@/features/appointments/components/appointment-status-badge';
+import { useAppointmentSummary } from '@/features/appointments/hooks/appointment-labels.hook';
+import { useCustomerTitle } from '@/features/customers/hooks/customer-labels.hook';
+import { useProjectFormatters } from '@/infrastructure/session/project-formatters.hook';
 import { RecordCard, type ChoiceProps } from './record-card';
 
 export function AppointmentCard({

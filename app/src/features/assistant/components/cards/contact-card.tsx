@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { CustomerMatch } from '@tafaddal/domain';
 import { openURL } from 'expo-linking';
 import { useState, type ReactNode } from 'react';
-import { Avatar } from '../../../../components/ui/avatar';
-import { IconButton } from '../../../../components/ui/icon-button';
-import { Text } from '../../../../components/ui/text';
-import { showErrorToast } from '../../../../components/ui/toast.store';
-import { useTranslation } from '../../../../infrastructure/i18n/use-translation.hook';
-import { CustomerSheet, type CustomerSummary } from '../../../customers/components/customer-sheet';
-import { useCustomerTitle, usePhoneLabel } from '../../../customers/hooks/customer-labels.hook';
+import { Avatar } from '@/components/ui/avatar';
+import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
+import { showErrorToast } from '@/components/ui/toast.store';
+import { CustomerSheet, type CustomerSummary } from '@/features/customers/components/customer-sheet';
+import { useCustomerTitle, usePhoneLabel } from '@/features/customers/hooks/customer-labels.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { RecordCard, type ChoiceProps } from './record-card';
 
 export function ContactCard({ contact, onChoose }: ChoiceProps & { contact: CustomerMatch }): ReactNode {

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Conversation, WithId } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { Avatar } from '../../../../components/ui/avatar';
-import { Row } from '../../../../components/ui/stack';
-import { Text } from '../../../../components/ui/text';
-import { useFormatters } from '../../../../infrastructure/i18n/use-formatters.hook';
-import { useTranslation } from '../../../../infrastructure/i18n/use-translation.hook';
-import { ConversationPreview } from '../../../conversations/components/inbox/conversation-preview';
-import { StatusBadge } from '../../../conversations/components/status-badge';
-import { useElapsedMs } from '../../../conversations/hooks/elapsed-time.hook';
-import { useCustomerTitle } from '../../../customers/hooks/customer-labels.hook';
+import { Avatar } from '@/components/ui/avatar';
+import { Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { ConversationPreview } from '@/features/conversations/components/inbox/conversation-preview';
+import { StatusBadge } from '@/features/conversations/components/status-badge';
+import { useCustomerTitle } from '@/features/customers/hooks/customer-labels.hook';
+import { useElapsedMs } from '@/infrastructure/elapsed-time.hook';
+import { useFormatters } from '@/infrastructure/i18n/formatters.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { RecordCard, type ChoiceProps } from './record-card';
 
 function WaitDuration({ waitingSince }: { waitingSince: Date }): ReactNode {

@@ -1,13 +1,13 @@
 import type { Order, WithId } from '@tafaddal/domain';
 import { useState, type ReactNode } from 'react';
-import { IconTile } from '../../../../components/ui/icon-tile';
-import { Text } from '../../../../components/ui/text';
-import { useDirection } from '../../../../infrastructure/i18n/locale.store';
-import { useTranslation } from '../../../../infrastructure/i18n/use-translation.hook';
-import { useCustomerTitle } from '../../../customers/hooks/customer-labels.hook';
-import { OrderDetailsSheet } from '../../../orders/components/order-details-sheet';
-import { OrderStatusBadge } from '../../../orders/components/order-status-badge';
-import { useOrderSummary } from '../../../orders/hooks/order-labels.hook';
+import { IconTile } from '@/components/ui/icon-tile';
+import { Text } from '@/components/ui/text';
+import { useCustomerTitle } from '@/features/customers/hooks/customer-labels.hook';
+import { OrderDetailsSheet } from '@/features/orders/components/order-details-sheet';
+import { OrderStatusBadge } from '@/features/orders/components/order-status-badge';
+import { useOrderSummary } from '@/features/orders/hooks/order-labels.hook';
+import { useDirection } from '@/infrastructure/i18n/locale.store';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { RecordCard, type ChoiceProps } from './record-card';
 
 export function OrderCard({ order, onChoose }: ChoiceProps & { order: WithId<Order> }): ReactNode {

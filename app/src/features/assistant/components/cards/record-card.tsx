@@ -1,10 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Card } from '../../../../components/ui/card';
-import { Icon } from '../../../../components/ui/icon';
-import { Pressable } from '../../../../components/ui/pressable';
-import { Column, Row } from '../../../../components/ui/stack';
-import { Text } from '../../../../components/ui/text';
-import { useTranslation } from '../../../../infrastructure/i18n/use-translation.hook';
+import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { Pressable } from '@/components/ui/pressable';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useStyles } from '../assistant.styles';
 
 export interface ChoiceProps {

@@ -1,8 +1,8 @@
 import type { Attachment, MessageContentType } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { IconTile } from '../../../../components/ui/icon-tile';
-import { useTranslation } from '../../../../infrastructure/i18n/use-translation.hook';
-import { useOpenAttachment } from '../../hooks/attachment.hook';
+import { IconTile } from '@/components/ui/icon-tile';
+import { useOpenAttachment } from '@/features/conversations/hooks/attachment.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { CONTENT_ICONS } from '../messages/message-appearance';
 import { MessageCard } from '../messages/message-card';
 

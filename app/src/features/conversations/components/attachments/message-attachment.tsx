@@ -1,7 +1,7 @@
 import type { Attachment, MessageContentType } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { IconTile } from '../../../../components/ui/icon-tile';
-import { useTranslation } from '../../../../infrastructure/i18n/use-translation.hook';
+import { IconTile } from '@/components/ui/icon-tile';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { CONTENT_ICONS } from '../messages/message-appearance';
 import { MessageCard } from '../messages/message-card';
 import { FileAttachment } from './file-attachment';

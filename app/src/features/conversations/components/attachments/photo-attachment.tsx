@@ -1,13 +1,13 @@
 import type { Attachment } from '@tafaddal/domain';
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
-import { IconButton } from '../../../../components/ui/icon-button';
-import { IconTile } from '../../../../components/ui/icon-tile';
-import { LoadingState } from '../../../../components/ui/loading-state';
-import { Pressable } from '../../../../components/ui/pressable';
-import { Sheet } from '../../../../components/ui/sheet';
-import { useTranslation } from '../../../../infrastructure/i18n/use-translation.hook';
-import { useAttachmentUri, useOpenAttachment } from '../../hooks/attachment.hook';
+import { IconButton } from '@/components/ui/icon-button';
+import { IconTile } from '@/components/ui/icon-tile';
+import { LoadingState } from '@/components/ui/loading-state';
+import { Pressable } from '@/components/ui/pressable';
+import { Sheet } from '@/components/ui/sheet';
+import { useAttachmentUri, useOpenAttachment } from '@/features/conversations/hooks/attachment.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { MessageCard } from '../messages/message-card';
 import { useStyles } from '../messages/message.styles';
 

@@ -2,12 +2,12 @@ import type { Attachment } from '@tafaddal/domain';
 import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { IconButton } from '../../../../components/ui/icon-button';
-import { Column, Row } from '../../../../components/ui/stack';
-import { Text } from '../../../../components/ui/text';
-import { isolateLtr } from '../../../../infrastructure/i18n/direction';
-import { useTranslation } from '../../../../infrastructure/i18n/use-translation.hook';
-import { useAttachmentUri } from '../../hooks/attachment.hook';
+import { IconButton } from '@/components/ui/icon-button';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { useAttachmentUri } from '@/features/conversations/hooks/attachment.hook';
+import { isolateLtr } from '@/infrastructure/i18n/direction';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useStyles } from '../messages/message.styles';
 import { FileAttachment } from './file-attachment';
 

@@ -1,5 +1,5 @@
 import { Platform } from 'react-native';
-import { createStyles } from '../../../../theme/create-styles';
+import { createStyles } from '@/theme/create-styles';
 
 export const useStyles = createStyles(({ colors, fonts, radius, sizes, spacing }) => ({
   footer: { borderTopWidth: 1, borderColor: colors.border },

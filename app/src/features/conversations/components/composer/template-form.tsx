@@ -1,13 +1,13 @@
 import type { Conversation, MessageTemplate, WithId } from '@tafaddal/domain';
 import { OPERATIONS } from '@tafaddal/domain/schemas';
 import type { ReactNode } from 'react';
-import { FormSheet } from '../../../../components/form/form-sheet';
-import { FormTextField } from '../../../../components/form/form-text-field';
-import { useForm } from '../../../../components/form/use-form.hook';
-import { Card } from '../../../../components/ui/card';
-import { Section } from '../../../../components/ui/section';
-import { useTranslation } from '../../../../infrastructure/i18n/use-translation.hook';
-import { enqueueSend } from '../../services/send-queue.store';
+import { FormSheet } from '@/components/form/form-sheet';
+import { FormTextField } from '@/components/form/form-text-field';
+import { useForm } from '@/components/form/form.hook';
+import { Card } from '@/components/ui/card';
+import { Section } from '@/components/ui/section';
+import { enqueueSend } from '@/features/conversations/services/send-queue.store';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { MessageText } from '../messages/message-text';
 
 const templateUseSchema = OPERATIONS.sendMessage.input.shape.template.unwrap();

@@ -1,12 +1,12 @@
 import type { Conversation, MessageTemplate, WithId } from '@tafaddal/domain';
 import { useState, type ReactNode } from 'react';
-import { EmptyState } from '../../../../components/ui/empty-state';
-import { ListRow } from '../../../../components/ui/list-row';
-import { QueryList } from '../../../../components/ui/query-list';
-import { Sheet } from '../../../../components/ui/sheet';
-import { Text } from '../../../../components/ui/text';
-import { useOperationQuery } from '../../../../infrastructure/api/operation.hook';
-import { useTranslation } from '../../../../infrastructure/i18n/use-translation.hook';
+import { EmptyState } from '@/components/ui/empty-state';
+import { ListRow } from '@/components/ui/list-row';
+import { QueryList } from '@/components/ui/query-list';
+import { Sheet } from '@/components/ui/sheet';
+import { Text } from '@/components/ui/text';
+import { useOperationQuery } from '@/infrastructure/api/operation.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { fillTemplate, TemplateForm } from './template-form';
 
 interface TemplateSheetProps {

@@ -1,8 +1,8 @@
 import type { Conversation, WithId } from '@tafaddal/domain';
 import type { ComponentType, ReactNode } from 'react';
-import { QueryList } from '../../../../components/ui/query-list';
-import type { PagedResult } from '../../../../infrastructure/firestore/live-query.hook';
-import { useConversationSelection } from '../../hooks/conversation-selection.hook';
+import { QueryList } from '@/components/ui/query-list';
+import { useConversationSelection } from '@/features/conversations/hooks/conversation-selection.hook';
+import type { PagedResult } from '@/infrastructure/firestore/live-query.hook';
 import type { ConversationRowProps } from './conversation-row';
 
 interface ConversationListProps {

@@ -1,10 +1,10 @@
 import { isolateText, type Conversation, type WithId } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { Icon } from '../../../../components/ui/icon';
-import { Text } from '../../../../components/ui/text';
-import { useTranslation } from '../../../../infrastructure/i18n/use-translation.hook';
-import { useMember } from '../../../../infrastructure/session/session.hook';
-import { useSendQueueStore } from '../../services/send-queue.store';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { useSendQueueStore } from '@/features/conversations/services/send-queue.store';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useMember } from '@/infrastructure/session/session.hook';
 import { DELIVERY_APPEARANCE } from '../messages/message-appearance';
 
 /** One line of the last message, or of the member's own message that is still in the send queue. */

@@ -1,13 +1,13 @@
 import type { Conversation, WithId } from '@tafaddal/domain';
 import { memo, type ReactNode } from 'react';
-import { Avatar } from '../../../../components/ui/avatar';
-import { CountBadge } from '../../../../components/ui/count-badge';
-import { ListRow } from '../../../../components/ui/list-row';
-import { Row } from '../../../../components/ui/stack';
-import { Text } from '../../../../components/ui/text';
-import { useTranslation } from '../../../../infrastructure/i18n/use-translation.hook';
-import { useProjectFormatters } from '../../../../infrastructure/session/project-formatters.hook';
-import { useConversationTitle } from '../../hooks/conversation.hook';
+import { Avatar } from '@/components/ui/avatar';
+import { CountBadge } from '@/components/ui/count-badge';
+import { ListRow } from '@/components/ui/list-row';
+import { Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { useConversationTitle } from '@/features/conversations/hooks/conversation.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useProjectFormatters } from '@/infrastructure/session/project-formatters.hook';
 import { StatusBadge } from '../status-badge';
 import { ConversationPreview } from './conversation-preview';
 

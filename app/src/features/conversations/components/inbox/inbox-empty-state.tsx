@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { canReadAllConversations } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { EmptyState } from '../../../../components/ui/empty-state';
-import { useTranslation } from '../../../../infrastructure/i18n/use-translation.hook';
-import { useChannels } from '../../../../infrastructure/session/directory.hook';
-import { useMember } from '../../../../infrastructure/session/session.hook';
-import { useCanOpenRoute } from '../../../../navigation/hooks/route-access.hook';
+import { EmptyState } from '@/components/ui/empty-state';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useChannels } from '@/infrastructure/session/directory.hook';
+import { useMember } from '@/infrastructure/session/session.hook';
+import { useCanOpenRoute } from '@/navigation/hooks/route-access.hook';
 
 /** `onClearFilter` is set while a filter is applied. */
 export function InboxEmptyState({ onClearFilter }: { onClearFilter?: () => void }): ReactNode {

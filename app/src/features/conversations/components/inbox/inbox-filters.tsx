@@ -1,12 +1,12 @@
 import { canReadAllConversations, CHANNEL_KINDS, type Channel } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { Chip, ChipRow } from '../../../../components/ui/chip';
-import { useTranslation } from '../../../../infrastructure/i18n/use-translation.hook';
-import { useChannels } from '../../../../infrastructure/session/directory.hook';
-import { useMember } from '../../../../infrastructure/session/session.hook';
-import { useIsWideLayout } from '../../../../theme/use-is-wide-layout.hook';
-import { useAssignableStaff } from '../../hooks/assignable-staff.hook';
-import type { InboxFilter } from '../../services/conversations.service';
+import { Chip, ChipRow } from '@/components/ui/chip';
+import { useAssignableStaff } from '@/features/conversations/hooks/assignable-staff.hook';
+import type { InboxFilter } from '@/features/conversations/services/conversations.service';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useChannels } from '@/infrastructure/session/directory.hook';
+import { useMember } from '@/infrastructure/session/session.hook';
+import { useIsWideLayout } from '@/theme/is-wide-layout.hook';
 
 /** With more channels and colleagues than this, wrapped chips would leave too little height for the list. */
 const MAX_WRAPPED_FILTER_COUNT = 9;

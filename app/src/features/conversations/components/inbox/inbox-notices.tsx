@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useChannels } from '../../../../infrastructure/session/directory.hook';
-import { ConsentNotice } from '../../../consent/components/consent-notice';
+import { ConsentNotice } from '@/features/consent/components/consent-notice';
+import { useChannels } from '@/infrastructure/session/directory.hook';
 import { ChannelNotice } from '../channel-notice';
 
 export function InboxNotices(): ReactNode {

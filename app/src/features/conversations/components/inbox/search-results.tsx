@@ -1,14 +1,14 @@
 import { matchesCustomerQuery, type CustomerMatch } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { Badge } from '../../../../components/ui/badge';
-import { EmptyState } from '../../../../components/ui/empty-state';
-import { QueryList } from '../../../../components/ui/query-list';
-import { useTranslation } from '../../../../infrastructure/i18n/use-translation.hook';
-import { useIsOnline } from '../../../../infrastructure/network/online.hook';
-import { CustomerRow } from '../../../customers/components/customer-row';
-import { useCustomerSearch } from '../../../customers/hooks/customer-search.hook';
-import { useConversationSelection } from '../../hooks/conversation-selection.hook';
-import { useConversation, useInbox } from '../../hooks/conversation.hook';
+import { Badge } from '@/components/ui/badge';
+import { EmptyState } from '@/components/ui/empty-state';
+import { QueryList } from '@/components/ui/query-list';
+import { useConversationSelection } from '@/features/conversations/hooks/conversation-selection.hook';
+import { useConversation, useInbox } from '@/features/conversations/hooks/conversation.hook';
+import { CustomerRow } from '@/features/customers/components/customer-row';
+import { useCustomerSearch } from '@/features/customers/hooks/customer-search.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useIsOnline } from '@/infrastructure/network/online.hook';
 import { ConversationList } from './conversation-list';
 import { ConversationRow } from './conversation-row';
 

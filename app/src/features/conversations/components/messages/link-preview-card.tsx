@@ -1,8 +1,8 @@
 import type { LinkPreview } from '@tafaddal/domain';
 import { useState, type ReactNode } from 'react';
 import { Image } from 'react-native';
-import { IconTile } from '../../../../components/ui/icon-tile';
-import { openLink } from '../../services/open-link';
+import { IconTile } from '@/components/ui/icon-tile';
+import { openLink } from '@/components/ui/open-link';
 import { MessageCard } from './message-card';
 import { useStyles } from './message.styles';
 

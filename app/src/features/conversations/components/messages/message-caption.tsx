@@ -1,13 +1,13 @@
 import { BUSINESS_INFO_SOURCE_ID, type Message } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { Icon } from '../../../../components/ui/icon';
-import { Row } from '../../../../components/ui/stack';
-import { Text } from '../../../../components/ui/text';
-import { getProjectDocument } from '../../../../infrastructure/firestore/collections';
-import { useLiveDocument } from '../../../../infrastructure/firestore/live-query.hook';
-import { useTranslation } from '../../../../infrastructure/i18n/use-translation.hook';
-import { useProjectFormatters } from '../../../../infrastructure/session/project-formatters.hook';
-import { useProjectScope } from '../../../../infrastructure/session/session.hook';
+import { Icon } from '@/components/ui/icon';
+import { Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { getProjectDocument } from '@/infrastructure/firestore/collections';
+import { useLiveDocument } from '@/infrastructure/firestore/live-query.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useProjectFormatters } from '@/infrastructure/session/project-formatters.hook';
+import { useProjectScope } from '@/infrastructure/session/session.hook';
 import { DELIVERY_APPEARANCE } from './message-appearance';
 import { useStyles } from './message.styles';
 

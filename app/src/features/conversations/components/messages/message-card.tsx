@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Pressable } from '../../../../components/ui/pressable';
-import { Column } from '../../../../components/ui/stack';
-import { Text } from '../../../../components/ui/text';
+import { Pressable } from '@/components/ui/pressable';
+import { Column } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
 import { useStyles } from './message.styles';
 
 interface MessageCardProps {

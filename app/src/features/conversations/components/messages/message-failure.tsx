@@ -1,15 +1,15 @@
 import { OperationError } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { Button } from '../../../../components/ui/button';
-import { requestConfirmation } from '../../../../components/ui/confirmation.store';
-import { Row } from '../../../../components/ui/stack';
-import { Text } from '../../../../components/ui/text';
-import { showErrorToast } from '../../../../components/ui/toast.store';
-import { useOperation } from '../../../../infrastructure/api/operation.hook';
-import { getErrorMessage } from '../../../../infrastructure/i18n/error-message';
-import { useTranslation } from '../../../../infrastructure/i18n/use-translation.hook';
-import { discardSend, retrySend } from '../../services/send-queue.store';
-import type { TimelineEntry } from '../../services/timeline';
+import { Button } from '@/components/ui/button';
+import { requestConfirmation } from '@/components/ui/confirmation.store';
+import { Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { showErrorToast } from '@/components/ui/toast.store';
+import { discardSend, retrySend } from '@/features/conversations/services/send-queue.store';
+import type { TimelineEntry } from '@/features/conversations/services/timeline';
+import { useOperation } from '@/infrastructure/api/operation.hook';
+import { getErrorMessage } from '@/infrastructure/i18n/error-message';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useStyles } from './message.styles';
 
 /** Explains a failure to reach the server (`send` is set) or the customer, and offers Retry. */

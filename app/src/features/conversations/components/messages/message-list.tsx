@@ -2,12 +2,12 @@ import type { FlashListRef } from '@shopify/flash-list';
 import type { Conversation, WithId } from '@tafaddal/domain';
 import { memo, useEffect, useId, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { QueryState } from '../../../../components/ui/query-state';
-import { Spinner } from '../../../../components/ui/spinner';
-import { VirtualList } from '../../../../components/ui/virtual-list';
-import { useTranslation } from '../../../../infrastructure/i18n/use-translation.hook';
-import { useTimeline } from '../../hooks/timeline.hook';
-import type { TimelineEntry } from '../../services/timeline';
+import { QueryState } from '@/components/ui/query-state';
+import { Spinner } from '@/components/ui/spinner';
+import { VirtualList } from '@/components/ui/virtual-list';
+import { useTimeline } from '@/features/conversations/hooks/timeline.hook';
+import type { TimelineEntry } from '@/features/conversations/services/timeline';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { MessageEntry } from './message-entry';
 import { useStyles } from './message.styles';
 

@@ -1,9 +1,9 @@
 import type { Message } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Text } from '../../../../components/ui/text';
-import { useTranslation } from '../../../../infrastructure/i18n/use-translation.hook';
-import { useProjectFormatters } from '../../../../infrastructure/session/project-formatters.hook';
+import { Text } from '@/components/ui/text';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useProjectFormatters } from '@/infrastructure/session/project-formatters.hook';
 import { useStyles } from './message.styles';
 
 /** `message` is undefined if the quoted message is not among the loaded ones. */

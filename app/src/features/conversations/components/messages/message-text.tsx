@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
-import { Paragraph } from '../../../../components/ui/paragraph';
-import { Text } from '../../../../components/ui/text';
-import { splitLinks } from '../../services/message-links';
-import { openLink } from '../../services/open-link';
+import { openLink } from '@/components/ui/open-link';
+import { Paragraph } from '@/components/ui/paragraph';
+import { Text } from '@/components/ui/text';
+import { splitLinks } from '@/features/conversations/services/message-links';
 import { useStyles } from './message.styles';
 
 // An anchor element gives the browser's own link behaviour: Enter, the context menu and the URL preview.

@@ -1,4 +1,4 @@
-import { createStyles } from '../../../../theme/create-styles';
+import { createStyles } from '@/theme/create-styles';
 
 const MEDIA_WIDTH = 240;
 

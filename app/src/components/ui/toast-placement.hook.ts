@@ -1,0 +1,24 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { Keyboard } from 'react-native';
+import { create } from 'zustand';
+import { useIsWideLayout } from '@/theme/is-wide-layout.hook';
+
+const useComposerCountStore = create<number>(() => 0);
+
+function registerComposer(): () => void {
+  useComposerCountStore.setState((count) => count + 1);
+  return () => useComposerCountStore.setState((count) => count - 1);
+}
+
+/** Keeps toasts away from a chat's header, newest messages and composer while the caller's screen is focused. */
+export function useToastBelowHeader(): void {
+  useFocusEffect(registerComposer);
+}
+
+/** Returns the placement at which a toast covers no navigation, toolbar, composer or footer. */
+export function useToastPlacement(): 'overHeader' | 'belowHeader' | 'aboveFooter' {
+  const hasComposer = useComposerCountStore() > 0;
+  const isWideLayout = useIsWideLayout();
+  if (hasComposer || Keyboard.isVisible()) return 'belowHeader';
+  return isWideLayout ? 'overHeader' : 'aboveFooter';
+}

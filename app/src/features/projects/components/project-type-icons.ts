@@ -1,7 +1,0 @@
-import type { ProjectType } from '@tafaddal/domain';
-import type { IconName } from '../../../components/ui/icon';
-
-export const PROJECT_TYPE_ICONS: Record<ProjectType, IconName> = {
-  shop: 'storefront-outline',
-  clinic: 'medkit-outline',
-};

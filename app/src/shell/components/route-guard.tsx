@@ -1,0 +1,29 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { ScreenBoundary } from '@/navigation/components/screen-boundary';
+import { useCanOpenRoute, useHasRoute } from '@/navigation/hooks/route-access.hook';
+import type { RouteName } from '@/navigation/routes';
+import { NoAccessScreen } from '../screens/no-access.screen';
+import { NotFoundScreen } from '../screens/not-found.screen';
+import { useStyles } from './route-guard.styles';
+
+/** A forbidden screen is never mounted, so it starts no query. */
+function RouteGuard({ routeName, children }: PropsWithChildren<{ routeName: RouteName }>): ReactNode {
+  const styles = useStyles();
+  const isFocused = useIsFocused();
+  const isPermitted = useCanOpenRoute(routeName);
+  const fallback = useHasRoute(routeName) ? <NoAccessScreen /> : <NotFoundScreen />;
+  return (
+    <View style={[styles.screen, !isFocused && styles.unfocused]}>
+      <ScreenBoundary>{isPermitted ? children : fallback}</ScreenBoundary>
+    </View>
+  );
+}
+
+export function renderGuardedScreen({
+  route,
+  children,
+}: PropsWithChildren<{ route: { name: RouteName } }>): ReactElement {
+  return <RouteGuard routeName={route.name}>{children}</RouteGuard>;
+}

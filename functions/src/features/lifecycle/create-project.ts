@@ -1,0 +1,46 @@
+import {
+  DEFAULT_WAIT_THRESHOLD_MIN,
+  findRegion,
+  getFullGrant,
+  LIMITS,
+  OperationError,
+  PROJECT_SCHEMA_VERSION,
+} from '@tafaddal/domain';
+import { assertCanOwnAnotherProject } from '@server/features/projects/owned-projects';
+import { addMember } from '@server/features/team/add-member';
+import { PROJECTS } from '@server/infrastructure/firestore/collections';
+import { readDocument } from '@server/infrastructure/firestore/read';
+import { getDocumentRef } from '@server/infrastructure/firestore/references';
+import { defineMutation } from '@server/infrastructure/operations/define-operation';
+import { appendAuditEvent } from '@server/shared/append-audit-event';
+
+export const createProject = defineMutation('createProject', async ({ db, input, user, transaction, now }) => {
+  const ref = getDocumentRef(db, PROJECTS, input.projectId);
+  const existingProject = input.projectId ? await readDocument(ref, transaction) : null;
+  if (existingProject?.ownerId === user.id) return { projectId: ref.id };
+  if (existingProject) throw new OperationError('permission_denied', `projectId=${ref.id} is not available`);
+  await assertCanOwnAnotherProject(user, transaction);
+
+  transaction.create(ref, {
+    ownerId: user.id,
+    name: input.name,
+    type: input.type,
+    timezone: input.timezone,
+    currency: input.currency ?? findRegion(input.timezone)?.currency ?? 'USD',
+    hours: input.hours,
+    businessInfo: '',
+    knowledgeVersion: 0,
+    waitThresholdMin: DEFAULT_WAIT_THRESHOLD_MIN,
+    aiConsentAt: null,
+    aiConsentUserId: null,
+    aiDisclosureId: null,
+    limits: { aiRequestsPerDay: LIMITS.aiRequestsPerDay, members: LIMITS.memberCount },
+    deletionScheduledAt: null,
+    schemaVersion: PROJECT_SCHEMA_VERSION,
+    createdAt: now,
+  });
+  const context = { transaction, project: { ref, type: input.type }, now };
+  addMember(context, user, { ...getFullGrant(), role: 'owner', invitedBy: null });
+  appendAuditEvent(context, { type: 'project_created', actorUserId: user.id });
+  return { projectId: ref.id };
+});

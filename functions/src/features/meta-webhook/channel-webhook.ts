@@ -1,0 +1,34 @@
+import type { Response } from 'express';
+import type { Request } from 'firebase-functions/v2/https';
+import * as z from 'zod';
+import type { Dependencies } from '@server/infrastructure/dependencies';
+import type { HttpEndpoint } from '@server/infrastructure/feature';
+import { readQuery } from '@server/infrastructure/firestore/read';
+import { getCollection } from '@server/infrastructure/firestore/references';
+import { CHANNEL_ROUTES } from '@server/shared/channel-routes';
+import { receiveWebhook } from './receive-webhook';
+
+const handshakeSchema = z.object({
+  'hub.mode': z.literal('subscribe'),
+  'hub.verify_token': z.string().trim().max(128),
+  'hub.challenge': z.string(),
+});
+
+async function answerHandshake({ db }: Dependencies, request: Request, response: Response): Promise<void> {
+  const { data: query } = handshakeSchema.safeParse(request.query);
+  const routes = getCollection(db, CHANNEL_ROUTES).limit(1);
+  const [route] = query ? await readQuery(routes.where('verifyToken', '==', query['hub.verify_token'])) : [];
+  if (query && route) response.type('text/plain').set('x-content-type-options', 'nosniff').send(query['hub.challenge']);
+  else response.sendStatus(403);
+}
+
+export const channelWebhook: HttpEndpoint = {
+  name: 'channelWebhook',
+  async handle(dependencies, request, response) {
+    if (request.method === 'GET') return answerHandshake(dependencies, request, response);
+    if (request.method !== 'POST') return void response.set('allow', 'GET, POST').sendStatus(405);
+    // The runtime leaves rawBody unset for an empty body.
+    const rawBody = request.rawBody ?? Buffer.alloc(0);
+    response.sendStatus(await receiveWebhook(dependencies, rawBody, request.get('x-hub-signature-256')));
+  },
+};

@@ -1,0 +1,4 @@
+import type { Feature } from '@server/infrastructure/feature';
+import { channelWebhook } from './channel-webhook';
+
+export const metaWebhookFeature: Feature = { endpoints: [channelWebhook] };

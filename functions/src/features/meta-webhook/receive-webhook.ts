@@ -1,0 +1,59 @@
+import { LIMITS, META_CHANNEL_KINDS } from '@tafaddal/domain';
+import * as logger from 'firebase-functions/logger';
+import pMap from 'p-map';
+import { ingestEventBatch } from '@server/features/conversations/ingest/ingest-event-batch';
+import { isValidSignature, parseWebhookBody } from '@server/infrastructure/channels/graph/webhook-body';
+import type { Dependencies } from '@server/infrastructure/dependencies';
+import { readDocuments } from '@server/infrastructure/firestore/read';
+import { getChannelRouteRef } from '@server/shared/channel-routes';
+
+/** Meta's largest batch. It bounds the reads that an unverified body can cause. */
+const MAX_ENTRY_COUNT = 1000;
+const CHANNEL_CONCURRENCY = 4;
+
+/**
+ * Stores the events of each channel whose own secret verifies the body, and returns the HTTP status. It throws if
+ * storing fails, so that Meta posts the body again.
+ */
+export async function receiveWebhook(
+  dependencies: Dependencies,
+  rawBody: Buffer,
+  signature: string | undefined,
+): Promise<number> {
+  const { db, clock, channelAdapters } = dependencies;
+  if (rawBody.length > LIMITS.webhookBodyBytes) return 413;
+  if (!signature) return 401;
+  const body = parseWebhookBody(rawBody);
+  if (!body) return 400;
+  if (body.entry.length > MAX_ENTRY_COUNT) return 413;
+
+  // An unknown object or channel gets 200, because Meta cancels a subscription whose webhook keeps failing.
+  const kind = META_CHANNEL_KINDS.find((candidate) => channelAdapters[candidate].webhookObject === body.object);
+  if (!kind) return 200;
+  const entries = body.entry.flatMap((entry) => channelAdapters[kind].parseWebhookEntry(entry, clock.now()));
+  const externalIds = [...new Set(entries.map(({ channelExternalId }) => channelExternalId))];
+  if (externalIds.length > MAX_ENTRY_COUNT) return 413;
+  const routeRefs = externalIds.map((externalId) => getChannelRouteRef(db, { kind, externalId }));
+  const routes = (await readDocuments(routeRefs)).filter((route) => route !== null);
+
+  const verifiedRoutes = routes.filter(({ credentials, projectId, channelId }) => {
+    const isVerified = credentials !== null && isValidSignature(rawBody, signature, credentials.appSecret);
+    if (!isVerified) logger.warn('Webhook signature does not match appSecret', { projectId, channelId });
+    return isVerified;
+  });
+  if (routes.length > 0 && verifiedRoutes.length === 0) return 401;
+
+  await pMap(
+    verifiedRoutes,
+    (route) => {
+      const channelEntries = entries.filter((entry) => entry.channelExternalId === route.credentials?.externalId);
+      return ingestEventBatch(
+        dependencies,
+        route,
+        channelEntries.flatMap(({ events }) => events),
+      );
+    },
+    { concurrency: CHANNEL_CONCURRENCY, stopOnError: false },
+  );
+  return 200;
+}

@@ -1,0 +1,20 @@
+import { canReadConversation, OperationError, type Conversation } from '@tafaddal/domain';
+import { CONVERSATIONS } from '@server/infrastructure/firestore/collections';
+import { requireDocument, type Stored } from '@server/infrastructure/firestore/read';
+import { getDocumentRef } from '@server/infrastructure/firestore/references';
+import type { MemberRead } from '@server/infrastructure/operations/context';
+
+/** Resolves `conversationId` inside the project and the caller's inbox scope. */
+export async function requireConversation(
+  { project, caller, transaction }: MemberRead,
+  conversationId: string,
+): Promise<Stored<Conversation>> {
+  const conversation = await requireDocument(getDocumentRef(project.ref, CONVERSATIONS, conversationId), transaction);
+  if (!canReadConversation(caller, conversation)) {
+    throw new OperationError(
+      'permission_denied',
+      `conversationId=${conversationId} is outside the inbox scope of userId=${caller.userId}`,
+    );
+  }
+  return conversation;
+}
