@@ -12,6 +12,7 @@ const SERVER_LAYERS = [
   ['features/alerts', 'features/appointments', 'features/consent', 'features/orders', 'features/webchat'],
   ['features/auto-reply', 'features/team'],
   ['features/assistant', 'features/lifecycle', 'features/meta-webhook'],
+  ['migration'],
 ];
 
 const APP_LAYERS = [

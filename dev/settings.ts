@@ -16,6 +16,7 @@ export function getFakeServiceSettings(portOffset: number): Record<string, strin
     FUNCTIONS_URL: urls.functions,
     APP_URL: urls.app,
     SIGNING_SECRET: 'dev-signing-secret',
+    ENCRYPTION_SECRET: 'dev-encryption-secret',
     META_GRAPH_URL: graphUrl,
     INSTAGRAM_GRAPH_URL: graphUrl,
   };

@@ -55,6 +55,7 @@ export async function startTestServer(settingOverrides: Record<string, string> =
     FUNCTIONS_URL: httpServer.url,
     APP_URL: 'https://app.example.com',
     SIGNING_SECRET: 'signing-secret-for-tests',
+    ENCRYPTION_SECRET: 'encryption-secret-for-tests',
     META_GRAPH_URL: graphApi.url,
     INSTAGRAM_GRAPH_URL: graphApi.url,
     ...settingOverrides,

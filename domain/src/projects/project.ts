@@ -1,6 +1,6 @@
 import type { HoursRange } from './hours-schema';
 
-export const PROJECT_SCHEMA_VERSION = 1;
+export const PROJECT_SCHEMA_VERSION = 2;
 export const DEFAULT_WAIT_THRESHOLD_MIN = 10;
 
 export const PROJECT_TYPES = ['shop', 'clinic'] as const;

@@ -11,6 +11,7 @@ const ENVIRONMENT = {
   FUNCTIONS_URL: 'http://127.0.0.1:5001/example',
   APP_URL: 'https://app.example.com',
   SIGNING_SECRET: '0123456789abcdef',
+  ENCRYPTION_SECRET: 'fedcba9876543210',
 };
 
 it('applies defaults and removes a trailing slash', () => {
@@ -27,6 +28,7 @@ it.each([
   [{ AI_BASE_URL: 'http://127.0.0.1.example.com' }, 'AI_BASE_URL must use HTTPS unless its host is a loopback address'],
   [{ SMTP_URL: 'https://user:password@example.com' }, 'SMTP_URL must be an smtp:// or smtps:// URL'],
   [{ SIGNING_SECRET: 'short' }, 'SIGNING_SECRET must have at least 16 characters'],
+  [{ ENCRYPTION_SECRET: undefined }, 'ENCRYPTION_SECRET is missing'],
 ])('names the problem with %j', (overrides, problem) => {
   expect(() => parseSettings({ ...ENVIRONMENT, ...overrides })).toThrow(new Error(`Invalid settings: ${problem}`));
 });

@@ -1,12 +1,14 @@
 import * as z from 'zod';
 
-export const SECRET_NAMES = ['AI_API_KEY', 'SMTP_URL', 'SIGNING_SECRET'];
+export const SECRET_NAMES = ['AI_API_KEY', 'SMTP_URL', 'SIGNING_SECRET', 'ENCRYPTION_SECRET'];
 
 export function isLoopbackUrl(url: URL): boolean {
   return /^(localhost|127(\.\d+){3}|\[::1\])$/.test(url.hostname);
 }
 
 const textSchema = z.string('is missing').trim().min(1, 'is missing');
+
+const secretSchema = textSchema.pipe(z.string().min(16, 'must have at least 16 characters'));
 
 const baseUrlSchema = textSchema
   .pipe(z.url({ protocol: /^https?$/, error: 'must be an HTTP(S) URL', abort: true }))
@@ -30,17 +32,30 @@ export const settingsSchema = z.object({
   MAIL_FROM: textSchema.pipe(z.string().includes('@', 'must contain an e-mail address')),
   FUNCTIONS_URL: baseUrlSchema,
   APP_URL: baseUrlSchema,
-  SIGNING_SECRET: textSchema.pipe(z.string().min(16, 'must have at least 16 characters')),
+  SIGNING_SECRET: secretSchema,
+  ENCRYPTION_SECRET: secretSchema,
   META_GRAPH_URL: baseUrlSchema.default('https://graph.facebook.com/v26.0'),
   INSTAGRAM_GRAPH_URL: baseUrlSchema.default('https://graph.instagram.com/v26.0'),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
 
+const migrationSettingsSchema = z.object({ GCLOUD_PROJECT: textSchema, ENCRYPTION_SECRET: secretSchema });
+
+type Environment = Record<string, string | undefined>;
+
 /** Throws an error that names every missing or invalid setting. It omits the values, since some are secrets. */
-export function parseSettings(environment: Record<string, string | undefined>): Settings {
-  const result = settingsSchema.safeParse(environment);
+function parseEnvironment<Output>(schema: z.ZodType<Output>, environment: Environment): Output {
+  const result = schema.safeParse(environment);
   if (result.success) return result.data;
   const problems = result.error.issues.map((issue) => `${issue.path.join('.')} ${issue.message}`);
   throw new Error(`Invalid settings: ${problems.join('; ')}`);
+}
+
+export function parseSettings(environment: Environment): Settings {
+  return parseEnvironment(settingsSchema, environment);
+}
+
+export function parseMigrationSettings(environment: Environment): z.infer<typeof migrationSettingsSchema> {
+  return parseEnvironment(migrationSettingsSchema, environment);
 }

@@ -1,0 +1,4 @@
+import type { MigrationStep } from './migration-step';
+
+/** What turns a project of `schemaVersion` 1 into one of 2, in order. Each is a `defineMigrationStep` in `steps/`. */
+export const MIGRATION_STEPS: MigrationStep[] = [];
