@@ -89,6 +89,10 @@ service cloud.firestore {
         allow read: if hasPermission('settings') || hasPermission('inbox');
       }
 
+      match /catalogItems/{catalogItemId} {
+        allow read: if hasPermission('settings') || hasPermission('inbox') || hasPermission('orders') || hasPermission('appointments');
+      }
+
       match /orders/{orderId} {
         allow read: if hasPermission('orders');
       }

@@ -8,6 +8,8 @@ import { assistantAr } from './features/assistant/translations/assistant.ar';
 import { assistantEn } from './features/assistant/translations/assistant.en';
 import { authAr } from './features/auth/translations/auth.ar';
 import { authEn } from './features/auth/translations/auth.en';
+import { catalogAr } from './features/catalog/translations/catalog.ar';
+import { catalogEn } from './features/catalog/translations/catalog.en';
 import { channelsAr } from './features/channels/translations/channels.ar';
 import { channelsEn } from './features/channels/translations/channels.en';
 import { consentAr } from './features/consent/translations/consent.ar';
@@ -37,6 +39,7 @@ const en = {
   appointments: appointmentsEn,
   assistant: assistantEn,
   auth: authEn,
+  catalog: catalogEn,
   channels: channelsEn,
   common: commonEn,
   consent: consentEn,
@@ -56,6 +59,7 @@ const ar = {
   appointments: appointmentsAr,
   assistant: assistantAr,
   auth: authAr,
+  catalog: catalogAr,
   channels: channelsAr,
   common: commonAr,
   consent: consentAr,

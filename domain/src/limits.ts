@@ -11,6 +11,8 @@ export const LIMITS = {
   faqFieldLength: 1000,
   faqEntryCount: 500,
   faqTotalLength: 100_000,
+  catalogItemCount: 1000,
+  hoursExceptionCount: 30,
   orderItemCount: 200,
   memberCount: 200,
   staffWithoutAccountCount: 200,

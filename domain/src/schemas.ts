@@ -4,6 +4,7 @@ export * from './appointments/operations';
 export * from './assistant/operations';
 export * from './auth/operations';
 export * from './auto-reply/operations';
+export * from './catalog/operations';
 export * from './channels/operations';
 export * from './consent/operations';
 export * from './conversations/operations';

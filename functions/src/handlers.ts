@@ -5,6 +5,7 @@ import { assistantFeature } from './features/assistant/feature';
 import { attachmentsFeature } from './features/attachments/feature';
 import { authFeature } from './features/auth/feature';
 import { autoReplyFeature } from './features/auto-reply/feature';
+import { catalogFeature } from './features/catalog/feature';
 import { channelsFeature } from './features/channels/feature';
 import { consentFeature } from './features/consent/feature';
 import { conversationsFeature } from './features/conversations/feature';
@@ -28,6 +29,7 @@ const FEATURES: Feature[] = [
   attachmentsFeature,
   authFeature,
   autoReplyFeature,
+  catalogFeature,
   channelsFeature,
   consentFeature,
   conversationsFeature,

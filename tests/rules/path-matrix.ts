@@ -23,6 +23,7 @@ export interface PathRow {
 }
 
 const SHOP = 'projects/shop';
+const CATALOG_READERS = [...SETTINGS, ...INBOX, ...ORDERS, ...APPOINTMENTS];
 
 /** Who may do what at each path. A method that a row omits is expected to be denied to every principal. */
 export const PATH_MATRIX: PathRow[] = [
@@ -39,6 +40,7 @@ export const PATH_MATRIX: PathRow[] = [
   { path: `${SHOP}/channels/channel`, get: MEMBERS, list: MEMBERS },
   { path: `${SHOP}/customers/customer`, get: ALL_CUSTOMERS, list: ALL_CUSTOMERS },
   { path: `${SHOP}/faqEntries/entry`, get: [...SETTINGS, ...INBOX], list: [...SETTINGS, ...INBOX] },
+  { path: `${SHOP}/catalogItems/item`, get: CATALOG_READERS, list: CATALOG_READERS },
   { path: `${SHOP}/orders/order`, get: ORDERS, list: ORDERS },
   { path: `${SHOP}/appointments/appointment`, get: APPOINTMENTS, list: APPOINTMENTS },
   { path: `${SHOP}/alerts/alert`, get: INBOX, list: INBOX },

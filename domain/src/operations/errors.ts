@@ -41,6 +41,8 @@ export const authErrors = {
   grace_period_ended: 'failed-precondition',
 } satisfies ErrorTable;
 
+export const catalogErrors = { catalog_limit_reached: 'resource-exhausted' } satisfies ErrorTable;
+
 export const channelsErrors = {
   channel_credentials_invalid: 'invalid-argument',
   channel_already_connected: 'failed-precondition',
@@ -106,6 +108,7 @@ export const ERROR_CODES = {
   ...appointmentsErrors,
   ...assistantErrors,
   ...authErrors,
+  ...catalogErrors,
   ...channelsErrors,
   ...consentErrors,
   ...conversationsErrors,

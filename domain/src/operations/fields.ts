@@ -19,6 +19,11 @@ export const codeSchema = z
 
 export const instantSchema = z.iso.datetime({ offset: true }).transform((text) => new Date(text));
 
+export const localDateSchema = z
+  .string()
+  .overwrite((text) => normalizeDigits(text).trim())
+  .pipe(z.iso.date());
+
 export const localeSchema = z.enum(LOCALES);
 
 /** Single-line text such as a name. */

@@ -4,6 +4,7 @@ import { appointmentsOperations } from '../appointments/operations';
 import { assistantOperations } from '../assistant/operations';
 import { authOperations } from '../auth/operations';
 import { autoReplyOperations } from '../auto-reply/operations';
+import { catalogOperations } from '../catalog/operations';
 import { channelsOperations } from '../channels/operations';
 import { consentOperations } from '../consent/operations';
 import { conversationsOperations } from '../conversations/operations';
@@ -21,6 +22,7 @@ export const OPERATIONS = {
   ...assistantOperations,
   ...authOperations,
   ...autoReplyOperations,
+  ...catalogOperations,
   ...channelsOperations,
   ...consentOperations,
   ...conversationsOperations,

@@ -14,6 +14,11 @@ export function getLocalTime(instant: Date, timezone: string): string {
   return lightFormat(new TZDate(instant, timezone), 'HH:mm');
 }
 
+/** Day 0 is Sunday. */
+export function getWeekday(date: LocalDate): number {
+  return new Date(date).getUTCDay();
+}
+
 export function addLocalDays(date: LocalDate, dayCount: number): LocalDate {
   return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
 }

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { LIMITS } from '../limits';
 import { defineOperation } from '../operations/definition';
 import { createLineSchema, idSchema } from '../operations/fields';
-import { hoursSchema } from './hours-schema';
+import { hoursExceptionsSchema, hoursSchema } from './hours-schema';
 import { PROJECT_TYPES } from './project';
 
 function isTimezone(timeZone: string): boolean {
@@ -34,6 +34,7 @@ export const projectsOperations = {
     name: nameSchema.optional(),
     timezone: timezoneSchema.optional(),
     hours: hoursSchema.optional(),
+    hoursExceptions: hoursExceptionsSchema.optional(),
     currency: currencySchema.optional(),
     businessInfo: z.string().trim().max(LIMITS.businessInfoLength).optional(),
     waitThresholdMin: z.int().min(1).max(1440).optional(),

@@ -1,4 +1,4 @@
-import type { HoursRange } from './hours-schema';
+import type { HoursException, HoursRange } from './business-hours';
 
 export const PROJECT_SCHEMA_VERSION = 2;
 export const DEFAULT_WAIT_THRESHOLD_MIN = 10;
@@ -13,6 +13,8 @@ export interface Project {
   timezone: string;
   currency: string;
   hours: HoursRange[];
+  /** Absent until the first exception is saved. */
+  hoursExceptions?: HoursException[];
   businessInfo: string;
   /** Incremented by every change to what the assistant answers from. */
   knowledgeVersion: number;

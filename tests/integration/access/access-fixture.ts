@@ -31,6 +31,7 @@ async function createRecords(server: TestServer, project: TestProject, assigneeI
   await owner.call('grantAiConsent', { disclosureId });
   await owner.call('setChannelAssistant', { channelId: channel.id, enabled: true });
   const { faqEntryId } = await owner.call('saveFaqEntry', { question: 'متى تفتحون؟', answer: 'من 9 إلى 5' });
+  const { catalogItemId } = await owner.call('saveCatalogItem', { name: 'كنافة', price: 5 });
   const { orderId } = await owner.call('saveOrder', { ...ORDER_FIELDS, customerId });
 
   // One project holds the records of both types, so that all rows share one set of principals.
@@ -42,6 +43,7 @@ async function createRecords(server: TestServer, project: TestProject, assigneeI
   return {
     appointmentId,
     attachmentIds: [attachmentId],
+    catalogItemId,
     channelId: channel.id,
     /** Assigned to the owner, and so outside the scope `assigned`, as its customer is. */
     conversationId,

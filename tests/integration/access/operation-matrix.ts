@@ -132,6 +132,9 @@ export const OPERATION_MATRIX: OperationRow[] = [
   { name: 'setMemberAiConsent', allowed: MEMBERS, createInput: withId('disclosureId') },
   { name: 'saveFaqEntry', allowed: SETTINGS, createInput: withId('faqEntryId', { question: 'أين؟', answer: 'هنا' }) },
   { name: 'deleteFaqEntry', allowed: SETTINGS, createInput: withId('faqEntryId') },
+  { name: 'saveCatalogItem', allowed: SETTINGS, createInput: withId('catalogItemId', { name: 'كنافة', price: 6 }) },
+  { name: 'setCatalogItemAvailability', allowed: SETTINGS, createInput: withId('catalogItemId', { available: false }) },
+  { name: 'deleteCatalogItem', allowed: SETTINGS, createInput: withId('catalogItemId') },
   { name: 'previewAssistantReply', allowed: SETTINGS, createInput: withFields({ text: 'متى تفتحون؟' }) },
 
   { name: 'connectChannel', allowed: SETTINGS, createInput: ({ server }) => server.graphApi.createAccount('whatsapp') },

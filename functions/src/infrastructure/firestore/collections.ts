@@ -5,6 +5,7 @@ import type {
   Appointment,
   AssistantAction,
   AuditEvent,
+  CatalogItem,
   Channel,
   Conversation,
   Customer,
@@ -31,6 +32,7 @@ export const ANALYTICS_EVENTS = defineCollection<AnalyticsEvent>('analyticsEvent
 export const APPOINTMENTS = defineCollection<Appointment>('appointments');
 export const ASSISTANT_ACTIONS = defineCollection<AssistantAction>('assistantActions');
 export const AUDIT_EVENTS = defineCollection<AuditEvent>('auditEvents');
+export const CATALOG_ITEMS = defineCollection<CatalogItem>('catalogItems');
 export const CHANNELS = defineCollection<Channel>('channels');
 export const CONVERSATIONS = defineCollection<Conversation>('conversations');
 export const CUSTOMERS = defineCollection<Customer>('customers');

@@ -1,22 +1,20 @@
-import { tzOffset } from '@date-fns/tz';
 import {
   addLocalDays,
-  DAY_MS,
   getLocalDate,
   getLocalInstant,
-  getRangeDurationMin,
-  MINUTE_MS,
-  parseTimeOfDay,
+  getOpeningStatus,
+  getWallClockMinute,
+  getWeekday,
+  listOpenRanges,
+  MINUTES_PER_DAY,
   type LocalDate,
-  type Project,
+  type MinuteRange,
+  type Schedule,
 } from '@tafaddal/domain';
 import { addMinutes } from 'date-fns/addMinutes';
 import { WEEK_DAYS } from '@/features/projects/services/weekly-hours';
 
 export const CELL_DURATION_MIN = 30;
-const MINUTES_PER_DAY = DAY_MS / MINUTE_MS;
-
-type Schedule = Pick<Project, 'hours' | 'timezone'>;
 
 /** `end` is exclusive. */
 export interface Period {
@@ -41,29 +39,8 @@ export interface CalendarDay extends Period {
   cells: CalendarCell[];
 }
 
-interface MinuteRange {
-  open: number;
-  close: number;
-}
-
-/** Day 0 is Sunday. */
-function getWeekday(date: LocalDate): number {
-  return new Date(date).getUTCDay();
-}
-
 export function listWeekDates(date: LocalDate): LocalDate[] {
   return WEEK_DAYS.map((_, index) => addLocalDays(date, index - WEEK_DAYS.indexOf(getWeekday(date))));
-}
-
-/** The hours that open `dayOffset` days after `date`, in wall-clock minutes since 00:00 on `date`. */
-function listOpenRanges(date: LocalDate, { hours }: Schedule, dayOffset: number): MinuteRange[] {
-  const weekday = getWeekday(addLocalDays(date, dayOffset));
-  return hours
-    .filter(({ day }) => day === weekday)
-    .map((range) => {
-      const open = dayOffset * MINUTES_PER_DAY + parseTimeOfDay(range.open);
-      return { open, close: open + getRangeDurationMin(range) };
-    });
 }
 
 /** Midnight, or the first full hour after the previous day closes, unless `date` opens earlier. */
@@ -91,7 +68,7 @@ export function createCalendarDay(date: LocalDate, schedule: Schedule): Calendar
     .sort((first, second) => first.open - second.open);
   const cells: CalendarCell[] = [];
   for (let cellStart = start; cellStart < end; cellStart = addMinutes(cellStart, CELL_DURATION_MIN)) {
-    const minute = (+cellStart - Date.parse(date)) / MINUTE_MS + tzOffset(schedule.timezone, cellStart);
+    const minute = getWallClockMinute(cellStart, date, schedule.timezone);
     const isRepeated = cells.some((cell) => cell.minute === minute);
     cells.push({ start: cellStart, minute, isRepeated, openPeriod: getOpenPeriod(cellStart, minute, openRanges) });
   }
@@ -106,13 +83,11 @@ export function getCalendarDate(instant: Date, schedule: Schedule): LocalDate {
 
 /** The start of the first open cell at or after `instant`; null if there are no business hours. */
 export function findNextOpenStart(instant: Date, schedule: Schedule): Date | null {
-  const firstDate = getCalendarDate(instant, schedule);
-  for (let dayOffset = 0; dayOffset <= WEEK_DAYS.length; dayOffset++) {
-    for (const { openPeriod } of createCalendarDay(addLocalDays(firstDate, dayOffset), schedule).cells) {
-      if (openPeriod && openPeriod.start >= instant) return openPeriod.start;
-    }
-  }
-  return null;
+  const { cells, end } = createCalendarDay(getCalendarDate(instant, schedule), schedule);
+  const period = cells.find(({ openPeriod }) => openPeriod && openPeriod.start >= instant)?.openPeriod;
+  if (period) return period.start;
+  const status = getOpeningStatus(end, schedule);
+  return status.isOpen ? end : status.opensAt;
 }
 
 /** The start proposed for a new appointment in `period`. */

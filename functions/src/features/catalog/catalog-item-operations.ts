@@ -1,0 +1,31 @@
+import { incrementKnowledgeVersion } from '@server/features/projects/increment-knowledge-version';
+import { CATALOG_ITEMS } from '@server/infrastructure/firestore/collections';
+import { countDocuments, readDocument, requireDocument } from '@server/infrastructure/firestore/read';
+import { getCollection, getDocumentRef } from '@server/infrastructure/firestore/references';
+import { defineMutation } from '@server/infrastructure/operations/define-operation';
+import { assertCatalogItemCount, writeCatalogItem } from './write-catalog-item';
+
+export const saveCatalogItem = defineMutation('saveCatalogItem', async (context) => {
+  const { input, project, transaction } = context;
+  const ref = getDocumentRef(project.ref, CATALOG_ITEMS, input.catalogItemId);
+  const storedItem = input.catalogItemId ? await readDocument(ref, transaction) : null;
+  if (!storedItem) {
+    assertCatalogItemCount((await countDocuments(getCollection(project.ref, CATALOG_ITEMS), transaction)) + 1);
+  }
+  writeCatalogItem(context, ref, storedItem, input);
+  incrementKnowledgeVersion(context);
+  return { catalogItemId: ref.id };
+});
+
+export const setCatalogItemAvailability = defineMutation('setCatalogItemAvailability', async (context) => {
+  const { input, project, transaction } = context;
+  const item = await requireDocument(getDocumentRef(project.ref, CATALOG_ITEMS, input.catalogItemId), transaction);
+  if (item.available === input.available) return;
+  writeCatalogItem(context, item.ref, item, { ...item, available: input.available });
+  incrementKnowledgeVersion(context);
+});
+
+export const deleteCatalogItem = defineMutation('deleteCatalogItem', async (context) => {
+  context.transaction.delete(getDocumentRef(context.project.ref, CATALOG_ITEMS, context.input.catalogItemId));
+  incrementKnowledgeVersion(context);
+});

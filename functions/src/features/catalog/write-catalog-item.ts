@@ -1,0 +1,28 @@
+import { LIMITS, OperationError, type CatalogItem, type CatalogItemFields } from '@tafaddal/domain';
+import type { DocumentRef } from '@server/infrastructure/firestore/references';
+import type { ProjectTransaction } from '@server/infrastructure/operations/context';
+
+export function assertCatalogItemCount(itemCount: number): void {
+  if (itemCount > LIMITS.catalogItemCount) {
+    throw new OperationError('catalog_limit_reached', `itemCount=${itemCount} exceeds ${LIMITS.catalogItemCount}`);
+  }
+}
+
+/** Applies `fields` to `storedItem`, or to a new item if it is null. The caller increments `knowledgeVersion`. */
+export function writeCatalogItem(
+  { transaction, project, now }: ProjectTransaction,
+  ref: DocumentRef<CatalogItem>,
+  storedItem: CatalogItem | null,
+  fields: CatalogItemFields,
+): void {
+  transaction.set(ref, {
+    projectId: project.id,
+    name: fields.name,
+    price: fields.price,
+    unit: fields.unit ?? storedItem?.unit ?? '',
+    soldByWeight: fields.soldByWeight ?? storedItem?.soldByWeight ?? false,
+    durationMin: fields.durationMin === undefined ? (storedItem?.durationMin ?? null) : fields.durationMin,
+    available: fields.available ?? storedItem?.available ?? true,
+    createdAt: storedItem?.createdAt ?? now,
+  });
+}
