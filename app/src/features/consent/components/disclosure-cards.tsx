@@ -5,6 +5,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useProject } from '@/infrastructure/session/session.hook';
 
 /** Whose consent is asked for: the project's, which only its owner gives, or a member's own. */
 export type ConsentScope = 'project' | 'member';
@@ -18,7 +19,13 @@ const TOPICS = [
 
 export function DisclosureCards({ disclosure, scope }: { disclosure: AiDisclosure; scope: ConsentScope }): ReactNode {
   const { t } = useTranslation('consent');
-  const recipient = isolateText(`${disclosure.providerName} (${disclosure.providerHost})`);
+  const { type: projectType } = useProject();
+  const descriptions = {
+    recipient: isolateText(`${disclosure.providerName} (${disclosure.providerHost})`),
+    sent: t(`disclosure.sent.${scope === 'project' ? projectType : scope}`),
+    neverSent: `${t(`disclosure.neverSent.${scope}`)} ${t('disclosure.neverSent.redaction')}`,
+    withdrawal: t(`disclosure.withdrawal.${scope}`),
+  };
   return (
     <Column gap="sm">
       {TOPICS.map(({ name, icon, tone }) => (
@@ -28,7 +35,7 @@ export function DisclosureCards({ disclosure, scope }: { disclosure: AiDisclosur
             <Column flex>
               <Text variant="label">{t(`disclosure.${name}.title`)}</Text>
               <Text variant="secondary" color="textMuted">
-                {name === 'recipient' ? recipient : t(`disclosure.${name}.${scope}`)}
+                {descriptions[name]}
               </Text>
             </Column>
           </Row>

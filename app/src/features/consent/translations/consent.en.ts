@@ -13,16 +13,18 @@ export const consentEn = {
     recipient: { title: 'Who receives the text' },
     sent: {
       title: 'What is sent',
-      project:
-        'Your business info, your FAQ and the text of the message, including any name or symptom that a customer types.',
+      shop: 'Your business info, hours, prices and FAQ, and the text of the message, including any name or address that a customer types.',
+      clinic:
+        'Your business info, hours, prices and FAQ, and the text of the message, including any name, address or symptom that a customer types.',
       member:
         'What you type or dictate to the assistant, including any name that you mention. The business’s type and hours, and the local time.',
     },
     neverSent: {
       title: 'What is never sent',
-      project:
-        'Customers’ phone numbers, email addresses and card numbers. Orders, appointments, attachments and earlier conversations.',
-      member: 'Phone numbers, email addresses and card numbers. Orders, appointments and customers’ conversations.',
+      project: 'Customers’ contact details, orders, appointments, attachments and earlier conversations.',
+      member: 'Customers’ contact details, orders, appointments and conversations.',
+      redaction:
+        'In the text, we hide email addresses, numbers of 7 digits or more, such as phones and cards, and a code marked CVV or PIN. A number that is spelled out, or reads as a price, quantity or date, stays.',
     },
     withdrawal: {
       title: 'You decide',

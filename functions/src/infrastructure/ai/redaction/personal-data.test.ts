@@ -15,6 +15,15 @@ describe('redactPersonalData', () => {
     '050,123,4567',
     '03/123456',
     '5550-6600',
+    '5500-6600',
+    '22 123 000',
+    '22.123.000',
+    '22,123,456',
+    '03/12 34 56',
+    '03/12/34 56',
+    '079, 987, 6543',
+    '+962 79، 987، 6543',
+    '079:987:6543',
     '99123000',
     '4111 1111 1111 1111',
     '4111,1111,1111,1111',
@@ -29,6 +38,7 @@ describe('redactPersonalData', () => {
       text: 'رقمي[NUMBER_1] شكراً',
       placeholders: { '[NUMBER_1]': value },
     });
+    expect(redactPersonalData(value).text).toBe('[NUMBER_1]');
   });
 
   it.each([
@@ -52,6 +62,19 @@ describe('redactPersonalData', () => {
     '1.500.000',
     '12500.50 ريال',
     '15000-25000',
+    '5500-6600 ريال',
+    'ميزانيتي ٥٥٠٠-٦٦٠٠',
+    '22 500 000 ل.ل',
+    'IQD 2500000',
+    '2.500 - 3.750 د.ك',
+    '250 500 1000 غرام',
+    'مقاسات 38 40 42 44',
+    '15/12 - 20/12',
+    '15/12 10:30',
+    '15/12 150 حبة',
+    '15/12 2027',
+    'اتصل 09:00-13:00',
+    'كود الخصم 2027',
     '9:00-13:00',
     '9.30-11.30',
     '٢٠٢٧/٠١/٠٧',
@@ -67,7 +90,18 @@ describe('redactPersonalData', () => {
     ['2027-01-07 0501234567', '2027-01-07 [NUMBER_1]'],
     ['0501234567 10:30', '[NUMBER_1] 10:30'],
     ['0501234500 ريال', '[NUMBER_1] ريال'],
-  ])('replaces only the phone number in %s', (text, expected) => {
+    ['050 123 4567 2 كيلو', '[NUMBER_1] 2 كيلو'],
+    ['رقمي 0501234567\n12 كنافة', 'رقمي [NUMBER_1]\n12 كنافة'],
+    ['079, 987, 6543, 12 حبة', '[NUMBER_1], 12 حبة'],
+    ['عدد 3 0501234567 15/1', 'عدد 3 [NUMBER_1] 15/1'],
+    ['15/1 0501234567', '15/1 [NUMBER_1]'],
+    ['رقمي 5500-6600 دينار', 'رقمي [NUMBER_1] دينار'],
+    ['my number is 555, 123, 4567', 'my number is [NUMBER_1]'],
+    ['cvv 123', 'cvv [NUMBER_1]'],
+    ['CVC:1234', 'CVC:[NUMBER_1]'],
+    ['والرقم السري هو ٤٣٢١', 'والرقم السري هو [NUMBER_1]'],
+    ['رمز الأمان 987 والسعر 250', 'رمز الأمان [NUMBER_1] والسعر 250'],
+  ])('replaces only the personal data in %s', (text, expected) => {
     expect(redactPersonalData(text).text).toBe(expected);
   });
 
@@ -100,6 +134,7 @@ describe('redactPersonalData', () => {
           .join(gap)
           .replace(/\d/g, (digit) => String.fromCodePoint(zero + Number(digit)));
         expect(redactPersonalData(`رقمي ${phoneNumber}`).text).toBe('رقمي [NUMBER_1]');
+        expect(redactPersonalData(phoneNumber).text).toBe('[NUMBER_1]');
       },
     );
     fc.assert(property, { seed: 1, numRuns: 500 });

@@ -10,8 +10,8 @@ export interface RedactedText {
 }
 
 /**
- * Replaces phone numbers, e-mail addresses and long digit runs (cards, national ids, IBANs) with placeholders.
- * Prices, times, dates, quantities and numbers of up to six digits stay.
+ * Replaces e-mail addresses, long digit runs (phones, cards, national ids, IBANs) and labelled secrets such as
+ * `cvv 123` with placeholders. Prices, times, dates, quantities and other numbers of up to six digits stay.
  */
 export function redactPersonalData(text: string): RedactedText {
   // A placeholder that the customer typed is never assigned, so restoring leaves it as typed.
