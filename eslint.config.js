@@ -31,6 +31,20 @@ function restrictPaths(zones) {
   return { 'import/no-restricted-paths': ['error', { basePath: __dirname, zones }] };
 }
 
+const CHANNEL_KIND = '/^(whatsapp|instagram|messenger|webchat)$/';
+const CHANNEL_KIND_TEST = {
+  selector: [
+    `BinaryExpression > Literal[value=${CHANNEL_KIND}]`,
+    `SwitchCase > Literal[value=${CHANNEL_KIND}]`,
+    `MemberExpression[property.name="includes"] > ArrayExpression > Literal[value=${CHANNEL_KIND}]`,
+  ].join(', '),
+  message: "Read CHANNEL_CAPABILITIES, or another table by kind, instead of testing a channel's kind.",
+};
+
+function restrictSyntax(...restrictions) {
+  return { 'no-restricted-syntax': ['error', CHANNEL_KIND_TEST, ...restrictions] };
+}
+
 module.exports = defineConfig([
   globalIgnores(['build', '**/.expo', 'app/ios', 'app/android', 'test-results']),
   // Expo's TypeScript configuration omits .mts.
@@ -81,6 +95,7 @@ module.exports = defineConfig([
       message: 'domain is pure TypeScript that runs in the app and on the server.',
     }),
   },
+  { files: ['*/src/**'], rules: restrictSyntax() },
   { files: ['functions/**'], rules: restrictImports(APP_IMPORT) },
   {
     files: ['functions/**'],
@@ -96,15 +111,10 @@ module.exports = defineConfig([
   {
     files: ['functions/src/**'],
     ignores: ['functions/src/infrastructure/firestore/references.ts'],
-    rules: {
-      'no-restricted-syntax': [
-        'error',
-        {
-          selector: 'CallExpression[callee.property.name=/^collection(Group)?$/]',
-          message: 'Declare the collection with defineCollection, so that the access matrix requires its row.',
-        },
-      ],
-    },
+    rules: restrictSyntax({
+      selector: 'CallExpression[callee.property.name=/^collection(Group)?$/]',
+      message: 'Declare the collection with defineCollection, so that the access matrix requires its row.',
+    }),
   },
   {
     files: ['app/**'],
@@ -116,15 +126,12 @@ module.exports = defineConfig([
   {
     files: ['app/src/**'],
     ignores: ['app/src/theme/**'],
-    rules: {
-      'no-restricted-syntax': [
-        'error',
-        {
-          selector: 'CallExpression[callee.object.name="StyleSheet"][callee.property.name="create"]',
-          message: 'Declare styles in a .styles.ts file with the theme-taking factory from src/theme.',
-        },
-        { selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]', message: 'Use a colour token from the theme.' },
-      ],
-    },
+    rules: restrictSyntax(
+      {
+        selector: 'CallExpression[callee.object.name="StyleSheet"][callee.property.name="create"]',
+        message: 'Declare styles in a .styles.ts file with the theme-taking factory from src/theme.',
+      },
+      { selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]', message: 'Use a colour token from the theme.' },
+    ),
   },
 ]);

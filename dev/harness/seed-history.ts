@@ -1,21 +1,22 @@
 import {
   addLocalDays,
-  type ConversationEvent,
-  type ConversationState,
+  createMessage,
   createSearchTokens,
-  type CustomerLink,
   DAY_MS,
   getLocalDate,
   getLocalInstant,
   INITIAL_CONVERSATION_STATE,
-  type Message,
   MINUTE_MS,
   ORDER_STATUSES,
-  type Project,
   transitionConversation,
+  type ConversationEvent,
+  type ConversationState,
+  type CustomerLink,
+  type Message,
+  type Project,
 } from '@tafaddal/domain';
 import { getConversationRef } from '@tafaddal/functions/src/features/conversations/conversation-ref';
-import { createMessage, getLastMessageFields } from '@tafaddal/functions/src/features/conversations/create-message';
+import { getLastMessageFields } from '@tafaddal/functions/src/features/conversations/last-message-fields';
 import { getIdentityRef } from '@tafaddal/functions/src/features/customers/identities';
 import { FIRST_ORDER_NUMBER, getOrderCounterRef } from '@tafaddal/functions/src/features/orders/order-number';
 import {

@@ -7,7 +7,7 @@ import {
 } from '@tafaddal/domain';
 import { appendAnalyticsEvent } from '@tafaddal/functions/src/features/analytics/append-analytics-event';
 import { getConversationRef } from '@tafaddal/functions/src/features/conversations/conversation-ref';
-import { getLastMessageChanges } from '@tafaddal/functions/src/features/conversations/create-message';
+import { getLastMessageChanges } from '@tafaddal/functions/src/features/conversations/last-message-fields';
 import { getIdentityRef } from '@tafaddal/functions/src/features/customers/identities';
 import type { SampleConversation, SampleStep } from './sample-business';
 import type { SeedContext } from './seed-context';

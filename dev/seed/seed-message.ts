@@ -1,7 +1,6 @@
-import { findFirstLink, type ChannelKind, type Conversation, type Message } from '@tafaddal/domain';
+import { createMessage, findFirstLink, type ChannelKind, type Conversation, type Message } from '@tafaddal/domain';
 import { enqueueAttachmentDownloads } from '@tafaddal/functions/src/features/attachments/message-attachments';
 import { getHoldingLine } from '@tafaddal/functions/src/features/auto-reply/fixed-replies';
-import { createMessage } from '@tafaddal/functions/src/features/conversations/create-message';
 import { AI_REQUESTS, MESSAGES } from '@tafaddal/functions/src/infrastructure/firestore/collections';
 import { type DocumentRef, getDocumentRef } from '@tafaddal/functions/src/infrastructure/firestore/references';
 import { readSample } from '../fakes/graph/webhook-sender';

@@ -1,5 +1,5 @@
+import { CHANNEL_CAPABILITIES } from '../channels/capabilities';
 import type { ChannelKind } from '../channels/channel';
-import { DAY_MS } from '../durations';
 import type { HandoverReason } from './handover-reason';
 import type { MessageContentType, MessageSender } from './message';
 
@@ -55,11 +55,12 @@ export interface Conversation extends ConversationState {
   topicSourceIds: string[];
 }
 
-/** Meta delivers free-form messages only within 24 hours of the customer's last message. */
+/** Whether the channel delivers a free-form message at `now`. */
 export function isReplyWindowOpen(
   { channelKind, lastCustomerMessageAt }: Pick<Conversation, 'channelKind' | 'lastCustomerMessageAt'>,
   now: Date,
 ): boolean {
-  if (channelKind === 'webchat') return true;
-  return lastCustomerMessageAt !== null && now.getTime() - lastCustomerMessageAt.getTime() < DAY_MS;
+  const { replyWindowMs } = CHANNEL_CAPABILITIES[channelKind];
+  if (replyWindowMs === null) return true;
+  return lastCustomerMessageAt !== null && now.getTime() - lastCustomerMessageAt.getTime() < replyWindowMs;
 }

@@ -87,3 +87,23 @@ export interface Message {
   /** Set on the assistant's holding line. */
   handoverReason: HandoverReason | null;
 }
+
+export function createMessage(
+  fields: Pick<Message, 'conversationId' | 'sender' | 'text' | 'sentAt' | 'deliveryState'> & Partial<Message>,
+): Message {
+  return {
+    senderUserId: null,
+    contentType: 'text',
+    attachments: [],
+    location: null,
+    linkPreview: null,
+    reaction: null,
+    editedAt: null,
+    failureCode: null,
+    externalId: null,
+    inboundSequence: null,
+    sourceFaqIds: [],
+    handoverReason: null,
+    ...fields,
+  };
+}

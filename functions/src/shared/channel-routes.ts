@@ -1,4 +1,4 @@
-import type { Channel, ChannelKind } from '@tafaddal/domain';
+import { hasProvider, type Channel, type ChannelKind } from '@tafaddal/domain';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { ChannelAdapter, ChannelCredentials } from '@server/infrastructure/channels/channel-adapter';
 import type { Dependencies } from '@server/infrastructure/dependencies';
@@ -45,7 +45,7 @@ export async function readProviderConnection(
   { db, channelAdapters }: Pick<Dependencies, 'db' | 'channelAdapters'>,
   channel: Stored<Channel>,
 ): Promise<ProviderConnection | null> {
-  if (channel.kind === 'webchat') return null;
+  if (!hasProvider(channel.kind)) return null;
   const route = await readDocument(getChannelRouteRef(db, channel));
   if (!route?.credentials || route.projectId !== channel.projectId || route.channelId !== channel.id) return null;
   return { adapter: channelAdapters[channel.kind], credentials: route.credentials };

@@ -1,6 +1,5 @@
 import { readSample } from '@tafaddal/dev/fakes/graph/webhook-sender';
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@tafaddal/domain';
-import { createMessage } from '@tafaddal/functions/src/features/conversations/create-message';
+import { createMessage, HOUR_MS, MINUTE_MS, SECOND_MS } from '@tafaddal/domain';
 import { describe, expect, it } from 'vitest';
 import { enableAssistant } from '../../support/assistant-project';
 import { createAttachmentsClient } from '../../support/attachments-client';

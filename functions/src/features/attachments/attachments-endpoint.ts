@@ -1,4 +1,4 @@
-import { DAY_MS, LIMITS, OperationError } from '@tafaddal/domain';
+import { DAY_MS, LIMITS, OperationError, SENDABLE_PHOTO_MIME_TYPES } from '@tafaddal/domain';
 import { idSchema } from '@tafaddal/domain/schemas';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { Request } from 'firebase-functions/v2/https';
@@ -13,8 +13,6 @@ import { sendAttachment } from './send-attachment';
 import { sniffMime } from './sniff-mime';
 import { DELETE_ATTACHMENT } from './tasks';
 
-/** The photo formats that every channel delivers. */
-const UPLOAD_MIMES = ['image/jpeg', 'image/png'];
 const UNCLAIMED_LIFETIME_MS = DAY_MS;
 
 const pathSchema = z
@@ -55,8 +53,11 @@ async function sniffUploadMime(bytes: Buffer): Promise<string> {
     );
   }
   const mime = await sniffMime(bytes);
-  if (UPLOAD_MIMES.includes(mime)) return mime;
-  throw new OperationError('attachment_type_unsupported', `mime=${mime} is not one of ${UPLOAD_MIMES.join(', ')}`);
+  if (SENDABLE_PHOTO_MIME_TYPES.includes(mime)) return mime;
+  throw new OperationError(
+    'attachment_type_unsupported',
+    `mime=${mime} is not one of ${SENDABLE_PHOTO_MIME_TYPES.join(', ')}`,
+  );
 }
 
 export const attachmentsEndpoint = defineJsonEndpoint({

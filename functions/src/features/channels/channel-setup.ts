@@ -1,4 +1,4 @@
-import type { Channel, ChannelSetup, WithId } from '@tafaddal/domain';
+import { hasProvider, type Channel, type ChannelSetup, type WithId } from '@tafaddal/domain';
 import { createKeyedHash } from '@server/infrastructure/hash';
 import type { Settings } from '@server/infrastructure/settings';
 
@@ -9,7 +9,7 @@ export function createChannelSetup(
   { FUNCTIONS_URL, SIGNING_SECRET }: Settings,
   { id: channelId, projectId, kind, externalId }: WithId<Pick<Channel, 'projectId' | 'kind' | 'externalId'>>,
 ): ChannelSetup {
-  if (kind === 'webchat') {
+  if (!hasProvider(kind)) {
     const chatUrl = `${FUNCTIONS_URL}/webchat/${externalId}`;
     return { channelId, chatUrl, embedCode: `<script src="${chatUrl}/widget.js" async></script>` };
   }

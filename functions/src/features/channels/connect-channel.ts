@@ -1,4 +1,4 @@
-import { OperationError, type ParsedOperationInput } from '@tafaddal/domain';
+import { CHANNEL_CAPABILITIES, hasProvider, OperationError, type ParsedOperationInput } from '@tafaddal/domain';
 import type { ChannelCredentials } from '@server/infrastructure/channels/channel-adapter';
 import { defineProcedure } from '@server/infrastructure/operations/define-operation';
 import { saveChannel } from './save-channel';
@@ -13,16 +13,17 @@ function requireField(input: ChannelInput, field: keyof ChannelInput): string {
 }
 
 function requireCredentials(input: ChannelInput): ChannelCredentials {
+  const hasBusinessAccount = CHANNEL_CAPABILITIES[input.kind].credentials.includes('businessAccountId');
   return {
     externalId: requireField(input, 'externalId'),
-    accountId: requireField(input, input.kind === 'whatsapp' ? 'businessAccountId' : 'externalId'),
+    accountId: requireField(input, hasBusinessAccount ? 'businessAccountId' : 'externalId'),
     accessToken: requireField(input, 'accessToken'),
     appSecret: requireField(input, 'appSecret'),
   };
 }
 
 export const connectChannel = defineProcedure('connectChannel', async ({ input, channelAdapters, runMutation }) => {
-  if (input.kind === 'webchat') {
+  if (!hasProvider(input.kind)) {
     return runMutation((context) => saveChannel(context, { ...input, credentials: null, accountName: null }));
   }
   const credentials = requireCredentials(input);

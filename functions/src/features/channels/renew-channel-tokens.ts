@@ -1,4 +1,4 @@
-import { DAY_MS } from '@tafaddal/domain';
+import { DAY_MS, hasProvider } from '@tafaddal/domain';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { ProviderError } from '@server/infrastructure/channels/provider-error';
 import type { Dependencies } from '@server/infrastructure/dependencies';
@@ -13,7 +13,7 @@ const RENEWAL_INTERVAL_MS = 7 * DAY_MS;
 
 async function renewToken({ db, clock, channelAdapters }: Dependencies, route: Stored<ChannelRoute>): Promise<void> {
   const { kind, credentials, ref } = route;
-  if (kind === 'webchat' || !credentials) return;
+  if (!hasProvider(kind) || !credentials) return;
   const accessToken = await channelAdapters[kind].renewToken?.(credentials).catch((error: unknown) => {
     if (error instanceof ProviderError && error.failureCode === 'token_expired') return null;
     throw error;

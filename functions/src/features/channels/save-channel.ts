@@ -1,4 +1,12 @@
-import { DAY_MS, LIMITS, OperationError, type Channel, type ChannelKind, type ChannelSetup } from '@tafaddal/domain';
+import {
+  DAY_MS,
+  hasProvider,
+  LIMITS,
+  OperationError,
+  type Channel,
+  type ChannelKind,
+  type ChannelSetup,
+} from '@tafaddal/domain';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { randomBytes } from 'node:crypto';
 import type { ChannelCredentials } from '@server/infrastructure/channels/channel-adapter';
@@ -75,7 +83,7 @@ export async function saveChannel(
     createdAt: existingChannel?.createdAt ?? now,
   };
   const setup = createChannelSetup(settings, { ...channel, id: ref.id });
-  const hasExpiringToken = kind !== 'webchat' && channelAdapters[kind].renewToken !== undefined;
+  const hasExpiringToken = hasProvider(kind) && channelAdapters[kind].renewToken !== undefined;
   transaction.set(ref, channel);
   transaction.set(routeRef, {
     projectId: project.id,

@@ -1,4 +1,5 @@
 import {
+  CHANNEL_CAPABILITIES,
   isReplyWindowOpen,
   OperationError,
   type Conversation,
@@ -48,17 +49,26 @@ function getRetryContent({
 
 function assertChannelAcceptsContent(
   conversation: Stored<Conversation>,
-  { template }: MessageContent,
+  { template, attachments }: MessageContent,
   now: Date,
 ): void {
   const { channelKind, lastCustomerMessageAt } = conversation;
-  if (template && channelKind !== 'whatsapp') {
+  const { hasTemplates, media, replyWindowMs } = CHANNEL_CAPABILITIES[channelKind];
+  const mimeTypes = Object.values(media).flatMap((capability) => capability.mimeTypes);
+  const unsupportedAttachment = attachments.find(({ mime }) => !mimeTypes.includes(mime));
+  if (unsupportedAttachment) {
+    throw new OperationError(
+      'attachment_type_unsupported',
+      `mime=${unsupportedAttachment.mime} cannot be sent on channelKind=${channelKind}`,
+    );
+  }
+  if (template && !hasTemplates) {
     throw new OperationError('invalid_input', `template=${template.name} cannot be sent on channelKind=${channelKind}`);
   }
   if (!template && !isReplyWindowOpen(conversation, now)) {
     throw new OperationError(
       'reply_window_closed',
-      `lastCustomerMessageAt=${lastCustomerMessageAt?.toISOString()} is not within the last 24 hours`,
+      `lastCustomerMessageAt=${lastCustomerMessageAt?.toISOString()} is not within replyWindowMs=${replyWindowMs}`,
     );
   }
 }

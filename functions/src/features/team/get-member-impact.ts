@@ -1,4 +1,4 @@
-import { LIMITS } from '@tafaddal/domain';
+import { hasProvider, LIMITS } from '@tafaddal/domain';
 import { APPOINTMENTS, CHANNELS, MEMBERS } from '@server/infrastructure/firestore/collections';
 import { countDocuments, readQuery } from '@server/infrastructure/firestore/read';
 import { getCollection } from '@server/infrastructure/firestore/references';
@@ -31,8 +31,8 @@ export const getMemberImpact = defineProcedure('getMemberImpact', async (context
     readQuery(connectedChannels),
     memberId === caller.userId ? [] : readQuery(invitedEmployees),
   ]);
-  // Web chat has no secrets.
-  const channelNames = channels.filter(({ kind }) => kind !== 'webchat').map(({ name }) => name);
+  // Only a provider's channel has secrets.
+  const channelNames = channels.filter(({ kind }) => hasProvider(kind)).map(({ name }) => name);
   return {
     conversationCount,
     appointmentCount,

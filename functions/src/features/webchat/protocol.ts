@@ -1,6 +1,4 @@
-import type { MessageSender, TextLink } from '@tafaddal/domain';
-
-export type ReceiptState = 'delivered' | 'seen';
+import type { MessageSender, ReceiptState, TextLink } from '@tafaddal/domain';
 
 /** All that a visitor may know of a message. */
 export interface VisitorMessage {

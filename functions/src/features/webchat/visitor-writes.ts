@@ -1,4 +1,4 @@
-import { LIMITS, MINUTE_MS } from '@tafaddal/domain';
+import { CHANNEL_CAPABILITIES, LIMITS, MINUTE_MS } from '@tafaddal/domain';
 import { customerDetailsSchema, idSchema, instantSchema } from '@tafaddal/domain/schemas';
 import * as z from 'zod';
 import { ingestInboundEvent } from '@server/features/conversations/ingest/ingest-inbound-event';
@@ -14,7 +14,7 @@ import type { Visitor } from './visitor';
 
 const messageSchema = z.object({ id: idSchema, text: z.string().trim().min(1).max(LIMITS.messageTextLength) });
 const receiptSchema = z.object({
-  deliveryState: z.enum(['delivered', 'seen']),
+  deliveryState: z.enum(CHANNEL_CAPABILITIES.webchat.receipts),
   until: instantSchema.pipe(z.date().min(0)),
 });
 

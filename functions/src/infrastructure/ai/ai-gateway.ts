@@ -1,6 +1,7 @@
 import {
   assertProjectConsent,
   assertStaffAssistantConsent,
+  CHANNEL_CAPABILITIES,
   createAssistantAuthorization,
   getInactiveAssistantReason,
   isAssistantActive,
@@ -81,7 +82,7 @@ export class AiGateway {
           conversationId: conversation.id,
           messageIds: plan.messageIds,
         },
-        channel.kind === 'webchat' ? ['webchat'] : [],
+        CHANNEL_CAPABILITIES[channel.kind].isAnonymous ? ['webchat'] : [],
       );
       return { authorization, plan, logRef };
     });

@@ -1,6 +1,5 @@
 import type { MessageTemplate, TemplateUse } from '@tafaddal/domain';
 import type { InboundEvent } from './inbound-event';
-import type { TextLimit } from './split-text';
 
 export interface ChannelCredentials {
   externalId: string;
@@ -41,9 +40,6 @@ export interface WebhookEntry {
 export interface ChannelAdapter {
   /** The value of `object` in this provider's webhook bodies. */
   webhookObject: string;
-  textLimit: TextLimit;
-  /** Absent if the provider has no captions. */
-  maxCaptionLength?: number;
   /** Skips whatever is invalid or irrelevant in one element of a body's `entry`. */
   parseWebhookEntry(entry: unknown, receivedAt: Date): WebhookEntry[];
   /** Checks that the credentials control `externalId`, then subscribes to its events. */

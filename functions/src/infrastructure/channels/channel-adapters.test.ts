@@ -1,3 +1,4 @@
+import { CHANNEL_CAPABILITIES } from '@tafaddal/domain';
 import { http, HttpResponse } from 'msw';
 import { setupServer } from 'msw/node';
 import { afterAll, afterEach, beforeAll, describe, expect, it } from 'vitest';
@@ -29,6 +30,13 @@ function mockEndpoint(url, body, status = 200) {
 
 const sendPart = (kind, part, customerExternalId = '962790000001') =>
   adapters[kind].sendPart(CREDENTIALS, { customerExternalId, part, messageId: 'reply' });
+
+it.each(Object.entries(adapters))('implements the optional capabilities of %s', (kind, adapter) => {
+  expect(CHANNEL_CAPABILITIES[kind]).toMatchObject({
+    hasTemplates: 'listTemplates' in adapter,
+    hasProfileLookup: 'fetchProfileName' in adapter,
+  });
+});
 
 describe('sendPart', () => {
   const whatsAppBody = {

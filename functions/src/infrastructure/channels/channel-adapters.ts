@@ -1,4 +1,4 @@
-import type { MetaChannelKind } from '@tafaddal/domain';
+import type { ProviderChannelKind } from '@tafaddal/domain';
 import type { Settings } from '../settings';
 import type { ChannelAdapter } from './channel-adapter';
 import { createGraphClient } from './graph/graph-client';
@@ -7,7 +7,7 @@ import { createMessengerAdapter } from './messenger/messenger-adapter';
 import { createWhatsAppAdapter } from './whatsapp/whatsapp-adapter';
 
 /** Web chat has no provider and so no adapter: its visitors read their messages from this server. */
-export type ChannelAdapters = Record<MetaChannelKind, ChannelAdapter>;
+export type ChannelAdapters = Record<ProviderChannelKind, ChannelAdapter>;
 
 export function createChannelAdapters(
   settings: Pick<Settings, 'META_GRAPH_URL' | 'INSTAGRAM_GRAPH_URL'>,

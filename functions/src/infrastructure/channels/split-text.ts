@@ -1,7 +1,4 @@
-export interface TextLimit {
-  maxSize: number;
-  unit: 'characters' | 'bytes';
-}
+import type { TextLimit } from '@tafaddal/domain';
 
 const graphemeSegmenter = new Intl.Segmenter(undefined, { granularity: 'grapheme' });
 

@@ -1,4 +1,4 @@
-import { WEBHOOK_FIELDS, type ChannelKind, type ChannelSetup } from '@tafaddal/domain';
+import { hasProvider, WEBHOOK_FIELDS, type ChannelKind, type ChannelSetup } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { Badge } from '@/components/ui/badge';
 import { CopyField } from '@/components/ui/copy-field';
@@ -11,7 +11,7 @@ import { SetupStep } from './setup-step';
 export function AddressSteps({ kind, setup }: { kind: ChannelKind; setup: ChannelSetup }): ReactNode {
   const { t } = useTranslation('channels');
   const { chatUrl = '', embedCode = '', webhookUrl = '', verifyToken = '' } = setup;
-  if (kind === 'webchat') {
+  if (!hasProvider(kind)) {
     return (
       <>
         <SetupStep number={2} title={t('setup.linkTitle')} description={t('setup.linkDescription')}>

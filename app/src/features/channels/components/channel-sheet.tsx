@@ -1,4 +1,4 @@
-import type { Channel, WithId } from '@tafaddal/domain';
+import { hasProvider, type Channel, type WithId } from '@tafaddal/domain';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { Divider } from '@/components/ui/divider';
@@ -42,7 +42,7 @@ export function ChannelSheet({ channel, onClose }: { channel: WithId<Channel>; o
         <>
           {!problem && <ChannelSetupSteps channel={channel} />}
           <Divider />
-          {kind !== 'webchat' && !needsReconnection && (
+          {hasProvider(kind) && !needsReconnection && (
             <Button label={t('updateCredentials')} variant="secondary" onPress={startReconnection} />
           )}
           <DisconnectButton channel={channel} />

@@ -1,4 +1,4 @@
-import type { Channel, ChannelKind, WithId } from '@tafaddal/domain';
+import { CHANNEL_CAPABILITIES, hasProvider, type Channel, type ChannelKind, type WithId } from '@tafaddal/domain';
 import { OPERATIONS } from '@tafaddal/domain/schemas';
 import { useState, type ReactNode } from 'react';
 import { FormSheet } from '@/components/form/form-sheet';
@@ -31,8 +31,8 @@ export function ConnectChannelSheet({ kind, channel, onConnected, onClose }: Con
       channelId,
       kind,
       name: channel?.name ?? kindName,
-      ...(kind !== 'webchat' && { externalId: channel?.externalId ?? '', accessToken: '', appSecret: '' }),
-      ...(kind === 'whatsapp' && { businessAccountId: '' }),
+      ...Object.fromEntries(CHANNEL_CAPABILITIES[kind].credentials.map((field) => [field, ''])),
+      ...(channel && hasProvider(kind) && { externalId: channel.externalId }),
     },
     onSubmit: async (input) => {
       const setup = await connectChannel(input);
@@ -44,13 +44,13 @@ export function ConnectChannelSheet({ kind, channel, onConnected, onClose }: Con
     <FormSheet
       form={form}
       title={t(channel ? 'form.reconnectTitle' : 'add.connect', { kind: kindName })}
-      submitLabel={t(kind === 'webchat' ? 'form.createWebchat' : 'form.submit')}
+      submitLabel={t(hasProvider(kind) ? 'form.submit' : 'form.createWebchat')}
       onClose={onClose}
     >
-      {kind === 'webchat' ? (
-        <Text color="textMuted">{t('form.webchatIntroduction')}</Text>
-      ) : (
+      {hasProvider(kind) ? (
         <CredentialSteps kind={kind} isReconnecting={channel !== undefined} />
+      ) : (
+        <Text color="textMuted">{t('form.webchatIntroduction')}</Text>
       )}
       <FormTextField name="name" label={t('form.name')} hint={t('form.nameHint')} />
     </FormSheet>

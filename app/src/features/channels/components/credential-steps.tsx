@@ -1,4 +1,4 @@
-import type { MetaChannelKind } from '@tafaddal/domain';
+import { CHANNEL_CAPABILITIES, type MetaChannelKind } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { FormTextField } from '@/components/form/form-text-field';
 import { Notice } from '@/components/ui/notice';
@@ -29,7 +29,7 @@ export function CredentialSteps({
           label={t(`${kind}.externalId`)}
           readOnly={isReconnecting}
         />
-        {kind === 'whatsapp' && (
+        {CHANNEL_CAPABILITIES[kind].credentials.includes('businessAccountId') && (
           <FormTextField
             name="businessAccountId"
             kind="identifier"

@@ -1,4 +1,4 @@
-import { LIMITS } from '@tafaddal/domain';
+import { LIMITS, SENDABLE_PHOTO_MIME_TYPES } from '@tafaddal/domain';
 import {
   launchImageLibraryAsync,
   UIImagePickerPreferredAssetRepresentationMode,
@@ -12,9 +12,6 @@ import { findDraft, updateDraft, useDraftStore, type Draft, type DraftTarget } f
 import { getPhotoMetadata } from '../services/local-photos';
 import type { LocalPhoto } from '../services/send-queue';
 import { enqueueSend } from '../services/send-queue.store';
-
-// The image types that all four channels deliver.
-const PHOTO_MIME_TYPES = ['image/jpeg', 'image/png'];
 
 interface DraftState {
   text: string;
@@ -32,7 +29,7 @@ interface DraftActions {
 
 function isSendablePhoto(asset: ImagePickerAsset): boolean {
   const { type, size } = getPhotoMetadata(asset);
-  return PHOTO_MIME_TYPES.includes(type) && size <= LIMITS.outgoingAttachmentBytes;
+  return SENDABLE_PHOTO_MIME_TYPES.includes(type) && size <= LIMITS.outgoingAttachmentBytes;
 }
 
 async function pickPhotos(maxCount: number): Promise<LocalPhoto[]> {

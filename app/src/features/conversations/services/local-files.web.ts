@@ -1,8 +1,11 @@
-import type { Attachment } from '@tafaddal/domain';
+import { isDisplayablePhoto, type Attachment } from '@tafaddal/domain';
 import { getAttachmentFileName } from './attachment-file-name';
 
 // A blob URL has the app's origin, so a type that can contain script, such as HTML or SVG, must not keep its type.
-const PASSIVE_MIME = /^(image\/(jpeg|png|webp|gif)|audio\/\w+)(;|$)/;
+function getBlobType(mime: string): string {
+  const [essence = ''] = mime.split(';');
+  return isDisplayablePhoto(essence) || /^audio\/\w+$/.test(essence) ? essence : 'application/octet-stream';
+}
 
 const objectUrls = new Set<string>();
 
@@ -11,9 +14,7 @@ export async function readLocalFile(uri: string): Promise<ArrayBuffer> {
 }
 
 export function writeLocalFile({ mime }: Attachment, bytes: ArrayBuffer): string {
-  const uri = URL.createObjectURL(
-    new Blob([bytes], { type: PASSIVE_MIME.exec(mime)?.[1] ?? 'application/octet-stream' }),
-  );
+  const uri = URL.createObjectURL(new Blob([bytes], { type: getBlobType(mime) }));
   objectUrls.add(uri);
   return uri;
 }

@@ -1,4 +1,11 @@
-import { getLocalDate, type Conversation, type HandoverReason, type Message, type WithId } from '@tafaddal/domain';
+import {
+  createMessage,
+  getLocalDate,
+  type Conversation,
+  type HandoverReason,
+  type Message,
+  type WithId,
+} from '@tafaddal/domain';
 import type { QueuedSend } from './send-queue';
 
 export interface TimelineEntry {
@@ -21,26 +28,15 @@ interface TimelineSource {
 }
 
 function toPendingMessage(send: QueuedSend, userId: string): WithId<Message> {
-  return {
-    id: send.messageId,
+  const message = createMessage({
     conversationId: send.conversationId,
     sender: 'employee',
     senderUserId: userId,
-    contentType: 'text',
     text: send.text,
-    attachments: [],
-    location: null,
-    linkPreview: null,
-    reaction: null,
     sentAt: new Date(send.queuedAtMs),
-    editedAt: null,
     deliveryState: send.state === 'failed' ? 'failed' : 'queued',
-    failureCode: null,
-    externalId: null,
-    inboundSequence: null,
-    sourceFaqIds: [],
-    handoverReason: null,
-  };
+  });
+  return { ...message, id: send.messageId };
 }
 
 // WhatsApp's timestamps have a resolution of one second, so the order of arrival breaks ties.

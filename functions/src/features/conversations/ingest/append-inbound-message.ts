@@ -1,4 +1,4 @@
-import { HOUR_MS, type Conversation, type ConversationEvent } from '@tafaddal/domain';
+import { createMessage, HOUR_MS, type Conversation, type ConversationEvent } from '@tafaddal/domain';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { isEqual } from 'date-fns/isEqual';
 import { startOfSecond } from 'date-fns/startOfSecond';
@@ -12,7 +12,7 @@ import { createHashedId } from '@server/infrastructure/hash';
 import type { ProjectTransaction } from '@server/infrastructure/operations/context';
 import type { Settings } from '@server/infrastructure/settings';
 import { applyConversationEvent } from '../apply-conversation-event';
-import { createMessage, getLastMessageFields } from '../create-message';
+import { getLastMessageFields } from '../last-message-fields';
 
 const MAX_CLOCK_SKEW_MS = HOUR_MS;
 

@@ -5,7 +5,7 @@ import type { AmendmentEvent } from '@server/infrastructure/channels/inbound-eve
 import type { Dependencies } from '@server/infrastructure/dependencies';
 import { readDocument } from '@server/infrastructure/firestore/read';
 import type { DocumentRef } from '@server/infrastructure/firestore/references';
-import { getLastMessageFields } from '../create-message';
+import { getLastMessageFields } from '../last-message-fields';
 import { runConversationTransaction } from '../run-conversation-transaction';
 import { findMessageByExternalId } from './find-message';
 

@@ -26,7 +26,7 @@ export async function ingestInboundEvent(
 ): Promise<void> {
   if (event.type === 'message') return storeInboundMessages(dependencies, source, event.contact, [event]);
 
-  const { db, clock, channelAdapters } = dependencies;
+  const { db, clock } = dependencies;
   const { projectId, channelId, kind } = source;
   const projectRef = getDocumentRef(db, PROJECTS, projectId);
   // Receipts are most of the webhooks, and the first identity nearly always resolves them.
@@ -38,8 +38,7 @@ export async function ingestInboundEvent(
   switch (event.type) {
     case 'echo':
     case 'receipt': {
-      if (kind === 'webchat') throw new Error(`event.type=${event.type} does not exist for kind=webchat`);
-      const match = await matchOutgoingMessage(conversationRef, event, channelAdapters[kind]);
+      const match = await matchOutgoingMessage(conversationRef, event, kind);
       if (event.type === 'receipt' && match) await applyReceipt(dependencies, conversationRef, match, event);
       if (event.type === 'echo' && !match) await storeInboundMessages(dependencies, source, event.contact, [event]);
       return;

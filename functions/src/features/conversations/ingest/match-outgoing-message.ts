@@ -1,5 +1,4 @@
-import { MINUTE_MS, type Conversation, type Message } from '@tafaddal/domain';
-import type { ChannelAdapter } from '@server/infrastructure/channels/channel-adapter';
+import { MINUTE_MS, type ChannelKind, type Conversation, type Message } from '@tafaddal/domain';
 import type { MessageEvent, ReceiptEvent } from '@server/infrastructure/channels/inbound-event';
 import { MESSAGES } from '@server/infrastructure/firestore/collections';
 import { readDocument, readQuery, type Stored } from '@server/infrastructure/firestore/read';
@@ -12,14 +11,10 @@ const CANDIDATE_COUNT = 10;
 const MAX_ECHO_DELAY_MS = 5 * MINUTE_MS;
 
 /** Whether `event` concerns the first part of `message` that the provider has not confirmed. */
-function isEvidenceOfSend(
-  event: MessageEvent | ReceiptEvent,
-  message: Stored<Message>,
-  adapter: ChannelAdapter,
-): boolean {
+function isEvidenceOfSend(event: MessageEvent | ReceiptEvent, message: Stored<Message>, kind: ChannelKind): boolean {
   if (event.type === 'receipt') return event.messageId === message.id;
   if (Math.abs(event.occurredAt.getTime() - message.sentAt.getTime()) > MAX_ECHO_DELAY_MS) return false;
-  const part = planMessageParts(message, adapter)[message.externalIds?.length ?? 0];
+  const part = planMessageParts(message, kind)[message.externalIds?.length ?? 0];
   const { contentType, text } = event.content;
   if (part?.type === 'photo') return contentType === 'image' && text === (part.caption ?? '');
   return part?.type === 'text' && text === part.text;
@@ -32,7 +27,7 @@ function isEvidenceOfSend(
 export async function matchOutgoingMessage(
   conversationRef: DocumentRef<Conversation>,
   event: MessageEvent | ReceiptEvent,
-  adapter: ChannelAdapter,
+  kind: ChannelKind,
 ): Promise<Stored<Message> | null> {
   const { externalId } = event;
   const knownMessage = await findMessageByExternalId(conversationRef, event);
@@ -40,14 +35,14 @@ export async function matchOutgoingMessage(
 
   const unconfirmed = getCollection(conversationRef, MESSAGES).where('failureCode', '==', 'outcome_unknown');
   const candidates = await readQuery(unconfirmed.orderBy('sentAt', 'desc').limit(CANDIDATE_COUNT));
-  const candidate = candidates.find((message) => isEvidenceOfSend(event, message, adapter));
+  const candidate = candidates.find((message) => isEvidenceOfSend(event, message, kind));
   // A concurrent event may have confirmed the message between the two queries, so that neither found it.
   if (!candidate) return findMessageByExternalId(conversationRef, event);
   return conversationRef.firestore.runTransaction(async (transaction) => {
     const message = await readDocument(candidate.ref, transaction);
     if (message?.failureCode !== 'outcome_unknown' || message.externalIds?.includes(externalId)) return message;
     const externalIds = [...(message.externalIds ?? []), externalId];
-    const isComplete = event.type === 'receipt' || externalIds.length >= planMessageParts(message, adapter).length;
+    const isComplete = event.type === 'receipt' || externalIds.length >= planMessageParts(message, kind).length;
     const changes: Partial<Message> = isComplete
       ? { deliveryState: 'sent', failureCode: null, externalId, externalIds }
       : { externalIds };

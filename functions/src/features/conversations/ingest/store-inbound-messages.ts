@@ -1,4 +1,9 @@
-import { INITIAL_CONVERSATION_STATE, isAssistantActive, type Conversation } from '@tafaddal/domain';
+import {
+  CHANNEL_CAPABILITIES,
+  INITIAL_CONVERSATION_STATE,
+  isAssistantActive,
+  type Conversation,
+} from '@tafaddal/domain';
 import { prepareCustomerUpsert } from '@server/features/customers/resolve-customer';
 import type { ChannelContact, MessageEvent } from '@server/infrastructure/channels/inbound-event';
 import type { Dependencies } from '@server/infrastructure/dependencies';
@@ -84,8 +89,8 @@ export async function storeInboundMessages(
     customer.writeCustomer();
     const details = { channelKind: channel.kind, customerName: customer.name, customerPhone: customer.phone };
     let conversation = storedConversation ?? createConversation(context, ref, { ...key, ...details });
-    const hasProfileApi = channel.kind === 'messenger' || channel.kind === 'instagram';
-    if (hasProfileApi && !customer.name && conversation.status === 'closed') {
+    const { hasProfileLookup } = CHANNEL_CAPABILITIES[channel.kind];
+    if (hasProfileLookup && !customer.name && conversation.status === 'closed') {
       enqueueTask(context, FETCH_CUSTOMER_NAME, key);
     }
     for (const event of newEvents) conversation = appendInboundMessage(context, conversation, event);

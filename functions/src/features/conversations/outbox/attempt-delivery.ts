@@ -1,4 +1,4 @@
-import { isReplyWindowOpen, type DeliveryFailureCode } from '@tafaddal/domain';
+import { hasProvider, isReplyWindowOpen, type DeliveryFailureCode } from '@tafaddal/domain';
 import * as logger from 'firebase-functions/logger';
 import { ProviderError } from '@server/infrastructure/channels/provider-error';
 import type { Dependencies } from '@server/infrastructure/dependencies';
@@ -21,7 +21,7 @@ export async function attemptDelivery(dependencies: Dependencies, claim: Deliver
   const { conversation, channel, messageId, refusal } = claim;
   if (refusal || !channel?.connected) return { failureCode: refusal ?? 'channel_disconnected' };
   // A visitor reads the stored message, so marking it as sent is its delivery.
-  if (channel.kind === 'webchat') return { failureCode: null, externalIds: [messageId] };
+  if (!hasProvider(channel.kind)) return { failureCode: null, externalIds: [messageId] };
 
   const [message, connection] = await Promise.all([
     requireDocument(getDocumentRef(conversation.ref, MESSAGES, messageId)),
@@ -35,7 +35,7 @@ export async function attemptDelivery(dependencies: Dependencies, claim: Deliver
   const { adapter, credentials } = connection;
   const { customerExternalId } = conversation;
   const externalIds = [...(message.externalIds ?? [])];
-  const remainingParts = planMessageParts(message, adapter).slice(externalIds.length);
+  const remainingParts = planMessageParts(message, channel.kind).slice(externalIds.length);
   const parts = await Promise.all(remainingParts.map((part) => loadMessagePart(message, part)));
   try {
     for (const part of parts) {

@@ -1,6 +1,6 @@
-import type { Attachment, Message } from '@tafaddal/domain';
+import { CHANNEL_CAPABILITIES, type Attachment, type ChannelKind, type Message } from '@tafaddal/domain';
 import { getAttachmentStore } from '@server/features/attachments/attachment-store';
-import type { ChannelAdapter, MessagePart } from '@server/infrastructure/channels/channel-adapter';
+import type { MessagePart } from '@server/infrastructure/channels/channel-adapter';
 import { splitText } from '@server/infrastructure/channels/split-text';
 import { getParentProjectRef } from '@server/infrastructure/firestore/collections';
 import type { Stored } from '@server/infrastructure/firestore/read';
@@ -10,15 +10,16 @@ type PlannedPart =
   Exclude<MessagePart, { type: 'photo' }> | { type: 'photo'; attachment: Attachment; caption?: string };
 
 /** The same message always gives the same parts, so that a later attempt can resume by index. */
-export function planMessageParts({ template, attachments, text }: Message, adapter: ChannelAdapter): PlannedPart[] {
+export function planMessageParts({ template, attachments, text }: Message, kind: ChannelKind): PlannedPart[] {
   if (template) return [{ type: 'template', template }];
-  const isCaption = attachments.length > 0 && text !== '' && text.length <= (adapter.maxCaptionLength ?? 0);
+  const { media, textLimit } = CHANNEL_CAPABILITIES[kind];
+  const isCaption = attachments.length > 0 && text !== '' && text.length <= (media.photo?.maxCaptionLength ?? 0);
   const photoParts = attachments.map((attachment, index): PlannedPart => ({
     type: 'photo',
     attachment,
     caption: isCaption && index === attachments.length - 1 ? text : undefined,
   }));
-  const texts = isCaption ? [] : splitText(text, adapter.textLimit);
+  const texts = isCaption ? [] : splitText(text, textLimit);
   return [...photoParts, ...texts.map((partText): PlannedPart => ({ type: 'text', text: partText }))];
 }
 

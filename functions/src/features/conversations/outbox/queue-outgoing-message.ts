@@ -1,5 +1,6 @@
 import {
   createAssistantAuthorization,
+  createMessage,
   type Conversation,
   type ConversationEvent,
   type Message,
@@ -13,7 +14,7 @@ import type { Stored } from '@server/infrastructure/firestore/read';
 import { getDocumentRef } from '@server/infrastructure/firestore/references';
 import type { ProjectTransaction } from '@server/infrastructure/operations/context';
 import { applyConversationEvent } from '../apply-conversation-event';
-import { createMessage, getLastMessageChanges } from '../create-message';
+import { getLastMessageChanges } from '../last-message-fields';
 import { getOutboxRef, type OutboxEntry } from './outbox';
 
 type OptionalField = 'senderUserId' | 'contentType' | 'attachments' | 'template' | 'sourceFaqIds' | 'handoverReason';

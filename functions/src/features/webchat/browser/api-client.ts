@@ -1,5 +1,5 @@
-import { SECOND_MS, type ErrorReason } from '@tafaddal/domain';
-import type { ReceiptState, VisitorMessage, VisitorMessagePage } from '../protocol';
+import { SECOND_MS, type ErrorReason, type ReceiptState } from '@tafaddal/domain';
+import type { VisitorMessage, VisitorMessagePage } from '../protocol';
 import { CHAT_PATH } from './page';
 import { createStoredValue } from './stored-value';
 

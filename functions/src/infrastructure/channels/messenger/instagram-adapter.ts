@@ -10,7 +10,6 @@ export function createInstagramAdapter(graph: GraphClient): ChannelAdapter {
   return {
     ...createMessengerPlatformMethods(graph),
     webhookObject: 'instagram',
-    textLimit: { maxSize: 1000, unit: 'bytes' },
 
     async connect(credentials) {
       // `id` is scoped to the app. Webhooks name the account by `user_id`.

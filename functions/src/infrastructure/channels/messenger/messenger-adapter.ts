@@ -9,7 +9,6 @@ export function createMessengerAdapter(graph: GraphClient): ChannelAdapter {
   return {
     ...createMessengerPlatformMethods(graph, { messaging_type: 'RESPONSE' }),
     webhookObject: 'page',
-    textLimit: { maxSize: 2000, unit: 'characters' },
 
     async connect(credentials) {
       const page = await graph.request(credentials, {

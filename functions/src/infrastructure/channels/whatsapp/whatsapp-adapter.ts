@@ -32,8 +32,6 @@ async function createContent(graph: GraphClient, credentials: ChannelCredentials
 export function createWhatsAppAdapter(graph: GraphClient): ChannelAdapter {
   return {
     webhookObject: 'whatsapp_business_account',
-    textLimit: { maxSize: 4096, unit: 'characters' },
-    maxCaptionLength: 1024,
     parseWebhookEntry: parseWhatsAppEntry,
     connect: (credentials) => connectWhatsAppNumber(graph, credentials),
     listTemplates: (credentials) => listWhatsAppTemplates(graph, credentials),

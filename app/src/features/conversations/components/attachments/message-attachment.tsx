@@ -1,4 +1,4 @@
-import type { Attachment, MessageContentType } from '@tafaddal/domain';
+import { isDisplayablePhoto, type Attachment, type MessageContentType } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { IconTile } from '@/components/ui/icon-tile';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
@@ -7,9 +7,6 @@ import { MessageCard } from '../messages/message-card';
 import { FileAttachment } from './file-attachment';
 import { PhotoAttachment } from './photo-attachment';
 import { VoiceNote } from './voice-note';
-
-// SVG is excluded because it can contain script.
-const PHOTO_MIME = /^image\/(jpeg|png|webp|gif)\b/;
 
 interface MessageAttachmentProps {
   attachment: Attachment;
@@ -27,7 +24,7 @@ export function MessageAttachment({ attachment, contentType }: MessageAttachment
       />
     );
   }
-  if (PHOTO_MIME.test(attachment.mime)) return <PhotoAttachment attachment={attachment} />;
+  if (isDisplayablePhoto(attachment.mime)) return <PhotoAttachment attachment={attachment} />;
   if (attachment.mime.startsWith('audio/')) return <VoiceNote attachment={attachment} />;
   return <FileAttachment attachment={attachment} contentType={contentType} />;
 }

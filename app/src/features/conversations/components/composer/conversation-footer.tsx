@@ -1,4 +1,10 @@
-import { isReplyWindowOpen, type Channel, type Conversation, type WithId } from '@tafaddal/domain';
+import {
+  CHANNEL_CAPABILITIES,
+  isReplyWindowOpen,
+  type Channel,
+  type Conversation,
+  type WithId,
+} from '@tafaddal/domain';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Chip, ChipRow } from '@/components/ui/chip';
@@ -18,7 +24,7 @@ const TemplateSheet = createLazySheet('TemplateSheet');
 function ClosedWindowNotice({ conversation }: { conversation: WithId<Conversation> }): ReactNode {
   const { t } = useTranslation('conversations');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const hasTemplates = conversation.channelKind === 'whatsapp';
+  const { hasTemplates } = CHANNEL_CAPABILITIES[conversation.channelKind];
   return (
     <>
       <Notice

@@ -13,26 +13,6 @@ type LastMessageFields = Pick<
   | 'isLastMessageFailed'
 >;
 
-export function createMessage(
-  fields: Pick<Message, 'conversationId' | 'sender' | 'text' | 'sentAt' | 'deliveryState'> & Partial<Message>,
-): Message {
-  return {
-    senderUserId: null,
-    contentType: 'text',
-    attachments: [],
-    location: null,
-    linkPreview: null,
-    reaction: null,
-    editedAt: null,
-    failureCode: null,
-    externalId: null,
-    inboundSequence: null,
-    sourceFaqIds: [],
-    handoverReason: null,
-    ...fields,
-  };
-}
-
 export function getLastMessageFields(messageId: string, message: Message): LastMessageFields {
   return {
     lastMessageId: messageId,
