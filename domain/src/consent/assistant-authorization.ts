@@ -1,6 +1,7 @@
 import type { Channel } from '../channels/channel';
 import type { ConversationState } from '../conversations/conversation';
 import type { HandoverReason } from '../conversations/handover-reason';
+import type { CustomerMessageEvent } from '../conversations/transition';
 import { hasValidConsent, isAssistantActive, type ConsentRecord } from './consent';
 
 /** The approval and the conversation status under which an assistant message was queued. */
@@ -39,4 +40,17 @@ export function canDeliverAssistantMessage(
 /** The reason to record when a `bot` conversation is handed over because the assistant is not active. */
 export function getInactiveAssistantReason(project: ConsentRecord, currentDisclosureId: string): HandoverReason {
   return hasValidConsent(project, currentDisclosureId) ? 'assistant_off' : 'consent_withdrawn';
+}
+
+/** The event for a customer's message on `channel`, which says whether the assistant takes it, or why not. */
+export function createCustomerMessageEvent(
+  project: DeliverySubject['project'],
+  channel: DeliverySubject['channel'],
+  currentDisclosureId: string,
+): CustomerMessageEvent {
+  return {
+    type: 'customer_message',
+    isAssistantActive: isAssistantActive(project, channel, currentDisclosureId),
+    inactiveReason: getInactiveAssistantReason(project, currentDisclosureId),
+  };
 }

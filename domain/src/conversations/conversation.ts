@@ -5,6 +5,16 @@ import type { MessageContentType, MessageSender } from './message';
 
 export type ConversationStatus = 'bot' | 'waiting' | 'assigned' | 'closed';
 
+/** A wait that a reply ended. It resumes if all of `replyIds` fail. */
+interface AnsweredWait {
+  unansweredSince: Date;
+  answeredSequence: number;
+  handoverReason: HandoverReason | null;
+  /** Whether the reply itself assigned the conversation. */
+  isTakeover: boolean;
+  replyIds: string[];
+}
+
 /** The fields that only `transitionConversation` sets. */
 export interface ConversationState {
   status: ConversationStatus;
@@ -17,10 +27,15 @@ export interface ConversationState {
   hasEnteredWaiting: boolean;
   resolvedByAssistant: boolean;
   unreadCount: number;
-  /** The number of customer messages stored so far. */
+  /** The number of customer messages, and edits of them, stored so far. */
   inboundSequence: number;
   /** The `inboundSequence` of the newest customer message that has an answer. */
   answeredSequence: number;
+  /** The newest message that the assistant handed over, or answered in `waiting`. Read it with `getHandledSequence`. */
+  handledSequence?: number;
+  /** When the oldest unanswered customer message arrived. Changes of status and assignee keep it. */
+  unansweredSince?: Date | null;
+  answeredWait?: AnsweredWait | null;
   /** The number of assistant answers since the conversation last entered `bot`. */
   assistantAnswerCount: number;
   /** When an unanswered `bot` or `assigned` conversation moves to `waiting`. */
@@ -63,4 +78,22 @@ export function isReplyWindowOpen(
   const { replyWindowMs } = CHANNEL_CAPABILITIES[channelKind];
   if (replyWindowMs === null) return true;
   return lastCustomerMessageAt !== null && now.getTime() - lastCustomerMessageAt.getTime() < replyWindowMs;
+}
+
+export function hasUnansweredMessage(state: ConversationState): boolean {
+  return state.inboundSequence > state.answeredSequence;
+}
+
+export function hasUnseenMessage(state: ConversationState, lastSeenSequence = Infinity): boolean {
+  return state.inboundSequence > lastSeenSequence;
+}
+
+/** The assistant's next turn covers the customer messages after this `inboundSequence`. */
+export function getHandledSequence({ answeredSequence, handledSequence = 0 }: ConversationState): number {
+  return Math.max(answeredSequence, handledSequence);
+}
+
+/** Whether a conversation is in `waiting` only because it lost its assistant or assignee, with nothing to answer. */
+export function isIdleInWaiting({ status, unansweredSince }: ConversationState): boolean {
+  return status === 'waiting' && unansweredSince === null;
 }

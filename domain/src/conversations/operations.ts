@@ -30,5 +30,12 @@ export const conversationsOperations = {
   assignConversation: defineOperation('inbox', { ...conversationShape, assigneeId: idSchema }),
   returnConversationToAssistant: defineOperation('inbox', conversationShape),
   closeConversation: defineOperation('inbox', { ...conversationShape, lastSeenSequence: lastSeenSequenceSchema }),
-  markConversationRead: defineOperation('inbox', conversationShape),
+  /** `skippedIds` stay as they are: each has an unseen message, or is no longer available to the caller. */
+  closeConversations: defineOperation('inbox', {
+    conversations: z
+      .array(z.object({ ...conversationShape, lastSeenSequence: lastSeenSequenceSchema.unwrap() }))
+      .min(1)
+      .max(LIMITS.conversationsPerClose),
+  }).withOutput<{ skippedIds: string[] }>(),
+  markConversationRead: defineOperation('inbox', { ...conversationShape, lastSeenSequence: lastSeenSequenceSchema }),
 };

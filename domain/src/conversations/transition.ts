@@ -1,12 +1,33 @@
-import { addMilliseconds } from 'date-fns/addMilliseconds';
-import type { AnalyticsEvent } from '../analytics/analytics-event';
-import { DAY_MS, MINUTE_MS } from '../durations';
 import { OperationError } from '../operations/errors';
-import type { ConversationState } from './conversation';
-import type { HandoverReason } from './handover-reason';
-
-const ASSISTANT_REPLY_TIMEOUT_MS = 2 * MINUTE_MS;
-const IDLE_TIMEOUT_MS = DAY_MS;
+import {
+  countCustomerMessage,
+  markAnswered,
+  markHandled,
+  markRead,
+  recordResponder,
+  restoreUnreadCount,
+  revokeAnswer,
+  trackReply,
+  untrackReply,
+} from './answer-steps';
+import { getHandledSequence, hasUnseenMessage, isIdleInWaiting, type ConversationState } from './conversation';
+import { isAssistantDecision, type HandoverReason } from './handover-reason';
+import {
+  addThreshold,
+  applyThreshold,
+  enterAssigned,
+  enterBot,
+  enterClosed,
+  enterWaiting,
+  NO_DEADLINES,
+  openIfClosed,
+  requirePerson,
+  scheduleDeadline,
+  setFields,
+  type Transition,
+  type TransitionContext,
+  type TransitionStep,
+} from './status-steps';
 
 /** A conversation before its first event. It is `closed`, so that opening and reopening are one rule. */
 export const INITIAL_CONVERSATION_STATE: ConversationState = {
@@ -29,201 +50,128 @@ export const INITIAL_CONVERSATION_STATE: ConversationState = {
   responderIds: [],
 };
 
+export interface CustomerMessageEvent {
+  type: 'customer_message';
+  isAssistantActive: boolean;
+  /** Why the assistant is not active; `assistant_off` by default. */
+  inactiveReason?: HandoverReason;
+  /** For an edit, which counts as a new message: the `inboundSequence` that the message had before. */
+  editedSequence?: number;
+}
+
+interface EmployeeMessageEvent {
+  type: 'employee_message';
+  /** Null for a reply sent from the provider's own app. */
+  userId: string | null;
+  messageId?: string;
+  /** A reply that was queued offline does not answer the customer messages after this one. */
+  lastSeenSequence?: number;
+  /** The time of the first customer message after `lastSeenSequence`. */
+  firstUnseenAt?: Date;
+}
+
+/** A reply did not reach the customer. */
+interface ReplyFailedEvent {
+  type: 'reply_failed';
+  reason: HandoverReason;
+  messageId?: string;
+  /** A newer message exists, so the failure matters only if no other reply ended the same wait. */
+  isSuperseded?: boolean;
+}
+
 export type ConversationEvent =
-  | { type: 'customer_message'; isAssistantActive: boolean }
-  | { type: 'assistant_answer'; answeredSequence: number }
-  /** `userId` is null for a reply sent from the provider's own app. */
-  | { type: 'employee_message'; userId: string | null; lastSeenSequence?: number }
-  | { type: 'handover'; reason: HandoverReason }
-  /** The reply that counted as the answer did not reach the customer. */
-  | { type: 'reply_failed'; reason: HandoverReason }
+  | CustomerMessageEvent
+  /** In `waiting` it advances only `handledSequence`: the customer still waits for a person. */
+  | { type: 'assistant_answer'; answeredSequence: number; messageId?: string }
+  | EmployeeMessageEvent
+  /** `handledSequence` is the last message of the assistant's turn, by default the newest. */
+  | { type: 'handover'; reason: HandoverReason; handledSequence?: number }
+  | ReplyFailedEvent
   | { type: 'assign'; assigneeId: string }
   | { type: 'return_to_assistant' }
   | { type: 'close'; lastSeenSequence?: number }
-  | { type: 'read' }
+  | { type: 'read'; lastSeenSequence?: number }
   | { type: 'alert_fired' }
   | { type: 'threshold_changed' };
 
-export interface TransitionContext {
-  now: Date;
-  waitThresholdMin: number;
-}
-
-export interface Transition {
-  changes: Partial<ConversationState>;
-  analyticsEvents: AnalyticsEvent[];
-}
-
-type TransitionStep = (state: ConversationState, context: TransitionContext) => Partial<Transition>;
-
-export function hasUnansweredMessage(state: ConversationState): boolean {
-  return state.inboundSequence > state.answeredSequence;
-}
-
-function setFields(changes: Partial<ConversationState>): TransitionStep {
-  return () => ({ changes });
-}
-
-const NOT_WAITING = { waitingSince: null, alertDueAt: null };
-const NO_DEADLINES = { replyDueAt: null, closeDueAt: null };
-
-function openIfClosed(openedBy: ConversationState['openedBy']): TransitionStep {
-  return (state, { now }) => {
-    if (state.status !== 'closed') return {};
-    return {
-      changes: {
-        openedBy,
-        hasEnteredWaiting: false,
-        resolvedByAssistant: false,
-        handoverReason: null,
-        responderIds: [],
-      },
-      analyticsEvents: [{ type: 'conversation_opened', occurredAt: now }],
-    };
-  };
-}
-
-const enterBot: TransitionStep = (state) => ({
-  changes: {
-    ...NOT_WAITING,
-    status: 'bot',
-    assigneeId: null,
-    handoverReason: null,
-    needsPersonSince: null,
-    assistantAnswerCount: state.status === 'bot' ? state.assistantAnswerCount : 0,
-  },
-});
-
-function enterWaiting(handoverReason: HandoverReason): TransitionStep {
-  return (state, { now, waitThresholdMin }) => ({
-    changes: {
-      ...NO_DEADLINES,
-      status: 'waiting',
-      assigneeId: null,
-      handoverReason,
-      hasEnteredWaiting: true,
-      waitingSince: now,
-      alertDueAt: addMilliseconds(now, waitThresholdMin * MINUTE_MS),
-      needsPersonSince: state.needsPersonSince ?? now,
-    },
-    analyticsEvents: state.status === 'bot' ? [{ type: 'handover', occurredAt: now }] : [],
-  });
-}
-
-function enterAssigned(assigneeId: string | null): TransitionStep {
-  return (state, { now }) => ({
-    changes: {
-      ...NOT_WAITING,
-      ...NO_DEADLINES,
-      status: 'assigned',
-      assigneeId,
-      needsPersonSince: state.needsPersonSince ?? now,
-    },
-  });
-}
-
-const requirePerson: TransitionStep = (state, { now }) => ({
-  changes: { needsPersonSince: state.needsPersonSince ?? now },
-});
-
-const enterClosed: TransitionStep = (state, { now }) => {
-  // A conversation that an employee opened skips `waiting` too, but the assistant had no part in it.
-  const resolvedByAssistant = !state.hasEnteredWaiting && state.openedBy === 'customer';
-  return {
-    changes: {
-      ...NOT_WAITING,
-      ...NO_DEADLINES,
-      status: 'closed',
-      resolvedByAssistant,
-      unreadCount: 0,
-      answeredSequence: state.inboundSequence,
-      needsPersonSince: null,
-    },
-    analyticsEvents: resolvedByAssistant ? [{ type: 'assistant_resolved', occurredAt: now }] : [],
-  };
-};
-
-/** Gives a `bot` or `assigned` conversation exactly one deadline: to reply, or to close. */
-const scheduleDeadline: TransitionStep = (state, { now, waitThresholdMin }) => {
-  if (state.status !== 'bot' && state.status !== 'assigned') return {};
-  if (!hasUnansweredMessage(state)) {
-    return { changes: { replyDueAt: null, closeDueAt: addMilliseconds(now, IDLE_TIMEOUT_MS) } };
+function selectCustomerMessageSteps(state: ConversationState, event: CustomerMessageEvent): TransitionStep[] {
+  const countMessage = countCustomerMessage(event.editedSequence);
+  if (state.status === 'assigned' || (state.status === 'waiting' && !isIdleInWaiting(state))) {
+    return [countMessage, requirePerson, scheduleDeadline];
   }
-  const timeoutMs = state.status === 'bot' ? ASSISTANT_REPLY_TIMEOUT_MS : waitThresholdMin * MINUTE_MS;
-  return { changes: { replyDueAt: state.replyDueAt ?? addMilliseconds(now, timeoutMs), closeDueAt: null } };
-};
-
-/** A reply that was queued offline does not answer the customer messages after `lastSeenSequence`. */
-function recordEmployeeReply(userId: string | null, lastSeenSequence = Infinity): TransitionStep {
-  return (state, { now }) => {
-    const answeredSequence = Math.max(state.answeredSequence, Math.min(lastSeenSequence, state.inboundSequence));
-    const unansweredCount = state.inboundSequence - answeredSequence;
-    const changes = {
-      answeredSequence,
-      unreadCount: Math.min(state.unreadCount, unansweredCount),
-      needsPersonSince: unansweredCount > 0 ? now : null,
-    };
-    if (userId === null || state.responderIds.includes(userId)) return { changes };
-    const durationMs = now.getTime() - (state.needsPersonSince ?? now).getTime();
-    return {
-      changes: { ...changes, responderIds: [...state.responderIds, userId] },
-      analyticsEvents: [{ type: 'first_response', occurredAt: now, userId, durationMs }],
-    };
-  };
+  const route = event.isAssistantActive ? enterBot : enterWaiting(event.inactiveReason ?? 'assistant_off');
+  return [openIfClosed('customer'), countMessage, route, scheduleDeadline];
 }
 
-const revokeAnswer: TransitionStep = ({ answeredSequence, inboundSequence }) => ({
-  changes: { answeredSequence: Math.max(0, Math.min(answeredSequence, inboundSequence - 1)) },
-});
+function selectEmployeeMessageSteps(
+  { status, assigneeId }: ConversationState,
+  { userId, messageId, lastSeenSequence, firstUnseenAt }: EmployeeMessageEvent,
+): TransitionStep[] {
+  return [
+    openIfClosed('employee'),
+    trackReply(messageId, { isTakeover: status !== 'assigned' }),
+    enterAssigned(userId ?? (status === 'assigned' ? assigneeId : null)),
+    markAnswered(lastSeenSequence, firstUnseenAt),
+    // A message that opens a conversation responds to nothing, so it has no response time.
+    recordResponder(status === 'closed' ? null : userId),
+    setFields(NO_DEADLINES),
+    scheduleDeadline,
+  ];
+}
 
-const rescheduleAlert: TransitionStep = ({ waitingSince, alertDueAt }, { waitThresholdMin }) =>
-  waitingSince && alertDueAt
-    ? { changes: { alertDueAt: addMilliseconds(waitingSince, waitThresholdMin * MINUTE_MS) } }
-    : {};
+function selectReplyFailedSteps(
+  { status, answeredWait }: ConversationState,
+  { reason, messageId, isSuperseded }: ReplyFailedEvent,
+  context: TransitionContext,
+): TransitionStep[] {
+  const resumedWait = answeredWait?.replyIds.every((replyId) => replyId === messageId) ? answeredWait : null;
+  if (isSuperseded && (!resumedWait || status === 'closed')) return [untrackReply(messageId)];
 
-function selectSteps(state: ConversationState, event: ConversationEvent): TransitionStep[] {
+  const steps = [untrackReply(messageId), openIfClosed('employee'), revokeAnswer];
+  if (resumedWait) {
+    const { unansweredSince, answeredSequence, handoverReason } = resumedWait;
+    steps.push(setFields({ unansweredSince, answeredSequence, needsPersonSince: unansweredSince, replyDueAt: null }));
+    if (handoverReason === 'urgent') steps.push(setFields({ handoverReason }));
+  }
+  if (status === 'bot') steps.push(restoreUnreadCount);
+  const isAssignmentRevoked =
+    resumedWait && (resumedWait.isTakeover || addThreshold(resumedWait.unansweredSince, context) <= context.now);
+  return [...steps, status === 'assigned' && !isAssignmentRevoked ? scheduleDeadline : enterWaiting(reason)];
+}
+
+function selectSteps(state: ConversationState, event: ConversationEvent, context: TransitionContext): TransitionStep[] {
   const { status } = state;
   switch (event.type) {
-    case 'customer_message': {
-      const countMessage = setFields({
-        inboundSequence: state.inboundSequence + 1,
-        unreadCount: state.unreadCount + 1,
-      });
-      if (status === 'waiting' || status === 'assigned') return [countMessage, requirePerson, scheduleDeadline];
-      const route = event.isAssistantActive ? enterBot : enterWaiting('assistant_off');
-      return [openIfClosed('customer'), countMessage, route, scheduleDeadline];
-    }
-    case 'assistant_answer':
+    case 'customer_message':
+      return selectCustomerMessageSteps(state, event);
+    case 'assistant_answer': {
+      const countAnswer = setFields({ assistantAnswerCount: state.assistantAnswerCount + 1 });
+      if (status === 'waiting') return [countAnswer, markHandled(event.answeredSequence)];
       if (status !== 'bot') break;
-      return [
-        setFields({ answeredSequence: event.answeredSequence, assistantAnswerCount: state.assistantAnswerCount + 1 }),
-        scheduleDeadline,
-      ];
-    case 'employee_message': {
-      const assigneeId = event.userId ?? (status === 'assigned' ? state.assigneeId : null);
-      // A message that opens a conversation responds to nothing, so it has no response time.
-      const responderId = status === 'closed' ? null : event.userId;
-      return [
-        openIfClosed('employee'),
-        enterAssigned(assigneeId),
-        recordEmployeeReply(responderId, event.lastSeenSequence),
-        scheduleDeadline,
-      ];
+      return [countAnswer, trackReply(event.messageId), markAnswered(event.answeredSequence), scheduleDeadline];
     }
-    case 'handover':
-      return status === 'bot' || status === 'assigned' ? [enterWaiting(event.reason)] : [];
+    case 'employee_message':
+      return selectEmployeeMessageSteps(state, event);
+    case 'handover': {
+      const { reason, handledSequence = state.inboundSequence } = event;
+      if (status === 'closed') return [];
+      const steps = isAssistantDecision(reason) ? [markHandled(handledSequence)] : [];
+      if (status !== 'waiting') return [...steps, enterWaiting(reason)];
+      return reason === 'urgent' ? [...steps, setFields({ handoverReason: reason })] : steps;
+    }
     case 'reply_failed':
-      if (status === 'waiting' || status === 'assigned') return [revokeAnswer, scheduleDeadline];
-      return [openIfClosed('employee'), revokeAnswer, enterWaiting(event.reason)];
+      if (status === 'waiting' && !isIdleInWaiting(state)) return [untrackReply(event.messageId)];
+      return selectReplyFailedSteps(state, event, context);
     case 'assign':
       return [openIfClosed('employee'), enterAssigned(event.assigneeId), scheduleDeadline];
     case 'return_to_assistant':
       if (status === 'bot') return [];
       if (status !== 'assigned') break;
-      return [enterBot, setFields(NO_DEADLINES), scheduleDeadline];
+      // The assistant would hand the same messages over again, so it resumes after them.
+      return [enterBot, markAnswered(getHandledSequence(state)), setFields(NO_DEADLINES), scheduleDeadline];
     case 'close':
       if (status === 'closed') return [];
-      if (event.lastSeenSequence !== undefined && event.lastSeenSequence < state.inboundSequence) {
+      if (hasUnseenMessage(state, event.lastSeenSequence)) {
         throw new OperationError(
           'unseen_customer_message',
           `lastSeenSequence=${event.lastSeenSequence} is behind inboundSequence=${state.inboundSequence}`,
@@ -231,11 +179,11 @@ function selectSteps(state: ConversationState, event: ConversationEvent): Transi
       }
       return [enterClosed];
     case 'read':
-      return state.unreadCount === 0 ? [] : [setFields({ unreadCount: 0 })];
+      return [markRead(event.lastSeenSequence)];
     case 'alert_fired':
       return [setFields({ alertDueAt: null })];
     case 'threshold_changed':
-      return [rescheduleAlert];
+      return [applyThreshold];
   }
   throw new OperationError('invalid_transition', `event=${event.type} is not allowed in status=${status}`);
 }
@@ -247,7 +195,7 @@ export function transitionConversation(
   context: TransitionContext,
 ): Transition {
   const transition: Transition = { changes: {}, analyticsEvents: [] };
-  for (const runStep of selectSteps(conversation, event)) {
+  for (const runStep of selectSteps(conversation, event, context)) {
     const { changes, analyticsEvents = [] } = runStep({ ...conversation, ...transition.changes }, context);
     Object.assign(transition.changes, changes);
     transition.analyticsEvents.push(...analyticsEvents);

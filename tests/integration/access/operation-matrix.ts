@@ -147,6 +147,11 @@ export const OPERATION_MATRIX: OperationRow[] = [
   ...createConversationRows('takeOverConversation'),
   ...createConversationRows('assignConversation', ({ userIds }) => ({ assigneeId: userIds.all })),
   ...createConversationRows('closeConversation'),
+  {
+    name: 'closeConversations',
+    allowed: INBOX,
+    createInput: ({ ids: { conversationId } }) => ({ conversations: [{ conversationId, lastSeenSequence: 1 }] }),
+  },
   ...createConversationRows('markConversationRead'),
   ...createConversationRows('returnConversationToAssistant').filter(({ variant }) => variant !== 'waiting'),
 

@@ -137,6 +137,7 @@ describe('handovers', () => {
 
     await project.owner.call('takeOverConversation', { conversationId });
     await project.owner.call('returnConversationToAssistant', { conversationId });
+    await conversation.customer.sendMessage(DELIVERY_QUESTION);
     await server.runTasks();
     expect(conversation.customer.getReceivedTexts().slice(-2)).toEqual([HOLDING_LINE, DELIVERY_ANSWER]);
   });

@@ -1,4 +1,4 @@
-import { isAssistantActive } from '@tafaddal/domain';
+import { hasUnansweredMessage, isAssistantActive } from '@tafaddal/domain';
 import { FieldPath, type Transaction } from 'firebase-admin/firestore';
 import { applyConversationEvent } from '@server/features/conversations/apply-conversation-event';
 import { CONVERSATIONS } from '@server/infrastructure/firestore/collections';
@@ -33,6 +33,7 @@ async function handOverBatch(
   const reason = channelId ? 'assistant_off' : 'consent_withdrawn';
   for (const conversation of conversations) {
     if (activeChannels.some(({ id }) => id === conversation.channelId)) continue;
+    if (channelId && !hasUnansweredMessage(conversation)) continue;
     applyConversationEvent(context, conversation, { type: 'handover', reason });
   }
   return conversations[BATCH_SIZE - 1]?.id;

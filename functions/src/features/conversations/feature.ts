@@ -1,6 +1,7 @@
 import type { Feature } from '@server/infrastructure/feature';
 import { assignConversation } from './assign-conversation';
 import { closeConversation } from './close-conversation';
+import { closeConversations } from './close-conversations';
 import { closeIdleConversations } from './close-idle-conversations';
 import { fetchCustomerName } from './ingest/fetch-customer-name';
 import { replayInboundEvents } from './ingest/replay-inbound-events';
@@ -14,6 +15,7 @@ export const conversationsFeature: Feature = {
   operations: [
     assignConversation,
     closeConversation,
+    closeConversations,
     markConversationRead,
     returnConversationToAssistant,
     sendMessage,

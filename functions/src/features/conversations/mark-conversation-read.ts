@@ -3,6 +3,7 @@ import { requireConversation } from '@server/shared/require-conversation';
 import { applyConversationEvent } from './apply-conversation-event';
 
 export const markConversationRead = defineMutation('markConversationRead', async (context) => {
-  const conversation = await requireConversation(context, context.input.conversationId);
-  applyConversationEvent(context, conversation, { type: 'read' });
+  const { conversationId, lastSeenSequence } = context.input;
+  const conversation = await requireConversation(context, conversationId);
+  applyConversationEvent(context, conversation, { type: 'read', lastSeenSequence });
 });

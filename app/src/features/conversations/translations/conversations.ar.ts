@@ -96,6 +96,7 @@ export const conversationsAr: ArabicTranslations<typeof conversationsEn> = {
   },
   handoverReasons: {
     customer_request: 'العميل طلب موظفاً',
+    urgent: 'حالة عاجلة تحتاج إلى موظف الآن',
     needs_person: 'طلب يحتاج إلى متابعة',
     no_answer: 'لا جواب في معلومات النشاط',
     unverified_answer: 'المساعد غير متأكد من الجواب',

@@ -99,6 +99,7 @@ export const conversationsEn = {
   },
   handoverReasons: {
     customer_request: 'The customer asked for a person',
+    urgent: 'Urgent: needs a person now',
     needs_person: 'The request needs follow-up',
     no_answer: 'No answer in your information',
     unverified_answer: 'The assistant was not sure of its answer',

@@ -16,7 +16,7 @@ import { getLastMessageFields } from '../last-message-fields';
 
 const MAX_CLOCK_SKEW_MS = HOUR_MS;
 
-type IngestContext = ProjectTransaction & { settings: Settings; isAssistantActive: boolean };
+type IngestContext = ProjectTransaction & { settings: Settings; customerMessageEvent: ConversationEvent };
 
 /** Derived from the provider's id, so that a repeated webhook stores nothing twice. */
 export function getInboundMessageId({ externalId }: MessageEvent): string {
@@ -64,7 +64,7 @@ export function appendInboundMessage(
       changes.lastCustomerMessageAt = sentAt;
       changes.customerExternalId = contact.externalId;
     }
-    return applyEvent({ type: 'customer_message', isAssistantActive: context.isAssistantActive });
+    return applyEvent(context.customerMessageEvent);
   }
   if (!isBeforeLastCustomerMessage) return applyEvent({ type: 'employee_message', userId: null });
   // A delayed echo stops the assistant, but does not answer what the customer wrote after it.

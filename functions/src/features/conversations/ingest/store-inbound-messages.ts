@@ -1,7 +1,7 @@
 import {
   CHANNEL_CAPABILITIES,
+  createCustomerMessageEvent,
   INITIAL_CONVERSATION_STATE,
-  isAssistantActive,
   type Conversation,
 } from '@tafaddal/domain';
 import { prepareCustomerUpsert } from '@server/features/customers/resolve-customer';
@@ -83,7 +83,7 @@ export async function storeInboundMessages(
       project,
       settings,
       now: clock.now(),
-      isAssistantActive: isAssistantActive(project, channel, aiDisclosure.disclosureId),
+      customerMessageEvent: createCustomerMessageEvent(project, channel, aiDisclosure.disclosureId),
     };
     const customer = await prepareCustomerUpsert(context, resolvedCustomer, storedConversation);
     customer.writeCustomer();

@@ -31,7 +31,7 @@ export function applyDeliveryFailure(
   const isActiveAssistantReply = message.sender === 'assistant' && conversation.status === 'bot';
   // A newer message is either unanswered already, or a reply with an outcome of its own.
   const isSuperseded = !isLastMessage && !isActiveAssistantReply;
-  if (isSuperseded || (isStopped && conversation.status === 'closed')) return;
+  if (isStopped && conversation.status === 'closed') return;
   const reason = isStopped ? getInactiveAssistantReason(project, aiDisclosure.disclosureId) : 'delivery_failed';
-  applyConversationEvent(context, conversation, { type: 'reply_failed', reason });
+  applyConversationEvent(context, conversation, { type: 'reply_failed', reason, messageId: message.id, isSuperseded });
 }

@@ -44,7 +44,9 @@ export function queueOutgoingMessage(
   enqueueLinkPreview(context, { ...message, messageId });
 
   const changes = { ...otherChanges, ...getLastMessageChanges(messageId, message) };
-  const updatedConversation = applyConversationEvent(context, conversation, event, changes);
+  const isReply = event.type === 'employee_message' || event.type === 'assistant_answer';
+  const trackedEvent = isReply ? { ...event, messageId } : event;
+  const updatedConversation = applyConversationEvent(context, conversation, trackedEvent, changes);
   const entry: OutboxEntry = {
     messageId,
     authorization: fields.sender === 'assistant' ? createAssistantAuthorization(project, updatedConversation) : null,

@@ -1,0 +1,87 @@
+import { getHandledSequence } from './conversation';
+import { getUnansweredSince, type TransitionStep } from './status-steps';
+
+const MAX_TRACKED_REPLY_COUNT = 20;
+
+/** An edit of a message that is still unread adds nothing to `unreadCount`. */
+export function countCustomerMessage(editedSequence = 0): TransitionStep {
+  return (state, { now }) => {
+    const { inboundSequence, unreadCount } = state;
+    return {
+      changes: {
+        inboundSequence: inboundSequence + 1,
+        unreadCount: editedSequence > inboundSequence - unreadCount ? unreadCount : unreadCount + 1,
+        unansweredSince: getUnansweredSince(state, now) ?? now,
+      },
+    };
+  };
+}
+
+export function markRead(lastSeenSequence = Infinity): TransitionStep {
+  return (state) => {
+    const unreadCount = Math.max(0, state.inboundSequence - lastSeenSequence);
+    return unreadCount < state.unreadCount ? { changes: { unreadCount } } : {};
+  };
+}
+
+/** Marks the messages up to `sequence` as answered and read. `nextMessageAt` is the time of the one after them. */
+export function markAnswered(sequence = Infinity, nextMessageAt?: Date): TransitionStep {
+  return (state, { now }) => {
+    const answeredSequence = Math.max(state.answeredSequence, Math.min(sequence, state.inboundSequence));
+    const unansweredCount = state.inboundSequence - answeredSequence;
+    const changes = { answeredSequence, unreadCount: Math.min(state.unreadCount, unansweredCount) };
+    if (unansweredCount === 0) return { changes: { ...changes, unansweredSince: null, handoverReason: null } };
+    return { changes: { ...changes, unansweredSince: nextMessageAt ?? getUnansweredSince(state, now) } };
+  };
+}
+
+export function markHandled(sequence: number): TransitionStep {
+  return (state) => ({ changes: { handledSequence: Math.max(getHandledSequence(state), sequence) } });
+}
+
+export function recordResponder(userId: string | null): TransitionStep {
+  return (state, { now }) => {
+    const changes = { needsPersonSince: state.unansweredSince ? now : null };
+    if (userId === null || state.responderIds.includes(userId)) return { changes };
+    const durationMs = now.getTime() - (state.needsPersonSince ?? now).getTime();
+    return {
+      changes: { ...changes, responderIds: [...state.responderIds, userId] },
+      analyticsEvents: [{ type: 'first_response', occurredAt: now, userId, durationMs }],
+    };
+  };
+}
+
+/** Saves the wait that the reply `messageId` ends, or adds a further reply to the saved one. */
+export function trackReply(messageId: string | undefined, { isTakeover = false } = {}): TransitionStep {
+  return (state, { now }) => {
+    if (!messageId) return {};
+    const { answeredWait, answeredSequence, handoverReason } = state;
+    const unansweredSince = getUnansweredSince(state, now);
+    if (unansweredSince) {
+      const wait = { unansweredSince, answeredSequence, handoverReason, isTakeover, replyIds: [messageId] };
+      return { changes: { answeredWait: wait } };
+    }
+    if (!answeredWait || answeredWait.replyIds.length >= MAX_TRACKED_REPLY_COUNT) return {};
+    return { changes: { answeredWait: { ...answeredWait, replyIds: [...answeredWait.replyIds, messageId] } } };
+  };
+}
+
+export function untrackReply(messageId: string | undefined): TransitionStep {
+  return ({ answeredWait }) => {
+    if (!answeredWait) return {};
+    const replyIds = answeredWait.replyIds.filter((replyId) => replyId !== messageId);
+    return { changes: { answeredWait: replyIds.length > 0 ? { ...answeredWait, replyIds } : null } };
+  };
+}
+
+/** Makes the newest customer message unanswered, from now on unless it is so already. */
+export const revokeAnswer: TransitionStep = (state, { now }) => {
+  if (state.inboundSequence === 0) return {};
+  const answeredSequence = Math.min(state.answeredSequence, state.inboundSequence - 1);
+  return { changes: { answeredSequence, unansweredSince: getUnansweredSince(state, now) ?? now } };
+};
+
+/** No employee has seen the messages that an assistant answer marked as read. */
+export const restoreUnreadCount: TransitionStep = ({ unreadCount, inboundSequence, answeredSequence }) => ({
+  changes: { unreadCount: Math.max(unreadCount, inboundSequence - answeredSequence) },
+});

@@ -1,0 +1,151 @@
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import type { AnalyticsEvent } from '../analytics/analytics-event';
+import { DAY_MS, MINUTE_MS } from '../durations';
+import { hasUnansweredMessage, type ConversationState } from './conversation';
+import type { HandoverReason } from './handover-reason';
+
+const ASSISTANT_REPLY_TIMEOUT_MS = 2 * MINUTE_MS;
+const IDLE_TIMEOUT_MS = DAY_MS;
+
+export interface TransitionContext {
+  now: Date;
+  waitThresholdMin: number;
+}
+
+export interface Transition {
+  changes: Partial<ConversationState>;
+  analyticsEvents: AnalyticsEvent[];
+}
+
+export type TransitionStep = (state: ConversationState, context: TransitionContext) => Partial<Transition>;
+
+const NOT_WAITING = { waitingSince: null, alertDueAt: null };
+export const NO_DEADLINES = { replyDueAt: null, closeDueAt: null };
+
+export function setFields(changes: Partial<ConversationState>): TransitionStep {
+  return () => ({ changes });
+}
+
+export function addThreshold(start: Date, { waitThresholdMin }: TransitionContext): Date {
+  return addMilliseconds(start, waitThresholdMin * MINUTE_MS);
+}
+
+/** `unansweredSince`, with its default for a document that lacks the field. */
+export function getUnansweredSince(state: ConversationState, now: Date): Date | null {
+  if (state.unansweredSince !== undefined) return state.unansweredSince;
+  return state.waitingSince ?? (hasUnansweredMessage(state) ? (state.needsPersonSince ?? now) : null);
+}
+
+export function openIfClosed(openedBy: ConversationState['openedBy']): TransitionStep {
+  return (state, { now }) => {
+    if (state.status !== 'closed') return {};
+    return {
+      changes: {
+        openedBy,
+        hasEnteredWaiting: false,
+        resolvedByAssistant: false,
+        handoverReason: null,
+        responderIds: [],
+        answeredWait: null,
+      },
+      analyticsEvents: [{ type: 'conversation_opened', occurredAt: now }],
+    };
+  };
+}
+
+export const enterBot: TransitionStep = (state) => ({
+  changes: {
+    ...NOT_WAITING,
+    status: 'bot',
+    assigneeId: null,
+    handoverReason: null,
+    needsPersonSince: null,
+    assistantAnswerCount: state.status === 'bot' ? state.assistantAnswerCount : 0,
+  },
+});
+
+/** The timer and the alert count from the unanswered message. Without one there is no alert. */
+export function enterWaiting(reason: HandoverReason): TransitionStep {
+  return (state, context) => {
+    const { now } = context;
+    const unansweredSince = getUnansweredSince(state, now);
+    return {
+      changes: {
+        ...NO_DEADLINES,
+        status: 'waiting',
+        assigneeId: null,
+        handoverReason: state.handoverReason === 'urgent' ? 'urgent' : reason,
+        hasEnteredWaiting: true,
+        unansweredSince,
+        waitingSince: unansweredSince ?? now,
+        alertDueAt: unansweredSince && addThreshold(unansweredSince, context),
+        needsPersonSince: unansweredSince && (state.needsPersonSince ?? now),
+      },
+      analyticsEvents: state.status === 'bot' ? [{ type: 'handover', occurredAt: now }] : [],
+    };
+  };
+}
+
+/** No assignment postpones the threshold. Whoever takes a wait that is past it already gets a whole one to reply. */
+function getAssigneeDeadline(state: ConversationState, context: TransitionContext): Date | null {
+  if (state.status === 'assigned') return state.replyDueAt;
+  const unansweredSince = getUnansweredSince(state, context.now);
+  if (!unansweredSince) return null;
+  const overdueAt = addThreshold(unansweredSince, context);
+  return overdueAt > context.now ? overdueAt : addThreshold(context.now, context);
+}
+
+export function enterAssigned(assigneeId: string | null): TransitionStep {
+  return (state, context) => ({
+    changes: {
+      ...NOT_WAITING,
+      status: 'assigned',
+      assigneeId,
+      replyDueAt: getAssigneeDeadline(state, context),
+      unansweredSince: getUnansweredSince(state, context.now),
+      needsPersonSince: state.needsPersonSince ?? context.now,
+    },
+  });
+}
+
+export const requirePerson: TransitionStep = (state, { now }) => ({
+  changes: { needsPersonSince: state.needsPersonSince ?? now },
+});
+
+export const enterClosed: TransitionStep = (state, { now }) => {
+  // A conversation that an employee opened skips `waiting` too, but the assistant had no part in it.
+  const resolvedByAssistant = !state.hasEnteredWaiting && state.openedBy === 'customer';
+  return {
+    changes: {
+      ...NOT_WAITING,
+      ...NO_DEADLINES,
+      status: 'closed',
+      resolvedByAssistant,
+      unreadCount: 0,
+      answeredSequence: state.inboundSequence,
+      unansweredSince: null,
+      needsPersonSince: null,
+    },
+    analyticsEvents: resolvedByAssistant ? [{ type: 'assistant_resolved', occurredAt: now }] : [],
+  };
+};
+
+/** Gives a `bot` or `assigned` conversation exactly one deadline: to reply, or to close. */
+export const scheduleDeadline: TransitionStep = (state, context) => {
+  const { now } = context;
+  if (state.status !== 'bot' && state.status !== 'assigned') return {};
+  if (!hasUnansweredMessage(state)) {
+    return { changes: { replyDueAt: null, closeDueAt: addMilliseconds(now, IDLE_TIMEOUT_MS) } };
+  }
+  const replyDueAt =
+    state.status === 'bot'
+      ? addMilliseconds(now, ASSISTANT_REPLY_TIMEOUT_MS)
+      : addThreshold(getUnansweredSince(state, now) ?? now, context);
+  return { changes: { replyDueAt: state.replyDueAt ?? replyDueAt, closeDueAt: null } };
+};
+
+export const applyThreshold: TransitionStep = (state, context) => {
+  const { status, waitingSince, alertDueAt, replyDueAt } = state;
+  if (status === 'assigned' && replyDueAt) return scheduleDeadline({ ...state, replyDueAt: null }, context);
+  return waitingSince && alertDueAt ? { changes: { alertDueAt: addThreshold(waitingSince, context) } } : {};
+};
