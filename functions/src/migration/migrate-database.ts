@@ -4,6 +4,7 @@ import { processDocuments } from '@server/infrastructure/firestore/process-docum
 import { countDocuments, readDocument, type Stored } from '@server/infrastructure/firestore/read';
 import { getCollection } from '@server/infrastructure/firestore/references';
 import type { MigrationDependencies, MigrationStep } from './migration-step';
+import { assertEncryptionSecretMatches } from './steps/encrypt-channel-secrets';
 
 const DOCUMENTS_PER_PROGRESS_LINE = 5000;
 
@@ -42,6 +43,7 @@ async function migrateProject(
  */
 export async function migrateDatabase(dependencies: MigrationDependencies, options: MigrationOptions): Promise<void> {
   const { reportProgress } = options;
+  await assertEncryptionSecretMatches(dependencies);
   const projects = getCollection(dependencies.db, PROJECTS);
   const outdatedProjects = projects.where('schemaVersion', '<', PROJECT_SCHEMA_VERSION).orderBy('schemaVersion');
   const outdatedCount = await countDocuments(outdatedProjects);

@@ -1,12 +1,12 @@
 import type { Project } from '@tafaddal/domain';
 import type { DocumentData, Query, Transaction } from 'firebase-admin/firestore';
 import type { Dependencies } from '@server/infrastructure/dependencies';
+import type { EncryptionSettings } from '@server/infrastructure/encryption';
 import { processDocuments } from '@server/infrastructure/firestore/process-documents';
 import { readDocument, type Stored } from '@server/infrastructure/firestore/read';
-import type { Settings } from '@server/infrastructure/settings';
 
 export interface MigrationDependencies extends Pick<Dependencies, 'db' | 'clock'> {
-  settings: Pick<Settings, 'ENCRYPTION_SECRET'>;
+  settings: EncryptionSettings;
 }
 
 interface StepContext extends MigrationDependencies {

@@ -1,4 +1,5 @@
 import type { MigrationStep } from './migration-step';
+import { encryptChannelSecrets } from './steps/encrypt-channel-secrets';
 
 /** What turns a project of `schemaVersion` 1 into one of 2, in order. Each is a `defineMigrationStep` in `steps/`. */
-export const MIGRATION_STEPS: MigrationStep[] = [];
+export const MIGRATION_STEPS: MigrationStep[] = [encryptChannelSecrets];

@@ -2,6 +2,7 @@ import { hasProvider, type Channel, type ChannelKind } from '@tafaddal/domain';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { ChannelAdapter, ChannelCredentials } from '@server/infrastructure/channels/channel-adapter';
 import type { Dependencies } from '@server/infrastructure/dependencies';
+import { DecryptionError, decryptText, encryptText, type EncryptionSettings } from '@server/infrastructure/encryption';
 import { CHANNELS, PROJECTS } from '@server/infrastructure/firestore/collections';
 import { readDocument, type Stored } from '@server/infrastructure/firestore/read';
 import { defineCollection, getDocumentRef, type DocumentRef } from '@server/infrastructure/firestore/references';
@@ -15,8 +16,8 @@ export interface ChannelKey {
 /** Maps a provider's id to its channel, and holds its secrets. It exists only while the channel is connected. */
 export interface ChannelRoute extends ChannelKey {
   kind: ChannelKind;
-  /** Null for web chat. */
-  credentials: ChannelCredentials | null;
+  /** From `encryptCredentials`. A plain object in a project of `schemaVersion` 1, and null for web chat. */
+  credentials: string | ChannelCredentials | null;
   /** What Meta must present in its webhook handshake. Null for web chat. */
   verifyToken: string | null;
   tokenRenewalDueAt: Date | null;
@@ -40,13 +41,47 @@ export function getChannelRef(db: Firestore, { projectId, channelId }: ChannelKe
   return getDocumentRef(getDocumentRef(db, PROJECTS, projectId), CHANNELS, channelId);
 }
 
+type RouteCredentials = ChannelKey & Pick<ChannelRoute, 'credentials'>;
+
+function getKeyId({ projectId, channelId }: ChannelKey): string {
+  return `projects/${projectId}/channels/${channelId}`;
+}
+
+export function encryptCredentials(settings: EncryptionSettings, route: RouteCredentials): string | null {
+  const { credentials } = route;
+  if (credentials === null || typeof credentials === 'string') return credentials;
+  return encryptText(settings, getKeyId(route), JSON.stringify(credentials));
+}
+
+/** Throws `DecryptionError` if `route` was encrypted with another `ENCRYPTION_SECRET`. */
+export function decryptCredentials(settings: EncryptionSettings, route: RouteCredentials): ChannelCredentials | null {
+  const { credentials } = route;
+  return typeof credentials === 'string'
+    ? JSON.parse(decryptText(settings, getKeyId(route), credentials))
+    : credentials;
+}
+
+/** Returns null where `decryptCredentials` throws `DecryptionError`. */
+export function tryDecryptCredentials(
+  settings: EncryptionSettings,
+  route: RouteCredentials,
+): ChannelCredentials | null {
+  try {
+    return decryptCredentials(settings, route);
+  } catch (error) {
+    if (error instanceof DecryptionError) return null;
+    throw error;
+  }
+}
+
 /** Null for web chat and for a disconnected channel, whose provider id may now belong to another project. */
 export async function readProviderConnection(
-  { db, channelAdapters }: Pick<Dependencies, 'db' | 'channelAdapters'>,
+  { db, settings, channelAdapters }: Pick<Dependencies, 'db' | 'settings' | 'channelAdapters'>,
   channel: Stored<Channel>,
 ): Promise<ProviderConnection | null> {
   if (!hasProvider(channel.kind)) return null;
   const route = await readDocument(getChannelRouteRef(db, channel));
-  if (!route?.credentials || route.projectId !== channel.projectId || route.channelId !== channel.id) return null;
-  return { adapter: channelAdapters[channel.kind], credentials: route.credentials };
+  if (route?.projectId !== channel.projectId || route.channelId !== channel.id) return null;
+  const credentials = decryptCredentials(settings, route);
+  return credentials && { adapter: channelAdapters[channel.kind], credentials };
 }

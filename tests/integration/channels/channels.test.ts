@@ -1,4 +1,5 @@
 import { DAY_MS } from '@tafaddal/domain';
+import { decryptCredentials } from '@tafaddal/functions/src/shared/channel-routes';
 import { describe, expect, it } from 'vitest';
 import { enableAssistant, grantConsent, outdateConsent } from '../../support/assistant-project';
 import { expectRefusal } from '../../support/expect-refusal';
@@ -175,7 +176,7 @@ it('renews an Instagram token when it is due, and reports one that has expired',
   async function runRenewalAfter(durationMs) {
     clock.advance(durationMs);
     await server.runJob('renewChannelTokens');
-    return (await routes.get()).docs[0].get('credentials.accessToken');
+    return decryptCredentials(server.dependencies.settings, (await routes.get()).docs[0].data()).accessToken;
   }
 
   expect(await runRenewalAfter(DAY_MS)).toBe(account.accessToken);

@@ -1,6 +1,7 @@
 import { DAY_MS, MINUTE_MS, OperationError, type Attachment } from '@tafaddal/domain';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import * as logger from 'firebase-functions/logger';
+import { DecryptionError } from '@server/infrastructure/encryption';
 import { CHANNELS, CONVERSATIONS, MESSAGES } from '@server/infrastructure/firestore/collections';
 import { readDocument } from '@server/infrastructure/firestore/read';
 import { getDocumentRef } from '@server/infrastructure/firestore/references';
@@ -42,6 +43,7 @@ async function copyFromProvider(
     });
     return { state: 'stored', mime };
   } catch (error) {
+    if (error instanceof DecryptionError) throw error;
     if (!(error instanceof OperationError) && clock.now() < retryUntil) throw error;
     logger.warn('Attachment download abandoned', { projectId: projectRef.id, attachmentId: id, cause: String(error) });
     return { state: 'unavailable' };

@@ -6,13 +6,23 @@ import type { ScheduledJob } from '@server/infrastructure/feature';
 import { processDocuments } from '@server/infrastructure/firestore/process-documents';
 import { readDocument, type Stored } from '@server/infrastructure/firestore/read';
 import { getCollection } from '@server/infrastructure/firestore/references';
-import { CHANNEL_ROUTES, getChannelRef, type ChannelRoute } from '@server/shared/channel-routes';
+import {
+  CHANNEL_ROUTES,
+  decryptCredentials,
+  encryptCredentials,
+  getChannelRef,
+  type ChannelRoute,
+} from '@server/shared/channel-routes';
 
 /** An Instagram token lasts 60 days, which leaves weeks of daily retries. */
 const RENEWAL_INTERVAL_MS = 7 * DAY_MS;
 
-async function renewToken({ db, clock, channelAdapters }: Dependencies, route: Stored<ChannelRoute>): Promise<void> {
-  const { kind, credentials, ref } = route;
+async function renewToken(
+  { db, clock, settings, channelAdapters }: Dependencies,
+  route: Stored<ChannelRoute>,
+): Promise<void> {
+  const { kind, ref } = route;
+  const credentials = decryptCredentials(settings, route);
   if (!hasProvider(kind) || !credentials) return;
   const accessToken = await channelAdapters[kind].renewToken?.(credentials).catch((error: unknown) => {
     if (error instanceof ProviderError && error.failureCode === 'token_expired') return null;
@@ -21,10 +31,11 @@ async function renewToken({ db, clock, channelAdapters }: Dependencies, route: S
   await db.runTransaction(async (transaction) => {
     const currentRoute = await readDocument(ref, transaction);
     // The channel may have been disconnected or reconnected during the request.
-    if (currentRoute?.credentials?.accessToken !== credentials.accessToken) return;
+    if (!currentRoute || decryptCredentials(settings, currentRoute)?.accessToken !== credentials.accessToken) return;
     if (accessToken) {
       const tokenRenewalDueAt = addMilliseconds(clock.now(), RENEWAL_INTERVAL_MS);
-      transaction.update(ref, { credentials: { ...credentials, accessToken }, tokenRenewalDueAt });
+      const renewedRoute = { ...currentRoute, credentials: { ...credentials, accessToken } };
+      transaction.update(ref, { credentials: encryptCredentials(settings, renewedRoute), tokenRenewalDueAt });
     } else {
       transaction.update(ref, { tokenRenewalDueAt: null });
       transaction.update(getChannelRef(db, currentRoute), { lastError: 'token_expired' });

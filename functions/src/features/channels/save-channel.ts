@@ -16,7 +16,7 @@ import { readDocument, readQuery, type Stored } from '@server/infrastructure/fir
 import { getCollection, getDocumentRef } from '@server/infrastructure/firestore/references';
 import type { MemberTransaction } from '@server/infrastructure/operations/context';
 import { appendAuditEvent } from '@server/shared/append-audit-event';
-import { getChannelRouteRef } from '@server/shared/channel-routes';
+import { encryptCredentials, getChannelRouteRef, tryDecryptCredentials } from '@server/shared/channel-routes';
 import { createChannelSetup } from './channel-setup';
 
 /** Meta renews only a token that is more than a day old. */
@@ -68,8 +68,9 @@ export async function saveChannel(
     throw new OperationError('channel_already_connected', `externalId=${externalId} is connected to another project`);
   }
 
-  // A new token for the same Meta app leaves the webhook as it is.
-  const isWebhookUnchanged = route !== null && route.credentials?.appSecret === credentials?.appSecret;
+  // A new token for the same Meta app leaves the webhook as it is. Reconnecting also recovers from a lost key.
+  const isWebhookUnchanged =
+    route !== null && tryDecryptCredentials(settings, route)?.appSecret === credentials?.appSecret;
   const channel: Channel = {
     projectId: project.id,
     kind,
@@ -85,11 +86,11 @@ export async function saveChannel(
   const setup = createChannelSetup(settings, { ...channel, id: ref.id });
   const hasExpiringToken = hasProvider(kind) && channelAdapters[kind].renewToken !== undefined;
   transaction.set(ref, channel);
+  const channelKey = { projectId: project.id, channelId: ref.id };
   transaction.set(routeRef, {
-    projectId: project.id,
-    channelId: ref.id,
+    ...channelKey,
     kind,
-    credentials,
+    credentials: encryptCredentials(settings, { ...channelKey, credentials }),
     verifyToken: setup.verifyToken ?? null,
     tokenRenewalDueAt: hasExpiringToken ? addMilliseconds(now, FIRST_RENEWAL_DELAY_MS) : null,
   });

@@ -1,7 +1,9 @@
 import type { Response } from 'express';
+import * as logger from 'firebase-functions/logger';
 import type { Request } from 'firebase-functions/v2/https';
 import * as z from 'zod';
 import type { Dependencies } from '@server/infrastructure/dependencies';
+import { DecryptionError } from '@server/infrastructure/encryption';
 import type { HttpEndpoint } from '@server/infrastructure/feature';
 import { readQuery } from '@server/infrastructure/firestore/read';
 import { getCollection } from '@server/infrastructure/firestore/references';
@@ -29,6 +31,12 @@ export const channelWebhook: HttpEndpoint = {
     if (request.method !== 'POST') return void response.set('allow', 'GET, POST').sendStatus(405);
     // The runtime leaves rawBody unset for an empty body.
     const rawBody = request.rawBody ?? Buffer.alloc(0);
-    response.sendStatus(await receiveWebhook(dependencies, rawBody, request.get('x-hub-signature-256')));
+    try {
+      response.sendStatus(await receiveWebhook(dependencies, rawBody, request.get('x-hub-signature-256')));
+    } catch (error) {
+      if (!(error instanceof DecryptionError)) throw error;
+      logger.error('Webhook refused', { cause: error.message });
+      response.sendStatus(500);
+    }
   },
 };

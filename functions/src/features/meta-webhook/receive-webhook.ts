@@ -5,7 +5,7 @@ import { ingestEventBatch } from '@server/features/conversations/ingest/ingest-e
 import { isValidSignature, parseWebhookBody } from '@server/infrastructure/channels/graph/webhook-body';
 import type { Dependencies } from '@server/infrastructure/dependencies';
 import { readDocuments } from '@server/infrastructure/firestore/read';
-import { getChannelRouteRef } from '@server/shared/channel-routes';
+import { decryptCredentials, getChannelRouteRef } from '@server/shared/channel-routes';
 
 /** Meta's largest batch. It bounds the reads that an unverified body can cause. */
 const MAX_ENTRY_COUNT = 1000;
@@ -13,14 +13,14 @@ const CHANNEL_CONCURRENCY = 4;
 
 /**
  * Stores the events of each channel whose own secret verifies the body, and returns the HTTP status. It throws if
- * storing fails, so that Meta posts the body again.
+ * decrypting or storing fails, so that Meta posts the body again.
  */
 export async function receiveWebhook(
   dependencies: Dependencies,
   rawBody: Buffer,
   signature: string | undefined,
 ): Promise<number> {
-  const { db, clock, channelAdapters } = dependencies;
+  const { db, clock, settings, channelAdapters } = dependencies;
   if (rawBody.length > LIMITS.webhookBodyBytes) return 413;
   if (!signature) return 401;
   const body = parseWebhookBody(rawBody);
@@ -34,7 +34,9 @@ export async function receiveWebhook(
   const externalIds = [...new Set(entries.map(({ channelExternalId }) => channelExternalId))];
   if (externalIds.length > MAX_ENTRY_COUNT) return 413;
   const routeRefs = externalIds.map((externalId) => getChannelRouteRef(db, { kind, externalId }));
-  const routes = (await readDocuments(routeRefs)).filter((route) => route !== null);
+  const routes = (await readDocuments(routeRefs))
+    .filter((route) => route !== null)
+    .map((route) => ({ ...route, credentials: decryptCredentials(settings, route) }));
 
   const verifiedRoutes = routes.filter(({ credentials, projectId, channelId }) => {
     const isVerified = credentials !== null && isValidSignature(rawBody, signature, credentials.appSecret);

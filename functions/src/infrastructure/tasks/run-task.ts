@@ -2,6 +2,7 @@ import { HOUR_MS } from '@tafaddal/domain';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import * as logger from 'firebase-functions/logger';
 import type { Dependencies } from '../dependencies';
+import { DecryptionError } from '../encryption';
 import { getParentProjectRef, PROJECTS } from '../firestore/collections';
 import { processDocuments } from '../firestore/process-documents';
 import { readDocument } from '../firestore/read';
@@ -56,6 +57,11 @@ function claimTask({ db, clock }: Dependencies, ref: DocumentRef<Task>): Promise
 export async function runDueTasks(dependencies: Dependencies, handlers: TaskHandler[]): Promise<void> {
   const dueTasks = getCollectionGroup(dependencies.db, TASKS).where('dueAt', '<=', dependencies.clock.now());
   await processDocuments(dueTasks.orderBy('dueAt'), async (task) => {
-    if (await claimTask(dependencies, task.ref)) await runTask(dependencies, handlers, task.ref, task);
+    if (!(await claimTask(dependencies, task.ref))) return;
+    await runTask(dependencies, handlers, task.ref, task).catch(async (error: unknown) => {
+      // This retry does not count, so the task outlasts a wrong ENCRYPTION_SECRET.
+      if (error instanceof DecryptionError) await task.ref.update({ retryCount: task.retryCount });
+      throw error;
+    });
   });
 }

@@ -23,7 +23,7 @@ function isAcknowledgement(event: InboundEvent, externalIds: string[] = []): boo
  */
 export function recordAttempt(
   { db, clock, aiDisclosure }: Dependencies,
-  { leaseId, messageId, channel, conversation: { ref, channelId } }: DeliveryClaim,
+  { leaseId, messageId, attemptCount, channel, conversation: { ref, channelId } }: DeliveryClaim,
   { deliveryState, failureCode, externalIds }: AttemptResult & { deliveryState: DeliveryState },
 ): Promise<number | null> {
   const projectRef = getParentProjectRef(ref);
@@ -49,9 +49,10 @@ export function recordAttempt(
     if (events.length > 0) {
       enqueueTask({ transaction, project: { ref: projectRef }, now }, REPLAY_INBOUND_EVENTS, { channelId, events });
     }
-    const { entries, attemptCount = 0 } = deliveryState === 'queued' ? outbox : { entries: outbox.entries.slice(1) };
+    const isQueued = deliveryState === 'queued';
+    const entries = isQueued ? outbox.entries : outbox.entries.slice(1);
     if (entries.length === 0) transaction.delete(outbox.ref);
-    else transaction.set(outbox.ref, { channelId, entries, attemptCount });
+    else transaction.set(outbox.ref, { channelId, entries, attemptCount: isQueued ? attemptCount : 0 });
     return entries.length;
   });
 }
