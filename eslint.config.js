@@ -101,7 +101,7 @@ module.exports = defineConfig([
     files: ['functions/**'],
     ignores: [
       'functions/src/create-dependencies.ts',
-      'functions/src/infrastructure/ai/{ai-gateway,ai-client,ai-client.test}.ts',
+      'functions/src/infrastructure/ai/{ai-gateway,ai-client,ai-client*.test}.ts',
     ],
     rules: restrictImports(APP_IMPORT, {
       group: ['openai', 'openai/*', '**/ai-client'],

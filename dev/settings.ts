@@ -1,4 +1,4 @@
-import { parseSettings, type Settings } from '@tafaddal/functions/src/infrastructure/settings';
+import { aiSettingsSchema, parseSettings, type Settings } from '@tafaddal/functions/src/infrastructure/settings';
 import { getPorts, getStackUrls, LOOPBACK_HOST } from './ports';
 
 /** The settings that point the real adapters at the fakes of the stack at `portOffset`. */
@@ -28,8 +28,8 @@ export function createDevSettings(
   host = LOOPBACK_HOST,
   environment: Record<string, string | undefined> = {},
 ): Settings {
-  const { AI_BASE_URL, AI_API_KEY, AI_MODEL, AI_PROVIDER_NAME, AI_RESPONSE_FORMAT } = environment;
-  const aiSettings = AI_BASE_URL ? { AI_BASE_URL, AI_API_KEY, AI_MODEL, AI_PROVIDER_NAME, AI_RESPONSE_FORMAT } : {};
+  const aiSettingNames = environment.AI_BASE_URL ? [...Object.keys(aiSettingsSchema.shape), 'AI_PROVIDER_NAME'] : [];
+  const aiSettings = Object.fromEntries(aiSettingNames.map((name) => [name, environment[name]]));
   const urls = getStackUrls(portOffset, host);
   return {
     ...parseSettings({ ...getFakeServiceSettings(portOffset), ...aiSettings }),

@@ -4,7 +4,7 @@ import { createKnowledge } from '@tafaddal/functions/src/features/auto-reply/kno
 import { planReply } from '@tafaddal/functions/src/features/auto-reply/plan-reply';
 import { createAiClient, type AiClient } from '@tafaddal/functions/src/infrastructure/ai/ai-client';
 import { redactPrompt } from '@tafaddal/functions/src/infrastructure/ai/ai-prompt';
-import { isLoopbackUrl, settingsSchema } from '@tafaddal/functions/src/infrastructure/settings';
+import { aiSettingsSchema, isLoopbackUrl } from '@tafaddal/functions/src/infrastructure/settings';
 import * as z from 'zod';
 import { FAKE_AI_HEADER } from '../fakes/ai/ai-service';
 import { readJsonFile, readRows } from './dataset';
@@ -32,9 +32,7 @@ const businessSchema = z.object({
 });
 
 async function createModelClient(environment: Environment): Promise<AiClient> {
-  const { data: settings, error } = settingsSchema
-    .pick({ AI_BASE_URL: true, AI_API_KEY: true, AI_MODEL: true, AI_RESPONSE_FORMAT: true })
-    .safeParse(environment);
+  const { data: settings, error } = aiSettingsSchema.safeParse(environment);
   if (error) throw new Error(`Invalid settings:\n${z.prettifyError(error)}`);
   if (isLoopbackUrl(new URL(settings.AI_BASE_URL))) {
     const response = await fetch(settings.AI_BASE_URL, { method: 'HEAD' }).catch(() => null);

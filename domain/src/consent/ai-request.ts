@@ -1,5 +1,7 @@
 export type AiRequestPurpose = 'customer_reply' | 'preview' | 'staff_assistant';
 export type AiRequestOutcome = 'completed' | 'timeout' | 'rate_limited' | 'refused' | 'malformed' | 'failed';
+export type AiFailureCause =
+  'invalid_key' | 'no_credit' | 'unknown_model' | 'invalid_request' | 'service_error' | 'unreachable';
 
 /** The log entry of one request to the AI service. It holds no message text. */
 export interface AiRequest {
@@ -14,4 +16,6 @@ export interface AiRequest {
   /** Null until the request ends. */
   durationMs: number | null;
   outcome: AiRequestOutcome | null;
+  /** Present if `outcome` is `failed`. */
+  failureCause?: AiFailureCause;
 }

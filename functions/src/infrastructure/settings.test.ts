@@ -18,11 +18,13 @@ it('applies defaults and removes a trailing slash', () => {
   expect(parseSettings(ENVIRONMENT)).toMatchObject({
     AI_BASE_URL: 'https://ai.example.com/v1',
     AI_RESPONSE_FORMAT: 'json_schema',
+    AI_TIMEOUT_SECONDS: 15,
   });
 });
 
 it.each([
   [{ AI_MODEL: undefined, MAIL_FROM: ' ' }, 'AI_MODEL is missing; MAIL_FROM is missing'],
+  [{ AI_TIMEOUT_SECONDS: '15000' }, 'AI_TIMEOUT_SECONDS must be an integer from 1 to 40'],
   [{ APP_URL: undefined }, 'APP_URL is missing'],
   [{ APP_URL: 'app.example.com' }, 'APP_URL must be an HTTP(S) URL'],
   [{ AI_BASE_URL: 'http://127.0.0.1.example.com' }, 'AI_BASE_URL must use HTTPS unless its host is a loopback address'],

@@ -18,14 +18,25 @@ const baseUrlSchema = textSchema
   })
   .transform((url) => url.replace(/\/+$/, ''));
 
-export const settingsSchema = z.object({
+export const aiSettingsSchema = z.object({
   AI_BASE_URL: baseUrlSchema,
   AI_API_KEY: textSchema,
   AI_MODEL: textSchema,
-  AI_PROVIDER_NAME: textSchema,
   AI_RESPONSE_FORMAT: z
     .enum(['json_schema', 'json_object'], 'must be json_schema or json_object')
     .default('json_schema'),
+  // The app waits 45 seconds for an operation that calls the AI service.
+  AI_TIMEOUT_SECONDS: z.coerce.number('must be an integer from 1 to 40').int().min(1).max(40).default(15),
+  AI_REASONING_EFFORT: z
+    .enum(['none', 'minimal', 'low', 'medium', 'high'], 'must be none, minimal, low, medium or high')
+    .optional(),
+});
+
+export type AiSettings = z.infer<typeof aiSettingsSchema>;
+
+export const settingsSchema = z.object({
+  ...aiSettingsSchema.shape,
+  AI_PROVIDER_NAME: textSchema,
   SMTP_URL: textSchema.pipe(
     z.url({ protocol: /^smtps?$/, hostname: /./, error: 'must be an smtp:// or smtps:// URL' }),
   ),

@@ -22,10 +22,7 @@ function createResponse(message: object, finishReason = 'stop') {
   return HttpResponse.json({ choices: [{ message, finish_reason: finishReason }] });
 }
 
-async function requestCompletion(
-  respond: () => Response | Promise<Response>,
-  responseFormat: 'json_schema' | 'json_object' = 'json_schema',
-) {
+async function requestCompletion(respond: () => Response | Promise<Response>, settings = {}) {
   const requests: Request[] = [];
   server.use(
     http.post(`${BASE_URL}/*`, ({ request }) => {
@@ -37,7 +34,9 @@ async function requestCompletion(
     AI_BASE_URL: BASE_URL,
     AI_API_KEY: 'test-key',
     AI_MODEL: 'test-model',
-    AI_RESPONSE_FORMAT: responseFormat,
+    AI_RESPONSE_FORMAT: 'json_schema',
+    AI_TIMEOUT_SECONDS: 25,
+    ...settings,
   });
   const completion = await client.requestCompletion({
     schemaName: 'customer_reply',
@@ -59,7 +58,12 @@ it('requests strict structured output and returns the validated object', async (
       json_schema: {
         name: 'customer_reply',
         strict: true,
-        schema: expect.objectContaining({ required: ['reply'], additionalProperties: false }),
+        schema: {
+          type: 'object',
+          properties: { reply: { type: 'string' } },
+          required: ['reply'],
+          additionalProperties: false,
+        },
       },
     },
     messages: [
@@ -71,7 +75,7 @@ it('requests strict structured output and returns the validated object', async (
 
 it('moves the schema into the prompt when AI_RESPONSE_FORMAT is json_object', async () => {
   const respond = () => createResponse({ content: '{"reply":"نعم"}' });
-  const { completion, requests } = await requestCompletion(respond, 'json_object');
+  const { completion, requests } = await requestCompletion(respond, { AI_RESPONSE_FORMAT: 'json_object' });
   expect(completion).toEqual({ outcome: 'completed', output: { reply: 'نعم' } });
   expect(await requests[0]?.json()).toMatchObject({
     response_format: { type: 'json_object' },
@@ -84,9 +88,6 @@ it('moves the schema into the prompt when AI_RESPONSE_FORMAT is json_object', as
 
 it.each([
   ['status 429', 'rate_limited', () => new HttpResponse(null, { status: 429, headers: { 'retry-after': '3600' } })],
-  ['status 500', 'failed', () => new HttpResponse(null, { status: 500 })],
-  ['a dropped connection', 'failed', () => HttpResponse.error()],
-  ['a redirect', 'failed', () => HttpResponse.redirect(`${BASE_URL}/elsewhere`, 307)],
   ['a refusal', 'refused', () => createResponse({ content: null, refusal: 'No.' })],
   ['filtered content', 'refused', () => createResponse({ content: null }, 'content_filter')],
   ['truncated output that still parses', 'malformed', () => createResponse({ content: '{"reply":"ن"}' }, 'length')],
@@ -100,7 +101,26 @@ it.each([
   expect(requests).toHaveLength(1);
 });
 
-it('times out after 15 seconds', async () => {
+it.each([
+  ['status 400', 'invalid_request', () => new HttpResponse(null, { status: 400 })],
+  ['status 401', 'invalid_key', () => new HttpResponse(null, { status: 401 })],
+  ['status 404', 'unknown_model', () => new HttpResponse(null, { status: 404 })],
+  ['no quota', 'no_credit', () => HttpResponse.json({ error: { code: 'insufficient_quota' } }, { status: 429 })],
+  ['status 500', 'service_error', () => new HttpResponse(null, { status: 500 })],
+  ['a dropped connection', 'unreachable', () => HttpResponse.error()],
+  ['a redirect', 'unreachable', () => HttpResponse.redirect(`${BASE_URL}/elsewhere`, 307)],
+])('names the cause of %s as %s after one request', async (_description, failureCause, respond) => {
+  const { completion, requests } = await requestCompletion(respond);
+  expect(completion).toEqual({ outcome: 'failed', failureCause });
+  expect(requests).toHaveLength(1);
+});
+
+it('sends AI_REASONING_EFFORT when it is set', async () => {
+  const { requests } = await requestCompletion(() => createResponse({ content: '{}' }), { AI_REASONING_EFFORT: 'low' });
+  expect(await requests[0]?.json()).toMatchObject({ reasoning_effort: 'low' });
+});
+
+it('times out after AI_TIMEOUT_SECONDS', async () => {
   const controller = new AbortController();
   const createTimeoutSignal = vi.spyOn(AbortSignal, 'timeout').mockReturnValue(controller.signal);
   const { completion } = await requestCompletion(async () => {
@@ -108,6 +128,6 @@ it('times out after 15 seconds', async () => {
     await delay('infinite');
     return HttpResponse.error();
   });
-  expect(createTimeoutSignal).toHaveBeenCalledWith(15_000);
+  expect(createTimeoutSignal).toHaveBeenCalledWith(25_000);
   expect(completion).toEqual({ outcome: 'timeout' });
 });

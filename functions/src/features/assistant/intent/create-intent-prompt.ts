@@ -25,7 +25,7 @@ The user message is a JSON object:
 - "greeting": only a greeting, thanks, or a question about what you can do.
 - "unsupported": anything else. That includes creating an order, cancelling an appointment, several changes at once, a negated request, and a condition that no field below can express.
 
-Fill only the fields that the request states. Every other field is null, false or []. Never guess a name, number or time.
+Fill only the fields that the request states. Every other field is "", "none", 0, false or []. Never guess a name, number or time.
 - "customerSpellings": the customer's name or phone number as written, without titles or attached prepositions ("لنورة" gives "نورة"). After a name, add up to 3 usual spellings in the other script: ["Noura", "نورة", "نورا"].
 - "staffSpellings": in the same form, the staff member whose existing conversations or appointments are meant.
 - "isOwn": the member asks for their own ("my conversations", "مواعيدي").
@@ -34,8 +34,8 @@ Fill only the fields that the request states. Every other field is null, false o
 - "only": "latest" if only the most recent record is asked for, "next" if only the next appointment.
 - "conversationStatus": "waiting" for an employee, "assigned" to one, with the "bot", "closed", "open" or "unread". "channelKind": the channel, if named.
 - "orderNumber". "orderStatus": the filter of "list_orders" ("open" means not yet delivered), or the new status of "update_order". "appointmentStatus": the filter of "list_appointments".
-- "date", "endDate", "time": when the existing records are. "endDate" is the inclusive last day of a period, and null for one day.
-- "newDate", "newTime", "newStaffSpellings": when and with whom to book, or where to move to. In "move the 3 pm appointment to tomorrow", "time" is "15:00", "newDate" is tomorrow and "newTime" is null.
+- "date", "endDate", "time": when the existing records are. "endDate" is the inclusive last day of a period, and "" for one day.
+- "newDate", "newTime", "newStaffSpellings": when and with whom to book, or where to move to. In "move the 3 pm appointment to tomorrow", "time" is "15:00", "newDate" is tomorrow and "newTime" is "".
 - "shiftMin": a relative move in minutes: 30 for "أخّره نص ساعة", -60 for "an hour earlier".
 - "service", "durationMin": of the appointment to book or move.
 - "messageText": what the customer will read. Copy quoted text, or the text after a colon, exactly. Turn reported speech into a direct message in the same language, and add nothing.

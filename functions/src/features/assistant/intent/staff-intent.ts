@@ -1,17 +1,27 @@
 import { APPOINTMENT_STATUSES, CHANNEL_KINDS, ORDER_STATUSES } from '@tafaddal/domain';
 import * as z from 'zod';
 
-// Factories, because a reused schema becomes a JSON Schema `$ref`, which some providers reject.
-const createDateSchema = (): z.ZodNullable<z.ZodString> =>
-  z
-    .string()
-    .refine((text) => text.startsWith('20') && z.iso.date().safeParse(text).success)
-    .nullable();
-const createTimeSchema = (): z.ZodNullable<z.ZodString> =>
-  z
-    .string()
-    .refine((text) => z.iso.time({ precision: -1 }).safeParse(text).success)
-    .nullable();
+/** Some providers refuse a union with null, so the model answers `emptyValue`, which is parsed as null. */
+function createOptionalSchema<Value, const Empty extends Value>(
+  schema: z.ZodType<Value>,
+  emptyValue: Empty,
+): z.ZodType<Exclude<Value, Empty> | null> {
+  return z
+    .preprocess((value) => (value === null ? emptyValue : value), schema)
+    .transform((value) => (value === emptyValue ? null : (value as Exclude<Value, Empty>)));
+}
+
+const createChoiceSchema = <const Value extends string>(values: readonly Value[]): z.ZodType<Value | null> =>
+  createOptionalSchema<Value | 'none', 'none'>(z.literal([...values, 'none']), 'none');
+const createTextSchema = (format: z.ZodType = z.string()): z.ZodType<string | null> =>
+  createOptionalSchema(
+    z.string().refine((text) => text === '' || format.safeParse(text).success),
+    '',
+  );
+
+const numberSchema = createOptionalSchema(z.number(), 0);
+const dateSchema = createTextSchema(z.iso.date().startsWith('20'));
+const timeSchema = createTextSchema(z.iso.time({ precision: -1 }));
 
 /** One flat object of plain types, which is the subset of JSON Schema that every provider can enforce. */
 export const staffIntentSchema = z.object({
@@ -31,23 +41,23 @@ export const staffIntentSchema = z.object({
   staffSpellings: z.array(z.string()),
   isOwn: z.boolean(),
   refersToCard: z.boolean(),
-  cardPosition: z.number().nullable(),
-  only: z.enum(['latest', 'next']).nullable(),
-  conversationStatus: z.enum(['waiting', 'assigned', 'bot', 'closed', 'open', 'unread']).nullable(),
-  channelKind: z.enum(CHANNEL_KINDS).nullable(),
-  orderNumber: z.number().nullable(),
-  orderStatus: z.enum([...ORDER_STATUSES, 'open']).nullable(),
-  appointmentStatus: z.enum(APPOINTMENT_STATUSES).nullable(),
-  date: createDateSchema(),
-  endDate: createDateSchema(),
-  time: createTimeSchema(),
-  newDate: createDateSchema(),
-  newTime: createTimeSchema(),
-  shiftMin: z.number().nullable(),
+  cardPosition: numberSchema,
+  only: createChoiceSchema(['latest', 'next']),
+  conversationStatus: createChoiceSchema(['waiting', 'assigned', 'bot', 'closed', 'open', 'unread']),
+  channelKind: createChoiceSchema(CHANNEL_KINDS),
+  orderNumber: numberSchema,
+  orderStatus: createChoiceSchema([...ORDER_STATUSES, 'open']),
+  appointmentStatus: createChoiceSchema(APPOINTMENT_STATUSES),
+  date: dateSchema,
+  endDate: dateSchema,
+  time: timeSchema,
+  newDate: dateSchema,
+  newTime: timeSchema,
+  shiftMin: numberSchema,
   newStaffSpellings: z.array(z.string()),
-  service: z.string().nullable(),
-  durationMin: z.number().nullable(),
-  messageText: z.string().nullable(),
+  service: createTextSchema(),
+  durationMin: numberSchema,
+  messageText: createTextSchema(),
 });
 
 export type StaffIntent = z.infer<typeof staffIntentSchema>;
