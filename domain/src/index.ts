@@ -31,6 +31,7 @@ export * from './knowledge/faq-search';
 export * from './limits';
 export * from './operations/callable-path';
 export * from './operations/errors';
+export * from './operations/revision';
 export * from './orders/order';
 export * from './projects/business-hours';
 export * from './projects/local-date';

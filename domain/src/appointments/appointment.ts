@@ -1,5 +1,6 @@
 import type { CustomerLink } from '../customers/customer-link';
 import { MINUTE_MS } from '../durations';
+import type { Revisioned } from '../operations/revision';
 
 export const APPOINTMENT_STATUSES = ['booked', 'done', 'no_show', 'cancelled'] as const;
 export type AppointmentStatus = (typeof APPOINTMENT_STATUSES)[number];
@@ -14,7 +15,7 @@ export interface AppointmentSlot {
   durationMin: number;
 }
 
-export interface Appointment extends AppointmentSlot, CustomerLink {
+export interface Appointment extends AppointmentSlot, CustomerLink, Revisioned {
   projectId: string;
   service: string;
   status: AppointmentStatus;

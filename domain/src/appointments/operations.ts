@@ -1,12 +1,13 @@
 import * as z from 'zod';
 import { defineOperation } from '../operations/definition';
-import { createLineSchema, displayNameSchema, idSchema, instantSchema } from '../operations/fields';
+import { createLineSchema, displayNameSchema, idSchema, instantSchema, revisionShape } from '../operations/fields';
 import { APPOINTMENT_STATUSES, MAX_APPOINTMENT_DURATION_MIN, MIN_APPOINTMENT_DURATION_MIN } from './appointment';
 
 export const durationMinSchema = z.int().min(MIN_APPOINTMENT_DURATION_MIN).max(MAX_APPOINTMENT_DURATION_MIN);
 
 export const appointmentsOperations = {
   saveAppointment: defineOperation('appointments', {
+    ...revisionShape,
     appointmentId: idSchema.optional(),
     customerId: idSchema,
     conversationId: idSchema.nullish(),
@@ -17,10 +18,12 @@ export const appointmentsOperations = {
     status: z.enum(APPOINTMENT_STATUSES).optional(),
   }).withOutput<{ appointmentId: string }>(),
   setAppointmentStatus: defineOperation('appointments', {
+    ...revisionShape,
     appointmentId: idSchema,
     status: z.enum(APPOINTMENT_STATUSES),
   }),
   saveStaff: defineOperation('appointments', {
+    ...revisionShape,
     staffId: idSchema.optional(),
     displayName: displayNameSchema,
     bookable: z.boolean(),

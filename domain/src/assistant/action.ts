@@ -57,8 +57,8 @@ export type ActionProposal = {
 export type AssistantAction = ActionProposal & {
   userId: string;
   projectId: string;
-  /** A hash of the record when the action was proposed; null if the record did not exist. */
-  recordVersion: string | null;
+  /** The record's `revision` (for a conversation, a hash) when the action was proposed; null if it did not exist. */
+  recordVersion: number | string | null;
   state: AssistantActionState;
   failureReason: (typeof ACTION_FAILURE_REASONS)[number] | null;
   createdAt: Date;

@@ -1,3 +1,5 @@
+import type { Revisioned } from '../operations/revision';
+
 export const META_CHANNEL_KINDS = ['whatsapp', 'instagram', 'messenger'] as const;
 export type MetaChannelKind = (typeof META_CHANNEL_KINDS)[number];
 
@@ -20,7 +22,7 @@ export function isChannelError(failureCode: string): failureCode is ChannelError
   return failureCode === 'token_expired' || failureCode === 'account_restricted';
 }
 
-export interface Channel {
+export interface Channel extends Revisioned {
   projectId: string;
   kind: ChannelKind;
   name: string;

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { defineOperation } from '../operations/definition';
-import { createLineSchema, idSchema } from '../operations/fields';
+import { createLineSchema, idSchema, revisionShape } from '../operations/fields';
 import { normalizeDigits, removeInvisibleCharacters } from '../text/normalize';
 import { CHANNEL_KINDS, type MessageTemplate } from './channel';
 
@@ -23,6 +23,7 @@ const providerSecretSchema = createLineSchema(1, 2048).regex(/^[!-~]+$/);
 
 export const channelsOperations = {
   connectChannel: defineOperation('settings', {
+    ...revisionShape,
     channelId: idSchema.optional(),
     kind: z.enum(CHANNEL_KINDS),
     name: createLineSchema(0, 60).optional(),
@@ -32,8 +33,8 @@ export const channelsOperations = {
     appSecret: providerSecretSchema.optional(),
   }).withOutput<ChannelSetup>(),
   getChannelSetup: defineOperation('settings', { channelId: idSchema }).withOutput<ChannelSetup>(),
-  disconnectChannel: defineOperation('settings', { channelId: idSchema }),
-  setChannelAssistant: defineOperation('settings', { channelId: idSchema, enabled: z.boolean() }),
+  disconnectChannel: defineOperation('settings', { ...revisionShape, channelId: idSchema }),
+  setChannelAssistant: defineOperation('settings', { ...revisionShape, channelId: idSchema, enabled: z.boolean() }),
   listMessageTemplates: defineOperation('inbox', { channelId: idSchema }).withOutput<{
     templates: MessageTemplate[];
   }>(),

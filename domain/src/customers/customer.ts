@@ -1,3 +1,5 @@
+import type { Revisioned } from '../operations/revision';
+
 export const CUSTOMER_ACCESS = ['inbox', 'orders', 'appointments'] as const;
 
 export const CUSTOMER_NAME_MAX_LENGTH = 100;
@@ -8,7 +10,7 @@ export interface CustomerDetails {
   phone: string | null;
 }
 
-export interface Customer extends CustomerDetails {
+export interface Customer extends CustomerDetails, Revisioned {
   projectId: string;
   channelIds: string[];
   /** A map, because a Firestore query can combine many equality filters but only one `array-contains`. */

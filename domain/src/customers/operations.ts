@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { defineOperation } from '../operations/definition';
-import { createLineSchema, idSchema } from '../operations/fields';
+import { createLineSchema, idSchema, revisionShape } from '../operations/fields';
 import { CUSTOMER_ACCESS, CUSTOMER_NAME_MAX_LENGTH } from './customer';
 
 export interface CustomerMatch {
@@ -21,6 +21,7 @@ export const customersOperations = {
     customers: CustomerMatch[];
   }>(),
   saveCustomer: defineOperation(CUSTOMER_ACCESS, {
+    ...revisionShape,
     customerId: idSchema.optional(),
     ...customerDetailsSchema.shape,
   }).withOutput<{ customerId: string }>(),

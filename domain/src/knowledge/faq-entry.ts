@@ -1,4 +1,6 @@
-export interface FaqEntry {
+import type { Revisioned } from '../operations/revision';
+
+export interface FaqEntry extends Revisioned {
   projectId: string;
   question: string;
   answer: string;

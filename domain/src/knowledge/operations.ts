@@ -1,16 +1,17 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
 import { defineOperation } from '../operations/definition';
-import { idSchema } from '../operations/fields';
+import { idSchema, revisionShape } from '../operations/fields';
 import { BUSINESS_INFO_SOURCE_ID } from './faq-entry';
 
 const faqFieldSchema = z.string().trim().min(1).max(LIMITS.faqFieldLength);
 
 export const knowledgeOperations = {
   saveFaqEntry: defineOperation('settings', {
+    ...revisionShape,
     faqEntryId: idSchema.refine((id) => id !== BUSINESS_INFO_SOURCE_ID, 'id is reserved').optional(),
     question: faqFieldSchema,
     answer: faqFieldSchema,
   }).withOutput<{ faqEntryId: string }>(),
-  deleteFaqEntry: defineOperation('settings', { faqEntryId: idSchema }),
+  deleteFaqEntry: defineOperation('settings', { ...revisionShape, faqEntryId: idSchema }),
 };

@@ -15,6 +15,7 @@ export const commonErrors = {
   permission_denied: 'permission-denied',
   invalid_input: 'invalid-argument',
   not_found: 'not-found',
+  edit_conflict: 'failed-precondition',
   rate_limited: 'resource-exhausted',
   unavailable: 'unavailable',
 } satisfies ErrorTable;

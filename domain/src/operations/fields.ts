@@ -5,6 +5,9 @@ import { normalizeDigits, normalizeLine, removeInvisibleCharacters } from '../te
 
 export const idSchema = z.string().regex(ID_PATTERN);
 
+/** Part of every edit: the `revision` that the caller saw, or null if the record must not exist yet. */
+export const revisionShape = { expectedRevision: z.int().min(0).nullish() };
+
 export const emailSchema = z
   .string()
   .overwrite((text) => normalizeDigits(removeInvisibleCharacters(text)).trim().toLowerCase())

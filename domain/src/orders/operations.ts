@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
 import { defineOperation } from '../operations/definition';
-import { createLineSchema, idSchema } from '../operations/fields';
+import { createLineSchema, idSchema, revisionShape } from '../operations/fields';
 import { ORDER_STATUSES } from './order';
 
 export const orderItemSchema = z.object({
@@ -13,6 +13,7 @@ export type OrderItem = z.infer<typeof orderItemSchema>;
 
 export const ordersOperations = {
   saveOrder: defineOperation('orders', {
+    ...revisionShape,
     orderId: idSchema.optional(),
     customerId: idSchema,
     conversationId: idSchema.nullish(),
@@ -20,5 +21,5 @@ export const ordersOperations = {
     notes: z.string().trim().max(2000),
     status: z.enum(ORDER_STATUSES),
   }).withOutput<{ orderId: string; total: number }>(),
-  setOrderStatus: defineOperation('orders', { orderId: idSchema, status: z.enum(ORDER_STATUSES) }),
+  setOrderStatus: defineOperation('orders', { ...revisionShape, orderId: idSchema, status: z.enum(ORDER_STATUSES) }),
 };

@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import type { CustomerLink } from '../customers/customer-link';
+import type { Revisioned } from '../operations/revision';
 import type { OrderItem } from './operations';
 
 export const ORDER_STATUSES = ['new', 'preparing', 'ready', 'delivered', 'cancelled'] as const;
@@ -8,7 +9,7 @@ export type OrderStatus = (typeof ORDER_STATUSES)[number];
 /** A `number` holds 15 significant digits exactly, of which 2 are the decimals. */
 export const MAX_ORDER_TOTAL = 1e12;
 
-export interface Order extends CustomerLink {
+export interface Order extends CustomerLink, Revisioned {
   projectId: string;
   number: number;
   items: OrderItem[];

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
 import { defineOperation } from '../operations/definition';
-import { createLineSchema, idSchema } from '../operations/fields';
+import { createLineSchema, idSchema, revisionShape } from '../operations/fields';
 import { hoursExceptionsSchema, hoursSchema } from './hours-schema';
 import { PROJECT_TYPES } from './project';
 
@@ -31,6 +31,7 @@ export const projectsOperations = {
     currency: currencySchema.optional(),
   }).withOutput<{ projectId: string }>(),
   updateProject: defineOperation('settings', {
+    ...revisionShape,
     name: nameSchema.optional(),
     timezone: timezoneSchema.optional(),
     hours: hoursSchema.optional(),

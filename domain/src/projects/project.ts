@@ -1,3 +1,4 @@
+import type { Revisioned } from '../operations/revision';
 import type { HoursException, HoursRange } from './business-hours';
 
 export const PROJECT_SCHEMA_VERSION = 2;
@@ -6,7 +7,7 @@ export const DEFAULT_WAIT_THRESHOLD_MIN = 10;
 export const PROJECT_TYPES = ['shop', 'clinic'] as const;
 export type ProjectType = (typeof PROJECT_TYPES)[number];
 
-export interface Project {
+export interface Project extends Revisioned {
   ownerId: string;
   name: string;
   type: ProjectType;

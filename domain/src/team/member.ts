@@ -1,3 +1,5 @@
+import type { Revisioned } from '../operations/revision';
+
 export const PERMISSIONS = ['inbox', 'orders', 'appointments', 'analytics', 'settings', 'team'] as const;
 export type Permission = (typeof PERMISSIONS)[number];
 
@@ -13,7 +15,7 @@ export interface Grant {
 }
 
 /** The document id is `userId` for an active member, and a hash of `invitedEmail` for an invitation. */
-export interface Member extends Grant {
+export interface Member extends Grant, Revisioned {
   projectId: string;
   userId: string | null;
   role: 'owner' | 'employee';
@@ -27,7 +29,7 @@ export interface Member extends Grant {
 }
 
 /** A person in the project: a member (id = `userId`), a former member, or staff without an account. */
-export interface Staff {
+export interface Staff extends Revisioned {
   displayName: string;
   hasAccount: boolean;
   active: boolean;

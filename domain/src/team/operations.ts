@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { defineOperation } from '../operations/definition';
-import { codeSchema, emailSchema, idSchema } from '../operations/fields';
+import { codeSchema, emailSchema, idSchema, revisionShape } from '../operations/fields';
 import type { ProjectType } from '../projects/project';
 import { INBOX_SCOPES, PERMISSIONS, type Grant } from './member';
 import type { MemberImpact } from './member-impact';
@@ -24,16 +24,16 @@ export interface InvitationSummary extends Grant {
 const grantShape = { permissions: permissionsSchema, inboxScope: inboxScopeSchema.optional() };
 
 export const teamOperations = {
-  inviteMember: defineOperation('team', { email: emailSchema, ...grantShape }).withOutput<{
+  inviteMember: defineOperation('team', { ...revisionShape, email: emailSchema, ...grantShape }).withOutput<{
     memberId: string;
     emailSent: boolean;
   }>(),
-  revokeInvitation: defineOperation('team', { memberId: idSchema }),
+  revokeInvitation: defineOperation('team', { ...revisionShape, memberId: idSchema }),
   listInvitations: defineOperation('user', {}).withOutput<{ invitations: InvitationSummary[] }>(),
   acceptInvitation: defineOperation('user', { projectId: idSchema }),
   declineInvitation: defineOperation('user', { projectId: idSchema }),
-  updateMember: defineOperation('team', { memberId: idSchema, ...grantShape }),
-  removeMember: defineOperation('owner', { memberId: idSchema }),
+  updateMember: defineOperation('team', { ...revisionShape, memberId: idSchema, ...grantShape }),
+  removeMember: defineOperation('owner', { ...revisionShape, memberId: idSchema }),
   /** A member may ask about themselves; asking about another member needs the right to manage them. */
   getMemberImpact: defineOperation('member', { memberId: idSchema }).withOutput<MemberImpact>(),
   requestOwnershipCode: defineOperation('owner', {}),

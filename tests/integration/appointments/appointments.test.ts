@@ -173,6 +173,7 @@ describe('saveStaff', () => {
     await saveStaff({ displayName: ' د. لينا ' });
     expect(await project.readDocument('staff/dentist')).toEqual({
       id: 'dentist',
+      revision: 1,
       displayName: 'د. لينا',
       hasAccount: false,
       active: true,

@@ -137,7 +137,7 @@ describe('setOrderStatus', () => {
     await saveOrder();
     const previousOrder = await readOrder();
     await owner.call('setOrderStatus', { orderId: 'order', status: 'delivered' });
-    expect(await readOrder()).toEqual({ ...previousOrder, status: 'delivered' });
+    expect(await readOrder()).toEqual({ ...previousOrder, status: 'delivered', revision: 1 });
   });
 
   it('refuses an unknown orderId', async () => {

@@ -48,7 +48,12 @@ it('updates only the given fields, and ignores fields that only the server write
     aiConsentAt: '2030-01-01T00:00:00Z',
     limits: { aiRequestsPerDay: 1e9 },
   });
-  expect(await project.readDocument()).toEqual({ ...before, businessInfo: 'توصيل مجاني', knowledgeVersion: 1 });
+  expect(await project.readDocument()).toEqual({
+    ...before,
+    businessInfo: 'توصيل مجاني',
+    knowledgeVersion: 1,
+    revision: 1,
+  });
 });
 
 it('stores text that ends with half of an emoji', async () => {

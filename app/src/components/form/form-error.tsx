@@ -7,6 +7,9 @@ import type { FormController } from './form.hook';
 export function FormError<Values>({ form }: { form: FormController<Values> }): ReactNode {
   const { t } = useTranslation();
   const hasFieldErrors = form.submitCount > 0 && !form.isValid;
+  if (form.conflict && !hasFieldErrors) {
+    return <Notice tone="danger" message={t(`conflict.${form.conflict.kind}.message`)} />;
+  }
   if (!form.submitError && !hasFieldErrors) return null;
   return <Notice tone="danger" message={form.submitError ?? t('validation.formInvalid')} />;
 }

@@ -4,6 +4,7 @@ import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { Button } from '../ui/button';
 import { confirmDiscard } from '../ui/confirmation.store';
 import { Sheet, type SheetProps } from '../ui/sheet';
+import { ConflictDetails } from './conflict-details';
 import { FormError } from './form-error';
 import type { FormController } from './form.hook';
 
@@ -24,6 +25,7 @@ export function FormSheet<Values>({
   closesOnSuccess = true,
   summary,
   onClose,
+  children,
   ...sheetProps
 }: PropsWithChildren<FormSheetProps<Values>>): ReactNode {
   const { t } = useTranslation();
@@ -62,7 +64,7 @@ export function FormSheet<Values>({
           <>
             <Button
               flex
-              label={submitLabel ?? t('actions.save')}
+              label={form.conflict ? t(`conflict.${form.conflict.kind}.submit`) : (submitLabel ?? t('actions.save'))}
               variant={isDestructive ? 'danger' : 'primary'}
               isLoading={form.isSubmitting}
               onPress={submitForm}
@@ -70,7 +72,12 @@ export function FormSheet<Values>({
             <Button label={t('actions.cancel')} variant="secondary" disabled={form.isSubmitting} onPress={cancelForm} />
           </>
         }
-      />
+      >
+        {form.conflict?.changes.map((change) => (
+          <ConflictDetails key={change.name} change={change} />
+        ))}
+        {children}
+      </Sheet>
     </FormikProvider>
   );
 }

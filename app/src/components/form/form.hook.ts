@@ -8,7 +8,7 @@ import { getIssueMessage } from './issue-message';
 /** Sentences by field name, such as `items.0.qty`. */
 type FieldMessages = Record<string, string | undefined>;
 
-interface FormOptions<Values, Output> {
+export interface FormOptions<Values, Output> {
   /** A schema from `domain` whose paths are the field names. */
   schema: z.ZodType<Output>;
   initialValues: Values;
@@ -18,18 +18,35 @@ interface FormOptions<Values, Output> {
   validate?: (values: Values) => FieldMessages;
   /** Server refusals to show beside a field. Any other error becomes `submitError`. */
   errorFields?: Partial<Record<ErrorReason, string>>;
+  /** Resolves to false if it saved nothing, such as when the user declined a confirmation. */
   onSubmit: (output: Output, values: Values) => Promise<unknown>;
 }
 
 /** Formik's `status`. Each failed submission sets a new object, which moves the focus to the field. */
 export type FormStatus = { invalidField: string | undefined } | undefined;
 
+/** The value that a colleague saved in the field `name`. */
+export interface StoredChange {
+  name: string;
+  label: string;
+  value: unknown;
+  text: string;
+}
+
+export interface EditConflict {
+  kind: 'changed' | 'deleted';
+  changes: StoredChange[];
+}
+
 export interface FormController<Values> extends FormikContextType<Values> {
   /** Resolves to whether `onSubmit` succeeded. A call during a pending submission resolves to false. */
   submit: () => Promise<boolean>;
   submitError: string | null;
+  /** Set by `useEditForm` when a colleague's change stopped the last submission. */
+  conflict?: EditConflict;
 }
 
+/** A form that edits a stored record uses `useEditForm` instead. */
 export function useForm<Values extends FormikValues, Output>({
   schema,
   initialValues,
@@ -60,10 +77,7 @@ export function useForm<Values extends FormikValues, Output>({
         (errors, [name, message]) => setIn(errors, name, message),
         {},
       ),
-    onSubmit: async (values) => {
-      await onSubmit(schema.parse(getInput(values)), values);
-      return true;
-    },
+    onSubmit: async (values) => (await onSubmit(schema.parse(getInput(values)), values)) !== false,
   });
 
   async function submit(): Promise<boolean> {

@@ -1,9 +1,15 @@
-import { ERROR_CODES, OperationError, type ErrorReason } from '@tafaddal/domain';
+import {
+  EditConflictError,
+  ERROR_CODES,
+  OperationError,
+  type ErrorReason,
+  type SerializedFields,
+} from '@tafaddal/domain';
 
 interface FirebaseFailure {
   code?: string;
   message?: string;
-  details?: { reason?: string };
+  details?: { reason?: string; storedFields?: SerializedFields | null };
 }
 
 function getErrorReason({ code, details }: FirebaseFailure): ErrorReason {
@@ -17,7 +23,9 @@ function getErrorReason({ code, details }: FirebaseFailure): ErrorReason {
 export function toOperationError(error: unknown): OperationError {
   if (error instanceof OperationError) return error;
   const failure: FirebaseFailure = Object(error);
-  return new OperationError(getErrorReason(failure), failure.message ?? String(error));
+  const { details, message = String(error) } = failure;
+  if (details?.storedFields !== undefined) return new EditConflictError(details.storedFields, message);
+  return new OperationError(getErrorReason(failure), message);
 }
 
 export function hasErrorReason(error: unknown, reason: ErrorReason): boolean {

@@ -4,6 +4,7 @@ import { assertProjectType } from '@server/features/projects/assert-project-type
 import { APPOINTMENTS } from '@server/infrastructure/firestore/collections';
 import { readDocument } from '@server/infrastructure/firestore/read';
 import { getDocumentRef } from '@server/infrastructure/firestore/references';
+import { reviseFields } from '@server/infrastructure/firestore/revision';
 import type { MemberTransaction } from '@server/infrastructure/operations/context';
 import { defineMutation } from '@server/infrastructure/operations/define-operation';
 import { assertNoOverlap, assertSlotAvailable, assertSlotBookable } from './availability';
@@ -45,9 +46,11 @@ export async function bookAppointment(
   const storedAppointment = input.appointmentId ? await readDocument(ref, transaction) : null;
   const status = input.status ?? storedAppointment?.status ?? 'booked';
   const customerLink = await resolveCustomerLink(context, input, storedAppointment);
+  const changes = { ...customerLink, staffId, service, start, durationMin, status };
+  const fields = reviseFields(storedAppointment, changes, input.expectedRevision);
   await validateSlotChange(context, { ...input, status }, storedAppointment);
 
-  transaction.set(ref, { ...customerLink, projectId: project.id, staffId, service, start, durationMin, status });
+  transaction.set(ref, { ...fields, projectId: project.id });
   return { appointmentId: ref.id };
 }
 

@@ -2,6 +2,7 @@ import { LIMITS, OperationError } from '@tafaddal/domain';
 import { STAFF } from '@server/infrastructure/firestore/collections';
 import { countDocuments, readDocument } from '@server/infrastructure/firestore/read';
 import { getCollection, getDocumentRef } from '@server/infrastructure/firestore/references';
+import { reviseFields } from '@server/infrastructure/firestore/revision';
 import type { ProjectTransaction } from '@server/infrastructure/operations/context';
 import { defineMutation } from '@server/infrastructure/operations/define-operation';
 
@@ -14,18 +15,20 @@ async function assertCanAddStaff({ project, transaction }: ProjectTransaction): 
 
 export const saveStaff = defineMutation('saveStaff', async (context) => {
   const { input, project, transaction } = context;
-  const { displayName, bookable } = input;
+  const { bookable } = input;
   const ref = getDocumentRef(project.ref, STAFF, input.staffId);
   const staff = input.staffId ? await readDocument(ref, transaction) : null;
+  // A member's `displayName` is a copy of their own profile.
+  const displayName = staff?.hasAccount ? staff.displayName : input.displayName;
+  const fields = reviseFields(staff, { displayName, bookable }, input.expectedRevision);
 
   if (!staff) {
     await assertCanAddStaff(context);
-    transaction.create(ref, { displayName, bookable, hasAccount: false, active: true, assignable: false });
+    transaction.create(ref, { ...fields, hasAccount: false, active: true, assignable: false });
   } else if (bookable && !staff.active) {
     throw new OperationError('staff_not_bookable', `staffId=${staff.id} has active=false`);
   } else {
-    // A member's `displayName` is a copy of their own profile.
-    transaction.update(ref, staff.hasAccount ? { bookable } : { displayName, bookable });
+    transaction.update(ref, fields);
   }
   return { staffId: ref.id };
 });

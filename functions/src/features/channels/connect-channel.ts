@@ -6,7 +6,7 @@ import { throwOperationError } from './throw-operation-error';
 
 type ChannelInput = ParsedOperationInput<'connectChannel'>;
 
-function requireField(input: ChannelInput, field: keyof ChannelInput): string {
+function requireField(input: ChannelInput, field: Exclude<keyof ChannelInput, 'expectedRevision'>): string {
   const value = input[field];
   if (!value) throw new OperationError('invalid_input', `${field} is required for kind=${input.kind}`);
   return value;

@@ -1,4 +1,5 @@
 import { HAND_OVER_BOT_CONVERSATIONS } from '@server/features/consent/tasks';
+import { reviseFields } from '@server/infrastructure/firestore/revision';
 import { defineMutation } from '@server/infrastructure/operations/define-operation';
 import { enqueueTask } from '@server/infrastructure/tasks/task';
 import { appendAuditEvent } from '@server/shared/append-audit-event';
@@ -10,7 +11,8 @@ export const disconnectChannel = defineMutation('disconnectChannel', async (cont
   const { db, input, caller, transaction } = context;
   const channel = await requireChannel(context, input.channelId);
   if (!channel.connected) return;
-  transaction.update(channel.ref, { connected: false, assistantEnabled: false, lastError: null });
+  const fields = reviseFields(channel, { connected: false, assistantEnabled: false }, input.expectedRevision);
+  transaction.update(channel.ref, { ...fields, lastError: null });
   transaction.delete(getChannelRouteRef(db, channel));
   enqueueTask(context, HAND_OVER_BOT_CONVERSATIONS, { channelId: channel.id });
   appendAuditEvent(context, { type: 'channel_disconnected', actorUserId: caller.userId, subjectLabel: channel.name });

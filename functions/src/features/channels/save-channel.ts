@@ -14,6 +14,7 @@ import type { Dependencies } from '@server/infrastructure/dependencies';
 import { CHANNELS } from '@server/infrastructure/firestore/collections';
 import { readDocument, readQuery, type Stored } from '@server/infrastructure/firestore/read';
 import { getCollection, getDocumentRef } from '@server/infrastructure/firestore/references';
+import { reviseFields } from '@server/infrastructure/firestore/revision';
 import type { MemberTransaction } from '@server/infrastructure/operations/context';
 import { appendAuditEvent } from '@server/shared/append-audit-event';
 import { encryptCredentials, getChannelRouteRef, tryDecryptCredentials } from '@server/shared/channel-routes';
@@ -24,6 +25,7 @@ const FIRST_RENEWAL_DELAY_MS = 2 * DAY_MS;
 
 interface VerifiedChannel {
   channelId?: string;
+  expectedRevision?: number | null;
   kind: ChannelKind;
   name?: string;
   /** The provider's name for the account, which is the default for `name`. */
@@ -71,12 +73,12 @@ export async function saveChannel(
   // A new token for the same Meta app leaves the webhook as it is. Reconnecting also recovers from a lost key.
   const isWebhookUnchanged =
     route !== null && tryDecryptCredentials(settings, route)?.appSecret === credentials?.appSecret;
+  const name = verifiedChannel.name || (existingChannel?.name ?? verifiedChannel.accountName ?? project.name);
   const channel: Channel = {
+    ...reviseFields(existingChannel, { name, connected: true }, verifiedChannel.expectedRevision),
     projectId: project.id,
     kind,
-    name: verifiedChannel.name || (existingChannel?.name ?? verifiedChannel.accountName ?? project.name),
     externalId,
-    connected: true,
     assistantEnabled: existingChannel?.assistantEnabled ?? false,
     lastError: null,
     connectedBy: caller.userId,

@@ -2,6 +2,7 @@ import { LIMITS, type Channel } from '@tafaddal/domain';
 import { CHANNELS } from '@server/infrastructure/firestore/collections';
 import { readQuery, type Stored } from '@server/infrastructure/firestore/read';
 import { getCollection } from '@server/infrastructure/firestore/references';
+import { reviseFields } from '@server/infrastructure/firestore/revision';
 import type { ProjectTransaction } from '@server/infrastructure/operations/context';
 
 export function readAssistantChannels({ project, transaction }: ProjectTransaction): Promise<Stored<Channel>[]> {
@@ -12,5 +13,7 @@ export function readAssistantChannels({ project, transaction }: ProjectTransacti
 /** Reads and then writes, so it must precede the transaction's other writes. */
 export async function disableChannelAssistants(context: ProjectTransaction): Promise<void> {
   const channels = await readAssistantChannels(context);
-  for (const channel of channels) context.transaction.update(channel.ref, { assistantEnabled: false });
+  for (const channel of channels) {
+    context.transaction.update(channel.ref, reviseFields(channel, { assistantEnabled: false }));
+  }
 }

@@ -2,6 +2,7 @@ import { createSearchTokens, type Customer, type CustomerDetails } from '@tafadd
 import { appendAnalyticsEvent } from '@server/features/analytics/append-analytics-event';
 import type { Stored } from '@server/infrastructure/firestore/read';
 import type { DocumentRef } from '@server/infrastructure/firestore/references';
+import { reviseFields } from '@server/infrastructure/firestore/revision';
 import type { ProjectTransaction } from '@server/infrastructure/operations/context';
 import { enqueueTask } from '@server/infrastructure/tasks/task';
 import { PROPAGATE_CUSTOMER_DETAILS } from './tasks';
@@ -23,6 +24,7 @@ export function updateCustomerDetails(
   { name, phone }: CustomerDetails,
 ): void {
   if (name === customer.name && phone === customer.phone) return;
-  context.transaction.update(customer.ref, { name, phone, searchTokens: createSearchTokens({ name, phone }) });
+  const fields = reviseFields(customer, { name, phone });
+  context.transaction.update(customer.ref, { ...fields, searchTokens: createSearchTokens({ name, phone }) });
   enqueueTask(context, PROPAGATE_CUSTOMER_DETAILS, { customerId: customer.id });
 }

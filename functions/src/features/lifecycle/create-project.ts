@@ -11,23 +11,24 @@ import { addMember } from '@server/features/team/add-member';
 import { PROJECTS } from '@server/infrastructure/firestore/collections';
 import { readDocument } from '@server/infrastructure/firestore/read';
 import { getDocumentRef } from '@server/infrastructure/firestore/references';
+import { reviseFields } from '@server/infrastructure/firestore/revision';
 import { defineMutation } from '@server/infrastructure/operations/define-operation';
 import { appendAuditEvent } from '@server/shared/append-audit-event';
 
 export const createProject = defineMutation('createProject', async ({ db, input, user, transaction, now }) => {
   const ref = getDocumentRef(db, PROJECTS, input.projectId);
   const existingProject = input.projectId ? await readDocument(ref, transaction) : null;
-  if (existingProject?.ownerId === user.id) return { projectId: ref.id };
-  if (existingProject) throw new OperationError('permission_denied', `projectId=${ref.id} is not available`);
+  const { name, type, timezone, hours, currency = findRegion(timezone)?.currency ?? 'USD' } = input;
+  if (existingProject && existingProject.ownerId !== user.id) {
+    throw new OperationError('permission_denied', `projectId=${ref.id} is not available`);
+  }
+  const fields = reviseFields(existingProject, { name, type, timezone, currency, hours }, null);
+  if (existingProject) return { projectId: ref.id };
   await assertCanOwnAnotherProject(user, transaction);
 
   transaction.create(ref, {
     ownerId: user.id,
-    name: input.name,
-    type: input.type,
-    timezone: input.timezone,
-    currency: input.currency ?? findRegion(input.timezone)?.currency ?? 'USD',
-    hours: input.hours,
+    ...fields,
     businessInfo: '',
     knowledgeVersion: 0,
     waitThresholdMin: DEFAULT_WAIT_THRESHOLD_MIN,

@@ -4,6 +4,7 @@ import { assertProjectType } from '@server/features/projects/assert-project-type
 import { ORDERS } from '@server/infrastructure/firestore/collections';
 import { readDocument } from '@server/infrastructure/firestore/read';
 import { getDocumentRef } from '@server/infrastructure/firestore/references';
+import { reviseFields } from '@server/infrastructure/firestore/revision';
 import { defineMutation } from '@server/infrastructure/operations/define-operation';
 import { allocateOrderNumber } from './order-number';
 
@@ -18,7 +19,8 @@ export const saveOrder = defineMutation('saveOrder', async (context) => {
 
   const ref = getDocumentRef(project.ref, ORDERS, input.orderId);
   const storedOrder = input.orderId ? await readDocument(ref, transaction) : null;
-  const fields = { ...(await resolveCustomerLink(context, input, storedOrder)), items, total, notes, status };
+  const customerLink = await resolveCustomerLink(context, input, storedOrder);
+  const fields = reviseFields(storedOrder, { ...customerLink, items, total, notes, status }, input.expectedRevision);
   if (storedOrder) {
     transaction.update(ref, fields);
   } else {

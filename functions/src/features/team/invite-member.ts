@@ -14,6 +14,7 @@ import { findUserByEmail } from '@server/features/auth/users';
 import { MEMBERS } from '@server/infrastructure/firestore/collections';
 import { countDocuments, readQuery, type Stored } from '@server/infrastructure/firestore/read';
 import { getCollection } from '@server/infrastructure/firestore/references';
+import { reviseFields } from '@server/infrastructure/firestore/revision';
 import { requireUser } from '@server/infrastructure/operations/authorize';
 import type { MemberTransaction } from '@server/infrastructure/operations/context';
 import { defineProcedure } from '@server/infrastructure/operations/define-operation';
@@ -26,7 +27,12 @@ import { deleteInvitation, getInvitationRef } from './invitations';
 type InviteContext = MemberTransaction & { db: Firestore; input: ParsedOperationInput<'inviteMember'> };
 
 /** Returns the invitation that this call re-sends, if there is one. */
-async function readPreviousInvitation({ input, project, caller, transaction }: InviteContext): Promise<Member | null> {
+async function readPreviousInvitation({
+  input,
+  project,
+  caller,
+  transaction,
+}: InviteContext): Promise<Stored<Member> | null> {
   if (input.email === caller.invitedEmail) {
     throw new OperationError('cannot_invite_self', `email=${input.email} belongs to the caller`);
   }
@@ -62,6 +68,7 @@ async function saveInvitation(context: InviteContext): Promise<string> {
     permissions: input.permissions,
     inboxScope: input.inboxScope ?? previous?.inboxScope ?? 'all',
   };
+  const fields = reviseFields(previous, grant, input.expectedRevision);
   assertCanGrant(caller, grant);
   const evictedInvitations = previous ? [] : await readEvictedInvitations(context);
   const invitee = await findUserByEmail(context, input.email);
@@ -80,7 +87,7 @@ async function saveInvitation(context: InviteContext): Promise<string> {
     deleteInvitation(context, evicted, { type: 'invitation_evicted', actorUserId });
   }
   transaction.set(ref, {
-    ...grant,
+    ...fields,
     projectId: project.id,
     userId: null,
     role: 'employee',

@@ -1,7 +1,9 @@
 import { getGrant, hasAccess, OperationError, type Grant, type Member } from '@tafaddal/domain';
+import { FieldValue } from 'firebase-admin/firestore';
 import { MEMBERS, STAFF } from '@server/infrastructure/firestore/collections';
 import { readDocument, type Stored } from '@server/infrastructure/firestore/read';
 import { getDocumentRef } from '@server/infrastructure/firestore/references';
+import { reviseFields } from '@server/infrastructure/firestore/revision';
 import type { MemberRead, ProjectTransaction } from '@server/infrastructure/operations/context';
 import { enqueueTask } from '@server/infrastructure/tasks/task';
 import { appendAuditEvent } from '@server/shared/append-audit-event';
@@ -40,12 +42,12 @@ export async function prepareAccessChange(
 
   return () => {
     if (nextAccess) {
-      transaction.update(member.ref, nextAccess);
+      transaction.update(member.ref, reviseFields(member, nextAccess));
       transaction.update(staffRef, { assignable });
     } else {
       transaction.delete(member.ref);
       // The entry stays, so that past messages and reports keep the name.
-      transaction.update(staffRef, { active: false, assignable, bookable: false });
+      transaction.update(staffRef, { active: false, assignable, bookable: false, revision: FieldValue.increment(1) });
     }
     for (const invitation of voidedInvitations) {
       deleteInvitation(context, invitation, { type: 'invitation_voided', actorUserId: member.id });

@@ -3,6 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { MEMBERS } from '@server/infrastructure/firestore/collections';
 import { requireDocument } from '@server/infrastructure/firestore/read';
 import { getDocumentRef } from '@server/infrastructure/firestore/references';
+import { reviseFields } from '@server/infrastructure/firestore/revision';
 import { defineMutation } from '@server/infrastructure/operations/define-operation';
 import { appendAuditEvent } from '@server/shared/append-audit-event';
 import { assertCanGrant, assertCanManageMember, assertIsNotOwner } from './delegation';
@@ -15,13 +16,14 @@ export const updateMember = defineMutation('updateMember', async (context) => {
   const grant: Grant = { permissions: input.permissions, inboxScope: input.inboxScope ?? member.inboxScope };
   assertIsNotOwner(member);
   assertCanManageMember(caller, member);
+  const fields = reviseFields(member, grant, input.expectedRevision);
   assertCanGrant(caller, grant);
 
   const change = { actorUserId: caller.userId, before: getGrant(member), after: grant };
   if (isDeepStrictEqual(change.before, change.after)) return;
   if (member.status === 'invited') {
     // The editor becomes the inviter, since the invitation is valid only while its inviter could issue it.
-    transaction.update(member.ref, { ...grant, invitedBy: caller.userId });
+    transaction.update(member.ref, { ...fields, invitedBy: caller.userId });
     appendAuditEvent(context, { ...change, type: 'invitation_updated', subjectLabel: member.invitedEmail });
     return;
   }

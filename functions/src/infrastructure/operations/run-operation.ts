@@ -1,4 +1,4 @@
-import { ERROR_CODES, OperationError } from '@tafaddal/domain';
+import { EditConflictError, ERROR_CODES, OperationError } from '@tafaddal/domain';
 import { GrpcStatus } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/v2/https';
 import type { Dependencies } from '../dependencies';
@@ -8,7 +8,8 @@ const TRANSIENT_STATUSES: unknown[] = [GrpcStatus.ABORTED, GrpcStatus.DEADLINE_E
 
 export function toCallableError(error: unknown): unknown {
   if (error instanceof OperationError) {
-    return new HttpsError(ERROR_CODES[error.reason], error.message, { reason: error.reason });
+    const conflictDetails = error instanceof EditConflictError && { storedFields: error.storedFields };
+    return new HttpsError(ERROR_CODES[error.reason], error.message, { reason: error.reason, ...conflictDetails });
   }
   if (error instanceof Error && 'code' in error && TRANSIENT_STATUSES.includes(error.code)) {
     return toCallableError(new OperationError('unavailable', `Firestore failed with status=${error.code}`));

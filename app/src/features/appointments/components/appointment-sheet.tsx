@@ -1,19 +1,18 @@
 import type { Appointment, AppointmentSlot, WithId } from '@tafaddal/domain';
 import { OPERATIONS } from '@tafaddal/domain/schemas';
 import { startOfMinute } from 'date-fns/startOfMinute';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { useEditForm } from '@/components/form/edit-form.hook';
 import { FormNumberField, type NumberFieldValue } from '@/components/form/form-number-field';
 import { FormSheet } from '@/components/form/form-sheet';
 import { FormTextField } from '@/components/form/form-text-field';
-import { useForm } from '@/components/form/form.hook';
-import { mergeEdits } from '@/components/form/merge-edits';
 import { Row } from '@/components/ui/stack';
 import { showToast } from '@/components/ui/toast.store';
 import { CustomerPicker } from '@/features/customers/components/customer-picker';
-import { createId } from '@/infrastructure/api/create-id';
+import { useCustomerEditField } from '@/features/customers/hooks/customer-edit-field.hook';
 import { useOperation } from '@/infrastructure/api/operation.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
-import { useStaff } from '@/infrastructure/session/directory.hook';
+import { useStaff, useStaffNames } from '@/infrastructure/session/directory.hook';
 import { useProjectFormatters } from '@/infrastructure/session/project-formatters.hook';
 import { useProject } from '@/infrastructure/session/session.hook';
 import { findNextOpenStart } from '../services/calendar-day';
@@ -42,7 +41,7 @@ interface AppointmentSheetProps {
 
 export function AppointmentSheet({
   appointment,
-  slot = appointment,
+  slot,
   customer,
   conversationId,
   onSaved,
@@ -53,28 +52,34 @@ export function AppointmentSheet({
   const project = useProject();
   const [firstStaff, secondStaff] = useStaff().data?.filter(({ bookable }) => bookable) ?? [];
   const saveAppointment = useOperation('saveAppointment');
-  const [appointmentId] = useState(() => appointment?.id ?? createId());
-  const [initialValues] = useState(() => {
-    const now = startOfMinute(new Date());
-    return {
-      customerId: customer?.id ?? '',
-      service: appointment?.service ?? '',
-      staffId: slot?.staffId ?? (firstStaff && !secondStaff ? firstStaff.id : ''),
-      start: (slot?.start ?? findNextOpenStart(now, project) ?? now).toISOString(),
-      durationMin: (slot?.durationMin ?? DEFAULT_DURATION_MIN) as NumberFieldValue,
-    };
-  });
-  const form = useForm({
+  const staffNames = useStaffNames();
+  const form = useEditForm({
     schema: appointmentSchema,
-    initialValues,
-    toInput: (values) =>
-      appointment
-        ? mergeEdits(initialValues, values, { ...appointment, start: appointment.start.toISOString() })
-        : values,
+    record: appointment,
+    getValues(record) {
+      const now = startOfMinute(new Date());
+      const { staffId, start, durationMin } = record ?? slot ?? {};
+      return {
+        customerId: record?.customerId ?? customer?.id ?? '',
+        service: record?.service ?? '',
+        staffId: staffId ?? (firstStaff && !secondStaff ? firstStaff.id : ''),
+        start: (start ?? findNextOpenStart(now, project) ?? now).toISOString(),
+        durationMin: (durationMin ?? DEFAULT_DURATION_MIN) as NumberFieldValue,
+        status: record?.status ?? 'booked',
+      };
+    },
+    fields: {
+      customerId: useCustomerEditField(),
+      service: { label: t('service') },
+      staffId: { label: t('staffMember'), format: ({ staffId }) => staffNames.get(staffId) ?? '' },
+      start: { label: t('time'), format: ({ start }) => formatDateTime(start) },
+      durationMin: { label: t('form.duration') },
+      status: { label: t('status'), format: ({ status }) => t(`statuses.${status}`), requiresReview: true },
+    },
     errorFields: { appointment_overlap: 'start', outside_business_hours: 'start', staff_not_bookable: 'staffId' },
-    async onSubmit({ start, ...input }) {
+    async onSubmit({ start, ...input }, { recordId: appointmentId, record }) {
       // A cancelled or missed appointment that gets a new time is expected to take place.
-      const isRescheduled = appointment && appointment.status !== 'done' && +appointment.start !== +start;
+      const isRescheduled = record && record.status !== 'done' && +record.start !== +start;
       const status = isRescheduled ? 'booked' : undefined;
       await saveAppointment.mutateAsync({
         ...input,
@@ -108,7 +113,7 @@ export function AppointmentSheet({
       <StartField />
       {staffId && durationMin ? (
         <FreeTimes
-          appointmentId={appointmentId}
+          appointmentId={form.recordId}
           staffId={staffId}
           start={new Date(start)}
           durationMin={durationMin}

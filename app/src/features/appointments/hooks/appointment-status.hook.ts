@@ -1,4 +1,10 @@
-import type { Appointment, AppointmentStatus, OperationError, WithId } from '@tafaddal/domain';
+import {
+  getRevision,
+  type Appointment,
+  type AppointmentStatus,
+  type OperationError,
+  type WithId,
+} from '@tafaddal/domain';
 import { requestConfirmation } from '@/components/ui/confirmation.store';
 import { useOperation } from '@/infrastructure/api/operation.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
@@ -26,7 +32,7 @@ export function useAppointmentStatusChange(appointment: WithId<Appointment>): Ap
       });
       if (!isConfirmed) return;
     }
-    mutate({ appointmentId: appointment.id, status });
+    mutate({ appointmentId: appointment.id, status, expectedRevision: getRevision(appointment) });
   }
 
   return { changeStatus, pendingStatus: isPending ? variables.status : undefined, error };

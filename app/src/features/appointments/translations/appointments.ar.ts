@@ -10,6 +10,7 @@ export const appointmentsAr: ArabicTranslations<typeof appointmentsEn> = {
   staffMember: 'مقدّم الخدمة',
   date: 'التاريخ',
   time: 'الوقت',
+  status: 'الحالة',
   statuses: { booked: 'محجوز', done: 'مكتمل', no_show: 'لم يحضر', cancelled: 'ملغى' },
   statusActions: { booked: 'إعادته إلى محجوز', done: 'تمت الزيارة', no_show: 'لم يحضر', cancelled: 'إلغاء الموعد' },
   cancel: {

@@ -10,6 +10,7 @@ export const appointmentsEn = {
   staffMember: 'Staff member',
   date: 'Date',
   time: 'Time',
+  status: 'Status',
   statuses: { booked: 'Booked', done: 'Done', no_show: 'No-show', cancelled: 'Cancelled' },
   statusActions: {
     booked: 'Mark as booked again',

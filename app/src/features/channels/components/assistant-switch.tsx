@@ -1,4 +1,4 @@
-import type { Channel, WithId } from '@tafaddal/domain';
+import { getRevision, type Channel, type WithId } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { SwitchRow } from '@/components/ui/switch';
 import { showErrorToast } from '@/components/ui/toast.store';
@@ -22,7 +22,7 @@ export function AssistantSwitch({ channel, isInset }: { channel: WithId<Channel>
       value={isEnabled}
       onValueChange={(enabled) => {
         // Two concurrent calls could commit in either order.
-        if (!isPending) mutate({ channelId: channel.id, enabled });
+        if (!isPending) mutate({ channelId: channel.id, enabled, expectedRevision: getRevision(channel) });
       }}
     />
   );

@@ -1,11 +1,10 @@
 import { CHANNEL_CAPABILITIES, hasProvider, type Channel, type ChannelKind, type WithId } from '@tafaddal/domain';
 import { OPERATIONS } from '@tafaddal/domain/schemas';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { useEditForm } from '@/components/form/edit-form.hook';
 import { FormSheet } from '@/components/form/form-sheet';
 import { FormTextField } from '@/components/form/form-text-field';
-import { useForm } from '@/components/form/form.hook';
 import { Text } from '@/components/ui/text';
-import { createId } from '@/infrastructure/api/create-id';
 import { useOperation } from '@/infrastructure/api/operation.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { CredentialSteps } from './credential-steps';
@@ -23,19 +22,21 @@ interface ConnectChannelSheetProps {
 export function ConnectChannelSheet({ kind, channel, onConnected, onClose }: ConnectChannelSheetProps): ReactNode {
   const { t } = useTranslation(['channels', 'common']);
   const kindName = t(`common:channelKinds.${kind}`);
-  const [channelId] = useState(() => channel?.id ?? createId());
   const { mutateAsync: connectChannel } = useOperation('connectChannel');
-  const form = useForm({
+  const form = useEditForm({
     schema: formSchema,
-    initialValues: {
-      channelId,
+    record: channel,
+    getValues: (record): { kind: ChannelKind; name: string } => ({
       kind,
-      name: channel?.name ?? kindName,
+      name: record?.name ?? kindName,
       ...Object.fromEntries(CHANNEL_CAPABILITIES[kind].credentials.map((field) => [field, ''])),
       ...(channel && hasProvider(kind) && { externalId: channel.externalId }),
-    },
-    onSubmit: async (input) => {
-      const setup = await connectChannel(input);
+    }),
+    fields: { kind: null, name: { label: t('form.name') } },
+    onSubmit: async (input, { recordId }) => {
+      // Adding an account that the project once had reconnects its channel, so only an edit has a revision.
+      const expectedRevision = input.expectedRevision ?? undefined;
+      const setup = await connectChannel({ ...input, channelId: recordId, expectedRevision });
       onConnected?.(setup.channelId);
     },
   });

@@ -1,4 +1,4 @@
-import { isolateText, type Channel, type WithId } from '@tafaddal/domain';
+import { getRevision, isolateText, type Channel, type WithId } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { requestConfirmation } from '@/components/ui/confirmation.store';
@@ -20,7 +20,7 @@ export function DisconnectButton({ channel }: { channel: WithId<Channel> }): Rea
       confirmLabel: t('action'),
       isDestructive: true,
     });
-    if (isConfirmed) mutate({ channelId: channel.id });
+    if (isConfirmed) mutate({ channelId: channel.id, expectedRevision: getRevision(channel) });
   }
 
   return <Button label={t('action')} variant="dangerOutline" isLoading={isPending} onPress={confirmDisconnection} />;

@@ -20,7 +20,9 @@ export function CustomerPicker({ name, initialLabel = null, disabled }: Customer
   const field = useFormField<string>(name);
   const [isOpen, setIsOpen] = useState(false);
   const [selectedCustomer, setSelectedCustomer] = useState<CustomerSummary>();
-  const title = useCustomerTitle(selectedCustomer ?? { name: initialLabel, phone: null });
+  const title = useCustomerTitle(
+    selectedCustomer?.id === field.value ? selectedCustomer : { name: initialLabel, phone: null },
+  );
 
   function selectCustomer(customer: CustomerSummary): void {
     setSelectedCustomer(customer);

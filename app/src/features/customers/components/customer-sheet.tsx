@@ -1,10 +1,9 @@
-import type { CustomerMatch } from '@tafaddal/domain';
+import type { CustomerMatch, Revisioned } from '@tafaddal/domain';
 import { OPERATIONS } from '@tafaddal/domain/schemas';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { useEditForm } from '@/components/form/edit-form.hook';
 import { FormSheet } from '@/components/form/form-sheet';
 import { FormTextField } from '@/components/form/form-text-field';
-import { useForm } from '@/components/form/form.hook';
-import { createId } from '@/infrastructure/api/create-id';
 import { useOperation } from '@/infrastructure/api/operation.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 
@@ -22,16 +21,20 @@ interface CustomerSheetProps {
 export function CustomerSheet({ customer, onSaved, onClose }: CustomerSheetProps): ReactNode {
   const { t } = useTranslation('customers');
   const saveCustomer = useOperation('saveCustomer');
-  const [newCustomerId] = useState(createId);
-  const form = useForm({
+  const { id, name = null, phone = null } = customer;
+  // A summary has no `revision`, so the first save of a customer who was edited before merges with its refusal.
+  const record: (CustomerSummary & Revisioned) | undefined = id ? { id, name, phone } : undefined;
+  const form = useEditForm({
     schema: customerSchema,
-    initialValues: { name: customer.name ?? '', phone: customer.phone ?? '' },
+    record,
+    getValues: (stored) => ({ name: (stored ?? customer).name ?? '', phone: (stored ?? customer).phone ?? '' }),
+    fields: { name: { label: t('name') }, phone: { label: t('phone') } },
     toInput: ({ name, phone }) => ({ name: name.trim() || null, phone: phone.trim() || null }),
     validate: ({ name, phone }) => ((name + phone).trim() ? {} : { name: t('errors.customer_name_or_phone_required') }),
     errorFields: { phone_invalid: 'phone', phone_in_use: 'phone', customer_name_or_phone_required: 'name' },
-    async onSubmit(input) {
-      const { customerId } = await saveCustomer.mutateAsync({ ...input, customerId: customer.id ?? newCustomerId });
-      onSaved?.({ ...input, id: customerId });
+    async onSubmit({ expectedRevision, ...details }, { recordId: customerId }) {
+      await saveCustomer.mutateAsync({ ...details, customerId, expectedRevision });
+      onSaved?.({ ...details, id: customerId });
     },
   });
 

@@ -1,4 +1,4 @@
-import { createFaqSearch } from '@tafaddal/domain';
+import { createFaqSearch, type FaqEntry, type WithId } from '@tafaddal/domain';
 import { useMemo, useState, type ReactNode } from 'react';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListRow } from '@/components/ui/list-row';
@@ -10,19 +10,21 @@ import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useProjectScope } from '@/infrastructure/session/session.hook';
 import type { StackScreenProps } from '@/navigation/routes';
 import { FaqEmptyState } from '../components/faq-empty-state';
-import { FaqEntrySheet, type FaqEntryDraft } from '../components/faq-entry-sheet';
+import { FaqEntrySheet } from '../components/faq-entry-sheet';
 import { PreviewSheet } from '../components/preview-sheet';
 import { getFaqEntriesQuery } from '../services/faq.service';
+
+type OpenSheet = { entry: WithId<FaqEntry> } | { initialQuestion: string } | 'preview';
 
 export function FaqScreen({ navigation }: StackScreenProps<'Faq'>): ReactNode {
   const { t } = useTranslation(['knowledge', 'common', 'navigation']);
   const [searchText, setSearchText] = useState('');
-  const [openSheet, setOpenSheet] = useState<FaqEntryDraft | 'preview' | null>(null);
+  const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
   const { data: entries, ...queryState } = useLiveQuery(getFaqEntriesQuery(useProjectScope()));
   const searchEntries = useMemo(() => entries && createFaqSearch(entries), [entries]);
   const entryCount = entries?.length ?? 0;
   const closeSheet = (): void => setOpenSheet(null);
-  const addQuestion = (question: string): void => setOpenSheet({ question });
+  const addQuestion = (initialQuestion: string): void => setOpenSheet({ initialQuestion });
 
   return (
     <ListScreen
@@ -43,7 +45,12 @@ export function FaqScreen({ navigation }: StackScreenProps<'Faq'>): ReactNode {
       query={{ ...queryState, data: searchEntries?.(searchText) }}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
-        <ListRow title={item.question} subtitle={item.answer} hasChevron onPress={() => setOpenSheet(item)} />
+        <ListRow
+          title={item.question}
+          subtitle={item.answer}
+          hasChevron
+          onPress={() => setOpenSheet({ entry: item })}
+        />
       )}
       emptyState={
         entryCount > 0 ? (
@@ -56,7 +63,7 @@ export function FaqScreen({ navigation }: StackScreenProps<'Faq'>): ReactNode {
       {openSheet === 'preview' ? (
         <PreviewSheet onAddAnswer={addQuestion} onClose={closeSheet} />
       ) : (
-        openSheet && <FaqEntrySheet draft={openSheet} onClose={closeSheet} />
+        openSheet && <FaqEntrySheet {...openSheet} onClose={closeSheet} />
       )}
     </ListScreen>
   );

@@ -1,15 +1,15 @@
-import type { Order, OrderStatus, WithId } from '@tafaddal/domain';
+import { isolateText, type Order, type WithId } from '@tafaddal/domain';
 import { OPERATIONS } from '@tafaddal/domain/schemas';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { useEditForm } from '@/components/form/edit-form.hook';
 import { FormSheet } from '@/components/form/form-sheet';
 import { FormTextField } from '@/components/form/form-text-field';
-import { useForm } from '@/components/form/form.hook';
-import { mergeEdits } from '@/components/form/merge-edits';
 import { showToast } from '@/components/ui/toast.store';
 import { CustomerPicker } from '@/features/customers/components/customer-picker';
-import { createId } from '@/infrastructure/api/create-id';
+import { useCustomerEditField } from '@/features/customers/hooks/customer-edit-field.hook';
 import { useOperation } from '@/infrastructure/api/operation.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useProjectFormatters } from '@/infrastructure/session/project-formatters.hook';
 import { calculateDraftTotal } from '../services/order-draft';
 import { createItemDraft, OrderItemsField } from './order-items-field';
 import { OrderStatusField } from './order-status-field';
@@ -29,24 +29,30 @@ interface OrderSheetProps {
 export function OrderSheet({ order, customer, conversationId, onClose }: OrderSheetProps): ReactNode {
   const { t } = useTranslation('orders');
   const saveOrder = useOperation('saveOrder');
-  const [orderId] = useState(() => order?.id ?? createId());
-  const [initialValues] = useState(() => ({
-    customerId: customer?.id ?? '',
-    items: order?.items.map(createItemDraft) ?? [createItemDraft()],
-    notes: order?.notes ?? '',
-    // Null until the user selects one, so that the field follows a colleague's concurrent status change.
-    status: null as OrderStatus | null,
-  }));
-  const currentStatus = order?.status ?? 'new';
-  const form = useForm({
+  const { formatMoney } = useProjectFormatters();
+  const form = useEditForm({
     schema: orderSchema,
-    initialValues,
-    toInput: (values) => ({
-      ...(order ? mergeEdits<object>(initialValues, values, order) : values),
-      status: values.status ?? currentStatus,
+    record: order,
+    getValues: (record) => ({
+      customerId: record?.customerId ?? customer?.id ?? '',
+      items: record?.items.map(createItemDraft) ?? [createItemDraft()],
+      notes: record?.notes ?? '',
+      status: record?.status ?? 'new',
     }),
-    async onSubmit(input) {
-      await saveOrder.mutateAsync({ ...input, orderId, conversationId });
+    fields: {
+      customerId: useCustomerEditField(),
+      items: {
+        label: t('items'),
+        format: ({ items }) =>
+          items
+            .map(({ qty, name, unitPrice }) => `${qty} × ${isolateText(name)} · ${formatMoney(unitPrice)}`)
+            .join('\n'),
+      },
+      notes: { label: t('notes') },
+      status: { label: t('status'), format: ({ status }) => t(`statuses.${status}`) },
+    },
+    async onSubmit(input, { recordId }) {
+      await saveOrder.mutateAsync({ ...input, orderId: recordId, conversationId });
       showToast({ message: t('form.saved') });
     },
   });
@@ -68,10 +74,7 @@ export function OrderSheet({ order, customer, conversationId, onClose }: OrderSh
         multiline
         lineCount={2}
       />
-      <OrderStatusField
-        value={form.values.status ?? currentStatus}
-        onChange={(status) => form.setFieldValue('status', status)}
-      />
+      <OrderStatusField value={form.values.status} onChange={(status) => form.setFieldValue('status', status)} />
     </FormSheet>
   );
 }

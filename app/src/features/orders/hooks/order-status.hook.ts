@@ -1,4 +1,4 @@
-import type { Order, OrderStatus, WithId } from '@tafaddal/domain';
+import { getRevision, type Order, type OrderStatus, type WithId } from '@tafaddal/domain';
 import { useCallback } from 'react';
 import { requestConfirmation } from '@/components/ui/confirmation.store';
 import { showErrorToast, showToast } from '@/components/ui/toast.store';
@@ -16,7 +16,9 @@ export function useOrderStatusChange(): OrderStatusChange {
   const { mutateAsync, isPending, variables } = useOperation('setOrderStatus');
 
   const changeStatus = useCallback<OrderStatusChange['changeStatus']>(
-    async ({ id: orderId, number, status: previousStatus }, status) => {
+    async (order, status) => {
+      const { id: orderId, number, status: previousStatus } = order;
+      const revision = getRevision(order);
       if (status === previousStatus) return;
       if (status === 'cancelled') {
         const isConfirmed = await requestConfirmation({
@@ -29,12 +31,13 @@ export function useOrderStatusChange(): OrderStatusChange {
         if (!isConfirmed) return;
       }
       try {
-        await mutateAsync({ orderId, status });
+        await mutateAsync({ orderId, status, expectedRevision: revision });
         showToast({
           message: t('statusChanged', { number, status: t(`statuses.${status}`) }),
           action: {
             label: t('undo'),
-            onPress: () => mutateAsync({ orderId, status: previousStatus }).catch(showErrorToast),
+            onPress: () =>
+              mutateAsync({ orderId, status: previousStatus, expectedRevision: revision + 1 }).catch(showErrorToast),
           },
         });
       } catch (error) {

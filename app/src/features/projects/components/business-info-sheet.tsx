@@ -3,12 +3,11 @@ import { FormSheet } from '@/components/form/form-sheet';
 import { FormTextField } from '@/components/form/form-text-field';
 import { Notice } from '@/components/ui/notice';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
-import { useProject } from '@/infrastructure/session/session.hook';
 import { useProjectForm } from '../hooks/project-form.hook';
 
 export function BusinessInfoSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation('projects');
-  const form = useProjectForm({ businessInfo: useProject().businessInfo });
+  const form = useProjectForm({ businessInfo: { label: t('businessInfo.title') } });
   return (
     <FormSheet form={form} title={t('businessInfo.title')} onClose={onClose}>
       <Notice tone="assistant" message={t('businessInfo.guidance')} />

@@ -5,12 +5,19 @@ import { Notice } from '@/components/ui/notice';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useProject } from '@/infrastructure/session/session.hook';
 import { useProjectForm } from '../hooks/project-form.hook';
+import { useRegionLabels } from '../hooks/region-labels.hook';
 import { RegionFields } from './region-fields';
 
 export function ProjectDetailsSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation('projects');
-  const { name, type, timezone, currency } = useProject();
-  const form = useProjectForm({ name, timezone, currency });
+  const { type } = useProject();
+  const { getTimezoneLabel, getCurrencyLabel } = useRegionLabels();
+  const form = useProjectForm({
+    name: { label: t('fields.name') },
+    timezone: { label: t('fields.timezone'), format: (project) => getTimezoneLabel(project.timezone) },
+    currency: { label: t('fields.currency'), format: (project) => getCurrencyLabel(project.currency) },
+  });
+  const { timezone, currency } = form.initialValues;
   return (
     <FormSheet form={form} title={t('settings.details')} onClose={onClose}>
       <FormTextField name="name" label={t('fields.name')} />

@@ -6,7 +6,6 @@ import { Chip, ChipRow } from '@/components/ui/chip';
 import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/infrastructure/i18n/formatters.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
-import { useProject } from '@/infrastructure/session/session.hook';
 import { useProjectForm } from '../hooks/project-form.hook';
 
 const PRESET_THRESHOLDS_MIN = [5, 10, 15, 30, 60];
@@ -14,7 +13,7 @@ const PRESET_THRESHOLDS_MIN = [5, 10, 15, 30, 60];
 export function WaitThresholdSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation('projects');
   const { formatDuration } = useFormatters();
-  const form = useProjectForm({ waitThresholdMin: useProject().waitThresholdMin });
+  const form = useProjectForm({ waitThresholdMin: { label: t('waitThreshold.minutes') } });
   return (
     <FormSheet form={form} title={t('waitThreshold.title')} onClose={onClose}>
       <Text color="textMuted">{t('waitThreshold.description')}</Text>

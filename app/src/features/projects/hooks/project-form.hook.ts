@@ -1,22 +1,28 @@
+import type { Project } from '@tafaddal/domain';
 import { OPERATIONS } from '@tafaddal/domain/schemas';
-import { useForm, type FormController } from '@/components/form/form.hook';
+import { useEditForm, type EditField } from '@/components/form/edit-form.hook';
+import type { FormController } from '@/components/form/form.hook';
 import { showToast } from '@/components/ui/toast.store';
 import { useOperation, type OperationVariables } from '@/infrastructure/api/operation.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useProject } from '@/infrastructure/session/session.hook';
 
-type ProjectChanges = OperationVariables<'updateProject'>;
+type EditableName = keyof Project & keyof OperationVariables<'updateProject'>;
 
 const schema = OPERATIONS.updateProject.input.omit({ projectId: true });
 
-export function useSaveProject(): (changes: ProjectChanges) => Promise<void> {
+/** The form of those fields of the current project that `fields` names. */
+export function useProjectForm<Name extends EditableName>(fields: {
+  [Key in Name]: EditField<Project, Project[Key]>;
+}): FormController<Pick<Project, Name>> {
   const { t } = useTranslation('projects');
   const updateProject = useOperation('updateProject', { onSuccess: () => showToast({ message: t('settings.saved') }) });
-  return (changes) => updateProject.mutateAsync(changes);
-}
-
-/** Saves only the fields of `initialValues`, so a colleague's concurrent change to another field is kept. */
-export function useProjectForm<Values extends Partial<Record<keyof ProjectChanges, unknown>>>(
-  initialValues: Values,
-): FormController<Values> {
-  return useForm({ schema, initialValues, onSubmit: useSaveProject() });
+  const names = Object.keys(fields) as Name[];
+  return useEditForm({
+    schema,
+    record: useProject(),
+    getValues: (project) => Object.fromEntries(names.map((name) => [name, project?.[name]])) as Pick<Project, Name>,
+    fields,
+    onSubmit: (input) => updateProject.mutateAsync(input),
+  });
 }

@@ -11,12 +11,11 @@ import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useProject } from '@/infrastructure/session/session.hook';
 import type { StackScreenProps } from '@/navigation/routes';
 import { BusinessInfoSheet } from '../components/business-info-sheet';
-import { HoursSheet } from '../components/hours-sheet';
+import { ProjectHoursSheet } from '../components/hours-sheet';
 import { HoursSummary } from '../components/hours-summary';
 import { ProjectDetailsSheet } from '../components/project-details-sheet';
 import { ValueRow } from '../components/value-row';
 import { WaitThresholdSheet } from '../components/wait-threshold-sheet';
-import { useSaveProject } from '../hooks/project-form.hook';
 import { useRegionLabels } from '../hooks/region-labels.hook';
 
 type SheetName = 'details' | 'businessInfo' | 'hours' | 'waitThreshold';
@@ -26,7 +25,6 @@ export function BusinessSettingsScreen({ navigation }: StackScreenProps<'Busines
   const { formatDuration } = useFormatters();
   const { getTimezoneLabel, getCurrencyLabel } = useRegionLabels();
   const project = useProject();
-  const saveProject = useSaveProject();
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
 
   const closeSheet = (): void => setSheetName(null);
@@ -74,7 +72,7 @@ export function BusinessSettingsScreen({ navigation }: StackScreenProps<'Busines
       </Section>
       {sheetName === 'details' && <ProjectDetailsSheet onClose={closeSheet} />}
       {sheetName === 'businessInfo' && <BusinessInfoSheet onClose={closeSheet} />}
-      {sheetName === 'hours' && <HoursSheet hours={project.hours} onSave={saveProject} onClose={closeSheet} />}
+      {sheetName === 'hours' && <ProjectHoursSheet onClose={closeSheet} />}
       {sheetName === 'waitThreshold' && <WaitThresholdSheet onClose={closeSheet} />}
     </Screen>
   );

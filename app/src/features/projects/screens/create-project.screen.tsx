@@ -13,7 +13,7 @@ import { InvitationNotice } from '@/features/team/components/invitation-notice';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useFirstProjectRedirect } from '@/navigation/hooks/first-project-redirect.hook';
 import type { StackScreenProps } from '@/navigation/routes';
-import { HoursSheet } from '../components/hours-sheet';
+import { DraftHoursSheet } from '../components/hours-sheet';
 import { HoursSummary } from '../components/hours-summary';
 import { ProjectTypeField } from '../components/project-type-field';
 import { RegionFields } from '../components/region-fields';
@@ -55,7 +55,7 @@ export function CreateProjectScreen({ navigation }: StackScreenProps<'CreateProj
       <Button label={t('create.submit')} isLoading={form.isSubmitting} onPress={form.submit} />
       {!canGoBack && <SignedInAccount />}
       {isEditingHours && (
-        <HoursSheet
+        <DraftHoursSheet
           hours={form.values.hours}
           onSave={({ hours }) => form.setFieldValue('hours', hours)}
           onClose={() => setIsEditingHours(false)}

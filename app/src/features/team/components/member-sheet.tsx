@@ -1,9 +1,9 @@
 import { canGrant, getGrant, getPresetGrant, type Grant, type Principal, type ProjectType } from '@tafaddal/domain';
 import { inboxScopeSchema, OPERATIONS } from '@tafaddal/domain/schemas';
 import type { ReactNode } from 'react';
+import { useEditForm } from '@/components/form/edit-form.hook';
 import { FormSheet } from '@/components/form/form-sheet';
 import { FormTextField } from '@/components/form/form-text-field';
-import { useForm } from '@/components/form/form.hook';
 import { Column } from '@/components/ui/stack';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useMember, useProject } from '@/infrastructure/session/session.hook';
@@ -32,15 +32,19 @@ export function MemberSheet({ member, onClose }: MemberSheetProps): ReactNode {
   const defaultGrant = getDefaultGrant(useMember(), useProject().type);
   const { mutateAsync: sendInvitation } = useSendInvitation();
   const saveGrant = useSaveGrant();
-  const form = useForm({
+  const form = useEditForm({
     schema: memberSchema,
-    initialValues: { email: member?.invitedEmail ?? '', ...getGrant(member ?? defaultGrant) },
-    errorFields: { cannot_invite_self: 'email', already_member: 'email' },
-    async onSubmit(input) {
-      if (!member) await sendInvitation(input);
-      else if (!(await saveGrant(member, getGrant(input)))) return;
-      onClose();
+    record: member,
+    getValues: (record) => ({ email: record?.invitedEmail ?? '', ...getGrant(record ?? defaultGrant) }),
+    fields: {
+      email: null,
+      permissions: { label: t('form.editTitle'), getItemKey: (permission) => permission },
+      inboxScope: { label: t('form.scope'), format: ({ inboxScope }) => t(`scopes.${inboxScope}`) },
     },
+    errorFields: { cannot_invite_self: 'email', already_member: 'email' },
+    // An invitation's id comes from `email`, and inviting an address again replaces its invitation.
+    onSubmit: ({ expectedRevision, ...input }, { record }) =>
+      record ? saveGrant(record, getGrant(input)) : sendInvitation(input),
   });
   const grant = getGrant(form.values);
   const setGrant = (nextGrant: Grant): void => void form.setValues({ ...form.values, ...nextGrant });
@@ -51,7 +55,6 @@ export function MemberSheet({ member, onClose }: MemberSheetProps): ReactNode {
       title={member ? t('form.editTitle') : t('form.inviteTitle')}
       subtitle={member?.name}
       submitLabel={member ? undefined : t('form.send')}
-      closesOnSuccess={false}
       onClose={onClose}
     >
       {!member && <FormTextField name="email" kind="email" label={t('form.email')} autoComplete="off" />}

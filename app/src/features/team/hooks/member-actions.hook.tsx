@@ -1,4 +1,4 @@
-import { getGrant, isolateText } from '@tafaddal/domain';
+import { getGrant, getRevision, isolateText } from '@tafaddal/domain';
 import type { MenuAction } from '@/components/ui/action-menu';
 import { requestConfirmation } from '@/components/ui/confirmation.store';
 import { showErrorToast, showToast } from '@/components/ui/toast.store';
@@ -30,19 +30,23 @@ export function useMemberActions({ onEdit, onTransfer }: SheetOpeners): MemberAc
   const removal = useOperation('removeMember');
 
   async function resendInvitation(invitation: NamedMember): Promise<void> {
-    await resending.mutateAsync({ email: invitation.invitedEmail, ...getGrant(invitation) });
+    await resending.mutateAsync({
+      email: invitation.invitedEmail,
+      expectedRevision: getRevision(invitation),
+      ...getGrant(invitation),
+    });
   }
 
-  async function revokeInvitation({ id: memberId, invitedEmail }: NamedMember): Promise<void> {
+  async function revokeInvitation(invitation: NamedMember): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t('revoke.title'),
-      message: t('revoke.message', { email: isolateLtr(invitedEmail) }),
+      message: t('revoke.message', { email: isolateLtr(invitation.invitedEmail) }),
       confirmLabel: t('revoke.action'),
       cancelLabel: t('revoke.keep'),
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await revocation.mutateAsync({ memberId });
+    await revocation.mutateAsync({ memberId: invitation.id, expectedRevision: getRevision(invitation) });
     showToast({ message: t('revoke.done') });
   }
 
@@ -57,7 +61,7 @@ export function useMemberActions({ onEdit, onTransfer }: SheetOpeners): MemberAc
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await removal.mutateAsync({ memberId: member.id });
+    await removal.mutateAsync({ memberId: member.id, expectedRevision: getRevision(member) });
     showToast({ message: t('remove.done', { name }) });
   }
 

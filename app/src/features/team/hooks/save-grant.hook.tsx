@@ -1,4 +1,4 @@
-import { getGrantChanges, hasImpact, isolateText, type Grant, type MemberImpact } from '@tafaddal/domain';
+import { getGrantChanges, getRevision, hasImpact, isolateText, type Grant, type MemberImpact } from '@tafaddal/domain';
 import { requestConfirmation } from '@/components/ui/confirmation.store';
 import { showToast } from '@/components/ui/toast.store';
 import { useOperation } from '@/infrastructure/api/operation.hook';
@@ -35,7 +35,7 @@ export function useSaveGrant(): (member: NamedMember, grant: Grant) => Promise<b
 
   return async (member, grant) => {
     if (!(await confirmImpact(member, grant))) return false;
-    await updateMember({ memberId: member.id, ...grant });
+    await updateMember({ memberId: member.id, expectedRevision: getRevision(member), ...grant });
     showToast({ message: t('form.saved') });
     return true;
   };

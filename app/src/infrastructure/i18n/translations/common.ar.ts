@@ -45,6 +45,16 @@ export const commonAr: ArabicTranslations<typeof commonEn> = {
     confirm: 'تجاهل',
     cancel: 'متابعة التعديل',
   },
+  conflict: {
+    changed: {
+      message: 'لم يتم الحفظ: غيّر شخص آخر هذه البيانات أثناء تعديلك. تجد نسخته في أعلى النموذج.',
+      submit: 'حفظ نسختي',
+    },
+    deleted: { message: 'لم يتم الحفظ: حذف شخص آخر هذه البيانات أثناء تعديلك.', submit: 'إضافة من جديد' },
+    storedValue: 'ما حفظه شخص آخر: {{label}}',
+    emptyValue: 'فارغ',
+    useStored: 'استخدام هذه النسخة بدل نسختي',
+  },
   days: { today: 'اليوم', yesterday: 'أمس', tomorrow: 'غداً' },
   duration: {
     separator: ' و',
@@ -107,6 +117,7 @@ export const commonAr: ArabicTranslations<typeof commonEn> = {
     permission_denied: 'ليست لديك صلاحية لهذا. اطلبها من المالك.',
     invalid_input: 'بعض البيانات غير صحيحة. راجعها وحاول مرة أخرى.',
     not_found: 'لم يعد هذا موجوداً. ربما حُذف.',
+    edit_conflict: 'غيّر شخص آخر هذه البيانات قبلك، فلم يُنفَّذ تغييرك. راجعها ثم حاول مرة أخرى.',
     rate_limited: 'محاولات كثيرة. انتظر قليلاً ثم حاول مرة أخرى.',
     unavailable: 'تعذّر الوصول إلى الخادم. تأكد من اتصالك وحاول مرة أخرى.',
   },

@@ -45,6 +45,16 @@ export const commonEn = {
     confirm: 'Discard',
     cancel: 'Keep editing',
   },
+  conflict: {
+    changed: {
+      message: 'Not saved: someone changed this while you were editing. Their version is at the top of the form.',
+      submit: 'Save my version',
+    },
+    deleted: { message: 'Not saved: someone deleted this while you were editing.', submit: 'Add it again' },
+    storedValue: 'Saved by someone else: {{label}}',
+    emptyValue: 'Empty',
+    useStored: 'Use this instead of mine',
+  },
   days: { today: 'Today', yesterday: 'Yesterday', tomorrow: 'Tomorrow' },
   duration: {
     separator: ' ',
@@ -83,6 +93,7 @@ export const commonEn = {
     permission_denied: 'You do not have permission for this. Ask the owner.',
     invalid_input: 'Some of the details are not valid. Check them and try again.',
     not_found: 'This no longer exists. It may have been deleted.',
+    edit_conflict: 'Someone changed this in the meantime, so your change was not made. Check it and try again.',
     rate_limited: 'Too many attempts. Wait a little and try again.',
     unavailable: 'We could not reach the server. Check your connection and try again.',
   } satisfies ErrorTranslations<typeof commonErrors>,

@@ -1,4 +1,4 @@
-import { deserializeSlot, serializeSlot } from '@tafaddal/domain';
+import { deserializeSlot, getRevision, serializeSlot } from '@tafaddal/domain';
 import { OPERATIONS } from '@tafaddal/domain/schemas';
 import { isDeepStrictEqual } from 'node:util';
 import { APPOINTMENTS } from '@server/infrastructure/firestore/collections';
@@ -7,7 +7,6 @@ import { UnresolvedRequestError, type AssistantRequest } from '../assistant-requ
 import { createContactCard, selectCandidate } from '../lookup/cards';
 import { findAppointments } from '../lookup/find-appointments';
 import { requireCustomers } from '../lookup/record-filter';
-import { getAppointmentVersion } from './record-version';
 import { resolveSlot } from './resolve-slot';
 import { hasTargetCondition, selectTarget } from './select-target';
 import { getActionCustomer, type ActionDraft } from './stored-action';
@@ -66,6 +65,6 @@ export async function draftAppointmentMove(request: AssistantRequest): Promise<A
   return {
     kind: 'move_appointment',
     payload: { ...getActionCustomer(appointment), recordId: id, service, before, after },
-    recordVersion: getAppointmentVersion(appointment),
+    recordVersion: getRevision(appointment),
   };
 }

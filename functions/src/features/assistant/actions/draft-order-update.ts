@@ -1,6 +1,6 @@
+import { getRevision } from '@tafaddal/domain';
 import { UnresolvedRequestError, type AssistantRequest } from '../assistant-request';
 import { findOrders, OPEN_STATUSES } from '../lookup/find-orders';
-import { getOrderVersion } from './record-version';
 import { selectTarget } from './select-target';
 import { getActionCustomer, type ActionDraft } from './stored-action';
 
@@ -29,6 +29,6 @@ export async function draftOrderUpdate(request: AssistantRequest): Promise<Actio
       before: order.status,
       after: intent.orderStatus,
     },
-    recordVersion: getOrderVersion(order),
+    recordVersion: getRevision(order),
   };
 }

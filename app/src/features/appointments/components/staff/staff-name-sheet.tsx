@@ -1,14 +1,13 @@
 import type { Staff, WithId } from '@tafaddal/domain';
 import { OPERATIONS } from '@tafaddal/domain/schemas';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { useEditForm } from '@/components/form/edit-form.hook';
 import { FormSheet } from '@/components/form/form-sheet';
 import { FormTextField } from '@/components/form/form-text-field';
-import { useForm } from '@/components/form/form.hook';
-import { createId } from '@/infrastructure/api/create-id';
 import { useOperation } from '@/infrastructure/api/operation.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 
-const staffNameSchema = OPERATIONS.saveStaff.input.pick({ displayName: true });
+const staffNameSchema = OPERATIONS.saveStaff.input.pick({ displayName: true, bookable: true });
 
 interface StaffNameSheetProps {
   /** The staff member to rename. Without it the sheet creates a bookable one. */
@@ -20,12 +19,13 @@ interface StaffNameSheetProps {
 export function StaffNameSheet({ staff, onSaved, onClose }: StaffNameSheetProps): ReactNode {
   const { t } = useTranslation('appointments');
   const saveStaff = useOperation('saveStaff');
-  const [staffId] = useState(() => staff?.id ?? createId());
-  const form = useForm({
+  const form = useEditForm({
     schema: staffNameSchema,
-    initialValues: { displayName: staff?.displayName ?? '' },
-    async onSubmit({ displayName }) {
-      await saveStaff.mutateAsync({ staffId, displayName, bookable: staff?.bookable ?? true });
+    record: staff,
+    getValues: (record) => ({ displayName: record?.displayName ?? '', bookable: record?.bookable ?? true }),
+    fields: { displayName: { label: t('staff.name') }, bookable: null },
+    async onSubmit(input, { recordId: staffId }) {
+      await saveStaff.mutateAsync({ ...input, staffId });
       onSaved?.(staffId);
     },
   });

@@ -1,4 +1,4 @@
-import type { Staff, WithId } from '@tafaddal/domain';
+import { getRevision, type Staff, type WithId } from '@tafaddal/domain';
 import { useState, type ReactNode } from 'react';
 import { Avatar } from '@/components/ui/avatar';
 import { Button } from '@/components/ui/button';
@@ -38,7 +38,9 @@ function StaffRow({ staff, onRename }: { staff: WithId<Staff>; onRename: () => v
           <Switch
             label={t('staff.bookable', { name: displayName })}
             value={isPending ? variables.bookable : staff.bookable}
-            onValueChange={(bookable) => !isPending && mutate({ staffId, displayName, bookable })}
+            onValueChange={(bookable) =>
+              !isPending && mutate({ staffId, displayName, bookable, expectedRevision: getRevision(staff) })
+            }
           />
         </>
       }
