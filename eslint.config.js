@@ -20,8 +20,9 @@ const FUNCTIONS_IMPORT = {
 };
 
 const WORKSPACE_ZONES = [
-  { target: './domain', from: ['./app', './functions', './dev', './tests'] },
-  { target: './app', from: ['./functions', './dev'] },
+  { target: './domain', from: ['./app', './functions', './webchat', './dev', './tests'] },
+  { target: './webchat', from: ['./app', './functions', './dev', './tests'] },
+  { target: './app', from: ['./functions', './webchat', './dev'] },
   { target: './functions', from: ['./app', './dev'] },
   { target: ['./bench', './dev', './scripts'], from: './tests', message: 'Shared test tooling is in dev/harness.' },
   { target: './tests', from: './bench', message: 'Shared test tooling is in dev/harness.' },
@@ -81,7 +82,11 @@ module.exports = defineConfig([
       'no-console': 'off',
       'no-restricted-imports': [
         'error',
-        { patterns: [{ regex: '^(\\.\\./)+(app|domain|functions)/src/', message: 'Import it from @tafaddal/.' }] },
+        {
+          patterns: [
+            { regex: '^(\\.\\./)+(app|domain|functions|webchat)/src/', message: 'Import it from @tafaddal/.' },
+          ],
+        },
       ],
     },
   },
@@ -93,6 +98,13 @@ module.exports = defineConfig([
     rules: restrictImports(APP_IMPORT, FUNCTIONS_IMPORT, {
       group: ['firebase*', 'react*', 'expo*', 'node:*'],
       message: 'domain is pure TypeScript that runs in the app and on the server.',
+    }),
+  },
+  {
+    files: ['webchat/**'],
+    rules: restrictImports(APP_IMPORT, FUNCTIONS_IMPORT, {
+      group: ['@tafaddal/domain/schemas', 'zod', 'firebase*', 'react*', 'expo*', 'node:*'],
+      message: "The web chat runs in a visitor's browser, and loads no framework or schema.",
     }),
   },
   { files: ['*/src/**'], rules: restrictSyntax() },

@@ -15,7 +15,7 @@ export default defineConfig({
         resolve,
         test: {
           name: 'unit',
-          include: ['{domain,functions,app}/src/**/*.test.ts', '{dev,scripts,tests/support}/**/*.test.ts'],
+          include: ['{domain,webchat,functions,app}/src/**/*.test.ts', '{dev,scripts,tests/support}/**/*.test.ts'],
           testTimeout: 60_000,
         },
       },

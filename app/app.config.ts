@@ -1,8 +1,9 @@
+import colorTokens from '@tafaddal/domain/color-tokens.json';
 import type { ConfigContext, ExpoConfig } from 'expo/config';
 import path from 'node:path';
 
 const APPLICATION_ID = 'app.tafaddal.inbox';
-const BRAND_COLOR = '#0B3A8F';
+const BRAND_COLOR = colorTokens.light.brand;
 
 const TEXTS = {
   en: {

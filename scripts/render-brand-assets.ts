@@ -1,6 +1,6 @@
 // Renders app/assets/brand-mark.svg to the PNG files that app.config.ts names.
 import { chromium } from '@playwright/test';
-import { lightColors } from '@tafaddal/app/src/theme/colors';
+import { lightColors } from '@tafaddal/domain';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { getLaunchOptions } from '../dev/harness/chromium';

@@ -1,3 +1,4 @@
+import { createColorStyleSheet } from '@tafaddal/domain';
 import { build } from 'esbuild';
 import express, { type Express } from 'express';
 import path from 'node:path';
@@ -8,6 +9,10 @@ const PAGE_DIRECTORY = path.join(__dirname, 'page');
 export function createConsoleApp(actions: ConsoleActions): Express {
   const app = express();
   app.use(express.static(PAGE_DIRECTORY));
+
+  app.get('/colors.css', (_request, response) => {
+    response.type('css').send(createColorStyleSheet());
+  });
 
   app.get('/main.js', async (_request, response) => {
     const entryPoints = [path.join(PAGE_DIRECTORY, 'main.ts')];

@@ -49,4 +49,5 @@ export * from './text/isolate-text';
 export * from './text/links';
 export * from './text/normalize';
 export * from './text/number-input';
+export * from './theme/colors';
 export type * from './schemas';

@@ -1,5 +1,5 @@
+import { darkColors, lightColors, type ColorName, type Colors } from '@tafaddal/domain';
 import { Platform, type TextStyle } from 'react-native';
-import { darkColors, lightColors, type ColorName, type Colors } from './colors';
 
 export const FONT_NAMES = { regular: 'IBMPlexSansArabic-Regular', semibold: 'IBMPlexSansArabic-SemiBold' };
 

@@ -5,6 +5,7 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <title>Tafaddal dev console</title>
     <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="colors.css" />
     <link rel="stylesheet" href="layout.css" />
     <link rel="stylesheet" href="panels.css" />
     <script src="main.js" defer></script>

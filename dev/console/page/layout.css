@@ -1,13 +1,5 @@
 :root {
   color-scheme: light dark;
-  --primary: light-dark(#0b3a8f, #8ab8ff);
-  --primary-tint: light-dark(#e6edfa, #22355c);
-  --background: light-dark(#ffffff, #141a2b);
-  --surface: light-dark(#f4f6fb, #1d2539);
-  --border: 1px solid light-dark(#dde2ec, #2e3852);
-  --outline: 1px solid light-dark(#7c869c, #7a86a3);
-  --text: light-dark(#1a2238, #f2f5fc);
-  --text-muted: light-dark(#566079, #aeb7ce);
 }
 * {
   box-sizing: border-box;
@@ -56,15 +48,15 @@ dt {
 }
 .alert {
   padding: 8px 16px;
-  background: light-dark(#fde9e7, #4a1f1e);
-  color: light-dark(#b3261e, #ffa49c);
+  background: var(--danger-tint);
+  color: var(--danger);
 }
 button,
 input,
 select {
   min-height: 44px;
   padding: 0 12px;
-  border: var(--outline);
+  border: 1px solid var(--outline);
   border-radius: 8px;
   background: var(--background);
   color: var(--text);
@@ -97,7 +89,7 @@ main {
   flex: 1;
   grid-template: minmax(0, 1fr) / 320px 1fr 380px;
   min-height: 0;
-  border-top: var(--border);
+  border-top: 1px solid var(--border);
 }
 #directory,
 aside {
@@ -115,7 +107,7 @@ aside {
   width: 100%;
   height: 100%;
   border: 0;
-  border-inline: var(--border);
+  border-inline: 1px solid var(--border);
 }
 @media (width < 1024px) {
   main {

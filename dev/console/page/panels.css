@@ -21,7 +21,7 @@
   gap: 8px;
   padding: 16px;
   overflow-y: auto;
-  border-block: var(--border);
+  border-block: 1px solid var(--border);
   background: var(--surface);
   > .muted {
     margin: auto;
@@ -31,7 +31,7 @@
   align-self: start;
   max-width: 75%;
   padding: 8px 12px;
-  border: var(--border);
+  border: 1px solid var(--border);
   border-radius: 12px;
   background: var(--background);
   white-space: pre-wrap;

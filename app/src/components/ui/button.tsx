@@ -1,6 +1,6 @@
+import type { ColorName } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import type { ColorName } from '@/theme/colors';
 import { useStyles } from './button.styles';
 import { Icon, type IconName } from './icon';
 import { Pressable } from './pressable';

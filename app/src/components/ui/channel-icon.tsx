@@ -1,7 +1,6 @@
-import type { ChannelKind } from '@tafaddal/domain';
+import type { ChannelKind, ColorName } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
-import type { ColorName } from '@/theme/colors';
 import { Icon, type IconName } from './icon';
 
 const CHANNEL_ICONS: Record<ChannelKind, IconName> = {

@@ -1,6 +1,6 @@
+import type { ColorName } from '@tafaddal/domain';
 import { memo, type ReactNode, type Ref } from 'react';
 import type { View } from 'react-native';
-import type { ColorName } from '@/theme/colors';
 import { Icon, type IconName } from './icon';
 import { useStyles } from './icon-button.styles';
 import { Pressable } from './pressable';

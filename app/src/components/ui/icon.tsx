@@ -1,8 +1,8 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ColorName } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { Text } from 'react-native';
 import { useDirection } from '@/infrastructure/i18n/locale.store';
-import type { ColorName } from '@/theme/colors';
 import { useTheme } from '@/theme/theme.hook';
 import { getGlyphStyle, useStyles } from './icon.styles';
 

@@ -1,6 +1,6 @@
+import type { ColorName } from '@tafaddal/domain';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { View, type Role } from 'react-native';
-import type { ColorName } from '@/theme/colors';
 import { Icon } from './icon';
 import { useStyles } from './list-row.styles';
 import { Pressable } from './pressable';

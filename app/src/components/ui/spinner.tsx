@@ -1,7 +1,7 @@
+import type { ColorName } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
-import type { ColorName } from '@/theme/colors';
 import { useTheme } from '@/theme/theme.hook';
 
 export function Spinner({ color = 'primary', size }: { color?: ColorName; size?: 'small' | 'large' }): ReactNode {

@@ -1,7 +1,7 @@
+import type { ColorName } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { getSentenceDirection, type Direction } from '@/infrastructure/i18n/direction';
-import type { ColorName } from '@/theme/colors';
 import type { Theme } from '@/theme/theme';
 import { useTheme } from '@/theme/theme.hook';
 import { getColorStyle, useStyles } from './text.styles';

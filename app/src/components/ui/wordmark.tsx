@@ -1,6 +1,6 @@
+import type { ColorName } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
-import type { ColorName } from '@/theme/colors';
 import { Text } from './text';
 
 export function Wordmark({ size = 20, color = 'primary' }: { size?: number; color?: ColorName }): ReactNode {

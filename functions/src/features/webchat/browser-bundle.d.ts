@@ -1,7 +1,7 @@
 /** A browser entry, minified by `scripts/browser-bundle.mts`. */
 declare module '*?bundle' {
-  const bundle: { script: string; style: string };
+  import type { Bundle } from '@tafaddal/webchat';
+
+  const bundle: Bundle;
   export default bundle;
 }
-
-declare module '*.css';

@@ -1,4 +1,5 @@
-import { isWithinBusinessHours, type Locale } from '@tafaddal/domain';
+import { createColorStyleSheet, isWithinBusinessHours, type Locale } from '@tafaddal/domain';
+import { renderChatPage, renderUnavailablePage, type Bundle, type Business } from '@tafaddal/webchat';
 import type { Response } from 'express';
 import { createHash } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
@@ -6,7 +7,6 @@ import type { Dependencies } from '@server/infrastructure/dependencies';
 import { getParentProjectRef } from '@server/infrastructure/firestore/collections';
 import { readDocuments } from '@server/infrastructure/firestore/read';
 import { getChannelRef, type ChannelKey } from '@server/shared/channel-routes';
-import { renderChatPage, renderUnavailablePage, type Business } from './chat-page';
 
 const WIDGET_CACHE_SECONDS = 600;
 
@@ -19,6 +19,10 @@ function sendCompressed(response: Response, body: string): void {
 
 function createHashSource(code: string): string {
   return `'sha256-${createHash('sha256').update(code).digest('base64')}'`;
+}
+
+function addColorProperties({ default: bundle }: { default: Bundle }): Bundle {
+  return { ...bundle, style: createColorStyleSheet() + bundle.style };
 }
 
 async function readBusiness({ db, clock }: Dependencies, channelKey: ChannelKey): Promise<Business | null> {
@@ -38,7 +42,7 @@ export async function sendChatPage(
   channelKey: ChannelKey | null,
   response: Response,
 ): Promise<void> {
-  const { default: bundle } = await import('./browser/chat?bundle');
+  const bundle = addColorProperties(await import('@tafaddal/webchat/chat?bundle'));
   const business = channelKey && (await readBusiness(dependencies, channelKey));
   const locale: Locale = response.req.acceptsLanguages('ar', 'en') === 'en' ? 'en' : 'ar';
   const contentSecurityPolicy = [
@@ -59,7 +63,7 @@ export async function sendChatPage(
 }
 
 export async function sendWidgetScript(response: Response): Promise<void> {
-  const { default: bundle } = await import('./browser/widget?bundle');
+  const bundle = addColorProperties(await import('@tafaddal/webchat/widget?bundle'));
   response.type('js').set('Cache-Control', `public, max-age=${WIDGET_CACHE_SECONDS}`);
   sendCompressed(response, `{const WIDGET_STYLE=${JSON.stringify(bundle.style)};${bundle.script}}`);
 }

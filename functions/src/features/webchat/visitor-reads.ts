@@ -1,4 +1,5 @@
 import { findLinks, OperationError, SECOND_MS, type Message, type WithId } from '@tafaddal/domain';
+import type { VisitorMessage, VisitorMessagePage } from '@tafaddal/webchat';
 import { instantSchema } from '@tafaddal/domain/schemas';
 import { min } from 'date-fns/min';
 import { subMilliseconds } from 'date-fns/subMilliseconds';
@@ -9,7 +10,6 @@ import { MESSAGES } from '@server/infrastructure/firestore/collections';
 import { readDocument, readQuery, type Stored } from '@server/infrastructure/firestore/read';
 import { getCollection, getDocumentRef } from '@server/infrastructure/firestore/references';
 import { parseWithSchema } from '@server/infrastructure/operations/parse-input';
-import type { VisitorMessage, VisitorMessagePage } from './protocol';
 import type { Visitor } from './visitor';
 
 const MAX_MESSAGE_COUNT = 100;

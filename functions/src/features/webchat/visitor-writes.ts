@@ -1,4 +1,5 @@
 import { CHANNEL_CAPABILITIES, LIMITS, MINUTE_MS } from '@tafaddal/domain';
+import type { VisitorMessage } from '@tafaddal/webchat';
 import { customerDetailsSchema, idSchema, instantSchema } from '@tafaddal/domain/schemas';
 import * as z from 'zod';
 import { ingestInboundEvent } from '@server/features/conversations/ingest/ingest-inbound-event';
@@ -9,7 +10,6 @@ import type { Dependencies } from '@server/infrastructure/dependencies';
 import { requireDocument } from '@server/infrastructure/firestore/read';
 import { parseWithSchema } from '@server/infrastructure/operations/parse-input';
 import { consumeRateLimit } from './consume-rate-limit';
-import type { VisitorMessage } from './protocol';
 import type { Visitor } from './visitor';
 
 const messageSchema = z.object({ id: idSchema, text: z.string().trim().min(1).max(LIMITS.messageTextLength) });

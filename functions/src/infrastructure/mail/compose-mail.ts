@@ -1,4 +1,4 @@
-import type { Locale } from '@tafaddal/domain';
+import { lightColors, type Locale } from '@tafaddal/domain';
 import escapeHtml from 'escape-html';
 import type { Mail } from './mailer';
 
@@ -17,13 +17,13 @@ interface MailContent {
 /** Renders `content` as plain text and HTML. Every field is treated as text. */
 export function composeMail({ to, locale, subject, paragraphs, code, link, footnote }: MailContent): Mail {
   const blocks = [
-    `<p style="font-size:22px;font-weight:600;color:#0B3A8F">${PRODUCT_NAMES[locale]}</p>`,
+    `<p style="font-size:22px;font-weight:600;color:${lightColors.brand}">${PRODUCT_NAMES[locale]}</p>`,
     ...paragraphs.map((paragraph) => `<p>${escapeHtml(paragraph)}</p>`),
     code && `<p style="font-size:32px;font-weight:600;letter-spacing:6px">${escapeHtml(code)}</p>`,
     link &&
       `<p><a href="${escapeHtml(link.url)}" style="display:inline-block;padding:12px 24px;border-radius:8px;` +
-        `background:#0B3A8F;color:white;text-decoration:none">${escapeHtml(link.label)}</a></p>`,
-    footnote && `<p style="font-size:13px;color:dimgray">${escapeHtml(footnote)}</p>`,
+        `background:${lightColors.brand};color:${lightColors.onBrand};text-decoration:none">${escapeHtml(link.label)}</a></p>`,
+    footnote && `<p style="font-size:13px;color:${lightColors.textMuted}">${escapeHtml(footnote)}</p>`,
   ];
   return {
     to,

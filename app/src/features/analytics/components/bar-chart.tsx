@@ -1,10 +1,10 @@
+import type { ColorName } from '@tafaddal/domain';
 import { scaleLinear } from 'd3-scale';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Line, Rect } from 'react-native-svg';
 import { Text } from '@/components/ui/text';
 import { useDirection } from '@/infrastructure/i18n/locale.store';
-import type { ColorName } from '@/theme/colors';
 import { useTheme } from '@/theme/theme.hook';
 import { CHART, useStyles } from './bar-chart.styles';
 

@@ -1,8 +1,8 @@
+import type { ColorName } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { Image, View } from 'react-native';
 import { Row } from '@/components/ui/stack';
 import { Wordmark } from '@/components/ui/wordmark';
-import type { ColorName } from '@/theme/colors';
 import { useStyles } from './brand-panel.styles';
 
 const MARK_IMAGE = require('../../../../assets/splash-icon.png');

@@ -1,6 +1,5 @@
-import type { DeliveryState, MessageContentType } from '@tafaddal/domain';
+import type { ColorName, DeliveryState, MessageContentType } from '@tafaddal/domain';
 import type { IconName } from '@/components/ui/icon';
-import type { ColorName } from '@/theme/colors';
 
 export const DELIVERY_APPEARANCE: Record<DeliveryState, { name: IconName; color: ColorName }> = {
   queued: { name: 'time-outline', color: 'textMuted' },

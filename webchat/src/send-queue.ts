@@ -1,6 +1,6 @@
-import type { VisitorMessage } from '../protocol';
 import { postMessage } from './api-client';
 import { CHAT_PATH } from './page';
+import type { VisitorMessage } from './protocol';
 import { createStoredValue } from './stored-value';
 
 export type QueuedMessage = Pick<VisitorMessage, 'id' | 'text'>;

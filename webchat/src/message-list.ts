@@ -1,6 +1,6 @@
-import type { VisitorMessage } from '../protocol';
 import { fetchPhoto } from './api-client';
 import { LOCALE, requireElement, TEXTS, updateText } from './page';
+import type { VisitorMessage } from './protocol';
 import type { QueuedMessage } from './send-queue';
 
 /** A queued message has no `sentAt`. */

@@ -3,7 +3,7 @@ iframe {
   position: fixed;
   inset-inline-end: 20px;
   z-index: 2147483000;
-  box-shadow: var(--shadow);
+  box-shadow: var(--box-shadow);
 }
 
 .launcher {

@@ -1,6 +1,6 @@
 import { SECOND_MS, type ErrorReason, type ReceiptState } from '@tafaddal/domain';
-import type { VisitorMessage, VisitorMessagePage } from '../protocol';
 import { CHAT_PATH } from './page';
+import type { VisitorMessage, VisitorMessagePage } from './protocol';
 import { createStoredValue } from './stored-value';
 
 const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;

@@ -74,7 +74,7 @@ dialog {
   border-radius: 12px;
   background: var(--background);
   color: inherit;
-  box-shadow: var(--shadow);
+  box-shadow: var(--box-shadow);
 }
 
 dialog::backdrop {

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@tafaddal/domain';
-import { CHAT_ICON_PATH, CLOSE_ICON_PATH } from '../icons';
 import { WIDGET_FRAGMENT, type FrameMessage, type WidgetMessage } from './frame-protocol';
+import { CHAT_ICON_PATH, CLOSE_ICON_PATH } from './icons';
 import { createStoredValue } from './stored-value';
 import './styles/base.css';
 import './styles/widget.css';

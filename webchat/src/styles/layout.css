@@ -36,7 +36,7 @@ h2 {
     overflow: hidden;
     border: 1px solid var(--border);
     border-radius: 16px;
-    box-shadow: var(--shadow);
+    box-shadow: var(--box-shadow);
   }
 }
 

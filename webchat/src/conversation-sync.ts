@@ -1,6 +1,6 @@
-import type { VisitorMessage } from '../protocol';
 import { fetchMessages, hasConversation, postReceipt } from './api-client';
 import { getPollDelayMs } from './poll-delay';
+import type { VisitorMessage } from './protocol';
 import { flushQueue } from './send-queue';
 
 interface SyncOptions {

@@ -1,10 +1,10 @@
-import type { VisitorMessage } from '../protocol';
 import { getErrorReason } from './api-client';
 import { focusComposer, setUpComposer } from './composer';
 import { createConversationSync } from './conversation-sync';
 import { setUpDetailsDialog, showDetailsPrompt } from './details-dialog';
 import { renderMessages } from './message-list';
 import { requireElement, TEXTS, updateText } from './page';
+import type { VisitorMessage } from './protocol';
 import { enqueueMessage, listQueuedMessages } from './send-queue';
 import { isChatVisible, notifyWidget, watchVisibility } from './visibility';
 import './styles/base.css';

@@ -9,7 +9,7 @@ export interface Business {
   hasAssistant: boolean;
 }
 
-interface Bundle {
+export interface Bundle {
   script: string;
   style: string;
 }

@@ -1,4 +1,4 @@
-import { WEBCHAT_TEXTS } from '../texts';
+import { WEBCHAT_TEXTS } from './texts';
 
 export const LOCALE = document.documentElement.lang === 'en' ? 'en' : 'ar';
 export const TEXTS = WEBCHAT_TEXTS[LOCALE];

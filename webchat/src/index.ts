@@ -1,0 +1,2 @@
+export * from './chat-page';
+export type * from './protocol';
