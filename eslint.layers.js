@@ -8,7 +8,7 @@ const SERVER_LAYERS = [
   ['features/analytics', 'features/auth', 'features/link-previews'],
   ['features/attachments', 'features/channels', 'features/projects'],
   ['features/catalog', 'features/customers', 'features/knowledge'],
-  ['features/conversations'],
+  ['features/conversations', 'features/imports'],
   ['features/alerts', 'features/appointments', 'features/consent', 'features/orders', 'features/webchat'],
   ['features/auto-reply', 'features/team'],
   ['features/assistant', 'features/lifecycle', 'features/meta-webhook'],
@@ -18,7 +18,7 @@ const SERVER_LAYERS = [
 const APP_LAYERS = [
   ['components', 'infrastructure', 'theme'],
   ['navigation'],
-  ['features/analytics', 'features/auth', 'features/consent', 'features/customers'],
+  ['features/analytics', 'features/auth', 'features/consent', 'features/customers', 'features/imports'],
   ['features/catalog', 'features/channels', 'features/knowledge', 'features/team'],
   ['features/projects'],
   ['features/appointments', 'features/orders'],

@@ -18,6 +18,8 @@ import { conversationsAr } from './features/conversations/translations/conversat
 import { conversationsEn } from './features/conversations/translations/conversations.en';
 import { customersAr } from './features/customers/translations/customers.ar';
 import { customersEn } from './features/customers/translations/customers.en';
+import { importsAr } from './features/imports/translations/imports.ar';
+import { importsEn } from './features/imports/translations/imports.en';
 import { knowledgeAr } from './features/knowledge/translations/knowledge.ar';
 import { knowledgeEn } from './features/knowledge/translations/knowledge.en';
 import { ordersAr } from './features/orders/translations/orders.ar';
@@ -45,6 +47,7 @@ const en = {
   consent: consentEn,
   conversations: conversationsEn,
   customers: customersEn,
+  imports: importsEn,
   knowledge: knowledgeEn,
   navigation: navigationEn,
   orders: ordersEn,
@@ -65,6 +68,7 @@ const ar = {
   consent: consentAr,
   conversations: conversationsAr,
   customers: customersAr,
+  imports: importsAr,
   knowledge: knowledgeAr,
   navigation: navigationAr,
   orders: ordersAr,

@@ -1,4 +1,5 @@
 import type {
+  CatalogItemFields,
   ChannelKind,
   HandoverReason,
   MessageLocation,
@@ -39,6 +40,8 @@ export interface SampleOrder {
 export interface SampleBusiness extends Pick<Project, 'name' | 'type' | 'timezone' | 'hours' | 'businessInfo'> {
   /** The key is the entry's id. */
   faq: Record<string, { question: string; answer: string }>;
+  /** The key is the item's id. */
+  catalog: Record<string, CatalogItemFields>;
   employees: { userId: TestUserId; preset: RolePreset }[];
   channels: { kind: ChannelKind; name: string; assistantEnabled: boolean }[];
   conversations: SampleConversation[];

@@ -27,7 +27,7 @@ function seedShift(context: SeedContext, staffId: string, date: LocalDate, shift
   let startMinute = parseTimeOfDay(shift.open);
   while (customers.length > 0) {
     startMinute += random.pickItem(GAPS_MIN);
-    const { service, durationMin } = random.pickItem(CLINIC_SERVICES);
+    const { name: service, durationMin } = random.pickItem(Object.values(CLINIC_SERVICES));
     if (startMinute + durationMin > parseTimeOfDay(shift.close)) return;
     const start = getLocalInstant(date, project.timezone, startMinute);
     const hasEnded = getAppointmentEnd({ start, durationMin }) < now;

@@ -1,4 +1,4 @@
-import { calculateOrderTotal, MINUTE_MS } from '@tafaddal/domain';
+import { calculateItemsTotal, MINUTE_MS } from '@tafaddal/domain';
 import { FIRST_ORDER_NUMBER, getOrderCounterRef } from '@tafaddal/functions/src/features/orders/order-number';
 import { ORDERS } from '@tafaddal/functions/src/infrastructure/firestore/collections';
 import { getDocumentRef } from '@tafaddal/functions/src/infrastructure/firestore/references';
@@ -13,7 +13,7 @@ export function seedOrders(context: SeedContext): void {
     const customer = listCustomerLinks(context).find((candidate) => candidate.customerId === customerId);
     if (!customer) throw new Error(`Sample order refers to unknown customerId=${customerId}`);
     const createdAt = new Date(now.getTime() - ageMin * MINUTE_MS);
-    const total = calculateOrderTotal(items);
+    const total = calculateItemsTotal(items, project.currency);
     transaction.create(getDocumentRef(project.ref, ORDERS), {
       ...customer,
       projectId: project.id,

@@ -14,6 +14,8 @@ export const LIMITS = {
   faqTotalLength: 100_000,
   catalogItemCount: 1000,
   hoursExceptionCount: 30,
+  importFileBytes: 5 * MEGABYTE,
+  importUnpackedBytes: 50 * MEGABYTE,
   orderItemCount: 200,
   memberCount: 200,
   staffWithoutAccountCount: 200,

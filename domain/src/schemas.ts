@@ -9,6 +9,7 @@ export * from './channels/operations';
 export * from './consent/operations';
 export * from './conversations/operations';
 export * from './customers/operations';
+export * from './imports/operations';
 export * from './knowledge/operations';
 export * from './operations/definition';
 export * from './operations/fields';

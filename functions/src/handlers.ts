@@ -10,6 +10,7 @@ import { channelsFeature } from './features/channels/feature';
 import { consentFeature } from './features/consent/feature';
 import { conversationsFeature } from './features/conversations/feature';
 import { customersFeature } from './features/customers/feature';
+import { importsFeature } from './features/imports/feature';
 import { knowledgeFeature } from './features/knowledge/feature';
 import { lifecycleFeature } from './features/lifecycle/feature';
 import { linkPreviewsFeature } from './features/link-previews/feature';
@@ -34,6 +35,7 @@ const FEATURES: Feature[] = [
   consentFeature,
   conversationsFeature,
   customersFeature,
+  importsFeature,
   knowledgeFeature,
   lifecycleFeature,
   linkPreviewsFeature,

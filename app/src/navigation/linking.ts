@@ -24,6 +24,7 @@ export const linking: LinkingOptions<StackParamList> = {
       Settings: 'settings',
       Profile: 'settings/profile',
       BusinessSettings: 'settings/business',
+      Catalog: 'settings/catalog',
       Faq: 'settings/faq',
       Channels: 'settings/channels/:channelId?',
       AiSettings: 'settings/ai',

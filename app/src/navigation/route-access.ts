@@ -20,6 +20,7 @@ const ROUTE_REQUIREMENTS: Record<RouteName, RouteRequirement | null> = {
   Settings: { access: 'member' },
   Profile: { access: 'member' },
   BusinessSettings: { access: 'settings' },
+  Catalog: { access: 'settings' },
   Faq: { access: 'settings' },
   Channels: { access: 'settings' },
   AiSettings: { access: 'settings' },

@@ -19,6 +19,7 @@ export type StackParamList = {
   Settings: undefined;
   Profile: undefined;
   BusinessSettings: undefined;
+  Catalog: undefined;
   Faq: undefined;
   Channels: { channelId?: string } | undefined;
   AiSettings: undefined;

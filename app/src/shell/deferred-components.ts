@@ -8,6 +8,7 @@ export { AssistantScreen } from '@/features/assistant/screens/assistant.screen';
 export { AccountDeletionScreen } from '@/features/auth/screens/account-deletion.screen';
 export { DisplayNameScreen } from '@/features/auth/screens/display-name.screen';
 export { SignInScreen } from '@/features/auth/screens/sign-in.screen';
+export { CatalogScreen } from '@/features/catalog/screens/catalog.screen';
 export { ChannelsScreen } from '@/features/channels/screens/channels.screen';
 export { AiActivityScreen } from '@/features/consent/screens/ai-activity.screen';
 export { AiConsentScreen } from '@/features/consent/screens/ai-consent.screen';

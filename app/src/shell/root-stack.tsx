@@ -20,6 +20,7 @@ const SettingsScreen = createLazyComponent('SettingsScreen');
 const ProfileScreen = createLazyComponent('ProfileScreen');
 const BusinessSettingsScreen = createLazyComponent('BusinessSettingsScreen');
 const FaqScreen = createLazyComponent('FaqScreen');
+const CatalogScreen = createLazyComponent('CatalogScreen');
 const ChannelsScreen = createLazyComponent('ChannelsScreen');
 const AiSettingsScreen = createLazyComponent('AiSettingsScreen');
 const AiActivityScreen = createLazyComponent('AiActivityScreen');
@@ -61,6 +62,7 @@ export function RootStack(): ReactNode {
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Profile" component={ProfileScreen} />
           <Stack.Screen name="BusinessSettings" component={BusinessSettingsScreen} />
+          <Stack.Screen name="Catalog" component={CatalogScreen} />
           <Stack.Screen name="Faq" component={FaqScreen} />
           <Stack.Screen name="Channels" component={ChannelsScreen} />
           <Stack.Screen name="AiSettings" component={AiSettingsScreen} />

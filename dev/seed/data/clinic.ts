@@ -6,14 +6,14 @@ export const CLINIC_DENTISTS = [
   { staffId: 'dr-lina', displayName: 'د. لينا الكيلاني' },
 ];
 
-export const CLINIC_SERVICES = [
-  { service: 'كشفية', durationMin: 30 },
-  { service: 'تنظيف وتلميع', durationMin: 45 },
-  { service: 'حشوة تجميلية', durationMin: 45 },
-  { service: 'علاج عصب', durationMin: 60 },
-  { service: 'متابعة تقويم', durationMin: 30 },
-  { service: 'تبييض', durationMin: 60 },
-];
+export const CLINIC_SERVICES = {
+  checkup: { name: 'كشفية', price: 15, durationMin: 30 },
+  cleaning: { name: 'تنظيف وتلميع', price: 30, durationMin: 45 },
+  filling: { name: 'حشوة تجميلية', price: 35, unit: 'سن', durationMin: 45 },
+  rootCanal: { name: 'علاج عصب', price: 90, unit: 'سن', durationMin: 60 },
+  bracesVisit: { name: 'متابعة تقويم', price: 20, durationMin: 30 },
+  whitening: { name: 'تبييض', price: 120, unit: 'جلسة', durationMin: 60 },
+};
 
 export const CLINIC: SampleBusiness = {
   name: 'عيادة اللؤلؤة لطب الأسنان',
@@ -53,6 +53,7 @@ export const CLINIC: SampleBusiness = {
     },
     children: { question: 'هل تعالجون الأطفال؟', answer: 'نعم، تستقبل د. لينا الأطفال من عمر 3 سنوات.' },
   },
+  catalog: CLINIC_SERVICES,
   employees: [
     { userId: 'manager', preset: 'manager' },
     { userId: 'reception', preset: 'operator' },

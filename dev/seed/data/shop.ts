@@ -1,6 +1,8 @@
 import type { SampleBusiness } from '../sample-business';
 import { SHOP_CONVERSATIONS } from './shop-conversations';
 
+const BY_KILO = { unit: 'كيلو', soldByWeight: true };
+
 export const SHOP: SampleBusiness = {
   name: 'حلويات الريحان',
   type: 'shop',
@@ -46,6 +48,17 @@ export const SHOP: SampleBusiness = {
       question: 'هل الحلويات مناسبة لحساسية المكسرات؟',
       answer: 'كل أصنافنا تُحضَّر في مطبخ فيه مكسرات وسمسم، لذلك لا نضمن خلوّها منها.',
     },
+  },
+  catalog: {
+    kunafa: { name: 'كنافة ناعمة', price: 8, ...BY_KILO },
+    coarseKunafa: { name: 'كنافة خشنة', price: 8, ...BY_KILO },
+    creamKunafa: { name: 'كنافة بالقشطة', price: 9, ...BY_KILO },
+    baklava: { name: 'بقلاوة مشكّلة', price: 14, ...BY_KILO },
+    pistachioBaklava: { name: 'بقلاوة بالفستق الحلبي', price: 18, ...BY_KILO },
+    harissa: { name: 'هريسة', price: 5.5, ...BY_KILO },
+    barazek: { name: 'برازق', price: 4.5, unit: 'علبة' },
+    warbat: { name: 'وربات', price: 0.375, unit: 'حبة' },
+    qatayef: { name: 'قطايف', price: 3, ...BY_KILO, available: false },
   },
   employees: [
     { userId: 'manager', preset: 'manager' },

@@ -1,5 +1,8 @@
+import type { Revisioned } from '../operations/revision';
+import { normalizeText } from '../text/normalize';
+
 /** A shop's product or a clinic's service. */
-export interface CatalogItem {
+export interface CatalogItem extends Revisioned {
   projectId: string;
   name: string;
   /** Per `unit`, in the project's currency. */
@@ -11,4 +14,9 @@ export interface CatalogItem {
   durationMin: number | null;
   available: boolean;
   createdAt: Date;
+}
+
+/** Equal for two spellings of one item. A name may recur with another unit, such as by the kilo and by the plate. */
+export function getCatalogItemKey({ name, unit = '' }: { name: string; unit?: string }): string {
+  return `${normalizeText(name)}\n${normalizeText(unit)}`;
 }

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { durationMinSchema } from '../appointments/operations';
 import { defineOperation } from '../operations/definition';
-import { createLineSchema, idSchema } from '../operations/fields';
+import { createLineSchema, idSchema, revisionShape } from '../operations/fields';
 import { orderItemSchema } from '../orders/operations';
 
 /** An omitted field keeps its stored value, or takes its default in a new item. */
@@ -17,9 +17,14 @@ export type CatalogItemFields = z.infer<typeof catalogItemFieldsSchema>;
 
 export const catalogOperations = {
   saveCatalogItem: defineOperation('settings', {
+    ...revisionShape,
     catalogItemId: idSchema.optional(),
     ...catalogItemFieldsSchema.shape,
   }).withOutput<{ catalogItemId: string }>(),
-  setCatalogItemAvailability: defineOperation('settings', { catalogItemId: idSchema, available: z.boolean() }),
-  deleteCatalogItem: defineOperation('settings', { catalogItemId: idSchema }),
+  setCatalogItemAvailability: defineOperation('settings', {
+    ...revisionShape,
+    catalogItemId: idSchema,
+    available: z.boolean(),
+  }),
+  deleteCatalogItem: defineOperation('settings', { ...revisionShape, catalogItemId: idSchema }),
 };

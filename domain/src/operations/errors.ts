@@ -80,6 +80,18 @@ export const customersErrors = {
   customer_name_or_phone_required: 'invalid-argument',
 } satisfies ErrorTable;
 
+export const importsErrors = {
+  import_column_missing: 'invalid-argument',
+  import_columns_ambiguous: 'invalid-argument',
+  import_encoding_not_utf8: 'invalid-argument',
+  import_file_empty: 'invalid-argument',
+  import_file_too_large: 'invalid-argument',
+  import_file_unreadable: 'invalid-argument',
+  import_too_many_rows: 'invalid-argument',
+  import_unpacked_too_large: 'invalid-argument',
+  import_xls_unsupported: 'invalid-argument',
+} satisfies ErrorTable;
+
 export const knowledgeErrors = {
   faq_entry_limit_reached: 'resource-exhausted',
   faq_length_limit_reached: 'resource-exhausted',
@@ -114,6 +126,7 @@ export const ERROR_CODES = {
   ...consentErrors,
   ...conversationsErrors,
   ...customersErrors,
+  ...importsErrors,
   ...knowledgeErrors,
   ...ordersErrors,
   ...projectsErrors,

@@ -9,6 +9,7 @@ import { channelsOperations } from '../channels/operations';
 import { consentOperations } from '../consent/operations';
 import { conversationsOperations } from '../conversations/operations';
 import { customersOperations } from '../customers/operations';
+import { importsOperations } from '../imports/operations';
 import { knowledgeOperations } from '../knowledge/operations';
 import { ordersOperations } from '../orders/operations';
 import { projectsOperations } from '../projects/operations';
@@ -27,6 +28,7 @@ export const OPERATIONS = {
   ...consentOperations,
   ...conversationsOperations,
   ...customersOperations,
+  ...importsOperations,
   ...knowledgeOperations,
   ...ordersOperations,
   ...projectsOperations,

@@ -48,6 +48,7 @@ export async function createSampleProjects(stack: StackClient, locale: Locale) {
     customer.sendMessage({ type: 'location', latitude: 31.95, longitude: 35.91 }),
     channel.createCustomer({ name: 'Lina Haddad' }).then(({ sendMessage }) => sendMessage('بدي أحكي مع موظف')),
     owner.call('saveOrder', { ...ids, items: [{ name: 'كنافة', qty: 2, unitPrice: 4.5 }], notes: '', status: 'new' }),
+    owner.call('saveCatalogItem', { name: 'بقلاوة', price: 14, unit: 'كيلو' }),
     owner.call('inviteMember', { email: createEmail(), permissions: ['inbox'] }),
     createProject(stack, { name: INVITING_PROJECT_NAME }).then((project) =>
       project.owner.call('inviteMember', { email: owner.email, permissions: ['inbox'] }),
@@ -62,9 +63,11 @@ export function listScreenVisits(locale: Locale, conversationId: string) {
     appointments,
     assistant,
     auth,
+    catalog,
     common,
     consent,
     conversations,
+    imports,
     knowledge,
     navigation,
     orders,
@@ -102,6 +105,13 @@ export function listScreenVisits(locale: Locale, conversationId: string) {
       dialogs: [[projects.hours.title], [projects.settings.details, projects.fields.timezone]].map(
         ([title, ...names]) => [`${common.actions.edit}: ${title}`, ...names],
       ),
+    },
+    { routeName: 'BusinessSettings', path: '/settings/business', dialogs: [[projects.exceptions.presets.ramadan]] },
+    {
+      routeName: 'Catalog',
+      path: '/settings/catalog',
+      expectedText: 'بقلاوة',
+      dialogs: [[catalog.shop.add], [imports.open]],
     },
     { routeName: 'Faq', path: '/settings/faq', expectedText: FAQ_ENTRY.answer, dialogs: [[knowledge.preview.title]] },
     {

@@ -135,6 +135,17 @@ export const OPERATION_MATRIX: OperationRow[] = [
   { name: 'saveCatalogItem', allowed: SETTINGS, createInput: withId('catalogItemId', { name: 'كنافة', price: 6 }) },
   { name: 'setCatalogItemAvailability', allowed: SETTINGS, createInput: withId('catalogItemId', { available: false }) },
   { name: 'deleteCatalogItem', allowed: SETTINGS, createInput: withId('catalogItemId') },
+  { name: 'getImportSample', allowed: SETTINGS, createInput: withFields({ kind: 'faq', locale: 'ar' }) },
+  {
+    name: 'previewImport',
+    allowed: SETTINGS,
+    createInput: withFields({ kind: 'catalog', fileName: 'prices.csv', contentBase64: btoa('Kunafa,5') }),
+  },
+  {
+    name: 'commitImport',
+    allowed: SETTINGS,
+    createInput: withFields({ kind: 'catalog', rows: [{ name: 'برازق', price: 4 }] }),
+  },
   { name: 'previewAssistantReply', allowed: SETTINGS, createInput: withFields({ text: 'متى تفتحون؟' }) },
 
   { name: 'connectChannel', allowed: SETTINGS, createInput: ({ server }) => server.graphApi.createAccount('whatsapp') },

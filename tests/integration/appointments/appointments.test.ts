@@ -28,6 +28,20 @@ async function createClinic(projectOverrides = {}) {
 }
 
 describe('saveAppointment', () => {
+  it('follows dated hours on their dates only', async () => {
+    const { owner, saveAppointment } = await createClinic();
+    const hours = [{ day: 3, open: '20:00', close: '23:00' }];
+    await owner.call('updateProject', {
+      hoursExceptions: [{ name: 'رمضان', from: '2030-01-15', to: '2030-01-16', hours }],
+    });
+    for (const start of ['2030-01-15T10:00:00+03:00', getStart('10:00')]) {
+      await expectRefusal(saveAppointment({ start }), 'outside_business_hours');
+    }
+    for (const start of [getStart('21:00'), '2030-01-17T10:00:00+03:00']) {
+      expect(await getOutcome(saveAppointment({ start }))).toBe('succeeded');
+    }
+  });
+
   it('stores one booked appointment when a request is repeated', async () => {
     const { project, saveAppointment, listAppointments } = await createClinic();
     const conversationId = await project.insertConversation({ customerId: 'hala' });

@@ -16,6 +16,8 @@ interface FormSheetProps<Values> extends Pick<SheetProps, 'title' | 'subtitle' |
   closesOnSuccess?: boolean;
   /** Fixed above the buttons, such as an order's total. */
   summary?: ReactNode;
+  /** Replaces Cancel with “Save and add another”, and runs after that has saved. */
+  onAddAnother?: () => void;
 }
 
 export function FormSheet<Values>({
@@ -24,6 +26,7 @@ export function FormSheet<Values>({
   isDestructive,
   closesOnSuccess = true,
   summary,
+  onAddAnother,
   onClose,
   children,
   ...sheetProps
@@ -69,7 +72,12 @@ export function FormSheet<Values>({
               isLoading={form.isSubmitting}
               onPress={submitForm}
             />
-            <Button label={t('actions.cancel')} variant="secondary" disabled={form.isSubmitting} onPress={cancelForm} />
+            <Button
+              label={t(onAddAnother ? 'actions.saveAndAddAnother' : 'actions.cancel')}
+              variant="secondary"
+              disabled={form.isSubmitting}
+              onPress={onAddAnother ? async () => (await form.submit()) && onAddAnother() : cancelForm}
+            />
           </>
         }
       >

@@ -4,6 +4,7 @@ import type { Tone } from '@/theme/theme';
 
 export const SETTINGS_ENTRIES = [
   { routeName: 'BusinessSettings', icon: 'storefront-outline', tone: 'primary' },
+  { routeName: 'Catalog', icon: 'pricetags-outline', tone: 'primary' },
   { routeName: 'Faq', icon: 'help-circle-outline', tone: 'primary' },
   { routeName: 'Channels', icon: 'chatbubbles-outline', tone: 'primary' },
   { routeName: 'AiSettings', icon: 'sparkles', tone: 'assistant' },

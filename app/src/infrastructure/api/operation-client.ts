@@ -11,13 +11,15 @@ import { toOperationError } from './operation-error';
 
 export const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
 
-// These wait for the AI service or for Meta, whose own timeouts must expire first.
-const EXTERNAL_REQUEST_TIMEOUT_MS = 45 * SECOND_MS;
-const EXTERNAL_OPERATIONS: OperationName[] = [
+// These carry a file's content, or wait for the AI service or for Meta, whose own timeouts must expire first.
+const SLOW_REQUEST_TIMEOUT_MS = 45 * SECOND_MS;
+const SLOW_OPERATIONS: OperationName[] = [
   'assistantAsk',
+  'commitImport',
   'confirmAction',
   'connectChannel',
   'previewAssistantReply',
+  'previewImport',
   'sendMessage',
 ];
 
@@ -27,7 +29,7 @@ export async function callOperation<Name extends OperationName>(
   name: Name,
   input: OperationInput<Name>,
 ): Promise<OperationOutput<Name>> {
-  const timeout = EXTERNAL_OPERATIONS.includes(name) ? EXTERNAL_REQUEST_TIMEOUT_MS : REQUEST_TIMEOUT_MS;
+  const timeout = SLOW_OPERATIONS.includes(name) ? SLOW_REQUEST_TIMEOUT_MS : REQUEST_TIMEOUT_MS;
   const url = `${functionsUrl}/${getCallablePath(name)}`;
   const callable = httpsCallableFromURL<unknown, OperationOutput<Name>>(functions, url, { timeout });
   try {

@@ -5,6 +5,7 @@ import {
   type Appointment,
   type AssistantAction,
   type AuditEvent,
+  type CatalogItem,
   type Channel,
   type Conversation,
   type Customer,
@@ -33,6 +34,7 @@ interface ProjectCollections {
   appointments: Appointment;
   assistantActions: AssistantAction;
   auditEvents: AuditEvent;
+  catalogItems: CatalogItem;
   channels: Channel;
   conversations: Conversation;
   customers: Customer;

@@ -16,6 +16,7 @@ export const navigationAr: ArabicTranslations<typeof navigationEn> = {
     Settings: 'الإعدادات',
     Profile: 'حسابي',
     BusinessSettings: 'معلومات النشاط',
+    Catalog: 'قائمة الأسعار',
     Faq: 'الأسئلة الشائعة',
     Channels: 'القنوات',
     AiSettings: 'الذكاء الاصطناعي',

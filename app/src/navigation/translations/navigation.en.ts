@@ -13,6 +13,7 @@ export const navigationEn = {
     Settings: 'Settings',
     Profile: 'Profile',
     BusinessSettings: 'Business info',
+    Catalog: 'Price list',
     Faq: 'FAQ',
     Channels: 'Channels',
     AiSettings: 'AI',

@@ -2,6 +2,7 @@ import { incrementKnowledgeVersion } from '@server/features/projects/increment-k
 import { CATALOG_ITEMS } from '@server/infrastructure/firestore/collections';
 import { countDocuments, readDocument, requireDocument } from '@server/infrastructure/firestore/read';
 import { getCollection, getDocumentRef } from '@server/infrastructure/firestore/references';
+import { assertRevision } from '@server/infrastructure/firestore/revision';
 import { defineMutation } from '@server/infrastructure/operations/define-operation';
 import { assertCatalogItemCount, writeCatalogItem } from './write-catalog-item';
 
@@ -20,12 +21,15 @@ export const saveCatalogItem = defineMutation('saveCatalogItem', async (context)
 export const setCatalogItemAvailability = defineMutation('setCatalogItemAvailability', async (context) => {
   const { input, project, transaction } = context;
   const item = await requireDocument(getDocumentRef(project.ref, CATALOG_ITEMS, input.catalogItemId), transaction);
-  if (item.available === input.available) return;
-  writeCatalogItem(context, item.ref, item, { ...item, available: input.available });
+  writeCatalogItem(context, item.ref, item, { ...item, ...input });
   incrementKnowledgeVersion(context);
 });
 
 export const deleteCatalogItem = defineMutation('deleteCatalogItem', async (context) => {
-  context.transaction.delete(getDocumentRef(context.project.ref, CATALOG_ITEMS, context.input.catalogItemId));
+  const { input, project, transaction } = context;
+  const item = await readDocument(getDocumentRef(project.ref, CATALOG_ITEMS, input.catalogItemId), transaction);
+  if (!item) return;
+  assertRevision(item, input.expectedRevision);
+  transaction.delete(item.ref);
   incrementKnowledgeVersion(context);
 });

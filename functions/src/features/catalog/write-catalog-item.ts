@@ -1,5 +1,6 @@
-import { LIMITS, OperationError, type CatalogItem, type CatalogItemFields } from '@tafaddal/domain';
+import { LIMITS, OperationError, type CatalogItem, type CatalogItemFields, type WithId } from '@tafaddal/domain';
 import type { DocumentRef } from '@server/infrastructure/firestore/references';
+import { reviseFields } from '@server/infrastructure/firestore/revision';
 import type { ProjectTransaction } from '@server/infrastructure/operations/context';
 
 export function assertCatalogItemCount(itemCount: number): void {
@@ -12,17 +13,20 @@ export function assertCatalogItemCount(itemCount: number): void {
 export function writeCatalogItem(
   { transaction, project, now }: ProjectTransaction,
   ref: DocumentRef<CatalogItem>,
-  storedItem: CatalogItem | null,
-  fields: CatalogItemFields,
+  storedItem: WithId<CatalogItem> | null,
+  fields: CatalogItemFields & { expectedRevision?: number | null },
 ): void {
-  transaction.set(ref, {
-    projectId: project.id,
+  const values = {
     name: fields.name,
     price: fields.price,
     unit: fields.unit ?? storedItem?.unit ?? '',
     soldByWeight: fields.soldByWeight ?? storedItem?.soldByWeight ?? false,
     durationMin: fields.durationMin === undefined ? (storedItem?.durationMin ?? null) : fields.durationMin,
     available: fields.available ?? storedItem?.available ?? true,
+  };
+  transaction.set(ref, {
+    ...reviseFields(storedItem, values, fields.expectedRevision),
+    projectId: project.id,
     createdAt: storedItem?.createdAt ?? now,
   });
 }

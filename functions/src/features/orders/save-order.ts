@@ -1,4 +1,4 @@
-import { calculateOrderTotal, MAX_ORDER_TOTAL, OperationError } from '@tafaddal/domain';
+import { calculateItemsTotal, MAX_ORDER_TOTAL, OperationError } from '@tafaddal/domain';
 import { resolveCustomerLink } from '@server/features/customers/resolve-customer-link';
 import { assertProjectType } from '@server/features/projects/assert-project-type';
 import { ORDERS } from '@server/infrastructure/firestore/collections';
@@ -12,7 +12,7 @@ export const saveOrder = defineMutation('saveOrder', async (context) => {
   const { input, project, transaction, now } = context;
   const { items, notes, status } = input;
   assertProjectType(project, 'shop');
-  const total = calculateOrderTotal(items);
+  const total = calculateItemsTotal(items, project.currency);
   if (total > MAX_ORDER_TOTAL) {
     throw new OperationError('order_total_too_large', `total=${total} exceeds the maximum of ${MAX_ORDER_TOTAL}`);
   }

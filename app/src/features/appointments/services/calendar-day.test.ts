@@ -62,3 +62,9 @@ it('lists the dates of a week from Saturday, across a year boundary', () => {
     '2024-12-28 2024-12-29 2024-12-30 2024-12-31 2025-01-01 2025-01-02 2025-01-03',
   );
 });
+
+it('finds the next open cell after a closure of several weeks', () => {
+  const hoursExceptions = [{ name: 'إجازة', from: '2027-07-01', to: '2027-07-31', hours: [] }];
+  const schedule = { timezone: 'UTC', hours: [{ day: 1, open: '09:00', close: '17:00' }], hoursExceptions };
+  expect(findNextOpenStart(new Date('2027-07-05T08:00Z'), schedule)).toEqual(new Date('2027-08-02T09:00Z'));
+});

@@ -35,6 +35,7 @@ export const appointmentsAr: ArabicTranslations<typeof appointmentsEn> = {
     count_other: '{{count}} موعد',
     cancelledFilter: 'الملغاة ({{cancelledCount}})',
     bookSlot: 'حجز {{time}}، {{date}}، مع {{displayName}}',
+    hoursExceptions: 'دوام خاص: {{names}}',
     truncated: 'المواعيد أكثر مما يمكن عرضه، فلا يظهر آخرها. اعرض كل يوم وحده.',
   },
   closed: {

@@ -36,6 +36,7 @@ export const appointmentsEn = {
     count_other: '{{count}} visits',
     cancelledFilter: 'Cancelled ({{cancelledCount}})',
     bookSlot: 'Book {{time}}, {{date}}, with {{displayName}}',
+    hoursExceptions: 'Special hours: {{names}}',
     truncated: 'There are too many appointments to show, so the last ones are missing. View one day at a time.',
   },
   closed: {

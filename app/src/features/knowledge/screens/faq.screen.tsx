@@ -1,10 +1,12 @@
-import { createFaqSearch, type FaqEntry, type WithId } from '@tafaddal/domain';
+import { createTextSearch, type FaqEntry, type FaqText, type WithId } from '@tafaddal/domain';
 import { useMemo, useState, type ReactNode } from 'react';
+import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListRow } from '@/components/ui/list-row';
 import { ListScreen } from '@/components/ui/list-screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { SearchField } from '@/components/ui/search-field';
+import { ImportSheet } from '@/features/imports/components/import-sheet';
 import { useLiveQuery } from '@/infrastructure/firestore/live-query.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useProjectScope } from '@/infrastructure/session/session.hook';
@@ -16,15 +18,31 @@ import { getFaqEntriesQuery } from '../services/faq.service';
 
 type OpenSheet = { entry: WithId<FaqEntry> } | { initialQuestion: string } | 'preview';
 
+const formatEntry = ({ question, answer }: FaqText): { title: string; subtitle: string } => ({
+  title: question,
+  subtitle: answer,
+});
+
 export function FaqScreen({ navigation }: StackScreenProps<'Faq'>): ReactNode {
-  const { t } = useTranslation(['knowledge', 'common', 'navigation']);
+  const { t } = useTranslation(['knowledge', 'common', 'imports', 'navigation']);
   const [searchText, setSearchText] = useState('');
   const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
+  const [editorKey, setEditorKey] = useState(0);
+  const [isImporting, setIsImporting] = useState(false);
   const { data: entries, ...queryState } = useLiveQuery(getFaqEntriesQuery(useProjectScope()));
-  const searchEntries = useMemo(() => entries && createFaqSearch(entries), [entries]);
+  const searchEntries = useMemo(
+    () => entries && createTextSearch(entries, ({ question, answer }) => `${question} ${answer}`),
+    [entries],
+  );
   const entryCount = entries?.length ?? 0;
   const closeSheet = (): void => setOpenSheet(null);
   const addQuestion = (initialQuestion: string): void => setOpenSheet({ initialQuestion });
+  const clearSearch = (): void => setSearchText('');
+
+  function addAnotherQuestion(): void {
+    setEditorKey(editorKey + 1);
+    addQuestion('');
+  }
 
   return (
     <ListScreen
@@ -33,6 +51,9 @@ export function FaqScreen({ navigation }: StackScreenProps<'Faq'>): ReactNode {
           title={t('navigation:titles.Faq')}
           subtitle={entryCount > 0 ? t('entryCount', { count: entryCount }) : undefined}
           onBack={navigation.goBack}
+          actions={
+            <Button variant="text" size="compact" label={t('imports:open')} onPress={() => setIsImporting(true)} />
+          }
         />
       }
       toolbar={
@@ -45,12 +66,7 @@ export function FaqScreen({ navigation }: StackScreenProps<'Faq'>): ReactNode {
       query={{ ...queryState, data: searchEntries?.(searchText) }}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
-        <ListRow
-          title={item.question}
-          subtitle={item.answer}
-          hasChevron
-          onPress={() => setOpenSheet({ entry: item })}
-        />
+        <ListRow {...formatEntry(item)} hasChevron onPress={() => setOpenSheet({ entry: item })} />
       )}
       emptyState={
         entryCount > 0 ? (
@@ -63,7 +79,23 @@ export function FaqScreen({ navigation }: StackScreenProps<'Faq'>): ReactNode {
       {openSheet === 'preview' ? (
         <PreviewSheet onAddAnswer={addQuestion} onClose={closeSheet} />
       ) : (
-        openSheet && <FaqEntrySheet {...openSheet} onClose={closeSheet} />
+        openSheet && (
+          <FaqEntrySheet
+            key={editorKey}
+            {...openSheet}
+            onCreated={clearSearch}
+            onAddAnother={addAnotherQuestion}
+            onClose={closeSheet}
+          />
+        )
+      )}
+      {isImporting && (
+        <ImportSheet
+          kind="faq"
+          formatRow={formatEntry}
+          onImported={clearSearch}
+          onClose={() => setIsImporting(false)}
+        />
       )}
     </ListScreen>
   );

@@ -10,6 +10,7 @@ import { useCustomerEditField } from '@/features/customers/hooks/customer-edit-f
 import { useOperation } from '@/infrastructure/api/operation.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useProjectFormatters } from '@/infrastructure/session/project-formatters.hook';
+import { useProject } from '@/infrastructure/session/session.hook';
 import { calculateDraftTotal } from '../services/order-draft';
 import { createItemDraft, OrderItemsField } from './order-items-field';
 import { OrderStatusField } from './order-status-field';
@@ -27,6 +28,7 @@ interface OrderSheetProps {
 }
 
 export function OrderSheet({ order, customer, conversationId, onClose }: OrderSheetProps): ReactNode {
+  const { currency } = useProject();
   const { t } = useTranslation('orders');
   const saveOrder = useOperation('saveOrder');
   const { formatMoney } = useProjectFormatters();
@@ -61,7 +63,7 @@ export function OrderSheet({ order, customer, conversationId, onClose }: OrderSh
     <FormSheet
       form={form}
       title={order ? t('form.editTitle', { number: order.number }) : t('newOrder')}
-      summary={<OrderTotal total={calculateDraftTotal(form.values.items)} />}
+      summary={<OrderTotal total={calculateDraftTotal(form.values.items, currency)} />}
       onClose={onClose}
     >
       <CustomerPicker name="customerId" initialLabel={customer?.name} disabled={conversationId !== undefined} />

@@ -9,5 +9,5 @@ it('excludes items with an unparsed or invalid amount from the draft total', () 
     { qty: 1.5, unitPrice: 4 },
     { qty: 2, unitPrice: -1 },
   ];
-  expect(calculateDraftTotal(items)).toBe(37.5);
+  expect(calculateDraftTotal(items, 'SAR')).toBe(37.5);
 });

@@ -1,4 +1,4 @@
-import { calculateOrderTotal } from '@tafaddal/domain';
+import { calculateItemsTotal } from '@tafaddal/domain';
 import { orderItemSchema } from '@tafaddal/domain/schemas';
 import type { NumberFieldValue } from '@/components/form/form-number-field';
 
@@ -13,6 +13,9 @@ export interface OrderItemDraft {
 const amountsSchema = orderItemSchema.pick({ qty: true, unitPrice: true });
 
 /** The total of the items whose `qty` and `unitPrice` are both valid. */
-export function calculateDraftTotal(items: Pick<OrderItemDraft, 'qty' | 'unitPrice'>[]): number {
-  return calculateOrderTotal(items.flatMap((item) => amountsSchema.safeParse(item).data ?? []));
+export function calculateDraftTotal(items: Pick<OrderItemDraft, 'qty' | 'unitPrice'>[], currency: string): number {
+  return calculateItemsTotal(
+    items.flatMap((item) => amountsSchema.safeParse(item).data ?? []),
+    currency,
+  );
 }

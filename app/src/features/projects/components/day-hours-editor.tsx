@@ -1,4 +1,4 @@
-import type { HoursRange } from '@tafaddal/domain';
+import { mergeShifts, type HoursRange } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { Divider } from '@/components/ui/divider';
@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { Column, Row } from '@/components/ui/stack';
 import { Switch } from '@/components/ui/switch';
+import { Text } from '@/components/ui/text';
 import { useFormatters } from '@/infrastructure/i18n/formatters.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useShiftFormatter } from '../hooks/shift-formatter.hook';
@@ -35,6 +36,7 @@ export function DayHoursEditor({ day, hours, onChange, isExpanded, onExpandedCha
   const dayName = useFormatters().formatWeekday(day);
   const formatShifts = useShiftFormatter();
   const shifts = getShifts(hours, day);
+  const mergedShifts = getShifts(mergeShifts(hours), day);
   const isOpen = shifts.length > 0;
   const isEditing = isOpen && isExpanded;
 
@@ -49,7 +51,7 @@ export function DayHoursEditor({ day, hours, onChange, isExpanded, onExpandedCha
     <Column role="group" aria-label={dayName} style={styles.day}>
       <ListRow
         title={dayName}
-        subtitle={formatShifts(shifts)}
+        subtitle={formatShifts(mergedShifts)}
         lineCount={MAX_SHIFTS_PER_DAY}
         hasDivider={false}
         aria-expanded={isEditing}
@@ -67,6 +69,11 @@ export function DayHoursEditor({ day, hours, onChange, isExpanded, onExpandedCha
               onRemove={shifts.length > 1 ? () => changeShifts(shifts.filter((other) => other !== shift)) : undefined}
             />
           ))}
+          {mergedShifts.length < shifts.length && (
+            <Text variant="secondary" color="warning">
+              {t('hours.shiftsJoined')}
+            </Text>
+          )}
           <Row wrap justify="space-between">
             <Button
               variant="text"

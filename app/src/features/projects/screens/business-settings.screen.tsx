@@ -11,6 +11,7 @@ import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useProject } from '@/infrastructure/session/session.hook';
 import type { StackScreenProps } from '@/navigation/routes';
 import { BusinessInfoSheet } from '../components/business-info-sheet';
+import { HoursExceptionsSection } from '../components/hours-exceptions-section';
 import { ProjectHoursSheet } from '../components/hours-sheet';
 import { HoursSummary } from '../components/hours-summary';
 import { ProjectDetailsSheet } from '../components/project-details-sheet';
@@ -61,6 +62,7 @@ export function BusinessSettingsScreen({ navigation }: StackScreenProps<'Busines
           <HoursSummary hours={project.hours} />
         </Card>
       </Section>
+      <HoursExceptionsSection />
       <Section
         title={t('waitThreshold.title')}
         description={t('waitThreshold.description')}

@@ -5,6 +5,7 @@ export const settingsAr: ArabicTranslations<typeof settingsEn> = {
   descriptions: {
     Profile: 'الاسم واللغة والتنبيهات والحساب',
     BusinessSettings: 'البيانات وساعات العمل وحد الانتظار',
+    Catalog: 'ما تقدّمه وأسعاره وما يتوفر منه',
     Faq: 'الأجوبة التي يرد بها المساعد على العملاء',
     Channels: 'من أين يراسلك عملاؤك',
     AiSettings: 'موافقتك، وما الذي يُرسَل',

@@ -2,6 +2,7 @@ export const settingsEn = {
   descriptions: {
     Profile: 'Name, language, notifications and account',
     BusinessSettings: 'Details, hours and waiting threshold',
+    Catalog: 'What you offer, its prices and availability',
     Faq: 'Answers that the assistant gives customers',
     Channels: 'Where your customers write to you',
     AiSettings: 'Your approval, and what is sent',

@@ -17,6 +17,7 @@ const PREVIEWED_ROUTES: RouteName[] = [
   'Analytics',
   'Performance',
   'BusinessSettings',
+  'Catalog',
   'Faq',
   'Channels',
   'AiSettings',

@@ -21,6 +21,7 @@ export const commonAr: ArabicTranslations<typeof commonEn> = {
     remove: 'إزالة',
     retry: 'حاول مرة أخرى',
     save: 'حفظ',
+    saveAndAddAnother: 'حفظ وإضافة المزيد',
     search: 'بحث',
   },
   states: {

@@ -21,6 +21,7 @@ export const commonEn = {
     remove: 'Remove',
     retry: 'Try again',
     save: 'Save',
+    saveAndAddAnother: 'Save and add another',
     search: 'Search',
   },
   states: {

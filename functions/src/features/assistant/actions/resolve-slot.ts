@@ -1,5 +1,6 @@
 import {
   addLocalDays,
+  getHoursOnDate,
   getLocalDate,
   getLocalInstant,
   getLocalTime,
@@ -27,11 +28,14 @@ function createDetailError(text: string): UnresolvedRequestError {
 }
 
 /** With hours past midnight a business day ends at closing time, so 01:00 follows 23:00 in the same one. */
-function getInstantInBusinessDay({ hours, timezone }: Project, instant: Date, minuteOfDay: number): Date {
+function getInstantInBusinessDay(project: Project, instant: Date, minuteOfDay: number): Date {
+  const { timezone } = project;
+  const date = getLocalDate(instant, timezone);
+  const hours = [addLocalDays(date, -1), date].flatMap((openingDate) => getHoursOnDate(openingDate, project));
   const dayEndMinute = Math.max(0, ...hours.map(({ open, close }) => (close < open ? parseTimeOfDay(close) : 0)));
   const getDayOffset = (minute: number): number => (minute < dayEndMinute ? 1 : 0);
   const dayCount = getDayOffset(minuteOfDay) - getDayOffset(parseTimeOfDay(getLocalTime(instant, timezone)));
-  return getLocalInstant(addLocalDays(getLocalDate(instant, timezone), dayCount), timezone, minuteOfDay);
+  return getLocalInstant(addLocalDays(date, dayCount), timezone, minuteOfDay);
 }
 
 function getRequestedStart({ intent, project, now, texts }: AssistantRequest, currentStart?: Date): Date {

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { findHoursException, isolateText } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -7,6 +8,7 @@ import type { CalendarData } from '@/features/appointments/hooks/calendar-data.h
 import type { CalendarRange } from '@/features/appointments/hooks/calendar-range.hook';
 import { findNextOpenStart } from '@/features/appointments/services/calendar-day';
 import { listRows } from '@/features/appointments/services/calendar-layout';
+import { useFormatters } from '@/infrastructure/i18n/formatters.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useHasAccess, useProject } from '@/infrastructure/session/session.hook';
 import { useIsWideLayout } from '@/theme/is-wide-layout.hook';
@@ -40,6 +42,16 @@ function ClosedState({ range }: { range: CalendarRange }): ReactNode {
       action={canEditHours ? editHoursAction : undefined}
     />
   );
+}
+
+function HoursExceptionBanner({ range }: { range: CalendarRange }): ReactNode {
+  const { t } = useTranslation('appointments');
+  const { formatList } = useFormatters();
+  const project = useProject();
+  const names = new Set(range.days.flatMap(({ date }) => findHoursException(date, project)?.name ?? []));
+  if (names.size === 0) return null;
+  const message = t('calendar.hoursExceptions', { names: formatList([...names].map(isolateText)) });
+  return <Notice variant="banner" icon="calendar-outline" message={message} />;
 }
 
 interface CalendarBodyProps extends Omit<CalendarViewProps, 'appointments'> {
@@ -80,6 +92,7 @@ export function CalendarBody({ data, filter, range, onManageStaff, ...props }: C
           action={{ label: t('staff.manage'), onPress: onManageStaff }}
         />
       )}
+      <HoursExceptionBanner range={range} />
       {renderView()}
     </>
   );

@@ -1,10 +1,13 @@
 import { expect, it } from 'vitest';
-import { createFaqSearch } from './faq-search';
+import { createTextSearch } from './text-search';
 
-const searchEntries = createFaqSearch([
-  { id: 'prices', question: 'ما هي الأسعار؟', answer: 'القطعة بـ 15 ريالاً' },
-  { id: 'hours', question: 'Opening hours?', answer: '9 to 5' },
-]);
+const searchEntries = createTextSearch(
+  [
+    { id: 'prices', question: 'ما هي الأسعار؟', answer: 'القطعة بـ 15 ريالاً' },
+    { id: 'hours', question: 'Opening hours?', answer: '9 to 5' },
+  ],
+  ({ question, answer }) => `${question} ${answer}`,
+);
 
 it.each([
   ['  ', ['prices', 'hours']],
