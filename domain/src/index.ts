@@ -14,6 +14,7 @@ export * from './consent/ai-request';
 export * from './consent/assert-consent';
 export * from './consent/assistant-authorization';
 export * from './consent/consent';
+export * from './conversations/automatic-echo';
 export * from './conversations/conversation';
 export * from './conversations/delivery-state';
 export * from './conversations/handover-reason';

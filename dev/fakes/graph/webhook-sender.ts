@@ -24,14 +24,14 @@ export interface WebhookSender {
   /** Builds the signed webhook without delivering it, so that a test can duplicate, reorder or corrupt it. */
   createCustomerWebhook(customer: CustomerReference, content: CustomerContent, sentAt?: Date): CustomerWebhook;
   sendCustomerMessage(customer: CustomerReference, content: CustomerContent, sentAt?: Date): Promise<CustomerWebhook>;
-  /** Sends the read receipts for every unread message of this customer. */
+  /** Sends the read receipts for every unread message of this customer; on Instagram, only for the newest. */
   markRead(customer: CustomerReference): Promise<void>;
   /** Does nothing for a status that the message's channel kind does not report. */
   sendReceipt(message: SentMessage, status: ReceiptStatus, errorCode?: number): Promise<void>;
   /** Echoes a message that was sent through the API. WhatsApp has no such echo. */
   sendEcho(message: SentMessage): Promise<void>;
-  /** Echoes a reply that the business typed in the provider's own app. */
-  sendProviderAppReply(customer: CustomerReference, text: string): Promise<void>;
+  /** Echoes a reply that the business typed in the provider's own app, or an automatic one, which looks the same. */
+  sendProviderAppReply(customer: CustomerReference, text: string, sentAt?: Date): Promise<void>;
 }
 
 const APP_ID = 800000000000001;
@@ -84,9 +84,12 @@ export function createWebhookSender(
       return webhook;
     },
     async markRead({ id }) {
-      for (const message of store.sentMessages.filter(({ customerId, isRead }) => customerId === id && !isRead)) {
+      const unreadMessages = store.sentMessages.filter(({ customerId, isRead }) => customerId === id && !isRead);
+      for (const message of unreadMessages) {
         message.isRead = true;
-        await sender.sendReceipt(message, 'read');
+        if (message.kind !== 'instagram' || message === unreadMessages.at(-1)) {
+          await sender.sendReceipt(message, 'read');
+        }
       }
     },
     async sendReceipt({ id, kind, accountId, customerId, callbackData }, status, errorCode) {
@@ -100,9 +103,9 @@ export function createWebhookSender(
       const echo = { messageId: id, timestamp: sentAt, text, attachment, appId: APP_ID, callbackData };
       await deliverWebhook(signEvent(accountId, customerId, { type: 'echo', ...echo }));
     },
-    async sendProviderAppReply({ id }, text) {
+    async sendProviderAppReply({ id }, text, sentAt) {
       const { kind, externalId } = store.getAccount(store.getCustomer(id).accountId);
-      const echo = { messageId: createMessageId(kind), timestamp: store.getTime(), text };
+      const echo = { messageId: createMessageId(kind), timestamp: sentAt?.getTime() ?? store.getTime(), text };
       await deliverWebhook(signEvent(externalId, id, { type: 'echo', ...echo }));
     },
   };

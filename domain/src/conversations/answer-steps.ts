@@ -1,5 +1,5 @@
-import { getHandledSequence } from './conversation';
-import { getUnansweredSince, type TransitionStep } from './status-steps';
+import { getHandledSequence, type AnsweredWait, type ConversationState } from './conversation';
+import { getUnansweredSince, setFields, type TransitionStep } from './status-steps';
 
 const MAX_TRACKED_REPLY_COUNT = 20;
 
@@ -58,7 +58,8 @@ export function trackReply(messageId: string | undefined, { isTakeover = false }
     const { answeredWait, answeredSequence, handoverReason } = state;
     const unansweredSince = getUnansweredSince(state, now);
     if (unansweredSince) {
-      const wait = { unansweredSince, answeredSequence, handoverReason, isTakeover, replyIds: [messageId] };
+      const hasAlerted = state.status === 'waiting' && !state.alertDueAt;
+      const wait = { unansweredSince, answeredSequence, handoverReason, isTakeover, hasAlerted, replyIds: [messageId] };
       return { changes: { answeredWait: wait } };
     }
     if (!answeredWait || answeredWait.replyIds.length >= MAX_TRACKED_REPLY_COUNT) return {};
@@ -66,12 +67,35 @@ export function trackReply(messageId: string | undefined, { isTakeover = false }
   };
 }
 
-export function untrackReply(messageId: string | undefined): TransitionStep {
+export function untrackReply(messageId: string): TransitionStep {
   return ({ answeredWait }) => {
     if (!answeredWait) return {};
     const replyIds = answeredWait.replyIds.filter((replyId) => replyId !== messageId);
     return { changes: { answeredWait: replyIds.length > 0 ? { ...answeredWait, replyIds } : null } };
   };
+}
+
+/** Returns the saved wait if no reply other than `revokedIds` ended it. */
+export function findResumableWait({ answeredWait }: ConversationState, revokedIds: string[]): AnsweredWait | null {
+  return answeredWait?.replyIds.every((replyId) => revokedIds.includes(replyId)) ? answeredWait : null;
+}
+
+export function resumeWait(wait: AnsweredWait | null): TransitionStep {
+  if (!wait) return setFields({});
+  const { unansweredSince, answeredSequence, handoverReason } = wait;
+  return setFields({
+    unansweredSince,
+    answeredSequence,
+    handoverReason,
+    needsPersonSince: unansweredSince,
+    replyDueAt: null,
+    answeredWait: null,
+  });
+}
+
+/** A resumed wait has crossed the threshold only once. */
+export function suppressRepeatedAlert(wait: AnsweredWait | null): TransitionStep {
+  return setFields(wait?.hasAlerted ? { alertDueAt: null } : {});
 }
 
 /** Makes the newest customer message unanswered, from now on unless it is so already. */
@@ -81,7 +105,7 @@ export const revokeAnswer: TransitionStep = (state, { now }) => {
   return { changes: { answeredSequence, unansweredSince: getUnansweredSince(state, now) ?? now } };
 };
 
-/** No employee has seen the messages that an assistant answer marked as read. */
+/** No employee has seen the messages that an assistant answer or an automatic echo marked as read. */
 export const restoreUnreadCount: TransitionStep = ({ unreadCount, inboundSequence, answeredSequence }) => ({
   changes: { unreadCount: Math.max(unreadCount, inboundSequence - answeredSequence) },
 });

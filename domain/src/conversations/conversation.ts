@@ -6,13 +6,21 @@ import type { MessageContentType, MessageSender } from './message';
 export type ConversationStatus = 'bot' | 'waiting' | 'assigned' | 'closed';
 
 /** A wait that a reply ended. It resumes if all of `replyIds` fail. */
-interface AnsweredWait {
+export interface AnsweredWait {
   unansweredSince: Date;
   answeredSequence: number;
   handoverReason: HandoverReason | null;
   /** Whether the reply itself assigned the conversation. */
   isTakeover: boolean;
+  hasAlerted: boolean;
   replyIds: string[];
+}
+
+/** Replies from the provider's own app that the next customer message may yet show to be automatic. */
+export interface RecentEcho {
+  messageIds: string[];
+  sentAt: Date;
+  previousStatus: ConversationStatus;
 }
 
 /** The fields that only `transitionConversation` sets. */
@@ -66,6 +74,7 @@ export interface Conversation extends ConversationState {
   lastSenderUserId: string | null;
   isLastMessageFailed: boolean;
   lastCustomerMessageAt: Date | null;
+  recentEcho?: RecentEcho | null;
   /** The sources that the previous assistant reply cited. */
   topicSourceIds: string[];
 }

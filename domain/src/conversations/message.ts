@@ -71,6 +71,12 @@ export interface Message {
   reaction: string | null;
   sentAt: Date;
   editedAt: Date | null;
+  /** Of an edited message: the text that was last answered, or else the original. */
+  earlierText?: string | null;
+  /** Set on an echo that looks like a greeting or away message, and so does not count as a reply. */
+  isAutomatic?: boolean;
+  /** Of an employee's reply: the newest customer message that its author had seen. */
+  lastSeenSequence?: number;
   deliveryState: DeliveryState;
   failureCode: DeliveryFailureCode | null;
   /** The provider's id. For a message that is sent in parts it is that of the last part, and null until then. */

@@ -1,16 +1,25 @@
 import { OperationError } from '../operations/errors';
 import {
   countCustomerMessage,
+  findResumableWait,
   markAnswered,
   markHandled,
   markRead,
   recordResponder,
   restoreUnreadCount,
+  resumeWait,
   revokeAnswer,
+  suppressRepeatedAlert,
   trackReply,
   untrackReply,
 } from './answer-steps';
-import { getHandledSequence, hasUnseenMessage, isIdleInWaiting, type ConversationState } from './conversation';
+import {
+  getHandledSequence,
+  hasUnseenMessage,
+  isIdleInWaiting,
+  type ConversationState,
+  type RecentEcho,
+} from './conversation';
 import { isAssistantDecision, type HandoverReason } from './handover-reason';
 import {
   addThreshold,
@@ -57,6 +66,8 @@ export interface CustomerMessageEvent {
   inactiveReason?: HandoverReason;
   /** For an edit, which counts as a new message: the `inboundSequence` that the message had before. */
   editedSequence?: number;
+  /** An echo that counted as a reply until this message showed it to be automatic. */
+  retractedEcho?: RecentEcho;
 }
 
 interface EmployeeMessageEvent {
@@ -74,7 +85,7 @@ interface EmployeeMessageEvent {
 interface ReplyFailedEvent {
   type: 'reply_failed';
   reason: HandoverReason;
-  messageId?: string;
+  messageId: string;
   /** A newer message exists, so the failure matters only if no other reply ended the same wait. */
   isSuperseded?: boolean;
 }
@@ -87,6 +98,7 @@ export type ConversationEvent =
   /** `handledSequence` is the last message of the assistant's turn, by default the newest. */
   | { type: 'handover'; reason: HandoverReason; handledSequence?: number }
   | ReplyFailedEvent
+  | { type: 'automatic_echo' }
   | { type: 'assign'; assigneeId: string }
   | { type: 'return_to_assistant' }
   | { type: 'close'; lastSeenSequence?: number }
@@ -94,12 +106,28 @@ export type ConversationEvent =
   | { type: 'alert_fired' }
   | { type: 'threshold_changed' };
 
+/** Undoes what `echo` did as a reply, unless an employee has acted since, and then takes the customer's message. */
+function selectRetractionSteps(state: ConversationState, echo: RecentEcho, route: TransitionStep): TransitionStep[] {
+  const wait = findResumableWait(state, echo.messageIds);
+  const steps = [resumeWait(wait), countCustomerMessage(), restoreUnreadCount];
+  if (state.assigneeId || echo.previousStatus === 'assigned') return [...steps, requirePerson, scheduleDeadline];
+  return [
+    ...steps,
+    setFields({ openedBy: echo.previousStatus === 'closed' ? 'customer' : state.openedBy }),
+    wait?.handoverReason ? enterWaiting(wait.handoverReason) : route,
+    suppressRepeatedAlert(wait),
+    scheduleDeadline,
+  ];
+}
+
 function selectCustomerMessageSteps(state: ConversationState, event: CustomerMessageEvent): TransitionStep[] {
+  const { status } = state;
+  const route = event.isAssistantActive ? enterBot : enterWaiting(event.inactiveReason ?? 'assistant_off');
+  if (status === 'assigned' && event.retractedEcho) return selectRetractionSteps(state, event.retractedEcho, route);
   const countMessage = countCustomerMessage(event.editedSequence);
-  if (state.status === 'assigned' || (state.status === 'waiting' && !isIdleInWaiting(state))) {
+  if (status === 'assigned' || (status === 'waiting' && !isIdleInWaiting(state))) {
     return [countMessage, requirePerson, scheduleDeadline];
   }
-  const route = event.isAssistantActive ? enterBot : enterWaiting(event.inactiveReason ?? 'assistant_off');
   return [openIfClosed('customer'), countMessage, route, scheduleDeadline];
 }
 
@@ -120,23 +148,20 @@ function selectEmployeeMessageSteps(
 }
 
 function selectReplyFailedSteps(
-  { status, answeredWait }: ConversationState,
+  state: ConversationState,
   { reason, messageId, isSuperseded }: ReplyFailedEvent,
   context: TransitionContext,
 ): TransitionStep[] {
-  const resumedWait = answeredWait?.replyIds.every((replyId) => replyId === messageId) ? answeredWait : null;
-  if (isSuperseded && (!resumedWait || status === 'closed')) return [untrackReply(messageId)];
+  const { status } = state;
+  const wait = findResumableWait(state, [messageId]);
+  const isAlreadyWaiting = status === 'waiting' && !isIdleInWaiting(state);
+  if (isAlreadyWaiting || (isSuperseded && (!wait || status === 'closed'))) return [untrackReply(messageId)];
 
-  const steps = [untrackReply(messageId), openIfClosed('employee'), revokeAnswer];
-  if (resumedWait) {
-    const { unansweredSince, answeredSequence, handoverReason } = resumedWait;
-    steps.push(setFields({ unansweredSince, answeredSequence, needsPersonSince: unansweredSince, replyDueAt: null }));
-    if (handoverReason === 'urgent') steps.push(setFields({ handoverReason }));
-  }
+  const steps = [untrackReply(messageId), openIfClosed('employee'), revokeAnswer, resumeWait(wait)];
   if (status === 'bot') steps.push(restoreUnreadCount);
-  const isAssignmentRevoked =
-    resumedWait && (resumedWait.isTakeover || addThreshold(resumedWait.unansweredSince, context) <= context.now);
-  return [...steps, status === 'assigned' && !isAssignmentRevoked ? scheduleDeadline : enterWaiting(reason)];
+  const losesAssignee = wait && (wait.isTakeover || addThreshold(wait.unansweredSince, context) <= context.now);
+  if (status === 'assigned' && !losesAssignee) return [...steps, scheduleDeadline];
+  return [...steps, enterWaiting(reason), suppressRepeatedAlert(wait)];
 }
 
 function selectSteps(state: ConversationState, event: ConversationEvent, context: TransitionContext): TransitionStep[] {
@@ -160,8 +185,9 @@ function selectSteps(state: ConversationState, event: ConversationEvent, context
       return reason === 'urgent' ? [...steps, setFields({ handoverReason: reason })] : steps;
     }
     case 'reply_failed':
-      if (status === 'waiting' && !isIdleInWaiting(state)) return [untrackReply(event.messageId)];
       return selectReplyFailedSteps(state, event, context);
+    case 'automatic_echo':
+      return [];
     case 'assign':
       return [openIfClosed('employee'), enterAssigned(event.assigneeId), scheduleDeadline];
     case 'return_to_assistant':

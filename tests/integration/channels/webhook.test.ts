@@ -2,6 +2,7 @@ import { signWebhook } from '@tafaddal/dev/fakes/graph/webhook-payloads';
 import { MINUTE_MS } from '@tafaddal/domain';
 import { describe, expect, it } from 'vitest';
 import { enableAssistant } from '../../support/assistant-project';
+import { expectRefusal } from '../../support/expect-refusal';
 import { connectTestChannel } from '../../support/test-channel';
 import { createTestProject } from '../../support/test-project';
 import { startTestServer } from '../../support/test-server';
@@ -126,6 +127,19 @@ describe('messages', () => {
     expect(customer.getReceivedTexts()).toHaveLength(1);
   });
 
+  it('stores 200 simultaneous webhooks of one customer while consent is withdrawn', async () => {
+    const { project, id: channelId, createCustomer } = await createChannel();
+    await enableAssistant(server, project, channelId);
+    const customer = createCustomer();
+    const webhooks = Array.from({ length: 200 }, (_, index) => graphApi.createCustomerWebhook(customer, String(index)));
+    const [statuses] = await Promise.all([
+      Promise.all(webhooks.map((webhook) => postBody(webhook))),
+      project.owner.call('withdrawAiConsent'),
+    ]);
+    expect(new Set(statuses)).toEqual(new Set([200]));
+    expect(await project.listDocuments('conversations')).toMatchObject([{ inboundSequence: 200 }]);
+  });
+
   it('stores a batch that spans several transactions in order and without its duplicates', async () => {
     const channel = await createChannel('messenger');
     const conversation = await channel.startConversation('0');
@@ -171,6 +185,30 @@ describe('amendments', async () => {
       { text: 'newest', editedAt: new Date('2030-01-16T09:00:02Z') },
     ]);
     expect(await conversation.readConversation()).toMatchObject({ lastPreview: 'newest', unreadCount: 1 });
+  });
+
+  it('makes an answered message unread and unanswered when it is edited, and keeps the answered text', async () => {
+    const { owner } = channel.project;
+    const conversation = await channel.startConversation('2 kilos');
+    const mid = conversation.firstWebhook.messageId;
+    await owner.call('sendMessage', { ...conversation, messageId: 'reply', text: 'تم' });
+    clock.advance(MINUTE_MS);
+    for (const text of ['4 kilos', '5 kilos', '5 kilos']) {
+      await postEvent(conversation, { message_edit: { mid, text } });
+    }
+
+    expect((await conversation.listMessages())[0]).toMatchObject({ text: '5 kilos', earlierText: '2 kilos' });
+    expect(await conversation.readConversation()).toMatchObject({
+      unreadCount: 1,
+      lastPreview: '5 kilos',
+      replyDueAt: new Date('2030-01-16T09:11:00Z'),
+    });
+    await expectRefusal(
+      owner.call('closeConversation', { ...conversation, lastSeenSequence: 1 }),
+      'unseen_customer_message',
+    );
+    await postEvent(conversation, { message: { mid, is_deleted: true } });
+    expect((await conversation.listMessages())[0]).toMatchObject({ text: '', earlierText: null });
   });
 
   it('sets and removes a reaction without reopening the conversation', async () => {

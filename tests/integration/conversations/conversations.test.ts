@@ -61,6 +61,9 @@ describe('operations', () => {
 
   it('resets unreadCount without changing the status', async () => {
     const conversation = await startConversation();
+    await conversation.customer.sendMessage('سؤال آخر');
+    await owner.call('markConversationRead', { ...conversation, lastSeenSequence: 1 });
+    expect(await conversation.readConversation()).toMatchObject({ unreadCount: 1 });
     await owner.call('markConversationRead', conversation);
     expect(await conversation.readConversation()).toMatchObject({ status: 'bot', unreadCount: 0 });
   });
@@ -82,6 +85,7 @@ describe('operations', () => {
 describe("a reply from the provider's own app", () => {
   it.each(['whatsapp', 'messenger', 'instagram'])('stops the assistant on %s', async (kind) => {
     const conversation = await (await createAssistantChannel(kind)).startConversation();
+    clock.advance(MINUTE_MS);
     await graphApi.sendProviderAppReply(conversation.customer, 'تفضل');
     await server.runTasks();
     expect((await conversation.listMessages()).at(-1)).toMatchObject({

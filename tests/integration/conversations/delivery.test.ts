@@ -67,7 +67,10 @@ describe('sendMessage', () => {
 
   it('leaves a customer message after lastSeenSequence unread and unanswered', async () => {
     const conversation = await startConversation();
+    clock.advance(MINUTE_MS);
+    const waitingSince = clock.now();
     await conversation.customer.sendMessage('ألغوا الطلب');
+    clock.advance(MINUTE_MS);
     await conversation.sendReply({ lastSeenSequence: 1 });
     expect(await conversation.readConversation()).toMatchObject({
       status: 'assigned',
@@ -77,7 +80,11 @@ describe('sendMessage', () => {
 
     clock.advance(10 * MINUTE_MS);
     await server.runJob('recoverStalledConversations');
-    expect(await conversation.readConversation()).toMatchObject({ status: 'waiting', handoverReason: 'reply_overdue' });
+    expect(await conversation.readConversation()).toMatchObject({
+      status: 'waiting',
+      handoverReason: 'reply_overdue',
+      waitingSince,
+    });
   });
 
   it("refuses the messageId of a customer's message", async () => {
@@ -198,11 +205,13 @@ describe('failures', () => {
 
   it('returns the conversation to waiting as soon as its reply fails', async () => {
     const conversation = await startConversation();
+    const { waitingSince, alertDueAt } = await conversation.readConversation();
+    clock.advance(5 * MINUTE_MS);
     graphApi.enqueueResponse({ failedStatusCode: 131047, webhooksFirst: true });
     await conversation.sendReply();
     await server.runTasks();
     expect(await conversation.readReply()).toMatchObject({ deliveryState: 'failed', failureCode: 'window_closed' });
-    expect(await conversation.readConversation()).toMatchObject({ status: 'waiting' });
+    expect(await conversation.readConversation()).toMatchObject({ status: 'waiting', waitingSince, alertDueAt });
   });
 });
 
@@ -240,8 +249,8 @@ describe('receipts', () => {
     });
   });
 
-  it('applies a Messenger watermark only to the replies before it', async () => {
-    const conversation = await startConversation('messenger');
+  it.each(['whatsapp', 'messenger', 'instagram'])('applies a read on %s to the replies before it', async (kind) => {
+    const conversation = await startConversation(kind);
     for (const messageId of ['first', 'second', 'third']) {
       clock.advance(1000);
       await conversation.sendReply({ messageId });
@@ -286,7 +295,11 @@ describe('receipts', () => {
       { sender: 'customer' },
       { deliveryState, failureCode: null },
     ]);
-    expect(await conversation.readConversation()).toMatchObject({ isLastMessageFailed: false });
+    expect(await conversation.readConversation()).toMatchObject({
+      isLastMessageFailed: false,
+      assigneeId: project.owner.id,
+      answeredSequence: 1,
+    });
   });
 });
 

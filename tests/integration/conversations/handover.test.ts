@@ -1,5 +1,7 @@
+import { MINUTE_MS } from '@tafaddal/domain';
 import { describe, expect, it } from 'vitest';
 import { createAssistantProject, DELIVERY_QUESTION } from '../../support/assistant-project';
+import { connectTestChannel } from '../../support/test-channel';
 import { createTestProject } from '../../support/test-project';
 import { startTestServer } from '../../support/test-server';
 
@@ -25,6 +27,28 @@ it('leaves the next message to the assistant after a takeover and a return witho
   await server.runTasks();
   expect(customer.getReceivedTexts()).toHaveLength(2);
   expect(await readConversation()).toMatchObject({ status: 'bot', unreadCount: 0 });
+});
+
+it('alerts once, at the threshold after the message, across assignments and a failed reply', async () => {
+  const project = await createTestProject(server);
+  const agent = await project.insertMember({ permissions: ['inbox'] });
+  const conversation = await (await connectTestChannel(server, project)).startConversation();
+  await agent.call('sendMessage', { ...conversation, messageId: 'first', text: 'أهلاً' });
+  server.clock.advance(MINUTE_MS);
+  const waitingSince = server.clock.now();
+  await conversation.customer.sendMessage(DELIVERY_QUESTION);
+  server.clock.advance(9 * MINUTE_MS);
+  await project.owner.call('takeOverConversation', conversation);
+  server.clock.advance(MINUTE_MS);
+  await server.runJob('sendWaitAlerts');
+  await server.runTasks();
+  expect(server.smtpServer.mails[0].text).toContain('10 دقائق');
+
+  server.graphApi.enqueueResponse({ error: { code: 131026 } });
+  await agent.call('sendMessage', { ...conversation, messageId: 'second', text: 'نعم' });
+  await server.runJob('sendWaitAlerts');
+  expect(await conversation.readConversation()).toMatchObject({ status: 'waiting', waitingSince });
+  expect(await project.listDocuments('alerts')).toHaveLength(1);
 });
 
 describe('stopping the assistant', () => {

@@ -4,6 +4,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 import pMap from 'p-map';
 import { applyConversationEvent } from '@server/features/conversations/apply-conversation-event';
+import { handOverOverdueConversations } from '@server/features/conversations/recover-stalled-conversations';
 import type { Dependencies } from '@server/infrastructure/dependencies';
 import type { ScheduledJob } from '@server/infrastructure/feature';
 import { ALERTS, CONVERSATIONS, PROJECTS } from '@server/infrastructure/firestore/collections';
@@ -60,14 +61,17 @@ async function fireProjectAlerts({ db, clock }: Dependencies, projectId: string)
   });
 }
 
+async function fireDueAlerts(dependencies: Dependencies): Promise<void> {
+  const projectIds = listDueProjectIds(dependencies.db, dependencies.clock.now());
+  await pMap(projectIds, (projectId) => fireProjectAlerts(dependencies, projectId), {
+    concurrency: PROJECT_CONCURRENCY,
+    stopOnError: false,
+  });
+}
+
 export const sendWaitAlerts: ScheduledJob = {
   name: 'sendWaitAlerts',
   schedule: 'every 1 minutes',
-  async run(dependencies) {
-    const projectIds = listDueProjectIds(dependencies.db, dependencies.clock.now());
-    await pMap(projectIds, (projectId) => fireProjectAlerts(dependencies, projectId), {
-      concurrency: PROJECT_CONCURRENCY,
-      stopOnError: false,
-    });
-  },
+  // An overdue assigned conversation is due for its alert as soon as it is handed over, and jobs run in no fixed order.
+  run: (dependencies) => handOverOverdueConversations(dependencies).finally(() => fireDueAlerts(dependencies)),
 };

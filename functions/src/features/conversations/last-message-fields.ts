@@ -25,7 +25,9 @@ export function getLastMessageFields(messageId: string, message: Message): LastM
   };
 }
 
-/** After a holding line the preview still shows what the customer is waiting about. */
+/** After a holding line or an automatic echo the preview still shows what the customer is waiting about. */
 export function getLastMessageChanges(messageId: string, message: Message): Partial<LastMessageFields> {
-  return message.handoverReason ? { lastMessageAt: message.sentAt } : getLastMessageFields(messageId, message);
+  return message.handoverReason || message.isAutomatic
+    ? { lastMessageAt: message.sentAt }
+    : getLastMessageFields(messageId, message);
 }

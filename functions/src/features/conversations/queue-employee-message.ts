@@ -1,4 +1,5 @@
 import {
+  hasUnseenMessage,
   CHANNEL_CAPABILITIES,
   isReplyWindowOpen,
   OperationError,
@@ -9,8 +10,8 @@ import {
 } from '@tafaddal/domain';
 import { prepareAttachmentClaim } from '@server/features/attachments/message-attachments';
 import { CONVERSATIONS, MESSAGES } from '@server/infrastructure/firestore/collections';
-import { readDocument, type Stored } from '@server/infrastructure/firestore/read';
-import { getDocumentRef } from '@server/infrastructure/firestore/references';
+import { readDocument, readQuery, type Stored } from '@server/infrastructure/firestore/read';
+import { getCollection, getDocumentRef } from '@server/infrastructure/firestore/references';
 import type { MemberTransaction } from '@server/infrastructure/operations/context';
 import type { Settings } from '@server/infrastructure/settings';
 import { requireConversation } from '@server/shared/require-conversation';
@@ -73,6 +74,19 @@ function assertChannelAcceptsContent(
   }
 }
 
+/** If a reply answers only some of the unanswered messages, the wait continues from the first of the others. */
+async function readFirstUnseenAt(
+  conversation: Stored<Conversation>,
+  lastSeenSequence: number,
+): Promise<Date | undefined> {
+  if (lastSeenSequence <= conversation.answeredSequence || !hasUnseenMessage(conversation, lastSeenSequence)) {
+    return undefined;
+  }
+  const unseenMessages = getCollection(conversation.ref, MESSAGES).where('inboundSequence', '>', lastSeenSequence);
+  const [message] = await readQuery(unseenMessages.orderBy('inboundSequence').limit(1));
+  return message?.editedAt ?? message?.sentAt;
+}
+
 /**
  * Queues the caller's message, or queues a failed one again. It reads, so it must precede the transaction's writes.
  * If the result is `queued`, pass its `conversation` to `deliverMessages` after the commit.
@@ -82,7 +96,7 @@ export async function queueEmployeeMessage(
   input: MessageInput,
 ): Promise<{ conversation: Stored<Conversation>; deliveryState: DeliveryState }> {
   const { project, caller, transaction, now } = context;
-  const { conversationId, messageId, lastSeenSequence } = input;
+  const { conversationId, messageId } = input;
   const conversationRef = getDocumentRef(project.ref, CONVERSATIONS, conversationId);
   const [conversation, storedMessage] = await Promise.all([
     requireConversation(context, conversationId),
@@ -95,9 +109,11 @@ export async function queueEmployeeMessage(
     return { conversation, deliveryState: storedMessage.deliveryState };
   }
 
+  const { lastSeenSequence = conversation.inboundSequence } = input;
+  const firstUnseenAt = await readFirstUnseenAt(conversation, lastSeenSequence);
   const content = storedMessage ? getRetryContent(storedMessage) : await createContent(context, input);
   assertChannelAcceptsContent(conversation, content, now);
-  const message = { ...content, messageId, sender: 'employee', senderUserId: caller.userId } as const;
-  const event = { type: 'employee_message', userId: caller.userId, lastSeenSequence } as const;
+  const message = { ...content, messageId, sender: 'employee', senderUserId: caller.userId, lastSeenSequence } as const;
+  const event = { type: 'employee_message', userId: caller.userId, lastSeenSequence, firstUnseenAt } as const;
   return { conversation: queueOutgoingMessage(context, conversation, message, event), deliveryState: 'queued' };
 }

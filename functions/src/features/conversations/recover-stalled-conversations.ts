@@ -14,11 +14,12 @@ function resumeOutboxes(dependencies: Dependencies): Promise<void> {
   );
 }
 
+export function handOverOverdueConversations(dependencies: Dependencies): Promise<void> {
+  return applyDeadlines(dependencies, 'replyDueAt', { type: 'handover', reason: 'reply_overdue' });
+}
+
 export const recoverStalledConversations: ScheduledJob = {
   name: 'recoverStalledConversations',
   schedule: 'every 1 minutes',
-  run: (dependencies) =>
-    applyDeadlines(dependencies, 'replyDueAt', { type: 'handover', reason: 'reply_overdue' }).finally(() =>
-      resumeOutboxes(dependencies),
-    ),
+  run: (dependencies) => handOverOverdueConversations(dependencies).finally(() => resumeOutboxes(dependencies)),
 };

@@ -5,6 +5,7 @@ import { getParentProjectRef } from '@server/infrastructure/firestore/collection
 import { readDocuments, type Stored } from '@server/infrastructure/firestore/read';
 import type { DocumentRef } from '@server/infrastructure/firestore/references';
 import type { ProjectTransaction } from '@server/infrastructure/operations/context';
+import { runExclusively } from '@server/infrastructure/run-exclusively';
 
 /** A task's or job's transaction on the current state of a conversation. Returns null if that has been deleted. */
 export function runConversationTransaction<Result>(
@@ -12,8 +13,10 @@ export function runConversationTransaction<Result>(
   ref: DocumentRef<Conversation>,
   update: (context: ProjectTransaction, conversation: Stored<Conversation>) => Result | Promise<Result>,
 ): Promise<Result | null> {
-  return db.runTransaction(async (transaction) => {
-    const [project, conversation] = await readDocuments([getParentProjectRef(ref), ref], transaction);
-    return project && conversation && update({ transaction, project, now: clock.now() }, conversation);
-  });
+  return runExclusively(ref.path, () =>
+    db.runTransaction(async (transaction) => {
+      const [project, conversation] = await readDocuments([getParentProjectRef(ref), ref], transaction);
+      return project && conversation && update({ transaction, project, now: clock.now() }, conversation);
+    }),
+  );
 }

@@ -13,6 +13,6 @@ export function useMarkRead({ id, unreadCount, inboundSequence }: WithId<Convers
   const isOnline = useIsOnline();
   const shouldMarkRead = unreadCount > 0 && isScreenFocused && isAppFocused && isOnline;
   useEffect(() => {
-    if (shouldMarkRead) markRead({ conversationId: id });
+    if (shouldMarkRead) markRead({ conversationId: id, lastSeenSequence: inboundSequence });
   }, [shouldMarkRead, id, inboundSequence, markRead]);
 }

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@tafaddal/domain';
+import { isIdleInWaiting, MINUTE_MS } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Notice } from '@/components/ui/notice';
@@ -8,6 +8,7 @@ import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useProject } from '@/infrastructure/session/session.hook';
 import { TabHeader } from '@/navigation/components/tab-header';
 import { ConversationSplitView } from '../components/conversation-split-view';
+import { AnsweredConversationsNotice } from '../components/inbox/answered-conversations-notice';
 import { ConversationList } from '../components/inbox/conversation-list';
 import { WaitingRow } from '../components/inbox/waiting-row';
 import { useWaitingConversations } from '../hooks/conversation.hook';
@@ -20,6 +21,7 @@ export function WaitingScreen(): ReactNode {
     <ConversationSplitView>
       <Screen layout="fill" header={<TabHeader title={t('navigation:titles.Waiting')} />}>
         {Boolean(waiting.data?.length) && <Notice variant="banner" message={t('waiting.hint', { threshold })} />}
+        {waiting.data?.some(isIdleInWaiting) && <AnsweredConversationsNotice />}
         <ConversationList
           query={waiting}
           RowComponent={WaitingRow}

@@ -1,5 +1,6 @@
 import {
   canReadAllConversations,
+  LIMITS,
   type Conversation,
   type Message,
   type Principal,
@@ -44,6 +45,16 @@ export function getWaitingQuery(scope: ProjectScope): QueryDefinition<WithId<Con
     parameters: ['waiting'],
     limit: CONVERSATION_PAGE_SIZE,
     build: (conversations) => query(conversations, where('status', '==', 'waiting'), orderBy('waitingSince')),
+  });
+}
+
+/** The conversations for which `isIdleInWaiting` holds, as many as can be closed at once. */
+export function getIdleWaitingQuery(scope: ProjectScope): QueryDefinition<WithId<Conversation>> {
+  return defineQuery(getProjectCollection(scope, 'conversations'), {
+    parameters: ['idleWaiting'],
+    limit: LIMITS.conversationsPerClose,
+    build: (conversations) =>
+      query(conversations, where('status', '==', 'waiting'), where('unansweredSince', '==', null)),
   });
 }
 

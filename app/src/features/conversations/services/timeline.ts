@@ -66,9 +66,12 @@ export function buildTimeline({ conversation, messages, sends, userId, timezone 
 
   // A handover without a holding line, as when the assistant is off, is recorded only on the conversation.
   const { waitingSince, handoverReason } = conversation;
-  const lastReply = entries.findLast(({ message }) => message.sender !== 'customer' && storedIds.has(message.id));
-  if (waitingSince && lastReply?.handoverReason !== handoverReason) {
-    const precedingEntry = entries.findLast(({ message }) => message.sentAt <= waitingSince);
+  const hasHoldingLine = (since: Date): boolean =>
+    messages.some((message) => message.sentAt >= since && message.handoverReason === handoverReason);
+  if (waitingSince && !hasHoldingLine(waitingSince)) {
+    const precedingEntry = entries.findLast(({ message }) =>
+      handoverReason === 'delivery_failed' ? message.failureCode : message.sentAt <= waitingSince,
+    );
     if (precedingEntry) precedingEntry.handoverReason = handoverReason;
   }
   return entries;

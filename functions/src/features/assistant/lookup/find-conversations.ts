@@ -1,4 +1,4 @@
-import { canReadAllConversations, canReadConversation, type Conversation } from '@tafaddal/domain';
+import { canReadAllConversations, canReadConversation, isIdleInWaiting, type Conversation } from '@tafaddal/domain';
 import type { Query } from 'firebase-admin/firestore';
 import { readCustomerConversations } from '@server/features/customers/require-customer';
 import { CONVERSATIONS } from '@server/infrastructure/firestore/collections';
@@ -13,6 +13,7 @@ import { scanRecords, type ScanResult } from './scan-records';
 function hasStatus(conversation: Conversation, status: StaffIntent['conversationStatus']): boolean {
   if (status === 'unread') return conversation.unreadCount > 0;
   if (status === 'open') return conversation.status !== 'closed';
+  if (status === 'waiting' && isIdleInWaiting(conversation)) return false;
   return status === null || conversation.status === status;
 }
 

@@ -1,10 +1,21 @@
-import { createMessage, HOUR_MS, type Conversation, type ConversationEvent } from '@tafaddal/domain';
+import {
+  createMessage,
+  extendRecentEcho,
+  findRetractedEcho,
+  HOUR_MS,
+  isAutomaticEcho,
+  type Conversation,
+  type CustomerMessageEvent,
+  type Message,
+  type WithId,
+} from '@tafaddal/domain';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { isEqual } from 'date-fns/isEqual';
+import { max } from 'date-fns/max';
 import { startOfSecond } from 'date-fns/startOfSecond';
 import { enqueueAttachmentDownloads } from '@server/features/attachments/message-attachments';
 import { enqueueLinkPreview } from '@server/features/link-previews/tasks';
-import type { MessageEvent } from '@server/infrastructure/channels/inbound-event';
+import type { ChannelContact, MessageEvent } from '@server/infrastructure/channels/inbound-event';
 import { MESSAGES } from '@server/infrastructure/firestore/collections';
 import type { Stored } from '@server/infrastructure/firestore/read';
 import { getDocumentRef } from '@server/infrastructure/firestore/references';
@@ -12,11 +23,11 @@ import { createHashedId } from '@server/infrastructure/hash';
 import type { ProjectTransaction } from '@server/infrastructure/operations/context';
 import type { Settings } from '@server/infrastructure/settings';
 import { applyConversationEvent } from '../apply-conversation-event';
-import { getLastMessageFields } from '../last-message-fields';
+import { getLastMessageChanges, getLastMessageFields } from '../last-message-fields';
 
 const MAX_CLOCK_SKEW_MS = HOUR_MS;
 
-type IngestContext = ProjectTransaction & { settings: Settings; customerMessageEvent: ConversationEvent };
+type IngestContext = ProjectTransaction & { settings: Settings; customerMessageEvent: CustomerMessageEvent };
 
 /** Derived from the provider's id, so that a repeated webhook stores nothing twice. */
 export function getInboundMessageId({ externalId }: MessageEvent): string {
@@ -29,6 +40,54 @@ function getSentAt({ lastMessageAt }: Conversation, occurredAt: Date, now: Date)
   return isEqual(occurredAt, startOfSecond(lastMessageAt)) ? addMilliseconds(lastMessageAt, 1) : occurredAt;
 }
 
+function isBeforeLastCustomerMessage({ lastCustomerMessageAt }: Conversation, { sentAt }: Message): boolean {
+  return lastCustomerMessageAt !== null && sentAt < lastCustomerMessageAt;
+}
+
+function applyCustomerMessage(
+  context: IngestContext,
+  conversation: Stored<Conversation>,
+  message: WithId<Message>,
+  contact: ChannelContact,
+): Stored<Conversation> {
+  const { sentAt } = message;
+  const { lastMessageAt } = conversation;
+  const retractedEcho = findRetractedEcho(conversation, sentAt);
+  for (const messageId of retractedEcho?.messageIds ?? []) {
+    context.transaction.update(getDocumentRef(conversation.ref, MESSAGES, messageId), { isAutomatic: true });
+  }
+  const changes: Partial<Conversation> = {
+    ...((retractedEcho || sentAt >= lastMessageAt) && {
+      ...getLastMessageFields(message.id, message),
+      recentEcho: null,
+    }),
+    ...(!isBeforeLastCustomerMessage(conversation, message) && {
+      lastCustomerMessageAt: sentAt,
+      customerExternalId: contact.externalId,
+    }),
+    lastMessageAt: max([sentAt, lastMessageAt]),
+  };
+  return applyConversationEvent(context, conversation, { ...context.customerMessageEvent, retractedEcho }, changes);
+}
+
+function applyEcho(
+  context: IngestContext,
+  conversation: Stored<Conversation>,
+  message: WithId<Message>,
+): Stored<Conversation> {
+  const { id: messageId, sentAt } = message;
+  const changes = sentAt < conversation.lastMessageAt ? {} : getLastMessageChanges(messageId, message);
+  if (message.isAutomatic) return applyConversationEvent(context, conversation, { type: 'automatic_echo' }, changes);
+  if (isBeforeLastCustomerMessage(conversation, message)) {
+    // A delayed echo stops the assistant, but does not answer what the customer wrote after it.
+    if (conversation.status !== 'bot') return conversation;
+    return applyConversationEvent(context, conversation, { type: 'handover', reason: 'needs_person' });
+  }
+  const recentEcho = extendRecentEcho(conversation, messageId, sentAt);
+  const event = { type: 'employee_message', userId: null, messageId } as const;
+  return applyConversationEvent(context, conversation, event, { ...changes, recentEcho });
+}
+
 /** Stores a customer's message or a reply from the provider's own app, and returns the updated conversation. */
 export function appendInboundMessage(
   context: IngestContext,
@@ -37,14 +96,14 @@ export function appendInboundMessage(
 ): Stored<Conversation> {
   const { externalId, contact } = event;
   const { media = [], ...content } = event.content;
-  const { id: conversationId, channelId, lastMessageAt, lastCustomerMessageAt } = conversation;
+  const { id: conversationId, channelId } = conversation;
   const messageId = getInboundMessageId(event);
   const sentAt = getSentAt(conversation, event.occurredAt, context.now);
   const message = createMessage({
     ...content,
     ...(event.type === 'message'
       ? { sender: 'customer', deliveryState: 'delivered', inboundSequence: conversation.inboundSequence + 1 }
-      : { sender: 'employee', deliveryState: 'sent' }),
+      : { sender: 'employee', deliveryState: 'sent', isAutomatic: isAutomaticEcho(conversation, sentAt) }),
     conversationId,
     sentAt,
     externalId,
@@ -54,19 +113,7 @@ export function appendInboundMessage(
   context.transaction.create(getDocumentRef(conversation.ref, MESSAGES, messageId), message);
   if (!message.linkPreview) enqueueLinkPreview(context, { ...message, messageId });
 
-  const isBeforeLastCustomerMessage = lastCustomerMessageAt !== null && sentAt < lastCustomerMessageAt;
-  const changes: Partial<Conversation> = sentAt < lastMessageAt ? {} : getLastMessageFields(messageId, message);
-  const applyEvent = (conversationEvent: ConversationEvent): Stored<Conversation> =>
-    applyConversationEvent(context, conversation, conversationEvent, changes);
-
-  if (event.type === 'message') {
-    if (!isBeforeLastCustomerMessage) {
-      changes.lastCustomerMessageAt = sentAt;
-      changes.customerExternalId = contact.externalId;
-    }
-    return applyEvent(context.customerMessageEvent);
-  }
-  if (!isBeforeLastCustomerMessage) return applyEvent({ type: 'employee_message', userId: null });
-  // A delayed echo stops the assistant, but does not answer what the customer wrote after it.
-  return conversation.status === 'bot' ? applyEvent({ type: 'handover', reason: 'needs_person' }) : conversation;
+  return event.type === 'message'
+    ? applyCustomerMessage(context, conversation, { ...message, id: messageId }, contact)
+    : applyEcho(context, conversation, { ...message, id: messageId });
 }

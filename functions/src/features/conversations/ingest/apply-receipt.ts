@@ -4,25 +4,46 @@ import type { Dependencies } from '@server/infrastructure/dependencies';
 import { MESSAGES } from '@server/infrastructure/firestore/collections';
 import { readDocument, readDocuments, readQuery, type Stored } from '@server/infrastructure/firestore/read';
 import { getCollection, type DocumentRef } from '@server/infrastructure/firestore/references';
+import { runExclusively } from '@server/infrastructure/run-exclusively';
 import { applyDeliveryFailure } from '../outbox/apply-delivery-failure';
 import { runConversationTransaction } from '../run-conversation-transaction';
-import { clearLastMessageFailure } from './clear-last-message-failure';
+import { revertDeliveryFailure } from './revert-delivery-failure';
 
 const WATERMARK_MESSAGE_COUNT = 100;
 
-function advanceMessages(
+async function advanceMessages(
+  { db, clock }: Dependencies,
   conversationRef: DocumentRef<Conversation>,
   matches: Stored<Message>[],
   deliveryState: DeliveryState,
 ): Promise<void> {
+  if (matches.length === 0) return;
   const refs = matches.map(({ ref }) => ref);
-  return conversationRef.firestore.runTransaction(async (transaction) => {
-    const messages = (await readDocuments(refs, transaction))
-      .filter((message) => message !== null)
-      .filter((message) => canApplyReceipt(message.deliveryState, deliveryState));
-    await clearLastMessageFailure(transaction, conversationRef, messages);
-    for (const { ref } of messages) transaction.update(ref, { deliveryState, failureCode: null });
-  });
+  await runExclusively(conversationRef.path, () =>
+    db.runTransaction(async (transaction) => {
+      const messages = (await readDocuments(refs, transaction))
+        .filter((message) => message !== null)
+        .filter((message) => canApplyReceipt(message.deliveryState, deliveryState));
+      await revertDeliveryFailure({ transaction, now: clock.now() }, conversationRef, messages);
+      for (const { ref } of messages) transaction.update(ref, { deliveryState, failureCode: null });
+    }),
+  );
+}
+
+/** The replies until `sentUntil` that have not reached `deliveryState`. */
+function readRepliesBehind(
+  conversationRef: DocumentRef<Conversation>,
+  deliveryState: WatermarkEvent['deliveryState'],
+  sentUntil: Date,
+): Promise<Stored<Message>[]> {
+  return readQuery(
+    getCollection(conversationRef, MESSAGES)
+      .where('sender', 'in', ['assistant', 'employee'])
+      .where('deliveryState', 'in', deliveryState === 'seen' ? ['sent', 'delivered'] : ['sent'])
+      .where('sentAt', '<=', sentUntil)
+      .orderBy('sentAt', 'desc')
+      .limit(WATERMARK_MESSAGE_COUNT),
+  );
 }
 
 export async function applyReceipt(
@@ -32,30 +53,29 @@ export async function applyReceipt(
   event: ReceiptEvent,
 ): Promise<void> {
   const { deliveryState, failureCode = 'rejected' } = event;
-  if (match.sender === 'customer' || !canApplyReceipt(match.deliveryState, deliveryState)) return;
+  if (!canApplyReceipt(match.deliveryState, deliveryState)) return;
   if (deliveryState === 'failed') {
     await runConversationTransaction(dependencies, conversationRef, async (context, conversation) => {
       const message = await readDocument(match.ref, context.transaction);
       if (message?.externalId !== match.externalId || !canApplyReceipt(message.deliveryState, deliveryState)) return;
       applyDeliveryFailure({ ...dependencies, ...context }, conversation, message, failureCode);
     });
-  } else if (match.externalId === event.externalId) {
-    // Any part can fail a message, but only its last part shows that all of it arrived.
-    await advanceMessages(conversationRef, [match], deliveryState);
+    return;
   }
+  // Instagram reports only the newest message that the customer has seen.
+  const earlierReplies =
+    deliveryState === 'seen' ? await readRepliesBehind(conversationRef, deliveryState, match.sentAt) : [];
+  const matches = earlierReplies.filter(({ id }) => id !== match.id);
+  // Any part can fail a message, but only its last part shows that all of it arrived.
+  if (match.sender !== 'customer' && match.externalId === event.externalId) matches.push(match);
+  await advanceMessages(dependencies, conversationRef, matches, deliveryState);
 }
 
 export async function applyWatermark(
+  dependencies: Dependencies,
   conversationRef: DocumentRef<Conversation>,
   { deliveryState, occurredAt }: WatermarkEvent,
 ): Promise<void> {
-  const matches = await readQuery(
-    getCollection(conversationRef, MESSAGES)
-      .where('sender', 'in', ['assistant', 'employee'])
-      .where('deliveryState', 'in', deliveryState === 'seen' ? ['sent', 'delivered'] : ['sent'])
-      .where('sentAt', '<=', occurredAt)
-      .orderBy('sentAt', 'desc')
-      .limit(WATERMARK_MESSAGE_COUNT),
-  );
-  if (matches.length > 0) await advanceMessages(conversationRef, matches, deliveryState);
+  const matches = await readRepliesBehind(conversationRef, deliveryState, occurredAt);
+  await advanceMessages(dependencies, conversationRef, matches, deliveryState);
 }

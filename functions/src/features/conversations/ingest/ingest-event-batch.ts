@@ -1,28 +1,21 @@
 import pMap from 'p-map';
-import type { InboundEvent, MessageEvent } from '@server/infrastructure/channels/inbound-event';
+import type { InboundEvent } from '@server/infrastructure/channels/inbound-event';
 import type { Dependencies } from '@server/infrastructure/dependencies';
 import { ingestInboundEvent } from './ingest-inbound-event';
 import type { SourceChannel } from './resolve-contact';
-import { storeInboundMessages } from './store-inbound-messages';
 
 const CUSTOMER_CONCURRENCY = 16;
-const MESSAGES_PER_TRANSACTION = 50;
 
-/** Consecutive customer messages share one transaction. */
+/** Consecutive customer messages start together, so that they share a transaction. */
 async function ingestCustomerEvents(
   dependencies: Dependencies,
   source: SourceChannel,
   events: InboundEvent[],
 ): Promise<void> {
-  const pendingMessages: MessageEvent[] = [];
+  const pendingEvents: Promise<void>[] = [];
   for (const [index, event] of events.entries()) {
-    if (event.type !== 'message') {
-      await ingestInboundEvent(dependencies, source, event);
-      continue;
-    }
-    pendingMessages.push(event);
-    if (events[index + 1]?.type === 'message' && pendingMessages.length < MESSAGES_PER_TRANSACTION) continue;
-    await storeInboundMessages(dependencies, source, event.contact, pendingMessages.splice(0));
+    pendingEvents.push(ingestInboundEvent(dependencies, source, event));
+    if (event.type !== 'message' || events[index + 1]?.type !== 'message') await Promise.all(pendingEvents.splice(0));
   }
 }
 

@@ -11,9 +11,9 @@ import { deferEventDuringSend } from '../outbox/defer-event';
 import { REPLAY_INBOUND_EVENTS } from '../tasks';
 import { applyAmendment } from './apply-amendment';
 import { applyReceipt, applyWatermark } from './apply-receipt';
+import { batchInboundMessage } from './batch-inbound-message';
 import { matchOutgoingMessage } from './match-outgoing-message';
 import { resolveContact, type SourceChannel } from './resolve-contact';
-import { storeInboundMessages } from './store-inbound-messages';
 
 const REORDERING_DELAY_MS = MINUTE_MS;
 
@@ -24,7 +24,7 @@ export async function ingestInboundEvent(
   event: InboundEvent,
   { isReplay = false } = {},
 ): Promise<void> {
-  if (event.type === 'message') return storeInboundMessages(dependencies, source, event.contact, [event]);
+  if (event.type === 'message') return batchInboundMessage(dependencies, source, event);
 
   const { db, clock } = dependencies;
   const { projectId, channelId, kind } = source;
@@ -38,13 +38,13 @@ export async function ingestInboundEvent(
   switch (event.type) {
     case 'echo':
     case 'receipt': {
-      const match = await matchOutgoingMessage(conversationRef, event, kind);
+      const match = await matchOutgoingMessage(dependencies, conversationRef, event, kind);
       if (event.type === 'receipt' && match) await applyReceipt(dependencies, conversationRef, match, event);
-      if (event.type === 'echo' && !match) await storeInboundMessages(dependencies, source, event.contact, [event]);
+      if (event.type === 'echo' && !match) await batchInboundMessage(dependencies, source, event);
       return;
     }
     case 'watermark':
-      return applyWatermark(conversationRef, event);
+      return applyWatermark(dependencies, conversationRef, event);
     case 'edit':
     case 'deletion':
     case 'reaction':

@@ -1,11 +1,12 @@
 import { MINUTE_MS, type ChannelKind, type Conversation, type Message } from '@tafaddal/domain';
 import type { MessageEvent, ReceiptEvent } from '@server/infrastructure/channels/inbound-event';
+import type { Dependencies } from '@server/infrastructure/dependencies';
 import { MESSAGES } from '@server/infrastructure/firestore/collections';
 import { readDocument, readQuery, type Stored } from '@server/infrastructure/firestore/read';
 import { getCollection, type DocumentRef } from '@server/infrastructure/firestore/references';
 import { planMessageParts } from '../outbox/message-parts';
-import { clearLastMessageFailure } from './clear-last-message-failure';
 import { findMessageByExternalId } from './find-message';
+import { revertDeliveryFailure } from './revert-delivery-failure';
 
 const CANDIDATE_COUNT = 10;
 const MAX_ECHO_DELAY_MS = 5 * MINUTE_MS;
@@ -25,6 +26,7 @@ function isEvidenceOfSend(event: MessageEvent | ReceiptEvent, message: Stored<Me
  * succeeded, that part is recorded, so that a retry skips it; after its last part the message becomes `sent`.
  */
 export async function matchOutgoingMessage(
+  { db, clock }: Dependencies,
   conversationRef: DocumentRef<Conversation>,
   event: MessageEvent | ReceiptEvent,
   kind: ChannelKind,
@@ -38,7 +40,7 @@ export async function matchOutgoingMessage(
   const candidate = candidates.find((message) => isEvidenceOfSend(event, message, kind));
   // A concurrent event may have confirmed the message between the two queries, so that neither found it.
   if (!candidate) return findMessageByExternalId(conversationRef, event);
-  return conversationRef.firestore.runTransaction(async (transaction) => {
+  return db.runTransaction(async (transaction) => {
     const message = await readDocument(candidate.ref, transaction);
     if (message?.failureCode !== 'outcome_unknown' || message.externalIds?.includes(externalId)) return message;
     const externalIds = [...(message.externalIds ?? []), externalId];
@@ -46,7 +48,7 @@ export async function matchOutgoingMessage(
     const changes: Partial<Message> = isComplete
       ? { deliveryState: 'sent', failureCode: null, externalId, externalIds }
       : { externalIds };
-    if (isComplete) await clearLastMessageFailure(transaction, conversationRef, [message]);
+    if (isComplete) await revertDeliveryFailure({ transaction, now: clock.now() }, conversationRef, [message]);
     transaction.update(message.ref, changes);
     return { ...message, ...changes };
   });

@@ -94,7 +94,7 @@ export async function storeInboundMessages(
       enqueueTask(context, FETCH_CUSTOMER_NAME, key);
     }
     for (const event of newEvents) conversation = appendInboundMessage(context, conversation, event);
-    requestAssistantReply(context, conversation);
+    if (newEvents.some(({ type }) => type === 'message')) requestAssistantReply(context, conversation);
     return channel.firstEventAt === null;
   });
   // Every ingest transaction reads the channel, so concurrent first messages would deadlock if they also wrote it.

@@ -19,7 +19,7 @@ import { getOutboxRef, type OutboxEntry } from './outbox';
 
 type OptionalField = 'senderUserId' | 'contentType' | 'attachments' | 'template' | 'sourceFaqIds' | 'handoverReason';
 
-export interface OutgoingMessage extends Partial<Pick<Message, OptionalField | 'externalIds'>> {
+export interface OutgoingMessage extends Partial<Pick<Message, OptionalField | 'externalIds' | 'lastSeenSequence'>> {
   messageId: string;
   sender: 'assistant' | 'employee';
   text: string;

@@ -1,7 +1,8 @@
-import { MINUTE_MS } from '@tafaddal/domain';
+import { isIdleInWaiting, MINUTE_MS } from '@tafaddal/domain';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '@/components/ui/avatar';
+import { Badge } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { Row } from '@/components/ui/stack';
@@ -15,6 +16,12 @@ import { ConversationPreview } from './conversation-preview';
 import type { ConversationRowProps } from './conversation-row';
 import { useStyles } from './conversation-row.styles';
 
+const APPEARANCES = {
+  answered: { icon: 'checkmark', color: 'textMuted' },
+  waiting: { icon: 'time-outline', color: 'warning' },
+  overdue: { icon: 'alert-circle', color: 'danger' },
+} as const;
+
 export const WaitingRow = memo(function WaitingRow({
   conversation,
   isSelected,
@@ -25,8 +32,10 @@ export const WaitingRow = memo(function WaitingRow({
   const styles = useStyles();
   const title = useConversationTitle(conversation);
   const waitMs = useElapsedMs(conversation.waitingSince);
-  const isOverdue = waitMs >= useProject().waitThresholdMin * MINUTE_MS;
-  const color = isOverdue ? 'danger' : 'warning';
+  const thresholdMs = useProject().waitThresholdMin * MINUTE_MS;
+  const isAnswered = isIdleInWaiting(conversation);
+  const isOverdue = !isAnswered && waitMs >= thresholdMs;
+  const { icon, color } = isAnswered ? APPEARANCES.answered : APPEARANCES[isOverdue ? 'overdue' : 'waiting'];
   return (
     <View testID="waiting-row" style={isOverdue && styles.overdue}>
       <ListRow
@@ -38,18 +47,16 @@ export const WaitingRow = memo(function WaitingRow({
           <Text flex variant="label" numberOfLines={1}>
             {title}
           </Text>
-          <Icon
-            name={isOverdue ? 'alert-circle' : 'time-outline'}
-            size={16}
-            color={color}
-            label={isOverdue ? t('waiting.overdue') : undefined}
-          />
-          <Text role="timer" variant="secondary" weight="semibold" color={color}>
-            {formatDuration(waitMs)}
+          <Icon name={icon} size={16} color={color} label={isOverdue ? t('waiting.overdue') : undefined} />
+          <Text role={isAnswered ? undefined : 'timer'} variant="secondary" weight="semibold" color={color}>
+            {isAnswered ? t('waiting.answered') : formatDuration(waitMs)}
           </Text>
         </Row>
         <Row gap="sm">
           <ConversationPreview conversation={conversation} />
+          {conversation.handoverReason === 'urgent' && (
+            <Badge tone="danger" icon="warning" label={t('waiting.urgent')} />
+          )}
         </Row>
         {conversation.handoverReason && (
           <Row gap="xs">

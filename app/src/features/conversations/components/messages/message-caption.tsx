@@ -53,6 +53,11 @@ export function MessageCaption({ message }: { message: Message }): ReactNode {
           </Text>
         ) : null}
       </Row>
+      {message.isAutomatic && (
+        <Text variant="caption" color="textMuted" align="end" style={styles.caption}>
+          {t('messages.automatic')}
+        </Text>
+      )}
       {message.sourceFaqIds.map((sourceId) => (
         <ReplySource key={sourceId} sourceId={sourceId} />
       ))}

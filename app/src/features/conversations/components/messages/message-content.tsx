@@ -1,4 +1,4 @@
-import { isWebUrl, type Message, type MessageContentType, type MessageLocation } from '@tafaddal/domain';
+import { isolateText, isWebUrl, type Message, type MessageContentType, type MessageLocation } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { Icon } from '@/components/ui/icon';
@@ -38,7 +38,7 @@ function ContentLabel({ contentType }: { contentType: MessageContentType }): Rea
 
 export function MessageContent({ message }: { message: Message }): ReactNode {
   const { t } = useTranslation('conversations');
-  const { contentType, attachments, location, linkPreview, text } = message;
+  const { contentType, attachments, location, linkPreview, text, earlierText } = message;
   const isSelfDescribing = contentType === 'text' || location !== null || attachments.length > 0;
   const hasLabel = !isSelfDescribing || contentType === 'story' || contentType === 'share';
   return (
@@ -57,6 +57,11 @@ export function MessageContent({ message }: { message: Message }): ReactNode {
         />
       )}
       {text !== '' && text !== location?.label && <MessageText text={text} />}
+      {earlierText && earlierText !== text ? (
+        <Text variant="caption" color="textMuted">
+          {t('messages.earlierText', { text: isolateText(earlierText) })}
+        </Text>
+      ) : null}
       {linkPreview && isWebUrl(linkPreview.url) && <LinkPreviewCard preview={linkPreview} />}
     </>
   );

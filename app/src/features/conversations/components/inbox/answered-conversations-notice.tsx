@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { Notice } from '@/components/ui/notice';
+import { showErrorToast, showToast } from '@/components/ui/toast.store';
+import { getIdleWaitingQuery } from '@/features/conversations/services/conversations.service';
+import { useOperation } from '@/infrastructure/api/operation.hook';
+import { useLiveQuery } from '@/infrastructure/firestore/live-query.hook';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useProjectScope } from '@/infrastructure/session/session.hook';
+
+/** Offers to close the conversations that entered Waiting with nothing to answer. */
+export function AnsweredConversationsNotice(): ReactNode {
+  const { t } = useTranslation('conversations', { keyPrefix: 'waiting' });
+  const { data: idleConversations = [] } = useLiveQuery(getIdleWaitingQuery(useProjectScope()));
+  const close = useOperation('closeConversations', {
+    onSuccess: ({ skippedIds }) => showToast({ message: t(skippedIds.length > 0 ? 'closedSome' : 'closedAnswered') }),
+    onError: showErrorToast,
+  });
+  if (idleConversations.length === 0) return null;
+  const conversations = idleConversations.map(({ id, inboundSequence }) => ({
+    conversationId: id,
+    lastSeenSequence: inboundSequence,
+  }));
+  return (
+    <Notice
+      variant="banner"
+      tone="primary"
+      icon="checkmark-done"
+      message={t('answeredCount', { answeredCount: conversations.length })}
+      action={{ label: t('closeAnswered'), isLoading: close.isPending, onPress: () => close.mutate({ conversations }) }}
+    />
+  );
+}
