@@ -1,4 +1,3 @@
-import { BUSINESS_INFO_SOURCE_ID } from '@tafaddal/domain';
 import { hoursSchema } from '@tafaddal/domain/schemas';
 import { createKnowledge } from '@tafaddal/functions/src/features/auto-reply/knowledge';
 import { planReply } from '@tafaddal/functions/src/features/auto-reply/plan-reply';
@@ -12,8 +11,8 @@ import { formatRate, printTable } from './metrics';
 
 type Environment = Record<string, string | undefined>;
 
-/** The labels name FAQ entries only, so an answer that cites nothing but the business info cannot be judged. */
-const VERDICTS = ['answeredCorrectly', 'answeredWrongly', 'fromBusinessInfo', 'handedOver', 'requestFailed'] as const;
+/** The labels name no passages or hours, so a plan that chooses only those cannot be judged. */
+const VERDICTS = ['right', 'irrelevant', 'fromBusinessInfo', 'handedOver', 'requestFailed'] as const;
 type Verdict = (typeof VERDICTS)[number];
 
 const querySchema = z.object({
@@ -21,6 +20,7 @@ const querySchema = z.object({
   text: z.string(),
   dialect: z.string(),
   expectedFaqId: z.string().nullable(),
+  expectedCatalogItemId: z.string().optional(),
 });
 
 const businessSchema = z.object({
@@ -29,6 +29,17 @@ const businessSchema = z.object({
   hours: hoursSchema,
   businessInfo: z.string(),
   faqEntries: z.array(z.object({ id: z.string(), question: z.string(), answer: z.string() })),
+  catalogItems: z
+    .array(
+      z.object({
+        id: z.string(),
+        name: z.string(),
+        price: z.number(),
+        unit: z.string().default(''),
+        soldByWeight: z.boolean().default(false),
+      }),
+    )
+    .default([]),
 });
 
 async function createModelClient(environment: Environment): Promise<AiClient> {
@@ -47,21 +58,23 @@ async function createModelClient(environment: Environment): Promise<AiClient> {
 async function evaluateQuery(
   client: AiClient,
   business: z.infer<typeof businessSchema>,
-  { text, expectedFaqId }: z.infer<typeof querySchema>,
+  { text, expectedFaqId, expectedCatalogItemId }: z.infer<typeof querySchema>,
 ): Promise<Verdict> {
-  const knowledge = createKnowledge(business, business.faqEntries);
-  const plan = planReply({ project: business, knowledge, now: new Date() }, { texts: [text] });
-  if (plan.type !== 'request') return 'handedOver';
-  const { request, placeholders } = redactPrompt(plan.prompt);
-  const completion = await client.requestCompletion(request);
+  const knowledge = createKnowledge(business, business.faqEntries, business.catalogItems);
+  const step = planReply({ project: business, knowledge, now: new Date() }, { texts: [text] });
+  if (step.type !== 'request') return 'handedOver';
+  const completion = await client.requestCompletion(redactPrompt(step.prompt).request);
   if (completion.outcome !== 'completed') return 'requestFailed';
-  const draft = plan.verifyOutput(completion.output, placeholders);
-  if (draft.type === 'handover') return 'handedOver';
-  if (expectedFaqId && draft.sourceIds.includes(expectedFaqId)) return 'answeredCorrectly';
-  return draft.sourceIds.join() === BUSINESS_INFO_SOURCE_ID ? 'fromBusinessInfo' : 'answeredWrongly';
+  const { faqIds, prices, passageIndexes, hours, handoverReason } = step.parseOutput(completion.output);
+  if (faqIds.some((id) => id === expectedFaqId) || prices.some(({ id }) => id === expectedCatalogItemId)) {
+    return 'right';
+  }
+  if (faqIds.length + prices.length > 0) return 'irrelevant';
+  if (passageIndexes.length > 0 || hours !== 'none') return 'fromBusinessInfo';
+  return handoverReason ? 'handedOver' : 'irrelevant';
 }
 
-/** Sends each query through the production prompt, redaction and verification, one request at a time. */
+/** Sends each query through the production prompt, redaction and plan validation, one request at a time. */
 export async function evaluateModel(
   dataDirectory: string,
   environment: Environment,

@@ -119,7 +119,6 @@ function writeConversation(context: HistoryContext, batch: WriteBatch, index: nu
     channelKind: 'whatsapp',
     customerExternalId,
     lastCustomerMessageAt: lastMessageAt,
-    topicSourceIds: [],
   });
 }
 

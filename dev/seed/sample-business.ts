@@ -8,12 +8,13 @@ import type {
   Project,
   RolePreset,
 } from '@tafaddal/domain';
+import type { ReplyPlan } from '@tafaddal/functions/src/features/auto-reply/reply-plan';
 import type { TestUserId } from './test-logins';
 
 /** One event of a conversation: a message, or an action of the staff. */
 export type SampleStep =
   | { type: 'customer'; text: string; media?: 'photo' | 'voice'; location?: MessageLocation }
-  | { type: 'answer'; faqEntryId: string }
+  | { type: 'answer'; choices: Partial<ReplyPlan> }
   | { type: 'handover'; reason: HandoverReason }
   | { type: 'employee'; userId: TestUserId; text: string; linkTitle?: string }
   | { type: 'close' };

@@ -32,7 +32,7 @@ function createEvent(step: SampleStep, inboundSequence: number, isAssistantActiv
 function replaySteps(context: SeedContext, { id, kind, ageMin, steps }: SampleConversation): ReplayedFields {
   const { project, channels } = context;
   const conversationRef = getConversationRef(project.ref, { channelId: kind, customerId: id });
-  const fields = { ...INITIAL_CONVERSATION_STATE, topicSourceIds: [] as string[] } as ReplayedFields;
+  const fields = { ...INITIAL_CONVERSATION_STATE } as ReplayedFields;
 
   for (const [index, step] of steps.entries()) {
     const now = new Date(context.now.getTime() - (ageMin + steps.length - 1 - index) * MINUTE_MS);
@@ -46,7 +46,9 @@ function replaySteps(context: SeedContext, { id, kind, ageMin, steps }: SampleCo
     const message = seedMessage({ ...context, ...ids, conversationRef, inboundSequence, now }, step);
     Object.assign(fields, getLastMessageChanges(ids.messageId, message));
     if (step.type === 'customer') fields.lastCustomerMessageAt = now;
-    if (step.type === 'answer') fields.topicSourceIds = message.sourceFaqIds;
+    if (message.sources) {
+      fields.topic = { sourceIds: message.sources.map((source) => source.id), answerHash: null, answeredAt: now };
+    }
   }
   return fields;
 }

@@ -1,6 +1,14 @@
-import { createMessage, findFirstLink, type ChannelKind, type Conversation, type Message } from '@tafaddal/domain';
+import {
+  createMessage,
+  findFirstLink,
+  splitPassages,
+  type ChannelKind,
+  type Conversation,
+  type Message,
+} from '@tafaddal/domain';
 import { enqueueAttachmentDownloads } from '@tafaddal/functions/src/features/attachments/message-attachments';
-import { getHoldingLine } from '@tafaddal/functions/src/features/auto-reply/fixed-replies';
+import { composeReply } from '@tafaddal/functions/src/features/auto-reply/compose/compose-reply';
+import { EMPTY_PLAN, type ReplyPlan } from '@tafaddal/functions/src/features/auto-reply/reply-plan';
 import { AI_REQUESTS, MESSAGES } from '@tafaddal/functions/src/infrastructure/firestore/collections';
 import { type DocumentRef, getDocumentRef } from '@tafaddal/functions/src/infrastructure/firestore/references';
 import { readSample } from '../fakes/graph/webhook-sender';
@@ -31,11 +39,20 @@ function seedMedia(context: MessageContext, type: 'photo' | 'voice'): Partial<Me
   };
 }
 
+function composeMessage(
+  { business, project, now }: MessageContext,
+  choices: Partial<ReplyPlan>,
+): Pick<Message, 'sender' | 'text'> {
+  const faqEntries = Object.entries(business.faq).map(([id, entry]) => ({ id, ...entry }));
+  const plan = { ...EMPTY_PLAN, promptPassages: splitPassages(project.businessInfo), ...choices };
+  return { sender: 'assistant', ...composeReply(plan, { project, faqEntries, catalogItems: [], now }).message };
+}
+
 function getMessageFields(
   context: MessageContext,
   step: MessageStep,
 ): Pick<Message, 'sender' | 'text'> & Partial<Message> {
-  const { business, project, inboundSequence, now } = context;
+  const { inboundSequence } = context;
   switch (step.type) {
     case 'customer':
       return {
@@ -47,13 +64,9 @@ function getMessageFields(
         ...(step.media && seedMedia(context, step.media)),
       };
     case 'answer':
-      return {
-        sender: 'assistant',
-        text: business.faq[step.faqEntryId]?.answer ?? '',
-        sourceFaqIds: [step.faqEntryId],
-      };
+      return composeMessage(context, step.choices);
     case 'handover':
-      return { sender: 'assistant', text: getHoldingLine(project, now), handoverReason: step.reason };
+      return composeMessage(context, { handoverReason: step.reason });
     case 'employee': {
       const url = findFirstLink(step.text);
       const linkPreview = url && step.linkTitle ? { url, title: step.linkTitle, image: null } : null;

@@ -31,7 +31,7 @@ test('connects WhatsApp, and offers the assistant before the test message that i
   await expect(page.getByText('The first message arrived')).toBeVisible();
   await expect
     .poll(() => stack.callConsole('listSentMessages', customer.id))
-    .toMatchObject([{ text: 'نعم، نوصل داخل عمّان.' }]);
+    .toMatchObject([{ text: '*هل يوجد توصيل؟*\nنعم، نوصل داخل عمّان.' }]);
 
   await page.getByRole('button', { name: 'Done' }).click();
   const card = page.getByRole('group', { name: 'WhatsApp' });

@@ -50,7 +50,7 @@ test('consent lifecycle: the owner declines, approves, tries a question, reads A
 
   await test.step('read AI activity', async () => {
     await customer.sendMessage(QUESTION);
-    await expect.poll(customer.listReplies).toEqual([ANSWER]);
+    await expect.poll(customer.listReplies).toEqual([`*${QUESTION}*\n${ANSWER}`]);
     await page.goto('/settings/ai/activity');
     await expect(page.getByText('Reply to a customer')).toHaveCount(1);
     await expect(page.getByText('Trial question')).toHaveCount(2);

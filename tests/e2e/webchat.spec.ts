@@ -56,7 +56,7 @@ test('an assistant reply is labelled as automated', async ({ page, createProject
   const project = await createProject({ aiConsent: true, faq });
   await page.goto((await project.connectChannel('webchat')).chatUrl);
   await sendVisitorMessage(page, 'هل يوجد توصيل؟');
-  await expect(page.getByRole('log')).toContainText(/رد آلي.*نوصل داخل عمّان/);
+  await expect(page.getByRole('log')).toContainText(/رد آلي.*نوصل داخل عمّان/s);
 });
 
 test('messages whose responses were lost are stored once and in order after a reload', async ({ page, chat }) => {

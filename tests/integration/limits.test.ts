@@ -1,7 +1,7 @@
 import { signWebhook } from '@tafaddal/dev/fakes/graph/webhook-payloads';
 import { createHashedId } from '@tafaddal/functions/src/infrastructure/hash';
 import { describe, expect, it } from 'vitest';
-import { createAssistantProject, DELIVERY_ANSWER, DELIVERY_QUESTION } from '../support/assistant-project';
+import { createAssistantProject, WHATSAPP_DELIVERY_REPLY, DELIVERY_QUESTION } from '../support/assistant-project';
 import { createAttachmentsClient } from '../support/attachments-client';
 import { takeDatabaseSnapshot } from '../support/database-snapshot';
 import { expectHttpRefusal, expectRefusal } from '../support/expect-refusal';
@@ -50,7 +50,7 @@ describe('at the limit', () => {
     await project.owner.call('updateProject', { businessInfo: createText(20_000) });
     const { customer } = await channel.startConversation(DELIVERY_QUESTION);
     await server.runTasks();
-    expect(customer.getReceivedTexts()).toEqual([DELIVERY_ANSWER]);
+    expect(customer.getReceivedTexts()).toEqual([WHATSAPP_DELIVERY_REPLY]);
   });
 
   it('invites a 200th member, and refuses the next', async () => {

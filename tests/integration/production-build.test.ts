@@ -68,7 +68,7 @@ it(
     const customer = graphApi.createCustomer(account);
     const listReplies = () => graphApi.sentMessages.map(({ text }) => text);
     await graphApi.sendCustomerMessage(customer, 'ما هي ساعات العمل؟');
-    await expect.poll(listReplies, POLL_OPTIONS).toEqual([HOURS_ANSWER]);
+    await expect.poll(listReplies, POLL_OPTIONS).toEqual([`*ما هي ساعات العمل؟*\n${HOURS_ANSWER}`]);
     const [conversationRef] = await stack.db.collection(`projects/${projectId}/conversations`).listDocuments();
     expect((await conversationRef.get()).get('status')).toBe('bot');
 

@@ -20,7 +20,7 @@ it('lets a seeded customer continue their conversation and get an answer', async
   await server.runTasks();
 
   expect(graphApi.sentMessages).toMatchObject([
-    { text: 'نقبل الدفع نقداً وبالبطاقة وعبر كليك، في المحل وعند التوصيل.' },
+    { text: 'ما هي طرق الدفع؟\nنقبل الدفع نقداً وبالبطاقة وعبر كليك، في المحل وعند التوصيل.' },
   ]);
   const { docs } = await db.collection('projects/shop/conversations').where('customerId', '==', 'tareq').get();
   expect(docs.map((document) => document.data())).toMatchObject([{ status: 'bot', inboundSequence: 2 }]);

@@ -42,7 +42,6 @@ export function injectServiceFaults(run: SoakRun, projectsByTag: Map<string, Soa
       systemMessage,
       { ...userMessage, content: userMessage.content.replace(TAG_PATTERN, '') },
     ]);
-    if (content.decision === 'answer') content.reply += ` ${tags.join(' ')}`;
     return { content, ...pickEvent(`ai/${countEvent('AI request')}`, AI_FAULTS)?.response };
   });
 

@@ -5,6 +5,8 @@ import { type SoakRun, TAG_PATTERN } from './soak-run';
 // The checks import no product code. They compare raw documents and commit times with what the test sent and what the
 // fakes received.
 
+const FORMATTING_CHARACTERS = /[*\p{Bidi_Control}]/gu;
+
 async function listDocuments(query) {
   const { docs } = await query.get();
   return docs
@@ -19,7 +21,9 @@ async function readConversations({ graphApi }: SoakRun, project: SoakProject) {
     Object.assign(conversation, {
       inbound: messages.filter(({ sender }) => sender === 'customer'),
       outgoing: messages.filter(({ sender }) => sender !== 'customer'),
-      deliveries: graphApi.sentMessages.filter(({ customerId }) => customerId === conversation.customerExternalId),
+      deliveries: graphApi.sentMessages
+        .filter(({ customerId }) => customerId === conversation.customerExternalId)
+        .map((delivery) => ({ ...delivery, text: delivery.text.replace(FORMATTING_CHARACTERS, '') })),
       versions: project.versionsByConversationId.get(conversation.ref.id),
     });
   }
@@ -56,7 +60,15 @@ function* checkExactlyOnce({ project, conversations }) {
 
 function* checkNoneUnattended({ project, conversations }) {
   for (const { ref, status, assigneeId, inbound, outgoing, deliveries, versions } of conversations) {
-    const isAnswered = ({ text }) => deliveries.some((delivery) => delivery.text.includes(text.match(TAG_PATTERN)[0]));
+    // A customer asks an FAQ entry's own question, which the next assistant message repeats as a heading.
+    const isAnswered = ({ text, createTime }) => {
+      const reply = outgoing.find((message) => message.sender === 'assistant' && message.createTime > createTime);
+      const question = text.replace(TAG_PATTERN, '').trim();
+      return (
+        reply?.text.includes(question) &&
+        deliveries.some((delivery) => delivery.text === reply.text && delivery.sentAt >= createTime)
+      );
+    };
     const hasReachedStaff = ({ createTime }) =>
       versions.some((version) => version.status !== 'bot' && version.commitTime >= createTime);
     for (const message of inbound) {

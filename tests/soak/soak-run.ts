@@ -8,7 +8,7 @@ const TAG_DIGITS = 'ضصثقفغعخحج';
 /** Matches the result of `createTag`. */
 export const TAG_PATTERN = new RegExp(`ظظ[${TAG_DIGITS}]+ظ`, 'g');
 
-/** Identifies a message in a prompt or a reply. It is one Arabic word, so neither redaction nor grounding acts on it. */
+/** Identifies a message in a prompt. It is one Arabic word, so redaction does not act on it. */
 export function createTag(messageIndex: number) {
   return `ظظ${String(messageIndex).replace(/\d/g, (digit) => TAG_DIGITS[Number(digit)])}ظ`;
 }

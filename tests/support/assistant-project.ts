@@ -4,6 +4,8 @@ import type { TestServer } from './test-server';
 
 export const DELIVERY_QUESTION = 'هل عندكم توصيل؟';
 export const DELIVERY_ANSWER = 'نعم، التوصيل بـ 15 ريالاً.';
+export const DELIVERY_REPLY = `${DELIVERY_QUESTION}\n${DELIVERY_ANSWER}`;
+export const WHATSAPP_DELIVERY_REPLY = `*${DELIVERY_QUESTION}*\n${DELIVERY_ANSWER}`;
 export const HOLDING_LINE = 'شكراً لتواصلك. سيتابع معك أحد موظفينا بعد قليل.';
 
 /** Advances the clock first, because an approval is identified by its time. */

@@ -91,7 +91,6 @@ export async function createTestProject(server: TestServer, overrides = {}) {
         lastSenderUserId: null,
         isLastMessageFailed: false,
         lastCustomerMessageAt: server.clock.now(),
-        topicSourceIds: [],
         ...fields,
       };
       return (await ref.collection('conversations').add(conversation)).id;

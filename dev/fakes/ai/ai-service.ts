@@ -5,6 +5,7 @@ import { createResponseScript, type ResponseScript } from '../response-script';
 import { answerCustomer } from './answer-customer';
 import type { ChatMessage } from './chat-message';
 import { parseStaffRequest } from './parse-staff-request';
+import { translateSource } from './translate-source';
 
 export interface ChatCompletionRequest {
   model: string;
@@ -32,6 +33,7 @@ export const FAKE_AI_HEADER = 'x-fake-ai-service';
 
 const RESPONDERS_BY_SCHEMA_NAME: Record<string, (messages: ChatMessage[]) => object> = {
   customer_reply: answerCustomer,
+  source_translation: translateSource,
   staff_intent: parseStaffRequest,
 };
 

@@ -1,86 +1,114 @@
-import { normalizeText } from '@tafaddal/domain';
+import { addLocalDays, getWeekday, normalizeText } from '@tafaddal/domain';
+import type { ModelPlan } from '@tafaddal/functions/src/features/auto-reply/reply-plan';
 import type { ChatMessage } from './chat-message';
 import { extractSearchTerms, hasGreeting } from './search-terms';
 
-interface Entry {
+/** One line of the prompt's sources. */
+interface Source {
+  type: 'business' | 'datedHours' | 'passage' | 'faq' | 'item';
   id: string;
-  question: string;
-  answer: string;
+  index: number;
+  name?: string;
+  question?: string;
+  answer?: string;
+  text?: string;
 }
 
-interface BusinessInfo {
-  id: string;
-  hours: string;
-  details: string;
+interface CustomerRequest {
+  sources: Source[];
+  currentTopicSourceIds: string[];
+  localTime: string;
 }
 
-const HANDOVER = { decision: 'handover', reply: 'no_answer', sourceIds: [] };
-const GREETING = { decision: 'greeting', reply: '', sourceIds: [] };
 const MIN_TERM_COVERAGE = 0.5;
-
+const QUESTION_SEPARATOR = /[\n؟?]| و(?=(?:هل|كم|بكم|قديش|وين|اين|متي|امتي|عندكم) )/;
+const URGENT = /نزيف|ورم|اختناق|تسمم|bleeding|emergency/;
 const NEEDS_PERSON =
-  /موظف|شكوي|اشتكي|احجز|اطلب|طلبي|موعدي|الغي|الغاء|وجع|يوجع|(^| )الم( |$)|نزيف|تجاهل|ignore|complain|cancel|book|my order|pain/;
+  /موظف(?!ات|ه)|شكوي|اشتكي|احجز|اطلب|طلبي|موعدي|الغي|الغاء|وجع|يوجع|(^| )الم( |$)|تجاهل|ignore|complain|cancel|book|my order|pain/;
+const WEEKDAYS = ['الاحد', 'الاثنين', 'الثلاثاء', 'الاربعاء', 'الخميس', 'الجمعه', 'السبت'];
 
-const TRANSLATIONS: Record<string, string> = {
-  from: 'من',
-  to: 'إلى',
-  and: 'و',
-  am: 'صباحاً',
-  pm: 'مساءً',
-  yes: 'نعم',
-  no: 'لا',
-  free: 'مجاناً',
-  daily: 'يومياً',
-  days: 'أيام',
-  hours: 'ساعات',
-  minutes: 'دقيقة',
-};
-
-/** The FAQ entries, and the business info split into entries of the same shape. */
-function parseSources(instructions: string): Entry[][] {
-  const lines = instructions.split('\n').filter((line) => line.startsWith('{"id":'));
-  const [{ id, hours, details }, ...faqEntries] = lines.map((line) => JSON.parse(line)) as [BusinessInfo, ...Entry[]];
-  const sentences = details.split(/\n|(?<=\S{2}\.) /).map((answer) => ({ id, question: '', answer }));
-  return [faqEntries, [{ id, question: 'hours', answer: hours }, ...sentences].filter(({ answer }) => answer)];
+/** A plan that chooses nothing but `choices`. */
+export function createModelPlan(choices: Partial<ModelPlan> = {}): ModelPlan {
+  return {
+    faqIds: [],
+    infoIndexes: [],
+    prices: [],
+    hours: 'none',
+    courtesy: 'none',
+    handover: 'none',
+    draft: { items: [], date: '', time: '', fulfillment: 'unknown' },
+    ...choices,
+  };
 }
 
-function scoreEntry(entry: Entry, terms: string[]): number {
-  const [questionTerms, answerTerms] = [extractSearchTerms(entry.question), extractSearchTerms(entry.answer)];
-  const getWeight = (term: string): number => (questionTerms.has(term) ? 2 : Number(answerTerms.has(term)));
-  // Every product has a price, so that term alone identifies no entry.
-  const subjectTerms = terms.length > 1 ? terms.filter((term) => term !== 'price') : terms;
+function scoreSource({ name, question = name, text, answer = text }: Source, terms: string[]): number {
+  const [titleTerms, bodyTerms] = [extractSearchTerms(question ?? ''), extractSearchTerms(answer ?? '')];
+  const getWeight = (term: string): number => (titleTerms.has(term) ? 2 : Number(bodyTerms.has(term)));
+  // Every product has a price, so that term alone identifies no source.
+  const subjectTerms = terms.filter((term) => term !== 'price');
   const coverage = subjectTerms.filter(getWeight).length / subjectTerms.length;
   return coverage >= MIN_TERM_COVERAGE ? terms.reduce((sum, term) => sum + getWeight(term), 0) : 0;
 }
 
-function findBestEntry(entries: Entry[], terms: string[]): Entry | undefined {
-  const matches = entries.map((entry) => ({ entry, score: scoreEntry(entry, terms) })).filter(({ score }) => score > 0);
-  return matches.sort((first, second) => second.score - first.score)[0]?.entry;
+function findBestSource(sources: Source[], type: Source['type'], terms: string[]): Source | undefined {
+  return sources
+    .filter((source) => source.type === type)
+    .map((source) => ({ source, score: scoreSource(source, terms) }))
+    .filter(({ score }) => score > 0)
+    .sort((first, second) => second.score - first.score)[0]?.source;
 }
 
-/** Keeps the numbers and links of an English answer, and those of its words that the fake can translate. */
-function translateToArabic(answer: string): string {
-  if (/\p{Script=Arabic}/u.test(answer)) return answer;
-  const tokens = answer.match(/https?:\S+|\d+(?:[:.,]\d+)*%?|[a-z]+/gi) ?? [];
-  const words = tokens.flatMap((token) =>
-    /^[a-z]+$/i.test(token) ? (TRANSLATIONS[token.toLowerCase()] ?? []) : token,
-  );
-  return `حسب معلوماتنا: ${words.join(' ')}`;
+function chooseHours(question: string, localTime: string): string {
+  const today = localTime.split(' ')[1] ?? '';
+  const weekday = WEEKDAYS.findIndex((name) => question.includes(name));
+  if (weekday !== -1) return addLocalDays(today, (weekday - getWeekday(today) + 7) % 7);
+  if (/بكر[هةا]|غدا|tomorrow/.test(question)) return addLocalDays(today, 1);
+  return /الان|الحين|هسا|هلق|دلوقتي|اليوم|now|today/.test(question) ? 'now' : 'week';
 }
 
-/** A deterministic stand-in for a language model: a keyword search over the sources in the prompt. */
-export function answerCustomer([systemMessage, userMessage]: ChatMessage[]): object {
+function chooseCourtesy(message: string): ModelPlan['courtesy'] {
+  const text = normalizeText(message);
+  if (text.includes('سلام عليكم')) return 'salam';
+  if (/شكرا|مشكور|تمام|thank/.test(text)) return 'thanks';
+  return hasGreeting(message) ? 'greeting' : 'none';
+}
+
+/** Adds the answer to one normalized question to `plan`. */
+function planAnswer(
+  plan: ModelPlan,
+  question: string,
+  { sources, currentTopicSourceIds, localTime }: CustomerRequest,
+): void {
+  const terms = [...extractSearchTerms(question)].filter((term) => !/^\d+$/.test(term));
+  if (terms.length === 0) return;
+  const hours = terms.includes('hours') ? chooseHours(question, localTime) : 'none';
+  const itemTerms = terms.includes('price') ? terms.filter((term) => term !== 'كيلو') : [];
+  const source =
+    terms.join() === 'price'
+      ? sources.find(({ id }) => currentTopicSourceIds.includes(id))
+      : (findBestSource(sources, 'item', itemTerms) ??
+        findBestSource(sources, 'faq', terms) ??
+        findBestSource(sources, 'passage', terms));
+
+  if (hours !== 'none' && (hours !== 'week' || source?.type !== 'faq')) plan.hours = hours;
+  else if (source?.type === 'faq') plan.faqIds.push(source.id);
+  else if (source?.type === 'passage') plan.infoIndexes.push(source.index);
+  else if (source) plan.prices.push({ id: source.id, qty: Number(/\d+(\.\d+)?/.exec(question)?.[0] ?? 0) });
+  // An ad's headline, which precedes the question, may have chosen the source already.
+  else if (terms.join() !== 'price' || plan.faqIds.length + plan.prices.length === 0) plan.handover = 'no_answer';
+}
+
+/** A deterministic stand-in for a language model: a keyword search over the prompt's sources, for each question. */
+export function answerCustomer([systemMessage, userMessage]: ChatMessage[]): ModelPlan {
   if (!systemMessage || !userMessage) throw new Error('messages must hold a system message and a user message');
-  const { message, currentTopicSourceIds } = JSON.parse(userMessage.content);
-  if (NEEDS_PERSON.test(normalizeText(message))) return { ...HANDOVER, reply: 'needs_person' };
-  const terms = [...extractSearchTerms(message)];
-  if (terms.length === 0) return hasGreeting(message) ? GREETING : HANDOVER;
+  const { message, ...context } = JSON.parse(userMessage.content);
+  const sourceLines = systemMessage.content.split('\n').filter((line) => line.startsWith('{"type":'));
+  const request = { ...context, sources: sourceLines.map((line) => JSON.parse(line)) };
+  const questions = (message as string).split('\n').flatMap((line) => normalizeText(line).split(QUESTION_SEPARATOR));
 
-  const [faqEntries = [], businessEntries = []] = parseSources(systemMessage.content);
-  const isFollowUp = terms.join() === 'price';
-  const entry =
-    (isFollowUp ? faqEntries.find(({ id }) => currentTopicSourceIds.includes(id)) : undefined) ??
-    findBestEntry(faqEntries, terms) ??
-    findBestEntry(businessEntries, terms);
-  return entry ? { decision: 'answer', reply: translateToArabic(entry.answer), sourceIds: [entry.id] } : HANDOVER;
+  const plan = createModelPlan({ courtesy: chooseCourtesy(message) });
+  if (questions.some((question) => URGENT.test(question))) return { ...plan, handover: 'urgent' };
+  const answerableQuestions = questions.filter((question) => !NEEDS_PERSON.test(question));
+  for (const question of answerableQuestions) planAnswer(plan, question, request);
+  return answerableQuestions.length < questions.length ? { ...plan, handover: 'needs_person' } : plan;
 }

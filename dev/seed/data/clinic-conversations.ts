@@ -21,7 +21,7 @@ export const CLINIC_CONVERSATIONS: SampleConversation[] = [
     name: 'أحمد الصمادي',
     phone: '+962790000202',
     ageMin: 12,
-    steps: [receiveMessage('ضرسي بوجعني كثير من مبارح وخدي ورمان، شو أعمل؟'), sendHoldingLine('needs_person')],
+    steps: [receiveMessage('ضرسي بوجعني كثير من مبارح وخدي ورمان، شو أعمل؟'), sendHoldingLine('urgent')],
   },
   {
     id: 'leen',

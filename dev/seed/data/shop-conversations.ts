@@ -1,5 +1,5 @@
 import type { SampleConversation } from '../sample-business';
-import { CLOSE_STEP, receiveMessage, sendFaqAnswer, sendHoldingLine, sendReply } from './steps';
+import { CLOSE_STEP, receiveMessage, sendAnswer, sendFaqAnswer, sendHoldingLine, sendReply } from './steps';
 
 export const SHOP_CONVERSATIONS: SampleConversation[] = [
   {
@@ -39,7 +39,10 @@ export const SHOP_CONVERSATIONS: SampleConversation[] = [
     kind: 'webchat',
     name: null,
     ageMin: 5,
-    steps: [receiveMessage('في توصيل للجبيهة؟'), sendFaqAnswer('delivery')],
+    steps: [
+      receiveMessage('السلام عليكم، فاتحين هسا؟ وفي توصيل للجبيهة؟'),
+      sendAnswer({ courtesy: 'salam', faqIds: ['delivery'], hours: 'now' }),
+    ],
   },
   {
     id: 'um-yousef',

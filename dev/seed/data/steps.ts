@@ -2,6 +2,7 @@ import type { HandoverReason } from '@tafaddal/domain';
 import type { SampleStep } from '../sample-business';
 import type { TestUserId } from '../test-logins';
 
+type AnswerStep = Extract<SampleStep, { type: 'answer' }>;
 type CustomerStep = Extract<SampleStep, { type: 'customer' }>;
 
 export const CLOSE_STEP: SampleStep = { type: 'close' };
@@ -10,8 +11,12 @@ export function receiveMessage(text: string, content?: Omit<CustomerStep, 'type'
   return { type: 'customer', text, ...content };
 }
 
+export function sendAnswer(choices: AnswerStep['choices']): SampleStep {
+  return { type: 'answer', choices };
+}
+
 export function sendFaqAnswer(faqEntryId: string): SampleStep {
-  return { type: 'answer', faqEntryId };
+  return sendAnswer({ faqIds: [faqEntryId] });
 }
 
 export function sendHoldingLine(reason: HandoverReason): SampleStep {

@@ -1,4 +1,4 @@
-export type AiRequestPurpose = 'customer_reply' | 'preview' | 'staff_assistant';
+export type AiRequestPurpose = 'customer_reply' | 'preview' | 'staff_assistant' | 'translation';
 export type AiRequestOutcome = 'completed' | 'timeout' | 'rate_limited' | 'refused' | 'malformed' | 'failed';
 export type AiFailureCause =
   'invalid_key' | 'no_credit' | 'unknown_model' | 'invalid_request' | 'service_error' | 'unreachable';

@@ -58,6 +58,24 @@ export interface ConversationState {
   responderIds: string[];
 }
 
+/** What the assistant's previous reply was about. */
+export interface AssistantTopic {
+  sourceIds: string[];
+  /** Detects an answer that would be repeated. */
+  answerHash: string | null;
+  answeredAt: Date;
+}
+
+/** The customer messages from `firstSequence` on, which get one assistant reply together. */
+export interface AssistantTurn {
+  statusVersion: number;
+  firstSequence: number;
+  startedAt: Date;
+  requestCount: number;
+  /** Identifies the one task that makes the turn's AI requests. Null until the first request. */
+  taskSequence: number | null;
+}
+
 export interface Conversation extends ConversationState {
   projectId: string;
   channelId: string;
@@ -75,8 +93,12 @@ export interface Conversation extends ConversationState {
   isLastMessageFailed: boolean;
   lastCustomerMessageAt: Date | null;
   recentEcho?: RecentEcho | null;
-  /** The sources that the previous assistant reply cited. */
-  topicSourceIds: string[];
+  /** Read it with `getCurrentTopic`. */
+  topic?: AssistantTopic | null;
+  /** Read it with `getAssistantTurn`. */
+  assistantTurn?: AssistantTurn | null;
+  /** This conversation's AI requests in the day that ends at `expiresAt`. */
+  aiUsage?: { requestCount: number; expiresAt: Date };
 }
 
 /** Whether the channel delivers a free-form message at `now`. */

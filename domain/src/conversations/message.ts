@@ -58,6 +58,24 @@ export interface TemplateUse {
   parameters: string[];
 }
 
+/** The ad, post or catalog product from which a customer wrote. What the provider omits is empty. */
+export interface MessageReferral {
+  headline: string;
+  body: string;
+  link: string;
+  /** The product's id in the provider's catalog. */
+  productId: string;
+}
+
+/** What an assistant reply was written from. */
+export interface ReplySource {
+  type: 'faq' | 'info' | 'catalog' | 'hours';
+  /** The document's id, `info:<index from 1>` for a passage, or `hours`. */
+  id: string;
+  /** The question, the passage's start or the item's name at the time of the reply. Empty for `hours`. */
+  title: string;
+}
+
 export interface Message {
   conversationId: string;
   sender: MessageSender;
@@ -85,11 +103,17 @@ export interface Message {
   externalIds?: string[];
   /** The provider's id of the message that this one quotes. */
   quotedExternalId?: string;
+  referral?: MessageReferral;
+  /** The lines of `text` that are sent in bold where the channel has it. */
+  boldLines?: string[];
   /** The WhatsApp template of which `text` is the rendering. */
   template?: TemplateUse;
   /** A customer message's index in order of arrival, starting at 1. */
   inboundSequence: number | null;
+  /** The FAQ ids among `sources`, and `BUSINESS_INFO_SOURCE_ID` for any other source. */
   sourceFaqIds: string[];
+  /** Absent on replies that were stored under schemaVersion 1. */
+  sources?: ReplySource[];
   /** Set on the assistant's holding line. */
   handoverReason: HandoverReason | null;
 }

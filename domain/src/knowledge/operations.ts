@@ -7,12 +7,15 @@ import { BUSINESS_INFO_SOURCE_ID } from './faq-entry';
 const faqFieldSchema = z.string().trim().min(1).max(LIMITS.faqFieldLength);
 export const faqTextSchema = z.object({ question: faqFieldSchema, answer: faqFieldSchema });
 export type FaqText = z.infer<typeof faqTextSchema>;
+export const translatedTextSchema = z.string().trim().min(1).max(LIMITS.translationLength);
 
 export const knowledgeOperations = {
   saveFaqEntry: defineOperation('settings', {
     ...revisionShape,
     faqEntryId: idSchema.refine((id) => id !== BUSINESS_INFO_SOURCE_ID, 'id is reserved').optional(),
     ...faqTextSchema.shape,
+    /** The owner's own Arabic version. If omitted, a stored one is kept only while the original is unchanged. */
+    translation: z.object({ question: translatedTextSchema, answer: translatedTextSchema }).optional(),
   }).withOutput<{ faqEntryId: string }>(),
   deleteFaqEntry: defineOperation('settings', { ...revisionShape, faqEntryId: idSchema }),
 };

@@ -113,6 +113,18 @@ export function isWithinBusinessHours(instant: Date, schedule: Schedule): boolea
   );
 }
 
+/** False if the business has entered neither weekly hours nor an exception for `date`. */
+export function hasHoursOnDate(date: LocalDate, schedule: Schedule): boolean {
+  return schedule.hours.length > 0 || findHoursException(date, schedule) !== undefined;
+}
+
+/** A business that has entered no hours never counts as closed. */
+export function isBusinessClosed(instant: Date, schedule: Schedule): boolean {
+  return (
+    hasHoursOnDate(getLocalDate(instant, schedule.timezone), schedule) && !isWithinBusinessHours(instant, schedule)
+  );
+}
+
 /** Whether the business is open at `instant`, and until when. Shifts that join across midnight count as one. */
 export function getOpeningStatus(instant: Date, schedule: Schedule): OpeningStatus {
   const { timezone } = schedule;

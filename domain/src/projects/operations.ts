@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { translatedTextSchema } from '../knowledge/operations';
 import { LIMITS } from '../limits';
 import { defineOperation } from '../operations/definition';
 import { createLineSchema, idSchema, revisionShape } from '../operations/fields';
@@ -38,6 +39,12 @@ export const projectsOperations = {
     hoursExceptions: hoursExceptionsSchema.optional(),
     currency: currencySchema.optional(),
     businessInfo: z.string().trim().max(LIMITS.businessInfoLength).optional(),
+    /** The owner's own Arabic versions of passages. Those of other passages are kept. */
+    passageTranslations: z
+      .array(z.object({ passage: z.string().max(LIMITS.businessInfoLength), translation: translatedTextSchema }))
+      .max(LIMITS.translationsPerSave)
+      .optional(),
+    urgentReply: z.string().trim().max(LIMITS.faqFieldLength).optional(),
     waitThresholdMin: z.int().min(1).max(1440).optional(),
   }),
 };

@@ -1,3 +1,4 @@
+import type { PassageTranslation } from '../knowledge/passages';
 import type { Revisioned } from '../operations/revision';
 import type { HoursException, HoursRange } from './business-hours';
 
@@ -17,6 +18,9 @@ export interface Project extends Revisioned {
   /** Absent until the first exception is saved. */
   hoursExceptions?: HoursException[];
   businessInfo: string;
+  passageTranslations?: PassageTranslation[];
+  /** Read it with `getUrgentReply`. */
+  urgentReply?: string;
   /** Incremented by every change to what the assistant answers from. */
   knowledgeVersion: number;
   waitThresholdMin: number;
@@ -27,4 +31,15 @@ export interface Project extends Revisioned {
   deletionScheduledAt: Date | null;
   schemaVersion: number;
   createdAt: Date;
+}
+
+const DEFAULT_URGENT_REPLIES: Record<ProjectType, string> = {
+  shop: '',
+  clinic:
+    'وصلت رسالتك إلى فريقنا كحالة عاجلة. إذا كانت الحالة لا تحتمل الانتظار، فتوجّه فوراً إلى أقرب قسم طوارئ أو اتصل بالإسعاف.',
+};
+
+/** The text of an `urgent` handover. If it is empty, the ordinary holding line is sent. */
+export function getUrgentReply({ type, urgentReply }: Pick<Project, 'type' | 'urgentReply'>): string {
+  return urgentReply || DEFAULT_URGENT_REPLIES[type];
 }

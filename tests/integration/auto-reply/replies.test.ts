@@ -2,8 +2,9 @@ import { HOUR_MS } from '@tafaddal/domain';
 import { describe, expect, it } from 'vitest';
 import {
   createAssistantProject,
-  DELIVERY_ANSWER,
+  WHATSAPP_DELIVERY_REPLY,
   DELIVERY_QUESTION,
+  DELIVERY_REPLY,
   HOLDING_LINE,
 } from '../../support/assistant-project';
 import { startTestServer } from '../../support/test-server';
@@ -25,7 +26,7 @@ describe('answers', () => {
     aiService.setResponder(() => void server.clock.advance(1200));
     const conversation = await askQuestion(DELIVERY_QUESTION);
     const [question, answer] = await conversation.listMessages();
-    expect(conversation.customer.getReceivedTexts()).toEqual([DELIVERY_ANSWER]);
+    expect(conversation.customer.getReceivedTexts()).toEqual([WHATSAPP_DELIVERY_REPLY]);
     expect(answer).toMatchObject({ sender: 'assistant', sourceFaqIds: ['delivery'] });
     expect(await conversation.readConversation()).toMatchObject({ status: 'bot', replyDueAt: null });
     expect(aiService.requests).toHaveLength(1);
@@ -58,12 +59,12 @@ describe('answers', () => {
     await tasks;
     expect(aiService.requests).toHaveLength(2);
     expect(getLastUserContent().message).toBe(`السلام عليكم\nلو سمحت\n${DELIVERY_QUESTION}`);
-    expect(customer.getReceivedTexts()).toEqual([DELIVERY_ANSWER]);
+    expect(customer.getReceivedTexts()).toEqual([`وعليكم السلام ورحمة الله وبركاته.\n\n${WHATSAPP_DELIVERY_REPLY}`]);
   });
 
   it('previews a reply without a customer', async () => {
     const previewReply = (text) => project.owner.call('previewAssistantReply', { text });
-    expect(await previewReply(DELIVERY_QUESTION)).toEqual({ reply: DELIVERY_ANSWER, sourceFaqIds: ['delivery'] });
+    expect(await previewReply(DELIVERY_QUESTION)).toEqual({ reply: DELIVERY_REPLY, sourceFaqIds: ['delivery'] });
     expect(await previewReply('هل تبيعون الدراجات؟')).toEqual({ handoverReason: 'no_answer', sourceFaqIds: [] });
     expect(server.graphApi.sentMessages).toEqual([]);
   });
@@ -128,7 +129,7 @@ describe('handovers', () => {
   it('hands over after 50 consecutive answers, and answers again when the conversation is returned', async () => {
     const conversation = await askQuestion(DELIVERY_QUESTION);
     for (let questionCount = 1; questionCount <= 50; questionCount++) {
-      await conversation.customer.sendMessage(DELIVERY_QUESTION);
+      await conversation.customer.sendMessage('شكراً');
       await server.runTasks();
     }
     expect(aiService.requests).toHaveLength(50);
@@ -139,14 +140,14 @@ describe('handovers', () => {
     await project.owner.call('returnConversationToAssistant', { conversationId });
     await conversation.customer.sendMessage(DELIVERY_QUESTION);
     await server.runTasks();
-    expect(conversation.customer.getReceivedTexts().slice(-2)).toEqual([HOLDING_LINE, DELIVERY_ANSWER]);
+    expect(conversation.customer.getReceivedTexts().slice(-2)).toEqual([HOLDING_LINE, WHATSAPP_DELIVERY_REPLY]);
   });
 
-  it('says so outside business hours', async () => {
+  it('names the next opening outside business hours', async () => {
     server.clock.advance(5 * HOUR_MS);
     const { customer } = await askQuestion('أبغى أكلم موظف');
     expect(customer.getReceivedTexts()).toEqual([
-      'شكراً لتواصلك. نحن الآن خارج أوقات العمل، وسيتابع معك أحد موظفينا عند بدء الدوام.',
+      'شكراً لتواصلك. نحن الآن خارج أوقات العمل، وسيتابع معك أحد موظفينا عند بدء الدوام غداً الخميس الساعة 9:00 صباحاً.',
     ]);
   });
 
@@ -156,6 +157,6 @@ describe('handovers', () => {
     await project.owner.call('takeOverConversation', { conversationId });
     await project.owner.call('returnConversationToAssistant', { conversationId });
     await server.runTasks();
-    expect(customer.getReceivedTexts()).toEqual([HOLDING_LINE, DELIVERY_ANSWER]);
+    expect(customer.getReceivedTexts()).toEqual([HOLDING_LINE, WHATSAPP_DELIVERY_REPLY]);
   });
 });

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@tafaddal/domain';
 import { describe, expect, it } from 'vitest';
 import { DELIVERY_ANSWER, DELIVERY_QUESTION, grantConsent, outdateConsent } from '../../support/assistant-project';
 import { getOutcome } from '../../support/expect-refusal';
@@ -72,7 +73,7 @@ async function resetProject(steps: string[], assistantEnabled: boolean) {
   }
   for (const { conversationRef, status } of customers) {
     const answeredSequence = (await conversationRef.get()).get('inboundSequence');
-    batch.update(conversationRef, { status, answeredSequence });
+    batch.update(conversationRef, { status, topic: null, answeredSequence });
   }
   await batch.commit();
 }
@@ -125,6 +126,32 @@ describe.each(CONSENT_STATES)('with consent $state', ({ steps, isValid }) => {
     const isActive = isValid && assistantEnabled;
     expect(outcomes).toEqual(repeatForEveryKind(isActive ? OUTCOMES_WHEN_ACTIVE : OUTCOMES_WHEN_INACTIVE));
     expect(server.aiService.requests).toHaveLength(isActive ? 16 : 0);
+  });
+
+  it.each([true, false])(
+    'and assistantEnabled=%s, answers in Waiting after hours only if both allow it',
+    async (assistantEnabled) => {
+      await resetProject(steps, assistantEnabled);
+      server.clock.advance(14 * HOUR_MS);
+      const replyCount = isValid && assistantEnabled ? 1 : 0;
+      for (const customer of customers.filter(({ status }) => status === 'waiting')) {
+        const earlierReplyCount = await customer.countReplies();
+        await customer.sendMessage(DELIVERY_QUESTION);
+        await runReplyTasks();
+        expect(await readOutcome({ ...customer, earlierReplyCount })).toBe(`waiting, replies=${replyCount}`);
+      }
+      expect(server.aiService.requests).toHaveLength(4 * replyCount);
+    },
+  );
+
+  it('gates the translation of a saved entry and passage', async () => {
+    await resetProject(steps, false);
+    const { faqEntryId } = await owner.call('saveFaqEntry', { question: 'Parking?', answer: 'Free' });
+    await owner.call('updateProject', { businessInfo: 'Free parking' });
+    await server.runTasks({ type: 'translateSources' });
+    await owner.call('deleteFaqEntry', { faqEntryId });
+    await owner.call('updateProject', { businessInfo: '' });
+    expect(server.aiService.requests).toHaveLength(isValid ? 2 : 0);
   });
 
   it('gates the preview and the channel switch', async () => {

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import {
   createAssistantProject,
-  DELIVERY_ANSWER,
+  WHATSAPP_DELIVERY_REPLY,
   DELIVERY_QUESTION,
   grantConsent,
   outdateConsent,
@@ -90,7 +90,7 @@ describe('during the AI request', () => {
     await owner.call('returnConversationToAssistant', { conversationId });
     pendingRequest.respond();
     await replyTasks;
-    expect(customer.getReceivedTexts()).toEqual([DELIVERY_ANSWER]);
+    expect(customer.getReceivedTexts()).toEqual([WHATSAPP_DELIVERY_REPLY]);
   });
 
   it.each([
@@ -126,7 +126,7 @@ describe('between two delivery attempts', () => {
   it('delivers on the second attempt if nothing has changed', async () => {
     const { project, customer } = await startConversation();
     await interruptFirstAttempt(() => grantConsent(server, project));
-    expect(customer.getReceivedTexts()).toEqual([DELIVERY_ANSWER]);
+    expect(customer.getReceivedTexts()).toEqual([WHATSAPP_DELIVERY_REPLY]);
   });
 
   it.each(INTERRUPTIONS)('does not deliver the stored reply when $event', async ({ interrupt, status }) => {

@@ -1,3 +1,4 @@
+import { createModelPlan } from '@tafaddal/dev/fakes/ai/answer-customer';
 import { DAY_MS, MINUTE_MS } from '@tafaddal/domain';
 import { describe, expect, it } from 'vitest';
 import { enableAssistant } from '../../support/assistant-project';
@@ -8,7 +9,7 @@ import { startTestServer } from '../../support/test-server';
 
 const server = await startTestServer();
 const { graphApi, aiService, clock } = server;
-const GREETING = { content: { decision: 'greeting', reply: '', sourceIds: [] } };
+const GREETING = { content: createModelPlan({ courtesy: 'greeting' }) };
 
 async function createAssistantChannel(kind = 'whatsapp') {
   const project = await createTestProject(server);

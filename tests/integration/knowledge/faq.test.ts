@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { createAssistantProject, DELIVERY_ANSWER, DELIVERY_QUESTION } from '../../support/assistant-project';
+import { createAssistantProject, DELIVERY_REPLY, DELIVERY_QUESTION } from '../../support/assistant-project';
 import { expectRefusal } from '../../support/expect-refusal';
 import { createTestProject } from '../../support/test-project';
 import { startTestServer } from '../../support/test-server';
@@ -45,13 +45,13 @@ it('refuses a blank question, an overlong answer and the reserved id', async () 
 it('answers from each change to the FAQ or the business info at once', async () => {
   const { owner } = (await createAssistantProject(server)).project;
   const previewReply = () => owner.call('previewAssistantReply', { text: DELIVERY_QUESTION });
-  expect(await previewReply()).toMatchObject({ reply: DELIVERY_ANSWER });
+  expect(await previewReply()).toMatchObject({ reply: DELIVERY_REPLY });
   await owner.call('saveFaqEntry', {
     faqEntryId: 'delivery',
     question: DELIVERY_QUESTION,
     answer: 'التوصيل بـ 20 ريالاً.',
   });
-  expect(await previewReply()).toMatchObject({ reply: 'التوصيل بـ 20 ريالاً.' });
+  expect(await previewReply()).toMatchObject({ reply: `${DELIVERY_QUESTION}\nالتوصيل بـ 20 ريالاً.` });
   await owner.call('deleteFaqEntry', { faqEntryId: 'delivery' });
   expect(await previewReply()).toMatchObject({ handoverReason: 'no_answer' });
   await owner.call('updateProject', { businessInfo: 'التوصيل مجاني.' });

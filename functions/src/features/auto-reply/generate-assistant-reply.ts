@@ -1,51 +1,50 @@
-import type { Conversation, Message } from '@tafaddal/domain';
+import { LIMITS } from '@tafaddal/domain';
 import { deliverMessages } from '@server/features/conversations/outbox/deliver-messages';
-import type { PendingTurn, ReplyPlan } from '@server/infrastructure/ai/customer-turn';
-import { MESSAGES } from '@server/infrastructure/firestore/collections';
-import { readDocument, readQuery, type Stored } from '@server/infrastructure/firestore/read';
-import { getCollection, getDocumentRef } from '@server/infrastructure/firestore/references';
+import { translateSources } from '@server/features/knowledge/translate-sources';
+import {
+  countConversationRequestsToday,
+  type PendingTurn,
+  type ReplyStep,
+} from '@server/infrastructure/ai/customer-turn';
 import { defineTaskHandler } from '@server/infrastructure/tasks/task-handler';
 import { loadKnowledge } from './load-knowledge';
 import { planReply } from './plan-reply';
+import { readQuestion } from './read-question';
+import { getDraftPlan, type ModelPlan, type ReplyPlan } from './reply-plan';
 import { storeReply } from './store-reply';
 import { GENERATE_ASSISTANT_REPLY } from './tasks';
-import type { ModelReply } from './verify-reply';
 
 const MAX_MESSAGES_PER_TURN = 20;
-/** Ends a loop with a customer's own auto-responder, which would otherwise exhaust the daily request limit. */
+/** Ends a loop with a customer's own auto-responder. */
 const MAX_CONSECUTIVE_ANSWERS = 50;
 
-async function readUnansweredMessages(conversation: Stored<Conversation>): Promise<Stored<Message>[]> {
-  const { ref, inboundSequence, answeredSequence, lastMessageId } = conversation;
-  const unansweredCount = inboundSequence - answeredSequence;
-  if (unansweredCount === 1) {
-    const lastMessage = await readDocument(getDocumentRef(ref, MESSAGES, lastMessageId));
-    if (lastMessage?.inboundSequence === inboundSequence) return [lastMessage];
-  }
-  const unansweredMessages = getCollection(ref, MESSAGES).where('inboundSequence', '>', answeredSequence);
-  return readQuery(unansweredMessages.orderBy('inboundSequence').limit(unansweredCount));
-}
-
-async function planCustomerReply({ project, conversation }: PendingTurn, now: Date): Promise<ReplyPlan<ModelReply>> {
-  const { inboundSequence, answeredSequence, assistantAnswerCount, topicSourceIds } = conversation;
-  if (inboundSequence - answeredSequence > MAX_MESSAGES_PER_TURN || assistantAnswerCount >= MAX_CONSECUTIVE_ANSWERS) {
+async function planCustomerReply(pendingTurn: PendingTurn, now: Date): Promise<ReplyStep<ModelPlan, ReplyPlan>> {
+  const { project, conversation, assistantTurn } = pendingTurn;
+  const messageCount = conversation.inboundSequence - assistantTurn.firstSequence + 1;
+  if (messageCount > MAX_MESSAGES_PER_TURN || conversation.assistantAnswerCount >= MAX_CONSECUTIVE_ANSWERS) {
     return { type: 'handover', reason: 'needs_person' };
   }
-
-  const [messages, knowledge] = await Promise.all([readUnansweredMessages(conversation), loadKnowledge(project)]);
-  if (messages.some(({ contentType }) => contentType !== 'text')) {
-    return { type: 'handover', reason: 'unsupported_content' };
+  if (assistantTurn.requestCount >= LIMITS.aiRequestsPerTurn) return { type: 'handover', reason: 'reply_overdue' };
+  if (countConversationRequestsToday(conversation, now) >= LIMITS.aiRequestsPerConversationPerDay) {
+    return { type: 'handover', reason: 'ai_daily_limit' };
   }
-  return planReply(
-    { project, knowledge, now },
-    { texts: messages.map(({ text }) => text), messageIds: messages.map(({ id }) => id), topicSourceIds },
-  );
+  const [question, knowledge] = await Promise.all([readQuestion(pendingTurn, now), loadKnowledge(project)]);
+  return planReply({ project, knowledge, now }, question);
 }
 
+/** Answers all of the turn's messages, also those that arrive during a request, whose own tasks then do nothing. */
 export const generateAssistantReply = defineTaskHandler(GENERATE_ASSISTANT_REPLY, async (context) => {
   const { aiGateway, clock, projectRef, payload } = context;
   const turn = { projectRef, ...payload };
-  const reply = await aiGateway.draftCustomerReply(turn, (pendingTurn) => planCustomerReply(pendingTurn, clock.now()));
-  const conversation = reply && (await storeReply(context, turn, reply));
-  if (conversation) await deliverMessages(context, conversation);
+  for (;;) {
+    const reply = await aiGateway.draftCustomerReply(turn, (pendingTurn) =>
+      planCustomerReply(pendingTurn, clock.now()),
+    );
+    if (!reply) return;
+    await translateSources(context, getDraftPlan(reply.draft).foreignSources);
+    const result = await storeReply(context, turn, reply);
+    if (result === 'superseded') continue;
+    if (result) await deliverMessages(context, result);
+    return;
+  }
 });

@@ -1,6 +1,6 @@
 import { LIMITS, type Project } from '@tafaddal/domain';
 import { LRUCache } from 'lru-cache';
-import { FAQ_ENTRIES } from '@server/infrastructure/firestore/collections';
+import { CATALOG_ITEMS, FAQ_ENTRIES } from '@server/infrastructure/firestore/collections';
 import { readQuery, type Stored } from '@server/infrastructure/firestore/read';
 import { getCollection } from '@server/infrastructure/firestore/references';
 import { createKnowledge, type Knowledge } from './knowledge';
@@ -13,7 +13,8 @@ const knowledgeCache = new LRUCache<string, Knowledge, Stored<Project>>({
   ignoreFetchAbort: true,
   async fetchMethod(_key, _staleValue, { context: project }) {
     const faqEntries = getCollection(project.ref, FAQ_ENTRIES).orderBy('createdAt').limit(LIMITS.faqEntryCount);
-    return createKnowledge(project, await readQuery(faqEntries));
+    const catalogItems = getCollection(project.ref, CATALOG_ITEMS).limit(LIMITS.catalogItemCount);
+    return createKnowledge(project, ...(await Promise.all([readQuery(faqEntries), readQuery(catalogItems)])));
   },
 });
 

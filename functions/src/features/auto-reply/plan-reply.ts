@@ -1,36 +1,51 @@
 import { TZDate } from '@date-fns/tz';
-import { isWithinBusinessHours, type Project } from '@tafaddal/domain';
+import { getLocalDate, hasHoursOnDate, isWithinBusinessHours, normalizeText, type Schedule } from '@tafaddal/domain';
 import { format } from 'date-fns/format';
-import type { ReplyPlan } from '@server/infrastructure/ai/customer-turn';
+import type { ReplyStep } from '@server/infrastructure/ai/customer-turn';
 import { isHandoverRequest } from './handover/handover-request';
 import type { Knowledge } from './knowledge';
-import { modelReplySchema, verifyReply, type ModelReply } from './verify-reply';
+import { EMPTY_PLAN, modelPlanSchema, parseModelPlan, type ModelPlan, type ReplyPlan } from './reply-plan';
 
-interface Question {
+export interface Question {
   texts: string[];
   messageIds?: string[];
+  adHeadline?: string;
   topicSourceIds?: string[];
+  /** Such as a photo or a location, which a person must look at. */
+  hasUnreadableContent?: boolean;
+  isPreviousAnswerAcknowledged?: boolean;
 }
 
 export function planReply(
-  { project, knowledge, now }: { project: Pick<Project, 'hours' | 'timezone'>; knowledge: Knowledge; now: Date },
-  { texts, messageIds = [], topicSourceIds = [] }: Question,
-): ReplyPlan<ModelReply> {
-  if (texts.some((text) => isHandoverRequest(text))) return { type: 'handover', reason: 'customer_request' };
+  { project, knowledge, now }: { project: Schedule; knowledge: Knowledge; now: Date },
+  question: Question,
+): ReplyStep<ModelPlan, ReplyPlan> {
+  const { texts, messageIds = [], adHeadline, topicSourceIds = [], isPreviousAnswerAcknowledged } = question;
+  const today = getLocalDate(now, project.timezone);
+  const completePlan = (plan: ReplyPlan): ReplyPlan => {
+    const isUnreadable = question.hasUnreadableContent && (plan.handoverReason ?? 'no_answer') === 'no_answer';
+    return { ...plan, isPreviousAnswerAcknowledged, ...(isUnreadable && { handoverReason: 'unsupported_content' }) };
+  };
+
+  if (texts.length === 0) return { type: 'plan', plan: completePlan(EMPTY_PLAN) };
+  if (texts.some((text) => isHandoverRequest(text))) {
+    const courtesy = normalizeText(texts.join(' ')).includes('سلام عليكم') ? 'salam' : 'none';
+    return { type: 'plan', plan: { ...EMPTY_PLAN, courtesy, handoverReason: 'customer_request' } };
+  }
   return {
     type: 'request',
     messageIds,
     prompt: {
       schemaName: 'customer_reply',
-      schema: modelReplySchema,
+      schema: modelPlanSchema,
       instructions: knowledge.instructions,
       context: {
         localTime: format(new TZDate(now, project.timezone), 'EEEE yyyy-MM-dd HH:mm'),
-        isOpenNow: project.hours.length > 0 ? isWithinBusinessHours(now, project) : null,
-        currentTopicSourceIds: topicSourceIds.filter((sourceId) => knowledge.sourceTextsById.has(sourceId)),
+        isOpenNow: hasHoursOnDate(today, project) ? isWithinBusinessHours(now, project) : null,
+        currentTopicSourceIds: topicSourceIds,
       },
-      message: texts.join('\n'),
+      message: (adHeadline ? [adHeadline, ...texts] : texts).join('\n'),
     },
-    verifyOutput: (output, placeholders) => verifyReply(output, knowledge, placeholders),
+    parseOutput: (output) => completePlan(parseModelPlan(output, knowledge, today)),
   };
 }

@@ -1,12 +1,21 @@
+import { translateSources } from '@server/features/knowledge/translate-sources';
+import { requireDocument } from '@server/infrastructure/firestore/read';
 import { defineProcedure } from '@server/infrastructure/operations/define-operation';
+import { composeReply } from './compose/compose-reply';
 import { loadKnowledge } from './load-knowledge';
 import { planReply } from './plan-reply';
+import { readReplyData } from './read-reply-data';
+import { getDraftPlan } from './reply-plan';
 
 export const previewAssistantReply = defineProcedure('previewAssistantReply', async (context) => {
   const { aiGateway, input, project, caller, now } = context;
-  const plan = planReply({ project, knowledge: await loadKnowledge(project), now }, { texts: [input.text] });
-  const draft = await aiGateway.draftPreviewReply({ projectId: project.id, userId: caller.userId }, plan);
-  return draft.type === 'answer'
-    ? { reply: draft.text, sourceFaqIds: draft.sourceIds }
-    : { handoverReason: draft.reason, sourceFaqIds: [] };
+  const request = planReply({ project, knowledge: await loadKnowledge(project), now }, { texts: [input.text] });
+  const plan = getDraftPlan(
+    await aiGateway.draftPreviewReply({ projectId: project.id, userId: caller.userId }, request),
+  );
+  await translateSources({ aiGateway, projectRef: project.ref }, plan.foreignSources);
+  const data = await readReplyData({ project: await requireDocument(project.ref), now }, plan);
+  const { text, sourceFaqIds, handoverReason } = composeReply(plan, data).message;
+  const isOnlyHoldingLine = handoverReason && handoverReason !== 'urgent' && sourceFaqIds.length === 0;
+  return { ...(!isOnlyHoldingLine && { reply: text }), ...(handoverReason && { handoverReason }), sourceFaqIds };
 });

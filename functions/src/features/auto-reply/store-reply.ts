@@ -1,58 +1,90 @@
 import {
   canDeliverAssistantMessage,
+  getCurrentTopic,
   getInactiveAssistantReason,
-  type AssistantAuthorization,
+  LIMITS,
+  SECOND_MS,
+  type AssistantTurn,
   type Conversation,
+  type ConversationEvent,
 } from '@tafaddal/domain';
 import { applyConversationEvent } from '@server/features/conversations/apply-conversation-event';
 import { queueOutgoingMessage } from '@server/features/conversations/outbox/queue-outgoing-message';
-import { readPendingTurn, type CustomerTurn, type ReplyDraft } from '@server/infrastructure/ai/customer-turn';
+import type { CustomerReply } from '@server/infrastructure/ai/ai-gateway';
+import { readPendingTurn, type CustomerTurn } from '@server/infrastructure/ai/customer-turn';
 import type { Dependencies } from '@server/infrastructure/dependencies';
 import type { Stored } from '@server/infrastructure/firestore/read';
 import type { ProjectTransaction } from '@server/infrastructure/operations/context';
-import { getHoldingLine } from './fixed-replies';
+import { composeReply } from './compose/compose-reply';
+import { readReplyData } from './read-reply-data';
+import { getDraftPlan, type ReplyPlan } from './reply-plan';
 
-function queueReply(
-  context: ProjectTransaction,
-  conversation: Stored<Conversation>,
-  draft: ReplyDraft,
-): Stored<Conversation> {
-  const { inboundSequence, statusVersion } = conversation;
-  // A question that was handed over is answered again if it returns to the assistant, under a new `statusVersion`.
-  const message = { messageId: `assistant-${inboundSequence}-${statusVersion}`, sender: 'assistant' } as const;
-  if (draft.type === 'handover') {
-    const text = getHoldingLine(context.project, context.now);
-    return queueOutgoingMessage(context, conversation, { ...message, text, handoverReason: draft.reason }, draft, {
-      topicSourceIds: [],
-    });
-  }
-  return queueOutgoingMessage(
-    context,
-    conversation,
-    { ...message, text: draft.text, sourceFaqIds: draft.sourceIds },
-    { type: 'assistant_answer', answeredSequence: inboundSequence },
-    { topicSourceIds: draft.sourceIds },
-  );
+/** With the default request timeout, a request that starts within this time ends within 30 s of the first message. */
+const REQUEST_WINDOW_MS = 12 * SECOND_MS;
+
+function canRequestAgain({ requestCount, startedAt }: AssistantTurn, now: Date): boolean {
+  return requestCount < LIMITS.aiRequestsPerTurn && now.getTime() - startedAt.getTime() <= REQUEST_WINDOW_MS;
 }
 
-/** The second consent check. Returns the conversation if a message was queued, and null if the draft was discarded. */
+/** Ends the turn. Returns the conversation if a message was queued. */
+async function applyPlan(
+  context: ProjectTransaction,
+  conversation: Stored<Conversation>,
+  plan: ReplyPlan,
+): Promise<Stored<Conversation> | null> {
+  const { inboundSequence, statusVersion, status } = conversation;
+  const topic = getCurrentTopic(conversation, context.now);
+  const previousAnswerHash = plan.isPreviousAnswerAcknowledged ? null : (topic?.answerHash ?? null);
+  const waiting = status === 'waiting' ? { reason: conversation.handoverReason } : undefined;
+  const data = await readReplyData(context, plan);
+  const { message, handoverReason, answerHash } = composeReply(plan, data, { previousAnswerHash, waiting });
+  const event: ConversationEvent = handoverReason
+    ? { type: 'handover', reason: handoverReason }
+    : { type: 'assistant_answer', answeredSequence: inboundSequence };
+
+  if (!message.text) {
+    applyConversationEvent(context, conversation, event, {
+      assistantTurn: null,
+      topic: topic && !handoverReason ? { ...topic, answerHash: previousAnswerHash } : null,
+    });
+    return null;
+  }
+  // A question that was handed over may be answered after it returns to the assistant, under a new `statusVersion`.
+  const messageId = `assistant-${inboundSequence}-${statusVersion}`;
+  return queueOutgoingMessage(context, conversation, { ...message, messageId, sender: 'assistant' }, event, {
+    assistantTurn: null,
+    topic: { sourceIds: message.sources.map(({ id }) => id), answerHash, answeredAt: context.now },
+  });
+}
+
+/**
+ * The second consent check. Returns the conversation if a message was queued, and `superseded` if the customer has
+ * written again and the turn has time for another request.
+ */
 export function storeReply(
   { db, clock, aiDisclosure: { disclosureId } }: Dependencies,
   turn: CustomerTurn,
-  { draft, authorization }: { draft: ReplyDraft; authorization: AssistantAuthorization },
-): Promise<Stored<Conversation> | null> {
+  { draft, authorization, lastSequence }: CustomerReply<ReplyPlan>,
+): Promise<Stored<Conversation> | 'superseded' | null> {
   return db.runTransaction(async (transaction) => {
-    const pendingTurn = await readPendingTurn(turn, transaction);
-    // A person has the conversation, or a newer task answers it.
+    const now = clock.now();
+    const pendingTurn = await readPendingTurn(turn, transaction, now);
+    // A person has the conversation, or another run has answered it.
     if (pendingTurn?.conversation.statusVersion !== authorization.statusVersion) return null;
+    const { project, conversation, assistantTurn } = pendingTurn;
+    if (assistantTurn.firstSequence > lastSequence) return null;
 
-    const { project, conversation } = pendingTurn;
-    const context = { transaction, project, now: clock.now() };
+    const context = { transaction, project, now };
     if (!canDeliverAssistantMessage(authorization, pendingTurn, disclosureId)) {
       const reason = getInactiveAssistantReason(project, disclosureId);
-      applyConversationEvent(context, conversation, { type: 'handover', reason });
+      applyConversationEvent(context, conversation, { type: 'handover', reason }, { assistantTurn: null });
       return null;
     }
-    return queueReply(context, conversation, draft);
+
+    const plan = getDraftPlan(draft);
+    if (conversation.inboundSequence === lastSequence) return applyPlan(context, conversation, plan);
+    if (canRequestAgain(assistantTurn, now)) return 'superseded';
+    // The plan answers the earlier messages, and a person gets the later ones.
+    return applyPlan(context, conversation, { ...plan, handoverReason: plan.handoverReason ?? 'reply_overdue' });
   });
 }

@@ -1,12 +1,27 @@
-import { hasUnansweredMessage, type Conversation } from '@tafaddal/domain';
+import { createAssistantTurn, getAssistantTurn, isBusinessClosed, type Conversation } from '@tafaddal/domain';
 import { GENERATE_ASSISTANT_REPLY } from '@server/features/auto-reply/tasks';
 import type { Stored } from '@server/infrastructure/firestore/read';
 import type { ProjectTransaction } from '@server/infrastructure/operations/context';
 import { enqueueTask } from '@server/infrastructure/tasks/task';
 
-/** Does nothing unless `conversation` is a `bot` conversation with an unanswered message. */
-export function requestAssistantReply(context: ProjectTransaction, conversation: Stored<Conversation>): void {
-  if (conversation.status !== 'bot' || !hasUnansweredMessage(conversation)) return;
-  const { id: conversationId, channelId, inboundSequence } = conversation;
+/** The customer messages that the calling transaction stored. */
+interface NewMessages {
+  firstSequence: number;
+  isAssistantActive: boolean;
+}
+
+/** Requests a reply to a `bot` conversation's unanswered messages, or to `newMessages` in `waiting` after hours. */
+export function requestAssistantReply(
+  context: ProjectTransaction,
+  conversation: Stored<Conversation>,
+  newMessages?: NewMessages,
+): void {
+  const { transaction, project, now } = context;
+  const { id: conversationId, channelId, inboundSequence, status } = conversation;
+  if (!getAssistantTurn(conversation, now)) {
+    if (!newMessages?.isAssistantActive || status !== 'waiting' || !isBusinessClosed(now, project)) return;
+    const assistantTurn = createAssistantTurn(conversation, newMessages.firstSequence, now);
+    transaction.update(conversation.ref, { assistantTurn });
+  }
   enqueueTask(context, GENERATE_ASSISTANT_REPLY, { conversationId, channelId, inboundSequence });
 }

@@ -4,8 +4,8 @@ import { defineMutation } from '@server/infrastructure/operations/define-operati
 import { writeFaqEntries } from './write-faq-entry';
 
 export const saveFaqEntry = defineMutation('saveFaqEntry', async (context) => {
-  const { faqEntryId, question, answer, expectedRevision } = context.input;
+  const { faqEntryId, question, answer, translation, expectedRevision } = context.input;
   const ref = getDocumentRef(context.project.ref, FAQ_ENTRIES, faqEntryId);
-  await writeFaqEntries(context, [{ ref, text: { question, answer }, expectedRevision }]);
+  await writeFaqEntries(context, [{ ref, text: { question, answer, translation }, expectedRevision }]);
   return { faqEntryId: ref.id };
 });

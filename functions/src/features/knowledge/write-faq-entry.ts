@@ -1,14 +1,22 @@
-import { LIMITS, OperationError, type FaqEntry, type FaqText } from '@tafaddal/domain';
+import {
+  isTranslationPending,
+  keepTranslation,
+  LIMITS,
+  OperationError,
+  type FaqEntry,
+  type TranslatableText,
+} from '@tafaddal/domain';
 import { incrementKnowledgeVersion } from '@server/features/projects/increment-knowledge-version';
 import { readDocuments } from '@server/infrastructure/firestore/read';
 import { defineCollection, getDocumentRef, type DocumentRef } from '@server/infrastructure/firestore/references';
 import { assertRevision, reviseFields } from '@server/infrastructure/firestore/revision';
 import type { ProjectTransaction } from '@server/infrastructure/operations/context';
+import { enqueueTranslations } from './tasks';
 
 /** Creates or replaces the entry at `ref`, or deletes it if `text` is null. */
 interface FaqChange {
   ref: DocumentRef<FaqEntry>;
-  text: FaqText | null;
+  text: TranslatableText | null;
   expectedRevision?: number | null;
 }
 
@@ -20,7 +28,7 @@ interface FaqTotals {
 /** Running totals in one document, so that the limits are checked without reading the entries. */
 const FAQ_TOTALS = defineCollection<FaqTotals>('faqTotals');
 
-function getTextLength(text: FaqText | null): number {
+function getTextLength(text: TranslatableText | null): number {
   return text ? text.question.length + text.answer.length : 0;
 }
 
@@ -30,13 +38,15 @@ export async function writeFaqEntries(context: ProjectTransaction, changes: FaqC
   const refs = changes.map(({ ref }) => ref);
   const [totals, ...storedEntries] = await readDocuments<[FaqTotals, ...FaqEntry[]]>([totalsRef, ...refs], transaction);
   let { entryCount = 0, totalLength = 0 } = totals ?? {};
+  const untranslatedIds: string[] = [];
   for (const [index, { ref, text, expectedRevision }] of changes.entries()) {
     const storedEntry = storedEntries[index] ?? null;
     entryCount += (text ? 1 : 0) - (storedEntry ? 1 : 0);
     totalLength += getTextLength(text) - getTextLength(storedEntry);
     if (text) {
-      const fields = reviseFields(storedEntry, text, expectedRevision);
+      const fields = reviseFields(storedEntry, keepTranslation(text, storedEntry), expectedRevision);
       transaction.set(ref, { ...fields, projectId: project.id, createdAt: storedEntry?.createdAt ?? now });
+      if (isTranslationPending(fields)) untranslatedIds.push(ref.id);
     } else if (storedEntry) {
       assertRevision(storedEntry, expectedRevision);
       transaction.delete(ref);
@@ -50,4 +60,5 @@ export async function writeFaqEntries(context: ProjectTransaction, changes: FaqC
   }
   transaction.set(totalsRef, { entryCount, totalLength });
   incrementKnowledgeVersion(context);
+  enqueueTranslations(context, { faqEntryIds: untranslatedIds });
 }

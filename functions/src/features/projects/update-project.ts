@@ -1,4 +1,6 @@
+import { isTranslationPending, listPassages, mergePassageTranslations } from '@tafaddal/domain';
 import { RESCHEDULE_WAIT_ALERTS } from '@server/features/alerts/tasks';
+import { enqueueTranslations } from '@server/features/knowledge/tasks';
 import { reviseFields } from '@server/infrastructure/firestore/revision';
 import { defineMutation } from '@server/infrastructure/operations/define-operation';
 import { enqueueTask } from '@server/infrastructure/tasks/task';
@@ -6,6 +8,13 @@ import { enqueueTask } from '@server/infrastructure/tasks/task';
 export const updateProject = defineMutation('updateProject', async (context) => {
   const { input, project, transaction } = context;
   const { projectId, expectedRevision, ...changes } = input;
+  if (changes.businessInfo !== undefined || changes.passageTranslations) {
+    const { businessInfo = project.businessInfo } = changes;
+    const passageTranslations = mergePassageTranslations({ ...project, businessInfo }, changes.passageTranslations);
+    if (project.passageTranslations ?? changes.passageTranslations) Object.assign(changes, { passageTranslations });
+    const pendingPassages = listPassages({ businessInfo, passageTranslations }).filter(isTranslationPending);
+    enqueueTranslations(context, { passages: pendingPassages.map(({ answer }) => answer) });
+  }
   const fields = reviseFields(project, changes, expectedRevision);
   transaction.update(project.ref, { ...fields, knowledgeVersion: project.knowledgeVersion + 1 });
   if (changes.waitThresholdMin !== undefined && changes.waitThresholdMin !== project.waitThresholdMin) {

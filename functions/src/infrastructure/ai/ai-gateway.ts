@@ -4,20 +4,31 @@ import {
   CHANNEL_CAPABILITIES,
   createAssistantAuthorization,
   getInactiveAssistantReason,
+  hasValidConsent,
   isAssistantActive,
   OperationError,
   type AiDisclosure,
   type AiRequest,
   type AssistantAuthorization,
+  type Project,
 } from '@tafaddal/domain';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import type { Clock } from '../clock';
+import { readDocument } from '../firestore/read';
 import type { DocumentRef } from '../firestore/references';
 import { authorizeMember, type ProjectAuthorization } from '../operations/authorize';
+import type { ProjectTransaction } from '../operations/context';
 import type { Settings } from '../settings';
 import type { AiClient } from './ai-client';
 import { redactPrompt, type AiPrompt } from './ai-prompt';
-import { readPendingTurn, type CustomerTurn, type PendingTurn, type ReplyDraft, type ReplyPlan } from './customer-turn';
+import {
+  countTurnRequest,
+  readPendingTurn,
+  type CustomerTurn,
+  type PendingTurn,
+  type ReplyDraft,
+  type ReplyStep,
+} from './customer-turn';
 import { restorePersonalData, type Placeholders } from './redaction/personal-data';
 import { recordRequest } from './request-log';
 
@@ -32,6 +43,13 @@ interface AiGatewayDependencies {
 interface Requester {
   projectId: string;
   userId: string;
+}
+
+export interface CustomerReply<Plan> {
+  draft: ReplyDraft<Plan>;
+  authorization: AssistantAuthorization;
+  /** The `inboundSequence` of the last message that `draft` answers. */
+  lastSequence: number;
 }
 
 type LogRef = DocumentRef<AiRequest>;
@@ -59,23 +77,27 @@ export class AiGateway {
    * Returns null if `turn` is not pending. The draft may be stored only while `authorization` still holds.
    * `planReply` runs inside the authorizing transaction, possibly more than once.
    */
-  async draftCustomerReply<Output>(
+  async draftCustomerReply<Output, Plan>(
     turn: CustomerTurn,
-    planReply: (pendingTurn: PendingTurn) => Promise<ReplyPlan<Output>>,
-  ): Promise<{ draft: ReplyDraft; authorization: AssistantAuthorization } | null> {
+    planReply: (pendingTurn: PendingTurn) => Promise<ReplyStep<Output, Plan>>,
+  ): Promise<CustomerReply<Plan> | null> {
     const { db, clock, aiDisclosure } = this.#dependencies;
     const decision = await db.runTransaction(async (transaction) => {
-      const pendingTurn = await readPendingTurn(turn, transaction);
+      const pendingTurn = await readPendingTurn(turn, transaction, clock.now());
       if (!pendingTurn) return null;
       const { project, channel, conversation } = pendingTurn;
-      const authorization = createAssistantAuthorization(project, conversation);
-      const plan: ReplyPlan<Output> = isAssistantActive(project, channel, aiDisclosure.disclosureId)
+      const scope = {
+        authorization: createAssistantAuthorization(project, conversation),
+        lastSequence: conversation.inboundSequence,
+      };
+      const plan: ReplyStep<Output, Plan> = isAssistantActive(project, channel, aiDisclosure.disclosureId)
         ? await planReply(pendingTurn)
         : { type: 'handover', reason: getInactiveAssistantReason(project, aiDisclosure.disclosureId) };
-      if (plan.type !== 'request') return { authorization, plan, logRef: null };
+      if (plan.type !== 'request') return { scope, plan, logRef: null };
+      const context = { transaction, project, now: clock.now() };
       const logRef = await recordRequest(
         this.#dependencies,
-        { transaction, project, now: clock.now() },
+        context,
         {
           purpose: 'customer_reply',
           channelId: channel.id,
@@ -84,18 +106,22 @@ export class AiGateway {
         },
         CHANNEL_CAPABILITIES[channel.kind].isAnonymous ? ['webchat'] : [],
       );
-      return { authorization, plan, logRef };
+      if (logRef) countTurnRequest(context, turn, pendingTurn);
+      return { scope, plan, logRef };
     });
     return (
       decision && {
         draft: await this.#executePlan(decision.plan, decision.logRef),
-        authorization: decision.authorization,
+        ...decision.scope,
       }
     );
   }
 
   /** Throws unless the requester holds `settings` and the project has consent, both before and after the request. */
-  async draftPreviewReply<Output>(requester: Requester, plan: ReplyPlan<Output>): Promise<ReplyDraft> {
+  async draftPreviewReply<Output, Plan>(
+    requester: Requester,
+    plan: ReplyStep<Output, Plan>,
+  ): Promise<ReplyDraft<Plan>> {
     const logRef = plan.type === 'request' ? await this.#recordMemberRequest('preview', requester) : null;
     const draft = await this.#executePlan(plan, logRef);
     await this.#authorizeRequester('preview', requester);
@@ -123,6 +149,38 @@ export class AiGateway {
     return { ...authorization, intent };
   }
 
+  /**
+   * Does nothing without the project's consent. `storeOutput` runs only if the request completes and the same approval
+   * still holds, in the transaction that checks it.
+   */
+  async translateSource<Output>(
+    projectRef: DocumentRef<Project>,
+    prompt: AiPrompt<Output>,
+    storeOutput: (context: ProjectTransaction, output: Output) => Promise<void>,
+  ): Promise<void> {
+    const request = await this.#runWithConsent(projectRef, async (context) => ({
+      consentTime: context.project.aiConsentAt?.getTime(),
+      logRef: await recordRequest(this.#dependencies, context, { purpose: 'translation' }, []),
+    }));
+    const response = request?.logRef && (await this.#sendRequest(request.logRef, prompt));
+    if (!response) return;
+    await this.#runWithConsent(projectRef, async (context) => {
+      if (context.project.aiConsentAt?.getTime() === request.consentTime) await storeOutput(context, response.output);
+    });
+  }
+
+  #runWithConsent<Result>(
+    projectRef: DocumentRef<Project>,
+    update: (context: ProjectTransaction) => Promise<Result>,
+  ): Promise<Result | null> {
+    const { db, clock, aiDisclosure } = this.#dependencies;
+    return db.runTransaction(async (transaction) => {
+      const project = await readDocument(projectRef, transaction);
+      const isAuthorized = project && hasValidConsent(project, aiDisclosure.disclosureId);
+      return isAuthorized ? update({ transaction, project, now: clock.now() }) : null;
+    });
+  }
+
   async #authorizeRequester(
     purpose: keyof typeof MEMBER_POLICIES,
     requester: Requester,
@@ -145,12 +203,12 @@ export class AiGateway {
     });
   }
 
-  async #executePlan<Output>(plan: ReplyPlan<Output>, logRef: LogRef | null): Promise<ReplyDraft> {
+  async #executePlan<Output, Plan>(plan: ReplyStep<Output, Plan>, logRef: LogRef | null): Promise<ReplyDraft<Plan>> {
     if (plan.type !== 'request') return plan;
     if (!logRef) return { type: 'handover', reason: 'ai_daily_limit' };
     const response = await this.#sendRequest(logRef, plan.prompt);
     if (!response) return { type: 'handover', reason: 'ai_unavailable' };
-    return plan.verifyOutput(response.output, response.placeholders);
+    return { type: 'plan', plan: plan.parseOutput(response.output) };
   }
 
   /** Returns null if the request did not complete; the log entry says why. */

@@ -2,7 +2,7 @@ import type * as z from 'zod';
 import { redactPersonalData, type Placeholders } from './redaction/personal-data';
 
 interface OutputContract<Output> {
-  schemaName: 'customer_reply' | 'staff_intent';
+  schemaName: 'customer_reply' | 'source_translation' | 'staff_intent';
   /** An object schema whose properties are all required, as strict structured output demands. */
   schema: z.ZodType<Output>;
   /** The system message. Providers cache a prompt's prefix, so it must not vary between requests. */
@@ -10,10 +10,10 @@ interface OutputContract<Output> {
 }
 
 export interface AiPrompt<Output> extends OutputContract<Output> {
-  /** Server-made values that vary between requests, such as the local time. They are not redacted. */
+  /** Values that vary between requests and are not redacted: the local time, or the business's own text. */
   context: Record<string, string | boolean | string[] | null>;
   /** What a customer or a member typed. */
-  message: string;
+  message?: string;
 }
 
 export interface CompletionRequest<Output> extends OutputContract<Output> {
@@ -25,6 +25,9 @@ export function redactPrompt<Output>({ context, message, ...contract }: AiPrompt
   request: CompletionRequest<Output>;
   placeholders: Placeholders;
 } {
-  const { text, placeholders } = redactPersonalData(message);
-  return { request: { ...contract, userContent: JSON.stringify({ ...context, message: text }) }, placeholders };
+  const { text, placeholders } = redactPersonalData(message ?? '');
+  return {
+    request: { ...contract, userContent: JSON.stringify({ ...context, message: message && text }) },
+    placeholders,
+  };
 }

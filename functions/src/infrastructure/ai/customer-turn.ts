@@ -1,5 +1,7 @@
 import {
-  hasUnansweredMessage,
+  getAiLimitResetTime,
+  getAssistantTurn,
+  type AssistantTurn,
   type Channel,
   type Conversation,
   type HandoverReason,
@@ -9,10 +11,10 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { CHANNELS, CONVERSATIONS } from '../firestore/collections';
 import { readDocuments, type Stored } from '../firestore/read';
 import { getDocumentRef, type DocumentRef } from '../firestore/references';
+import type { ProjectTransaction } from '../operations/context';
 import type { AiPrompt } from './ai-prompt';
-import type { Placeholders } from './redaction/personal-data';
 
-/** Identifies a conversation's unanswered messages up to `inboundSequence`, which get one reply together. */
+/** A task's reference to the turn of a conversation. `inboundSequence` identifies the task. */
 export interface CustomerTurn {
   projectRef: DocumentRef<Project>;
   channelId: string;
@@ -24,28 +26,52 @@ export interface PendingTurn {
   project: Stored<Project>;
   channel: Stored<Channel>;
   conversation: Stored<Conversation>;
+  assistantTurn: AssistantTurn;
 }
 
-export type ReplyDraft =
-  { type: 'answer'; text: string; sourceIds: string[] } | { type: 'handover'; reason: HandoverReason };
+export type ReplyDraft<Plan> = { type: 'plan'; plan: Plan } | { type: 'handover'; reason: HandoverReason };
 
-export interface ReplyRequest<Output> {
+interface ReplyRequest<Output, Plan> {
   type: 'request';
   prompt: AiPrompt<Output>;
   messageIds: string[];
-  verifyOutput(output: Output, placeholders: Placeholders): ReplyDraft;
+  parseOutput(output: Output): Plan;
 }
 
 /** A request to the AI service, or a draft that needs none. */
-export type ReplyPlan<Output> = ReplyRequest<Output> | ReplyDraft;
+export type ReplyStep<Output, Plan> = ReplyRequest<Output, Plan> | ReplyDraft<Plan>;
 
-/** Returns null if `turn` is answered, is no longer the assistant's, or is superseded by a newer customer message. */
-export async function readPendingTurn(turn: CustomerTurn, transaction: Transaction): Promise<PendingTurn | null> {
+/** Returns null if the assistant has nothing to answer, or if another task is answering it. */
+export async function readPendingTurn(
+  turn: CustomerTurn,
+  transaction: Transaction,
+  now: Date,
+): Promise<PendingTurn | null> {
   const { projectRef, channelId, conversationId, inboundSequence } = turn;
   const channelRef = getDocumentRef(projectRef, CHANNELS, channelId);
   const conversationRef = getDocumentRef(projectRef, CONVERSATIONS, conversationId);
   const [project, channel, conversation] = await readDocuments([projectRef, channelRef, conversationRef], transaction);
-  if (!project || !channel || conversation?.status !== 'bot') return null;
-  const isPending = conversation.inboundSequence === inboundSequence && hasUnansweredMessage(conversation);
-  return isPending ? { project, channel, conversation } : null;
+  const assistantTurn = conversation && getAssistantTurn(conversation, now);
+  if (!project || !channel || !assistantTurn) return null;
+  const isOwnTurn = (assistantTurn.taskSequence ?? inboundSequence) === inboundSequence;
+  return isOwnTurn ? { project, channel, conversation, assistantTurn } : null;
+}
+
+export function countConversationRequestsToday({ aiUsage }: Conversation, now: Date): number {
+  return aiUsage && aiUsage.expiresAt > now ? aiUsage.requestCount : 0;
+}
+
+/** Counts a request against the turn and the conversation, and reserves the turn for the task that makes it. */
+export function countTurnRequest(
+  { transaction, now }: ProjectTransaction,
+  { inboundSequence: taskSequence }: CustomerTurn,
+  { conversation, assistantTurn }: PendingTurn,
+): void {
+  transaction.update(conversation.ref, {
+    assistantTurn: { ...assistantTurn, taskSequence, requestCount: assistantTurn.requestCount + 1 },
+    aiUsage: {
+      requestCount: countConversationRequestsToday(conversation, now) + 1,
+      expiresAt: getAiLimitResetTime(now),
+    },
+  });
 }

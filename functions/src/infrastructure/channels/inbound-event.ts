@@ -1,4 +1,10 @@
-import type { DeliveryFailureCode, LinkPreview, MessageContentType, MessageLocation } from '@tafaddal/domain';
+import type {
+  DeliveryFailureCode,
+  LinkPreview,
+  MessageContentType,
+  MessageLocation,
+  MessageReferral,
+} from '@tafaddal/domain';
 
 /** The customer as one event names them. */
 export interface ChannelContact {
@@ -25,6 +31,7 @@ export interface InboundContent {
   /** A shared post or story, which is linked and not copied. */
   linkPreview?: LinkPreview;
   quotedExternalId?: string;
+  referral?: MessageReferral;
 }
 
 interface EventBase {
@@ -69,4 +76,10 @@ export function createTextContent(text: string): InboundContent {
 
 export function addQuote(content: InboundContent, quotedExternalId: string | undefined): InboundContent {
   return quotedExternalId ? { ...content, quotedExternalId } : content;
+}
+
+export function addReferral(content: InboundContent, referral: Partial<MessageReferral> | undefined): InboundContent {
+  if (!referral) return content;
+  const { headline = '', body = '', link = '', productId = '' } = referral;
+  return { ...content, referral: { headline, body, link, productId } };
 }

@@ -16,6 +16,7 @@ const PURPOSE_ICONS = {
   customer_reply: 'chatbubble-ellipses-outline',
   preview: 'flask-outline',
   staff_assistant: 'person-outline',
+  translation: 'language-outline',
 } as const;
 
 function joinDetails(details: (string | false | undefined)[]): string {

@@ -97,7 +97,12 @@ export const consentAr: ArabicTranslations<typeof consentEn> = {
     emptyTitle: 'لم يُرسَل شيء بعد',
     emptyMessage: 'يظهر هنا كل طلب لحظة إرساله. جرّب سؤالاً من الأسئلة الشائعة لترى ذلك.',
     openFaq: 'فتح الأسئلة الشائعة',
-    purposes: { customer_reply: 'رد على عميل', preview: 'سؤال تجريبي', staff_assistant: 'سؤال من الفريق' },
+    purposes: {
+      customer_reply: 'رد على عميل',
+      preview: 'سؤال تجريبي',
+      staff_assistant: 'سؤال من الفريق',
+      translation: 'ترجمة إلى العربية',
+    },
     outcomes: {
       sent: 'أُرسل',
       completed: 'اكتمل',

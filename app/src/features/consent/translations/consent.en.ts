@@ -95,7 +95,12 @@ export const consentEn = {
     emptyTitle: 'Nothing has been sent yet',
     emptyMessage: 'Each request appears here as it is sent. Try a question in the FAQ to see one.',
     openFaq: 'Open the FAQ',
-    purposes: { customer_reply: 'Reply to a customer', preview: 'Trial question', staff_assistant: 'Staff request' },
+    purposes: {
+      customer_reply: 'Reply to a customer',
+      preview: 'Trial question',
+      staff_assistant: 'Staff request',
+      translation: 'Translation into Arabic',
+    },
     outcomes: {
       sent: 'Sent',
       completed: 'Completed',

@@ -2,7 +2,7 @@ import { TZDate } from '@date-fns/tz';
 import type { Project } from '@tafaddal/domain';
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
-import { formatHours } from '@server/features/auto-reply/format-hours';
+import { formatHours } from '@server/features/auto-reply/compose/format-hours';
 import type { AiPrompt } from '@server/infrastructure/ai/ai-prompt';
 import { staffIntentSchema, type StaffIntent } from './staff-intent';
 

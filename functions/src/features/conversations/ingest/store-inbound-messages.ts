@@ -42,7 +42,6 @@ function createConversation(
     lastSenderUserId: null,
     isLastMessageFailed: false,
     lastCustomerMessageAt: null,
-    topicSourceIds: [],
   };
   transaction.create(ref, conversation);
   return { ...conversation, id: ref.id, ref };
@@ -93,8 +92,11 @@ export async function storeInboundMessages(
     if (hasProfileLookup && !customer.name && conversation.status === 'closed') {
       enqueueTask(context, FETCH_CUSTOMER_NAME, key);
     }
+    const firstSequence = conversation.inboundSequence + 1;
     for (const event of newEvents) conversation = appendInboundMessage(context, conversation, event);
-    if (newEvents.some(({ type }) => type === 'message')) requestAssistantReply(context, conversation);
+    if (newEvents.some(({ type }) => type === 'message')) {
+      requestAssistantReply(context, conversation, { ...context.customerMessageEvent, firstSequence });
+    }
     return channel.firstEventAt === null;
   });
   // Every ingest transaction reads the channel, so concurrent first messages would deadlock if they also wrote it.

@@ -9,8 +9,19 @@ import type { Stored } from '@server/infrastructure/firestore/read';
 type PlannedPart =
   Exclude<MessagePart, { type: 'photo' }> | { type: 'photo'; attachment: Attachment; caption?: string };
 
+/** A line that contains the delimiter stays plain, because the channel would end the bold text there. */
+function formatText({ text, boldLines = [] }: Message, kind: ChannelKind): string {
+  const { boldDelimiter } = CHANNEL_CAPABILITIES[kind];
+  if (!boldDelimiter) return text;
+  return text.replace(/[^\n]+/g, (line) =>
+    boldLines.includes(line) && !line.includes(boldDelimiter) ? boldDelimiter + line.trim() + boldDelimiter : line,
+  );
+}
+
 /** The same message always gives the same parts, so that a later attempt can resume by index. */
-export function planMessageParts({ template, attachments, text }: Message, kind: ChannelKind): PlannedPart[] {
+export function planMessageParts(message: Message, kind: ChannelKind): PlannedPart[] {
+  const { template, attachments } = message;
+  const text = formatText(message, kind);
   if (template) return [{ type: 'template', template }];
   const { media, textLimit } = CHANNEL_CAPABILITIES[kind];
   const isCaption = attachments.length > 0 && text !== '' && text.length <= (media.photo?.maxCaptionLength ?? 0);

@@ -17,9 +17,10 @@ import { applyConversationEvent } from '../apply-conversation-event';
 import { getLastMessageChanges } from '../last-message-fields';
 import { getOutboxRef, type OutboxEntry } from './outbox';
 
-type OptionalField = 'senderUserId' | 'contentType' | 'attachments' | 'template' | 'sourceFaqIds' | 'handoverReason';
+type OptionalField = 'senderUserId' | 'contentType' | 'attachments' | 'template' | 'lastSeenSequence';
+type AssistantField = 'boldLines' | 'sources' | 'sourceFaqIds' | 'handoverReason';
 
-export interface OutgoingMessage extends Partial<Pick<Message, OptionalField | 'externalIds' | 'lastSeenSequence'>> {
+export interface OutgoingMessage extends Partial<Pick<Message, OptionalField | AssistantField | 'externalIds'>> {
   messageId: string;
   sender: 'assistant' | 'employee';
   text: string;

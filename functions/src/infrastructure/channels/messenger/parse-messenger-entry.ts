@@ -7,8 +7,9 @@ import {
   externalIdSchema,
   labelSchema,
   textSchema,
+  urlSchema,
 } from '../graph/webhook-fields';
-import { addQuote, createTextContent, type InboundEvent } from '../inbound-event';
+import { addQuote, addReferral, createTextContent, type InboundEvent } from '../inbound-event';
 import { messageContentShape, parseMessengerContent } from './parse-messenger-content';
 
 const timestampSchema = createTimestampSchema(1);
@@ -21,6 +22,17 @@ const receiptSchema = createOptionalSchema({
   mids: createListSchema(externalIdSchema),
 });
 
+/** A referral from an m.me link names neither an ad nor a product, and is dropped. */
+const referralSchema = createOptionalSchema({
+  source: labelSchema,
+  ads_context_data: createOptionalSchema({ ad_title: labelSchema, photo_url: urlSchema, video_url: urlSchema }),
+  product: createOptionalSchema({ id: externalIdSchema }),
+}).transform((referral) => {
+  const { source, ads_context_data: ad, product } = referral ?? {};
+  if (source !== 'ADS' && !ad && !product) return undefined;
+  return { headline: ad?.ad_title, link: ad?.video_url ?? ad?.photo_url, productId: product?.id };
+});
+
 const messagingEventSchema = z.object({
   sender: partySchema,
   recipient: partySchema,
@@ -29,9 +41,10 @@ const messagingEventSchema = z.object({
     mid: externalIdSchema,
     is_echo: flagSchema,
     is_deleted: flagSchema,
+    referral: referralSchema,
     ...messageContentShape,
   }),
-  postback: createOptionalSchema({ mid: externalIdSchema.optional(), title: textSchema }),
+  postback: createOptionalSchema({ mid: externalIdSchema.optional(), title: textSchema, referral: referralSchema }),
   message_edit: createOptionalSchema({ mid: externalIdSchema, text: textSchema }),
   reaction: createOptionalSchema({ mid: externalIdSchema, action: labelSchema, emoji: labelSchema }),
   delivery: receiptSchema,
@@ -55,11 +68,18 @@ function parseMessagingEvent(event: z.infer<typeof messagingEventSchema>, defaul
   if (message) {
     const type = message.is_echo ? 'echo' : 'message';
     const content = addQuote(parseMessengerContent(message), message.reply_to?.mid);
-    return [{ ...base, type, externalId: message.mid, content }];
+    return [{ ...base, type, externalId: message.mid, content: addReferral(content, message.referral) }];
   }
   if (postback) {
     const externalId = postback.mid ?? `postback.${occurredAt.getTime()}`;
-    return [{ ...base, type: 'message', externalId, content: createTextContent(postback.title) }];
+    return [
+      {
+        ...base,
+        type: 'message',
+        externalId,
+        content: addReferral(createTextContent(postback.title), postback.referral),
+      },
+    ];
   }
   if (edit?.text) return [{ ...base, type: 'edit', externalId: edit.mid, text: edit.text }];
   if (reaction) {

@@ -1,3 +1,4 @@
+import type { MessageReferral } from '@tafaddal/domain';
 import * as z from 'zod';
 import {
   createListSchema,
@@ -8,8 +9,9 @@ import {
   latitudeSchema,
   longitudeSchema,
   textSchema,
+  urlSchema,
 } from '../graph/webhook-fields';
-import { createTextContent, UNSUPPORTED_CONTENT, type InboundContent } from '../inbound-event';
+import { addReferral, createTextContent, UNSUPPORTED_CONTENT, type InboundContent } from '../inbound-event';
 
 function createMediaSchema(contentType: InboundContent['contentType']): z.ZodType<InboundContent> {
   return z
@@ -69,10 +71,21 @@ const CONTENT_SCHEMAS = new Map<string, z.ZodType<InboundContent>>([
   ],
 ]);
 
-const typedMessageSchema = z.looseObject({ type: z.string() });
+const typedMessageSchema = z.looseObject({
+  type: z.string(),
+  referral: createOptionalSchema({ headline: labelSchema, body: textSchema, source_url: urlSchema }),
+  context: createOptionalSchema({ referred_product: z.object({ product_retailer_id: labelSchema }) }),
+});
+
+function getReferral({ referral, context }: z.infer<typeof typedMessageSchema>): Partial<MessageReferral> | undefined {
+  if (!referral && !context) return undefined;
+  return { ...referral, link: referral?.source_url, productId: context?.referred_product.product_retailer_id };
+}
 
 /** A message holds its content in the property that its `type` names. */
 export function parseWhatsAppContent(message: unknown): InboundContent {
   const { data } = typedMessageSchema.safeParse(message);
-  return (data && CONTENT_SCHEMAS.get(data.type)?.safeParse(data[data.type]).data) ?? UNSUPPORTED_CONTENT;
+  if (!data) return UNSUPPORTED_CONTENT;
+  const content = CONTENT_SCHEMAS.get(data.type)?.safeParse(data[data.type]).data ?? UNSUPPORTED_CONTENT;
+  return addReferral(content, getReferral(data));
 }

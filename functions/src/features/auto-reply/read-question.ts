@@ -1,0 +1,57 @@
+import { getCurrentTopic, type Conversation, type Message } from '@tafaddal/domain';
+import { findMessageByExternalId } from '@server/features/conversations/ingest/find-message';
+import type { PendingTurn } from '@server/infrastructure/ai/customer-turn';
+import { MESSAGES } from '@server/infrastructure/firestore/collections';
+import { readDocument, readQuery, type Stored } from '@server/infrastructure/firestore/read';
+import { getCollection, getDocumentRef } from '@server/infrastructure/firestore/references';
+import type { Question } from './plan-reply';
+
+/** Thumbs up, OK hand, folded hands, heart and rose, in any skin tone. */
+const ACKNOWLEDGEMENT_EMOJI = /^(?:[👍👌🙏❤🌹\s]|\p{Emoji_Modifier}|\uFE0F)+$/u;
+
+function classifyMessage({ contentType, text, attachments }: Message): 'text' | 'acknowledgement' | 'unreadable' {
+  if (contentType === 'sticker') return 'acknowledgement';
+  const isStoryReply = contentType === 'story' && text.trim() !== '' && attachments.length === 0;
+  if (contentType !== 'text' && !isStoryReply) return 'unreadable';
+  return ACKNOWLEDGEMENT_EMOJI.test(text) ? 'acknowledgement' : 'text';
+}
+
+async function readTurnMessages({ conversation, assistantTurn }: PendingTurn): Promise<Stored<Message>[]> {
+  const { ref, inboundSequence, lastMessageId } = conversation;
+  const messageCount = inboundSequence - assistantTurn.firstSequence + 1;
+  if (messageCount === 1) {
+    const lastMessage = await readDocument(getDocumentRef(ref, MESSAGES, lastMessageId));
+    if (lastMessage?.inboundSequence === inboundSequence) return [lastMessage];
+  }
+  const messages = getCollection(ref, MESSAGES).where('inboundSequence', '>=', assistantTurn.firstSequence);
+  return readQuery(messages.orderBy('inboundSequence').limit(messageCount));
+}
+
+/** The last message that points at something decides: a quote sets the topic, and anything else clears it. */
+async function readTopicSourceIds(
+  conversation: Stored<Conversation>,
+  messages: Message[],
+  now: Date,
+): Promise<string[]> {
+  const isNewSubject = (message: Message): boolean =>
+    Boolean(message.referral) || message.contentType === 'story' || classifyMessage(message) === 'unreadable';
+  const message = messages.findLast((candidate) => candidate.quotedExternalId ?? isNewSubject(candidate));
+  if (!message) return getCurrentTopic(conversation, now)?.sourceIds ?? [];
+  if (!message.quotedExternalId || isNewSubject(message)) return [];
+  const quotedMessage = await findMessageByExternalId(conversation.ref, { externalId: message.quotedExternalId });
+  return quotedMessage?.sources?.map(({ id }) => id) ?? quotedMessage?.sourceFaqIds ?? [];
+}
+
+export async function readQuestion(pendingTurn: PendingTurn, now: Date): Promise<Question> {
+  const messages = (await readTurnMessages(pendingTurn)).filter(({ contentType }) => contentType !== 'deleted');
+  const messageClasses = messages.map(classifyMessage);
+  const textMessages = messages.filter((_message, index) => messageClasses[index] === 'text');
+  return {
+    texts: textMessages.map(({ text }) => text),
+    messageIds: textMessages.map(({ id }) => id),
+    adHeadline: messages.findLast(({ referral }) => referral)?.referral?.headline,
+    topicSourceIds: await readTopicSourceIds(pendingTurn.conversation, messages, now),
+    hasUnreadableContent: messageClasses.includes('unreadable'),
+    isPreviousAnswerAcknowledged: messageClasses.includes('acknowledgement'),
+  };
+}
