@@ -1,6 +1,6 @@
 import type { MetaChannelKind } from '@tafaddal/domain';
 import type { ScriptedAiResponse } from '../fakes/ai/ai-service';
-import type { MetaAccount, MetaCustomer, SentMessage } from '../fakes/graph/graph-store';
+import type { CustomerMessage, MetaAccount, MetaCustomer, SentMessage } from '../fakes/graph/graph-store';
 import type { ScriptedGraphResponse } from '../fakes/graph/scripted-response';
 import type { CustomerContent } from '../fakes/graph/webhook-sender';
 import type { PushNotification } from '../fakes/push-gateway';
@@ -10,18 +10,10 @@ import type { Fakes } from '../fakes/start-fakes';
 import type { StackClient } from '../stack-client';
 import { type ChannelSummary, getChatUrl, listChannels } from './channel-directory';
 
-export interface CustomerMessage {
-  customerId: string;
-  content: CustomerContent;
-  /** Epoch milliseconds. */
-  sentAt: number;
-}
-
 /** The control API of the fakes. Parameters and results cross HTTP as JSON. */
 export class ConsoleActions {
   readonly #fakes: Fakes;
   readonly #stack: StackClient;
-  readonly #customerMessages: CustomerMessage[] = [];
 
   constructor(fakes: Fakes, stack: StackClient) {
     this.#fakes = fakes;
@@ -62,11 +54,11 @@ export class ConsoleActions {
 
   async sendCustomerMessage(customerId: string, content: CustomerContent, sentAt = Date.now()): Promise<void> {
     await this.#fakes.graphApi.sendCustomerMessage({ id: customerId }, content, new Date(sentAt));
-    this.#customerMessages.push({ customerId, content, sentAt });
+    this.#fakes.graphApi.customerMessages.push({ customerId, content, sentAt });
   }
 
   listCustomerMessages(customerId: string): CustomerMessage[] {
-    return this.#customerMessages.filter((message) => message.customerId === customerId);
+    return this.#fakes.graphApi.customerMessages.filter((message) => message.customerId === customerId);
   }
 
   listSentMessages(customerId?: string): SentMessage[] {

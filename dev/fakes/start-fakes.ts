@@ -1,6 +1,7 @@
 import { getPorts, getStackUrls } from '../ports';
 import { type FakeAiService, startFakeAiService } from './ai/ai-service';
 import { type FakeGraphApi, postWebhook, startFakeGraphApi } from './graph/graph-api';
+import type { GraphState } from './graph/graph-store';
 import { createFakePushGateway, type FakePushGateway } from './push-gateway';
 import { type FakeSmtpServer, type ReceivedMail, startFakeSmtpServer } from './smtp-server';
 
@@ -12,12 +13,21 @@ export interface Fakes {
   stop(): Promise<void>;
 }
 
-export async function startFakes(portOffset: number, onMail?: (mail: ReceivedMail) => void): Promise<Fakes> {
+export interface FakesOptions {
+  graphState?: GraphState;
+  onMail?: (mail: ReceivedMail) => void;
+}
+
+export async function startFakes(portOffset: number, { graphState, onMail }: FakesOptions = {}): Promise<Fakes> {
   const ports = getPorts(portOffset);
   const webhookUrl = `${getStackUrls(portOffset).functions}/channelWebhook`;
   const servers = await Promise.all([
     startFakeAiService({ port: ports.aiService }),
-    startFakeGraphApi({ port: ports.graphApi, deliverWebhook: (webhook) => postWebhook(webhookUrl, webhook) }),
+    startFakeGraphApi({
+      port: ports.graphApi,
+      state: graphState,
+      deliverWebhook: (webhook) => postWebhook(webhookUrl, webhook),
+    }),
     startFakeSmtpServer({ port: ports.smtp, onMail }),
   ]);
   const [aiService, graphApi, smtpServer] = servers;

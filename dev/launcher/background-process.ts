@@ -19,6 +19,8 @@ interface BackgroundProcessOptions {
   args: string[];
   cwd: string;
   environment: Record<string, string>;
+  /** Gives the process its own group, so that it gets only the signal of `stop` and not the terminal's too. */
+  isDetached?: boolean;
   logFile: string;
   readyPattern: RegExp;
   /** Output that means a failed start although the process keeps running. */
@@ -33,6 +35,7 @@ export async function startBackgroundProcess(options: BackgroundProcessOptions):
   const child = spawn(options.command, options.args, {
     cwd: options.cwd,
     env: { ...process.env, ...options.environment },
+    detached: options.isDetached,
     stdio: ['ignore', 'pipe', 'pipe'],
   });
   const exited = new Promise<void>((resolve) => child.once('close', () => logStream.end(resolve)));

@@ -17,6 +17,8 @@ interface EmulatorOptions {
   host?: string;
   /** The number of function invocations that may run at once. Each needs its own 135 MB worker. */
   invocationLimit?: number;
+  /** An existing directory from which the emulators load their data, and to which they save it when they stop. */
+  dataDirectory?: string;
   onOutputLine?: (line: string) => void;
 }
 
@@ -62,7 +64,7 @@ function createFirebaseConfig({ portOffset, functionsSource, host = LOOPBACK_HOS
 }
 
 export async function startEmulators(options: EmulatorOptions): Promise<BackgroundProcess> {
-  const { portOffset, only, invocationLimit = 6 } = options;
+  const { portOffset, only, dataDirectory, invocationLimit = 6 } = options;
   const ports = getPorts(portOffset);
   assertEmulatorsInstalled();
   await assertPortsAvailable(Object.fromEntries([...only, 'hub' as const].map((name) => [name, ports[name]])));
@@ -76,10 +78,22 @@ export async function startEmulators(options: EmulatorOptions): Promise<Backgrou
     await Promise.all([configFile, temporaryDirectory].map((file) => rm(file, { recursive: true, force: true })));
   };
 
+  const dataArgs = dataDirectory ? ['--import', dataDirectory, '--export-on-exit'] : [];
   try {
     const emulators = await startBackgroundProcess({
       command: 'firebase',
-      args: ['emulators:start', '--only', only.join(','), '--project', DEV_PROJECT_ID, '--config', configFile],
+      args: [
+        'emulators:start',
+        '--only',
+        only.join(','),
+        '--project',
+        DEV_PROJECT_ID,
+        '--config',
+        configFile,
+        ...dataArgs,
+      ],
+      // The CLI abandons its export on a second signal.
+      isDetached: dataDirectory !== undefined,
       // The CLI writes its debug logs to the working directory.
       cwd: getLogDirectory(portOffset),
       environment: {

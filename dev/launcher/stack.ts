@@ -1,8 +1,7 @@
 import type { Settings } from '@tafaddal/functions/src/infrastructure/settings';
 import { ConsoleActions } from '../console/console-actions';
 import { createConsoleApp } from '../console/console-app';
-import type { ReceivedMail } from '../fakes/smtp-server';
-import { type Fakes, startFakes } from '../fakes/start-fakes';
+import { type Fakes, type FakesOptions, startFakes } from '../fakes/start-fakes';
 import { startHttpServer } from '../http-server';
 import { getPorts } from '../ports';
 import { createDevSettings } from '../settings';
@@ -11,7 +10,7 @@ import { startEmulators } from './emulators';
 import { assertPortsAvailable } from './prerequisites';
 import { ServiceGroup } from './service-group';
 
-interface StackOptions {
+interface StackOptions extends FakesOptions {
   portOffset: number;
   /** The output directory of a functions build. */
   functionsSource: string;
@@ -21,7 +20,7 @@ interface StackOptions {
   host?: string;
   /** The number of function invocations that may run at once. */
   invocationLimit?: number;
-  onMail?: (mail: ReceivedMail) => void;
+  dataDirectory?: string;
   onOutputLine?: (line: string) => void;
 }
 
@@ -33,7 +32,7 @@ export interface Stack extends StackClient {
 }
 
 /** Starts the backend: the fakes, the dev console, and the Auth, Firestore and Functions emulators. */
-export async function startStack({ onMail, settings, ...emulatorOptions }: StackOptions): Promise<Stack> {
+export async function startStack({ graphState, onMail, settings, ...emulatorOptions }: StackOptions): Promise<Stack> {
   const { portOffset, host } = emulatorOptions;
   const { app: _appPort, ...ports } = getPorts(portOffset);
   await assertPortsAvailable(ports);
@@ -44,7 +43,7 @@ export async function startStack({ onMail, settings, ...emulatorOptions }: Stack
     DEV_SETTINGS: JSON.stringify(settings ?? createDevSettings(portOffset)),
     DEV_CONSOLE_URL: client.urls.console,
   };
-  const fakes = await services.add(startFakes(portOffset, onMail));
+  const fakes = await services.add(startFakes(portOffset, { graphState, onMail }));
   await services.add(startHttpServer(createConsoleApp(new ConsoleActions(fakes, client)), ports.console, host));
   const { exited } = await services.add(
     startEmulators({ ...emulatorOptions, only: ['auth', 'firestore', 'functions'], environment }),

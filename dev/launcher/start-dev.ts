@@ -1,5 +1,9 @@
+import { systemClock } from '@tafaddal/functions/src/infrastructure/clock';
+import { migrateDatabase } from '@tafaddal/functions/src/migration/migrate-database';
+import { MIGRATION_STEPS } from '@tafaddal/functions/src/migration/migration-steps';
 import { isIPv4 } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { parseArgs } from 'node:util';
 import { createFunctionsBundler, DEV_FUNCTIONS_BUILD } from '../../scripts/bundle-functions';
 import { runMain } from '../../scripts/run-main';
 import { getLogDirectory } from '../paths';
@@ -7,6 +11,7 @@ import { getPortOffset } from '../port-offset';
 import { getPorts, getStackUrls, LOOPBACK_HOST } from '../ports';
 import { seedDatabase } from '../seed/seed-database';
 import { createDevSettings } from '../settings';
+import { openDevData } from './dev-data';
 import { requestWebBundle, startMetro } from './metro';
 import { assertEmulatorsInstalled, assertPortsAvailable } from './prerequisites';
 import { ServiceGroup } from './service-group';
@@ -23,16 +28,19 @@ function getHost(): string {
   return host;
 }
 
-async function startBackend(portOffset: number, host: string): Promise<Stack> {
+async function startBackend(portOffset: number, host: string, flags: { reset?: boolean }): Promise<Stack> {
   const settings = createDevSettings(portOffset, host, process.env);
   const bundler = await createFunctionsBundler(DEV_FUNCTIONS_BUILD);
   await services.add({ stop: () => bundler.dispose() });
   await runStep('Building the functions', bundler.rebuild());
   await bundler.watch();
 
+  const { emulatorDataDirectory, graphState, saveGraphState } = openDevData(portOffset, host, flags);
   const startingStack = startStack({
     portOffset,
     settings,
+    graphState,
+    dataDirectory: emulatorDataDirectory,
     functionsSource: DEV_FUNCTIONS_BUILD.outputDirectory,
     host: host === LOOPBACK_HOST ? host : '0.0.0.0',
     onMail: printMail,
@@ -40,9 +48,19 @@ async function startBackend(portOffset: number, host: string): Promise<Stack> {
   });
   const stack = await runStep('Starting the Firebase emulators', services.add(startingStack));
   await Promise.all([
-    runStep('Seeding a shop and a clinic', seedDatabase({ ...stack, ...stack.fakes, settings })),
+    graphState
+      ? runStep(
+          'Restoring the data of the last run',
+          migrateDatabase(
+            { db: stack.db, clock: systemClock, settings },
+            { steps: MIGRATION_STEPS, reportProgress: () => {} },
+          ),
+        )
+      : runStep('Seeding a shop and a clinic', seedDatabase({ ...stack, ...stack.fakes, settings })),
     runStep('Loading the functions', warmUpFunctions(stack)),
   ]);
+  // Added after seeding, so that an interrupted seed is discarded.
+  await services.add({ stop: async () => saveGraphState(stack.fakes.graphApi.getState()) });
   return stack;
 }
 
@@ -60,13 +78,14 @@ async function runJobsPeriodically(stack: Stack): Promise<void> {
 }
 
 async function runDev(): Promise<never> {
+  const { values: flags } = parseArgs({ options: { reset: { type: 'boolean' } } });
   const portOffset = getPortOffset('dev');
   const host = getHost();
   assertEmulatorsInstalled();
   await assertPortsAvailable(getPorts(portOffset));
 
   const [stack, metro] = await Promise.all([
-    startBackend(portOffset, host),
+    startBackend(portOffset, host, flags),
     runStep('Bundling the app, which takes a minute or two the first time', startApp(portOffset, host)),
   ]);
   printSummary(portOffset, host);

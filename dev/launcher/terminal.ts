@@ -44,7 +44,7 @@ export function printSummary(portOffset: number, host: string): void {
     '',
     ...Object.values(TEST_LOGINS).map(({ email, description }) => `  ${email.padEnd(26)}${description}`),
     '',
-    'Ctrl-C stops everything and discards the data.',
+    'Ctrl-C stops everything and saves the data. To start again from the seed: npm run dev -- --reset',
   ];
   console.log(lines.join('\n'));
 }

@@ -3,7 +3,7 @@ import { type HttpServer, startHttpServer } from '../../http-server';
 import { createResponseScript, type ResponseScript } from '../response-script';
 import { createAccountRoutes } from './account-routes';
 import { sendGraphError } from './graph-error';
-import { GraphStore, type MetaAccount, type SentMessage } from './graph-store';
+import { type GraphState, GraphStore, type MetaAccount, type SentMessage } from './graph-store';
 import { createMediaRoutes } from './media-routes';
 import { applyFault, applyRefusal, type ScriptedGraphResponse } from './scripted-response';
 import { createSendRoutes } from './send-routes';
@@ -28,6 +28,8 @@ interface FakeGraphApiOptions extends Partial<GraphBehavior> {
   port?: number;
   /** The clock for webhook timestamps and the 24-hour window. */
   getNow?: () => Date;
+  /** What `getState` returned in an earlier run. */
+  state?: GraphState;
 }
 
 /** The inherited `ResponseScript` applies to message sends. */
@@ -36,7 +38,17 @@ export interface FakeGraphApi
     HttpServer,
     WebhookSender,
     ResponseScript<SentMessage, ScriptedGraphResponse>,
-    Pick<GraphStore, 'getAccount' | 'customers' | 'media' | 'createAccount' | 'createCustomer' | 'addMedia'> {
+    Pick<
+      GraphStore,
+      | 'getState'
+      | 'customerMessages'
+      | 'getAccount'
+      | 'customers'
+      | 'media'
+      | 'createAccount'
+      | 'createCustomer'
+      | 'addMedia'
+    > {
   /** The messages that reached a customer. */
   sentMessages: SentMessage[];
   requests: GraphRequest[];
@@ -62,10 +74,10 @@ export async function postWebhook(webhookUrl: string, { body, signature }: Signe
 
 /** Starts a stand-in for Meta. Its `url` is the value for both `META_GRAPH_URL` and `INSTAGRAM_GRAPH_URL`. */
 export async function startFakeGraphApi(options: FakeGraphApiOptions = {}): Promise<FakeGraphApi> {
-  const { port, getNow = () => new Date(), ...overrides } = options;
+  const { port, state, getNow = () => new Date(), ...overrides } = options;
   const defaults: GraphBehavior = { deliverWebhook: async () => {}, automaticEchoes: true, automaticReceipts: true };
   const behavior = { ...defaults, ...overrides };
-  const store = new GraphStore(() => getNow().getTime());
+  const store = new GraphStore(() => getNow().getTime(), state);
   const requests: GraphRequest[] = [];
   const pendingDeliveries = new Set<Promise<void>>();
   const sendResponses = createResponseScript<SentMessage, ScriptedGraphResponse>();
@@ -110,8 +122,10 @@ export async function startFakeGraphApi(options: FakeGraphApiOptions = {}): Prom
     requests,
     behavior,
     customers: store.customers,
+    customerMessages: store.customerMessages,
     media: store.media,
     sentMessages: store.sentMessages,
+    getState: store.getState.bind(store),
     createAccount: store.createAccount.bind(store),
     getAccount: store.getAccount.bind(store),
     createCustomer: store.createCustomer.bind(store),

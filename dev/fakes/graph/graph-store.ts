@@ -1,5 +1,6 @@
 import type { MetaChannelKind } from '@tafaddal/domain';
 import { randomBytes, randomInt } from 'node:crypto';
+import type { CustomerContent } from './webhook-sender';
 
 /** Has the fields of the `connectChannel` input. */
 export interface MetaAccount {
@@ -24,6 +25,13 @@ export interface MetaCustomer {
 export interface MediaFile {
   mime: string;
   bytes: Buffer;
+}
+
+export interface CustomerMessage {
+  customerId: string;
+  content: CustomerContent;
+  /** Epoch milliseconds. */
+  sentAt: number;
 }
 
 export interface SentMessage {
@@ -55,14 +63,29 @@ export function createMessageId(kind: MetaChannelKind): string {
   return `${kind === 'whatsapp' ? 'wamid.' : 'm_'}${randomBytes(32).toString('base64')}`;
 }
 
+/** The collections of a `GraphStore`. */
+export type GraphState = Partial<Omit<GraphStore, 'getTime'>>;
+
 export class GraphStore {
   readonly accounts = new Map<string, MetaAccount>();
   readonly accountIdsByToken = new Map<string, string>();
   readonly customers = new Map<string, MetaCustomer>();
   readonly media = new Map<string, MediaFile & { accountId: string }>();
   readonly sentMessages: SentMessage[] = [];
+  /** What was written in the dev console. */
+  readonly customerMessages: CustomerMessage[] = [];
 
-  constructor(readonly getTime: () => number) {}
+  constructor(
+    readonly getTime: () => number,
+    state?: GraphState,
+  ) {
+    Object.assign(this, state);
+  }
+
+  getState(): GraphState {
+    const { getTime: _getTime, ...state }: GraphStore = this;
+    return state;
+  }
 
   createAccount(kind: MetaChannelKind, overrides: Partial<MetaAccount> = {}): MetaAccount {
     const externalId = overrides.externalId ?? createNumericId();
