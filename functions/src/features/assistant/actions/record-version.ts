@@ -1,4 +1,4 @@
-import { getRevision, type ActionProposal, type Conversation } from '@tafaddal/domain';
+import { getRevision, type Appointment, type AssistantAction, type Conversation, type Order } from '@tafaddal/domain';
 import { APPOINTMENTS, ORDERS } from '@server/infrastructure/firestore/collections';
 import { readDocument } from '@server/infrastructure/firestore/read';
 import { getDocumentRef } from '@server/infrastructure/firestore/references';
@@ -11,15 +11,24 @@ export function getConversationVersion({ lastMessageId, inboundSequence, assigne
   return createHashedId(JSON.stringify([lastMessageId, inboundSequence, assigneeId]));
 }
 
+/** The version in an action that release 1 proposed, when records had no `revision`. */
+function hashRecord(record: Order | Appointment): string {
+  const values =
+    'items' in record
+      ? [record.notes, ...record.items.map(({ name, qty, unitPrice }) => [name, qty, unitPrice])]
+      : [record.service, record.staffId, record.start, record.durationMin];
+  return createHashedId(JSON.stringify([record.customerId, record.status, ...values]));
+}
+
 /** The current version of the record that the action writes, or null if it does not exist. */
 export async function readRecordVersion(
   context: MemberTransaction,
-  { kind, payload: { recordId } }: ActionProposal,
+  { kind, payload: { recordId }, recordVersion }: AssistantAction,
 ): Promise<number | string | null> {
   const { project, transaction } = context;
   if (kind === 'send_message') return getConversationVersion(await requireConversation(context, recordId));
   const record = await (kind === 'update_order'
     ? readDocument(getDocumentRef(project.ref, ORDERS, recordId), transaction)
     : readDocument(getDocumentRef(project.ref, APPOINTMENTS, recordId), transaction));
-  return record && getRevision(record);
+  return record && (typeof recordVersion === 'string' ? hashRecord(record) : getRevision(record));
 }
