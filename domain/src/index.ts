@@ -19,6 +19,7 @@ export * from './conversations/assistant-turn';
 export * from './conversations/conversation';
 export * from './conversations/delivery-state';
 export * from './conversations/handover-reason';
+export * from './conversations/link-preview';
 export * from './conversations/message';
 export * from './conversations/photo-types';
 export * from './conversations/transition';

@@ -1,4 +1,6 @@
+import { readSample } from '@tafaddal/dev/fakes/graph/webhook-sender';
 import { HOUR_MS } from '@tafaddal/domain';
+import { createThumbnail } from '@tafaddal/functions/src/features/link-previews/create-thumbnail';
 import { attachPhoto, getConversationRow, getMessage, openConversation, sendReply } from './support/conversations';
 import { test as base, expect } from './support/fixtures';
 
@@ -183,4 +185,23 @@ test('after the 24-hour window WhatsApp offers an approved template', async ({ p
 
   await expect.poll(customer.listReplies).toEqual(['مرحباً عمر، طلبك رقم 1042 جاهز للاستلام.']);
   await expect(page.getByRole('textbox', { name: 'Your reply' })).toHaveCount(0);
+});
+
+test('a link preview shows its thumbnail, and never an image URL of release 1', async ({ page, chat: { project } }) => {
+  const [conversationRef] = await project.ref.collection('conversations').listDocuments();
+  const [messageRef] = await conversationRef.collection('messages').listDocuments();
+  const requestedUrls = [];
+  await page.route('https://shop.test/**', (route) => {
+    requestedUrls.push(route.request().url());
+    return route.abort();
+  });
+
+  await messageRef.update({
+    linkPreview: { url: 'https://shop.test/oud', title: 'Oud', image: 'https://shop.test/oud.jpg' },
+  });
+  const card = page.getByRole('link', { name: /Oud/ });
+  await expect(card).toBeVisible();
+  await messageRef.update('linkPreview.image', await createThumbnail(readSample('photo').bytes));
+  await expect(card.locator('img')).toHaveJSProperty('naturalWidth', 168);
+  expect(requestedUrls).toEqual([]);
 });

@@ -1,4 +1,5 @@
 import type { HandoverReason } from './handover-reason';
+import type { LinkPreview } from './link-preview';
 
 export type MessageSender = 'customer' | 'assistant' | 'employee';
 export type DeliveryState = 'queued' | 'sent' | 'delivered' | 'seen' | 'failed';
@@ -38,12 +39,6 @@ export interface Attachment {
   fileName: string | null;
   /** A download in state `token_expired` is repeated until the channel is reconnected. */
   state: 'pending' | 'token_expired' | 'stored' | 'too_large' | 'unavailable';
-}
-
-export interface LinkPreview {
-  url: string;
-  title: string;
-  image: string | null;
 }
 
 export interface MessageLocation {

@@ -1,5 +1,6 @@
 import type { MigrationStep } from './migration-step';
 import { encryptChannelSecrets } from './steps/encrypt-channel-secrets';
+import { replacePreviewImages } from './steps/replace-preview-images';
 
 /** What turns a project of `schemaVersion` 1 into one of 2, in order. Each is a `defineMigrationStep` in `steps/`. */
-export const MIGRATION_STEPS: MigrationStep[] = [encryptChannelSecrets];
+export const MIGRATION_STEPS: MigrationStep[] = [encryptChannelSecrets, replacePreviewImages];

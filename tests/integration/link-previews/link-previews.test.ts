@@ -4,6 +4,7 @@ import { fetchPublicUrl, PUBLIC_NETWORK } from '@tafaddal/functions/src/infrastr
 import { http, HttpResponse, passthrough } from 'msw';
 import { setupServer } from 'msw/node';
 import { randomUUID } from 'node:crypto';
+import sharp from 'sharp';
 import { afterAll, expect, it, onTestFinished, vi } from 'vitest';
 import { connectTestChannel } from '../../support/test-channel';
 import { createTestProject } from '../../support/test-project';
@@ -37,11 +38,22 @@ async function receiveLink(url) {
   return (await listMessages())[0].linkPreview;
 }
 
-it('builds a preview from Open Graph tags, with an absolute image URL', async () => {
+const createPng = (width, height) =>
+  sharp({ create: { width, height, channels: 3, background: 'teal' } })
+    .png()
+    .toBuffer();
+
+const servePageWithImage = (image) => servePage(`<title>عطر</title><meta property="og:image" content="${image}">`);
+
+it('builds a preview from Open Graph tags, with a thumbnail of the image at a relative URL', async () => {
+  const imagePath = new URL(servePage(await createPng(1200, 630), { contentType: 'image/png' }).url).pathname;
   const { url } = servePage(
-    '<title>المتجر</title><meta property="og:title" content="عود &amp; مسك"><meta property="og:image" content="/oud.jpg">',
+    `<title>المتجر</title><meta property="og:title" content="عود &amp; مسك"><meta property="og:image" content="${imagePath}">`,
   );
-  expect(await receiveLink(url)).toEqual({ url, title: 'عود & مسك', image: 'https://shop.test/oud.jpg' });
+  const preview = await receiveLink(url);
+  expect(preview).toEqual({ url, title: 'عود & مسك', image: expect.stringMatching(/^data:image.jpeg;base64,/) });
+  const thumbnail = sharp(Buffer.from(preview.image.split(',')[1], 'base64'));
+  expect(await thumbnail.metadata()).toMatchObject({ format: 'jpeg', width: 168, height: 168 });
 });
 
 it("builds a preview for an employee's message", async () => {
@@ -64,13 +76,18 @@ it('shortens a long title on a page of 10 MB of unclosed elements', async () => 
   expect(await receiveLink(url)).toMatchObject({ title: 'ع'.repeat(200) });
 });
 
-it.each(['http://shop.test/a.png', 'https://127.0.0.1/a.png', 'https://[::1]/a.png', 'https://localhost/a.png'])(
-  'omits the image %s',
-  async (image) => {
-    const { url } = servePage(`<title>عطر</title><meta property="og:image" content="${image}">`);
-    expect(await receiveLink(url)).toEqual({ url, title: 'عطر', image: null });
-  },
-);
+it.each([
+  ['is missing', '', 404],
+  ['exceeds 1 MB', Buffer.concat([await createPng(8, 8), Buffer.alloc(1024 * 1024)]), 200],
+  ['exceeds 5 megapixels', await createPng(2500, 2001), 200],
+  ['is truncated', (await createPng(200, 200)).subarray(0, 100), 200],
+  ['is an SVG', '<svg xmlns="http://www.w3.org/2000/svg" width="8" height="8"/>', 200],
+])('keeps the title and omits an image that %s', async (_description, body, status) => {
+  const image = servePage(body, { contentType: 'image/png', status });
+  const { url } = servePageWithImage(image.url);
+  expect(await receiveLink(url)).toEqual({ url, title: 'عطر', image: null });
+  expect(image.respond).toHaveBeenCalledOnce();
+});
 
 it.each([
   ['an error page', '<title>خطأ</title>', { status: 500 }],
@@ -104,7 +121,7 @@ it('adds no preview to a message that loses its link during the fetch', async ()
   expect(await listMessages()).toMatchObject([{ text: '', linkPreview: null }]);
 });
 
-it('sends no request to a private address', async () => {
+it('requests neither a page nor an image from a private address', async () => {
   const respond = vi.fn((_request, response) =>
     response.setHeader('content-type', 'text/html').end('<title>Admin</title>'),
   );
@@ -112,6 +129,11 @@ it('sends no request to a private address', async () => {
   onTestFinished(privateServer.stop);
   fetchMock.mockImplementationOnce(fetchPublicUrl);
   expect(await receiveLink(`${privateServer.url}/admin`)).toBeNull();
+  expect(fetchMock.mock.settledResults.at(-1).value).toMatchObject({ failure: 'forbidden_url' });
+
+  const { url } = servePageWithImage(`${privateServer.url}/camera.png`);
+  fetchMock.mockImplementationOnce(fetchMock.getMockImplementation()).mockImplementationOnce(fetchPublicUrl);
+  expect(await receiveLink(url)).toEqual({ url, title: 'عطر', image: null });
   expect(fetchMock.mock.settledResults.at(-1).value).toMatchObject({ failure: 'forbidden_url' });
   expect(respond).not.toHaveBeenCalled();
 });

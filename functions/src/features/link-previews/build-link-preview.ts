@@ -1,4 +1,4 @@
-import { findFirstLink, HOUR_MS, type LinkPreview } from '@tafaddal/domain';
+import { findFirstLink, hasRemoteImage, HOUR_MS, type LinkPreview } from '@tafaddal/domain';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import * as logger from 'firebase-functions/logger';
 import { CONVERSATIONS, MESSAGES } from '@server/infrastructure/firestore/collections';
@@ -18,7 +18,7 @@ const LINK_PREVIEWS = defineCollection<{ preview: LinkPreview | null; expiresAt:
 async function loadLinkPreview(context: TaskContext<object>, url: string): Promise<LinkPreview | null> {
   const cacheRef = getDocumentRef(context.projectRef, LINK_PREVIEWS, createHashedId(url));
   const cached = await readDocument(cacheRef);
-  if (cached && cached.expiresAt > context.clock.now()) return cached.preview;
+  if (cached && cached.expiresAt > context.clock.now() && !hasRemoteImage(cached.preview)) return cached.preview;
   const preview = await fetchLinkPreview(context, url).catch((error: unknown) => {
     // The error's message is not logged, because it may quote the page or its URL.
     if (!(error instanceof FetchError)) logger.warn('Linked page could not be parsed', { path: cacheRef.path });
@@ -38,6 +38,9 @@ export const buildLinkPreview = defineTaskHandler(BUILD_LINK_PREVIEW, async (con
   await db.runTransaction(async (transaction) => {
     // The customer may have edited or deleted the message during the fetch.
     const message = await readDocument(messageRef, transaction);
-    if (message && findFirstLink(message.text) === url) transaction.update(messageRef, { linkPreview });
+    if (!message || findFirstLink(message.text) !== url) return;
+    // A rebuilt preview keeps the title that the page had when it was sent.
+    const title = message.linkPreview?.title ?? linkPreview.title;
+    transaction.update(messageRef, { linkPreview: { ...linkPreview, title } });
   });
 });

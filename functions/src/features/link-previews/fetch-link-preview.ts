@@ -1,19 +1,20 @@
 import { normalizeLine, SECOND_MS, truncateText, type LinkPreview } from '@tafaddal/domain';
-import { isIP } from 'node:net';
+import * as logger from 'firebase-functions/logger';
 import type { Dependencies } from '@server/infrastructure/dependencies';
+import { FetchError } from '@server/infrastructure/http/fetch-error';
 import type { FetchedResource } from '@server/infrastructure/http/fetch-public-url';
+import { createThumbnail } from './create-thumbnail';
 
 const MAX_TITLE_LENGTH = 200;
-const MAX_IMAGE_URL_LENGTH = 2048;
 const MAX_ELEMENT_COUNT = 200;
 const METADATA_ELEMENT_PATTERN = /<title[^<>]{0,200}>[^<]*<\/title>|<meta\s[^<]{0,4000}>/gi;
 
-const FETCH_OPTIONS = {
-  maxBytes: 1024 * 1024,
-  truncate: true,
-  timeoutMs: 5 * SECOND_MS,
-  headers: { accept: 'text/html', 'accept-language': 'ar, en;q=0.8', 'user-agent': 'TafaddalBot/1.0 (link preview)' },
-};
+const FETCH_LIMITS = { maxBytes: 1024 * 1024, timeoutMs: 5 * SECOND_MS };
+const HEADERS = { 'accept-language': 'ar, en;q=0.8', 'user-agent': 'TafaddalBot/1.0 (link preview)' };
+const PAGE_OPTIONS = { ...FETCH_LIMITS, truncate: true, headers: { ...HEADERS, accept: 'text/html' } };
+const IMAGE_OPTIONS = { ...FETCH_LIMITS, headers: { ...HEADERS, accept: 'image/webp, image/*' } };
+
+type Fetcher = Pick<Dependencies, 'fetchPublicUrl'>;
 
 /** Keeps only the metadata elements, because parsing deeply nested markup takes quadratic time. */
 async function extractMetadataHtml({ bytes, contentType }: FetchedResource): Promise<string> {
@@ -23,23 +24,24 @@ async function extractMetadataHtml({ bytes, contentType }: FetchedResource): Pro
   return (html.match(METADATA_ELEMENT_PATTERN) ?? []).slice(0, MAX_ELEMENT_COUNT).join('');
 }
 
-/** Staff devices load the image themselves, so it must be HTTPS on a public name, which a LAN device cannot serve. */
-function resolveImageUrl(reference: string | undefined, pageUrl: string): string | null {
-  const url = reference ? URL.parse(reference, pageUrl) : null;
-  if (url?.protocol !== 'https:' || url.href.length > MAX_IMAGE_URL_LENGTH) return null;
-  return url.hostname.includes('.') && !isIP(url.hostname) ? url.href : null;
+async function fetchThumbnail({ fetchPublicUrl }: Fetcher, imageUrl: URL): Promise<string | null> {
+  try {
+    return await createThumbnail((await fetchPublicUrl(imageUrl.href, IMAGE_OPTIONS)).bytes);
+  } catch (error) {
+    if (!(error instanceof FetchError)) logger.warn('Linked image could not be decoded', { cause: String(error) });
+    return null;
+  }
 }
 
 /** Returns null if `url` is not an HTML page with a title. */
-export async function fetchLinkPreview(
-  { fetchPublicUrl }: Pick<Dependencies, 'fetchPublicUrl'>,
-  url: string,
-): Promise<LinkPreview | null> {
-  const page = await fetchPublicUrl(url, FETCH_OPTIONS);
+export async function fetchLinkPreview(fetcher: Fetcher, url: string): Promise<LinkPreview | null> {
+  const page = await fetcher.fetchPublicUrl(url, PAGE_OPTIONS);
   const html = /html/i.test(page.contentType) ? await extractMetadataHtml(page) : '';
   if (!html) return null;
   const { default: scrapeOpenGraph } = await import('open-graph-scraper');
   const { result } = await scrapeOpenGraph({ html });
   const title = truncateText(normalizeLine(result.ogTitle ?? ''), MAX_TITLE_LENGTH);
-  return title ? { url, title, image: resolveImageUrl(result.ogImage?.[0]?.url, page.url) } : null;
+  if (!title) return null;
+  const imageUrl = result.ogImage?.[0] && URL.parse(result.ogImage[0].url, page.url);
+  return { url, title, image: imageUrl ? await fetchThumbnail(fetcher, imageUrl) : null };
 }

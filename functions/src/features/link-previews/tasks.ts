@@ -6,7 +6,7 @@ export const BUILD_LINK_PREVIEW = defineTask<{ conversationId: string; messageId
 
 /** Does nothing if `text` has no link. */
 export function enqueueLinkPreview(
-  context: ProjectTransaction,
+  context: Pick<ProjectTransaction, 'transaction' | 'project' | 'now'>,
   { conversationId, messageId, text }: { conversationId: string; messageId: string; text: string },
 ): void {
   if (findFirstLink(text)) enqueueTask(context, BUILD_LINK_PREVIEW, { conversationId, messageId });

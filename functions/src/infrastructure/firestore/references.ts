@@ -1,4 +1,11 @@
-import type { CollectionReference, DocumentData, DocumentReference, Firestore, Query } from 'firebase-admin/firestore';
+import {
+  FieldPath,
+  type CollectionReference,
+  type DocumentData,
+  type DocumentReference,
+  type Firestore,
+  type Query,
+} from 'firebase-admin/firestore';
 import { createConverter } from './converter';
 
 export type DocumentRef<Data extends DocumentData> = DocumentReference<Data, Data>;
@@ -28,6 +35,18 @@ export function getCollectionGroup<Data extends DocumentData>(
   { name }: CollectionDefinition<Data>,
 ): Query<Data, Data> {
   return db.collectionGroup(name).withConverter(createConverter<Data>()) as Query<Data, Data>;
+}
+
+/** The documents of `definition` at any depth below `ancestor`, in the order of their paths. */
+export function getDescendants<Data extends DocumentData>(
+  ancestor: Pick<DocumentReference, 'firestore' | 'path'>,
+  definition: CollectionDefinition<Data>,
+): Query<Data, Data> {
+  // Paths compare by segment, and `!` sorts before every character of an id.
+  return getCollectionGroup(ancestor.firestore, definition)
+    .orderBy(FieldPath.documentId())
+    .startAt(ancestor.path)
+    .endBefore(`${ancestor.path}!`);
 }
 
 /** Without `id`, the reference has a new random id. */

@@ -1,17 +1,17 @@
-import type { LinkPreview } from '@tafaddal/domain';
-import { useState, type ReactNode } from 'react';
+import { hasRemoteImage, type LinkPreview } from '@tafaddal/domain';
+import type { ReactNode } from 'react';
 import { Image } from 'react-native';
 import { IconTile } from '@/components/ui/icon-tile';
 import { openLink } from '@/components/ui/open-link';
 import { MessageCard } from './message-card';
 import { useStyles } from './message.styles';
 
-export function LinkPreviewCard({ preview: { url, title, image } }: { preview: LinkPreview }): ReactNode {
+export function LinkPreviewCard({ preview }: { preview: LinkPreview }): ReactNode {
   const styles = useStyles();
-  const [failedImage, setFailedImage] = useState<string>();
+  const { url, title, image } = preview;
   const leading =
-    image && image !== failedImage ? (
-      <Image aria-hidden source={{ uri: image }} onError={() => setFailedImage(image)} style={styles.thumbnail} />
+    image && !hasRemoteImage(preview) ? (
+      <Image aria-hidden source={{ uri: image }} style={styles.thumbnail} />
     ) : (
       <IconTile icon="link" />
     );
