@@ -5,6 +5,7 @@ import { reloadAppAsync } from 'expo';
 import { File, Paths } from 'expo-file-system';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { AccessibilityInfo, AppState, I18nManager, Linking } from 'react-native';
+import release1Storage from '../fixtures/release-1/device.json';
 import { secureValues } from './support/fake-secure-store';
 import { ID_TOKEN, listOperationInputs, requests } from './support/fake-server';
 import { pressButton, renderApp, renderSignedOutApp } from './support/render-app';
@@ -100,6 +101,22 @@ it("uploads the picker's JPEG copy of a large HEIC photo, and then sends the mes
   expect(upload.headers).toEqual({ Authorization: `Bearer ${ID_TOKEN}`, 'Content-Type': 'image/jpeg' });
   expect([...new Uint8Array(upload.body as ArrayBuffer)]).toEqual([255, 216, 255]);
   expect(listOperationInputs('sendMessage')[0].attachmentIds).toEqual([upload.url.split('/').at(-1)]);
+});
+
+it("sends release 1's queued replies and keeps its draft, and replaces its cache", async () => {
+  new File(Paths.cache, 'picked.jpeg').write(new Uint8Array([255, 216, 255]));
+  await renderApp('conversation/conversation', 'shop', release1Storage);
+
+  expect(await screen.findByDisplayValue('متى تريدها؟')).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(listOperationInputs('sendMessage')).toMatchObject([
+      { messageId: 'lr7me4tgqhj0wrbrk3z3hfd1', text: 'أهلاً' },
+      { messageId: 'w4979aazqbptxm8sdktp227j', text: 'هذه صورتها', attachmentIds: ['8lbgi9dkv67vmv86g99dkzfr'] },
+    ]),
+  );
+  const cacheKey = 'tafaddal.user.owner.queryCache';
+  const { buster } = JSON.parse((await AsyncStorage.getItem(cacheKey)) ?? '{}');
+  expect(buster).not.toBe(JSON.parse(release1Storage[cacheKey]).buster);
 });
 
 it("opens a message's link in the browser", async () => {

@@ -25,7 +25,19 @@ export async function createTestUser(server: TestServer, overrides: { email?: st
   };
 }
 
-/** Creates an owner and their project. A member's `call` adds `projectId`. Paths are relative to the project. */
+/** Paths are relative to the project. */
+export function createProjectReader(server: TestServer, projectId: string) {
+  const ref = server.db.doc(`projects/${projectId}`);
+  const toDocument = (snapshot) => (snapshot.exists ? { id: snapshot.id, ...snapshot.data() } : undefined);
+  return {
+    readDocument: async (path = '') =>
+      toDocument(await server.db.doc(`${ref.path}/${path}`).withConverter(createConverter()).get()),
+    listDocuments: async (path: string) =>
+      (await ref.collection(path).withConverter(createConverter()).get()).docs.map(toDocument),
+  };
+}
+
+/** Creates an owner and their project. A member's `call` adds `projectId`. */
 export async function createTestProject(server: TestServer, overrides = {}) {
   const ownerUser = await createTestUser(server);
   const { projectId } = await ownerUser.call('createProject', { ...PROJECT_INPUT, ...overrides });
@@ -34,17 +46,13 @@ export async function createTestProject(server: TestServer, overrides = {}) {
     ...user,
     call: <Name extends OperationName>(name: Name, input = {}) => user.call(name, { projectId, ...input }),
   });
-  const toDocument = (snapshot) => (snapshot.exists ? { id: snapshot.id, ...snapshot.data() } : undefined);
 
   return {
     id: projectId,
     ref,
     owner: bindUser(ownerUser),
     bindUser,
-    readDocument: async (path = '') =>
-      toDocument(await server.db.doc(`${ref.path}/${path}`).withConverter(createConverter()).get()),
-    listDocuments: async (path: string) =>
-      (await ref.collection(path).withConverter(createConverter()).get()).docs.map(toDocument),
+    ...createProjectReader(server, projectId),
 
     /** Writes an active employee, without an invitation. */
     async insertMember({ permissions = [], inboxScope = 'all' }: Partial<Grant> = {}) {

@@ -26,8 +26,9 @@ export async function renderSignedOutApp(projectType: ProjectType = 'shop') {
 }
 
 /** Renders the whole app in Arabic as the owner, and opens the deep link `tafaddal://<path>`. */
-export async function renderApp(path: string, projectType?: ProjectType) {
+export async function renderApp(path: string, projectType?: ProjectType, storedValues: Record<string, string> = {}) {
   await renderSignedOutApp(projectType);
+  for (const [key, value] of Object.entries(storedValues)) await AsyncStorage.setItem(key, value);
   await act(() => signInWithCustomToken(firebase.auth, 'custom-token'));
   await screen.findAllByRole('tab');
   const [, handleUrl] = jest.mocked(Linking.addEventListener).mock.lastCall!;
