@@ -14,13 +14,16 @@ service cloud.firestore {
           && user.displayName.matches('.{0,60}')
           && user.locale in ['ar', 'en']
           && (user.lastProjectId == null || user.lastProjectId.matches('[A-Za-z0-9_-]{1,128}'))
-          && user.notificationSettings.keys().hasOnly(['waitAlerts', 'waitAlertEmails'])
-          && user.notificationSettings.waitAlerts is bool
-          && user.notificationSettings.waitAlertEmails is bool;
+          && user.notificationSettings.keys().hasOnly(['handovers', 'assignments', 'messages', 'failedReplies', 'waitAlerts', 'waitAlertEmails'])
+          && user.notificationSettings.values().hasOnly([true, false]);
       }
 
       allow get: if isUser(userId);
       allow update: if isUser(userId) && isValidProfile(request.resource.data);
+
+      match /notifications/{notificationId} {
+        allow list: if isUser(userId);
+      }
     }
 
     // The app listens to a user's memberships across projects, for the switcher and to learn of a revocation.

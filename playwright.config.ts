@@ -14,6 +14,8 @@ export default defineConfig({
     launchOptions: getLaunchOptions(),
     viewport: { width: 390, height: 844 },
     timezoneId: 'Asia/Amman',
+    // Each context would otherwise precache the whole app. notifications.spec.ts allows the worker.
+    serviceWorkers: 'block',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
   },

@@ -76,6 +76,7 @@ export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig
         { speechRecognitionPermission: TEXTS.en.NSSpeechRecognitionUsageDescription, microphonePermission },
       ],
       ['expo-audio', { enableBackgroundPlayback: false, microphonePermission }],
+      ['expo-notifications', { icon: getAssetPath('splash-icon.png'), color: BRAND_COLOR }],
       ['expo-secure-store', { faceIDPermission: false }],
     ],
   };

@@ -2,4 +2,6 @@ import { registerApp } from '@tafaddal/app/src/register-app';
 import { createEmulatorClient } from './app/emulator-client';
 import { createFakePushGateway } from './app/fake-push-gateway';
 
-registerApp({ firebase: createEmulatorClient(), pushGateway: createFakePushGateway() });
+const firebase = createEmulatorClient();
+
+registerApp({ firebase, pushGateway: createFakePushGateway(firebase) });

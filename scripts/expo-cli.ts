@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { text } from 'node:stream/consumers';
+import { addServiceWorker } from './add-service-worker';
 
 export const EXPO_CLI_PATH = require.resolve('expo/bin/cli');
 export const EXPO_ENVIRONMENT = {
@@ -62,4 +63,5 @@ export async function exportApp({
     throw new Error(`expo export in ${projectDirectory} exited with code ${exitCode}:\n${stdout}${stderr}`);
   }
   if (optimizeForWeb) await addCompileHints(outputDirectory);
+  if (args.includes('web')) await addServiceWorker(outputDirectory);
 }

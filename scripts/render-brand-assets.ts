@@ -1,4 +1,4 @@
-// Renders app/assets/brand-mark.svg to the PNG files that app.config.ts names.
+// Renders app/assets/brand-mark.svg to the PNG files that app.config.ts and app/public name.
 import { chromium } from '@playwright/test';
 import { lightColors } from '@tafaddal/domain';
 import { readFile } from 'node:fs/promises';
@@ -7,18 +7,23 @@ import { getLaunchOptions } from '../dev/harness/chromium';
 import { ROOT_DIRECTORY } from '../dev/paths';
 import { runMain } from './run-main';
 
-const ASSETS_DIRECTORY = path.join(ROOT_DIRECTORY, 'app', 'assets');
+const APP_DIRECTORY = path.join(ROOT_DIRECTORY, 'app');
 
 const IMAGES = [
-  { name: 'icon', size: 1024, markScale: 0.68, background: lightColors.brand, radius: 0 },
+  { name: 'assets/icon', size: 1024, markScale: 0.68, background: lightColors.brand, radius: 0 },
   // Android may crop an adaptive icon to a circle of 61% of its width.
-  { name: 'adaptive-icon', size: 1024, markScale: 0.48, background: 'none', radius: 0 },
-  { name: 'splash-icon', size: 480, markScale: 1, background: 'none', radius: 0 },
-  { name: 'favicon', size: 96, markScale: 0.8, background: lightColors.brand, radius: 22 },
+  { name: 'assets/adaptive-icon', size: 1024, markScale: 0.48, background: 'none', radius: 0 },
+  { name: 'assets/splash-icon', size: 480, markScale: 1, background: 'none', radius: 0 },
+  { name: 'assets/favicon', size: 96, markScale: 0.8, background: lightColors.brand, radius: 22 },
+  { name: 'public/icons/icon-192', size: 192, markScale: 0.68, background: lightColors.brand, radius: 44 },
+  { name: 'public/icons/icon-512', size: 512, markScale: 0.68, background: lightColors.brand, radius: 116 },
+  { name: 'public/icons/maskable-512', size: 512, markScale: 0.6, background: lightColors.brand, radius: 0 },
+  { name: 'public/icons/apple-touch-icon', size: 180, markScale: 0.68, background: lightColors.brand, radius: 0 },
+  { name: 'public/icons/badge', size: 96, markScale: 1, background: 'none', radius: 0 },
 ];
 
 runMain(async () => {
-  const mark = await readFile(path.join(ASSETS_DIRECTORY, 'brand-mark.svg'), 'utf8');
+  const mark = await readFile(path.join(APP_DIRECTORY, 'assets', 'brand-mark.svg'), 'utf8');
   const browser = await chromium.launch(getLaunchOptions());
   for (const { name, size, markScale, background, radius } of IMAGES) {
     const page = await browser.newPage({ viewport: { width: size, height: size } });
@@ -26,7 +31,7 @@ runMain(async () => {
       <div style="position:fixed;inset:0;display:grid;place-items:center;background:${background};border-radius:${radius}px">
         <div style="display:grid;width:${size * markScale}px">${mark}</div>
       </div>`);
-    await page.screenshot({ path: path.join(ASSETS_DIRECTORY, `${name}.png`), omitBackground: true });
+    await page.screenshot({ path: path.join(APP_DIRECTORY, `${name}.png`), omitBackground: true });
   }
   await browser.close();
 });

@@ -1,41 +1,33 @@
+import { createWebPushReceiver, type PushService } from '@tafaddal/app/src/features/alerts/services/web-push-receiver';
 import type { PushReceiver } from '@tafaddal/app/src/infrastructure/dependencies';
-import { SECOND_MS, type PushPayload } from '@tafaddal/domain';
-import { devStack } from './dev-stack';
+import type { FirebaseClient } from '@tafaddal/app/src/infrastructure/firebase/firebase-client';
+import { createFakeSubscription } from '../fakes/push-subscription';
 
-const POLL_INTERVAL_MS = 5 * SECOND_MS;
+const STORAGE_KEY = 'dev.pushDeviceId';
 
-interface RecordedNotifications {
-  count: number;
-  payloads: PushPayload[];
-}
-
-async function fetchNotifications(userId: string, seenCount?: number): Promise<RecordedNotifications> {
-  const search = seenCount === undefined ? '' : `?after=${seenCount}`;
-  const response = await fetch(`${devStack.urls.console}/push/${userId}${search}`);
-  return response.json();
-}
-
-/** Polls the notifications that the server's fake gateway has recorded in the dev console. */
-export function createFakePushGateway(): PushReceiver {
-  let registration: { userId: string; seenCount: number } | null = null;
-
-  async function receivePayloads(): Promise<PushPayload[]> {
-    if (!registration) return [];
-    const { count, payloads } = await fetchNotifications(registration.userId, registration.seenCount);
-    registration.seenCount = count;
-    return payloads;
-  }
-
+function createSubscription(deviceId: string): Awaited<ReturnType<PushService['subscribe']>> {
+  const fields = createFakeSubscription(deviceId);
   return {
-    async register(userId) {
-      registration = { userId, seenCount: (await fetchNotifications(userId)).count };
-    },
-    onNotification(callback) {
-      const timer = setInterval(async () => {
-        const payloads = await receivePayloads().catch(() => []);
-        payloads.forEach(callback);
-      }, POLL_INTERVAL_MS);
-      return () => clearInterval(timer);
+    endpoint: fields.endpoint,
+    toJSON: () => fields,
+    async unsubscribe() {
+      localStorage.removeItem(STORAGE_KEY);
+      return true;
     },
   };
+}
+
+/** The real receiver, without the browser vendor's push service. The dev console lists what the server pushes. */
+export function createFakePushGateway(firebase: FirebaseClient): PushReceiver | null {
+  return createWebPushReceiver(firebase, {
+    async subscribe() {
+      const deviceId = localStorage.getItem(STORAGE_KEY) ?? crypto.randomUUID();
+      localStorage.setItem(STORAGE_KEY, deviceId);
+      return createSubscription(deviceId);
+    },
+    async getSubscription() {
+      const deviceId = localStorage.getItem(STORAGE_KEY);
+      return deviceId ? createSubscription(deviceId) : null;
+    },
+  });
 }

@@ -31,12 +31,5 @@ export function createConsoleApp(actions: ConsoleActions): Express {
     }
   });
 
-  // Polled by the dev app's push gateway. `after` is the `count` of its previous response.
-  app.get('/push/:userId', ({ params, query }, response) => {
-    const payloads = actions.listPushNotifications(params.userId).map(({ payload }) => payload);
-    response.set('access-control-allow-origin', '*');
-    response.json({ count: payloads.length, payloads: payloads.slice(Number(query.after ?? payloads.length)) });
-  });
-
   return app;
 }

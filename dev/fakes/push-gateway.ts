@@ -1,4 +1,7 @@
-import type { PushGateway, PushPayload } from '@tafaddal/domain';
+import type { PushPayload } from '@tafaddal/domain';
+import type { PushSender } from '@tafaddal/functions/src/infrastructure/push/push-sender';
+import { isLoopbackUrl } from '@tafaddal/functions/src/infrastructure/settings';
+import { FAKE_PUSH_KEYS } from './push-subscription';
 import { createResponseScript, type ResponseScript } from './response-script';
 
 export interface PushNotification {
@@ -11,8 +14,7 @@ export interface ScriptedPushResponse {
   delayMs?: number;
 }
 
-export interface FakePushGateway
-  extends Pick<PushGateway, 'send'>, ResponseScript<PushNotification, ScriptedPushResponse> {
+export interface FakePushGateway extends PushSender, ResponseScript<PushNotification, ScriptedPushResponse> {
   notifications: PushNotification[];
   reset(): void;
 }
@@ -24,6 +26,8 @@ export function createFakePushGateway(): FakePushGateway {
   return {
     ...script,
     notifications,
+    publicKey: FAKE_PUSH_KEYS.p256dh,
+    isAllowedEndpoint: isLoopbackUrl,
     async send(userId, payload) {
       const scripted = await takeResponse({ userId, payload });
       if (scripted?.refuse) throw new Error(`Push gateway refused the notification for userId=${userId}`);

@@ -21,6 +21,8 @@ export interface ReceivedMail {
 export interface ScriptedSmtpResponse {
   /** Refuses the mail with this SMTP code: 4xx is temporary and 5xx is permanent. */
   responseCode?: number;
+  /** Stores the mail, and then closes the connection without acknowledging it. */
+  disconnect?: boolean;
   delayMs?: number;
 }
 
@@ -57,10 +59,11 @@ export async function startFakeSmtpServer({ port = 0, onMail }: FakeSmtpServerOp
 
   async function receiveMail(stream: SMTPServerDataStream, session: SMTPServerSession): Promise<void> {
     const mail = await parseMail(stream, session);
-    const responseCode = (await takeResponse(mail))?.responseCode;
+    const { responseCode, disconnect } = (await takeResponse(mail)) ?? {};
     if (responseCode) throw Object.assign(new Error('Scripted refusal'), { responseCode });
     mails.push(mail);
     onMail?.(mail);
+    if (disconnect) [...server.connections].find(({ id }) => id === session.id)?.close();
   }
 
   const server = new SMTPServer({

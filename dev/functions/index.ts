@@ -5,6 +5,7 @@ import { HANDLERS } from '@tafaddal/functions/src/handlers';
 import type { Dependencies } from '@tafaddal/functions/src/infrastructure/dependencies';
 import { onRequest } from 'firebase-functions/v2/https';
 import { createConsoleClient } from '../console/console-client';
+import { createFakePushGateway } from '../fakes/push-gateway';
 import { registerAccountsOnConnect } from './register-accounts';
 
 function createDevDependencies(): Dependencies {
@@ -16,7 +17,10 @@ function createDevDependencies(): Dependencies {
     ...realDependencies,
     channelAdapters: registerAccountsOnConnect(realDependencies.channelAdapters, callConsole),
     // Each function has its own worker process, so the fake's state is kept by the dev console.
-    pushGateway: { send: (userId, payload) => callConsole('sendPushNotification', { userId, payload }) },
+    pushGateway: {
+      ...createFakePushGateway(),
+      send: (userId, payload) => callConsole('sendPushNotification', { userId, payload }),
+    },
   };
 }
 

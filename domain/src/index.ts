@@ -1,4 +1,6 @@
 export * from './alerts/alert';
+export * from './alerts/notification';
+export * from './alerts/push';
 export * from './analytics/analytics-event';
 export * from './analytics/report';
 export * from './appointments/appointment';
@@ -43,6 +45,7 @@ export * from './projects/business-hours';
 export * from './projects/local-date';
 export * from './projects/money';
 export * from './projects/project';
+export * from './projects/project-link';
 export * from './projects/regions';
 export * from './team/audit-event';
 export * from './team/delegation';

@@ -25,6 +25,8 @@ export const LIMITS = {
   channelCount: 20,
   invitationEmailsPerDay: 100,
   ownedProjectCount: 20,
+  pushDevicesPerUser: 10,
+  testNotificationsPerHour: 20,
   codesPerHourPerEmail: 10,
   codesPerHourPerIp: 100,
   wrongCodesPerDayPerEmail: 20,

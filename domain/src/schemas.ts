@@ -1,4 +1,5 @@
 // The modules that need zod at run time. A separate entry keeps zod out of the app's first load.
+export * from './alerts/operations';
 export * from './analytics/operations';
 export * from './appointments/operations';
 export * from './assistant/operations';

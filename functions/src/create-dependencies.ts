@@ -9,6 +9,7 @@ import { systemClock } from './infrastructure/clock';
 import type { Dependencies } from './infrastructure/dependencies';
 import { fetchPublicUrl } from './infrastructure/http/fetch-public-url';
 import { createSmtpMailer } from './infrastructure/mail/smtp-mailer';
+import { createWebPushGateway } from './infrastructure/push/web-push-gateway';
 import type { Settings } from './infrastructure/settings';
 
 type Platform = Pick<Dependencies, 'db' | 'auth' | 'clock'>;
@@ -28,6 +29,6 @@ export function createDependencies(settings: Settings, platform: Platform = crea
     channelAdapters: createChannelAdapters(settings),
     fetchPublicUrl,
     mailer: createSmtpMailer(settings),
-    pushGateway: null,
+    pushGateway: createWebPushGateway(platform.db, settings),
   };
 }

@@ -35,7 +35,7 @@ it.each([
 
 it('opens the project switcher on a long press of the Conversations tab', async () => {
   await renderApp('waiting');
-  await userEvent.longPress(screen.getByRole('tab', { name: 'المحادثات' }));
+  await userEvent.longPress(screen.getByRole('tab', { name: /^المحادثات/ }));
   expect(await screen.findByRole('heading', { name: 'مشاريعك' })).toBeOnTheScreen();
 });
 

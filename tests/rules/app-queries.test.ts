@@ -1,4 +1,7 @@
-import { getRecentAlertsQuery } from '@tafaddal/app/src/features/alerts/services/alerts.service';
+import {
+  getRecentAlertsQuery,
+  getRecentNotificationsQuery,
+} from '@tafaddal/app/src/features/alerts/services/alerts.service';
 import {
   getAppointmentsQuery,
   getCustomerAppointmentsQuery,
@@ -7,6 +10,7 @@ import { getAiRequestsQuery } from '@tafaddal/app/src/features/consent/services/
 import {
   getInboxQuery,
   getMessagesQuery,
+  getUnreadQuery,
   getWaitingQuery,
 } from '@tafaddal/app/src/features/conversations/services/conversations.service';
 import { getFaqEntriesQuery } from '@tafaddal/app/src/features/knowledge/services/faq.service';
@@ -64,11 +68,13 @@ const QUERY_MATRIX = [
   [getInboxQuery, 'unfiltered', withFilter(null), INBOX],
   [getInboxQuery, 'by channel', withFilter({ field: 'channelId', id: 'channel' }), INBOX],
   [getInboxQuery, 'by employee', withFilter({ field: 'assigneeId', id: 'scopedInbox' }), INBOX],
+  [getUnreadQuery, '', ({ scope, member }) => [scope, member], INBOX],
   [getWaitingQuery, '', withScope(), INBOX],
   [getMessagesQuery, 'bot', withScope('bot'), WHOLE_INBOX],
   [getMessagesQuery, 'assigned to scopedInbox', withScope('own'), [...WHOLE_INBOX, 'scopedInbox']],
   [getMessagesQuery, 'waiting', withScope('waiting'), INBOX],
   [getRecentAlertsQuery, '', withScope(), INBOX],
+  [getRecentNotificationsQuery, '', withUser('onlyInbox'), ['onlyInbox']],
   [getFaqEntriesQuery, '', withScope(), [...SETTINGS, ...INBOX]],
   [getAiRequestsQuery, '', withScope(), SETTINGS],
   [getOrdersQuery, 'unfiltered', withScope(null), ORDERS],

@@ -28,6 +28,7 @@ const CATALOG_READERS = [...SETTINGS, ...INBOX, ...ORDERS, ...APPOINTMENTS];
 /** Who may do what at each path. A method that a row omits is expected to be denied to every principal. */
 export const PATH_MATRIX: PathRow[] = [
   { path: 'users/onlyInbox', get: ['onlyInbox'], update: ['onlyInbox'] },
+  { path: 'users/onlyInbox/notifications/notification', list: ['onlyInbox'] },
   { path: SHOP, get: MEMBERS },
   { path: 'projects/other', get: ['otherOwner'] },
   { path: 'projects/other/orders/order', get: ['otherOwner'], list: ['otherOwner'] },
@@ -97,6 +98,7 @@ export const PATH_MATRIX: PathRow[] = [
 
   // Server only.
   { path: 'channelRoutes/route' },
+  { path: 'pushSubscriptions/subscription', data: { userId: 'onlyInbox' } },
   { path: 'rateLimits/limit' },
   { path: 'signInCodes/code' },
   { path: `${SHOP}/aiUsageShards/shard` },

@@ -37,6 +37,7 @@ const PATH_CASES: RulesCase[] = PATH_MATRIX.flatMap((row) =>
 const PROFILE_UPDATES = [
   [{ displayName: 'ن'.repeat(60), locale: 'en', lastProjectId: 'shop' }, USERS],
   [{ lastProjectId: null, notificationSettings: { waitAlerts: false, waitAlertEmails: false } }, USERS],
+  [{ notificationSettings: { handovers: false, assignments: true, messages: false, failedReplies: true } }, USERS],
   [{ email: 'someone-else@example.com' }, NOBODY],
   [{ deletionScheduledAt: new Date(0) }, NOBODY],
   [{ role: 'owner' }, NOBODY],

@@ -8,7 +8,7 @@ export type PushReceiver = Omit<PushGateway, 'send'>;
 
 export interface AppDependencies {
   firebase: FirebaseClient;
-  /** Null when the deployment has no push vendor; alerts are then in-app and by e-mail. */
+  /** Null on a device without Web Push, such as the phone app. */
   pushGateway: PushReceiver | null;
 }
 

@@ -1,6 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { LoadingState } from '@/components/ui/loading-state';
+import { useEndNotifications } from '@/features/alerts/hooks/end-notifications.hook';
 import { useLocaleSync } from '@/features/auth/hooks/locale-sync.hook';
 import { useInboxPrefetch } from '@/features/conversations/hooks/conversation.hook';
 import { createQueryClient } from '@/infrastructure/api/query-client';
@@ -18,6 +19,7 @@ const AccountDeletionScreen = createLazyComponent('AccountDeletionScreen');
 
 function SignedOutFlow(): ReactNode {
   const [client] = useState(createQueryClient);
+  useEndNotifications(client);
   return (
     <QueryClientProvider client={client}>
       <SignInScreen />

@@ -1,12 +1,20 @@
-import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  getStateFromPath,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type NavigationState,
+  type PartialState,
+} from '@react-navigation/native';
 import { SECOND_MS } from '@tafaddal/domain';
 import { useQueryClient } from '@tanstack/react-query';
-import { useCallback, useContext, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useContext, useEffect, useMemo, type ReactNode } from 'react';
+import { addUnreadPrefix } from '@/features/alerts/services/document-title';
 import { loadPhoneNumberParser } from '@/features/customers/hooks/customer-labels.hook';
 import { useRevocation } from '@/infrastructure/access/revocation.hook';
 import { useDirection } from '@/infrastructure/i18n/locale.store';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
-import { useProjectSelectionStore } from '@/infrastructure/session/project-selection.store';
+import { useProjectSelectionStore, type LandingRoute } from '@/infrastructure/session/project-selection.store';
 import { ProjectSessionContext } from '@/infrastructure/session/session.hook';
 import { linking } from '@/navigation/linking';
 import { canOpenRoute } from '@/navigation/route-access';
@@ -16,18 +24,16 @@ import { useTheme } from '@/theme/theme.hook';
 import { BackgroundServices } from './components/background-services';
 import { ProjectSwitcherHost } from './components/project-switcher-host';
 import { DEFERRED_QUERY } from './deferred-query';
+import { HOME_STATE, useLaunchLink } from './launch-link.hook';
 import { RootStack } from './root-stack';
 
 const PRELOAD_DELAY_MS = 3 * SECOND_MS;
-const HOME_STATE = { routes: [{ name: 'Tabs' }] };
-const LANDING_STATES = {
-  Tabs: HOME_STATE,
-  AiConsent: { routes: [{ name: 'Tabs' }, { name: 'AiConsent' }] },
-  Waiting: { routes: [{ name: 'Tabs', params: { screen: 'Waiting' } }] },
-};
 
-// After a sign-out or a removal the browser still shows the URL of the last screen, which must not open again.
-let hasHandledLaunchUrl = false;
+function getLandingState(landingRoute: LandingRoute): PartialState<NavigationState> {
+  if (landingRoute === 'Tabs') return HOME_STATE;
+  if (landingRoute === 'AiConsent') return { routes: [{ name: 'Tabs' }, { name: 'AiConsent' }] };
+  return getStateFromPath(landingRoute, linking.config) ?? HOME_STATE;
+}
 
 function createNavigationTheme({ colors, colorScheme }: Theme): ReactNavigation.Theme {
   return { ...DefaultTheme, dark: colorScheme === 'dark', colors: { ...colors, notification: colors.danger } };
@@ -41,10 +47,9 @@ export function NavigationRoot(): ReactNode {
   const navigation = useNavigationContainerRef();
   const session = useContext(ProjectSessionContext);
   const { projectId, landingRoute } = useProjectSelectionStore();
-  const [initialState] = useState(hasHandledLaunchUrl ? HOME_STATE : undefined);
+  const initialState = useLaunchLink();
 
   useEffect(() => {
-    hasHandledLaunchUrl = true;
     // Preloading lets every screen open offline later. If it fails, the first screen that needs the chunk loads it.
     const timer = setTimeout(() => {
       loadPhoneNumberParser();
@@ -55,7 +60,7 @@ export function NavigationRoot(): ReactNode {
 
   useEffect(() => {
     if (!landingRoute || session?.project.id !== projectId) return;
-    if (navigation.isReady()) navigation.resetRoot(LANDING_STATES[landingRoute]);
+    if (navigation.isReady()) navigation.resetRoot(getLandingState(landingRoute));
     useProjectSelectionStore.setState({ landingRoute: null });
   }, [navigation, session, projectId, landingRoute]);
 
@@ -76,7 +81,9 @@ export function NavigationRoot(): ReactNode {
       documentTitle={{
         // `route` is still Tabs while the tab navigator mounts, so a tab passes its title in `options`.
         formatter: (options, route) =>
-          t('documentTitle', { title: options?.title ?? t(`titles.${(route?.name ?? 'Tabs') as RouteName}`) }),
+          addUnreadPrefix(
+            t('documentTitle', { title: options?.title ?? t(`titles.${(route?.name ?? 'Tabs') as RouteName}`) }),
+          ),
       }}
     >
       <RootStack />

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { NotificationPrompt } from '@/features/alerts/components/notification-prompt';
 import { InboxScreen } from '@/features/conversations/screens/inbox.screen';
 import { WaitingScreen } from '@/features/conversations/screens/waiting.screen';
 import { ProjectDeletionNotice } from '@/features/projects/components/project-deletion-notice';
@@ -24,6 +25,7 @@ const TAB_NOTICES = (
   <>
     <ProjectDeletionNotice />
     <InvitationNotice />
+    <NotificationPrompt />
   </>
 );
 

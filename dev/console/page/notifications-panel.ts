@@ -20,7 +20,7 @@ function renderMail({ to, subject, html, code, receivedAt }: ReceivedMail): Node
 
 function renderPushNotification({ userId, payload }: PushNotification): Node {
   const lines = [payload.title, payload.body].map((text) => createElement('p', { dir: 'auto' }, text));
-  return createElement('div', { className: 'entry' }, ...lines, createCaption(`User ${userId}`));
+  return createElement('div', { className: 'entry' }, ...lines, createCaption(`User ${userId} · ${payload.priority}`));
 }
 
 export async function refreshNotifications(): Promise<void> {
@@ -33,5 +33,5 @@ export async function refreshNotifications(): Promise<void> {
     'Request a sign-in code in the app.',
   );
   renderList('#mail', selectNewest(mails), renderMail, 'Codes, invitations and alerts appear here.');
-  renderList('#push', selectNewest(notifications), renderPushNotification, 'Wait alerts appear here.');
+  renderList('#push', selectNewest(notifications), renderPushNotification, 'Handovers and alerts appear here.');
 }

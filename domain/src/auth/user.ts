@@ -1,15 +1,11 @@
+import type { NotificationSettings } from '../alerts/notification';
+
 export const ACCOUNT_DELETION_GRACE_DAYS = 7;
 export const CODE_LENGTH = 6;
 export const CODE_LIFETIME_MIN = 10;
 
 export const LOCALES = ['ar', 'en'] as const;
 export type Locale = (typeof LOCALES)[number];
-
-export interface NotificationSettings {
-  /** Wait alerts in the app and through the push gateway. */
-  waitAlerts: boolean;
-  waitAlertEmails: boolean;
-}
 
 export interface User {
   /** The only trusted source of the user's address; the Auth record is client-editable. */

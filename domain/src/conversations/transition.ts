@@ -86,6 +86,8 @@ interface ReplyFailedEvent {
   type: 'reply_failed';
   reason: HandoverReason;
   messageId: string;
+  /** The employee who wrote the reply, if any. */
+  senderId?: string | null;
   /** A newer message exists, so the failure matters only if no other reply ended the same wait. */
   isSuperseded?: boolean;
 }

@@ -20,6 +20,11 @@ export const commonErrors = {
   unavailable: 'unavailable',
 } satisfies ErrorTable;
 
+export const alertsErrors = {
+  push_service_unsupported: 'failed-precondition',
+  push_unavailable: 'unavailable',
+} satisfies ErrorTable;
+
 export const appointmentsErrors = {
   appointment_overlap: 'failed-precondition',
   outside_business_hours: 'failed-precondition',
@@ -118,6 +123,7 @@ export const teamErrors = {
 
 export const ERROR_CODES = {
   ...commonErrors,
+  ...alertsErrors,
   ...appointmentsErrors,
   ...assistantErrors,
   ...authErrors,

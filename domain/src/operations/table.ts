@@ -1,4 +1,5 @@
 import type * as z from 'zod';
+import { alertsOperations } from '../alerts/operations';
 import { analyticsOperations } from '../analytics/operations';
 import { appointmentsOperations } from '../appointments/operations';
 import { assistantOperations } from '../assistant/operations';
@@ -18,6 +19,7 @@ import type { Access, OperationDefinition } from './definition';
 
 /** Who may call what, with which input. The server's wrapper and the app's client both derive from it. */
 export const OPERATIONS = {
+  ...alertsOperations,
   ...analyticsOperations,
   ...appointmentsOperations,
   ...assistantOperations,

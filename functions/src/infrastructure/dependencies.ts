@@ -1,4 +1,4 @@
-import type { AiDisclosure, PushGateway } from '@tafaddal/domain';
+import type { AiDisclosure } from '@tafaddal/domain';
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { AiGateway } from './ai/ai-gateway';
@@ -6,6 +6,7 @@ import type { ChannelAdapters } from './channels/channel-adapters';
 import type { Clock } from './clock';
 import type { fetchPublicUrl } from './http/fetch-public-url';
 import type { Mailer } from './mail/mailer';
+import type { PushSender } from './push/push-sender';
 import type { Settings } from './settings';
 
 export interface Dependencies {
@@ -18,6 +19,6 @@ export interface Dependencies {
   channelAdapters: ChannelAdapters;
   fetchPublicUrl: typeof fetchPublicUrl;
   mailer: Mailer;
-  /** Null when no push vendor is configured. */
-  pushGateway: Pick<PushGateway, 'send'> | null;
+  /** Null when the deployment has no VAPID keys. */
+  pushGateway: PushSender | null;
 }

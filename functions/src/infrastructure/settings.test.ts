@@ -25,6 +25,14 @@ it('applies defaults and removes a trailing slash', () => {
 it.each([
   [{ AI_MODEL: undefined, MAIL_FROM: ' ' }, 'AI_MODEL is missing; MAIL_FROM is missing'],
   [{ AI_TIMEOUT_SECONDS: '15000' }, 'AI_TIMEOUT_SECONDS must be an integer from 1 to 40'],
+  [
+    { VAPID_PUBLIC_KEY: 'short', VAPID_PRIVATE_KEY: 'A'.repeat(43) },
+    'VAPID_PUBLIC_KEY must have 87 base64url characters',
+  ],
+  [
+    { VAPID_PUBLIC_KEY: 'A'.repeat(87), VAPID_PRIVATE_KEY: 'none' },
+    'VAPID_PRIVATE_KEY must have 43 base64url characters',
+  ],
   [{ APP_URL: undefined }, 'APP_URL is missing'],
   [{ APP_URL: 'app.example.com' }, 'APP_URL must be an HTTP(S) URL'],
   [{ AI_BASE_URL: 'http://127.0.0.1.example.com' }, 'AI_BASE_URL must use HTTPS unless its host is a loopback address'],

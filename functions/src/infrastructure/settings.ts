@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-export const SECRET_NAMES = ['AI_API_KEY', 'SMTP_URL', 'SIGNING_SECRET', 'ENCRYPTION_SECRET'];
+export const SECRET_NAMES = ['AI_API_KEY', 'SMTP_URL', 'SIGNING_SECRET', 'ENCRYPTION_SECRET', 'VAPID_PRIVATE_KEY'];
 
 export function isLoopbackUrl(url: URL): boolean {
   return /^(localhost|127(\.\d+){3}|\[::1\])$/.test(url.hostname);
@@ -47,7 +47,19 @@ export const settingsSchema = z.object({
   ENCRYPTION_SECRET: secretSchema,
   META_GRAPH_URL: baseUrlSchema.default('https://graph.facebook.com/v26.0'),
   INSTAGRAM_GRAPH_URL: baseUrlSchema.default('https://graph.instagram.com/v26.0'),
+  VAPID_PUBLIC_KEY: z
+    .string()
+    .trim()
+    .regex(/^([\w-]{87})?$/, 'must have 87 base64url characters')
+    .optional(),
+  VAPID_PRIVATE_KEY: z.string().trim().optional(),
 });
+
+// Firebase deploys only if every secret exists, so without VAPID_PUBLIC_KEY the private key may be any placeholder.
+const deploymentSchema = settingsSchema.refine(
+  ({ VAPID_PUBLIC_KEY, VAPID_PRIVATE_KEY = '' }) => !VAPID_PUBLIC_KEY || /^[\w-]{43}$/.test(VAPID_PRIVATE_KEY),
+  { path: ['VAPID_PRIVATE_KEY'], error: 'must have 43 base64url characters' },
+);
 
 export type Settings = z.infer<typeof settingsSchema>;
 
@@ -64,7 +76,7 @@ function parseEnvironment<Output>(schema: z.ZodType<Output>, environment: Enviro
 }
 
 export function parseSettings(environment: Environment): Settings {
-  return parseEnvironment(settingsSchema, environment);
+  return parseEnvironment(deploymentSchema, environment);
 }
 
 export function parseMigrationSettings(environment: Environment): z.infer<typeof migrationSettingsSchema> {

@@ -2,7 +2,7 @@ import { OPERATIONS } from '@tafaddal/domain/schemas';
 import { expect, it } from 'vitest';
 import { takeDatabaseSnapshot } from '../../support/database-snapshot';
 import { getOutcome } from '../../support/expect-refusal';
-import { EVERYONE } from '../../support/principals';
+import { EVERYONE, INBOX, NOBODY } from '../../support/principals';
 import { startAccessFixture } from './access-fixture';
 import { OPERATION_MATRIX } from './operation-matrix';
 
@@ -42,6 +42,47 @@ it.each(OPERATION_MATRIX.map((row) => [row.variant ? `${row.name} (${row.variant
     }
   },
 );
+
+const reassignConversation = (principal) =>
+  callAs('owner', 'assignConversation', { conversationId: ids.conversationId, assigneeId: userIds[principal] });
+
+async function fireWaitAlert() {
+  await project.ref
+    .collection('conversations')
+    .doc(ids.waitingConversationId)
+    .update({ alertDueAt: server.clock.now() });
+  await server.runJob('sendWaitAlerts');
+}
+
+async function handOverConversation() {
+  await project.ref.collection('conversations').doc(ids.conversationId).update({ replyDueAt: server.clock.now() });
+  await server.runJob('recoverStalledConversations');
+}
+
+const revokeInbox = () => project.ref.collection('members').doc(userIds.scopedInbox).update({ permissions: [] });
+
+it.each([
+  ['a handover', INBOX, handOverConversation],
+  ['a wait alert', INBOX, fireWaitAlert],
+  ['an assignment', ['scopedInbox'], () => reassignConversation('scopedInbox')],
+  [
+    'a handover that was taken over since',
+    NOBODY,
+    () => handOverConversation().then(() => reassignConversation('owner')),
+  ],
+  [
+    'an assignment whose assignee lost access since',
+    NOBODY,
+    () => reassignConversation('scopedInbox').then(revokeInbox),
+  ],
+])('notifies of %s only its audience', async (_title, audience, causeNotification) => {
+  await causeNotification();
+  await server.runTasks();
+  const expectedIds = audience.map((principal) => userIds[principal]).sort();
+  const { docs } = await server.db.collectionGroup('notifications').get();
+  expect(server.pushGateway.notifications.map(({ userId }) => userId).sort()).toEqual(expectedIds);
+  expect(docs.map(({ ref }) => ref.parent.parent.id).sort()).toEqual(expectedIds);
+});
 
 it('detects the documents that a successful call creates, changes and deletes', async () => {
   const snapshot = await takeDatabaseSnapshot(server);

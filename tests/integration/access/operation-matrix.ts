@@ -1,3 +1,4 @@
+import { createFakeSubscription } from '@tafaddal/dev/fakes/push-subscription';
 import type { ErrorReason, OperationName } from '@tafaddal/domain';
 import {
   ALL_CUSTOMERS,
@@ -79,6 +80,10 @@ export const OPERATION_MATRIX: OperationRow[] = [
       return { email: 'new@example.com', code: server.smtpServer.getLatestCode('new@example.com') };
     },
   },
+  { name: 'getPushPublicKey', allowed: USERS },
+  { name: 'savePushSubscription', allowed: USERS, createInput: withFields(createFakeSubscription('device')) },
+  { name: 'deletePushSubscription', allowed: EVERYONE, createInput: withFields(createFakeSubscription('device')) },
+  { name: 'sendTestNotification', allowed: USERS },
   { name: 'deleteAccount', allowed: USERS },
   { name: 'cancelAccountDeletion', allowed: USERS },
   { name: 'createProject', allowed: USERS, createInput: withFields({ ...PROJECT_INPUT, projectId: 'new' }) },

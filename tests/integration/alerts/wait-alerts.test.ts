@@ -56,6 +56,7 @@ describe('crossings', () => {
           conversationId,
           title: 'عميل ينتظر الرد في متجر الياسمين',
           body: 'نورة — مدة الانتظار: 10 دقائق',
+          priority: 'normal',
         },
       },
     ]);
@@ -128,9 +129,10 @@ describe('notifications', () => {
     expect(smtpServer.mails[0].text.split('\n\n').slice(0, 3)).toEqual([
       'A customer has waited 25 minutes',
       '<b>Sam</b> has waited 11 minutes',
-      'Open the waiting list: https://app.example.com/waiting',
+      `Open the waiting list: https://app.example.com/waiting?project=${project.id}`,
     ]);
     expect(smtpServer.mails[0].html).toContain('&lt;b&gt;Sam&lt;/b&gt;');
+    expect(pushGateway.notifications).toHaveLength(2);
   });
 
   it("follows each member's permissions and notification settings", async () => {
@@ -176,6 +178,18 @@ describe('notifications', () => {
     await insertWaitingConversation(11);
     await sendAlerts();
     expect(listMailedAddresses()).toEqual([project.owner.email]);
+  });
+
+  it.each([
+    ['acknowledges after 7 seconds', { delayMs: 7000 }],
+    ['disconnects without acknowledging', { disconnect: true }],
+  ])('mails once if SMTP %s', async (_description, response) => {
+    smtpServer.enqueueResponse(response);
+    await insertWaitingConversation(11);
+    await sendAlerts();
+    clock.advance(MINUTE_MS);
+    await server.runJob('runDueTasks');
+    expect([listMailedAddresses(), await server.listTasks()]).toEqual([[project.owner.email], []]);
   });
 
   it('retries only the mail that SMTP refused', async () => {

@@ -82,6 +82,10 @@ export function and(...filters: Filter[]): Filter {
   return (data) => filters.every((filter) => filter(data));
 }
 
+export function or(...filters: Filter[]): Filter {
+  return (data) => filters.some((filter) => filter(data));
+}
+
 const ignoreConstraint = () => and();
 export { ignoreConstraint as limit, ignoreConstraint as orderBy };
 

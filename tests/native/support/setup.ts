@@ -33,6 +33,15 @@ jest.mock('expo-constants', () => ({
   },
 }));
 jest.mock('expo-audio', () => ({}));
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: {},
+  setNotificationHandler: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  getPermissionsAsync: async () => ({ granted: true }),
+  scheduleNotificationAsync: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
+}));
 jest.mock('expo-speech-recognition', () => ({
   ExpoSpeechRecognitionModule: { supportsOnDeviceRecognition: () => false },
 }));

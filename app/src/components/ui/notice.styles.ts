@@ -12,4 +12,5 @@ export const useStyles = createStyles(({ spacing, radius }) => ({
     gap: spacing.sm,
     paddingVertical: spacing.sm,
   },
+  dismissibleContent: { flexBasis: 160 },
 }));

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { TONES, type Tone } from '@/theme/theme';
 import { useTheme } from '@/theme/theme.hook';
 import { useAnnouncement } from './announcement.hook';
 import { Button, type ButtonAction } from './button';
 import { Icon, type IconName } from './icon';
+import { IconButton } from './icon-button';
 import { useStyles } from './notice.styles';
 import { Column } from './stack';
 import { Text } from './text';
@@ -24,6 +26,8 @@ interface NoticeProps {
   tone?: Tone;
   icon?: IconName;
   action?: ButtonAction;
+  /** Adds a close button. */
+  onDismiss?: () => void;
   /** A `banner` spans the screen from edge to edge. */
   variant?: 'inline' | 'banner';
 }
@@ -34,8 +38,10 @@ export function Notice({
   tone = 'neutral',
   icon = TONE_ICONS[tone],
   action,
+  onDismiss,
   variant = 'inline',
 }: NoticeProps): ReactNode {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
   const { foreground, background } = TONES[tone];
@@ -46,7 +52,7 @@ export function Notice({
       aria-live="polite"
       style={[styles.notice, styles[variant], { backgroundColor: colors[background] }]}
     >
-      <View style={styles.content}>
+      <View style={[styles.content, onDismiss && styles.dismissibleContent]}>
         <Icon name={icon} color={foreground} />
         <Column flex>
           {title ? (
@@ -60,6 +66,7 @@ export function Notice({
         </Column>
       </View>
       {action && <Button variant="text" size="compact" {...action} />}
+      {onDismiss && <IconButton icon="close" color={foreground} label={t('actions.dismiss')} onPress={onDismiss} />}
     </View>
   );
 }

@@ -9,6 +9,8 @@ const SUCCESS_DURATION_MS = 3500;
 const DEFAULT_DURATION_MS = 8000;
 
 interface ToastOptions {
+  /** A line of its own above `message`, such as a customer's name. */
+  title?: string;
   message: string;
   tone?: Tone;
   icon?: IconName;
@@ -32,7 +34,7 @@ export function showToast({ tone = 'success', ...options }: ToastOptions): void 
     tone === 'success' && !options.action ? SUCCESS_DURATION_MS : DEFAULT_DURATION_MS,
   );
   useToastStore.setState({ toast: { ...options, tone } });
-  AccessibilityInfo.announceForAccessibility(options.message);
+  AccessibilityInfo.announceForAccessibility([options.title, options.message].filter(Boolean).join('. '));
 }
 
 export function showErrorToast(error: unknown): void {

@@ -25,5 +25,5 @@ export const useStyles = createStyles(({ colors, spacing, radius, sizes }) => ({
     backgroundColor: colors.card,
     boxShadow: `0 6px 24px ${colors.shadow}`,
   },
-  message: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+  texts: { flexShrink: 1, paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
 }));

@@ -6,6 +6,7 @@ import { Button } from './button';
 import { IconButton } from './icon-button';
 import { IconTile } from './icon-tile';
 import { TONE_ICONS } from './notice';
+import { Column } from './stack';
 import { Text } from './text';
 import { useToastPlacement } from './toast-placement.hook';
 import { dismissToast, useToastStore } from './toast.store';
@@ -19,14 +20,19 @@ export function Toast(): ReactNode {
   const placement = useToastPlacement();
   if (!toast) return null;
 
-  const { message, tone, icon = TONE_ICONS[tone], action } = toast;
+  const { title, message, tone, icon = TONE_ICONS[tone], action } = toast;
   return (
     <View style={[styles.container, styles[placement], { marginTop: insets.top, marginBottom: insets.bottom }]}>
       <View role="alert" style={styles.toast}>
         <IconTile icon={icon} tone={tone} size={32} />
-        <Text variant="secondary" style={styles.message}>
-          {message}
-        </Text>
+        <Column style={styles.texts}>
+          {title ? (
+            <Text variant="secondary" weight="semibold" numberOfLines={1}>
+              {title}
+            </Text>
+          ) : null}
+          <Text variant="secondary">{message}</Text>
+        </Column>
         {action && (
           <Button
             {...action}

@@ -30,9 +30,13 @@ const ACCOUNT_OPERATIONS: Record<Exclude<OperationName, ProjectOperationName>, t
   createProject: true,
   declineInvitation: true,
   deleteAccount: true,
+  deletePushSubscription: true,
   getAiDisclosure: true,
+  getPushPublicKey: true,
   listInvitations: true,
   requestCode: true,
+  savePushSubscription: true,
+  sendTestNotification: true,
   verifyCode: true,
 };
 

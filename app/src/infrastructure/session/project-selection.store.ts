@@ -1,6 +1,7 @@
+import type { AppPath } from '@tafaddal/domain';
 import { createUserStore } from '../storage/user-storage';
 
-type LandingRoute = 'Tabs' | 'AiConsent' | 'Waiting';
+export type LandingRoute = 'Tabs' | 'AiConsent' | AppPath;
 
 interface ProjectSelection {
   /** The project open on this device. */

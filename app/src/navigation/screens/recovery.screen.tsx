@@ -14,7 +14,7 @@ async function restartApp(): Promise<void> {
 
 export function RecoveryScreen({ onRetry }: { onRetry: () => void }): ReactNode {
   const { t } = useTranslation(['navigation', 'common']);
-  // Offline, a restart would delete the only copy of the lists, and a browser could not load the app again.
+  // Offline, a restart would delete the only copy of the lists.
   const canRestart = useIsOnline();
   return (
     <EmptyState

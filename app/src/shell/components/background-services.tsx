@@ -1,6 +1,9 @@
+import { isNotificationEnabled } from '@tafaddal/domain';
 import { useEffect, type ReactNode } from 'react';
+import { UnreadTitle } from '@/features/alerts/components/unread-title';
 import { WaitAlerts } from '@/features/alerts/components/wait-alerts';
-import { usePushNotifications } from '@/features/alerts/hooks/push-notifications.hook';
+import { usePushRegistration } from '@/features/alerts/hooks/device-notifications.hook';
+import { useIncomingNotifications } from '@/features/alerts/hooks/incoming-notifications.hook';
 import { useSendQueue } from '@/features/conversations/hooks/send-queue.hook';
 import { deleteAllLocalFiles } from '@/features/conversations/services/local-files';
 import { useCurrentUser } from '@/infrastructure/session/session.hook';
@@ -11,7 +14,15 @@ export function BackgroundServices(): ReactNode {
   const { notificationSettings } = useCurrentUser();
   const canOpenWaiting = useCanOpenRoute('Waiting');
   useSendQueue();
-  usePushNotifications();
+  usePushRegistration();
+  useIncomingNotifications();
   useEffect(() => deleteAllLocalFiles, []);
-  return canOpenWaiting && notificationSettings.waitAlerts && <WaitAlerts />;
+  return (
+    canOpenWaiting && (
+      <>
+        <UnreadTitle />
+        {isNotificationEnabled(notificationSettings, 'waitAlerts') && <WaitAlerts />}
+      </>
+    )
+  );
 }

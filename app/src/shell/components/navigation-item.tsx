@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
+import { UnreadCount } from '@/features/conversations/components/unread-count';
 import { WaitingCount } from '@/features/conversations/components/waiting-count';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { openProjectSwitcher } from '@/navigation/project-switcher.store';
@@ -53,11 +54,10 @@ export function NavigationItem({ routeName, isSelected, onPress }: NavigationIte
       >
         {t(`titles.${routeName}`)}
       </Text>
-      {routeName === 'Waiting' && (
-        <View style={styles.count}>
-          <WaitingCount />
-        </View>
-      )}
+      <View style={styles.count}>
+        {routeName === 'Conversations' && <UnreadCount />}
+        {routeName === 'Waiting' && <WaitingCount />}
+      </View>
     </Pressable>
   );
 }

@@ -1,6 +1,13 @@
-import { MINUTE_MS, type Conversation, type Locale } from '@tafaddal/domain';
+import {
+  isUrgent,
+  MINUTE_MS,
+  type Conversation,
+  type Locale,
+  type NotificationKind,
+  type PushPayload,
+} from '@tafaddal/domain';
 
-const MAX_LISTED_COUNT = 10;
+export const MAX_LISTED_COUNT = 10;
 
 const TEXTS = {
   ar: {
@@ -11,6 +18,14 @@ const TEXTS = {
     unnamedCustomer: 'عميل بلا اسم',
     linkLabel: 'افتح قائمة الانتظار',
     footnote: 'يمكنك إيقاف هذه الرسائل من إعدادات الإشعارات في تفضّل.',
+    titles: {
+      urgent: 'عاجل: عميل يحتاج إلى موظف',
+      handovers: 'عميل يحتاج إلى موظف',
+      assignments: 'أُسندت إليك محادثة',
+      messages: 'رسالة جديدة',
+      failedReplies: 'تعذّر إرسال ردّك',
+    },
+    test: { title: 'إشعار تجريبي', body: 'إشعارات تفضّل تصل إلى هذا الجهاز.' },
   },
   en: {
     getTitle: (count: number, projectName: string) =>
@@ -20,6 +35,14 @@ const TEXTS = {
     unnamedCustomer: 'A customer',
     linkLabel: 'Open the waiting list',
     footnote: 'You can turn these e-mails off in your notification settings in Tafaddal.',
+    titles: {
+      urgent: 'Urgent: a customer needs a person',
+      handovers: 'A customer needs a person',
+      assignments: 'Assigned to you',
+      messages: 'New message',
+      failedReplies: 'Your reply failed',
+    },
+    test: { title: 'Test notification', body: 'Notifications from Tafaddal reach this device.' },
   },
 };
 
@@ -30,23 +53,51 @@ interface AlertText {
   footnote: string;
 }
 
+type NotificationText = Pick<PushPayload, 'title' | 'body'>;
+
+function getCustomerLabel(locale: Locale, { customerName, customerPhone }: Conversation): string {
+  // The isolate keeps the + of a phone number on its left in Arabic text.
+  return customerName ?? (customerPhone ? `\u2066${customerPhone}\u2069` : TEXTS[locale].unnamedCustomer);
+}
+
 /** Names who is waiting and for how long. It holds no message text, because mail and push leave the product. */
 export function composeAlertText(
   locale: Locale,
   { projectName, conversations, now }: { projectName: string; conversations: Conversation[]; now: Date },
 ): AlertText {
-  const { getTitle, getLine, getRemainder, unnamedCustomer, linkLabel, footnote } = TEXTS[locale];
+  const { getTitle, getLine, getRemainder, linkLabel, footnote } = TEXTS[locale];
   const minuteFormat = new Intl.NumberFormat(`${locale}-u-nu-latn`, {
     style: 'unit',
     unit: 'minute',
     unitDisplay: 'long',
   });
-  const lines = conversations.slice(0, MAX_LISTED_COUNT).map(({ customerName, customerPhone, waitingSince }) => {
-    const waitMs = now.getTime() - (waitingSince ?? now).getTime();
-    // The isolate keeps the + of a phone number on its left in Arabic text.
-    const customer = customerName ?? (customerPhone ? `\u2066${customerPhone}\u2069` : unnamedCustomer);
-    return getLine(customer, minuteFormat.format(Math.floor(waitMs / MINUTE_MS)));
+  const lines = conversations.slice(0, MAX_LISTED_COUNT).map((conversation) => {
+    const waitMs = now.getTime() - (conversation.waitingSince ?? now).getTime();
+    return getLine(getCustomerLabel(locale, conversation), minuteFormat.format(Math.floor(waitMs / MINUTE_MS)));
   });
   if (conversations.length > MAX_LISTED_COUNT) lines.push(getRemainder(conversations.length - MAX_LISTED_COUNT));
   return { title: getTitle(conversations.length, projectName), lines, linkLabel, footnote };
+}
+
+/** Names the event, the project and the customer, and holds no message text either. */
+export function composeNotificationText(
+  locale: Locale,
+  {
+    kind,
+    projectName,
+    conversation,
+    now,
+  }: { kind: NotificationKind; projectName: string; conversation: Conversation; now: Date },
+): NotificationText {
+  const { titles } = TEXTS[locale];
+  const urgentTitle = isUrgent(conversation) && kind !== 'failedReplies' ? `${titles.urgent} · ${projectName}` : null;
+  if (kind !== 'waitAlerts') {
+    return { title: urgentTitle ?? `${titles[kind]} · ${projectName}`, body: getCustomerLabel(locale, conversation) };
+  }
+  const { title, lines } = composeAlertText(locale, { projectName, conversations: [conversation], now });
+  return { title: urgentTitle ?? title, body: lines.join('\n') };
+}
+
+export function getTestNotificationText(locale: Locale): NotificationText {
+  return TEXTS[locale].test;
 }

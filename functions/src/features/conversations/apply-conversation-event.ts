@@ -1,11 +1,19 @@
-import { transitionConversation, type Conversation, type ConversationEvent } from '@tafaddal/domain';
+import {
+  deriveNotificationTriggers,
+  transitionConversation,
+  type Conversation,
+  type ConversationEvent,
+} from '@tafaddal/domain';
+import { randomUUID } from 'node:crypto';
+import { NOTIFY_CONVERSATION_CHANGE } from '@server/features/alerts/tasks';
 import { appendAnalyticsEvent } from '@server/features/analytics/append-analytics-event';
 import type { Stored } from '@server/infrastructure/firestore/read';
 import type { ProjectTransaction } from '@server/infrastructure/operations/context';
+import { enqueueTask } from '@server/infrastructure/tasks/task';
 
 /** Writes the transition for `event` together with `otherChanges`, and returns the updated conversation. */
 export function applyConversationEvent(
-  context: ProjectTransaction,
+  context: ProjectTransaction & { caller?: { userId: string } },
   conversation: Stored<Conversation>,
   event: ConversationEvent,
   otherChanges: Partial<Conversation> = {},
@@ -17,5 +25,11 @@ export function applyConversationEvent(
   if (conversation.topic && (changes.status === 'closed' || changes.status === 'assigned')) changes.topic = null;
   if (Object.keys(changes).length > 0) transaction.update(conversation.ref, changes);
   for (const analyticsEvent of transition.analyticsEvents) appendAnalyticsEvent(context, analyticsEvent);
-  return { ...conversation, ...changes };
+
+  const after = { ...conversation, ...changes };
+  const triggers = deriveNotificationTriggers({ event, before: conversation, after, actorId: context.caller?.userId });
+  if (triggers.length > 0) {
+    enqueueTask(context, NOTIFY_CONVERSATION_CHANGE, { eventId: randomUUID(), conversationId: after.id, triggers });
+  }
+  return after;
 }

@@ -7,6 +7,7 @@ import { getParentProjectRef, MEMBERS, USERS } from '@server/infrastructure/fire
 import { processDocuments } from '@server/infrastructure/firestore/process-documents';
 import { readDocuments, type Stored } from '@server/infrastructure/firestore/read';
 import { getCollection, getCollectionGroup } from '@server/infrastructure/firestore/references';
+import { deletePushSubscriptions } from '@server/infrastructure/push/push-subscriptions';
 import { purgeProject } from './purge-project';
 
 function leaveOtherProject({ db, clock }: Dependencies, { ref }: Stored<Member>): Promise<void> {
@@ -24,7 +25,8 @@ async function purgeAccount(dependencies: Dependencies, user: Stored<User>): Pro
   // Unlike deleteUser, this succeeds if the Auth account does not exist.
   const { errors } = await dependencies.auth.deleteUsers([user.id]);
   if (errors[0]) throw errors[0].error;
-  await user.ref.delete();
+  await deletePushSubscriptions(dependencies.db, user.id);
+  await dependencies.db.recursiveDelete(user.ref);
 }
 
 export const purgeDeletedAccounts: ScheduledJob = {

@@ -1,3 +1,5 @@
+import { OperationError } from '@tafaddal/domain';
+
 export interface Mail {
   to: string;
   subject: string;
@@ -5,7 +7,13 @@ export interface Mail {
   html: string;
 }
 
+/** The server received the whole mail and gave no answer. It has probably delivered it, so a retry would repeat it. */
+export class UnacknowledgedMailError extends OperationError {}
+
 export interface Mailer {
-  /** Throws an `OperationError` with reason `mail_unavailable` if the server does not accept `mail`. */
-  send(mail: Mail): Promise<void>;
+  /**
+   * Throws an `OperationError` with reason `mail_unavailable` if the server does not accept `mail`.
+   * `isBackground` means that no user awaits the result, which allows a longer timeout.
+   */
+  send(mail: Mail, options?: { isBackground: boolean }): Promise<void>;
 }

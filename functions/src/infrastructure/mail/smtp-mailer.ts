@@ -1,10 +1,11 @@
 import { OperationError, SECOND_MS } from '@tafaddal/domain';
 import * as logger from 'firebase-functions/logger';
 import { isLoopbackUrl, type Settings } from '../settings';
-import type { Mailer } from './mailer';
+import { UnacknowledgedMailError, type Mailer } from './mailer';
 
 /** nodemailer's defaults exceed the app's 15-second sign-in timeout. */
 const SMTP_TIMEOUT_MS = 6 * SECOND_MS;
+const BACKGROUND_SOCKET_TIMEOUT_MS = 30 * SECOND_MS;
 
 export function createSmtpMailer({ SMTP_URL, MAIL_FROM }: Pick<Settings, 'SMTP_URL' | 'MAIL_FROM'>): Mailer {
   const url = new URL(SMTP_URL);
@@ -19,17 +20,25 @@ export function createSmtpMailer({ SMTP_URL, MAIL_FROM }: Pick<Settings, 'SMTP_U
     dnsTimeout: SMTP_TIMEOUT_MS,
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
-    socketTimeout: SMTP_TIMEOUT_MS,
   };
   return {
-    async send(mail) {
+    async send(mail, options) {
       const { createTransport } = await import('nodemailer');
+      const socketTimeout = options?.isBackground ? BACKGROUND_SOCKET_TIMEOUT_MS : SMTP_TIMEOUT_MS;
+      const transport = createTransport({ ...transportOptions, socketTimeout });
+      // nodemailer's errors do not name the phase. It reads the message's stream only after the server accepts DATA.
+      let isTransmitted = false;
+      transport.use('stream', ({ message }, done) => {
+        message.processFunc((stream) => stream.once('end', () => (isTransmitted = true)));
+        done();
+      });
       try {
-        await createTransport(transportOptions).sendMail({ ...mail, from: MAIL_FROM });
+        await transport.sendMail({ ...mail, from: MAIL_FROM });
       } catch (error) {
         const { code, responseCode } = error as { code?: string; responseCode?: number };
-        logger.error('SMTP delivery failed', { code, responseCode });
-        throw new OperationError('mail_unavailable', `SMTP delivery failed with code=${code}`);
+        logger.error('SMTP delivery failed', { code, responseCode, isTransmitted });
+        const MailError = isTransmitted && !responseCode ? UnacknowledgedMailError : OperationError;
+        throw new MailError('mail_unavailable', `SMTP delivery failed with code=${code}`);
       }
     },
   };

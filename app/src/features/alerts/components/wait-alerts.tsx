@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { isolateText, MINUTE_MS, type Alert } from '@tafaddal/domain';
+import { MINUTE_MS, type Alert } from '@tafaddal/domain';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
@@ -29,13 +29,13 @@ export function WaitAlerts(): null {
 
   const showAlerts = useEffectEvent((pendingAlerts: Alert[]) => {
     const name = conversations?.find(({ id }) => id === pendingAlerts[0]?.conversationId)?.customerName;
-    const singleMessage = name
-      ? t('namedCustomer', { name: isolateText(name), threshold })
-      : t('oneCustomer', { threshold });
+    const singleText = name
+      ? { title: name, message: t('namedCustomer', { threshold }) }
+      : { message: t('oneCustomer', { threshold }) };
     showToast({
       tone: 'danger',
       icon: 'time-outline',
-      message: pendingAlerts.length > 1 ? t('severalCustomers', { threshold }) : singleMessage,
+      ...(pendingAlerts.length > 1 ? { message: t('severalCustomers', { threshold }) } : singleText),
       action: { label: t('open'), onPress: () => navigation.navigate('Tabs', { screen: 'Waiting' }, { pop: true }) },
     });
     if (Platform.OS !== 'web') void notificationAsync(NotificationFeedbackType.Warning);

@@ -11,7 +11,7 @@ import {
   type PagedResult,
 } from '@/infrastructure/firestore/live-query.hook';
 import { useMember, useProjectScope } from '@/infrastructure/session/session.hook';
-import { getInboxQuery, getWaitingQuery, type InboxFilter } from '../services/conversations.service';
+import { getInboxQuery, getUnreadQuery, getWaitingQuery, type InboxFilter } from '../services/conversations.service';
 
 export function useInbox(filter: InboxFilter): PagedResult<WithId<Conversation>> {
   return usePagedLiveQuery(getInboxQuery(useProjectScope(), useMember(), filter));
@@ -25,6 +25,10 @@ export function useInboxPrefetch(): (member: Member) => void {
     const scope = { firestore, projectId: member.projectId };
     if (hasAccess(member, 'inbox')) prefetchPagedQuery(client, getInboxQuery(scope, member, null));
   };
+}
+
+export function useUnreadConversations(): PagedResult<WithId<Conversation>> {
+  return usePagedLiveQuery(getUnreadQuery(useProjectScope(), useMember()));
 }
 
 /** Oldest first. */

@@ -40,6 +40,22 @@ export function getInboxQuery(
   });
 }
 
+/** The conversations that a person should read, newest first. The status filter keeps closed ones out of the scan. */
+export function getUnreadQuery(scope: ProjectScope, member: Principal): QueryDefinition<WithId<Conversation>> {
+  const isScoped = !canReadAllConversations(member);
+  const assigneeConditions = isScoped ? [where('assigneeId', '==', member.userId)] : [];
+  const needsPerson = or(
+    where('status', '==', 'waiting'),
+    and(where('status', '==', 'assigned'), ...assigneeConditions),
+  );
+  return defineQuery(getProjectCollection(scope, 'conversations'), {
+    parameters: ['unread', isScoped],
+    limit: CONVERSATION_PAGE_SIZE,
+    build: (conversations) =>
+      query(conversations, and(needsPerson, where('unreadCount', '>', 0)), orderBy('lastMessageAt', 'desc')),
+  });
+}
+
 export function getWaitingQuery(scope: ProjectScope): QueryDefinition<WithId<Conversation>> {
   return defineQuery(getProjectCollection(scope, 'conversations'), {
     parameters: ['waiting'],

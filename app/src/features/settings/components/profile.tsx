@@ -5,6 +5,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { RowGroup } from '@/components/ui/row-group';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
+import { NotificationsSection } from '@/features/alerts/components/notifications-section';
 import { MemberConsentSection } from '@/features/consent/components/member-consent-section';
 import { LeaveProjectSection } from '@/features/team/components/leave-project-section';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
@@ -12,12 +13,11 @@ import { useCurrentUser, useHasAccess } from '@/infrastructure/session/session.h
 import { AccountSection } from './account-section';
 import { DisplayNameSheet } from './display-name-sheet';
 import { DisplaySections } from './display-sections';
-import { NotificationsSection } from './notifications-section';
 
 export function Profile({ onBack }: { onBack?: () => void }): ReactNode {
   const { t } = useTranslation(['settings', 'common', 'navigation']);
   const user = useCurrentUser();
-  const receivesWaitAlerts = useHasAccess('inbox');
+  const receivesNotifications = useHasAccess('inbox');
   const [isEditingName, setIsEditingName] = useState(false);
   return (
     <Screen header={<ScreenHeader title={t('navigation:titles.Profile')} onBack={onBack} />}>
@@ -39,7 +39,7 @@ export function Profile({ onBack }: { onBack?: () => void }): ReactNode {
         />
       </RowGroup>
       <DisplaySections />
-      {receivesWaitAlerts && <NotificationsSection />}
+      {receivesNotifications && <NotificationsSection />}
       <MemberConsentSection />
       <LeaveProjectSection />
       <AccountSection />

@@ -3,7 +3,7 @@ import type { settingsEn } from './settings.en';
 
 export const settingsAr: ArabicTranslations<typeof settingsEn> = {
   descriptions: {
-    Profile: 'الاسم واللغة والتنبيهات والحساب',
+    Profile: 'الاسم واللغة والإشعارات والحساب',
     BusinessSettings: 'البيانات وساعات العمل وحد الانتظار',
     Catalog: 'ما تقدّمه وأسعاره وما يتوفر منه',
     Faq: 'الأجوبة التي يرد بها المساعد على العملاء',
@@ -16,10 +16,4 @@ export const settingsAr: ArabicTranslations<typeof settingsEn> = {
   account: 'الحساب',
   language: { title: 'اللغة', restartHint: 'يُعاد تشغيل التطبيق عند تغييرها.' },
   appearance: { title: 'المظهر', system: 'تلقائي', light: 'فاتح', dark: 'داكن' },
-  notifications: {
-    title: 'التنبيهات',
-    description: 'عندما ينتظر عميل أكثر من حد الانتظار.',
-    waitAlerts: 'نبّهني في التطبيق',
-    waitAlertEmails: 'نبّهني بالبريد',
-  },
 };

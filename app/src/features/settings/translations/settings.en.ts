@@ -13,10 +13,4 @@ export const settingsEn = {
   account: 'Account',
   language: { title: 'Language', restartHint: 'The app restarts when you change it.' },
   appearance: { title: 'Appearance', system: 'Automatic', light: 'Light', dark: 'Dark' },
-  notifications: {
-    title: 'Notifications',
-    description: 'When a customer has waited longer than the threshold.',
-    waitAlerts: 'Alert me in the app',
-    waitAlertEmails: 'Alert me by email',
-  },
 } as const;

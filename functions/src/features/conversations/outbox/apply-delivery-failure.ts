@@ -33,5 +33,11 @@ export function applyDeliveryFailure(
   const isSuperseded = !isLastMessage && !isActiveAssistantReply;
   if (isStopped && conversation.status === 'closed') return;
   const reason = isStopped ? getInactiveAssistantReason(project, aiDisclosure.disclosureId) : 'delivery_failed';
-  applyConversationEvent(context, conversation, { type: 'reply_failed', reason, messageId: message.id, isSuperseded });
+  applyConversationEvent(context, conversation, {
+    type: 'reply_failed',
+    reason,
+    messageId: message.id,
+    senderId: message.senderUserId,
+    isSuperseded,
+  });
 }

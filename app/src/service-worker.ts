@@ -1,0 +1,58 @@
+/// <reference lib="webworker" />
+import { getConversationPath, getNotificationTag, getProjectLink, type PushPayload } from '@tafaddal/domain';
+import { precacheAndRoute, PrecacheFallbackPlugin } from 'workbox-precaching';
+import { NavigationRoute, registerRoute } from 'workbox-routing';
+import { NetworkOnly } from 'workbox-strategies';
+
+declare const self: ServiceWorkerGlobalScope;
+
+const NAVIGATION_TIMEOUT_S = 3;
+
+// The page comes from the network when there is one, so each start runs the newest deployment. A new worker does not
+// call skipWaiting: its activation deletes the previous deployment's chunks, which an open page may still import.
+const plugins = [new PrecacheFallbackPlugin({ fallbackURL: '/index.html' })];
+registerRoute(new NavigationRoute(new NetworkOnly({ networkTimeoutSeconds: NAVIGATION_TIMEOUT_S, plugins })));
+precacheAndRoute(self.__WB_MANIFEST);
+
+self.addEventListener('activate', (event) => {
+  event.waitUntil(Promise.all([self.clients.claim(), self.registration.navigationPreload.enable()]));
+});
+
+/** Safari ends a subscription whose pushes show nothing, so this shows one even while the app is open. */
+async function showNotification(payload: PushPayload): Promise<void> {
+  const tag = getNotificationTag(payload);
+  // Safari does not replace by tag, and the other browsers replace without a sound.
+  for (const previous of await self.registration.getNotifications({ tag })) previous.close();
+  await self.registration.showNotification(payload.title, {
+    body: payload.body,
+    tag,
+    data: payload,
+    icon: '/icons/icon-192.png',
+    badge: '/icons/badge.png',
+    silent: payload.priority === 'silent',
+    requireInteraction: payload.priority === 'urgent',
+  });
+}
+
+/** An open window navigates itself, which keeps its unsaved input. */
+async function openNotification(payload: PushPayload): Promise<void> {
+  const { projectId, conversationId } = payload;
+  const [client] = await self.clients.matchAll({ type: 'window', includeUncontrolled: true });
+  if (client) {
+    client.postMessage(payload);
+    await client.focus();
+  } else {
+    await self.clients.openWindow(
+      projectId && conversationId ? getProjectLink(projectId, getConversationPath(conversationId)) : '/',
+    );
+  }
+}
+
+self.addEventListener('push', (event) => {
+  if (event.data) event.waitUntil(showNotification(event.data.json()));
+});
+
+self.addEventListener('notificationclick', (event) => {
+  event.notification.close();
+  event.waitUntil(openNotification(event.notification.data));
+});
