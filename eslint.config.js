@@ -18,6 +18,10 @@ const FUNCTIONS_IMPORT = {
   group: ['@tafaddal/functions', '@tafaddal/functions/*', 'firebase-admin', 'firebase-admin/*'],
   message: 'Server modules cannot be imported here.',
 };
+const BARREL_IMPORT = {
+  regex: '^(date-fns|date-fns/locale|@expo/vector-icons)$',
+  message: 'Import the defining module, such as date-fns/format, to keep the bundle small.',
+};
 
 const WORKSPACE_ZONES = [
   { target: './domain', from: ['./app', './functions', './webchat', './dev', './tests'] },
@@ -130,11 +134,13 @@ module.exports = defineConfig([
   },
   {
     files: ['app/**'],
-    rules: restrictImports(FUNCTIONS_IMPORT, {
-      regex: '^(date-fns|date-fns/locale|@expo/vector-icons)$',
-      message: 'Import the defining module, such as date-fns/format, to keep the bundle small.',
+    rules: restrictImports(FUNCTIONS_IMPORT, BARREL_IMPORT, {
+      regex: '^react-native$',
+      importNames: ['Modal'],
+      message: 'Use Sheet, Dialog, MenuPanel or TransparentModal. A second native Modal can freeze iOS.',
     }),
   },
+  { files: ['app/src/components/ui/layer-stack*.tsx'], rules: restrictImports(FUNCTIONS_IMPORT, BARREL_IMPORT) },
   {
     files: ['app/src/**'],
     ignores: ['app/src/theme/**'],

@@ -13,6 +13,7 @@ const ES_MODULE_PACKAGES = [
   'superjson',
   'copy-anything',
   'is-what',
+  'its-fine',
 ];
 
 function createProject(platform) {

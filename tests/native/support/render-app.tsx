@@ -35,7 +35,7 @@ export async function renderApp(path: string, projectType?: ProjectType, storedV
   await act(async () => handleUrl({ url: `tafaddal://${path}` }));
 }
 
-export async function pressButton(name: string) {
+export async function pressButton(name: string | RegExp) {
   const button = await screen.findByRole('button', { name, disabled: false });
   await act(async () => void fireEvent.press(button));
 }

@@ -14,8 +14,6 @@ interface ModalLayerProps {
   /** Called on Escape, on Android's back button and on a press outside the panel. */
   onClose: () => void;
   panelStyle?: StyleProp<ViewStyle>;
-  /** Rendered above the panel, across the whole window. */
-  overlay?: ReactNode;
 }
 
 /** A backdrop and a panel above the app, open while mounted. */
@@ -24,14 +22,12 @@ export function ModalLayer({
   placement,
   onClose,
   panelStyle,
-  overlay,
   children,
 }: PropsWithChildren<ModalLayerProps>): ReactNode {
   const styles = useStyles();
   const direction = useDirection();
   const [progress] = useState(() => new Animated.Value(0));
 
-  // Modal's own animation would move the backdrop too, and iOS cannot present a modal while another animates out.
   useEffect(() => {
     Animated.timing(progress, {
       toValue: 1,
@@ -46,7 +42,11 @@ export function ModalLayer({
   const transform = placement === 'side' ? [{ translateX: offset }] : [{ translateY: offset }];
 
   return (
-    <TransparentModal label={label} onClose={onClose}>
+    <TransparentModal
+      label={label}
+      onClose={onClose}
+      toastPlacement={placement === 'bottom' ? 'overHeader' : undefined}
+    >
       <View dir={direction} onAccessibilityEscape={onClose} style={[styles.container, styles[`${placement}Container`]]}>
         {/* A responder and not a Pressable, so that the backdrop never receives the keyboard focus. */}
         <Animated.View
@@ -57,7 +57,6 @@ export function ModalLayer({
         <Animated.View style={[styles.panel, styles[`${placement}Panel`], panelStyle, { transform }]}>
           {children}
         </Animated.View>
-        {overlay}
       </View>
     </TransparentModal>
   );

@@ -7,6 +7,7 @@ import { useTheme } from '@/theme/theme.hook';
 import { useStyles } from './field.styles';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
+import { useOptimisticText } from './optimistic-text.hook';
 
 interface SearchFieldProps {
   value: string;
@@ -22,6 +23,7 @@ export function SearchField(props: SearchFieldProps): ReactNode {
   const styles = useStyles();
   const layoutDirection = useDirection();
   const [isFocused, setIsFocused] = useState(false);
+  const textBinding = useOptimisticText(props);
   const hasText = props.value !== '';
 
   return (
@@ -29,6 +31,7 @@ export function SearchField(props: SearchFieldProps): ReactNode {
       <Icon name="search" color="textMuted" />
       <TextInput
         {...props}
+        {...textBinding}
         role="searchbox"
         aria-label={props.placeholder}
         placeholderTextColor={colors.textMuted}

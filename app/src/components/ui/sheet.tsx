@@ -5,7 +5,6 @@ import { useIsWideLayout } from '@/theme/is-wide-layout.hook';
 import { confirmDiscard } from './confirmation.store';
 import { useDiscardGuard } from './discard-guard.hook';
 import { ModalLayer } from './modal-layer';
-import { OverlayHost } from './overlay-host';
 import { PageBody, type PageBodyProps } from './page-body';
 import { PanelHeader } from './panel-header';
 
@@ -49,7 +48,6 @@ export function Sheet({
       placement={isWideLayout && !isFullScreen ? 'side' : 'fill'}
       onClose={requestClose}
       panelStyle={{ paddingTop: insets.top, paddingHorizontal: Math.max(insets.left, insets.right) }}
-      overlay={<OverlayHost />}
     >
       <PanelHeader
         title={title}

@@ -5,6 +5,7 @@ import { useDirection } from '@/infrastructure/i18n/locale.store';
 import { useTheme } from '@/theme/theme.hook';
 import { Field, type FieldProps } from './field';
 import { useStyles } from './field.styles';
+import { useOptimisticText } from './optimistic-text.hook';
 import { Text } from './text';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
@@ -42,6 +43,7 @@ export function TextField({
   const layoutDirection = useDirection();
   const descriptionId = useId();
   const [isFocused, setIsFocused] = useState(false);
+  const textBinding = useOptimisticText(inputProps);
   const isInvalid = Boolean(error);
 
   return (
@@ -61,6 +63,7 @@ export function TextField({
           aria-describedby={error || hint ? descriptionId : undefined}
           placeholderTextColor={colors.textMuted}
           {...inputProps}
+          {...textBinding}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

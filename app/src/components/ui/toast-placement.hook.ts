@@ -3,6 +3,8 @@ import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 import { useIsWideLayout } from '@/theme/is-wide-layout.hook';
 
+export type ToastPlacement = 'overHeader' | 'belowHeader' | 'aboveFooter';
+
 const useComposerCountStore = create<number>(() => 0);
 
 function registerComposer(): () => void {
@@ -16,7 +18,7 @@ export function useToastBelowHeader(): void {
 }
 
 /** Returns the placement at which a toast covers no navigation, toolbar, composer or footer. */
-export function useToastPlacement(): 'overHeader' | 'belowHeader' | 'aboveFooter' {
+export function useToastPlacement(): ToastPlacement {
   const hasComposer = useComposerCountStore() > 0;
   const isWideLayout = useIsWideLayout();
   if (hasComposer || Keyboard.isVisible()) return 'belowHeader';

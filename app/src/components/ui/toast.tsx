@@ -8,21 +8,27 @@ import { IconTile } from './icon-tile';
 import { TONE_ICONS } from './notice';
 import { Column } from './stack';
 import { Text } from './text';
-import { useToastPlacement } from './toast-placement.hook';
+import { useToastPlacement, type ToastPlacement } from './toast-placement.hook';
 import { dismissToast, useToastStore } from './toast.store';
 import { useStyles } from './toast.styles';
 
-export function Toast(): ReactNode {
+export function Toast({ placement }: { placement?: ToastPlacement }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const toast = useToastStore((state) => state.toast);
-  const placement = useToastPlacement();
+  const defaultPlacement = useToastPlacement();
   if (!toast) return null;
 
   const { title, message, tone, icon = TONE_ICONS[tone], action } = toast;
   return (
-    <View style={[styles.container, styles[placement], { marginTop: insets.top, marginBottom: insets.bottom }]}>
+    <View
+      style={[
+        styles.container,
+        styles[placement ?? defaultPlacement],
+        { marginTop: insets.top, marginBottom: insets.bottom },
+      ]}
+    >
       <View role="alert" style={styles.toast}>
         <IconTile icon={icon} tone={tone} size={32} />
         <Column style={styles.texts}>

@@ -1,39 +1,36 @@
-import { createContext, use, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { Modal } from 'react-native';
-import { useFocusReturn } from './focus-return.hook';
+import { useContextBridge } from 'its-fine';
+import { createContext, createElement, use, useId, useLayoutEffect, useState, type PropsWithChildren } from 'react';
+import { Keyboard, Platform } from 'react-native';
+import { LayerBoundary } from './layer-boundary';
+import { removeLayer, upsertLayer, type Layer } from './layer.store';
 
-const SetCoveredContext = createContext<((isCovered: boolean) => void) | null>(null);
+const ParentLayerIdContext = createContext('');
 
-interface TransparentModalProps {
-  /** The accessible name of the dialog. */
-  label: string;
-  /** Called on Escape and on Android's back button. */
-  onClose: () => void;
-}
+/**
+ * Renders `children` as a layer of `OverlayHost`, with the caller's contexts and error boundary. The layer covers the
+ * window and traps the focus. Open while mounted. `children` commit after the caller, so an effect that needs their
+ * refs belongs in one of them.
+ */
+export function TransparentModal({ children, ...options }: PropsWithChildren<Omit<Layer, 'id' | 'content'>>): null {
+  const id = `${use(ParentLayerIdContext)}${useId()}/`;
+  const contextBridge = useContextBridge();
+  const [contentError, setContentError] = useState<Error | null>(null);
 
-/** Covers the whole window and traps the focus. Open while mounted. iOS shows a second one only inside the first. */
-export function TransparentModal({ label, onClose, children }: PropsWithChildren<TransparentModalProps>): ReactNode {
-  const [isCovered, setIsCovered] = useState(false);
-  const setIsParentCovered = use(SetCoveredContext);
-  useFocusReturn();
+  useLayoutEffect(() => {
+    // On a phone, a covered input would keep the focus and the keyboard.
+    if (Platform.OS !== 'web') Keyboard.dismiss();
+    return () => removeLayer(id);
+  }, [id]);
 
-  useEffect(() => {
-    setIsParentCovered?.(true);
-    return () => setIsParentCovered?.(false);
-  }, [setIsParentCovered]);
+  useLayoutEffect(() => {
+    const content = (
+      <ParentLayerIdContext value={id}>
+        <LayerBoundary onError={setContentError}>{children}</LayerBoundary>
+      </ParentLayerIdContext>
+    );
+    upsertLayer({ ...options, id, content: createElement(contextBridge, null, content) });
+  }, [id, children, options, contextBridge]);
 
-  return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      // By default a modal rotates an iPhone to portrait.
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      aria-label={label}
-      aria-hidden={isCovered}
-      onRequestClose={onClose}
-    >
-      <SetCoveredContext value={setIsCovered}>{children}</SetCoveredContext>
-    </Modal>
-  );
+  if (contentError) throw contentError;
+  return null;
 }

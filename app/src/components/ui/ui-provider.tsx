@@ -1,14 +1,16 @@
+import { FiberProvider } from 'its-fine';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { getLocaleDirection } from '@/infrastructure/i18n/direction';
 import { DEFAULT_LOCALE } from '@/infrastructure/i18n/i18n';
 import { LocaleContext, restoreLocale, useLocaleStore } from '@/infrastructure/i18n/locale.store';
 import { ThemeProvider } from '@/theme/theme-provider';
+import { ConfirmationDialog } from './confirmation-dialog';
 import { KeyboardProvider } from './keyboard';
 import { OverlayHost } from './overlay-host';
 import { Column } from './stack';
 
-/** Provides the theme, language, direction, safe areas, keyboard handling, toasts and confirmation dialogs. */
+/** Provides the theme, language, direction, safe areas, keyboard handling, modal layers and toasts. */
 export function UiProvider({ children }: PropsWithChildren): ReactNode {
   const { selectedLocale, isRestored } = useLocaleStore();
   const locale = selectedLocale ?? DEFAULT_LOCALE;
@@ -24,8 +26,11 @@ export function UiProvider({ children }: PropsWithChildren): ReactNode {
           {isRestored && (
             <LocaleContext value={locale}>
               <Column flex dir={getLocaleDirection(locale)}>
-                {children}
-                <OverlayHost isRoot />
+                <FiberProvider>
+                  {children}
+                  <ConfirmationDialog />
+                </FiberProvider>
+                <OverlayHost />
               </Column>
             </LocaleContext>
           )}

@@ -54,7 +54,7 @@ function DraggablePanel({
   const insets = useSafeAreaInsets();
   const direction = useDirection();
   return (
-    <TransparentModal label={title} onClose={onClose}>
+    <TransparentModal label={title} toastPlacement="overHeader" onClose={onClose}>
       <GestureHandlerRootView style={styles.root}>
         <BottomSheet
           enablePanDownToClose
