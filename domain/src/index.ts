@@ -54,6 +54,7 @@ export * from './team/member';
 export * from './team/member-impact';
 export * from './team/permissions';
 export * from './team/presets';
+export * from './text/digit-groups';
 export * from './text/isolate-text';
 export * from './text/links';
 export * from './text/normalize';

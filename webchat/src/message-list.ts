@@ -1,3 +1,4 @@
+import { isolateDigitGroups } from '@tafaddal/domain';
 import { fetchPhoto } from './api-client';
 import { LOCALE, requireElement, TEXTS, updateText } from './page';
 import type { VisitorMessage } from './protocol';
@@ -20,10 +21,10 @@ function createLink(href: string, content: Node | string): HTMLAnchorElement {
 
 function createTextNodes({ text, links = [] }: ListedMessage): (Node | string)[] {
   const nodes = links.flatMap(({ href, start, end }, index) => [
-    text.slice(links[index - 1]?.end, start),
+    isolateDigitGroups(text.slice(links[index - 1]?.end, start)),
     Object.assign(createLink(href, text.slice(start, end)), { dir: 'ltr' }),
   ]);
-  return [...nodes, text.slice(links.at(-1)?.end)];
+  return [...nodes, isolateDigitGroups(text.slice(links.at(-1)?.end))];
 }
 
 function createPhoto(photoId: string): HTMLElement {

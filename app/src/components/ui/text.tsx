@@ -1,4 +1,4 @@
-import type { ColorName } from '@tafaddal/domain';
+import { isolateDigitGroups, type ColorName } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { getSentenceDirection, type Direction } from '@/infrastructure/i18n/direction';
@@ -31,12 +31,13 @@ export function Text({
   flex,
   hasLimitedScale = variant === 'title',
   style,
+  children,
   ...props
 }: TextProps): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
   // Unlike iOS and Android, a browser takes the direction from the first letter even if that letter is isolated.
-  const textDirection = direction ?? (typeof props.children === 'string' ? getSentenceDirection(props.children) : null);
+  const textDirection = direction ?? (typeof children === 'string' ? getSentenceDirection(children) : null);
   return (
     <NativeText
       maxFontSizeMultiplier={hasLimitedScale ? LIMITED_FONT_SCALE : undefined}
@@ -51,6 +52,8 @@ export function Text({
         getColorStyle(colors[color]),
         style,
       ]}
-    />
+    >
+      {typeof children === 'string' ? isolateDigitGroups(children) : children}
+    </NativeText>
   );
 }

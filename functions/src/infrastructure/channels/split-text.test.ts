@@ -23,3 +23,11 @@ it('keeps every part within the limit and loses only whitespace', () => {
   });
   fc.assert(property, { seed: 1, numRuns: 200 });
 });
+
+it('keeps an isolated number in one part', () => {
+  const phoneNumber = '\u2066079 123 4567\u2069';
+  expect(splitText(`اتصل بنا على ${phoneNumber}`, { maxSize: 22, unit: 'characters' })).toEqual([
+    'اتصل بنا على',
+    phoneNumber,
+  ]);
+});

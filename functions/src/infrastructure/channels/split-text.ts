@@ -14,12 +14,14 @@ function* iterateSegments(text: string, limit: TextLimit): Generator<string> {
   }
 }
 
-/** Prefers a line break, then a space, unless that would leave the part less than half full. */
+/** Prefers a line break, then a space outside an isolated number, unless that would leave the part less than half full. */
 function findSplitIndex(text: string, limit: TextLimit): number {
   let [size, endIndex, lineIndex, wordIndex] = [0, 0, 0, 0];
+  let isIsolated = false;
   for (const segment of iterateSegments(text, limit)) {
+    isIsolated = segment === '\u2066' || (isIsolated && segment !== '\u2069');
     if (segment.endsWith('\n')) lineIndex = endIndex;
-    if (segment.trim() === '') wordIndex = endIndex;
+    if (segment.trim() === '' && !isIsolated) wordIndex = endIndex;
     size += measureText(segment, limit);
     if (size > limit.maxSize) break;
     endIndex += segment.length;

@@ -1,4 +1,4 @@
-import { lightColors, type Locale } from '@tafaddal/domain';
+import { isolateDigitGroups, lightColors, type Locale } from '@tafaddal/domain';
 import escapeHtml from 'escape-html';
 import type { Mail } from './mailer';
 
@@ -15,7 +15,10 @@ interface MailContent {
 }
 
 /** Renders `content` as plain text and HTML. Every field is treated as text. */
-export function composeMail({ to, locale, subject, paragraphs, code, link, footnote }: MailContent): Mail {
+export function composeMail(content: MailContent): Mail {
+  const { to, locale, code, link, footnote } = content;
+  const subject = isolateDigitGroups(content.subject);
+  const paragraphs = content.paragraphs.map(isolateDigitGroups);
   const blocks = [
     `<p style="font-size:22px;font-weight:600;color:${lightColors.brand}">${PRODUCT_NAMES[locale]}</p>`,
     ...paragraphs.map((paragraph) => `<p>${escapeHtml(paragraph)}</p>`),

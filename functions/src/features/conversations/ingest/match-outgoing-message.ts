@@ -1,4 +1,10 @@
-import { MINUTE_MS, type ChannelKind, type Conversation, type Message } from '@tafaddal/domain';
+import {
+  MINUTE_MS,
+  removeInvisibleCharacters,
+  type ChannelKind,
+  type Conversation,
+  type Message,
+} from '@tafaddal/domain';
 import type { MessageEvent, ReceiptEvent } from '@server/infrastructure/channels/inbound-event';
 import type { Dependencies } from '@server/infrastructure/dependencies';
 import { MESSAGES } from '@server/infrastructure/firestore/collections';
@@ -17,8 +23,9 @@ function isEvidenceOfSend(event: MessageEvent | ReceiptEvent, message: Stored<Me
   if (Math.abs(event.occurredAt.getTime() - message.sentAt.getTime()) > MAX_ECHO_DELAY_MS) return false;
   const part = planMessageParts(message, kind)[message.externalIds?.length ?? 0];
   const { contentType, text } = event.content;
-  if (part?.type === 'photo') return contentType === 'image' && text === (part.caption ?? '');
-  return part?.type === 'text' && text === part.text;
+  const hasText = (sentText = ''): boolean => removeInvisibleCharacters(sentText) === removeInvisibleCharacters(text);
+  if (part?.type === 'photo') return contentType === 'image' && hasText(part.caption);
+  return part?.type === 'text' && hasText(part.text);
 }
 
 /**

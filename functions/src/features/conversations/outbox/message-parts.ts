@@ -1,4 +1,10 @@
-import { CHANNEL_CAPABILITIES, type Attachment, type ChannelKind, type Message } from '@tafaddal/domain';
+import {
+  CHANNEL_CAPABILITIES,
+  isolateDigitGroups,
+  type Attachment,
+  type ChannelKind,
+  type Message,
+} from '@tafaddal/domain';
 import { getAttachmentStore } from '@server/features/attachments/attachment-store';
 import type { MessagePart } from '@server/infrastructure/channels/channel-adapter';
 import { splitText } from '@server/infrastructure/channels/split-text';
@@ -21,8 +27,11 @@ function formatText({ text, boldLines = [] }: Message, kind: ChannelKind): strin
 /** The same message always gives the same parts, so that a later attempt can resume by index. */
 export function planMessageParts(message: Message, kind: ChannelKind): PlannedPart[] {
   const { template, attachments } = message;
-  const text = formatText(message, kind);
-  if (template) return [{ type: 'template', template }];
+  if (template) {
+    const parameters = template.parameters.map(isolateDigitGroups);
+    return [{ type: 'template', template: { ...template, parameters } }];
+  }
+  const text = isolateDigitGroups(formatText(message, kind));
   const { media, textLimit } = CHANNEL_CAPABILITIES[kind];
   const isCaption = attachments.length > 0 && text !== '' && text.length <= (media.photo?.maxCaptionLength ?? 0);
   const photoParts = attachments.map((attachment, index): PlannedPart => ({

@@ -1,3 +1,4 @@
+import { isolateDigitGroups } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { openLink } from '@/components/ui/open-link';
@@ -18,7 +19,7 @@ export function MessageText({ text }: { text: string }): ReactNode {
   const styles = useStyles();
   return (
     <Paragraph selectable text={text}>
-      {splitLinks(text).map((segment, index) =>
+      {splitLinks(isolateDigitGroups(text)).map((segment, index) =>
         segment.url ? (
           <Text key={index} {...getLinkProps(segment.url)} color="primary" style={styles.link}>
             {segment.text}
