@@ -15,6 +15,8 @@ export const LIMITS = {
   faqFieldLength: 1000,
   faqEntryCount: 500,
   faqTotalLength: 100_000,
+  listedUnansweredQuestions: 30,
+  unansweredQuestionDays: 90,
   catalogItemCount: 1000,
   hoursExceptionCount: 30,
   importFileBytes: 5 * MEGABYTE,

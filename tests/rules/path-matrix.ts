@@ -113,4 +113,5 @@ export const PATH_MATRIX: PathRow[] = [
   { path: `${SHOP}/linkPreviews/preview` },
   { path: `${SHOP}/outboxes/waiting` },
   { path: `${SHOP}/tasks/task` },
+  { path: `${SHOP}/unansweredQuestions/question` },
 ];

@@ -26,6 +26,7 @@ export const linking: LinkingOptions<StackParamList> = {
       BusinessSettings: 'settings/business',
       Catalog: 'settings/catalog',
       Faq: 'settings/faq',
+      UnansweredQuestions: 'settings/faq/unanswered',
       Channels: 'settings/channels/:channelId?',
       AiSettings: 'settings/ai',
       AiActivity: 'settings/ai/activity',

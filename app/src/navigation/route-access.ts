@@ -22,6 +22,7 @@ const ROUTE_REQUIREMENTS: Record<RouteName, RouteRequirement | null> = {
   BusinessSettings: { access: 'settings' },
   Catalog: { access: 'settings' },
   Faq: { access: 'settings' },
+  UnansweredQuestions: { access: 'settings' },
   Channels: { access: 'settings' },
   AiSettings: { access: 'settings' },
   AiActivity: { access: 'settings' },

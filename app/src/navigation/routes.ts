@@ -21,6 +21,7 @@ export type StackParamList = {
   BusinessSettings: undefined;
   Catalog: undefined;
   Faq: undefined;
+  UnansweredQuestions: undefined;
   Channels: { channelId?: string } | undefined;
   AiSettings: undefined;
   AiActivity: undefined;

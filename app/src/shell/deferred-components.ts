@@ -16,7 +16,9 @@ export { AiSettingsScreen } from '@/features/consent/screens/ai-settings.screen'
 export { MessageAttachment } from '@/features/conversations/components/attachments/message-attachment';
 export { TemplateSheet } from '@/features/conversations/components/composer/template-sheet';
 export { CustomerDetails } from '@/features/conversations/components/customer-details';
+export { MessageMenu } from '@/features/conversations/components/messages/message-menu';
 export { FaqScreen } from '@/features/knowledge/screens/faq.screen';
+export { UnansweredQuestionsScreen } from '@/features/knowledge/screens/unanswered-questions.screen';
 export { OrderSheet } from '@/features/orders/components/order-sheet';
 export { OrdersScreen } from '@/features/orders/screens/orders.screen';
 export { ProjectSwitcher } from '@/features/projects/components/project-switcher';

@@ -21,6 +21,7 @@ const ProfileScreen = createLazyComponent('ProfileScreen');
 const BusinessSettingsScreen = createLazyComponent('BusinessSettingsScreen');
 const FaqScreen = createLazyComponent('FaqScreen');
 const CatalogScreen = createLazyComponent('CatalogScreen');
+const UnansweredQuestionsScreen = createLazyComponent('UnansweredQuestionsScreen');
 const ChannelsScreen = createLazyComponent('ChannelsScreen');
 const AiSettingsScreen = createLazyComponent('AiSettingsScreen');
 const AiActivityScreen = createLazyComponent('AiActivityScreen');
@@ -64,6 +65,7 @@ export function RootStack(): ReactNode {
           <Stack.Screen name="BusinessSettings" component={BusinessSettingsScreen} />
           <Stack.Screen name="Catalog" component={CatalogScreen} />
           <Stack.Screen name="Faq" component={FaqScreen} />
+          <Stack.Screen name="UnansweredQuestions" component={UnansweredQuestionsScreen} />
           <Stack.Screen name="Channels" component={ChannelsScreen} />
           <Stack.Screen name="AiSettings" component={AiSettingsScreen} />
           <Stack.Screen name="AiActivity" component={AiActivityScreen} />

@@ -121,6 +121,7 @@ export function listScreenVisits(locale: Locale, conversationId: string) {
     },
     { routeName: 'AiSettings', path: '/settings/ai' },
     { routeName: 'AiActivity', path: '/settings/ai/activity' },
+    { routeName: 'UnansweredQuestions', path: '/settings/faq/unanswered' },
     { routeName: 'AiConsent', path: '/ai-consent', expectedText: consent.form.project },
     { routeName: 'Team', path: '/settings/team', expectedText: EMPLOYEE_NAME, dialogs: [[team.form.inviteTitle]] },
     { routeName: 'AuditLog', path: '/settings/audit-log' },

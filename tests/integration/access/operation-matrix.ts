@@ -137,6 +137,12 @@ export const OPERATION_MATRIX: OperationRow[] = [
   { name: 'setMemberAiConsent', allowed: MEMBERS, createInput: withId('disclosureId') },
   { name: 'saveFaqEntry', allowed: SETTINGS, createInput: withId('faqEntryId', { question: 'أين؟', answer: 'هنا' }) },
   { name: 'deleteFaqEntry', allowed: SETTINGS, createInput: withId('faqEntryId') },
+  { name: 'listUnansweredQuestions', allowed: SETTINGS },
+  {
+    name: 'dismissUnansweredQuestion',
+    allowed: SETTINGS.filter((principal) => WHOLE_INBOX.includes(principal)),
+    createInput: ({ ids: { conversationId, messageId } }) => ({ conversationId, messageId }),
+  },
   { name: 'saveCatalogItem', allowed: SETTINGS, createInput: withId('catalogItemId', { name: 'كنافة', price: 6 }) },
   { name: 'setCatalogItemAvailability', allowed: SETTINGS, createInput: withId('catalogItemId', { available: false }) },
   { name: 'deleteCatalogItem', allowed: SETTINGS, createInput: withId('catalogItemId') },

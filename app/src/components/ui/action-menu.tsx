@@ -10,6 +10,8 @@ export interface MenuAction {
   description?: string;
   isDestructive?: boolean;
   disabled?: boolean;
+  /** `onPress` replaces the menu with a further step, so `onClose` is not called. */
+  hasNextStep?: boolean;
 }
 
 interface ActionMenuProps {
@@ -23,7 +25,7 @@ interface ActionMenuProps {
 export function ActionMenu({ title, actions, onClose }: ActionMenuProps): ReactNode {
   return (
     <MenuPanel title={title} onClose={onClose}>
-      {actions.map(({ label, icon, onPress, description, isDestructive, disabled }) => (
+      {actions.map(({ label, icon, onPress, description, isDestructive, disabled, hasNextStep }) => (
         <ListRow
           key={label}
           title={label}
@@ -33,7 +35,7 @@ export function ActionMenu({ title, actions, onClose }: ActionMenuProps): ReactN
           hasDivider={false}
           disabled={disabled}
           onPress={() => {
-            onClose();
+            if (!hasNextStep) onClose();
             onPress();
           }}
         />

@@ -18,5 +18,6 @@ export type SettingsRouteName = 'Profile' | (typeof SETTINGS_ENTRIES)[number]['r
 export function findSettingsRoute(routeName: string): SettingsRouteName | undefined {
   if (routeName === 'Settings' || routeName === 'Profile') return 'Profile';
   if (routeName === 'AiActivity') return 'AiSettings';
+  if (routeName === 'UnansweredQuestions') return 'Faq';
   return SETTINGS_ENTRIES.find((entry) => entry.routeName === routeName)?.routeName;
 }

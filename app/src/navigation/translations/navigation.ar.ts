@@ -18,6 +18,7 @@ export const navigationAr: ArabicTranslations<typeof navigationEn> = {
     BusinessSettings: 'معلومات النشاط',
     Catalog: 'قائمة الأسعار',
     Faq: 'الأسئلة الشائعة',
+    UnansweredQuestions: 'أسئلة بلا جواب',
     Channels: 'القنوات',
     AiSettings: 'الذكاء الاصطناعي',
     AiActivity: 'سجل الذكاء الاصطناعي',

@@ -15,6 +15,7 @@ export const navigationEn = {
     BusinessSettings: 'Business info',
     Catalog: 'Price list',
     Faq: 'FAQ',
+    UnansweredQuestions: 'Unanswered questions',
     Channels: 'Channels',
     AiSettings: 'AI',
     AiActivity: 'AI activity',

@@ -72,6 +72,8 @@ export const conversationsAr: ArabicTranslations<typeof conversationsEn> = {
     channelOffAskOwner: 'المساعد متوقف في هذه القناة. يستطيع المالك تشغيله.',
   },
   messages: {
+    menu: 'خيارات الرسالة',
+    addToFaq: 'إضافة إلى الأسئلة الشائعة',
     list: 'الرسائل',
     employee: 'موظف',
     providerApp: 'رد من خارج تفضّل',

@@ -75,6 +75,8 @@ export const conversationsEn = {
     channelOffAskOwner: 'The assistant is off on this channel. The owner can turn it on.',
   },
   messages: {
+    menu: 'Message options',
+    addToFaq: 'Add to FAQ',
     list: 'Messages',
     employee: 'Employee',
     providerApp: 'Sent outside Tafaddal',

@@ -1,4 +1,4 @@
-import { getRevision, type FaqEntry, type WithId } from '@tafaddal/domain';
+import { getRevision, type FaqEntry, type QuestionKey, type WithId } from '@tafaddal/domain';
 import { faqTextSchema } from '@tafaddal/domain/schemas';
 import type { ReactNode } from 'react';
 import { useEditForm } from '@/components/form/edit-form.hook';
@@ -13,6 +13,9 @@ interface FaqEntrySheetProps {
   /** The entry to edit. Without it the sheet creates one. */
   entry?: WithId<FaqEntry>;
   initialQuestion?: string;
+  initialAnswer?: string;
+  /** Set if the initial texts come from a conversation. */
+  answeredQuestion?: QuestionKey;
   onCreated?: () => void;
   onAddAnother?: () => void;
   onClose: () => void;
@@ -21,6 +24,8 @@ interface FaqEntrySheetProps {
 export function FaqEntrySheet({
   entry,
   initialQuestion = '',
+  initialAnswer = '',
+  answeredQuestion,
   onCreated,
   onAddAnother,
   onClose,
@@ -36,9 +41,9 @@ export function FaqEntrySheet({
   const form = useEditForm({
     schema: faqTextSchema,
     record: entry,
-    getValues: (record) => ({ question: record?.question ?? initialQuestion, answer: record?.answer ?? '' }),
+    getValues: (record) => ({ question: record?.question ?? initialQuestion, answer: record?.answer ?? initialAnswer }),
     fields: { question: { label: t('editor.question') }, answer: { label: t('editor.answer') } },
-    onSubmit: (input, { recordId }) => saving.mutateAsync({ ...input, faqEntryId: recordId }),
+    onSubmit: (input, { recordId }) => saving.mutateAsync({ ...input, faqEntryId: recordId, answeredQuestion }),
   });
 
   return (
@@ -48,6 +53,7 @@ export function FaqEntrySheet({
       onAddAnother={entry ? undefined : onAddAnother}
       onClose={onClose}
     >
+      {answeredQuestion && <Notice message={t('editor.conversationHint')} />}
       <FormTextField
         name="question"
         label={t('editor.question')}
@@ -61,7 +67,7 @@ export function FaqEntrySheet({
         hint={t('editor.answerHint')}
         multiline
         lineCount={6}
-        autoFocus={!entry && Boolean(initialQuestion)}
+        autoFocus={!entry && Boolean(initialQuestion) && !initialAnswer}
       />
       {entry && (
         <DeleteButton

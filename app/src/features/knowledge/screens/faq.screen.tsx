@@ -9,11 +9,12 @@ import { SearchField } from '@/components/ui/search-field';
 import { ImportSheet } from '@/features/imports/components/import-sheet';
 import { useLiveQuery } from '@/infrastructure/firestore/live-query.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
-import { useProjectScope } from '@/infrastructure/session/session.hook';
+import { useHasAccess, useProjectScope } from '@/infrastructure/session/session.hook';
 import type { StackScreenProps } from '@/navigation/routes';
 import { FaqEmptyState } from '../components/faq-empty-state';
 import { FaqEntrySheet } from '../components/faq-entry-sheet';
 import { PreviewSheet } from '../components/preview-sheet';
+import { UnansweredQuestionsLink } from '../components/unanswered-questions-link';
 import { getFaqEntriesQuery } from '../services/faq.service';
 
 type OpenSheet = { entry: WithId<FaqEntry> } | { initialQuestion: string } | 'preview';
@@ -34,6 +35,7 @@ export function FaqScreen({ navigation }: StackScreenProps<'Faq'>): ReactNode {
     () => entries && createTextSearch(entries, ({ question, answer }) => `${question} ${answer}`),
     [entries],
   );
+  const hasInbox = useHasAccess('inbox');
   const entryCount = entries?.length ?? 0;
   const closeSheet = (): void => setOpenSheet(null);
   const addQuestion = (initialQuestion: string): void => setOpenSheet({ initialQuestion });
@@ -57,7 +59,10 @@ export function FaqScreen({ navigation }: StackScreenProps<'Faq'>): ReactNode {
         />
       }
       toolbar={
-        entryCount > 0 && <SearchField value={searchText} onChangeText={setSearchText} placeholder={t('search')} />
+        <>
+          {hasInbox && <UnansweredQuestionsLink />}
+          {entryCount > 0 && <SearchField value={searchText} onChangeText={setSearchText} placeholder={t('search')} />}
+        </>
       }
       actions={[
         { icon: 'add', label: t('add'), onPress: () => addQuestion('') },

@@ -12,6 +12,7 @@ import { LocalPhotoImage } from '../local-photo-image';
 import { MessageCaption } from './message-caption';
 import { MessageContent } from './message-content';
 import { MessageFailure } from './message-failure';
+import { MessageMenuTrigger } from './message-menu-trigger';
 import { MessageQuote } from './message-quote';
 import { useStyles } from './message.styles';
 
@@ -40,7 +41,8 @@ export const MessageEntry = memo(function MessageEntry({
   startsDay,
   handoverReason,
   elementId,
-}: TimelineEntry & { elementId: string }): ReactNode {
+  onOpenMenu,
+}: TimelineEntry & { elementId: string; onOpenMenu: (messageId: string) => void }): ReactNode {
   const { t } = useTranslation('conversations');
   const { formatRelativeDay } = useProjectFormatters();
   const styles = useStyles();
@@ -57,7 +59,7 @@ export const MessageEntry = memo(function MessageEntry({
         </View>
       )}
       <View testID="message" style={isOutgoing ? styles.outgoing : styles.incoming}>
-        <View style={styles.bubbleRow}>
+        <MessageMenuTrigger isOutgoing={isOutgoing} onOpen={message.text ? () => onOpenMenu(message.id) : undefined}>
           <View style={[styles.bubble, styles[message.sender], hasFailed && styles.failed]}>
             {isOutgoing && <SenderName message={message} />}
             {message.quotedExternalId ? <MessageQuote message={quotedMessage} /> : null}
@@ -71,7 +73,7 @@ export const MessageEntry = memo(function MessageEntry({
             ))}
             <MessageContent message={message} />
           </View>
-        </View>
+        </MessageMenuTrigger>
         <MessageCaption message={message} />
         {hasFailed && <MessageFailure key={message.id} message={message} send={send} />}
       </View>

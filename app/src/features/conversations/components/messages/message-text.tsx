@@ -5,6 +5,7 @@ import { openLink } from '@/components/ui/open-link';
 import { Paragraph } from '@/components/ui/paragraph';
 import { Text } from '@/components/ui/text';
 import { splitLinks } from '@/features/conversations/services/message-links';
+import { useIsWideLayout } from '@/theme/is-wide-layout.hook';
 import { useStyles } from './message.styles';
 
 // An anchor element gives the browser's own link behaviour: Enter, the context menu and the URL preview.
@@ -17,8 +18,10 @@ function getLinkProps(url: string): object {
 
 export function MessageText({ text }: { text: string }): ReactNode {
   const styles = useStyles();
+  // On a phone, a long press opens the message's menu instead of selecting text.
+  const isSelectable = useIsWideLayout() && Platform.OS === 'web';
   return (
-    <Paragraph selectable text={text}>
+    <Paragraph selectable={isSelectable} text={text}>
       {splitLinks(isolateDigitGroups(text)).map((segment, index) =>
         segment.url ? (
           <Text key={index} {...getLinkProps(segment.url)} color="primary" style={styles.link}>

@@ -2,7 +2,7 @@ import { createStyles } from '@/theme/create-styles';
 
 const MEDIA_WIDTH = 240;
 
-export const useStyles = createStyles(({ colors, radius, spacing }) => ({
+export const useStyles = createStyles(({ colors, radius, spacing, sizes: { touchTarget } }) => ({
   list: { paddingVertical: spacing.sm },
   entry: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   marker: { alignItems: 'center', paddingVertical: spacing.xs },
@@ -17,7 +17,20 @@ export const useStyles = createStyles(({ colors, radius, spacing }) => ({
   },
   incoming: { alignItems: 'flex-start', gap: 2, paddingEnd: '14%' },
   outgoing: { alignItems: 'flex-end', gap: 2, paddingStart: '14%' },
-  bubbleRow: { flexDirection: 'row', maxWidth: '100%' },
+  bubbleRow: { flexDirection: 'row', alignSelf: 'stretch', cursor: 'auto' },
+  outgoingBubbleRow: { flexDirection: 'row-reverse' },
+  menuButton: {
+    width: touchTarget,
+    marginVertical: -spacing.xs,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
+  // The negative margins leave the bubble its full width.
+  incomingMenuButton: { marginEnd: -touchTarget },
+  outgoingMenuButton: { marginStart: -touchTarget },
+  hiddenMenuButton: { pointerEvents: 'none' },
   bubble: {
     flexShrink: 1,
     gap: spacing.xs,
