@@ -9,6 +9,7 @@ import {
 import { enqueueAttachmentDownloads } from '@tafaddal/functions/src/features/attachments/message-attachments';
 import { composeReply } from '@tafaddal/functions/src/features/auto-reply/compose/compose-reply';
 import { EMPTY_PLAN, type ReplyPlan } from '@tafaddal/functions/src/features/auto-reply/reply-plan';
+import { recordUnansweredQuestion } from '@tafaddal/functions/src/features/knowledge/unanswered/unanswered-questions';
 import { AI_REQUESTS, MESSAGES } from '@tafaddal/functions/src/infrastructure/firestore/collections';
 import { type DocumentRef, getDocumentRef } from '@tafaddal/functions/src/infrastructure/firestore/references';
 import { readSample } from '../fakes/graph/webhook-sender';
@@ -91,6 +92,7 @@ function seedAiRequest(context: MessageContext): void {
     createdAt: context.now,
     durationMs: Math.round(context.random.getNumber(600, 2200)),
     outcome: 'completed',
+    delivery: 'delivered',
   });
 }
 
@@ -100,5 +102,8 @@ export function seedMessage(context: MessageContext, step: MessageStep): Message
   const message = createMessage({ conversationId: conversationRef.id, sentAt: now, deliveryState: 'seen', ...fields });
   transaction.create(getDocumentRef(conversationRef, MESSAGES, messageId), message);
   if (hasAiRequest(step)) seedAiRequest(context);
+  if (message.handoverReason === 'no_answer') {
+    recordUnansweredQuestion(context, conversationRef.id, [context.previousMessageId]);
+  }
   return message;
 }

@@ -36,7 +36,6 @@ export * from './imports/import-preview';
 export * from './knowledge/faq-entry';
 export * from './knowledge/passages';
 export * from './knowledge/translation';
-export * from './knowledge/faq-search';
 export * from './knowledge/unanswered-question';
 export * from './limits';
 export * from './operations/callable-path';

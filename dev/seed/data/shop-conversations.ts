@@ -100,6 +100,7 @@ export const SHOP_CONVERSATIONS: SampleConversation[] = [
     ageMin: 320,
     steps: [
       receiveMessage('بدنا ٤٠ علبة معمول هدايا للموظفين، مع شعار الشركة. في سعر خاص؟'),
+      sendHoldingLine('no_answer'),
       sendReply('owner', 'أهلاً وسهلاً. العلبة بـ 5.50 بدل 6.50، والطباعة هدية منّا.'),
       receiveMessage('ممتاز، اعتمدوا'),
       sendReply('owner', 'على بركة الله. بتكون جاهزة خلال ثلاثة أيام.'),

@@ -101,6 +101,8 @@ export interface Message {
   referral?: MessageReferral;
   /** The lines of `text` that are sent in bold where the channel has it. */
   boldLines?: string[];
+  /** The log entry of the AI request that chose this reply. */
+  aiRequestId?: string;
   /** The WhatsApp template of which `text` is the rendering. */
   template?: TemplateUse;
   /** A customer message's index in order of arrival, starting at 1. */

@@ -44,6 +44,7 @@ describe('answers', () => {
         createdAt: expect.any(Date),
         durationMs: 1200,
         outcome: 'completed',
+        delivery: 'delivered',
       },
     ]);
   });
@@ -158,5 +159,21 @@ describe('handovers', () => {
     await project.owner.call('returnConversationToAssistant', { conversationId });
     await server.runTasks();
     expect(customer.getReceivedTexts()).toEqual([HOLDING_LINE, WHATSAPP_DELIVERY_REPLY]);
+  });
+});
+
+describe('a request for a person goes to the model', () => {
+  it('if the same turn has another message', async () => {
+    const { customer } = await channel.startConversation('النزيف مش بيقف');
+    await customer.sendMessage('عايز موظف');
+    await server.runTasks();
+    expect(getLastUserContent().message).toBe('النزيف مش بيقف\nعايز موظف');
+  });
+
+  it("if it is an FAQ's own question", async () => {
+    const question = 'هل يمكنني التحدث مع المدير؟';
+    await project.owner.call('saveFaqEntry', { question, answer: 'نعم، كل صباح.' });
+    await askQuestion(question);
+    expect(getLastUserContent().message).toBe(question);
   });
 });

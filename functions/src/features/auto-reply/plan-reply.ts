@@ -28,7 +28,8 @@ export function planReply(
   };
 
   if (texts.length === 0) return { type: 'plan', plan: completePlan(EMPTY_PLAN) };
-  if (texts.some((text) => isHandoverRequest(text))) {
+  const faqQuestions = [...knowledge.faqEntriesById.values()].map((entry) => entry.question);
+  if (isHandoverRequest(texts.join('\n'), faqQuestions)) {
     const courtesy = normalizeText(texts.join(' ')).includes('سلام عليكم') ? 'salam' : 'none';
     return { type: 'plan', plan: { ...EMPTY_PLAN, courtesy, handoverReason: 'customer_request' } };
   }

@@ -10,8 +10,10 @@ import {
 } from '@tafaddal/domain';
 import { applyConversationEvent } from '@server/features/conversations/apply-conversation-event';
 import { queueOutgoingMessage } from '@server/features/conversations/outbox/queue-outgoing-message';
+import { recordUnansweredQuestion } from '@server/features/knowledge/unanswered/unanswered-questions';
 import type { CustomerReply } from '@server/infrastructure/ai/ai-gateway';
 import { readPendingTurn, type CustomerTurn } from '@server/infrastructure/ai/customer-turn';
+import { recordAiDelivery } from '@server/infrastructure/ai/record-delivery';
 import type { Dependencies } from '@server/infrastructure/dependencies';
 import type { Stored } from '@server/infrastructure/firestore/read';
 import type { ProjectTransaction } from '@server/infrastructure/operations/context';
@@ -31,6 +33,7 @@ async function applyPlan(
   context: ProjectTransaction,
   conversation: Stored<Conversation>,
   plan: ReplyPlan,
+  request: CustomerReply<ReplyPlan>['request'],
 ): Promise<Stored<Conversation> | null> {
   const { inboundSequence, statusVersion, status } = conversation;
   const topic = getCurrentTopic(conversation, context.now);
@@ -41,6 +44,7 @@ async function applyPlan(
   const event: ConversationEvent = handoverReason
     ? { type: 'handover', reason: handoverReason }
     : { type: 'assistant_answer', answeredSequence: inboundSequence };
+  if (request && handoverReason === 'no_answer') recordUnansweredQuestion(context, conversation.id, request.messageIds);
 
   if (!message.text) {
     applyConversationEvent(context, conversation, event, {
@@ -51,7 +55,8 @@ async function applyPlan(
   }
   // A question that was handed over may be answered after it returns to the assistant, under a new `statusVersion`.
   const messageId = `assistant-${inboundSequence}-${statusVersion}`;
-  return queueOutgoingMessage(context, conversation, { ...message, messageId, sender: 'assistant' }, event, {
+  const fields = { ...message, messageId, ...(request && { aiRequestId: request.id }) };
+  return queueOutgoingMessage(context, conversation, { ...fields, sender: 'assistant' }, event, {
     assistantTurn: null,
     topic: { sourceIds: message.sources.map(({ id }) => id), answerHash, answeredAt: context.now },
   });
@@ -64,27 +69,36 @@ async function applyPlan(
 export function storeReply(
   { db, clock, aiDisclosure: { disclosureId } }: Dependencies,
   turn: CustomerTurn,
-  { draft, authorization, lastSequence }: CustomerReply<ReplyPlan>,
+  { draft, authorization, lastSequence, request }: CustomerReply<ReplyPlan>,
 ): Promise<Stored<Conversation> | 'superseded' | null> {
   return db.runTransaction(async (transaction) => {
     const now = clock.now();
+    const discardDraft = <Result>(result: Result): Result => {
+      recordAiDelivery(transaction, turn.projectRef, request?.id, 'discarded');
+      return result;
+    };
     const pendingTurn = await readPendingTurn(turn, transaction, now);
     // A person has the conversation, or another run has answered it.
-    if (pendingTurn?.conversation.statusVersion !== authorization.statusVersion) return null;
+    if (pendingTurn?.conversation.statusVersion !== authorization.statusVersion) return discardDraft(null);
     const { project, conversation, assistantTurn } = pendingTurn;
-    if (assistantTurn.firstSequence > lastSequence) return null;
+    if (assistantTurn.firstSequence > lastSequence) return discardDraft(null);
 
     const context = { transaction, project, now };
     if (!canDeliverAssistantMessage(authorization, pendingTurn, disclosureId)) {
       const reason = getInactiveAssistantReason(project, disclosureId);
       applyConversationEvent(context, conversation, { type: 'handover', reason }, { assistantTurn: null });
-      return null;
+      return discardDraft(null);
     }
 
     const plan = getDraftPlan(draft);
-    if (conversation.inboundSequence === lastSequence) return applyPlan(context, conversation, plan);
-    if (canRequestAgain(assistantTurn, now)) return 'superseded';
+    if (conversation.inboundSequence === lastSequence) return applyPlan(context, conversation, plan, request);
+    if (canRequestAgain(assistantTurn, now)) return discardDraft('superseded');
     // The plan answers the earlier messages, and a person gets the later ones.
-    return applyPlan(context, conversation, { ...plan, handoverReason: plan.handoverReason ?? 'reply_overdue' });
+    return applyPlan(
+      context,
+      conversation,
+      { ...plan, handoverReason: plan.handoverReason ?? 'reply_overdue' },
+      request,
+    );
   });
 }

@@ -50,6 +50,8 @@ export interface CustomerReply<Plan> {
   authorization: AssistantAuthorization;
   /** The `inboundSequence` of the last message that `draft` answers. */
   lastSequence: number;
+  /** The completed request that produced `draft`. */
+  request?: { id: string; messageIds: string[] };
 }
 
 type LogRef = DocumentRef<AiRequest>;
@@ -109,12 +111,11 @@ export class AiGateway {
       if (logRef) countTurnRequest(context, turn, pendingTurn);
       return { scope, plan, logRef };
     });
-    return (
-      decision && {
-        draft: await this.#executePlan(decision.plan, decision.logRef),
-        ...decision.scope,
-      }
-    );
+    if (!decision) return null;
+    const { scope, plan, logRef } = decision;
+    const draft = await this.#executePlan(plan, logRef);
+    const isAnswered = logRef && plan.type === 'request' && draft.type === 'plan';
+    return { ...scope, draft, request: isAnswered ? { id: logRef.id, messageIds: plan.messageIds } : undefined };
   }
 
   /** Throws unless the requester holds `settings` and the project has consent, both before and after the request. */
@@ -124,7 +125,7 @@ export class AiGateway {
   ): Promise<ReplyDraft<Plan>> {
     const logRef = plan.type === 'request' ? await this.#recordMemberRequest('preview', requester) : null;
     const draft = await this.#executePlan(plan, logRef);
-    await this.#authorizeRequester('preview', requester);
+    await this.#authorizeAnswer('preview', requester, draft.type === 'plan' ? logRef : null);
     return draft;
   }
 
@@ -141,7 +142,7 @@ export class AiGateway {
       throw new OperationError('ai_daily_limit_reached', `projectId=${requester.projectId} reached aiRequestsPerDay`);
     }
     const response = await this.#sendRequest(logRef, prompt);
-    const authorization = await this.#authorizeRequester('staff_assistant', requester);
+    const authorization = await this.#authorizeAnswer('staff_assistant', requester, response && logRef);
     if (!response) throw new OperationError('assistant_unavailable', `aiRequestId=${logRef.id} did not complete`);
     const intent = JSON.parse(JSON.stringify(response.output), (_key, value: unknown) =>
       typeof value === 'string' ? restorePersonalData(value, response.placeholders) : value,
@@ -164,9 +165,12 @@ export class AiGateway {
     }));
     const response = request?.logRef && (await this.#sendRequest(request.logRef, prompt));
     if (!response) return;
-    await this.#runWithConsent(projectRef, async (context) => {
-      if (context.project.aiConsentAt?.getTime() === request.consentTime) await storeOutput(context, response.output);
+    const isAccepted = await this.#runWithConsent(projectRef, async (context) => {
+      if (context.project.aiConsentAt?.getTime() !== request.consentTime) return false;
+      await storeOutput(context, response.output);
+      return true;
     });
+    if (!isAccepted) await request.logRef?.update({ delivery: 'discarded' });
   }
 
   #runWithConsent<Result>(
@@ -190,6 +194,20 @@ export class AiGateway {
     const { access, assertConsent } = MEMBER_POLICIES[purpose];
     const authorization = await authorizeMember(db, { ...requester, access }, transaction);
     assertConsent(authorization, aiDisclosure.disclosureId);
+    return authorization;
+  }
+
+  /** The check after a request. `logRef` is null if the request gave no answer. */
+  async #authorizeAnswer(
+    purpose: keyof typeof MEMBER_POLICIES,
+    requester: Requester,
+    logRef: LogRef | null,
+  ): Promise<ProjectAuthorization> {
+    const authorization = await this.#authorizeRequester(purpose, requester).catch(async (error: unknown) => {
+      await logRef?.update({ delivery: 'discarded' });
+      throw error;
+    });
+    await logRef?.update({ delivery: 'delivered' });
     return authorization;
   }
 
@@ -220,7 +238,8 @@ export class AiGateway {
     const { request, placeholders } = redactPrompt(prompt);
     const startTime = clock.now().getTime();
     const completion = await client.requestCompletion(request);
-    await logRef.update({ outcome: completion.outcome, durationMs: clock.now().getTime() - startTime });
+    const result = completion.outcome === 'completed' ? { outcome: completion.outcome } : completion;
+    await logRef.update({ ...result, durationMs: clock.now().getTime() - startTime });
     return completion.outcome === 'completed' ? { output: completion.output, placeholders } : null;
   }
 }

@@ -3,7 +3,7 @@ import { redactPersonalData, type Placeholders } from './redaction/personal-data
 
 interface OutputContract<Output> {
   schemaName: 'customer_reply' | 'source_translation' | 'staff_intent';
-  /** An object schema whose properties are all required, as strict structured output demands. */
+  /** An object schema without unions, which some providers refuse. */
   schema: z.ZodType<Output>;
   /** The system message. Providers cache a prompt's prefix, so it must not vary between requests. */
   instructions: string;

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { canReadAllConversations, isolateText, SECOND_MS, type AiRequest } from '@tafaddal/domain';
+import { isolateText, SECOND_MS, type AiDelivery, type AiRequest, type AiRequestOutcome } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { Badge } from '@/components/ui/badge';
 import { IconTile } from '@/components/ui/icon-tile';
@@ -10,7 +10,7 @@ import { useDirection } from '@/infrastructure/i18n/locale.store';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useChannels, useStaffNames } from '@/infrastructure/session/directory.hook';
 import { useProjectFormatters } from '@/infrastructure/session/project-formatters.hook';
-import { useMember } from '@/infrastructure/session/session.hook';
+import { useCanReadConversation } from '../hooks/conversation-access.hook';
 
 const PURPOSE_ICONS = {
   customer_reply: 'chatbubble-ellipses-outline',
@@ -23,11 +23,13 @@ function joinDetails(details: (string | false | undefined)[]): string {
   return details.flatMap((detail) => (detail ? isolateText(detail) : [])).join(' · ');
 }
 
-function OutcomeBadge({ outcome }: Pick<AiRequest, 'outcome'>): ReactNode {
+function OutcomeBadge({ outcome }: { outcome: AiDelivery | AiRequestOutcome | 'sent' }): ReactNode {
   const { t } = useTranslation('consent');
-  const label = t(`activity.outcomes.${outcome ?? 'sent'}`);
-  if (outcome === null) return <Badge label={label} icon="arrow-up" />;
-  if (outcome === 'completed') return <Badge label={label} icon="checkmark" tone="success" />;
+  const label = t(`activity.outcomes.${outcome}`);
+  if (outcome === 'sent') return <Badge label={label} icon="arrow-up" />;
+  if (outcome === 'completed') return <Badge label={label} icon="checkmark" />;
+  if (outcome === 'delivered') return <Badge label={label} icon="checkmark" tone="success" />;
+  if (outcome === 'discarded') return <Badge label={label} icon="close" />;
   return <Badge label={label} icon="alert-circle-outline" tone="danger" />;
 }
 
@@ -39,7 +41,10 @@ export function AiRequestRow({ request }: { request: AiRequest }): ReactNode {
   const { conversationId, durationMs, messageIds } = request;
   const channelName = useChannels().data?.find(({ id }) => id === request.channelId)?.name;
   const requesterName = useStaffNames().get(request.userId ?? '');
-  const canOpenConversation = canReadAllConversations(useMember()) && conversationId !== null;
+  const canOpenConversation = useCanReadConversation(conversationId) && conversationId !== null;
+  const outcome = request.delivery ?? request.outcome ?? 'sent';
+  const cause = outcome === 'failed' ? request.failureCause : outcome;
+  const hasCause = cause && cause !== 'sent' && cause !== 'completed' && cause !== 'delivered';
   const seconds = durationMs !== null && formatNumber(durationMs / SECOND_MS, { maximumSignificantDigits: 2 });
 
   return (
@@ -61,11 +66,19 @@ export function AiRequestRow({ request }: { request: AiRequest }): ReactNode {
             messageIds.length > 0 && t('activity.messages', { count: messageIds.length }),
           ])}
         </Text>
-        <OutcomeBadge outcome={request.outcome} />
+        <OutcomeBadge outcome={outcome} />
       </Row>
-      <Text variant="caption" color="textMuted" direction={direction}>
-        {joinDetails([request.providerName, request.model, seconds && t('activity.duration', { seconds })])}
-      </Text>
+      {hasCause && <Text variant="secondary">{t(`activity.causes.${cause}`)}</Text>}
+      <Row wrap gap="xs" justify="space-between">
+        <Text variant="caption" color="textMuted" direction={direction}>
+          {joinDetails([request.providerName, request.model, seconds && t('activity.duration', { seconds })])}
+        </Text>
+        {canOpenConversation && (
+          <Text variant="caption" weight="semibold" color="primary">
+            {t('activity.openConversation')}
+          </Text>
+        )}
+      </Row>
     </ListRow>
   );
 }

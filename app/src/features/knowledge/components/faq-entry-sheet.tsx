@@ -5,6 +5,7 @@ import { useEditForm } from '@/components/form/edit-form.hook';
 import { FormSheet } from '@/components/form/form-sheet';
 import { FormTextField } from '@/components/form/form-text-field';
 import { DeleteButton } from '@/components/ui/delete-button';
+import { Notice } from '@/components/ui/notice';
 import { showToast } from '@/components/ui/toast.store';
 import { useOperation } from '@/infrastructure/api/operation.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';

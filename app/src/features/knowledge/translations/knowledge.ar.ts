@@ -35,7 +35,7 @@ export const knowledgeAr: ArabicTranslations<typeof knowledgeEn> = {
   },
   unanswered: {
     description: 'سألها عملاؤك ولم يجد المساعد لها جواباً. أضف الجواب ليرد به في المرة القادمة.',
-    staffReply: 'رد فريقك: {{text}}',
+    staffReply: 'رد فريقك',
     noReply: 'لم يرد فريقك بعد',
     add: 'إضافة جواب',
     dismiss: 'تجاهل',

@@ -32,7 +32,7 @@ export const knowledgeEn = {
   },
   unanswered: {
     description: 'Customers asked these and the assistant had no answer. Add one, and it answers next time.',
-    staffReply: 'Your team replied: {{text}}',
+    staffReply: 'Your team’s reply',
     noReply: 'Your team has not replied',
     add: 'Add to FAQ',
     dismiss: 'Dismiss',

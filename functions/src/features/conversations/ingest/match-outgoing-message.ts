@@ -5,9 +5,10 @@ import {
   type Conversation,
   type Message,
 } from '@tafaddal/domain';
+import { recordAiDelivery } from '@server/infrastructure/ai/record-delivery';
 import type { MessageEvent, ReceiptEvent } from '@server/infrastructure/channels/inbound-event';
 import type { Dependencies } from '@server/infrastructure/dependencies';
-import { MESSAGES } from '@server/infrastructure/firestore/collections';
+import { getParentProjectRef, MESSAGES } from '@server/infrastructure/firestore/collections';
 import { readDocument, readQuery, type Stored } from '@server/infrastructure/firestore/read';
 import { getCollection, type DocumentRef } from '@server/infrastructure/firestore/references';
 import { planMessageParts } from '../outbox/message-parts';
@@ -55,7 +56,10 @@ export async function matchOutgoingMessage(
     const changes: Partial<Message> = isComplete
       ? { deliveryState: 'sent', failureCode: null, externalId, externalIds }
       : { externalIds };
-    if (isComplete) await revertDeliveryFailure({ transaction, now: clock.now() }, conversationRef, [message]);
+    if (isComplete) {
+      await revertDeliveryFailure({ transaction, now: clock.now() }, conversationRef, [message]);
+      recordAiDelivery(transaction, getParentProjectRef(conversationRef), message.aiRequestId, 'delivered');
+    }
     transaction.update(message.ref, changes);
     return { ...message, ...changes };
   });

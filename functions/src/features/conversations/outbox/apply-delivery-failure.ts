@@ -6,6 +6,7 @@ import {
   type DeliveryFailureCode,
   type Message,
 } from '@tafaddal/domain';
+import { recordAiDelivery } from '@server/infrastructure/ai/record-delivery';
 import { CHANNELS } from '@server/infrastructure/firestore/collections';
 import type { Stored } from '@server/infrastructure/firestore/read';
 import { getDocumentRef } from '@server/infrastructure/firestore/references';
@@ -28,6 +29,7 @@ export function applyDeliveryFailure(
   }
 
   const isStopped = failureCode === 'assistant_stopped';
+  recordAiDelivery(transaction, project.ref, message.aiRequestId, isStopped ? 'discarded' : 'undelivered');
   const isActiveAssistantReply = message.sender === 'assistant' && conversation.status === 'bot';
   // A newer message is either unanswered already, or a reply with an outcome of its own.
   const isSuperseded = !isLastMessage && !isActiveAssistantReply;

@@ -5,6 +5,7 @@ import { defineCollection, getDocumentRef, type DocumentRef } from '@server/infr
 
 export interface OutboxEntry {
   messageId: string;
+  aiRequestId?: string;
   /** Null for an employee's message. */
   authorization: AssistantAuthorization | null;
 }

@@ -18,7 +18,7 @@ import { getLastMessageChanges } from '../last-message-fields';
 import { getOutboxRef, type OutboxEntry } from './outbox';
 
 type OptionalField = 'senderUserId' | 'contentType' | 'attachments' | 'template' | 'lastSeenSequence';
-type AssistantField = 'boldLines' | 'sources' | 'sourceFaqIds' | 'handoverReason';
+type AssistantField = 'aiRequestId' | 'boldLines' | 'sources' | 'sourceFaqIds' | 'handoverReason';
 
 export interface OutgoingMessage extends Partial<Pick<Message, OptionalField | AssistantField | 'externalIds'>> {
   messageId: string;
@@ -50,6 +50,7 @@ export function queueOutgoingMessage(
   const updatedConversation = applyConversationEvent(context, conversation, trackedEvent, changes);
   const entry: OutboxEntry = {
     messageId,
+    ...(message.aiRequestId && { aiRequestId: message.aiRequestId }),
     authorization: fields.sender === 'assistant' ? createAssistantAuthorization(project, updatedConversation) : null,
   };
   transaction.set(

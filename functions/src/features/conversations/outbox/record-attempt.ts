@@ -1,4 +1,5 @@
 import type { DeliveryState } from '@tafaddal/domain';
+import { recordAiDelivery } from '@server/infrastructure/ai/record-delivery';
 import type { InboundEvent } from '@server/infrastructure/channels/inbound-event';
 import type { Dependencies } from '@server/infrastructure/dependencies';
 import { getParentProjectRef, MESSAGES } from '@server/infrastructure/firestore/collections';
@@ -35,6 +36,7 @@ export function recordAttempt(
 
     if (!failureCode) {
       transaction.update(messageRef, { deliveryState, externalIds, externalId: externalIds?.at(-1) });
+      recordAiDelivery(transaction, projectRef, outbox.entries[0]?.aiRequestId, 'delivered');
       if (channel?.lastError) transaction.update(channel.ref, { lastError: null });
     } else {
       const [project, conversation, message] = await readDocuments([projectRef, ref, messageRef], transaction);

@@ -5,7 +5,7 @@ import { defineCollection, getCollection, getDocumentRef } from '@server/infrast
 import type { ProjectTransaction } from '@server/infrastructure/operations/context';
 
 /** It holds no text, so a message's edit or deletion needs no second write. */
-export interface QuestionRecord {
+interface QuestionRecord {
   conversationId: string;
   messageIds: string[];
   expiresAt: Date;
@@ -17,9 +17,8 @@ export const UNANSWERED_QUESTIONS = defineCollection<QuestionRecord>('unanswered
 export function recordUnansweredQuestion(
   { transaction, project, now }: ProjectTransaction,
   conversationId: string,
-  messageIds: string[] = [],
+  messageIds: string[],
 ): void {
-  if (messageIds.length === 0) return;
   transaction.create(getDocumentRef(project.ref, UNANSWERED_QUESTIONS), {
     conversationId,
     messageIds,
