@@ -45,8 +45,14 @@ function composeMessage(
   choices: Partial<ReplyPlan>,
 ): Pick<Message, 'sender' | 'text'> {
   const faqEntries = Object.entries(business.faq).map(([id, entry]) => ({ id, ...entry }));
+  const catalogItems = Object.entries(business.catalog).map(([id, item]) => ({
+    id,
+    unit: '',
+    available: true,
+    ...item,
+  }));
   const plan = { ...EMPTY_PLAN, promptPassages: splitPassages(project.businessInfo), ...choices };
-  return { sender: 'assistant', ...composeReply(plan, { project, faqEntries, catalogItems: [], now }).message };
+  return { sender: 'assistant', ...composeReply(plan, { project, faqEntries, catalogItems, now }).message };
 }
 
 function getMessageFields(

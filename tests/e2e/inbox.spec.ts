@@ -55,7 +55,7 @@ test('acceptance check 4: a question about hours gets an Arabic FAQ answer', asy
   await openConversation(page, 'Omar');
   await expect.poll(customer.listReplies).toEqual([expect.stringMatching(/\p{Script=Arabic}.*9.*5/su)]);
   const [reply] = await customer.listReplies();
-  await expect(getMessage(page, reply.replaceAll('*', ''))).toContainText('Source: Opening hours?');
+  await expect(getMessage(page, reply.replaceAll('*', ''))).toContainText(/Source: .?Opening hours\?/);
   await expect(page.getByTestId('conversation').getByTestId('conversation-status')).toContainText('Assistant');
 });
 

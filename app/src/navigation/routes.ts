@@ -19,8 +19,8 @@ export type StackParamList = {
   Settings: undefined;
   Profile: undefined;
   BusinessSettings: undefined;
-  Catalog: undefined;
-  Faq: undefined;
+  Catalog: { catalogItemId?: string } | undefined;
+  Faq: { faqEntryId?: string } | undefined;
   UnansweredQuestions: undefined;
   Channels: { channelId?: string } | undefined;
   AiSettings: undefined;

@@ -88,7 +88,8 @@ function planAnswer(
       ? sources.find(({ id }) => currentTopicSourceIds.includes(id))
       : (findBestSource(sources, 'item', itemTerms) ??
         findBestSource(sources, 'faq', terms) ??
-        findBestSource(sources, 'passage', terms));
+        findBestSource(sources, 'passage', terms) ??
+        findBestSource(sources, 'item', terms));
 
   if (hours !== 'none' && (hours !== 'week' || source?.type !== 'faq')) plan.hours = hours;
   else if (source?.type === 'faq') plan.faqIds.push(source.id);

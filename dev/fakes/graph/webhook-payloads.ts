@@ -5,6 +5,8 @@ export type ReceiptStatus = 'sent' | 'delivered' | 'read' | 'failed';
 
 export type WebhookContent =
   | { type: 'text'; text: string }
+  /** A message's fields in the provider's own format, such as a sticker or a text with a referral. */
+  | { type: 'raw'; fields: object }
   | {
       type: 'photo' | 'voice' | 'document';
       mediaId: string;
@@ -42,6 +44,8 @@ export function signWebhook(payload: object, appSecret: string): SignedWebhook {
 
 function createWhatsAppContent(content: WebhookContent): object {
   switch (content.type) {
+    case 'raw':
+      return content.fields;
     case 'text':
       return { type: 'text', text: { body: content.text } };
     case 'photo':
@@ -87,6 +91,7 @@ function createWhatsAppValue(customer: MetaCustomer, event: WebhookEvent): objec
 }
 
 function createMessengerContent(content: WebhookContent): object {
+  if (content.type === 'raw') return content.fields;
   if (content.type === 'text') return { text: content.text };
   if (content.type === 'location') {
     const coordinates = { lat: content.latitude, long: content.longitude };

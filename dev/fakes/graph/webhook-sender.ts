@@ -15,7 +15,7 @@ import {
 export type CustomerContent =
   | string
   | { type: keyof typeof SAMPLES; caption?: string; fileName?: string; file?: MediaFile }
-  | Extract<WebhookContent, { type: 'location' }>;
+  | Extract<WebhookContent, { type: 'location' | 'raw' }>;
 
 type CustomerReference = Pick<MetaCustomer, 'id'>;
 type CustomerWebhook = SignedWebhook & { messageId: string };
@@ -63,7 +63,7 @@ export function createWebhookSender(
 
   function resolveContent(accountId: string, content: CustomerContent): WebhookContent {
     if (typeof content === 'string') return { type: 'text', text: content };
-    if (content.type === 'location') return content;
+    if (content.type === 'location' || content.type === 'raw') return content;
     const { type, caption, fileName, file = readSample(type) } = content;
     const mediaId = store.addMedia(accountId, file);
     return { type, caption, fileName, mediaId, mime: file.mime, url: getMediaUrl(mediaId) };

@@ -10,7 +10,10 @@ export const SHOP_CONVERSATIONS: SampleConversation[] = [
     ageMin: 1,
     steps: [
       receiveMessage('مرحبا، بكم كيلو الكنافة عندكم؟'),
-      sendFaqAnswer('kunafa'),
+      sendAnswer({
+        courtesy: 'greeting',
+        prices: ['kunafa', 'coarseKunafa', 'creamKunafa'].map((id) => ({ id, qty: 0 })),
+      }),
       receiveMessage('بدي ٣ كيلو ناعمة لليوم الساعة ٦، توصيل على خلدا'),
       sendHoldingLine('needs_person'),
       sendReply(
@@ -40,8 +43,8 @@ export const SHOP_CONVERSATIONS: SampleConversation[] = [
     name: null,
     ageMin: 5,
     steps: [
-      receiveMessage('السلام عليكم، فاتحين هسا؟ وفي توصيل للجبيهة؟'),
-      sendAnswer({ courtesy: 'salam', faqIds: ['delivery'], hours: 'now' }),
+      receiveMessage('السلام عليكم، فاتحين هسا؟ وفي توصيل للجبيهة؟ وبكم ٢ كيلو هريسة؟'),
+      sendAnswer({ courtesy: 'salam', faqIds: ['delivery'], prices: [{ id: 'harissa', qty: 2 }], hours: 'now' }),
     ],
   },
   {

@@ -22,16 +22,23 @@ export function planReply(
 ): ReplyStep<ModelPlan, ReplyPlan> {
   const { texts, messageIds = [], adHeadline, topicSourceIds = [], isPreviousAnswerAcknowledged } = question;
   const today = getLocalDate(now, project.timezone);
-  const completePlan = (plan: ReplyPlan): ReplyPlan => {
-    const isUnreadable = question.hasUnreadableContent && (plan.handoverReason ?? 'no_answer') === 'no_answer';
-    return { ...plan, isPreviousAnswerAcknowledged, ...(isUnreadable && { handoverReason: 'unsupported_content' }) };
-  };
-
-  if (texts.length === 0) return { type: 'plan', plan: completePlan(EMPTY_PLAN) };
   const faqQuestions = [...knowledge.faqEntriesById.values()].map((entry) => entry.question);
-  if (isHandoverRequest(texts.join('\n'), faqQuestions)) {
+  const isOnlyHandoverRequest = isHandoverRequest(texts.join('\n'), faqQuestions);
+  const hasHandoverRequest = isOnlyHandoverRequest || texts.some((text) => isHandoverRequest(text, faqQuestions));
+
+  /** Adds the handover that the messages require whatever the model chose. */
+  function completePlan(plan: ReplyPlan): ReplyPlan {
+    let { handoverReason } = plan;
+    if (question.hasUnreadableContent && (handoverReason ?? 'no_answer') === 'no_answer') {
+      handoverReason = 'unsupported_content';
+    }
+    if (hasHandoverRequest && handoverReason !== 'urgent') handoverReason = 'customer_request';
+    return { ...plan, handoverReason, isPreviousAnswerAcknowledged };
+  }
+
+  if (texts.length === 0 || isOnlyHandoverRequest) {
     const courtesy = normalizeText(texts.join(' ')).includes('سلام عليكم') ? 'salam' : 'none';
-    return { type: 'plan', plan: { ...EMPTY_PLAN, courtesy, handoverReason: 'customer_request' } };
+    return { type: 'plan', plan: completePlan({ ...EMPTY_PLAN, courtesy }) };
   }
   return {
     type: 'request',

@@ -92,7 +92,7 @@ export function storeReply(
 
     const plan = getDraftPlan(draft);
     if (conversation.inboundSequence === lastSequence) return applyPlan(context, conversation, plan, request);
-    if (canRequestAgain(assistantTurn, now)) return discardDraft('superseded');
+    if (plan.handoverReason !== 'urgent' && canRequestAgain(assistantTurn, now)) return discardDraft('superseded');
     // The plan answers the earlier messages, and a person gets the later ones.
     return applyPlan(
       context,

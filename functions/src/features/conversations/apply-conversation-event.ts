@@ -21,8 +21,8 @@ export function applyConversationEvent(
   const { transaction, project, now } = context;
   const transition = transitionConversation(conversation, event, { now, waitThresholdMin: project.waitThresholdMin });
   const changes = { ...otherChanges, ...transition.changes };
-  // The assistant's topic ends when the conversation closes or a person takes it.
-  if (conversation.topic && (changes.status === 'closed' || changes.status === 'assigned')) changes.topic = null;
+  const endsTopic = changes.status === 'closed' || changes.status === 'assigned' || event.type === 'reply_failed';
+  if (conversation.topic && endsTopic) changes.topic = null;
   if (Object.keys(changes).length > 0) transaction.update(conversation.ref, changes);
   for (const analyticsEvent of transition.analyticsEvents) appendAnalyticsEvent(context, analyticsEvent);
 

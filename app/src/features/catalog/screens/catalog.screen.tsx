@@ -7,15 +7,17 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { SearchField } from '@/components/ui/search-field';
 import { ImportSheet } from '@/features/imports/components/import-sheet';
 import { createId } from '@/infrastructure/api/create-id';
+import { getProjectDocument } from '@/infrastructure/firestore/collections';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
-import { useProject } from '@/infrastructure/session/session.hook';
+import { useProject, useProjectScope } from '@/infrastructure/session/session.hook';
+import { useLinkedDocument } from '@/navigation/hooks/linked-document.hook';
 import type { StackScreenProps } from '@/navigation/routes';
 import { AvailabilitySwitch } from '../components/availability-switch';
 import { CatalogItemSheet } from '../components/catalog-item-sheet';
 import { useCatalogItemFormatter } from '../hooks/catalog-item-formatter.hook';
 import { useCatalogItems } from '../hooks/catalog-items.hook';
 
-export function CatalogScreen({ navigation }: StackScreenProps<'Catalog'>): ReactNode {
+export function CatalogScreen({ navigation, route }: StackScreenProps<'Catalog'>): ReactNode {
   const { t } = useTranslation(['catalog', 'common', 'imports', 'navigation']);
   const { type } = useProject();
   const formatItem = useCatalogItemFormatter();
@@ -23,6 +25,12 @@ export function CatalogScreen({ navigation }: StackScreenProps<'Catalog'>): Reac
   const [editor, setEditor] = useState<{ key: string; item?: WithId<CatalogItem> } | null>(null);
   const [isImporting, setIsImporting] = useState(false);
   const { itemCount, ...query } = useCatalogItems(searchText);
+  const scope = useProjectScope();
+  const linkedId = route.params?.catalogItemId;
+  useLinkedDocument(linkedId ? getProjectDocument(scope, 'catalogItems', linkedId) : null, {
+    openDocument: (item) => setEditor({ key: item.id, item }),
+    clearLink: () => navigation.setParams({ catalogItemId: undefined }),
+  });
   const addItem = (): void => setEditor({ key: createId() });
   const clearSearch = (): void => setSearchText('');
 

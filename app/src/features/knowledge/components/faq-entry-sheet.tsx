@@ -1,5 +1,13 @@
-import { getRevision, type FaqEntry, type QuestionKey, type WithId } from '@tafaddal/domain';
-import { faqTextSchema } from '@tafaddal/domain/schemas';
+import {
+  getArabicText,
+  getRevision,
+  needsTranslation,
+  type FaqEntry,
+  type QuestionKey,
+  type TranslatableText,
+  type WithId,
+} from '@tafaddal/domain';
+import { OPERATIONS } from '@tafaddal/domain/schemas';
 import type { ReactNode } from 'react';
 import { useEditForm } from '@/components/form/edit-form.hook';
 import { FormSheet } from '@/components/form/form-sheet';
@@ -9,6 +17,9 @@ import { Notice } from '@/components/ui/notice';
 import { showToast } from '@/components/ui/toast.store';
 import { useOperation } from '@/infrastructure/api/operation.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { FaqTranslationField } from './faq-translation-field';
+
+const schema = OPERATIONS.saveFaqEntry.input.pick({ question: true, answer: true, translation: true });
 
 interface FaqEntrySheetProps {
   /** The entry to edit. Without it the sheet creates one. */
@@ -39,11 +50,20 @@ export function FaqEntrySheet({
     },
   });
   const deletion = useOperation('deleteFaqEntry', { onSuccess: () => showToast({ message: t('editor.deleted') }) });
+  // A corrected Arabic text must not be merged silently with a colleague's new original.
+  const requiresReview = entry && needsTranslation(entry);
   const form = useEditForm({
-    schema: faqTextSchema,
+    schema,
     record: entry,
-    getValues: (record) => ({ question: record?.question ?? initialQuestion, answer: record?.answer ?? initialAnswer }),
-    fields: { question: { label: t('editor.question') }, answer: { label: t('editor.answer') } },
+    getValues: (record): TranslatableText => ({
+      question: record?.question ?? initialQuestion,
+      answer: record?.answer ?? initialAnswer,
+    }),
+    toInput: (values) => ({ ...values, translation: values.translation && getArabicText(values) }),
+    fields: {
+      question: { label: t('editor.question'), requiresReview },
+      answer: { label: t('editor.answer'), requiresReview },
+    },
     onSubmit: (input, { recordId }) => saving.mutateAsync({ ...input, faqEntryId: recordId, answeredQuestion }),
   });
 
@@ -62,14 +82,16 @@ export function FaqEntrySheet({
         lineCount={2}
         autoFocus={!entry && !initialQuestion}
       />
+      <FaqTranslationField name="question" entry={entry} />
       <FormTextField
         name="answer"
         label={t('editor.answer')}
-        hint={t('editor.answerHint')}
+        hint={needsTranslation(form.values) ? undefined : t('editor.answerHint')}
         multiline
         lineCount={6}
         autoFocus={!entry && Boolean(initialQuestion) && !initialAnswer}
       />
+      <FaqTranslationField name="answer" entry={entry} />
       {entry && (
         <DeleteButton
           label={t('editor.delete')}

@@ -21,18 +21,17 @@ export function PreviewResult({ result, onAddAnswer }: PreviewResultProps): Reac
   const { data: entries } = useLiveQuery(getFaqEntriesQuery(useProjectScope()));
   const { reply, handoverReason, sourceFaqIds } = result;
 
-  if (handoverReason) {
-    const needsAnswer = handoverReason === 'no_answer' || handoverReason === 'unverified_answer';
-    return (
-      <Notice
-        tone="warning"
-        icon="swap-horizontal"
-        title={t('preview.handover')}
-        message={t(`preview.reasons.${handoverReason}`, { defaultValue: t('preview.reasons.needs_person') })}
-        action={needsAnswer ? { label: t('preview.addAnswer'), icon: 'add', onPress: onAddAnswer } : undefined}
-      />
-    );
-  }
+  const needsAnswer = handoverReason === 'no_answer';
+  const handoverNotice = handoverReason && (
+    <Notice
+      tone="warning"
+      icon="swap-horizontal"
+      title={t('preview.handover')}
+      message={t(`preview.reasons.${handoverReason}`, { defaultValue: t('preview.reasons.needs_person') })}
+      action={needsAnswer ? { label: t('preview.addAnswer'), icon: 'add', onPress: onAddAnswer } : undefined}
+    />
+  );
+  if (!reply) return handoverNotice;
 
   const sourceNames = sourceFaqIds.flatMap((sourceId) =>
     sourceId === BUSINESS_INFO_SOURCE_ID
@@ -57,6 +56,7 @@ export function PreviewResult({ result, onAddAnswer }: PreviewResultProps): Reac
           {t('preview.source', { source: isolateText(sourceName) })}
         </Text>
       ))}
+      {handoverNotice}
     </Column>
   );
 }

@@ -7,9 +7,11 @@ import { ListScreen } from '@/components/ui/list-screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { SearchField } from '@/components/ui/search-field';
 import { ImportSheet } from '@/features/imports/components/import-sheet';
+import { getProjectDocument } from '@/infrastructure/firestore/collections';
 import { useLiveQuery } from '@/infrastructure/firestore/live-query.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useHasAccess, useProjectScope } from '@/infrastructure/session/session.hook';
+import { useLinkedDocument } from '@/navigation/hooks/linked-document.hook';
 import type { StackScreenProps } from '@/navigation/routes';
 import { FaqEmptyState } from '../components/faq-empty-state';
 import { FaqEntrySheet } from '../components/faq-entry-sheet';
@@ -24,19 +26,25 @@ const formatEntry = ({ question, answer }: FaqText): { title: string; subtitle: 
   subtitle: answer,
 });
 
-export function FaqScreen({ navigation }: StackScreenProps<'Faq'>): ReactNode {
+export function FaqScreen({ navigation, route }: StackScreenProps<'Faq'>): ReactNode {
   const { t } = useTranslation(['knowledge', 'common', 'imports', 'navigation']);
   const [searchText, setSearchText] = useState('');
   const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
   const [editorKey, setEditorKey] = useState(0);
   const [isImporting, setIsImporting] = useState(false);
-  const { data: entries, ...queryState } = useLiveQuery(getFaqEntriesQuery(useProjectScope()));
+  const scope = useProjectScope();
+  const { data: entries, ...queryState } = useLiveQuery(getFaqEntriesQuery(scope));
   const searchEntries = useMemo(
     () => entries && createTextSearch(entries, ({ question, answer }) => `${question} ${answer}`),
     [entries],
   );
   const hasInbox = useHasAccess('inbox');
   const entryCount = entries?.length ?? 0;
+  const linkedId = route.params?.faqEntryId;
+  useLinkedDocument(linkedId ? getProjectDocument(scope, 'faqEntries', linkedId) : null, {
+    openDocument: (entry) => setOpenSheet({ entry }),
+    clearLink: () => navigation.setParams({ faqEntryId: undefined }),
+  });
   const closeSheet = (): void => setOpenSheet(null);
   const addQuestion = (initialQuestion: string): void => setOpenSheet({ initialQuestion });
   const clearSearch = (): void => setSearchText('');
@@ -87,7 +95,9 @@ export function FaqScreen({ navigation }: StackScreenProps<'Faq'>): ReactNode {
         openSheet && (
           <FaqEntrySheet
             key={editorKey}
-            {...openSheet}
+            {...('entry' in openSheet
+              ? { entry: entries?.find(({ id }) => id === openSheet.entry.id) ?? openSheet.entry }
+              : openSheet)}
             onCreated={clearSearch}
             onAddAnother={addAnotherQuestion}
             onClose={closeSheet}

@@ -22,8 +22,8 @@ export const knowledgeEn = {
     editTitle: 'Edit question',
     question: 'Question',
     answer: 'Answer',
-    answerHint: 'Write prices, times and links in full. The assistant states none that you did not write.',
     conversationHint: 'Any customer may receive both texts as written. Remove names and personal details.',
+    answerHint: 'Customers get the question and the answer word for word.',
     saved: 'Question saved',
     delete: 'Delete question',
     deleteTitle: 'Delete this question?',
@@ -42,6 +42,13 @@ export const knowledgeEn = {
     emptyMessage:
       'When the assistant has no answer in a conversation that you can read, the question appears here with your team’s reply.',
   },
+  translation: {
+    question: 'Question in Arabic',
+    answer: 'Answer in Arabic',
+    hint: 'Customers get this text. You can correct it.',
+    pendingHint: 'Write it yourself, or leave it empty and the assistant will translate it.',
+    rejectedHint: 'The automatic translation was not accurate, so it is not used. Write the Arabic here.',
+  },
   preview: {
     title: 'Try a question',
     question: 'Write as a customer would',
@@ -54,9 +61,11 @@ export const knowledgeEn = {
     addAnswer: 'Write an answer',
     reasons: {
       customer_request: 'The customer is asking for a person.',
+      urgent: 'It looks urgent, and is marked so in Waiting.',
       needs_person: 'It needs a person to act or decide, such as an order, a booking or a complaint.',
       no_answer: 'The assistant found no clear answer in your FAQ or business info.',
-      unverified_answer: 'The reply could not be matched to what you wrote, so it was withheld.',
+      unverified_answer:
+        'The answer is in another language, and its translation was not accurate. Open it and write it in Arabic.',
       ai_unavailable: 'The AI service gave no usable reply. Try again.',
       ai_daily_limit: 'The assistant has reached its limit for today.',
     },

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@tafaddal/domain';
+import { getUrgentReply, MINUTE_MS } from '@tafaddal/domain';
 import { useState, type ReactNode } from 'react';
 import type { ButtonAction } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -15,17 +15,19 @@ import { HoursExceptionsSection } from '../components/hours-exceptions-section';
 import { ProjectHoursSheet } from '../components/hours-sheet';
 import { HoursSummary } from '../components/hours-summary';
 import { ProjectDetailsSheet } from '../components/project-details-sheet';
+import { UrgentReplySheet } from '../components/urgent-reply-sheet';
 import { ValueRow } from '../components/value-row';
 import { WaitThresholdSheet } from '../components/wait-threshold-sheet';
 import { useRegionLabels } from '../hooks/region-labels.hook';
 
-type SheetName = 'details' | 'businessInfo' | 'hours' | 'waitThreshold';
+type SheetName = 'details' | 'businessInfo' | 'hours' | 'urgentReply' | 'waitThreshold';
 
 export function BusinessSettingsScreen({ navigation }: StackScreenProps<'BusinessSettings'>): ReactNode {
   const { t } = useTranslation(['projects', 'common', 'navigation']);
   const { formatDuration } = useFormatters();
   const { getTimezoneLabel, getCurrencyLabel } = useRegionLabels();
   const project = useProject();
+  const urgentReply = getUrgentReply(project);
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
 
   const closeSheet = (): void => setSheetName(null);
@@ -64,6 +66,15 @@ export function BusinessSettingsScreen({ navigation }: StackScreenProps<'Busines
       </Section>
       <HoursExceptionsSection />
       <Section
+        title={t('urgentReply.title')}
+        description={t('urgentReply.description')}
+        action={getEditAction('urgentReply')}
+      >
+        <Card>
+          <Paragraph text={urgentReply || t('urgentReply.empty')} color={urgentReply ? 'text' : 'textMuted'} />
+        </Card>
+      </Section>
+      <Section
         title={t('waitThreshold.title')}
         description={t('waitThreshold.description')}
         action={getEditAction('waitThreshold')}
@@ -75,6 +86,7 @@ export function BusinessSettingsScreen({ navigation }: StackScreenProps<'Busines
       {sheetName === 'details' && <ProjectDetailsSheet onClose={closeSheet} />}
       {sheetName === 'businessInfo' && <BusinessInfoSheet onClose={closeSheet} />}
       {sheetName === 'hours' && <ProjectHoursSheet onClose={closeSheet} />}
+      {sheetName === 'urgentReply' && <UrgentReplySheet onClose={closeSheet} />}
       {sheetName === 'waitThreshold' && <WaitThresholdSheet onClose={closeSheet} />}
     </Screen>
   );

@@ -32,6 +32,18 @@ export const projectsEn = {
     empty: 'Nothing yet. Add your address, services, prices and ways to pay.',
     guidance: 'The assistant may tell customers anything written here, so leave out what is private.',
     placeholder: 'Address, services and prices, delivery, ways to pay…',
+    passages: 'What customers get',
+    passagesHint: 'The assistant sends a passage whole, word for word. Leave an empty line between two subjects.',
+    translation: 'In Arabic',
+  },
+  urgentReply: {
+    title: 'Reply to an urgent message',
+    description: 'The assistant sends this when a message suggests a danger to health or safety.',
+    empty: 'None yet. Customers are told that an employee will follow up.',
+    hints: {
+      shop: 'Write it in Arabic, with a number to call if you have one.',
+      clinic: 'Write it in Arabic, with your emergency number if you have one. Leave it empty for the standard text.',
+    },
   },
   hours: {
     title: 'Business hours',

@@ -46,7 +46,7 @@ function describeOpeningStatus(schedule: Schedule, now: Date): string {
   const formatClause = (prefix: string, instant: Date | null): string =>
     instant ? `، ${prefix} ${formatInstant(instant, schedule.timezone, now)}` : '';
   return status.isOpen
-    ? `نحن مفتوحون الآن${formatClause('حتى', status.closesAt)}.`
+    ? `نحن مفتوحون الآن${formatClause('ونغلق', status.closesAt)}.`
     : `نحن مغلقون الآن${formatClause('ونفتح', status.opensAt)}.`;
 }
 

@@ -62,17 +62,18 @@ export async function applyAmendment(
     if (event.type === 'deletion') enqueueAttachmentDeletions(context, message.attachments);
     if (event.type === 'edit') enqueueLinkPreview(context, { ...amendedMessage, messageId: message.id });
     if (event.type === 'edit' && message.inboundSequence !== null) {
+      const messageEvent = createCustomerMessageEvent(project, channel, dependencies.aiDisclosure.disclosureId);
       const editedConversation = applyConversationEvent(
         context,
         conversation,
-        {
-          ...createCustomerMessageEvent(project, channel, dependencies.aiDisclosure.disclosureId),
-          editedSequence: message.inboundSequence,
-        },
+        { ...messageEvent, editedSequence: message.inboundSequence },
         { ...getLastMessageFields(message.id, amendedMessage), lastMessageAt: max([conversation.lastMessageAt, now]) },
       );
       transaction.update(message.ref, { inboundSequence: editedConversation.inboundSequence });
-      requestAssistantReply(context, editedConversation);
+      requestAssistantReply(context, editedConversation, {
+        ...messageEvent,
+        firstSequence: editedConversation.inboundSequence,
+      });
     } else if (event.type !== 'reaction' && conversation.lastMessageId === message.id) {
       const { lastPreview, lastContentType } = getLastMessageFields(message.id, amendedMessage);
       transaction.update(conversation.ref, { lastPreview, lastContentType });

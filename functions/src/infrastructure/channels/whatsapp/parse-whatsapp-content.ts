@@ -11,7 +11,7 @@ import {
   textSchema,
   urlSchema,
 } from '../graph/webhook-fields';
-import { addReferral, createTextContent, UNSUPPORTED_CONTENT, type InboundContent } from '../inbound-event';
+import { addQuote, addReferral, createTextContent, UNSUPPORTED_CONTENT, type InboundContent } from '../inbound-event';
 
 function createMediaSchema(contentType: InboundContent['contentType']): z.ZodType<InboundContent> {
   return z
@@ -74,12 +74,16 @@ const CONTENT_SCHEMAS = new Map<string, z.ZodType<InboundContent>>([
 const typedMessageSchema = z.looseObject({
   type: z.string(),
   referral: createOptionalSchema({ headline: labelSchema, body: textSchema, source_url: urlSchema }),
-  context: createOptionalSchema({ referred_product: z.object({ product_retailer_id: labelSchema }) }),
+  context: createOptionalSchema({
+    id: externalIdSchema.optional(),
+    referred_product: createOptionalSchema({ product_retailer_id: labelSchema }),
+  }),
 });
 
 function getReferral({ referral, context }: z.infer<typeof typedMessageSchema>): Partial<MessageReferral> | undefined {
-  if (!referral && !context) return undefined;
-  return { ...referral, link: referral?.source_url, productId: context?.referred_product.product_retailer_id };
+  const product = context?.referred_product;
+  if (!referral && !product) return undefined;
+  return { ...referral, link: referral?.source_url, productId: product?.product_retailer_id };
 }
 
 /** A message holds its content in the property that its `type` names. */
@@ -87,5 +91,5 @@ export function parseWhatsAppContent(message: unknown): InboundContent {
   const { data } = typedMessageSchema.safeParse(message);
   if (!data) return UNSUPPORTED_CONTENT;
   const content = CONTENT_SCHEMAS.get(data.type)?.safeParse(data[data.type]).data ?? UNSUPPORTED_CONTENT;
-  return addReferral(content, getReferral(data));
+  return addReferral(addQuote(content, data.context?.id), getReferral(data));
 }

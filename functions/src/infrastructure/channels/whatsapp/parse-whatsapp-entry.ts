@@ -9,7 +9,7 @@ import {
   externalIdSchema,
   labelSchema,
 } from '../graph/webhook-fields';
-import { addQuote, type ChannelContact, type InboundEvent, type MessageEvent } from '../inbound-event';
+import type { ChannelContact, InboundEvent, MessageEvent } from '../inbound-event';
 import { parseWhatsAppContent } from './parse-whatsapp-content';
 
 const DELIVERY_STATES = {
@@ -36,7 +36,6 @@ const messageSchema = z.looseObject({
   from_user_id: optionalIdSchema,
   to: optionalIdSchema,
   to_user_id: optionalIdSchema,
-  context: createOptionalSchema({ id: externalIdSchema }),
   reaction: createOptionalSchema({ message_id: externalIdSchema, emoji: labelSchema }),
   edit: createOptionalSchema({ original_message_id: externalIdSchema, message: z.looseObject({}) }),
   revoke: createOptionalSchema({ original_message_id: externalIdSchema }),
@@ -116,7 +115,7 @@ function parseMessage(
         ...base,
         type,
         externalId: message.id,
-        content: addQuote(parseWhatsAppContent(message), message.context?.id),
+        content: parseWhatsAppContent(message),
       };
   }
 }

@@ -56,7 +56,7 @@ export function MessageContent({ message }: { message: Message }): ReactNode {
           onPress={() => openLink(getMapUrl(location))}
         />
       )}
-      {text !== '' && text !== location?.label && <MessageText text={text} />}
+      {text !== '' && text !== location?.label && <MessageText text={text} boldLines={message.boldLines} />}
       {earlierText && earlierText !== text ? (
         <Text variant="caption" color="textMuted">
           {t('messages.earlierText', { text: isolateText(earlierText) })}

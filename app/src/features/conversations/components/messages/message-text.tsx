@@ -16,7 +16,20 @@ function getLinkProps(url: string): object {
   });
 }
 
-export function MessageText({ text }: { text: string }): ReactNode {
+function emphasizeLines(text: string, boldLines: string[]): ReactNode {
+  if (boldLines.length === 0) return text;
+  return text.split(/(\n)/).map((line, index) =>
+    boldLines.includes(line) ? (
+      <Text key={index} weight="semibold">
+        {line}
+      </Text>
+    ) : (
+      line
+    ),
+  );
+}
+
+export function MessageText({ text, boldLines = [] }: { text: string; boldLines?: string[] }): ReactNode {
   const styles = useStyles();
   // On a phone, a long press opens the message's menu instead of selecting text.
   const isSelectable = useIsWideLayout() && Platform.OS === 'web';
@@ -28,7 +41,7 @@ export function MessageText({ text }: { text: string }): ReactNode {
             {segment.text}
           </Text>
         ) : (
-          segment.text
+          emphasizeLines(segment.text, boldLines)
         ),
       )}
     </Paragraph>

@@ -46,6 +46,8 @@ export const useStyles = createStyles(({ colors, radius, spacing, sizes: { touch
   employee: { backgroundColor: colors.primaryTint },
   failed: { borderColor: colors.danger },
   caption: { maxWidth: '100%', paddingHorizontal: spacing.xs },
+  sources: { maxWidth: '100%' },
+  source: { minWidth: touchTarget, maxWidth: '100%', justifyContent: 'center', borderRadius: radius.control },
   link: { textDecorationLine: 'underline' },
   photo: {
     width: MEDIA_WIDTH,
