@@ -61,8 +61,10 @@ export function useEditForm<Data extends Revisioned, Values extends FormikValues
 
   /** Makes `storedRecord` the base. Returns the merged values, or null if the user must decide. */
   function rebaseValues(edited: Values, storedRecord: WithId<Data>): Values | null {
-    const { values: base, unconfirmed } = baseRef.current;
+    const { record: baseRecord, values: baseValues, unconfirmed } = baseRef.current;
     const stored = getValues(storedRecord);
+    const isOwnCreation = !baseRecord && unconfirmed.length > 0 && getRevision(storedRecord) === 0;
+    const base = isOwnCreation ? stored : baseValues;
     const { updates, conflictNames } = mergeEdits({ base, edited, stored }, { rules: fields, unconfirmed, normalize });
     baseRef.current = { record: storedRecord, values: stored, unconfirmed: [] };
     void form.setValues((values) => ({ ...values, ...updates }), false);
@@ -99,11 +101,11 @@ export function useEditForm<Data extends Revisioned, Values extends FormikValues
 
   function saveValues(values: Values): Promise<unknown> {
     setConflict(undefined);
-    const baseRecord = baseRef.current.record;
-    // Merging a live record first saves the round trip of a refusal.
-    const isCurrent = record && baseRecord && getRevision(record) >= getRevision(baseRecord);
-    const hasChanged = isCurrent && record !== baseRecord && baseRef.current.unconfirmed.length === 0;
-    return submitValues(hasChanged ? rebaseValues(values, record) : values);
+    const { record: baseRecord, unconfirmed } = baseRef.current;
+    // Merging a live record first saves the round trip of a refusal, but it may lack an unconfirmed submission.
+    const isCurrent =
+      record && baseRecord && unconfirmed.length === 0 && getRevision(record) >= getRevision(baseRecord);
+    return submitValues(isCurrent ? rebaseValues(values, record) : values);
   }
 
   return { ...form, recordId, conflict };

@@ -8,6 +8,7 @@ import {
   type Message,
   type ParsedOperationInput,
 } from '@tafaddal/domain';
+import { isDeepStrictEqual } from 'node:util';
 import { prepareAttachmentClaim } from '@server/features/attachments/message-attachments';
 import { CONVERSATIONS, MESSAGES } from '@server/infrastructure/firestore/collections';
 import { readDocument, readQuery, type Stored } from '@server/infrastructure/firestore/read';
@@ -34,6 +35,17 @@ async function createContent(context: SendContext, input: MessageInput): Promise
   claimAttachments();
   const contentType = attachment ? 'image' : 'text';
   return { text, contentType, attachments, ...(template && { template, text: text || template.name }) };
+}
+
+/** A retry may omit `attachmentIds` and `template`, which the stored message supplies. */
+function hasSameContent(message: Message, input: MessageInput): boolean {
+  const storedIds = message.attachments.map(({ id }) => id);
+  const { text, attachmentIds = storedIds, template = message.template } = input;
+  return (
+    (text || (template?.name ?? '')) === message.text &&
+    isDeepStrictEqual(new Set(attachmentIds), new Set(storedIds)) &&
+    isDeepStrictEqual(template, message.template)
+  );
 }
 
 function getRetryContent({
@@ -106,6 +118,9 @@ export async function queueEmployeeMessage(
     throw new OperationError('invalid_input', `messageId=${messageId} identifies a message that no member sent`);
   }
   if (storedMessage && (storedMessage.deliveryState !== 'failed' || input.skipIfStored)) {
+    if (!hasSameContent(storedMessage, input)) {
+      throw new OperationError('edit_conflict', `messageId=${messageId} identifies a message with other content`);
+    }
     return { conversation, deliveryState: storedMessage.deliveryState };
   }
 

@@ -1,4 +1,4 @@
-import type { Channel, WithId } from '@tafaddal/domain';
+import { getRevision, type Channel, type WithId } from '@tafaddal/domain';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
@@ -13,7 +13,12 @@ export function EnableChannelsOffer({ channels }: { channels: WithId<Channel>[] 
   const { t } = useTranslation('consent');
   const { mutateAsync: setChannelAssistant } = useOperation('setChannelAssistant');
   const enableAll = useMutation({
-    mutationFn: () => Promise.all(channels.map(({ id }) => setChannelAssistant({ channelId: id, enabled: true }))),
+    mutationFn: () =>
+      Promise.all(
+        channels.map((channel) =>
+          setChannelAssistant({ channelId: channel.id, enabled: true, expectedRevision: getRevision(channel) }),
+        ),
+      ),
     onSuccess: () => showToast({ message: t('offer.done') }),
     onError: showErrorToast,
   });

@@ -12,6 +12,13 @@ export const projectsAr: ArabicTranslations<typeof projectsEn> = {
     currency: 'العملة',
   },
   create: { title: 'أنشئ مشروعك', message: 'المشروع يجمع محادثات نشاطك وفريقه.', submit: 'إنشاء المشروع' },
+  alreadyCreated: {
+    title: 'سبق إنشاء {{name}}',
+    message:
+      'نجحت محاولتك الأولى، فلم تُحفظ تعديلاتك. افتح المشروع وعدّل بياناته من الإعدادات (عدا نوعه)، أو ارجع وأنشئ مشروعاً ثانياً.',
+    open: 'فتح المشروع',
+    back: 'رجوع',
+  },
   settings: {
     details: 'البيانات الأساسية',
     saved: 'تم حفظ التغييرات.',

@@ -16,6 +16,13 @@ export const projectsEn = {
     message: 'A project holds the conversations and the team of one business.',
     submit: 'Create project',
   },
+  alreadyCreated: {
+    title: '{{name}} was already created',
+    message:
+      'Your first attempt went through, so your corrections were not saved. Open the project and change anything but its type in Settings, or go back and create a second one.',
+    open: 'Open the project',
+    back: 'Go back',
+  },
   settings: {
     details: 'Details',
     saved: 'Changes saved.',

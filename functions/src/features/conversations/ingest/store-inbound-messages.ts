@@ -1,7 +1,9 @@
 import {
   CHANNEL_CAPABILITIES,
   createCustomerMessageEvent,
+  hasProvider,
   INITIAL_CONVERSATION_STATE,
+  OperationError,
   type Conversation,
 } from '@tafaddal/domain';
 import { prepareCustomerUpsert } from '@server/features/customers/resolve-customer';
@@ -75,6 +77,13 @@ export async function storeInboundMessages(
       ? []
       : await readDocuments([ref, ...messageRefs], transaction);
     const newEvents = [...eventsById.values()].filter((_event, index) => !storedMessages[index]);
+    // A provider's repeated event may predate an edit, whereas a visitor's browser chooses the id itself.
+    const reusedMessage = storedMessages.find(
+      (message) => message && message.text !== eventsById.get(message.id)?.content.text,
+    );
+    if (reusedMessage && !hasProvider(channel.kind)) {
+      throw new OperationError('edit_conflict', `messageId=${reusedMessage.id} identifies a message with other text`);
+    }
     if (newEvents.length === 0) return channel.firstEventAt === null;
 
     const context = {
