@@ -63,7 +63,7 @@ export function CatalogItemSheet({ item, onCreated, onAddAnother, onClose }: Cat
           label={t(`${type}.delete`)}
           confirmation={{ title: t(`${type}.deleteTitle`), message: t(`${type}.deleteMessage`) }}
           onDelete={() => deletion.mutateAsync({ catalogItemId: item.id, expectedRevision: getRevision(item) })}
-          onDeleted={onClose}
+          onClose={onClose}
         />
       )}
     </FormSheet>

@@ -97,7 +97,7 @@ export function FaqEntrySheet({
           label={t('editor.delete')}
           confirmation={{ title: t('editor.deleteTitle'), message: t('editor.deleteMessage') }}
           onDelete={() => deletion.mutateAsync({ faqEntryId: entry.id, expectedRevision: getRevision(entry) })}
-          onDeleted={onClose}
+          onClose={onClose}
         />
       )}
     </FormSheet>

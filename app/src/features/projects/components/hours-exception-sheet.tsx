@@ -81,7 +81,7 @@ export function HoursExceptionSheet({
           onDelete={() =>
             updateProject.mutateAsync({ hoursExceptions: otherExceptions, expectedRevision: getRevision(project) })
           }
-          onDeleted={onClose}
+          onClose={onClose}
         />
       )}
     </FormSheet>
