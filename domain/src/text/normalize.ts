@@ -11,7 +11,8 @@ export function normalizeDigits(text: string): string {
 
 /** Removes the zero-width and bidirectional control characters that pasted right-to-left text carries. */
 export function removeInvisibleCharacters(text: string): string {
-  return text.replace(/[\u061C\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g, '');
+  // A joiner (U+200D) before a symbol is part of an emoji.
+  return text.replace(/\u200D(?!\p{So})|[\u061C\u200B\u200C\u200E\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/gu, '');
 }
 
 /** Removes invisible and control characters, and collapses whitespace. */

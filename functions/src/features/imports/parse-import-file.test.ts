@@ -88,6 +88,7 @@ describe('a catalog', () => {
     ['من 45', 'SAR', 'price_invalid'],
     ['25 ألف', 'IQD', 'price_invalid'],
     ['ريال', 'SAR', 'price_invalid'],
+    ['1.23E+06', 'LBP', 'price_invalid'],
     ['-5', 'SAR', 'price_invalid'],
   ])('reads the price %s in %s as %s', async (price, currency, expected) => {
     expect(await parse(`name\tprice\nx\t${price}`, { currency })).toMatchObject(
@@ -111,6 +112,10 @@ describe('a catalog', () => {
       { name: 'd', price: 1, durationMin: 75 },
       { name: 'e', price: 1 },
     ]);
+  });
+
+  it('keeps a joined emoji in a name', async () => {
+    expect((await parse('كيك 👩\u200D🍳,5')).rows).toEqual([{ name: 'كيك 👩\u200D🍳', price: 5 }]);
   });
 
   it('reports each invalid row by its number, and keeps the others', async () => {
@@ -161,6 +166,7 @@ describe('a refusal', async () => {
   it.each([
     ['import_file_empty', 'a.csv', ' \n,,\n'],
     ['import_file_empty', 'a.csv', 'name,price\n'],
+    ['import_file_empty', 'a.xlsx', ''],
     ['import_column_missing', 'a.csv', 'الصنف,الكمية\nكنافة,12'],
     ['import_columns_ambiguous', 'a.csv', 'الصنف,سعر الكيلو,سعر الصحن\nكنافة,45,12'],
     ['import_too_many_rows', 'a.csv', 'x,1\n'.repeat(10_000)],

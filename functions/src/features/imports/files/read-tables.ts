@@ -12,6 +12,7 @@ const TEXT_FILE_NAME = /^[^.]*$|\.(csv|tsv|txt)$/i;
 /** Returns the tables that the file may be meant as: a workbook's sheets, or a text split at each delimiter. */
 export async function readTables({ fileName, contentBase64 }: EncodedFile): Promise<Table[]> {
   const byteCount = Buffer.byteLength(contentBase64, 'base64');
+  if (byteCount === 0) return [];
   if (byteCount > LIMITS.importFileBytes) {
     throw new OperationError('import_file_too_large', `byteCount=${byteCount} exceeds ${LIMITS.importFileBytes}`);
   }
