@@ -1,5 +1,5 @@
 import { EMPTY_INTENT } from '@tafaddal/dev/fakes/ai/parse-staff-request';
-import { DAY_MS, MINUTE_MS } from '@tafaddal/domain';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@tafaddal/domain';
 import { describe, expect, it } from 'vitest';
 import { grantConsent } from '../../support/assistant-project';
 import { expectRefusal } from '../../support/expect-refusal';
@@ -145,6 +145,19 @@ describe('an appointment', () => {
       });
     }
     expect(await project.listDocuments('assistantActions')).toEqual([]);
+  });
+
+  it('follows dated hours, also past midnight', async () => {
+    const { project, owner } = await createClinic();
+    const hours = [0, 1, 2, 3, 4, 5, 6].map((day) => ({ day, open: '20:00', close: '02:00' }));
+    await owner.call('updateProject', {
+      hoursExceptions: [{ name: 'رمضان', from: '2000-01-01', to: '2099-01-01', hours }],
+    });
+    expect((await owner.askAssistant('book Noura tomorrow at 10 am')).text).toMatch(/outside business hours/);
+
+    const [{ start }] = await project.listDocuments('appointments');
+    await owner.call('confirmAction', await owner.proposeAction('move it to 1 am'));
+    expect(await project.listDocuments('appointments')).toMatchObject([{ start: new Date(+start + 10 * HOUR_MS) }]);
   });
 
   it('is booked once with a free staff member, also after a corrected proposal and a double tap', async () => {

@@ -72,6 +72,7 @@ export function createSampleDocuments(type: ProjectType) {
       text: 'مثل هذه الكعكة',
       attachments: [{ id: 'photo', url: PHOTO_URL, mime: 'image/jpeg', fileName: null, state: 'stored' }],
     },
+    'catalogItems/item': { name: 'وربات', price: 0.375, unit: 'حبة', available: true },
     'faqEntries/entry': { question: 'هل يوجد توصيل؟', answer: 'نعم، داخل عمّان.' },
     'orders/order': {
       ...customer,

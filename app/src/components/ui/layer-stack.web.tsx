@@ -6,7 +6,13 @@ import type { LayerStackProps } from './layer-stack.types';
 function DialogElement(props: ModalProps): ReactNode {
   // react-native-web records the element to which the focus returns only after an `autoFocus` took it.
   const [previousFocus] = useState(document.activeElement as HTMLElement | null);
-  useEffect(() => () => previousFocus?.focus(), [previousFocus]);
+  useEffect(
+    () => () => {
+      // A layer that replaces this one may already hold the focus.
+      if (document.activeElement === document.body) previousFocus?.focus();
+    },
+    [previousFocus],
+  );
   return <Modal transparent {...props} />;
 }
 

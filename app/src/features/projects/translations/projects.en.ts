@@ -36,9 +36,9 @@ export const projectsEn = {
   businessInfo: {
     title: 'About the business',
     description: 'The assistant answers customers from this and from the FAQ.',
-    empty: 'Nothing yet. Add your address, services, prices and ways to pay.',
+    empty: 'Nothing yet. Add your address, phone and ways to pay.',
     guidance: 'The assistant may tell customers anything written here, so leave out what is private.',
-    placeholder: 'Address, services and prices, delivery, ways to pay…',
+    placeholder: 'Address, phone, delivery, ways to pay…',
     passages: 'What customers get',
     passagesHint: 'The assistant sends a passage whole, word for word. Leave an empty line between two subjects.',
     translation: 'In Arabic',
