@@ -6,6 +6,7 @@ import {
   getAppointmentsQuery,
   getCustomerAppointmentsQuery,
 } from '@tafaddal/app/src/features/appointments/services/appointments.service';
+import { getCatalogItemsQuery } from '@tafaddal/app/src/features/catalog/services/catalog.service';
 import { getAiRequestsQuery } from '@tafaddal/app/src/features/consent/services/ai-requests.service';
 import {
   getInboxQuery,
@@ -76,6 +77,7 @@ const QUERY_MATRIX = [
   [getRecentAlertsQuery, '', withScope(), INBOX],
   [getRecentNotificationsQuery, '', withUser('onlyInbox'), ['onlyInbox']],
   [getFaqEntriesQuery, '', withScope(), [...SETTINGS, ...INBOX]],
+  [getCatalogItemsQuery, '', withScope(), [...SETTINGS, ...INBOX, ...ORDERS, ...APPOINTMENTS]],
   [getAiRequestsQuery, '', withScope(), SETTINGS],
   [getOrdersQuery, 'unfiltered', withScope(null), ORDERS],
   [getOrdersQuery, 'by status', withScope('new'), ORDERS],
