@@ -25,6 +25,7 @@ it.each([
   ['settings/business', 'shop', ['دينار أردني', /9:00 ص/, 'عيد الفطر']],
   ['settings/catalog', 'shop', ['وربات', /0\.375 د\.أ/]],
   ['settings/faq', 'shop', ['هل يوجد توصيل؟']],
+  ['settings/faq/unanswered', 'shop', ['هل تشحنون للعقبة؟', 'نعم، خلال يومين.']],
   ['settings/channels', 'shop', ['واتساب الفرع']],
   ['settings/team', 'shop', [/ليلى الحوراني/]],
   ['ai-consent', 'shop', [/Test AI/]],

@@ -16,6 +16,18 @@ const OPERATION_RESULTS: Partial<Record<OperationName, object>> = {
   listMessageTemplates: { templates: [{ name: 'ready', language: 'ar', body: 'طلبك جاهز', parameterCount: 0 }] },
   saveCustomer: { customerId: 'new-customer' },
   listInvitations: { invitations: [] },
+  listUnansweredQuestions: {
+    questions: [
+      {
+        conversationId: 'conversation',
+        messageId: 'message',
+        question: 'هل تشحنون للعقبة؟',
+        staffReply: 'نعم، خلال يومين.',
+        askedAt: '2026-03-09T08:00:00Z',
+      },
+    ],
+    hasMore: false,
+  },
   getAiDisclosure: { disclosureId: 'disclosure', providerName: 'Test AI', providerHost: 'ai.test' },
   getAnalytics: {
     ...Object.fromEntries(Object.keys(metrics).map((metric) => [metric, comparison])),
