@@ -53,8 +53,19 @@ export class ConsoleActions {
   }
 
   async sendCustomerMessage(customerId: string, content: CustomerContent, sentAt = Date.now()): Promise<void> {
-    await this.#fakes.graphApi.sendCustomerMessage({ id: customerId }, content, new Date(sentAt));
-    this.#fakes.graphApi.customerMessages.push({ customerId, content, sentAt });
+    const { messageId } = await this.#fakes.graphApi.sendCustomerMessage({ id: customerId }, content, new Date(sentAt));
+    this.#fakes.graphApi.customerMessages.push({ customerId, messageId, content, sentAt });
+  }
+
+  async editLastCustomerMessage(customerId: string, text: string): Promise<void> {
+    const message = this.listCustomerMessages(customerId).at(-1);
+    if (!message) throw new Error(`customerId=${customerId} has sent no message to edit`);
+    await this.#fakes.graphApi.editCustomerMessage({ id: customerId }, message.messageId, text);
+    message.content = text;
+  }
+
+  sendAutomaticGreeting(customerId: string): Promise<void> {
+    return this.#fakes.graphApi.sendProviderAppReply({ id: customerId }, 'أهلاً بك، نرد عليك في أقرب وقت.');
   }
 
   listCustomerMessages(customerId: string): CustomerMessage[] {

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { SoakProject } from './soak-project';
-import { retryRequest, type SoakRun } from './soak-run';
+import { AUTOMATIC_ECHO_TEXT, retryRequest, type SoakRun } from './soak-run';
 
 const REPLY_TIMEOUT_MS = 20_000;
 const FAQ_QUESTIONS = ['كم سعر كيلو الكنافة؟', 'هل عندكم توصيل؟', 'ما هي طرق الدفع؟', 'أين يقع المحل؟'];
@@ -13,6 +13,13 @@ const PAIRINGS = [
   { name: 'Customer messages sent concurrently', probability: 0.03, isConcurrent: true },
 ];
 const INTERRUPTION = [{ name: 'Take-over during a reply', probability: 0.02 }];
+const AUTOMATIC_ECHOES = [
+  { name: 'Automatic echo before the message', probability: 0.04, isFirst: true },
+  { name: 'Automatic echo after the message', probability: 0.04, isFirst: false },
+];
+/** A business's greeting is far likelier than its away message. */
+const GREETING_ECHOES = AUTOMATIC_ECHOES.map((echo) => ({ ...echo, probability: 0.25 }));
+const ABANDONMENT = [{ name: 'Last message left unanswered by its assignee', probability: 0.25 }];
 
 /** The refusals that a removal, a withdrawal or a concurrent transition causes. */
 const EXPECTED_REASONS = ['permission_denied', 'ai_consent_required', 'channel_assistant_off', 'invalid_transition'];
@@ -26,7 +33,12 @@ const STAFF_PLANS = [
 ];
 
 /** Calls `operationNames` in order as one employee, until one is refused. */
-async function runStaffPlan(run: SoakRun, project: SoakProject, operationNames: string[], input: { text: string }) {
+async function runStaffPlan(
+  run: SoakRun,
+  project: SoakProject,
+  operationNames: string[],
+  input: { conversationId: string; text: string },
+) {
   const { call, userId } = run.pickItem(`employee/${input.text}`, project.employees);
   try {
     for (const name of operationNames) {
@@ -45,7 +57,7 @@ async function runStaffPlan(run: SoakRun, project: SoakProject, operationNames: 
 export async function runCustomerSession(run: SoakRun, project: SoakProject, tags: string[]) {
   const { graphApi, pickEvent, pickItem } = run;
   const { id } = graphApi.createCustomer(pickItem(`channel/${tags[0]}`, project.channels).account);
-  const customer = { id, acknowledgedTexts: [] };
+  const customer = { id, acknowledgedTexts: [], echoCount: 0 };
   project.customers.push(customer);
   const countReplies = () => graphApi.sentMessages.filter(({ customerId }) => customerId === id).length;
   let conversationRef;
@@ -57,15 +69,30 @@ export async function runCustomerSession(run: SoakRun, project: SoakProject, tag
     return () => graphApi.behavior.deliverWebhook(webhook).then(() => customer.acknowledgedTexts.push(text));
   }
 
+  async function postEcho(messageSentAt: Date) {
+    await graphApi.sendProviderAppReply(customer, AUTOMATIC_ECHO_TEXT, new Date(+messageSentAt + 1000));
+    customer.echoCount++;
+  }
+
   for (let index = 0; index < tags.length; index++) {
     const tag = tags[index];
     const previousReplyCount = countReplies();
     const pairing = index + 1 < tags.length && pickEvent(`pairing/${tag}`, PAIRINGS);
-    const postMessage = prepareMessage(tag, new Date());
+    const sentAt = new Date();
+    const postMessage = prepareMessage(tag, sentAt);
     const postEarlierMessage = pairing ? prepareMessage(tags[++index], new Date(Date.now() - 1000)) : () => {};
+    const isAbandoned = index === tags.length - 1 && conversationRef && pickEvent(`abandonment/${tag}`, ABANDONMENT);
+    if (isAbandoned) {
+      await runStaffPlan(run, project, ['takeOverConversation'], { conversationId: conversationRef.id, text: tag });
+    }
+
+    const echo = pickEvent(`echo/${tag}`, conversationRef ? AUTOMATIC_ECHOES : GREETING_ECHOES);
+    if (echo?.isFirst) await postEcho(sentAt);
     await (pairing?.isConcurrent
       ? Promise.all([postMessage(), postEarlierMessage()])
       : postMessage().then(postEarlierMessage));
+    if (echo && !echo.isFirst) await postEcho(sentAt);
+    if (isAbandoned) return;
 
     const conversations = project.ref.collection('conversations');
     conversationRef ??= (await conversations.where('customerExternalId', '==', id).get()).docs[0].ref;

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { type SoakProject, toEpochMs } from './soak-project';
-import { type SoakRun, TAG_PATTERN } from './soak-run';
+import { AUTOMATIC_ECHO_TEXT, type SoakRun, TAG_PATTERN } from './soak-run';
+import { checkWaitAlerts } from './wait-alert-invariant';
 
 // The checks import no product code. They compare raw documents and commit times with what the test sent and what the
 // fakes received.
@@ -20,7 +21,8 @@ async function readConversations({ graphApi }: SoakRun, project: SoakProject) {
     const messages = await listDocuments(conversation.ref.collection('messages'));
     Object.assign(conversation, {
       inbound: messages.filter(({ sender }) => sender === 'customer'),
-      outgoing: messages.filter(({ sender }) => sender !== 'customer'),
+      outgoing: messages.filter(({ sender, text }) => sender !== 'customer' && text !== AUTOMATIC_ECHO_TEXT),
+      automaticEchoes: messages.filter(({ text }) => text === AUTOMATIC_ECHO_TEXT),
       deliveries: graphApi.sentMessages
         .filter(({ customerId }) => customerId === conversation.customerExternalId)
         .map((delivery) => ({ ...delivery, text: delivery.text.replace(FORMATTING_CHARACTERS, '') })),
@@ -31,7 +33,11 @@ async function readConversations({ graphApi }: SoakRun, project: SoakProject) {
 }
 
 function* checkExactlyOnce({ project, conversations }) {
-  for (const { id, acknowledgedTexts } of project.customers) {
+  for (const { id, acknowledgedTexts, echoCount } of project.customers) {
+    const echoes = conversations.find(({ customerExternalId }) => customerExternalId === id)?.automaticEchoes ?? [];
+    if (echoes.length !== echoCount || !echoes.every(({ isAutomatic }) => isAutomatic)) {
+      yield `customerId=${id} has isAutomatic=${echoes.map(({ isAutomatic }) => isAutomatic)} for echoCount=${echoCount}`;
+    }
     const storedTexts = conversations
       .filter(({ customerExternalId }) => customerExternalId === id)
       .map(({ inbound }) => inbound.map(({ text }) => text).sort());
@@ -40,7 +46,7 @@ function* checkExactlyOnce({ project, conversations }) {
     }
   }
   for (const { ref, outgoing, deliveries } of conversations) {
-    // The test sends no reply from a provider's own app, so such a message is the echo of one that is already stored.
+    // The test types no reply in a provider's own app, so such a message is the echo of one that is already stored.
     for (const message of outgoing.filter(({ sender, senderUserId }) => sender === 'employee' && !senderUserId)) {
       yield `${message.ref.path} is a stored echo of text=${message.text}`;
     }
@@ -172,6 +178,7 @@ function* checkAnalytics({ project, conversations, analytics, performance }) {
 export const INVARIANTS = {
   'Each acknowledged message is stored once, and none is delivered twice': checkExactlyOnce,
   'Each conversation is answered, with an employee, or in Waiting': checkNoneUnattended,
+  'Each wait past the threshold caused an alert with its true start': checkWaitAlerts,
   'Nothing is authorized after a withdrawal or written after a removal': checkRevocations,
   'Analytics equal an independent count': checkAnalytics,
 };
@@ -181,6 +188,8 @@ export async function readFinalState(run: SoakRun, project: SoakProject) {
     project,
     analytics: await project.owner.call('getAnalytics', { periodDays: 7 }),
     performance: await project.owner.call('getPerformance', { periodDays: 7 }),
+    jobRuns: run.jobRuns,
+    alerts: await listDocuments(project.ref.collection('alerts')),
     loggedAiRequests: await listDocuments(project.ref.collection('aiRequests')),
     conversations: await readConversations(run, project),
   };

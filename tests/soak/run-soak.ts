@@ -13,7 +13,7 @@ import { runMain } from '../../scripts/run-main';
 import { runCustomerSession } from './customer-session';
 import { injectServiceFaults, killActiveWorker, removeEmployee, withdrawConsentTemporarily } from './faults';
 import { INVARIANTS, readFinalState } from './invariants';
-import { createSoakProject, type SoakProject } from './soak-project';
+import { createSoakProject, type SoakProject, WAIT_THRESHOLD_MS } from './soak-project';
 import { createSoakRun, createTag, retryRequest, type SoakRun } from './soak-run';
 
 const CUSTOMERS_PER_PROJECT = 50;
@@ -61,16 +61,16 @@ async function generateLoad(run: SoakRun, projects: SoakProject[], customerCount
 }
 
 /** Runs the scheduled jobs periodically until `work` is done. */
-async function runJobsDuring({ stack }: SoakRun, work: Promise<void>) {
+async function runJobsDuring({ runScheduledJobs }: SoakRun, work: Promise<void>) {
   const isDone = work.then(() => true);
-  while (!(await Promise.race([isDone, sleep(JOB_INTERVAL_MS)]))) await retryRequest(() => stack.runScheduledJobs());
+  while (!(await Promise.race([isDone, sleep(JOB_INTERVAL_MS)]))) await retryRequest(runScheduledJobs);
 }
 
 /** The work of a killed worker resumes only when its task is due or its lease expires, which takes minutes. */
-function waitUntilDrained({ stack, graphApi }: SoakRun) {
+function waitUntilDrained({ stack, graphApi, runScheduledJobs }: SoakRun) {
   const isEmpty = async (collectionId: string) => (await stack.db.collectionGroup(collectionId).limit(1).get()).empty;
   async function isDrained() {
-    await stack.runScheduledJobs();
+    await runScheduledJobs();
     await graphApi.waitForWebhooks();
     return (await isEmpty('outboxes')) && (await isEmpty('tasks'));
   }
@@ -87,6 +87,7 @@ async function runSoak(run: SoakRun, customerCount: number) {
   const startTime = performance.now();
   await runStep(`Posting ${messageCount} messages`, runJobsDuring(run, generateLoad(run, projects, customerCount)));
   const durationSeconds = (performance.now() - startTime) / 1000;
+  await runStep('Waiting for the threshold', runJobsDuring(run, sleep(WAIT_THRESHOLD_MS)));
   await runStep('Waiting for retries', waitUntilDrained(run).then(run.graphApi.waitForWebhooks));
   const states = await pMap(projects, (project) => readFinalState(run, project), { concurrency: 1 });
   for (const project of projects) project.stopListening();
@@ -96,6 +97,7 @@ async function runSoak(run: SoakRun, customerCount: number) {
     'Customer messages': messageCount,
     Customers: customerCount,
     'Conversations opened': conversationCount,
+    'Wait alerts': states.flatMap(({ alerts }) => alerts).length,
   };
   await printTable(
     'Events',

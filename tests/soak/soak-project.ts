@@ -3,6 +3,8 @@ import { SHOP } from '@tafaddal/dev/seed/data/shop';
 import type { DocumentData, Timestamp } from 'firebase-admin/firestore';
 import type { SoakRun } from './soak-run';
 
+export const WAIT_THRESHOLD_MS = 60_000;
+
 export type SoakProject = Awaited<ReturnType<typeof createSoakProject>>;
 
 /** Epoch milliseconds with the microseconds as a fraction, so that two commits never compare as equal. */
@@ -13,7 +15,7 @@ export function toEpochMs({ seconds, nanoseconds }: Timestamp) {
 /** Creates a shop, and the records of what the test does to it and observes. */
 export async function createSoakProject({ stack }: SoakRun) {
   const project = await createProject(stack, { aiConsent: true, faq: Object.values(SHOP.faq) });
-  await project.owner.call('updateProject', { waitThresholdMin: 1 });
+  await project.owner.call('updateProject', { waitThresholdMin: WAIT_THRESHOLD_MS / 60_000 });
   const channels = [];
   for (const kind of ['whatsapp', 'messenger', 'instagram'] as const) channels.push(await project.connectChannel(kind));
   const employees = [];
@@ -34,7 +36,7 @@ export async function createSoakProject({ stack }: SoakRun) {
     employees,
     versionsByConversationId,
     stopListening,
-    customers: [] as { id: string; acknowledgedTexts: string[] }[],
+    customers: [] as { id: string; acknowledgedTexts: string[]; echoCount: number }[],
     /** From the commit of a withdrawal to just before the next grant was requested. */
     withdrawals: [] as { startTime: number; endTime: number }[],
     removalTimesByUserId: new Map<string, number>(),

@@ -5,6 +5,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 const MAX_ATTEMPT_COUNT = 20;
 const TAG_DIGITS = 'ضصثقفغعخحج';
 
+export const AUTOMATIC_ECHO_TEXT = 'نرد عليك في أقرب وقت';
+
 /** Matches the result of `createTag`. */
 export const TAG_PATTERN = new RegExp(`ظظ[${TAG_DIGITS}]+ظ`, 'g');
 
@@ -33,7 +35,15 @@ export function createSoakRun(stack: Stack, seed: string) {
   const getRandom = (key: string) => createHash('sha256').update(`${seed}/${key}`).digest().readUInt32BE() / 2 ** 32;
   const countEvent = (name: string) => (eventCounts[name] = (eventCounts[name] ?? 0) + 1);
 
+  const jobRuns: { startTime: number; endTime: number }[] = [];
+
   return {
+    jobRuns,
+    async runScheduledJobs() {
+      const startTime = Date.now();
+      await stack.runScheduledJobs();
+      jobRuns.push({ startTime, endTime: Date.now() });
+    },
     stack,
     ...stack.fakes,
     eventCounts,

@@ -55,7 +55,20 @@ export function initializeChat(): void {
     await sendMessage(input.value);
     input.value = '';
   });
-  renderList('#samples', Object.entries(SAMPLE_MESSAGES), ([label, content]) =>
-    createElement('button', { type: 'button', onclick: createListener(() => sendMessage(content)) }, label),
+  const actions = [
+    ...Object.entries(SAMPLE_MESSAGES).map(([label, content]) => ({ label, run: () => sendMessage(content) })),
+    {
+      label: 'Question with an automatic greeting',
+      run: () => sendMessage('هل عندكم توصيل؟').then(() => callConsole('sendAutomaticGreeting', currentCustomerId)),
+    },
+    {
+      label: 'Edit the last one to the typed text',
+      run: async () => {
+        if (input.reportValidity()) await callConsole('editLastCustomerMessage', currentCustomerId, input.value);
+      },
+    },
+  ];
+  renderList('#samples', actions, ({ label, run }) =>
+    createElement('button', { type: 'button', onclick: createListener(run) }, label),
   );
 }

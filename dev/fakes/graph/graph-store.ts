@@ -29,6 +29,7 @@ export interface MediaFile {
 
 export interface CustomerMessage {
   customerId: string;
+  messageId: string;
   content: CustomerContent;
   /** Epoch milliseconds. */
   sentAt: number;

@@ -20,6 +20,7 @@ export type WebhookContent =
 export type WebhookEvent = { messageId: string; timestamp: number } & (
   | { type: 'message'; content: WebhookContent }
   | { type: 'echo'; text: string; attachment?: { type: string; url: string }; appId?: number; callbackData?: string }
+  | { type: 'edit'; text: string }
   | { type: 'receipt'; status: ReceiptStatus; errorCode?: number; callbackData?: string }
 );
 
@@ -76,6 +77,10 @@ function createWhatsAppValue(customer: MetaCustomer, event: WebhookEvent): objec
       return {
         message_echoes: [{ ...header, to: waId, to_user_id: customer.id, type: 'text', text: { body: event.text } }],
       };
+    case 'edit': {
+      const edit = { original_message_id: event.messageId, message: { type: 'text', text: { body: event.text } } };
+      return { messages: [{ ...header, from: waId, from_user_id: customer.id, type: 'edit', edit }] };
+    }
     case 'receipt': {
       const status = {
         ...header,
@@ -119,6 +124,8 @@ function createMessagingEvent(account: MetaAccount, customer: MetaCustomer, even
       };
       return { sender: header.recipient, recipient: header.sender, timestamp, message };
     }
+    case 'edit':
+      return { ...header, message_edit: { mid, text: event.text } };
     case 'receipt':
       if (event.status !== 'read') return { ...header, delivery: { mids: [mid], watermark: timestamp } };
       return { ...header, read: account.kind === 'instagram' ? { mid } : { watermark: timestamp } };

@@ -24,6 +24,7 @@ export interface WebhookSender {
   /** Builds the signed webhook without delivering it, so that a test can duplicate, reorder or corrupt it. */
   createCustomerWebhook(customer: CustomerReference, content: CustomerContent, sentAt?: Date): CustomerWebhook;
   sendCustomerMessage(customer: CustomerReference, content: CustomerContent, sentAt?: Date): Promise<CustomerWebhook>;
+  editCustomerMessage(customer: CustomerReference, messageId: string, text: string): Promise<void>;
   /** Sends the read receipts for every unread message of this customer; on Instagram, only for the newest. */
   markRead(customer: CustomerReference): Promise<void>;
   /** Does nothing for a status that the message's channel kind does not report. */
@@ -82,6 +83,10 @@ export function createWebhookSender(
       const webhook = sender.createCustomerWebhook(customer, content, sentAt);
       await deliverWebhook(webhook);
       return webhook;
+    },
+    async editCustomerMessage({ id }, messageId, text) {
+      const event = { type: 'edit', messageId, timestamp: store.getTime(), text } as const;
+      await deliverWebhook(signEvent(store.getCustomer(id).accountId, id, event));
     },
     async markRead({ id }) {
       const unreadMessages = store.sentMessages.filter(({ customerId, isRead }) => customerId === id && !isRead);

@@ -1,0 +1,80 @@
+import { WAIT_THRESHOLD_MS } from './soak-project';
+
+const TIMESTAMP_RESOLUTION_MS = 1000;
+
+function listStatusChanges({ versions }) {
+  return versions
+    .map((version, index) => ({ ...version, previous: versions[index - 1] }))
+    .filter(({ status, previous }) => status !== previous?.status);
+}
+
+/** Neither a failed reply nor what the assistant sends in Waiting is an answer. */
+function listAnswerTimes({ outgoing, versions }) {
+  const isBotAt = (time) => versions.findLast(({ commitTime }) => commitTime <= time).status === 'bot';
+  return outgoing
+    .filter(
+      ({ sender, deliveryState, createTime }) =>
+        deliveryState !== 'failed' && (sender === 'employee' || isBotAt(createTime)),
+    )
+    .map(({ createTime }) => createTime);
+}
+
+/** A wait ends with an answer, or when an employee closes or returns the conversation. */
+function listEndTimes(conversation) {
+  const decisions = listStatusChanges(conversation).filter(
+    ({ status, previous }) =>
+      status === 'closed' || (status === 'bot' && previous?.status === 'assigned' && previous.assigneeId),
+  );
+  return [...listAnswerTimes(conversation), ...decisions.map(({ commitTime }) => commitTime)];
+}
+
+/** Groups the customer's messages by the time at which their wait ended, which is `Infinity` if it has not. */
+function listWaits(conversation) {
+  const endTimes = listEndTimes(conversation);
+  const getEndTime = ({ createTime }) => Math.min(...endTimes.filter((time) => time > createTime));
+  return [...new Set(conversation.inbound.map(getEndTime))].map((endTime) => ({
+    endTime,
+    firstMessage: conversation.inbound.find((message) => getEndTime(message) === endTime),
+  }));
+}
+
+/** An employee who takes over an overdue wait before the job's next run gets one more threshold. */
+function getDueTime(conversation, startTime: number, jobRuns) {
+  const dueTime = startTime + WAIT_THRESHOLD_MS;
+  const nextRun = jobRuns.find((jobRun) => jobRun.startTime > dueTime);
+  const takeover = listStatusChanges(conversation).find(
+    ({ status, commitTime }) => status === 'assigned' && commitTime > dueTime && commitTime < nextRun?.endTime,
+  );
+  return takeover ? takeover.commitTime + WAIT_THRESHOLD_MS : dueTime;
+}
+
+export function* checkWaitAlerts({ conversations, alerts, jobRuns }) {
+  for (const conversation of conversations) {
+    const { ref, versions, inbound } = conversation;
+    for (const { firstMessage, endTime } of listWaits(conversation)) {
+      const startTime = firstMessage.createTime;
+      const dueTime = getDueTime(conversation, startTime, jobRuns);
+      const dueRun = jobRuns.find((jobRun) => jobRun.startTime > dueTime && jobRun.endTime < endTime);
+      if (!dueRun) continue;
+
+      const alert = alerts.find(
+        ({ conversationId, createTime }) =>
+          conversationId === ref.id && createTime > startTime && createTime < dueRun.endTime + 1,
+      );
+      if (!alert) {
+        yield `${firstMessage.ref.path} was unanswered past the threshold without an alert`;
+        continue;
+      }
+      // A wait can outlast a close or a return, as when the reply before it fails, but never an answer.
+      const lastAnswerTime = listAnswerTimes(conversation).findLast((time) => time < startTime) ?? 0;
+      const oldestMessage = inbound.find(({ createTime }) => createTime > lastAnswerTime);
+      const earliestTime = oldestMessage.sentAt.toMillis() - TIMESTAMP_RESOLUTION_MS;
+      const waitingSince = versions
+        .findLast(({ commitTime }) => commitTime <= alert.createTime)
+        .waitingSince?.toMillis();
+      if (!(waitingSince >= earliestTime && waitingSince <= startTime)) {
+        yield `${firstMessage.ref.path} of createTime=${startTime} was alerted with waitingSince=${waitingSince}`;
+      }
+    }
+  }
+}
