@@ -119,7 +119,7 @@ export function hasUnseenMessage(state: ConversationState, lastSeenSequence = In
   return state.inboundSequence > lastSeenSequence;
 }
 
-/** The assistant's next turn covers the customer messages after this `inboundSequence`. */
+/** A conversation that returns to the assistant resumes after this `inboundSequence`. */
 export function getHandledSequence({ answeredSequence, handledSequence = 0 }: ConversationState): number {
   return Math.max(answeredSequence, handledSequence);
 }

@@ -97,8 +97,7 @@ export type ConversationEvent =
   /** In `waiting` it advances only `handledSequence`: the customer still waits for a person. */
   | { type: 'assistant_answer'; answeredSequence: number; messageId?: string }
   | EmployeeMessageEvent
-  /** `handledSequence` is the last message of the assistant's turn, by default the newest. */
-  | { type: 'handover'; reason: HandoverReason; handledSequence?: number }
+  | { type: 'handover'; reason: HandoverReason }
   | ReplyFailedEvent
   | { type: 'automatic_echo' }
   | { type: 'assign'; assigneeId: string }
@@ -180,9 +179,9 @@ function selectSteps(state: ConversationState, event: ConversationEvent, context
     case 'employee_message':
       return selectEmployeeMessageSteps(state, event);
     case 'handover': {
-      const { reason, handledSequence = state.inboundSequence } = event;
+      const { reason } = event;
       if (status === 'closed') return [];
-      const steps = isAssistantDecision(reason) ? [markHandled(handledSequence)] : [];
+      const steps = isAssistantDecision(reason) ? [markHandled(state.inboundSequence)] : [];
       if (status !== 'waiting') return [...steps, enterWaiting(reason)];
       return reason === 'urgent' ? [...steps, setFields({ handoverReason: reason })] : steps;
     }

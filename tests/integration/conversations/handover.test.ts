@@ -51,6 +51,19 @@ it('alerts once, at the threshold after the message, across assignments and a fa
   expect(await project.listDocuments('alerts')).toHaveLength(1);
 });
 
+it('applies a lower threshold to a customer who waits for an assignee', async () => {
+  const project = await createTestProject(server);
+  await project.owner.call(
+    'takeOverConversation',
+    await (await connectTestChannel(server, project)).startConversation(),
+  );
+  await project.owner.call('updateProject', { waitThresholdMin: 1 });
+  await server.runTasks();
+  server.clock.advance(MINUTE_MS);
+  await server.runJob('sendWaitAlerts');
+  expect(await project.listDocuments('alerts')).toHaveLength(1);
+});
+
 describe('stopping the assistant', () => {
   it('on a channel moves only the unanswered conversations', async () => {
     const { owner, channel, answered, unanswered } = await startAnsweredAndUnanswered();

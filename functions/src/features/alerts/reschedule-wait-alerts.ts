@@ -6,11 +6,13 @@ import { getCollection } from '@server/infrastructure/firestore/references';
 import { defineTaskHandler } from '@server/infrastructure/tasks/task-handler';
 import { RESCHEDULE_WAIT_ALERTS } from './tasks';
 
-export const rescheduleWaitAlerts = defineTaskHandler(RESCHEDULE_WAIT_ALERTS, (dependencies) => {
-  const pendingAlerts = getCollection(dependencies.projectRef, CONVERSATIONS).where('alertDueAt', '>', new Date(0));
-  return processDocuments(pendingAlerts.orderBy('alertDueAt'), ({ ref }) =>
-    runConversationTransaction(dependencies, ref, (context, conversation) =>
-      applyConversationEvent(context, conversation, { type: 'threshold_changed' }),
-    ),
-  );
+export const rescheduleWaitAlerts = defineTaskHandler(RESCHEDULE_WAIT_ALERTS, async (dependencies) => {
+  const conversations = getCollection(dependencies.projectRef, CONVERSATIONS);
+  for (const deadlineField of ['replyDueAt', 'alertDueAt']) {
+    await processDocuments(conversations.where(deadlineField, '>', new Date(0)).orderBy(deadlineField), ({ ref }) =>
+      runConversationTransaction(dependencies, ref, (context, conversation) =>
+        applyConversationEvent(context, conversation, { type: 'threshold_changed' }),
+      ),
+    );
+  }
 });
