@@ -88,8 +88,8 @@ export interface Message {
   earlierText?: string | null;
   /** Set on an echo that looks like a greeting or away message, and so does not count as a reply. */
   isAutomatic?: boolean;
-  /** Of an employee's reply: the newest customer message that its author had seen. */
-  lastSeenSequence?: number;
+  /** Of an outgoing message: the conversation's `answeredSequence` once it was queued. */
+  answeredSequence?: number;
   deliveryState: DeliveryState;
   failureCode: DeliveryFailureCode | null;
   /** The provider's id. For a message that is sent in parts it is that of the last part, and null until then. */

@@ -86,6 +86,18 @@ export function enterWaiting(reason: HandoverReason): TransitionStep {
   };
 }
 
+/** Moves the timer and a pending alert to the message that is still unanswered, if any. */
+export const shortenWait: TransitionStep = ({ waitingSince, alertDueAt, unansweredSince = null }, context) => {
+  if (!waitingSince) return {};
+  return {
+    changes: {
+      waitingSince: unansweredSince ?? waitingSince,
+      alertDueAt: alertDueAt && unansweredSince && addThreshold(unansweredSince, context),
+      needsPersonSince: unansweredSince,
+    },
+  };
+};
+
 /** No assignment postpones the threshold. Whoever takes a wait that is past it already gets a whole one to reply. */
 function getAssigneeDeadline(state: ConversationState, context: TransitionContext): Date | null {
   if (state.status === 'assigned') return state.replyDueAt;

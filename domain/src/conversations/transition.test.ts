@@ -20,6 +20,7 @@ const ECHO = { type: 'employee_message', userId: null };
 const FAILURE = { type: 'reply_failed', reason: 'delivery_failed', messageId: 'first' };
 const SUPERSEDED_FAILURE = { ...FAILURE, isSuperseded: true };
 const SECOND_FAILURE = { ...FAILURE, messageId: 'second' };
+const CONFIRMATION = { type: 'reply_confirmed', answeredSequence: 1 };
 const RETURN = { type: 'return_to_assistant' };
 const CLOSE = { type: 'close' };
 const READ = { type: 'read' };
@@ -205,6 +206,7 @@ describe('a failed reply', () => {
       [MESSAGE, HANDOVER, ...TEN_MINUTES, ASSIGN, REPLY, FAILURE],
       RESUMED_WAIT,
     ],
+    ['raises no alert once it proves delivered', [MESSAGE, ANSWER, FAILURE, CONFIRMATION], { alertDueAt: null }],
     ['keeps it urgent', [MESSAGE, URGENT, REPLY, FAILURE], { handoverReason: 'urgent' }],
     [
       'leaves an assignee the original deadline',
@@ -277,7 +279,7 @@ it('preserves the invariants over any sequence of events', () => {
   const anyEvent = fc.constantFrom(
     ...[MESSAGE, MESSAGE_WITHOUT_ASSISTANT, ANSWER, HANDOVER, ALERT_FIRED, THRESHOLD_CHANGED],
     ...[ASSIGN, REPLY, COLLEAGUE_REPLY, ECHO, FAILURE, RETURN, CLOSE, READ],
-    ...[URGENT, OVERDUE, WITHDRAWAL, EDIT, SECOND_REPLY, SECOND_FAILURE, SUPERSEDED_FAILURE],
+    ...[URGENT, OVERDUE, WITHDRAWAL, EDIT, SECOND_REPLY, SECOND_FAILURE, SUPERSEDED_FAILURE, CONFIRMATION],
   );
   const property = fc.property(fc.array(anyEvent, { minLength: 20, maxLength: 40 }), (events) => {
     let previous = INITIAL_CONVERSATION_STATE;

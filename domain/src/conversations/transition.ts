@@ -33,6 +33,7 @@ import {
   requirePerson,
   scheduleDeadline,
   setFields,
+  shortenWait,
   type Transition,
   type TransitionContext,
   type TransitionStep,
@@ -99,6 +100,8 @@ export type ConversationEvent =
   | EmployeeMessageEvent
   | { type: 'handover'; reason: HandoverReason }
   | ReplyFailedEvent
+  /** A reply that had counted as failed did reach the customer. The status stays. */
+  | { type: 'reply_confirmed'; answeredSequence: number; firstUnseenAt?: Date }
   | { type: 'automatic_echo' }
   | { type: 'assign'; assigneeId: string }
   | { type: 'return_to_assistant' }
@@ -187,6 +190,8 @@ function selectSteps(state: ConversationState, event: ConversationEvent, context
     }
     case 'reply_failed':
       return selectReplyFailedSteps(state, event, context);
+    case 'reply_confirmed':
+      return [markAnswered(event.answeredSequence, event.firstUnseenAt), shortenWait, scheduleDeadline];
     case 'automatic_echo':
       return [];
     case 'assign':

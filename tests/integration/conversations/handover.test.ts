@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@tafaddal/domain';
 import { describe, expect, it } from 'vitest';
-import { createAssistantProject, DELIVERY_QUESTION } from '../../support/assistant-project';
+import { createAssistantProject, DELIVERY_QUESTION, enableAssistant } from '../../support/assistant-project';
 import { connectTestChannel } from '../../support/test-channel';
 import { createTestProject } from '../../support/test-project';
 import { startTestServer } from '../../support/test-server';
@@ -62,6 +62,21 @@ it('applies a lower threshold to a customer who waits for an assignee', async ()
   server.clock.advance(MINUTE_MS);
   await server.runJob('sendWaitAlerts');
   expect(await project.listDocuments('alerts')).toHaveLength(1);
+});
+
+it('counts from the next message once an echo confirms an assistant answer whose response was lost', async () => {
+  const { graphApi, clock } = server;
+  const project = await createTestProject(server);
+  const channel = await connectTestChannel(server, project, 'instagram');
+  await enableAssistant(server, project, channel.id);
+  const { customer, readConversation } = await channel.startConversation(DELIVERY_QUESTION);
+  graphApi.behavior.automaticEchoes = false;
+  graphApi.enqueueResponse({ fault: 'drop' });
+  await server.runTasks();
+  clock.advance(MINUTE_MS);
+  await customer.sendMessage('وكم السعر؟');
+  await graphApi.sendEcho(graphApi.sentMessages[0]);
+  expect(await readConversation()).toMatchObject({ status: 'waiting', waitingSince: clock.now(), unreadCount: 1 });
 });
 
 describe('stopping the assistant', () => {

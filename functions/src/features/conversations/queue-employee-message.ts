@@ -1,5 +1,4 @@
 import {
-  hasUnseenMessage,
   CHANNEL_CAPABILITIES,
   isReplyWindowOpen,
   OperationError,
@@ -11,12 +10,13 @@ import {
 import { isDeepStrictEqual } from 'node:util';
 import { prepareAttachmentClaim } from '@server/features/attachments/message-attachments';
 import { CONVERSATIONS, MESSAGES } from '@server/infrastructure/firestore/collections';
-import { readDocument, readQuery, type Stored } from '@server/infrastructure/firestore/read';
-import { getCollection, getDocumentRef } from '@server/infrastructure/firestore/references';
+import { readDocument, type Stored } from '@server/infrastructure/firestore/read';
+import { getDocumentRef } from '@server/infrastructure/firestore/references';
 import type { MemberTransaction } from '@server/infrastructure/operations/context';
 import type { Settings } from '@server/infrastructure/settings';
 import { requireConversation } from '@server/shared/require-conversation';
 import { queueOutgoingMessage } from './outbox/queue-outgoing-message';
+import { readFirstUnseenAt } from './read-first-unseen-at';
 
 type SendContext = MemberTransaction & { settings: Settings };
 type MessageInput = Omit<ParsedOperationInput<'sendMessage'>, 'projectId'>;
@@ -86,19 +86,6 @@ function assertChannelAcceptsContent(
   }
 }
 
-/** If a reply answers only some of the unanswered messages, the wait continues from the first of the others. */
-async function readFirstUnseenAt(
-  conversation: Stored<Conversation>,
-  lastSeenSequence: number,
-): Promise<Date | undefined> {
-  if (lastSeenSequence <= conversation.answeredSequence || !hasUnseenMessage(conversation, lastSeenSequence)) {
-    return undefined;
-  }
-  const unseenMessages = getCollection(conversation.ref, MESSAGES).where('inboundSequence', '>', lastSeenSequence);
-  const [message] = await readQuery(unseenMessages.orderBy('inboundSequence').limit(1));
-  return message?.editedAt ?? message?.sentAt;
-}
-
 /**
  * Queues the caller's message, or queues a failed one again. It reads, so it must precede the transaction's writes.
  * If the result is `queued`, pass its `conversation` to `deliverMessages` after the commit.
@@ -128,7 +115,7 @@ export async function queueEmployeeMessage(
   const firstUnseenAt = await readFirstUnseenAt(conversation, lastSeenSequence);
   const content = storedMessage ? getRetryContent(storedMessage) : await createContent(context, input);
   assertChannelAcceptsContent(conversation, content, now);
-  const message = { ...content, messageId, sender: 'employee', senderUserId: caller.userId, lastSeenSequence } as const;
+  const message = { ...content, messageId, sender: 'employee', senderUserId: caller.userId } as const;
   const event = { type: 'employee_message', userId: caller.userId, lastSeenSequence, firstUnseenAt } as const;
   return { conversation: queueOutgoingMessage(context, conversation, message, event), deliveryState: 'queued' };
 }

@@ -3,12 +3,16 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { getParentProjectRef, MEMBERS } from '@server/infrastructure/firestore/collections';
 import { readDocument, readDocuments, type Stored } from '@server/infrastructure/firestore/read';
 import { getDocumentRef, type DocumentRef } from '@server/infrastructure/firestore/references';
+import type { ProjectTransaction } from '@server/infrastructure/operations/context';
 import { applyConversationEvent } from '../apply-conversation-event';
+import { readFirstUnseenAt } from '../read-first-unseen-at';
 
-/**
- * If the last message is a failed one among `confirmedMessages`, resets `isLastMessageFailed`, and an employee's reply
- * counts as the answer again. It must precede the other writes.
- */
+async function hasInboxAccess({ project, transaction }: ProjectTransaction, userId: string): Promise<boolean> {
+  const member = await readDocument(getDocumentRef(project.ref, MEMBERS, userId), transaction);
+  return member !== null && hasAccess(member, 'inbox');
+}
+
+/** Makes the failed ones among `confirmedMessages` count as answers again. It must precede the other writes. */
 export async function revertDeliveryFailure(
   { transaction, now }: { transaction: Transaction; now: Date },
   conversationRef: DocumentRef<Conversation>,
@@ -20,16 +24,18 @@ export async function revertDeliveryFailure(
     [getParentProjectRef(conversationRef), conversationRef],
     transaction,
   );
-  const message = failedMessages.find(({ id }) => id === conversation?.lastMessageId);
-  if (!project || !conversation || !message) return;
+  if (!project || !conversation) return;
+  const context = { transaction, project, now };
+  const lastMessage = failedMessages.find(({ id }) => id === conversation.lastMessageId);
+  const answeredSequence = Math.max(...failedMessages.map((message) => message.answeredSequence ?? 0));
+  const firstUnseenAt = await readFirstUnseenAt(conversation, answeredSequence);
 
-  const { id: messageId, senderUserId: userId, lastSeenSequence } = message;
-  const sender = userId && (await readDocument(getDocumentRef(project.ref, MEMBERS, userId), transaction));
-  const { status, assigneeId } = conversation;
-  const isUnclaimed = status === 'waiting' || (status === 'assigned' && assigneeId === userId);
-  transaction.update(conversationRef, { isLastMessageFailed: false });
-  if (sender && hasAccess(sender, 'inbox') && isUnclaimed) {
-    const event = { type: 'employee_message', userId, messageId, lastSeenSequence } as const;
-    applyConversationEvent({ transaction, project, now }, conversation, event);
+  const userId = lastMessage?.senderUserId;
+  if (userId && conversation.status === 'waiting' && (await hasInboxAccess(context, userId))) {
+    const reply = { userId, messageId: lastMessage.id, lastSeenSequence: answeredSequence, firstUnseenAt };
+    applyConversationEvent(context, conversation, { type: 'employee_message', ...reply });
+  } else if (answeredSequence > conversation.answeredSequence) {
+    applyConversationEvent(context, conversation, { type: 'reply_confirmed', answeredSequence, firstUnseenAt });
   }
+  if (lastMessage) transaction.update(conversationRef, { isLastMessageFailed: false });
 }

@@ -17,7 +17,7 @@ import { applyConversationEvent } from '../apply-conversation-event';
 import { getLastMessageChanges } from '../last-message-fields';
 import { getOutboxRef, type OutboxEntry } from './outbox';
 
-type OptionalField = 'senderUserId' | 'contentType' | 'attachments' | 'template' | 'lastSeenSequence';
+type OptionalField = 'senderUserId' | 'contentType' | 'attachments' | 'template';
 type AssistantField = 'aiRequestId' | 'boldLines' | 'sources' | 'sourceFaqIds' | 'handoverReason';
 
 export interface OutgoingMessage extends Partial<Pick<Message, OptionalField | AssistantField | 'externalIds'>> {
@@ -41,13 +41,14 @@ export function queueOutgoingMessage(
   // A provider's clock may be ahead of ours, and a reply must sort after the message that it answers.
   const sentAt = max([now, addMilliseconds(conversation.lastMessageAt, 1)]);
   const message = createMessage({ ...fields, conversationId: conversation.id, sentAt, deliveryState: 'queued' });
-  transaction.set(getDocumentRef(conversation.ref, MESSAGES, messageId), message);
   enqueueLinkPreview(context, { ...message, messageId });
 
   const changes = { ...otherChanges, ...getLastMessageChanges(messageId, message) };
   const isReply = event.type === 'employee_message' || event.type === 'assistant_answer';
   const trackedEvent = isReply ? { ...event, messageId } : event;
   const updatedConversation = applyConversationEvent(context, conversation, trackedEvent, changes);
+  const { answeredSequence } = updatedConversation;
+  transaction.set(getDocumentRef(conversation.ref, MESSAGES, messageId), { ...message, answeredSequence });
   const entry: OutboxEntry = {
     messageId,
     ...(message.aiRequestId && { aiRequestId: message.aiRequestId }),
