@@ -66,7 +66,7 @@ it('applies a lower threshold to a customer who waits for an assignee', async ()
 
 it('counts from the next message once an echo confirms an assistant answer whose response was lost', async () => {
   const { graphApi, clock } = server;
-  const project = await createTestProject(server);
+  const { project } = await createAssistantProject(server);
   const channel = await connectTestChannel(server, project, 'instagram');
   await enableAssistant(server, project, channel.id);
   const { customer, readConversation } = await channel.startConversation(DELIVERY_QUESTION);
