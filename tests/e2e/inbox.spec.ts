@@ -118,7 +118,7 @@ test('acceptance check 7: a channel chip lists only that channel, beyond the loa
   await page.getByRole('button', { name: 'Messenger', exact: true }).click();
   await expect(page.getByTestId('conversation-row')).toHaveText([/Reem/]);
 
-  await page.getByRole('button', { name: 'All', exact: true }).click();
+  await page.getByRole('button', { name: 'Messenger', exact: true }).click();
   await getConversationRow(page, 'Customer 59').hover();
   await expect(async () => {
     await page.mouse.wheel(0, 3000);

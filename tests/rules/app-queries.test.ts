@@ -9,10 +9,11 @@ import {
 import { getCatalogItemsQuery } from '@tafaddal/app/src/features/catalog/services/catalog.service';
 import { getAiRequestsQuery } from '@tafaddal/app/src/features/consent/services/ai-requests.service';
 import {
+  getIdleWaitingQuery,
   getInboxQuery,
   getMessagesQuery,
-  getUnreadQuery,
   getWaitingQuery,
+  INBOX_VIEWS,
 } from '@tafaddal/app/src/features/conversations/services/conversations.service';
 import { getFaqEntriesQuery } from '@tafaddal/app/src/features/knowledge/services/faq.service';
 import {
@@ -66,10 +67,12 @@ const QUERY_MATRIX = [
   [getChannelsQuery, '', withScope(), MEMBERS],
   [getMembersQuery, '', withScope(200), TEAM],
   [getAuditEventsQuery, '', withScope(), TEAM],
-  [getInboxQuery, 'unfiltered', withFilter(null), INBOX],
-  [getInboxQuery, 'by channel', withFilter({ field: 'channelId', id: 'channel' }), INBOX],
-  [getInboxQuery, 'by employee', withFilter({ field: 'assigneeId', id: 'scopedInbox' }), INBOX],
-  [getUnreadQuery, '', ({ scope, member }) => [scope, member], INBOX],
+  ...INBOX_VIEWS.flatMap((view) => [
+    [getInboxQuery, view, withFilter({ view }), INBOX],
+    [getInboxQuery, `${view} by channel`, withFilter({ view, channelId: 'channel' }), INBOX],
+    [getInboxQuery, `${view} by employee`, withFilter({ view, assigneeId: 'onlyInbox' }), INBOX],
+  ]),
+  [getIdleWaitingQuery, '', withScope(), INBOX],
   [getWaitingQuery, '', withScope(), INBOX],
   [getMessagesQuery, 'bot', withScope('bot'), WHOLE_INBOX],
   [getMessagesQuery, 'assigned to scopedInbox', withScope('own'), [...WHOLE_INBOX, 'scopedInbox']],

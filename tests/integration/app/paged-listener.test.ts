@@ -23,7 +23,11 @@ async function listenToInbox() {
   await writeConversations(createIds(0, 100).map((id, index) => [id, { lastMessageAt: new Date(1000 - index) }]));
 
   let result = { items: [], hasMore: false };
-  const definition = getInboxQuery({ firestore, projectId: 'p1' }, { role: 'owner', status: 'active' }, null);
+  const definition = getInboxQuery(
+    { firestore, projectId: 'p1' },
+    { role: 'owner', status: 'active' },
+    { view: 'all' },
+  );
   const listener = listenToPages(definition, {
     onData: (data) => (result = data),
     onUnreachable() {},

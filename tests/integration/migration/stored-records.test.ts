@@ -66,7 +66,7 @@ describe.each(['before', 'after'])('%s the migration, the records of release 1',
       'shop/alerts': getRecentAlertsQuery(owner.scope),
       'shop/auditEvents': getAuditEventsQuery(owner.scope),
       'shop/channels': getChannelsQuery(owner.scope),
-      'shop/conversations': getInboxQuery(owner.scope, owner.member, null),
+      'shop/conversations': getInboxQuery(owner.scope, owner.member, { view: 'all' }),
       [`shop/conversations/${conversationIds.waiting}/messages`]: getMessagesQuery(
         employee.scope,
         conversationIds.waiting,
@@ -82,7 +82,7 @@ describe.each(['before', 'after'])('%s the migration, the records of release 1',
     }
 
     const { assigned, unnamed, waiting, closed } = conversationIds;
-    expect(await listIds(getInboxQuery(employee.scope, employee.member, null))).toEqual(
+    expect(await listIds(getInboxQuery(employee.scope, employee.member, { view: 'all' }))).toEqual(
       [assigned, unnamed, waiting].sort(),
     );
     await assertFails(listIds(getMessagesQuery(employee.scope, closed)));

@@ -10,6 +10,8 @@ import { Text } from './text';
 
 interface ChipProps {
   label: string;
+  /** The visible text, if it differs from the accessible `label`. Empty for a chip that shows only its icon. */
+  shortLabel?: string;
   onPress: () => void;
   icon?: IconName;
   channelKind?: ChannelKind;
@@ -19,7 +21,16 @@ interface ChipProps {
   disabled?: boolean;
 }
 
-export function Chip({ label, onPress, icon, channelKind, leading, isSelected, disabled }: ChipProps): ReactNode {
+export function Chip({
+  label,
+  shortLabel = label,
+  onPress,
+  icon,
+  channelKind,
+  leading,
+  isSelected,
+  disabled,
+}: ChipProps): ReactNode {
   const styles = useStyles();
   const color = isSelected ? 'onPrimary' : undefined;
   return (
@@ -37,9 +48,11 @@ export function Chip({ label, onPress, icon, channelKind, leading, isSelected, d
           {leading}
           {channelKind && <ChannelIcon kind={channelKind} color={color} />}
           {icon && <Icon name={icon} size={16} color={color} />}
-          <Text variant="secondary" color={color} numberOfLines={1}>
-            {label}
-          </Text>
+          {shortLabel ? (
+            <Text variant="secondary" color={color} numberOfLines={1}>
+              {shortLabel}
+            </Text>
+          ) : null}
         </View>
       )}
     </Pressable>

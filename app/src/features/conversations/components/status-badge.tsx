@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Badge } from '@/components/ui/badge';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useStaffNames } from '@/infrastructure/session/directory.hook';
+import { getGivenName } from '../services/given-name';
 import { useStyles } from './conversation-layout.styles';
 
 const STATUS_APPEARANCE = {
@@ -12,9 +13,6 @@ const STATUS_APPEARANCE = {
   assigned: { icon: 'person', tone: 'primary' },
   closed: { icon: 'checkmark', tone: 'success' },
 } as const;
-
-/** The first word, with any title or first part of a compound name before it. */
-const GIVEN_NAME = /^(?:(?:عبد|[أا]بو|[أا]م|\S+\.)\s+)*\S+/;
 
 interface StatusBadgeProps {
   conversation: Conversation;
@@ -31,7 +29,7 @@ export function StatusBadge({ conversation: { status, assigneeId }, isCompact }:
     <View style={styles.statusBadge}>
       <Badge
         {...STATUS_APPEARANCE[status]}
-        label={(isCompact ? assigneeName?.match(GIVEN_NAME)?.[0] : assigneeName) || t(`statuses.${status}`)}
+        label={(isCompact && assigneeName ? getGivenName(assigneeName) : assigneeName) || t(`statuses.${status}`)}
         testID="conversation-status"
       />
     </View>

@@ -11,24 +11,29 @@ import {
   type PagedResult,
 } from '@/infrastructure/firestore/live-query.hook';
 import { useMember, useProjectScope } from '@/infrastructure/session/session.hook';
-import { getInboxQuery, getUnreadQuery, getWaitingQuery, type InboxFilter } from '../services/conversations.service';
+import {
+  DEFAULT_INBOX_FILTER,
+  getInboxQuery,
+  getWaitingQuery,
+  type InboxFilter,
+} from '../services/conversations.service';
 
 export function useInbox(filter: InboxFilter): PagedResult<WithId<Conversation>> {
   return usePagedLiveQuery(getInboxQuery(useProjectScope(), useMember(), filter));
 }
 
-/** Returns a function that starts to load the unfiltered Inbox of `member`'s project. */
+/** Returns a function that starts to load the Inbox of `member`'s project. */
 export function useInboxPrefetch(): (member: Member) => void {
   const client = useQueryClient();
   const { firestore } = useFirebase();
   return (member) => {
     const scope = { firestore, projectId: member.projectId };
-    if (hasAccess(member, 'inbox')) prefetchPagedQuery(client, getInboxQuery(scope, member, null));
+    if (hasAccess(member, 'inbox')) prefetchPagedQuery(client, getInboxQuery(scope, member, DEFAULT_INBOX_FILTER));
   };
 }
 
 export function useUnreadConversations(): PagedResult<WithId<Conversation>> {
-  return usePagedLiveQuery(getUnreadQuery(useProjectScope(), useMember()));
+  return useInbox({ view: 'unread' });
 }
 
 /** Oldest first. */

@@ -13,7 +13,7 @@ import { InboxFilters } from '../components/inbox/inbox-filters';
 import { InboxNotices } from '../components/inbox/inbox-notices';
 import { SearchResults } from '../components/inbox/search-results';
 import { useInbox } from '../hooks/conversation.hook';
-import type { InboxFilter } from '../services/conversations.service';
+import { DEFAULT_INBOX_FILTER, type InboxFilter } from '../services/conversations.service';
 
 interface InboxListProps {
   filter: InboxFilter;
@@ -30,7 +30,7 @@ function InboxList({ filter, isHidden, onClearFilter }: InboxListProps): ReactNo
     <ConversationList
       query={inbox}
       RowComponent={ConversationRow}
-      emptyState={<InboxEmptyState onClearFilter={filter ? onClearFilter : undefined} />}
+      emptyState={<InboxEmptyState filter={filter} onClearFilter={onClearFilter} />}
     />
   );
 }
@@ -39,7 +39,7 @@ function InboxPane(): ReactNode {
   const { t } = useTranslation(['navigation', 'customers']);
   const styles = useStyles();
   const [searchText, setSearchText] = useState('');
-  const [filter, setFilter] = useState<InboxFilter>(null);
+  const [filter, setFilter] = useState(DEFAULT_INBOX_FILTER);
   const isSearching = searchText.trim() !== '';
 
   return (
@@ -50,7 +50,12 @@ function InboxPane(): ReactNode {
       </View>
       <InboxNotices />
       {isSearching && <SearchResults searchText={searchText} />}
-      <InboxList key={filter?.id} filter={filter} isHidden={isSearching} onClearFilter={() => setFilter(null)} />
+      <InboxList
+        key={JSON.stringify(filter)}
+        filter={filter}
+        isHidden={isSearching}
+        onClearFilter={() => setFilter({ view: 'all' })}
+      />
     </Screen>
   );
 }

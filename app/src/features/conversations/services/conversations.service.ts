@@ -2,6 +2,7 @@ import {
   canReadAllConversations,
   LIMITS,
   type Conversation,
+  type ConversationStatus,
   type Message,
   type Principal,
   type WithId,
@@ -18,41 +19,48 @@ import { defineQuery, type QueryDefinition } from '@/infrastructure/firestore/qu
 const CONVERSATION_PAGE_SIZE = 20;
 const MESSAGE_PAGE_SIZE = 20;
 
-export type InboxFilter = { field: 'channelId' | 'assigneeId'; id: string } | null;
+export const INBOX_VIEWS = ['open', 'unread', 'closed', 'all'] as const;
 
+export interface InboxFilter {
+  view: (typeof INBOX_VIEWS)[number];
+  channelId?: string;
+  assigneeId?: string;
+}
+
+export const DEFAULT_INBOX_FILTER: InboxFilter = { view: 'open' };
+
+/** `unread` omits `bot`, because the assistant is about to answer such a message or to hand it over. */
+const VIEW_STATUSES: Record<Exclude<InboxFilter['view'], 'all'>, ConversationStatus[]> = {
+  open: ['bot', 'waiting', 'assigned'],
+  unread: ['waiting', 'assigned'],
+  closed: ['closed'],
+};
+
+/** Has at most 3 disjunctions, of the 30 that Firestore allows in a query. */
+function getStatusConditions(member: Principal, { view, assigneeId }: InboxFilter): QueryFilterConstraint[] {
+  const isScoped = !canReadAllConversations(member);
+  if (!isScoped && !assigneeId) return view === 'all' ? [] : [where('status', 'in', VIEW_STATUSES[view])];
+
+  // The rules accept a list only when the query itself proves that every result is within the member's scope.
+  const assigneeConditions = [where('assigneeId', '==', isScoped ? member.userId : assigneeId)];
+  if (view !== 'all') assigneeConditions.push(where('status', '==', view === 'closed' ? 'closed' : 'assigned'));
+  if (assigneeId || view === 'closed') return assigneeConditions;
+  return [or(where('status', '==', 'waiting'), and(...assigneeConditions))];
+}
+
+/** Newest first. */
 export function getInboxQuery(
   scope: ProjectScope,
   member: Principal,
   filter: InboxFilter,
 ): QueryDefinition<WithId<Conversation>> {
-  const isScoped = !canReadAllConversations(member);
-  const isOwnFilter = filter?.field === 'assigneeId' && filter.id === member.userId;
-  const conditions: QueryFilterConstraint[] = [];
-  if (filter) conditions.push(where(filter.field, '==', filter.id));
-  // The rules accept a list only when the query itself proves that every result is within the member's scope.
-  if (isScoped && !isOwnFilter) {
-    conditions.push(or(where('assigneeId', '==', member.userId), where('status', '==', 'waiting')));
-  }
+  const conditions = getStatusConditions(member, filter);
+  if (filter.channelId) conditions.push(where('channelId', '==', filter.channelId));
+  if (filter.view === 'unread') conditions.push(where('unreadCount', '>', 0));
   return defineQuery(getProjectCollection(scope, 'conversations'), {
-    parameters: ['inbox', isScoped, filter],
+    parameters: ['inbox', canReadAllConversations(member), filter],
     limit: CONVERSATION_PAGE_SIZE,
     build: (conversations) => query(conversations, and(...conditions), orderBy('lastMessageAt', 'desc')),
-  });
-}
-
-/** The conversations that a person should read, newest first. The status filter keeps closed ones out of the scan. */
-export function getUnreadQuery(scope: ProjectScope, member: Principal): QueryDefinition<WithId<Conversation>> {
-  const isScoped = !canReadAllConversations(member);
-  const assigneeConditions = isScoped ? [where('assigneeId', '==', member.userId)] : [];
-  const needsPerson = or(
-    where('status', '==', 'waiting'),
-    and(where('status', '==', 'assigned'), ...assigneeConditions),
-  );
-  return defineQuery(getProjectCollection(scope, 'conversations'), {
-    parameters: ['unread', isScoped],
-    limit: CONVERSATION_PAGE_SIZE,
-    build: (conversations) =>
-      query(conversations, and(needsPerson, where('unreadCount', '>', 0)), orderBy('lastMessageAt', 'desc')),
   });
 }
 

@@ -2,10 +2,13 @@ import type { ArabicTranslations } from '@/infrastructure/i18n/translation-types
 import type { conversationsEn } from './conversations.en';
 
 export const conversationsAr: ArabicTranslations<typeof conversationsEn> = {
-  statuses: { bot: 'المساعد', waiting: 'بالانتظار', assigned: 'مع موظف', closed: 'مغلقة' },
+  statuses: { bot: 'المساعد', waiting: 'بالانتظار', assigned: 'مع موظف', closed: 'منتهية' },
   inbox: {
     filters: 'تصفية المحادثات',
-    allFilter: 'الكل',
+    viewsLabel: 'حالة المحادثات',
+    views: { open: 'مفتوحة', unread: 'غير مقروءة', closed: 'منتهية', all: 'الكل' },
+    chooseChannel: 'اختيار قناة',
+    chooseEmployee: 'اختيار موظف',
     ownFilter: 'محادثاتي',
     ownPreview: 'أنت: {{text}}',
     unreadCount: 'رسائل غير مقروءة: {{unreadCount}}',
@@ -14,7 +17,8 @@ export const conversationsAr: ArabicTranslations<typeof conversationsEn> = {
     offlineNoMatchHint: 'بدون اتصال نبحث فقط في المحادثات المحفوظة على هذا الجهاز.',
     empty: {
       title: 'لا توجد محادثات بعد',
-      connected: 'قنواتك جاهزة. أول رسالة من عميل ستظهر هنا.',
+      openTitle: 'لا محادثات مفتوحة',
+      connected: 'قنواتك متصلة. تظهر رسائل العملاء الجديدة هنا.',
       scoped: 'تظهر هنا المحادثات المنتظِرة والمسندة إليك.',
       connectTitle: 'لا توجد محادثات بعد — اربط قناة',
       connectMessage: 'رسائل واتساب وإنستغرام وماسنجر وموقعك تصلك كلها هنا.',
@@ -30,9 +34,9 @@ export const conversationsAr: ArabicTranslations<typeof conversationsEn> = {
     urgent: 'عاجلة',
     answered: 'تم الرد',
     answeredCount: 'محادثات سبق الرد عليها: {{answeredCount}}',
-    closeAnswered: 'إغلاقها',
-    closedAnswered: 'أُغلقت المحادثات التي سبق الرد عليها',
-    closedSome: 'أُغلقت المحادثات إلا ما تغيّر منها للتو',
+    closeAnswered: 'إنهاؤها',
+    closedAnswered: 'أُنهيت المحادثات التي سبق الرد عليها',
+    closedSome: 'أُنهيت المحادثات إلا ما تغيّر منها للتو',
     emptyTitle: 'لا أحد ينتظر',
     emptyMessage: 'عندما يحتاج عميل إلى موظف تظهر محادثته هنا مع مدة انتظاره.',
   },
@@ -40,7 +44,7 @@ export const conversationsAr: ArabicTranslations<typeof conversationsEn> = {
   notFound: { title: 'هذه المحادثة غير موجودة', message: 'قد تكون في مشروع آخر. اختر محادثة من القائمة.' },
   outOfScope: {
     title: 'هذه المحادثة غير متاحة لك',
-    message: 'أُغلقت، أو يتابعها زميل أو المساعد. اختر محادثة أخرى من القائمة.',
+    message: 'أُنهيت، أو يتابعها زميل أو المساعد. اختر محادثة أخرى من القائمة.',
   },
   channelNotice: {
     token_expired: 'انتهت صلاحية ربط {{name}}، والردود لا تصل للعملاء.',
@@ -62,8 +66,8 @@ export const conversationsAr: ArabicTranslations<typeof conversationsEn> = {
     createAppointment: 'حجز موعد',
     returnToAssistant: 'إعادة للمساعد',
     returnedToAssistant: 'أُعيدت المحادثة للمساعد',
-    close: 'إغلاق',
-    closeConversation: 'إغلاق المحادثة',
+    close: 'إنهاء',
+    closeConversation: 'إنهاء المحادثة',
   },
   assistantOff: {
     noConsent: 'المساعد متوقف حتى توافق على استخدام الذكاء الاصطناعي من الإعدادات.',
@@ -169,7 +173,7 @@ export const conversationsAr: ArabicTranslations<typeof conversationsEn> = {
   },
   errors: {
     invalid_transition: 'تغيّرت حالة المحادثة للتو. راجعها وحاول مرة أخرى.',
-    unseen_customer_message: 'وصلت رسالة جديدة من العميل. اقرأها قبل الإغلاق.',
+    unseen_customer_message: 'وصلت رسالة جديدة من العميل. اقرأها قبل إنهاء المحادثة.',
     channel_assistant_off: 'المساعد متوقف في هذه القناة.',
     assignee_not_eligible: 'هذا الموظف ليست لديه صلاحية المحادثات. اختر غيره.',
     reply_window_closed: 'انتهت مهلة الرد. يمكنك الرد عندما يراسلك العميل من جديد.',

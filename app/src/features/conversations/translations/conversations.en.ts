@@ -5,7 +5,10 @@ export const conversationsEn = {
   statuses: { bot: 'Assistant', waiting: 'Waiting', assigned: 'With staff', closed: 'Closed' },
   inbox: {
     filters: 'Filter conversations',
-    allFilter: 'All',
+    viewsLabel: 'Conversation status',
+    views: { open: 'Open', unread: 'Unread', closed: 'Closed', all: 'All' },
+    chooseChannel: 'Choose a channel',
+    chooseEmployee: 'Choose an employee',
     ownFilter: 'Mine',
     ownPreview: 'You: {{text}}',
     unreadCount: 'Unread messages: {{unreadCount}}',
@@ -14,7 +17,8 @@ export const conversationsEn = {
     offlineNoMatchHint: 'While you are offline, only the conversations saved on this device are searched.',
     empty: {
       title: 'No conversations yet',
-      connected: 'Your channels are connected. The first customer message will appear here.',
+      openTitle: 'No open conversations',
+      connected: 'Your channels are connected. New customer messages appear here.',
       scoped: 'Conversations appear here when they are waiting or assigned to you.',
       connectTitle: 'No conversations yet — connect a channel',
       connectMessage: 'Messages from WhatsApp, Instagram, Messenger and your website all arrive here.',

@@ -2,27 +2,40 @@ import { useNavigation } from '@react-navigation/native';
 import { canReadAllConversations } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { EmptyState } from '@/components/ui/empty-state';
+import type { InboxFilter } from '@/features/conversations/services/conversations.service';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useChannels } from '@/infrastructure/session/directory.hook';
 import { useMember } from '@/infrastructure/session/session.hook';
 import { useCanOpenRoute } from '@/navigation/hooks/route-access.hook';
 
-/** `onClearFilter` is set while a filter is applied. */
-export function InboxEmptyState({ onClearFilter }: { onClearFilter?: () => void }): ReactNode {
+interface InboxEmptyStateProps {
+  filter: InboxFilter;
+  onClearFilter: () => void;
+}
+
+export function InboxEmptyState({
+  filter: { view, channelId, assigneeId },
+  onClearFilter,
+}: InboxEmptyStateProps): ReactNode {
   const { t } = useTranslation('conversations', { keyPrefix: 'inbox.empty' });
   const navigation = useNavigation();
   const canConnect = useCanOpenRoute('Channels');
   const canReadAll = canReadAllConversations(useMember());
   const { data: channels, isPending } = useChannels();
 
-  if (onClearFilter) {
-    const action = { label: t('clearFilter'), onPress: onClearFilter };
+  const action = { label: t('clearFilter'), onPress: onClearFilter };
+  if (channelId || assigneeId || view === 'unread' || view === 'closed') {
     return <EmptyState icon="funnel-outline" tone="neutral" title={t('filteredTitle')} action={action} />;
   }
   if (isPending) return null;
   if (channels?.some((channel) => channel.connected)) {
     return (
-      <EmptyState icon="chatbubbles-outline" title={t('title')} message={t(canReadAll ? 'connected' : 'scoped')} />
+      <EmptyState
+        icon="chatbubbles-outline"
+        title={t(view === 'open' ? 'openTitle' : 'title')}
+        message={t(canReadAll ? 'connected' : 'scoped')}
+        action={view === 'open' ? action : undefined}
+      />
     );
   }
   return (

@@ -1,54 +1,69 @@
-import { canReadAllConversations, CHANNEL_KINDS, type Channel } from '@tafaddal/domain';
+import { canReadAllConversations, CHANNEL_KINDS } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { Chip, ChipRow } from '@/components/ui/chip';
+import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useAssignableStaff } from '@/features/conversations/hooks/assignable-staff.hook';
-import type { InboxFilter } from '@/features/conversations/services/conversations.service';
+import { findDistinguishingName } from '@/features/conversations/hooks/channel-name.hook';
+import { INBOX_VIEWS, type InboxFilter } from '@/features/conversations/services/conversations.service';
+import { getGivenName } from '@/features/conversations/services/given-name';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useChannels } from '@/infrastructure/session/directory.hook';
 import { useMember } from '@/infrastructure/session/session.hook';
-import { useIsWideLayout } from '@/theme/is-wide-layout.hook';
-
-/** With more channels and colleagues than this, wrapped chips would leave too little height for the list. */
-const MAX_WRAPPED_FILTER_COUNT = 9;
+import { FilterChips } from './filter-chips';
 
 interface InboxFiltersProps {
   filter: InboxFilter;
   onChange: (filter: InboxFilter) => void;
 }
 
+/** A view, combined with either one channel or one employee. */
 export function InboxFilters({ filter, onChange }: InboxFiltersProps): ReactNode {
   const { t } = useTranslation(['conversations', 'common']);
   const member = useMember();
   const { data: channels = [] } = useChannels();
   const staff = useAssignableStaff();
+  const { view } = filter;
+  const isOwnFilter = filter.assigneeId === member.id;
+
   const sortedChannels = CHANNEL_KINDS.flatMap((kind) => channels.filter((channel) => channel.kind === kind));
+  const channelOptions = sortedChannels.map(({ id, kind }) => {
+    const name = findDistinguishingName(channels, id);
+    return { value: id, label: name ?? t(`common:channelKinds.${kind}`), shortLabel: name ?? '', channelKind: kind };
+  });
   const colleagues = canReadAllConversations(member) ? staff.filter(({ id }) => id !== member.id) : [];
-  const shouldWrap = useIsWideLayout() && channels.length + colleagues.length <= MAX_WRAPPED_FILTER_COUNT;
-
-  function getChipProps(target: InboxFilter): { isSelected: boolean; onPress: () => void } {
-    const isSelected = filter?.id === target?.id;
-    return { isSelected, onPress: () => onChange(isSelected ? null : target) };
-  }
-
-  function getChannelLabel({ kind, name }: Channel): string {
-    return channels.filter((channel) => channel.kind === kind).length > 1 ? name : t(`common:channelKinds.${kind}`);
-  }
+  const colleagueOptions = colleagues.map(({ id, displayName }) => {
+    const givenName = getGivenName(displayName);
+    const isAmbiguous = colleagues.some((other) => other.id !== id && getGivenName(other.displayName) === givenName);
+    return { value: id, label: displayName, shortLabel: isAmbiguous ? displayName : givenName };
+  });
 
   return (
-    <ChipRow wrap={shouldWrap} label={t('inbox.filters')}>
-      <Chip label={t('inbox.allFilter')} {...getChipProps(null)} />
-      <Chip label={t('inbox.ownFilter')} {...getChipProps({ field: 'assigneeId', id: member.id })} />
-      {sortedChannels.map((channel) => (
-        <Chip
-          key={channel.id}
-          label={getChannelLabel(channel)}
-          channelKind={channel.kind}
-          {...getChipProps({ field: 'channelId', id: channel.id })}
+    <>
+      <SegmentedControl
+        label={t('inbox.viewsLabel')}
+        options={INBOX_VIEWS.map((value) => ({ value, label: t(`inbox.views.${value}`) }))}
+        value={view}
+        onChange={(value) => onChange({ ...filter, view: value })}
+      />
+      <ChipRow wrap label={t('inbox.filters')}>
+        <FilterChips
+          title={t('inbox.chooseChannel')}
+          options={channelOptions}
+          value={filter.channelId}
+          onChange={(channelId) => onChange({ view, channelId })}
         />
-      ))}
-      {colleagues.map(({ id, displayName }) => (
-        <Chip key={id} label={displayName} {...getChipProps({ field: 'assigneeId', id })} />
-      ))}
-    </ChipRow>
+        <Chip
+          label={t('inbox.ownFilter')}
+          isSelected={isOwnFilter}
+          onPress={() => onChange({ view, assigneeId: isOwnFilter ? undefined : member.id })}
+        />
+        <FilterChips
+          title={t('inbox.chooseEmployee')}
+          options={colleagueOptions}
+          value={filter.assigneeId}
+          onChange={(assigneeId) => onChange({ view, assigneeId })}
+        />
+      </ChipRow>
+    </>
   );
 }

@@ -5,6 +5,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { QueryList } from '@/components/ui/query-list';
 import { useConversationSelection } from '@/features/conversations/hooks/conversation-selection.hook';
 import { useConversation, useInbox } from '@/features/conversations/hooks/conversation.hook';
+import { DEFAULT_INBOX_FILTER } from '@/features/conversations/services/conversations.service';
 import { CustomerRow } from '@/features/customers/components/customer-row';
 import { useCustomerSearch } from '@/features/customers/hooks/customer-search.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
@@ -35,7 +36,7 @@ function ConversationResult({ customer, conversationId }: Required<SearchResult>
 
 function CachedResults({ searchText }: { searchText: string }): ReactNode {
   const { t } = useTranslation(['conversations', 'common']);
-  const inbox = useInbox(null);
+  const inbox = useInbox(DEFAULT_INBOX_FILTER);
   const data = inbox.data?.filter(({ customerName: name, customerPhone: phone }) =>
     matchesCustomerQuery({ name, phone }, searchText),
   );
