@@ -9,6 +9,7 @@ import {
   type Project,
 } from '@tafaddal/domain';
 import { createDependencies } from '@tafaddal/functions/src/create-dependencies';
+import { systemClock } from '@tafaddal/functions/src/infrastructure/clock';
 import type { Dependencies } from '@tafaddal/functions/src/infrastructure/dependencies';
 import type { Stored } from '@tafaddal/functions/src/infrastructure/firestore/read';
 import type { Transaction } from 'firebase-admin/firestore';
@@ -44,7 +45,7 @@ export interface SeedContext extends SeedServer {
 export function createSeedServer({ db, auth, settings, graphApi }: SeedTarget): SeedServer {
   let time = Date.now() - HISTORY_DAYS * DAY_MS;
   const dependencies: Dependencies = {
-    ...createDependencies(settings, { db, auth, clock: { now: () => new Date(time) } }),
+    ...createDependencies(settings, { db, auth, clock: { ...systemClock, now: () => new Date(time) } }),
     mailer: { send: async () => {} },
   };
   return {

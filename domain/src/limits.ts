@@ -3,6 +3,7 @@ const MEGABYTE = 1024 * 1024;
 export const LIMITS = {
   messageTextLength: 4096,
   conversationsPerClose: 100,
+  failuresPerDismissal: 100,
   attachmentsPerMessage: 5,
   outgoingAttachmentBytes: 5 * MEGABYTE,
   incomingAttachmentBytes: 16 * MEGABYTE,

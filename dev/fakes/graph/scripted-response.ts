@@ -8,6 +8,8 @@ export interface ScriptedGraphResponse {
   status?: number;
   /** Gives no response. A sent message still reaches the customer, so its outcome is unknown to the caller. */
   fault?: 'hang' | 'drop';
+  /** Sends only: the message reaches the customer despite `error` or `status`, as happens on Instagram. */
+  isDelivered?: boolean;
   /** WhatsApp sends only: responds with 200, then reports a `failed` status with this error code. */
   failedStatusCode?: number;
   /** Sends only: delivers the echo and the receipts before the response. */

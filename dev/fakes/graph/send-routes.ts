@@ -44,13 +44,13 @@ export function createSendRoutes({ store, takeResponse, reportOutcome }: SendRou
     const account = authenticateRequest(store, request);
     const message = createMessage(store, account, request.body);
     const scripted = (await takeResponse(message)) ?? {};
-    if (applyRefusal(scripted, response)) return;
+    if (!scripted.isDelivered && applyRefusal(scripted, response)) return;
     const failedStatusCode = scripted.failedStatusCode ?? checkReplyWindow(store, message);
     if (!failedStatusCode) store.sentMessages.push(message);
 
     const webhooksDelivered = reportOutcome(message, failedStatusCode);
     if (scripted.webhooksFirst) await webhooksDelivered;
-    if (applyFault(scripted, response)) return;
+    if (applyRefusal(scripted, response) || applyFault(scripted, response)) return;
     response.json(
       account.kind === 'whatsapp'
         ? { messaging_product: 'whatsapp', contacts: [{ input: message.recipient }], messages: [{ id: message.id }] }

@@ -91,6 +91,8 @@ export interface Conversation extends ConversationState {
   lastSender: MessageSender;
   lastSenderUserId: string | null;
   isLastMessageFailed: boolean;
+  /** Read it with `getUnresolvedFailureIds`. */
+  failedMessageIds?: string[];
   lastCustomerMessageAt: Date | null;
   recentEcho?: RecentEcho | null;
   /** Read it with `getCurrentTopic`. */
@@ -109,6 +111,12 @@ export function isReplyWindowOpen(
   const { replyWindowMs } = CHANNEL_CAPABILITIES[channelKind];
   if (replyWindowMs === null) return true;
   return lastCustomerMessageAt !== null && now.getTime() - lastCustomerMessageAt.getTime() < replyWindowMs;
+}
+
+/** The ids of the failed replies that nobody has retried or dismissed. */
+export function getUnresolvedFailureIds(conversation: Conversation): string[] {
+  const { failedMessageIds = [], isLastMessageFailed, lastMessageId } = conversation;
+  return isLastMessageFailed ? [...new Set([...failedMessageIds, lastMessageId])] : failedMessageIds;
 }
 
 export function hasUnansweredMessage(state: ConversationState): boolean {

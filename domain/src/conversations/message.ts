@@ -25,6 +25,9 @@ export type DeliveryFailureCode =
   | 'channel_disconnected'
   | 'customer_unreachable'
   | 'account_restricted'
+  | 'app_not_reviewed'
+  | 'thread_owned_by_other_app'
+  | 'rate_limited'
   | 'provider_unavailable'
   | 'rejected'
   | 'outcome_unknown'
@@ -94,8 +97,10 @@ export interface Message {
   failureCode: DeliveryFailureCode | null;
   /** The provider's id. For a message that is sent in parts it is that of the last part, and null until then. */
   externalId: string | null;
-  /** The provider's id of each part that it has accepted. */
-  externalIds?: string[];
+  /** The provider's id of each part that it has accepted, by index. Null for a part that a retry must repeat. */
+  externalIds?: (string | null)[];
+  /** The accepted parts that the provider later reported as failed. */
+  failedExternalIds?: string[];
   /** The provider's id of the message that this one quotes. */
   quotedExternalId?: string;
   referral?: MessageReferral;

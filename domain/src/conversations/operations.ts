@@ -26,6 +26,11 @@ export const conversationsOperations = {
     /** Set by the app's send queue: a stored message is left as it is, because only a person may retry a failed one. */
     skipIfStored: z.boolean().optional(),
   }).withOutput<{ deliveryState: DeliveryState }>(),
+  /** The messages stay `failed`, and no longer mark their conversation. */
+  dismissDeliveryFailures: defineOperation('inbox', {
+    ...conversationShape,
+    messageIds: z.array(idSchema).min(1).max(LIMITS.failuresPerDismissal),
+  }),
   takeOverConversation: defineOperation('inbox', conversationShape),
   assignConversation: defineOperation('inbox', { ...conversationShape, assigneeId: idSchema }),
   returnConversationToAssistant: defineOperation('inbox', conversationShape),

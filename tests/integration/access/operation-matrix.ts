@@ -174,6 +174,7 @@ export const OPERATION_MATRIX: OperationRow[] = [
     allowed: INBOX,
     createInput: ({ ids: { conversationId } }) => ({ conversations: [{ conversationId, lastSeenSequence: 1 }] }),
   },
+  ...createConversationRows('dismissDeliveryFailures', () => ({ messageIds: ['failed'] })),
   ...createConversationRows('markConversationRead'),
   ...createConversationRows('returnConversationToAssistant').filter(({ variant }) => variant !== 'waiting'),
 

@@ -1,6 +1,8 @@
-import { DAY_MS, MINUTE_MS } from '@tafaddal/domain';
+import { readSample } from '@tafaddal/dev/fakes/graph/webhook-sender';
+import { DAY_MS, getUnresolvedFailureIds, MINUTE_MS } from '@tafaddal/domain';
 import { Query } from 'firebase-admin/firestore';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { createAttachmentsClient } from '../../support/attachments-client';
 import { expectRefusal } from '../../support/expect-refusal';
 import { connectTestChannel } from '../../support/test-channel';
 import { createTestProject } from '../../support/test-project';
@@ -27,7 +29,15 @@ async function startConversation(kind = 'whatsapp', customerOverrides = {}) {
       (await project.owner.call('sendMessage', { conversationId, messageId: 'reply', text: 'أهلاً', ...overrides }))
         .deliveryState,
     readReply: () => conversation.readMessage('reply'),
+    readFailureIds: async () => getUnresolvedFailureIds(await conversation.readConversation()),
   };
+}
+
+async function uploadFourPhotos({ conversationId }) {
+  const client = await createAttachmentsClient(server, project);
+  const attachmentIds = [1, 2, 3, 4].map((index) => `${conversationId.slice(0, 20)}-${index}`);
+  for (const id of attachmentIds) await client.upload(conversationId, id, readSample('photo').bytes);
+  return { attachmentIds, text: 'الصور' };
 }
 
 describe('sendMessage', () => {
@@ -107,13 +117,128 @@ describe('sendMessage', () => {
 describe('failures', () => {
   it.each([
     [2, { deliveryState: 'sent', failureCode: null }, ['أهلاً']],
-    [3, { deliveryState: 'failed', failureCode: 'provider_unavailable' }, []],
-  ])('makes 3 attempts when %i are rate-limited', async (count, expectedMessage, expectedTexts) => {
+    [3, { deliveryState: 'failed', failureCode: 'rate_limited' }, []],
+  ])('makes 3 attempts over 30 seconds when %i are rate-limited', async (count, expectedMessage, expectedTexts) => {
     const conversation = await startConversation();
     graphApi.enqueueResponse({ error: { code: 130429 } }, { count });
+    const startedAt = clock.now();
     await conversation.sendReply();
+    expect(clock.now() - startedAt).toBe(30_000);
     expect(await conversation.readReply()).toMatchObject(expectedMessage);
     expect(conversation.customer.getReceivedTexts()).toEqual(expectedTexts);
+  });
+
+  it('lets neither a later reply nor the recovery job shorten a backoff', async () => {
+    const conversation = await startConversation();
+    graphApi.enqueueResponse({ error: { code: 131056 } });
+    let textsDuringBackoff;
+    vi.spyOn(clock, 'sleep').mockImplementationOnce(async (durationMs) => {
+      await conversation.sendReply({ messageId: 'next', text: '2' });
+      await server.runJob('recoverStalledConversations');
+      textsDuringBackoff = conversation.customer.getReceivedTexts();
+      clock.advance(durationMs);
+    });
+    await conversation.sendReply({ text: '1' });
+    expect([textsDuringBackoff, conversation.customer.getReceivedTexts()]).toEqual([[], ['1', '2']]);
+  });
+
+  it.each([{ status: 500 }, { status: 500, error: { code: 2 } }, { error: { code: 1, subcode: 1357046 } }])(
+    'sends one copy when Instagram delivers and responds with %j',
+    async (response) => {
+      const conversation = await startConversation('instagram');
+      graphApi.enqueueResponse({ ...response, isDelivered: true }, { count: 3 });
+      await conversation.sendReply();
+      await server.runJob('recoverStalledConversations');
+      expect(await conversation.readReply()).toMatchObject({ failureCode: 'outcome_unknown' });
+      expect(conversation.customer.getReceivedTexts()).toEqual(['أهلاً']);
+
+      await conversation.customer.sendMessage('شكراً');
+      expect(await conversation.readFailureIds()).toEqual(['reply']);
+      await graphApi.sendEcho(graphApi.sentMessages[0]);
+      expect(await conversation.readFailureIds()).toEqual([]);
+    },
+  );
+
+  it('fails only the message when another app controls the thread', async () => {
+    const conversation = await startConversation('messenger');
+    graphApi.enqueueResponse({ error: { code: 10, subcode: 2018300 } });
+    await conversation.sendReply();
+    expect(await conversation.readReply()).toMatchObject({ failureCode: 'thread_owned_by_other_app' });
+    expect(await project.readDocument(`channels/${channels.messenger.id}`)).toMatchObject({ lastError: null });
+  });
+
+  it('keeps a failure unresolved after a later reply, until it is retried or dismissed', async () => {
+    const { conversationId, sendReply, readFailureIds, readMessage } = await startConversation();
+    graphApi.enqueueResponse({ error: { code: 130429 } }, { count: 6 });
+    for (const messageId of ['first', 'second', 'third']) await sendReply({ messageId });
+    expect(await readFailureIds()).toEqual(['first', 'second']);
+    await sendReply({ messageId: 'first' });
+    expect(await readFailureIds()).toEqual(['second']);
+    await project.owner.call('dismissDeliveryFailures', { conversationId, messageIds: ['second'] });
+    expect(await readFailureIds()).toEqual([]);
+    expect(await readMessage('second')).toMatchObject({ deliveryState: 'failed' });
+  });
+
+  it('returns the customer to Waiting and notifies the sender after three responses with status 503', async () => {
+    const conversation = await startConversation();
+    const { waitingSince } = await conversation.readConversation();
+    await server.runTasks();
+    graphApi.enqueueResponse({ status: 503 }, { count: 3 });
+    expect(await conversation.sendReply()).toBe('failed');
+    await server.runTasks();
+    expect(await conversation.readConversation()).toMatchObject({ status: 'waiting', waitingSince });
+    const notifications = await server.db.collection(`users/${project.owner.id}/notifications`).get();
+    expect(notifications.docs.map((document) => document.data())).toContainEqual(
+      expect.objectContaining({ conversationId: conversation.conversationId, kind: 'failedReplies' }),
+    );
+  });
+
+  it('sends only the fourth photo on a retry after the worker died before it', async () => {
+    const conversation = await startConversation();
+    const content = await uploadFourPhotos(conversation);
+    const fourthSend = graphApi.deferNextResponse({ containing: content.text });
+    const stalledCall = conversation.sendReply(content);
+    await fourthSend.received;
+    clock.advance(2 * MINUTE_MS);
+    await server.runJob('recoverStalledConversations');
+    expect(graphApi.sentMessages).toHaveLength(3);
+
+    expect(await conversation.sendReply(content)).toBe('sent');
+    fourthSend.respond({ status: 503 });
+    await stalledCall;
+    expect(graphApi.sentMessages).toHaveLength(4);
+  });
+
+  it.each([
+    [
+      [
+        [1, 'failed'],
+        [3, 'delivered'],
+      ],
+      5,
+    ],
+    [
+      [
+        [3, 'delivered'],
+        [1, 'failed'],
+      ],
+      5,
+    ],
+    [
+      [
+        [0, 'failed'],
+        [3, 'failed'],
+      ],
+      6,
+    ],
+  ])('after the receipts %j of four photos, a retry brings the sends to %i', async (receipts, expectedCount) => {
+    const conversation = await startConversation();
+    const content = await uploadFourPhotos(conversation);
+    await conversation.sendReply(content);
+    for (const [index, status] of receipts) await graphApi.sendReceipt(graphApi.sentMessages[index], status);
+    expect(await conversation.readReply()).toMatchObject({ deliveryState: 'failed' });
+    expect(await conversation.sendReply(content)).toBe('sent');
+    expect(graphApi.sentMessages).toHaveLength(expectedCount);
   });
 
   it('repeats a send with an unknown outcome only on a manual retry', async () => {

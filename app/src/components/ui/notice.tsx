@@ -30,6 +30,8 @@ interface NoticeProps {
   onDismiss?: () => void;
   /** A `banner` spans the screen from edge to edge. */
   variant?: 'inline' | 'banner';
+  /** Rendered below `message`. */
+  children?: ReactNode;
 }
 
 export function Notice({
@@ -40,6 +42,7 @@ export function Notice({
   action,
   onDismiss,
   variant = 'inline',
+  children,
 }: NoticeProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -63,6 +66,7 @@ export function Notice({
           <Text variant="secondary" color={foreground}>
             {message}
           </Text>
+          {children}
         </Column>
       </View>
       {action && <Button variant="text" size="compact" {...action} />}

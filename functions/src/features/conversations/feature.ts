@@ -3,6 +3,7 @@ import { assignConversation } from './assign-conversation';
 import { closeConversation } from './close-conversation';
 import { closeConversations } from './close-conversations';
 import { closeIdleConversations } from './close-idle-conversations';
+import { dismissDeliveryFailures } from './dismiss-delivery-failures';
 import { fetchCustomerName } from './ingest/fetch-customer-name';
 import { replayInboundEvents } from './ingest/replay-inbound-events';
 import { markConversationRead } from './mark-conversation-read';
@@ -16,6 +17,7 @@ export const conversationsFeature: Feature = {
     assignConversation,
     closeConversation,
     closeConversations,
+    dismissDeliveryFailures,
     markConversationRead,
     returnConversationToAssistant,
     sendMessage,

@@ -16,6 +16,7 @@ import type { MemberTransaction } from '@server/infrastructure/operations/contex
 import type { Settings } from '@server/infrastructure/settings';
 import { requireConversation } from '@server/shared/require-conversation';
 import { queueOutgoingMessage } from './outbox/queue-outgoing-message';
+import { resolveDeliveryFailures } from './outbox/resolve-delivery-failures';
 import { readFirstUnseenAt } from './read-first-unseen-at';
 
 type SendContext = MemberTransaction & { settings: Settings };
@@ -48,16 +49,13 @@ function hasSameContent(message: Message, input: MessageInput): boolean {
   );
 }
 
-function getRetryContent({
-  text,
-  contentType,
-  attachments,
-  template,
-  externalId,
-  externalIds = [],
-}: Message): MessageContent {
-  // A send that stopped between two parts resumes there. One that failed after its last part starts again.
-  return { text, contentType, attachments, externalIds: externalId ? [] : externalIds, ...(template && { template }) };
+/** Keeps the parts that arrived, so that only the failed and the unsent ones are sent. */
+function getRetryContent(message: Message): MessageContent {
+  const { text, contentType, attachments, template, externalId, externalIds: acceptedIds = [] } = message;
+  // A failure receipt under schemaVersion 1 did not record its part.
+  const failedIds = message.failedExternalIds ?? (externalId ? acceptedIds : []);
+  const externalIds = acceptedIds.map((id) => (id && failedIds.includes(id) ? null : id));
+  return { text, contentType, attachments, externalIds, ...(template && { template }) };
 }
 
 function assertChannelAcceptsContent(
@@ -115,6 +113,7 @@ export async function queueEmployeeMessage(
   const firstUnseenAt = await readFirstUnseenAt(conversation, lastSeenSequence);
   const content = storedMessage ? getRetryContent(storedMessage) : await createContent(context, input);
   assertChannelAcceptsContent(conversation, content, now);
+  resolveDeliveryFailures(transaction, conversation, [messageId]);
   const message = { ...content, messageId, sender: 'employee', senderUserId: caller.userId } as const;
   const event = { type: 'employee_message', userId: caller.userId, lastSeenSequence, firstUnseenAt } as const;
   return { conversation: queueOutgoingMessage(context, conversation, message, event), deliveryState: 'queued' };

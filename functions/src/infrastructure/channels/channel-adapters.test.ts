@@ -71,7 +71,18 @@ describe('sendPart', () => {
   });
 
   it.each([
-    [400, { code: 131056 }, 'provider_unavailable'],
+    [400, { code: 131056 }, 'rate_limited'],
+    [429, undefined, 'rate_limited'],
+    [403, { code: 10 }, 'token_expired'],
+    [400, { code: 10, error_subcode: 2018065 }, 'window_closed'],
+    [400, { code: 10, error_subcode: 2018300 }, 'thread_owned_by_other_app'],
+    [400, { code: 200, error_subcode: 2018028 }, 'app_not_reviewed'],
+    [400, { code: 10, error_subcode: 7 }, 'rejected'],
+    [400, { code: 200, error_subcode: 7 }, 'rejected'],
+    [400, { code: 1, error_subcode: 1357046 }, 'outcome_unknown'],
+    [500, { code: 2 }, 'outcome_unknown'],
+    [500, undefined, 'outcome_unknown'],
+    [503, { code: 2 }, 'provider_unavailable'],
     [401, { code: 190, error_subcode: 463 }, 'token_expired'],
     [403, { code: 230 }, 'token_expired'],
     [400, { code: 10, error_subcode: 2018278 }, 'window_closed'],

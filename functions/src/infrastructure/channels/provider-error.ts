@@ -10,6 +10,6 @@ export class ProviderError extends Error {
   }
 
   get isRetryable(): boolean {
-    return this.failureCode === 'provider_unavailable';
+    return this.failureCode === 'provider_unavailable' || this.failureCode === 'rate_limited';
   }
 }

@@ -17,6 +17,7 @@ import { AssigneePicker } from './assignee-picker';
 import { ConversationFooter } from './composer/conversation-footer';
 import { useStyles } from './conversation-layout.styles';
 import { CustomerPanel } from './customer-panel';
+import { EarlierFailureNotice } from './earlier-failure-notice';
 import { MessageList } from './messages/message-list';
 import { StatusBadge } from './status-badge';
 
@@ -63,6 +64,7 @@ export const ConversationPane = memo(function ConversationPane({
   return (
     <View testID="conversation" style={styles.panes}>
       <Screen layout="fill" header={header} hasOfflineBanner={onBack !== undefined}>
+        <EarlierFailureNotice conversation={conversation} />
         <View style={styles.messagesPane}>
           <MessageList conversation={conversation} />
         </View>

@@ -9,6 +9,7 @@ import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useMember } from '@/infrastructure/session/session.hook';
 import { useConversation } from '../hooks/conversation.hook';
 import { ConversationPane } from './conversation-pane';
+import { RefusedSendNotice } from './refused-send-notice';
 
 interface ConversationViewProps {
   conversationId: string;
@@ -32,6 +33,7 @@ export function ConversationView({ conversationId, onBack }: ConversationViewPro
       hasOfflineBanner={false}
       header={onBack && <ScreenHeader variant="compact" title={t('navigation:titles.Conversation')} onBack={onBack} />}
     >
+      {isOutOfScope && onBack && <RefusedSendNotice />}
       {isOutOfScope ? (
         <EmptyState icon="lock-closed-outline" title={t('outOfScope.title')} message={t('outOfScope.message')} />
       ) : (

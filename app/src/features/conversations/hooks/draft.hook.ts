@@ -8,7 +8,14 @@ import { useMemo } from 'react';
 import { showErrorToast, showToast } from '@/components/ui/toast.store';
 import { createId } from '@/infrastructure/api/create-id';
 import { i18n } from '@/infrastructure/i18n/i18n';
-import { findDraft, updateDraft, useDraftStore, type Draft, type DraftTarget } from '../services/drafts.store';
+import {
+  findDraft,
+  updateDraft,
+  useDraftStore,
+  type Draft,
+  type DraftTarget,
+  type SendContext,
+} from '../services/drafts.store';
 import { getPhotoMetadata } from '../services/local-photos';
 import type { LocalPhoto } from '../services/send-queue';
 import { enqueueSend } from '../services/send-queue.store';
@@ -58,7 +65,7 @@ function getDraftState({ text, photos }: Pick<DraftState, 'text' | 'photos'>): D
   return { text, photos, isTooLong, canSend: !isTooLong && (trimmedText !== '' || photos.length > 0) };
 }
 
-function createDraftActions(target: DraftTarget, lastSeenSequence: number): DraftActions {
+function createDraftActions(target: DraftTarget, sendContext: SendContext): DraftActions {
   const getDraft = (): Draft => findDraft(useDraftStore.getState().drafts, target);
   return {
     setText: (text) => updateDraft(target, () => ({ text })),
@@ -72,7 +79,7 @@ function createDraftActions(target: DraftTarget, lastSeenSequence: number): Draf
     send() {
       const draft = getDraft();
       if (!getDraftState(draft).canSend) return;
-      enqueueSend({ ...draft, text: draft.text.trim(), lastSeenSequence });
+      enqueueSend({ ...draft, text: draft.text.trim(), ...sendContext });
       updateDraft(target, () => ({ text: '', photos: [] }));
     },
   };
@@ -81,11 +88,11 @@ function createDraftActions(target: DraftTarget, lastSeenSequence: number): Draf
 /** The conversation's draft, which survives navigation and restarts. Typing keeps the identity of its functions. */
 export function useDraft(
   { projectId, conversationId }: DraftTarget,
-  lastSeenSequence: number,
+  { lastSeenSequence, customerName }: SendContext,
 ): DraftState & DraftActions {
   const actions = useMemo(
-    () => createDraftActions({ projectId, conversationId }, lastSeenSequence),
-    [projectId, conversationId, lastSeenSequence],
+    () => createDraftActions({ projectId, conversationId }, { lastSeenSequence, customerName }),
+    [projectId, conversationId, lastSeenSequence, customerName],
   );
   return { ...getDraftState(findDraft(useDraftStore().drafts, { projectId, conversationId })), ...actions };
 }

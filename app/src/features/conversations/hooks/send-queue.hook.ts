@@ -5,13 +5,13 @@ import { showToast } from '@/components/ui/toast.store';
 import { callOperation } from '@/infrastructure/api/operation-client';
 import { useFirebase } from '@/infrastructure/dependencies';
 import type { FirebaseClient } from '@/infrastructure/firebase/firebase-client';
-import { getErrorMessage } from '@/infrastructure/i18n/error-message';
 import { i18n } from '@/infrastructure/i18n/i18n';
 import { useMemberships } from '@/infrastructure/session/session.hook';
 import { uploadPhoto } from '../services/attachments';
 import { removeDrafts } from '../services/drafts.store';
+import { getSendFailureText } from '../services/failed-sends';
 import { removeSends, startSendQueue, type QueuedSend } from '../services/send-queue';
-import { discardSend, useSendQueueStore } from '../services/send-queue.store';
+import { useSendQueueStore } from '../services/send-queue.store';
 
 async function submitSend(firebase: FirebaseClient, send: QueuedSend): Promise<unknown> {
   const { projectId, conversationId, messageId, text, template, photos, lastSeenSequence } = send;
@@ -21,10 +21,9 @@ async function submitSend(firebase: FirebaseClient, send: QueuedSend): Promise<u
   return callOperation(firebase, 'sendMessage', { ...input, skipIfStored: true });
 }
 
-function reportFailure(send: QueuedSend, error: OperationError): void {
-  // The member can no longer open this conversation, so its bubble could never be retried or deleted.
-  if (error.reason === 'permission_denied') discardSend(send.messageId);
-  showToast({ tone: 'danger', message: i18n.t('conversations:sendFailed', { reason: getErrorMessage(error) }) });
+function reportFailure(error: OperationError): void {
+  const reason = getSendFailureText(error.reason);
+  showToast({ tone: 'danger', message: i18n.t('conversations:sendFailed', { reason }) });
 }
 
 /** Runs the send queue for all of the user's projects, and deletes the sends and drafts of those without `inbox`. */

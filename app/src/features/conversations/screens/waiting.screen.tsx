@@ -11,6 +11,7 @@ import { ConversationSplitView } from '../components/conversation-split-view';
 import { AnsweredConversationsNotice } from '../components/inbox/answered-conversations-notice';
 import { ConversationList } from '../components/inbox/conversation-list';
 import { WaitingRow } from '../components/inbox/waiting-row';
+import { RefusedSendNotice } from '../components/refused-send-notice';
 import { useWaitingConversations } from '../hooks/conversation.hook';
 
 export function WaitingScreen(): ReactNode {
@@ -20,6 +21,7 @@ export function WaitingScreen(): ReactNode {
   return (
     <ConversationSplitView>
       <Screen layout="fill" header={<TabHeader title={t('navigation:titles.Waiting')} />}>
+        <RefusedSendNotice />
         {Boolean(waiting.data?.length) && <Notice variant="banner" message={t('waiting.hint', { threshold })} />}
         {waiting.data?.some(isIdleInWaiting) && <AnsweredConversationsNotice />}
         <ConversationList

@@ -1,7 +1,9 @@
 import { createUserStore } from '@/infrastructure/storage/user-storage';
 import type { OutgoingMessage } from './send-queue';
 
-export type Draft = Omit<OutgoingMessage, 'template' | 'lastSeenSequence'>;
+/** The fields that a draft takes from its conversation when it is sent. */
+export type SendContext = Pick<OutgoingMessage, 'customerName' | 'lastSeenSequence'>;
+export type Draft = Omit<OutgoingMessage, 'template' | keyof SendContext>;
 export type DraftTarget = Pick<Draft, 'projectId' | 'conversationId'>;
 
 export const useDraftStore = createUserStore<{ drafts: Draft[] }>('drafts', { drafts: [] });

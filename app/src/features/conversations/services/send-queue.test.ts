@@ -61,6 +61,29 @@ describe('startSendQueue', () => {
     expect(queue.onFailure).toHaveBeenCalledTimes(1);
   });
 
+  it.each([6000, 30_000])('keeps two sends in order through an outage of %i ms', async (outageMs) => {
+    const outageEndMs = Date.now() + outageMs;
+    const storedIds = [];
+    const queue = startQueue([createSend('m1'), createSend('m2')], async ({ messageId }) => {
+      if (Date.now() < outageEndMs) throw networkError;
+      storedIds.push(messageId);
+    });
+    await vi.runAllTimersAsync();
+    expect(storedIds).toEqual(['m1', 'm2']);
+    expect(queue.onFailure).not.toHaveBeenCalled();
+  });
+
+  it.each([
+    [5000, []],
+    [3_600_000, ['m1', 'm2']],
+  ])('restarted with a backoff that ends in %i ms, submits %j at once', async (remainingMs, expectedIds) => {
+    const queue = startQueue([createSend('m1', { retryAtMs: Date.now() + remainingMs }), createSend('m2')]);
+    await vi.advanceTimersByTimeAsync(0);
+    expect(queue.getSubmittedIds()).toEqual(expectedIds);
+    await vi.advanceTimersByTimeAsync(5000);
+    expect(queue.getSubmittedIds()).toEqual(['m1', 'm2']);
+  });
+
   it('does not count attempts during which the device went offline', async () => {
     const queue = startQueue([createSend('m1')], async () => {
       onlineManager.setOnline(false);

@@ -2,7 +2,7 @@ import { SECOND_MS, type ErrorReason, type OperationError, type TemplateUse } fr
 import type { StoreApi } from 'zustand';
 import { toOperationError } from '@/infrastructure/api/operation-error';
 
-const RETRY_DELAYS_MS = [SECOND_MS, 4 * SECOND_MS];
+const RETRY_DELAYS_MS = [8 * SECOND_MS, 24 * SECOND_MS];
 // The listener can deliver the stored message after the call returns; until then the queue entry is its bubble.
 const STORED_RETENTION_MS = 10 * SECOND_MS;
 
@@ -15,6 +15,8 @@ export interface LocalPhoto {
 export interface OutgoingMessage {
   projectId: string;
   conversationId: string;
+  /** Names the recipient if the member loses access to the conversation. */
+  customerName?: string | null;
   text: string;
   photos: LocalPhoto[];
   template?: TemplateUse;
@@ -27,6 +29,8 @@ export interface QueuedSend extends OutgoingMessage {
   queuedAtMs: number;
   state: 'queued' | 'stored' | 'failed';
   failedAttemptCount: number;
+  /** The end of the backoff, which so outlasts a restart. */
+  retryAtMs?: number;
   failureReason?: ErrorReason;
 }
 
@@ -36,7 +40,7 @@ interface SendQueueOptions {
   store: SendQueueStore;
   connectivity: { isOnline(): boolean; subscribe(listener: () => void): () => void };
   submit(send: QueuedSend): Promise<unknown>;
-  onFailure(send: QueuedSend, error: OperationError): void;
+  onFailure(error: OperationError): void;
 }
 
 export function updateSend(store: SendQueueStore, messageId: string, changes: Partial<QueuedSend>): void {
@@ -50,11 +54,18 @@ export function removeSends(store: SendQueueStore, predicate: (send: QueuedSend)
   if (sends.some(predicate)) store.setState({ sends: sends.filter((send) => !predicate(send)) });
 }
 
+function getRemainingBackoffMs({ retryAtMs = 0 }: QueuedSend): number {
+  const remainingMs = retryAtMs - Date.now();
+  // A longer remainder means that the device's clock was set back.
+  return remainingMs > Math.max(...RETRY_DELAYS_MS) ? 0 : remainingMs;
+}
+
 /** Submits queued sends one at a time per conversation, in order. Returns the function that stops it. */
 export function startSendQueue({ store, connectivity, submit, onFailure }: SendQueueOptions): () => void {
   const busyConversationIds = new Set<string>();
   let connectivityChangeCount = 0;
   let isStopped = false;
+  let backoffTimer: ReturnType<typeof setTimeout> | undefined;
 
   async function attemptSend(send: QueuedSend): Promise<void> {
     const { messageId, failedAttemptCount } = send;
@@ -71,23 +82,35 @@ export function startSendQueue({ store, connectivity, submit, onFailure }: SendQ
       const retryDelayMs = isTransient ? RETRY_DELAYS_MS[failedAttemptCount] : undefined;
       if (retryDelayMs === undefined) {
         updateSend(store, messageId, { state: 'failed', failureReason: error.reason });
-        return onFailure(send, error);
+        return onFailure(error);
       }
-      updateSend(store, messageId, { failedAttemptCount: failedAttemptCount + 1 });
-      await new Promise((resolve) => setTimeout(resolve, retryDelayMs));
+      updateSend(store, messageId, {
+        failedAttemptCount: failedAttemptCount + 1,
+        retryAtMs: Date.now() + retryDelayMs,
+      });
     }
   }
 
   function processQueue(): void {
+    clearTimeout(backoffTimer);
     if (isStopped || !connectivity.isOnline()) return;
+    const backoffsMs = new Map<string, number>();
     for (const send of store.getState().sends) {
-      if (send.state !== 'queued' || busyConversationIds.has(send.conversationId)) continue;
-      busyConversationIds.add(send.conversationId);
+      const { conversationId } = send;
+      const isBlocked = busyConversationIds.has(conversationId) || backoffsMs.has(conversationId);
+      if (send.state !== 'queued' || isBlocked) continue;
+      const backoffMs = getRemainingBackoffMs(send);
+      if (backoffMs > 0) {
+        backoffsMs.set(conversationId, backoffMs);
+        continue;
+      }
+      busyConversationIds.add(conversationId);
       void attemptSend(send).finally(() => {
-        busyConversationIds.delete(send.conversationId);
+        busyConversationIds.delete(conversationId);
         processQueue();
       });
     }
+    if (backoffsMs.size > 0) backoffTimer = setTimeout(processQueue, Math.min(...backoffsMs.values()));
   }
 
   removeSends(store, (send) => send.state === 'stored');
@@ -100,6 +123,7 @@ export function startSendQueue({ store, connectivity, submit, onFailure }: SendQ
 
   return () => {
     isStopped = true;
+    clearTimeout(backoffTimer);
     unsubscribeFromStore();
     unsubscribeFromConnectivity();
   };

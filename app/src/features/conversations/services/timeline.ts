@@ -53,7 +53,7 @@ export function buildTimeline({ conversation, messages, sends, userId, timezone 
       .filter((send) => !storedIds.has(send.messageId))
       .map((send) => ({ send, message: toPendingMessage(send, userId) })),
   ];
-  const messagesByExternalId = new Map<string | undefined, Message>(
+  const messagesByExternalId = new Map<string | null | undefined, Message>(
     messages.flatMap((message) => message.externalIds?.map((externalId) => [externalId, message] as const) ?? []),
   );
   const dates = items.map(({ message }) => getLocalDate(message.sentAt, timezone));

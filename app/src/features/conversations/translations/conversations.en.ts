@@ -98,12 +98,23 @@ export const conversationsEn = {
   },
   sendFailed: 'Your message was not sent. {{reason}}',
   deliveryStates: { queued: 'Queued', sent: 'Sent', delivered: 'Delivered', seen: 'Seen', failed: 'Not sent' },
+  refusedSend: {
+    title: 'Your reply was not sent',
+    namedTitle: 'Your reply to {{name}} was not sent',
+    reason: 'A colleague or the assistant took over the conversation, or it was closed.',
+    copy: 'Copy text',
+  },
+  failures: { earlier: 'An earlier reply may not have arrived.', unconfirmed: 'Unconfirmed', dismiss: 'Dismiss' },
   failureCodes: {
     window_closed: 'More than 24 hours had passed since the customer’s last message.',
     token_expired: 'The channel’s connection has expired. Reconnect it, then retry.',
     channel_disconnected: 'The channel is disconnected. Reconnect it, then retry.',
     customer_unreachable: 'This customer cannot receive messages at the moment.',
     account_restricted: 'Meta has restricted this account. Check it in Meta Business Suite.',
+    app_not_reviewed: 'Meta has not approved your app yet, so it can write only to its testers.',
+    thread_owned_by_other_app:
+      'Another app controls this conversation. Change the conversation routing in your Meta settings, then retry.',
+    rate_limited: 'Too many messages were sent in a short time. Retry in a few minutes.',
     provider_unavailable: 'The channel did not respond. Retry in a moment.',
     rejected: 'The channel refused this message.',
     outcome_unknown: 'Delivery was not confirmed. If you retry, the customer may get it twice.',

@@ -1,4 +1,5 @@
 import { canApplyReceipt, type Conversation, type DeliveryState, type Message } from '@tafaddal/domain';
+import { FieldValue } from 'firebase-admin/firestore';
 import type { ReceiptEvent, WatermarkEvent } from '@server/infrastructure/channels/inbound-event';
 import type { Dependencies } from '@server/infrastructure/dependencies';
 import { MESSAGES } from '@server/infrastructure/firestore/collections';
@@ -10,6 +11,10 @@ import { runConversationTransaction } from '../run-conversation-transaction';
 import { revertDeliveryFailure } from './revert-delivery-failure';
 
 const WATERMARK_MESSAGE_COUNT = 100;
+
+function hasFailedEarlierPart({ failedExternalIds = [], externalId }: Message): boolean {
+  return failedExternalIds.some((failedId) => failedId !== externalId);
+}
 
 async function advanceMessages(
   { db, clock }: Dependencies,
@@ -23,7 +28,7 @@ async function advanceMessages(
     db.runTransaction(async (transaction) => {
       const messages = (await readDocuments(refs, transaction))
         .filter((message) => message !== null)
-        .filter((message) => canApplyReceipt(message.deliveryState, deliveryState));
+        .filter((message) => canApplyReceipt(message.deliveryState, deliveryState) && !hasFailedEarlierPart(message));
       await revertDeliveryFailure({ transaction, now: clock.now() }, conversationRef, messages);
       for (const { ref } of messages) transaction.update(ref, { deliveryState, failureCode: null });
     }),
@@ -46,22 +51,35 @@ function readRepliesBehind(
   );
 }
 
+async function applyFailureReceipt(
+  dependencies: Dependencies,
+  conversationRef: DocumentRef<Conversation>,
+  { ref }: Stored<Message>,
+  { externalId, failureCode = 'rejected' }: ReceiptEvent,
+): Promise<void> {
+  await runConversationTransaction(dependencies, conversationRef, async (context, conversation) => {
+    const message = await readDocument(ref, context.transaction);
+    if (!message?.externalIds?.includes(externalId)) return;
+    const { deliveryState } = message;
+    // `deliveryState` follows the receipts of the last part, so it does not contradict another part's failure.
+    if (externalId === message.externalId && deliveryState !== 'failed' && !canApplyReceipt(deliveryState, 'failed')) {
+      return;
+    }
+    context.transaction.update(ref, { failedExternalIds: FieldValue.arrayUnion(externalId) });
+    if (deliveryState === 'failed' || deliveryState === 'queued') return;
+    applyDeliveryFailure({ ...dependencies, ...context }, conversation, message, failureCode);
+  });
+}
+
 export async function applyReceipt(
   dependencies: Dependencies,
   conversationRef: DocumentRef<Conversation>,
   match: Stored<Message>,
   event: ReceiptEvent,
 ): Promise<void> {
-  const { deliveryState, failureCode = 'rejected' } = event;
+  const { deliveryState } = event;
+  if (deliveryState === 'failed') return applyFailureReceipt(dependencies, conversationRef, match, event);
   if (!canApplyReceipt(match.deliveryState, deliveryState)) return;
-  if (deliveryState === 'failed') {
-    await runConversationTransaction(dependencies, conversationRef, async (context, conversation) => {
-      const message = await readDocument(match.ref, context.transaction);
-      if (message?.externalId !== match.externalId || !canApplyReceipt(message.deliveryState, deliveryState)) return;
-      applyDeliveryFailure({ ...dependencies, ...context }, conversation, message, failureCode);
-    });
-    return;
-  }
   // Instagram reports only the newest message that the customer has seen.
   const earlierReplies =
     deliveryState === 'seen' ? await readRepliesBehind(conversationRef, deliveryState, match.sentAt) : [];

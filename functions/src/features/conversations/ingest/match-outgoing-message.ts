@@ -11,7 +11,7 @@ import type { Dependencies } from '@server/infrastructure/dependencies';
 import { getParentProjectRef, MESSAGES } from '@server/infrastructure/firestore/collections';
 import { readDocument, readQuery, type Stored } from '@server/infrastructure/firestore/read';
 import { getCollection, type DocumentRef } from '@server/infrastructure/firestore/references';
-import { planMessageParts } from '../outbox/message-parts';
+import { listPendingParts } from '../outbox/message-parts';
 import { findMessageByExternalId } from './find-message';
 import { revertDeliveryFailure } from './revert-delivery-failure';
 
@@ -22,7 +22,7 @@ const MAX_ECHO_DELAY_MS = 5 * MINUTE_MS;
 function isEvidenceOfSend(event: MessageEvent | ReceiptEvent, message: Stored<Message>, kind: ChannelKind): boolean {
   if (event.type === 'receipt') return event.messageId === message.id;
   if (Math.abs(event.occurredAt.getTime() - message.sentAt.getTime()) > MAX_ECHO_DELAY_MS) return false;
-  const part = planMessageParts(message, kind)[message.externalIds?.length ?? 0];
+  const part = listPendingParts(message, kind)[0]?.part;
   const { contentType, text } = event.content;
   const hasText = (sentText = ''): boolean => removeInvisibleCharacters(sentText) === removeInvisibleCharacters(text);
   if (part?.type === 'photo') return contentType === 'image' && hasText(part.caption);
@@ -51,8 +51,10 @@ export async function matchOutgoingMessage(
   return db.runTransaction(async (transaction) => {
     const message = await readDocument(candidate.ref, transaction);
     if (message?.failureCode !== 'outcome_unknown' || message.externalIds?.includes(externalId)) return message;
-    const externalIds = [...(message.externalIds ?? []), externalId];
-    const isComplete = event.type === 'receipt' || externalIds.length >= planMessageParts(message, kind).length;
+    const [pendingPart, ...laterParts] = listPendingParts(message, kind);
+    if (!pendingPart) return message;
+    const externalIds = (message.externalIds ?? []).toSpliced(pendingPart.index, 1, externalId);
+    const isComplete = event.type === 'receipt' || laterParts.length === 0;
     const changes: Partial<Message> = isComplete
       ? { deliveryState: 'sent', failureCode: null, externalId, externalIds }
       : { externalIds };

@@ -5,6 +5,7 @@ import { readDocument, readDocuments, type Stored } from '@server/infrastructure
 import { getDocumentRef, type DocumentRef } from '@server/infrastructure/firestore/references';
 import type { ProjectTransaction } from '@server/infrastructure/operations/context';
 import { applyConversationEvent } from '../apply-conversation-event';
+import { resolveDeliveryFailures } from '../outbox/resolve-delivery-failures';
 import { readFirstUnseenAt } from '../read-first-unseen-at';
 
 async function hasInboxAccess({ project, transaction }: ProjectTransaction, userId: string): Promise<boolean> {
@@ -37,5 +38,9 @@ export async function revertDeliveryFailure(
   } else if (answeredSequence > conversation.answeredSequence) {
     applyConversationEvent(context, conversation, { type: 'reply_confirmed', answeredSequence, firstUnseenAt });
   }
-  if (lastMessage) transaction.update(conversationRef, { isLastMessageFailed: false });
+  resolveDeliveryFailures(
+    transaction,
+    conversation,
+    failedMessages.map(({ id }) => id),
+  );
 }

@@ -6,6 +6,7 @@ import {
   type DeliveryFailureCode,
   type Message,
 } from '@tafaddal/domain';
+import { FieldValue } from 'firebase-admin/firestore';
 import { recordAiDelivery } from '@server/infrastructure/ai/record-delivery';
 import { CHANNELS } from '@server/infrastructure/firestore/collections';
 import type { Stored } from '@server/infrastructure/firestore/read';
@@ -29,6 +30,7 @@ export function applyDeliveryFailure(
   }
 
   const isStopped = failureCode === 'assistant_stopped';
+  if (!isStopped) transaction.update(conversation.ref, { failedMessageIds: FieldValue.arrayUnion(message.id) });
   recordAiDelivery(transaction, project.ref, message.aiRequestId, isStopped ? 'discarded' : 'undelivered');
   const isActiveAssistantReply = message.sender === 'assistant' && conversation.status === 'bot';
   // A newer message is either unanswered already, or a reply with an outcome of its own.

@@ -7,13 +7,14 @@ import { requireDocument } from '@server/infrastructure/firestore/read';
 import { getDocumentRef } from '@server/infrastructure/firestore/references';
 import { readProviderConnection } from '@server/shared/channel-routes';
 import type { DeliveryClaim } from './claim-message';
-import { loadMessagePart, planMessageParts } from './message-parts';
+import { listPendingParts, loadMessagePart } from './message-parts';
+import { recordAcceptedParts } from './record-accepted-parts';
 
 export interface AttemptResult {
   /** Null if the provider accepted every part. */
   failureCode: DeliveryFailureCode | null;
   /** The accepted parts, those of earlier attempts included. Absent if no request was made. */
-  externalIds?: string[];
+  externalIds?: (string | null)[];
 }
 
 /** Sends the parts of the claimed message that the provider has not accepted yet. */
@@ -35,12 +36,15 @@ export async function attemptDelivery(dependencies: Dependencies, claim: Deliver
   const { adapter, credentials } = connection;
   const { customerExternalId } = conversation;
   const externalIds = [...(message.externalIds ?? [])];
-  const remainingParts = planMessageParts(message, channel.kind).slice(externalIds.length);
-  const parts = await Promise.all(remainingParts.map((part) => loadMessagePart(message, part)));
+  const pendingParts = listPendingParts(message, channel.kind);
   try {
-    for (const part of parts) {
-      const request = { customerExternalId, part, messageId: part === parts.at(-1) ? messageId : undefined };
-      externalIds.push(await adapter.sendPart(credentials, request));
+    for (const pendingPart of pendingParts) {
+      const part = await loadMessagePart(message, pendingPart.part);
+      const request = { customerExternalId, part, messageId: pendingPart.isLast ? messageId : undefined };
+      externalIds[pendingPart.index] = await adapter.sendPart(credentials, request);
+      if (pendingPart !== pendingParts.at(-1) && !(await recordAcceptedParts(dependencies, claim, externalIds))) {
+        return { failureCode: 'outcome_unknown', externalIds };
+      }
     }
     return { failureCode: null, externalIds };
   } catch (error) {

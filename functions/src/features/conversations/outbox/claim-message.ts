@@ -13,7 +13,7 @@ import { readDocuments, type Stored } from '@server/infrastructure/firestore/rea
 import { getDocumentRef } from '@server/infrastructure/firestore/references';
 import { getOutboxRef } from './outbox';
 
-const LEASE_DURATION_MS = 2 * MINUTE_MS;
+export const LEASE_DURATION_MS = 2 * MINUTE_MS;
 
 export type ConversationKey = Pick<Stored<Conversation>, 'ref' | 'channelId'>;
 
@@ -28,7 +28,7 @@ export interface DeliveryClaim {
   refusal: DeliveryFailureCode | null;
 }
 
-/** Takes the lease for the oldest queued message. Returns null if there is none, or if another worker holds it. */
+/** Takes the lease for the oldest queued message. Returns null if none is due, or if another worker holds it. */
 export function claimMessage(
   { db, clock, aiDisclosure }: Dependencies,
   { ref, channelId }: ConversationKey,
@@ -42,6 +42,7 @@ export function claimMessage(
     const entry = outbox?.entries[0];
     const now = clock.now();
     if (!entry || !project || !conversation || (outbox.lease && outbox.lease.expiresAt > now)) return null;
+    if (outbox.retryAt && outbox.retryAt > now) return null;
 
     const { messageId, authorization } = entry;
     const isAuthorized =

@@ -1,19 +1,18 @@
-import type { DeliveryState } from '@tafaddal/domain';
+import { SECOND_MS, type DeliveryFailureCode, type DeliveryState } from '@tafaddal/domain';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
 import * as logger from 'firebase-functions/logger';
-import { setTimeout as sleep } from 'node:timers/promises';
 import type { Dependencies } from '@server/infrastructure/dependencies';
 import { DecryptionError } from '@server/infrastructure/encryption';
-import { attemptDelivery, type AttemptResult } from './attempt-delivery';
+import { attemptDelivery } from './attempt-delivery';
 import { claimMessage, type DeliveryClaim, type ConversationKey } from './claim-message';
 import { recordAttempt } from './record-attempt';
 
-const MAX_ATTEMPT_COUNT = 3;
-const FIRST_RETRY_DELAY_MS = 500;
-
-function getDeliveryState({ attemptCount }: DeliveryClaim, { failureCode }: AttemptResult): DeliveryState {
-  if (!failureCode) return 'sent';
-  return failureCode === 'provider_unavailable' && attemptCount < MAX_ATTEMPT_COUNT ? 'queued' : 'failed';
-}
+/** The delays between the three attempts. An outage fails sooner, so that its customer returns to Waiting. */
+const RETRY_DELAYS_MS: Partial<Record<DeliveryFailureCode, number[]>> = {
+  provider_unavailable: [SECOND_MS, 6 * SECOND_MS],
+  // WhatsApp allows one message to a customer every 6 seconds.
+  rate_limited: [6 * SECOND_MS, 24 * SECOND_MS],
+};
 
 /** Releases the lease without counting the attempt, so that `recoverStalledConversations` sends the message later. */
 async function postponeDelivery(dependencies: Dependencies, claim: DeliveryClaim, error: unknown): Promise<null> {
@@ -32,6 +31,7 @@ export async function deliverMessages(
   dependencies: Dependencies,
   conversation: ConversationKey,
 ): Promise<Map<string, DeliveryState>> {
+  const { clock } = dependencies;
   const deliveryStates = new Map<string, DeliveryState>();
   for (;;) {
     const claim = await claimMessage(dependencies, conversation);
@@ -40,11 +40,15 @@ export async function deliverMessages(
       postponeDelivery(dependencies, claim, error),
     );
     if (!result) break;
-    const deliveryState = getDeliveryState(claim, result);
-    const remainingCount = await recordAttempt(dependencies, claim, { ...result, deliveryState });
+    const { failureCode } = result;
+    const retryDelayMs = failureCode && RETRY_DELAYS_MS[failureCode]?.[claim.attemptCount - 1];
+    const retryAt = retryDelayMs ? addMilliseconds(clock.now(), retryDelayMs) : undefined;
+    const finalState = failureCode ? 'failed' : 'sent';
+    const deliveryState = retryAt ? 'queued' : finalState;
+    const remainingCount = await recordAttempt(dependencies, claim, { ...result, deliveryState, retryAt });
     deliveryStates.set(claim.messageId, deliveryState);
     if (!remainingCount) break;
-    if (deliveryState === 'queued') await sleep(FIRST_RETRY_DELAY_MS * claim.attemptCount ** 2);
+    if (retryDelayMs) await clock.sleep(retryDelayMs);
   }
   return deliveryStates;
 }

@@ -25,7 +25,7 @@ function formatText({ text, boldLines = [] }: Message, kind: ChannelKind): strin
 }
 
 /** The same message always gives the same parts, so that a later attempt can resume by index. */
-export function planMessageParts(message: Message, kind: ChannelKind): PlannedPart[] {
+function planMessageParts(message: Message, kind: ChannelKind): PlannedPart[] {
   const { template, attachments } = message;
   if (template) {
     const parameters = template.parameters.map(isolateDigitGroups);
@@ -41,6 +41,16 @@ export function planMessageParts(message: Message, kind: ChannelKind): PlannedPa
   }));
   const texts = isCaption ? [] : splitText(text, textLimit);
   return [...photoParts, ...texts.map((partText): PlannedPart => ({ type: 'text', text: partText }))];
+}
+
+/** The parts that the provider has not accepted yet. `index` and `isLast` refer to the whole message. */
+export function listPendingParts(
+  message: Message,
+  kind: ChannelKind,
+): { part: PlannedPart; index: number; isLast: boolean }[] {
+  return planMessageParts(message, kind)
+    .map((part, index, parts) => ({ part, index, isLast: index === parts.length - 1 }))
+    .filter(({ index }) => !message.externalIds?.[index]);
 }
 
 export async function loadMessagePart(message: Stored<Message>, part: PlannedPart): Promise<MessagePart> {

@@ -16,6 +16,8 @@ export interface Outbox {
   entries: OutboxEntry[];
   /** The attempts started for the first entry. */
   attemptCount?: number;
+  /** No worker sends the first entry, or those behind it, before this instant. */
+  retryAt?: Date;
   /** Held by the worker that is sending the first entry. */
   lease?: { id: string; expiresAt: Date };
   /** Echoes and receipts that arrived under the lease. They may concern the message in flight, whose id is unknown. */

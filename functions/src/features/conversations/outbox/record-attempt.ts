@@ -13,7 +13,7 @@ import type { DeliveryClaim } from './claim-message';
 import { getOutboxRef } from './outbox';
 
 /** Whether `event` only repeats that the provider accepted one of `externalIds`. */
-function isAcknowledgement(event: InboundEvent, externalIds: string[] = []): boolean {
+function isAcknowledgement(event: InboundEvent, externalIds: AttemptResult['externalIds'] = []): boolean {
   const isEchoOrSent = event.type === 'echo' || (event.type === 'receipt' && event.deliveryState === 'sent');
   return isEchoOrSent && externalIds.includes(event.externalId);
 }
@@ -25,7 +25,12 @@ function isAcknowledgement(event: InboundEvent, externalIds: string[] = []): boo
 export function recordAttempt(
   { db, clock, aiDisclosure }: Dependencies,
   { leaseId, messageId, attemptCount, channel, conversation: { ref, channelId } }: DeliveryClaim,
-  { deliveryState, failureCode, externalIds }: AttemptResult & { deliveryState: DeliveryState },
+  {
+    deliveryState,
+    failureCode,
+    externalIds,
+    retryAt,
+  }: AttemptResult & { deliveryState: DeliveryState; retryAt?: Date },
 ): Promise<number | null> {
   const projectRef = getParentProjectRef(ref);
   const messageRef = getDocumentRef(ref, MESSAGES, messageId);
@@ -53,8 +58,9 @@ export function recordAttempt(
     }
     const isQueued = deliveryState === 'queued';
     const entries = isQueued ? outbox.entries : outbox.entries.slice(1);
+    const retryState = isQueued && { attemptCount, ...(retryAt && { retryAt }) };
     if (entries.length === 0) transaction.delete(outbox.ref);
-    else transaction.set(outbox.ref, { channelId, entries, attemptCount: isQueued ? attemptCount : 0 });
+    else transaction.set(outbox.ref, { channelId, entries, ...retryState });
     return entries.length;
   });
 }

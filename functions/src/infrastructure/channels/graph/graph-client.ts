@@ -31,12 +31,6 @@ export interface GraphClient {
   request<Result>(credentials: ChannelCredentials, request: GraphRequest<Result>): Promise<Result>;
 }
 
-function classifyStatus(status: number, noResponseCode: DeliveryFailureCode): DeliveryFailureCode {
-  // A gateway may report these after it has forwarded the request.
-  if (status === 502 || status === 504) return noResponseCode;
-  return status === 429 || status >= 500 ? 'provider_unavailable' : 'rejected';
-}
-
 /** Omits Meta's own message, which may quote the token. */
 function createResponseError(
   path: string,
@@ -45,9 +39,9 @@ function createResponseError(
   noResponseCode: DeliveryFailureCode,
 ): ProviderError {
   const error = errorBodySchema.safeParse(body).data?.error;
-  const failureCode = error ? classifyGraphError(error.code, error.error_subcode) : 'rejected';
+  const failureCode = classifyGraphError(status, error);
   return new ProviderError(
-    failureCode === 'rejected' ? classifyStatus(status, noResponseCode) : failureCode,
+    failureCode === 'outcome_unknown' ? noResponseCode : failureCode,
     `Graph API path=${path} returned status=${status}, code=${error?.code}, subcode=${error?.error_subcode}`,
   );
 }

@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@tafaddal/domain';
 import * as z from 'zod';
 import type { WebhookEntry } from '../channel-adapter';
-import { classifyGraphError } from '../graph/classify-graph-error';
+import { classifyReceiptError } from '../graph/classify-graph-error';
 import {
   createListSchema,
   createOptionalSchema,
@@ -130,7 +130,7 @@ function parseStatus(context: ParseContext, status: z.infer<typeof statusSchema>
     occurredAt: status.timestamp ?? context.receivedAt,
     externalId: status.id,
     deliveryState: DELIVERY_STATES[status.status],
-    ...(error && { failureCode: classifyGraphError(error.code) }),
+    ...(error && { failureCode: classifyReceiptError(error.code) }),
     ...(status.biz_opaque_callback_data && { messageId: status.biz_opaque_callback_data }),
   };
 }

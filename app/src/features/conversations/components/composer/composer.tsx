@@ -20,15 +20,16 @@ const IS_WEB = Platform.OS === 'web';
 
 interface ComposerProps extends DraftTarget {
   inboundSequence: number;
+  customerName: string | null;
 }
 
-export const Composer = memo(function Composer({ inboundSequence, ...target }: ComposerProps): ReactNode {
+export const Composer = memo(function Composer({ inboundSequence, customerName, ...target }: ComposerProps): ReactNode {
   const { t } = useTranslation('conversations');
   const { colors } = useTheme();
   const styles = useStyles();
   const layoutDirection = useDirection();
   const isWideLayout = useIsWideLayout();
-  const draft = useDraft(target, inboundSequence);
+  const draft = useDraft(target, { lastSeenSequence: inboundSequence, customerName });
 
   // In a browser Enter sends and Shift+Enter adds a line. A phone's return key always adds a line.
   function sendOnEnter(event: TextInputKeyPressEvent): void {

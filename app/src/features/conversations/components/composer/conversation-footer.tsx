@@ -54,6 +54,7 @@ function ReplyArea({ conversation, channel }: ReplyAreaProps): ReactNode {
       projectId={conversation.projectId}
       conversationId={conversation.id}
       inboundSequence={conversation.inboundSequence}
+      customerName={conversation.customerName}
     />
   );
 }

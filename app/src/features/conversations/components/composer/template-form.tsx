@@ -35,6 +35,7 @@ export function TemplateForm({ conversation, template, onSent, onClose }: Templa
       enqueueSend({
         projectId: conversation.projectId,
         conversationId: conversation.id,
+        customerName: conversation.customerName,
         text,
         photos: [],
         template: templateUse,

@@ -1,4 +1,4 @@
-import { isolateText, type Conversation, type WithId } from '@tafaddal/domain';
+import { getUnresolvedFailureIds, isolateText, type Conversation, type WithId } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -15,7 +15,11 @@ export function ConversationPreview({ conversation }: { conversation: WithId<Con
     sends.findLast((send) => send.conversationId === conversation.id && send.state !== 'stored'),
   );
   const isFailed = pendingSend ? pendingSend.state === 'failed' : conversation.isLastMessageFailed;
-  const deliveryState = isFailed ? 'failed' : 'queued';
+  const hasFailedSend = useSendQueueStore(({ sends }) =>
+    sends.some((send) => send.conversationId === conversation.id && send.state === 'failed'),
+  );
+  const hasFailure = hasFailedSend || getUnresolvedFailureIds(conversation).length > 0;
+  const deliveryState = hasFailure ? 'failed' : 'queued';
   const textColor = conversation.unreadCount > 0 ? 'text' : 'textMuted';
   const text = pendingSend
     ? pendingSend.text || t('contentTypes.image')
@@ -24,7 +28,7 @@ export function ConversationPreview({ conversation }: { conversation: WithId<Con
 
   return (
     <>
-      {(pendingSend || isFailed) && (
+      {(pendingSend || hasFailure) && (
         <Icon {...DELIVERY_APPEARANCE[deliveryState]} size={15} label={t(`deliveryStates.${deliveryState}`)} />
       )}
       <Text flex variant="secondary" color={isFailed ? 'danger' : textColor} numberOfLines={1}>

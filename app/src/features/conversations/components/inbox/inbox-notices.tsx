@@ -2,12 +2,14 @@ import type { ReactNode } from 'react';
 import { ConsentNotice } from '@/features/consent/components/consent-notice';
 import { useChannels } from '@/infrastructure/session/directory.hook';
 import { ChannelNotice } from '../channel-notice';
+import { RefusedSendNotice } from '../refused-send-notice';
 
 export function InboxNotices(): ReactNode {
   const { data: channels = [] } = useChannels();
   const failingChannels = channels.filter((channel) => channel.connected && channel.lastError);
   return (
     <>
+      <RefusedSendNotice />
       {failingChannels.map((channel) => (
         <ChannelNotice key={channel.id} channel={channel} />
       ))}

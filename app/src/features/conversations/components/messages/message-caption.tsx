@@ -19,7 +19,8 @@ export function MessageCaption({ message }: { message: Message }): ReactNode {
   const details = [
     formatTime(message.sentAt),
     message.editedAt && t('messages.edited'),
-    isOutgoing && t(`deliveryStates.${deliveryState}`),
+    isOutgoing &&
+      t(message.failureCode === 'outcome_unknown' ? 'failures.unconfirmed' : `deliveryStates.${deliveryState}`),
   ];
   return (
     <>

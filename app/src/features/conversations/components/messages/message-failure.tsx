@@ -1,14 +1,13 @@
-import { OperationError } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
-import { requestConfirmation } from '@/components/ui/confirmation.store';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { showErrorToast } from '@/components/ui/toast.store';
-import { discardSend, retrySend } from '@/features/conversations/services/send-queue.store';
+import { useDismissFailuresAction } from '@/features/conversations/hooks/delivery-failures.hook';
+import { confirmDiscardSends, getSendFailureText } from '@/features/conversations/services/failed-sends';
+import { retrySend } from '@/features/conversations/services/send-queue.store';
 import type { TimelineEntry } from '@/features/conversations/services/timeline';
 import { useOperation } from '@/infrastructure/api/operation.hook';
-import { getErrorMessage } from '@/infrastructure/i18n/error-message';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useStyles } from './message.styles';
 
@@ -18,8 +17,9 @@ export function MessageFailure({ message, send }: Pick<TimelineEntry, 'message' 
   const styles = useStyles();
   const sendMessage = useOperation('sendMessage', { onError: showErrorToast });
   const { id: messageId, conversationId, text } = message;
+  const dismissAction = useDismissFailuresAction(conversationId, (id) => id === messageId);
   const explanation = send?.failureReason
-    ? getErrorMessage(new OperationError(send.failureReason, `messageId=${messageId} was not stored`))
+    ? getSendFailureText(send.failureReason)
     : t(`failureCodes.${message.failureCode ?? 'rejected'}`);
 
   function retryMessage(): void {
@@ -27,22 +27,13 @@ export function MessageFailure({ message, send }: Pick<TimelineEntry, 'message' 
     sendMessage.mutate({ conversationId, messageId, text, attachmentIds: message.attachments.map(({ id }) => id) });
   }
 
-  async function discardMessage(): Promise<void> {
-    const options = {
-      title: t('messages.discardTitle'),
-      confirmLabel: t('common:actions.delete'),
-      isDestructive: true,
-    };
-    if (await requestConfirmation(options)) discardSend(messageId);
-  }
-
   return (
     <>
       <Text variant="caption" color="danger" align="end" style={styles.caption}>
         {explanation}
       </Text>
-      {message.sender === 'employee' && (
-        <Row wrap justify="flex-end">
+      <Row wrap justify="flex-end">
+        {message.sender === 'employee' && (
           <Button
             variant="text"
             size="compact"
@@ -51,11 +42,17 @@ export function MessageFailure({ message, send }: Pick<TimelineEntry, 'message' 
             isLoading={sendMessage.isPending}
             onPress={retryMessage}
           />
-          {send && (
-            <Button variant="dangerText" size="compact" label={t('common:actions.delete')} onPress={discardMessage} />
-          )}
-        </Row>
-      )}
+        )}
+        {dismissAction && <Button variant="text" size="compact" {...dismissAction} />}
+        {send && (
+          <Button
+            variant="dangerText"
+            size="compact"
+            label={t('common:actions.delete')}
+            onPress={() => confirmDiscardSends([messageId])}
+          />
+        )}
+      </Row>
     </>
   );
 }
