@@ -8,6 +8,15 @@ service cloud.firestore {
       return request.auth.uid == userId;
     }
 
+    // `account` is the user's `users` or `members` document, whose version `signOutEverywhere` increments.
+    function isCurrentSession(account) {
+      return request.auth.token.get('sessionVersion', 0) == account.get('sessionVersion', 0);
+    }
+
+    function getUser() {
+      return get(/databases/$(database)/documents/users/$(request.auth.uid)).data;
+    }
+
     match /users/{userId} {
       function isValidProfile(user) {
         return user.diff(resource.data).affectedKeys().hasOnly(['displayName', 'locale', 'lastProjectId', 'notificationSettings'])
@@ -18,17 +27,17 @@ service cloud.firestore {
           && user.notificationSettings.values().hasOnly([true, false]);
       }
 
-      allow get: if isUser(userId);
-      allow update: if isUser(userId) && isValidProfile(request.resource.data);
+      allow get: if isUser(userId) && (resource == null || isCurrentSession(resource.data));
+      allow update: if isUser(userId) && isCurrentSession(resource.data) && isValidProfile(request.resource.data);
 
       match /notifications/{notificationId} {
-        allow list: if isUser(userId);
+        allow list: if isUser(userId) && isCurrentSession(getUser());
       }
     }
 
     // The app listens to a user's memberships across projects, for the switcher and to learn of a revocation.
     match /{path=**}/members/{memberId} {
-      allow list: if isUser(resource.data.userId);
+      allow list: if isUser(resource.data.userId) && isCurrentSession(getUser());
     }
 
     match /projects/{projectId} {
@@ -37,7 +46,7 @@ service cloud.firestore {
       }
 
       function isMember() {
-        return getMember().status == 'active';
+        return getMember().status == 'active' && isCurrentSession(getMember());
       }
 
       function isOwner() {
@@ -60,7 +69,7 @@ service cloud.firestore {
 
       // A user may get their own member document after its deletion, so that a listener observes the removal.
       match /members/{memberId} {
-        allow get: if isUser(memberId) && (resource == null || resource.data.status == 'active');
+        allow get: if isUser(memberId) && (resource == null || isMember());
         allow read: if hasPermission('team');
       }
 

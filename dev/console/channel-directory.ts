@@ -1,7 +1,9 @@
 import type { Channel } from '@tafaddal/domain';
+import { createSessionToken } from '@tafaddal/functions/src/features/auth/sessions';
 import { CHANNELS, PROJECTS } from '@tafaddal/functions/src/infrastructure/firestore/collections';
 import { readQuery } from '@tafaddal/functions/src/infrastructure/firestore/read';
 import { getCollection, getCollectionGroup } from '@tafaddal/functions/src/infrastructure/firestore/references';
+import { requireUser } from '@tafaddal/functions/src/infrastructure/operations/authorize';
 import type { StackClient } from '../stack-client';
 
 export interface ChannelSummary extends Pick<Channel, 'projectId' | 'kind' | 'externalId'> {
@@ -26,6 +28,7 @@ export async function getChatUrl(
   stack: StackClient,
   { projectId, channelId, ownerId }: ChannelSummary,
 ): Promise<string | undefined> {
-  const { idToken } = await stack.signInWithCustomToken(await stack.auth.createCustomToken(ownerId));
+  const owner = await requireUser(stack.db, ownerId);
+  const { idToken } = await stack.signInWithCustomToken(await createSessionToken(stack.auth, owner));
   return (await stack.callOperation('getChannelSetup', { projectId, channelId }, idToken)).chatUrl;
 }

@@ -7,6 +7,7 @@ export * from './appointments/appointment';
 export * from './assistant/action';
 export * from './assistant/card';
 export * from './assistant/request-limits';
+export * from './auth/session';
 export * from './auth/user';
 export * from './catalog/catalog-item';
 export * from './channels/capabilities';

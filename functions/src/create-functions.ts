@@ -31,6 +31,7 @@ export function createFunctions(
         name: getName(request),
         data: request.data,
         userId: request.auth?.uid ?? null,
+        sessionVersion: request.auth?.token.sessionVersion,
         clientIp: getClientIp(request.rawRequest),
       }),
     );

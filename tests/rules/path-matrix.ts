@@ -27,8 +27,8 @@ const CATALOG_READERS = [...SETTINGS, ...INBOX, ...ORDERS, ...APPOINTMENTS];
 
 /** Who may do what at each path. A method that a row omits is expected to be denied to every principal. */
 export const PATH_MATRIX: PathRow[] = [
-  { path: 'users/onlyInbox', get: ['onlyInbox'], update: ['onlyInbox'] },
-  { path: 'users/onlyInbox/notifications/notification', list: ['onlyInbox'] },
+  { path: 'users/all', get: ['all'], update: ['all'] },
+  { path: 'users/all/notifications/notification', list: ['all'] },
   { path: SHOP, get: MEMBERS },
   { path: 'projects/other', get: ['otherOwner'] },
   { path: 'projects/other/orders/order', get: ['otherOwner'], list: ['otherOwner'] },

@@ -12,7 +12,7 @@ import {
   updateDoc,
   where,
 } from 'firebase/firestore';
-import { INBOX, NOBODY, SIGNED_IN, USERS, WHOLE_INBOX } from '../support/principals';
+import { INBOX, NOBODY, USERS, WHOLE_INBOX } from '../support/principals';
 import { PATH_MATRIX } from './path-matrix';
 import { DOCUMENTS, type RulesCase } from './rules-environment';
 
@@ -40,6 +40,7 @@ const PROFILE_UPDATES = [
   [{ notificationSettings: { handovers: false, assignments: true, messages: false, failedReplies: true } }, USERS],
   [{ email: 'someone-else@example.com' }, NOBODY],
   [{ deletionScheduledAt: new Date(0) }, NOBODY],
+  [{ sessionVersion: 2 }, NOBODY],
   [{ role: 'owner' }, NOBODY],
   [{ displayName: 'ن'.repeat(61) }, NOBODY],
   [{ displayName: deleteField() }, NOBODY],
@@ -82,7 +83,7 @@ const QUERY_CASES: RulesCase[] = [
   },
   {
     name: 'list own members documents across projects',
-    allowed: SIGNED_IN,
+    allowed: USERS,
     send: ({ firestore, userId }) => listMembers(firestore, where('userId', '==', userId)),
   },
   {

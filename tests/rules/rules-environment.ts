@@ -4,7 +4,7 @@ import { doc, setLogLevel, writeBatch, type Firestore } from 'firebase/firestore
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { EMPLOYEE_GRANTS, EVERYONE, USERS } from '../support/principals';
+import { CLAIMS, EMPLOYEE_GRANTS, EVERYONE, USERS } from '../support/principals';
 import { PATH_MATRIX } from './path-matrix';
 
 export const RULES = readFileSync(path.join(ROOT_DIRECTORY, 'firestore.rules'), 'utf8');
@@ -24,10 +24,10 @@ const OWNER_MEMBER = { role: 'owner', status: 'active', permissions: [], inboxSc
 /** A principal's user id is its name. */
 export const DOCUMENTS = Object.fromEntries([
   ...PATH_MATRIX.map((row) => [row.path, row.data ?? {}]),
-  ...USERS.map((userId) => [`users/${userId}`, { ...PROFILE, email: `${userId}@example.com` }]),
+  ...USERS.map((userId) => [`users/${userId}`, { ...PROFILE, ...CLAIMS[userId], email: `${userId}@example.com` }]),
   ...Object.entries(EMPLOYEE_GRANTS).map(([userId, grant]) => [
     `projects/shop/members/${userId}`,
-    { ...grant, userId, role: 'employee', status: 'active' },
+    { ...grant, ...CLAIMS[userId], userId, role: 'employee', status: 'active' },
   ]),
   ['projects/shop/members/owner', { ...OWNER_MEMBER, userId: 'owner' }],
   ['projects/other/members/otherOwner', { ...OWNER_MEMBER, userId: 'otherOwner' }],
@@ -67,12 +67,12 @@ export async function startRulesEnvironment(rules = RULES) {
   });
 
   const clients = EVERYONE.map((name) => {
-    const [userId, email] =
-      name === 'authAccountOnly' ? ['openInvitation', 'invited@example.com'] : [name, `${name}@example.com`];
+    const userId = { authAccountOnly: 'openInvitation', revokedSession: 'all' }[name] ?? name;
+    const email = `${name === 'authAccountOnly' ? 'invited' : userId}@example.com`;
     const context =
       name === 'signedOut'
         ? environment.unauthenticatedContext()
-        : environment.authenticatedContext(userId, { email, email_verified: true });
+        : environment.authenticatedContext(userId, { email, email_verified: true, ...CLAIMS[name] });
     return { name, userId, firestore: context.firestore() };
   });
 

@@ -3,8 +3,13 @@ import type { TestProject } from './test-project';
 import type { TestServer } from './test-server';
 
 /** Calls the `attachments` function with the ID token of `userId`. */
-export async function createAttachmentsClient(server: TestServer, project: TestProject, userId = project.owner.id) {
-  const { idToken } = await signInWithCustomToken(await server.dependencies.auth.createCustomToken(userId));
+export async function createAttachmentsClient(
+  server: TestServer,
+  project: TestProject,
+  userId = project.owner.id,
+  claims = {},
+) {
+  const { idToken } = await signInWithCustomToken(await server.dependencies.auth.createCustomToken(userId, claims));
   const authorization = `Bearer ${idToken}`;
   const getUrl = (conversationId: string, attachmentId: string) =>
     `${server.url}/attachments/${project.id}/${conversationId}/${attachmentId}`;

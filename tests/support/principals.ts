@@ -47,7 +47,10 @@ export const USERS = [...MEMBERS, 'outsider', 'otherOwner', 'invited', 'expiredI
 
 /**
  * `authAccountOnly` has no `users` document. Its token carries the address of `invited`, and its uid is the id of
- * that invitation.
+ * that invitation. `revokedSession` is a session of the user `all` from before their `signOutEverywhere`.
  */
-export const SIGNED_IN = [...USERS, 'authAccountOnly'];
+export const SIGNED_IN = [...USERS, 'authAccountOnly', 'revokedSession'];
 export const EVERYONE = [...SIGNED_IN, 'signedOut'];
+
+/** The custom claims of a principal's ID token. */
+export const CLAIMS = { all: { sessionVersion: 1 } };

@@ -101,8 +101,12 @@ export async function startTestServer(settingOverrides: Record<string, string> =
     pushGateway,
     ...taskRunner,
     /** Rejects with `{ code, details: { reason } }`, as the callable protocol reports a refusal. */
-    call: <Name extends OperationName>(name: Name, data: object, { userId = null, clientIp = randomUUID() } = {}) =>
-      runOperation(dependencies, HANDLERS.operations, { name, data, userId, clientIp }) as Promise<
+    call: <Name extends OperationName>(
+      name: Name,
+      data: object,
+      { userId = null, sessionVersion = 0, clientIp = randomUUID() } = {},
+    ) =>
+      runOperation(dependencies, HANDLERS.operations, { name, data, userId, sessionVersion, clientIp }) as Promise<
         OperationOutput<Name>
       >,
     runJob: (jobName: string) => HANDLERS.jobs.find(({ name }) => name === jobName).run(dependencies),

@@ -8,6 +8,7 @@ export const authOperations = {
     code: codeSchema,
     locale: localeSchema.nullish(),
   }).withOutput<{ token: string }>(),
+  signOutEverywhere: defineOperation('user', {}),
   deleteAccount: defineOperation('user', {}),
   cancelAccountDeletion: defineOperation('user', {}),
 };

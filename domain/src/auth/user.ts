@@ -1,4 +1,5 @@
 import type { NotificationSettings } from '../alerts/notification';
+import type { SessionVersioned } from './session';
 
 export const ACCOUNT_DELETION_GRACE_DAYS = 7;
 export const CODE_LENGTH = 6;
@@ -7,7 +8,7 @@ export const CODE_LIFETIME_MIN = 10;
 export const LOCALES = ['ar', 'en'] as const;
 export type Locale = (typeof LOCALES)[number];
 
-export interface User {
+export interface User extends SessionVersioned {
   /** The only trusted source of the user's address; the Auth record is client-editable. */
   email: string;
   /** Empty until the user enters a name after the first sign-in. */

@@ -1,3 +1,4 @@
+import type { SessionVersioned } from '../auth/session';
 import type { Revisioned } from '../operations/revision';
 
 export const PERMISSIONS = ['inbox', 'orders', 'appointments', 'analytics', 'settings', 'team'] as const;
@@ -15,7 +16,7 @@ export interface Grant {
 }
 
 /** The document id is `userId` for an active member, and a hash of `invitedEmail` for an invitation. */
-export interface Member extends Grant, Revisioned {
+export interface Member extends Grant, Revisioned, SessionVersioned {
   projectId: string;
   userId: string | null;
   role: 'owner' | 'employee';

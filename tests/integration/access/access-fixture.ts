@@ -84,7 +84,8 @@ async function createPrincipals(server: TestServer, project: TestProject, otherP
     owner: owner.id,
   };
   for (const [name, grant] of Object.entries(EMPLOYEE_GRANTS)) userIds[name] = (await project.insertMember(grant)).id;
-  return userIds;
+  await server.call('signOutEverywhere', {}, { userId: userIds.all });
+  return { ...userIds, revokedSession: userIds.all };
 }
 
 /** A project with every principal, and a second one. The database returns to this state after each test. */

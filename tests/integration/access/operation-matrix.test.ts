@@ -2,7 +2,7 @@ import { OPERATIONS } from '@tafaddal/domain/schemas';
 import { expect, it } from 'vitest';
 import { takeDatabaseSnapshot } from '../../support/database-snapshot';
 import { getOutcome } from '../../support/expect-refusal';
-import { EVERYONE, INBOX, NOBODY } from '../../support/principals';
+import { CLAIMS, EVERYONE, INBOX, NOBODY } from '../../support/principals';
 import { startAccessFixture } from './access-fixture';
 import { OPERATION_MATRIX } from './operation-matrix';
 
@@ -10,7 +10,7 @@ const fixture = await startAccessFixture();
 const { server, project, userIds, ids } = fixture;
 
 const callAs = (principal, name, input) =>
-  server.call(name, { projectId: project.id, ...input }, { userId: userIds[principal] });
+  server.call(name, { projectId: project.id, ...input }, { userId: userIds[principal], ...CLAIMS[principal] });
 
 const countOutgoingRequests = () =>
   server.smtpServer.mails.length + server.aiService.requests.length + server.graphApi.requests.length;

@@ -4,6 +4,7 @@ import {
   ALL_CUSTOMERS,
   ANALYTICS,
   APPOINTMENTS,
+  CLAIMS,
   EMPLOYEES,
   EVERYONE,
   INBOX,
@@ -84,6 +85,7 @@ export const OPERATION_MATRIX: OperationRow[] = [
   { name: 'savePushSubscription', allowed: USERS, createInput: withFields(createFakeSubscription('device')) },
   { name: 'deletePushSubscription', allowed: EVERYONE, createInput: withFields(createFakeSubscription('device')) },
   { name: 'sendTestNotification', allowed: USERS },
+  { name: 'signOutEverywhere', allowed: USERS },
   { name: 'deleteAccount', allowed: USERS },
   { name: 'cancelAccountDeletion', allowed: USERS },
   { name: 'createProject', allowed: USERS, createInput: withFields({ ...PROJECT_INPUT, projectId: 'new' }) },
@@ -222,7 +224,9 @@ export const OPERATION_MATRIX: OperationRow[] = [
     allowed: MEMBERS,
     async createInput({ server, project, userIds, ids: { disclosureId } }) {
       const input = { projectId: project.id, disclosureId };
-      for (const name of MEMBERS) await server.call('setMemberAiConsent', input, { userId: userIds[name] });
+      for (const name of MEMBERS) {
+        await server.call('setMemberAiConsent', input, { userId: userIds[name], ...CLAIMS[name] });
+      }
       return { text: 'who is waiting?' };
     },
   },

@@ -37,6 +37,7 @@ const ACCOUNT_OPERATIONS: Record<Exclude<OperationName, ProjectOperationName>, t
   requestCode: true,
   savePushSubscription: true,
   sendTestNotification: true,
+  signOutEverywhere: true,
   verifyCode: true,
 };
 

@@ -1,11 +1,15 @@
-import { DAY_MS, LIMITS, OperationError, SENDABLE_PHOTO_MIME_TYPES } from '@tafaddal/domain';
+import { DAY_MS, LIMITS, OperationError, SENDABLE_PHOTO_MIME_TYPES, type SessionVersioned } from '@tafaddal/domain';
 import { idSchema } from '@tafaddal/domain/schemas';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { Request } from 'firebase-functions/v2/https';
 import * as z from 'zod';
 import type { Dependencies } from '@server/infrastructure/dependencies';
 import { defineJsonEndpoint, requireBearerToken } from '@server/infrastructure/http/json-endpoint';
-import { authorizeMember, type ProjectAuthorization } from '@server/infrastructure/operations/authorize';
+import {
+  assertCurrentSession,
+  authorizeMember,
+  type ProjectAuthorization,
+} from '@server/infrastructure/operations/authorize';
 import { enqueueTask } from '@server/infrastructure/tasks/task';
 import { requireConversation } from '@server/shared/require-conversation';
 import { getAttachmentStore } from './attachment-store';
@@ -19,7 +23,7 @@ const pathSchema = z
   .tuple([idSchema, idSchema, idSchema])
   .transform(([projectId, conversationId, attachmentId]) => ({ projectId, conversationId, attachmentId }));
 
-type AttachmentRequest = z.output<typeof pathSchema> & { userId: string };
+type AttachmentRequest = z.output<typeof pathSchema> & SessionVersioned & { userId: string };
 
 async function parseRequest({ auth }: Dependencies, request: Request): Promise<AttachmentRequest> {
   const { data: ids } = pathSchema.safeParse(request.path.split('/').slice(1));
@@ -29,18 +33,19 @@ async function parseRequest({ auth }: Dependencies, request: Request): Promise<A
       `method=${request.method} path=${request.path} is not GET or PUT /{projectId}/{conversationId}/{attachmentId}`,
     );
   }
-  const { uid } = await auth.verifyIdToken(requireBearerToken(request)).catch(() => {
+  const { uid, sessionVersion } = await auth.verifyIdToken(requireBearerToken(request)).catch(() => {
     throw new OperationError('unauthenticated', 'Bearer token is not a valid ID token');
   });
-  return { ...ids, userId: uid };
+  return { ...ids, userId: uid, sessionVersion };
 }
 
 async function authorizeRequest(
   { db }: Dependencies,
-  { projectId, conversationId, userId }: AttachmentRequest,
+  { projectId, conversationId, userId, sessionVersion }: AttachmentRequest,
   transaction?: Transaction,
 ): Promise<ProjectAuthorization> {
   const authorization = await authorizeMember(db, { projectId, userId, access: 'inbox' }, transaction);
+  assertCurrentSession({ sessionVersion }, authorization.caller);
   await requireConversation({ ...authorization, transaction }, conversationId);
   return authorization;
 }

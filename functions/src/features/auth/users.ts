@@ -1,8 +1,8 @@
-import { OperationError, type User, type WithId } from '@tafaddal/domain';
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
-import { USERS } from '@server/infrastructure/firestore/collections';
+import { OperationError, type Member, type User, type WithId } from '@tafaddal/domain';
+import type { Firestore, Query, Transaction } from 'firebase-admin/firestore';
+import { MEMBERS, USERS } from '@server/infrastructure/firestore/collections';
 import { readQuery, type Stored } from '@server/infrastructure/firestore/read';
-import { getCollection } from '@server/infrastructure/firestore/references';
+import { getCollection, getCollectionGroup } from '@server/infrastructure/firestore/references';
 
 export function createUser(profile: Pick<User, 'email' | 'displayName' | 'locale'>, now: Date): User {
   return {
@@ -20,6 +20,10 @@ export async function findUserByEmail(
 ): Promise<Stored<User> | null> {
   const [user] = await readQuery(getCollection(db, USERS).where('email', '==', email).limit(1), transaction);
   return user ?? null;
+}
+
+export function getMembershipsQuery(db: Firestore, userId: string): Query<Member, Member> {
+  return getCollectionGroup(db, MEMBERS).where('userId', '==', userId);
 }
 
 export function assertNoPendingDeletion(user: WithId<User>): void {

@@ -1,4 +1,4 @@
-import type { Grant, Member, Project, User } from '@tafaddal/domain';
+import { getSessionVersion, type Grant, type Member, type Project, type User } from '@tafaddal/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 import { MEMBERS, STAFF } from '@server/infrastructure/firestore/collections';
 import type { Stored } from '@server/infrastructure/firestore/read';
@@ -20,6 +20,7 @@ export function addMember(
     ...access,
     projectId: project.ref.id,
     userId: user.id,
+    sessionVersion: getSessionVersion(user),
     status: 'active',
     invitedEmail: user.email,
     expiresAt: null,

@@ -1,4 +1,13 @@
-import { hasAccess, OperationError, type Member, type Project, type ProjectAccess, type User } from '@tafaddal/domain';
+import {
+  getSessionVersion,
+  hasAccess,
+  OperationError,
+  type Member,
+  type Project,
+  type ProjectAccess,
+  type SessionVersioned,
+  type User,
+} from '@tafaddal/domain';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { MEMBERS, PROJECTS, USERS } from '../firestore/collections';
 import { readDocument, readDocuments, type Stored } from '../firestore/read';
@@ -9,6 +18,14 @@ export type Caller = Stored<Member> & { userId: string };
 export interface ProjectAuthorization {
   project: Stored<Project>;
   caller: Caller;
+}
+
+/** Throws unless the ID token's `claims` are of a session that began after the last `signOutEverywhere`. */
+export function assertCurrentSession(claims: SessionVersioned, account: Stored<User> | Caller): void {
+  const sessionVersion = getSessionVersion(claims);
+  if (sessionVersion !== getSessionVersion(account)) {
+    throw new OperationError('unauthenticated', `sessionVersion=${sessionVersion} of userId=${account.id} is revoked`);
+  }
 }
 
 /** An Auth account without a `users` document was not created by `verifyCode`, so it counts as signed out. */

@@ -4,16 +4,17 @@ import {
   type OperationName,
   type OperationOutput,
   type ParsedOperationInput,
+  type SessionVersioned,
   type User,
 } from '@tafaddal/domain';
 import { OPERATIONS } from '@tafaddal/domain/schemas';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { Dependencies } from '../dependencies';
 import type { Stored } from '../firestore/read';
-import { authorizeMember, requireUser, type ProjectAuthorization } from './authorize';
+import { assertCurrentSession, authorizeMember, requireUser, type ProjectAuthorization } from './authorize';
 import { parseInput } from './parse-input';
 
-export interface OperationRequest {
+export interface OperationRequest extends SessionVersioned {
   name: string;
   data: unknown;
   userId: string | null;
@@ -48,7 +49,7 @@ interface Invocation<Name extends OperationName> {
 function createInvocation<Name extends OperationName>(
   name: Name,
   dependencies: Dependencies,
-  { data, userId, clientIp }: OperationRequest,
+  { data, userId, sessionVersion, clientIp }: OperationRequest,
 ): Invocation<Name> {
   const { db, clock } = dependencies;
   const { access } = OPERATIONS[name];
@@ -59,9 +60,15 @@ function createInvocation<Name extends OperationName>(
 
   async function readAuthorization(transaction?: Transaction): Promise<object> {
     if (access === 'public' || userId === null) return {};
-    if (access === 'user') return { user: await requireUser(db, userId, transaction) };
+    if (access === 'user') {
+      const user = await requireUser(db, userId, transaction);
+      assertCurrentSession({ sessionVersion }, user);
+      return { user };
+    }
     const { projectId } = input as { projectId: string };
-    return authorizeMember(db, { projectId, userId, access }, transaction);
+    const authorization = await authorizeMember(db, { projectId, userId, access }, transaction);
+    assertCurrentSession({ sessionVersion }, authorization.caller);
+    return authorization;
   }
 
   async function authorize(transaction?: Transaction): Promise<OperationContext<Name>> {

@@ -21,7 +21,7 @@ export function readPushSubscriptions(
   return readQuery(getCollection(db, PUSH_SUBSCRIPTIONS).where('userId', '==', userId), transaction);
 }
 
-/** Stops push to every device of `userId`. */
-export async function deletePushSubscriptions(db: Firestore, userId: string): Promise<void> {
-  await Promise.all((await readPushSubscriptions(db, userId)).map(({ ref }) => ref.delete()));
+/** Stops push to every device of `userId`. Reads and then writes, so it must follow the transaction's other reads. */
+export async function deletePushSubscriptions(db: Firestore, userId: string, transaction: Transaction): Promise<void> {
+  for (const { ref } of await readPushSubscriptions(db, userId, transaction)) transaction.delete(ref);
 }
