@@ -57,12 +57,25 @@ service cloud.firestore {
         return isMember() && (isOwner() || permission in getMember().permissions);
       }
 
-      function canReadAllConversations() {
+      function hasAllChannels() {
+        return isOwner() || getMember().get('channelIds', null) == null;
+      }
+
+      function hasFullInboxScope() {
         return hasPermission('inbox') && (isOwner() || getMember().inboxScope == 'all');
       }
 
-      function isInAssignedScope(conversation) {
-        return hasPermission('inbox') && (conversation.status == 'waiting' || isUser(conversation.assigneeId));
+      function canReadAllConversations() {
+        return hasAllChannels() && hasFullInboxScope();
+      }
+
+      function canAccessChannel(record) {
+        return hasPermission('inbox') && (hasAllChannels() || record.channelId in getMember().channelIds);
+      }
+
+      function isInInboxScope(conversation) {
+        return canAccessChannel(conversation)
+          && (getMember().inboxScope == 'all' || conversation.status == 'waiting' || isUser(conversation.assigneeId));
       }
 
       allow get: if isMember();
@@ -83,6 +96,7 @@ service cloud.firestore {
 
       match /customers/{customerId} {
         allow read: if canReadAllConversations() || hasPermission('orders') || hasPermission('appointments');
+        allow get: if hasFullInboxScope() && resource.data.channelIds.hasAny(getMember().channelIds);
       }
 
       match /conversations/{conversationId} {
@@ -90,10 +104,10 @@ service cloud.firestore {
           return get(/databases/$(database)/documents/projects/$(projectId)/conversations/$(conversationId)).data;
         }
 
-        allow read: if canReadAllConversations() || isInAssignedScope(resource.data);
+        allow read: if canReadAllConversations() || isInInboxScope(resource.data);
 
         match /messages/{messageId} {
-          allow read: if canReadAllConversations() || isInAssignedScope(getConversation());
+          allow read: if canReadAllConversations() || isInInboxScope(getConversation());
         }
       }
 
@@ -127,7 +141,7 @@ service cloud.firestore {
       }
 
       match /alerts/{alertId} {
-        allow read: if hasPermission('inbox');
+        allow read: if canAccessChannel(resource.data);
       }
 
       match /dailyStats/{date} {

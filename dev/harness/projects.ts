@@ -17,6 +17,7 @@ export interface ProjectOptions extends Partial<OperationInput<'createProject'>>
 interface EmployeeOptions extends UserOptions {
   permissions: Permission[];
   inboxScope?: InboxScope;
+  channelIds?: string[];
 }
 
 interface TestCustomer extends MetaCustomer {
@@ -100,10 +101,16 @@ export async function createProject(stack: StackClient, options: ProjectOptions 
       return channel;
     },
 
-    async addEmployee({ permissions, inboxScope, ...profile }: EmployeeOptions) {
+    async addEmployee({ permissions, inboxScope, channelIds, ...profile }: EmployeeOptions) {
       const employee = await createUser(stack, { displayName: 'يزن المصري', locale: owner.locale, ...profile });
       employee.projectId = projectId;
-      await owner.call('inviteMember', { projectId, email: employee.email, permissions, inboxScope });
+      await owner.call('inviteMember', {
+        projectId,
+        email: employee.email,
+        permissions,
+        inboxScope,
+        ...(channelIds && { channelIds }),
+      });
       await employee.call('acceptInvitation');
       return employee;
     },

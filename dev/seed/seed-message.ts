@@ -109,7 +109,9 @@ export function seedMessage(context: MessageContext, step: MessageStep): Message
   transaction.create(getDocumentRef(conversationRef, MESSAGES, messageId), message);
   if (hasAiRequest(step)) seedAiRequest(context);
   if (message.handoverReason === 'no_answer') {
-    recordUnansweredQuestion(context, conversationRef.id, [context.previousMessageId]);
+    recordUnansweredQuestion(context, { id: conversationRef.id, channelId: context.channelId }, [
+      context.previousMessageId,
+    ]);
   }
   return message;
 }

@@ -26,6 +26,8 @@ export const LIMITS = {
   memberCount: 200,
   staffWithoutAccountCount: 200,
   channelCount: 20,
+  /** Firestore allows 30 disjunctions in a query, and a list of conversations needs up to 3 for each channel. */
+  channelsPerGrant: 10,
   invitationEmailsPerDay: 100,
   ownedProjectCount: 20,
   pushDevicesPerUser: 10,

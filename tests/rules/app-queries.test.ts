@@ -32,7 +32,9 @@ import {
 import { getDocFromServer, getDocsFromServer } from 'firebase/firestore';
 import { afterAll, expect, it } from 'vitest';
 import { findMissingIndexes } from '../support/indexes/find-missing-indexes';
+import { listConjunctions } from '../support/indexes/query-shape';
 import {
+  ANY_INBOX,
   APPOINTMENTS,
   EMPLOYEE_GRANTS,
   INBOX,
@@ -45,6 +47,10 @@ import {
 import { findSourceMatches } from '../support/source-matches';
 import { startRulesEnvironment } from './rules-environment';
 
+// Firestore's limits on a query in disjunctive normal form. Its components are its filters, orders and parent path.
+const MAX_DISJUNCTION_COUNT = 30;
+const MAX_COMPONENT_COUNT = 100;
+
 const environment = await startRulesEnvironment();
 afterAll(() => environment.stop());
 
@@ -54,6 +60,7 @@ const withScope =
 const withFilter =
   (filter) =>
   ({ scope, member }) => [scope, member, filter];
+const withMember = ({ scope, member }) => [scope, member];
 const withUser =
   (userId) =>
   ({ scope }) => [scope.firestore, userId];
@@ -68,19 +75,19 @@ const QUERY_MATRIX = [
   [getMembersQuery, '', withScope(200), TEAM],
   [getAuditEventsQuery, '', withScope(), TEAM],
   ...INBOX_VIEWS.flatMap((view) => [
-    [getInboxQuery, view, withFilter({ view }), INBOX],
-    [getInboxQuery, `${view} by channel`, withFilter({ view, channelId: 'channel' }), INBOX],
-    [getInboxQuery, `${view} by employee`, withFilter({ view, assigneeId: 'onlyInbox' }), INBOX],
+    [getInboxQuery, view, withFilter({ view }), ANY_INBOX],
+    [getInboxQuery, `${view} by channel`, withFilter({ view, channelId: 'channel' }), ANY_INBOX],
+    [getInboxQuery, `${view} by employee`, withFilter({ view, assigneeId: 'onlyInbox' }), ANY_INBOX],
   ]),
-  [getIdleWaitingQuery, '', withScope(), INBOX],
-  [getWaitingQuery, '', withScope(), INBOX],
+  [getIdleWaitingQuery, '', withMember, ANY_INBOX],
+  [getWaitingQuery, '', withMember, ANY_INBOX],
   [getMessagesQuery, 'bot', withScope('bot'), WHOLE_INBOX],
   [getMessagesQuery, 'assigned to scopedInbox', withScope('own'), [...WHOLE_INBOX, 'scopedInbox']],
   [getMessagesQuery, 'waiting', withScope('waiting'), INBOX],
-  [getRecentAlertsQuery, '', withScope(), INBOX],
+  [getRecentAlertsQuery, '', withMember, ANY_INBOX],
   [getRecentNotificationsQuery, '', withUser('onlyInbox'), ['onlyInbox']],
-  [getFaqEntriesQuery, '', withScope(), [...SETTINGS, ...INBOX]],
-  [getCatalogItemsQuery, '', withScope(), [...SETTINGS, ...INBOX, ...ORDERS, ...APPOINTMENTS]],
+  [getFaqEntriesQuery, '', withScope(), [...SETTINGS, ...ANY_INBOX]],
+  [getCatalogItemsQuery, '', withScope(), [...SETTINGS, ...ANY_INBOX, ...ORDERS, ...APPOINTMENTS]],
   [getAiRequestsQuery, '', withScope(), SETTINGS],
   [getOrdersQuery, 'unfiltered', withScope(null), ORDERS],
   [getOrdersQuery, 'by status', withScope('new'), ORDERS],
@@ -102,7 +109,7 @@ function getStructuredQuery(snapshot) {
 }
 
 it.each(QUERY_MATRIX.map((row) => [`${row.build.name} ${row.variant}`.trim(), row]))(
-  '%s is allowed to its audience only, and has its indexes',
+  '%s is allowed to its audience only, has its indexes, and is within Firestore’s limits',
   async (name, { build, getArguments, allowed }) => {
     async function send({ firestore, userId }) {
       const member = {
@@ -113,7 +120,11 @@ it.each(QUERY_MATRIX.map((row) => [`${row.build.name} ${row.variant}`.trim(), ro
       };
       const source = build(...getArguments({ scope: { firestore, projectId: 'shop' }, member }));
       if (source.type === 'document') return getDocFromServer(source);
-      expect(findMissingIndexes(getStructuredQuery(await getDocsFromServer(source.query)))).toEqual([]);
+      const structuredQuery = getStructuredQuery(await getDocsFromServer(source.query));
+      expect(findMissingIndexes(structuredQuery)).toEqual([]);
+      const conjunctions = listConjunctions(structuredQuery.where);
+      expect(conjunctions.length).toBeLessThanOrEqual(MAX_DISJUNCTION_COUNT);
+      expect(conjunctions.flat().length + structuredQuery.orderBy.length + 1).toBeLessThanOrEqual(MAX_COMPONENT_COUNT);
     }
     expect(await environment.findMismatches({ name, allowed, send })).toEqual([]);
   },

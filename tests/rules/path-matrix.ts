@@ -1,6 +1,9 @@
 import {
+  ALL_CHANNELS,
+  ALL_CONVERSATIONS,
   ALL_CUSTOMERS,
   ANALYTICS,
+  ANY_INBOX,
   APPOINTMENTS,
   INBOX,
   MEMBERS,
@@ -23,7 +26,7 @@ export interface PathRow {
 }
 
 const SHOP = 'projects/shop';
-const CATALOG_READERS = [...SETTINGS, ...INBOX, ...ORDERS, ...APPOINTMENTS];
+const CATALOG_READERS = [...SETTINGS, ...ANY_INBOX, ...ORDERS, ...APPOINTMENTS];
 
 /** Who may do what at each path. A method that a row omits is expected to be denied to every principal. */
 export const PATH_MATRIX: PathRow[] = [
@@ -39,29 +42,41 @@ export const PATH_MATRIX: PathRow[] = [
   { path: `${SHOP}/auditEvents/event`, get: TEAM, list: TEAM },
   { path: `${SHOP}/staff/removed`, get: MEMBERS, list: MEMBERS },
   { path: `${SHOP}/channels/channel`, get: MEMBERS, list: MEMBERS },
-  { path: `${SHOP}/customers/customer`, get: ALL_CUSTOMERS, list: ALL_CUSTOMERS },
-  { path: `${SHOP}/faqEntries/entry`, get: [...SETTINGS, ...INBOX], list: [...SETTINGS, ...INBOX] },
+  {
+    path: `${SHOP}/customers/customer`,
+    data: { channelIds: ['channel'] },
+    get: [...ALL_CUSTOMERS, 'sameChannel'],
+    list: ALL_CUSTOMERS,
+  },
+  { path: `${SHOP}/customers/withoutChannel`, data: { channelIds: [] }, get: ALL_CUSTOMERS, list: ALL_CUSTOMERS },
+  { path: `${SHOP}/faqEntries/entry`, get: [...SETTINGS, ...ANY_INBOX], list: [...SETTINGS, ...ANY_INBOX] },
   { path: `${SHOP}/catalogItems/item`, get: CATALOG_READERS, list: CATALOG_READERS },
   { path: `${SHOP}/orders/order`, get: ORDERS, list: ORDERS },
   { path: `${SHOP}/appointments/appointment`, get: APPOINTMENTS, list: APPOINTMENTS },
-  { path: `${SHOP}/alerts/alert`, get: INBOX, list: INBOX },
+  { path: `${SHOP}/alerts/alert`, data: { channelId: 'channel' }, get: INBOX, list: ALL_CHANNELS },
+  { path: `${SHOP}/alerts/withoutChannel`, get: ALL_CHANNELS, list: ALL_CHANNELS },
   { path: `${SHOP}/dailyStats/2030-01-15`, get: ANALYTICS, list: ANALYTICS },
   { path: `${SHOP}/aiRequests/request`, get: SETTINGS, list: SETTINGS },
 
-  { path: `${SHOP}/conversations/bot`, data: { status: 'bot', assigneeId: null }, get: WHOLE_INBOX, list: WHOLE_INBOX },
+  {
+    path: `${SHOP}/conversations/bot`,
+    data: { channelId: 'channel', status: 'bot', assigneeId: null },
+    get: WHOLE_INBOX,
+    list: ALL_CONVERSATIONS,
+  },
   { path: `${SHOP}/conversations/bot/messages/message`, get: WHOLE_INBOX, list: WHOLE_INBOX },
   {
     path: `${SHOP}/conversations/waiting`,
-    data: { status: 'waiting', assigneeId: null },
+    data: { channelId: 'channel', status: 'waiting', assigneeId: null },
     get: INBOX,
-    list: WHOLE_INBOX,
+    list: ALL_CONVERSATIONS,
   },
   { path: `${SHOP}/conversations/waiting/messages/message`, get: INBOX, list: INBOX },
   {
     path: `${SHOP}/conversations/own`,
-    data: { status: 'assigned', assigneeId: 'scopedInbox' },
+    data: { channelId: 'channel', status: 'assigned', assigneeId: 'scopedInbox' },
     get: [...WHOLE_INBOX, 'scopedInbox'],
-    list: WHOLE_INBOX,
+    list: ALL_CONVERSATIONS,
   },
   {
     path: `${SHOP}/conversations/own/messages/message`,
@@ -71,15 +86,21 @@ export const PATH_MATRIX: PathRow[] = [
   // Their assignees have lost access, and the task that returns them to waiting has not run yet.
   {
     path: `${SHOP}/conversations/ofRemoved`,
-    data: { status: 'assigned', assigneeId: 'removed' },
+    data: { channelId: 'channel', status: 'assigned', assigneeId: 'removed' },
     get: WHOLE_INBOX,
-    list: WHOLE_INBOX,
+    list: ALL_CONVERSATIONS,
+  },
+  {
+    path: `${SHOP}/conversations/ofOtherChannel`,
+    data: { channelId: 'channel', status: 'assigned', assigneeId: 'otherChannel' },
+    get: WHOLE_INBOX,
+    list: ALL_CONVERSATIONS,
   },
   {
     path: `${SHOP}/conversations/ofReduced`,
-    data: { status: 'assigned', assigneeId: 'allButInbox' },
+    data: { channelId: 'channel', status: 'assigned', assigneeId: 'allButInbox' },
     get: WHOLE_INBOX,
-    list: WHOLE_INBOX,
+    list: ALL_CONVERSATIONS,
   },
 
   { path: `${SHOP}/assistantActions/1`, data: { userId: 'onlyOrders', kind: 'update_order' }, get: ['onlyOrders'] },

@@ -12,7 +12,7 @@ import {
   updateDoc,
   where,
 } from 'firebase/firestore';
-import { INBOX, NOBODY, USERS, WHOLE_INBOX } from '../support/principals';
+import { ALL_CHANNELS, ALL_CONVERSATIONS, INBOX, NOBODY, USERS, WHOLE_INBOX } from '../support/principals';
 import { PATH_MATRIX } from './path-matrix';
 import { DOCUMENTS, type RulesCase } from './rules-environment';
 
@@ -61,6 +61,7 @@ const SERVER_FIELD_CASES: RulesCase[] = [
   ['projects/shop/members/{userId}', { role: 'owner' }],
   ['projects/shop/members/{userId}', { permissions: ['team'] }],
   ['projects/shop/members/{userId}', { inboxScope: 'all' }],
+  ['projects/shop/members/{userId}', { channelIds: null }],
   ['projects/shop/members/{userId}', { aiConsentAt: new Date(0) }],
   ['projects/shop', { ownerId: 'all' }],
   ['projects/shop', { aiConsentAt: new Date(0) }],
@@ -108,17 +109,29 @@ const QUERY_CASES: RulesCase[] = [
   })),
   {
     name: 'list the conversations of scopedInbox',
-    allowed: [...WHOLE_INBOX, 'scopedInbox'],
+    allowed: [...ALL_CONVERSATIONS, 'scopedInbox'],
     send: ({ firestore }) => getDocsFromServer(queryConversations(firestore, where('assigneeId', '==', 'scopedInbox'))),
   },
   {
     name: 'count waiting conversations',
-    allowed: INBOX,
+    allowed: ALL_CHANNELS,
     send: ({ firestore }) => getCountFromServer(queryConversations(firestore, where('status', '==', 'waiting'))),
   },
+  ...[
+    { channelIds: ['channel'], status: 'waiting', allowed: INBOX },
+    { channelIds: ['channel'], status: 'bot', allowed: WHOLE_INBOX },
+    { channelIds: ['channel', 'otherChannel'], status: 'waiting', allowed: ALL_CHANNELS },
+  ].map(({ channelIds, status, allowed }) => ({
+    name: `count ${status} conversations of ${channelIds.join(' and ')}`,
+    allowed,
+    send: ({ firestore }) =>
+      getCountFromServer(
+        queryConversations(firestore, where('channelId', 'in', channelIds), where('status', '==', status)),
+      ),
+  })),
   {
     name: 'count waiting and bot conversations',
-    allowed: WHOLE_INBOX,
+    allowed: ALL_CONVERSATIONS,
     send: ({ firestore }) =>
       getCountFromServer(queryConversations(firestore, where('status', 'in', ['waiting', 'bot']))),
   },

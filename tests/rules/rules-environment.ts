@@ -19,7 +19,7 @@ const PROFILE = {
 
 const INVITATION = { ...EMPLOYEE_GRANTS.all, userId: null, role: 'employee', status: 'invited', invitedBy: 'owner' };
 // The stored grant is empty, to prove that an owner's access comes from the role alone.
-const OWNER_MEMBER = { role: 'owner', status: 'active', permissions: [], inboxScope: 'assigned' };
+const OWNER_MEMBER = { role: 'owner', status: 'active', permissions: [], inboxScope: 'assigned', channelIds: [] };
 
 /** A principal's user id is its name. */
 export const DOCUMENTS = Object.fromEntries([

@@ -1,3 +1,8 @@
+import { LIMITS } from '@tafaddal/domain';
+
+/** The most that a grant holds, which gives each query the most disjunctions. Records are in the first. */
+const CHANNEL_IDS = ['channel', ...Array.from({ length: LIMITS.channelsPerGrant - 1 }, (_, index) => `unused${index}`)];
+
 /** The columns of the access matrix. */
 export const EMPLOYEE_GRANTS = {
   noPermission: { permissions: [], inboxScope: 'all' },
@@ -19,6 +24,9 @@ export const EMPLOYEE_GRANTS = {
     permissions: ['inbox', 'orders', 'appointments', 'analytics', 'settings', 'team'],
     inboxScope: 'assigned',
   },
+  sameChannel: { permissions: ['inbox'], inboxScope: 'all', channelIds: CHANNEL_IDS },
+  scopedSameChannel: { permissions: ['inbox'], inboxScope: 'assigned', channelIds: CHANNEL_IDS },
+  otherChannel: { permissions: ['inbox'], inboxScope: 'all', channelIds: ['otherChannel'] },
 };
 
 const splitNames = (names: string) => names.split(/\s+/);
@@ -26,9 +34,13 @@ const splitNames = (names: string) => names.split(/\s+/);
 // The audiences are written out, and never derived from EMPLOYEE_GRANTS or from the predicates under test.
 export const NOBODY = [];
 export const OWNER = ['owner'];
-export const WHOLE_INBOX = splitNames(`owner all onlyInbox
+export const ALL_CONVERSATIONS = splitNames(`owner all onlyInbox
   allButOrders allButAppointments allButAnalytics allButSettings allButTeam`);
-export const INBOX = [...WHOLE_INBOX, 'scopedInbox', 'scopedAll'];
+export const ALL_CHANNELS = [...ALL_CONVERSATIONS, 'scopedInbox', 'scopedAll'];
+/** Who reads every conversation of the records' channel, and who reads its waiting ones. */
+export const WHOLE_INBOX = [...ALL_CONVERSATIONS, 'sameChannel'];
+export const INBOX = [...ALL_CHANNELS, 'sameChannel', 'scopedSameChannel'];
+export const ANY_INBOX = [...INBOX, 'otherChannel'];
 export const ORDERS = splitNames(`owner all scopedAll onlyOrders
   allButInbox allButAppointments allButAnalytics allButSettings allButTeam`);
 export const APPOINTMENTS = splitNames(`owner all scopedAll onlyAppointments
@@ -39,7 +51,8 @@ export const SETTINGS = splitNames(`owner all scopedAll onlySettings
   allButInbox allButOrders allButAppointments allButAnalytics allButTeam`);
 export const TEAM = splitNames(`owner all scopedAll onlyTeam
   allButInbox allButOrders allButAppointments allButAnalytics allButSettings`);
-export const ALL_CUSTOMERS = [...WHOLE_INBOX, 'scopedAll', 'onlyOrders', 'onlyAppointments', 'allButInbox'];
+export const ALL_CUSTOMERS = [...ALL_CONVERSATIONS, 'scopedAll', 'onlyOrders', 'onlyAppointments', 'allButInbox'];
+export const ANY_CUSTOMER = [...ANY_INBOX, 'onlyOrders', 'onlyAppointments', 'allButInbox'];
 
 export const EMPLOYEES = Object.keys(EMPLOYEE_GRANTS);
 export const MEMBERS = ['owner', ...EMPLOYEES];

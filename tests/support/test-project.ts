@@ -55,7 +55,7 @@ export async function createTestProject(server: TestServer, overrides = {}) {
     ...createProjectReader(server, projectId),
 
     /** Writes an active employee, without an invitation. */
-    async insertMember({ permissions = [], inboxScope = 'all' }: Partial<Grant> = {}) {
+    async insertMember({ permissions = [], inboxScope = 'all', channelIds }: Partial<Grant> = {}) {
       const user = await createTestUser(server, { displayName: 'ليلى' });
       const member = {
         projectId,
@@ -64,6 +64,7 @@ export async function createTestProject(server: TestServer, overrides = {}) {
         status: 'active',
         permissions,
         inboxScope,
+        ...(channelIds && { channelIds }),
         invitedEmail: user.email,
         invitedBy: ownerUser.id,
         expiresAt: null,

@@ -5,6 +5,7 @@ import { InboxScreen } from '@/features/conversations/screens/inbox.screen';
 import { WaitingScreen } from '@/features/conversations/screens/waiting.screen';
 import { ProjectDeletionNotice } from '@/features/projects/components/project-deletion-notice';
 import { InvitationNotice } from '@/features/team/components/invitation-notice';
+import { OwnershipNotice } from '@/features/team/components/ownership-notice';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { TabNoticesContext } from '@/navigation/components/tab-header';
 import { usePermittedTabs } from '@/navigation/hooks/route-access.hook';
@@ -24,6 +25,7 @@ const AnalyticsScreen = createLazyComponent('AnalyticsScreen');
 const TAB_NOTICES = (
   <>
     <ProjectDeletionNotice />
+    <OwnershipNotice />
     <InvitationNotice />
     <NotificationPrompt />
   </>

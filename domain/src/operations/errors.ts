@@ -119,6 +119,7 @@ export const teamErrors = {
   owner_protected: 'failed-precondition',
   invitation_not_found: 'not-found',
   invitation_expired: 'failed-precondition',
+  invitation_changed: 'failed-precondition',
 } satisfies ErrorTable;
 
 export const ERROR_CODES = {

@@ -13,6 +13,8 @@ export const INVITATION_LIFETIME_DAYS = 7;
 export interface Grant {
   permissions: Permission[];
   inboxScope: InboxScope;
+  /** The channels that `inbox` covers. Null or absent covers all, also those connected later. */
+  channelIds?: string[] | null;
 }
 
 /** The document id is `userId` for an active member, and a hash of `invitedEmail` for an invitation. */
@@ -24,6 +26,8 @@ export interface Member extends Grant, Revisioned, SessionVersioned {
   invitedEmail: string;
   invitedBy: string | null;
   expiresAt: Date | null;
+  /** When a transfer last made this member the owner. */
+  ownershipReceivedAt?: Date;
   aiConsentAt: Date | null;
   aiDisclosureId: string | null;
   createdAt: Date;
@@ -36,16 +40,18 @@ export interface Staff extends Revisioned {
   active: boolean;
   /** Holds `inbox`, so conversations can be assigned to them. */
   assignable: boolean;
+  /** A copy of the member's `channelIds`, for colleagues who cannot read `members`. */
+  channelIds?: Grant['channelIds'];
   bookable: boolean;
 }
 
 /** Returns only the `Grant` fields of `source`. */
-export function getGrant(source: Grant): Grant {
-  return { permissions: source.permissions, inboxScope: source.inboxScope };
+export function getGrant(source: Grant): Required<Grant> {
+  return { permissions: source.permissions, inboxScope: source.inboxScope, channelIds: source.channelIds ?? null };
 }
 
-export function getFullGrant(): Grant {
-  return { permissions: [...PERMISSIONS], inboxScope: 'all' };
+export function getFullGrant(): Required<Grant> {
+  return { permissions: [...PERMISSIONS], inboxScope: 'all', channelIds: null };
 }
 
 export function isInvitationExpired({ expiresAt }: Pick<Member, 'expiresAt'>, now: Date): boolean {

@@ -1,10 +1,10 @@
 import type { Conversation } from '../conversations/conversation';
-import type { Member, Permission } from './member';
+import type { Grant, Member, Permission } from './member';
 
 /** An array is satisfied by any one of its permissions. */
 export type ProjectAccess = 'member' | 'owner' | Permission | readonly Permission[];
 
-export type Principal = Pick<Member, 'userId' | 'role' | 'status' | 'permissions' | 'inboxScope'>;
+export type Principal = Pick<Member, 'userId' | 'role' | 'status' | keyof Grant>;
 
 export function hasAccess(member: Principal, access: ProjectAccess): boolean {
   if (member.status !== 'active') return false;
@@ -13,16 +13,36 @@ export function hasAccess(member: Principal, access: ProjectAccess): boolean {
   return [access].flat().some((permission) => member.permissions.includes(permission));
 }
 
-export function canReadAllConversations(member: Principal): boolean {
+/** The channels to which `member` is limited, or null for all. */
+export function getChannelScope(member: Principal): string[] | null {
+  return member.role === 'owner' ? null : (member.channelIds ?? null);
+}
+
+/** Null or undefined stands for all channels. */
+export function includesChannels(channelIds: Grant['channelIds'], subset: Grant['channelIds']): boolean {
+  return !channelIds || (subset?.every((channelId) => channelIds.includes(channelId)) ?? false);
+}
+
+/** Whether `member` can be assigned the conversations of `channelId`. */
+export function canAccessChannel(member: Principal, channelId: string): boolean {
+  return hasAccess(member, 'inbox') && includesChannels(getChannelScope(member), [channelId]);
+}
+
+/** Whether `member` reads the conversations of their channels whatever the status and assignee. */
+export function hasFullInboxScope(member: Principal): boolean {
   return hasAccess(member, 'owner') || (hasAccess(member, 'inbox') && member.inboxScope === 'all');
+}
+
+export function canReadAllConversations(member: Principal): boolean {
+  return hasFullInboxScope(member) && getChannelScope(member) === null;
 }
 
 export function canReadConversation(
   member: Principal,
-  conversation: Pick<Conversation, 'status' | 'assigneeId'>,
+  { channelId, status, assigneeId }: Pick<Conversation, 'channelId' | 'status' | 'assigneeId'>,
 ): boolean {
-  if (canReadAllConversations(member)) return true;
-  return hasAccess(member, 'inbox') && (conversation.status === 'waiting' || conversation.assigneeId === member.userId);
+  if (!canAccessChannel(member, channelId)) return false;
+  return hasFullInboxScope(member) || status === 'waiting' || assigneeId === member.userId;
 }
 
 export function canReadAllCustomers(member: Principal): boolean {

@@ -45,6 +45,7 @@ async function createRecords(server: TestServer, project: TestProject, assigneeI
     attachmentIds: [attachmentId],
     catalogItemId,
     channelId: channel.id,
+    channelIds: [channel.id],
     /** Assigned to the owner, and so outside the scope `assigned`, as its customer is. */
     conversationId,
     customerId,
@@ -95,6 +96,9 @@ export async function startAccessFixture() {
   const userIds = await createPrincipals(server, project, otherProject);
   const invitation = await project.owner.call('inviteMember', { email: 'pending@example.com', permissions: [] });
   const ids = { ...(await createRecords(server, project, userIds.scopedInbox)), invitationId: invitation.memberId };
+  for (const memberId of [userIds.sameChannel, userIds.scopedSameChannel]) {
+    await project.owner.call('updateMember', { memberId, permissions: ['inbox'], channelIds: ids.channelIds });
+  }
   const { id: otherMemberId } = await otherProject.insertMember({ permissions: ['inbox'] });
   const otherIds = {
     ...(await createRecords(server, otherProject, otherMemberId)),

@@ -24,7 +24,8 @@ const FOREIGN_ID_OUTCOMES = {
   dismissDeliveryFailures: { conversationId: 'not_found' },
   dismissUnansweredQuestion: { conversationId: 'not_found', messageId: 'succeeded' },
   getChannelSetup: { channelId: 'not_found' },
-  getMemberImpact: { memberId: 'not_found' },
+  getMemberImpact: { memberId: 'not_found', channelIds: 'succeeded' },
+  inviteMember: { channelIds: 'not_found' },
   listMessageTemplates: { channelId: 'not_found' },
   markConversationRead: { conversationId: 'not_found' },
   removeMember: { memberId: 'not_found' },
@@ -48,7 +49,7 @@ const FOREIGN_ID_OUTCOMES = {
   setOrderStatus: { orderId: 'not_found' },
   takeOverConversation: { conversationId: 'not_found' },
   transferOwnership: { memberId: 'not_found' },
-  updateMember: { memberId: 'not_found' },
+  updateMember: { memberId: 'not_found', channelIds: 'not_found' },
 };
 
 /** These name no record inside a project. */

@@ -102,6 +102,8 @@ it.each([
   ],
   ['scopedInbox', { 'Customer Waiting': [ids.waitingConversationId], 'Customer Own': [ids.ownConversationId] }],
   ['scopedAll', { 'Customer Waiting': [ids.waitingConversationId], 'Customer Own': [], 'Customer Other': [] }],
+  ['scopedSameChannel', { 'Customer Waiting': [ids.waitingConversationId] }],
+  ['otherChannel', {}],
   ['onlyOrders', { 'Customer Waiting': [], 'Customer Own': [], 'Customer Other': [] }],
 ])('limits the search results of %s to their scope', async (principal, expected) => {
   const { customers } = await callAs(principal, 'searchCustomers', { query: 'Customer' });

@@ -3,6 +3,8 @@ import type { ErrorReason, OperationName } from '@tafaddal/domain';
 import {
   ALL_CUSTOMERS,
   ANALYTICS,
+  ANY_CUSTOMER,
+  ANY_INBOX,
   APPOINTMENTS,
   CLAIMS,
   EMPLOYEES,
@@ -173,19 +175,23 @@ export const OPERATION_MATRIX: OperationRow[] = [
   ...createConversationRows('closeConversation'),
   {
     name: 'closeConversations',
-    allowed: INBOX,
+    allowed: ANY_INBOX,
     createInput: ({ ids: { conversationId } }) => ({ conversations: [{ conversationId, lastSeenSequence: 1 }] }),
   },
   ...createConversationRows('dismissDeliveryFailures', () => ({ messageIds: ['failed'] })),
   ...createConversationRows('markConversationRead'),
   ...createConversationRows('returnConversationToAssistant').filter(({ variant }) => variant !== 'waiting'),
 
-  { name: 'searchCustomers', allowed: [...ALL_CUSTOMERS, 'scopedInbox'], createInput: withFields({ query: 'Own' }) },
-  { name: 'saveCustomer', allowed: ALL_CUSTOMERS, createInput: withId('customerId', { name: 'نورة', phone: null }) },
+  { name: 'searchCustomers', allowed: ANY_CUSTOMER, createInput: withFields({ query: 'Own' }) },
+  {
+    name: 'saveCustomer',
+    allowed: [...ALL_CUSTOMERS, 'sameChannel'],
+    createInput: withId('customerId', { name: 'نورة', phone: null }),
+  },
   {
     name: 'saveCustomer',
     variant: 'new customer',
-    allowed: [...ALL_CUSTOMERS, 'scopedInbox'],
+    allowed: ANY_CUSTOMER,
     createInput: withFields({ name: 'نورة', phone: null }),
   },
   { name: 'saveOrder', allowed: ORDERS, createInput: withId('customerId', ORDER_FIELDS) },

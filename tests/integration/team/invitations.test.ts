@@ -143,6 +143,8 @@ describe('an invitation', () => {
     expect(await listInvitations(invitee)).toEqual([
       {
         projectId: project.id,
+        channelIds: null,
+        channels: [],
         projectName: 'متجر الياسمين',
         projectType: 'shop',
         projectTimezone: 'Asia/Riyadh',

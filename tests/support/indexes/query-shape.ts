@@ -16,7 +16,7 @@ const EQUALITY_OPERATORS = ['EQUAL', 'IN', 'IS_NULL'];
 const ARRAY_OPERATORS = ['ARRAY_CONTAINS', 'ARRAY_CONTAINS_ANY'];
 
 /** Converts `filter` to disjunctive normal form, as Firestore does before it selects indexes. */
-function listConjunctions(filter) {
+export function listConjunctions(filter) {
   if (!filter) return [[]];
   if (!filter.compositeFilter) return [[filter.fieldFilter ?? filter.unaryFilter]];
   const operands = filter.compositeFilter.filters.map(listConjunctions);

@@ -1,14 +1,29 @@
-import { canReadAllConversations, hasAccess, PERMISSIONS, type Permission, type Principal } from '@tafaddal/domain';
+import {
+  hasAccess,
+  hasFullInboxScope,
+  includesChannels,
+  PERMISSIONS,
+  type Grant,
+  type Permission,
+  type Principal,
+} from '@tafaddal/domain';
 
 /** `allConversations` is lost when the inbox scope narrows to `assigned`. */
-export type Capability = Permission | 'allConversations';
+type Capability = Permission | 'allConversations';
+
+export interface MemberAccess extends Pick<Grant, 'channelIds'> {
+  capabilities: Capability[];
+}
 
 export function getCapabilities(member: Principal): Capability[] {
   const permissions = PERMISSIONS.filter((permission) => hasAccess(member, permission));
-  return canReadAllConversations(member) ? [...permissions, 'allConversations'] : permissions;
+  return hasFullInboxScope(member) ? [...permissions, 'allConversations'] : permissions;
 }
 
-export function getLostCapabilities(previous: Capability[], current: Capability[]): Capability[] {
-  const lost = previous.filter((capability) => !current.includes(capability));
-  return lost.includes('inbox') ? lost.filter((capability) => capability !== 'allConversations') : lost;
+export function getLostCapabilities(previous: MemberAccess, current: MemberAccess): (Capability | 'channels')[] {
+  const lost = previous.capabilities.filter((capability) => !current.capabilities.includes(capability));
+  if (lost.includes('inbox')) return lost.filter((capability) => capability !== 'allConversations');
+  const losesChannels =
+    previous.capabilities.includes('inbox') && !includesChannels(current.channelIds, previous.channelIds);
+  return losesChannels ? [...lost, 'channels'] : lost;
 }

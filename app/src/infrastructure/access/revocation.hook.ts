@@ -1,4 +1,4 @@
-import { isolateText } from '@tafaddal/domain';
+import { getChannelScope, isolateText } from '@tafaddal/domain';
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { showToast } from '@/components/ui/toast.store';
@@ -6,11 +6,10 @@ import { getProjectKey } from '../firestore/query-definition';
 import { i18n } from '../i18n/i18n';
 import { useMemberships, useOptionalProject } from '../session/session.hook';
 import { createUserStore } from '../storage/user-storage';
-import { getCapabilities, getLostCapabilities, type Capability } from './access-loss';
+import { getCapabilities, getLostCapabilities, type MemberAccess } from './access-loss';
 
-interface KnownAccess {
+interface KnownAccess extends MemberAccess {
   projectName: string;
-  capabilities: Capability[];
 }
 
 /** The last known access to each project opened on this device. Persisted, so a change made meanwhile is detected. */
@@ -26,11 +25,11 @@ function evictProjectData(client: QueryClient, projectId: string, isMember: bool
   void client.invalidateQueries({ queryKey });
 }
 
-function getRevocationMessage(previous: KnownAccess, capabilities: Capability[] | undefined): string | null {
+function getRevocationMessage(previous: KnownAccess, current: MemberAccess | undefined): string | null {
   const t = i18n.getFixedT(null, 'navigation');
   const projectName = isolateText(previous.projectName);
-  if (!capabilities) return t('revocation.membership', { projectName });
-  const lost = getLostCapabilities(previous.capabilities, capabilities);
+  if (!current) return t('revocation.membership', { projectName });
+  const lost = getLostCapabilities(previous, current);
   if (lost.length === 0) return null;
   const areas = lost.map((capability) => t(`capabilities.${capability}`)).join(i18n.t('listSeparator'));
   return t('revocation.capabilities', { projectName, areas });
@@ -48,12 +47,17 @@ export function useRevocation(onRevoked: () => void): void {
     for (const member of memberships) {
       const { projectId } = member;
       const projectName = projectId === project?.id ? project.name : previousAccess[projectId]?.projectName;
-      if (projectName) currentAccess[projectId] = { projectName, capabilities: getCapabilities(member) };
+      if (!projectName) continue;
+      currentAccess[projectId] = {
+        projectName,
+        capabilities: getCapabilities(member),
+        channelIds: getChannelScope(member),
+      };
     }
     knownAccessStore.setState(currentAccess, true);
 
     for (const [projectId, previous] of Object.entries(previousAccess)) {
-      const message = getRevocationMessage(previous, currentAccess[projectId]?.capabilities);
+      const message = getRevocationMessage(previous, currentAccess[projectId]);
       if (!message) continue;
       evictProjectData(client, projectId, projectId in currentAccess);
       showToast({ message, tone: 'warning' });

@@ -10,7 +10,7 @@ export interface QueryDefinition<Item> {
   limit: number;
 }
 
-interface QueryOptions<Item> {
+export interface QueryOptions<Item> {
   /** A name for the query, then every value that `build` depends on. */
   parameters: unknown[];
   limit: number;

@@ -1,7 +1,7 @@
-import type { Channel, Staff, WithId } from '@tafaddal/domain';
+import { canAccessChannel, type Channel, type Staff, type WithId } from '@tafaddal/domain';
 import { use } from 'react';
 import { useLiveQuery, type LiveResult } from '../firestore/live-query.hook';
-import { useProjectScope } from './session.hook';
+import { useMember, useProjectScope } from './session.hook';
 import { getChannelsQuery, getStaffQuery } from './session.service';
 import { StaffNamesContext } from './staff-names-provider';
 
@@ -16,4 +16,11 @@ export function useStaffNames(): ReadonlyMap<string, string> {
 
 export function useChannels(): LiveResult<WithId<Channel>[]> {
   return useLiveQuery(getChannelsQuery(useProjectScope()));
+}
+
+/** The channels whose conversations the member may read. */
+export function useInboxChannels(): LiveResult<WithId<Channel>[]> {
+  const member = useMember();
+  const channels = useChannels();
+  return { ...channels, data: channels.data?.filter(({ id }) => canAccessChannel(member, id)) };
 }

@@ -43,6 +43,7 @@ export const navigationAr: ArabicTranslations<typeof navigationEn> = {
   },
   capabilities: {
     inbox: 'المحادثات',
+    channels: 'محادثات بعض القنوات',
     allConversations: 'ما عدا محادثاتك والمحادثات المنتظِرة',
     orders: 'الطلبات',
     appointments: 'المواعيد',

@@ -40,6 +40,7 @@ export const navigationEn = {
   },
   capabilities: {
     inbox: 'Conversations',
+    channels: 'Conversations of some channels',
     allConversations: 'Conversations that are not yours or waiting',
     orders: 'Orders',
     appointments: 'Appointments',

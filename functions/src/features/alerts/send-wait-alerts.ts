@@ -52,7 +52,11 @@ async function fireProjectAlerts({ db, clock }: Dependencies, projectId: string)
     const timestamps = { createdAt: now, expiresAt: addMilliseconds(now, ALERT_LIFETIME_MS) };
     for (const conversation of conversations) {
       applyConversationEvent(context, conversation, { type: 'alert_fired' });
-      transaction.create(getDocumentRef(projectRef, ALERTS), { conversationId: conversation.id, ...timestamps });
+      transaction.create(getDocumentRef(projectRef, ALERTS), {
+        conversationId: conversation.id,
+        channelId: conversation.channelId,
+        ...timestamps,
+      });
     }
     enqueueTask(context, NOTIFY_WAIT_ALERTS, {
       batchId: randomUUID(),

@@ -44,7 +44,7 @@ async function applyPlan(
   const event: ConversationEvent = handoverReason
     ? { type: 'handover', reason: handoverReason }
     : { type: 'assistant_answer', answeredSequence: inboundSequence };
-  if (request && handoverReason === 'no_answer') recordUnansweredQuestion(context, conversation.id, request.messageIds);
+  if (request && handoverReason === 'no_answer') recordUnansweredQuestion(context, conversation, request.messageIds);
 
   if (!message.text) {
     applyConversationEvent(context, conversation, event, {

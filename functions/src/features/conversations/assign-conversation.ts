@@ -1,4 +1,4 @@
-import { hasAccess, OperationError } from '@tafaddal/domain';
+import { canAccessChannel, OperationError } from '@tafaddal/domain';
 import { MEMBERS } from '@server/infrastructure/firestore/collections';
 import { readDocument } from '@server/infrastructure/firestore/read';
 import { getDocumentRef } from '@server/infrastructure/firestore/references';
@@ -12,8 +12,11 @@ export const assignConversation = defineMutation('assignConversation', async (co
     requireConversation(context, conversationId),
     readDocument(getDocumentRef(context.project.ref, MEMBERS, assigneeId), context.transaction),
   ]);
-  if (!assignee || !hasAccess(assignee, 'inbox')) {
-    throw new OperationError('assignee_not_eligible', `assigneeId=${assigneeId} is not a member with access=inbox`);
+  if (!assignee || !canAccessChannel(assignee, conversation.channelId)) {
+    throw new OperationError(
+      'assignee_not_eligible',
+      `assigneeId=${assigneeId} is not a member with access=inbox to channelId=${conversation.channelId}`,
+    );
   }
   applyConversationEvent(context, conversation, { type: 'assign', assigneeId });
 });

@@ -12,7 +12,7 @@ import { readQuery } from '@server/infrastructure/firestore/read';
 import { getCollection } from '@server/infrastructure/firestore/references';
 import type { ProjectAuthorization } from '@server/infrastructure/operations/authorize';
 import { defineProcedure } from '@server/infrastructure/operations/define-operation';
-import { createAssignedScopeFilter } from '@server/shared/assigned-scope-filter';
+import { limitToInboxScope } from '@server/shared/inbox-scope';
 import { normalizePhone } from './phone';
 import { readCustomerConversations } from './require-customer';
 
@@ -42,10 +42,9 @@ async function queryByTokens({ project }: ProjectAuthorization, query: string): 
   return selectDistinctCustomers(results.flat());
 }
 
-async function scanAssignedScope({ project, caller }: ProjectAuthorization, query: string): Promise<Candidate[]> {
+async function scanInboxScope({ project, caller }: ProjectAuthorization, query: string): Promise<Candidate[]> {
   const conversations = await readQuery(
-    getCollection(project.ref, CONVERSATIONS)
-      .where(createAssignedScopeFilter(caller.userId))
+    limitToInboxScope(getCollection(project.ref, CONVERSATIONS), caller)
       .orderBy('lastMessageAt', 'desc')
       .limit(MAX_SCANNED_CONVERSATION_COUNT),
   );
@@ -79,7 +78,7 @@ export async function findCustomers(context: ProjectAuthorization, query: string
   if (canReadAllCustomers(context.caller)) return matches;
   // Customers outside the caller's scope may have filled the result and displaced those inside it.
   if (matches.length === MAX_RESULT_COUNT) {
-    matches.push(...(await addConversationIds(context, await scanAssignedScope(context, query))));
+    matches.push(...(await addConversationIds(context, await scanInboxScope(context, query))));
   }
   return selectDistinctCustomers(matches.filter(({ conversationIds }) => conversationIds.length > 0));
 }

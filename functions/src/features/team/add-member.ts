@@ -14,7 +14,7 @@ interface AddMemberContext {
 export function addMember(
   { transaction, project, now }: AddMemberContext,
   user: Stored<User>,
-  access: Grant & Pick<Member, 'role' | 'invitedBy'>,
+  access: Required<Grant> & Pick<Member, 'role' | 'invitedBy'>,
 ): void {
   transaction.create(getDocumentRef(project.ref, MEMBERS, user.id), {
     ...access,
@@ -33,6 +33,7 @@ export function addMember(
     hasAccount: true,
     active: true,
     assignable: access.permissions.includes('inbox'),
+    channelIds: access.channelIds,
     bookable: project.type === 'clinic' && access.role === 'owner',
   });
   transaction.update(user.ref, { lastProjectId: project.ref.id });

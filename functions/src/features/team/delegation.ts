@@ -12,7 +12,7 @@ export function assertCanGrant(caller: Principal, grant: Grant): void {
   if (!canGrant(caller, grant)) {
     throw new OperationError(
       'grant_not_allowed',
-      `userId=${caller.userId} cannot grant permissions=[${grant.permissions}] with inboxScope=${grant.inboxScope}`,
+      `userId=${caller.userId} cannot grant permissions=[${grant.permissions}] with inboxScope=${grant.inboxScope} and channelIds=${grant.channelIds}`,
     );
   }
 }

@@ -9,7 +9,7 @@ import { getAssignedConversationsQuery } from './release-conversations';
 
 export const getMemberImpact = defineProcedure('getMemberImpact', async (context) => {
   const { input, project, caller, now } = context;
-  const { memberId } = input;
+  const { memberId, channelIds } = input;
   if (memberId !== caller.userId) assertCanManageMember(caller, await requireActiveMember(context, memberId));
 
   const futureAppointments = getCollection(project.ref, APPOINTMENTS)
@@ -25,8 +25,10 @@ export const getMemberImpact = defineProcedure('getMemberImpact', async (context
     .where('status', '==', 'active')
     .where('role', '==', 'employee')
     .limit(project.limits.members);
-  const [conversationCount, appointmentCount, channels, invitees] = await Promise.all([
-    countDocuments(getAssignedConversationsQuery(project.ref, memberId)),
+  const assignedConversations = getAssignedConversationsQuery(project.ref, memberId);
+  const [assignedCount, retainedCount, appointmentCount, channels, invitees] = await Promise.all([
+    countDocuments(assignedConversations),
+    channelIds ? countDocuments(assignedConversations.where('channelId', 'in', channelIds)) : 0,
     countDocuments(futureAppointments),
     readQuery(connectedChannels),
     memberId === caller.userId ? [] : readQuery(invitedEmployees),
@@ -34,7 +36,7 @@ export const getMemberImpact = defineProcedure('getMemberImpact', async (context
   // Only a provider's channel has secrets.
   const channelNames = channels.filter(({ kind }) => hasProvider(kind)).map(({ name }) => name);
   return {
-    conversationCount,
+    conversationCount: assignedCount - retainedCount,
     appointmentCount,
     channelNames,
     inviteeEmails: invitees.map(({ invitedEmail }) => invitedEmail),

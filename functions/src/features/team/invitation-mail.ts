@@ -1,6 +1,7 @@
 import { INVITATION_LIFETIME_DAYS, type User } from '@tafaddal/domain';
 import { composeMail } from '@server/infrastructure/mail/compose-mail';
 import type { Mail } from '@server/infrastructure/mail/mailer';
+import { formatUserLabel } from './mail';
 
 interface InvitationMailOptions {
   to: string;
@@ -10,8 +11,7 @@ interface InvitationMailOptions {
 }
 
 export function composeInvitationMail({ to, inviter, projectName, appUrl }: InvitationMailOptions): Mail {
-  // The inviter chooses their display name, so the verified address accompanies it.
-  const inviterLabel = inviter.displayName ? `${inviter.displayName} (${inviter.email})` : inviter.email;
+  const inviterLabel = formatUserLabel(inviter);
   const url = `${appUrl}/invitations`;
   const texts = {
     ar: {

@@ -4,7 +4,6 @@ import {
   INVITATION_LIFETIME_DAYS,
   LIMITS,
   OperationError,
-  type Grant,
   type Member,
   type ParsedOperationInput,
 } from '@tafaddal/domain';
@@ -23,6 +22,8 @@ import { appendAuditEvent } from '@server/shared/append-audit-event';
 import { assertCanGrant, assertCanManageMember } from './delegation';
 import { composeInvitationMail } from './invitation-mail';
 import { deleteInvitation, getInvitationRef } from './invitations';
+import { trySendMail } from './mail';
+import { resolveGrant } from './resolve-grant';
 
 type InviteContext = MemberTransaction & { db: Firestore; input: ParsedOperationInput<'inviteMember'> };
 
@@ -64,11 +65,8 @@ async function readEvictedInvitations({ project, transaction, now }: InviteConte
 async function saveInvitation(context: InviteContext): Promise<string> {
   const { input, project, caller, transaction, now } = context;
   const previous = await readPreviousInvitation(context);
-  const grant: Grant = {
-    permissions: input.permissions,
-    inboxScope: input.inboxScope ?? previous?.inboxScope ?? 'all',
-  };
-  const fields = reviseFields(previous, grant, input.expectedRevision);
+  const grant = await resolveGrant(context, input, previous);
+  const fields = reviseFields(previous && { ...previous, ...getGrant(previous) }, grant, input.expectedRevision);
   assertCanGrant(caller, grant);
   const evictedInvitations = previous ? [] : await readEvictedInvitations(context);
   const invitee = await findUserByEmail(context, input.email);
@@ -115,10 +113,5 @@ export const inviteMember = defineProcedure('inviteMember', async (context) => {
   const inviter = await requireUser(db, caller.userId);
   const memberId = await context.runMutation(saveInvitation);
   const mail = composeInvitationMail({ to: input.email, inviter, projectName: project.name, appUrl: settings.APP_URL });
-  // The mailer logs its failure; the invitation stays, ready to re-send.
-  const emailSent = await mailer.send(mail).then(
-    () => true,
-    () => false,
-  );
-  return { memberId, emailSent };
+  return { memberId, emailSent: await trySendMail(mailer, mail) };
 });

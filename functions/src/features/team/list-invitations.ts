@@ -1,6 +1,6 @@
 import { getGrant, type InvitationSummary, type Member } from '@tafaddal/domain';
-import { MEMBERS, STAFF } from '@server/infrastructure/firestore/collections';
-import { readDocument, readQuery, type Stored } from '@server/infrastructure/firestore/read';
+import { CHANNELS, MEMBERS, STAFF } from '@server/infrastructure/firestore/collections';
+import { readDocument, readDocuments, readQuery, type Stored } from '@server/infrastructure/firestore/read';
 import { getCollectionGroup, getDocumentRef } from '@server/infrastructure/firestore/references';
 import { defineProcedure } from '@server/infrastructure/operations/define-operation';
 import { readInvitationOffer } from './invitations';
@@ -11,7 +11,10 @@ async function readInvitationSummary(invitation: Stored<Member>): Promise<Invita
   const offer = await readInvitationOffer(invitation);
   if (!offer || !invitation.expiresAt) return null;
   const { project, inviter } = offer;
-  const inviterStaff = await readDocument(getDocumentRef(project.ref, STAFF, inviter.id));
+  const [inviterStaff, channels] = await Promise.all([
+    readDocument(getDocumentRef(project.ref, STAFF, inviter.id)),
+    readDocuments((invitation.channelIds ?? []).map((channelId) => getDocumentRef(project.ref, CHANNELS, channelId))),
+  ]);
   return {
     ...getGrant(invitation),
     projectId: project.id,
@@ -19,6 +22,9 @@ async function readInvitationSummary(invitation: Stored<Member>): Promise<Invita
     projectType: project.type,
     projectTimezone: project.timezone,
     inviterName: inviterStaff?.displayName || inviter.invitedEmail,
+    channels: channels.flatMap((channel) =>
+      channel ? { id: channel.id, kind: channel.kind, name: channel.name } : [],
+    ),
     expiresAt: invitation.expiresAt.toISOString(),
   };
 }

@@ -1,4 +1,4 @@
-import { getGrant, hasAccess, OperationError, type Grant, type Member } from '@tafaddal/domain';
+import { getGrant, getGrantChanges, hasAccess, OperationError, type Grant, type Member } from '@tafaddal/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 import { MEMBERS, STAFF } from '@server/infrastructure/firestore/collections';
 import { readDocument, type Stored } from '@server/infrastructure/firestore/read';
@@ -12,7 +12,7 @@ import { deleteInvitation, readVoidedInvitations } from './invitations';
 import { RELEASE_CONVERSATIONS } from './tasks';
 
 /** Null ends the membership. */
-type NextAccess = (Grant & Pick<Member, 'role'>) | null;
+type NextAccess = (Required<Grant> & Pick<Member, 'role'>) | null;
 
 export async function requireActiveMember(
   { project, transaction }: MemberRead,
@@ -37,13 +37,14 @@ export async function prepareAccessChange(
   const { transaction, project } = context;
   const nextMember = nextAccess && { ...member, ...nextAccess };
   const assignable = nextMember !== null && hasAccess(nextMember, 'inbox');
+  const losesChannels = nextAccess ? getGrantChanges(member, nextAccess).removesChannels : hasAccess(member, 'inbox');
   const staffRef = getDocumentRef(project.ref, STAFF, member.id);
   const voidedInvitations = await readVoidedInvitations(context, member.id, nextMember);
 
   return () => {
     if (nextAccess) {
       transaction.update(member.ref, reviseFields(member, nextAccess));
-      transaction.update(staffRef, { assignable });
+      transaction.update(staffRef, { assignable, channelIds: nextAccess.channelIds });
     } else {
       transaction.delete(member.ref);
       // The entry stays, so that past messages and reports keep the name.
@@ -52,7 +53,7 @@ export async function prepareAccessChange(
     for (const invitation of voidedInvitations) {
       deleteInvitation(context, invitation, { type: 'invitation_voided', actorUserId: member.id });
     }
-    if (hasAccess(member, 'inbox') && !assignable) enqueueTask(context, RELEASE_CONVERSATIONS, { userId: member.id });
+    if (losesChannels) enqueueTask(context, RELEASE_CONVERSATIONS, { userId: member.id });
   };
 }
 

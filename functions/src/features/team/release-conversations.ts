@@ -1,4 +1,4 @@
-import { hasAccess, type Conversation, type Project } from '@tafaddal/domain';
+import { canAccessChannel, type Conversation, type Project } from '@tafaddal/domain';
 import type { Query } from 'firebase-admin/firestore';
 import { applyConversationEvent } from '@server/features/conversations/apply-conversation-event';
 import { runConversationTransaction } from '@server/features/conversations/run-conversation-transaction';
@@ -21,9 +21,10 @@ export const releaseConversations = defineTaskHandler(RELEASE_CONVERSATIONS, (ta
   const memberRef = getDocumentRef(projectRef, MEMBERS, payload.userId);
   return processDocuments(getAssignedConversationsQuery(projectRef, payload.userId), ({ ref }) =>
     runConversationTransaction(taskContext, ref, async (context, conversation) => {
-      // The conversation may have been reassigned, or `inbox` granted again, since the task was enqueued.
+      // The conversation may have been reassigned, or its channel granted again, since the task was enqueued.
       const member = await readDocument(memberRef, context.transaction);
-      if (conversation.assigneeId !== payload.userId || (member && hasAccess(member, 'inbox'))) return;
+      if (conversation.assigneeId !== payload.userId) return;
+      if (member && canAccessChannel(member, conversation.channelId)) return;
       applyConversationEvent(context, conversation, { type: 'handover', reason: 'assignee_unavailable' });
     }),
   );

@@ -8,7 +8,9 @@ import type { MemberTransaction } from '@server/infrastructure/operations/contex
 import { defineProcedure } from '@server/infrastructure/operations/define-operation';
 import { appendAuditEvent } from '@server/shared/append-audit-event';
 import { assertIsNotOwner } from './delegation';
+import { trySendMail } from './mail';
 import { prepareAccessChange, requireActiveMember } from './membership';
+import { composeOwnershipMail } from './ownership-mail';
 
 type TransferContext = MemberTransaction & { db: Firestore; input: { memberId: string } };
 
@@ -26,10 +28,12 @@ async function moveOwnership(context: TransferContext): Promise<void> {
   const writePromotion = await prepareAccessChange(context, nextOwner, { ...getFullGrant(), role: 'owner' });
   const writeDemotion = await prepareAccessChange(context, caller, {
     ...getPresetGrant('manager', project.type),
+    channelIds: null,
     role: 'employee',
   });
   writePromotion();
   writeDemotion();
+  transaction.update(nextOwner.ref, { ownershipReceivedAt: context.now });
   // A project is deleted with its owner's account, and the next owner's is not scheduled for deletion.
   transaction.update(project.ref, { ownerId: nextOwner.id, deletionScheduledAt: null });
   appendAuditEvent(context, {
@@ -41,10 +45,13 @@ async function moveOwnership(context: TransferContext): Promise<void> {
 }
 
 export const transferOwnership = defineProcedure('transferOwnership', async (context) => {
-  const { db, input, project, caller } = context;
-  const { email } = await requireUser(db, caller.userId);
+  const { db, input, project, caller, mailer, settings } = context;
+  const formerOwner = await requireUser(db, caller.userId);
   // Checked before the code is redeemed, so that an ineligible memberId does not consume it.
   await context.runMutation(requireNextOwner);
-  await redeemCode(context, { email, purpose: `transfer_ownership:${project.id}` }, input.code);
+  const owner = await requireUser(db, input.memberId);
+  await redeemCode(context, { email: formerOwner.email, purpose: `transfer_ownership:${project.id}` }, input.code);
   await context.runMutation(moveOwnership);
+  const mail = composeOwnershipMail({ owner, formerOwner, project, appUrl: settings.APP_URL });
+  return { emailSent: await trySendMail(mailer, mail) };
 });

@@ -9,7 +9,7 @@ import { useLiveQuery } from '@/infrastructure/firestore/live-query.hook';
 import { useFormatters } from '@/infrastructure/i18n/formatters.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useIsAppFocused } from '@/infrastructure/network/app-focus.hook';
-import { useProject, useProjectScope } from '@/infrastructure/session/session.hook';
+import { useMember, useProject, useProjectScope } from '@/infrastructure/session/session.hook';
 import { createUserStore } from '@/infrastructure/storage/user-storage';
 import { getRecentAlertsQuery } from '../services/alerts.service';
 import { selectPendingAlerts } from '../services/pending-alerts';
@@ -24,7 +24,7 @@ export function WaitAlerts(): null {
   const { id: projectId, waitThresholdMin } = useProject();
   const threshold = useFormatters().formatDuration(waitThresholdMin * MINUTE_MS);
   const isAppFocused = useIsAppFocused();
-  const { data: alerts } = useLiveQuery(getRecentAlertsQuery(useProjectScope()));
+  const { data: alerts } = useLiveQuery(getRecentAlertsQuery(useProjectScope(), useMember()));
   const { data: conversations, hasMore } = useWaitingConversations();
 
   const showAlerts = useEffectEvent((pendingAlerts: Alert[]) => {

@@ -1,5 +1,6 @@
-import type { Alert, Conversation, Project, UserNotification, WithId } from '@tafaddal/domain';
+import type { Alert, Conversation, Principal, Project, UserNotification, WithId } from '@tafaddal/domain';
 import { collection, getDoc, orderBy, query, type Firestore } from 'firebase/firestore';
+import { defineChannelScopedQuery } from '@/infrastructure/firestore/channel-scoped-query';
 import {
   createConverter,
   getProjectCollection,
@@ -13,8 +14,8 @@ import { getProjectReference, getUserReference } from '@/infrastructure/session/
 // Simultaneous alerts are announced together, so a few documents are enough.
 const RECENT_ALERT_LIMIT = 5;
 
-export function getRecentAlertsQuery(scope: ProjectScope): QueryDefinition<WithId<Alert>> {
-  return defineQuery(getProjectCollection(scope, 'alerts'), {
+export function getRecentAlertsQuery(scope: ProjectScope, member: Principal): QueryDefinition<WithId<Alert>> {
+  return defineChannelScopedQuery(getProjectCollection(scope, 'alerts'), member, {
     parameters: ['recent'],
     limit: RECENT_ALERT_LIMIT,
     build: (alerts) => query(alerts, orderBy('createdAt', 'desc')),

@@ -1,4 +1,4 @@
-import type { Conversation, WithId } from '@tafaddal/domain';
+import { includesChannels, type Conversation, type WithId } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { Avatar } from '@/components/ui/avatar';
 import { OptionPicker } from '@/components/ui/option-picker';
@@ -21,7 +21,8 @@ export function AssigneePicker({ conversation, onClose }: AssigneePickerProps): 
       showToast({ message: t('actions.assigned', { name: staffNames.get(assigneeId) ?? '' }) }),
     onError: showErrorToast,
   });
-  const options = useAssignableStaff().map(({ id, displayName }) => ({
+  const staff = useAssignableStaff().filter(({ channelIds }) => includesChannels(channelIds, [conversation.channelId]));
+  const options = staff.map(({ id, displayName }) => ({
     value: id,
     label: displayName,
     leading: <Avatar name={displayName} seed={id} size={36} />,

@@ -1,4 +1,4 @@
-import { canReadAllCustomers, type Conversation } from '@tafaddal/domain';
+import { canReadAllCustomers, hasFullInboxScope, type Conversation } from '@tafaddal/domain';
 import { openURL } from 'expo-linking';
 import { useState, type ReactNode } from 'react';
 import { Avatar } from '@/components/ui/avatar';
@@ -23,7 +23,8 @@ export function CustomerDetails({ conversation }: { conversation: Conversation }
   const { t } = useTranslation('customers');
   const { formatDate } = useProjectFormatters();
   const scope = useProjectScope();
-  const canReadCustomer = canReadAllCustomers(useMember());
+  const member = useMember();
+  const canReadCustomer = canReadAllCustomers(member) || hasFullInboxScope(member);
   const { data: customer } = useLiveDocument(
     canReadCustomer ? getProjectDocument(scope, 'customers', customerId) : null,
   );

@@ -38,7 +38,7 @@ export function useUnreadConversations(): PagedResult<WithId<Conversation>> {
 
 /** Oldest first. */
 export function useWaitingConversations(): PagedResult<WithId<Conversation>> {
-  return usePagedLiveQuery(getWaitingQuery(useProjectScope()));
+  return usePagedLiveQuery(getWaitingQuery(useProjectScope(), useMember()));
 }
 
 export function useConversation(conversationId: string): LiveResult<WithId<Conversation> | null> {

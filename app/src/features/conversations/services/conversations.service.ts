@@ -1,5 +1,5 @@
 import {
-  canReadAllConversations,
+  hasFullInboxScope,
   LIMITS,
   type Conversation,
   type ConversationStatus,
@@ -8,6 +8,7 @@ import {
   type WithId,
 } from '@tafaddal/domain';
 import { and, collection, or, orderBy, query, where, type QueryFilterConstraint } from 'firebase/firestore';
+import { defineChannelScopedQuery } from '@/infrastructure/firestore/channel-scoped-query';
 import {
   createConverter,
   getProjectCollection,
@@ -38,7 +39,7 @@ const VIEW_STATUSES: Record<Exclude<InboxFilter['view'], 'all'>, ConversationSta
 
 /** Has at most 3 disjunctions, of the 30 that Firestore allows in a query. */
 function getStatusConditions(member: Principal, { view, assigneeId }: InboxFilter): QueryFilterConstraint[] {
-  const isScoped = !canReadAllConversations(member);
+  const isScoped = !hasFullInboxScope(member);
   if (!isScoped && !assigneeId) return view === 'all' ? [] : [where('status', 'in', VIEW_STATUSES[view])];
 
   // The rules accept a list only when the query itself proves that every result is within the member's scope.
@@ -55,17 +56,17 @@ export function getInboxQuery(
   filter: InboxFilter,
 ): QueryDefinition<WithId<Conversation>> {
   const conditions = getStatusConditions(member, filter);
-  if (filter.channelId) conditions.push(where('channelId', '==', filter.channelId));
   if (filter.view === 'unread') conditions.push(where('unreadCount', '>', 0));
-  return defineQuery(getProjectCollection(scope, 'conversations'), {
-    parameters: ['inbox', canReadAllConversations(member), filter],
+  return defineChannelScopedQuery(getProjectCollection(scope, 'conversations'), member, {
+    parameters: ['inbox', hasFullInboxScope(member), filter],
+    channelId: filter.channelId,
     limit: CONVERSATION_PAGE_SIZE,
     build: (conversations) => query(conversations, and(...conditions), orderBy('lastMessageAt', 'desc')),
   });
 }
 
-export function getWaitingQuery(scope: ProjectScope): QueryDefinition<WithId<Conversation>> {
-  return defineQuery(getProjectCollection(scope, 'conversations'), {
+export function getWaitingQuery(scope: ProjectScope, member: Principal): QueryDefinition<WithId<Conversation>> {
+  return defineChannelScopedQuery(getProjectCollection(scope, 'conversations'), member, {
     parameters: ['waiting'],
     limit: CONVERSATION_PAGE_SIZE,
     build: (conversations) => query(conversations, where('status', '==', 'waiting'), orderBy('waitingSince')),
@@ -73,8 +74,8 @@ export function getWaitingQuery(scope: ProjectScope): QueryDefinition<WithId<Con
 }
 
 /** The conversations for which `isIdleInWaiting` holds, as many as can be closed at once. */
-export function getIdleWaitingQuery(scope: ProjectScope): QueryDefinition<WithId<Conversation>> {
-  return defineQuery(getProjectCollection(scope, 'conversations'), {
+export function getIdleWaitingQuery(scope: ProjectScope, member: Principal): QueryDefinition<WithId<Conversation>> {
+  return defineChannelScopedQuery(getProjectCollection(scope, 'conversations'), member, {
     parameters: ['idleWaiting'],
     limit: LIMITS.conversationsPerClose,
     build: (conversations) =>

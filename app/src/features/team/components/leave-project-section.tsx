@@ -9,6 +9,7 @@ import { Section } from '@/components/ui/section';
 import { showErrorToast } from '@/components/ui/toast.store';
 import { useOperation } from '@/infrastructure/api/operation.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useChannels } from '@/infrastructure/session/directory.hook';
 import { useMember, useProject } from '@/infrastructure/session/session.hook';
 import { ImpactSummary } from './impact-summary';
 import { PermissionList } from './permission-list';
@@ -17,6 +18,7 @@ import { PermissionList } from './permission-list';
 export function LeaveProjectSection(): ReactNode {
   const { t } = useTranslation('team');
   const member = useMember();
+  const { data: channels } = useChannels();
   const projectName = isolateText(useProject().name);
   const impactRequest = useOperation('getMemberImpact');
   const departure = useOperation('leaveProject');
@@ -40,7 +42,7 @@ export function LeaveProjectSection(): ReactNode {
       ) : (
         <>
           <Card>
-            <PermissionList grant={member} />
+            <PermissionList grant={member} channels={channels} />
           </Card>
           <InlineControl>
             <Button

@@ -10,21 +10,17 @@ import { showToast } from '@/components/ui/toast.store';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useProjectFormatters } from '@/infrastructure/session/project-formatters.hook';
 import { useMember, useProject } from '@/infrastructure/session/session.hook';
+import { useGrantFormatter } from '../hooks/grant-formatter.hook';
 import { getRoleName } from '../services/role-name';
 import type { NamedMember } from '../services/team-list';
 import { RoleBadge } from './role-badge';
 
 function PermissionSummary({ member }: { member: NamedMember }): ReactNode {
   const { t } = useTranslation('team');
-  const { formatList } = useProjectFormatters();
-  const labels = member.permissions.map((permission) =>
-    permission === 'inbox' && member.inboxScope === 'assigned'
-      ? t('list.assignedInbox')
-      : t(`permissions.${permission}.label`),
-  );
+  const formatGrant = useGrantFormatter();
   return (
     <Text variant="caption" color="textMuted">
-      {member.role === 'owner' ? t('list.allPermissions') : formatList(labels) || t('list.noPermissions')}
+      {member.role === 'owner' ? t('list.allPermissions') : formatGrant(member)}
     </Text>
   );
 }

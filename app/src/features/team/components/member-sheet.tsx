@@ -1,4 +1,12 @@
-import { canGrant, getGrant, getPresetGrant, type Grant, type Principal, type ProjectType } from '@tafaddal/domain';
+import {
+  canGrant,
+  getGrant,
+  getPresetGrant,
+  restrictInboxGrant,
+  type Grant,
+  type Principal,
+  type ProjectType,
+} from '@tafaddal/domain';
 import { inboxScopeSchema, OPERATIONS } from '@tafaddal/domain/schemas';
 import type { ReactNode } from 'react';
 import { useEditForm } from '@/components/form/edit-form.hook';
@@ -7,8 +15,9 @@ import { FormTextField } from '@/components/form/form-text-field';
 import { Column } from '@/components/ui/stack';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useMember, useProject } from '@/infrastructure/session/session.hook';
+import { useChannelListFormatter } from '../hooks/channel-list-formatter.hook';
+import { useInviteMember } from '../hooks/invite-member.hook';
 import { useSaveGrant } from '../hooks/save-grant.hook';
-import { useSendInvitation } from '../hooks/send-invitation.hook';
 import type { NamedMember } from '../services/team-list';
 import { AccessPreview } from './access-preview';
 import { PermissionSwitches } from './permission-switches';
@@ -17,7 +26,7 @@ import { RolePicker } from './role-picker';
 const memberSchema = OPERATIONS.inviteMember.input.omit({ projectId: true }).extend({ inboxScope: inboxScopeSchema });
 
 function getDefaultGrant(grantor: Principal, projectType: ProjectType): Grant {
-  const agentGrant = getPresetGrant('agent', projectType);
+  const agentGrant = restrictInboxGrant(grantor, getPresetGrant('agent', projectType));
   return canGrant(grantor, agentGrant) ? agentGrant : { ...agentGrant, permissions: [] };
 }
 
@@ -30,7 +39,8 @@ interface MemberSheetProps {
 export function MemberSheet({ member, onClose }: MemberSheetProps): ReactNode {
   const { t } = useTranslation('team');
   const defaultGrant = getDefaultGrant(useMember(), useProject().type);
-  const { mutateAsync: sendInvitation } = useSendInvitation();
+  const formatChannels = useChannelListFormatter();
+  const inviteMember = useInviteMember();
   const saveGrant = useSaveGrant();
   const form = useEditForm({
     schema: memberSchema,
@@ -40,11 +50,11 @@ export function MemberSheet({ member, onClose }: MemberSheetProps): ReactNode {
       email: null,
       permissions: { label: t('form.editTitle'), getItemKey: (permission) => permission },
       inboxScope: { label: t('form.scope'), format: ({ inboxScope }) => t(`scopes.${inboxScope}`) },
+      channelIds: { label: t('channels.label'), format: formatChannels },
     },
     errorFields: { cannot_invite_self: 'email', already_member: 'email' },
-    // An invitation's id comes from `email`, and inviting an address again replaces its invitation.
     onSubmit: ({ expectedRevision, ...input }, { record }) =>
-      record ? saveGrant(record, getGrant(input)) : sendInvitation(input),
+      record ? saveGrant(record, getGrant(input)) : inviteMember(input.email, getGrant(input)),
   });
   const grant = getGrant(form.values);
   const setGrant = (nextGrant: Grant): void => void form.setValues({ ...form.values, ...nextGrant });

@@ -1,8 +1,9 @@
 import {
   canGrant,
-  canReadAllConversations,
   getPresetGrant,
+  hasFullInboxScope,
   PERMISSIONS,
+  restrictInboxGrant,
   type Grant,
   type Permission,
 } from '@tafaddal/domain';
@@ -15,6 +16,7 @@ import { SwitchRow } from '@/components/ui/switch';
 import { Text } from '@/components/ui/text';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useMember, useProject } from '@/infrastructure/session/session.hook';
+import { ChannelPicker } from './channel-picker';
 import { PERMISSION_ICONS } from './permission-icons';
 import { useStyles } from './permission-switches.styles';
 
@@ -26,7 +28,7 @@ interface GrantControlProps {
 function InboxScopePicker({ grant, onChange }: GrantControlProps): ReactNode {
   const { t } = useTranslation('team');
   const styles = useStyles();
-  const canGrantAll = canReadAllConversations(useMember());
+  const canGrantAll = hasFullInboxScope(useMember());
   return (
     <Column style={styles.scope}>
       <ChipRow wrap label={t('form.scope')}>
@@ -45,6 +47,7 @@ function InboxScopePicker({ grant, onChange }: GrantControlProps): ReactNode {
           {t('form.scopeNotHeld')}
         </Text>
       )}
+      <ChannelPicker grant={grant} onChange={onChange} />
     </Column>
   );
 }
@@ -60,17 +63,15 @@ export function PermissionSwitches({
   const offeredPermissions = [...getPresetGrant('manager', useProject().type).permissions, ...initialPermissions];
 
   function getDisabledReason(permission: Permission): string | undefined {
-    if (canGrant(grantor, { permissions: [permission], inboxScope: 'assigned' })) return undefined;
+    if (canGrant(grantor, restrictInboxGrant(grantor, { ...grant, permissions: [permission] }))) return undefined;
     return permission === 'team' ? t('form.ownerOnly') : t('form.notHeld');
   }
 
   function setPermission(changed: Permission, isGranted: boolean): void {
-    onChange({
-      permissions: PERMISSIONS.filter((permission) =>
-        permission === changed ? isGranted : grant.permissions.includes(permission),
-      ),
-      inboxScope: canReadAllConversations(grantor) ? grant.inboxScope : 'assigned',
-    });
+    const permissions = PERMISSIONS.filter((permission) =>
+      permission === changed ? isGranted : grant.permissions.includes(permission),
+    );
+    onChange(restrictInboxGrant(grantor, { ...grant, permissions }));
   }
 
   return PERMISSIONS.filter((permission) => offeredPermissions.includes(permission)).map((permission) => (

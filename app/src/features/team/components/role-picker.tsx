@@ -1,8 +1,8 @@
 import {
   canGrant,
-  canReadAllConversations,
   findRolePreset,
   getPresetGrant,
+  restrictInboxGrant,
   ROLE_PRESETS,
   type Grant,
   type RolePreset,
@@ -22,8 +22,7 @@ export function RolePicker({ grant, onChange }: { grant: Grant; onChange: (grant
   const selectedPreset = isCustomSelected ? undefined : findRolePreset(grant.permissions, projectType);
 
   function getOfferedGrant(preset: RolePreset): Grant {
-    const presetGrant = getPresetGrant(preset, projectType);
-    return canReadAllConversations(grantor) ? presetGrant : { ...presetGrant, inboxScope: 'assigned' };
+    return restrictInboxGrant(grantor, { ...getPresetGrant(preset, projectType), channelIds: grant.channelIds });
   }
 
   function selectPreset(preset: RolePreset): void {

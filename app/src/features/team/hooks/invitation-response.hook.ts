@@ -1,4 +1,4 @@
-import { isolateText, type InvitationSummary } from '@tafaddal/domain';
+import { getGrant, isolateText, type InvitationSummary } from '@tafaddal/domain';
 import { requestConfirmation } from '@/components/ui/confirmation.store';
 import { showErrorToast, showToast } from '@/components/ui/toast.store';
 import { useOperation } from '@/infrastructure/api/operation.hook';
@@ -12,7 +12,7 @@ interface InvitationResponse {
   isDeclining: boolean;
 }
 
-/** `onSettled` also runs after a refusal, since the invitation may have been revoked meanwhile. */
+/** `onSettled` also runs after a refusal, since the invitation may have been changed or revoked meanwhile. */
 export function useInvitationResponse(invitation: InvitationSummary, onSettled: () => unknown): InvitationResponse {
   const { t } = useTranslation('team');
   const { projectId } = invitation;
@@ -38,7 +38,7 @@ export function useInvitationResponse(invitation: InvitationSummary, onSettled: 
   }
 
   return {
-    acceptInvitation: () => acceptance.mutate({ projectId }),
+    acceptInvitation: () => acceptance.mutate({ projectId, expectedGrant: getGrant(invitation) }),
     declineInvitation,
     isAccepting: acceptance.isPending,
     isDeclining: refusal.isPending,

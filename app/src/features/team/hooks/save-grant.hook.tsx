@@ -13,12 +13,16 @@ export function useSaveGrant(): (member: NamedMember, grant: Grant) => Promise<b
   const { mutateAsync: updateMember } = useOperation('updateMember');
 
   async function confirmImpact(member: NamedMember, grant: Grant): Promise<boolean> {
-    const { removed } = getGrantChanges(member, grant);
-    if (member.status === 'invited' || removed.length === 0) return true;
+    const { removed, removesChannels } = getGrantChanges(member, grant);
+    if (member.status === 'invited' || (removed.length === 0 && !removesChannels)) return true;
 
-    const { conversationCount, channelNames, inviteeEmails } = await getMemberImpact({ memberId: member.id });
+    const channelIds = removed.includes('inbox') ? null : grant.channelIds;
+    const { conversationCount, channelNames, inviteeEmails } = await getMemberImpact({
+      memberId: member.id,
+      channelIds,
+    });
     const impact: MemberImpact = {
-      conversationCount: removed.includes('inbox') ? conversationCount : 0,
+      conversationCount: removesChannels ? conversationCount : 0,
       channelNames: removed.includes('settings') ? channelNames : [],
       inviteeEmails: removed.includes('team') ? inviteeEmails : [],
       // A member stays bookable whatever their permissions.

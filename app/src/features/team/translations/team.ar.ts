@@ -20,6 +20,15 @@ export const teamAr: ArabicTranslations<typeof teamEn> = {
     team: { label: 'الفريق', description: 'دعوة موظفين ضمن صلاحياته' },
   },
   scopes: { all: 'كل المحادثات', assigned: 'محادثاته والمنتظِرة فقط' },
+  channels: {
+    label: 'القنوات',
+    all: 'كل القنوات',
+    allHint: 'تشمل القنوات التي تربطها لاحقاً.',
+    selectedHint: 'تظهر له محادثات هذه القنوات فقط. أبقِ قناة واحدة على الأقل.',
+    limit: 'اختر حتى {{limit}} قنوات، أو كل القنوات.',
+    notHeld: 'يمكنك منح القنوات التي لديك فقط.',
+    only: 'على {{names}} فقط',
+  },
   list: {
     search: 'ابحث بالاسم أو البريد',
     members: 'الأعضاء ({{total}})',
@@ -56,6 +65,13 @@ export const teamAr: ArabicTranslations<typeof teamEn> = {
     saved: 'تم حفظ الصلاحيات',
     sent: 'أرسلنا الدعوة إلى {{email}}',
     mailFailed: 'حُفظت الدعوة، لكن تعذّر إرسال البريد. أعد إرسالها من خيارات الدعوة.',
+  },
+  replace: {
+    title: 'استبدال الدعوة؟',
+    message: 'توجد دعوة سابقة إلى {{email}} بصلاحيات مختلفة.',
+    current: 'الدعوة الحالية: {{role}}',
+    next: 'الدعوة الجديدة: {{role}}',
+    confirm: 'استبدال',
   },
   resend: 'إعادة إرسال الدعوة',
   revoke: {
@@ -108,6 +124,13 @@ export const teamAr: ArabicTranslations<typeof teamEn> = {
     codeSent: 'أرسلنا رمزاً إلى {{email}}',
     codeIncomplete: 'اكتب الرمز كاملاً: {{length}} أرقام.',
     done: 'انتقلت الملكية إلى {{name}}',
+    mailFailed: 'انتقلت الملكية إلى {{name}}، لكن تعذّر إرسال البريد. سيظهر للمالك الجديد تنبيه في التطبيق.',
+  },
+  ownership: {
+    title: 'انتقلت إليك ملكية {{projectName}}',
+    message: 'لديك الآن كل الصلاحيات، ولك قرار من يبقى في الفريق.',
+    renewKeys: 'قد يحتفظ من أدخل مفاتيح القنوات بنسخة منها. جدّدها في ميتا وأعد الربط.',
+    viewChannels: 'القنوات',
   },
   invitations: {
     notice_zero: 'ليست لديك دعوات.',
@@ -173,10 +196,11 @@ export const teamAr: ArabicTranslations<typeof teamEn> = {
     already_member: 'هذا الشخص عضو في الفريق من قبل.',
     member_limit_reached: 'اكتمل عدد الفريق. أزل عضواً أو ألغِ دعوة أولاً.',
     invitation_limit_reached: 'وصلت إلى الحد اليومي للدعوات. حاول مرة أخرى غداً.',
-    grant_not_allowed: 'يمكنك منح الصلاحيات التي تملكها فقط.',
+    grant_not_allowed: 'يمكنك منح الصلاحيات والقنوات التي تملكها فقط.',
     member_not_manageable: 'المالك وحده يستطيع تعديل هذا العضو أو هذه الدعوة.',
     owner_protected: 'لا يمكن تعديل المالك أو إزالته. انقل الملكية أولاً.',
     invitation_not_found: 'هذه الدعوة لم تعد متاحة.',
+    invitation_changed: 'تغيّرت هذه الدعوة قبل قليل. راجع صلاحياتها ثم اقبلها.',
     invitation_expired: 'انتهت مدة الدعوة. اطلب دعوة جديدة.',
   },
 };

@@ -20,6 +20,15 @@ export const teamEn = {
     team: { label: 'Team', description: 'Invite employees, within their own permissions' },
   },
   scopes: { all: 'All conversations', assigned: 'Own and waiting only' },
+  channels: {
+    label: 'Channels',
+    all: 'All channels',
+    allHint: 'Includes channels that you connect later.',
+    selectedHint: 'They see only these channels’ conversations. Keep at least one.',
+    limit: 'Choose up to {{limit}} channels, or all of them.',
+    notHeld: 'You can give only the channels that you have.',
+    only: 'Only on {{names}}',
+  },
   list: {
     search: 'Search by name or email',
     members: 'Members ({{total}})',
@@ -56,6 +65,13 @@ export const teamEn = {
     saved: 'Permissions saved',
     sent: 'Invitation sent to {{email}}',
     mailFailed: 'The invitation is saved, but the email could not be sent. Send it again from its options.',
+  },
+  replace: {
+    title: 'Replace the invitation?',
+    message: '{{email}} is already invited, with other permissions.',
+    current: 'Current invitation: {{role}}',
+    next: 'New invitation: {{role}}',
+    confirm: 'Replace',
   },
   resend: 'Send the invitation again',
   revoke: {
@@ -101,6 +117,13 @@ export const teamEn = {
     codeSent: 'We sent a code to {{email}}.',
     codeIncomplete: 'Enter all {{length}} digits of the code.',
     done: '{{name}} is now the owner',
+    mailFailed: '{{name}} is now the owner, but the email could not be sent. They will see a notice in the app.',
+  },
+  ownership: {
+    title: 'You now own {{projectName}}',
+    message: 'You have every permission, and you decide who stays in the team.',
+    renewKeys: 'Whoever entered the channel keys may have kept them. Renew them at Meta and connect again.',
+    viewChannels: 'Channels',
   },
   invitations: {
     notice_one: 'You are invited to join {{projectName}}.',
@@ -160,10 +183,11 @@ export const teamEn = {
     already_member: 'This person is already on the team.',
     member_limit_reached: 'The team is full. Remove a member or cancel an invitation first.',
     invitation_limit_reached: 'You have sent the most invitations allowed in a day. Try again tomorrow.',
-    grant_not_allowed: 'You can only give permissions that you hold yourself.',
+    grant_not_allowed: 'You can only give permissions and channels that you hold yourself.',
     member_not_manageable: 'Only the owner can change this member or invitation.',
     owner_protected: 'The owner cannot be changed or removed. Transfer ownership first.',
     invitation_not_found: 'This invitation is no longer available.',
+    invitation_changed: 'This invitation has just changed. Check its permissions, then accept it.',
     invitation_expired: 'This invitation has expired. Ask for a new one.',
   } satisfies ErrorTranslations<typeof teamErrors>,
 } as const;

@@ -1,10 +1,10 @@
-import { canReadAllConversations, canReadConversation, isIdleInWaiting, type Conversation } from '@tafaddal/domain';
+import { canReadConversation, hasFullInboxScope, isIdleInWaiting, type Conversation } from '@tafaddal/domain';
 import type { Query } from 'firebase-admin/firestore';
 import { readCustomerConversations } from '@server/features/customers/require-customer';
 import { CONVERSATIONS } from '@server/infrastructure/firestore/collections';
 import type { Stored } from '@server/infrastructure/firestore/read';
 import { getCollection } from '@server/infrastructure/firestore/references';
-import { createAssignedScopeFilter } from '@server/shared/assigned-scope-filter';
+import { limitToChannelScope, limitToInboxScope } from '@server/shared/inbox-scope';
 import type { AssistantRequest } from '../assistant-request';
 import type { StaffIntent } from '../intent/staff-intent';
 import { getCustomerIds, isInPeriod, type RecordFilter } from './record-filter';
@@ -22,13 +22,14 @@ function createQuery(
   { staffId, period }: RecordFilter,
 ): Query<Conversation, Conversation> {
   const conversations = getCollection(project.ref, CONVERSATIONS);
-  if (status === 'waiting') return conversations.where('status', '==', 'waiting').orderBy('waitingSince');
+  if (status === 'waiting') {
+    return limitToChannelScope(conversations, caller).where('status', '==', 'waiting').orderBy('waitingSince');
+  }
 
   let query = conversations.orderBy('lastMessageAt', 'desc');
   if (period) query = query.where('lastMessageAt', '>=', period.start).where('lastMessageAt', '<', period.end);
-  if (!canReadAllConversations(caller)) {
-    return query.where(createAssignedScopeFilter(caller.userId));
-  }
+  if (!hasFullInboxScope(caller)) return limitToInboxScope(query, caller);
+  query = limitToChannelScope(query, caller);
   if (staffId) return query.where('assigneeId', '==', staffId);
   if (status === 'open') return query.where('status', 'in', ['bot', 'waiting', 'assigned']);
   return status && status !== 'unread' ? query.where('status', '==', status) : query;

@@ -1,4 +1,4 @@
-import { hasAccess, type Conversation, type Message } from '@tafaddal/domain';
+import { canAccessChannel, type Conversation, type Message } from '@tafaddal/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 import { getParentProjectRef, MEMBERS } from '@server/infrastructure/firestore/collections';
 import { readDocument, readDocuments, type Stored } from '@server/infrastructure/firestore/read';
@@ -8,9 +8,13 @@ import { applyConversationEvent } from '../apply-conversation-event';
 import { resolveDeliveryFailures } from '../outbox/resolve-delivery-failures';
 import { readFirstUnseenAt } from '../read-first-unseen-at';
 
-async function hasInboxAccess({ project, transaction }: ProjectTransaction, userId: string): Promise<boolean> {
+async function hasInboxAccess(
+  { project, transaction }: ProjectTransaction,
+  userId: string,
+  channelId: string,
+): Promise<boolean> {
   const member = await readDocument(getDocumentRef(project.ref, MEMBERS, userId), transaction);
-  return member !== null && hasAccess(member, 'inbox');
+  return member !== null && canAccessChannel(member, channelId);
 }
 
 /** Makes the failed ones among `confirmedMessages` count as answers again. It must precede the other writes. */
@@ -32,7 +36,7 @@ export async function revertDeliveryFailure(
   const firstUnseenAt = await readFirstUnseenAt(conversation, answeredSequence);
 
   const userId = lastMessage?.senderUserId;
-  if (userId && conversation.status === 'waiting' && (await hasInboxAccess(context, userId))) {
+  if (userId && conversation.status === 'waiting' && (await hasInboxAccess(context, userId, conversation.channelId))) {
     const reply = { userId, messageId: lastMessage.id, lastSeenSequence: answeredSequence, firstUnseenAt };
     applyConversationEvent(context, conversation, { type: 'employee_message', ...reply });
   } else if (answeredSequence > conversation.answeredSequence) {

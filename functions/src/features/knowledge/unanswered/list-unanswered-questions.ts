@@ -9,6 +9,7 @@ import { CONVERSATIONS, MESSAGES } from '@server/infrastructure/firestore/collec
 import { readDocuments, readQuery } from '@server/infrastructure/firestore/read';
 import { getCollection, getDocumentRef, type DocumentRef } from '@server/infrastructure/firestore/references';
 import { defineProcedure } from '@server/infrastructure/operations/define-operation';
+import { limitToChannelScope } from '@server/shared/inbox-scope';
 import { UNANSWERED_QUESTIONS } from './unanswered-questions';
 
 /** More than are listed, because some may be outside the caller's inbox scope. */
@@ -38,7 +39,9 @@ async function readQuestion(
 
 export const listUnansweredQuestions = defineProcedure('listUnansweredQuestions', async ({ project, caller }) => {
   const records = await readQuery(
-    getCollection(project.ref, UNANSWERED_QUESTIONS).orderBy('createdAt', 'desc').limit(SCANNED_RECORD_COUNT),
+    limitToChannelScope(getCollection(project.ref, UNANSWERED_QUESTIONS), caller)
+      .orderBy('createdAt', 'desc')
+      .limit(SCANNED_RECORD_COUNT),
   );
   const conversations = await readDocuments(
     records.map(({ conversationId }) => getDocumentRef(project.ref, CONVERSATIONS, conversationId)),

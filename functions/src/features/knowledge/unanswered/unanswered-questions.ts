@@ -7,6 +7,7 @@ import type { ProjectTransaction } from '@server/infrastructure/operations/conte
 /** It holds no text, so a message's edit or deletion needs no second write. */
 interface QuestionRecord {
   conversationId: string;
+  channelId: string;
   messageIds: string[];
   expiresAt: Date;
   createdAt: Date;
@@ -16,11 +17,12 @@ export const UNANSWERED_QUESTIONS = defineCollection<QuestionRecord>('unanswered
 
 export function recordUnansweredQuestion(
   { transaction, project, now }: ProjectTransaction,
-  conversationId: string,
+  conversation: { id: string; channelId: string },
   messageIds: string[],
 ): void {
   transaction.create(getDocumentRef(project.ref, UNANSWERED_QUESTIONS), {
-    conversationId,
+    conversationId: conversation.id,
+    channelId: conversation.channelId,
     messageIds,
     createdAt: now,
     expiresAt: addDays(now, LIMITS.unansweredQuestionDays),

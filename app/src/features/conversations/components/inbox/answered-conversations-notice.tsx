@@ -5,12 +5,12 @@ import { getIdleWaitingQuery } from '@/features/conversations/services/conversat
 import { useOperation } from '@/infrastructure/api/operation.hook';
 import { useLiveQuery } from '@/infrastructure/firestore/live-query.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
-import { useProjectScope } from '@/infrastructure/session/session.hook';
+import { useMember, useProjectScope } from '@/infrastructure/session/session.hook';
 
 /** Offers to close the conversations that entered Waiting with nothing to answer. */
 export function AnsweredConversationsNotice(): ReactNode {
   const { t } = useTranslation('conversations', { keyPrefix: 'waiting' });
-  const { data: idleConversations = [] } = useLiveQuery(getIdleWaitingQuery(useProjectScope()));
+  const { data: idleConversations = [] } = useLiveQuery(getIdleWaitingQuery(useProjectScope(), useMember()));
   const close = useOperation('closeConversations', {
     onSuccess: ({ skippedIds }) => showToast({ message: t(skippedIds.length > 0 ? 'closedSome' : 'closedAnswered') }),
     onError: showErrorToast,

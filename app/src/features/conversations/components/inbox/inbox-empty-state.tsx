@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { canReadAllConversations } from '@tafaddal/domain';
+import { hasFullInboxScope } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { EmptyState } from '@/components/ui/empty-state';
 import type { InboxFilter } from '@/features/conversations/services/conversations.service';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
-import { useChannels } from '@/infrastructure/session/directory.hook';
+import { useInboxChannels } from '@/infrastructure/session/directory.hook';
 import { useMember } from '@/infrastructure/session/session.hook';
 import { useCanOpenRoute } from '@/navigation/hooks/route-access.hook';
 
@@ -20,8 +20,8 @@ export function InboxEmptyState({
   const { t } = useTranslation('conversations', { keyPrefix: 'inbox.empty' });
   const navigation = useNavigation();
   const canConnect = useCanOpenRoute('Channels');
-  const canReadAll = canReadAllConversations(useMember());
-  const { data: channels, isPending } = useChannels();
+  const canReadAll = hasFullInboxScope(useMember());
+  const { data: channels, isPending } = useInboxChannels();
 
   const action = { label: t('clearFilter'), onPress: onClearFilter };
   if (channelId || assigneeId || view === 'unread' || view === 'closed') {

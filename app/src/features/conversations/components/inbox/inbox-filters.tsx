@@ -1,13 +1,13 @@
-import { canReadAllConversations, CHANNEL_KINDS } from '@tafaddal/domain';
+import { CHANNEL_KINDS, hasFullInboxScope } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useAssignableStaff } from '@/features/conversations/hooks/assignable-staff.hook';
-import { findDistinguishingName } from '@/features/conversations/hooks/channel-name.hook';
 import { INBOX_VIEWS, type InboxFilter } from '@/features/conversations/services/conversations.service';
 import { getGivenName } from '@/features/conversations/services/given-name';
+import { findDistinguishingName } from '@/infrastructure/i18n/channel-label.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
-import { useChannels } from '@/infrastructure/session/directory.hook';
+import { useInboxChannels } from '@/infrastructure/session/directory.hook';
 import { useMember } from '@/infrastructure/session/session.hook';
 import { FilterChips } from './filter-chips';
 
@@ -20,7 +20,7 @@ interface InboxFiltersProps {
 export function InboxFilters({ filter, onChange }: InboxFiltersProps): ReactNode {
   const { t } = useTranslation(['conversations', 'common']);
   const member = useMember();
-  const { data: channels = [] } = useChannels();
+  const { data: channels = [] } = useInboxChannels();
   const staff = useAssignableStaff();
   const { view } = filter;
   const isOwnFilter = filter.assigneeId === member.id;
@@ -30,7 +30,7 @@ export function InboxFilters({ filter, onChange }: InboxFiltersProps): ReactNode
     const name = findDistinguishingName(channels, id);
     return { value: id, label: name ?? t(`common:channelKinds.${kind}`), shortLabel: name ?? '', channelKind: kind };
   });
-  const colleagues = canReadAllConversations(member) ? staff.filter(({ id }) => id !== member.id) : [];
+  const colleagues = hasFullInboxScope(member) ? staff.filter(({ id }) => id !== member.id) : [];
   const colleagueOptions = colleagues.map(({ id, displayName }) => {
     const givenName = getGivenName(displayName);
     const isAmbiguous = colleagues.some((other) => other.id !== id && getGivenName(other.displayName) === givenName);

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { ConsentNotice } from '@/features/consent/components/consent-notice';
-import { useChannels } from '@/infrastructure/session/directory.hook';
+import { useInboxChannels } from '@/infrastructure/session/directory.hook';
 import { ChannelNotice } from '../channel-notice';
 import { RefusedSendNotice } from '../refused-send-notice';
 
 export function InboxNotices(): ReactNode {
-  const { data: channels = [] } = useChannels();
+  const { data: channels = [] } = useInboxChannels();
   const failingChannels = channels.filter((channel) => channel.connected && channel.lastError);
   return (
     <>
