@@ -64,6 +64,10 @@ export class ConsoleActions {
     message.content = text;
   }
 
+  changeCustomerNumber(customerId: string): Promise<MetaCustomer> {
+    return this.#fakes.graphApi.changeCustomerNumber({ id: customerId });
+  }
+
   sendAutomaticGreeting(customerId: string): Promise<void> {
     return this.#fakes.graphApi.sendProviderAppReply({ id: customerId }, 'أهلاً بك، نرد عليك في أقرب وقت.');
   }

@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { FrameLocator, Page } from '@playwright/test';
 import { startHttpServer } from '@tafaddal/dev/http-server';
+import { insertDocuments } from '../support/insert-documents';
 import { test as base, expect } from './support/fixtures';
 
 const MARKUP = '<img src=x onerror=alert(1)><b>عرض</b>';
@@ -12,6 +13,7 @@ const test = base.extend({
     await provide({
       ...(await project.connectChannel('webchat')),
       project,
+      readConversation,
       async sendStaffReply(text: string) {
         await expect.poll(readConversation).toBeDefined();
         await project.owner.call('sendMessage', {
@@ -49,6 +51,28 @@ test('a staff reply turns seen, markup stays text, and both survive a reload', a
     await page.emulateMedia({ colorScheme });
     expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
   }
+});
+
+test('a long chat loads its earlier messages after a reload', async ({ page, chat }) => {
+  await page.goto(chat.chatUrl);
+  await sendVisitorMessage(page, 'الأحدث');
+  await expect.poll(chat.listMessages).toHaveLength(1);
+  const [message] = await chat.listMessages();
+  await insertDocuments(
+    (await chat.readConversation()).ref.collection('messages'),
+    Array.from({ length: 120 }, (_value, index) => ({
+      ...message,
+      externalId: `m${index}`,
+      text: `رسالة ${index}`,
+      sentAt: new Date(1e12 + index),
+    })),
+  );
+  await page.reload();
+  const button = page.getByRole('button', { name: 'عرض الرسائل السابقة' });
+  await button.click();
+  await expect(page.locator('.message')).toHaveCount(121);
+  await expect(button).toBeHidden();
+  await expect(page.getByText(/رسالة \D?21\D?$/)).toBeInViewport();
 });
 
 test('an assistant reply is labelled as automated', async ({ page, createProject }) => {

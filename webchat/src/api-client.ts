@@ -59,6 +59,10 @@ export function fetchMessages(since?: string): Promise<VisitorMessagePage> {
   return requestJson(since ? `messages?since=${since}` : 'messages');
 }
 
+export function fetchOlderMessages(before: string): Promise<VisitorMessagePage> {
+  return requestJson(`messages?before=${before}`);
+}
+
 export async function fetchPhoto(photoId: string): Promise<Blob> {
   return (await requestApi(`photos/${photoId}`)).blob();
 }

@@ -56,6 +56,7 @@ function renderConversation(texts: WebchatTexts, { hasAssistant }: Business): st
     <p>${texts.welcomeMessage}</p>
     ${hasAssistant ? `<p class="disclosure">${renderIcon(SPARKLES_ICON_PATH)}${texts.assistantDisclosure}</p>` : ''}
   </div>
+  <button id="older-messages" class="chip" hidden>${texts.olderMessages}</button>
   <div id="messages" class="messages" role="log"></div>
   <button id="details-prompt" class="chip" hidden>${renderIcon(PERSON_ICON_PATH)}${texts.detailsPrompt}</button>
   <p id="details-saved" class="confirmation" role="status"></p>

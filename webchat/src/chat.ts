@@ -3,6 +3,7 @@ import { focusComposer, setUpComposer } from './composer';
 import { createConversationSync } from './conversation-sync';
 import { setUpDetailsDialog, showDetailsPrompt } from './details-dialog';
 import { renderMessages } from './message-list';
+import { renderOlderMessagesButton, setUpOlderMessagesButton } from './older-messages';
 import { requireElement, TEXTS, updateText } from './page';
 import type { VisitorMessage } from './protocol';
 import { enqueueMessage, listQueuedMessages } from './send-queue';
@@ -37,9 +38,10 @@ function renderNotice(error: unknown): void {
   updateText(requireElement('#notice p'), getNoticeText(error), requireElement('#notice'));
 }
 
-const syncConversation = createConversationSync({
+const { syncConversation, loadOlderMessages } = createConversationSync({
   isVisible: isChatVisible,
-  onMessages(messages) {
+  onMessages(messages, hasOlderMessages) {
+    renderOlderMessagesButton(hasOlderMessages);
     storedMessages = messages;
     renderConversation();
   },
@@ -54,6 +56,7 @@ setUpComposer((text) => {
   syncConversation();
 });
 setUpDetailsDialog();
+setUpOlderMessagesButton(loadOlderMessages);
 watchVisibility(() => {
   if (!isChatVisible()) return;
   focusComposer();

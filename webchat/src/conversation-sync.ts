@@ -1,20 +1,27 @@
-import { fetchMessages, hasConversation, postReceipt } from './api-client';
+import { fetchMessages, fetchOlderMessages, hasConversation, postReceipt } from './api-client';
 import { getPollDelayMs } from './poll-delay';
 import type { VisitorMessage } from './protocol';
 import { flushQueue } from './send-queue';
 
 interface SyncOptions {
   isVisible(): boolean;
-  /** Receives every stored message, oldest first. */
-  onMessages(messages: VisitorMessage[]): void;
+  /** Receives every loaded message, oldest first. */
+  onMessages(messages: VisitorMessage[], hasOlderMessages: boolean): void;
   /** Receives the error of each cycle, or null if it succeeded. */
   onSettled(error: unknown): void;
 }
 
-/** Sends, polls and acknowledges, one cycle at a time. Returns the function that starts a cycle now. */
-export function createConversationSync({ isVisible, onMessages, onSettled }: SyncOptions): () => void {
+interface ConversationSync {
+  /** Starts a cycle now. */
+  syncConversation(): void;
+  loadOlderMessages(): Promise<void>;
+}
+
+/** Sends, polls and acknowledges, one cycle at a time. */
+export function createConversationSync({ isVisible, onMessages, onSettled }: SyncOptions): ConversationSync {
   const messagesById = new Map<string, VisitorMessage>();
   let cursor: string | undefined;
+  let olderCursor: string | undefined;
   let lastActivityTime = 0;
   let failureCount = 0;
   let timer: number | undefined;
@@ -28,7 +35,7 @@ export function createConversationSync({ isVisible, onMessages, onSettled }: Syn
   function mergeMessages(...messages: VisitorMessage[]): void {
     if (messages.some(({ id }) => !messagesById.has(id))) lastActivityTime = Date.now();
     for (const message of messages) messagesById.set(message.id, message);
-    onMessages(listMessages());
+    onMessages(listMessages(), olderCursor !== undefined);
   }
 
   async function acknowledgeReplies(): Promise<void> {
@@ -50,6 +57,7 @@ export function createConversationSync({ isVisible, onMessages, onSettled }: Syn
       if (hasConversation()) {
         const page = await fetchMessages(cursor);
         cursor = page.cursor;
+        olderCursor = page.olderCursor ?? olderCursor;
         mergeMessages(...page.messages);
         await acknowledgeReplies();
       }
@@ -72,9 +80,17 @@ export function createConversationSync({ isVisible, onMessages, onSettled }: Syn
     if (delayMs !== null) timer = window.setTimeout(runCycle, delayMs);
   }
 
-  return () => {
-    lastActivityTime = Date.now();
-    if (isRunning) isRerunRequested = true;
-    else void runCycle();
+  return {
+    syncConversation() {
+      lastActivityTime = Date.now();
+      if (isRunning) isRerunRequested = true;
+      else void runCycle();
+    },
+    async loadOlderMessages() {
+      if (!olderCursor) return;
+      const page = await fetchOlderMessages(olderCursor);
+      olderCursor = page.olderCursor;
+      mergeMessages(...page.messages);
+    },
   };
 }

@@ -17,4 +17,6 @@ export interface VisitorMessagePage {
   messages: VisitorMessage[];
   /** The `since` parameter of the next request. */
   cursor: string;
+  /** Present if the page omits older messages: the `before` parameter that requests them. */
+  olderCursor?: string;
 }

@@ -1,7 +1,9 @@
+import type { ChannelKind } from '@tafaddal/domain';
 import type { MetaCustomer } from '../../fakes/graph/graph-store';
 import type { CustomerContent } from '../../fakes/graph/webhook-sender';
 import { callConsole } from './api';
 import { createCaption, createElement, createListener, formatTime, getElement, renderList } from './dom';
+import { PROVIDER_SAMPLES } from './provider-samples';
 
 interface Bubble {
   text: string;
@@ -17,6 +19,8 @@ const SAMPLE_MESSAGES: Record<string, CustomerContent> = {
   Document: { type: 'document', fileName: 'طلبية الخميس.txt' },
   Location: { type: 'location', latitude: 31.9539, longitude: 35.9106, name: 'جبل عمّان' },
 };
+
+const SAMPLES_BY_KIND: Partial<Record<ChannelKind, Record<string, CustomerContent>>> = PROVIDER_SAMPLES;
 
 let currentCustomerId = '';
 
@@ -36,27 +40,34 @@ function renderBubble({ text, sentAt, state }: Bubble): Node {
 }
 
 /** Shows what `customer` has sent to and received from the fake Graph API. */
-export async function refreshChat(customer: MetaCustomer | undefined): Promise<void> {
+export async function refreshChat(customer: MetaCustomer | undefined, kind?: ChannelKind): Promise<void> {
   currentCustomerId = customer?.id ?? '';
   const bubbles = customer ? await loadBubbles(customer.id) : [];
   getElement('#chat-title').textContent = customer?.name ?? customer?.phone ?? 'No customer';
   getElement<HTMLFieldSetElement>('#composer fieldset').disabled = !customer;
   getElement<HTMLButtonElement>('#mark-read').disabled = !bubbles.some(({ state }) => state === 'unread');
   renderList('#messages', bubbles, renderBubble, customer ? 'Write a message below.' : 'Add a customer first.');
+  renderSampleButtons(customer, kind);
+}
+
+function sendMessage(content: CustomerContent): Promise<void> {
+  return callConsole('sendCustomerMessage', currentCustomerId, content);
 }
 
 export function initializeChat(): void {
   const input = getElement<HTMLInputElement>('#composer input');
-  const sendMessage = (content: CustomerContent): Promise<void> =>
-    callConsole('sendCustomerMessage', currentCustomerId, content);
-
   getElement('#mark-read').onclick = createListener(() => callConsole('markRead', currentCustomerId));
   getElement('#composer').onsubmit = createListener(async () => {
     await sendMessage(input.value);
     input.value = '';
   });
-  const actions = [
-    ...Object.entries(SAMPLE_MESSAGES).map(([label, content]) => ({ label, run: () => sendMessage(content) })),
+}
+
+function renderSampleButtons(customer: MetaCustomer | undefined, kind?: ChannelKind): void {
+  const input = getElement<HTMLInputElement>('#composer input');
+  const samples = { ...SAMPLE_MESSAGES, ...(kind && SAMPLES_BY_KIND[kind]) };
+  const actions: { label: string; run(): Promise<unknown> }[] = [
+    ...Object.entries(samples).map(([label, content]) => ({ label, run: () => sendMessage(content) })),
     {
       label: 'Question with an automatic greeting',
       run: () => sendMessage('هل عندكم توصيل؟').then(() => callConsole('sendAutomaticGreeting', currentCustomerId)),
@@ -68,6 +79,9 @@ export function initializeChat(): void {
       },
     },
   ];
+  if (customer?.phone) {
+    actions.push({ label: 'Change number', run: () => callConsole('changeCustomerNumber', currentCustomerId) });
+  }
   renderList('#samples', actions, ({ label, run }) =>
     createElement('button', { type: 'button', onclick: createListener(run) }, label),
   );

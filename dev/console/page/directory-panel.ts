@@ -51,7 +51,7 @@ export async function refreshDirectory(): Promise<void> {
   const selectedCustomer = customers.find(({ id }) => id === selectedCustomerId) ?? customers[0];
   const rows = customers.map((customer) => ({ ...customer, isSelected: customer === selectedCustomer }));
   renderList('#customers', rows, renderCustomer, isWebchat ? 'This is the chat page that visitors see.' : '');
-  await (isWebchat ? loadWebchat(channel) : refreshChat(selectedCustomer));
+  await (isWebchat ? loadWebchat(channel) : refreshChat(selectedCustomer, channel?.kind));
 }
 
 export function initializeDirectory(): void {

@@ -7,6 +7,8 @@ export type WebhookContent =
   | { type: 'text'; text: string }
   /** A message's fields in the provider's own format, such as a sticker or a text with a referral. */
   | { type: 'raw'; fields: object }
+  /** The fields of an event that Messenger and Instagram send without a message, such as a lone referral. */
+  | { type: 'event'; fields: object }
   | {
       type: 'photo' | 'voice' | 'document';
       mediaId: string;
@@ -46,6 +48,7 @@ export function signWebhook(payload: object, appSecret: string): SignedWebhook {
 function createWhatsAppContent(content: WebhookContent): object {
   switch (content.type) {
     case 'raw':
+    case 'event':
       return content.fields;
     case 'text':
       return { type: 'text', text: { body: content.text } };
@@ -96,7 +99,7 @@ function createWhatsAppValue(customer: MetaCustomer, event: WebhookEvent): objec
 }
 
 function createMessengerContent(content: WebhookContent): object {
-  if (content.type === 'raw') return content.fields;
+  if ('fields' in content) return content.fields;
   if (content.type === 'text') return { text: content.text };
   if (content.type === 'location') {
     const coordinates = { lat: content.latitude, long: content.longitude };
@@ -111,6 +114,7 @@ function createMessagingEvent(account: MetaAccount, customer: MetaCustomer, even
   const header = { sender: { id: customer.id }, recipient: { id: account.externalId }, timestamp };
   switch (event.type) {
     case 'message':
+      if (event.content.type === 'event') return { ...header, ...event.content.fields };
       return { ...header, message: { mid, ...createMessengerContent(event.content) } };
     case 'echo': {
       const { attachment } = event;

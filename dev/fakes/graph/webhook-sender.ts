@@ -15,7 +15,7 @@ import {
 export type CustomerContent =
   | string
   | { type: keyof typeof SAMPLES; caption?: string; fileName?: string; file?: MediaFile }
-  | Extract<WebhookContent, { type: 'location' | 'raw' }>;
+  | Extract<WebhookContent, { type: 'location' | 'raw' | 'event' }>;
 
 type CustomerReference = Pick<MetaCustomer, 'id'>;
 type CustomerWebhook = SignedWebhook & { messageId: string };
@@ -25,6 +25,8 @@ export interface WebhookSender {
   createCustomerWebhook(customer: CustomerReference, content: CustomerContent, sentAt?: Date): CustomerWebhook;
   sendCustomerMessage(customer: CustomerReference, content: CustomerContent, sentAt?: Date): Promise<CustomerWebhook>;
   editCustomerMessage(customer: CustomerReference, messageId: string, text: string): Promise<void>;
+  /** Sends WhatsApp's notice of a new number and user id, and returns the customer who has them. */
+  changeCustomerNumber(customer: CustomerReference): Promise<MetaCustomer>;
   /** Sends the read receipts for every unread message of this customer; on Instagram, only for the newest. */
   markRead(customer: CustomerReference): Promise<void>;
   /** Does nothing for a status that the message's channel kind does not report. */
@@ -64,7 +66,7 @@ export function createWebhookSender(
 
   function resolveContent(accountId: string, content: CustomerContent): WebhookContent {
     if (typeof content === 'string') return { type: 'text', text: content };
-    if (content.type === 'location' || content.type === 'raw') return content;
+    if (content.type === 'location' || 'fields' in content) return content;
     const { type, caption, fileName, file = readSample(type) } = content;
     const mediaId = store.addMedia(accountId, file);
     return { type, caption, fileName, mediaId, mime: file.mime, url: getMediaUrl(mediaId) };
@@ -87,6 +89,18 @@ export function createWebhookSender(
     async editCustomerMessage({ id }, messageId, text) {
       const event = { type: 'edit', messageId, timestamp: store.getTime(), text } as const;
       await deliverWebhook(signEvent(store.getCustomer(id).accountId, id, event));
+    },
+    async changeCustomerNumber({ id }) {
+      const { accountId, name, lastMessageAt } = store.getCustomer(id);
+      const customer = store.createCustomer(store.getAccount(accountId), { name, lastMessageAt });
+      const system = {
+        type: 'user_changed_number',
+        wa_id: customer.phone?.slice(1),
+        user_id: customer.id,
+        previous_user_id: id,
+      };
+      await sender.sendCustomerMessage({ id }, { type: 'raw', fields: { type: 'system', system } });
+      return customer;
     },
     async markRead({ id }) {
       const unreadMessages = store.sentMessages.filter(({ customerId, isRead }) => customerId === id && !isRead);

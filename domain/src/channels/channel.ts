@@ -11,8 +11,15 @@ const MESSENGER_PLATFORM_FIELDS = ['messages', 'messaging_postbacks', 'message_r
 /** The webhook fields to which both the Meta app and the account must be subscribed. */
 export const WEBHOOK_FIELDS: Record<MetaChannelKind, string[]> = {
   whatsapp: ['messages', 'smb_message_echoes'],
-  instagram: [...MESSENGER_PLATFORM_FIELDS, 'messaging_seen'],
-  messenger: [...MESSENGER_PLATFORM_FIELDS, 'message_echoes', 'message_deliveries', 'message_reads', 'message_edits'],
+  instagram: [...MESSENGER_PLATFORM_FIELDS, 'messaging_seen', 'messaging_referral'],
+  messenger: [
+    ...MESSENGER_PLATFORM_FIELDS,
+    'message_echoes',
+    'message_deliveries',
+    'message_reads',
+    'message_edits',
+    'messaging_referrals',
+  ],
 };
 
 export type ChannelError = 'token_expired' | 'account_restricted';

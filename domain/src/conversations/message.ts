@@ -14,6 +14,9 @@ export type MessageContentType =
   | 'location'
   | 'contact'
   | 'order'
+  | 'form'
+  /** The customer opened the chat from an ad or a product, and has not written yet. */
+  | 'referral'
   | 'story'
   | 'share'
   | 'deleted'
@@ -103,7 +106,7 @@ export interface Message {
   failedExternalIds?: string[];
   /** The provider's id of the message that this one quotes. */
   quotedExternalId?: string;
-  referral?: MessageReferral;
+  referral?: MessageReferral | null;
   /** The lines of `text` that are sent in bold where the channel has it. */
   boldLines?: string[];
   /** The log entry of the AI request that chose this reply. */

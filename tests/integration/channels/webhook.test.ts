@@ -1,11 +1,15 @@
+import { PROVIDER_SAMPLES } from '@tafaddal/dev/console/page/provider-samples';
 import { signWebhook } from '@tafaddal/dev/fakes/graph/webhook-payloads';
 import { MINUTE_MS } from '@tafaddal/domain';
-import { describe, expect, it } from 'vitest';
+import * as logger from 'firebase-functions/logger';
+import { describe, expect, it, vi } from 'vitest';
 import { enableAssistant } from '../../support/assistant-project';
 import { expectRefusal } from '../../support/expect-refusal';
 import { connectTestChannel } from '../../support/test-channel';
 import { createTestProject } from '../../support/test-project';
 import { startTestServer } from '../../support/test-server';
+
+vi.mock('firebase-functions/logger', { spy: true });
 
 const server = await startTestServer();
 const { graphApi, clock } = server;
@@ -76,17 +80,29 @@ describe('bad input', async () => {
     expect(await project.listDocuments('channels')).toMatchObject([{ firstEventAt: null }]);
   });
 
-  it('stores the valid events of a body that also has invalid ones', async () => {
+  it('stores the valid events of a body that also has invalid ones, and logs those without their values', async () => {
     const channel = await createChannel('messenger');
     const entry = createEntry(
       channel,
       null,
       createTextEvent('1', 'a'),
       { message: 7 },
+      createEvent('3', { message: { text: 'رقمي 0795550148' } }),
       createTextEvent('2', 'b\ud800'),
     );
     expect(await postEntries(channel, 'invalid', { id: {} }, entry)).toBe(200);
     expect(await listPreviews(channel)).toEqual(['a', 'b\ufffd']);
+    expect(logger.warn).toHaveBeenLastCalledWith('Invalid webhook entry skipped', {
+      kind: 'messenger',
+      channels: [{ projectId: channel.project.ref.id, channelId: channel.id }],
+      issues: [
+        'entry: invalid_type',
+        'entry.id: invalid_union',
+        'messaging: invalid_type',
+        'messaging.message: invalid_type',
+        'messaging.message.mid: invalid_union',
+      ],
+    });
   });
 
   it("skips an entry whose own channel's secret did not sign the body", async () => {
@@ -161,6 +177,22 @@ describe('messages', () => {
       lastPreview: 'second',
       lastCustomerMessageAt: clock.now(),
     });
+  });
+
+  it('stores a lone referral once, and does not count it as a question', async () => {
+    const { project, id, startConversation } = await createChannel('messenger');
+    await enableAssistant(server, project, id);
+    const { customer, firstWebhook, listMessages, readConversation } = await startConversation(
+      PROVIDER_SAMPLES.messenger['Open an ad without writing'],
+    );
+    await postBody(firstWebhook);
+    await server.runTasks();
+    expect(await listMessages()).toMatchObject([
+      { contentType: 'referral', referral: { headline: 'عرض الكنافة النابلسية' } },
+    ]);
+    expect(await readConversation()).toMatchObject({ status: 'closed', unreadCount: 0, lastContentType: 'referral' });
+    await customer.sendMessage('بكم؟');
+    expect(await readConversation()).toMatchObject({ status: 'bot', inboundSequence: 1, lastPreview: 'بكم؟' });
   });
 
   it('keeps the message of a customer whose profile is withheld', async () => {

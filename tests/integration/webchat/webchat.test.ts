@@ -4,6 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { enableAssistant } from '../../support/assistant-project';
 import { createAttachmentsClient } from '../../support/attachments-client';
 import { expectHttpRefusal } from '../../support/expect-refusal';
+import { insertDocuments } from '../../support/insert-documents';
 import { createTestProject } from '../../support/test-project';
 import { startTestServer } from '../../support/test-server';
 import { connectWebchat } from '../../support/webchat-client';
@@ -117,6 +118,22 @@ describe('messages', () => {
     expect(await visitor.listTexts()).toEqual(['هل يوجد توصيل؟']);
   });
 
+  it('pages through a long chat whose messages share one instant', async () => {
+    const { conversationRef, poll, call } = await webchat.startVisitor();
+    const fields = {
+      conversationId: conversationRef.id,
+      sender: 'employee',
+      sentAt: server.clock.now(),
+      deliveryState: 'sent',
+    };
+    const replies = Array.from({ length: 199 }, (_value, index) => createMessage({ ...fields, text: String(index) }));
+    await insertDocuments(conversationRef.collection('messages'), replies);
+    const newerPage = await poll();
+    const olderPage = await (await call(`messages?before=${newerPage.olderCursor}`)).json();
+    expect(new Set([...newerPage.messages, ...olderPage.messages].map(({ text }) => text)).size).toBe(200);
+    expect(olderPage.olderCursor).toBeUndefined();
+  });
+
   it('applies receipts up to the message shown, and never downgrades one', async () => {
     const visitor = await webchat.startVisitor();
     for (const text of ['1', '2', '3']) await visitor.sendStaffReply({ text });
@@ -150,6 +167,19 @@ describe('visitors', () => {
         'unauthenticated',
       );
     }
+  });
+
+  it('shows staff once the details that differ from the saved ones, and keeps those', async () => {
+    const visitor = await webchat.startVisitor('مرحبا');
+    for (const phone of ['0505550171', '٠٥٠٥٥٥٠١٧١', '0505550172', '0505550172']) {
+      expect((await visitor.call('details', { name: 'نور', phone })).status).toBe(204);
+    }
+    await server.runTasks();
+    expect((await visitor.conversationRef.get()).data()).toMatchObject({
+      customerPhone: '+966505550171',
+      lastPreview: 'نور +966505550172',
+      unreadCount: 2,
+    });
   });
 
   it("shows staff a visitor's details, without merging them into the number's owner", async () => {

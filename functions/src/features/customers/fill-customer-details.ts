@@ -22,17 +22,22 @@ export function mergeReportedDetails(
   };
 }
 
-/** Runs its own transaction. `reported.phone` gets no identity, so it never merges two customers. */
+/**
+ * Runs its own transaction, and returns the resulting details, or null if the customer does not exist. `reported.phone`
+ * gets no identity, so it never merges two customers.
+ */
 export function fillCustomerDetails(
   { db, clock, projectRef }: Pick<Dependencies, 'db' | 'clock'> & { projectRef: DocumentRef<Project> },
   customerId: string,
   reported: Partial<CustomerDetails>,
-): Promise<void> {
+): Promise<CustomerDetails | null> {
   return db.runTransaction(async (transaction) => {
     const customerRef = getDocumentRef(projectRef, CUSTOMERS, customerId);
     const [project, customer] = await readDocuments([projectRef, customerRef], transaction);
-    if (!project || !customer) return;
+    if (!project || !customer) return null;
     const context = { transaction, project, now: clock.now() };
-    updateCustomerDetails(context, customer, mergeReportedDetails(customer, reported));
+    const details = mergeReportedDetails(customer, reported);
+    updateCustomerDetails(context, customer, details);
+    return details;
   });
 }

@@ -1,9 +1,16 @@
 import type { ChannelKind, Project } from '@tafaddal/domain';
+import type { ChannelContact } from '@server/infrastructure/channels/inbound-event';
 import { defineCollection, getDocumentRef, type DocumentRef } from '@server/infrastructure/firestore/references';
 import { createHashedId } from '@server/infrastructure/hash';
 
 export interface Identity {
   customerId: string;
+  /** Set if only a number linked this id to the customer: the channel on which that happened. */
+  matchedChannelId?: string;
+  /** The time of the provider's notice that gave the customer this id. */
+  adoptedAt?: Date;
+  /** The time of the provider's notice that replaced this id. It still resolves delayed events. */
+  replacedAt?: Date;
 }
 
 const IDENTITIES = defineCollection<Identity>('identities');
@@ -15,4 +22,21 @@ export function getIdentityRef(
   value: string,
 ): DocumentRef<Identity> {
   return getDocumentRef(projectRef, IDENTITIES, createHashedId(namespace, value));
+}
+
+/** Whether the provider names `contact` only by their number, which can pass to another person. */
+export function isIdentifiedByNumber({ externalId, phone }: Omit<ChannelContact, 'name'>): boolean {
+  return phone === `+${externalId}`;
+}
+
+/** The identities of `contact`: their id and, if they have a number, its digits as a provider's id and its E.164 form. */
+export function getContactIdentityRefs(
+  projectRef: DocumentRef<Project>,
+  kind: ChannelKind,
+  { externalId, phone }: ChannelContact,
+): DocumentRef<Identity>[] {
+  const numberRefs = phone
+    ? [getIdentityRef(projectRef, kind, phone.slice(1)), getIdentityRef(projectRef, 'phone', phone)]
+    : [];
+  return [getIdentityRef(projectRef, kind, externalId), ...numberRefs];
 }

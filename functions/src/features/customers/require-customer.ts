@@ -2,15 +2,15 @@ import {
   canReadAllCustomers,
   canReadConversation,
   hasAccess,
-  LIMITS,
   OperationError,
   type Conversation,
   type Customer,
 } from '@tafaddal/domain';
-import { CONVERSATIONS, CUSTOMERS } from '@server/infrastructure/firestore/collections';
+import { CUSTOMERS } from '@server/infrastructure/firestore/collections';
 import { readQuery, requireDocument, type Stored } from '@server/infrastructure/firestore/read';
-import { getCollection, getDocumentRef } from '@server/infrastructure/firestore/references';
+import { getDocumentRef } from '@server/infrastructure/firestore/references';
 import type { MemberRead } from '@server/infrastructure/operations/context';
+import { getCustomerConversationsQuery } from './customer-conversations';
 
 /** The conversations of `customerIds` (at most 30) that the caller may read, the most recent first. */
 export async function readCustomerConversations(
@@ -18,8 +18,7 @@ export async function readCustomerConversations(
   customerIds: string[],
 ): Promise<Stored<Conversation>[]> {
   if (customerIds.length === 0 || !hasAccess(caller, 'inbox')) return [];
-  const query = getCollection(project.ref, CONVERSATIONS).where('customerId', 'in', customerIds);
-  const conversations = await readQuery(query.limit(customerIds.length * LIMITS.channelCount), transaction);
+  const conversations = await readQuery(getCustomerConversationsQuery(project.ref, customerIds), transaction);
   return conversations
     .filter((conversation) => canReadConversation(caller, conversation))
     .sort((first, second) => second.lastMessageAt.getTime() - first.lastMessageAt.getTime());

@@ -30,7 +30,10 @@ export async function receiveWebhook(
   // An unknown object or channel gets 200, because Meta cancels a subscription whose webhook keeps failing.
   const kind = META_CHANNEL_KINDS.find((candidate) => channelAdapters[candidate].webhookObject === body.object);
   if (!kind) return 200;
-  const entries = body.entry.flatMap((entry) => channelAdapters[kind].parseWebhookEntry(entry, clock.now()));
+  const issues = new Set<string>();
+  const entries = body.entry.flatMap((entry) =>
+    channelAdapters[kind].parseWebhookEntry(entry, clock.now(), (issue) => issues.add(issue)),
+  );
   const externalIds = [...new Set(entries.map(({ channelExternalId }) => channelExternalId))];
   if (externalIds.length > MAX_ENTRY_COUNT) return 413;
   const routeRefs = externalIds.map((externalId) => getChannelRouteRef(db, { kind, externalId }));
@@ -44,6 +47,10 @@ export async function receiveWebhook(
     return isVerified;
   });
   if (routes.length > 0 && verifiedRoutes.length === 0) return 401;
+  if (issues.size > 0) {
+    const channels = verifiedRoutes.map(({ projectId, channelId }) => ({ projectId, channelId }));
+    logger.warn('Invalid webhook entry skipped', { kind, channels, issues: [...issues] });
+  }
 
   await pMap(
     verifiedRoutes,

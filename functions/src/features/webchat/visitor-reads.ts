@@ -1,6 +1,6 @@
 import { findLinks, OperationError, SECOND_MS, type Message, type WithId } from '@tafaddal/domain';
 import type { VisitorMessage, VisitorMessagePage } from '@tafaddal/webchat';
-import { instantSchema } from '@tafaddal/domain/schemas';
+import { idSchema, instantSchema } from '@tafaddal/domain/schemas';
 import { min } from 'date-fns/min';
 import { subMilliseconds } from 'date-fns/subMilliseconds';
 import * as z from 'zod';
@@ -12,11 +12,11 @@ import { getCollection, getDocumentRef } from '@server/infrastructure/firestore/
 import { parseWithSchema } from '@server/infrastructure/operations/parse-input';
 import type { Visitor } from './visitor';
 
-const MAX_MESSAGE_COUNT = 100;
+const PAGE_SIZE = 100;
 /** A message's `sentAt` is taken before its transaction commits, so the cursor stays this far behind the clock. */
 const COMMIT_LAG_MS = 15 * SECOND_MS;
 
-const querySchema = z.object({ since: instantSchema.pipe(z.date().min(0)).optional() });
+const querySchema = z.object({ since: instantSchema.pipe(z.date().min(0)).optional(), before: idSchema.optional() });
 
 type SentMessage = WithId<Message> & Pick<VisitorMessage, 'deliveryState'>;
 
@@ -50,14 +50,18 @@ export async function listVisitorMessages(
   visitor: Visitor,
   query: unknown,
 ): Promise<VisitorMessagePage> {
-  const { since = new Date(0) } = parseWithSchema(querySchema, query);
+  const { since = new Date(0), before } = parseWithSchema(querySchema, query);
   const settledUntil = subMilliseconds(clock.now(), COMMIT_LAG_MS);
-  const recentMessages = getCollection(visitor.conversationRef, MESSAGES).where('sentAt', '>=', since);
-  const messages = await readQuery(recentMessages.orderBy('sentAt', 'desc').limit(MAX_MESSAGE_COUNT));
+  let page = getCollection(visitor.conversationRef, MESSAGES).where('sentAt', '>=', since).orderBy('sentAt', 'desc');
+  const boundary = before ? await getDocumentRef(visitor.conversationRef, MESSAGES, before).get() : null;
+  if (boundary?.exists) page = page.startAfter(boundary);
+  const matches = await readQuery(page.limit(PAGE_SIZE + 1));
+  const messages = matches.slice(0, PAGE_SIZE);
   const queuedInstants = messages.filter(({ deliveryState }) => deliveryState === 'queued').map(({ sentAt }) => sentAt);
   return {
     messages: messages.filter(isSentMessage).map(toVisitorMessage).reverse(),
     cursor: min([settledUntil, ...queuedInstants]).toISOString(),
+    olderCursor: matches.length > PAGE_SIZE ? messages.at(-1)?.id : undefined,
   };
 }
 

@@ -3,11 +3,12 @@ import type { VisitorMessage } from '@tafaddal/webchat';
 import { customerDetailsSchema, idSchema, instantSchema } from '@tafaddal/domain/schemas';
 import * as z from 'zod';
 import { ingestInboundEvent } from '@server/features/conversations/ingest/ingest-inbound-event';
-import { fillCustomerDetails } from '@server/features/customers/fill-customer-details';
+import { fillCustomerDetails, mergeReportedDetails } from '@server/features/customers/fill-customer-details';
 import { parseOptionalPhone } from '@server/features/customers/phone';
-import type { ChannelContact } from '@server/infrastructure/channels/inbound-event';
+import type { InboundContent } from '@server/infrastructure/channels/inbound-event';
 import type { Dependencies } from '@server/infrastructure/dependencies';
 import { requireDocument } from '@server/infrastructure/firestore/read';
+import { createHashedId } from '@server/infrastructure/hash';
 import { parseWithSchema } from '@server/infrastructure/operations/parse-input';
 import { consumeRateLimit } from './consume-rate-limit';
 import type { Visitor } from './visitor';
@@ -18,17 +19,13 @@ const receiptSchema = z.object({
   until: instantSchema.pipe(z.date().min(0)),
 });
 
-function toContact(visitor: Visitor): ChannelContact {
-  return { externalId: visitor.id, phone: null, name: null };
-}
-
-/** Idempotent by the message's `id`. */
-export async function receiveVisitorMessage(
+/** Idempotent by `externalId`. Returns the time of the message. */
+async function ingestVisitorMessage(
   dependencies: Dependencies,
   visitor: Visitor,
-  body: unknown,
-): Promise<Pick<VisitorMessage, 'sentAt'>> {
-  const { id, text } = parseWithSchema(messageSchema, body);
+  externalId: string,
+  content: InboundContent,
+): Promise<Date> {
   await consumeRateLimit(dependencies, {
     name: 'webchatMessagesPerMinute',
     subject: visitor.id,
@@ -38,12 +35,22 @@ export async function receiveVisitorMessage(
   const occurredAt = dependencies.clock.now();
   await ingestInboundEvent(dependencies, visitor.channel, {
     type: 'message',
-    externalId: id,
-    contact: toContact(visitor),
+    externalId,
+    contact: visitor.contact,
     occurredAt,
-    content: { contentType: 'text', text },
+    content,
   });
-  return { sentAt: occurredAt.toISOString() };
+  return occurredAt;
+}
+
+export async function receiveVisitorMessage(
+  dependencies: Dependencies,
+  visitor: Visitor,
+  body: unknown,
+): Promise<Pick<VisitorMessage, 'sentAt'>> {
+  const { id, text } = parseWithSchema(messageSchema, body);
+  const sentAt = await ingestVisitorMessage(dependencies, visitor, id, { contentType: 'text', text });
+  return { sentAt: sentAt.toISOString() };
 }
 
 export async function receiveVisitorReceipt(
@@ -55,20 +62,22 @@ export async function receiveVisitorReceipt(
   await ingestInboundEvent(dependencies, visitor.channel, {
     type: 'watermark',
     deliveryState,
-    contact: toContact(visitor),
+    contact: visitor.contact,
     occurredAt: until,
   });
 }
 
-export async function saveVisitorDetails(
-  dependencies: Dependencies,
-  { projectRef, customerId }: Visitor,
-  body: unknown,
-): Promise<void> {
-  const { name, phone } = parseWithSchema(customerDetailsSchema, body);
+/** Fills the customer's empty fields. Details that differ from the saved ones reach staff as a message. */
+export async function saveVisitorDetails(dependencies: Dependencies, visitor: Visitor, body: unknown): Promise<void> {
+  const { projectRef, customerId } = visitor;
+  const input = parseWithSchema(customerDetailsSchema, body);
   const { timezone } = await requireDocument(projectRef);
-  await fillCustomerDetails({ ...dependencies, projectRef }, customerId, {
-    name,
-    phone: parseOptionalPhone(phone, timezone),
+  const { name, phone } = mergeReportedDetails(null, {
+    name: input.name,
+    phone: parseOptionalPhone(input.phone, timezone),
   });
+  const saved = await fillCustomerDetails({ ...dependencies, projectRef }, customerId, { name, phone });
+  if ((!name || name === saved?.name) && (!phone || phone === saved?.phone)) return;
+  const text = [name, phone].filter(Boolean).join('\n');
+  await ingestVisitorMessage(dependencies, visitor, createHashedId(visitor.id, text), { contentType: 'contact', text });
 }

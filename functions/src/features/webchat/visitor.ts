@@ -1,8 +1,8 @@
 import { HOUR_MS, LIMITS, OperationError, type Conversation, type Project } from '@tafaddal/domain';
 import { randomBytes } from 'node:crypto';
 import { getConversationRef } from '@server/features/conversations/conversation-ref';
-import type { SourceChannel } from '@server/features/conversations/ingest/resolve-contact';
-import { deriveCustomerId } from '@server/features/customers/resolve-customer';
+import { resolveContact, type SourceChannel } from '@server/features/conversations/ingest/resolve-contact';
+import type { ChannelContact } from '@server/infrastructure/channels/inbound-event';
 import type { Dependencies } from '@server/infrastructure/dependencies';
 import { PROJECTS } from '@server/infrastructure/firestore/collections';
 import { getDocumentRef, type DocumentRef } from '@server/infrastructure/firestore/references';
@@ -15,6 +15,8 @@ const VISITOR_ID_BYTES = 16;
 export interface Visitor {
   id: string;
   channel: SourceChannel;
+  contact: ChannelContact;
+  /** Identifies no document before the visitor's first message, and again after their erasure. */
   customerId: string;
   projectRef: DocumentRef<Project>;
   conversationRef: DocumentRef<Conversation>;
@@ -39,14 +41,21 @@ export async function issueVisitorToken(
   return createToken(dependencies, channel, randomBytes(VISITOR_ID_BYTES).toString('hex'));
 }
 
-export function authenticateVisitor(dependencies: Dependencies, channel: ChannelKey, token: string): Visitor {
+export async function authenticateVisitor(
+  dependencies: Dependencies,
+  channel: ChannelKey,
+  token: string,
+): Promise<Visitor> {
   const [id = ''] = token.split('.');
   if (!isSameSecret(token, createToken(dependencies, channel, id))) {
     throw new OperationError('unauthenticated', 'Bearer token is not a visitor token of this web chat');
   }
+  const { db, clock } = dependencies;
+  const source: SourceChannel = { ...channel, kind: 'webchat' };
   // A visitor has no verified phone number, so they are never merged into an existing customer.
-  const customerId = deriveCustomerId({ channelKind: 'webchat', externalIds: [id] });
-  const projectRef = getDocumentRef(dependencies.db, PROJECTS, channel.projectId);
+  const contact = { externalId: id, phone: null, name: null };
+  const { customerId } = await resolveContact(db, source, { contact, occurredAt: clock.now() });
+  const projectRef = getDocumentRef(db, PROJECTS, channel.projectId);
   const conversationRef = getConversationRef(projectRef, { channelId: channel.channelId, customerId });
-  return { id, channel: { ...channel, kind: 'webchat' }, customerId, projectRef, conversationRef };
+  return { id, channel: source, contact, customerId, projectRef, conversationRef };
 }

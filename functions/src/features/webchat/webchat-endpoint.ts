@@ -25,7 +25,8 @@ async function routeRequest(dependencies: Dependencies, request: Request, respon
   const channel = await readChannelKey(dependencies, externalId);
   if (route === 'GET /') return sendChatPage(dependencies, channel, response);
   if (!channel) throw new OperationError('not_found', `externalId=${externalId} is not a connected web chat`);
-  const requireVisitor = (): Visitor => authenticateVisitor(dependencies, channel, requireBearerToken(request));
+  const requireVisitor = (): Promise<Visitor> =>
+    authenticateVisitor(dependencies, channel, requireBearerToken(request));
 
   switch (route) {
     case 'GET /widget.js':
@@ -33,19 +34,19 @@ async function routeRequest(dependencies: Dependencies, request: Request, respon
     case 'POST /visitors':
       return response.json({ token: await issueVisitorToken(dependencies, channel, getClientIp(request)) });
     case 'GET /messages':
-      return response.json(await listVisitorMessages(dependencies, requireVisitor(), request.query));
+      return response.json(await listVisitorMessages(dependencies, await requireVisitor(), request.query));
     case 'POST /messages':
-      return response.json(await receiveVisitorMessage(dependencies, requireVisitor(), request.body));
+      return response.json(await receiveVisitorMessage(dependencies, await requireVisitor(), request.body));
     case 'POST /receipts':
-      await receiveVisitorReceipt(dependencies, requireVisitor(), request.body);
+      await receiveVisitorReceipt(dependencies, await requireVisitor(), request.body);
       return response.sendStatus(204);
     case 'POST /details':
-      await saveVisitorDetails(dependencies, requireVisitor(), request.body);
+      await saveVisitorDetails(dependencies, await requireVisitor(), request.body);
       return response.sendStatus(204);
     case 'GET /photos':
       return sendAttachment(
         response,
-        await requireVisitorPhoto(requireVisitor(), parseWithSchema(idSchema, resourceId)),
+        await requireVisitorPhoto(await requireVisitor(), parseWithSchema(idSchema, resourceId)),
       );
     default:
       throw new OperationError('not_found', `route=${route} does not exist`);

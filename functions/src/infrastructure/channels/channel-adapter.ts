@@ -36,12 +36,15 @@ export interface WebhookEntry {
   events: InboundEvent[];
 }
 
+/** `issue` names a field and its fault, such as `messages.id: invalid_union`, and never holds a value. */
+export type ReportIssue = (issue: string) => void;
+
 /** Every method that calls the provider rejects with a `ProviderError`. */
 export interface ChannelAdapter {
   /** The value of `object` in this provider's webhook bodies. */
   webhookObject: string;
-  /** Skips whatever is invalid or irrelevant in one element of a body's `entry`. */
-  parseWebhookEntry(entry: unknown, receivedAt: Date): WebhookEntry[];
+  /** Skips whatever is irrelevant or invalid in one element of a body's `entry`, and reports the latter. */
+  parseWebhookEntry(entry: unknown, receivedAt: Date, reportIssue?: ReportIssue): WebhookEntry[];
   /** Checks that the credentials control `externalId`, then subscribes to its events. */
   connect(credentials: ChannelCredentials): Promise<{ accountName: string | null }>;
   /** Resolves with the provider's message id. */

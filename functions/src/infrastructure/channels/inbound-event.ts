@@ -66,7 +66,13 @@ export type AmendmentEvent = EventBase & { externalId: string } & (
     { type: 'edit'; text: string } | { type: 'deletion' } | { type: 'reaction'; emoji: string | null }
   );
 
-export type InboundEvent = MessageEvent | ReceiptEvent | WatermarkEvent | AmendmentEvent;
+/** The customer who was `contact` has another id or number from `occurredAt` on. */
+export interface ContactChangeEvent extends EventBase {
+  type: 'contact_change';
+  newContact: ChannelContact;
+}
+
+export type InboundEvent = MessageEvent | ReceiptEvent | WatermarkEvent | AmendmentEvent | ContactChangeEvent;
 
 export const UNSUPPORTED_CONTENT: InboundContent = { contentType: 'unsupported', text: '' };
 

@@ -131,6 +131,7 @@ export const conversationsAr: ArabicTranslations<typeof conversationsEn> = {
     reply_overdue: 'تأخر الرد على العميل',
     assignee_unavailable: 'الموظف المسؤول لم تعد لديه صلاحية',
   },
+  referral: { ad: 'من إعلان أو منشور', product: 'عن منتج في الكتالوج' },
   contentTypes: {
     text: 'رسالة',
     image: 'صورة',
@@ -141,6 +142,8 @@ export const conversationsAr: ArabicTranslations<typeof conversationsEn> = {
     location: 'موقع',
     contact: 'جهة اتصال',
     order: 'طلب من الكتالوج',
+    form: 'نموذج مُرسَل',
+    referral: 'فتح المحادثة دون أن يكتب',
     story: 'رد أو إشارة في قصة',
     share: 'منشور مُشارَك',
     deleted: 'حُذفت هذه الرسالة',

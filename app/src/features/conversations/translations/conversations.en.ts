@@ -135,6 +135,7 @@ export const conversationsEn = {
     reply_overdue: 'The customer got no reply in time',
     assignee_unavailable: 'The assigned employee no longer has access',
   },
+  referral: { ad: 'From an ad or post', product: 'About a catalogue product' },
   contentTypes: {
     text: 'Message',
     image: 'Photo',
@@ -145,6 +146,8 @@ export const conversationsEn = {
     location: 'Location',
     contact: 'Contact',
     order: 'Catalogue order',
+    form: 'Submitted form',
+    referral: 'Opened the chat without writing',
     story: 'Story reply or mention',
     share: 'Shared post',
     deleted: 'This message was deleted',

@@ -14,6 +14,7 @@ import { isEqual } from 'date-fns/isEqual';
 import { max } from 'date-fns/max';
 import { startOfSecond } from 'date-fns/startOfSecond';
 import { enqueueAttachmentDownloads } from '@server/features/attachments/message-attachments';
+import { isIdentifiedByNumber } from '@server/features/customers/identities';
 import { enqueueLinkPreview } from '@server/features/link-previews/tasks';
 import type { ChannelContact, MessageEvent } from '@server/infrastructure/channels/inbound-event';
 import { MESSAGES } from '@server/infrastructure/firestore/collections';
@@ -61,13 +62,26 @@ function applyCustomerMessage(
       ...getLastMessageFields(message.id, message),
       recentEcho: null,
     }),
-    ...(!isBeforeLastCustomerMessage(conversation, message) && {
-      lastCustomerMessageAt: sentAt,
+    ...(!isBeforeLastCustomerMessage(conversation, message) && { lastCustomerMessageAt: sentAt }),
+    // A user id replaces a number as the reply address, and never the reverse: a number can pass to a stranger.
+    ...(isIdentifiedByNumber({ externalId: conversation.customerExternalId, phone: contact.phone }) && {
       customerExternalId: contact.externalId,
     }),
     lastMessageAt: max([sentAt, lastMessageAt]),
   };
   return applyConversationEvent(context, conversation, { ...context.customerMessageEvent, retractedEcho }, changes);
+}
+
+/** Opening an ad asks nothing, so nobody waits for an answer. It only ends the assistant's topic. */
+function applyLoneReferral(
+  { transaction }: IngestContext,
+  conversation: Stored<Conversation>,
+  message: WithId<Message>,
+): Stored<Conversation> {
+  const isPreview = conversation.status === 'closed' && message.sentAt >= conversation.lastMessageAt;
+  const changes = { topic: null, ...(isPreview && getLastMessageFields(message.id, message)) };
+  transaction.update(conversation.ref, changes);
+  return { ...conversation, ...changes };
 }
 
 function applyEcho(
@@ -99,10 +113,12 @@ export function appendInboundMessage(
   const { id: conversationId, channelId } = conversation;
   const messageId = getInboundMessageId(event);
   const sentAt = getSentAt(conversation, event.occurredAt, context.now);
+  const isLoneReferral = content.contentType === 'referral';
+  const inboundSequence = isLoneReferral ? null : conversation.inboundSequence + 1;
   const message = createMessage({
     ...content,
     ...(event.type === 'message'
-      ? { sender: 'customer', deliveryState: 'delivered', inboundSequence: conversation.inboundSequence + 1 }
+      ? { sender: 'customer', deliveryState: 'delivered', inboundSequence }
       : { sender: 'employee', deliveryState: 'sent', isAutomatic: isAutomaticEcho(conversation, sentAt) }),
     conversationId,
     sentAt,
@@ -113,6 +129,7 @@ export function appendInboundMessage(
   context.transaction.create(getDocumentRef(conversation.ref, MESSAGES, messageId), message);
   if (!message.linkPreview) enqueueLinkPreview(context, { ...message, messageId });
 
+  if (isLoneReferral) return applyLoneReferral(context, conversation, { ...message, id: messageId });
   return event.type === 'message'
     ? applyCustomerMessage(context, conversation, { ...message, id: messageId }, contact)
     : applyEcho(context, conversation, { ...message, id: messageId });

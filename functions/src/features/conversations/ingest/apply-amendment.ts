@@ -31,6 +31,7 @@ function getChanges(conversation: Conversation, message: Message, event: Amendme
         location: null,
         linkPreview: null,
         reaction: null,
+        referral: null,
       };
     case 'edit':
       if (event.text === message.text || (message.editedAt && message.editedAt > event.occurredAt)) return null;

@@ -29,7 +29,7 @@ export function batchInboundMessage(
   const events = [event];
   const commit = runExclusively(key, () => {
     if (openBatches.get(key)?.events === events) openBatches.delete(key);
-    return storeInboundMessages(dependencies, source, event.contact, events);
+    return storeInboundMessages(dependencies, source, event, events);
   });
   openBatches.set(key, { events, commit });
   return commit;

@@ -30,9 +30,12 @@ export async function ingestEventBatch(
     const customerEvents = eventsByCustomer.get(event.contact.externalId) ?? [];
     customerEvents.push(event);
     eventsByCustomer.set(event.contact.externalId, customerEvents);
+    if (event.type === 'contact_change' && !eventsByCustomer.has(event.newContact.externalId)) {
+      eventsByCustomer.set(event.newContact.externalId, customerEvents);
+    }
   }
   await pMap(
-    eventsByCustomer.values(),
+    new Set(eventsByCustomer.values()),
     (customerEvents) => ingestCustomerEvents(dependencies, source, customerEvents),
     { concurrency: CUSTOMER_CONCURRENCY, stopOnError: false },
   );

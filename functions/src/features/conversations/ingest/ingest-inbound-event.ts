@@ -10,6 +10,7 @@ import { getConversationRef } from '../conversation-ref';
 import { deferEventDuringSend } from '../outbox/defer-event';
 import { REPLAY_INBOUND_EVENTS } from '../tasks';
 import { applyAmendment } from './apply-amendment';
+import { applyContactChange } from './apply-contact-change';
 import { applyReceipt, applyWatermark } from './apply-receipt';
 import { batchInboundMessage } from './batch-inbound-message';
 import { matchOutgoingMessage } from './match-outgoing-message';
@@ -25,13 +26,14 @@ export async function ingestInboundEvent(
   { isReplay = false } = {},
 ): Promise<void> {
   if (event.type === 'message') return batchInboundMessage(dependencies, source, event);
+  if (event.type === 'contact_change') return applyContactChange(dependencies, source, event);
 
   const { db, clock } = dependencies;
   const { projectId, channelId, kind } = source;
   const projectRef = getDocumentRef(db, PROJECTS, projectId);
   // Receipts are most of the webhooks, and the first identity nearly always resolves them.
   const identity = await readDocument(getIdentityRef(projectRef, kind, event.contact.externalId));
-  const { customerId } = identity ?? (await resolveContact(db, source, event.contact));
+  const { customerId } = identity ?? (await resolveContact(db, source, event));
   const conversationRef = getConversationRef(projectRef, { channelId, customerId });
   if (!isReplay && (await deferEventDuringSend(conversationRef, event))) return;
 

@@ -1,10 +1,11 @@
 import type { ChannelKind } from '@tafaddal/domain';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
-import { resolveCustomer } from '@server/features/customers/resolve-customer';
-import type { ChannelContact } from '@server/infrastructure/channels/inbound-event';
+import { resolveCustomer, type ResolvedCustomer } from '@server/features/customers/resolve-customer';
+import type { InboundEvent } from '@server/infrastructure/channels/inbound-event';
 import { PROJECTS } from '@server/infrastructure/firestore/collections';
 import { getDocumentRef } from '@server/infrastructure/firestore/references';
 import type { ChannelKey } from '@server/shared/channel-routes';
+import { getConversationRef } from '../conversation-ref';
 
 export interface SourceChannel extends ChannelKey {
   kind: ChannelKind;
@@ -13,10 +14,16 @@ export interface SourceChannel extends ChannelKey {
 export function resolveContact(
   db: Firestore,
   { projectId, channelId, kind }: SourceChannel,
-  { externalId, phone, name }: ChannelContact,
+  { contact, occurredAt }: Pick<InboundEvent, 'contact' | 'occurredAt'>,
   transaction?: Transaction,
-): ReturnType<typeof resolveCustomer> {
-  const externalIds = phone ? [externalId, phone.replace('+', '')] : [externalId];
-  const profile = { channelId, channelKind: kind, externalIds, phone, name };
-  return resolveCustomer(getDocumentRef(db, PROJECTS, projectId), profile, transaction);
+): Promise<ResolvedCustomer> {
+  const projectRef = getDocumentRef(db, PROJECTS, projectId);
+  return resolveCustomer(
+    {
+      projectRef,
+      transaction,
+      getConversationRef: (customerId) => getConversationRef(projectRef, { channelId, customerId }),
+    },
+    { ...contact, channelId, channelKind: kind, occurredAt },
+  );
 }

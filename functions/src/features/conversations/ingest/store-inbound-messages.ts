@@ -6,8 +6,8 @@ import {
   OperationError,
   type Conversation,
 } from '@tafaddal/domain';
-import { prepareCustomerUpsert } from '@server/features/customers/resolve-customer';
-import type { ChannelContact, MessageEvent } from '@server/infrastructure/channels/inbound-event';
+import { prepareCustomerUpsert } from '@server/features/customers/upsert-customer';
+import type { MessageEvent } from '@server/infrastructure/channels/inbound-event';
 import type { Dependencies } from '@server/infrastructure/dependencies';
 import { getParentProjectRef, MESSAGES } from '@server/infrastructure/firestore/collections';
 import { readDocuments, type Stored } from '@server/infrastructure/firestore/read';
@@ -53,7 +53,7 @@ function createConversation(
 export async function storeInboundMessages(
   { db, clock, settings, aiDisclosure }: Dependencies,
   source: SourceChannel,
-  contact: ChannelContact,
+  firstEvent: MessageEvent,
   events: MessageEvent[],
 ): Promise<void> {
   const channelRef = getChannelRef(db, source);
@@ -62,14 +62,14 @@ export async function storeInboundMessages(
   const isFirstEvent = await db.runTransaction(async (transaction) => {
     const [[project, channel], resolvedCustomer] = await Promise.all([
       readDocuments([getParentProjectRef(channelRef), channelRef], transaction),
-      resolveContact(db, source, contact, transaction),
+      resolveContact(db, source, firstEvent, transaction),
     ]);
     if (!project || !channel?.connected) return false;
 
     const key = {
       channelId: channel.id,
       customerId: resolvedCustomer.customerId,
-      customerExternalId: contact.externalId,
+      customerExternalId: firstEvent.contact.externalId,
     };
     const ref = getConversationRef(project.ref, key);
     const messageRefs = [...eventsById.keys()].map((messageId) => getDocumentRef(ref, MESSAGES, messageId));
@@ -103,7 +103,7 @@ export async function storeInboundMessages(
     }
     const firstSequence = conversation.inboundSequence + 1;
     for (const event of newEvents) conversation = appendInboundMessage(context, conversation, event);
-    if (newEvents.some(({ type }) => type === 'message')) {
+    if (conversation.inboundSequence >= firstSequence) {
       requestAssistantReply(context, conversation, { ...context.customerMessageEvent, firstSequence });
     }
     return channel.firstEventAt === null;

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import type { ReportIssue } from '../channel-adapter';
 
 /** Far above what a provider allows, and far below the size limit of a Firestore document. */
 const MAX_TEXT_LENGTH = 65_536;
@@ -30,6 +31,7 @@ export const urlSchema = z
 
 const numberSchema = z.union([z.number(), z.string().min(1).transform(Number)]);
 
+export const amountSchema = numberSchema.pipe(z.number().min(0).max(Number.MAX_SAFE_INTEGER));
 export const latitudeSchema = numberSchema.pipe(z.number().min(-90).max(90));
 export const longitudeSchema = numberSchema.pipe(z.number().min(-180).max(180));
 
@@ -42,12 +44,29 @@ export function createTimestampSchema(unitMs: number): z.ZodType<Date | undefine
     .catch(undefined);
 }
 
+const uncheckedListSchema = z.array(z.unknown());
+
 /** An array whose invalid elements are dropped. Any other value is the empty array. */
 export function createListSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Item[]> {
-  return z
-    .array(z.unknown())
+  return uncheckedListSchema
     .catch([])
     .transform((items) => items.flatMap((item) => itemSchema.safeParse(item).data ?? []));
+}
+
+/** The valid elements of `list`, the optional array in the field `fieldName`. Reports whatever it drops. */
+export function parseList<Item>(
+  itemSchema: z.ZodType<Item>,
+  list: unknown,
+  fieldName: string,
+  reportIssue?: ReportIssue,
+): Item[] {
+  const { data: items = [], success } = uncheckedListSchema.safeParse(list ?? []);
+  if (!success) reportIssue?.(`${fieldName}: invalid_type`);
+  return items.flatMap((item) => {
+    const { data, error } = itemSchema.safeParse(item);
+    for (const { path, code } of error?.issues ?? []) reportIssue?.(`${[fieldName, ...path].join('.')}: ${code}`);
+    return data ?? [];
+  });
 }
 
 /** An object that counts as absent if it is malformed. */

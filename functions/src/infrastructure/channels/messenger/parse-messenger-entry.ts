@@ -1,11 +1,12 @@
 import * as z from 'zod';
-import type { WebhookEntry } from '../channel-adapter';
+import type { ReportIssue, WebhookEntry } from '../channel-adapter';
 import {
   createListSchema,
   createOptionalSchema,
   createTimestampSchema,
   externalIdSchema,
   labelSchema,
+  parseList,
   textSchema,
   urlSchema,
 } from '../graph/webhook-fields';
@@ -37,30 +38,36 @@ const messagingEventSchema = z.object({
   sender: partySchema,
   recipient: partySchema,
   timestamp: timestampSchema,
-  message: createOptionalSchema({
-    mid: externalIdSchema,
-    is_echo: flagSchema,
-    is_deleted: flagSchema,
-    referral: referralSchema,
-    ...messageContentShape,
-  }),
-  postback: createOptionalSchema({ mid: externalIdSchema.optional(), title: textSchema, referral: referralSchema }),
-  message_edit: createOptionalSchema({ mid: externalIdSchema, text: textSchema }),
-  reaction: createOptionalSchema({ mid: externalIdSchema, action: labelSchema, emoji: labelSchema }),
+  message: z
+    .object({
+      mid: externalIdSchema,
+      is_echo: flagSchema,
+      is_deleted: flagSchema,
+      referral: referralSchema,
+      ...messageContentShape,
+    })
+    .nullish(),
+  postback: z.object({ mid: externalIdSchema.optional(), title: textSchema, referral: referralSchema }).nullish(),
+  message_edit: z.object({ mid: externalIdSchema, text: textSchema }).nullish(),
+  reaction: z.object({ mid: externalIdSchema, action: labelSchema, emoji: labelSchema }).nullish(),
+  referral: referralSchema,
   delivery: receiptSchema,
   read: receiptSchema,
 });
 
-const entrySchema = z.object({
-  id: externalIdSchema,
-  time: timestampSchema,
-  messaging: createListSchema(messagingEventSchema),
-});
+const entrySchema = z.looseObject({ id: externalIdSchema, time: timestampSchema });
 
-function parseMessagingEvent(event: z.infer<typeof messagingEventSchema>, defaultTime: Date): InboundEvent[] {
-  const { message, postback, message_edit: edit, reaction } = event;
+function parseMessagingEvent(
+  event: z.infer<typeof messagingEventSchema>,
+  defaultTime: Date,
+  reportIssue?: ReportIssue,
+): InboundEvent[] {
+  const { message, postback, message_edit: edit, reaction, referral } = event;
   const customer = message?.is_echo ? event.recipient : event.sender;
-  if (!customer) return [];
+  if (!customer) {
+    if (message ?? postback ?? edit ?? reaction ?? referral) reportIssue?.('messaging.sender: missing');
+    return [];
+  }
   const occurredAt = event.timestamp ?? defaultTime;
   const base = { contact: { externalId: customer.id, phone: null, name: null }, occurredAt };
 
@@ -80,6 +87,10 @@ function parseMessagingEvent(event: z.infer<typeof messagingEventSchema>, defaul
         content: addReferral(createTextContent(postback.title), postback.referral),
       },
     ];
+  }
+  if (referral) {
+    const content = addReferral({ contentType: 'referral', text: '' }, referral);
+    return [{ ...base, type: 'message', externalId: `referral.${occurredAt.getTime()}`, content }];
   }
   if (edit?.text) return [{ ...base, type: 'edit', externalId: edit.mid, text: edit.text }];
   if (reaction) {
@@ -102,9 +113,11 @@ function parseMessagingEvent(event: z.infer<typeof messagingEventSchema>, defaul
 }
 
 /** Messenger and Instagram share this format. */
-export function parseMessengerEntry(entry: unknown, receivedAt: Date): WebhookEntry[] {
-  const { data } = entrySchema.safeParse(entry);
-  if (!data) return [];
-  const events = data.messaging.flatMap((event) => parseMessagingEvent(event, data.time ?? receivedAt));
-  return [{ channelExternalId: data.id, events: events.filter(({ contact }) => contact.externalId !== data.id) }];
+export function parseMessengerEntry(entry: unknown, receivedAt: Date, reportIssue?: ReportIssue): WebhookEntry[] {
+  return parseList(entrySchema, [entry], 'entry', reportIssue).map(({ id, time = receivedAt, messaging }) => ({
+    channelExternalId: id,
+    events: parseList(messagingEventSchema, messaging, 'messaging', reportIssue)
+      .flatMap((event) => parseMessagingEvent(event, time, reportIssue))
+      .filter(({ contact }) => contact.externalId !== id),
+  }));
 }

@@ -12,6 +12,8 @@ import {
   urlSchema,
 } from '../graph/webhook-fields';
 import { addQuote, addReferral, createTextContent, UNSUPPORTED_CONTENT, type InboundContent } from '../inbound-event';
+import { cartSchema } from './parse-cart';
+import { parseFlowResponse } from './parse-flow-response';
 
 function createMediaSchema(contentType: InboundContent['contentType']): z.ZodType<InboundContent> {
   return z
@@ -38,21 +40,22 @@ const contactCardSchema = z
   })
   .transform(({ name, phones }) => joinTexts([name?.formatted_name, ...phones.map(({ phone }) => phone)]));
 
-const orderItemSchema = z
-  .object({ product_retailer_id: labelSchema, quantity: z.coerce.number() })
-  .transform((item) => `${item.quantity} × ${item.product_retailer_id}`);
-
 const replySchema = createOptionalSchema({ title: textSchema });
+
+const interactiveSchema = z
+  .object({
+    button_reply: replySchema,
+    list_reply: replySchema,
+    nfm_reply: createOptionalSchema({ response_json: textSchema }),
+  })
+  .transform(({ button_reply: button, list_reply: listItem, nfm_reply: flow }) =>
+    flow ? parseFlowResponse(flow.response_json) : createTextContent((button ?? listItem)?.title ?? ''),
+  );
 
 const CONTENT_SCHEMAS = new Map<string, z.ZodType<InboundContent>>([
   ['text', z.object({ body: textSchema }).transform(({ body }) => createTextContent(body))],
   ['button', z.object({ text: textSchema }).transform(({ text }) => createTextContent(text))],
-  [
-    'interactive',
-    z
-      .object({ button_reply: replySchema, list_reply: replySchema })
-      .transform((reply) => createTextContent((reply.button_reply ?? reply.list_reply)?.title ?? '')),
-  ],
+  ['interactive', interactiveSchema],
   ['image', createMediaSchema('image')],
   ['video', createMediaSchema('video')],
   ['audio', createMediaSchema('audio')],
@@ -63,12 +66,7 @@ const CONTENT_SCHEMAS = new Map<string, z.ZodType<InboundContent>>([
     'contacts',
     createListSchema(contactCardSchema).transform((cards) => ({ contentType: 'contact', text: joinTexts(cards) })),
   ],
-  [
-    'order',
-    z
-      .object({ text: textSchema, product_items: createListSchema(orderItemSchema) })
-      .transform((order) => ({ contentType: 'order', text: joinTexts([order.text, ...order.product_items]) })),
-  ],
+  ['order', cartSchema],
 ]);
 
 const typedMessageSchema = z.looseObject({

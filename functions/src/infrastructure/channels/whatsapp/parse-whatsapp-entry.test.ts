@@ -5,13 +5,20 @@ const RECEIVED_AT = new Date('2030-01-16T09:00:05Z');
 const HEADER = { id: 'wamid.a/b', from: '962790000001', from_user_id: 'JO.1', timestamp: '1894784400' };
 const UNSUPPORTED = { contentType: 'unsupported', text: '' };
 
-function parseValue(value, field = 'messages') {
+function parseValue(value, field = 'messages', reportIssue?) {
   const entry = { changes: [{ field, value: { metadata: { phone_number_id: '10' }, ...value } }] };
-  return parseWhatsAppEntry(entry, RECEIVED_AT).flatMap(({ events }) => events);
+  return parseWhatsAppEntry(entry, RECEIVED_AT, reportIssue).flatMap(({ events }) => events);
 }
 
 const parseMessage = (type, content, overrides = {}) =>
   parseValue({ messages: [{ ...HEADER, type, [type]: content, ...overrides }] });
+
+const createCartItem = (quantity, price, currency = 'SAR') => ({
+  product_retailer_id: 'TEA',
+  quantity,
+  item_price: price,
+  currency,
+});
 
 it('gives each message the profile of its own sender', () => {
   const events = parseValue({
@@ -43,6 +50,23 @@ it.each([
     { product_items: [{ product_retailer_id: 'TEA', quantity: 2 }] },
     { contentType: 'order', text: '2 × TEA' },
   ],
+  [
+    'order',
+    { product_items: [createCartItem('3', '0.1'), createCartItem(1, 45)] },
+    { text: '3 × TEA @ 0.1 SAR\n1 × TEA @ 45 SAR\n= 45.3 SAR' },
+  ],
+  [
+    'order',
+    { product_items: [createCartItem(1, 2), createCartItem(1, 2, 'AED')] },
+    { text: '1 × TEA @ 2 SAR\n1 × TEA @ 2 AED' },
+  ],
+  ['order', { product_items: [createCartItem(1, 2), createCartItem(null, '')] }, { text: '1 × TEA @ 2 SAR\n? × TEA' }],
+  [
+    'interactive',
+    { nfm_reply: { response_json: '{"flow_token":"t","gift":false,"count":0,"to":{"city":"إربد"}}' } },
+    { contentType: 'form', text: 'gift: false\ncount: 0\nto: city: إربد' },
+  ],
+  ['interactive', { nfm_reply: { response_json: '{"area":' } }, { contentType: 'form', text: '{"area":' }],
   ['text', { body: '' }, UNSUPPORTED],
   ['location', { latitude: 200, longitude: 0 }, UNSUPPORTED],
   ['interactive', undefined, UNSUPPORTED],
@@ -67,7 +91,31 @@ it.each([
   expect(parseMessage('text', { body: 'هذا' }, { context })[0].content.quotedExternalId).toBe(expected);
 });
 
-it('ignores system notices, group messages and other fields', () => {
+it.each([
+  [
+    { wa_id: '962790000002', user_id: 'JO.2' },
+    { externalId: 'JO.2', phone: '+962790000002' },
+  ],
+  [{ wa_id: '962790000002' }, { externalId: '962790000002', phone: '+962790000002' }],
+  [{ user_id: 'JO.2' }, { externalId: 'JO.2', phone: '+962790000001' }],
+])('parses the change notice %j', (system, newContact) => {
+  expect(parseMessage('system', system)).toMatchObject([{ contact: { externalId: 'JO.1' }, newContact }]);
+});
+
+it.each([
+  [{ messages: [{ from: HEADER.from }] }, ['messages.id: invalid_union']],
+  [{ messages: [{ id: 'a' }] }, ['messages.from: missing']],
+  [{ messages: [{ ...HEADER, type: 'edit' }] }, ['messages.edit: missing']],
+  [{ messages: 'a' }, ['messages: invalid_type']],
+  [{ metadata: null }, ['value.metadata: invalid_type']],
+  [{ messages: [HEADER, { ...HEADER, group_id: 'group' }] }, []],
+])('reports the issues of %j', (value, expected) => {
+  const issues = [];
+  parseValue(value, 'messages', (issue) => issues.push(issue));
+  expect(issues).toEqual(expected);
+});
+
+it('ignores other system notices, group messages and other fields', () => {
   expect(parseMessage('system', {})).toEqual([]);
   expect(parseMessage('text', { body: 'a' }, { group_id: 'group' })).toEqual([]);
   expect(parseValue({ messages: [HEADER] }, 'history')).toEqual([]);

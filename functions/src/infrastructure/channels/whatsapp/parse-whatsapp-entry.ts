@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@tafaddal/domain';
 import * as z from 'zod';
-import type { WebhookEntry } from '../channel-adapter';
+import type { ReportIssue, WebhookEntry } from '../channel-adapter';
 import { classifyReceiptError } from '../graph/classify-graph-error';
 import {
   createListSchema,
@@ -8,6 +8,7 @@ import {
   createTimestampSchema,
   externalIdSchema,
   labelSchema,
+  parseList,
 } from '../graph/webhook-fields';
 import type { ChannelContact, InboundEvent, MessageEvent } from '../inbound-event';
 import { parseWhatsAppContent } from './parse-whatsapp-content';
@@ -39,6 +40,11 @@ const messageSchema = z.looseObject({
   reaction: createOptionalSchema({ message_id: externalIdSchema, emoji: labelSchema }),
   edit: createOptionalSchema({ original_message_id: externalIdSchema, message: z.looseObject({}) }),
   revoke: createOptionalSchema({ original_message_id: externalIdSchema }),
+  system: createOptionalSchema({
+    wa_id: optionalIdSchema,
+    user_id: optionalIdSchema,
+    previous_user_id: optionalIdSchema,
+  }),
 });
 
 const statusSchema = z.object({
@@ -51,21 +57,18 @@ const statusSchema = z.object({
   errors: createListSchema(z.object({ code: z.number() })),
 });
 
-const valueSchema = z.object({
+const valueSchema = z.looseObject({
   metadata: z.object({ phone_number_id: externalIdSchema }),
   contacts: createListSchema(profileSchema),
-  messages: createListSchema(messageSchema),
-  message_echoes: createListSchema(messageSchema),
-  statuses: createListSchema(statusSchema),
 });
 
-const entrySchema = z.object({
-  changes: createListSchema(z.object({ field: z.enum(['messages', 'smb_message_echoes']), value: valueSchema })),
-});
+const changeSchema = z.looseObject({ field: z.string() });
+const entrySchema = z.looseObject({});
 
 interface ParseContext {
   namesById: Map<string | undefined, string>;
   receivedAt: Date;
+  reportIssue?: ReportIssue;
 }
 
 function indexNames(profiles: z.infer<typeof profileSchema>[]): ParseContext['namesById'] {
@@ -85,6 +88,21 @@ function createContact({ namesById }: ParseContext, userId?: string, phoneId?: s
   return { externalId, phone: phoneDigits ? `+${phoneDigits}` : null, name };
 }
 
+function parseContactChange(
+  context: ParseContext,
+  { system, from, from_user_id: fromUserId }: z.infer<typeof messageSchema>,
+  occurredAt: Date,
+): InboundEvent | undefined {
+  if (!system?.user_id && !system?.wa_id) return undefined;
+  const contact = createContact(context, system.previous_user_id ?? fromUserId, from);
+  const newContact = createContact(context, system.user_id, system.wa_id ?? from);
+  return contact && newContact ? { type: 'contact_change', contact, newContact, occurredAt } : undefined;
+}
+
+function reportMissingField({ reportIssue }: ParseContext, fieldPath: string): undefined {
+  reportIssue?.(`${fieldPath}: missing`);
+}
+
 function parseMessage(
   context: ParseContext,
   message: z.infer<typeof messageSchema>,
@@ -94,22 +112,27 @@ function parseMessage(
     type === 'echo'
       ? createContact(context, message.to_user_id, message.to)
       : createContact(context, message.from_user_id, message.from);
-  if (!contact || message.group_id) return undefined;
+  if (message.group_id) return undefined;
+  if (!contact) return reportMissingField(context, type === 'echo' ? 'message_echoes.to' : 'messages.from');
   const base = { contact, occurredAt: message.timestamp ?? context.receivedAt };
   const { reaction, edit, revoke } = message;
   switch (message.type) {
     case 'system':
+      return type === 'echo' ? undefined : parseContactChange(context, message, base.occurredAt);
     case 'request_welcome':
       return undefined;
     case 'reaction':
-      if (!reaction || type === 'echo') return undefined;
+      if (type === 'echo') return undefined;
+      if (!reaction) return reportMissingField(context, 'messages.reaction');
       return { ...base, type: 'reaction', externalId: reaction.message_id, emoji: reaction.emoji || null };
     case 'edit': {
-      const { text } = parseWhatsAppContent(edit?.message);
-      return edit && { ...base, type: 'edit', externalId: edit.original_message_id, text };
+      if (!edit) return reportMissingField(context, 'messages.edit');
+      const { text } = parseWhatsAppContent(edit.message);
+      return { ...base, type: 'edit', externalId: edit.original_message_id, text };
     }
     case 'revoke':
-      return revoke && { ...base, type: 'deletion', externalId: revoke.original_message_id };
+      if (!revoke) return reportMissingField(context, 'messages.revoke');
+      return { ...base, type: 'deletion', externalId: revoke.original_message_id };
     default:
       return {
         ...base,
@@ -122,7 +145,7 @@ function parseMessage(
 
 function parseStatus(context: ParseContext, status: z.infer<typeof statusSchema>): InboundEvent | undefined {
   const contact = createContact(context, status.recipient_user_id, status.recipient_id);
-  if (!contact) return undefined;
+  if (!contact) return reportMissingField(context, 'statuses.recipient_id');
   const [error] = status.errors;
   return {
     type: 'receipt',
@@ -135,14 +158,19 @@ function parseStatus(context: ParseContext, status: z.infer<typeof statusSchema>
   };
 }
 
-export function parseWhatsAppEntry(entry: unknown, receivedAt: Date): WebhookEntry[] {
-  const changes = entrySchema.safeParse(entry).data?.changes ?? [];
-  return changes.map(({ value }) => {
-    const context = { namesById: indexNames(value.contacts), receivedAt };
+export function parseWhatsAppEntry(entry: unknown, receivedAt: Date, reportIssue?: ReportIssue): WebhookEntry[] {
+  const values = parseList(entrySchema, [entry], 'entry', reportIssue)
+    .flatMap(({ changes }) => parseList(changeSchema, changes, 'changes', reportIssue))
+    .filter(({ field }) => field === 'messages' || field === 'smb_message_echoes')
+    .map(({ value }) => value);
+  return parseList(valueSchema, values, 'value', reportIssue).map((value) => {
+    const context = { namesById: indexNames(value.contacts), receivedAt, reportIssue };
+    const parseField = <Item>(itemSchema: z.ZodType<Item>, fieldName: string): Item[] =>
+      parseList(itemSchema, value[fieldName], fieldName, reportIssue);
     const events = [
-      ...value.messages.map((message) => parseMessage(context, message, 'message')),
-      ...value.message_echoes.map((message) => parseMessage(context, message, 'echo')),
-      ...value.statuses.map((status) => parseStatus(context, status)),
+      ...parseField(messageSchema, 'messages').map((message) => parseMessage(context, message, 'message')),
+      ...parseField(messageSchema, 'message_echoes').map((message) => parseMessage(context, message, 'echo')),
+      ...parseField(statusSchema, 'statuses').map((status) => parseStatus(context, status)),
     ];
     return { channelExternalId: value.metadata.phone_number_id, events: events.filter((event) => event !== undefined) };
   });

@@ -19,6 +19,8 @@ export const CONTENT_ICONS: Record<MessageContentType, IconName> = {
   location: 'location-outline',
   contact: 'person-circle-outline',
   order: 'bag-handle-outline',
+  form: 'reader-outline',
+  referral: 'megaphone-outline',
   story: 'aperture-outline',
   share: 'share-social-outline',
   deleted: 'ban-outline',

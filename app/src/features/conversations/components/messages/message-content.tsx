@@ -12,6 +12,7 @@ import { LinkPreviewCard } from './link-preview-card';
 import { CONTENT_ICONS } from './message-appearance';
 import { MessageCard } from './message-card';
 import { MessageText } from './message-text';
+import { ReferralCard } from './referral-card';
 
 const MessageAttachment = createLazyComponent('MessageAttachment', ContentLabel);
 
@@ -43,6 +44,7 @@ export function MessageContent({ message }: { message: Message }): ReactNode {
   const hasLabel = !isSelfDescribing || contentType === 'story' || contentType === 'share';
   return (
     <>
+      {message.referral && <ReferralCard referral={message.referral} />}
       {hasLabel && <ContentLabel contentType={contentType} />}
       {attachments.map((attachment) => (
         <MessageAttachment key={attachment.id} attachment={attachment} contentType={contentType} />
