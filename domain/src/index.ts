@@ -49,6 +49,7 @@ export * from './projects/money';
 export * from './projects/project';
 export * from './projects/project-link';
 export * from './projects/regions';
+export * from './team/audit-changes';
 export * from './team/audit-event';
 export * from './team/delegation';
 export * from './team/grant-changes';

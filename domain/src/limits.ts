@@ -28,6 +28,8 @@ export const LIMITS = {
   channelCount: 20,
   /** Firestore allows 30 disjunctions in a query, and a list of conversations needs up to 3 for each channel. */
   channelsPerGrant: 10,
+  changesPerAuditEvent: 12,
+  auditTextLength: 200,
   invitationEmailsPerDay: 100,
   ownedProjectCount: 20,
   pushDevicesPerUser: 10,

@@ -29,6 +29,7 @@ import {
   getStaffQuery,
   getUserReference,
 } from '@tafaddal/app/src/infrastructure/session/session.service';
+import { listAuditCategories } from '@tafaddal/domain';
 import { getDocFromServer, getDocsFromServer } from 'firebase/firestore';
 import { afterAll, expect, it } from 'vitest';
 import { findMissingIndexes } from '../support/indexes/find-missing-indexes';
@@ -74,6 +75,9 @@ const QUERY_MATRIX = [
   [getChannelsQuery, '', withScope(), MEMBERS],
   [getMembersQuery, '', withScope(200), TEAM],
   [getAuditEventsQuery, '', withScope(), TEAM],
+  [getAuditEventsQuery, 'by actor', withScope({ actorUserId: 'owner' }), TEAM],
+  [getAuditEventsQuery, 'by actor and category', withScope({ actorUserId: 'owner', category: 'team' }), TEAM],
+  ...listAuditCategories().map((category) => [getAuditEventsQuery, category, withScope({ category }), TEAM]),
   ...INBOX_VIEWS.flatMap((view) => [
     [getInboxQuery, view, withFilter({ view }), ANY_INBOX],
     [getInboxQuery, `${view} by channel`, withFilter({ view, channelId: 'channel' }), ANY_INBOX],

@@ -107,3 +107,10 @@ it("replaces a link preview's remote image with a thumbnail, past the first page
   await server.runTasks({ type: 'buildLinkPreview' });
   expect(await readPreview()).toEqual({ ...stored, image: expect.stringMatching(/^data:image/) });
 });
+
+it('adds the names and addresses of the actor and the subject to audit events', async () => {
+  await runMigration();
+  const event = (await shop.listDocuments('auditEvents')).find(({ type }) => type === 'member_removed');
+  const { displayName, email } = (await db.doc(`users/${event.actorUserId}`).get()).data();
+  expect(event).toMatchObject({ actor: { name: displayName, email }, subject: { email: 'removed@release-1.test' } });
+});

@@ -63,7 +63,7 @@ describe.each(['before', 'after'])('%s the migration, the records of release 1',
     const sourcesByPath = {
       'clinic/appointments': getAppointmentsQuery({ ...owner.scope, projectId: 'clinic' }, day),
       'shop/aiRequests': getAiRequestsQuery(owner.scope),
-      'shop/alerts': getRecentAlertsQuery(owner.scope),
+      'shop/alerts': getRecentAlertsQuery(owner.scope, owner.member),
       'shop/auditEvents': getAuditEventsQuery(owner.scope),
       'shop/channels': getChannelsQuery(owner.scope),
       'shop/conversations': getInboxQuery(owner.scope, owner.member, { view: 'all' }),

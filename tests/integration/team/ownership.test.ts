@@ -41,6 +41,16 @@ describe('transferOwnership', () => {
     await expectRefusal(owner.call('removeMember', { memberId: member.id }), 'permission_denied');
   });
 
+  it('tells the new owner, with the advice on channel keys', async () => {
+    const { project, owner, member, transferOwnership } = await setUpTransfer();
+    expect(await transferOwnership()).toEqual({ emailSent: true });
+    expect(await project.readDocument(`members/${member.id}`)).toMatchObject({ ownershipReceivedAt: expect.any(Date) });
+    const { to, text } = server.smtpServer.mails.at(-1);
+    expect(to).toContain(member.email);
+    expect(text).toContain(owner.email);
+    expect(text).toContain('جدّدها في ميتا');
+  });
+
   it('voids the invitations that only an owner could issue', async () => {
     const { project, owner, transferOwnership } = await setUpTransfer();
     await owner.call('inviteMember', { email: 'manager@example.com', permissions: ['team'] });

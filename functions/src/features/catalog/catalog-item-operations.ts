@@ -4,7 +4,8 @@ import { countDocuments, readDocument, requireDocument } from '@server/infrastru
 import { getCollection, getDocumentRef } from '@server/infrastructure/firestore/references';
 import { assertRevision } from '@server/infrastructure/firestore/revision';
 import { defineMutation } from '@server/infrastructure/operations/define-operation';
-import { assertCatalogItemCount, writeCatalogItem } from './write-catalog-item';
+import { auditRecordEdit } from '@server/shared/record-audit-event';
+import { assertCatalogItemCount, getItemAuditValues, writeCatalogItem } from './write-catalog-item';
 
 export const saveCatalogItem = defineMutation('saveCatalogItem', async (context) => {
   const { input, project, transaction } = context;
@@ -13,7 +14,8 @@ export const saveCatalogItem = defineMutation('saveCatalogItem', async (context)
   if (!storedItem) {
     assertCatalogItemCount((await countDocuments(getCollection(project.ref, CATALOG_ITEMS), transaction)) + 1);
   }
-  writeCatalogItem(context, ref, storedItem, input);
+  const edit = writeCatalogItem(context, ref, storedItem, input);
+  await auditRecordEdit(context, 'catalog_item', edit);
   incrementKnowledgeVersion(context);
   return { catalogItemId: ref.id };
 });
@@ -21,7 +23,8 @@ export const saveCatalogItem = defineMutation('saveCatalogItem', async (context)
 export const setCatalogItemAvailability = defineMutation('setCatalogItemAvailability', async (context) => {
   const { input, project, transaction } = context;
   const item = await requireDocument(getDocumentRef(project.ref, CATALOG_ITEMS, input.catalogItemId), transaction);
-  writeCatalogItem(context, item.ref, item, { ...item, ...input });
+  const edit = writeCatalogItem(context, item.ref, item, { ...item, ...input });
+  await auditRecordEdit(context, 'catalog_item', edit);
   incrementKnowledgeVersion(context);
 });
 
@@ -31,5 +34,6 @@ export const deleteCatalogItem = defineMutation('deleteCatalogItem', async (cont
   if (!item) return;
   assertRevision(item, input.expectedRevision);
   transaction.delete(item.ref);
+  await auditRecordEdit(context, 'catalog_item', { label: item.name, before: getItemAuditValues(item), after: null });
   incrementKnowledgeVersion(context);
 });

@@ -1,12 +1,31 @@
-import { LIMITS, OperationError, type CatalogItem, type CatalogItemFields, type WithId } from '@tafaddal/domain';
+import {
+  LIMITS,
+  OperationError,
+  type AuditValues,
+  type CatalogItem,
+  type CatalogItemFields,
+  type WithId,
+} from '@tafaddal/domain';
 import type { DocumentRef } from '@server/infrastructure/firestore/references';
 import { reviseFields } from '@server/infrastructure/firestore/revision';
 import type { ProjectTransaction } from '@server/infrastructure/operations/context';
+import type { RecordEdit } from '@server/shared/record-audit-event';
 
 export function assertCatalogItemCount(itemCount: number): void {
   if (itemCount > LIMITS.catalogItemCount) {
     throw new OperationError('catalog_limit_reached', `itemCount=${itemCount} exceeds ${LIMITS.catalogItemCount}`);
   }
+}
+
+export function getItemAuditValues({
+  name,
+  price,
+  unit,
+  soldByWeight,
+  durationMin,
+  available,
+}: CatalogItem): AuditValues {
+  return { name, price, unit, soldByWeight, durationMin, available };
 }
 
 /** Applies `fields` to `storedItem`, or to a new item if it is null. The caller increments `knowledgeVersion`. */
@@ -15,7 +34,7 @@ export function writeCatalogItem(
   ref: DocumentRef<CatalogItem>,
   storedItem: WithId<CatalogItem> | null,
   fields: CatalogItemFields & { expectedRevision?: number | null },
-): void {
+): RecordEdit {
   const values = {
     name: fields.name,
     price: fields.price,
@@ -29,4 +48,5 @@ export function writeCatalogItem(
     projectId: project.id,
     createdAt: storedItem?.createdAt ?? now,
   });
+  return { label: values.name, before: storedItem && getItemAuditValues(storedItem), after: values };
 }

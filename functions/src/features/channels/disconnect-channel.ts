@@ -2,8 +2,8 @@ import { HAND_OVER_BOT_CONVERSATIONS } from '@server/features/consent/tasks';
 import { reviseFields } from '@server/infrastructure/firestore/revision';
 import { defineMutation } from '@server/infrastructure/operations/define-operation';
 import { enqueueTask } from '@server/infrastructure/tasks/task';
-import { appendAuditEvent } from '@server/shared/append-audit-event';
 import { getChannelRouteRef } from '@server/shared/channel-routes';
+import { recordAuditEvent } from '@server/shared/record-audit-event';
 import { requireChannel } from './require-channel';
 
 /** Deletes the secrets and frees the provider's id. The conversations remain. */
@@ -15,5 +15,9 @@ export const disconnectChannel = defineMutation('disconnectChannel', async (cont
   transaction.update(channel.ref, { ...fields, lastError: null });
   transaction.delete(getChannelRouteRef(db, channel));
   enqueueTask(context, HAND_OVER_BOT_CONVERSATIONS, { channelId: channel.id });
-  appendAuditEvent(context, { type: 'channel_disconnected', actorUserId: caller.userId, subjectLabel: channel.name });
+  await recordAuditEvent(context, {
+    type: 'channel_disconnected',
+    actorUserId: caller.userId,
+    subjectLabel: channel.name,
+  });
 });

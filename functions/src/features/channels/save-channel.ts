@@ -16,8 +16,8 @@ import { readDocument, readQuery, type Stored } from '@server/infrastructure/fir
 import { getCollection, getDocumentRef } from '@server/infrastructure/firestore/references';
 import { reviseFields } from '@server/infrastructure/firestore/revision';
 import type { MemberTransaction } from '@server/infrastructure/operations/context';
-import { appendAuditEvent } from '@server/shared/append-audit-event';
 import { encryptCredentials, getChannelRouteRef, tryDecryptCredentials } from '@server/shared/channel-routes';
+import { recordAuditEvent } from '@server/shared/record-audit-event';
 import { createChannelSetup } from './channel-setup';
 
 /** Meta renews only a token that is more than a day old. */
@@ -96,6 +96,10 @@ export async function saveChannel(
     verifyToken: setup.verifyToken ?? null,
     tokenRenewalDueAt: hasExpiringToken ? addMilliseconds(now, FIRST_RENEWAL_DELAY_MS) : null,
   });
-  appendAuditEvent(context, { type: 'channel_connected', actorUserId: caller.userId, subjectLabel: channel.name });
+  await recordAuditEvent(context, {
+    type: 'channel_connected',
+    actorUserId: caller.userId,
+    subjectLabel: channel.name,
+  });
   return setup;
 }

@@ -3,7 +3,7 @@ import { HAND_OVER_BOT_CONVERSATIONS } from '@server/features/consent/tasks';
 import { reviseFields } from '@server/infrastructure/firestore/revision';
 import { defineMutation } from '@server/infrastructure/operations/define-operation';
 import { enqueueTask } from '@server/infrastructure/tasks/task';
-import { appendAuditEvent } from '@server/shared/append-audit-event';
+import { recordAuditEvent } from '@server/shared/record-audit-event';
 import { assertChannelConnected, requireChannel } from './require-channel';
 
 export const setChannelAssistant = defineMutation('setChannelAssistant', async (context) => {
@@ -19,5 +19,5 @@ export const setChannelAssistant = defineMutation('setChannelAssistant', async (
   transaction.update(channel.ref, reviseFields(channel, { assistantEnabled: enabled }, expectedRevision));
   if (!enabled) enqueueTask(context, HAND_OVER_BOT_CONVERSATIONS, { channelId });
   const type = enabled ? 'channel_assistant_enabled' : 'channel_assistant_disabled';
-  appendAuditEvent(context, { type, actorUserId: caller.userId, subjectLabel: channel.name });
+  await recordAuditEvent(context, { type, actorUserId: caller.userId, subjectLabel: channel.name });
 });

@@ -1,6 +1,6 @@
 import { assertCurrentDisclosure, hasValidConsent } from '@tafaddal/domain';
 import { defineMutation } from '@server/infrastructure/operations/define-operation';
-import { appendAuditEvent } from '@server/shared/append-audit-event';
+import { recordAuditEvent } from '@server/shared/record-audit-event';
 import { disableChannelAssistants } from './assistant-channels';
 
 export const grantAiConsent = defineMutation('grantAiConsent', async (context) => {
@@ -13,7 +13,7 @@ export const grantAiConsent = defineMutation('grantAiConsent', async (context) =
   const consent = { aiConsentAt: now, aiDisclosureId: aiDisclosure.disclosureId };
   transaction.update(project.ref, { ...consent, aiConsentUserId: caller.userId });
   transaction.update(caller.ref, consent);
-  appendAuditEvent(context, {
+  await recordAuditEvent(context, {
     type: 'ai_consent_granted',
     actorUserId: caller.userId,
     subjectLabel: aiDisclosure.providerName,

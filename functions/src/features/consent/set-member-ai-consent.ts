@@ -1,7 +1,7 @@
 import { assertCurrentDisclosure } from '@tafaddal/domain';
 import { defineMutation } from '@server/infrastructure/operations/define-operation';
 import { enqueueTask } from '@server/infrastructure/tasks/task';
-import { appendAuditEvent } from '@server/shared/append-audit-event';
+import { recordAuditEvent } from '@server/shared/record-audit-event';
 import { CANCEL_PROPOSED_ACTIONS } from './tasks';
 
 export const setMemberAiConsent = defineMutation('setMemberAiConsent', async (context) => {
@@ -12,7 +12,7 @@ export const setMemberAiConsent = defineMutation('setMemberAiConsent', async (co
   if (caller.aiDisclosureId === disclosureId) return;
 
   transaction.update(caller.ref, { aiConsentAt: isGranted ? now : null, aiDisclosureId: disclosureId });
-  appendAuditEvent(context, {
+  await recordAuditEvent(context, {
     type: isGranted ? 'member_ai_consent_granted' : 'member_ai_consent_withdrawn',
     actorUserId: caller.userId,
     subjectLabel: isGranted ? aiDisclosure.providerName : null,

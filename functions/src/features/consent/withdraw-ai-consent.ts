@@ -1,6 +1,6 @@
 import { defineMutation } from '@server/infrastructure/operations/define-operation';
 import { enqueueTask } from '@server/infrastructure/tasks/task';
-import { appendAuditEvent } from '@server/shared/append-audit-event';
+import { recordAuditEvent } from '@server/shared/record-audit-event';
 import { disableChannelAssistants } from './assistant-channels';
 import { CANCEL_PROPOSED_ACTIONS, HAND_OVER_BOT_CONVERSATIONS } from './tasks';
 
@@ -10,7 +10,7 @@ export const withdrawAiConsent = defineMutation('withdrawAiConsent', async (cont
 
   await disableChannelAssistants(context);
   transaction.update(project.ref, { aiConsentAt: null, aiConsentUserId: null, aiDisclosureId: null });
-  appendAuditEvent(context, { type: 'ai_consent_withdrawn', actorUserId: caller.userId });
+  await recordAuditEvent(context, { type: 'ai_consent_withdrawn', actorUserId: caller.userId });
   enqueueTask(context, HAND_OVER_BOT_CONVERSATIONS, { channelId: null });
   enqueueTask(context, CANCEL_PROPOSED_ACTIONS, { userId: null });
 });

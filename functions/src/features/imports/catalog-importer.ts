@@ -5,6 +5,7 @@ import { incrementKnowledgeVersion } from '@server/features/projects/increment-k
 import { CATALOG_ITEMS } from '@server/infrastructure/firestore/collections';
 import { readQuery } from '@server/infrastructure/firestore/read';
 import { getCollection, getDocumentRef } from '@server/infrastructure/firestore/references';
+import type { RecordEdit } from '@server/shared/record-audit-event';
 import { getChangeType, type Importer } from './importer';
 import { createItemMatcher } from './match-catalog-items';
 import { CATALOG_FORMAT } from './rows/catalog-format';
@@ -27,6 +28,7 @@ export const CATALOG_IMPORTER: Importer<CatalogItemFields> = {
     const { project, transaction } = context;
     const items = await readQuery(getCollection(project.ref, CATALOG_ITEMS), transaction);
     const findItem = createItemMatcher(items, rows);
+    const edits: RecordEdit[] = [];
     let itemCount = items.length;
     for (const row of rows) {
       const item = findItem(row);
@@ -35,8 +37,9 @@ export const CATALOG_IMPORTER: Importer<CatalogItemFields> = {
       }
       if (getChangeType(item, row) === 'unchanged') continue;
       if (!item) assertCatalogItemCount(++itemCount);
-      writeCatalogItem(context, item?.ref ?? getDocumentRef(project.ref, CATALOG_ITEMS), item, row);
+      edits.push(writeCatalogItem(context, item?.ref ?? getDocumentRef(project.ref, CATALOG_ITEMS), item, row));
     }
     incrementKnowledgeVersion(context);
+    return edits;
   },
 };

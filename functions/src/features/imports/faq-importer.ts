@@ -32,6 +32,6 @@ export const FAQ_IMPORTER: Importer<FaqText> = {
     const changes = (await matchEntries(project, rows, transaction))
       .filter(({ text, entry }) => getChangeType(entry, text) !== 'unchanged')
       .map(({ text, entry }) => ({ text, ref: entry?.ref ?? getDocumentRef(project.ref, FAQ_ENTRIES) }));
-    await writeFaqEntries(context, changes);
+    return writeFaqEntries(context, changes);
   },
 };

@@ -3,6 +3,7 @@ import {
   keepTranslation,
   LIMITS,
   OperationError,
+  type AuditValues,
   type FaqEntry,
   type TranslatableText,
 } from '@tafaddal/domain';
@@ -10,7 +11,8 @@ import { incrementKnowledgeVersion } from '@server/features/projects/increment-k
 import { readDocuments } from '@server/infrastructure/firestore/read';
 import { defineCollection, getDocumentRef, type DocumentRef } from '@server/infrastructure/firestore/references';
 import { assertRevision, reviseFields } from '@server/infrastructure/firestore/revision';
-import type { ProjectTransaction } from '@server/infrastructure/operations/context';
+import type { MemberTransaction, ProjectTransaction } from '@server/infrastructure/operations/context';
+import { auditRecordEdit, type RecordEdit } from '@server/shared/record-audit-event';
 import { enqueueTranslations } from './tasks';
 
 /** Creates or replaces the entry at `ref`, or deletes it if `text` is null. */
@@ -32,17 +34,27 @@ function getTextLength(text: TranslatableText | null): number {
   return text ? text.question.length + text.answer.length : 0;
 }
 
-export async function writeFaqEntries(context: ProjectTransaction, changes: FaqChange[]): Promise<void> {
+function getAuditValues({ question, answer, translation }: TranslatableText): AuditValues {
+  return { question, answer, translation: translation && `${translation.question}\n${translation.answer}` };
+}
+
+export async function writeFaqEntries(context: ProjectTransaction, changes: FaqChange[]): Promise<RecordEdit[]> {
   const { transaction, project, now } = context;
   const totalsRef = getDocumentRef(project.ref, FAQ_TOTALS, 'current');
   const refs = changes.map(({ ref }) => ref);
   const [totals, ...storedEntries] = await readDocuments<[FaqTotals, ...FaqEntry[]]>([totalsRef, ...refs], transaction);
   let { entryCount = 0, totalLength = 0 } = totals ?? {};
+  const edits: RecordEdit[] = [];
   const untranslatedIds: string[] = [];
   for (const [index, { ref, text, expectedRevision }] of changes.entries()) {
     const storedEntry = storedEntries[index] ?? null;
     entryCount += (text ? 1 : 0) - (storedEntry ? 1 : 0);
     totalLength += getTextLength(text) - getTextLength(storedEntry);
+    edits.push({
+      label: (text ?? storedEntry)?.question ?? '',
+      before: storedEntry && getAuditValues(storedEntry),
+      after: text && getAuditValues(keepTranslation(text, storedEntry)),
+    });
     if (text) {
       const fields = reviseFields(storedEntry, keepTranslation(text, storedEntry), expectedRevision);
       transaction.set(ref, { ...fields, projectId: project.id, createdAt: storedEntry?.createdAt ?? now });
@@ -61,4 +73,9 @@ export async function writeFaqEntries(context: ProjectTransaction, changes: FaqC
   transaction.set(totalsRef, { entryCount, totalLength });
   incrementKnowledgeVersion(context);
   enqueueTranslations(context, { faqEntryIds: untranslatedIds });
+  return edits;
+}
+
+export async function writeAuditedFaqEntry(context: MemberTransaction, change: FaqChange): Promise<void> {
+  for (const edit of await writeFaqEntries(context, [change])) await auditRecordEdit(context, 'faq_entry', edit);
 }

@@ -13,7 +13,7 @@ import { readDocument } from '@server/infrastructure/firestore/read';
 import { getDocumentRef } from '@server/infrastructure/firestore/references';
 import { reviseFields } from '@server/infrastructure/firestore/revision';
 import { defineMutation } from '@server/infrastructure/operations/define-operation';
-import { appendAuditEvent } from '@server/shared/append-audit-event';
+import { recordAuditEvent } from '@server/shared/record-audit-event';
 
 export const createProject = defineMutation('createProject', async ({ db, input, user, transaction, now }) => {
   const ref = getDocumentRef(db, PROJECTS, input.projectId);
@@ -42,6 +42,6 @@ export const createProject = defineMutation('createProject', async ({ db, input,
   });
   const context = { transaction, project: { ref, type: input.type }, now };
   addMember(context, user, { ...getFullGrant(), role: 'owner', invitedBy: null });
-  appendAuditEvent(context, { type: 'project_created', actorUserId: user.id });
+  await recordAuditEvent(context, { type: 'project_created', actorUserId: user.id });
   return { projectId: ref.id };
 });

@@ -4,6 +4,7 @@ import { enqueueTranslations } from '@server/features/knowledge/tasks';
 import { reviseFields } from '@server/infrastructure/firestore/revision';
 import { defineMutation } from '@server/infrastructure/operations/define-operation';
 import { enqueueTask } from '@server/infrastructure/tasks/task';
+import { auditProjectUpdate } from './audit-project-update';
 
 export const updateProject = defineMutation('updateProject', async (context) => {
   const { input, project, transaction } = context;
@@ -20,4 +21,5 @@ export const updateProject = defineMutation('updateProject', async (context) => 
   if (changes.waitThresholdMin !== undefined && changes.waitThresholdMin !== project.waitThresholdMin) {
     enqueueTask(context, RESCHEDULE_WAIT_ALERTS, {});
   }
+  await auditProjectUpdate(context, { ...project, ...fields });
 });

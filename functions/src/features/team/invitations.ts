@@ -2,7 +2,7 @@ import {
   canGrant,
   getGrant,
   OperationError,
-  type AuditEventType,
+  type AuditEvent,
   type Member,
   type Principal,
   type Project,
@@ -14,7 +14,7 @@ import { readDocument, readDocuments, readQuery, type Stored } from '@server/inf
 import { getCollection, getDocumentRef, type DocumentRef } from '@server/infrastructure/firestore/references';
 import { createHashedId } from '@server/infrastructure/hash';
 import type { ProjectTransaction } from '@server/infrastructure/operations/context';
-import { appendAuditEvent } from '@server/shared/append-audit-event';
+import { recordAuditEvent } from '@server/shared/record-audit-event';
 
 interface InvitationOffer {
   invitation: Stored<Member>;
@@ -68,11 +68,11 @@ export async function readVoidedInvitations(
   return issuedInvitations.filter((invitation) => !nextInviter || !canGrant(nextInviter, invitation));
 }
 
-export function deleteInvitation(
+export async function deleteInvitation(
   context: ProjectTransaction,
   invitation: Stored<Member>,
-  event: { type: AuditEventType; actorUserId: string },
-): void {
+  event: Pick<AuditEvent, 'type' | 'actorUserId' | 'actor'>,
+): Promise<void> {
   context.transaction.delete(invitation.ref);
-  appendAuditEvent(context, { ...event, subjectLabel: invitation.invitedEmail, before: getGrant(invitation) });
+  await recordAuditEvent(context, { ...event, subjectLabel: invitation.invitedEmail, before: getGrant(invitation) });
 }

@@ -18,7 +18,7 @@ import { requireUser } from '@server/infrastructure/operations/authorize';
 import type { MemberTransaction } from '@server/infrastructure/operations/context';
 import { defineProcedure } from '@server/infrastructure/operations/define-operation';
 import { checkRateLimit } from '@server/infrastructure/rate-limit';
-import { appendAuditEvent } from '@server/shared/append-audit-event';
+import { recordAuditEvent } from '@server/shared/record-audit-event';
 import { assertCanGrant, assertCanManageMember } from './delegation';
 import { composeInvitationMail } from './invitation-mail';
 import { deleteInvitation, getInvitationRef } from './invitations';
@@ -82,7 +82,7 @@ async function saveInvitation(context: InviteContext): Promise<string> {
   const ref = getInvitationRef(project.ref, input.email);
   countEmail();
   for (const evicted of evictedInvitations) {
-    deleteInvitation(context, evicted, { type: 'invitation_evicted', actorUserId });
+    await deleteInvitation(context, evicted, { type: 'invitation_evicted', actorUserId });
   }
   transaction.set(ref, {
     ...fields,
@@ -98,7 +98,7 @@ async function saveInvitation(context: InviteContext): Promise<string> {
     createdAt: previous?.createdAt ?? now,
   });
   if (invitee) transaction.update(invitee.ref, { lastInvitedAt: now });
-  appendAuditEvent(context, {
+  await recordAuditEvent(context, {
     type: previous ? 'invitation_resent' : 'member_invited',
     actorUserId,
     subjectLabel: input.email,

@@ -6,7 +6,7 @@ import { getDocumentRef } from '@server/infrastructure/firestore/references';
 import { reviseFields } from '@server/infrastructure/firestore/revision';
 import type { MemberRead, ProjectTransaction } from '@server/infrastructure/operations/context';
 import { enqueueTask } from '@server/infrastructure/tasks/task';
-import { appendAuditEvent } from '@server/shared/append-audit-event';
+import { recordAuditEvent } from '@server/shared/record-audit-event';
 import { assertIsNotOwner } from './delegation';
 import { deleteInvitation, readVoidedInvitations } from './invitations';
 import { RELEASE_CONVERSATIONS } from './tasks';
@@ -33,7 +33,7 @@ export async function prepareAccessChange(
   context: ProjectTransaction,
   member: Stored<Member>,
   nextAccess: NextAccess,
-): Promise<() => void> {
+): Promise<() => Promise<void>> {
   const { transaction, project } = context;
   const nextMember = nextAccess && { ...member, ...nextAccess };
   const assignable = nextMember !== null && hasAccess(nextMember, 'inbox');
@@ -41,7 +41,7 @@ export async function prepareAccessChange(
   const staffRef = getDocumentRef(project.ref, STAFF, member.id);
   const voidedInvitations = await readVoidedInvitations(context, member.id, nextMember);
 
-  return () => {
+  return async () => {
     if (nextAccess) {
       transaction.update(member.ref, reviseFields(member, nextAccess));
       transaction.update(staffRef, { assignable, channelIds: nextAccess.channelIds });
@@ -50,9 +50,8 @@ export async function prepareAccessChange(
       // The entry stays, so that past messages and reports keep the name.
       transaction.update(staffRef, { active: false, assignable, bookable: false, revision: FieldValue.increment(1) });
     }
-    for (const invitation of voidedInvitations) {
-      deleteInvitation(context, invitation, { type: 'invitation_voided', actorUserId: member.id });
-    }
+    const event = { type: 'invitation_voided', actorUserId: member.id } as const;
+    await Promise.all(voidedInvitations.map((invitation) => deleteInvitation(context, invitation, event)));
     if (losesChannels) enqueueTask(context, RELEASE_CONVERSATIONS, { userId: member.id });
   };
 }
@@ -65,8 +64,8 @@ export async function endMembership(
 ): Promise<void> {
   assertIsNotOwner(member);
   const writeAccessChange = await prepareAccessChange(context, member, null);
-  writeAccessChange();
-  appendAuditEvent(context, {
+  await writeAccessChange();
+  await recordAuditEvent(context, {
     type: actorUserId === member.id ? 'member_left' : 'member_removed',
     actorUserId,
     subjectUserId: member.id,

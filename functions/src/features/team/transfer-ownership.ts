@@ -6,7 +6,7 @@ import type { Stored } from '@server/infrastructure/firestore/read';
 import { requireUser } from '@server/infrastructure/operations/authorize';
 import type { MemberTransaction } from '@server/infrastructure/operations/context';
 import { defineProcedure } from '@server/infrastructure/operations/define-operation';
-import { appendAuditEvent } from '@server/shared/append-audit-event';
+import { recordAuditEvent } from '@server/shared/record-audit-event';
 import { assertIsNotOwner } from './delegation';
 import { trySendMail } from './mail';
 import { prepareAccessChange, requireActiveMember } from './membership';
@@ -31,12 +31,12 @@ async function moveOwnership(context: TransferContext): Promise<void> {
     channelIds: null,
     role: 'employee',
   });
-  writePromotion();
-  writeDemotion();
+  await writePromotion();
+  await writeDemotion();
   transaction.update(nextOwner.ref, { ownershipReceivedAt: context.now });
   // A project is deleted with its owner's account, and the next owner's is not scheduled for deletion.
   transaction.update(project.ref, { ownerId: nextOwner.id, deletionScheduledAt: null });
-  appendAuditEvent(context, {
+  await recordAuditEvent(context, {
     type: 'ownership_transferred',
     actorUserId: caller.userId,
     subjectUserId: nextOwner.id,

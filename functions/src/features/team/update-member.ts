@@ -6,7 +6,7 @@ import { requireDocument } from '@server/infrastructure/firestore/read';
 import { getDocumentRef } from '@server/infrastructure/firestore/references';
 import { reviseFields } from '@server/infrastructure/firestore/revision';
 import { defineMutation } from '@server/infrastructure/operations/define-operation';
-import { appendAuditEvent } from '@server/shared/append-audit-event';
+import { recordAuditEvent } from '@server/shared/record-audit-event';
 import { assertCanGrant, assertCanManageMember, assertIsNotOwner } from './delegation';
 import { prepareAccessChange } from './membership';
 import { resolveGrant } from './resolve-grant';
@@ -27,10 +27,10 @@ export const updateMember = defineMutation('updateMember', async (context) => {
     if (invitee) transaction.update(invitee.ref, { lastInvitedAt: context.now });
     // The editor becomes the inviter, since the invitation is valid only while its inviter could issue it.
     transaction.update(member.ref, { ...fields, invitedBy: caller.userId });
-    appendAuditEvent(context, { ...change, type: 'invitation_updated', subjectLabel: member.invitedEmail });
+    await recordAuditEvent(context, { ...change, type: 'invitation_updated', subjectLabel: member.invitedEmail });
     return;
   }
   const writeAccessChange = await prepareAccessChange(context, member, { ...grant, role: 'employee' });
-  writeAccessChange();
-  appendAuditEvent(context, { ...change, type: 'member_updated', subjectUserId: member.id });
+  await writeAccessChange();
+  await recordAuditEvent(context, { ...change, type: 'member_updated', subjectUserId: member.id });
 });

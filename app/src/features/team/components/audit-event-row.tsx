@@ -3,6 +3,7 @@ import {
   isolateText,
   type AuditEvent,
   type AuditEventType,
+  type AuditIdentity,
   type Grant,
   type Permission,
 } from '@tafaddal/domain';
@@ -11,10 +12,13 @@ import type { IconName } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
+import { isolateLtr } from '@/infrastructure/i18n/direction';
 import { useDirection } from '@/infrastructure/i18n/locale.store';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useProjectFormatters } from '@/infrastructure/session/project-formatters.hook';
 import type { Tone } from '@/theme/theme';
+import { useChannelListFormatter } from '../hooks/channel-list-formatter.hook';
+import { AuditChangeLines } from './audit-change-lines';
 
 const EVENT_TILES: Record<AuditEventType, { icon: IconName; tone: Tone }> = {
   project_created: { icon: 'flag-outline', tone: 'success' },
@@ -38,6 +42,17 @@ const EVENT_TILES: Record<AuditEventType, { icon: IconName; tone: Tone }> = {
   channel_disconnected: { icon: 'unlink-outline', tone: 'danger' },
   channel_assistant_enabled: { icon: 'sparkles', tone: 'assistant' },
   channel_assistant_disabled: { icon: 'sparkles-outline', tone: 'neutral' },
+  business_details_updated: { icon: 'storefront-outline', tone: 'primary' },
+  business_hours_updated: { icon: 'time-outline', tone: 'primary' },
+  business_info_updated: { icon: 'document-text-outline', tone: 'primary' },
+  faq_entry_added: { icon: 'help-circle-outline', tone: 'success' },
+  faq_entry_updated: { icon: 'help-circle-outline', tone: 'primary' },
+  faq_entry_deleted: { icon: 'trash-outline', tone: 'danger' },
+  faq_imported: { icon: 'download-outline', tone: 'primary' },
+  catalog_item_added: { icon: 'pricetags-outline', tone: 'success' },
+  catalog_item_updated: { icon: 'pricetags-outline', tone: 'primary' },
+  catalog_item_deleted: { icon: 'trash-outline', tone: 'danger' },
+  catalog_imported: { icon: 'download-outline', tone: 'primary' },
 };
 
 const OFFER_EVENT_TYPES: AuditEventType[] = ['member_invited', 'invitation_updated', 'invitation_resent'];
@@ -45,7 +60,9 @@ const OFFER_EVENT_TYPES: AuditEventType[] = ['member_invited', 'invitation_updat
 function GrantChangeLines({ type, before, after }: Pick<AuditEvent, 'type' | 'before'> & { after: Grant }): ReactNode {
   const { t } = useTranslation('team');
   const { formatList } = useProjectFormatters();
-  const { added, removed, inboxScope } = getGrantChanges(before, after);
+  const formatChannels = useChannelListFormatter();
+  const { added, removed, inboxScope, addsChannels, removesChannels } = getGrantChanges(before, after);
+  const isChannelLimited = after.permissions.includes('inbox') && Boolean(before?.channelIds ?? after.channelIds);
   const formatPermissions = (permissions: Permission[]): string =>
     formatList(permissions.map((permission) => t(`permissions.${permission}.label`)));
   const addedLabel = t(OFFER_EVENT_TYPES.includes(type) ? 'audit.offered' : 'audit.added');
@@ -53,6 +70,11 @@ function GrantChangeLines({ type, before, after }: Pick<AuditEvent, 'type' | 'be
     { label: addedLabel, color: 'success', text: formatPermissions(added) },
     { label: t('audit.removed'), color: 'danger', text: formatPermissions(removed) },
     { label: t('audit.scope'), color: 'textMuted', text: inboxScope && t(`scopes.${inboxScope}`) },
+    {
+      label: t('channels.label'),
+      color: 'textMuted',
+      text: isChannelLimited && (addsChannels || removesChannels) && formatChannels(after),
+    },
   ] as const;
   return lines
     .filter(({ text }) => text)
@@ -72,16 +94,21 @@ export function AuditEventRow({ event, staffNames }: AuditEventRowProps): ReactN
   const { t } = useTranslation('team');
   const direction = useDirection();
   const { formatDateTime } = useProjectFormatters();
-  const getName = (userId: string): string => staffNames.get(userId) || t('audit.formerMember');
-  const actor = isolateText(getName(event.actorUserId));
-  const subject = isolateText(event.subjectUserId ? getName(event.subjectUserId) : (event.subjectLabel ?? ''));
+  const getName = (userId: string, identity?: AuditIdentity | null): string =>
+    (identity ? identity.name || identity.email : staffNames.get(userId)) || t('audit.formerMember');
+  const actor = isolateText(getName(event.actorUserId, event.actor));
+  const subject = isolateText(
+    event.subjectUserId ? getName(event.subjectUserId, event.subject) : (event.subjectLabel ?? ''),
+  );
   return (
     <ListRow leading={<IconTile {...EVENT_TILES[event.type]} />}>
       {/* A sentence can start with a name in the other script, so its direction is explicit. */}
       <Text direction={direction}>{t(`audit.events.${event.type}`, { actor, subject })}</Text>
       {event.after && <GrantChangeLines type={event.type} before={event.before} after={event.after} />}
-      <Text variant="caption" color="textMuted">
+      <AuditChangeLines event={event} />
+      <Text variant="caption" color="textMuted" direction={direction}>
         {formatDateTime(event.createdAt)}
+        {event.actor?.email ? ` · ${isolateLtr(event.actor.email)}` : null}
       </Text>
     </ListRow>
   );

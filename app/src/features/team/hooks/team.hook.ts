@@ -1,4 +1,4 @@
-import type { AuditEvent, WithId } from '@tafaddal/domain';
+import type { AuditEvent, Member, WithId } from '@tafaddal/domain';
 import { useMemo } from 'react';
 import {
   useLiveQuery,
@@ -9,10 +9,14 @@ import {
 import { useStaff, useStaffNames } from '@/infrastructure/session/directory.hook';
 import { useProject, useProjectScope } from '@/infrastructure/session/session.hook';
 import { createTeamList, type TeamListItem } from '../services/team-list';
-import { getAuditEventsQuery, getMembersQuery } from '../services/team.service';
+import { getAuditEventsQuery, getMembersQuery, type AuditFilter } from '../services/team.service';
+
+export function useMembers(): LiveResult<WithId<Member>[]> {
+  return useLiveQuery(getMembersQuery(useProjectScope(), useProject().limits.members));
+}
 
 export function useTeamList(searchText: string): LiveResult<TeamListItem[]> & { hasOnlyOwner: boolean } {
-  const { data: members, ...state } = useLiveQuery(getMembersQuery(useProjectScope(), useProject().limits.members));
+  const { data: members, ...state } = useMembers();
   const staffNames = useStaffNames();
   const data = useMemo(
     () => members && createTeamList(members, staffNames, searchText),
@@ -21,8 +25,8 @@ export function useTeamList(searchText: string): LiveResult<TeamListItem[]> & { 
   return { ...state, data, hasOnlyOwner: members?.length === 1 };
 }
 
-export function useAuditEvents(): PagedResult<WithId<AuditEvent>> {
-  const events = usePagedLiveQuery(getAuditEventsQuery(useProjectScope()));
-  // Without the directory, every actor would be shown as a former member.
+export function useAuditEvents(filter: AuditFilter): PagedResult<WithId<AuditEvent>> {
+  const events = usePagedLiveQuery(getAuditEventsQuery(useProjectScope(), filter));
+  // Without the directory, an event without `actor` would name a former member.
   return useStaff().isPending ? { ...events, data: undefined } : events;
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListScreen } from '@/components/ui/list-screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
@@ -6,11 +6,14 @@ import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useStaffNames } from '@/infrastructure/session/directory.hook';
 import type { StackScreenProps } from '@/navigation/routes';
 import { AuditEventRow } from '../components/audit-event-row';
+import { AuditFilters } from '../components/audit-filters';
 import { useAuditEvents } from '../hooks/team.hook';
+import type { AuditFilter } from '../services/team.service';
 
 export function AuditLogScreen({ navigation }: StackScreenProps<'AuditLog'>): ReactNode {
   const { t } = useTranslation(['team', 'navigation']);
-  const events = useAuditEvents();
+  const [filter, setFilter] = useState<AuditFilter>({});
+  const events = useAuditEvents(filter);
   const staffNames = useStaffNames();
   return (
     <ListScreen
@@ -21,13 +24,23 @@ export function AuditLogScreen({ navigation }: StackScreenProps<'AuditLog'>): Re
           onBack={navigation.goBack}
         />
       }
+      toolbar={<AuditFilters filter={filter} onChange={setFilter} />}
       query={events}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <AuditEventRow event={item} staffNames={staffNames} />}
       onEndReached={events.loadMore}
       isLoadingMore={events.isLoadingMore}
       emptyState={
-        <EmptyState icon="document-text-outline" title={t('audit.emptyTitle')} message={t('audit.emptyMessage')} />
+        filter.actorUserId || filter.category ? (
+          <EmptyState
+            icon="funnel-outline"
+            tone="neutral"
+            title={t('audit.noMatches')}
+            action={{ label: t('audit.clearFilter'), onPress: () => setFilter({}) }}
+          />
+        ) : (
+          <EmptyState icon="document-text-outline" title={t('audit.emptyTitle')} message={t('audit.emptyMessage')} />
+        )
       }
     />
   );

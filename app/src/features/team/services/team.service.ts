@@ -1,5 +1,5 @@
-import type { AuditEvent, Member, WithId } from '@tafaddal/domain';
-import { orderBy, query } from 'firebase/firestore';
+import { listAuditEventTypes, type AuditCategory, type AuditEvent, type Member, type WithId } from '@tafaddal/domain';
+import { orderBy, query, where } from 'firebase/firestore';
 import { getProjectCollection, type ProjectScope } from '@/infrastructure/firestore/collections';
 import { defineQuery, type QueryDefinition } from '@/infrastructure/firestore/query-definition';
 
@@ -14,10 +14,22 @@ export function getMembersQuery(scope: ProjectScope, memberLimit: number): Query
   });
 }
 
-export function getAuditEventsQuery(scope: ProjectScope): QueryDefinition<WithId<AuditEvent>> {
+export interface AuditFilter {
+  actorUserId?: string;
+  category?: AuditCategory;
+}
+
+export function getAuditEventsQuery(
+  scope: ProjectScope,
+  filter: AuditFilter = {},
+): QueryDefinition<WithId<AuditEvent>> {
+  const conditions = [
+    ...(filter.actorUserId ? [where('actorUserId', '==', filter.actorUserId)] : []),
+    ...(filter.category ? [where('type', 'in', listAuditEventTypes(filter.category))] : []),
+  ];
   return defineQuery(getProjectCollection(scope, 'auditEvents'), {
-    parameters: ['newestFirst'],
+    parameters: ['newestFirst', filter],
     limit: AUDIT_PAGE_SIZE,
-    build: (events) => query(events, orderBy('createdAt', 'desc')),
+    build: (events) => query(events, ...conditions, orderBy('createdAt', 'desc')),
   });
 }
