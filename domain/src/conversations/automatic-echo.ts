@@ -2,7 +2,7 @@ import { SECOND_MS } from '../durations';
 import type { Conversation, RecentEcho } from './conversation';
 
 // Meta echoes a greeting or away message exactly like a reply typed in its own app, so only timing tells them apart.
-const AUTOMATIC_ECHO_WINDOW_MS = 15 * SECOND_MS;
+export const AUTOMATIC_ECHO_WINDOW_MS = 15 * SECOND_MS;
 /** In an open conversation, a customer message later than this after an echo is a response to it. */
 const MIN_RESPONSE_TIME_MS = 5 * SECOND_MS;
 

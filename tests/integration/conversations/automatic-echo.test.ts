@@ -46,6 +46,16 @@ describe.each(['whatsapp', 'messenger', 'instagram'])('a greeting on %s', async 
   });
 });
 
+it('recognizes a greeting that arrives after later messages', async () => {
+  const { channel } = await createAssistantProject(server);
+  const { customer, readConversation } = await channel.startConversation();
+  const greetedAt = new Date(+clock.now() + SECOND_MS);
+  clock.advance(MINUTE_MS);
+  await customer.sendMessage(DELIVERY_QUESTION);
+  await graphApi.sendProviderAppReply(customer, 'نرد عليك بأقرب وقت', greetedAt);
+  expect(await readConversation()).toMatchObject({ status: 'bot' });
+});
+
 describe('without the assistant', async () => {
   const channel = await connectTestChannel(server, project);
 

@@ -44,6 +44,8 @@ export interface MessageEvent extends EventBase {
   type: 'message' | 'echo';
   externalId: string;
   content: InboundContent;
+  /** Set by the ingest on an echo that it already knows to be a greeting or away message. */
+  isAutomatic?: boolean;
 }
 
 export interface ReceiptEvent extends EventBase {

@@ -119,7 +119,11 @@ export function appendInboundMessage(
     ...content,
     ...(event.type === 'message'
       ? { sender: 'customer', deliveryState: 'delivered', inboundSequence }
-      : { sender: 'employee', deliveryState: 'sent', isAutomatic: isAutomaticEcho(conversation, sentAt) }),
+      : {
+          sender: 'employee',
+          deliveryState: 'sent',
+          isAutomatic: event.isAutomatic || isAutomaticEcho(conversation, sentAt),
+        }),
     conversationId,
     sentAt,
     externalId,

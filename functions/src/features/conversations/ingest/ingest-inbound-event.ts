@@ -13,6 +13,7 @@ import { applyAmendment } from './apply-amendment';
 import { applyContactChange } from './apply-contact-change';
 import { applyReceipt, applyWatermark } from './apply-receipt';
 import { batchInboundMessage } from './batch-inbound-message';
+import { followsCustomerMessage } from './find-message';
 import { matchOutgoingMessage } from './match-outgoing-message';
 import { resolveContact, type SourceChannel } from './resolve-contact';
 
@@ -42,7 +43,10 @@ export async function ingestInboundEvent(
     case 'receipt': {
       const match = await matchOutgoingMessage(dependencies, conversationRef, event, kind);
       if (event.type === 'receipt' && match) await applyReceipt(dependencies, conversationRef, match, event);
-      if (event.type === 'echo' && !match) await batchInboundMessage(dependencies, source, event);
+      if (event.type === 'echo' && !match) {
+        const isAutomatic = await followsCustomerMessage(conversationRef, event.occurredAt);
+        await batchInboundMessage(dependencies, source, { ...event, isAutomatic });
+      }
       return;
     }
     case 'watermark':
