@@ -43,6 +43,7 @@ export * from './operations/callable-path';
 export * from './operations/errors';
 export * from './operations/revision';
 export * from './orders/order';
+export * from './orders/order-totals';
 export * from './projects/business-hours';
 export * from './projects/local-date';
 export * from './projects/money';

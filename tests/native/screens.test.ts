@@ -14,8 +14,8 @@ it.each([
   // Without Intl.PluralRules, i18next would choose دقيقة.
   ['waiting', 'shop', ['7 دقائق', 'العميل طلب موظفاً']],
   ['conversation/conversation', 'shop', ['rayhan.example.com', 'مثل هذه الكعكة', 'اليوم', /\+962 7 9123 4567/]],
-  ['orders', 'shop', [/12\.75 د\.أ/, /^3\s×\s.كنافة/]],
-  ['orders/order', 'shop', ['كنافة', /4\.25 د\.أ/]],
+  ['orders', 'shop', [/12\.750 د\.أ/, /^3\s×\s.كنافة/]],
+  ['orders/order', 'shop', ['كنافة', /4\.250 د\.أ/]],
   ['calendar', 'clinic', [/الثلاثاء، 10 مارس/]],
   ['calendar/appointment', 'clinic', [/تنظيف أسنان/, /3:00 م/]],
   ['analytics', 'shop', ['15', /\+50%/]],
@@ -45,6 +45,6 @@ it("shows the assistant's answer with its card", async () => {
   await renderApp('assistant');
   await pressButton('اعرض الطلبات الجديدة');
   expect(await screen.findByText('طلب واحد جديد.')).toBeOnTheScreen();
-  expect(await screen.findByText(/12\.75 د\.أ/)).toBeOnTheScreen();
+  expect(await screen.findByText(/12\.750 د\.أ/)).toBeOnTheScreen();
   expect(findStringsOutsideText(screen.toJSON())).toEqual([]);
 });

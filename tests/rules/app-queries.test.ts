@@ -20,6 +20,7 @@ import {
   getCustomerOrdersQuery,
   getOrderSearchQuery,
   getOrdersQuery,
+  getSharedLocationQuery,
 } from '@tafaddal/app/src/features/orders/services/orders.service';
 import { getAuditEventsQuery, getMembersQuery } from '@tafaddal/app/src/features/team/services/team.service';
 import {
@@ -88,6 +89,7 @@ const QUERY_MATRIX = [
   [getMessagesQuery, 'bot', withScope('bot'), WHOLE_INBOX],
   [getMessagesQuery, 'assigned to scopedInbox', withScope('own'), [...WHOLE_INBOX, 'scopedInbox']],
   [getMessagesQuery, 'waiting', withScope('waiting'), INBOX],
+  [getSharedLocationQuery, '', withScope('waiting'), INBOX],
   [getRecentAlertsQuery, '', withMember, ANY_INBOX],
   [getRecentNotificationsQuery, '', withUser('onlyInbox'), ['onlyInbox']],
   [getFaqEntriesQuery, '', withScope(), [...SETTINGS, ...ANY_INBOX]],

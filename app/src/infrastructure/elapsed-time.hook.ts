@@ -7,7 +7,7 @@ function subscribeToClock(onTick: () => void): () => void {
 }
 
 /** Evaluates `select` every second, and renders again only when its result changes. */
-export function useClockValue<Value extends number | boolean>(select: (now: Date) => Value): Value {
+export function useClockValue<Value extends number | boolean | string>(select: (now: Date) => Value): Value {
   return useSyncExternalStore(subscribeToClock, () => select(new Date()));
 }
 

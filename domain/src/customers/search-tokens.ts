@@ -47,6 +47,11 @@ export function createSearchTokens({ name, phone }: CustomerDetails): Customer['
   return Object.fromEntries(tokens.map((token) => [token, true]));
 }
 
+/** The tokens of `name` as an array, which a query can filter on together with an order. */
+export function createNameTokens(name: string | null): string[] {
+  return Object.keys(createSearchTokens({ name, phone: null }));
+}
+
 /**
  * A customer matches `query` if they have all tokens of any one set. The exact set comes first, so that a customer
  * named only "محمد" is not lost among the many whose name begins with it.

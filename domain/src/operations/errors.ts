@@ -102,7 +102,10 @@ export const knowledgeErrors = {
   faq_length_limit_reached: 'resource-exhausted',
 } satisfies ErrorTable;
 
-export const ordersErrors = { order_total_too_large: 'invalid-argument' } satisfies ErrorTable;
+export const ordersErrors = {
+  order_total_too_large: 'invalid-argument',
+  paid_amount_exceeds_total: 'invalid-argument',
+} satisfies ErrorTable;
 
 export const projectsErrors = {
   project_limit_reached: 'resource-exhausted',

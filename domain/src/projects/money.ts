@@ -7,10 +7,13 @@ export function getCurrencyDecimals(currency: string): 2 | 3 {
   return THREE_DECIMAL_CURRENCIES.includes(currency) ? 3 : 2;
 }
 
-/** Sums in decimal arithmetic and rounds the sum half up to the decimals of `currency`, so 1 × 1.005 SAR gives 1.01. */
+/** Rounds half up to the decimals of `currency`, so 1.005 SAR gives 1.01. */
+export function roundMoney(amount: Big.BigSource, currency: string): number {
+  return new Big(amount).round(getCurrencyDecimals(currency), Big.roundHalfUp).toNumber();
+}
+
+/** Sums in decimal arithmetic, and rounds only the sum. */
 export function calculateItemsTotal(items: { qty: number; unitPrice: number }[], currency: string): number {
-  return items
-    .reduce((sum, item) => sum.plus(new Big(item.unitPrice).times(item.qty)), new Big(0))
-    .round(getCurrencyDecimals(currency), Big.roundHalfUp)
-    .toNumber();
+  const sum = items.reduce((subtotal, item) => subtotal.plus(new Big(item.unitPrice).times(item.qty)), new Big(0));
+  return roundMoney(sum, currency);
 }

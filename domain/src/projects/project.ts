@@ -14,6 +14,8 @@ export interface Project extends Revisioned {
   type: ProjectType;
   timezone: string;
   currency: string;
+  /** The values that `currency` had before, oldest first. Absent until it first changes. */
+  previousCurrencies?: string[];
   hours: HoursRange[];
   /** Absent until the first exception is saved. */
   hoursExceptions?: HoursException[];

@@ -1,7 +1,13 @@
 import type { MigrationStep } from './migration-step';
 import { addAuditIdentities } from './steps/add-audit-identities';
 import { encryptChannelSecrets } from './steps/encrypt-channel-secrets';
+import { indexOrderNames } from './steps/index-order-names';
 import { replacePreviewImages } from './steps/replace-preview-images';
 
 /** What turns a project of `schemaVersion` 1 into one of 2, in order. Each is a `defineMigrationStep` in `steps/`. */
-export const MIGRATION_STEPS: MigrationStep[] = [encryptChannelSecrets, replacePreviewImages, addAuditIdentities];
+export const MIGRATION_STEPS: MigrationStep[] = [
+  encryptChannelSecrets,
+  replacePreviewImages,
+  addAuditIdentities,
+  indexOrderNames,
+];

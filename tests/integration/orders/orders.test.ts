@@ -41,6 +41,13 @@ describe('saveOrder', () => {
       conversationId: null,
       items: [{ name: 'قهوة عربية', qty: 1, unitPrice: 1.005 }],
       total: 1.01,
+      currency: 'SAR',
+      dueAt: null,
+      fulfillment: null,
+      address: '',
+      paidAmount: 0,
+      isUnpaid: true,
+      customerNameTokens: ['ن', 'نو', 'نور', 'نوره', '=نوره'],
       notes: 'بدون سكر',
       status: 'new',
       createdAt: new Date('2030-01-16T09:00:00Z'),
@@ -80,6 +87,9 @@ describe('saveOrder', () => {
     ['0 items', { items: [] }, 'invalid_input'],
     ['201 items', { items: Array(201).fill(ITEM) }, 'invalid_input'],
     ['total=1e14', { items: [{ ...ITEM, qty: 1e5, unitPrice: 1e9 }] }, 'order_total_too_large'],
+    ['paidAmount above the total', { paidAmount: 25.01 }, 'paid_amount_exceeds_total'],
+    ['paidAmount=-1', { paidAmount: -1 }, 'invalid_input'],
+    ['an unknown catalogItemId', { items: [{ ...ITEM, catalogItemId: 'unknown' }] }, 'not_found'],
     ['an unknown customerId', { customerId: 'unknown' }, 'not_found'],
   ] as const)('refuses %s and stores nothing', async (_description, overrides, reason) => {
     const { saveOrder, listOrderNumbers } = await createShop();
@@ -90,6 +100,69 @@ describe('saveOrder', () => {
   it('refuses an order in a clinic', async () => {
     const { saveOrder } = await createShop({ type: 'clinic' });
     await expectRefusal(saveOrder(), 'wrong_project_type');
+  });
+});
+
+describe('due time, fulfillment and payment', () => {
+  it('keeps the fields that an edit omits, and clears those that are null', async () => {
+    const { saveOrder, readOrder } = await createShop();
+    const fields = { fulfillment: 'delivery', address: 'حي النرجس', paidAmount: 10 };
+    await saveOrder({ ...fields, dueAt: '2030-01-17T17:00:00+03:00' });
+    await saveOrder({ notes: 'هدية' });
+    expect(await readOrder()).toMatchObject({ ...fields, dueAt: new Date('2030-01-17T14:00:00Z'), isUnpaid: true });
+    await saveOrder({ dueAt: null, fulfillment: null, address: null });
+    expect(await readOrder()).toMatchObject({ dueAt: null, fulfillment: null, address: '', paidAmount: 10 });
+  });
+
+  it('updates isUnpaid when the items of a paid order change', async () => {
+    const { saveOrder, readOrder } = await createShop();
+    await saveOrder({ paidAmount: 25 });
+    await saveOrder({ items: [{ ...ITEM, qty: 1 }] });
+    expect(await readOrder()).toMatchObject({ total: 12.5, paidAmount: 25, isUnpaid: false });
+    await saveOrder({ items: [ITEM, ITEM] });
+    expect(await readOrder()).toMatchObject({ total: 50, isUnpaid: true });
+  });
+});
+
+it('accepts a fractional qty only for an item that is sold by weight, also after its deletion', async () => {
+  const { owner, saveOrder, readOrder } = await createShop();
+  await owner.call('saveCatalogItem', {
+    catalogItemId: 'kilo',
+    name: 'كنافة',
+    price: 8,
+    unit: 'كيلو',
+    soldByWeight: true,
+  });
+  await owner.call('saveCatalogItem', { catalogItemId: 'box', name: 'برازق', price: 4 });
+  await expectRefusal(saveOrder({ items: [{ ...ITEM, qty: 0.5, catalogItemId: 'box' }] }), 'invalid_input');
+  await expectRefusal(saveOrder({ items: [{ ...ITEM, qty: 0, catalogItemId: 'kilo' }] }), 'invalid_input');
+  await saveOrder({ items: [{ ...ITEM, qty: 0.5, catalogItemId: 'kilo' }] });
+  await owner.call('deleteCatalogItem', { catalogItemId: 'kilo' });
+  await saveOrder({ items: [{ ...ITEM, qty: 0.25, catalogItemId: 'kilo' }] });
+  expect(await readOrder()).toMatchObject({ total: 3.13, items: [{ qty: 0.25, unit: 'كيلو' }] });
+});
+
+describe('currency', () => {
+  const items = [
+    { name: 'معمول', qty: 3, unitPrice: 0.125 },
+    { name: 'قهوة', qty: 1, unitPrice: 1.25 },
+  ];
+
+  it.each(['JOD', 'KWD', 'BHD'])('keeps %s and its 3 decimals after the project changes currency', async (currency) => {
+    const { owner, saveOrder, readOrder } = await createShop();
+    await owner.call('updateProject', { currency });
+    await saveOrder();
+    await owner.call('updateProject', { currency: 'USD' });
+    await saveOrder({ items });
+    expect(await readOrder()).toMatchObject({ currency, total: 1.625 });
+  });
+
+  it('keeps the currency, total and unrecorded payment of a release 1 order through an edit', async () => {
+    const { project, owner, customerId, saveOrder, readOrder } = await createShop({ timezone: 'Asia/Amman' });
+    await project.ref.collection('orders').doc('order').set({ customerId, conversationId: null, items, total: 1.63 });
+    for (const currency of ['USD', 'SAR']) await owner.call('updateProject', { currency });
+    await saveOrder({ items, notes: 'هدية' });
+    expect(await readOrder()).toMatchObject({ currency: 'JOD', total: 1.63, paidAmount: null, isUnpaid: false });
   });
 });
 

@@ -1,4 +1,13 @@
-import { addLocalDays, DAY_MS, getLocalDate, HOUR_MS, MINUTE_MS, type Locale, type LocalDate } from '@tafaddal/domain';
+import {
+  addLocalDays,
+  DAY_MS,
+  getCurrencyDecimals,
+  getLocalDate,
+  HOUR_MS,
+  MINUTE_MS,
+  type Locale,
+  type LocalDate,
+} from '@tafaddal/domain';
 import { i18n } from './i18n';
 
 const DATE_STYLES = {
@@ -102,8 +111,8 @@ function createFormatters(locale: Locale): Formatters {
       getNumberFormat({
         style: 'currency',
         currency,
-        minimumFractionDigits: Number.isInteger(amount) ? 0 : 2,
-        maximumFractionDigits: 3,
+        minimumFractionDigits: getCurrencyDecimals(currency),
+        maximumFractionDigits: getCurrencyDecimals(currency),
       })
         .format(amount)
         // CLDR ends Arabic currency symbols with a period, which reads as the end of a sentence.

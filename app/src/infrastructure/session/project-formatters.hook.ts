@@ -9,7 +9,7 @@ interface BoundFormatters {
   formatRelativeDay(instant: Date): string;
   formatTimestamp(instant: Date): string;
   formatDateTime(instant: Date): string;
-  formatMoney(amount: number): string;
+  formatMoney(amount: number, currency?: string): string;
 }
 
 /** The formatters of the user's language, bound to the project's timezone and currency. */
@@ -24,7 +24,7 @@ export function useProjectFormatters(): Omit<Formatters, keyof BoundFormatters> 
       formatRelativeDay: (instant) => formatters.formatRelativeDay(instant, timezone),
       formatTimestamp: (instant) => formatters.formatTimestamp(instant, timezone),
       formatDateTime: (instant) => formatters.formatDateTime(instant, timezone),
-      formatMoney: (amount) => formatters.formatMoney(amount, currency),
+      formatMoney: (amount, amountCurrency = currency) => formatters.formatMoney(amount, amountCurrency),
     }),
     [formatters, timezone, currency],
   );

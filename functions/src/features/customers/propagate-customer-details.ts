@@ -1,4 +1,4 @@
-import type { CustomerLink } from '@tafaddal/domain';
+import { createNameTokens, type CustomerLink } from '@tafaddal/domain';
 import { APPOINTMENTS, CONVERSATIONS, CUSTOMERS, ORDERS } from '@server/infrastructure/firestore/collections';
 import { processDocuments } from '@server/infrastructure/firestore/process-documents';
 import { readDocument } from '@server/infrastructure/firestore/read';
@@ -21,7 +21,9 @@ export const propagateCustomerDetails = defineTaskHandler(PROPAGATE_CUSTOMER_DET
     await processDocuments(records, ({ ref }) =>
       db.runTransaction(async (transaction) => {
         const customer = await readDocument(customerRef, transaction);
-        if (customer) transaction.update(ref, { customerName: customer.name, customerPhone: customer.phone });
+        if (!customer) return;
+        const searchFields = collection === ORDERS && { customerNameTokens: createNameTokens(customer.name) };
+        transaction.update(ref, { customerName: customer.name, customerPhone: customer.phone, ...searchFields });
       }),
     );
   }

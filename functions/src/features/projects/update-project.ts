@@ -18,6 +18,10 @@ export const updateProject = defineMutation('updateProject', async (context) => 
   }
   const fields = reviseFields(project, changes, expectedRevision);
   transaction.update(project.ref, { ...fields, knowledgeVersion: project.knowledgeVersion + 1 });
+  if (changes.currency !== undefined && changes.currency !== project.currency) {
+    const previousCurrencies = [...new Set([...(project.previousCurrencies ?? []), project.currency])];
+    transaction.update(project.ref, { previousCurrencies });
+  }
   if (changes.waitThresholdMin !== undefined && changes.waitThresholdMin !== project.waitThresholdMin) {
     enqueueTask(context, RESCHEDULE_WAIT_ALERTS, {});
   }

@@ -26,7 +26,7 @@ export function CatalogItemSheet({ item, onCreated, onAddAnother, onClose }: Cat
   const { type } = useProject();
   const currencySymbol = useProjectFormatters()
     .formatMoney(0)
-    .replace(/[\d\s]/g, '');
+    .replace(/0\.0+|\s/g, '');
   const form = useCatalogItemForm(item, onCreated);
   const deletion = useOperation('deleteCatalogItem', { onSuccess: () => showToast({ message: t(`${type}.deleted`) }) });
 

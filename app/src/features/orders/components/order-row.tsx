@@ -11,7 +11,7 @@ import { useDirection } from '@/infrastructure/i18n/locale.store';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useProjectFormatters } from '@/infrastructure/session/project-formatters.hook';
 import { useIsWideLayout } from '@/theme/is-wide-layout.hook';
-import { useItemsSummary } from '../hooks/order-labels.hook';
+import { useItemsSummary, useOrderMoneyFormatter } from '../hooks/order-labels.hook';
 import { NEXT_ORDER_STATUS, ORDER_STATUS_APPEARANCE } from '../services/order-status';
 import { useStyles } from './order-row.styles';
 import { OrderStatusBadge } from './order-status-badge';
@@ -42,7 +42,8 @@ export const OrderRow = memo(function OrderRow({
   const styles = useStyles();
   const direction = useDirection();
   const isWideLayout = useIsWideLayout();
-  const { formatMoney, formatTimestamp } = useProjectFormatters();
+  const { formatTimestamp } = useProjectFormatters();
+  const formatMoney = useOrderMoneyFormatter(order);
   const customerTitle = useCustomerTitle({ name: order.customerName, phone: order.customerPhone });
   const itemsSummary = useItemsSummary(order.items);
   const orderTitle = t('orderNumber', { number: order.number });

@@ -1,19 +1,35 @@
-import { isolateText, type Order, type OrderItem } from '@tafaddal/domain';
+import { getOrderCurrency, isolateText, type Order, type OrderItem } from '@tafaddal/domain';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useProjectFormatters } from '@/infrastructure/session/project-formatters.hook';
+import { useProject } from '@/infrastructure/session/session.hook';
 
 const SUMMARY_ITEM_COUNT = 3;
+
+export function formatQuantity({ qty, unit }: Pick<OrderItem, 'qty' | 'unit'>): string {
+  return unit ? `${qty}\u00A0${isolateText(unit)}` : String(qty);
+}
+
+export function formatOrderItem(item: OrderItem): string {
+  return `${formatQuantity(item)}\u00A0×\u00A0${isolateText(item.name)}`;
+}
+
+/** Returns a function that formats an amount in the currency of `order`. */
+export function useOrderMoneyFormatter(order: Pick<Order, 'currency'>): (amount: number) => string {
+  const { formatMoney } = useProjectFormatters();
+  const currency = getOrderCurrency(order, useProject());
+  return (amount) => formatMoney(amount, currency);
+}
 
 export function useItemsSummary(items: OrderItem[]): string {
   const { t } = useTranslation('orders');
   const { formatList } = useProjectFormatters();
-  const labels = items.slice(0, SUMMARY_ITEM_COUNT).map(({ qty, name }) => `${qty}\u00A0×\u00A0${isolateText(name)}`);
+  const labels = items.slice(0, SUMMARY_ITEM_COUNT).map(formatOrderItem);
   const omittedCount = items.length - labels.length;
   return formatList(omittedCount > 0 ? [...labels, t('moreItems', { count: omittedCount })] : labels);
 }
 
 /** The items followed by the total. */
-export function useOrderSummary({ items, total }: Pick<Order, 'items' | 'total'>): string {
-  const { formatMoney } = useProjectFormatters();
-  return `${useItemsSummary(items)} · ${formatMoney(total)}`;
+export function useOrderSummary(order: Pick<Order, 'items' | 'total' | 'currency'>): string {
+  const formatMoney = useOrderMoneyFormatter(order);
+  return `${useItemsSummary(order.items)} · ${formatMoney(order.total)}`;
 }

@@ -1,4 +1,4 @@
-import type { OrderStatus } from '@tafaddal/domain';
+import type { Fulfillment, OrderStatus } from '@tafaddal/domain';
 import type { IconName } from '@/components/ui/icon';
 import type { Tone } from '@/theme/theme';
 
@@ -6,7 +6,7 @@ export const ORDER_STATUS_APPEARANCE: Record<OrderStatus, { icon: IconName; tone
   new: { icon: 'receipt-outline', tone: 'primary' },
   preparing: { icon: 'hourglass-outline', tone: 'warning' },
   ready: { icon: 'bag-check-outline', tone: 'success' },
-  delivered: { icon: 'checkmark-done', tone: 'success' },
+  delivered: { icon: 'checkmark-done', tone: 'neutral' },
   cancelled: { icon: 'close-circle-outline', tone: 'danger' },
 };
 
@@ -18,3 +18,8 @@ export const NEXT_ORDER_STATUS = {
   delivered: null,
   cancelled: null,
 } as const satisfies Record<OrderStatus, OrderStatus | null>;
+
+export const FULFILLMENT_ICONS: Record<Fulfillment, IconName> = {
+  pickup: 'storefront-outline',
+  delivery: 'car-outline',
+};

@@ -1,6 +1,11 @@
-import type { Order, OrderStatus, WithId } from '@tafaddal/domain';
-import { and, or, orderBy, query, where } from 'firebase/firestore';
-import { getProjectCollection, type ProjectScope } from '@/infrastructure/firestore/collections';
+import type { Message, Order, OrderStatus, WithId } from '@tafaddal/domain';
+import { and, collection, or, orderBy, query, where } from 'firebase/firestore';
+import {
+  createConverter,
+  getProjectCollection,
+  getProjectDocument,
+  type ProjectScope,
+} from '@/infrastructure/firestore/collections';
 import { defineQuery, type QueryDefinition } from '@/infrastructure/firestore/query-definition';
 
 const PAGE_SIZE = 30;
@@ -38,5 +43,21 @@ export function getOrderSearchQuery(
     parameters: ['search', number, ...customerIds],
     limit: PAGE_SIZE,
     build: (orders) => query(orders, or(...numberConditions, ...customerConditions), orderBy('number', 'desc')),
+  });
+}
+
+/** The newest location that the customer sent. */
+export function getSharedLocationQuery(scope: ProjectScope, conversationId: string): QueryDefinition<WithId<Message>> {
+  const conversation = getProjectDocument(scope, 'conversations', conversationId);
+  return defineQuery(collection(conversation, 'messages').withConverter(createConverter<Message>()), {
+    parameters: ['sharedLocation'],
+    limit: 1,
+    build: (messages) =>
+      query(
+        messages,
+        where('contentType', '==', 'location'),
+        where('sender', '==', 'customer'),
+        orderBy('sentAt', 'desc'),
+      ),
   });
 }
