@@ -151,7 +151,7 @@ export const scheduleDeadline: TransitionStep = (state, context) => {
   }
   const replyDueAt =
     state.status === 'bot'
-      ? addMilliseconds(now, ASSISTANT_REPLY_TIMEOUT_MS)
+      ? addMilliseconds(now, Math.min(ASSISTANT_REPLY_TIMEOUT_MS, context.waitThresholdMin * MINUTE_MS))
       : addThreshold(getUnansweredSince(state, now) ?? now, context);
   return { changes: { replyDueAt: state.replyDueAt ?? replyDueAt, closeDueAt: null } };
 };

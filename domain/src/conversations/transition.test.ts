@@ -142,6 +142,13 @@ describe('deadlines', () => {
     expect(changes.replyDueAt).toEqual(getInstant(31));
   });
 
+  it('gives the assistant no more than the threshold', () => {
+    const context = { now: getInstant(0), waitThresholdMin: 1 };
+    expect(transitionConversation(INITIAL_CONVERSATION_STATE, MESSAGE, context).changes.replyDueAt).toEqual(
+      getInstant(1),
+    );
+  });
+
   it('derives the start of a wait for a document without unansweredSince', () => {
     const { unansweredSince, ...state } = applyEvents(REPLY, MESSAGE).state;
     const { changes } = transitionConversation(state, OVERDUE, { now: getInstant(11), waitThresholdMin: 10 });
