@@ -18,7 +18,14 @@ const SERVER_LAYERS = [
 const APP_LAYERS = [
   ['components', 'infrastructure', 'theme'],
   ['navigation'],
-  ['features/analytics', 'features/auth', 'features/consent', 'features/customers', 'features/imports'],
+  [
+    'features/analytics',
+    'features/attachments',
+    'features/auth',
+    'features/consent',
+    'features/customers',
+    'features/imports',
+  ],
   ['features/catalog', 'features/channels', 'features/knowledge', 'features/team'],
   ['features/projects'],
   ['features/appointments', 'features/orders'],

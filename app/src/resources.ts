@@ -6,6 +6,8 @@ import { appointmentsAr } from './features/appointments/translations/appointment
 import { appointmentsEn } from './features/appointments/translations/appointments.en';
 import { assistantAr } from './features/assistant/translations/assistant.ar';
 import { assistantEn } from './features/assistant/translations/assistant.en';
+import { attachmentsAr } from './features/attachments/translations/attachments.ar';
+import { attachmentsEn } from './features/attachments/translations/attachments.en';
 import { authAr } from './features/auth/translations/auth.ar';
 import { authEn } from './features/auth/translations/auth.en';
 import { catalogAr } from './features/catalog/translations/catalog.ar';
@@ -40,6 +42,7 @@ const en = {
   analytics: analyticsEn,
   appointments: appointmentsEn,
   assistant: assistantEn,
+  attachments: attachmentsEn,
   auth: authEn,
   catalog: catalogEn,
   channels: channelsEn,
@@ -61,6 +64,7 @@ const ar = {
   analytics: analyticsAr,
   appointments: appointmentsAr,
   assistant: assistantAr,
+  attachments: attachmentsAr,
   auth: authAr,
   catalog: catalogAr,
   channels: channelsAr,

@@ -8,6 +8,7 @@ export * from './assistant/action';
 export * from './assistant/card';
 export * from './assistant/request-limits';
 export * from './auth/session';
+export * from './attachments/storage';
 export * from './auth/user';
 export * from './catalog/catalog-item';
 export * from './channels/capabilities';

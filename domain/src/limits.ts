@@ -7,7 +7,7 @@ export const LIMITS = {
   attachmentsPerMessage: 5,
   outgoingAttachmentBytes: 5 * MEGABYTE,
   incomingAttachmentBytes: 16 * MEGABYTE,
-  projectAttachmentBytes: 2048 * MEGABYTE,
+  projectAttachmentBytes: 20 * 1024 * MEGABYTE,
   webhookBodyBytes: 3 * MEGABYTE,
   businessInfoLength: 20_000,
   passageLength: 1000,

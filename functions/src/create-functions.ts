@@ -22,7 +22,7 @@ export function createFunctions(
   let dependencies: Dependencies | undefined;
   const getDependencies = (): Dependencies => (dependencies ??= loadDependencies());
   const options = { region: FUNCTIONS_REGION, memory: '512MiB', timeoutSeconds: TIMEOUT_SECONDS, secrets } as const;
-  // `runTask` and `runDueTasks` run 16 tasks at once, and each may hold a 16 MB attachment.
+  // `runTask` runs 16 downloads at once and `runDueTasks` 2 per project, and each may hold a 16 MB attachment.
   const backgroundOptions = { ...options, memory: '1GiB' } as const;
 
   const createCallable = (getName: (request: CallableRequest) => string): HttpsFunction =>

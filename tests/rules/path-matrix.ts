@@ -134,5 +134,6 @@ export const PATH_MATRIX: PathRow[] = [
   { path: `${SHOP}/linkPreviews/preview` },
   { path: `${SHOP}/outboxes/waiting` },
   { path: `${SHOP}/tasks/task` },
+  { path: `${SHOP}/abandonedTasks/task` },
   { path: `${SHOP}/unansweredQuestions/question` },
 ];

@@ -31,6 +31,7 @@ export const linking: LinkingOptions<StackParamList> = {
       AiSettings: 'settings/ai',
       AiActivity: 'settings/ai/activity',
       Team: 'settings/team',
+      Storage: 'settings/storage',
       AuditLog: 'settings/audit-log',
       AiConsent: 'ai-consent',
       Invitations: 'invitations',

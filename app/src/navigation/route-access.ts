@@ -28,6 +28,7 @@ const ROUTE_REQUIREMENTS: Record<RouteName, RouteRequirement | null> = {
   AiActivity: { access: 'settings' },
   AiConsent: { access: 'owner' },
   Team: { access: 'team' },
+  Storage: { access: 'owner' },
   AuditLog: { access: 'team' },
   Invitations: null,
   CreateProject: null,

@@ -27,6 +27,7 @@ export type StackParamList = {
   AiActivity: undefined;
   AiConsent: undefined;
   Team: undefined;
+  Storage: undefined;
   AuditLog: undefined;
   Invitations: undefined;
   CreateProject: undefined;

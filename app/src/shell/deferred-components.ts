@@ -5,6 +5,7 @@ export { PerformanceScreen } from '@/features/analytics/screens/performance.scre
 export { AppointmentSheet } from '@/features/appointments/components/appointment-sheet';
 export { CalendarScreen } from '@/features/appointments/screens/calendar.screen';
 export { AssistantScreen } from '@/features/assistant/screens/assistant.screen';
+export { StorageScreen } from '@/features/attachments/screens/storage.screen';
 export { AccountDeletionScreen } from '@/features/auth/screens/account-deletion.screen';
 export { DisplayNameScreen } from '@/features/auth/screens/display-name.screen';
 export { SignInScreen } from '@/features/auth/screens/sign-in.screen';

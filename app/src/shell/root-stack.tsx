@@ -27,6 +27,7 @@ const AiSettingsScreen = createLazyComponent('AiSettingsScreen');
 const AiActivityScreen = createLazyComponent('AiActivityScreen');
 const AiConsentScreen = createLazyComponent('AiConsentScreen');
 const TeamScreen = createLazyComponent('TeamScreen');
+const StorageScreen = createLazyComponent('StorageScreen');
 const AuditLogScreen = createLazyComponent('AuditLogScreen');
 const InvitationsScreen = createLazyComponent('InvitationsScreen');
 const CreateProjectScreen = createLazyComponent('CreateProjectScreen');
@@ -71,6 +72,7 @@ export function RootStack(): ReactNode {
           <Stack.Screen name="AiActivity" component={AiActivityScreen} />
           <Stack.Screen name="AiConsent" component={AiConsentScreen} />
           <Stack.Screen name="Team" component={TeamScreen} />
+          <Stack.Screen name="Storage" component={StorageScreen} />
           <Stack.Screen name="AuditLog" component={AuditLogScreen} />
         </Stack.Group>
       )}

@@ -22,6 +22,11 @@ const SAMPLE_MESSAGES: Record<string, CustomerContent> = {
 
 const SAMPLES_BY_KIND: Partial<Record<ChannelKind, Record<string, CustomerContent>>> = PROVIDER_SAMPLES;
 
+const SEND_FAULTS = {
+  'Refuse the next reply': { error: { code: 131026 } },
+  'Deliver the next reply, but respond 500': { status: 500, isDelivered: true },
+};
+
 let currentCustomerId = '';
 
 async function loadBubbles(customerId: string): Promise<Bubble[]> {
@@ -78,6 +83,10 @@ function renderSampleButtons(customer: MetaCustomer | undefined, kind?: ChannelK
         if (input.reportValidity()) await callConsole('editLastCustomerMessage', currentCustomerId, input.value);
       },
     },
+    ...Object.entries(SEND_FAULTS).map(([label, response]) => ({
+      label,
+      run: () => callConsole('enqueueSendResponse', response, { containing: currentCustomerId }),
+    })),
   ];
   if (customer?.phone) {
     actions.push({ label: 'Change number', run: () => callConsole('changeCustomerNumber', currentCustomerId) });

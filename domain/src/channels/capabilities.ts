@@ -32,6 +32,8 @@ export interface ChannelCapabilities {
   boldDelimiter: string | null;
   /** A media type without an entry cannot be sent. */
   media: Partial<Record<OutgoingMediaType, MediaCapability>>;
+  /** The longest time for which the provider keeps a customer's file. */
+  mediaLifetimeMs: number;
   /** The delivery states that the channel reports after `sent`. */
   receipts: readonly ReceiptState[];
   /** The inputs that `connectChannel` requires. Empty if Tafaddal hosts the channel itself. */
@@ -51,6 +53,7 @@ const CAPABILITIES = {
     textLimit: { maxSize: 4096, unit: 'characters' },
     boldDelimiter: '*',
     media: { photo: { ...PHOTO_LIMITS, maxCaptionLength: 1024 } },
+    mediaLifetimeMs: 7 * DAY_MS,
     receipts: ['delivered', 'seen'],
     credentials: ['externalId', 'businessAccountId', 'accessToken', 'appSecret'],
     hasProfileLookup: false,
@@ -62,6 +65,7 @@ const CAPABILITIES = {
     textLimit: { maxSize: 1000, unit: 'bytes' },
     boldDelimiter: null,
     media: { photo: { ...PHOTO_LIMITS, maxCaptionLength: 0 } },
+    mediaLifetimeMs: 30 * DAY_MS,
     receipts: ['seen'],
     credentials: ['externalId', 'accessToken', 'appSecret'],
     hasProfileLookup: true,
@@ -73,6 +77,7 @@ const CAPABILITIES = {
     textLimit: { maxSize: 2000, unit: 'characters' },
     boldDelimiter: null,
     media: { photo: { ...PHOTO_LIMITS, maxCaptionLength: 0 } },
+    mediaLifetimeMs: 30 * DAY_MS,
     receipts: ['delivered', 'seen'],
     credentials: ['externalId', 'accessToken', 'appSecret'],
     hasProfileLookup: true,
@@ -84,6 +89,7 @@ const CAPABILITIES = {
     textLimit: { maxSize: LIMITS.messageTextLength, unit: 'characters' },
     boldDelimiter: null,
     media: { photo: { ...PHOTO_LIMITS, maxCaptionLength: LIMITS.messageTextLength } },
+    mediaLifetimeMs: 0,
     receipts: ['delivered', 'seen'],
     credentials: [],
     hasProfileLookup: false,

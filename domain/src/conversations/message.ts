@@ -43,8 +43,8 @@ export interface Attachment {
   url: string;
   mime: string;
   fileName: string | null;
-  /** A download in state `token_expired` is repeated until the channel is reconnected. */
-  state: 'pending' | 'token_expired' | 'stored' | 'too_large' | 'unavailable';
+  /** A download in state `delayed`, `token_expired` or `storage_full` is repeated while the channel keeps the file. */
+  state: 'pending' | 'delayed' | 'token_expired' | 'storage_full' | 'stored' | 'too_large' | 'unavailable' | 'deleted';
 }
 
 export interface MessageLocation {

@@ -74,7 +74,7 @@ export const conversationsErrors = {
   message_empty: 'invalid-argument',
   attachment_too_large: 'invalid-argument',
   attachment_type_unsupported: 'invalid-argument',
-  /** Raised by the app when a queued photo's local file is gone. */
+  /** A queued photo's local file is gone, or a failed message's photo was deleted. */
   attachment_unreadable: 'invalid-argument',
   attachment_storage_full: 'resource-exhausted',
 } satisfies ErrorTable;

@@ -3,6 +3,7 @@ import { alertsOperations } from '../alerts/operations';
 import { analyticsOperations } from '../analytics/operations';
 import { appointmentsOperations } from '../appointments/operations';
 import { assistantOperations } from '../assistant/operations';
+import { attachmentsOperations } from '../attachments/operations';
 import { authOperations } from '../auth/operations';
 import { autoReplyOperations } from '../auto-reply/operations';
 import { catalogOperations } from '../catalog/operations';
@@ -23,6 +24,7 @@ export const OPERATIONS = {
   ...analyticsOperations,
   ...appointmentsOperations,
   ...assistantOperations,
+  ...attachmentsOperations,
   ...authOperations,
   ...autoReplyOperations,
   ...catalogOperations,

@@ -1,7 +1,7 @@
 /** The query parameter that makes the web app open a path in a given project, instead of the last used one. */
 export const PROJECT_PARAMETER = 'project';
 
-export type AppPath = `/${string}`;
+export type AppPath = '/settings/storage' | `/${string}`;
 
 export function getConversationPath(conversationId: string): AppPath {
   return `/conversations/${conversationId}`;

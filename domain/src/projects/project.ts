@@ -1,3 +1,4 @@
+import type { StorageLevel } from '../attachments/storage';
 import type { PassageTranslation } from '../knowledge/passages';
 import type { Revisioned } from '../operations/revision';
 import type { HoursException, HoursRange } from './business-hours';
@@ -29,7 +30,9 @@ export interface Project extends Revisioned {
   aiConsentAt: Date | null;
   aiConsentUserId: string | null;
   aiDisclosureId: string | null;
-  limits: { aiRequestsPerDay: number; members: number };
+  limits: { aiRequestsPerDay: number; members: number; storageBytes?: number };
+  /** `normal` while absent. */
+  storageLevel?: StorageLevel;
   deletionScheduledAt: Date | null;
   schemaVersion: number;
   createdAt: Date;

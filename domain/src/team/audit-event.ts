@@ -29,6 +29,7 @@ const AUDIT_EVENT_CATEGORIES = {
   business_details_updated: 'business',
   business_hours_updated: 'business',
   business_info_updated: 'business',
+  old_attachments_deleted: 'business',
   faq_entry_added: 'faq',
   faq_entry_updated: 'faq',
   faq_entry_deleted: 'faq',

@@ -2,6 +2,7 @@ import type { MigrationStep } from './migration-step';
 import { addAuditIdentities } from './steps/add-audit-identities';
 import { encryptChannelSecrets } from './steps/encrypt-channel-secrets';
 import { indexOrderNames } from './steps/index-order-names';
+import { dateAttachments, writeStorageQuota } from './steps/prepare-storage';
 import { replacePreviewImages } from './steps/replace-preview-images';
 
 /** What turns a project of `schemaVersion` 1 into one of 2, in order. Each is a `defineMigrationStep` in `steps/`. */
@@ -10,4 +11,6 @@ export const MIGRATION_STEPS: MigrationStep[] = [
   replacePreviewImages,
   addAuditIdentities,
   indexOrderNames,
+  writeStorageQuota,
+  dateAttachments,
 ];

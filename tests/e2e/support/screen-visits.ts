@@ -62,6 +62,7 @@ export function listScreenVisits(locale: Locale, conversationId: string) {
   const {
     appointments,
     assistant,
+    attachments,
     auth,
     catalog,
     common,
@@ -124,6 +125,7 @@ export function listScreenVisits(locale: Locale, conversationId: string) {
     { routeName: 'UnansweredQuestions', path: '/settings/faq/unanswered' },
     { routeName: 'AiConsent', path: '/ai-consent', expectedText: consent.form.project },
     { routeName: 'Team', path: '/settings/team', expectedText: EMPLOYEE_NAME, dialogs: [[team.form.inviteTitle]] },
+    { routeName: 'Storage', path: '/settings/storage', expectedText: attachments.oldFiles.title },
     { routeName: 'AuditLog', path: '/settings/audit-log' },
     { routeName: 'Invitations', path: '/invitations', expectedText: INVITING_PROJECT_NAME },
     { routeName: 'CreateProject', path: '/projects/new', expectedText: projects.create.message },

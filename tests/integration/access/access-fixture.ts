@@ -52,6 +52,7 @@ async function createRecords(server: TestServer, project: TestProject, assigneeI
     disclosureId,
     faqEntryId,
     messageId: lastMessageId,
+    messageIds: [lastMessageId],
     orderId,
     staffId,
     waitingConversationId: waiting.conversationId,

@@ -21,7 +21,7 @@ const FOREIGN_ID_OUTCOMES = {
   deleteCatalogItem: { catalogItemId: 'succeeded' },
   deleteFaqEntry: { faqEntryId: 'succeeded' },
   disconnectChannel: { channelId: 'not_found' },
-  dismissDeliveryFailures: { conversationId: 'not_found' },
+  dismissDeliveryFailures: { conversationId: 'not_found', messageIds: 'succeeded' },
   dismissUnansweredQuestion: { conversationId: 'not_found', messageId: 'succeeded' },
   getChannelSetup: { channelId: 'not_found' },
   getMemberImpact: { memberId: 'not_found', channelIds: 'succeeded' },

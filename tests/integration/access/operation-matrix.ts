@@ -182,6 +182,9 @@ export const OPERATION_MATRIX: OperationRow[] = [
   ...createConversationRows('markConversationRead'),
   ...createConversationRows('returnConversationToAssistant').filter(({ variant }) => variant !== 'waiting'),
 
+  { name: 'getStorageUsage', allowed: OWNER },
+  { name: 'deleteOldAttachments', allowed: OWNER, createInput: withFields({ olderThanDays: 30 }) },
+
   { name: 'searchCustomers', allowed: ANY_CUSTOMER, createInput: withFields({ query: 'Own' }) },
   {
     name: 'saveCustomer',

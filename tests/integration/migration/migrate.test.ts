@@ -1,3 +1,4 @@
+import { DAY_MS } from '@tafaddal/domain';
 import { getCollection } from '@tafaddal/functions/src/infrastructure/firestore/references';
 import { migrateDatabase } from '@tafaddal/functions/src/migration/migrate-database';
 import { MIGRATION_STEPS } from '@tafaddal/functions/src/migration/migration-steps';
@@ -113,4 +114,14 @@ it('adds the names and addresses of the actor and the subject to audit events', 
   const event = (await shop.listDocuments('auditEvents')).find(({ type }) => type === 'member_removed');
   const { displayName, email } = (await db.doc(`users/${event.actorUserId}`).get()).data();
   expect(event).toMatchObject({ actor: { name: displayName, email }, subject: { email: 'removed@release-1.test' } });
+});
+
+it('writes the storage quota, and dates the stored files so that the owner can delete them', async () => {
+  await runMigration();
+  expect((await db.doc('projects/shop').get()).get('limits.storageBytes')).toBe(20 * 2 ** 30);
+  expect(await shop.listDocuments('attachments')).not.toEqual([]);
+  server.clock.advance(31 * DAY_MS);
+  await shop.call('deleteOldAttachments', { olderThanDays: 30 });
+  await server.runTasks({ type: 'purgeAttachments' });
+  expect(await shop.listDocuments('attachments')).toEqual([]);
 });

@@ -10,6 +10,7 @@ export const SETTINGS_ENTRIES = [
   { routeName: 'AiSettings', icon: 'sparkles', tone: 'assistant' },
   { routeName: 'Team', icon: 'people-outline', tone: 'primary' },
   { routeName: 'AuditLog', icon: 'document-text-outline', tone: 'primary' },
+  { routeName: 'Storage', icon: 'server-outline', tone: 'primary' },
 ] as const satisfies { routeName: keyof StackParamList; icon: IconName; tone: Tone }[];
 
 export type SettingsRouteName = 'Profile' | (typeof SETTINGS_ENTRIES)[number]['routeName'];

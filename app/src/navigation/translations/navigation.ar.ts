@@ -24,6 +24,7 @@ export const navigationAr: ArabicTranslations<typeof navigationEn> = {
     AiActivity: 'سجل الذكاء الاصطناعي',
     AiConsent: 'الموافقة على الذكاء الاصطناعي',
     Team: 'الفريق',
+    Storage: 'التخزين',
     AuditLog: 'سجل التغييرات',
     Invitations: 'الدعوات',
     CreateProject: 'مشروع جديد',

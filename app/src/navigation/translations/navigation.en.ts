@@ -21,6 +21,7 @@ export const navigationEn = {
     AiActivity: 'AI activity',
     AiConsent: 'AI consent',
     Team: 'Team',
+    Storage: 'Storage',
     AuditLog: 'Audit log',
     Invitations: 'Invitations',
     CreateProject: 'New project',

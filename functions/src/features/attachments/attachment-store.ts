@@ -3,7 +3,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { createHash } from 'node:crypto';
 import { readDocument, requireDocument, type Stored } from '@server/infrastructure/firestore/read';
 import { defineCollection, getDocumentRef, type DocumentRef } from '@server/infrastructure/firestore/references';
-import { addStorageUsage, assertStorageAvailable } from './storage-quota';
+import { addStorageUsage, requestStorage } from './storage-quota';
 
 /** Leaves room for the document's name under Firestore's 1 MiB limit. */
 const CHUNK_BYTES = 1_000_000;
@@ -20,16 +20,18 @@ export interface AttachmentRecord {
   sha256: string;
   /** False until every chunk is written. */
   isComplete: boolean;
+  /** Absent under schemaVersion 1. */
+  createdAt?: Date;
 }
 
 interface Chunk {
   bytes: Buffer;
 }
 
-const ATTACHMENTS = defineCollection<AttachmentRecord>('attachments');
+export const ATTACHMENTS = defineCollection<AttachmentRecord>('attachments');
 const CHUNKS = defineCollection<Chunk>('chunks');
 
-type NewAttachment = Omit<AttachmentRecord, 'byteCount' | 'sha256' | 'isComplete'> & { bytes: Buffer };
+type NewAttachment = Omit<AttachmentRecord, 'byteCount' | 'sha256' | 'isComplete'> & { bytes: Buffer; createdAt: Date };
 
 /** The files of one project. It authorizes nothing. */
 interface AttachmentStore {
@@ -56,10 +58,16 @@ export function getAttachmentStore(projectRef: DocumentRef<Project>): Attachment
     async save(id, { bytes, ...fields }, onCreate) {
       const ref = getDocumentRef(projectRef, ATTACHMENTS, id);
       const sha256 = createHash('sha256').update(bytes).digest('hex');
+      const isWithinQuota = await requestStorage(projectRef, bytes.length, fields.createdAt);
       const existingRecord = await db.runTransaction(async (transaction) => {
         const record = await readDocument(ref, transaction);
         if (record) return record;
-        await assertStorageAvailable(projectRef, bytes.length);
+        if (!isWithinQuota) {
+          throw new OperationError(
+            'attachment_storage_full',
+            `byteCount=${bytes.length} exceeds the remaining quota of projectId=${projectRef.id}`,
+          );
+        }
         await onCreate?.(transaction);
         transaction.create(ref, { ...fields, byteCount: bytes.length, sha256, isComplete: false });
         addStorageUsage(transaction, projectRef, bytes.length);

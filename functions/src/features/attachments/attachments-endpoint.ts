@@ -81,10 +81,11 @@ export const attachmentsEndpoint = defineJsonEndpoint({
     // The runtime sets no `rawBody` for an empty request.
     const bytes = request.rawBody ?? Buffer.alloc(0);
     const mime = await sniffUploadMime(bytes);
-    const upload = { conversationId, messageId: null, uploadedBy: userId, mime, fileName: null, bytes };
+    const now = dependencies.clock.now();
+    const upload = { conversationId, messageId: null, uploadedBy: userId, mime, fileName: null, bytes, createdAt: now };
     await store.save(attachmentId, upload, async (transaction) => {
       await authorizeRequest(dependencies, attachmentRequest, transaction);
-      const context = { transaction, project, now: dependencies.clock.now() };
+      const context = { transaction, project, now };
       enqueueTask(
         context,
         DELETE_ATTACHMENT,

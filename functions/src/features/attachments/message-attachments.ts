@@ -1,14 +1,15 @@
-import { MINUTE_MS, OperationError, type Attachment } from '@tafaddal/domain';
-import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { OperationError, type Attachment, type Message } from '@tafaddal/domain';
+import type { Transaction } from 'firebase-admin/firestore';
 import type { InboundMedia } from '@server/infrastructure/channels/inbound-event';
+import { CONVERSATIONS, getParentProjectRef, MESSAGES } from '@server/infrastructure/firestore/collections';
+import { readDocument, type Stored } from '@server/infrastructure/firestore/read';
+import { getDocumentRef } from '@server/infrastructure/firestore/references';
 import { createHashedId } from '@server/infrastructure/hash';
 import type { MemberTransaction, ProjectTransaction } from '@server/infrastructure/operations/context';
 import type { Settings } from '@server/infrastructure/settings';
 import { enqueueTask } from '@server/infrastructure/tasks/task';
-import { getAttachmentStore } from './attachment-store';
+import { getAttachmentStore, type AttachmentRecord } from './attachment-store';
 import { DELETE_ATTACHMENT, DOWNLOAD_ATTACHMENT } from './tasks';
-
-const DOWNLOAD_RETRY_PERIOD_MS = 5 * MINUTE_MS;
 
 interface MessageKey {
   conversationId: string;
@@ -29,17 +30,9 @@ export function enqueueAttachmentDownloads(
   { channelId, conversationId, messageId }: MessageKey & { channelId: string },
   media: InboundMedia[],
 ): Attachment[] {
-  const retryUntil = addMilliseconds(context.now, DOWNLOAD_RETRY_PERIOD_MS);
   return media.map(({ source, mime, fileName }, index) => {
     const id = createHashedId(conversationId, messageId, String(index));
-    enqueueTask(context, DOWNLOAD_ATTACHMENT, {
-      attachmentId: id,
-      channelId,
-      conversationId,
-      messageId,
-      source,
-      retryUntil,
-    });
+    enqueueTask(context, DOWNLOAD_ATTACHMENT, { attachmentId: id, channelId, conversationId, messageId, source });
     return { id, url: getAttachmentUrl(context, conversationId, id), mime, fileName, state: 'pending' };
   });
 }
@@ -77,4 +70,13 @@ export async function prepareAttachmentClaim(
 /** Deletes the bytes of `attachments`, which the same transaction must remove from their message. */
 export function enqueueAttachmentDeletions(context: ProjectTransaction, attachments: Attachment[]): void {
   for (const { id } of attachments) enqueueTask(context, DELETE_ATTACHMENT, { attachmentId: id, unlessClaimed: false });
+}
+
+export async function readAttachmentMessage(
+  { ref, conversationId, messageId }: Stored<AttachmentRecord>,
+  transaction: Transaction,
+): Promise<Stored<Message> | null> {
+  if (!messageId) return null;
+  const conversationRef = getDocumentRef(getParentProjectRef(ref), CONVERSATIONS, conversationId);
+  return readDocument(getDocumentRef(conversationRef, MESSAGES, messageId), transaction);
 }

@@ -52,6 +52,10 @@ function hasSameContent(message: Message, input: MessageInput): boolean {
 /** Keeps the parts that arrived, so that only the failed and the unsent ones are sent. */
 function getRetryContent(message: Message): MessageContent {
   const { text, contentType, attachments, template, externalId, externalIds: acceptedIds = [] } = message;
+  const deletedAttachment = attachments.find(({ state }) => state === 'deleted');
+  if (deletedAttachment) {
+    throw new OperationError('attachment_unreadable', `attachmentId=${deletedAttachment.id} was deleted`);
+  }
   // A failure receipt under schemaVersion 1 did not record its part.
   const failedIds = message.failedExternalIds ?? (externalId ? acceptedIds : []);
   const externalIds = acceptedIds.map((id) => (id && failedIds.includes(id) ? null : id));

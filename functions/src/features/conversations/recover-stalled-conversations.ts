@@ -1,7 +1,7 @@
 import type { Dependencies } from '@server/infrastructure/dependencies';
 import type { ScheduledJob } from '@server/infrastructure/feature';
 import { CONVERSATIONS, getParentProjectRef } from '@server/infrastructure/firestore/collections';
-import { processDocuments } from '@server/infrastructure/firestore/process-documents';
+import { processByProject } from '@server/infrastructure/firestore/process-by-project';
 import { getCollectionGroup, getDocumentRef } from '@server/infrastructure/firestore/references';
 import { applyDeadlines } from './apply-deadlines';
 import { deliverMessages } from './outbox/deliver-messages';
@@ -9,7 +9,8 @@ import { OUTBOXES } from './outbox/outbox';
 
 /** An outbox exists only while it has messages, so the query needs no filter. */
 function resumeOutboxes(dependencies: Dependencies): Promise<void> {
-  return processDocuments(getCollectionGroup(dependencies.db, OUTBOXES), ({ ref, channelId }) =>
+  const options = { clock: dependencies.clock, concurrencyPerProject: 4 };
+  return processByProject(getCollectionGroup(dependencies.db, OUTBOXES), options, ({ ref, channelId }) =>
     deliverMessages(dependencies, { ref: getDocumentRef(getParentProjectRef(ref), CONVERSATIONS, ref.id), channelId }),
   );
 }

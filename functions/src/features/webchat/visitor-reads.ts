@@ -39,7 +39,7 @@ function toVisitorMessage({
     sender,
     text,
     links: findLinks(text),
-    photoIds: attachments.map((attachment) => attachment.id),
+    photoIds: attachments.filter(({ state }) => state === 'stored').map((attachment) => attachment.id),
     sentAt: sentAt.toISOString(),
     deliveryState,
   };

@@ -5,6 +5,10 @@ import { toStored, type Stored } from './read';
 const PAGE_SIZE = 200;
 const CONCURRENCY = 16;
 
+export function throwCollectedErrors(errors: unknown[]): void {
+  if (errors.length > 0) throw new AggregateError(errors, `${errors.length} documents failed`, { cause: errors[0] });
+}
+
 /**
  * Calls `processDocument` for every match of `query`, a page at a time. A document that fails does not stop the
  * others; the failures are thrown together at the end.
@@ -24,5 +28,5 @@ export async function processDocuments<Data extends DocumentData>(
     if (docs.length < PAGE_SIZE) break;
     page = page.startAfter(docs.at(-1));
   }
-  if (errors.length > 0) throw new AggregateError(errors, `${errors.length} documents failed`, { cause: errors[0] });
+  throwCollectedErrors(errors);
 }

@@ -4,9 +4,10 @@ import * as logger from 'firebase-functions/logger';
 import type { Dependencies } from '../dependencies';
 import { DecryptionError } from '../encryption';
 import { getParentProjectRef, PROJECTS } from '../firestore/collections';
-import { processDocuments } from '../firestore/process-documents';
+import { processByProject } from '../firestore/process-by-project';
 import { readDocument } from '../firestore/read';
 import { getCollectionGroup, getDocumentRef, type DocumentRef } from '../firestore/references';
+import { abandonTask } from './abandoned-tasks';
 import { FIRST_RETRY_DELAY_MS, TASKS, type Task } from './task';
 import type { TaskHandler } from './task-handler';
 
@@ -44,7 +45,7 @@ function claimTask({ db, clock }: Dependencies, ref: DocumentRef<Task>): Promise
     if (!task || task.dueAt > clock.now()) return false;
     if (task.retryCount >= MAX_RETRY_COUNT) {
       logger.error('Task abandoned', { path: ref.path, type: task.type, retryCount: task.retryCount });
-      transaction.delete(ref);
+      abandonTask(transaction, task, clock.now());
       return false;
     }
     const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** task.retryCount, MAX_RETRY_DELAY_MS);
@@ -55,8 +56,10 @@ function claimTask({ db, clock }: Dependencies, ref: DocumentRef<Task>): Promise
 
 /** Starts delayed tasks, and retries those whose handler failed or whose instance died. */
 export async function runDueTasks(dependencies: Dependencies, handlers: TaskHandler[]): Promise<void> {
-  const dueTasks = getCollectionGroup(dependencies.db, TASKS).where('dueAt', '<=', dependencies.clock.now());
-  await processDocuments(dueTasks.orderBy('dueAt'), async (task) => {
+  const { db, clock } = dependencies;
+  const dueTasks = getCollectionGroup(db, TASKS).where('dueAt', '<=', clock.now());
+  const options = { clock, concurrencyPerProject: 2, getCategory: (task: Task) => task.type };
+  await processByProject(dueTasks.orderBy('dueAt'), options, async (task) => {
     if (!(await claimTask(dependencies, task.ref))) return;
     await runTask(dependencies, handlers, task.ref, task).catch(async (error: unknown) => {
       // This retry does not count, so the task outlasts a wrong ENCRYPTION_SECRET.

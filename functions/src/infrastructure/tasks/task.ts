@@ -1,7 +1,7 @@
 import { MINUTE_MS, type Project } from '@tafaddal/domain';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
-import type { Transaction } from 'firebase-admin/firestore';
-import { defineCollection, getDocumentRef, type DocumentRef } from '../firestore/references';
+import type { Query, Transaction } from 'firebase-admin/firestore';
+import { defineCollection, getCollection, getDocumentRef, type DocumentRef } from '../firestore/references';
 
 export const FIRST_RETRY_DELAY_MS = MINUTE_MS;
 
@@ -43,4 +43,8 @@ export function enqueueTask<Payload extends object>(
     dueAt: addMilliseconds(now, delayMs || FIRST_RETRY_DELAY_MS),
     retryCount: 0,
   });
+}
+
+export function getTasksOfType(projectRef: DocumentRef<Project>, { type }: TaskDefinition<object>): Query<Task, Task> {
+  return getCollection(projectRef, TASKS).where('type', '==', type);
 }

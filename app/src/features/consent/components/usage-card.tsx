@@ -1,7 +1,7 @@
 import { getAiLimitResetTime } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
+import { Meter } from '@/components/ui/meter';
 import { QueryState } from '@/components/ui/query-state';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
@@ -9,16 +9,13 @@ import { useOperationQuery } from '@/infrastructure/api/operation.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useProjectFormatters } from '@/infrastructure/session/project-formatters.hook';
 import { useProject } from '@/infrastructure/session/session.hook';
-import { useStyles } from './usage-card.styles';
 
 /** Without `requestCount` it has the same height, so that nothing moves when the count arrives. */
 function UsageMeter({ requestCount }: { requestCount?: number }): ReactNode {
   const { t } = useTranslation(['consent', 'common']);
-  const styles = useStyles();
   const { formatNumber, formatTime } = useProjectFormatters();
   const limit = useProject().limits.aiRequestsPerDay;
   const isExhausted = requestCount !== undefined && requestCount >= limit;
-  const usedPercent = isExhausted ? 100 : Math.ceil((100 * (requestCount ?? 0)) / Math.max(limit, 1));
   return (
     <>
       <Row gap="sm" justify="space-between" wrap>
@@ -29,9 +26,7 @@ function UsageMeter({ requestCount }: { requestCount?: number }): ReactNode {
             : t('usage.count', { used: formatNumber(requestCount), limit: formatNumber(limit) })}
         </Text>
       </Row>
-      <View aria-hidden style={styles.track}>
-        <View style={[styles.bar, { width: `${usedPercent}%` }]} />
-      </View>
+      <Meter value={requestCount ?? 0} limit={limit} tone="assistant" />
       <Text variant="secondary" color={isExhausted ? 'warning' : 'textMuted'}>
         {t(isExhausted ? 'usage.exhausted' : 'usage.hint', { time: formatTime(getAiLimitResetTime(new Date())) })}
       </Text>

@@ -98,7 +98,7 @@ export const conversationsAr: ArabicTranslations<typeof conversationsEn> = {
   refusedSend: {
     title: 'لم يُرسل ردّك',
     namedTitle: 'لم يُرسل ردّك إلى {{name}}',
-    reason: 'انتقلت المحادثة إلى زميل أو إلى المساعد، أو أُنهيت.',
+    reason: 'انتقلت المحادثة إلى زميل، أو لم تعد متاحة لك.',
     copy: 'نسخ النص',
   },
   failures: { earlier: 'ردّ سابق ربما لم يصل إلى العميل.', unconfirmed: 'غير مؤكدة', dismiss: 'تجاهل' },
@@ -152,6 +152,9 @@ export const conversationsAr: ArabicTranslations<typeof conversationsEn> = {
   attachments: {
     pending: 'جارٍ التنزيل…',
     token_expired: 'سيُحمَّل الملف بعد إعادة ربط القناة.',
+    delayed: 'لم يُجلب الملف بعد. نواصل المحاولة.',
+    storage_full: 'المساحة ممتلئة. سيُجلب الملف إذا وفّر المالك مساحة قريباً.',
+    deleted: 'حُذف الملف لتوفير المساحة.',
     too_large: 'الملف كبير جداً. اطلب نسخة أصغر.',
     unavailable: 'تعذّر جلب الملف. اطلب من العميل إرساله من جديد.',
     loadFailed: 'تعذّر التحميل. اضغط للمحاولة من جديد.',

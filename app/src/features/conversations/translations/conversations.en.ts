@@ -101,7 +101,7 @@ export const conversationsEn = {
   refusedSend: {
     title: 'Your reply was not sent',
     namedTitle: 'Your reply to {{name}} was not sent',
-    reason: 'A colleague or the assistant took over the conversation, or it was closed.',
+    reason: 'A colleague took over the conversation, or it is no longer available to you.',
     copy: 'Copy text',
   },
   failures: { earlier: 'An earlier reply may not have arrived.', unconfirmed: 'Unconfirmed', dismiss: 'Dismiss' },
@@ -156,6 +156,9 @@ export const conversationsEn = {
   attachments: {
     pending: 'Downloading…',
     token_expired: 'Will be downloaded after the channel is reconnected.',
+    delayed: 'Not fetched yet. We keep trying.',
+    storage_full: 'Storage is full. Will be fetched if the owner frees space soon.',
+    deleted: 'Deleted to free storage.',
     too_large: 'Too large to show. Ask for a smaller file.',
     unavailable: 'Could not be fetched. Ask the customer to send it again.',
     loadFailed: 'Could not be loaded. Tap to try again.',

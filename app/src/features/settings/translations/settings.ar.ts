@@ -10,6 +10,7 @@ export const settingsAr: ArabicTranslations<typeof settingsEn> = {
     Channels: 'من أين يراسلك عملاؤك',
     AiSettings: 'موافقتك، وما الذي يُرسَل',
     Team: 'الموظفون وصلاحياتهم',
+    Storage: 'المساحة المستخدمة وحذف الملفات القديمة',
     AuditLog: 'من غيّر ماذا ومتى',
   },
   editName: 'تعديل الاسم',

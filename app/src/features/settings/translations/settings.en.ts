@@ -7,6 +7,7 @@ export const settingsEn = {
     Channels: 'Where your customers write to you',
     AiSettings: 'Your approval, and what is sent',
     Team: 'Employees and their permissions',
+    Storage: 'Space used, and deleting old files',
     AuditLog: 'Who changed what, and when',
   },
   editName: 'Edit name',

@@ -38,6 +38,7 @@ const EVENT_TILES: Record<AuditEventType, { icon: IconName; tone: Tone }> = {
   ai_consent_withdrawn: { icon: 'sparkles-outline', tone: 'danger' },
   member_ai_consent_granted: { icon: 'sparkles', tone: 'assistant' },
   member_ai_consent_withdrawn: { icon: 'sparkles-outline', tone: 'neutral' },
+  old_attachments_deleted: { icon: 'trash-outline', tone: 'danger' },
   channel_connected: { icon: 'link-outline', tone: 'success' },
   channel_disconnected: { icon: 'unlink-outline', tone: 'danger' },
   channel_assistant_enabled: { icon: 'sparkles', tone: 'assistant' },

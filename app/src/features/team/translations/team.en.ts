@@ -212,6 +212,7 @@ export const teamEn = {
       member_ai_consent_granted: '{{actor}} approved AI for their own Assistant.',
       member_ai_consent_withdrawn: '{{actor}} withdrew the approval for their own Assistant.',
       channel_connected: '{{actor}} connected the channel {{subject}}.',
+      old_attachments_deleted: '{{actor}} deleted old files to free storage.',
       channel_disconnected: '{{actor}} disconnected the channel {{subject}}.',
       channel_assistant_enabled: '{{actor}} turned the assistant on for {{subject}}.',
       channel_assistant_disabled: '{{actor}} turned the assistant off for {{subject}}.',

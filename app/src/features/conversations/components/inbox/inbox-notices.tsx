@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StorageNotice } from '@/features/attachments/components/storage-notice';
 import { ConsentNotice } from '@/features/consent/components/consent-notice';
 import { useInboxChannels } from '@/infrastructure/session/directory.hook';
 import { ChannelNotice } from '../channel-notice';
@@ -13,6 +14,7 @@ export function InboxNotices(): ReactNode {
       {failingChannels.map((channel) => (
         <ChannelNotice key={channel.id} channel={channel} />
       ))}
+      <StorageNotice />
       <ConsentNotice />
     </>
   );
