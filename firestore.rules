@@ -45,6 +45,10 @@ service cloud.firestore {
         return get(/databases/$(database)/documents/projects/$(projectId)/members/$(request.auth.uid)).data;
       }
 
+      function getConversation(conversationId) {
+        return get(/databases/$(database)/documents/projects/$(projectId)/conversations/$(conversationId)).data;
+      }
+
       function isMember() {
         return getMember().status == 'active' && isCurrentSession(getMember());
       }
@@ -100,14 +104,10 @@ service cloud.firestore {
       }
 
       match /conversations/{conversationId} {
-        function getConversation() {
-          return get(/databases/$(database)/documents/projects/$(projectId)/conversations/$(conversationId)).data;
-        }
-
         allow read: if canReadAllConversations() || isInInboxScope(resource.data);
 
         match /messages/{messageId} {
-          allow read: if canReadAllConversations() || isInInboxScope(getConversation());
+          allow read: if canReadAllConversations() || isInInboxScope(getConversation(conversationId));
         }
       }
 
@@ -137,7 +137,8 @@ service cloud.firestore {
           }[kind];
         }
 
-        allow read: if isUser(resource.data.userId) && hasPermission(getActionPermission(resource.data.kind));
+        allow read: if isUser(resource.data.userId) && hasPermission(getActionPermission(resource.data.kind))
+          && (resource.data.kind != 'send_message' || hasAllChannels() || canAccessChannel(getConversation(resource.data.payload.recordId)));
       }
 
       match /alerts/{alertId} {

@@ -43,7 +43,7 @@ export interface SampleBusiness extends Pick<Project, 'name' | 'type' | 'timezon
   faq: Record<string, { question: string; answer: string }>;
   /** The key is the item's id. */
   catalog: Record<string, CatalogItemFields>;
-  employees: { userId: TestUserId; preset: RolePreset }[];
+  employees: { userId: TestUserId; preset: RolePreset; channelIds?: ChannelKind[] }[];
   channels: { kind: ChannelKind; name: string; assistantEnabled: boolean }[];
   conversations: SampleConversation[];
   /** Customers who have no conversation. */

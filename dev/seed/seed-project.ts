@@ -31,9 +31,14 @@ export async function seedProject(
     await callOperation('owner', 'connectChannel', { projectId, channelId: kind, kind, name, ...account });
     await callOperation('owner', 'setChannelAssistant', { projectId, channelId: kind, enabled: assistantEnabled });
   }
-  for (const { userId, preset } of business.employees) {
+  for (const { userId, preset, channelIds = null } of business.employees) {
     const { email } = TEST_LOGINS[userId];
-    await callOperation('owner', 'inviteMember', { projectId, email, ...getPresetGrant(preset, business.type) });
+    await callOperation('owner', 'inviteMember', {
+      projectId,
+      email,
+      ...getPresetGrant(preset, business.type),
+      channelIds,
+    });
     await callOperation(userId, 'acceptInvitation', { projectId });
   }
   return requireDocument(getDocumentRef(db, PROJECTS, projectId));

@@ -11,7 +11,7 @@ export const TEST_LOGINS = {
   agent: {
     email: 'agent@tafaddal.test',
     displayName: 'يزن المصري',
-    description: 'Agent in both, who sees only assigned and waiting conversations',
+    description: 'Agent in both: own and waiting conversations; in the clinic, only on Instagram and Messenger',
   },
 };
 

@@ -86,6 +86,63 @@ test('two browsers: the employee’s open screen follows as the owner invites, n
   });
 });
 
+test('losing a channel closes its conversation, and deletes its cached messages and draft', async ({
+  page: ownerPage,
+  openPage,
+  createProject,
+  signIn,
+}) => {
+  const project = await createProject({ owner: { locale: 'en' } });
+  await (await project.connectChannel('whatsapp')).startConversation('My test results', { name: 'Noura' });
+  await (await project.connectChannel('instagram')).startConversation('Any offers?');
+  const employee = await project.addEmployee({ permissions: ['inbox'], displayName: 'Yazan' });
+  const employeePage = await openPage();
+  const readStorage = () => employeePage.evaluate(() => JSON.stringify(localStorage));
+  await signIn(employeePage, employee);
+  await openConversation(employeePage, 'Noura');
+  await employeePage.getByTestId('conversation').getByRole('textbox').fill('Unsent reply');
+  await expect.poll(readStorage).toContain('My test results');
+  await expect.poll(readStorage).toContain('Unsent reply');
+
+  await signIn(ownerPage, project.owner, '/settings/team');
+  await getButton(ownerPage, 'Options for Yazan').click();
+  await getButton(ownerPage, 'Edit permissions').click();
+  await getButton(ownerPage, 'Instagram').click();
+  await getButton(ownerPage, 'Save').click();
+  await expect(ownerPage.getByText(/Conversations \(.Instagram.\)/)).toBeVisible();
+
+  await expect(employeePage.getByText('Conversations of some channels')).toBeVisible();
+  await expect(employeePage.getByText('My test results')).toHaveCount(0);
+  await expect.poll(readStorage).not.toMatch(/Noura|My test results|Unsent reply/);
+  await getButton(employeePage, 'Back').click();
+  await expect(getConversationRow(employeePage, 'Any offers?')).toBeVisible();
+});
+
+test('replacing an invitation needs a confirmation, and the audit log filters by kind', async ({
+  page,
+  createProject,
+  signIn,
+}) => {
+  const project = await createProject({ owner: { locale: 'en' } });
+  const email = createEmail('sara');
+  await project.owner.call('inviteMember', { email, permissions: ['inbox', 'orders'] });
+  await project.owner.call('updateProject', { waitThresholdMin: 25 });
+  await signIn(page, project.owner, '/settings/team');
+  await getButton(page, 'Invite an employee').click();
+  await page.getByRole('textbox', { name: 'Email address' }).fill(email);
+  await getButton(page, 'Send invitation').click();
+  await expect(page.getByText('Current invitation: Sales')).toBeVisible();
+  await getButton(page, 'Replace').click();
+  await expect(page.getByText('Own and waiting conversations')).toBeVisible();
+
+  await page.goto('/settings/audit-log');
+  await expect(page.getByText('Taken away: Orders')).toBeVisible();
+  await page.getByRole('button', { name: 'Kind of change' }).click();
+  await page.getByRole('dialog').getByText('Business info').click();
+  await expect(page.getByText('Taken away: Orders')).toHaveCount(0);
+  await expect(page.getByText('After: 25')).toBeVisible();
+});
+
 test('a manager’s form disables what they may not grant, and says why', async ({ page, createProject, signIn }) => {
   const project = await createProject({ owner: { locale: 'en' } });
   await signIn(
@@ -104,12 +161,14 @@ test('a manager’s form disables what they may not grant, and says why', async 
 
 test('the owner transfers ownership with a mailed code, leaves, and rejoins from another device', async ({
   page,
+  openPage,
   createProject,
   signIn,
   waitForCode,
 }) => {
   const project = await createProject({ owner: { locale: 'en' } });
   const employee = await project.addEmployee({ permissions: [], displayName: 'Yazan' });
+  await project.connectChannel('whatsapp');
   await signIn(page, project.owner, '/settings/team');
   await getButton(page, 'Options for Yazan').click();
   await getButton(page, 'Transfer ownership').click();
@@ -118,6 +177,13 @@ test('the owner transfers ownership with a mailed code, leaves, and rejoins from
   await getButton(page, 'Transfer ownership').click();
   await expect(page.getByText('is now the owner')).toBeVisible();
   expect((await project.ref.get()).get('ownerId')).toBe(employee.userId);
+
+  const newOwnerPage = await openPage();
+  await signIn(newOwnerPage, employee);
+  const notice = newOwnerPage.getByRole('status').filter({ hasText: 'You now own' });
+  await expect(notice).toContainText('Renew them at Meta');
+  await notice.getByRole('button').last().click();
+  await expect(notice).toHaveCount(0);
 
   await page.goto('/settings/profile');
   await getButton(page, 'Leave this project').click();

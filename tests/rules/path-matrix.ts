@@ -26,6 +26,7 @@ export interface PathRow {
 }
 
 const SHOP = 'projects/shop';
+const MESSAGE_ACTION = { kind: 'send_message', payload: { recordId: 'waiting' } };
 const CATALOG_READERS = [...SETTINGS, ...ANY_INBOX, ...ORDERS, ...APPOINTMENTS];
 
 /** Who may do what at each path. A method that a row omits is expected to be denied to every principal. */
@@ -116,6 +117,8 @@ export const PATH_MATRIX: PathRow[] = [
     get: ['onlyAppointments'],
   },
   { path: `${SHOP}/assistantActions/5`, data: { userId: 'allButOrders', kind: 'update_order' } },
+  { path: `${SHOP}/assistantActions/6`, data: { userId: 'sameChannel', ...MESSAGE_ACTION }, get: ['sameChannel'] },
+  { path: `${SHOP}/assistantActions/7`, data: { userId: 'otherChannel', ...MESSAGE_ACTION } },
 
   // Server only.
   { path: 'channelRoutes/route' },

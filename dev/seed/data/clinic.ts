@@ -57,7 +57,7 @@ export const CLINIC: SampleBusiness = {
   employees: [
     { userId: 'manager', preset: 'manager' },
     { userId: 'reception', preset: 'operator' },
-    { userId: 'agent', preset: 'agent' },
+    { userId: 'agent', preset: 'agent', channelIds: ['instagram', 'messenger'] },
   ],
   channels: [
     { kind: 'whatsapp', name: 'واتساب العيادة', assistantEnabled: true },

@@ -87,12 +87,12 @@ function createDraftActions(target: DraftTarget, sendContext: SendContext): Draf
 
 /** The conversation's draft, which survives navigation and restarts. Typing keeps the identity of its functions. */
 export function useDraft(
-  { projectId, conversationId }: DraftTarget,
+  { projectId, conversationId, channelId }: DraftTarget,
   { lastSeenSequence, customerName }: SendContext,
 ): DraftState & DraftActions {
   const actions = useMemo(
-    () => createDraftActions({ projectId, conversationId }, { lastSeenSequence, customerName }),
-    [projectId, conversationId, lastSeenSequence, customerName],
+    () => createDraftActions({ projectId, conversationId, channelId }, { lastSeenSequence, customerName }),
+    [projectId, conversationId, channelId, lastSeenSequence, customerName],
   );
   return { ...getDraftState(findDraft(useDraftStore().drafts, { projectId, conversationId })), ...actions };
 }

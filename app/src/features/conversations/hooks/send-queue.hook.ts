@@ -1,4 +1,4 @@
-import { hasAccess, type OperationError } from '@tafaddal/domain';
+import { canAccessChannel, hasAccess, type OperationError } from '@tafaddal/domain';
 import { onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { showToast } from '@/components/ui/toast.store';
@@ -8,7 +8,7 @@ import type { FirebaseClient } from '@/infrastructure/firebase/firebase-client';
 import { i18n } from '@/infrastructure/i18n/i18n';
 import { useMemberships } from '@/infrastructure/session/session.hook';
 import { uploadPhoto } from '../services/attachments';
-import { removeDrafts } from '../services/drafts.store';
+import { removeDrafts, type DraftTarget } from '../services/drafts.store';
 import { getSendFailureText } from '../services/failed-sends';
 import { removeSends, startSendQueue, type QueuedSend } from '../services/send-queue';
 import { useSendQueueStore } from '../services/send-queue.store';
@@ -26,14 +26,18 @@ function reportFailure(error: OperationError): void {
   showToast({ tone: 'danger', message: i18n.t('conversations:sendFailed', { reason }) });
 }
 
-/** Runs the send queue for all of the user's projects, and deletes the sends and drafts of those without `inbox`. */
+/** Runs the send queue for all of the user's projects, and deletes the sends and drafts of the channels that they lost. */
 export function useSendQueue(): void {
   const firebase = useFirebase();
   const memberships = useMemberships();
 
   useEffect(() => {
-    const isForbidden = ({ projectId }: { projectId: string }): boolean =>
-      !memberships.some((member) => member.projectId === projectId && hasAccess(member, 'inbox'));
+    const isForbidden = ({ projectId, channelId }: DraftTarget): boolean =>
+      !memberships.some(
+        (member) =>
+          member.projectId === projectId &&
+          (channelId ? canAccessChannel(member, channelId) : hasAccess(member, 'inbox')),
+      );
     removeSends(useSendQueueStore, isForbidden);
     removeDrafts(isForbidden);
   }, [memberships]);

@@ -1,9 +1,11 @@
+import { canAccessChannel } from '@tafaddal/domain';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Screen } from '@/components/ui/screen';
 import { useStyles } from '@/components/ui/screen.styles';
 import { SearchField } from '@/components/ui/search-field';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useMember } from '@/infrastructure/session/session.hook';
 import { TabHeader } from '@/navigation/components/tab-header';
 import { ConversationSplitView } from '../components/conversation-split-view';
 import { ConversationList } from '../components/inbox/conversation-list';
@@ -40,6 +42,8 @@ function InboxPane(): ReactNode {
   const styles = useStyles();
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState(DEFAULT_INBOX_FILTER);
+  const member = useMember();
+  if (filter.channelId && !canAccessChannel(member, filter.channelId)) setFilter({ view: filter.view });
   const isSearching = searchText.trim() !== '';
 
   return (

@@ -4,13 +4,13 @@ import type { OutgoingMessage } from './send-queue';
 /** The fields that a draft takes from its conversation when it is sent. */
 export type SendContext = Pick<OutgoingMessage, 'customerName' | 'lastSeenSequence'>;
 export type Draft = Omit<OutgoingMessage, 'template' | keyof SendContext>;
-export type DraftTarget = Pick<Draft, 'projectId' | 'conversationId'>;
+export type DraftTarget = Pick<Draft, 'projectId' | 'conversationId' | 'channelId'>;
 
 export const useDraftStore = createUserStore<{ drafts: Draft[] }>('drafts', { drafts: [] });
 
-export function findDraft(drafts: Draft[], { projectId, conversationId }: DraftTarget): Draft {
+export function findDraft(drafts: Draft[], { projectId, conversationId, channelId }: DraftTarget): Draft {
   const draft = drafts.find((entry) => entry.projectId === projectId && entry.conversationId === conversationId);
-  return draft ?? { projectId, conversationId, text: '', photos: [] };
+  return draft ?? { projectId, conversationId, channelId, text: '', photos: [] };
 }
 
 /** A draft that becomes empty is deleted. */

@@ -15,6 +15,8 @@ export interface LocalPhoto {
 export interface OutgoingMessage {
   projectId: string;
   conversationId: string;
+  /** A message without it is deleted only when the member loses `inbox`. */
+  channelId?: string;
   /** Names the recipient if the member loses access to the conversation. */
   customerName?: string | null;
   text: string;

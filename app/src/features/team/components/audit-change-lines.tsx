@@ -2,17 +2,17 @@ import { isolateText, type AuditChange, type AuditEvent, type AuditField, type A
 import type { ReactNode } from 'react';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { isolateLtr } from '@/infrastructure/i18n/direction';
 import { useFormatters } from '@/infrastructure/i18n/formatters.hook';
 import { useDirection } from '@/infrastructure/i18n/locale.store';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 
-const LEFT_TO_RIGHT_FIELDS: AuditField[] = ['hours', 'hoursExceptions'];
+/** Their values hold dates as `YYYY-MM-DD` and times as `HH:mm`. */
+const SCHEDULE_FIELDS: AuditField[] = ['hours', 'hoursExceptions'];
 
 function ChangeLine({ change }: { change: AuditChange }): ReactNode {
   const { field, label, day, before, after } = change;
   const { t } = useTranslation('team', { keyPrefix: 'audit' });
-  const { formatNumber, formatWeekday } = useFormatters();
+  const { formatLocalDate, formatNumber, formatTimeOfDay, formatWeekday } = useFormatters();
   const textProps = { variant: 'secondary', direction: useDirection() } as const;
   const fieldLabel = day === undefined ? t(`fields.${field}`) : formatWeekday(day);
   const title = label ? `${isolateText(label)} · ${fieldLabel}` : fieldLabel;
@@ -21,7 +21,11 @@ function ChangeLine({ change }: { change: AuditChange }): ReactNode {
     if (value === null) return t('values.closed');
     if (typeof value === 'boolean') return t(value ? 'values.yes' : 'values.no');
     if (typeof value === 'number') return formatNumber(value);
-    return LEFT_TO_RIGHT_FIELDS.includes(field) ? isolateLtr(value) : isolateText(value.replaceAll(/\n+/g, ' · '));
+    if (!SCHEDULE_FIELDS.includes(field)) return isolateText(value.replaceAll(/\n+/g, ' · '));
+    return value
+      .replaceAll(/\d{4}-\d\d-\d\d/g, (date) => formatLocalDate(date))
+      .replaceAll(/\d\d:\d\d/g, (time) => formatTimeOfDay(time))
+      .replaceAll(/ ?– ?/g, ' – ');
   }
 
   // A weekday without hours is closed, which is a value to show.

@@ -2,13 +2,16 @@ import { getChannelScope, includesChannels, LIMITS, type Grant } from '@tafaddal
 import type { ReactNode } from 'react';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { Field } from '@/components/ui/field';
+import { Column } from '@/components/ui/stack';
 import { useChannelLabel } from '@/infrastructure/i18n/channel-label.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useChannels } from '@/infrastructure/session/directory.hook';
 import { useMember } from '@/infrastructure/session/session.hook';
+import { useStyles } from './permission-switches.styles';
 
 export function ChannelPicker({ grant, onChange }: { grant: Grant; onChange: (grant: Grant) => void }): ReactNode {
   const { t } = useTranslation('team', { keyPrefix: 'channels' });
+  const styles = useStyles();
   const grantorScope = getChannelScope(useMember());
   const { data: channels = [] } = useChannels();
   const getChannelLabel = useChannelLabel(channels);
@@ -30,28 +33,30 @@ export function ChannelPicker({ grant, onChange }: { grant: Grant; onChange: (gr
   }
 
   return (
-    <Field label={t('label')} hint={getHint()}>
-      <ChipRow wrap label={t('label')}>
-        <Chip
-          label={t('all')}
-          isSelected={!grant.channelIds}
-          disabled={grantorScope !== null}
-          onPress={() => onChange({ ...grant, channelIds: null })}
-        />
-        {channels.map((channel) => {
-          const isSelected = selectedIds.includes(channel.id);
-          return (
-            <Chip
-              key={channel.id}
-              label={getChannelLabel(channel)}
-              channelKind={channel.kind}
-              isSelected={isSelected}
-              disabled={!isSelected && (isAtLimit || !includesChannels(grantorScope, [channel.id]))}
-              onPress={() => toggleChannel(channel.id)}
-            />
-          );
-        })}
-      </ChipRow>
-    </Field>
+    <Column style={styles.channels}>
+      <Field label={t('label')} hint={getHint()}>
+        <ChipRow wrap label={t('label')}>
+          <Chip
+            label={t('all')}
+            isSelected={!grant.channelIds}
+            disabled={grantorScope !== null}
+            onPress={() => onChange({ ...grant, channelIds: null })}
+          />
+          {channels.map((channel) => {
+            const isSelected = selectedIds.includes(channel.id);
+            return (
+              <Chip
+                key={channel.id}
+                label={getChannelLabel(channel)}
+                channelKind={channel.kind}
+                isSelected={isSelected}
+                disabled={!isSelected && (isAtLimit || !includesChannels(grantorScope, [channel.id]))}
+                onPress={() => toggleChannel(channel.id)}
+              />
+            );
+          })}
+        </ChipRow>
+      </Field>
+    </Column>
   );
 }

@@ -51,6 +51,7 @@ function ReplyArea({ conversation, channel }: ReplyAreaProps): ReactNode {
   if (!isWindowOpen) return <ClosedWindowNotice conversation={conversation} />;
   return (
     <Composer
+      channelId={conversation.channelId}
       projectId={conversation.projectId}
       conversationId={conversation.id}
       inboundSequence={conversation.inboundSequence}
