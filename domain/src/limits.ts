@@ -25,6 +25,8 @@ export const LIMITS = {
   orderItemCount: 200,
   memberCount: 200,
   staffWithoutAccountCount: 200,
+  timeOffPerStaff: 50,
+  appointmentNoteLength: 1000,
   channelCount: 20,
   /** Firestore allows 30 disjunctions in a query, and a list of conversations needs up to 3 for each channel. */
   channelsPerGrant: 10,

@@ -66,7 +66,7 @@ test('acceptance check 9: a double booking shows an overlap error and saves noth
 });
 
 test('a cancelled appointment frees its slot, and moving it books it again', async ({ page, openClinic }) => {
-  const clinic = await openClinic({ starts: [`${DATE}T10:00:00+03:00`] });
+  const clinic = await openClinic({ date: '2025-01-15', starts: ['2025-01-15T10:00:00+03:00'] });
   const block = page.getByTestId('appointment-block');
   await block.click();
   for (const name of ['Mark done', 'Mark as booked again', 'Mark no-show', 'Mark as booked again']) {
@@ -117,6 +117,9 @@ test('the week view books staff without an account past midnight on a day with a
   await page.getByRole('button', { name: /^Book 1:00\sAM.*Dr Adel/ }).click();
   await fillBooking(page);
   await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText('This time has already passed.')).toBeVisible();
+  expect(await clinic.listStarts()).toEqual([]);
+  await page.getByRole('button', { name: 'Book anyway' }).click();
 
   await page.getByRole('radio', { name: 'Week' }).click();
   await expect(page.getByTestId('agenda-row')).toHaveText([/1:00\sAM.*Omar.*Dr Adel/]);

@@ -1,4 +1,5 @@
 import type { AppointmentSlot } from '../appointments/appointment';
+import { SLOT_WARNINGS, type SlotWarning } from '../appointments/slot-rules';
 import type { ChannelKind } from '../channels/channel';
 import type { CustomerLink } from '../customers/customer-link';
 import { MINUTE_MS } from '../durations';
@@ -21,6 +22,8 @@ export const ACTION_FAILURE_REASONS = [
   'appointment_overlap',
   'outside_business_hours',
   'staff_not_bookable',
+  'staff_unavailable',
+  ...SLOT_WARNINGS,
   'reply_window_closed',
 ] as const;
 
@@ -42,10 +45,16 @@ export function deserializeSlot(slot: ActionSlot): AppointmentSlot {
   return { ...slot, start: new Date(slot.start) };
 }
 
+export interface ProposedSlot {
+  after: ActionSlot;
+  /** Shown on the card, so confirming the action accepts them. */
+  warnings?: SlotWarning[];
+}
+
 interface ActionPayloads {
   update_order: { orderNumber: number; before: OrderStatus; after: OrderStatus };
-  create_appointment: { service: string; after: ActionSlot };
-  move_appointment: { service: string; before: ActionSlot; after: ActionSlot };
+  create_appointment: ProposedSlot & { service: string };
+  move_appointment: ProposedSlot & { service: string; before: ActionSlot };
   send_message: { channelKind: ChannelKind; text: string };
 }
 

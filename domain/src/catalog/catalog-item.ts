@@ -20,3 +20,11 @@ export interface CatalogItem extends Revisioned {
 export function getCatalogItemKey({ name, unit = '' }: { name: string; unit?: string }): string {
   return `${normalizeText(name)}\n${normalizeText(unit)}`;
 }
+
+/** The `durationMin` of the item whose name is `service`, in any spelling. */
+export function findServiceDurationMin(items: CatalogItem[], service: string): number | null {
+  const normalizedService = normalizeText(service);
+  return (
+    items.find(({ name, durationMin }) => durationMin && normalizeText(name) === normalizedService)?.durationMin ?? null
+  );
+}

@@ -26,10 +26,18 @@ export const alertsErrors = {
 } satisfies ErrorTable;
 
 export const appointmentsErrors = {
+  appointment_in_past: 'failed-precondition',
+  appointment_not_booked: 'failed-precondition',
+  appointment_not_started: 'failed-precondition',
   appointment_overlap: 'failed-precondition',
+  appointment_past_closing: 'failed-precondition',
   outside_business_hours: 'failed-precondition',
+  patient_double_booked: 'failed-precondition',
+  staff_in_use: 'failed-precondition',
   staff_limit_reached: 'resource-exhausted',
+  staff_name_taken: 'failed-precondition',
   staff_not_bookable: 'failed-precondition',
+  staff_unavailable: 'failed-precondition',
 } satisfies ErrorTable;
 
 export const assistantErrors = {

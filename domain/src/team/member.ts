@@ -1,5 +1,7 @@
+import type { StaffSchedule } from '../appointments/staff-schedule';
 import type { SessionVersioned } from '../auth/session';
 import type { Revisioned } from '../operations/revision';
+import type { StaffColorName } from '../theme/staff-colors';
 
 export const PERMISSIONS = ['inbox', 'orders', 'appointments', 'analytics', 'settings', 'team'] as const;
 export type Permission = (typeof PERMISSIONS)[number];
@@ -34,7 +36,7 @@ export interface Member extends Grant, Revisioned, SessionVersioned {
 }
 
 /** A person in the project: a member (id = `userId`), a former member, or staff without an account. */
-export interface Staff extends Revisioned {
+export interface Staff extends Revisioned, StaffSchedule {
   displayName: string;
   hasAccount: boolean;
   active: boolean;
@@ -43,6 +45,7 @@ export interface Staff extends Revisioned {
   /** A copy of the member's `channelIds`, for colleagues who cannot read `members`. */
   channelIds?: Grant['channelIds'];
   bookable: boolean;
+  color?: StaffColorName;
 }
 
 /** Returns only the `Grant` fields of `source`. */

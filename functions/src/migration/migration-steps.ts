@@ -3,11 +3,13 @@ import { addAuditIdentities } from './steps/add-audit-identities';
 import { encryptChannelSecrets } from './steps/encrypt-channel-secrets';
 import { indexOrderNames } from './steps/index-order-names';
 import { dateAttachments, writeStorageQuota } from './steps/prepare-storage';
+import { numberDuplicateStaff } from './steps/number-duplicate-staff';
 import { replacePreviewImages } from './steps/replace-preview-images';
 
 /** What turns a project of `schemaVersion` 1 into one of 2, in order. Each is a `defineMigrationStep` in `steps/`. */
 export const MIGRATION_STEPS: MigrationStep[] = [
   encryptChannelSecrets,
+  numberDuplicateStaff,
   replacePreviewImages,
   addAuditIdentities,
   indexOrderNames,

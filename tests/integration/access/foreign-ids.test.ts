@@ -20,6 +20,7 @@ const FOREIGN_ID_OUTCOMES = {
   connectChannel: { channelId: 'succeeded' },
   deleteCatalogItem: { catalogItemId: 'succeeded' },
   deleteFaqEntry: { faqEntryId: 'succeeded' },
+  deleteStaff: { staffId: 'succeeded' },
   disconnectChannel: { channelId: 'not_found' },
   dismissDeliveryFailures: { conversationId: 'not_found', messageIds: 'succeeded' },
   dismissUnansweredQuestion: { conversationId: 'not_found', messageId: 'succeeded' },

@@ -210,6 +210,11 @@ export const OPERATION_MATRIX: OperationRow[] = [
     allowed: APPOINTMENTS,
     createInput: withId('staffId', { displayName: 'د. منى', bookable: true }),
   },
+  {
+    name: 'deleteStaff',
+    allowed: APPOINTMENTS,
+    createInput: ({ project }) => project.owner.call('saveStaff', { displayName: 'د. عمر', bookable: false }),
+  },
   { name: 'saveAppointment', allowed: APPOINTMENTS, createInput: createAppointmentInput },
   {
     name: 'saveAppointment',
@@ -223,7 +228,7 @@ export const OPERATION_MATRIX: OperationRow[] = [
   {
     name: 'setAppointmentStatus',
     allowed: APPOINTMENTS,
-    createInput: async (fixture) => ({ ...(await createAppointmentInput(fixture)), status: 'done' }),
+    createInput: async (fixture) => ({ ...(await createAppointmentInput(fixture)), status: 'cancelled' }),
   },
   { name: 'getAnalytics', allowed: ANALYTICS, createInput: withFields({ periodDays: 7 }) },
   { name: 'getPerformance', allowed: ANALYTICS, createInput: withFields({ periodDays: 7 }) },

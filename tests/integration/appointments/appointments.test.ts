@@ -1,4 +1,6 @@
-import { describe, expect, it } from 'vitest';
+import { copyDisplayName } from '@tafaddal/functions/src/features/team/copy-display-name';
+import { numberDuplicateStaff } from '@tafaddal/functions/src/migration/steps/number-duplicate-staff';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { expectRefusal, getOutcome } from '../../support/expect-refusal';
 import { insertDocuments } from '../../support/insert-documents';
 import { createTestProject } from '../../support/test-project';
@@ -8,6 +10,9 @@ const server = await startTestServer();
 
 /** A Wednesday in Riyadh, where the clinic is open from 09:00 to 17:00. */
 const getStart = (time: string) => `2030-01-16T${time}:00+03:00`;
+const setClockTime = (time: string) => server.clock.set(getStart(time));
+
+beforeEach(() => setClockTime('08:00'));
 
 async function createClinic(projectOverrides = {}) {
   const project = await createTestProject(server, { type: 'clinic', ...projectOverrides });
@@ -143,6 +148,7 @@ describe('overlap check', () => {
     const { appointmentId } = await saveAppointment();
     await setStatus(appointmentId, 'cancelled');
     expect(await getOutcome(saveAppointment())).toBe('succeeded');
+    setClockTime('10:00');
     await expectRefusal(setStatus(appointmentId, status), 'appointment_overlap');
   });
 
@@ -155,13 +161,98 @@ describe('overlap check', () => {
   });
 });
 
+describe('warnings', () => {
+  it.each([
+    ['appointment_in_past', { start: '2020-01-15T10:00:00+03:00' }],
+    ['appointment_past_closing', { start: getStart('11:55'), durationMin: 240 }],
+    ['appointment_past_closing', { start: getStart('20:55'), durationMin: 21 }],
+    ['patient_double_booked', { start: getStart('10:15') }],
+  ] as const)('require acceptance of %s for %j', async (warning, overrides) => {
+    const hours = [
+      { day: 3, open: '09:00', close: '12:00' },
+      { day: 3, open: '16:00', close: '21:00' },
+    ];
+    const { owner, saveAppointment, listAppointments } = await createClinic({ hours });
+    await saveAppointment({ staffId: owner.id });
+    await expectRefusal(saveAppointment({ ...overrides, acceptedWarnings: [] }), warning);
+    expect(await listAppointments()).toHaveLength(1);
+    const { appointmentId } = await saveAppointment({ ...overrides, acceptedWarnings: [warning] });
+    const edit = { ...overrides, appointmentId, note: 'حساسية', acceptedWarnings: [] };
+    expect(await getOutcome(saveAppointment(edit))).toBe('succeeded');
+  });
+
+  it('treat a family member as another patient, also in an edit that omits familyMember and note', async () => {
+    const { project, owner, saveAppointment } = await createClinic();
+    await saveAppointment({ staffId: owner.id });
+    const input = { appointmentId: 'visit', acceptedWarnings: [] };
+    await saveAppointment({ ...input, familyMember: ' يوسف ', note: 'حساسية' });
+    await saveAppointment({ ...input, start: getStart('10:10') });
+    expect(await project.readDocument('appointments/visit')).toMatchObject({ familyMember: 'يوسف', note: 'حساسية' });
+    await expectRefusal(saveAppointment({ ...input, familyMember: '' }), 'patient_double_booked');
+  });
+});
+
+describe('staff hours and time off', () => {
+  it('refuse a start outside them, persist through an edit that omits them, and can be reset', async () => {
+    const { saveStaff, saveAppointment } = await createClinic();
+    await saveStaff({
+      hours: [{ day: 3, open: '12:00', close: '20:00' }],
+      timeOff: [{ from: '٢٠٣٠-٠١-٢٣', to: '2030-01-30' }],
+    });
+    await saveStaff({ displayName: 'د. رامي السعدي' });
+    for (const [start, expectedOutcome] of [
+      ['2030-01-16T11:59', 'staff_unavailable'],
+      ['2030-01-16T12:00', 'succeeded'],
+      ['2030-01-16T18:00', 'outside_business_hours'],
+      ['2030-01-17T12:00', 'staff_unavailable'],
+      ['2030-01-23T12:00', 'staff_unavailable'],
+      ['2030-01-30T12:00', 'staff_unavailable'],
+      ['2030-02-06T12:00', 'succeeded'],
+    ]) {
+      expect(await getOutcome(saveAppointment({ start: `${start}:00+03:00` })), start).toBe(expectedOutcome);
+    }
+    await expectRefusal(saveStaff({ timeOff: [{ from: '2030-01-24', to: '2030-01-23' }] }), 'invalid_input');
+    await saveStaff({ hours: null, timeOff: [] });
+    expect(await getOutcome(saveAppointment({ start: '2030-01-23T09:00:00+03:00' }))).toBe('succeeded');
+  });
+});
+
 describe('status changes', () => {
+  it.each(['done', 'no_show'])('refuse status=%s before the start', async (status) => {
+    const { saveAppointment, setStatus } = await createClinic();
+    await expectRefusal(saveAppointment({ status }), 'appointment_not_started');
+    const { appointmentId } = await saveAppointment();
+    await expectRefusal(setStatus(appointmentId, status), 'appointment_not_started');
+  });
+
+  it('free the slot of a no-show for a walk-in', async () => {
+    const { saveAppointment, setStatus } = await createClinic();
+    const { appointmentId } = await saveAppointment();
+    setClockTime('10:12');
+    await setStatus(appointmentId, 'no_show');
+    expect(await getOutcome(saveAppointment({ start: getStart('10:10'), acceptedWarnings: [] }))).toBe('succeeded');
+    await expectRefusal(setStatus(appointmentId, 'booked'), 'appointment_overlap');
+  });
+
+  it('book a reassigned cancelled appointment, and refuse to move a done one', async () => {
+    const { owner, saveAppointment, setStatus, listAppointments } = await createClinic();
+    const { appointmentId } = await saveAppointment({ status: 'cancelled' });
+    const reassignment = { appointmentId, staffId: owner.id };
+    await expectRefusal(saveAppointment({ ...reassignment, status: 'cancelled' }), 'appointment_not_booked');
+    await saveAppointment(reassignment);
+    expect(await listAppointments()).toMatchObject([{ status: 'booked', staffId: owner.id }]);
+    setClockTime('10:30');
+    await setStatus(appointmentId, 'done');
+    await expectRefusal(saveAppointment({ ...reassignment, start: getStart('12:00') }), 'appointment_not_booked');
+  });
+
   it.each(['done', 'no_show', 'cancelled'])('allow status=%s after the hours and staff changed', async (status) => {
     const { owner, saveStaff, saveAppointment, listAppointments } = await createClinic();
     const { appointmentId } = await saveAppointment();
     await owner.call('updateProject', { hours: [] });
     await saveStaff({ bookable: false });
-    await saveAppointment({ appointmentId, status });
+    setClockTime('10:00');
+    await saveAppointment({ appointmentId, status, acceptedWarnings: [] });
     expect(await listAppointments()).toMatchObject([{ status }]);
   });
 
@@ -175,9 +266,52 @@ describe('status changes', () => {
   it('persist through an update that omits status', async () => {
     const { saveAppointment, setStatus, listAppointments } = await createClinic();
     const { appointmentId } = await saveAppointment();
+    setClockTime('10:00');
     await setStatus(appointmentId, 'done');
     await saveAppointment({ appointmentId, service: 'حشوة' });
     expect(await listAppointments()).toMatchObject([{ status: 'done', service: 'حشوة' }]);
+  });
+});
+
+it('deleteStaff deletes only staff who have neither an account nor an appointment', async () => {
+  const { project, owner, saveStaff, saveAppointment } = await createClinic();
+  await saveAppointment({ status: 'cancelled' });
+  for (const staffId of ['dentist', owner.id]) {
+    await expectRefusal(owner.call('deleteStaff', { staffId }), 'staff_in_use');
+  }
+  await owner.call('deleteStaff', await saveStaff({ staffId: 'unused', displayName: 'د. عمر' }));
+  expect(await project.listDocuments('staff')).toHaveLength(2);
+});
+
+describe('names of bookable staff', () => {
+  const listNames = async (project) =>
+    (await project.listDocuments('staff')).map(({ displayName }) => displayName).sort();
+
+  it('must differ in more than spelling', async () => {
+    const { saveStaff } = await createClinic();
+    const duplicate = { staffId: 'second', displayName: 'د.رامى' };
+    await expectRefusal(saveStaff(duplicate), 'staff_name_taken');
+    await saveStaff({ ...duplicate, bookable: false });
+    await expectRefusal(saveStaff(duplicate), 'staff_name_taken');
+  });
+
+  it('are numbered when a member’s profile takes a colleague’s name', async () => {
+    const { project, owner } = await createClinic();
+    const after = { displayName: 'د. رامي' };
+    await server.db.doc(`users/${owner.id}`).update(after);
+    await copyDisplayName.run(server.dependencies, { id: owner.id, before: {}, after });
+    expect(await listNames(project)).toEqual(['د. رامي', 'د. رامي 2']);
+  });
+
+  it('are numbered once by the migration', async () => {
+    const { project } = await createClinic();
+    await project.ref.collection('staff').add({ displayName: 'د. رامي', bookable: true });
+    const onDocument = vi.fn();
+    for (let runIndex = 0; runIndex < 2; runIndex++) {
+      await numberDuplicateStaff.run({ ...server.dependencies, project } as never, onDocument);
+    }
+    expect(await listNames(project)).toEqual(['د. رامي', 'د. رامي 2', 'سلمى']);
+    expect(onDocument.mock.calls.filter(([isChanged]) => isChanged)).toHaveLength(1);
   });
 });
 
@@ -217,7 +351,7 @@ describe('saveStaff', () => {
   it('accepts 200 staff without an account and refuses the next', async () => {
     const { project, saveStaff } = await createClinic();
     await insertDocuments(project.ref.collection('staff'), Array(198).fill({ hasAccount: false }));
-    expect(await getOutcome(saveStaff({ staffId: undefined }))).toBe('succeeded');
+    expect(await getOutcome(saveStaff({ staffId: undefined, displayName: 'د. عمر' }))).toBe('succeeded');
     await expectRefusal(saveStaff({ staffId: undefined }), 'staff_limit_reached');
   });
 });

@@ -147,6 +147,40 @@ describe('an appointment', () => {
     expect(await project.listDocuments('assistantActions')).toEqual([]);
   });
 
+  it('follows the staff member’s time off and the duration of the service', async () => {
+    const { owner, readAction } = await createClinic();
+    const timeOff = [{ from: '2030-01-17', to: '2030-01-17' }];
+    const staleAction = await owner.proposeAction('book Noura tomorrow at 10 am');
+    await owner.call('saveStaff', { staffId: owner.id, displayName: 'سلمى', bookable: true, timeOff });
+    await expectRefusal(owner.call('confirmAction', staleAction), 'staff_unavailable');
+    expect((await owner.askAssistant('book Noura tomorrow at 10 am')).text).toMatch(/time off/);
+
+    await owner.call('saveCatalogItem', { name: 'Cleaning', price: 30, durationMin: 45 });
+    const fields = { customerSpellings: ['Noura'], service: 'cleaning', newDate: '2030-01-20', newTime: '14:00' };
+    server.aiService.enqueueResponse({ content: { ...EMPTY_INTENT, intent: 'create_appointment', ...fields } });
+    const { payload } = await readAction(await owner.proposeAction('book Noura a cleaning on Sunday at 2'));
+    expect(payload).toMatchObject({ after: { durationMin: 45 }, warnings: [] });
+  });
+
+  it('is confirmed only with the warnings that its card showed', async () => {
+    const { owner, customerId, addAppointment, readAction } = await createClinic();
+    const staff = await owner.call('saveStaff', { displayName: 'Dr Rana', bookable: true });
+    const staleAction = await owner.proposeAction('move it to 4:30 pm');
+    await addAppointment(customerId, '2030-01-16T16:30:00+03:00', staff);
+    await expectRefusal(owner.call('confirmAction', staleAction), 'patient_double_booked');
+
+    const action = await owner.proposeAction('book Noura today at 4:55 pm');
+    expect((await readAction(action)).payload.warnings).toEqual(['patient_double_booked', 'appointment_past_closing']);
+    expect(await owner.call('confirmAction', action)).toEqual({ state: 'done' });
+  });
+
+  it('is not the next one after a no-show', async () => {
+    const { project, owner, customerId, appointmentId, addAppointment } = await createClinic();
+    const id = await addAppointment(customerId, '2030-01-16T16:00:00+03:00');
+    await project.ref.collection('appointments').doc(appointmentId).update({ status: 'no_show' });
+    expect((await owner.askAssistant('When is the next appointment?')).cards).toEqual([{ kind: 'appointment', id }]);
+  });
+
   it('follows dated hours, also past midnight', async () => {
     const { project, owner } = await createClinic();
     const hours = [0, 1, 2, 3, 4, 5, 6].map((day) => ({ day, open: '20:00', close: '02:00' }));

@@ -1,6 +1,9 @@
 import type { Feature } from '@server/infrastructure/feature';
+import { deleteStaff } from './delete-staff';
 import { saveAppointment } from './save-appointment';
 import { saveStaff } from './save-staff';
 import { setAppointmentStatus } from './set-appointment-status';
 
-export const appointmentsFeature: Feature = { operations: [saveAppointment, saveStaff, setAppointmentStatus] };
+export const appointmentsFeature: Feature = {
+  operations: [deleteStaff, saveAppointment, saveStaff, setAppointmentStatus],
+};

@@ -1,4 +1,12 @@
-import type { Appointment, AppointmentSlot, AppointmentStatus, ParsedOperationInput } from '@tafaddal/domain';
+import {
+  isSameSlot,
+  occupiesSlot,
+  type Appointment,
+  type AppointmentSlot,
+  type AppointmentStatus,
+  type ParsedOperationInput,
+  type WithId,
+} from '@tafaddal/domain';
 import { resolveCustomerLink } from '@server/features/customers/resolve-customer-link';
 import { assertProjectType } from '@server/features/projects/assert-project-type';
 import { APPOINTMENTS } from '@server/infrastructure/firestore/collections';
@@ -7,51 +15,50 @@ import { getDocumentRef } from '@server/infrastructure/firestore/references';
 import { reviseFields } from '@server/infrastructure/firestore/revision';
 import type { MemberTransaction } from '@server/infrastructure/operations/context';
 import { defineMutation } from '@server/infrastructure/operations/define-operation';
-import { assertNoOverlap, assertSlotAvailable, assertSlotBookable } from './availability';
+import { validateAppointment } from './validate-appointment';
 
 type AppointmentInput = Omit<ParsedOperationInput<'saveAppointment'>, 'projectId'>;
 
-function isSameSlot(first: AppointmentSlot, second: AppointmentSlot): boolean {
-  return first.staffId === second.staffId && +first.start === +second.start && first.durationMin === second.durationMin;
-}
-
-/** A slot that is already held is not checked again, so later changes to the hours or staff block no status change. */
-async function validateSlotChange(
-  context: MemberTransaction,
-  request: AppointmentInput & { status: AppointmentStatus },
-  storedAppointment: Appointment | null,
-): Promise<void> {
-  const { status } = request;
-  if (!storedAppointment || !isSameSlot(storedAppointment, request)) {
-    return status === 'cancelled' ? assertSlotBookable(context, request) : assertSlotAvailable(context, request);
-  }
-  if (storedAppointment.status === 'cancelled' && status !== 'cancelled') {
-    return status === 'booked' ? assertSlotAvailable(context, request) : assertNoOverlap(context, request);
-  }
+/** A cancelled or missed appointment that gets another slot is expected to take place. */
+function getDefaultStatus(slot: AppointmentSlot, stored: Appointment | null): AppointmentStatus {
+  return stored && (occupiesSlot(stored) || isSameSlot(stored, slot)) ? stored.status : 'booked';
 }
 
 /**
- * Creates the appointment, or updates it if `appointmentId` exists. Requires a caller authorized for `appointments`.
- * Reads and then writes, so it must follow the transaction's other reads.
+ * Validates a new appointment, or an edit if `appointmentId` exists. Requires a caller authorized for `appointments`.
+ * Returns the function that writes it, to be called after the transaction's last read. Omitted fields are kept.
  */
-export async function bookAppointment(
+export async function prepareAppointmentSave(
   context: MemberTransaction,
   input: AppointmentInput,
-): Promise<{ appointmentId: string }> {
+): Promise<() => WithId<Appointment>> {
   const { project, transaction } = context;
-  const { staffId, service, start, durationMin } = input;
+  const { staffId, service, start, durationMin, familyMember, note, acceptedWarnings } = input;
   assertProjectType(project, 'clinic');
 
   const ref = getDocumentRef(project.ref, APPOINTMENTS, input.appointmentId);
-  const storedAppointment = input.appointmentId ? await readDocument(ref, transaction) : null;
-  const status = input.status ?? storedAppointment?.status ?? 'booked';
-  const customerLink = await resolveCustomerLink(context, input, storedAppointment);
-  const changes = { ...customerLink, staffId, service, start, durationMin, status };
-  const fields = reviseFields(storedAppointment, changes, input.expectedRevision);
-  await validateSlotChange(context, { ...input, status }, storedAppointment);
+  const stored = input.appointmentId ? await readDocument(ref, transaction) : null;
+  const changes = {
+    ...(await resolveCustomerLink(context, input, stored)),
+    staffId,
+    service,
+    start,
+    durationMin,
+    status: input.status ?? getDefaultStatus(input, stored),
+    ...(familyMember !== undefined && { familyMember }),
+    ...(note !== undefined && { note }),
+  };
+  const fields = { ...reviseFields(stored, changes, input.expectedRevision), projectId: project.id };
+  const appointment = { ...stored, ...fields, id: ref.id };
+  await validateAppointment(context, { ...appointment, appointmentId: ref.id, acceptedWarnings }, stored);
 
-  transaction.set(ref, { ...fields, projectId: project.id });
-  return { appointmentId: ref.id };
+  return () => {
+    transaction.set(ref, fields, { merge: true });
+    return appointment;
+  };
 }
 
-export const saveAppointment = defineMutation('saveAppointment', (context) => bookAppointment(context, context.input));
+export const saveAppointment = defineMutation('saveAppointment', async (context) => {
+  const writeAppointment = await prepareAppointmentSave(context, context.input);
+  return { appointmentId: writeAppointment().id };
+});

@@ -2,7 +2,7 @@ import { APPOINTMENTS } from '@server/infrastructure/firestore/collections';
 import { requireDocument } from '@server/infrastructure/firestore/read';
 import { getDocumentRef } from '@server/infrastructure/firestore/references';
 import { defineMutation } from '@server/infrastructure/operations/define-operation';
-import { bookAppointment } from './save-appointment';
+import { prepareAppointmentSave } from './save-appointment';
 
 /** Takes the other fields from the stored document, so that a stale client cannot revert a colleague's move. */
 export const setAppointmentStatus = defineMutation('setAppointmentStatus', async (context) => {
@@ -11,5 +11,6 @@ export const setAppointmentStatus = defineMutation('setAppointmentStatus', async
     getDocumentRef(project.ref, APPOINTMENTS, input.appointmentId),
     transaction,
   );
-  await bookAppointment(context, { ...appointment, ...input });
+  const writeAppointment = await prepareAppointmentSave(context, { ...appointment, ...input });
+  writeAppointment();
 });

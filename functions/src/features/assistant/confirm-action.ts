@@ -7,7 +7,7 @@ import {
   type AssistantAction,
   type Conversation,
 } from '@tafaddal/domain';
-import { bookAppointment } from '@server/features/appointments/save-appointment';
+import { prepareAppointmentSave } from '@server/features/appointments/save-appointment';
 import { deliverMessages } from '@server/features/conversations/outbox/deliver-messages';
 import { queueEmployeeMessage } from '@server/features/conversations/queue-employee-message';
 import { updateOrderStatus } from '@server/features/orders/set-order-status';
@@ -36,8 +36,10 @@ async function executeAction(
       return null;
     case 'create_appointment':
     case 'move_appointment': {
-      const { service, after } = action.payload;
-      await bookAppointment(context, { appointmentId: recordId, customerId, service, ...deserializeSlot(after) });
+      const { service, after, warnings: acceptedWarnings = [] } = action.payload;
+      const input = { appointmentId: recordId, customerId, service, acceptedWarnings, ...deserializeSlot(after) };
+      const writeAppointment = await prepareAppointmentSave(context, input);
+      writeAppointment();
       return null;
     }
     case 'send_message': {

@@ -1,8 +1,9 @@
 import { displayNameSchema } from '@tafaddal/domain/schemas';
+import { findDistinctStaffName } from '@server/features/appointments/staff-names';
 import type { UpdateTrigger } from '@server/infrastructure/feature';
 import { getParentProjectRef, MEMBERS, STAFF, USERS } from '@server/infrastructure/firestore/collections';
 import { processDocuments } from '@server/infrastructure/firestore/process-documents';
-import { readDocuments } from '@server/infrastructure/firestore/read';
+import { readDocument, readDocuments } from '@server/infrastructure/firestore/read';
 import { getCollectionGroup, getDocumentRef } from '@server/infrastructure/firestore/references';
 
 /** Copies a changed `displayName` to `staff` in each project in which the user is an active member. */
@@ -17,7 +18,14 @@ export const copyDisplayName: UpdateTrigger = {
         const [user, member] = await readDocuments([getDocumentRef(db, USERS, userId), memberRef], transaction);
         const { data: displayName } = displayNameSchema.safeParse(user?.displayName);
         if (!member || !displayName) return;
-        transaction.update(getDocumentRef(getParentProjectRef(memberRef), STAFF, userId), { displayName });
+        const projectRef = getParentProjectRef(memberRef);
+        const staffRef = getDocumentRef(projectRef, STAFF, userId);
+        const staff = await readDocument(staffRef, transaction);
+        transaction.update(staffRef, {
+          displayName: staff?.bookable
+            ? await findDistinctStaffName(transaction, projectRef, { id: userId, displayName })
+            : displayName,
+        });
       }),
     );
   },

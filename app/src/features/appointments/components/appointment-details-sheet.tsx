@@ -33,7 +33,13 @@ export function AppointmentDetailsSheet({ appointmentId, onClose }: AppointmentD
       headerActions={appointment && <AppointmentStatusBadge status={appointment.status} />}
       footer={
         appointment && (
-          <Button flex variant="secondary" icon="create-outline" label={t('edit')} onPress={() => setIsEditing(true)} />
+          <Button
+            flex
+            variant="secondary"
+            icon="create-outline"
+            label={t(appointment.status === 'done' ? 'form.editTitle' : 'edit')}
+            onPress={() => setIsEditing(true)}
+          />
         )
       }
       onClose={onClose}

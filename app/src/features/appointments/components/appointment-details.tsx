@@ -1,12 +1,16 @@
-import { MINUTE_MS, type Appointment, type AppointmentStatus, type WithId } from '@tafaddal/domain';
+import { isStatusPremature, MINUTE_MS, type Appointment, type AppointmentStatus, type WithId } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
+import { Paragraph } from '@/components/ui/paragraph';
 import { RowGroup } from '@/components/ui/row-group';
 import { Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
 import { CustomerLinkCard } from '@/features/customers/components/customer-link-card';
+import { useClockValue } from '@/infrastructure/elapsed-time.hook';
 import { getErrorMessage } from '@/infrastructure/i18n/error-message';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useStaffNames } from '@/infrastructure/session/directory.hook';
@@ -21,13 +25,21 @@ export function AppointmentDetails({ appointment }: { appointment: WithId<Appoin
   const staffName = useStaffNames().get(appointment.staffId);
   const timeRange = useTimeRangeLabel(appointment);
   const { changeStatus, pendingStatus, error } = useAppointmentStatusChange(appointment);
-  const nextStatuses: AppointmentStatus[] =
-    appointment.status === 'booked' ? ['done', 'no_show', 'cancelled'] : ['booked'];
+  const isUpcoming = useClockValue((now) => isStatusPremature({ ...appointment, status: 'done' }, now));
+  const outcomes: AppointmentStatus[] = isUpcoming ? ['cancelled'] : ['done', 'no_show', 'cancelled'];
+  const nextStatuses: AppointmentStatus[] = appointment.status === 'booked' ? outcomes : ['booked'];
 
   return (
     <>
       <CustomerLinkCard link={appointment} />
       <RowGroup>
+        {appointment.familyMember ? (
+          <ListRow
+            leading={<IconTile icon="people-outline" />}
+            title={appointment.familyMember}
+            subtitle={t('familyMember')}
+          />
+        ) : null}
         <ListRow
           leading={<IconTile icon="time-outline" />}
           title={timeRange}
@@ -41,6 +53,14 @@ export function AppointmentDetails({ appointment }: { appointment: WithId<Appoin
         />
         <ListRow leading={<IconTile icon="person-outline" />} title={staffName} subtitle={t('staffMember')} />
       </RowGroup>
+      {appointment.note ? (
+        <Card>
+          <Text variant="secondary" color="textMuted">
+            {t('note')}
+          </Text>
+          <Paragraph text={appointment.note} />
+        </Card>
+      ) : null}
       {error && <Notice tone="danger" message={getErrorMessage(error)} />}
       <Row gap="sm" wrap>
         {nextStatuses.map((status) => (

@@ -1,11 +1,10 @@
-import type { Appointment, Staff, WithId } from '@tafaddal/domain';
+import type { Appointment, CalendarPeriod, Staff, WithId } from '@tafaddal/domain';
 import type { QueryResult } from '@/components/ui/query-state';
 import { useLiveQuery } from '@/infrastructure/firestore/live-query.hook';
 import { useStaff } from '@/infrastructure/session/directory.hook';
 import { useProjectScope } from '@/infrastructure/session/session.hook';
 import { sortStaffByName } from '@/infrastructure/session/staff-order';
 import { getAppointmentsQuery, PERIOD_APPOINTMENT_LIMIT } from '../services/appointments.service';
-import type { Period } from '../services/calendar-day';
 import { overlapsPeriod } from '../services/calendar-layout';
 
 export interface CalendarData {
@@ -18,7 +17,7 @@ export interface CalendarData {
 }
 
 /** `staff` is also returned while the appointments load, so that the filter chips stay mounted. */
-export function useCalendarData(period: Period): { query: QueryResult<CalendarData>; staff: WithId<Staff>[] } {
+export function useCalendarData(period: CalendarPeriod): { query: QueryResult<CalendarData>; staff: WithId<Staff>[] } {
   const appointmentsQuery = useLiveQuery(getAppointmentsQuery(useProjectScope(), period));
   const staffQuery = useStaff();
   const appointments = appointmentsQuery.data?.filter((appointment) => overlapsPeriod(appointment, period)) ?? [];

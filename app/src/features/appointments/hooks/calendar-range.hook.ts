@@ -1,5 +1,13 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { addLocalDays, MINUTE_MS, type LocalDate } from '@tafaddal/domain';
+import {
+  addLocalDays,
+  createCalendarDay,
+  getCalendarDate,
+  MINUTE_MS,
+  type CalendarDay,
+  type CalendarPeriod,
+  type LocalDate,
+} from '@tafaddal/domain';
 import { max } from 'date-fns/max';
 import { min } from 'date-fns/min';
 import { useEffect, useEffectEvent, useMemo } from 'react';
@@ -9,13 +17,7 @@ import { getProjectDocument } from '@/infrastructure/firestore/collections';
 import { useLiveDocument } from '@/infrastructure/firestore/live-query.hook';
 import { useProject, useProjectScope } from '@/infrastructure/session/session.hook';
 import type { TabScreenProps } from '@/navigation/routes';
-import {
-  createCalendarDay,
-  getCalendarDate,
-  listWeekDates,
-  type CalendarDay,
-  type Period,
-} from '../services/calendar-day';
+import { listWeekDates } from '../services/week-dates';
 
 const dateParameterSchema = z.iso.date().startsWith('20');
 
@@ -25,7 +27,7 @@ export interface CalendarRange {
   view: CalendarView;
   date: LocalDate;
   days: CalendarDay[];
-  period: Period;
+  period: CalendarPeriod;
   now: Date;
   today: LocalDate;
   showView: (view: CalendarView) => void;

@@ -1,7 +1,7 @@
+import { CELL_DURATION_MIN } from '@tafaddal/domain';
 import { useWindowDimensions } from 'react-native';
 import { useIsWideLayout } from '@/theme/is-wide-layout.hook';
 import { useTheme } from '@/theme/theme.hook';
-import { CELL_DURATION_MIN } from '../services/calendar-day';
 import { MIN_BLOCK_HEIGHT_MIN } from '../services/calendar-layout';
 
 const AXIS_WIDTH = { narrow: 46, wide: 64 };

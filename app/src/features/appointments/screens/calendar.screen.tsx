@@ -1,4 +1,4 @@
-import type { AppointmentSlot } from '@tafaddal/domain';
+import { findDefaultStart, type AppointmentSlot } from '@tafaddal/domain';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
@@ -20,7 +20,6 @@ import { WeekStrip } from '../components/calendar/week-strip';
 import { StaffSheet } from '../components/staff/staff-sheet';
 import { useCalendarData } from '../hooks/calendar-data.hook';
 import { useCalendarRange } from '../hooks/calendar-range.hook';
-import { findDefaultStart } from '../services/calendar-day';
 
 export function CalendarScreen({ navigation, route }: TabScreenProps<'Calendar'>): ReactNode {
   const { t } = useTranslation(['appointments', 'navigation']);
@@ -101,7 +100,9 @@ export function CalendarScreen({ navigation, route }: TabScreenProps<'Calendar'>
           )}
         </QueryState>
       </SwipePager>
-      {newSlot && <AppointmentSheet slot={newSlot} onSaved={showSavedAppointment} onClose={() => setNewSlot(null)} />}
+      {newSlot && (
+        <AppointmentSheet initialValues={newSlot} onSaved={showSavedAppointment} onClose={() => setNewSlot(null)} />
+      )}
       {openAppointmentId ? (
         <AppointmentDetailsSheet
           appointmentId={openAppointmentId}

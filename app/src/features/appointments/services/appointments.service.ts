@@ -1,8 +1,7 @@
-import { getEarliestOverlappingStart, type Appointment, type WithId } from '@tafaddal/domain';
+import { getEarliestOverlappingStart, type Appointment, type CalendarPeriod, type WithId } from '@tafaddal/domain';
 import { orderBy, query, where } from 'firebase/firestore';
 import { getProjectCollection, type ProjectScope } from '@/infrastructure/firestore/collections';
 import { defineQuery, type QueryDefinition } from '@/infrastructure/firestore/query-definition';
-import type { Period } from './calendar-day';
 
 export const PERIOD_APPOINTMENT_LIMIT = 1000;
 const CUSTOMER_PAGE_SIZE = 10;
@@ -10,7 +9,7 @@ const CUSTOMER_PAGE_SIZE = 10;
 /** Ordered by `start`. Includes the appointments that start early enough to reach into the period. */
 export function getAppointmentsQuery(
   scope: ProjectScope,
-  { start, end }: Period,
+  { start, end }: CalendarPeriod,
 ): QueryDefinition<WithId<Appointment>> {
   return defineQuery(getProjectCollection(scope, 'appointments'), {
     parameters: ['byPeriod', start.toISOString(), end.toISOString()],

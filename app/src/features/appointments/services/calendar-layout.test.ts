@@ -1,5 +1,6 @@
+import { createCalendarDay } from '@tafaddal/domain';
 import { describe, expect, it } from 'vitest';
-import { createCalendarDay, listWeekDates } from './calendar-day';
+import { listWeekDates } from './week-dates';
 import { getGridOffset, layOutBlocks, listRows } from './calendar-layout';
 
 const createAppointment = (start: string, durationMin: number) => ({ start: new Date(start), durationMin });

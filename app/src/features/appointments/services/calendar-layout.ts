@@ -1,6 +1,13 @@
-import { getAppointmentEnd, MINUTE_MS, type AppointmentSlot } from '@tafaddal/domain';
+import {
+  CELL_DURATION_MIN,
+  getAppointmentEnd,
+  MINUTE_MS,
+  type AppointmentSlot,
+  type CalendarCell,
+  type CalendarDay,
+  type CalendarPeriod,
+} from '@tafaddal/domain';
 import { addMinutes } from 'date-fns/addMinutes';
-import { CELL_DURATION_MIN, type CalendarCell, type CalendarDay, type Period } from './calendar-day';
 
 const CELL_DURATION_MS = CELL_DURATION_MIN * MINUTE_MS;
 
@@ -25,7 +32,7 @@ export function getRowKey({ minute, isRepeated }: CalendarCell | CalendarRow): n
   return minute + 60 * (Math.floor(minute / 60) + Number(isRepeated));
 }
 
-export function overlapsPeriod(appointment: TimedItem, { start, end }: Period): boolean {
+export function overlapsPeriod(appointment: TimedItem, { start, end }: CalendarPeriod): boolean {
   return appointment.start < end && getAppointmentEnd(appointment) > start;
 }
 

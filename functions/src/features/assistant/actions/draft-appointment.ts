@@ -1,8 +1,9 @@
-import { deserializeSlot, getRevision, serializeSlot } from '@tafaddal/domain';
+import { deserializeSlot, findServiceDurationMin, getRevision, LIMITS, serializeSlot } from '@tafaddal/domain';
 import { OPERATIONS } from '@tafaddal/domain/schemas';
 import { isDeepStrictEqual } from 'node:util';
-import { APPOINTMENTS } from '@server/infrastructure/firestore/collections';
-import { getDocumentRef } from '@server/infrastructure/firestore/references';
+import { APPOINTMENTS, CATALOG_ITEMS } from '@server/infrastructure/firestore/collections';
+import { readQuery } from '@server/infrastructure/firestore/read';
+import { getCollection, getDocumentRef } from '@server/infrastructure/firestore/references';
 import { UnresolvedRequestError, type AssistantRequest } from '../assistant-request';
 import { createContactCard, selectCandidate } from '../lookup/cards';
 import { findAppointments } from '../lookup/find-appointments';
@@ -10,6 +11,12 @@ import { requireCustomers } from '../lookup/record-filter';
 import { resolveSlot } from './resolve-slot';
 import { hasTargetCondition, selectTarget } from './select-target';
 import { getActionCustomer, type ActionDraft } from './stored-action';
+
+async function readServiceDurationMin({ project, intent: { service } }: AssistantRequest): Promise<number | null> {
+  if (!service) return null;
+  const items = await readQuery(getCollection(project.ref, CATALOG_ITEMS).limit(LIMITS.catalogItemCount));
+  return findServiceDurationMin(items, service);
+}
 
 export async function draftAppointmentCreation(request: AssistantRequest): Promise<ActionDraft> {
   const { intent, project, texts } = request;
@@ -20,6 +27,7 @@ export async function draftAppointmentCreation(request: AssistantRequest): Promi
   // A booking has no existing record, so a model that filled those fields meant the new slot.
   const slotIntent = {
     ...intent,
+    durationMin: intent.durationMin ?? (await readServiceDurationMin(request)),
     newDate: intent.newDate ?? intent.date,
     newTime: intent.newTime ?? intent.time,
     newStaffSpellings: [...intent.newStaffSpellings, ...intent.staffSpellings],
@@ -32,7 +40,7 @@ export async function draftAppointmentCreation(request: AssistantRequest): Promi
       customerPhone: customer.phone,
       recordId,
       service,
-      after: await resolveSlot({ ...request, intent: slotIntent }, recordId),
+      ...(await resolveSlot({ ...request, intent: slotIntent }, { appointmentId: recordId, customerId: customer.id })),
     },
     recordVersion: null,
   };
@@ -43,8 +51,9 @@ export async function draftAppointmentMove(request: AssistantRequest): Promise<A
   const booking = contextRecords[0]?.unconfirmedBooking;
   if (booking && !hasTargetCondition(intent)) {
     // Both proposals have one `recordId`, so at most one of them can be confirmed.
-    const after = await resolveSlot(request, booking.recordId, deserializeSlot(booking.after));
-    return { kind: 'create_appointment', payload: { ...booking, after }, recordVersion: null };
+    const target = { appointmentId: booking.recordId, customerId: booking.customerId };
+    const proposal = await resolveSlot(request, target, deserializeSlot(booking.after));
+    return { kind: 'create_appointment', payload: { ...booking, ...proposal }, recordVersion: null };
   }
 
   const appointment = await selectTarget(request, 'appointment', async (filter) => {
@@ -54,17 +63,17 @@ export async function draftAppointmentMove(request: AssistantRequest): Promise<A
     const upcoming = result.records.filter(({ start }) => start >= now);
     return upcoming.length > 0 ? { ...result, records: upcoming } : result;
   });
-  const { id, service } = appointment;
+  const { id, service, customerId, familyMember } = appointment;
   const cards = [{ kind: 'appointment' as const, id }];
   if (appointment.status !== 'booked') throw new UnresolvedRequestError(texts.appointmentNotBooked, { cards });
   const before = serializeSlot(appointment);
-  const after = await resolveSlot(request, id, appointment);
-  if (isDeepStrictEqual(before, after)) {
+  const proposal = await resolveSlot(request, { appointmentId: id, customerId, familyMember }, appointment);
+  if (isDeepStrictEqual(before, proposal.after)) {
     throw new UnresolvedRequestError(texts.askNewTime, { cards, followUp: 'detail' });
   }
   return {
     kind: 'move_appointment',
-    payload: { ...getActionCustomer(appointment), recordId: id, service, before, after },
+    payload: { ...getActionCustomer(appointment), recordId: id, service, before, ...proposal },
     recordVersion: getRevision(appointment),
   };
 }

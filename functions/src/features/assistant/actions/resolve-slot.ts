@@ -1,5 +1,6 @@
 import {
   addLocalDays,
+  DEFAULT_APPOINTMENT_DURATION_MIN,
   getHoursOnDate,
   getLocalDate,
   getLocalInstant,
@@ -8,16 +9,15 @@ import {
   OperationError,
   parseTimeOfDay,
   serializeSlot,
-  type ActionSlot,
   type AppointmentSlot,
   type Project,
+  type ProposedSlot,
 } from '@tafaddal/domain';
 import { OPERATIONS } from '@tafaddal/domain/schemas';
-import { assertSlotAvailable } from '@server/features/appointments/availability';
+import { checkSlot, type SlotRequest } from '@server/features/appointments/availability';
 import { UnresolvedRequestError, type AssistantRequest } from '../assistant-request';
 import { findStaff, listStaff } from '../lookup/find-staff';
 
-const DEFAULT_DURATION_MIN = 30;
 /** With more bookable staff than this, the member must name one. */
 const MAX_TRIED_STAFF_COUNT = 10;
 
@@ -64,29 +64,35 @@ async function listCandidateStaffIds(request: AssistantRequest, currentStaffId?:
 
 /**
  * Applies the request to `currentSlot` and runs the booking form's checks on the result. A new booking that names no
- * staff member gets the first one who is free.
+ * staff member gets the first one who is free, preferring one without warnings.
  */
 export async function resolveSlot(
   request: AssistantRequest,
-  appointmentId: string,
+  target: Omit<SlotRequest, keyof AppointmentSlot>,
   currentSlot?: AppointmentSlot,
-): Promise<ActionSlot> {
+): Promise<ProposedSlot> {
   const { intent, texts } = request;
   const start = FIELD_SCHEMAS.start.safeParse(getRequestedStart(request, currentSlot?.start).toJSON()).data;
   if (!start) throw createDetailError(texts.askTime);
-  const durationMin = intent.durationMin ?? currentSlot?.durationMin ?? DEFAULT_DURATION_MIN;
+  const durationMin = intent.durationMin ?? currentSlot?.durationMin ?? DEFAULT_APPOINTMENT_DURATION_MIN;
   if (!FIELD_SCHEMAS.durationMin.safeParse(durationMin).success) throw createDetailError(texts.askDuration);
 
+  let proposal: Required<ProposedSlot> | undefined;
+  let refusalText = texts.staffUnavailable;
   for (const staffId of await listCandidateStaffIds(request, currentSlot?.staffId)) {
+    const slot = { staffId, start, durationMin };
     try {
-      await assertSlotAvailable(request, { appointmentId, staffId, start, durationMin });
-      return serializeSlot({ staffId, start, durationMin });
+      const warnings = await checkSlot(request, { ...target, ...slot });
+      if (!proposal || warnings.length < proposal.warnings.length) proposal = { after: serializeSlot(slot), warnings };
+      if (warnings.length === 0) break;
     } catch (error) {
       const reason = error instanceof OperationError ? error.reason : null;
       if (reason === 'outside_business_hours') throw createDetailError(texts.outsideBusinessHours);
       if (reason === 'staff_not_bookable') throw createDetailError(texts.staffNotBookable);
-      if (reason !== 'appointment_overlap') throw error;
+      if (reason === 'appointment_overlap') refusalText = texts.appointmentOverlap;
+      else if (reason !== 'staff_unavailable') throw error;
     }
   }
-  throw createDetailError(texts.appointmentOverlap);
+  if (!proposal) throw createDetailError(refusalText);
+  return proposal;
 }

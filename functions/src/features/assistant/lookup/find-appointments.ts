@@ -24,7 +24,7 @@ function getStartRange(
 
 /**
  * The earliest first, or the most recent first for `only=latest`. Without a period the search starts today. A null
- * `status` means any but `cancelled`.
+ * `status` means `booked` for `only=next`, and otherwise any but `cancelled`.
  */
 export async function findAppointments(
   request: AssistantRequest,
@@ -35,6 +35,7 @@ export async function findAppointments(
   const customerIds = getCustomerIds(filter);
   const { start, end } = getStartRange(request, filter);
   const isLatest = intent.only === 'latest';
+  const requiredStatus = status ?? (intent.only === 'next' ? 'booked' : null);
 
   let query: Query<Appointment, Appointment> = getCollection(project.ref, APPOINTMENTS);
   if (customerIds) query = query.where('customerId', 'in', customerIds);
@@ -44,7 +45,7 @@ export async function findAppointments(
   const result = await scanRecords(
     query.orderBy('start', isLatest || customerIds ? 'desc' : 'asc'),
     (appointment) =>
-      (status ? appointment.status === status : appointment.status !== 'cancelled') &&
+      (requiredStatus ? appointment.status === requiredStatus : appointment.status !== 'cancelled') &&
       (!filter.staffId || appointment.staffId === filter.staffId) &&
       (!intent.time || getLocalTime(appointment.start, project.timezone) === intent.time),
   );

@@ -97,6 +97,7 @@ export const answerTextsAr: AnswerTexts = {
   appointmentNotBooked: 'هذا الموعد انتهى أو أُلغي فلا يمكن نقله. يمكنني حجز موعد جديد.',
   appointmentOverlap: 'هذا الوقت يتعارض مع موعد آخر. أي وقت آخر يناسبك؟',
   outsideBusinessHours: 'هذا الوقت خارج ساعات العمل. أي وقت آخر يناسبك؟',
+  staffUnavailable: 'هذا الوقت خارج دوام مقدّم الخدمة أو في إجازته. أي وقت آخر يناسبك؟',
   staffNotBookable: 'هذا الموظف لم يعد يستقبل مواعيد. مع من يكون الموعد؟',
   noBookableStaff: 'لا يوجد من يستقبل المواعيد بعد. أضف موظفاً من شاشة المواعيد أولاً.',
   replyWindowClosed:

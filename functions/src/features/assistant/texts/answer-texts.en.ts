@@ -81,6 +81,7 @@ export const answerTextsEn = {
   appointmentNotBooked: 'This appointment is over or was cancelled, so I can’t move it. I can book a new one.',
   appointmentOverlap: 'That time overlaps another appointment. Which other time suits?',
   outsideBusinessHours: 'That time is outside business hours. Which other time suits?',
+  staffUnavailable: 'That time is outside the staff member’s hours, or in their time off. Which other time suits?',
   staffNotBookable: 'This staff member no longer takes appointments. Who should take it?',
   noBookableStaff: 'Nobody takes appointments yet. Add a staff member in the Calendar first.',
   replyWindowClosed:

@@ -1,4 +1,4 @@
-import { MINUTE_MS, type Appointment } from '@tafaddal/domain';
+import { isClosedDay, MINUTE_MS, type Appointment, type CalendarDay } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
@@ -6,7 +6,6 @@ import { Pressable } from '@/components/ui/pressable';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useAppointmentSummary } from '@/features/appointments/hooks/appointment-labels.hook';
-import { isClosedDay, type CalendarDay } from '@/features/appointments/services/calendar-day';
 import { useCustomerTitle } from '@/features/customers/hooks/customer-labels.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useProjectFormatters } from '@/infrastructure/session/project-formatters.hook';

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { findHoursException, isolateText } from '@tafaddal/domain';
+import { findHoursException, findNextOpenStart, isolateText } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Notice } from '@/components/ui/notice';
 import type { CalendarData } from '@/features/appointments/hooks/calendar-data.hook';
 import type { CalendarRange } from '@/features/appointments/hooks/calendar-range.hook';
-import { findNextOpenStart } from '@/features/appointments/services/calendar-day';
 import { listRows } from '@/features/appointments/services/calendar-layout';
 import { useFormatters } from '@/infrastructure/i18n/formatters.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';

@@ -1,10 +1,16 @@
-import { MIN_APPOINTMENT_DURATION_MIN, type AppointmentSlot, type Staff, type WithId } from '@tafaddal/domain';
+import {
+  findCellRange,
+  findFreeSlot,
+  MIN_APPOINTMENT_DURATION_MIN,
+  type AppointmentSlot,
+  type Booking,
+  type CalendarCell,
+} from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
-import type { CalendarCell } from '@/features/appointments/services/calendar-day';
-import { findFreeSlot, type Booking } from '@/features/appointments/services/free-slots';
+import type { BookableStaff } from '@/features/appointments/hooks/bookable-staff.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useProjectFormatters } from '@/infrastructure/session/project-formatters.hook';
 import { useStyles } from './time-grid.styles';
@@ -14,7 +20,7 @@ interface GridCellProps {
   cell: CalendarCell | undefined;
   height: number;
   endsHour: boolean;
-  bookableStaff: WithId<Staff>[];
+  bookableStaff: BookableStaff[];
   appointments: Booking[];
   onBook: (slot: AppointmentSlot) => void;
 }
@@ -25,10 +31,12 @@ export function GridCell({ cell, height, endsHour, bookableStaff, appointments, 
   const styles = useStyles();
   const { formatDate, formatTime } = useProjectFormatters();
   const cellStyle = [styles.cell, endsHour ? styles.hourEnd : styles.halfHourEnd, { height }];
-  if (!cell?.openPeriod) return <View style={[cellStyle, styles.closedCell]} />;
+  if (!cell || !bookableStaff.some(({ workingRanges }) => findCellRange(cell.minute, workingRanges))) {
+    return <View style={[cellStyle, styles.closedCell]} />;
+  }
 
-  for (const { id: staffId, displayName } of bookableStaff) {
-    const slot = findFreeSlot(cell, { staffId, minDurationMin: MIN_APPOINTMENT_DURATION_MIN, appointments });
+  for (const { displayName, ...criteria } of bookableStaff) {
+    const slot = findFreeSlot(cell, { ...criteria, minDurationMin: MIN_APPOINTMENT_DURATION_MIN, appointments });
     if (!slot) continue;
     const time = formatTime(slot.start);
     return (

@@ -1,8 +1,8 @@
-import type { Appointment, AppointmentSlot, Staff, WithId } from '@tafaddal/domain';
+import type { Appointment, AppointmentSlot, CalendarDay, Staff, WithId } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useBookableStaff } from '@/features/appointments/hooks/bookable-staff.hook';
 import { useGridMetrics } from '@/features/appointments/hooks/grid-metrics.hook';
-import type { CalendarDay } from '@/features/appointments/services/calendar-day';
 import {
   getGridOffset,
   getRowKey,
@@ -47,7 +47,7 @@ export function GridColumn({
   const cellsByRowKey = new Map(day.cells.map((cell) => [getRowKey(cell), cell]));
   const blocks = layOutBlocks(appointments, day, rows);
   const dayAppointments = blocks.map(({ appointment }) => appointment);
-  const bookableStaff = staff.filter(({ bookable }) => bookable);
+  const bookableStaff = useBookableStaff(day.date, staff);
   const nowOffset = getGridOffset(now, day, rows);
   const isShared = staff.length > 1;
 

@@ -1,8 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
-import type { Appointment, AppointmentSlot, WithId } from '@tafaddal/domain';
+import {
+  findDefaultStart,
+  type Appointment,
+  type AppointmentSlot,
+  type CalendarDay,
+  type WithId,
+} from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import type { CalendarRange } from '@/features/appointments/hooks/calendar-range.hook';
-import { findDefaultStart, type CalendarDay } from '@/features/appointments/services/calendar-day';
 import { useProject } from '@/infrastructure/session/session.hook';
 import { AgendaDayHeader, AgendaRow } from './agenda-rows';
 

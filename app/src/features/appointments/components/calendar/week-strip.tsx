@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { CalendarRange } from '@/features/appointments/hooks/calendar-range.hook';
-import { listWeekDates } from '@/features/appointments/services/calendar-day';
+import { listWeekDates } from '@/features/appointments/services/week-dates';
 import { DayHeading } from './column-headings';
 import { useStyles } from './time-grid.styles';
 

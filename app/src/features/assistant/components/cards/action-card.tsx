@@ -43,11 +43,15 @@ function ActionHeading({ action }: ActionProps): ReactNode {
 }
 
 function ActionButtons({ action }: ActionProps): ReactNode {
-  const { t } = useTranslation(['assistant', 'common']);
+  const { t } = useTranslation(['assistant', 'appointments', 'common']);
   const isOnline = useIsOnline();
   const { isConfirming, isCancelling, confirmAction, cancelAction } = useActionDecision(action.id);
+  const warnings = 'service' in action.payload ? action.payload.warnings : undefined;
   return (
     <>
+      {warnings?.map((warning) => (
+        <Notice key={warning} tone="warning" message={t(`appointments:errors.${warning}`)} />
+      ))}
       <Text variant="secondary" color="textMuted">
         {t(action.kind === 'send_message' ? 'action.messageNotice' : 'action.notice')}
       </Text>

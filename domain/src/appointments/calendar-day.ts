@@ -1,23 +1,18 @@
+import { addMinutes } from 'date-fns/addMinutes';
 import {
-  addLocalDays,
-  getLocalDate,
-  getLocalInstant,
   getOpeningStatus,
   getWallClockMinute,
-  getWeekday,
   listOpenRanges,
   MINUTES_PER_DAY,
-  type LocalDate,
   type MinuteRange,
   type Schedule,
-} from '@tafaddal/domain';
-import { addMinutes } from 'date-fns/addMinutes';
-import { WEEK_DAYS } from '@/features/projects/services/weekly-hours';
+} from '../projects/business-hours';
+import { addLocalDays, getLocalDate, getLocalInstant, type LocalDate } from '../projects/local-date';
 
 export const CELL_DURATION_MIN = 30;
 
 /** `end` is exclusive. */
-export interface Period {
+export interface CalendarPeriod {
   start: Date;
   end: Date;
 }
@@ -29,18 +24,14 @@ export interface CalendarCell {
   /** True for the second occurrence of a wall-clock time, after the clock is set back. */
   isRepeated: boolean;
   /** The part of the cell that is within business hours. */
-  openPeriod: Period | null;
+  openPeriod: CalendarPeriod | null;
 }
 
 /** Consecutive days partition time. Business hours that pass midnight stay in the day on which they open. */
-export interface CalendarDay extends Period {
+export interface CalendarDay extends CalendarPeriod {
   date: LocalDate;
   /** Equal steps of elapsed time, so a clock change adds or removes cells. */
   cells: CalendarCell[];
-}
-
-export function listWeekDates(date: LocalDate): LocalDate[] {
-  return WEEK_DAYS.map((_, index) => addLocalDays(date, index - WEEK_DAYS.indexOf(getWeekday(date))));
 }
 
 /** Midnight, or the first full hour after the previous day closes, unless `date` opens earlier. */
@@ -51,8 +42,13 @@ function getDayStart(date: LocalDate, schedule: Schedule): Date {
   return getLocalInstant(date, schedule.timezone, startHour * 60);
 }
 
-function getOpenPeriod(cellStart: Date, minute: number, openRanges: MinuteRange[]): Period | null {
-  const range = openRanges.find(({ open, close }) => open < minute + CELL_DURATION_MIN && close > minute);
+/** The first of `ranges` that intersects the cell that starts at `minute`. */
+export function findCellRange(minute: number, ranges: MinuteRange[]): MinuteRange | undefined {
+  return ranges.find(({ open, close }) => open < minute + CELL_DURATION_MIN && close > minute);
+}
+
+function getOpenPeriod(cellStart: Date, minute: number, openRanges: MinuteRange[]): CalendarPeriod | null {
+  const range = findCellRange(minute, openRanges);
   if (!range) return null;
   return {
     start: addMinutes(cellStart, Math.max(0, range.open - minute)),
@@ -91,7 +87,7 @@ export function findNextOpenStart(instant: Date, schedule: Schedule): Date | nul
 }
 
 /** The start proposed for a new appointment in `period`. */
-export function findDefaultStart({ start, end }: Period, now: Date, schedule: Schedule): Date | undefined {
+export function findDefaultStart({ start, end }: CalendarPeriod, now: Date, schedule: Schedule): Date | undefined {
   return findNextOpenStart(now >= start && now < end ? now : start, schedule) ?? undefined;
 }
 
