@@ -95,6 +95,7 @@ function writeConversation(context: HistoryContext, batch: WriteBatch, index: nu
       text: messageIndex === 0 ? LAST_TEXT : getCyclicItem(TEXTS, messageIndex),
       sentAt: new Date(lastMessageAt.getTime() - messageIndex * MINUTE_MS),
       deliveryState: 'seen',
+      inboundSequence: messageIndex === 0 ? 1 : null,
     });
 
   for (let messageIndex = 0; messageIndex < (index === 0 ? context.messageCount : 1); messageIndex++) {

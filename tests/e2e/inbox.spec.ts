@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@tafaddal/domain';
 import { getConversationRow, getMessage, openConversation } from './support/conversations';
 import { expect, test } from './support/fixtures';
 
+const DANGER_COLOR = 'rgb(179, 38, 30)';
 const owner = { locale: 'en' } as const;
 const faq = [{ question: 'Opening hours?', answer: '9 to 5' }];
 
@@ -84,8 +85,16 @@ test('acceptance check 5: a wait of 11 minutes turns the row red and fires one a
 
   await page.reload();
   await expect(rows.filter({ hasText: 'Omar' }).getByRole('timer')).toHaveText(/^1[12] min$/);
-  await expect(rows.filter({ hasText: 'Omar' })).toHaveCSS('background-color', 'rgb(253, 233, 231)');
-  await expect(rows.filter({ hasText: 'Lina' })).toHaveCSS('background-color', 'rgba(0, 0, 0, 0)');
+  await expect(rows.filter({ hasText: 'Omar' }).getByRole('timer').locator('..')).toHaveCSS(
+    'background-color',
+    DANGER_COLOR,
+  );
+  await expect(rows.getByText('Omar')).toHaveCSS('color', DANGER_COLOR);
+  await expect(rows.filter({ hasText: 'Lina' }).getByRole('timer').locator('..')).toHaveCSS(
+    'background-color',
+    'rgba(0, 0, 0, 0)',
+  );
+  await expect(rows.getByText('Lina')).not.toHaveCSS('color', DANGER_COLOR);
   expect((await project.ref.collection('alerts').get()).size).toBe(1);
   // Two handovers and one alert.
   await expect.poll(() => stack.callConsole('listPushNotifications', project.owner.userId)).toHaveLength(3);
@@ -192,7 +201,7 @@ test('an assigned-scope member gets a confirmation after assigning or returning 
   await expect(page.getByText('Returned to the assistant')).toBeVisible();
 });
 
-test("a wide screen shows a colleague's chip without scrolling", async ({ page, createProject, signIn }) => {
+test("a phone and a wide screen show a colleague's chip without scrolling", async ({ page, createProject, signIn }) => {
   const project = await createProject({ owner });
   for (const kind of ['whatsapp', 'instagram', 'webchat'] as const) await project.connectChannel(kind);
   await project.addEmployee({ permissions: ['inbox'], displayName: 'Zaid' });
@@ -200,5 +209,7 @@ test("a wide screen shows a colleague's chip without scrolling", async ({ page, 
   await signIn(page, project.owner);
 
   await expect(page.getByRole('button', { name: 'Instagram', exact: true })).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Zaid' })).toBeInViewport();
+  await expect(page.getByRole('button', { name: 'Zaid' })).toBeInViewport({ ratio: 1 });
+  await page.setViewportSize({ width: 360, height: 640 });
+  await expect(page.getByRole('button', { name: 'Zaid' })).toBeInViewport({ ratio: 1 });
 });

@@ -94,6 +94,8 @@ export interface Conversation extends ConversationState {
   /** Read it with `getUnresolvedFailureIds`. */
   failedMessageIds?: string[];
   lastCustomerMessageAt: Date | null;
+  /** What a row in Waiting shows, also after a reply that did not end the wait. */
+  lastCustomerMessage?: { id: string; preview: string; contentType: MessageContentType };
   recentEcho?: RecentEcho | null;
   /** Read it with `getCurrentTopic`. */
   topic?: AssistantTopic | null;
@@ -103,14 +105,21 @@ export interface Conversation extends ConversationState {
   aiUsage?: { requestCount: number; expiresAt: Date };
 }
 
-/** Whether the channel delivers a free-form message at `now`. */
-export function isReplyWindowOpen(
-  { channelKind, lastCustomerMessageAt }: Pick<Conversation, 'channelKind' | 'lastCustomerMessageAt'>,
+type ReplyWindowFields = Pick<Conversation, 'channelKind' | 'lastCustomerMessageAt'>;
+
+/** 0 once the window has closed, and Infinity on a channel without one. */
+export function getRemainingReplyWindowMs(
+  { channelKind, lastCustomerMessageAt }: ReplyWindowFields,
   now: Date,
-): boolean {
+): number {
   const { replyWindowMs } = CHANNEL_CAPABILITIES[channelKind];
-  if (replyWindowMs === null) return true;
-  return lastCustomerMessageAt !== null && now.getTime() - lastCustomerMessageAt.getTime() < replyWindowMs;
+  if (replyWindowMs === null) return Infinity;
+  return lastCustomerMessageAt ? Math.max(0, lastCustomerMessageAt.getTime() + replyWindowMs - now.getTime()) : 0;
+}
+
+/** Whether the channel delivers a free-form message at `now`. */
+export function isReplyWindowOpen(conversation: ReplyWindowFields, now: Date): boolean {
+  return getRemainingReplyWindowMs(conversation, now) > 0;
 }
 
 /** The ids of the failed replies that nobody has retried or dismissed. */

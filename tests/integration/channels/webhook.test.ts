@@ -265,6 +265,17 @@ describe('amendments', async () => {
     expect(await channel.project.listDocuments('attachments')).toEqual([]);
   });
 
+  it("keeps the customer's question after a reply, until the customer deletes it", async () => {
+    const conversation = await channel.startConversation('private');
+    await owner.call('sendMessage', { ...conversation, messageId: 'reply', text: 'تم' });
+    expect((await conversation.readConversation()).lastCustomerMessage.preview).toBe('private');
+    await postEvent(conversation, { message: { mid: conversation.firstWebhook.messageId, is_deleted: true } });
+    expect(await conversation.readConversation()).toMatchObject({
+      lastPreview: 'تم',
+      lastCustomerMessage: { preview: '', contentType: 'deleted' },
+    });
+  });
+
   it('applies a deletion that arrives before its message', async () => {
     const conversation = await channel.startConversation();
     const webhook = graphApi.createCustomerWebhook(conversation.customer, 'private');

@@ -53,7 +53,7 @@ export function ListRow({
     ? ({ feedback: 'dim', onHoverIn: () => setIsHovered(true), onHoverOut: () => setIsHovered(false) } as const)
     : undefined;
   const selectionProps =
-    pressableProps.role === 'radio'
+    pressableProps.role === 'radio' || pressableProps.role === 'checkbox'
       ? { 'aria-checked': Boolean(isSelected) }
       : { 'aria-current': isSelected || undefined, accessibilityState: { selected: isSelected } };
   const content = (

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { normalizeText } from '@tafaddal/domain';
 import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
@@ -10,6 +9,7 @@ import { MenuPanel } from './menu-panel';
 import { SearchField } from './search-field';
 import { Sheet } from './sheet';
 import { Column } from './stack';
+import { VirtualList } from './virtual-list';
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 8;
 
@@ -94,7 +94,7 @@ export function OptionPicker<Value extends string | number>({
         <EmptyState icon="search" tone="neutral" title={t('states.noResults')} message={t('states.noResultsHint')} />
       ) : (
         <Column flex role="radiogroup">
-          <FlashList
+          <VirtualList
             data={matches}
             keyExtractor={(option) => String(option.value)}
             renderItem={({ item }) => renderOption(item)}

@@ -10,7 +10,7 @@ export const useStyles = createStyles(({ colors, spacing, radius, sizes }) => ({
     pointerEvents: 'box-none',
   },
   overHeader: { top: 6 },
-  belowHeader: { top: 74 },
+  belowHeader: { top: 82 },
   aboveFooter: { bottom: 80 },
   toast: {
     flexDirection: 'row',

@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useState, type ReactNode, type RefAttributes } from 'react';
+import { ListCell } from './list-cell';
 
 const DRAW_DISTANCE = 250;
 // By default FlashList adds two rows at a time, and lays the page out after each pair.
@@ -11,6 +12,7 @@ export function VirtualList<Item>(props: FlashListProps<Item> & RefAttributes<Fl
   return (
     <FlashList
       {...props}
+      CellRendererComponent={ListCell}
       overrideProps={OVERRIDE_PROPS}
       drawDistance={drawDistance}
       onLoad={() => setDrawDistance(DRAW_DISTANCE)}

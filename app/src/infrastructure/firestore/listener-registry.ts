@@ -1,6 +1,7 @@
 import { OperationError, SECOND_MS } from '@tafaddal/domain';
 import type { QueryClient, QueryFunctionContext, QueryKey } from '@tanstack/react-query';
 import { toOperationError } from '../api/operation-error';
+import { updateCachedCopies } from './cached-copies';
 import { MEMBERSHIPS_KEY } from './query-definition';
 import type { SnapshotObserver } from './snapshot-listeners';
 
@@ -84,6 +85,7 @@ export function connectListener<Data>(
     const observer: SnapshotObserver<Data> = {
       onData(data) {
         client.setQueryData(queryKey, data);
+        updateCachedCopies(client, queryKey, hasListener);
         resolve(data);
       },
       onUnreachable() {

@@ -12,6 +12,7 @@ import isEqual from 'fast-deep-equal';
 import type { DocumentReference } from 'firebase/firestore';
 import { useState } from 'react';
 import { useIsOnline } from '../network/online.hook';
+import { getCollectionPath } from './cached-copies';
 import {
   connectListener,
   hasListener,
@@ -43,7 +44,7 @@ export type PagedResult<Item> = LiveResult<Item[]> & {
 interface LiveSource<Data> {
   key: QueryKey;
   startListener: StartListener<Data>;
-  /** Shown until the listener's first result or error. */
+  /** Shown until the listener's first result or error, and while the server is unreachable. */
   findPlaceholder?: () => Data | undefined;
 }
 
@@ -66,14 +67,15 @@ function getLiveQueryOptions<Data>(source: LiveSource<Data> | null): UseQueryOpt
 /** Binds a Firestore listener to a React Query entry. A null `source` starts nothing and stays pending. */
 function useLiveData<Data>(source: LiveSource<Data> | null): LiveResult<Data> {
   const { data, error, isPending, isError, refetch } = useQuery(getLiveQueryOptions(source));
-  return { data: isPending ? source?.findPlaceholder?.() : data, error, isPending, isError, refetch };
+  const needsPlaceholder = data === undefined && (isPending || error?.reason === 'unavailable');
+  return { data: needsPlaceholder ? source?.findPlaceholder?.() : data, error, isPending, isError, refetch };
 }
 
 /** The document's row in a paged list that is on screen. */
 function findListedItem<Item>(client: QueryClient, { id, parent }: DocumentReference<Item>): Item | undefined {
   const lists = client.getQueriesData<PagedData<WithId<Item>>>({
     type: 'active',
-    predicate: ({ queryKey }) => queryKey.at(-1) === PAGES_KEY && queryKey.slice(0, -2).join('/') === parent.path,
+    predicate: ({ queryKey }) => queryKey.at(-1) === PAGES_KEY && getCollectionPath(queryKey) === parent.path,
   });
   return lists.flatMap(([, list]) => list?.items ?? []).find((item) => item.id === id);
 }

@@ -11,14 +11,18 @@ type LastMessageFields = Pick<
   | 'lastSender'
   | 'lastSenderUserId'
   | 'isLastMessageFailed'
+  | 'lastCustomerMessage'
 >;
 
 export function getLastMessageFields(messageId: string, message: Message): LastMessageFields {
+  const { contentType } = message;
+  const preview = truncateText(message.text.replace(/\s+/g, ' ').trim(), PREVIEW_LENGTH);
   return {
+    ...(message.sender === 'customer' && { lastCustomerMessage: { id: messageId, preview, contentType } }),
     lastMessageId: messageId,
     lastMessageAt: message.sentAt,
-    lastPreview: truncateText(message.text.replace(/\s+/g, ' ').trim(), PREVIEW_LENGTH),
-    lastContentType: message.contentType,
+    lastPreview: preview,
+    lastContentType: contentType,
     lastSender: message.sender,
     lastSenderUserId: message.senderUserId,
     isLastMessageFailed: message.deliveryState === 'failed',

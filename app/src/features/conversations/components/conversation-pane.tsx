@@ -9,16 +9,19 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { usePhoneLabel } from '@/features/customers/hooks/customer-labels.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { createLazySheet } from '@/navigation/lazy-component';
+import { useDistinguishingChannelName } from '../hooks/channel-name.hook';
 import { useConversationActions, type ConversationOverlay } from '../hooks/conversation-actions.hook';
 import { useConversationTitle } from '../hooks/conversation.hook';
 import { useCustomerPanel } from '../hooks/customer-panel.hook';
 import { useMarkRead } from '../hooks/mark-read.hook';
+import { SeenSequenceContext, useSeenSequence } from '../hooks/seen-sequence.hook';
 import { AssigneePicker } from './assignee-picker';
 import { ConversationFooter } from './composer/conversation-footer';
 import { useStyles } from './conversation-layout.styles';
 import { CustomerPanel } from './customer-panel';
 import { EarlierFailureNotice } from './earlier-failure-notice';
 import { MessageList } from './messages/message-list';
+import { NextWaitingNotice } from './next-waiting-notice';
 import { StatusBadge } from './status-badge';
 
 const AppointmentSheet = createLazySheet('AppointmentSheet');
@@ -38,18 +41,20 @@ export const ConversationPane = memo(function ConversationPane({
   const styles = useStyles();
   const title = useConversationTitle(conversation);
   const phoneLabel = usePhoneLabel(customerName ? customerPhone : null);
+  const channelName = useDistinguishingChannelName(conversation.channelId);
   const [overlay, setOverlay] = useState<ConversationOverlay | 'menu' | null>(null);
-  const actions = useConversationActions(conversation, setOverlay);
+  const [seenSequence, setSeenSequence] = useSeenSequence(conversation);
+  const actions = useConversationActions(conversation, seenSequence, setOverlay);
   const customerPanel = useCustomerPanel();
   const closeOverlay = (): void => setOverlay(null);
   const recordSheetProps = { customer: { id: customerId, name: title }, conversationId: conversation.id };
-  useMarkRead(conversation);
+  useMarkRead(conversation, seenSequence);
 
   const header = (
     <ScreenHeader
       variant="compact"
       title={title}
-      subtitle={phoneLabel ?? t(`common:channelKinds.${channelKind}`)}
+      subtitle={channelName ?? phoneLabel ?? t(`common:channelKinds.${channelKind}`)}
       leading={<Avatar name={title} seed={customerId} channelKind={channelKind} />}
       onBack={onBack}
       actions={
@@ -66,9 +71,12 @@ export const ConversationPane = memo(function ConversationPane({
       <Screen layout="fill" header={header} hasOfflineBanner={onBack !== undefined}>
         <EarlierFailureNotice conversation={conversation} />
         <View style={styles.messagesPane}>
-          <MessageList conversation={conversation} />
+          <MessageList conversation={conversation} seenSequence={seenSequence} onSeen={setSeenSequence} />
         </View>
-        <ConversationFooter conversation={conversation} actions={actions.filter((action) => !action.isMenuOnly)} />
+        {conversation.status === 'closed' && <NextWaitingNotice currentId={conversation.id} />}
+        <SeenSequenceContext value={seenSequence}>
+          <ConversationFooter conversation={conversation} actions={actions.filter((action) => !action.isMenuOnly)} />
+        </SeenSequenceContext>
       </Screen>
       <CustomerPanel conversation={conversation} placement={customerPanel.placement} onClose={customerPanel.close} />
       {overlay === 'menu' && (

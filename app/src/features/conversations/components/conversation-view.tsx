@@ -9,6 +9,7 @@ import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useMember } from '@/infrastructure/session/session.hook';
 import { useConversation } from '../hooks/conversation.hook';
 import { ConversationPane } from './conversation-pane';
+import { NextWaitingNotice } from './next-waiting-notice';
 import { RefusedSendNotice } from './refused-send-notice';
 
 interface ConversationViewProps {
@@ -41,6 +42,7 @@ export function ConversationView({ conversationId, onBack }: ConversationViewPro
           {() => <EmptyState icon="compass-outline" title={t('notFound.title')} message={t('notFound.message')} />}
         </QueryState>
       )}
+      {isOutOfScope && <NextWaitingNotice currentId={conversationId} />}
     </Screen>
   );
 }

@@ -29,7 +29,8 @@ function useAssistantOffReason(channelId: string): string | undefined {
 
 /** The actions that the conversation's status and the member's permissions allow. */
 export function useConversationActions(
-  { id: conversationId, status, assigneeId, channelId, inboundSequence }: WithId<Conversation>,
+  { id: conversationId, status, assigneeId, channelId }: WithId<Conversation>,
+  lastSeenSequence: number,
   openOverlay: (overlay: ConversationOverlay) => void,
 ): ConversationAction[] {
   const { t } = useTranslation('conversations', { keyPrefix: 'actions' });
@@ -75,7 +76,7 @@ export function useConversationActions(
       chipLabel: t('close'),
       icon: 'checkmark',
       disabled,
-      onPress: () => close.mutate({ conversationId, lastSeenSequence: inboundSequence }),
+      onPress: () => close.mutate({ conversationId, lastSeenSequence }),
     },
   ];
   return actions.filter((action) => action !== false);

@@ -8,12 +8,14 @@ import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useMember } from '@/infrastructure/session/session.hook';
 import { TabHeader } from '@/navigation/components/tab-header';
 import { ConversationSplitView } from '../components/conversation-split-view';
+import { BulkSelectionButton } from '../components/inbox/bulk-selection-button';
 import { ConversationList } from '../components/inbox/conversation-list';
 import { ConversationRow } from '../components/inbox/conversation-row';
 import { InboxEmptyState } from '../components/inbox/inbox-empty-state';
 import { InboxFilters } from '../components/inbox/inbox-filters';
 import { InboxNotices } from '../components/inbox/inbox-notices';
 import { SearchResults } from '../components/inbox/search-results';
+import { useBulkSelection, type BulkSelection } from '../hooks/bulk-selection.hook';
 import { useInbox } from '../hooks/conversation.hook';
 import { DEFAULT_INBOX_FILTER, type InboxFilter } from '../services/conversations.service';
 
@@ -21,16 +23,18 @@ interface InboxListProps {
   filter: InboxFilter;
   /** The listener stays open, so that ending a search reads no page again. */
   isHidden: boolean;
+  bulkSelection: BulkSelection;
   onClearFilter: () => void;
 }
 
 /** Holds the query, so that a new message renders neither the header nor the filters. */
-function InboxList({ filter, isHidden, onClearFilter }: InboxListProps): ReactNode {
+function InboxList({ filter, isHidden, bulkSelection, onClearFilter }: InboxListProps): ReactNode {
   const inbox = useInbox(filter);
   if (isHidden) return null;
   return (
     <ConversationList
       query={inbox}
+      bulkSelection={bulkSelection}
       RowComponent={ConversationRow}
       emptyState={<InboxEmptyState filter={filter} onClearFilter={onClearFilter} />}
     />
@@ -45,9 +49,11 @@ function InboxPane(): ReactNode {
   const member = useMember();
   if (filter.channelId && !canAccessChannel(member, filter.channelId)) setFilter({ view: filter.view });
   const isSearching = searchText.trim() !== '';
+  const bulkSelection = useBulkSelection();
+  const headerActions = !isSearching && <BulkSelectionButton selection={bulkSelection} />;
 
   return (
-    <Screen layout="fill" header={<TabHeader title={t('titles.Conversations')} />}>
+    <Screen layout="fill" header={<TabHeader title={t('titles.Conversations')} actions={headerActions} />}>
       <View style={styles.toolbar}>
         <SearchField value={searchText} onChangeText={setSearchText} placeholder={t('customers:searchPlaceholder')} />
         {!isSearching && <InboxFilters filter={filter} onChange={setFilter} />}
@@ -58,6 +64,7 @@ function InboxPane(): ReactNode {
         key={JSON.stringify(filter)}
         filter={filter}
         isHidden={isSearching}
+        bulkSelection={bulkSelection}
         onClearFilter={() => setFilter({ view: 'all' })}
       />
     </Screen>

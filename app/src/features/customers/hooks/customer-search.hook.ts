@@ -1,20 +1,15 @@
 import { MINUTE_MS, type CustomerMatch } from '@tafaddal/domain';
 import { keepPreviousData } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
 import type { QueryResult } from '@/components/ui/query-state';
 import { useOperationQuery } from '@/infrastructure/api/operation.hook';
+import { useDebouncedValue } from '@/infrastructure/debounced-value.hook';
 
 const DEBOUNCE_MS = 250;
 const MAX_QUERY_LENGTH = 100;
 
 /** Searches all customers by name or number, once typing pauses. `searchText` must not be blank. */
 export function useCustomerSearch(searchText: string): QueryResult<CustomerMatch[]> {
-  const [query, setQuery] = useState('');
-  useEffect(() => {
-    const timer = setTimeout(() => setQuery(searchText.trim().slice(0, MAX_QUERY_LENGTH)), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [searchText]);
-
+  const query = useDebouncedValue(searchText.trim().slice(0, MAX_QUERY_LENGTH), DEBOUNCE_MS, '');
   const { data, error, refetch } = useOperationQuery(
     'searchCustomers',
     { query },

@@ -75,9 +75,13 @@ export async function applyAmendment(
         ...messageEvent,
         firstSequence: editedConversation.inboundSequence,
       });
-    } else if (event.type !== 'reaction' && conversation.lastMessageId === message.id) {
-      const { lastPreview, lastContentType } = getLastMessageFields(message.id, amendedMessage);
-      transaction.update(conversation.ref, { lastPreview, lastContentType });
+    } else if (event.type !== 'reaction') {
+      const { lastPreview, lastContentType, lastCustomerMessage } = getLastMessageFields(message.id, amendedMessage);
+      const previews = {
+        ...(conversation.lastMessageId === message.id && { lastPreview, lastContentType }),
+        ...(conversation.lastCustomerMessage?.id === message.id && { lastCustomerMessage }),
+      };
+      if (Object.keys(previews).length > 0) transaction.update(conversation.ref, previews);
     }
   });
   return true;

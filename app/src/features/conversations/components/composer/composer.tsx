@@ -1,5 +1,5 @@
 import { LIMITS } from '@tafaddal/domain';
-import { memo, type ReactNode } from 'react';
+import { memo, use, type ReactNode } from 'react';
 import { Platform, TextInput, View, type TextInputKeyPressEvent } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
@@ -7,6 +7,7 @@ import { Pressable } from '@/components/ui/pressable';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useDraft } from '@/features/conversations/hooks/draft.hook';
+import { SeenSequenceContext } from '@/features/conversations/hooks/seen-sequence.hook';
 import type { DraftTarget } from '@/features/conversations/services/drafts.store';
 import { getTextDirection } from '@/infrastructure/i18n/direction';
 import { useDirection } from '@/infrastructure/i18n/locale.store';
@@ -19,17 +20,16 @@ import { useStyles } from './composer.styles';
 const IS_WEB = Platform.OS === 'web';
 
 interface ComposerProps extends DraftTarget {
-  inboundSequence: number;
   customerName: string | null;
 }
 
-export const Composer = memo(function Composer({ inboundSequence, customerName, ...target }: ComposerProps): ReactNode {
+export const Composer = memo(function Composer({ customerName, ...target }: ComposerProps): ReactNode {
   const { t } = useTranslation('conversations');
   const { colors } = useTheme();
   const styles = useStyles();
   const layoutDirection = useDirection();
   const isWideLayout = useIsWideLayout();
-  const draft = useDraft(target, { lastSeenSequence: inboundSequence, customerName });
+  const draft = useDraft(target, { lastSeenSequence: use(SeenSequenceContext), customerName });
 
   // In a browser Enter sends and Shift+Enter adds a line. A phone's return key always adds a line.
   function sendOnEnter(event: TextInputKeyPressEvent): void {

@@ -54,7 +54,6 @@ function ReplyArea({ conversation, channel }: ReplyAreaProps): ReactNode {
       channelId={conversation.channelId}
       projectId={conversation.projectId}
       conversationId={conversation.id}
-      inboundSequence={conversation.inboundSequence}
       customerName={conversation.customerName}
     />
   );

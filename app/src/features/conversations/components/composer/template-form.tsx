@@ -1,11 +1,12 @@
 import type { Conversation, MessageTemplate, WithId } from '@tafaddal/domain';
 import { OPERATIONS } from '@tafaddal/domain/schemas';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { FormSheet } from '@/components/form/form-sheet';
 import { FormTextField } from '@/components/form/form-text-field';
 import { useForm } from '@/components/form/form.hook';
 import { Card } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
+import { SeenSequenceContext } from '@/features/conversations/hooks/seen-sequence.hook';
 import { enqueueSend } from '@/features/conversations/services/send-queue.store';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { MessageText } from '../messages/message-text';
@@ -27,6 +28,7 @@ interface TemplateFormProps {
 export function TemplateForm({ conversation, template, onSent, onClose }: TemplateFormProps): ReactNode {
   const { t } = useTranslation('conversations');
   const { name, language, parameterCount } = template;
+  const lastSeenSequence = use(SeenSequenceContext);
   const form = useForm({
     schema: templateUseSchema,
     initialValues: { name, language, parameters: Array<string>(parameterCount).fill('') },
@@ -39,7 +41,7 @@ export function TemplateForm({ conversation, template, onSent, onClose }: Templa
         text,
         photos: [],
         template: templateUse,
-        lastSeenSequence: conversation.inboundSequence,
+        lastSeenSequence,
       });
       onSent();
     },

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { Notice } from '@/components/ui/notice';
-import { showErrorToast, showToast } from '@/components/ui/toast.store';
+import { useCloseConversations } from '@/features/conversations/hooks/close-conversations.hook';
 import { getIdleWaitingQuery } from '@/features/conversations/services/conversations.service';
-import { useOperation } from '@/infrastructure/api/operation.hook';
 import { useLiveQuery } from '@/infrastructure/firestore/live-query.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useMember, useProjectScope } from '@/infrastructure/session/session.hook';
@@ -11,10 +10,7 @@ import { useMember, useProjectScope } from '@/infrastructure/session/session.hoo
 export function AnsweredConversationsNotice(): ReactNode {
   const { t } = useTranslation('conversations', { keyPrefix: 'waiting' });
   const { data: idleConversations = [] } = useLiveQuery(getIdleWaitingQuery(useProjectScope(), useMember()));
-  const close = useOperation('closeConversations', {
-    onSuccess: ({ skippedIds }) => showToast({ message: t(skippedIds.length > 0 ? 'closedSome' : 'closedAnswered') }),
-    onError: showErrorToast,
-  });
+  const close = useCloseConversations();
   if (idleConversations.length === 0) return null;
   const conversations = idleConversations.map(({ id, inboundSequence }) => ({
     conversationId: id,

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Badge } from '@/components/ui/badge';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryList } from '@/components/ui/query-list';
+import { useDistinguishingChannelName } from '@/features/conversations/hooks/channel-name.hook';
 import { useConversationSelection } from '@/features/conversations/hooks/conversation-selection.hook';
 import { useConversation, useInbox } from '@/features/conversations/hooks/conversation.hook';
 import { DEFAULT_INBOX_FILTER } from '@/features/conversations/services/conversations.service';
@@ -28,9 +29,16 @@ function toSearchResults(customer: CustomerMatch): SearchResult[] {
 function ConversationResult({ customer, conversationId }: Required<SearchResult>): ReactNode {
   const { data: conversation } = useConversation(conversationId);
   const { selectedId, openConversation } = useConversationSelection();
-  if (!conversation) return <CustomerRow customer={customer} onPress={() => openConversation(conversationId)} />;
+  const channelName = useDistinguishingChannelName(conversation?.channelId ?? '');
+  const openResult = (): void => openConversation(conversationId);
+  if (!conversation) return <CustomerRow customer={customer} onPress={openResult} />;
   return (
-    <ConversationRow conversation={conversation} isSelected={conversationId === selectedId} onOpen={openConversation} />
+    <ConversationRow
+      conversation={conversation}
+      isSelected={conversationId === selectedId}
+      channelName={channelName}
+      onPress={openResult}
+    />
   );
 }
 

@@ -1,26 +1,37 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import type { Conversation, WithId } from '@tafaddal/domain';
+import { hasUnseenMessage, type Conversation, type WithId } from '@tafaddal/domain';
 import { memo, useEffect, useId, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useLayerStore } from '@/components/ui/layer.store';
 import { QueryState } from '@/components/ui/query-state';
 import { Spinner } from '@/components/ui/spinner';
 import { VirtualList } from '@/components/ui/virtual-list';
+import { useChatScroll } from '@/features/conversations/hooks/chat-scroll.hook';
 import { useTimeline } from '@/features/conversations/hooks/timeline.hook';
+import { advanceSeenSequence, listUnseenMessages } from '@/features/conversations/services/seen-messages';
 import type { TimelineEntry } from '@/features/conversations/services/timeline';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { createLazySheet } from '@/navigation/lazy-component';
 import { MessageEntry } from './message-entry';
 import { useStyles } from './message.styles';
+import { NewMessageMarker } from './new-message-marker';
 
 const MessageMenu = createLazySheet('MessageMenu');
 
-const CHAT_SCROLLING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
+const CHAT_SCROLLING = { startRenderingFromBottom: true };
+const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 5, minimumViewTime: 100 };
+
+interface MessageListProps {
+  conversation: WithId<Conversation>;
+  seenSequence: number;
+  onSeen: (sequence: number) => void;
+}
 
 export const MessageList = memo(function MessageList({
   conversation,
-}: {
-  conversation: WithId<Conversation>;
-}): ReactNode {
+  seenSequence,
+  onSeen,
+}: MessageListProps): ReactNode {
   const { t } = useTranslation('conversations');
   const styles = useStyles();
   const timeline = useTimeline(conversation);
@@ -29,16 +40,31 @@ export const MessageList = memo(function MessageList({
   const listId = useId();
   const getElementId = ({ message }: TimelineEntry): string => listId + message.id;
 
+  const { isFollowing, scrollToEnd, scrollToIndex, listProps } = useChatScroll(listRef);
   const pendingMessageId = timeline.data?.at(-1)?.send?.messageId;
   useEffect(() => {
-    if (pendingMessageId) listRef.current?.scrollToEnd();
-  }, [pendingMessageId]);
+    if (pendingMessageId) scrollToEnd();
+  }, [pendingMessageId, scrollToEnd]);
+
+  const [viewableIds, setViewableIds] = useState<string[]>([]);
+  const isCovered = useLayerStore(({ layers }) => layers.length > 0);
+  const messages = timeline.data?.map(({ message }) => message) ?? [];
+  const visibleIndices = messages.flatMap(({ id }, index) =>
+    viewableIds.includes(id) || (isFollowing && index === messages.length - 1) ? [index] : [],
+  );
+  const advancedSequence = advanceSeenSequence(messages, isCovered ? [] : visibleIndices, seenSequence);
+  const unseenIndex = listUnseenMessages(messages, advancedSequence)[0]?.index;
+  const unseenPosition = visibleIndices.some((index) => index > (unseenIndex ?? 0)) ? 'above' : 'below';
+  useEffect(() => onSeen(advancedSequence), [advancedSequence, onSeen]);
+  // FlashList compares indices, which stay the same when a new message displaces the oldest one of the page.
+  useEffect(() => listRef.current?.recomputeViewableItems(), [timeline.data]);
 
   return (
     <QueryState query={timeline}>
       {(entries) => (
         <>
           <VirtualList
+            {...listProps}
             ref={listRef}
             role="region"
             aria-label={t('messages.list')}
@@ -58,6 +84,8 @@ export const MessageList = memo(function MessageList({
               />
             )}
             maintainVisibleContentPosition={CHAT_SCROLLING}
+            viewabilityConfig={VIEWABILITY_CONFIG}
+            onViewableItemsChanged={({ viewableItems }) => setViewableIds(viewableItems.map(({ key }) => key))}
             onStartReached={timeline.loadMore}
             ListHeaderComponent={
               timeline.hasMore ? (
@@ -67,12 +95,15 @@ export const MessageList = memo(function MessageList({
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.list}
           />
-          {menuMessageId && (
-            <MessageMenu
-              messageId={menuMessageId}
-              messages={entries.map(({ message }) => message)}
-              onClose={() => setMenuMessageId(null)}
+          {hasUnseenMessage(conversation, advancedSequence) && (
+            <NewMessageMarker
+              position={unseenIndex === undefined ? 'unloaded' : unseenPosition}
+              isLoading={unseenIndex === undefined && timeline.isLoadingMore}
+              onPress={() => (unseenIndex === undefined ? timeline.loadMore() : scrollToIndex(unseenIndex))}
             />
+          )}
+          {menuMessageId && (
+            <MessageMenu messageId={menuMessageId} messages={messages} onClose={() => setMenuMessageId(null)} />
           )}
         </>
       )}

@@ -7,6 +7,8 @@ export const useStyles = createStyles(({ colors, radius, spacing, sizes: { touch
   entry: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   marker: { alignItems: 'center', paddingVertical: spacing.xs },
   olderMessages: { height: 28, justifyContent: 'center' },
+  newMessageMarker: { position: 'absolute', bottom: spacing.md, alignSelf: 'center' },
+  newMessageButton: { borderRadius: radius.pill },
   handover: {
     alignSelf: 'center',
     maxWidth: '100%',

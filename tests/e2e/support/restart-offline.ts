@@ -1,0 +1,13 @@
+import type { Page } from '@playwright/test';
+
+/** A phone has the app installed, so only the files at `appOrigin` stay reachable during the restart. */
+export async function restartOffline(page: Page, appOrigin: string, startUrl: string) {
+  await page.goto('about:blank');
+  await page.context().setOffline(false);
+  await page.route(
+    (url) => url.origin !== appOrigin,
+    (route) => route.abort('internetdisconnected'),
+  );
+  await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
+  await page.goto(startUrl);
+}
