@@ -5,4 +5,8 @@ import { registerApp } from './src/register-app';
 
 const firebase = createFirebaseClient(parseFirebaseConfig(process.env.EXPO_PUBLIC_FIREBASE_CONFIG));
 
-registerApp({ firebase, pushGateway: createWebPushReceiver(firebase) });
+registerApp({
+  firebase,
+  pushGateway: createWebPushReceiver(firebase),
+  privacyPolicyUrl: process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL,
+});

@@ -4,4 +4,8 @@ import { createFakePushGateway } from './app/fake-push-gateway';
 
 const firebase = createEmulatorClient();
 
-registerApp({ firebase, pushGateway: createFakePushGateway(firebase) });
+registerApp({
+  firebase,
+  pushGateway: createFakePushGateway(firebase),
+  privacyPolicyUrl: 'https://example.com/privacy',
+});

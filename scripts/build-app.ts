@@ -13,9 +13,14 @@ runMain(async () => {
   const environmentFile = path.join(projectDirectory, '.env');
   if (existsSync(environmentFile)) process.loadEnvFile(environmentFile);
   const firebaseConfig = parseFirebaseConfig(process.env.EXPO_PUBLIC_FIREBASE_CONFIG);
+  const privacyPolicyUrl = process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL;
+  if (privacyPolicyUrl && !/^https:\/\/\S+$/.test(privacyPolicyUrl)) {
+    throw new Error(`EXPO_PUBLIC_PRIVACY_POLICY_URL=${privacyPolicyUrl} is invalid: expected an https URL`);
+  }
 
   // Metro's cache key omits the EXPO_PUBLIC_ values that it inlines, so each config needs its own cache.
-  const configHash = createHash('sha256').update(JSON.stringify(firebaseConfig)).digest('hex').slice(0, 16);
+  const configJson = JSON.stringify([firebaseConfig, privacyPolicyUrl]);
+  const configHash = createHash('sha256').update(configJson).digest('hex').slice(0, 16);
   const cacheDirectory = path.join(tmpdir(), `tafaddal-build-${configHash}`);
   mkdirSync(cacheDirectory, { recursive: true });
 

@@ -38,7 +38,10 @@ test('acceptance check 1: a new user signs up, creates a clinic, and sees AI con
   await expect(page.getByRole('tab', { name: 'Calendar' })).toBeVisible();
 });
 
-test('an invalid address and a wrong code are refused, and a re-sent code works', async ({ page, waitForCode }) => {
+test('an invalid address and a wrong code are refused, the code step survives a restart, and a re-sent code works', async ({
+  page,
+  waitForCode,
+}) => {
   const email = createEmail();
   await page.clock.install();
   await page.goto('/');
@@ -47,6 +50,8 @@ test('an invalid address and a wrong code are refused, and a re-sent code works'
 
   await submitEmail(page, email);
   const wrongCode = (await waitForCode(email)) === '000000' ? '111111' : '000000';
+  await expect(page.getByRole('heading', { name: 'تفقّد بريدك' })).toBeVisible();
+  await page.reload();
   await page.getByLabel('رمز الدخول').fill(wrongCode);
   await expect(page.getByRole('alert')).toHaveText('الرمز غير صحيح. تأكد منه وحاول مرة أخرى.');
   await page.keyboard.type('42');
@@ -89,4 +94,65 @@ test('account deletion names only the owned projects and can be cancelled', asyn
   await page.getByRole('button', { name: 'Cancel deletion' }).click();
   await expect(page.getByRole('heading', { name: 'Conversations' })).toBeVisible();
   expect((await project.ref.get()).get('deletionScheduledAt')).toBeNull();
+});
+
+test('signing out everywhere ends the other sessions and deletes their caches, and a new sign-in works', async ({
+  page,
+  openPage,
+  createProject,
+  signIn,
+  waitForCode,
+}) => {
+  const { owner } = await createProject({ owner: { locale: 'en' } });
+  const [openDevice, closedDevice] = [await openPage(), await openPage()];
+  const listUserKeys = (device: Page) =>
+    device.evaluate(() => Object.keys(localStorage).filter((key) => key.startsWith('tafaddal.user.')));
+  for (const device of [openDevice, closedDevice]) {
+    await signIn(device, owner);
+    await expect(device.getByText('No conversations yet')).toBeVisible();
+    await expect.poll(() => listUserKeys(device)).toContainEqual(expect.stringContaining('queryCache'));
+  }
+  const appUrl = closedDevice.url();
+  await closedDevice.goto('about:blank');
+
+  await signIn(page, owner, '/settings/profile');
+  await page.getByRole('button', { name: 'Sign out everywhere' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
+  await closedDevice.goto(appUrl);
+  for (const device of [openDevice, closedDevice]) {
+    await expect(device.getByRole('heading', { name: 'Sign in' })).toBeVisible();
+    expect(await listUserKeys(device)).toEqual([]);
+  }
+
+  await page.getByLabel('Email').fill(owner.email);
+  await page.keyboard.press('Enter');
+  await page.getByLabel('Sign-in code').fill(await waitForCode(owner.email));
+  await expect(page.getByText('No conversations yet')).toBeVisible();
+});
+
+test('a user who leaves their last project keeps Profile, Delete account and Sign out', async ({
+  page,
+  createProject,
+  signIn,
+}) => {
+  const employee = await (await createProject()).addEmployee({ permissions: ['inbox'], locale: 'en' });
+  const getButton = (name: string) => page.getByRole('button', { name, exact: true });
+  await signIn(page, employee, '/settings/profile');
+  await getButton('Leave this project').click();
+  await getButton('Leave').click();
+  await expect(getButton('Create project')).toBeVisible();
+  await expect(getButton('Back')).toBeHidden();
+  await expect(getButton('Sign out')).toBeVisible();
+
+  await getButton('Profile').click();
+  await expect(getButton('Delete account')).toBeVisible();
+  await page.reload();
+  await getButton('Back').click();
+  await getButton('Profile').click();
+  await getButton('Delete account').click();
+  await getButton('Delete my account').click();
+  await expect(getButton('Cancel deletion')).toBeVisible();
+  await getButton('Sign out').click();
+  await expect(page.getByRole('dialog')).toContainText('Drafts and unsent messages will be removed');
 });

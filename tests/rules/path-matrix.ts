@@ -122,6 +122,7 @@ export const PATH_MATRIX: PathRow[] = [
 
   // Server only.
   { path: 'channelRoutes/route' },
+  { path: 'latestSignInCodes/code' },
   { path: 'pushSubscriptions/subscription', data: { userId: 'onlyInbox' } },
   { path: 'rateLimits/limit' },
   { path: 'signInCodes/code' },

@@ -10,6 +10,8 @@ export interface AppDependencies {
   firebase: FirebaseClient;
   /** Null on a device without Web Push, such as the phone app. */
   pushGateway: PushReceiver | null;
+  /** Without it the app shows no privacy policy link. */
+  privacyPolicyUrl?: string;
 }
 
 export const DependenciesContext = createContext<AppDependencies | null>(null);

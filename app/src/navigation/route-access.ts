@@ -18,7 +18,7 @@ const ROUTE_REQUIREMENTS: Record<RouteName, RouteRequirement | null> = {
   Analytics: { access: 'analytics' },
   Performance: { access: 'analytics' },
   Settings: { access: 'member' },
-  Profile: { access: 'member' },
+  Profile: null,
   BusinessSettings: { access: 'settings' },
   Catalog: { access: 'settings' },
   Faq: { access: 'settings' },

@@ -62,7 +62,6 @@ export function RootStack(): ReactNode {
           <Stack.Screen name="Conversation" component={ConversationScreen} />
           <Stack.Screen name="Performance" component={PerformanceScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
-          <Stack.Screen name="Profile" component={ProfileScreen} />
           <Stack.Screen name="BusinessSettings" component={BusinessSettingsScreen} />
           <Stack.Screen name="Catalog" component={CatalogScreen} />
           <Stack.Screen name="Faq" component={FaqScreen} />
@@ -78,6 +77,7 @@ export function RootStack(): ReactNode {
       )}
       <Stack.Screen name="CreateProject" component={CreateProjectScreen} />
       <Stack.Screen name="Invitations" component={InvitationsScreen} />
+      <Stack.Screen name="Profile" component={ProfileScreen} navigationKey={project?.id ?? 'none'} />
       {project && <Stack.Screen name="NotFound" component={NotFoundScreen} />}
     </Stack.Navigator>
   );

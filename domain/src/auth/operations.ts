@@ -1,13 +1,20 @@
+import * as z from 'zod';
 import { defineOperation } from '../operations/definition';
 import { codeSchema, emailSchema, localeSchema } from '../operations/fields';
 
+const signInShape = {
+  email: emailSchema,
+  locale: localeSchema.nullish(),
+  /** From this device's last `verifyCode`. It selects the device's own rate limits, and grants no access. */
+  deviceToken: z.string().min(1).max(128).nullish(),
+};
+
 export const authOperations = {
-  requestCode: defineOperation('public', { email: emailSchema, locale: localeSchema.nullish() }),
-  verifyCode: defineOperation('public', {
-    email: emailSchema,
-    code: codeSchema,
-    locale: localeSchema.nullish(),
-  }).withOutput<{ token: string }>(),
+  requestCode: defineOperation('public', signInShape),
+  verifyCode: defineOperation('public', { ...signInShape, code: codeSchema }).withOutput<{
+    token: string;
+    deviceToken: string;
+  }>(),
   signOutEverywhere: defineOperation('user', {}),
   deleteAccount: defineOperation('user', {}),
   cancelAccountDeletion: defineOperation('user', {}),

@@ -1,7 +1,7 @@
 import type { NotificationSettings } from '../alerts/notification';
 import type { SessionVersioned } from './session';
 
-export const ACCOUNT_DELETION_GRACE_DAYS = 7;
+export const DELETION_GRACE_DAYS = 7;
 export const CODE_LENGTH = 6;
 export const CODE_LIFETIME_MIN = 10;
 
@@ -18,6 +18,8 @@ export interface User extends SessionVersioned {
   notificationSettings: NotificationSettings;
   /** Set by each invitation to this address, so that a signed-in app refetches its invitations without polling. */
   lastInvitedAt?: Date;
+  /** Keyed hashes of the device tokens and IP addresses of the latest sign-ins, newest first. */
+  knownClientHashes?: string[];
   deletionScheduledAt: Date | null;
   createdAt: Date;
 }

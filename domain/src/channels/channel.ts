@@ -35,6 +35,8 @@ export interface Channel extends Revisioned {
   name: string;
   externalId: string;
   connected: boolean;
+  /** A disconnected channel that the app's lists omit. Reconnecting clears it. */
+  hidden?: boolean;
   assistantEnabled: boolean;
   lastError: ChannelError | null;
   /** The member who supplied the current credentials. */

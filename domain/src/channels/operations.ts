@@ -34,6 +34,7 @@ export const channelsOperations = {
   }).withOutput<ChannelSetup>(),
   getChannelSetup: defineOperation('settings', { channelId: idSchema }).withOutput<ChannelSetup>(),
   disconnectChannel: defineOperation('settings', { ...revisionShape, channelId: idSchema }),
+  setChannelHidden: defineOperation('settings', { ...revisionShape, channelId: idSchema, hidden: z.boolean() }),
   setChannelAssistant: defineOperation('settings', { ...revisionShape, channelId: idSchema, enabled: z.boolean() }),
   listMessageTemplates: defineOperation('inbox', { channelId: idSchema }).withOutput<{
     templates: MessageTemplate[];

@@ -63,6 +63,7 @@ export const channelsErrors = {
   channel_disconnected: 'failed-precondition',
   channel_limit_reached: 'resource-exhausted',
   channel_provider_unavailable: 'unavailable',
+  channel_still_connected: 'failed-precondition',
 } satisfies ErrorTable;
 
 export const consentErrors = {
@@ -116,6 +117,7 @@ export const ordersErrors = {
 } satisfies ErrorTable;
 
 export const projectsErrors = {
+  project_deletion_pending: 'failed-precondition',
   project_limit_reached: 'resource-exhausted',
   wrong_project_type: 'failed-precondition',
 } satisfies ErrorTable;
@@ -161,5 +163,14 @@ export class OperationError extends Error {
     super(message);
     this.name = 'OperationError';
     this.reason = reason;
+  }
+}
+
+export class RateLimitError extends OperationError {
+  readonly retryAfterMs: number;
+
+  constructor(reason: ErrorReason, message: string, retryAfterMs: number) {
+    super(reason, message);
+    this.retryAfterMs = retryAfterMs;
   }
 }

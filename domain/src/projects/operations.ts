@@ -31,6 +31,8 @@ export const projectsOperations = {
     hours: hoursSchema,
     currency: currencySchema.optional(),
   }).withOutput<{ projectId: string }>(),
+  deleteProject: defineOperation('owner', {}),
+  cancelProjectDeletion: defineOperation('owner', {}),
   updateProject: defineOperation('settings', {
     ...revisionShape,
     name: nameSchema.optional(),

@@ -33,7 +33,10 @@ export interface Project extends Revisioned {
   limits: { aiRequestsPerDay: number; members: number; storageBytes?: number };
   /** `normal` while absent. */
   storageLevel?: StorageLevel;
+  /** The earlier of `ownDeletionScheduledAt` and the owner's `deletionScheduledAt`. */
   deletionScheduledAt: Date | null;
+  /** Set by `deleteProject`. */
+  ownDeletionScheduledAt?: Date | null;
   schemaVersion: number;
   createdAt: Date;
 }

@@ -4,6 +4,8 @@ import type { Grant } from './member';
 /** Each type with the category that filters it. The type check names the icon and texts that a new row needs. */
 const AUDIT_EVENT_CATEGORIES = {
   project_created: 'business',
+  project_deletion_scheduled: 'business',
+  project_deletion_cancelled: 'business',
   member_invited: 'team',
   invitation_updated: 'team',
   invitation_resent: 'team',

@@ -32,6 +32,8 @@ export interface Member extends Grant, Revisioned, SessionVersioned {
   ownershipReceivedAt?: Date;
   aiConsentAt: Date | null;
   aiDisclosureId: string | null;
+  /** A copy from the `users` document, which colleagues cannot read. */
+  deletionScheduledAt?: Date | null;
   createdAt: Date;
 }
 
@@ -40,7 +42,7 @@ export interface Staff extends Revisioned, StaffSchedule {
   displayName: string;
   hasAccount: boolean;
   active: boolean;
-  /** Holds `inbox`, so conversations can be assigned to them. */
+  /** The result of `isAssignable` for their member document. */
   assignable: boolean;
   /** A copy of the member's `channelIds`, for colleagues who cannot read `members`. */
   channelIds?: Grant['channelIds'];

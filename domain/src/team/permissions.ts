@@ -48,3 +48,8 @@ export function canReadConversation(
 export function canReadAllCustomers(member: Principal): boolean {
   return hasAccess(member, ['orders', 'appointments']) || canReadAllConversations(member);
 }
+
+/** A member who is deleting their account cannot open the inbox until they cancel. */
+export function isAssignable(member: Principal & Pick<Member, 'deletionScheduledAt'>): boolean {
+  return hasAccess(member, 'inbox') && !member.deletionScheduledAt;
+}

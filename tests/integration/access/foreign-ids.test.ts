@@ -47,6 +47,7 @@ const FOREIGN_ID_OUTCOMES = {
   setAppointmentStatus: { appointmentId: 'not_found' },
   setCatalogItemAvailability: { catalogItemId: 'not_found' },
   setChannelAssistant: { channelId: 'not_found' },
+  setChannelHidden: { channelId: 'not_found' },
   setOrderStatus: { orderId: 'not_found' },
   takeOverConversation: { conversationId: 'not_found' },
   transferOwnership: { memberId: 'not_found' },

@@ -92,6 +92,8 @@ export const OPERATION_MATRIX: OperationRow[] = [
   { name: 'cancelAccountDeletion', allowed: USERS },
   { name: 'createProject', allowed: USERS, createInput: withFields({ ...PROJECT_INPUT, projectId: 'new' }) },
   { name: 'createProject', variant: 'existing projectId', allowed: OWNER, createInput: withFields(PROJECT_INPUT) },
+  { name: 'deleteProject', allowed: OWNER },
+  { name: 'cancelProjectDeletion', allowed: OWNER },
   { name: 'updateProject', allowed: SETTINGS, createInput: withFields({ waitThresholdMin: 5 }) },
 
   { name: 'inviteMember', allowed: TEAM, createInput: withFields({ email: 'new@example.com', permissions: [] }) },
@@ -166,6 +168,7 @@ export const OPERATION_MATRIX: OperationRow[] = [
   { name: 'connectChannel', allowed: SETTINGS, createInput: ({ server }) => server.graphApi.createAccount('whatsapp') },
   { name: 'getChannelSetup', allowed: SETTINGS, createInput: withId('channelId') },
   { name: 'disconnectChannel', allowed: SETTINGS, createInput: withId('channelId') },
+  { name: 'setChannelHidden', allowed: SETTINGS, createInput: withId('channelId', { hidden: false }) },
   { name: 'setChannelAssistant', allowed: SETTINGS, createInput: withId('channelId', { enabled: false }) },
   { name: 'listMessageTemplates', allowed: INBOX, createInput: withId('channelId') },
 

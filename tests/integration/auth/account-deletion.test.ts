@@ -60,3 +60,29 @@ it("keeps another owner's history, and returns the deleted employee's conversati
   expect(await project.readDocument(`staff/${employee.id}`)).toMatchObject({ displayName: 'ليلى', active: false });
   expect((await project.readDocument(`conversations/${conversationId}`)).status).toBe('waiting');
 });
+
+it('releases an employee who requests deletion, and assigns them nothing until they cancel', async () => {
+  const project = await createTestProject(server);
+  const employee = await project.insertMember({ permissions: ['inbox'] });
+  const conversationId = await project.insertConversation({ status: 'assigned', assigneeId: employee.id });
+  const assignToEmployee = () => project.owner.call('assignConversation', { conversationId, assigneeId: employee.id });
+  await employee.call('deleteAccount');
+  await server.runTasks();
+  await project.owner.call('updateMember', { memberId: employee.id, permissions: ['inbox', 'orders'] });
+
+  expect((await project.readDocument(`conversations/${conversationId}`)).status).toBe('waiting');
+  expect((await project.readDocument(`staff/${employee.id}`)).assignable).toBe(false);
+  await expectRefusal(assignToEmployee(), 'assignee_not_eligible');
+
+  await employee.call('cancelAccountDeletion');
+  expect((await project.readDocument(`staff/${employee.id}`)).assignable).toBe(true);
+  await assignToEmployee();
+});
+
+it.each(['deleteAccount', 'deleteProject'])('refuses an invitation after %s', async (name) => {
+  const { owner } = await createTestProject(server);
+  await owner.call(name);
+  const invitation = owner.call('inviteMember', { email: 'new@example.com', permissions: [] });
+  await expectRefusal(invitation, 'project_deletion_pending');
+  expect(server.smtpServer.mails).toEqual([]);
+});

@@ -185,3 +185,15 @@ it('renews an Instagram token when it is due, and reports one that has expired',
   await runRenewalAfter(7 * DAY_MS);
   expect(await project.listDocuments('channels')).toMatchObject([{ lastError: 'token_expired' }]);
 });
+
+it('hides only a disconnected channel, until it is reconnected', async () => {
+  const { owner, readDocument } = await createTestProject(server);
+  const { channelId } = await owner.call('connectChannel', { kind: 'webchat' });
+  const hideChannel = () => owner.call('setChannelHidden', { channelId, hidden: true });
+  await expectRefusal(hideChannel(), 'channel_still_connected');
+  await owner.call('disconnectChannel', { channelId });
+  await hideChannel();
+  expect(await readDocument(`channels/${channelId}`)).toMatchObject({ hidden: true });
+  await owner.call('connectChannel', { kind: 'webchat', channelId });
+  expect(await readDocument(`channels/${channelId}`)).not.toHaveProperty('hidden');
+});

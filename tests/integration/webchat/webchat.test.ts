@@ -223,9 +223,11 @@ describe('limits and bad input', () => {
     expect((await visitor.sendMessage(text)).status).toBe(200);
   });
 
-  it('accepts 60 new visitors an hour from a client IP', async () => {
+  it('accepts 60 new visitors an hour per channel from a client IP', async () => {
     for (let count = 0; count < 60; count++) expect((await webchat.requestToken('203.0.113.7')).status).toBe(200);
     await expectHttpRefusal(webchat.requestToken('198.51.100.1, 203.0.113.7'), 429, 'rate_limited');
+    const otherWebchat = await connectWebchat(await createTestProject(server));
+    expect((await otherWebchat.requestToken('203.0.113.7')).status).toBe(200);
     expect((await webchat.requestToken('203.0.113.8')).status).toBe(200);
     server.clock.advance(HOUR_MS);
     expect((await webchat.requestToken('203.0.113.7')).status).toBe(200);

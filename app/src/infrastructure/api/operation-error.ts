@@ -2,6 +2,7 @@ import {
   EditConflictError,
   ERROR_CODES,
   OperationError,
+  RateLimitError,
   type ErrorReason,
   type SerializedFields,
 } from '@tafaddal/domain';
@@ -9,7 +10,7 @@ import {
 interface FirebaseFailure {
   code?: string;
   message?: string;
-  details?: { reason?: string; storedFields?: SerializedFields | null };
+  details?: { reason?: string; retryAfterMs?: number; storedFields?: SerializedFields | null };
 }
 
 function getErrorReason({ code, details }: FirebaseFailure): ErrorReason {
@@ -25,7 +26,9 @@ export function toOperationError(error: unknown): OperationError {
   const failure: FirebaseFailure = Object(error);
   const { details, message = String(error) } = failure;
   if (details?.storedFields !== undefined) return new EditConflictError(details.storedFields, message);
-  return new OperationError(getErrorReason(failure), message);
+  const reason = getErrorReason(failure);
+  if (details?.retryAfterMs) return new RateLimitError(reason, message, details.retryAfterMs);
+  return new OperationError(reason, message);
 }
 
 export function hasErrorReason(error: unknown, reason: ErrorReason): boolean {

@@ -1,6 +1,7 @@
 import { ERROR_CODES, OperationError } from '@tafaddal/domain';
 import { describe, expect, it } from 'vitest';
 import { resources } from '@/resources';
+import { toOperationError } from '../api/operation-error';
 import { getErrorMessage } from './error-message';
 import { i18n, initializeI18n } from './i18n';
 
@@ -20,4 +21,10 @@ describe.each([
     await i18n.changeLanguage(locale);
     expect(getErrorMessage(new TypeError('order is undefined'))).toBe(genericMessage);
   });
+});
+
+it('says how long a lockout lasts, rounded up to a minute', async () => {
+  await i18n.changeLanguage('en');
+  const error = toOperationError({ details: { reason: 'rate_limited', retryAfterMs: 7_201_000 } });
+  expect(getErrorMessage(error)).toMatch(/^Too many attempts\. Try again in 2\sh\w* 1\smin\w*\.$/);
 });

@@ -1,4 +1,5 @@
 import { useEffect, useMemo, type PropsWithChildren, type ReactNode } from 'react';
+import { hasErrorReason } from '../api/operation-error';
 import { useFirebase } from '../dependencies';
 import { useLiveDocument, useLiveQuery } from '../firestore/live-query.hook';
 import { useSignOut } from './account.hook';
@@ -15,10 +16,11 @@ export function UserSessionProvider({ userId, children }: PropsWithChildren<{ us
   const { data: memberships } = membershipsQuery;
   const session = useMemo(() => (user && memberships ? { user, memberships } : null), [user, memberships]);
 
+  // The account has been deleted, or `signOutEverywhere` has revoked this session.
+  const hasSessionEnded = user === null || hasErrorReason(userQuery.error, 'permission_denied');
   useEffect(() => {
-    // The account has been deleted.
-    if (user === null) void signOut();
-  }, [user, signOut]);
+    if (hasSessionEnded) void signOut();
+  }, [hasSessionEnded, signOut]);
 
   if (!session) return <SessionFallback query={user ? membershipsQuery : userQuery} />;
   return <UserSessionContext value={session}>{children}</UserSessionContext>;

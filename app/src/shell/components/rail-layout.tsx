@@ -17,7 +17,7 @@ export function RailLayout({ state, children }: PropsWithChildren<{ state: Navig
   const navigation = useNavigation();
   const tabNames = usePermittedTabs();
   const routeName = state.routes[state.index]?.name ?? 'Tabs';
-  const hasRail = useIsWideLayout() && !FULL_WINDOW_ROUTES.includes(routeName);
+  const hasRail = useIsWideLayout() && tabNames.length > 0 && !FULL_WINDOW_ROUTES.includes(routeName);
   const focusedTab = (state.routes[0] && getFocusedRouteNameFromRoute(state.routes[0])) ?? tabNames[0];
   const parentItem = routeName === 'Performance' ? 'Analytics' : 'Settings';
   const selectedItem = TAB_SECTION_ROUTES.includes(routeName) ? focusedTab : parentItem;

@@ -2,6 +2,7 @@ import { CODE_LIFETIME_MIN } from '@tafaddal/domain';
 import { composeMail } from '@server/infrastructure/mail/compose-mail';
 import { defineProcedure } from '@server/infrastructure/operations/define-operation';
 import { issueCode } from './one-time-code';
+import { identifyClient } from './sign-in-client';
 
 const MAIL_TEXTS = {
   ar: {
@@ -19,6 +20,7 @@ const MAIL_TEXTS = {
 export const requestCode = defineProcedure('requestCode', async (context) => {
   const { email } = context.input;
   const locale = context.input.locale ?? 'ar';
-  const code = await issueCode(context, { email, purpose: 'sign_in' });
-  await context.mailer.send(composeMail({ to: email, locale, code, ...MAIL_TEXTS[locale] }));
+  await issueCode(context, { email, purpose: 'sign_in', client: await identifyClient(context) }, (code) =>
+    context.mailer.send(composeMail({ to: email, locale, code, ...MAIL_TEXTS[locale] })),
+  );
 });

@@ -15,7 +15,7 @@ export function createUser(profile: Pick<User, 'email' | 'displayName' | 'locale
 }
 
 export async function findUserByEmail(
-  { db, transaction }: { db: Firestore; transaction: Transaction },
+  { db, transaction }: { db: Firestore; transaction?: Transaction },
   email: string,
 ): Promise<Stored<User> | null> {
   const [user] = await readQuery(getCollection(db, USERS).where('email', '==', email).limit(1), transaction);

@@ -5,8 +5,16 @@ import { getChannelSetup } from './get-channel-setup';
 import { listMessageTemplates } from './list-message-templates';
 import { renewChannelTokens } from './renew-channel-tokens';
 import { setChannelAssistant } from './set-channel-assistant';
+import { setChannelHidden } from './set-channel-hidden';
 
 export const channelsFeature: Feature = {
-  operations: [connectChannel, disconnectChannel, getChannelSetup, listMessageTemplates, setChannelAssistant],
+  operations: [
+    connectChannel,
+    disconnectChannel,
+    getChannelSetup,
+    listMessageTemplates,
+    setChannelAssistant,
+    setChannelHidden,
+  ],
   jobs: [renewChannelTokens],
 };

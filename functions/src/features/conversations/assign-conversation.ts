@@ -1,4 +1,4 @@
-import { canAccessChannel, OperationError } from '@tafaddal/domain';
+import { canAccessChannel, isAssignable, OperationError } from '@tafaddal/domain';
 import { MEMBERS } from '@server/infrastructure/firestore/collections';
 import { readDocument } from '@server/infrastructure/firestore/read';
 import { getDocumentRef } from '@server/infrastructure/firestore/references';
@@ -12,10 +12,10 @@ export const assignConversation = defineMutation('assignConversation', async (co
     requireConversation(context, conversationId),
     readDocument(getDocumentRef(context.project.ref, MEMBERS, assigneeId), context.transaction),
   ]);
-  if (!assignee || !canAccessChannel(assignee, conversation.channelId)) {
+  if (!assignee || !isAssignable(assignee) || !canAccessChannel(assignee, conversation.channelId)) {
     throw new OperationError(
       'assignee_not_eligible',
-      `assigneeId=${assigneeId} is not a member with access=inbox to channelId=${conversation.channelId}`,
+      `assigneeId=${assigneeId} is not an assignable member with access to channelId=${conversation.channelId}`,
     );
   }
   applyConversationEvent(context, conversation, { type: 'assign', assigneeId });

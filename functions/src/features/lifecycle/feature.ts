@@ -1,11 +1,12 @@
 import type { Feature } from '@server/infrastructure/feature';
-import { cancelAccountDeletion } from './cancel-account-deletion';
+import { cancelAccountDeletion, deleteAccount } from './account-deletion';
 import { createProject } from './create-project';
-import { deleteAccount } from './delete-account';
+import { cancelProjectDeletion, deleteProject } from './project-deletion';
 import { purgeDeletedAccounts } from './purge-deleted-accounts';
+import { purgeDeletedProjects } from './purge-project';
 
 /** The creation and deletion of projects and accounts, which span the other features' data. */
 export const lifecycleFeature: Feature = {
-  operations: [createProject, deleteAccount, cancelAccountDeletion],
-  jobs: [purgeDeletedAccounts],
+  operations: [createProject, deleteProject, cancelProjectDeletion, deleteAccount, cancelAccountDeletion],
+  jobs: [purgeDeletedAccounts, purgeDeletedProjects],
 };

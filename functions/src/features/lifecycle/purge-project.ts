@@ -1,14 +1,17 @@
 import type { Project } from '@tafaddal/domain';
-import { MEMBERS } from '@server/infrastructure/firestore/collections';
+import type { ScheduledJob } from '@server/infrastructure/feature';
+import { MEMBERS, PROJECTS } from '@server/infrastructure/firestore/collections';
 import { processDocuments } from '@server/infrastructure/firestore/process-documents';
 import { readDocument, readQuery, type Stored } from '@server/infrastructure/firestore/read';
 import { getCollection } from '@server/infrastructure/firestore/references';
+import { hasFieldValues } from '@server/infrastructure/firestore/revision';
 import { CHANNEL_ROUTES } from '@server/shared/channel-routes';
 
-/** Ends every member's access at once. Returns false if the project has changed owner since it was read. */
-function deleteMembers({ ref, ownerId, limits }: Stored<Project>): Promise<boolean> {
+/** Ends every member's access at once. Returns false if the deletion was cancelled since the project was read. */
+function deleteMembers({ ref, ownerId, deletionScheduledAt, limits }: Stored<Project>): Promise<boolean> {
   return ref.firestore.runTransaction(async (transaction) => {
-    if ((await readDocument(ref, transaction))?.ownerId !== ownerId) return false;
+    const project = await readDocument(ref, transaction);
+    if (!project || !hasFieldValues(project, { ownerId, deletionScheduledAt })) return false;
     const members = await readQuery(getCollection(ref, MEMBERS).limit(limits.members), transaction);
     for (const member of members) transaction.delete(member.ref);
     return true;
@@ -32,3 +35,12 @@ export async function purgeProject(project: Stored<Project>): Promise<void> {
   }
   await project.ref.delete();
 }
+
+export const purgeDeletedProjects: ScheduledJob = {
+  name: 'purgeDeletedProjects',
+  schedule: 'every 24 hours',
+  async run({ db, clock }) {
+    const dueProjects = getCollection(db, PROJECTS).where('deletionScheduledAt', '<=', clock.now());
+    await processDocuments(dueProjects.orderBy('deletionScheduledAt'), purgeProject);
+  },
+};

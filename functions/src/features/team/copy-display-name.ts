@@ -1,10 +1,11 @@
 import { displayNameSchema } from '@tafaddal/domain/schemas';
 import { findDistinctStaffName } from '@server/features/appointments/staff-names';
+import { getMembershipsQuery } from '@server/features/auth/users';
 import type { UpdateTrigger } from '@server/infrastructure/feature';
-import { getParentProjectRef, MEMBERS, STAFF, USERS } from '@server/infrastructure/firestore/collections';
+import { getParentProjectRef, STAFF, USERS } from '@server/infrastructure/firestore/collections';
 import { processDocuments } from '@server/infrastructure/firestore/process-documents';
 import { readDocument, readDocuments } from '@server/infrastructure/firestore/read';
-import { getCollectionGroup, getDocumentRef } from '@server/infrastructure/firestore/references';
+import { getDocumentRef } from '@server/infrastructure/firestore/references';
 
 /** Copies a changed `displayName` to `staff` in each project in which the user is an active member. */
 export const copyDisplayName: UpdateTrigger = {
@@ -12,7 +13,7 @@ export const copyDisplayName: UpdateTrigger = {
   document: 'users/{userId}',
   async run({ db }, { id: userId, before, after }) {
     if (before.displayName === after.displayName) return;
-    await processDocuments(getCollectionGroup(db, MEMBERS).where('userId', '==', userId), ({ ref: memberRef }) =>
+    await processDocuments(getMembershipsQuery(db, userId), ({ ref: memberRef }) =>
       db.runTransaction(async (transaction) => {
         // Triggers are unordered, so the name comes from the current document and not from `after`.
         const [user, member] = await readDocuments([getDocumentRef(db, USERS, userId), memberRef], transaction);

@@ -64,6 +64,9 @@ async function readEvictedInvitations({ project, transaction, now }: InviteConte
 
 async function saveInvitation(context: InviteContext): Promise<string> {
   const { input, project, caller, transaction, now } = context;
+  if (project.deletionScheduledAt) {
+    throw new OperationError('project_deletion_pending', `projectId=${project.id} is scheduled for deletion`);
+  }
   const previous = await readPreviousInvitation(context);
   const grant = await resolveGrant(context, input, previous);
   const fields = reviseFields(previous && { ...previous, ...getGrant(previous) }, grant, input.expectedRevision);

@@ -1,4 +1,12 @@
-import { getGrant, getGrantChanges, hasAccess, OperationError, type Grant, type Member } from '@tafaddal/domain';
+import {
+  getGrant,
+  getGrantChanges,
+  hasAccess,
+  isAssignable,
+  OperationError,
+  type Grant,
+  type Member,
+} from '@tafaddal/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 import { MEMBERS, STAFF } from '@server/infrastructure/firestore/collections';
 import { readDocument, type Stored } from '@server/infrastructure/firestore/read';
@@ -36,7 +44,7 @@ export async function prepareAccessChange(
 ): Promise<() => Promise<void>> {
   const { transaction, project } = context;
   const nextMember = nextAccess && { ...member, ...nextAccess };
-  const assignable = nextMember !== null && hasAccess(nextMember, 'inbox');
+  const assignable = nextMember !== null && isAssignable(nextMember);
   const losesChannels = nextAccess ? getGrantChanges(member, nextAccess).removesChannels : hasAccess(member, 'inbox');
   const staffRef = getDocumentRef(project.ref, STAFF, member.id);
   const voidedInvitations = await readVoidedInvitations(context, member.id, nextMember);

@@ -1,4 +1,4 @@
-import { canAccessChannel, type Conversation, type Project } from '@tafaddal/domain';
+import { canAccessChannel, isAssignable, type Conversation, type Project } from '@tafaddal/domain';
 import type { Query } from 'firebase-admin/firestore';
 import { applyConversationEvent } from '@server/features/conversations/apply-conversation-event';
 import { runConversationTransaction } from '@server/features/conversations/run-conversation-transaction';
@@ -24,7 +24,7 @@ export const releaseConversations = defineTaskHandler(RELEASE_CONVERSATIONS, (ta
       // The conversation may have been reassigned, or its channel granted again, since the task was enqueued.
       const member = await readDocument(memberRef, context.transaction);
       if (conversation.assigneeId !== payload.userId) return;
-      if (member && canAccessChannel(member, conversation.channelId)) return;
+      if (member && isAssignable(member) && canAccessChannel(member, conversation.channelId)) return;
       applyConversationEvent(context, conversation, { type: 'handover', reason: 'assignee_unavailable' });
     }),
   );

@@ -7,7 +7,6 @@ import { defineProcedure } from '@server/infrastructure/operations/define-operat
 export const requestOwnershipCode = defineProcedure('requestOwnershipCode', async (context) => {
   const { db, project, caller, mailer } = context;
   const { email, locale } = await requireUser(db, caller.userId);
-  const code = await issueCode(context, { email, purpose: `transfer_ownership:${project.id}` });
   const texts = {
     ar: {
       subject: `رمز نقل ملكية ${project.name}`,
@@ -20,5 +19,7 @@ export const requestOwnershipCode = defineProcedure('requestOwnershipCode', asyn
       footnote: `It works for ${CODE_LIFETIME_MIN} minutes. Do not share it. If you did not ask for it, someone is using your account.`,
     },
   };
-  await mailer.send(composeMail({ to: email, locale, code, ...texts[locale] }));
+  await issueCode(context, { email, purpose: `transfer_ownership:${project.id}` }, (code) =>
+    mailer.send(composeMail({ to: email, locale, code, ...texts[locale] })),
+  );
 });

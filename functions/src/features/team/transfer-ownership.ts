@@ -34,8 +34,8 @@ async function moveOwnership(context: TransferContext): Promise<void> {
   await writePromotion();
   await writeDemotion();
   transaction.update(nextOwner.ref, { ownershipReceivedAt: context.now });
-  // A project is deleted with its owner's account, and the next owner's is not scheduled for deletion.
-  transaction.update(project.ref, { ownerId: nextOwner.id, deletionScheduledAt: null });
+  // A scheduled deletion was the previous owner's decision.
+  transaction.update(project.ref, { ownerId: nextOwner.id, deletionScheduledAt: null, ownDeletionScheduledAt: null });
   await recordAuditEvent(context, {
     type: 'ownership_transferred',
     actorUserId: caller.userId,

@@ -34,7 +34,8 @@ export async function issueVisitorToken(
 ): Promise<string> {
   await consumeRateLimit(dependencies, {
     name: 'webchatVisitorsPerHourPerIp',
-    subject: clientIp,
+    // A mobile carrier puts the customers of many businesses behind one address.
+    subject: `${channel.projectId}/${channel.channelId}/${clientIp}`,
     limit: LIMITS.webchatVisitorsPerHourPerIp,
     windowMs: HOUR_MS,
   });

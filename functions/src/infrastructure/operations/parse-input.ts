@@ -5,7 +5,7 @@ import type * as z from 'zod';
 import { parseWellFormedJson } from '../json';
 
 const REPORTED_ISSUE_COUNT = 3;
-const SECRET_PARAMETERS = ['accessToken', 'appSecret', 'code'];
+const SECRET_PARAMETERS = ['accessToken', 'appSecret', 'code', 'deviceToken'];
 
 function describeIssue({ path, input, message }: z.core.$ZodIssue): string {
   const parameter = path.join('.') || 'input';

@@ -1,4 +1,4 @@
-import { EditConflictError, ERROR_CODES, OperationError } from '@tafaddal/domain';
+import { EditConflictError, ERROR_CODES, OperationError, RateLimitError } from '@tafaddal/domain';
 import { GrpcStatus } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/v2/https';
 import type { Dependencies } from '../dependencies';
@@ -9,7 +9,12 @@ const TRANSIENT_STATUSES: unknown[] = [GrpcStatus.ABORTED, GrpcStatus.DEADLINE_E
 export function toCallableError(error: unknown): unknown {
   if (error instanceof OperationError) {
     const conflictDetails = error instanceof EditConflictError && { storedFields: error.storedFields };
-    return new HttpsError(ERROR_CODES[error.reason], error.message, { reason: error.reason, ...conflictDetails });
+    const limitDetails = error instanceof RateLimitError && { retryAfterMs: error.retryAfterMs };
+    return new HttpsError(ERROR_CODES[error.reason], error.message, {
+      reason: error.reason,
+      ...conflictDetails,
+      ...limitDetails,
+    });
   }
   if (error instanceof Error && 'code' in error && TRANSIENT_STATUSES.includes(error.code)) {
     return toCallableError(new OperationError('unavailable', `Firestore failed with status=${error.code}`));

@@ -9,6 +9,7 @@ export const useStyles = createStyles(({ colors, spacing, radius, sizes }) => ({
     padding: spacing.xxl,
     backgroundColor: colors.brand,
   },
+  card: { padding: spacing.lg, borderRadius: radius.card, backgroundColor: colors.brand },
   content: { alignSelf: 'center', width: '100%', maxWidth: sizes.form },
   headline: { fontSize: 36, lineHeight: 52 },
   bubble: { maxWidth: '80%', paddingHorizontal: spacing.lg, paddingVertical: spacing.md, borderRadius: radius.card },

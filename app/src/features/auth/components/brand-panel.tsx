@@ -9,6 +9,22 @@ import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { BrandMark } from './brand-mark';
 import { useStyles } from './brand-panel.styles';
 
+/** Presents the product on a phone, which has no room for `BrandPanel`. */
+export function BrandCard(): ReactNode {
+  const { t } = useTranslation('auth');
+  const styles = useStyles();
+  return (
+    <Column gap="sm" style={styles.card}>
+      <Row aria-hidden gap="md">
+        {CHANNEL_KINDS.map((kind) => (
+          <ChannelIcon key={kind} kind={kind} size={20} color="onBrand" />
+        ))}
+      </Row>
+      <Text color="onBrand">{t('brand.introduction')}</Text>
+    </Column>
+  );
+}
+
 /** The half of a wide onboarding screen that presents the product. */
 export function BrandPanel(): ReactNode {
   const { t } = useTranslation(['auth', 'common']);

@@ -9,10 +9,11 @@ import { isolateLtr } from '@/infrastructure/i18n/direction';
 import { getErrorMessage } from '@/infrastructure/i18n/error-message';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useCodeSignIn } from '../hooks/code-sign-in.hook';
+import type { PendingCode } from '../services/sign-in.store';
 import { OnboardingLayout } from './onboarding-layout';
 import { ResendCodeButton } from './resend-code-button';
 
-export function CodeStep({ email, onBack }: { email: string; onBack: () => void }): ReactNode {
+export function CodeStep({ email, sentAtMs, onBack }: PendingCode & { onBack: () => void }): ReactNode {
   const { t } = useTranslation(['auth', 'common']);
   const signIn = useCodeSignIn(email);
   const [code, setCode] = useState('');
@@ -50,7 +51,7 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
           isLoading={signIn.isPending}
           onPress={submitCode}
         />
-        <ResendCodeButton email={email} onCodeSent={() => changeCode('')} />
+        <ResendCodeButton email={email} sentAtMs={sentAtMs} onCodeSent={() => changeCode('')} />
       </Column>
     </OnboardingLayout>
   );

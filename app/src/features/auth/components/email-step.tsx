@@ -6,33 +6,29 @@ import { useForm } from '@/components/form/form.hook';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
-import { useOperation } from '@/infrastructure/api/operation.hook';
-import { useLocale } from '@/infrastructure/i18n/locale.store';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useIsWideLayout } from '@/theme/is-wide-layout.hook';
+import { useCodeRequest } from '../hooks/code-sign-in.hook';
+import { BrandCard } from './brand-panel';
 import { OnboardingLayout } from './onboarding-layout';
+import { PrivacyPolicyLink } from './privacy-policy-link';
 
-interface EmailStepProps {
-  initialEmail: string;
-  onCodeSent: (email: string) => void;
-}
-
-export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactNode {
+export function EmailStep({ initialEmail }: { initialEmail: string }): ReactNode {
   const { t } = useTranslation(['auth', 'common']);
-  const locale = useLocale();
   const isWideLayout = useIsWideLayout();
-  const requestCode = useOperation('requestCode');
+  const requestCode = useCodeRequest();
   const form = useForm({
     schema: OPERATIONS.requestCode.input,
     initialValues: { email: initialEmail },
-    async onSubmit({ email }) {
-      await requestCode.mutateAsync({ email, locale });
-      onCodeSent(email);
-    },
+    onSubmit: ({ email }) => requestCode.mutateAsync(email),
   });
 
   return (
-    <OnboardingLayout title={t('email.title')} message={t('email.message')}>
+    <OnboardingLayout
+      title={t('email.title')}
+      message={t('email.message')}
+      introduction={!isWideLayout && <BrandCard />}
+    >
       <FormikProvider value={form}>
         <FormTextField
           name="email"
@@ -52,6 +48,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactNo
       <Text variant="secondary" color="textMuted" align="center">
         {t('email.newUserHint')}
       </Text>
+      <PrivacyPolicyLink />
     </OnboardingLayout>
   );
 }

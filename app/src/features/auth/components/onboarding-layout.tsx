@@ -15,12 +15,15 @@ import { useStyles } from './onboarding-layout.styles';
 interface OnboardingLayoutProps {
   title: string;
   message: string;
+  /** Rendered above `title`. */
+  introduction?: ReactNode;
   onBack?: () => void;
 }
 
 export function OnboardingLayout({
   title,
   message,
+  introduction,
   onBack,
   children,
 }: PropsWithChildren<OnboardingLayoutProps>): ReactNode {
@@ -52,6 +55,7 @@ export function OnboardingLayout({
       <Column flex>
         <Screen header={header} width="full">
           <View style={[styles.content, isWideLayout && styles.centered]}>
+            {introduction}
             <Column gap="xs" style={styles.titles}>
               <Text role="heading" aria-level={1} variant="display">
                 {title}

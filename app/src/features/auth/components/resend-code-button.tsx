@@ -4,34 +4,29 @@ import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { showErrorToast, showToast } from '@/components/ui/toast.store';
-import { useOperation } from '@/infrastructure/api/operation.hook';
-import { useLocale } from '@/infrastructure/i18n/locale.store';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useCodeRequest } from '../hooks/code-sign-in.hook';
+import type { PendingCode } from '../services/sign-in.store';
 
 // A new code replaces the previous one, whose e-mail may still be in transit.
 const RESEND_DELAY_MS = 30 * SECOND_MS;
 
-export function ResendCodeButton({ email, onCodeSent }: { email: string; onCodeSent: () => void }): ReactNode {
+export function ResendCodeButton({ email, sentAtMs, onCodeSent }: PendingCode & { onCodeSent: () => void }): ReactNode {
   const { t } = useTranslation('auth');
-  const locale = useLocale();
+  const requestCode = useCodeRequest();
   // Timers pause while the user is in their mail app, so the countdown compares instants.
   const [now, setNow] = useState(Date.now);
-  const [sentAt, setSentAt] = useState(now);
-  const remainingSeconds = Math.ceil((RESEND_DELAY_MS - Math.max(0, now - sentAt)) / SECOND_MS);
+  const remainingSeconds = Math.ceil((RESEND_DELAY_MS - Math.max(0, now - sentAtMs)) / SECOND_MS);
 
   useEffect(() => {
     const timer = setInterval(() => setNow(Date.now()), SECOND_MS);
     return () => clearInterval(timer);
   }, []);
 
-  const requestCode = useOperation('requestCode', {
-    onError: showErrorToast,
-    onSuccess() {
-      setSentAt(Date.now());
-      showToast({ message: t('code.resent') });
-      onCodeSent();
-    },
-  });
+  function reportCodeSent(): void {
+    showToast({ message: t('code.resent') });
+    onCodeSent();
+  }
 
   if (remainingSeconds > 0) {
     return (
@@ -47,7 +42,7 @@ export function ResendCodeButton({ email, onCodeSent }: { email: string; onCodeS
       variant="text"
       label={t('code.resend')}
       isLoading={requestCode.isPending}
-      onPress={() => requestCode.mutate({ email, locale })}
+      onPress={() => requestCode.mutate(email, { onSuccess: reportCodeSent, onError: showErrorToast })}
     />
   );
 }

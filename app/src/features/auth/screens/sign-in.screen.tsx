@@ -1,11 +1,17 @@
 import { useState, type ReactNode } from 'react';
 import { CodeStep } from '../components/code-step';
 import { EmailStep } from '../components/email-step';
+import { clearPendingCode, useSignInStore } from '../services/sign-in.store';
 
 export function SignInScreen(): ReactNode {
-  const [{ email, isCodeSent }, setProgress] = useState({ email: '', isCodeSent: false });
-  if (isCodeSent) return <CodeStep email={email} onBack={() => setProgress({ email, isCodeSent: false })} />;
-  return (
-    <EmailStep initialEmail={email} onCodeSent={(recipient) => setProgress({ email: recipient, isCodeSent: true })} />
-  );
+  const pendingCode = useSignInStore((state) => state.pendingCode);
+  const [previousEmail, setPreviousEmail] = useState('');
+
+  function returnToEmailStep(email: string): void {
+    setPreviousEmail(email);
+    clearPendingCode();
+  }
+
+  if (!pendingCode) return <EmailStep initialEmail={previousEmail} />;
+  return <CodeStep {...pendingCode} onBack={() => returnToEmailStep(pendingCode.email)} />;
 }

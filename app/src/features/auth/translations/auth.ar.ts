@@ -1,4 +1,4 @@
-import { ACCOUNT_DELETION_GRACE_DAYS, CODE_LENGTH, CODE_LIFETIME_MIN } from '@tafaddal/domain';
+import { DELETION_GRACE_DAYS, CODE_LENGTH, CODE_LIFETIME_MIN } from '@tafaddal/domain';
 import type { ArabicTranslations } from '@/infrastructure/i18n/translation-types';
 import type { authEn } from './auth.en';
 
@@ -6,6 +6,8 @@ export const authAr: ArabicTranslations<typeof authEn> = {
   brand: {
     headline: 'كل محادثات عملائك\nفي مكان واحد',
     summary: 'مساعد يرد بالعربية في أي وقت من معلومات نشاطك، ويحوّل المحادثة إلى فريقك متى احتاج العميل إلى موظف.',
+    introduction:
+      'رسائل متجرك أو عيادتك من واتساب وإنستغرام وماسنجر وموقعك في مكان واحد، مع مساعد يرد على عملائك بالعربية.',
     question: 'السلام عليكم، تفتحون يوم الجمعة؟',
     assistant: 'المساعد',
     answer: 'وعليكم السلام، أهلاً بك. نعم، نفتح الجمعة من 4 عصراً إلى 11 مساءً.',
@@ -34,10 +36,18 @@ export const authAr: ArabicTranslations<typeof authEn> = {
     title: 'تسجيل الخروج؟',
     message: 'ستُحذف المسودات والرسائل التي لم تُرسل من هذا الجهاز.',
   },
+  signOutEverywhere: {
+    action: 'الخروج من كل الأجهزة',
+    description: 'إن ضاع جهازك أو صار مع غيرك',
+    title: 'الخروج من كل الأجهزة؟',
+    message:
+      'يتوقف الدخول والإشعارات فوراً على كل أجهزتك، ومنها هذا الجهاز، وتُحذف منها المسودات والرسائل التي لم تُرسل. إن كان بريدك مفتوحاً على هاتف ضائع فغيّر كلمة مروره أيضاً.',
+  },
+  privacyPolicy: 'سياسة الخصوصية',
   deletion: {
     action: 'حذف الحساب',
     confirmTitle: 'حذف حسابك؟',
-    confirmMessage: `سيُحذف نهائياً بعد ${ACCOUNT_DELETION_GRACE_DAYS} أيام. يمكنك خلالها الدخول وإلغاء الحذف.`,
+    confirmMessage: `سيُحذف نهائياً بعد ${DELETION_GRACE_DAYS} أيام. يمكنك خلالها الدخول وإلغاء الحذف.`,
     confirm: 'احذف حسابي',
     ownedProjects: 'مشاريع تُحذف معه',
     ownedProjectsDetail: 'بكل محادثاتها وعملائها وطلباتها ومواعيدها، عند الفريق كله.',

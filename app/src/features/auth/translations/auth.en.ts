@@ -1,4 +1,4 @@
-import { ACCOUNT_DELETION_GRACE_DAYS, CODE_LENGTH, CODE_LIFETIME_MIN, type authErrors } from '@tafaddal/domain';
+import { DELETION_GRACE_DAYS, CODE_LENGTH, CODE_LIFETIME_MIN, type authErrors } from '@tafaddal/domain';
 import type { ErrorTranslations } from '@/infrastructure/i18n/translation-types';
 
 export const authEn = {
@@ -6,6 +6,8 @@ export const authEn = {
     headline: 'Every customer conversation in one inbox',
     summary:
       'An Arabic assistant answers at any hour from your own information, and hands over to your team when a customer needs a person.',
+    introduction:
+      'One inbox for the WhatsApp, Instagram, Messenger and website chats of your shop or clinic, with an assistant that answers in Arabic.',
     question: 'Hello, are you open on Friday?',
     assistant: 'Assistant',
     answer: 'Welcome! Yes, on Friday we are open from 4 to 11 in the evening.',
@@ -38,10 +40,18 @@ export const authEn = {
     title: 'Sign out?',
     message: 'Drafts and unsent messages will be removed from this device.',
   },
+  signOutEverywhere: {
+    action: 'Sign out everywhere',
+    description: 'If a device is lost or someone else has it',
+    title: 'Sign out on every device?',
+    message:
+      'All your devices, including this one, lose access and notifications at once. Their drafts and unsent messages will be removed. If a lost phone can open your email, change that password too.',
+  },
+  privacyPolicy: 'Privacy policy',
   deletion: {
     action: 'Delete account',
     confirmTitle: 'Delete your account?',
-    confirmMessage: `It will be deleted for good after ${ACCOUNT_DELETION_GRACE_DAYS} days. Until then you can sign in and cancel.`,
+    confirmMessage: `It will be deleted for good after ${DELETION_GRACE_DAYS} days. Until then you can sign in and cancel.`,
     confirm: 'Delete my account',
     ownedProjects: 'Projects deleted with it',
     ownedProjectsDetail: 'With all their conversations, customers, orders and appointments, for the whole team.',

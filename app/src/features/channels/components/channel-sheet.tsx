@@ -8,6 +8,7 @@ import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { ChannelSetupSteps } from './channel-setup-steps';
 import { ConnectChannelSheet } from './connect-channel-sheet';
 import { DisconnectButton } from './disconnect-button';
+import { HideChannelButton } from './hide-channel-button';
 
 export function ChannelSheet({ channel, onClose }: { channel: WithId<Channel>; onClose: () => void }): ReactNode {
   const { t } = useTranslation(['channels', 'common']);
@@ -38,6 +39,7 @@ export function ChannelSheet({ channel, onClose }: { channel: WithId<Channel>; o
           message={t(`problem.${problem}`)}
         />
       )}
+      {!connected && <HideChannelButton channel={channel} onChanged={onClose} />}
       {connected && (
         <>
           {!problem && <ChannelSetupSteps channel={channel} />}

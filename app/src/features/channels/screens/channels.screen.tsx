@@ -1,5 +1,6 @@
 import type { ChannelKind } from '@tafaddal/domain';
 import { useState, type ReactNode } from 'react';
+import { Button } from '@/components/ui/button';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
@@ -13,9 +14,10 @@ import { ChannelSheet } from '../components/channel-sheet';
 import { ConnectChannelSheet } from '../components/connect-channel-sheet';
 
 export function ChannelsScreen({ navigation, route }: StackScreenProps<'Channels'>): ReactNode {
-  const { t } = useTranslation('navigation');
+  const { t } = useTranslation(['navigation', 'channels']);
   const channelsQuery = useChannels();
   const [newChannelKind, setNewChannelKind] = useState<ChannelKind | null>(null);
+  const [showsHidden, setShowsHidden] = useState(false);
   const selectedChannel = channelsQuery.data?.find(({ id }) => id === route.params?.channelId);
   const selectChannel = (channelId?: string): void => navigation.setParams({ channelId });
 
@@ -25,9 +27,14 @@ export function ChannelsScreen({ navigation, route }: StackScreenProps<'Channels
         {(channels) => (
           <>
             {channels.some(({ connected }) => connected) && <ConsentRequiredNotice />}
-            {channels.map((channel) => (
-              <ChannelCard key={channel.id} channel={channel} onPress={() => selectChannel(channel.id)} />
-            ))}
+            {channels
+              .filter(({ hidden }) => showsHidden || !hidden)
+              .map((channel) => (
+                <ChannelCard key={channel.id} channel={channel} onPress={() => selectChannel(channel.id)} />
+              ))}
+            {!showsHidden && channels.some(({ hidden }) => hidden) && (
+              <Button variant="text" label={t('channels:hidden.show')} onPress={() => setShowsHidden(true)} />
+            )}
             <AddChannelSection isFirstChannel={channels.length === 0} onSelect={setNewChannelKind} />
           </>
         )}

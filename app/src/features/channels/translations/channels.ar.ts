@@ -99,10 +99,17 @@ export const channelsAr: ArabicTranslations<typeof channelsEn> = {
     message: 'لن تصلك رسائل جديدة ولن تستطيع الرد على هذه القناة. تبقى محادثاتها محفوظة.',
     done: 'تم فصل القناة',
   },
+  hidden: {
+    hide: 'إخفاء القناة',
+    unhide: 'إظهار القناة',
+    done: 'تم إخفاء القناة. تبقى محادثاتها محفوظة.',
+    show: 'عرض القنوات المخفية',
+  },
   errors: {
     channel_credentials_invalid: 'لم تقبل ميتا هذه البيانات. تأكد من المعرّف ورمز الوصول والمفتاح السري.',
     channel_already_connected: 'هذا الحساب مربوط بمشروع آخر. افصله هناك أولاً.',
     channel_disconnected: 'هذه القناة غير مربوطة. أعد ربطها من الإعدادات.',
+    channel_still_connected: 'هذه القناة مربوطة. افصلها قبل إخفائها.',
     channel_limit_reached: 'وصل المشروع إلى الحد الأقصى من القنوات.',
     channel_provider_unavailable: 'ميتا لا تستجيب الآن. حاول مرة أخرى بعد قليل.',
   },

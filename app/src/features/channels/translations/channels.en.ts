@@ -101,11 +101,18 @@ export const channelsEn = {
     message: 'New messages will not arrive and you cannot reply on this channel. Its conversations are kept.',
     done: 'Channel disconnected',
   },
+  hidden: {
+    hide: 'Hide channel',
+    unhide: 'Unhide channel',
+    done: 'Channel hidden. Its conversations are kept.',
+    show: 'Show hidden channels',
+  },
   errors: {
     channel_credentials_invalid:
       'Meta did not accept these details. Check the ID, the access token and the app secret.',
     channel_already_connected: 'This account is connected to another project. Disconnect it there first.',
     channel_disconnected: 'This channel is disconnected. Reconnect it in Settings.',
+    channel_still_connected: 'This channel is connected. Disconnect it before hiding it.',
     channel_limit_reached: 'This project has reached its limit of channels.',
     channel_provider_unavailable: 'Meta is not responding. Try again in a moment.',
   } satisfies ErrorTranslations<typeof channelsErrors>,

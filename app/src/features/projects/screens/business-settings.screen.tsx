@@ -8,9 +8,10 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { Section } from '@/components/ui/section';
 import { useFormatters } from '@/infrastructure/i18n/formatters.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
-import { useProject } from '@/infrastructure/session/session.hook';
+import { useHasAccess, useProject } from '@/infrastructure/session/session.hook';
 import type { StackScreenProps } from '@/navigation/routes';
 import { BusinessInfoSheet } from '../components/business-info-sheet';
+import { DeleteProjectSection } from '../components/delete-project-section';
 import { HoursExceptionsSection } from '../components/hours-exceptions-section';
 import { ProjectHoursSheet } from '../components/hours-sheet';
 import { HoursSummary } from '../components/hours-summary';
@@ -27,6 +28,7 @@ export function BusinessSettingsScreen({ navigation }: StackScreenProps<'Busines
   const { formatDuration } = useFormatters();
   const { getTimezoneLabel, getCurrencyLabel } = useRegionLabels();
   const project = useProject();
+  const isOwner = useHasAccess('owner');
   const urgentReply = getUrgentReply(project);
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
 
@@ -83,6 +85,7 @@ export function BusinessSettingsScreen({ navigation }: StackScreenProps<'Busines
           <ValueRow label={t('waitThreshold.value')} value={formatDuration(project.waitThresholdMin * MINUTE_MS)} />
         </Card>
       </Section>
+      {isOwner && <DeleteProjectSection />}
       {sheetName === 'details' && <ProjectDetailsSheet onClose={closeSheet} />}
       {sheetName === 'businessInfo' && <BusinessInfoSheet onClose={closeSheet} />}
       {sheetName === 'hours' && <ProjectHoursSheet onClose={closeSheet} />}

@@ -11,6 +11,8 @@ import { OnboardingLayout } from '@/features/auth/components/onboarding-layout';
 import { SignedInAccount } from '@/features/auth/components/signed-in-account';
 import { InvitationNotice } from '@/features/team/components/invitation-notice';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useOptionalProject } from '@/infrastructure/session/session.hook';
+import { useBackAction } from '@/navigation/hooks/back-action.hook';
 import { useFirstProjectRedirect } from '@/navigation/hooks/first-project-redirect.hook';
 import type { StackScreenProps } from '@/navigation/routes';
 import { DraftHoursSheet } from '../components/hours-sheet';
@@ -23,7 +25,8 @@ export function CreateProjectScreen({ navigation }: StackScreenProps<'CreateProj
   const { t } = useTranslation(['projects', 'common']);
   const form = useCreateProjectForm();
   const [isEditingHours, setIsEditingHours] = useState(false);
-  const canGoBack = navigation.canGoBack();
+  const project = useOptionalProject();
+  const goBack = useBackAction();
   useDiscardGuard(form.dirty && !form.isSubmitting);
   useFirstProjectRedirect(!form.dirty && !form.isSubmitting);
 
@@ -32,11 +35,7 @@ export function CreateProjectScreen({ navigation }: StackScreenProps<'CreateProj
   }
 
   return (
-    <OnboardingLayout
-      title={t('create.title')}
-      message={t('create.message')}
-      onBack={canGoBack ? navigation.goBack : undefined}
-    >
+    <OnboardingLayout title={t('create.title')} message={t('create.message')} onBack={goBack}>
       <InvitationNotice />
       <FormikProvider value={form}>
         <FormTextField name="name" label={t('fields.name')} autoComplete="organization" autoCapitalize="words" />
@@ -53,7 +52,7 @@ export function CreateProjectScreen({ navigation }: StackScreenProps<'CreateProj
       </Section>
       <FormError form={form} />
       <Button label={t('create.submit')} isLoading={form.isSubmitting} onPress={form.submit} />
-      {!canGoBack && <SignedInAccount />}
+      {!project && <SignedInAccount onOpenProfile={() => navigation.navigate('Profile')} />}
       {isEditingHours && (
         <DraftHoursSheet
           hours={form.values.hours}

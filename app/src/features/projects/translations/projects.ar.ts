@@ -1,3 +1,4 @@
+import { DELETION_GRACE_DAYS } from '@tafaddal/domain';
 import type { ArabicTranslations } from '@/infrastructure/i18n/translation-types';
 import type { projectsEn } from './projects.en';
 
@@ -27,7 +28,11 @@ export const projectsAr: ArabicTranslations<typeof projectsEn> = {
   },
   deletion: {
     title: 'سيُحذف هذا المشروع يوم {{date}}',
-    message: 'طلب المالك حذف حسابه، وهو وحده من يلغي الحذف. يعمل المشروع كالمعتاد حتى ذلك اليوم.',
+    message: 'يعمل كالمعتاد حتى ذلك اليوم. المالك وحده من يلغي الحذف.',
+    ownerMessage: 'يعمل كالمعتاد حتى ذلك اليوم.',
+    action: 'حذف المشروع',
+    confirmTitle: 'حذف {{name}}؟',
+    confirmMessage: `سيُحذف نهائياً بعد ${DELETION_GRACE_DAYS} أيام عند الفريق كله، بمحادثاته وعملائه وطلباته ومواعيده. يمكنك خلالها إلغاء الحذف.`,
   },
   businessInfo: {
     title: 'عن النشاط',
@@ -119,6 +124,7 @@ export const projectsAr: ArabicTranslations<typeof projectsEn> = {
     UTC: 'التوقيت العالمي',
   },
   errors: {
+    project_deletion_pending: 'هذا المشروع بانتظار الحذف. على المالك إلغاء الحذف أولاً.',
     project_limit_reached: 'وصلت إلى الحد الأقصى من المشاريع للحساب الواحد.',
     wrong_project_type: 'هذا غير متاح لهذا النوع من النشاط.',
   },

@@ -1,4 +1,4 @@
-import type { projectsErrors } from '@tafaddal/domain';
+import { DELETION_GRACE_DAYS, type projectsErrors } from '@tafaddal/domain';
 import type { ErrorTranslations } from '@/infrastructure/i18n/translation-types';
 
 export const projectsEn = {
@@ -31,7 +31,11 @@ export const projectsEn = {
   },
   deletion: {
     title: 'This project will be deleted on {{date}}',
-    message: 'Its owner is deleting their account, and only they can cancel. It works as usual until then.',
+    message: 'It works as usual until then. Only its owner can cancel the deletion.',
+    ownerMessage: 'It works as usual until then.',
+    action: 'Delete project',
+    confirmTitle: 'Delete {{name}}?',
+    confirmMessage: `After ${DELETION_GRACE_DAYS} days it will be deleted for good for the whole team, with its conversations, customers, orders and appointments. Until then you can cancel.`,
   },
   businessInfo: {
     title: 'About the business',
@@ -123,6 +127,7 @@ export const projectsEn = {
     UTC: 'Universal time (UTC)',
   },
   errors: {
+    project_deletion_pending: 'This project is scheduled for deletion. Its owner must cancel the deletion first.',
     project_limit_reached: 'You have reached the limit of projects for one account.',
     wrong_project_type: 'This is not available for this type of business.',
   } satisfies ErrorTranslations<typeof projectsErrors>,

@@ -6,18 +6,30 @@ import { RowGroup } from '@/components/ui/row-group';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { NotificationsSection } from '@/features/alerts/components/notifications-section';
+import { PrivacyPolicyLink } from '@/features/auth/components/privacy-policy-link';
 import { MemberConsentSection } from '@/features/consent/components/member-consent-section';
 import { LeaveProjectSection } from '@/features/team/components/leave-project-section';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
-import { useCurrentUser, useHasAccess } from '@/infrastructure/session/session.hook';
+import { useCurrentUser, useHasAccess, useOptionalProject } from '@/infrastructure/session/session.hook';
 import { AccountSection } from './account-section';
 import { DisplayNameSheet } from './display-name-sheet';
 import { DisplaySections } from './display-sections';
 
+function MemberSections(): ReactNode {
+  const receivesNotifications = useHasAccess('inbox');
+  return (
+    <>
+      {receivesNotifications && <NotificationsSection />}
+      <MemberConsentSection />
+      <LeaveProjectSection />
+    </>
+  );
+}
+
 export function Profile({ onBack }: { onBack?: () => void }): ReactNode {
   const { t } = useTranslation(['settings', 'common', 'navigation']);
   const user = useCurrentUser();
-  const receivesNotifications = useHasAccess('inbox');
+  const project = useOptionalProject();
   const [isEditingName, setIsEditingName] = useState(false);
   return (
     <Screen header={<ScreenHeader title={t('navigation:titles.Profile')} onBack={onBack} />}>
@@ -39,10 +51,9 @@ export function Profile({ onBack }: { onBack?: () => void }): ReactNode {
         />
       </RowGroup>
       <DisplaySections />
-      {receivesNotifications && <NotificationsSection />}
-      <MemberConsentSection />
-      <LeaveProjectSection />
+      {project && <MemberSections />}
       <AccountSection />
+      <PrivacyPolicyLink />
       {isEditingName && <DisplayNameSheet onClose={() => setIsEditingName(false)} />}
     </Screen>
   );

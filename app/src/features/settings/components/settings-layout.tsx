@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { BackButtonVisibilityContext } from '@/components/ui/screen-header';
 import { Column, Row } from '@/components/ui/stack';
+import { useOptionalProject } from '@/infrastructure/session/session.hook';
 import { useIsWideLayout } from '@/theme/is-wide-layout.hook';
 import { findSettingsRoute, type SettingsRouteName } from '../settings-entries';
 import { useStyles } from './settings-layout.styles';
@@ -13,8 +14,9 @@ export function SettingsLayout({ state, children }: PropsWithChildren<{ state: N
   const styles = useStyles();
   const navigation = useNavigation();
   const isWideLayout = useIsWideLayout();
+  const project = useOptionalProject();
   const route = state.routes[state.index];
-  const selectedRoute = isWideLayout && route ? findSettingsRoute(route.name) : undefined;
+  const selectedRoute = isWideLayout && project && route ? findSettingsRoute(route.name) : undefined;
   const isMenuDestination = route?.name === selectedRoute && !Object.values(route?.params ?? {}).some(Boolean);
 
   function selectRoute(name: SettingsRouteName): void {

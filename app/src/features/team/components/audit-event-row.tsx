@@ -22,6 +22,8 @@ import { AuditChangeLines } from './audit-change-lines';
 
 const EVENT_TILES: Record<AuditEventType, { icon: IconName; tone: Tone }> = {
   project_created: { icon: 'flag-outline', tone: 'success' },
+  project_deletion_scheduled: { icon: 'trash-outline', tone: 'danger' },
+  project_deletion_cancelled: { icon: 'arrow-undo-outline', tone: 'success' },
   member_invited: { icon: 'mail-outline', tone: 'primary' },
   invitation_updated: { icon: 'options-outline', tone: 'primary' },
   invitation_resent: { icon: 'mail-outline', tone: 'primary' },

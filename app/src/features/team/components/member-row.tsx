@@ -60,6 +60,7 @@ interface MemberRowProps {
 /** A member or an invitation. */
 export function MemberRow({ member, hasPendingAction, onEdit, onOpenMenu }: MemberRowProps): ReactNode {
   const { t } = useTranslation('team');
+  const { formatDate } = useProjectFormatters();
   const project = useProject();
   const currentMember = useMember();
   const isSelf = member.id === currentMember.id;
@@ -90,6 +91,13 @@ export function MemberRow({ member, hasPendingAction, onEdit, onOpenMenu }: Memb
           </Text>
         )}
         {!member.expiresAt && roleBadge}
+        {member.deletionScheduledAt && (
+          <Badge
+            tone="danger"
+            icon="trash-outline"
+            label={t('list.deletionPending', { date: formatDate(member.deletionScheduledAt, 'dayMonth') })}
+          />
+        )}
       </Row>
       {member.expiresAt ? (
         <Row gap="xs" wrap>

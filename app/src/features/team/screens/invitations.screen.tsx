@@ -4,10 +4,11 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
+import { SignedInAccount } from '@/features/auth/components/signed-in-account';
 import { isolateLtr } from '@/infrastructure/i18n/direction';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
-import { useSignOut } from '@/infrastructure/session/account.hook';
 import { useCurrentUser, useOptionalProject } from '@/infrastructure/session/session.hook';
+import { useBackAction } from '@/navigation/hooks/back-action.hook';
 import { useFirstProjectRedirect } from '@/navigation/hooks/first-project-redirect.hook';
 import type { StackScreenProps } from '@/navigation/routes';
 import { InvitationCard } from '../components/invitation-card';
@@ -18,7 +19,7 @@ export function InvitationsScreen({ navigation }: StackScreenProps<'Invitations'
   const { email } = useCurrentUser();
   const hasProject = useOptionalProject() !== null;
   const invitationsQuery = useInvitations();
-  const signOut = useSignOut();
+  const goBack = useBackAction();
   useFirstProjectRedirect();
   return (
     <Screen
@@ -26,11 +27,8 @@ export function InvitationsScreen({ navigation }: StackScreenProps<'Invitations'
       header={
         <ScreenHeader
           title={t('navigation:titles.Invitations')}
-          subtitle={email}
-          onBack={navigation.canGoBack() ? navigation.goBack : undefined}
-          actions={
-            !hasProject && <Button variant="text" size="compact" label={t('invitations.signOut')} onPress={signOut} />
-          }
+          subtitle={hasProject ? email : undefined}
+          onBack={goBack}
         />
       }
       footer={
@@ -60,6 +58,7 @@ export function InvitationsScreen({ navigation }: StackScreenProps<'Invitations'
           )
         }
       </QueryState>
+      {!hasProject && <SignedInAccount onOpenProfile={() => navigation.navigate('Profile')} />}
     </Screen>
   );
 }

@@ -39,6 +39,7 @@ export const teamAr: ArabicTranslations<typeof teamEn> = {
     assignedInbox: 'محادثاته والمنتظِرة',
     expires: 'تنتهي في {{date}}',
     expired: 'انتهت مدتها',
+    deletionPending: 'يُحذف الحساب في {{date}}',
     emptyTitle: 'تعمل وحدك حتى الآن',
     emptyMessage: 'ادعُ موظفاً واختر ما يظهر له. يمكنك تغيير ذلك في أي وقت.',
     options: 'خيارات {{name}}',
@@ -153,7 +154,6 @@ export const teamAr: ArabicTranslations<typeof teamEn> = {
     emptyTitle: 'لا توجد دعوات',
     emptyMessage: 'تنتظر دعوة؟ اطلب من المالك إرسالها إلى {{email}}',
     createProject: 'إنشاء مشروعي الخاص',
-    signOut: 'تسجيل الخروج',
   },
   switcher: { title: 'مشاريعك', invitation: 'دعوة', unavailable: 'اتصل بالإنترنت لتحميل هذا المشروع' },
   audit: {
@@ -208,6 +208,8 @@ export const teamAr: ArabicTranslations<typeof teamEn> = {
     // No final period, which would appear to start a left-to-right address.
     events: {
       project_created: 'أُنشئ المشروع بواسطة {{actor}}',
+      project_deletion_scheduled: 'طُلب حذف المشروع بواسطة {{actor}}',
+      project_deletion_cancelled: 'أُلغي حذف المشروع بواسطة {{actor}}',
       member_invited: 'أُرسلت دعوة من {{actor}} إلى {{subject}}',
       invitation_updated: 'عُدّلت دعوة {{subject}} بواسطة {{actor}}',
       invitation_resent: 'أُعيد إرسال الدعوة من {{actor}} إلى {{subject}}',

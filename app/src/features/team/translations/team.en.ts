@@ -39,6 +39,7 @@ export const teamEn = {
     assignedInbox: 'Own and waiting conversations',
     expires: 'Expires {{date}}',
     expired: 'Expired',
+    deletionPending: 'Account will be deleted on {{date}}',
     emptyTitle: 'You are working alone',
     emptyMessage: 'Invite an employee and choose what they can see. You can change it at any time.',
     options: 'Options for {{name}}',
@@ -142,7 +143,6 @@ export const teamEn = {
     emptyTitle: 'No invitations',
     emptyMessage: 'Expecting one? Ask the owner to send it to {{email}}.',
     createProject: 'Create my own project',
-    signOut: 'Sign out',
   },
   switcher: { title: 'Your projects', invitation: 'Invitation', unavailable: 'Connect to load this project' },
   audit: {
@@ -195,6 +195,8 @@ export const teamEn = {
     } satisfies Record<AuditField, string>,
     events: {
       project_created: '{{actor}} created the project.',
+      project_deletion_scheduled: '{{actor}} scheduled the deletion of the project.',
+      project_deletion_cancelled: '{{actor}} cancelled the deletion of the project.',
       member_invited: '{{actor}} invited {{subject}}.',
       invitation_updated: '{{actor}} changed the invitation of {{subject}}.',
       invitation_resent: '{{actor}} sent the invitation to {{subject}} again.',

@@ -112,6 +112,7 @@ export const commonAr: ArabicTranslations<typeof commonEn> = {
     ambiguousNumber: 'هل تقصد {{grouped}} أم {{decimal}}؟ اكتبه بإحدى الطريقتين.',
     formInvalid: 'راجع الحقول المحددة بالأحمر.',
   },
+  lockout: 'محاولات كثيرة. المدة المتبقية للمحاولة من جديد: {{duration}}.',
   unexpectedError: 'حدث خطأ غير متوقع. حاول مرة أخرى.',
   errors: {
     unauthenticated: 'انتهت جلستك. سجّل الدخول من جديد.',

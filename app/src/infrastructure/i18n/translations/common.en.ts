@@ -88,6 +88,7 @@ export const commonEn = {
     ambiguousNumber: 'Do you mean {{grouped}} or {{decimal}}? Type it without the comma.',
     formInvalid: 'Check the fields marked in red.',
   },
+  lockout: 'Too many attempts. Try again in {{duration}}.',
   unexpectedError: 'Something went wrong. Try again.',
   errors: {
     unauthenticated: 'You have been signed out. Sign in again.',

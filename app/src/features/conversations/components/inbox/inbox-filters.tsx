@@ -25,7 +25,8 @@ export function InboxFilters({ filter, onChange }: InboxFiltersProps): ReactNode
   const { view } = filter;
   const isOwnFilter = filter.assigneeId === member.id;
 
-  const sortedChannels = CHANNEL_KINDS.flatMap((kind) => channels.filter((channel) => channel.kind === kind));
+  const listedChannels = channels.filter(({ id, hidden }) => !hidden || id === filter.channelId);
+  const sortedChannels = CHANNEL_KINDS.flatMap((kind) => listedChannels.filter((channel) => channel.kind === kind));
   const channelOptions = sortedChannels.map(({ id, kind }) => {
     const name = findDistinguishingName(channels, id);
     return { value: id, label: name ?? t(`common:channelKinds.${kind}`), shortLabel: name ?? '', channelKind: kind };
