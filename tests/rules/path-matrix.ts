@@ -31,6 +31,7 @@ const CATALOG_READERS = [...SETTINGS, ...ANY_INBOX, ...ORDERS, ...APPOINTMENTS];
 
 /** Who may do what at each path. A method that a row omits is expected to be denied to every principal. */
 export const PATH_MATRIX: PathRow[] = [
+  { path: 'users/onlyInbox', get: ['onlyInbox'], update: ['onlyInbox'] },
   { path: 'users/all', get: ['all'], update: ['all'] },
   { path: 'users/all/notifications/notification', list: ['all'] },
   { path: SHOP, get: MEMBERS },
