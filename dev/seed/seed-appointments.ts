@@ -4,6 +4,7 @@ import {
   getLocalDate,
   getLocalInstant,
   parseTimeOfDay,
+  type Appointment,
   type AppointmentStatus,
   type HoursRange,
   type LocalDate,
@@ -17,6 +18,11 @@ import { listCustomerLinks } from './seed-customers';
 const DAYS_AROUND_TODAY = 8;
 const GAPS_MIN = [0, 15, 30, 60, 90, 150];
 const PAST_STATUSES: AppointmentStatus[] = [...Array(10).fill('done'), 'no_show', 'cancelled'];
+const OPTIONAL_FIELDS: Pick<Appointment, 'familyMember' | 'note'>[] = [
+  ...Array(6).fill({}),
+  { familyMember: 'يوسف', note: 'عمره 7 سنوات ويخاف من الإبرة.' },
+  { note: 'حساسية من البنسلين.' },
+];
 
 function seedShift(context: SeedContext, staffId: string, date: LocalDate, shift: HoursRange): void {
   const { project, transaction, random, now } = context;
@@ -35,6 +41,7 @@ function seedShift(context: SeedContext, staffId: string, date: LocalDate, shift
     customers.splice(customers.indexOf(customer), 1);
     transaction.create(getDocumentRef(project.ref, APPOINTMENTS), {
       ...customer,
+      ...random.pickItem(OPTIONAL_FIELDS),
       projectId: project.id,
       staffId,
       service,
@@ -48,18 +55,22 @@ function seedShift(context: SeedContext, staffId: string, date: LocalDate, shift
 
 export function seedAppointments(context: SeedContext): void {
   const { project, transaction, now } = context;
+  const today = getLocalDate(now, project.timezone);
   transaction.update(getDocumentRef(project.ref, STAFF, project.ownerId), { bookable: false });
-  for (const { staffId, displayName } of CLINIC_DENTISTS) {
+  for (const { staffId, displayName, weeklyDayOff, timeOffDayOffsets } of CLINIC_DENTISTS) {
+    const hours = project.hours.filter(({ day }) => day !== weeklyDayOff);
     transaction.create(getDocumentRef(project.ref, STAFF, staffId), {
       displayName,
       hasAccount: false,
       active: true,
       assignable: false,
       bookable: true,
+      hours,
+      timeOff: [{ from: addLocalDays(today, timeOffDayOffsets.from), to: addLocalDays(today, timeOffDayOffsets.to) }],
     });
     for (let dayOffset = -DAYS_AROUND_TODAY; dayOffset <= DAYS_AROUND_TODAY; dayOffset++) {
-      const date = addLocalDays(getLocalDate(now, project.timezone), dayOffset);
-      const shifts = project.hours.filter(({ day }) => day === new Date(date).getUTCDay());
+      const date = addLocalDays(today, dayOffset);
+      const shifts = hours.filter(({ day }) => day === new Date(date).getUTCDay());
       for (const shift of shifts) seedShift(context, staffId, date, shift);
     }
   }

@@ -68,6 +68,7 @@ export * from './text/isolate-text';
 export * from './text/links';
 export * from './text/normalize';
 export * from './text/number-input';
+export * from './text/project-wording';
 export * from './theme/colors';
 export * from './theme/staff-colors';
 export * from './text/text-search';

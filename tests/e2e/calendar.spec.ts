@@ -14,6 +14,8 @@ const test = base.extend({
       for (const start of starts) await project.owner.call('saveAppointment', { ...appointment, start });
       await signIn(page, project.owner, `/calendar?date=${date}`);
       return {
+        owner: project.owner,
+        customerId,
         async updateAppointments(fields) {
           for (const ref of await project.ref.collection('appointments').listDocuments()) await ref.update(fields);
         },
@@ -31,8 +33,13 @@ async function selectCustomer(page, buttonName) {
   await page.getByRole('dialog').last().getByRole('button', { name: 'Omar' }).click();
 }
 
+async function selectOption(page, role, name) {
+  await page.getByRole('button', { name: 'View and filters' }).click();
+  await page.getByRole(role, { name }).click();
+}
+
 async function fillBooking(page) {
-  await selectCustomer(page, /^Customer/);
+  await selectCustomer(page, /^Patient/);
   await page.getByLabel('Service').fill('Filling');
 }
 
@@ -80,7 +87,7 @@ test('a cancelled appointment frees its slot, and moving it books it again', asy
   await page.getByRole('button', { name: 'Close', exact: true }).click();
   await expect(page.getByRole('button', { name: /^Book 10:00\sAM/ })).toBeVisible();
 
-  await page.getByRole('button', { name: 'Cancelled (1)' }).click();
+  await selectOption(page, 'button', 'Cancelled (1)');
   await block.click();
   await page.getByRole('button', { name: 'Move or edit' }).click();
   await clinic.updateAppointments({ service: 'Concurrent edit' });
@@ -94,7 +101,7 @@ test('a cancelled appointment frees its slot, and moving it books it again', asy
   await expect(block).toHaveAccessibleName(/4:30\sPM.*January 12.*Concurrent edit.*Booked/);
   await expect(block).toBeInViewport();
   expect(await clinic.listStarts()).toEqual([new Date('2090-01-12T16:30+03:00')]);
-  await selectCustomer(page, 'Find a customer’s appointments');
+  await selectCustomer(page, 'Find a patient’s appointments');
   await expect(page.getByRole('dialog')).toContainText(/Jan 12, 2090, 4:30\sPM/);
 });
 
@@ -111,7 +118,7 @@ test('the week view books staff without an account past midnight on a day with a
   await expect(page.getByRole('textbox', { name: 'Name' })).toBeHidden();
   await page.getByRole('button', { name: 'Close', exact: true }).click();
 
-  await page.getByRole('radio', { name: 'Week' }).click();
+  await selectOption(page, 'radio', 'Week');
   await page.getByRole('button', { name: /^Thursday, October 30/ }).click();
   await expect(page.getByRole('button', { name: /^Book 11:30\sPM.*Dr Adel/ })).toHaveCount(2);
   await page.getByRole('button', { name: /^Book 1:00\sAM.*Dr Adel/ }).click();
@@ -121,7 +128,51 @@ test('the week view books staff without an account past midnight on a day with a
   expect(await clinic.listStarts()).toEqual([]);
   await page.getByRole('button', { name: 'Book anyway' }).click();
 
-  await page.getByRole('radio', { name: 'Week' }).click();
+  await selectOption(page, 'radio', 'Week');
   await expect(page.getByTestId('agenda-row')).toHaveText([/1:00\sAM.*Omar.*Dr Adel/]);
   expect(await clinic.listStarts()).toEqual([new Date('2025-10-31T01:00+02:00')]);
+});
+
+test('time off and a closure list the affected appointments, which move one by one', async ({ page, openClinic }) => {
+  const { owner, listStarts } = await openClinic({ starts: [`${DATE}T10:00:00+03:00`] });
+  await owner.call('saveCatalogItem', { name: 'Cleaning', price: 30, durationMin: 45 });
+  for (const name of ['Adel', 'Huda', 'Sami', 'Lina']) {
+    await owner.call('saveStaff', { displayName: `Dr ${name}`, bookable: true });
+  }
+  const dialog = page.getByRole('dialog').last();
+  const affectedRow = page.getByTestId('affected-appointment');
+  await page.getByRole('button', { name: 'Bookable staff' }).click();
+  await dialog.getByRole('button', { name: /^Dr Rana/ }).click();
+  await page.getByRole('button', { name: 'Add: Time off' }).click();
+  const firstDayInput = dialog.locator('input[type=date]').first();
+  await firstDayInput.fill(DATE);
+  await expect(firstDayInput).toHaveCSS('opacity', '0');
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await affectedRow.click();
+  await expect(page.getByRole('button', { name: 'Cancel appointment' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Mark done' })).toBeHidden();
+  await page.getByRole('button', { name: 'Move or edit' }).click();
+  await expect(page.getByText('This staff member is off on this day.')).toBeVisible();
+  await page.getByLabel('Service').fill('cle');
+  await page.getByRole('button', { name: /^Cleaning/ }).click();
+  await expect(page.getByLabel('Duration')).toHaveValue('45');
+  await page.getByLabel('Family member').fill('Yusuf');
+  await page.getByLabel('Note').fill('Penicillin allergy');
+  await page.getByLabel('Date', { exact: true }).fill('2090-01-12');
+  await expect(page.getByRole('group', { name: 'Free times' })).toHaveText(/^9:00\sAM.*4:00\sPM$/);
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByLabel('Duration')).toBeHidden();
+  await expect(dialog).toContainText('Penicillin allergy');
+  await expect(affectedRow).toHaveCount(0);
+  expect(await listStarts()).toEqual([new Date('2090-01-12T10:00+03:00')]);
+
+  await owner.call('updateProject', {
+    hoursExceptions: [{ name: 'Eid', from: '2090-01-12', to: '2090-01-12', hours: [] }],
+  });
+  await page.goto('/calendar?date=2090-01-12');
+  await expect(page.getByTestId('appointment-block')).toHaveText(/Yusuf.*Omar.*Dr Rana.*Cleaning/);
+  await expect(page.getByText('Appointments to move (1)')).toBeVisible();
+  await page.goto('/settings/business');
+  await expect(affectedRow).toContainText('Yusuf');
 });

@@ -4,6 +4,7 @@ import {
 } from '@tafaddal/app/src/features/alerts/services/alerts.service';
 import {
   getAppointmentsQuery,
+  getAppointmentsSinceQuery,
   getCustomerAppointmentsQuery,
 } from '@tafaddal/app/src/features/appointments/services/appointments.service';
 import { getCatalogItemsQuery } from '@tafaddal/app/src/features/catalog/services/catalog.service';
@@ -100,6 +101,7 @@ const QUERY_MATRIX = [
   [getOrderSearchQuery, '', withScope(1001, ['customer']), ORDERS],
   [getCustomerOrdersQuery, '', withScope('customer'), ORDERS],
   [getAppointmentsQuery, '', withScope({ start: new Date('2030-01-16'), end: new Date('2030-01-17') }), APPOINTMENTS],
+  [getAppointmentsSinceQuery, '', withScope(new Date('2030-01-16')), APPOINTMENTS],
   [getCustomerAppointmentsQuery, '', withScope('customer'), APPOINTMENTS],
 ].map(([build, variant, getArguments, allowed]) => ({ build, variant, getArguments, allowed }));
 

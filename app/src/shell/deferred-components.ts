@@ -23,10 +23,10 @@ export { UnansweredQuestionsScreen } from '@/features/knowledge/screens/unanswer
 export { OrderSheet } from '@/features/orders/components/order-sheet';
 export { OrdersScreen } from '@/features/orders/screens/orders.screen';
 export { ProjectSwitcher } from '@/features/projects/components/project-switcher';
-export { BusinessSettingsScreen } from '@/features/projects/screens/business-settings.screen';
 export { CreateProjectScreen } from '@/features/projects/screens/create-project.screen';
 export { ProfileScreen } from '@/features/settings/screens/profile.screen';
 export { SettingsScreen } from '@/features/settings/screens/settings.screen';
 export { AuditLogScreen } from '@/features/team/screens/audit-log.screen';
 export { InvitationsScreen } from '@/features/team/screens/invitations.screen';
 export { TeamScreen } from '@/features/team/screens/team.screen';
+export { BusinessSettingsRoute as BusinessSettingsScreen } from './business-settings-route';

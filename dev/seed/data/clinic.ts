@@ -2,8 +2,9 @@ import type { SampleBusiness } from '../sample-business';
 import { CLINIC_CONVERSATIONS } from './clinic-conversations';
 
 export const CLINIC_DENTISTS = [
-  { staffId: 'dr-rami', displayName: 'د. رامي السعدي' },
-  { staffId: 'dr-lina', displayName: 'د. لينا الكيلاني' },
+  { staffId: 'dr-rami', displayName: 'د. رامي السعدي', weeklyDayOff: 2, timeOffDayOffsets: { from: 20, to: 24 } },
+  // This time off covers the last seeded days, so the calendar has appointments to move.
+  { staffId: 'dr-lina', displayName: 'د. لينا الكيلاني', weeklyDayOff: 4, timeOffDayOffsets: { from: 7, to: 10 } },
 ];
 
 export const CLINIC_SERVICES = {

@@ -28,6 +28,8 @@ export interface Appointment extends AppointmentSlot, CustomerLink, Patient, Rev
   service: string;
   status: AppointmentStatus;
   note?: string;
+  /** A member confirmed that this slot ends after working hours, so it is not listed as one to move. */
+  isOvertimeAccepted?: boolean;
 }
 
 /** The fields of an appointment that determine availability. */

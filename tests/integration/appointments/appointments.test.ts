@@ -181,6 +181,16 @@ describe('warnings', () => {
     expect(await getOutcome(saveAppointment(edit))).toBe('succeeded');
   });
 
+  it('record accepted overtime until the appointment moves', async () => {
+    const { saveAppointment, listAppointments } = await createClinic();
+    const input = { appointmentId: 'visit', start: getStart('16:55') };
+    await saveAppointment({ ...input, acceptedWarnings: ['appointment_past_closing'] });
+    await saveAppointment({ ...input, note: 'حساسية' });
+    expect(await listAppointments()).toMatchObject([{ isOvertimeAccepted: true }]);
+    await saveAppointment({ appointmentId: 'visit' });
+    expect(await listAppointments()).toMatchObject([{ isOvertimeAccepted: false }]);
+  });
+
   it('treat a family member as another patient, also in an edit that omits familyMember and note', async () => {
     const { project, owner, saveAppointment } = await createClinic();
     await saveAppointment({ staffId: owner.id });

@@ -8,7 +8,10 @@ import { useStyles } from './field.styles';
 import { Icon } from './icon';
 import { Text } from './text';
 
-/** The browser formats its input in its own language, so the input is transparent over our text until focused. */
+/**
+ * The browser formats its input in its own language, so the input is transparent over our text. Only a focused time
+ * input is visible: a numeric date such as 01/10/2027 is ambiguous.
+ */
 export function DateTimeField({ mode, value, onChange, disabled, ...fieldProps }: DateTimeFieldProps): ReactNode {
   const { colors, fonts, spacing, radius } = useTheme();
   const styles = useStyles();
@@ -30,7 +33,7 @@ export function DateTimeField({ mode, value, onChange, disabled, ...fieldProps }
     color: colors.text,
     font: `15px ${fonts.regular}`,
     cursor: disabled ? 'default' : 'pointer',
-    opacity: isFocused ? 1 : 0,
+    opacity: isFocused && mode === 'time' ? 1 : 0,
   };
 
   return (

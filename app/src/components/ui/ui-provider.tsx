@@ -4,6 +4,7 @@ import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-c
 import { getLocaleDirection } from '@/infrastructure/i18n/direction';
 import { DEFAULT_LOCALE } from '@/infrastructure/i18n/i18n';
 import { LocaleContext, restoreLocale, useLocaleStore } from '@/infrastructure/i18n/locale.store';
+import { useWordingStore, WordingContext } from '@/infrastructure/i18n/wording.store';
 import { ThemeProvider } from '@/theme/theme-provider';
 import { ConfirmationDialog } from './confirmation-dialog';
 import { KeyboardProvider } from './keyboard';
@@ -14,6 +15,7 @@ import { Column } from './stack';
 export function UiProvider({ children }: PropsWithChildren): ReactNode {
   const { selectedLocale, isRestored } = useLocaleStore();
   const locale = selectedLocale ?? DEFAULT_LOCALE;
+  const { projectType } = useWordingStore();
 
   useEffect(() => {
     void restoreLocale();
@@ -25,13 +27,15 @@ export function UiProvider({ children }: PropsWithChildren): ReactNode {
         <ThemeProvider>
           {isRestored && (
             <LocaleContext value={locale}>
-              <Column flex dir={getLocaleDirection(locale)}>
-                <FiberProvider>
-                  {children}
-                  <ConfirmationDialog />
-                </FiberProvider>
-                <OverlayHost />
-              </Column>
+              <WordingContext value={projectType}>
+                <Column flex dir={getLocaleDirection(locale)}>
+                  <FiberProvider>
+                    {children}
+                    <ConfirmationDialog />
+                  </FiberProvider>
+                  <OverlayHost />
+                </Column>
+              </WordingContext>
             </LocaleContext>
           )}
         </ThemeProvider>

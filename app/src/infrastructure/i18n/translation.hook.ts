@@ -1,6 +1,8 @@
 import type { FlatNamespace, KeyPrefix, TFunction } from 'i18next';
+import { use } from 'react';
 import { i18n } from './i18n';
 import { useLocale } from './locale.store';
+import { WordingContext } from './wording.store';
 
 type Namespaces = FlatNamespace | readonly [FlatNamespace, ...FlatNamespace[]];
 type Translate = (key: string, options?: object) => string;
@@ -19,8 +21,9 @@ export function useTranslation<const Ns extends Namespaces = 'common', const Pre
   { keyPrefix }: { keyPrefix?: Prefix } = {},
 ): { t: TFunction<Ns, Prefix> } {
   const locale = useLocale();
+  const projectType = use(WordingContext);
   const namespace: FlatNamespace = typeof namespaces === 'string' ? namespaces : (namespaces?.[0] ?? 'common');
-  const translator = (translators[[locale, namespace, keyPrefix].join()] ??= {
+  const translator = (translators[[locale, projectType, namespace, keyPrefix].join()] ??= {
     t: cacheTexts(i18n.getFixedT(locale, namespace, keyPrefix as undefined) as Translate),
   });
   return translator as { t: TFunction<Ns, Prefix> };

@@ -2,6 +2,7 @@ import type { Member, Project, WithId } from '@tafaddal/domain';
 import { useEffect, useEffectEvent, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useFirebase } from '../dependencies';
 import { useLiveDocument } from '../firestore/live-query.hook';
+import { useProjectWording } from '../i18n/wording.store';
 import { useUpdateProfile } from './account.hook';
 import { useProjectSelectionStore } from './project-selection.store';
 import { SessionFallback } from './session-fallback';
@@ -57,6 +58,7 @@ export function ProjectSessionProvider({
 
   const member = memberships.find((membership) => membership.projectId === project?.id);
   const session = useMemo(() => (project && member ? { project, member } : null), [project, member]);
+  useProjectWording(project?.type);
 
   if (!session && project !== null) return <SessionFallback query={projectQuery} />;
   return (

@@ -1,9 +1,11 @@
 import {
+  applyProjectWording,
   isUrgent,
   MINUTE_MS,
   type Conversation,
   type Locale,
   type NotificationKind,
+  type Project,
   type PushPayload,
 } from '@tafaddal/domain';
 
@@ -11,8 +13,10 @@ export const MAX_LISTED_COUNT = 10;
 
 const TEXTS = {
   ar: {
-    getTitle: (count: number, projectName: string) =>
-      count === 1 ? `عميل ينتظر الرد في ${projectName}` : `عملاء ينتظرون الرد في ${projectName} (${count})`,
+    getTitle: (count: number, { name, type }: Project) =>
+      count === 1
+        ? `${applyProjectWording('عميل ينتظر الرد في', type)} ${name}`
+        : `${applyProjectWording('عملاء ينتظرون الرد في', type)} ${name} (${count})`,
     getLine: (customer: string, duration: string) => `${customer} — مدة الانتظار: ${duration}`,
     getRemainder: (count: number) => `محادثات أخرى تنتظر: ${count}`,
     unnamedCustomer: 'عميل بلا اسم',
@@ -28,8 +32,8 @@ const TEXTS = {
     test: { title: 'إشعار تجريبي', body: 'إشعارات تفضّل تصل إلى هذا الجهاز.' },
   },
   en: {
-    getTitle: (count: number, projectName: string) =>
-      count === 1 ? `A customer is waiting at ${projectName}` : `${count} customers are waiting at ${projectName}`,
+    getTitle: (count: number, { name, type }: Project) =>
+      `${applyProjectWording(count === 1 ? 'A customer is' : `${count} customers are`, type)} waiting at ${name}`,
     getLine: (customer: string, duration: string) => `${customer} has waited ${duration}`,
     getRemainder: (count: number) => `And ${count} more`,
     unnamedCustomer: 'A customer',
@@ -55,17 +59,20 @@ interface AlertText {
 
 type NotificationText = Pick<PushPayload, 'title' | 'body'>;
 
-function getCustomerLabel(locale: Locale, { customerName, customerPhone }: Conversation): string {
+function getCustomerLabel({ customerName, customerPhone }: Conversation, unnamedCustomer: string): string {
   // The isolate keeps the + of a phone number on its left in Arabic text.
-  return customerName ?? (customerPhone ? `\u2066${customerPhone}\u2069` : TEXTS[locale].unnamedCustomer);
+  return customerName ?? (customerPhone ? `\u2066${customerPhone}\u2069` : unnamedCustomer);
 }
 
 /** Names who is waiting and for how long. It holds no message text, because mail and push leave the product. */
 export function composeAlertText(
   locale: Locale,
-  { projectName, conversations, now }: { projectName: string; conversations: Conversation[]; now: Date },
+  { project, conversations, now }: { project: Project; conversations: Conversation[]; now: Date },
 ): AlertText {
-  const { getTitle, getLine, getRemainder, linkLabel, footnote } = TEXTS[locale];
+  const { getTitle, getLine, getRemainder, linkLabel, footnote, unnamedCustomer } = applyProjectWording(
+    TEXTS[locale],
+    project.type,
+  );
   const minuteFormat = new Intl.NumberFormat(`${locale}-u-nu-latn`, {
     style: 'unit',
     unit: 'minute',
@@ -73,10 +80,13 @@ export function composeAlertText(
   });
   const lines = conversations.slice(0, MAX_LISTED_COUNT).map((conversation) => {
     const waitMs = now.getTime() - (conversation.waitingSince ?? now).getTime();
-    return getLine(getCustomerLabel(locale, conversation), minuteFormat.format(Math.floor(waitMs / MINUTE_MS)));
+    return getLine(
+      getCustomerLabel(conversation, unnamedCustomer),
+      minuteFormat.format(Math.floor(waitMs / MINUTE_MS)),
+    );
   });
   if (conversations.length > MAX_LISTED_COUNT) lines.push(getRemainder(conversations.length - MAX_LISTED_COUNT));
-  return { title: getTitle(conversations.length, projectName), lines, linkLabel, footnote };
+  return { title: getTitle(conversations.length, project), lines, linkLabel, footnote };
 }
 
 /** Names the event, the project and the customer, and holds no message text either. */
@@ -84,17 +94,20 @@ export function composeNotificationText(
   locale: Locale,
   {
     kind,
-    projectName,
+    project,
     conversation,
     now,
-  }: { kind: NotificationKind; projectName: string; conversation: Conversation; now: Date },
+  }: { kind: NotificationKind; project: Project; conversation: Conversation; now: Date },
 ): NotificationText {
-  const { titles } = TEXTS[locale];
-  const urgentTitle = isUrgent(conversation) && kind !== 'failedReplies' ? `${titles.urgent} · ${projectName}` : null;
+  const { titles, unnamedCustomer } = applyProjectWording(TEXTS[locale], project.type);
+  const urgentTitle = isUrgent(conversation) && kind !== 'failedReplies' ? `${titles.urgent} · ${project.name}` : null;
   if (kind !== 'waitAlerts') {
-    return { title: urgentTitle ?? `${titles[kind]} · ${projectName}`, body: getCustomerLabel(locale, conversation) };
+    return {
+      title: urgentTitle ?? `${titles[kind]} · ${project.name}`,
+      body: getCustomerLabel(conversation, unnamedCustomer),
+    };
   }
-  const { title, lines } = composeAlertText(locale, { projectName, conversations: [conversation], now });
+  const { title, lines } = composeAlertText(locale, { project, conversations: [conversation], now });
   return { title: urgentTitle ?? title, body: lines.join('\n') };
 }
 

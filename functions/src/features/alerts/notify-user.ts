@@ -51,6 +51,6 @@ export async function notifyUser(
   const ref = getDocumentRef(user.ref, NOTIFICATIONS, createHashedId(eventId, conversation.id));
   const timestamps = { createdAt: now, expiresAt: addMilliseconds(now, CLAIM_LIFETIME_MS) };
   if (!(await createDocumentOnce(ref, { ...fields, ...timestamps, kind }))) return;
-  const text = composeNotificationText(user.locale, { kind, projectName: project.name, conversation, now });
+  const text = composeNotificationText(user.locale, { kind, project, conversation, now });
   await sendPush(dependencies, user.id, { ...fields, ...text });
 }

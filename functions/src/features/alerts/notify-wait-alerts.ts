@@ -26,7 +26,7 @@ async function mailAlerts(context: AlertContext, { user, conversations }: Recipi
   const { email, locale } = user;
   const now = clock.now();
   const { title, lines, linkLabel, footnote } = composeAlertText(locale, {
-    projectName: project.name,
+    project,
     conversations,
     now,
   });

@@ -48,7 +48,13 @@ export async function prepareAppointmentSave(
     ...(familyMember !== undefined && { familyMember }),
     ...(note !== undefined && { note }),
   };
-  const fields = { ...reviseFields(stored, changes, input.expectedRevision), projectId: project.id };
+  const keepsOvertime = stored?.isOvertimeAccepted === true && isSameSlot(stored, input);
+  const isOvertimeAccepted = keepsOvertime || acceptedWarnings?.includes('appointment_past_closing') === true;
+  const fields = {
+    ...reviseFields(stored, changes, input.expectedRevision),
+    ...((isOvertimeAccepted || stored?.isOvertimeAccepted) && { isOvertimeAccepted }),
+    projectId: project.id,
+  };
   const appointment = { ...stored, ...fields, id: ref.id };
   await validateAppointment(context, { ...appointment, appointmentId: ref.id, acceptedWarnings }, stored);
 

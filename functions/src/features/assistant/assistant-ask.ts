@@ -1,5 +1,6 @@
 import {
   ACTION_PERMISSIONS,
+  applyProjectWording,
   assertStaffAssistantConsent,
   CUSTOMER_ACCESS,
   getRecordsPermission,
@@ -68,7 +69,7 @@ export const assistantAsk = defineProcedure('assistantAsk', async (context) => {
   const { db, clock, aiGateway, aiDisclosure, input, runMutation } = context;
   const { userId } = context.caller;
   const { locale } = await requireUser(db, userId);
-  const texts = locale === 'ar' ? answerTextsAr : answerTextsEn;
+  const texts = applyProjectWording(locale === 'ar' ? answerTextsAr : answerTextsEn, context.project.type);
   const { intent, ...authorization } = await aiGateway.requestStaffIntent(
     { projectId: input.projectId, userId },
     createIntentPrompt(context, [...input.pendingTexts, input.text]),

@@ -24,7 +24,7 @@ function AppointmentCard({ appointment, onPress }: { appointment: Appointment; o
           <AppointmentStatusBadge status={appointment.status} />
         </Row>
         <Text variant="secondary" color="textMuted">
-          {summary}
+          {appointment.familyMember ? `${appointment.familyMember} · ${summary}` : summary}
         </Text>
       </Column>
     </Card>

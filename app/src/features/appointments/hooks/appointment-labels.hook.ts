@@ -1,4 +1,5 @@
 import { getAppointmentEnd, isolateText, type Appointment } from '@tafaddal/domain';
+import { useCustomerTitle } from '@/features/customers/hooks/customer-labels.hook';
 import { useStaffNames } from '@/infrastructure/session/directory.hook';
 import { useProjectFormatters } from '@/infrastructure/session/project-formatters.hook';
 
@@ -11,4 +12,10 @@ export function useAppointmentSummary({ service, staffId }: Pick<Appointment, 's
 export function useTimeRangeLabel(appointment: Pick<Appointment, 'start' | 'durationMin'>): string {
   const { formatTime } = useProjectFormatters();
   return `${formatTime(appointment.start)} – ${formatTime(getAppointmentEnd(appointment))}`;
+}
+
+/** The family member, if any, precedes the customer, so that a truncated title still names who is treated. */
+export function usePatientTitle({ customerName, customerPhone, familyMember }: Appointment): string {
+  const customerTitle = useCustomerTitle({ name: customerName, phone: customerPhone });
+  return familyMember ? `${familyMember} · ${customerTitle}` : customerTitle;
 }

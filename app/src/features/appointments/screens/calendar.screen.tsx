@@ -9,14 +9,14 @@ import { useProject } from '@/infrastructure/session/session.hook';
 import { TabHeader } from '@/navigation/components/tab-header';
 import type { TabScreenProps } from '@/navigation/routes';
 import { useIsWideLayout } from '@/theme/is-wide-layout.hook';
+import { AffectedAppointmentsSheet } from '../components/affected-appointments';
 import { AppointmentDetailsSheet } from '../components/appointment-details-sheet';
 import { AppointmentSearch } from '../components/appointment-search';
 import { AppointmentSheet } from '../components/appointment-sheet';
 import { CalendarBody } from '../components/calendar/calendar-body';
-import { CalendarFilters, type CalendarFilter } from '../components/calendar/calendar-filters';
+import type { CalendarFilter } from '../components/calendar/calendar-filters';
 import { CalendarToolbar } from '../components/calendar/calendar-toolbar';
 import { SwipePager } from '../components/calendar/swipe-pager';
-import { WeekStrip } from '../components/calendar/week-strip';
 import { StaffSheet } from '../components/staff/staff-sheet';
 import { useCalendarData } from '../hooks/calendar-data.hook';
 import { useCalendarRange } from '../hooks/calendar-range.hook';
@@ -31,7 +31,7 @@ export function CalendarScreen({ navigation, route }: TabScreenProps<'Calendar'>
   const [selectedFilter, setSelectedFilter] = useState<CalendarFilter>({ staffId: null, includesCancelled: false });
   const [newSlot, setNewSlot] = useState<Partial<AppointmentSlot> | null>(null);
   const [lastAppointmentId, setLastAppointmentId] = useState<string>();
-  const [openSheet, setOpenSheet] = useState<'staff' | 'search' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'staff' | 'search' | 'affected' | null>(null);
   // A staff member who is not bookable is listed only in a period in which they have appointments.
   const selectedStaffId = staff.find(({ id }) => id === selectedFilter.staffId)?.id;
   const filter = { ...selectedFilter, staffId: selectedStaffId ?? null };
@@ -76,16 +76,14 @@ export function CalendarScreen({ navigation, route }: TabScreenProps<'Calendar'>
         />
       }
     >
-      <CalendarToolbar range={range}>
-        <CalendarFilters
-          staff={staff}
-          appointments={query.data?.appointments ?? []}
-          filter={filter}
-          onChange={setSelectedFilter}
-        />
-      </CalendarToolbar>
+      <CalendarToolbar
+        range={range}
+        staff={staff}
+        appointments={query.data?.appointments ?? []}
+        filter={filter}
+        onChange={setSelectedFilter}
+      />
       <SwipePager onSwipe={range.showAdjacentPeriod}>
-        {range.view === 'day' && !isWideLayout && <WeekStrip range={range} />}
         <QueryState query={query}>
           {(data) => (
             <CalendarBody
@@ -96,6 +94,7 @@ export function CalendarScreen({ navigation, route }: TabScreenProps<'Calendar'>
               onOpen={openAppointment}
               onBook={startBooking}
               onManageStaff={() => setOpenSheet('staff')}
+              onReviewAffected={() => setOpenSheet('affected')}
             />
           )}
         </QueryState>
@@ -111,6 +110,7 @@ export function CalendarScreen({ navigation, route }: TabScreenProps<'Calendar'>
       ) : null}
       {openSheet === 'staff' && <StaffSheet onClose={() => setOpenSheet(null)} />}
       {openSheet === 'search' && <AppointmentSearch onClose={() => setOpenSheet(null)} />}
+      {openSheet === 'affected' && <AffectedAppointmentsSheet onClose={() => setOpenSheet(null)} />}
     </Screen>
   );
 }

@@ -24,6 +24,14 @@ export function getAppointmentsQuery(
   });
 }
 
+export function getAppointmentsSinceQuery(scope: ProjectScope, start: Date): QueryDefinition<WithId<Appointment>> {
+  return defineQuery(getProjectCollection(scope, 'appointments'), {
+    parameters: ['since', start.toISOString()],
+    limit: PERIOD_APPOINTMENT_LIMIT,
+    build: (appointments) => query(appointments, where('start', '>=', start), orderBy('start')),
+  });
+}
+
 export function getCustomerAppointmentsQuery(
   scope: ProjectScope,
   customerId: string,

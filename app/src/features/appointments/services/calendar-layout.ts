@@ -2,10 +2,13 @@ import {
   CELL_DURATION_MIN,
   getAppointmentEnd,
   MINUTE_MS,
+  type Appointment,
   type AppointmentSlot,
   type CalendarCell,
   type CalendarDay,
   type CalendarPeriod,
+  type Staff,
+  type WithId,
 } from '@tafaddal/domain';
 import { addMinutes } from 'date-fns/addMinutes';
 
@@ -13,6 +16,9 @@ const CELL_DURATION_MS = CELL_DURATION_MIN * MINUTE_MS;
 
 /** A shorter appointment is drawn with this height, which is one touch target. */
 export const MIN_BLOCK_HEIGHT_MIN = 20;
+
+/** In a column of several staff members, blocks leave a margin in which a colleague's free slot can be pressed. */
+const SHARED_COLUMN_FILL_RATIO = 0.92;
 
 type TimedItem = Pick<AppointmentSlot, 'start' | 'durationMin'>;
 
@@ -25,6 +31,12 @@ export interface CalendarBlock<Item> {
   bottom: number;
   laneIndex: number;
   laneCount: number;
+}
+
+export interface CalendarColumn {
+  day: CalendarDay;
+  staff: WithId<Staff>[];
+  blocks: CalendarBlock<WithId<Appointment>>[];
 }
 
 /** Orders a repeated hour directly after its first occurrence. */
@@ -94,4 +106,30 @@ export function layOutBlocks<Item extends TimedItem>(
       return { appointment, top, bottom: Math.max(bottom, top + MIN_BLOCK_HEIGHT_MIN) };
     });
   return assignLanes(blocks);
+}
+
+/** One column for each day and group of staff. */
+export function layOutColumns(
+  appointments: WithId<Appointment>[],
+  { days, rows, staffGroups }: { days: CalendarDay[]; rows: CalendarRow[]; staffGroups: WithId<Staff>[][] },
+): CalendarColumn[] {
+  return days.flatMap((day) =>
+    staffGroups.map((staff) => {
+      const staffAppointments = appointments.filter(({ staffId }) => staff.some(({ id }) => id === staffId));
+      return { day, staff, blocks: layOutBlocks(staffAppointments, day, rows) };
+    }),
+  );
+}
+
+export function getBlockWidth({ staff }: CalendarColumn, columnWidth: number, laneCount: number): number {
+  return (staff.length > 1 ? columnWidth * SHARED_COLUMN_FILL_RATIO : columnWidth - 1) / laneCount;
+}
+
+/** The width of the narrowest block or column, if `columns` share `totalWidth` equally. */
+export function getMinBlockWidth(columns: CalendarColumn[], totalWidth: number): number {
+  const columnWidth = totalWidth / columns.length;
+  return Math.min(
+    columnWidth,
+    ...columns.flatMap((column) => column.blocks.map(({ laneCount }) => getBlockWidth(column, columnWidth, laneCount))),
+  );
 }

@@ -23,7 +23,10 @@ import { useRegionLabels } from '../hooks/region-labels.hook';
 
 type SheetName = 'details' | 'businessInfo' | 'hours' | 'urgentReply' | 'waitThreshold';
 
-export function BusinessSettingsScreen({ navigation }: StackScreenProps<'BusinessSettings'>): ReactNode {
+export function BusinessSettingsScreen({
+  navigation,
+  hoursFooter,
+}: StackScreenProps<'BusinessSettings'> & { hoursFooter: ReactNode }): ReactNode {
   const { t } = useTranslation(['projects', 'common', 'navigation']);
   const { formatDuration } = useFormatters();
   const { getTimezoneLabel, getCurrencyLabel } = useRegionLabels();
@@ -67,6 +70,7 @@ export function BusinessSettingsScreen({ navigation }: StackScreenProps<'Busines
         </Card>
       </Section>
       <HoursExceptionsSection />
+      {hoursFooter}
       <Section
         title={t('urgentReply.title')}
         description={t('urgentReply.description')}

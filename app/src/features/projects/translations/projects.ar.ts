@@ -84,7 +84,8 @@ export const projectsAr: ArabicTranslations<typeof projectsEn> = {
     sameDates: 'هذه تواريخ «{{name}}» نفسها.',
     overlap: 'تتداخل هذه الأيام مع {{names}}. في الأيام المشتركة تُعتمد المدة الأقصر.',
     closed: 'مغلق في هذه الأيام',
-    appointmentsKept: 'تبقى المواعيد المحجوزة في هذه الأيام كما هي. راجعها في صفحة المواعيد.',
+    appointmentsKept:
+      'تبقى المواعيد المحجوزة في هذه الأيام كما هي. بعد الحفظ تظهر لمن يدير المواعيد قائمة بما يلزم نقله منها.',
     delete: 'حذف الدوام الخاص',
     deleteTitle: 'حذف «{{name}}»؟',
     deleteMessage: 'لن يُعمل بهذا الدوام في أيامه.',

@@ -87,7 +87,8 @@ export const projectsEn = {
     sameDates: '“{{name}}” already has these dates.',
     overlap: 'These dates overlap {{names}}. On the shared days, the shorter period applies.',
     closed: 'Closed on these dates',
-    appointmentsKept: 'Appointments already booked on these dates are kept. Review them in the calendar.',
+    appointmentsKept:
+      'Appointments already booked on these dates are kept. After you save, those outside the new hours are listed for whoever manages appointments.',
     delete: 'Delete special hours',
     deleteTitle: 'Delete “{{name}}”?',
     deleteMessage: 'These hours will no longer apply on its dates.',

@@ -1,4 +1,4 @@
-import { MAX_APPOINTMENT_DURATION_MIN, MIN_APPOINTMENT_DURATION_MIN } from '@tafaddal/domain';
+import { applyProjectWording, MAX_APPOINTMENT_DURATION_MIN, MIN_APPOINTMENT_DURATION_MIN } from '@tafaddal/domain';
 import type { AnswerTexts } from './answer-texts.en';
 
 /** The accusative forms by CLDR plural category. */
@@ -85,7 +85,7 @@ export const answerTextsAr: AnswerTexts = {
   askStaff: 'مع من يكون الموعد؟',
   askStaffChoice: (names) => `من تقصد: ${names.join(' أم ')}؟`,
 
-  getUnknownCustomer: (name) => `لم أجد عميلاً يطابق «${name}».`,
+  getUnknownCustomer: (name, projectType) => `${applyProjectWording('لم أجد عميلاً يطابق', projectType)} «${name}».`,
   getUnknownStaff: (name) => `لم أجد موظفاً متاحاً باسم «${name}». من تقصد؟`,
   unknownCard: 'لم أعرف أيّها تقصد. أعد الطلب مع اسم العميل.',
   permissionDenied: 'ليست لديك صلاحية لذلك. يمكن للمالك منحها من شاشة الفريق.',

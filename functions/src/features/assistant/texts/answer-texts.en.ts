@@ -1,4 +1,9 @@
-import { MAX_APPOINTMENT_DURATION_MIN, MIN_APPOINTMENT_DURATION_MIN } from '@tafaddal/domain';
+import {
+  applyProjectWording,
+  MAX_APPOINTMENT_DURATION_MIN,
+  MIN_APPOINTMENT_DURATION_MIN,
+  type ProjectType,
+} from '@tafaddal/domain';
 
 type Noun = 'conversation' | 'order' | 'appointment';
 
@@ -69,7 +74,8 @@ export const answerTextsEn = {
   askStaff: 'With which staff member?',
   askStaffChoice: (names: string[]): string => `Which staff member do you mean: ${names.join(' or ')}?`,
 
-  getUnknownCustomer: (name: string): string => `I found no customer matching “${name}”.`,
+  getUnknownCustomer: (name: string, projectType: ProjectType): string =>
+    `${applyProjectWording('I found no customer matching', projectType)} “${name}”.`,
   getUnknownStaff: (name: string): string => `I found no available staff member named “${name}”. Who do you mean?`,
   unknownCard: 'I can’t tell which one you mean. Ask again with the customer’s name.',
   permissionDenied: 'You don’t have permission for that. The owner can grant it from the Team screen.',

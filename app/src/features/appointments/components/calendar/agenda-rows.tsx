@@ -1,15 +1,15 @@
-import { isClosedDay, MINUTE_MS, type Appointment, type CalendarDay } from '@tafaddal/domain';
+import { isClosedDay, MINUTE_MS, type Appointment, type CalendarDay, type StaffColorName } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
 import { Pressable } from '@/components/ui/pressable';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { useAppointmentSummary } from '@/features/appointments/hooks/appointment-labels.hook';
-import { useCustomerTitle } from '@/features/customers/hooks/customer-labels.hook';
+import { useAppointmentSummary, usePatientTitle } from '@/features/appointments/hooks/appointment-labels.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useProjectFormatters } from '@/infrastructure/session/project-formatters.hook';
 import { AppointmentStatusBadge } from '../appointment-status-badge';
+import { StaffColorDot } from '../staff/staff-color-dot';
 import { useStyles } from './agenda-rows.styles';
 
 interface AgendaDayHeaderProps {
@@ -44,28 +44,32 @@ export function AgendaDayHeader({ day, isToday, appointmentCount, onOpen, onBook
 
 interface AgendaRowProps {
   appointment: Appointment;
+  colorName: StaffColorName | undefined;
   isSelected: boolean;
   onOpen: () => void;
 }
 
-export function AgendaRow({ appointment, isSelected, onOpen }: AgendaRowProps): ReactNode {
+export function AgendaRow({ appointment, colorName, isSelected, onOpen }: AgendaRowProps): ReactNode {
   const { start, durationMin, status } = appointment;
   const styles = useStyles();
   const { formatTime, formatDuration } = useProjectFormatters();
   return (
     <ListRow
       testID="agenda-row"
-      title={useCustomerTitle({ name: appointment.customerName, phone: appointment.customerPhone })}
+      title={usePatientTitle(appointment)}
       subtitle={useAppointmentSummary(appointment)}
       leading={
-        <Column style={styles.time}>
-          <Text variant="secondary" weight="semibold">
-            {formatTime(start)}
-          </Text>
-          <Text variant="caption" color="textMuted">
-            {formatDuration(durationMin * MINUTE_MS)}
-          </Text>
-        </Column>
+        <Row gap="xs">
+          <Column style={styles.time}>
+            <Text variant="secondary" weight="semibold">
+              {formatTime(start)}
+            </Text>
+            <Text variant="caption" color="textMuted">
+              {formatDuration(durationMin * MINUTE_MS)}
+            </Text>
+          </Column>
+          <StaffColorDot colorName={colorName} />
+        </Row>
       }
       trailing={status !== 'booked' && <AppointmentStatusBadge status={status} />}
       isSelected={isSelected}

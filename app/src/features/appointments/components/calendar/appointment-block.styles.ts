@@ -1,16 +1,16 @@
 import { createStyles } from '@/theme/create-styles';
 
-export const useStyles = createStyles(({ colors, spacing, radius, sizes }) => ({
-  target: { position: 'absolute', padding: 1, borderRadius: radius.control },
+export const useStyles = createStyles(({ colors, radius, sizes }) => ({
+  target: { padding: 1, borderRadius: radius.control },
   block: {
-    flex: 1,
+    flexGrow: 1,
     overflow: 'hidden',
     paddingHorizontal: 6,
     paddingVertical: 2,
     borderStartWidth: sizes.selectionBar,
     borderRadius: 6,
   },
-  narrowBlock: { paddingHorizontal: 1, borderStartWidth: 2, borderRadius: spacing.xs },
+  released: { borderWidth: 1, backgroundColor: colors.background },
   selected: { boxShadow: `0 0 0 2px ${colors.primary}` },
   cancelled: { textDecorationLine: 'line-through' },
 }));

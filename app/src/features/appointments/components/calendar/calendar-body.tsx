@@ -1,20 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { findHoursException, findNextOpenStart, isolateText } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Notice } from '@/components/ui/notice';
 import type { CalendarData } from '@/features/appointments/hooks/calendar-data.hook';
 import type { CalendarRange } from '@/features/appointments/hooks/calendar-range.hook';
+import { listAffectedAppointments } from '@/features/appointments/services/affected-appointments';
 import { listRows } from '@/features/appointments/services/calendar-layout';
 import { useFormatters } from '@/infrastructure/i18n/formatters.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useHasAccess, useProject } from '@/infrastructure/session/session.hook';
-import { useIsWideLayout } from '@/theme/is-wide-layout.hook';
-import { useTheme } from '@/theme/theme.hook';
 import type { CalendarFilter } from './calendar-filters';
-import { TimeGrid } from './time-grid';
-import { WeekAgenda, type CalendarViewProps } from './week-agenda';
+import { CalendarView } from './calendar-view';
+import type { CalendarViewProps } from './week-agenda';
 
 function ClosedState({ range }: { range: CalendarRange }): ReactNode {
   const { t } = useTranslation('appointments');
@@ -57,28 +55,25 @@ interface CalendarBodyProps extends Omit<CalendarViewProps, 'appointments'> {
   data: CalendarData;
   filter: CalendarFilter;
   onManageStaff: () => void;
+  onReviewAffected: () => void;
 }
 
-export function CalendarBody({ data, filter, range, onManageStaff, ...props }: CalendarBodyProps): ReactNode {
+export function CalendarBody({
+  data,
+  filter,
+  range,
+  onManageStaff,
+  onReviewAffected,
+  ...props
+}: CalendarBodyProps): ReactNode {
   const { t } = useTranslation('appointments');
   const staff = data.staff.filter(({ id }) => filter.staffId === null || id === filter.staffId);
   const appointments = data.appointments.filter(
     ({ staffId, status }) =>
       (filter.staffId === null || staffId === filter.staffId) && (filter.includesCancelled || status !== 'cancelled'),
   );
-  const { touchTarget } = useTheme().sizes;
-  const isWideLayout = useIsWideLayout();
-  const dayWidth = useWindowDimensions().width / range.days.length;
-  const showsAgenda = range.view === 'week' && !isWideLayout && dayWidth / staff.length < touchTarget;
-
-  function renderView(): ReactNode {
-    const key = `${range.view}:${+range.period.start}`;
-    const viewProps = { ...props, range, appointments };
-    const rows = listRows(range.days, appointments);
-    if (rows.length === 0) return <ClosedState range={range} />;
-    if (showsAgenda) return <WeekAgenda key={key} {...viewProps} />;
-    return <TimeGrid key={key} {...viewProps} rows={rows} staff={staff} />;
-  }
+  const affectedCount = listAffectedAppointments(data, useProject(), range.now).length;
+  const rows = listRows(range.days, appointments);
 
   return (
     <>
@@ -92,7 +87,26 @@ export function CalendarBody({ data, filter, range, onManageStaff, ...props }: C
         />
       )}
       <HoursExceptionBanner range={range} />
-      {renderView()}
+      {affectedCount > 0 && (
+        <Notice
+          variant="banner"
+          tone="warning"
+          message={t('affected.title', { affectedCount })}
+          action={{ label: t('affected.review'), onPress: onReviewAffected }}
+        />
+      )}
+      {rows.length === 0 ? (
+        <ClosedState range={range} />
+      ) : (
+        <CalendarView
+          key={`${range.view}:${+range.period.start}`}
+          {...props}
+          range={range}
+          rows={rows}
+          staff={staff}
+          appointments={appointments}
+        />
+      )}
     </>
   );
 }

@@ -2,14 +2,16 @@ import { createStyles } from '@/theme/create-styles';
 
 export const useStyles = createStyles(({ colors, spacing, sizes }) => ({
   toolbar: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingStart: spacing.lg,
+    paddingEnd: spacing.sm,
     paddingTop: spacing.xs,
     paddingBottom: spacing.sm,
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
-  wideToolbar: { flexDirection: 'row', gap: spacing.lg },
+  wideToolbar: { gap: spacing.lg, paddingEnd: spacing.lg },
   wideNavigation: { width: sizes.form },
   // ChipRow extends through its parent's padding, where it would otherwise scroll over the view control.
   filters: {

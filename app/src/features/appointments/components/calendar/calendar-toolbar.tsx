@@ -1,23 +1,27 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { DateTimeField } from '@/components/ui/date-time-field';
 import { IconButton } from '@/components/ui/icon-button';
+import { MenuPanel } from '@/components/ui/menu-panel';
 import { SegmentedControl } from '@/components/ui/segmented-control';
-import { Row } from '@/components/ui/stack';
+import { Column, Row } from '@/components/ui/stack';
 import type { CalendarRange } from '@/features/appointments/hooks/calendar-range.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useProjectFormatters } from '@/infrastructure/session/project-formatters.hook';
 import { useIsWideLayout } from '@/theme/is-wide-layout.hook';
+import { CalendarFilters, type CalendarFiltersProps } from './calendar-filters';
 import { useStyles } from './calendar-toolbar.styles';
 
-/** `children` are the filter chips. */
-export function CalendarToolbar({ range, children }: PropsWithChildren<{ range: CalendarRange }>): ReactNode {
+/** One row. On a phone the view and the filters are in a menu. */
+export function CalendarToolbar({ range, ...filterProps }: CalendarFiltersProps & { range: CalendarRange }): ReactNode {
   const { view, date, days, today, showAdjacentPeriod, showDate, showView } = range;
   const { t } = useTranslation(['appointments', 'common']);
   const styles = useStyles();
   const isWideLayout = useIsWideLayout();
   const { formatLocalDate } = useProjectFormatters();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const isFiltered = filterProps.filter.staffId !== null || filterProps.filter.includesCancelled;
 
   function formatRange(): string {
     const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
@@ -27,9 +31,30 @@ export function CalendarToolbar({ range, children }: PropsWithChildren<{ range: 
     return `${labels[0]} – ${labels.at(-1)}`;
   }
 
+  const viewControl = (
+    <SegmentedControl
+      label={t('calendar.view')}
+      options={(['day', 'week'] as const).map((value) => ({ value, label: t(`calendar.views.${value}`) }))}
+      value={view}
+      onChange={(nextView) => {
+        setIsMenuOpen(false);
+        showView(nextView);
+      }}
+    />
+  );
+  const filters = (
+    <CalendarFilters
+      {...filterProps}
+      onChange={(filter) => {
+        setIsMenuOpen(false);
+        filterProps.onChange(filter);
+      }}
+    />
+  );
+
   return (
     <View style={[styles.toolbar, isWideLayout && styles.wideToolbar]}>
-      <Row style={isWideLayout && styles.wideNavigation}>
+      <Row flex={!isWideLayout} style={isWideLayout && styles.wideNavigation}>
         <DateTimeField
           flex
           isLabelHidden
@@ -43,15 +68,27 @@ export function CalendarToolbar({ range, children }: PropsWithChildren<{ range: 
         <Button variant="text" size="compact" label={t('common:days.today')} onPress={() => showDate(undefined)} />
         <IconButton icon="chevron-forward" label={t(`calendar.next.${view}`)} onPress={() => showAdjacentPeriod(1)} />
       </Row>
-      <Row flex={isWideLayout}>
-        <SegmentedControl
-          label={t('calendar.view')}
-          options={(['day', 'week'] as const).map((value) => ({ value, label: t(`calendar.views.${value}`) }))}
-          value={view}
-          onChange={showView}
+      {isWideLayout ? (
+        <Row flex>
+          {viewControl}
+          <View style={styles.filters}>{filters}</View>
+        </Row>
+      ) : (
+        <IconButton
+          icon="options-outline"
+          variant={isFiltered ? 'primary' : 'plain'}
+          label={t('calendar.options')}
+          onPress={() => setIsMenuOpen(true)}
         />
-        <View style={styles.filters}>{children}</View>
-      </Row>
+      )}
+      {isMenuOpen && (
+        <MenuPanel title={t('calendar.options')} onClose={() => setIsMenuOpen(false)}>
+          <Column padding="lg" gap="lg">
+            {viewControl}
+            {filters}
+          </Column>
+        </MenuPanel>
+      )}
     </View>
   );
 }

@@ -7,7 +7,7 @@ import {
   type CalendarCell,
 } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import type { BookableStaff } from '@/features/appointments/hooks/bookable-staff.hook';
@@ -18,19 +18,20 @@ import { useStyles } from './time-grid.styles';
 interface GridCellProps {
   /** Undefined if the row's wall-clock time is not part of the column's day. */
   cell: CalendarCell | undefined;
-  height: number;
-  endsHour: boolean;
+  /** Shown while the cell is free. */
+  label?: ReactNode;
+  style: StyleProp<ViewStyle>;
   bookableStaff: BookableStaff[];
   appointments: Booking[];
   onBook: (slot: AppointmentSlot) => void;
 }
 
 /** A button if one of `bookableStaff` is free in the cell. */
-export function GridCell({ cell, height, endsHour, bookableStaff, appointments, onBook }: GridCellProps): ReactNode {
+export function GridCell({ cell, label, style, bookableStaff, appointments, onBook }: GridCellProps): ReactNode {
   const { t } = useTranslation('appointments');
   const styles = useStyles();
   const { formatDate, formatTime } = useProjectFormatters();
-  const cellStyle = [styles.cell, endsHour ? styles.hourEnd : styles.halfHourEnd, { height }];
+  const cellStyle = [styles.cell, style];
   if (!cell || !bookableStaff.some(({ workingRanges }) => findCellRange(cell.minute, workingRanges))) {
     return <View style={[cellStyle, styles.closedCell]} />;
   }
@@ -46,10 +47,16 @@ export function GridCell({ cell, height, endsHour, bookableStaff, appointments, 
         style={cellStyle}
       >
         {({ hovered, pressed }) =>
-          (hovered || pressed) && (
+          hovered || pressed ? (
             <Text variant="caption" weight="semibold" color="primary" align="center">
               {time}
             </Text>
+          ) : (
+            label && (
+              <Text variant="caption" color="textMuted" align="center" numberOfLines={2}>
+                {label}
+              </Text>
+            )
           )
         }
       </Pressable>

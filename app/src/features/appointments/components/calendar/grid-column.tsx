@@ -1,28 +1,29 @@
-import type { Appointment, AppointmentSlot, CalendarDay, Staff, WithId } from '@tafaddal/domain';
+import type { AppointmentSlot } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useBookableStaff } from '@/features/appointments/hooks/bookable-staff.hook';
 import { useGridMetrics } from '@/features/appointments/hooks/grid-metrics.hook';
+import { useStaffColorNames } from '@/features/appointments/hooks/staff-colors.hook';
 import {
+  getBlockWidth,
   getGridOffset,
   getRowKey,
-  layOutBlocks,
+  type CalendarColumn,
   type CalendarRow,
 } from '@/features/appointments/services/calendar-layout';
-import { useStaffNames } from '@/infrastructure/session/directory.hook';
 import { AppointmentBlock } from './appointment-block';
 import { GridCell } from './grid-cell';
 import { useStyles } from './time-grid.styles';
 
-/** In a column of several staff members, blocks leave a margin in which a colleague's free slot can be pressed. */
-const SHARED_COLUMN_FILL_RATIO = 0.92;
+const MIN_WIDTH_FOR_TIME_RANGE = 140;
+/** The height of one line of text, in minutes of grid height. */
+const LINE_HEIGHT_MIN = 9.5;
 
 interface GridColumnProps {
-  day: CalendarDay;
+  column: CalendarColumn;
   rows: CalendarRow[];
-  staff: WithId<Staff>[];
-  /** The appointments of `staff`, ordered by `start`. */
-  appointments: WithId<Appointment>[];
+  /** Shown in the free cell of each hour, for a column without a heading. */
+  cellLabel?: string;
   width: number;
   now: Date;
   selectedAppointmentId: string | undefined;
@@ -31,25 +32,23 @@ interface GridColumnProps {
 }
 
 export function GridColumn({
-  day,
+  column,
   rows,
-  staff,
-  appointments,
+  cellLabel,
   width,
   now,
   selectedAppointmentId,
   onOpen,
   onBook,
 }: GridColumnProps): ReactNode {
+  const { day, staff, blocks } = column;
   const styles = useStyles();
-  const staffNames = useStaffNames();
+  const colorNames = useStaffColorNames();
   const { minuteHeight, rowHeight } = useGridMetrics();
   const cellsByRowKey = new Map(day.cells.map((cell) => [getRowKey(cell), cell]));
-  const blocks = layOutBlocks(appointments, day, rows);
   const dayAppointments = blocks.map(({ appointment }) => appointment);
   const bookableStaff = useBookableStaff(day.date, staff);
   const nowOffset = getGridOffset(now, day, rows);
-  const isShared = staff.length > 1;
 
   return (
     <View style={styles.column}>
@@ -57,24 +56,34 @@ export function GridColumn({
         <GridCell
           key={getRowKey(row)}
           cell={cellsByRowKey.get(getRowKey(row))}
-          height={rowHeight}
-          endsHour={row.endsHour}
+          label={row.minute % 60 === 0 ? cellLabel : undefined}
+          style={[row.endsHour ? styles.hourEnd : styles.halfHourEnd, { height: rowHeight }]}
           bookableStaff={bookableStaff}
           appointments={dayAppointments}
           onBook={onBook}
         />
       ))}
-      {blocks.map((block) => (
-        <AppointmentBlock
-          key={block.appointment.id}
-          block={block}
-          availableWidth={isShared ? width * SHARED_COLUMN_FILL_RATIO : width - 1}
-          staffName={staffNames.get(block.appointment.staffId) ?? ''}
-          showsStaffName={isShared}
-          isSelected={block.appointment.id === selectedAppointmentId}
-          onOpen={onOpen}
-        />
-      ))}
+      {blocks.map(({ appointment, top, bottom, laneIndex, laneCount }) => {
+        const blockWidth = getBlockWidth(column, width, laneCount);
+        return (
+          <AppointmentBlock
+            key={appointment.id}
+            appointment={appointment}
+            colorName={colorNames.get(appointment.staffId)}
+            style={{
+              position: 'absolute',
+              top: top * minuteHeight,
+              height: (bottom - top) * minuteHeight,
+              start: laneIndex * blockWidth,
+              width: blockWidth,
+            }}
+            lineCount={Math.floor((bottom - top) / LINE_HEIGHT_MIN)}
+            isNarrow={blockWidth < MIN_WIDTH_FOR_TIME_RANGE}
+            isSelected={appointment.id === selectedAppointmentId}
+            onOpen={onOpen}
+          />
+        );
+      })}
       {nowOffset !== null && (
         <View testID="now-line" style={[styles.nowLine, { top: nowOffset * minuteHeight }]}>
           <View style={styles.nowDot} />

@@ -1,35 +1,32 @@
-import type { Staff, WithId } from '@tafaddal/domain';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Row } from '@/components/ui/stack';
 import { useGridMetrics } from '@/features/appointments/hooks/grid-metrics.hook';
 import { useGridScroll } from '@/features/appointments/hooks/grid-scroll.hook';
-import type { CalendarRow } from '@/features/appointments/services/calendar-layout';
+import type { CalendarColumn, CalendarRow } from '@/features/appointments/services/calendar-layout';
+import { useIsWideLayout } from '@/theme/is-wide-layout.hook';
 import { DayHeading, StaffHeading } from './column-headings';
 import { GridColumn } from './grid-column';
 import { TimeAxis } from './time-axis';
 import { useStyles } from './time-grid.styles';
 import type { CalendarViewProps } from './week-agenda';
 
-/** Below this width, the day view shows all staff in one column. */
-const MIN_STAFF_COLUMN_WIDTH = 76;
-
 interface TimeGridProps extends CalendarViewProps {
   rows: CalendarRow[];
-  staff: WithId<Staff>[];
+  columns: CalendarColumn[];
 }
 
 /** One column per day in the week view, and one per staff member in the day view. */
-export function TimeGrid({ range, rows, staff, appointments, ...columnProps }: TimeGridProps): ReactNode {
-  const { view, days, now, today } = range;
+export function TimeGrid({ range, rows, columns, appointments, ...columnProps }: TimeGridProps): ReactNode {
+  const { view, now, today } = range;
   const styles = useStyles();
+  const isWideLayout = useIsWideLayout();
   const { axisWidth } = useGridMetrics();
   const [contentWidth, setContentWidth] = useState<number | null>(null);
 
   const columnsWidth = (contentWidth ?? 0) - axisWidth;
-  const hasStaffColumns = view === 'day' && staff.length > 0 && columnsWidth / staff.length >= MIN_STAFF_COLUMN_WIDTH;
-  const staffGroups = hasStaffColumns ? staff.map((member) => [member]) : [staff];
-  const columns = contentWidth === null ? [] : days.flatMap((day) => staffGroups.map((group) => ({ day, group })));
+  const visibleColumns = contentWidth === null ? [] : columns;
+  const hasStaffColumns = view === 'day' && columns.length > 1;
   const selectedStart = appointments.find(({ id }) => id === columnProps.selectedAppointmentId)?.start;
   const scrollProps = useGridScroll({ range, rows, selectedStart, isMeasured: contentWidth !== null });
 
@@ -44,7 +41,7 @@ export function TimeGrid({ range, rows, staff, appointments, ...columnProps }: T
       {/* React Native moves the style of a sticky child to its wrapper, so the row is nested. */}
       <View>
         <View style={[styles.header, { paddingStart: axisWidth }]}>
-          {columns.map(({ day, group }, index) =>
+          {visibleColumns.map(({ day, staff: [member] }, index) =>
             view === 'week' ? (
               <DayHeading
                 key={index}
@@ -53,21 +50,20 @@ export function TimeGrid({ range, rows, staff, appointments, ...columnProps }: T
                 onPress={() => range.showDay(day.date)}
               />
             ) : (
-              columns.length > 1 && <StaffHeading key={index} name={group[0]?.displayName ?? ''} />
+              hasStaffColumns && isWideLayout && member && <StaffHeading key={index} staff={member} />
             ),
           )}
         </View>
       </View>
       <Row align="flex-start">
         <TimeAxis rows={rows} />
-        {columns.map(({ day, group }, index) => (
+        {visibleColumns.map((column, index) => (
           <GridColumn
             key={index}
             {...columnProps}
-            day={day}
+            column={column}
             rows={rows}
-            staff={group}
-            appointments={appointments.filter(({ staffId }) => group.some(({ id }) => id === staffId))}
+            cellLabel={hasStaffColumns && !isWideLayout ? column.staff[0]?.displayName : undefined}
             width={columnsWidth / columns.length}
             now={now}
           />

@@ -8,6 +8,7 @@ import {
 } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import type { CalendarRange } from '@/features/appointments/hooks/calendar-range.hook';
+import { useStaffColorNames } from '@/features/appointments/hooks/staff-colors.hook';
 import { useProject } from '@/infrastructure/session/session.hook';
 import { AgendaDayHeader, AgendaRow } from './agenda-rows';
 
@@ -24,7 +25,7 @@ export interface CalendarViewProps {
   onBook: (slot: Partial<AppointmentSlot>) => void;
 }
 
-/** The week as a list, for a screen on which concurrent appointments would be narrower than a touch target. */
+/** The week as a list, for a screen on which the grid's blocks would be too narrow. */
 export function WeekAgenda({
   range,
   appointments,
@@ -33,6 +34,7 @@ export function WeekAgenda({
   onBook,
 }: CalendarViewProps): ReactNode {
   const project = useProject();
+  const colorNames = useStaffColorNames();
   const items = range.days.flatMap((day): AgendaItem[] => {
     const dayItems = appointments
       .filter(({ start }) => start >= day.start && start < day.end)
@@ -59,6 +61,7 @@ export function WeekAgenda({
         ) : (
           <AgendaRow
             appointment={item.appointment}
+            colorName={colorNames.get(item.appointment.staffId)}
             isSelected={item.id === selectedAppointmentId}
             onOpen={() => onOpen(item.id)}
           />

@@ -1,50 +1,54 @@
-import { getRevision, type Staff, type WithId } from '@tafaddal/domain';
+import { getLocalDate, getRevision, type Staff, type WithId } from '@tafaddal/domain';
 import { useState, type ReactNode } from 'react';
-import { Avatar } from '@/components/ui/avatar';
 import { Button } from '@/components/ui/button';
-import { IconButton } from '@/components/ui/icon-button';
+import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { QueryState } from '@/components/ui/query-state';
 import { RowGroup } from '@/components/ui/row-group';
 import { Sheet } from '@/components/ui/sheet';
 import { Switch } from '@/components/ui/switch';
 import { Text } from '@/components/ui/text';
+import { useStaffColorNames } from '@/features/appointments/hooks/staff-colors.hook';
 import { useOperation } from '@/infrastructure/api/operation.hook';
 import { getErrorMessage } from '@/infrastructure/i18n/error-message';
+import { useFormatters } from '@/infrastructure/i18n/formatters.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useStaff } from '@/infrastructure/session/directory.hook';
+import { useProject } from '@/infrastructure/session/session.hook';
 import { sortStaffByName } from '@/infrastructure/session/staff-order';
-import { StaffNameSheet } from './staff-name-sheet';
+import { AffectedAppointments } from '../affected-appointments';
+import { StaffColorDot } from './staff-color-dot';
+import { StaffFormSheet } from './staff-form-sheet';
 
-function StaffRow({ staff, onRename }: { staff: WithId<Staff>; onRename: () => void }): ReactNode {
+function StaffRow({ staff, onEdit }: { staff: WithId<Staff>; onEdit: () => void }): ReactNode {
   const { t } = useTranslation('appointments');
   const { mutate, isPending, variables, error } = useOperation('saveStaff');
   const { id: staffId, displayName, hasAccount } = staff;
+  const { formatLocalDate } = useFormatters();
+  const colorName = useStaffColorNames().get(staffId);
+  const today = getLocalDate(new Date(), useProject().timezone);
+  const [nextTimeOff] =
+    staff.timeOff?.filter(({ to }) => to >= today).sort((first, second) => first.from.localeCompare(second.from)) ?? [];
+  const timeOffDates =
+    nextTimeOff && [...new Set([nextTimeOff.from, nextTimeOff.to])].map((date) => formatLocalDate(date, 'dayMonth'));
   return (
     <ListRow
       title={displayName}
       subtitle={t(hasAccount ? 'staff.hasAccount' : 'staff.noAccount')}
-      leading={<Avatar name={displayName} seed={staffId} size={40} />}
+      leading={<StaffColorDot colorName={colorName} />}
+      trailing={<Icon name="create-outline" color="textMuted" />}
+      onPress={onEdit}
       actions={
-        <>
-          {!hasAccount && (
-            <IconButton
-              icon="create-outline"
-              color="textMuted"
-              label={`${t('staff.rename')}: ${displayName}`}
-              onPress={onRename}
-            />
-          )}
-          <Switch
-            label={t('staff.bookable', { name: displayName })}
-            value={isPending ? variables.bookable : staff.bookable}
-            onValueChange={(bookable) =>
-              !isPending && mutate({ staffId, displayName, bookable, expectedRevision: getRevision(staff) })
-            }
-          />
-        </>
+        <Switch
+          label={t('staff.bookable', { name: displayName })}
+          value={isPending ? variables.bookable : staff.bookable}
+          onValueChange={(bookable) =>
+            !isPending && mutate({ staffId, displayName, bookable, expectedRevision: getRevision(staff) })
+          }
+        />
       }
     >
+      {timeOffDates && <Text variant="secondary">{t('staff.nextTimeOff', { dates: timeOffDates.join(' – ') })}</Text>}
       {error && (
         <Text role="alert" variant="secondary" color="danger">
           {getErrorMessage(error)}
@@ -57,29 +61,26 @@ function StaffRow({ staff, onRename }: { staff: WithId<Staff>; onRename: () => v
 export function StaffSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation('appointments');
   const staffQuery = useStaff();
-  const [nameForm, setNameForm] = useState<{ staffId?: string } | null>(null);
+  // A snapshot, so that the form stays the same while its record is being deleted.
+  const [openForm, setOpenForm] = useState<{ staff?: WithId<Staff> } | null>(null);
   return (
     <Sheet
       title={t('staff.title')}
-      footer={<Button flex icon="add" label={t('staff.add')} onPress={() => setNameForm({})} />}
+      footer={<Button flex icon="add" label={t('staff.add')} onPress={() => setOpenForm({})} />}
       onClose={onClose}
     >
+      <AffectedAppointments />
       <Text color="textMuted">{t('staff.description')}</Text>
       <QueryState query={staffQuery}>
         {(directory) => (
           <RowGroup>
             {sortStaffByName(directory.filter(({ active }) => active)).map((staff) => (
-              <StaffRow key={staff.id} staff={staff} onRename={() => setNameForm({ staffId: staff.id })} />
+              <StaffRow key={staff.id} staff={staff} onEdit={() => setOpenForm({ staff })} />
             ))}
           </RowGroup>
         )}
       </QueryState>
-      {nameForm && (
-        <StaffNameSheet
-          staff={staffQuery.data?.find(({ id }) => id === nameForm.staffId)}
-          onClose={() => setNameForm(null)}
-        />
-      )}
+      {openForm && <StaffFormSheet staff={openForm.staff} onClose={() => setOpenForm(null)} />}
     </Sheet>
   );
 }

@@ -4,8 +4,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import { AppointmentDetailsSheet } from '@/features/appointments/components/appointment-details-sheet';
 import { AppointmentStatusBadge } from '@/features/appointments/components/appointment-status-badge';
-import { useAppointmentSummary } from '@/features/appointments/hooks/appointment-labels.hook';
-import { useCustomerTitle } from '@/features/customers/hooks/customer-labels.hook';
+import { useAppointmentSummary, usePatientTitle } from '@/features/appointments/hooks/appointment-labels.hook';
 import { useProjectFormatters } from '@/infrastructure/session/project-formatters.hook';
 import { RecordCard, type ChoiceProps } from './record-card';
 
@@ -14,7 +13,7 @@ export function AppointmentCard({
   onChoose,
 }: ChoiceProps & { appointment: WithId<Appointment> }): ReactNode {
   const { formatDateTime } = useProjectFormatters();
-  const title = useCustomerTitle({ name: appointment.customerName, phone: appointment.customerPhone });
+  const title = usePatientTitle(appointment);
   const summary = useAppointmentSummary(appointment);
   const [isOpen, setIsOpen] = useState(false);
   return (
