@@ -29,8 +29,9 @@ async function findNamedCustomers(request: AssistantRequest, typedName: string):
     spellings.map((spelling) => findCustomers(request, spelling.slice(0, MAX_SPELLING_LENGTH))),
   );
   const customers = [...new Map(results.flat().map((customer) => [customer.id, customer])).values()];
-  if (customers.length === 0)
+  if (customers.length === 0) {
     throw new UnresolvedRequestError(request.texts.getUnknownCustomer(typedName, request.project.type));
+  }
   if (customers.length > MAX_FILTER_CUSTOMER_COUNT) {
     throw new UnresolvedRequestError(request.texts.askFullName, { followUp: 'detail' });
   }

@@ -1,4 +1,4 @@
-import type { AppointmentSlot } from '@tafaddal/domain';
+import { CELL_DURATION_MIN, type AppointmentSlot } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useBookableStaff } from '@/features/appointments/hooks/bookable-staff.hook';
@@ -49,14 +49,18 @@ export function GridColumn({
   const dayAppointments = blocks.map(({ appointment }) => appointment);
   const bookableStaff = useBookableStaff(day.date, staff);
   const nowOffset = getGridOffset(now, day, rows);
+  const isRowEmpty = (rowIndex: number): boolean =>
+    blocks.every(
+      ({ top, bottom }) => bottom <= rowIndex * CELL_DURATION_MIN || top >= (rowIndex + 1) * CELL_DURATION_MIN,
+    );
 
   return (
     <View style={styles.column}>
-      {rows.map((row) => (
+      {rows.map((row, rowIndex) => (
         <GridCell
           key={getRowKey(row)}
           cell={cellsByRowKey.get(getRowKey(row))}
-          label={row.minute % 60 === 0 ? cellLabel : undefined}
+          label={row.minute % 60 === 0 && isRowEmpty(rowIndex) ? cellLabel : undefined}
           style={[row.endsHour ? styles.hourEnd : styles.halfHourEnd, { height: rowHeight }]}
           bookableStaff={bookableStaff}
           appointments={dayAppointments}

@@ -9,6 +9,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { Switch } from '@/components/ui/switch';
 import { Text } from '@/components/ui/text';
 import { useStaffColorNames } from '@/features/appointments/hooks/staff-colors.hook';
+import { findLeastUsedColor } from '@/features/appointments/services/staff-colors';
 import { useOperation } from '@/infrastructure/api/operation.hook';
 import { getErrorMessage } from '@/infrastructure/i18n/error-message';
 import { useFormatters } from '@/infrastructure/i18n/formatters.hook';
@@ -25,7 +26,10 @@ function StaffRow({ staff, onEdit }: { staff: WithId<Staff>; onEdit: () => void 
   const { mutate, isPending, variables, error } = useOperation('saveStaff');
   const { id: staffId, displayName, hasAccount } = staff;
   const { formatLocalDate } = useFormatters();
-  const colorName = useStaffColorNames().get(staffId);
+  const colorNames = useStaffColorNames();
+  const colorName = colorNames.get(staffId);
+  // Stored with `bookable`, so that the switch does not shift the colours that colleagues were assigned.
+  const color = colorName ?? findLeastUsedColor(colorNames.values());
   const today = getLocalDate(new Date(), useProject().timezone);
   const [nextTimeOff] =
     staff.timeOff?.filter(({ to }) => to >= today).sort((first, second) => first.from.localeCompare(second.from)) ?? [];
@@ -43,7 +47,7 @@ function StaffRow({ staff, onEdit }: { staff: WithId<Staff>; onEdit: () => void 
           label={t('staff.bookable', { name: displayName })}
           value={isPending ? variables.bookable : staff.bookable}
           onValueChange={(bookable) =>
-            !isPending && mutate({ staffId, displayName, bookable, expectedRevision: getRevision(staff) })
+            !isPending && mutate({ staffId, displayName, bookable, color, expectedRevision: getRevision(staff) })
           }
         />
       }
