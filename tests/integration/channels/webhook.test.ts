@@ -267,7 +267,7 @@ describe('amendments', async () => {
 
   it("keeps the customer's question after a reply, until the customer deletes it", async () => {
     const conversation = await channel.startConversation('private');
-    await owner.call('sendMessage', { ...conversation, messageId: 'reply', text: 'تم' });
+    await channel.project.owner.call('sendMessage', { ...conversation, messageId: 'reply', text: 'تم' });
     expect((await conversation.readConversation()).lastCustomerMessage.preview).toBe('private');
     await postEvent(conversation, { message: { mid: conversation.firstWebhook.messageId, is_deleted: true } });
     expect(await conversation.readConversation()).toMatchObject({
