@@ -23,6 +23,9 @@ export const LIMITS = {
   importFileBytes: 5 * MEGABYTE,
   importUnpackedBytes: 50 * MEGABYTE,
   orderItemCount: 200,
+  /** In a preparation list, and among the best sellers. */
+  summarizedOrderCount: 1000,
+  exportedRecordCount: 20_000,
   memberCount: 200,
   staffWithoutAccountCount: 200,
   timeOffPerStaff: 50,

@@ -17,6 +17,7 @@ import {
   INBOX_VIEWS,
 } from '@tafaddal/app/src/features/conversations/services/conversations.service';
 import { getFaqEntriesQuery } from '@tafaddal/app/src/features/knowledge/services/faq.service';
+import { getViewFilter, VIEW_STATUSES } from '@tafaddal/app/src/features/orders/services/order-views';
 import {
   getCustomerOrdersQuery,
   getOrderSearchQuery,
@@ -96,9 +97,8 @@ const QUERY_MATRIX = [
   [getFaqEntriesQuery, '', withScope(), [...SETTINGS, ...ANY_INBOX]],
   [getCatalogItemsQuery, '', withScope(), [...SETTINGS, ...ANY_INBOX, ...ORDERS, ...APPOINTMENTS]],
   [getAiRequestsQuery, '', withScope(), SETTINGS],
-  [getOrdersQuery, 'unfiltered', withScope(null), ORDERS],
-  [getOrdersQuery, 'by status', withScope('new'), ORDERS],
-  [getOrderSearchQuery, '', withScope(1001, ['customer']), ORDERS],
+  ...Object.entries(VIEW_STATUSES).map(([view, statuses]) => [getOrdersQuery, view, withScope({ ...getViewFilter(view, '2030-01-16', 'Asia/Amman'), statuses }), ORDERS]),
+  [getOrderSearchQuery, '', withScope({ number: 1001, nameToken: 'محمد', customerIds: Array.from({ length: 30 }, (_, index) => `customer-${index}`) }), ORDERS],
   [getCustomerOrdersQuery, '', withScope('customer'), ORDERS],
   [getAppointmentsQuery, '', withScope({ start: new Date('2030-01-16'), end: new Date('2030-01-17') }), APPOINTMENTS],
   [getAppointmentsSinceQuery, '', withScope(new Date('2030-01-16')), APPOINTMENTS],

@@ -10,7 +10,7 @@ import { getFaqEntriesQuery } from '@tafaddal/app/src/features/knowledge/service
 import { getOrdersQuery } from '@tafaddal/app/src/features/orders/services/orders.service';
 import { getAuditEventsQuery, getMembersQuery } from '@tafaddal/app/src/features/team/services/team.service';
 import { getChannelsQuery, getStaffQuery } from '@tafaddal/app/src/infrastructure/session/session.service';
-import { DAY_MS, MINUTE_MS } from '@tafaddal/domain';
+import { DAY_MS, MINUTE_MS, ORDER_STATUSES } from '@tafaddal/domain';
 import { HANDLERS } from '@tafaddal/functions/src/handlers';
 import { migrateDatabase } from '@tafaddal/functions/src/migration/migrate-database';
 import { MIGRATION_STEPS } from '@tafaddal/functions/src/migration/migration-steps';
@@ -73,7 +73,7 @@ describe.each(['before', 'after'])('%s the migration, the records of release 1',
       ),
       'shop/faqEntries': getFaqEntriesQuery(employee.scope),
       'shop/members': getMembersQuery(owner.scope, 200),
-      'shop/orders': getOrdersQuery(employee.scope, null),
+      'shop/orders': getOrdersQuery(employee.scope, { statuses: ORDER_STATUSES, limit: 30 }),
       'shop/staff': getStaffQuery(employee.scope),
     };
     for (const [path, source] of Object.entries(sourcesByPath)) {

@@ -1,20 +1,14 @@
 import type { Order, OrderStatus, WithId } from '@tafaddal/domain';
 import { memo, type ReactNode } from 'react';
-import { Avatar } from '@/components/ui/avatar';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
-import { Column, Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
-import { useCustomerTitle } from '@/features/customers/hooks/customer-labels.hook';
-import { useDirection } from '@/infrastructure/i18n/locale.store';
+import { Column } from '@/components/ui/stack';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
-import { useProjectFormatters } from '@/infrastructure/session/project-formatters.hook';
 import { useIsWideLayout } from '@/theme/is-wide-layout.hook';
-import { useItemsSummary, useOrderMoneyFormatter } from '../hooks/order-labels.hook';
 import { NEXT_ORDER_STATUS, ORDER_STATUS_APPEARANCE } from '../services/order-status';
+import { OrderRowContent } from './order-row-content';
 import { useStyles } from './order-row.styles';
-import { OrderStatusBadge } from './order-status-badge';
 import { SwipeableRow } from './swipeable-row';
 
 interface OrderRowProps {
@@ -40,12 +34,7 @@ export const OrderRow = memo(function OrderRow({
 }: OrderRowProps): ReactNode {
   const { t } = useTranslation('orders');
   const styles = useStyles();
-  const direction = useDirection();
   const isWideLayout = useIsWideLayout();
-  const { formatTimestamp } = useProjectFormatters();
-  const formatMoney = useOrderMoneyFormatter(order);
-  const customerTitle = useCustomerTitle({ name: order.customerName, phone: order.customerPhone });
-  const itemsSummary = useItemsSummary(order.items);
   const orderTitle = t('orderNumber', { number: order.number });
 
   const nextStatus = NEXT_ORDER_STATUS[order.status];
@@ -63,7 +52,6 @@ export const OrderRow = memo(function OrderRow({
         isSelected={isSelected}
         // A mouse drag ends with a click, which must not open the order.
         onPress={() => !isSwiped && onOpen(order.id)}
-        leading={isWideLayout && <Avatar name={order.customerName} seed={order.customerId} />}
         actions={
           <>
             {isWideLayout && (
@@ -89,21 +77,7 @@ export const OrderRow = memo(function OrderRow({
           </>
         }
       >
-        <Row gap="sm">
-          <Text flex variant="label" numberOfLines={1}>
-            {customerTitle}
-          </Text>
-          <Text variant="label">{formatMoney(order.total)}</Text>
-        </Row>
-        <Text variant="secondary" direction={direction}>
-          {itemsSummary}
-        </Text>
-        <Row gap="sm" justify="space-between" wrap>
-          <Text variant="caption" color="textMuted">
-            {`${orderTitle} · ${formatTimestamp(order.createdAt)}`}
-          </Text>
-          <OrderStatusBadge status={order.status} />
-        </Row>
+        <OrderRowContent order={order} />
       </ListRow>
     </SwipeableRow>
   );

@@ -1,15 +1,18 @@
-import { useEffect, useRef, type PropsWithChildren, type ReactNode } from 'react';
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { useDirection } from '@/infrastructure/i18n/locale.store';
 import { TONES, type Tone } from '@/theme/theme';
 import { useTheme } from '@/theme/theme.hook';
-import { useStyles } from './swipeable-row.styles';
+import { ACTION_WIDTH, useStyles } from './swipeable-row.styles';
 
-const ACTION_WIDTH = 96;
+const ACTIVATION_DISTANCE = 10;
+const TIMING = { duration: 160 };
 
 interface SwipeableRowProps {
   actions: { label: string; icon: IconName; tone: Tone; onPress: () => void }[];
@@ -18,7 +21,7 @@ interface SwipeableRowProps {
   onSwipedChange: (isSwiped: boolean) => void;
 }
 
-/** On the web, Swipeable opens only in a left-to-right layout, and only its right actions receive clicks. */
+/** The actions are at the row's end. ReanimatedSwipeable cannot mirror, because its left actions receive no clicks. */
 export function SwipeableRow({
   actions,
   isSwiped,
@@ -27,17 +30,34 @@ export function SwipeableRow({
 }: PropsWithChildren<SwipeableRowProps>): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
-  const direction = useDirection();
-  const swipeableRef = useRef<SwipeableMethods>(null);
+  const openSign = useDirection() === 'rtl' ? 1 : -1;
+  const openDistance = actions.length * ACTION_WIDTH;
+  const distance = useSharedValue(0);
+  const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: openSign * distance.get() }] }));
 
-  useEffect(() => {
-    const swipeable = swipeableRef.current;
-    return isSwiped ? () => swipeable?.close() : undefined;
-  }, [isSwiped]);
+  useEffect(() => (isSwiped ? () => distance.set(withTiming(0, TIMING)) : undefined), [isSwiped, distance]);
 
-  // Swipeable measures the container when a drag starts. Buttons in a closed row would be invisible tab stops.
-  const renderActions = (): ReactNode => (
-    <View style={[styles.actions, { width: actions.length * ACTION_WIDTH }]}>
+  const closeRow = (): void => {
+    'worklet';
+    distance.set(withTiming(0, TIMING, (isFinished) => {
+      if (isFinished) scheduleOnRN(onSwipedChange, false);
+    }));
+  };
+  const panGesture = Gesture.Pan()
+    .enabled(actions.length > 0)
+    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onStart(() => scheduleOnRN(onSwipedChange, true))
+    .onChange(({ changeX }) => distance.set(clamp(distance.get() + openSign * changeX, 0, openDistance)))
+    .onEnd(({ translationX }) => {
+      if (openSign * translationX > 0 && distance.get() > ACTION_WIDTH / 2) distance.set(withTiming(openDistance, TIMING));
+      else closeRow();
+    });
+  const tapGesture = Gesture.Tap().enabled(isSwiped).onStart(closeRow);
+
+  return (
+    <View style={styles.row}>
+      {/* Buttons in a closed row would be invisible tab stops. */}
+      <View style={styles.actions}>
       {isSwiped &&
         actions.map(({ label, icon, tone, onPress }) => (
           <Pressable
@@ -55,24 +75,10 @@ export function SwipeableRow({
             </Text>
           </Pressable>
         ))}
-    </View>
-  );
-
-  return (
-    <View dir="ltr">
-      <Swipeable
-        ref={swipeableRef}
-        enabled={actions.length > 0}
-        overshootRight={false}
-        rightThreshold={ACTION_WIDTH / 2}
-        renderRightActions={renderActions}
-        onSwipeableOpenStartDrag={() => onSwipedChange(true)}
-        onSwipeableClose={() => onSwipedChange(false)}
-      >
-        <View dir={direction} style={styles.content}>
-          {children}
-        </View>
-      </Swipeable>
+      </View>
+      <GestureDetector gesture={Gesture.Race(panGesture, tapGesture)} touchAction="pan-y">
+        <Animated.View style={[styles.content, animatedStyle]}>{children}</Animated.View>
+      </GestureDetector>
     </View>
   );
 }

@@ -1,26 +1,39 @@
-import { normalizeDigits, type Order, type OrderStatus, type WithId } from '@tafaddal/domain';
+import { isOpenOrderStatus, isOrderOverdue, type Order, type OrderStatus, type WithId } from '@tafaddal/domain';
+import { useMemo } from 'react';
 import type { QueryResult } from '@/components/ui/query-state';
-import { useCustomerSearch } from '@/features/customers/hooks/customer-search.hook';
+import { useClockValue } from '@/infrastructure/elapsed-time.hook';
 import { usePagedLiveQuery, type PagedResult } from '@/infrastructure/firestore/live-query.hook';
-import { useProjectScope } from '@/infrastructure/session/session.hook';
-import { getOrderSearchQuery, getOrdersQuery } from '../services/orders.service';
+import { useProject, useProjectScope } from '@/infrastructure/session/session.hook';
+import { getViewFilter, VIEW_STATUSES, type OrderView } from '../services/order-views';
+import { getOrdersQuery } from '../services/orders.service';
+import { useToday } from './today.hook';
 
-type OrderList = QueryResult<WithId<Order>[]> & Pick<PagedResult<Order>, 'isLoadingMore' | 'loadMore'>;
+export type OrderList = QueryResult<WithId<Order>[]> & Pick<PagedResult<Order>, 'hasMore' | 'isLoadingMore' | 'loadMore'>;
 
-/** Accepts text around the digits, as in `#1004` or `طلب ١٠٠٤`. */
-function parseOrderNumber(text: string): number | null {
-  const digits = /^\D*(\d+)\D*$/.exec(normalizeDigits(text))?.[1];
-  return digits ? Number(digits) : null;
+const NO_ORDERS: WithId<Order>[] = [];
+
+function useOrdersWithStatus(view: OrderView, statuses: OrderStatus[]): OrderList {
+  const scope = useProjectScope();
+  const filter = getViewFilter(view, useToday(), useProject().timezone);
+  const orders = usePagedLiveQuery(statuses.length > 0 ? getOrdersQuery(scope, { ...filter, statuses }) : null);
+  return statuses.length > 0 ? orders : { ...orders, data: NO_ORDERS };
 }
 
-/** The orders that match `searchTerm` by number or customer, or those with `status` if `searchTerm` is empty. */
-export function useOrderList(status: OrderStatus | null, searchTerm: string): OrderList {
-  const scope = useProjectScope();
-  const customers = useCustomerSearch(searchTerm);
-  const customerIds = customers.data?.map(({ id }) => id) ?? [];
-  const number = parseOrderNumber(searchTerm);
-  const searchQuery =
-    number !== null || customerIds.length > 0 ? getOrderSearchQuery(scope, number, customerIds) : null;
-  const orders = usePagedLiveQuery(searchTerm ? searchQuery : getOrdersQuery(scope, status));
-  return searchTerm && !searchQuery ? { ...orders, ...customers, data: customers.data && [] } : orders;
+/** The orders of `view`: all open ones, and then the finished ones. A null `status` matches each of the view's. */
+export function useOrderList(view: OrderView, status: OrderStatus | null = null): OrderList {
+  const statuses = VIEW_STATUSES[view].filter((candidate) => candidate === (status ?? candidate));
+  const open = useOrdersWithStatus(view, statuses.filter(isOpenOrderStatus));
+  const finished = useOrdersWithStatus(view, statuses.filter((candidate) => !isOpenOrderStatus(candidate)));
+  const isOpenComplete = open.data !== undefined && !open.hasMore;
+  const data = useMemo(() => {
+    if (!open.data || !isOpenComplete) return open.data;
+    if (!finished.data) return open.data.length > 0 ? open.data : undefined;
+    // An order whose status changes is briefly in both results.
+    return [...new Map([...open.data, ...finished.data].map((order) => [order.id, order])).values()];
+  }, [open.data, finished.data, isOpenComplete]);
+  const overdueCount = useClockValue((now) => data?.filter((order) => isOrderOverdue(order, now)).length ?? 0);
+
+  const list = { ...(isOpenComplete ? finished : open), data };
+  if (view !== 'overdue' || !data || overdueCount === data.length) return list;
+  return { ...list, data: data.slice(0, overdueCount), hasMore: false };
 }

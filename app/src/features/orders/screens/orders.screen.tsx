@@ -1,33 +1,46 @@
-import { ORDER_STATUSES, type OrderStatus } from '@tafaddal/domain';
+import { addLocalDays, ORDER_STATUSES } from '@tafaddal/domain';
 import { useCallback, useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Button, type ButtonAction } from '@/components/ui/button';
-import { Chip, ChipRow } from '@/components/ui/chip';
-import { EmptyState } from '@/components/ui/empty-state';
 import { Icon } from '@/components/ui/icon';
 import { ListScreen } from '@/components/ui/list-screen';
+import { Notice } from '@/components/ui/notice';
 import { OptionPicker } from '@/components/ui/option-picker';
 import { SearchField } from '@/components/ui/search-field';
+import { Column, Row } from '@/components/ui/stack';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { TabHeader } from '@/navigation/components/tab-header';
 import type { TabScreenProps } from '@/navigation/routes';
+import { useIsWideLayout } from '@/theme/is-wide-layout.hook';
 import { OrderDetailsSheet } from '../components/order-details-sheet';
+import { OrderFilters, type OrderSelection } from '../components/order-filters';
 import { OrderRow } from '../components/order-row';
+import { OrderTableHeader } from '../components/order-row-content';
 import { OrderSheet } from '../components/order-sheet';
+import { OrdersEmptyState } from '../components/orders-empty-state';
+import { PreparationSheet } from '../components/preparation-sheet';
 import { useOrderList } from '../hooks/order-list.hook';
+import { useOrderSearch } from '../hooks/order-search.hook';
 import { useOrderStatusChange } from '../hooks/order-status.hook';
+import { useToday } from '../hooks/today.hook';
 import { ORDER_STATUS_APPEARANCE } from '../services/order-status';
+
+const ALL_ORDERS: OrderSelection = { view: 'all', status: null };
 
 export function OrdersScreen({ navigation, route }: TabScreenProps<'Orders'>): ReactNode {
   const { t } = useTranslation(['orders', 'navigation']);
   const openOrderId = route.params?.orderId;
-  const [statusFilter, setStatusFilter] = useState<OrderStatus | null>(null);
+  const isWideLayout = useIsWideLayout();
+  const today = useToday();
+  const [selection, setSelection] = useState(ALL_ORDERS);
   const [searchText, setSearchText] = useState('');
   const [swipedOrderId, setSwipedOrderId] = useState<string | null>(null);
   const [menuOrderId, setMenuOrderId] = useState<string | null>(null);
-  const [isCreating, setIsCreating] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'order' | 'preparation' | null>(null);
   const searchTerm = searchText.trim();
-  const orders = useOrderList(statusFilter, searchTerm);
+  const list = useOrderList(selection.view, selection.status);
+  const search = useOrderSearch(searchTerm);
+  const orders = searchTerm ? search : list;
   const { changeStatus, pendingOrderId } = useOrderStatusChange();
   const menuOrder = orders.data?.find(({ id }) => id === menuOrderId);
 
@@ -36,12 +49,12 @@ export function OrdersScreen({ navigation, route }: TabScreenProps<'Orders'>): R
     if (isSwiped) setSwipedOrderId(orderId);
     else setSwipedOrderId((currentId) => (currentId === orderId ? null : currentId));
   }, []);
-  const createAction: ButtonAction = { icon: 'add', label: t('newOrder'), onPress: () => setIsCreating(true) };
+  const createAction: ButtonAction = { icon: 'add', label: t('newOrder'), onPress: () => setOpenSheet('order') };
 
-  // A search covers every status, so each of the two resets the other.
-  function applyFilter(status: OrderStatus | null, text = ''): void {
+  // A search covers every order, so each of the two resets the other.
+  function applyFilter(nextSelection: OrderSelection, text = ''): void {
     setSwipedOrderId(null);
-    setStatusFilter(status);
+    setSelection(nextSelection);
     setSearchText(text);
   }
 
@@ -53,24 +66,15 @@ export function OrdersScreen({ navigation, route }: TabScreenProps<'Orders'>): R
         }
         toolbar={
           <>
-            <SearchField
-              value={searchText}
-              onChangeText={(text) => applyFilter(null, text)}
-              placeholder={t('search')}
-            />
-            <ChipRow label={t('filter')}>
-              {[null, ...ORDER_STATUSES].map((status) => (
-                <Chip
-                  key={status ?? 'all'}
-                  label={status ? t(`statuses.${status}`) : t('allStatuses')}
-                  isSelected={status === statusFilter}
-                  onPress={() => applyFilter(status)}
-                />
-              ))}
-            </ChipRow>
+<Row gap="sm"><Column flex><SearchField value={searchText} onChangeText={(text) => applyFilter(ALL_ORDERS, text)} placeholder={t('search')} /></Column>
+<Button variant="secondary" size="compact" icon={isWideLayout ? 'list-outline' : undefined} label={t(isWideLayout ? 'preparation.title' : 'preparation.shortTitle')} onPress={() => setOpenSheet('preparation')} /></Row>
+<OrderFilters value={selection} onChange={applyFilter} />
+{search.isIncomplete && <Notice message={t('searchIncomplete')} />}
           </>
         }
+        width="wide"
         query={orders}
+        ListHeaderComponent={isWideLayout ? OrderTableHeader : null}
         keyExtractor={({ id }) => id}
         renderItem={({ item: order }) => (
           <OrderRow
@@ -89,24 +93,11 @@ export function OrdersScreen({ navigation, route }: TabScreenProps<'Orders'>): R
         onEndReached={orders.loadMore}
         isLoadingMore={orders.isLoadingMore}
         emptyState={
-          statusFilter || searchTerm ? (
-            <EmptyState
-              icon={statusFilter ? ORDER_STATUS_APPEARANCE[statusFilter].icon : 'search'}
-              tone="neutral"
-              title={t(statusFilter ? 'empty.filtered' : 'empty.noMatch')}
-              action={{ label: t('empty.showAll'), onPress: () => applyFilter(null) }}
-            />
-          ) : (
-            <EmptyState
-              icon="bag-handle-outline"
-              title={t('empty.title')}
-              message={t('empty.message')}
-              action={createAction}
-            />
-          )
+<OrdersEmptyState {...selection} isSearching={searchTerm !== ''} createAction={createAction} onShowAll={() => applyFilter(ALL_ORDERS)} />
         }
       >
-        {isCreating && <OrderSheet onClose={() => setIsCreating(false)} />}
+        {openSheet === 'order' && <OrderSheet onClose={() => setOpenSheet(null)} />}
+{openSheet === 'preparation' && <PreparationSheet initialDate={addLocalDays(today, selection.view === 'tomorrow' ? 1 : 0)} onClose={() => setOpenSheet(null)} />}
         {openOrderId ? <OrderDetailsSheet orderId={openOrderId} onClose={() => navigation.replaceParams({})} /> : null}
         {menuOrder && (
           <OptionPicker

@@ -8,17 +8,34 @@ import {
 } from '@/infrastructure/firestore/collections';
 import { defineQuery, type QueryDefinition } from '@/infrastructure/firestore/query-definition';
 
-const PAGE_SIZE = 30;
+export const SEARCH_PAGE_SIZE = 30;
 const CUSTOMER_PAGE_SIZE = 10;
-/** Firestore allows 30 disjunctions in a query, and the order number takes one. */
-const MAX_SEARCH_CUSTOMER_COUNT = 29;
+/** Firestore allows 30 disjunctions in a query; the order number and the name token take one each. */
+export const MAX_SEARCH_CUSTOMER_COUNT = 28;
 
-/** A null `status` matches every order. */
-export function getOrdersQuery(scope: ProjectScope, status: OrderStatus | null): QueryDefinition<WithId<Order>> {
+export interface OrderFilter {
+  /** Must not be empty. */
+  statuses: readonly OrderStatus[];
+  /** Sorts by `dueAt`; without it the newest order is first. `end` is exclusive. */
+  dueRange?: { start: Date; end: Date };
+  /** Cannot be combined with `dueRange`. */
+  isUnpaid?: true;
+  limit: number;
+}
+
+export function getOrdersQuery(scope: ProjectScope, { statuses, dueRange, isUnpaid, limit }: OrderFilter): QueryDefinition<WithId<Order>> {
   return defineQuery(getProjectCollection(scope, 'orders'), {
-    parameters: ['byStatus', status],
-    limit: PAGE_SIZE,
-    build: (orders) => query(orders, ...(status ? [where('status', '==', status)] : []), orderBy('number', 'desc')),
+    parameters: ['byFilter', statuses, Number(dueRange?.start ?? 0), Number(dueRange?.end ?? 0), Boolean(isUnpaid), limit],
+    limit,
+    build: (orders) =>
+      query(
+        orders,
+        where('status', 'in', statuses),
+        ...(isUnpaid ? [where('isUnpaid', '==', true)] : []),
+        ...(dueRange
+          ? [where('dueAt', '>=', dueRange.start), where('dueAt', '<', dueRange.end), orderBy('dueAt')]
+          : [orderBy('number', 'desc')]),
+      ),
   });
 }
 
@@ -30,19 +47,25 @@ export function getCustomerOrdersQuery(scope: ProjectScope, customerId: string):
   });
 }
 
-/** Matches the order with `number` and the orders of `customerIds`. At least one of the two must be given. */
-export function getOrderSearchQuery(
-  scope: ProjectScope,
-  number: number | null,
-  customerIds: string[],
-): QueryDefinition<WithId<Order>> {
-  const customerConditions = customerIds.slice(0, MAX_SEARCH_CUSTOMER_COUNT).map((id) => where('customerId', '==', id));
-  // A range, so that the query does not sort by a field that has an equality filter.
-  const numberConditions = number === null ? [] : [and(where('number', '>=', number), where('number', '<=', number))];
+interface OrderSearch {
+  number: number | null;
+  customerIds: string[];
+  /** One of an order's `customerNameTokens`. */
+  nameToken: string | null;
+}
+
+/** Matches the orders that meet any one criterion. At least one must be given. */
+export function getOrderSearchQuery(scope: ProjectScope, { number, customerIds, nameToken }: OrderSearch): QueryDefinition<WithId<Order>> {
+  const conditions = [
+    // A range, so that the query does not sort by a field that has an equality filter.
+    ...(number === null ? [] : [and(where('number', '>=', number), where('number', '<=', number))]),
+    ...(nameToken === null ? [] : [where('customerNameTokens', 'array-contains', nameToken)]),
+    ...customerIds.slice(0, MAX_SEARCH_CUSTOMER_COUNT).map((id) => where('customerId', '==', id)),
+  ];
   return defineQuery(getProjectCollection(scope, 'orders'), {
-    parameters: ['search', number, ...customerIds],
-    limit: PAGE_SIZE,
-    build: (orders) => query(orders, or(...numberConditions, ...customerConditions), orderBy('number', 'desc')),
+    parameters: ['search', number, nameToken, ...customerIds],
+    limit: SEARCH_PAGE_SIZE,
+    build: (orders) => query(orders, or(...conditions), orderBy('number', 'desc')),
   });
 }
 
