@@ -1,6 +1,7 @@
 import {
   addLocalDays,
   createMessage,
+  createNameTokens,
   createSearchTokens,
   DAY_MS,
   getLocalDate,
@@ -47,6 +48,8 @@ interface HistoryContext extends HistorySize {
 }
 
 const BATCH_SIZE = 200;
+/** These are unpaid, and due yesterday, today or tomorrow, so that each view is the same at every size. */
+const RECENT_ORDER_COUNT = 45;
 const APPOINTMENTS_PER_DAY = 25;
 const FIRST_NAMES = ['نور', 'عمر', 'سارة', 'خالد', 'ريم', 'طارق', 'مها', 'يوسف', 'دانا', 'زيد', 'لمى'];
 const FAMILY_NAMES = ['الشريف', 'قاسم', 'الخطيب', 'حداد', 'العمري', 'النجار', 'صالح', 'الزعبي', 'عودة', 'بركات'];
@@ -126,12 +129,19 @@ function writeConversation(context: HistoryContext, batch: WriteBatch, index: nu
 function writeOrder(context: HistoryContext, batch: WriteBatch, index: number): void {
   const { project, now, recordCount, dayCount } = context;
   if (index === 0) batch.set(getOrderCounterRef(project.ref), { nextNumber: FIRST_ORDER_NUMBER + recordCount });
+  const customer = getSeededCustomer(context, index);
+  const isRecent = index < RECENT_ORDER_COUNT;
   batch.set(getDocumentRef(project.ref, ORDERS, `order-${index}`), {
-    ...getSeededCustomer(context, index),
+    ...customer,
+    customerNameTokens: createNameTokens(customer.customerName),
     projectId: project.id,
     number: FIRST_ORDER_NUMBER + recordCount - 1 - index,
     items: [{ name: 'كنافة ناعمة (كيلو)', qty: 2, unitPrice: 8 }],
     total: 16,
+    currency: project.currency,
+    dueAt: isRecent ? new Date(now.getTime() + ((index % 3) - 1) * DAY_MS) : null,
+    paidAmount: isRecent ? 0 : 16,
+    isUnpaid: isRecent,
     status: getCyclicItem(ORDER_STATUSES, index),
     notes: '',
     createdAt: new Date(now.getTime() - (index / recordCount) * dayCount * DAY_MS),

@@ -3,6 +3,7 @@ import type {
   ChannelKind,
   HandoverReason,
   MessageLocation,
+  Order,
   OrderItem,
   OrderStatus,
   Project,
@@ -30,7 +31,9 @@ export interface SampleConversation {
   steps: SampleStep[];
 }
 
-export interface SampleOrder {
+export interface SampleOrder extends Pick<Order, 'fulfillment' | 'address' | 'paidAmount'> {
+  /** Hours from the start of the current hour. */
+  dueInHours?: number;
   customerId: string;
   ageMin: number;
   status: OrderStatus;

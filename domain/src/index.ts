@@ -2,6 +2,7 @@ export * from './alerts/alert';
 export * from './alerts/notification';
 export * from './alerts/push';
 export * from './analytics/analytics-event';
+export * from './analytics/record-kind';
 export * from './analytics/report';
 export * from './appointments/appointment';
 export * from './appointments/calendar-day';

@@ -18,7 +18,7 @@ it.each([
   ['orders/order', 'shop', ['كنافة', /4\.250 د\.أ/]],
   ['calendar', 'clinic', [/الثلاثاء، 10 مارس/]],
   ['calendar/appointment', 'clinic', [/تنظيف أسنان/, /3:00 م/]],
-  ['analytics', 'shop', ['15', /\+50%/]],
+  ['analytics', 'shop', ['15', /\+50%/, /90\.000 د\.أ/]],
   ['analytics/performance', 'shop', ['ليلى الحوراني', 'دقيقتان']],
   ['settings', 'shop', ['القنوات', 'الفريق']],
   ['settings/profile', 'shop', ['layla@tafaddal.test']],

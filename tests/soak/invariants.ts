@@ -145,7 +145,10 @@ function listEpisodes({ ref, versions, outgoing }) {
     .map(({ commitTime }) => commitTime);
   return startTimes.map((startTime, index) => {
     const isInEpisode = (time) => time >= startTime && time < (startTimes[index + 1] ?? Infinity);
-    const replies = outgoing.filter(({ senderUserId, createTime }) => senderUserId && isInEpisode(createTime));
+    const replies = outgoing.filter(
+      ({ senderUserId, createTime, deliveryState }) =>
+        senderUserId && deliveryState !== 'failed' && isInEpisode(createTime),
+    );
     return {
       path: changes.flatMap(({ status, commitTime }) => (isInEpisode(commitTime) ? status : [])).join(' '),
       responderIds: [...new Set(replies.map(({ senderUserId }) => senderUserId))],

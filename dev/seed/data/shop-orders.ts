@@ -1,22 +1,35 @@
 import type { SampleOrder } from '../sample-business';
 
-const KUNAFA = { name: 'كنافة ناعمة (كيلو)', unitPrice: 8 };
-const BAKLAVA = { name: 'بقلاوة بالفستق (كيلو)', unitPrice: 18 };
-const BARAZEK = { name: 'علبة برازق', unitPrice: 4.5 };
+const BY_KILO = { unit: 'كيلو', soldByWeight: true };
+const KUNAFA = { catalogItemId: 'kunafa', name: 'كنافة ناعمة', unitPrice: 8, ...BY_KILO };
+const BAKLAVA = { catalogItemId: 'pistachioBaklava', name: 'بقلاوة بالفستق الحلبي', unitPrice: 18, ...BY_KILO };
+const BARAZEK = { catalogItemId: 'barazek', name: 'برازق', unitPrice: 4.5, unit: 'علبة', soldByWeight: false };
 const MAAMOUL = { name: 'علبة معمول', unitPrice: 5.5 };
 const CAKE = { name: 'قالب كيك شوكولاتة', unitPrice: 20 };
 
 /** Oldest first. */
 export const SHOP_ORDERS: SampleOrder[] = [
-  { customerId: 'tareq', ageMin: 8600, status: 'delivered', items: [{ ...CAKE, qty: 1 }] },
+  {
+    customerId: 'tareq',
+    ageMin: 12_000,
+    status: 'delivered',
+    items: [
+      { ...CAKE, qty: 1 },
+      { ...MAAMOUL, qty: 70 },
+    ],
+    paidAmount: 405,
+  },
   { customerId: 'al-ofoq', ageMin: 5800, status: 'delivered', items: [{ ...BAKLAVA, qty: 4 }] },
-  { customerId: 'maha', ageMin: 3000, status: 'delivered', items: [{ ...KUNAFA, qty: 2 }] },
+  { customerId: 'maha', ageMin: 3000, status: 'delivered', items: [{ ...KUNAFA, qty: 2 }], paidAmount: 16 },
   { customerId: 'sara', ageMin: 1480, status: 'cancelled', items: [{ ...CAKE, qty: 1 }], notes: 'ألغته بسبب الحساسية' },
   {
     customerId: 'abdulrahman',
     ageMin: 320,
     status: 'preparing',
     items: [{ ...MAAMOUL, qty: 40 }],
+    dueInHours: 24,
+    fulfillment: 'pickup',
+    paidAmount: 100,
     notes: 'طباعة شعار الشركة على العلب',
   },
   {
@@ -25,12 +38,22 @@ export const SHOP_ORDERS: SampleOrder[] = [
     status: 'preparing',
     items: [
       { ...KUNAFA, qty: 5 },
-      { ...BAKLAVA, qty: 1 },
+      { ...BAKLAVA, qty: 0.5 },
       { ...MAAMOUL, qty: 2 },
     ],
-    notes: 'يستلم من المحل بعد المغرب',
+    dueInHours: 2,
+    fulfillment: 'pickup',
   },
-  { customerId: 'faris', ageMin: 49, status: 'ready', items: [{ ...BAKLAVA, qty: 2 }], notes: 'توصيل إلى أم السماق' },
+  {
+    customerId: 'faris',
+    ageMin: 70,
+    status: 'ready',
+    items: [{ ...BAKLAVA, qty: 2 }],
+    dueInHours: 0,
+    fulfillment: 'delivery',
+    address: 'أم السماق، شارع مكة، عمارة 14',
+    paidAmount: 36,
+  },
   { customerId: 'al-ofoq', ageMin: 20, status: 'new', items: [{ ...BARAZEK, qty: 6 }] },
   {
     customerId: 'noor',
@@ -40,6 +63,8 @@ export const SHOP_ORDERS: SampleOrder[] = [
       { ...KUNAFA, qty: 3 },
       { ...BARAZEK, qty: 1 },
     ],
-    notes: 'توصيل إلى خلدا الساعة 6 مساءً',
+    dueInHours: 3,
+    fulfillment: 'delivery',
+    address: 'خلدا، قرب دوار السكر',
   },
 ];

@@ -39,18 +39,6 @@ export function markHandled(sequence: number): TransitionStep {
   return (state) => ({ changes: { handledSequence: Math.max(getHandledSequence(state), sequence) } });
 }
 
-export function recordResponder(userId: string | null): TransitionStep {
-  return (state, { now }) => {
-    const changes = { needsPersonSince: state.unansweredSince ? now : null };
-    if (userId === null || state.responderIds.includes(userId)) return { changes };
-    const durationMs = now.getTime() - (state.needsPersonSince ?? now).getTime();
-    return {
-      changes: { ...changes, responderIds: [...state.responderIds, userId] },
-      analyticsEvents: [{ type: 'first_response', occurredAt: now, userId, durationMs }],
-    };
-  };
-}
-
 /** Saves the wait that the reply `messageId` ends, or adds a further reply to the saved one. */
 export function trackReply(messageId: string | undefined, { isTakeover = false } = {}): TransitionStep {
   return (state, { now }) => {

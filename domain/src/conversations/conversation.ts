@@ -1,3 +1,4 @@
+import type { ResponseEvent } from '../analytics/analytics-event';
 import { CHANNEL_CAPABILITIES } from '../channels/capabilities';
 import type { ChannelKind } from '../channels/channel';
 import type { HandoverReason } from './handover-reason';
@@ -21,6 +22,13 @@ export interface RecentEcho {
   messageIds: string[];
   sentAt: Date;
   previousStatus: ConversationStatus;
+}
+
+/** A reply that is its author's first response, or becomes it if their earlier ones fail. */
+export interface TrackedResponse extends Omit<ResponseEvent, 'type'> {
+  messageId: string;
+  /** Set when the conversation reopens, because the reply can still fail after that. */
+  isBeforeReopening?: true;
 }
 
 /** The fields that only `transitionConversation` sets. */
@@ -56,6 +64,10 @@ export interface ConversationState {
   needsPersonSince: Date | null;
   /** The employees who have replied since the conversation last opened. */
   responderIds: string[];
+  /** The first few replies of each of `responderIds`, oldest first. */
+  trackedResponses?: TrackedResponse[];
+  /** Whether a person has replied since the conversation last opened, here or in the provider's own app. */
+  hasStaffReply?: boolean;
 }
 
 /** What the assistant's previous reply was about. */

@@ -46,6 +46,10 @@ export function openIfClosed(openedBy: ConversationState['openedBy']): Transitio
         resolvedByAssistant: false,
         handoverReason: null,
         responderIds: [],
+        trackedResponses: (state.trackedResponses ?? [])
+          .filter(({ isBeforeReopening }) => !isBeforeReopening)
+          .map((response) => ({ ...response, isBeforeReopening: true })),
+        hasStaffReply: false,
         answeredWait: null,
       },
       analyticsEvents: [{ type: 'conversation_opened', occurredAt: now }],
@@ -127,6 +131,10 @@ export const requirePerson: TransitionStep = (state, { now }) => ({
 export const enterClosed: TransitionStep = (state, { now }) => {
   // A conversation that an employee opened skips `waiting` too, but the assistant had no part in it.
   const resolvedByAssistant = !state.hasEnteredWaiting && state.openedBy === 'customer';
+  const analyticsEvents: AnalyticsEvent[] = [{ type: 'assistant_resolved', occurredAt: now }];
+  if (state.hasStaffReply ?? state.responderIds.length > 0) {
+    analyticsEvents.push({ type: 'assistant_resolved_with_staff', occurredAt: now });
+  }
   return {
     changes: {
       ...NOT_WAITING,
@@ -138,7 +146,7 @@ export const enterClosed: TransitionStep = (state, { now }) => {
       unansweredSince: null,
       needsPersonSince: null,
     },
-    analyticsEvents: resolvedByAssistant ? [{ type: 'assistant_resolved', occurredAt: now }] : [],
+    analyticsEvents: resolvedByAssistant ? analyticsEvents : [],
   };
 };
 

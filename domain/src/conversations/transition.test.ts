@@ -274,6 +274,30 @@ describe('analytics', () => {
     ]);
   });
 
+  it.each([
+    ['a takeover of an answered conversation', [MESSAGE, ANSWER, ASSIGN, REPLY], [0]],
+    ['a reopening by an employee', [MESSAGE, ANSWER, CLOSE, ASSIGN, REPLY], [0]],
+    ['a failed reply', [MESSAGE, HANDOVER, REPLY, FAILURE], [1, -1]],
+    ['a failure after a reopening', [MESSAGE, HANDOVER, REPLY, CLOSE, MESSAGE, SUPERSEDED_FAILURE], [1, -1]],
+    ['a retried reply', [MESSAGE, HANDOVER, REPLY, FAILURE, REPLY], [1, -1, 4]],
+    ['a delivered second reply', [MESSAGE, HANDOVER, REPLY, SECOND_REPLY, SUPERSEDED_FAILURE], [1, -1, 2]],
+    ['a failed second reply', [MESSAGE, HANDOVER, REPLY, SECOND_REPLY, SECOND_FAILURE], [1]],
+  ])('reports response minutes, negative if revoked, after %s', (_description, events, expected) => {
+    const responses = applyEvents(...events).analyticsEvents.filter((event) => 'durationMs' in event);
+    const getMinutes = ({ type, durationMs }) => (type === 'first_response' ? durationMs : -durationMs) / 60_000;
+    expect(responses.map(getMinutes)).toEqual(expected);
+  });
+
+  it.each([
+    ['an employee', [MESSAGE, ASSIGN, REPLY, CLOSE], 1],
+    ["the provider's app", [MESSAGE, ECHO, CLOSE], 1],
+    ['an employee before a reopening', [MESSAGE, REPLY, CLOSE, MESSAGE, ANSWER, CLOSE], 2],
+  ])('reports one resolution with a staff reply from %s', (_description, events, resolvedCount) => {
+    const types = applyEvents(...events).analyticsEvents.map(({ type }) => type);
+    expect(types.filter((type) => type === 'assistant_resolved')).toHaveLength(resolvedCount);
+    expect(types.filter((type) => type === 'assistant_resolved_with_staff')).toHaveLength(1);
+  });
+
   it('measures a response from the customer message, and not the message that opened the conversation', () => {
     const { analyticsEvents } = applyEvents(REPLY, MESSAGE, READ, COLLEAGUE_REPLY);
     expect(analyticsEvents.filter(({ type }) => type === 'first_response')).toEqual([

@@ -5,7 +5,6 @@ import {
   markAnswered,
   markHandled,
   markRead,
-  recordResponder,
   restoreUnreadCount,
   resumeWait,
   revokeAnswer,
@@ -15,12 +14,14 @@ import {
 } from './answer-steps';
 import {
   getHandledSequence,
+  hasUnansweredMessage,
   hasUnseenMessage,
   isIdleInWaiting,
   type ConversationState,
   type RecentEcho,
 } from './conversation';
 import { isAssistantDecision, type HandoverReason } from './handover-reason';
+import { recordResponder, revokeResponse } from './response-steps';
 import {
   addThreshold,
   applyThreshold,
@@ -117,7 +118,10 @@ function selectRetractionSteps(state: ConversationState, echo: RecentEcho, route
   if (state.assigneeId || echo.previousStatus === 'assigned') return [...steps, requirePerson, scheduleDeadline];
   return [
     ...steps,
-    setFields({ openedBy: echo.previousStatus === 'closed' ? 'customer' : state.openedBy }),
+    setFields({
+      openedBy: echo.previousStatus === 'closed' ? 'customer' : state.openedBy,
+      hasStaffReply: state.responderIds.length > 0,
+    }),
     wait?.handoverReason ? enterWaiting(wait.handoverReason) : route,
     suppressRepeatedAlert(wait),
     scheduleDeadline,
@@ -136,16 +140,17 @@ function selectCustomerMessageSteps(state: ConversationState, event: CustomerMes
 }
 
 function selectEmployeeMessageSteps(
-  { status, assigneeId }: ConversationState,
+  state: ConversationState,
   { userId, messageId, lastSeenSequence, firstUnseenAt }: EmployeeMessageEvent,
 ): TransitionStep[] {
+  const { status, assigneeId } = state;
   return [
     openIfClosed('employee'),
     trackReply(messageId, { isTakeover: status !== 'assigned' }),
     enterAssigned(userId ?? (status === 'assigned' ? assigneeId : null)),
     markAnswered(lastSeenSequence, firstUnseenAt),
     // A message that opens a conversation responds to nothing, so it has no response time.
-    recordResponder(status === 'closed' ? null : userId),
+    recordResponder(status === 'closed' ? null : userId, { messageId, isAwaited: hasUnansweredMessage(state) }),
     setFields(NO_DEADLINES),
     scheduleDeadline,
   ];
@@ -189,7 +194,7 @@ function selectSteps(state: ConversationState, event: ConversationEvent, context
       return reason === 'urgent' ? [...steps, setFields({ handoverReason: reason })] : steps;
     }
     case 'reply_failed':
-      return selectReplyFailedSteps(state, event, context);
+      return [revokeResponse(event.messageId), ...selectReplyFailedSteps(state, event, context)];
     case 'reply_confirmed':
       return [markAnswered(event.answeredSequence, event.firstUnseenAt), shortenWait, scheduleDeadline];
     case 'automatic_echo':

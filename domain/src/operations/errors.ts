@@ -25,6 +25,8 @@ export const alertsErrors = {
   push_unavailable: 'unavailable',
 } satisfies ErrorTable;
 
+export const analyticsErrors = { export_too_large: 'resource-exhausted' } satisfies ErrorTable;
+
 export const appointmentsErrors = {
   appointment_in_past: 'failed-precondition',
   appointment_not_booked: 'failed-precondition',
@@ -138,6 +140,7 @@ export const teamErrors = {
 export const ERROR_CODES = {
   ...commonErrors,
   ...alertsErrors,
+  ...analyticsErrors,
   ...appointmentsErrors,
   ...assistantErrors,
   ...authErrors,

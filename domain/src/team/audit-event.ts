@@ -40,6 +40,9 @@ const AUDIT_EVENT_CATEGORIES = {
   catalog_item_updated: 'catalog',
   catalog_item_deleted: 'catalog',
   catalog_imported: 'catalog',
+  orders_exported: 'exports',
+  appointments_exported: 'exports',
+  customers_exported: 'exports',
 } as const;
 
 export type AuditEventType = keyof typeof AUDIT_EVENT_CATEGORIES;

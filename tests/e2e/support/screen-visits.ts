@@ -72,6 +72,7 @@ export function listScreenVisits(locale: Locale, conversationId: string) {
     knowledge,
     navigation,
     orders,
+    analytics,
     projects,
     team,
   } = resources[locale];
@@ -96,7 +97,7 @@ export function listScreenVisits(locale: Locale, conversationId: string) {
       buttonName: assistant.suggestions.waiting,
       expectedText: 'Lina Haddad',
     },
-    { routeName: 'Analytics', path: '/analytics' },
+    { routeName: 'Analytics', path: '/analytics', dialogs: [[analytics.export.action]] },
     { routeName: 'Performance', path: '/analytics/performance' },
     { routeName: 'Settings', path: '/settings' },
     { routeName: 'Profile', path: '/settings/profile', dialogs: [[auth.deletion.action]] },

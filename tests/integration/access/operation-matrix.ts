@@ -34,6 +34,7 @@ export interface OperationRow {
   createInput?: (fixture: AccessFixture) => object | Promise<object>;
 }
 
+const withAnalytics = (audience: string[]) => audience.filter((name) => ANALYTICS.includes(name));
 const withFields = (fields: object) => () => fields;
 const withId =
   (field: string, fields = {}) =>
@@ -235,6 +236,16 @@ export const OPERATION_MATRIX: OperationRow[] = [
   },
   { name: 'getAnalytics', allowed: ANALYTICS, createInput: withFields({ periodDays: 7 }) },
   { name: 'getPerformance', allowed: ANALYTICS, createInput: withFields({ periodDays: 7 }) },
+  { name: 'getSales', allowed: withAnalytics(ORDERS), createInput: withFields({ periodDays: 7 }) },
+  { name: 'getVisits', allowed: withAnalytics(APPOINTMENTS), createInput: withFields({ periodDays: 7 }) },
+  ...Object.entries({ orders: ORDERS, appointments: APPOINTMENTS, customers: ALL_CUSTOMERS }).map(
+    ([kind, audience]) => ({
+      name: 'exportRecords' as const,
+      variant: kind,
+      allowed: withAnalytics(audience),
+      createInput: withFields({ kind, from: '2030-01-01', to: '2030-01-31' }),
+    }),
+  ),
 
   {
     name: 'assistantAsk',

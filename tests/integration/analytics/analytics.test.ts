@@ -41,8 +41,38 @@ it('compares the last 7 days, today included, with the 7 before', async () => {
   expect(days.map((day) => day.conversations)).toEqual([10, 0, 0, 0, 0, 0, 5]);
 });
 
+it('ends the previous period at the current time of day, also after aggregation', async () => {
+  const project = await createTestProject(server);
+  await insertEvents(project, [
+    repeatEvent(2, 'conversation_opened', getDaysAgo(0)),
+    repeatEvent(2, 'conversation_opened', getDaysAgo(7)),
+    repeatEvent(6, 'conversation_opened', new Date(+getDaysAgo(7) + MINUTE_MS)),
+  ]);
+  const readComparison = async () => (await project.owner.call('getAnalytics', { periodDays: 7 })).conversations;
+  expect(await readComparison()).toEqual({ current: 2, previous: 2, changePercent: 0 });
+  await server.runJob('aggregateAnalytics');
+  expect(await readComparison()).toMatchObject({ previous: 2 });
+  server.clock.advance(MINUTE_MS);
+  expect(await readComparison()).toMatchObject({ previous: 8 });
+});
+
+it('excludes a first response that is revoked after aggregation', async () => {
+  const project = await createTestProject(server);
+  const failedEvents = ['sara', 'omar'].map((userId) => createResponseEvent(userId, 1, getDaysAgo(1)));
+  await insertEvents(project, [failedEvents, createResponseEvent('sara', 5, getDaysAgo(1))]);
+  await server.runJob('aggregateAnalytics');
+  await insertEvents(
+    project,
+    failedEvents.map((event) => ({ ...event, type: 'first_response_revoked' })),
+  );
+  await server.runJob('aggregateAnalytics');
+  expect((await project.owner.call('getPerformance', { periodDays: 7 })).employees).toEqual([
+    { userId: 'sara', conversationCount: 1, medianFirstResponseMs: 300_000 },
+  ]);
+});
+
 it('assigns events to local days when Cairo skips midnight', async () => {
-  server.clock.set('2030-05-02T09:00:00Z');
+  server.clock.set('2030-05-02T20:59:59Z');
   const project = await createTestProject(server, { timezone: 'Africa/Cairo' });
   await insertEvents(project, [
     repeatEvent(1, 'handover', new Date('2030-04-25T21:59:59Z')),

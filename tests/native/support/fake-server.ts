@@ -31,7 +31,19 @@ const OPERATION_RESULTS: Partial<Record<OperationName, object>> = {
   getAiDisclosure: { disclosureId: 'disclosure', providerName: 'Test AI', providerHost: 'ai.test' },
   getAnalytics: {
     ...Object.fromEntries(Object.keys(metrics).map((metric) => [metric, comparison])),
-    days: [{ date: '2026-03-10', ...metrics }],
+    days: [{ date: '2026-03-10', ...metrics, assistantResolvedWithStaff: 4 }],
+  },
+  getSales: {
+    currencies: [
+      {
+        currency: 'JOD',
+        sales: { current: 90, previous: 100, changePercent: -10 },
+        unpaidAmount: 8,
+        unpaidOrderCount: 1,
+      },
+    ],
+    bestSellers: [{ name: 'كنافة', unit: 'كيلو', qty: 2.5, orderCount: 2 }],
+    isTruncated: false,
   },
   getPerformance: { employees: [{ userId: USER_ID, conversationCount: 4, medianFirstResponseMs: 120_000 }] },
 };

@@ -33,6 +33,7 @@ jest.mock('expo-constants', () => ({
   },
 }));
 jest.mock('expo-audio', () => ({}));
+jest.mock('expo-print', () => ({}));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: {},
   setNotificationHandler: jest.fn(),

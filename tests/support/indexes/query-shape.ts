@@ -24,8 +24,8 @@ export function listConjunctions(filter) {
   return operands.reduce((left, right) => left.flatMap((prefix) => right.map((suffix) => [...prefix, ...suffix])));
 }
 
-/** Takes a `StructuredQuery` of the Firestore API. */
-export function listQueryShapes({ from: [from], where, orderBy = [] }): QueryShape[] {
+/** Takes a `StructuredQuery` of the Firestore API, with the `aggregations` of an aggregation query. */
+export function listQueryShapes({ from: [from], where, orderBy = [], aggregations = [] }): QueryShape[] {
   return listConjunctions(where).map((filters) => {
     const equalityFields: IndexField[] = [];
     const orderFields = orderBy.map(({ field, direction }) => ({ fieldPath: field.fieldPath, order: direction }));
@@ -36,6 +36,10 @@ export function listQueryShapes({ from: [from], where, orderBy = [] }): QuerySha
       else if (!orderFields.some((orderField) => orderField.fieldPath === fieldPath)) {
         orderFields.push({ fieldPath, order: orderFields.at(-1)?.order ?? 'ASCENDING' });
       }
+    }
+    // A sum is read from the index, which must therefore end with the summed field.
+    for (const { sum } of aggregations) {
+      if (sum) orderFields.push({ fieldPath: sum.field.fieldPath, order: 'ASCENDING' });
     }
     // Every index ends with the document name, in the direction of its last field.
     const nameOrder = orderFields.at(-2)?.order ?? 'ASCENDING';

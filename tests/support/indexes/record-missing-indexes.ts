@@ -6,8 +6,8 @@ export function recordMissingIndexes(db: Firestore) {
   const missingIndexes = new Set<string>();
   db.settings({
     'grpc.callInvocationTransformer': (call) => {
-      const { structuredQuery } = call.argument?.structuredAggregationQuery ?? call.argument ?? {};
-      for (const index of structuredQuery ? findMissingIndexes(structuredQuery) : []) {
+      const { structuredQuery, aggregations } = call.argument?.structuredAggregationQuery ?? call.argument ?? {};
+      for (const index of structuredQuery ? findMissingIndexes({ ...structuredQuery, aggregations }) : []) {
         missingIndexes.add(JSON.stringify(index));
       }
       return call;

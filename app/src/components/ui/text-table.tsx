@@ -18,7 +18,11 @@ function TableRow({ cells, isHeader }: { cells: string[]; isHeader?: boolean }):
   return (
     <View role="row" style={[styles.row, isHeader ? styles.headerRow : styles.bodyRow]}>
       {cells.map((cell, index) => (
-        <View key={index} role={isHeader ? 'columnheader' : 'cell'} style={index === 0 ? styles.firstCell : styles.cell}>
+        <View
+          key={index}
+          role={isHeader ? 'columnheader' : 'cell'}
+          style={index === 0 ? styles.firstCell : styles.cell}
+        >
           <Text direction={direction} {...textProps}>
             {cell}
           </Text>

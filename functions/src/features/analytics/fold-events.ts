@@ -1,4 +1,4 @@
-import { getLocalDate, type AnalyticsEvent, type DailyStats, type LocalDate } from '@tafaddal/domain';
+import { getLocalDate, getLocalTime, type AnalyticsEvent, type DailyStats, type LocalDate } from '@tafaddal/domain';
 
 export function createDailyStats(date: LocalDate): DailyStats {
   return {
@@ -8,20 +8,28 @@ export function createDailyStats(date: LocalDate): DailyStats {
   };
 }
 
-/** Returns copies of `days` with `events` added. Reports and aggregation share it, so they always agree. */
+function copyDailyStats(day: DailyStats): Required<DailyStats> {
+  const { date, counts, countsByTime = {}, firstResponseMsByUserId, revokedResponseMsByUserId = {} } = day;
+  return structuredClone({ date, counts, countsByTime, firstResponseMsByUserId, revokedResponseMsByUserId });
+}
+
+function addEvent(day: Required<DailyStats>, event: AnalyticsEvent, timezone: string): void {
+  if ('durationMs' in event) {
+    const durations = event.type === 'first_response' ? day.firstResponseMsByUserId : day.revokedResponseMsByUserId;
+    (durations[event.userId] ??= []).push(event.durationMs);
+    return;
+  }
+  const timeCounts = (day.countsByTime[getLocalTime(event.occurredAt, timezone)] ??= {});
+  for (const counts of [day.counts, timeCounts]) counts[event.type] = (counts[event.type] ?? 0) + 1;
+}
+
+/** Returns a copy of each day that `events` change. Reports and aggregation share it, so they always agree. */
 export function foldEvents(days: DailyStats[], events: AnalyticsEvent[], timezone: string): DailyStats[] {
-  const daysByDate = new Map(
-    days.map(({ date, counts, firstResponseMsByUserId }) => [
-      date,
-      structuredClone({ date, counts, firstResponseMsByUserId }),
-    ]),
-  );
+  const changedDays: Record<LocalDate, Required<DailyStats>> = {};
   for (const event of events) {
     const date = getLocalDate(event.occurredAt, timezone);
-    const day = daysByDate.get(date) ?? createDailyStats(date);
-    daysByDate.set(date, day);
-    if (event.type === 'first_response') (day.firstResponseMsByUserId[event.userId] ??= []).push(event.durationMs);
-    else day.counts[event.type] += 1;
+    changedDays[date] ??= copyDailyStats(days.find((day) => day.date === date) ?? createDailyStats(date));
+    addEvent(changedDays[date], event, timezone);
   }
-  return [...daysByDate.values()];
+  return Object.values(changedDays);
 }

@@ -1,5 +1,8 @@
 import {
+  addLocalDays,
   compareMetric,
+  getLocalDate,
+  getLocalTime,
   type AnalyticsDay,
   type DailyStats,
   type Metric,
@@ -8,13 +11,14 @@ import {
 import { defineProcedure } from '@server/infrastructure/operations/define-operation';
 import { readDailyStats } from './read-daily-stats';
 
-function toAnalyticsDay({ date, counts }: DailyStats): AnalyticsDay {
+function toAnalyticsDay({ date, counts }: Pick<DailyStats, 'date' | 'counts'>): AnalyticsDay {
   return {
     date,
-    conversations: counts.conversation_opened,
-    newCustomers: counts.customer_created,
-    assistantResolved: counts.assistant_resolved,
-    handovers: counts.handover,
+    conversations: counts.conversation_opened ?? 0,
+    newCustomers: counts.customer_created ?? 0,
+    assistantResolved: counts.assistant_resolved ?? 0,
+    assistantResolvedWithStaff: counts.assistant_resolved_with_staff ?? 0,
+    handovers: counts.handover ?? 0,
   };
 }
 
@@ -23,11 +27,26 @@ function sumMetric(days: AnalyticsDay[], metric: Metric): number {
 }
 
 export const getAnalytics = defineProcedure('getAnalytics', async (context) => {
-  const { periodDays } = context.input;
-  const bothPeriods = (await readDailyStats(context, 2 * periodDays)).map(toAnalyticsDay);
-  const [previousDays, days] = [bothPeriods.slice(0, periodDays), bothPeriods.slice(periodDays)];
+  const {
+    input: { periodDays },
+    project: { timezone },
+    now,
+  } = context;
+  const bothPeriods = await readDailyStats(
+    context,
+    2 * periodDays,
+    addLocalDays(getLocalDate(now, timezone), -periodDays),
+  );
+  const previousDays = bothPeriods.slice(0, periodDays).map(toAnalyticsDay);
+  const days = bothPeriods.slice(periodDays).map(toAnalyticsDay);
+
+  // Today is incomplete, so the previous period ends at the same time of day.
+  const currentTime = getLocalTime(now, timezone);
+  const laterMinutes = Object.entries(bothPeriods[periodDays - 1]?.countsByTime ?? {})
+    .filter(([time]) => time > currentTime)
+    .map(([time, counts]) => toAnalyticsDay({ date: time, counts }));
   const comparePeriods = (metric: Metric): MetricComparison =>
-    compareMetric(sumMetric(days, metric), sumMetric(previousDays, metric));
+    compareMetric(sumMetric(days, metric), sumMetric(previousDays, metric) - sumMetric(laterMinutes, metric));
   return {
     conversations: comparePeriods('conversations'),
     newCustomers: comparePeriods('newCustomers'),

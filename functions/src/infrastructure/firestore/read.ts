@@ -1,5 +1,6 @@
 import { OperationError, type WithId } from '@tafaddal/domain';
 import type { DocumentData, DocumentSnapshot, Query, Transaction } from 'firebase-admin/firestore';
+import { createConverter } from './converter';
 import type { DocumentRef } from './references';
 
 /** A document's fields with its id and reference. Never write it back as a whole. */
@@ -45,6 +46,14 @@ export async function readQuery<Data extends DocumentData>(
 ): Promise<Stored<Data>[]> {
   const { docs } = await (transaction ? transaction.get(query) : query.get());
   return docs.flatMap((snapshot) => toStored(snapshot) ?? []);
+}
+
+/** `Query.select` alone would drop the converter. */
+export function selectFields<Data extends DocumentData, Field extends keyof Data & string>(
+  query: Query<Data, Data>,
+  fields: Field[],
+): Query<Pick<Data, Field>, Pick<Data, Field>> {
+  return query.select(...fields).withConverter(createConverter()) as Query<Pick<Data, Field>, Pick<Data, Field>>;
 }
 
 export async function countDocuments<Data extends DocumentData>(

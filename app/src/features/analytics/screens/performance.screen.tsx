@@ -6,15 +6,22 @@ import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import type { StackScreenProps } from '@/navigation/routes';
 import { EmployeePerformanceRow } from '../components/employee-performance-row';
 import { PeriodPicker } from '../components/period-picker';
+import { StaleReportNotice } from '../components/stale-report-notice';
 import { useReport } from '../hooks/report.hook';
 
 export function PerformanceScreen({ navigation }: StackScreenProps<'Performance'>): ReactNode {
   const { t } = useTranslation('analytics');
-  const { data, error, refetch } = useReport('getPerformance');
+  const query = useReport('getPerformance');
+  const { data, error, refetch } = query;
   return (
     <ListScreen
       header={<ScreenHeader title={t('performance.title')} onBack={navigation.goBack} />}
-      toolbar={<PeriodPicker />}
+      toolbar={
+        <>
+          <PeriodPicker />
+          <StaleReportNotice queries={[query]} />
+        </>
+      }
       query={{ data: data?.employees, error, refetch }}
       keyExtractor={({ userId }) => userId}
       renderItem={({ item }) => <EmployeePerformanceRow employee={item} />}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { useFormatters } from '@/infrastructure/i18n/formatters.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
-import { useToday } from '../hooks/today.hook';
+import { useToday } from '@/infrastructure/session/today.hook';
 
 const DAY_COUNT = 7;
 

@@ -44,7 +44,7 @@ function OrderAmounts({ order }: { order: WithId<Order> }): ReactNode {
       {typeof order.paidAmount === 'number' && (
         <Row gap="sm" justify="space-between" wrap>
           <Text variant="secondary" color="textMuted">
-            {t('payment.received', { amount: formatMoney(order.paidAmount) })}
+            {order.paidAmount > 0 && t('payment.received', { amount: formatMoney(order.paidAmount) })}
           </Text>
           <OrderBalance order={order} />
         </Row>

@@ -13,14 +13,27 @@ export interface OrderSelection {
   status: OrderStatus | null;
 }
 
-function CountedViewChip({ view, ...chipProps }: { view: OrderView; isSelected: boolean; onPress: () => void }): ReactNode {
+function CountedViewChip({
+  view,
+  ...chipProps
+}: {
+  view: OrderView;
+  isSelected: boolean;
+  onPress: () => void;
+}): ReactNode {
   const { t } = useTranslation('orders');
   const { data, hasMore } = useOrderList(view);
   const countLabel = hasMore ? isolateLtr(`${data?.length}+`) : data?.length;
   return <Chip {...chipProps} label={[t(`views.${view}`), countLabel].filter(Boolean).join(' ')} />;
 }
 
-export function OrderFilters({ value, onChange }: { value: OrderSelection; onChange: (value: OrderSelection) => void }): ReactNode {
+export function OrderFilters({
+  value,
+  onChange,
+}: {
+  value: OrderSelection;
+  onChange: (value: OrderSelection) => void;
+}): ReactNode {
   const { t } = useTranslation('orders');
   const isWideLayout = useIsWideLayout();
   const Container = isWideLayout ? Row : Column;

@@ -49,7 +49,7 @@ export function OrderFulfillmentField({ conversationId }: { conversationId: stri
         </ChipRow>
       </Field>
       {(values.fulfillment === 'delivery' || values.address !== '') && (
-        <FormTextField name="address" label={t('address')} isOptional multiline lineCount={3} />
+        <FormTextField name="address" label={t('address')} isOptional multiline lineCount={2} />
       )}
     </>
   );

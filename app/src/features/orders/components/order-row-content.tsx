@@ -61,18 +61,37 @@ export function OrderRowContent({ order }: { order: Order }): ReactNode {
 
   return isWideLayout ? (
     <Row gap="md">
-      <Column style={styles.order}>{customer}{caption}</Column>
+      <Column style={styles.order}>
+        {customer}
+        {caption}
+      </Column>
       <Column style={styles.items}>{items}</Column>
-      <Column style={styles.due}><OrderDue order={order} /></Column>
-      <Column style={styles.total}>{total}<OrderBalance order={order} /></Column>
-      <Column style={styles.status}><OrderStatusBadge status={order.status} /></Column>
+      <Column style={styles.due}>
+        <OrderDue order={order} />
+      </Column>
+      <Column style={styles.total}>
+        {total}
+        <OrderBalance order={order} />
+      </Column>
+      <Column style={styles.status}>
+        <OrderStatusBadge status={order.status} />
+      </Column>
     </Row>
   ) : (
     <>
-      <Row gap="sm">{customer}{total}</Row>
-      <Row gap="sm" align="flex-start">{items}<OrderBalance order={order} /></Row>
+      <Row gap="sm">
+        {customer}
+        {total}
+      </Row>
+      <Row gap="sm" align="flex-start">
+        {items}
+        <OrderBalance order={order} />
+      </Row>
       <OrderDue order={order} />
-      <Row gap="sm" justify="space-between" wrap>{caption}<OrderStatusBadge status={order.status} /></Row>
+      <Row gap="sm" justify="space-between" wrap>
+        {caption}
+        <OrderStatusBadge status={order.status} />
+      </Row>
     </>
   );
 }

@@ -11,13 +11,28 @@ interface OrdersEmptyStateProps extends OrderSelection {
   onShowAll: () => void;
 }
 
-export function OrdersEmptyState({ view, status, isSearching, createAction, onShowAll }: OrdersEmptyStateProps): ReactNode {
+export function OrdersEmptyState({
+  view,
+  status,
+  isSearching,
+  createAction,
+  onShowAll,
+}: OrdersEmptyStateProps): ReactNode {
   const { t } = useTranslation('orders');
   const filteredProps = { tone: 'neutral', action: { label: t('empty.showAll'), onPress: onShowAll } } as const;
   if (isSearching) return <EmptyState {...filteredProps} icon="search" title={t('empty.noMatch')} />;
-  if (status) return <EmptyState {...filteredProps} icon={ORDER_STATUS_APPEARANCE[status].icon} title={t('empty.filtered')} />;
+  if (status) {
+    return <EmptyState {...filteredProps} icon={ORDER_STATUS_APPEARANCE[status].icon} title={t('empty.filtered')} />;
+  }
   if (view === 'all') {
-    return <EmptyState icon="bag-handle-outline" title={t('empty.title')} message={t('empty.message')} action={createAction} />;
+    return (
+      <EmptyState
+        icon="bag-handle-outline"
+        title={t('empty.title')}
+        message={t('empty.message')}
+        action={createAction}
+      />
+    );
   }
   const isDayView = view === 'today' || view === 'tomorrow';
   return (

@@ -76,7 +76,12 @@ export function PreparationSheet({ initialDate, onClose }: { initialDate: LocalD
           rows.length > 0 ? (
             <TextTable label={title} header={header} rows={rows} />
           ) : (
-            <EmptyState icon="list-outline" tone="neutral" title={t('preparation.empty')} message={t('empty.dueHint')} />
+            <EmptyState
+              icon="list-outline"
+              tone="neutral"
+              title={t('preparation.empty')}
+              message={t('empty.dueHint')}
+            />
           )
         }
       </QueryState>

@@ -39,9 +39,11 @@ export function SwipeableRow({
 
   const closeRow = (): void => {
     'worklet';
-    distance.set(withTiming(0, TIMING, (isFinished) => {
-      if (isFinished) scheduleOnRN(onSwipedChange, false);
-    }));
+    distance.set(
+      withTiming(0, TIMING, (isFinished) => {
+        if (isFinished) scheduleOnRN(onSwipedChange, false);
+      }),
+    );
   };
   const panGesture = Gesture.Pan()
     .enabled(actions.length > 0)
@@ -49,7 +51,8 @@ export function SwipeableRow({
     .onStart(() => scheduleOnRN(onSwipedChange, true))
     .onChange(({ changeX }) => distance.set(clamp(distance.get() + openSign * changeX, 0, openDistance)))
     .onEnd(({ translationX }) => {
-      if (openSign * translationX > 0 && distance.get() > ACTION_WIDTH / 2) distance.set(withTiming(openDistance, TIMING));
+      const isOpening = openSign * translationX > 0 && distance.get() > ACTION_WIDTH / 2;
+      if (isOpening) distance.set(withTiming(openDistance, TIMING));
       else closeRow();
     });
   const tapGesture = Gesture.Tap().enabled(isSwiped).onStart(closeRow);
@@ -58,23 +61,23 @@ export function SwipeableRow({
     <View style={styles.row}>
       {/* Buttons in a closed row would be invisible tab stops. */}
       <View style={styles.actions}>
-      {isSwiped &&
-        actions.map(({ label, icon, tone, onPress }) => (
-          <Pressable
-            key={label}
-            feedback="dim"
-            style={[styles.action, { backgroundColor: colors[TONES[tone].foreground] }]}
-            onPress={() => {
-              onSwipedChange(false);
-              onPress();
-            }}
-          >
-            <Icon name={icon} size={22} color="background" />
-            <Text variant="secondary" weight="semibold" color="background" align="center">
-              {label}
-            </Text>
-          </Pressable>
-        ))}
+        {isSwiped &&
+          actions.map(({ label, icon, tone, onPress }) => (
+            <Pressable
+              key={label}
+              feedback="dim"
+              style={[styles.action, { backgroundColor: colors[TONES[tone].foreground] }]}
+              onPress={() => {
+                onSwipedChange(false);
+                onPress();
+              }}
+            >
+              <Icon name={icon} size={22} color="background" />
+              <Text variant="secondary" weight="semibold" color="background" align="center">
+                {label}
+              </Text>
+            </Pressable>
+          ))}
       </View>
       <GestureDetector gesture={Gesture.Race(panGesture, tapGesture)} touchAction="pan-y">
         <Animated.View style={[styles.content, animatedStyle]}>{children}</Animated.View>

@@ -9,8 +9,8 @@ export function formatQuantity({ qty, unit }: Pick<OrderItem, 'qty' | 'unit'>): 
   return unit ? `${qty}\u00A0${isolateText(unit)}` : String(qty);
 }
 
-export function formatOrderItem(item: OrderItem): string {
-  return `${formatQuantity(item)}\u00A0×\u00A0${isolateText(item.name)}`;
+export function formatOrderItem({ qty, unit, name }: OrderItem): string {
+  return unit ? isolateText(`${qty}\u00A0${unit}\u00A0${name}`) : `${qty}\u00A0×\u00A0${isolateText(name)}`;
 }
 
 /** Returns a function that formats an amount in the currency of `order`. */

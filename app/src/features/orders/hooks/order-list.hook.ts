@@ -4,11 +4,12 @@ import type { QueryResult } from '@/components/ui/query-state';
 import { useClockValue } from '@/infrastructure/elapsed-time.hook';
 import { usePagedLiveQuery, type PagedResult } from '@/infrastructure/firestore/live-query.hook';
 import { useProject, useProjectScope } from '@/infrastructure/session/session.hook';
+import { useToday } from '@/infrastructure/session/today.hook';
 import { getViewFilter, VIEW_STATUSES, type OrderView } from '../services/order-views';
 import { getOrdersQuery } from '../services/orders.service';
-import { useToday } from './today.hook';
 
-export type OrderList = QueryResult<WithId<Order>[]> & Pick<PagedResult<Order>, 'hasMore' | 'isLoadingMore' | 'loadMore'>;
+export type OrderList = QueryResult<WithId<Order>[]> &
+  Pick<PagedResult<Order>, 'hasMore' | 'isLoadingMore' | 'loadMore'>;
 
 const NO_ORDERS: WithId<Order>[] = [];
 
@@ -23,7 +24,10 @@ function useOrdersWithStatus(view: OrderView, statuses: OrderStatus[]): OrderLis
 export function useOrderList(view: OrderView, status: OrderStatus | null = null): OrderList {
   const statuses = VIEW_STATUSES[view].filter((candidate) => candidate === (status ?? candidate));
   const open = useOrdersWithStatus(view, statuses.filter(isOpenOrderStatus));
-  const finished = useOrdersWithStatus(view, statuses.filter((candidate) => !isOpenOrderStatus(candidate)));
+  const finished = useOrdersWithStatus(
+    view,
+    statuses.filter((candidate) => !isOpenOrderStatus(candidate)),
+  );
   const isOpenComplete = open.data !== undefined && !open.hasMore;
   const data = useMemo(() => {
     if (!open.data || !isOpenComplete) return open.data;

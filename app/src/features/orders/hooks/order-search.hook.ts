@@ -14,7 +14,9 @@ function parseOrderNumber(text: string): number | null {
 
 /** The longest word of `searchTerm`, or null if it has only digits. */
 function selectNameToken(searchTerm: string): string | null {
-  const words = createQueryTokenSets(searchTerm).at(-1)?.filter((token) => /\D/.test(token));
+  const words = createQueryTokenSets(searchTerm)
+    .at(-1)
+    ?.filter((token) => /\D/.test(token));
   return words?.sort((first, second) => second.length - first.length)[0] ?? null;
 }
 
@@ -30,7 +32,9 @@ export function useOrderSearch(searchTerm: string): OrderList & { isIncomplete: 
   const hasTooManyCustomers = customerIds.length > MAX_SEARCH_CUSTOMER_COUNT;
   const nameToken = hasTooManyCustomers ? selectNameToken(searchTerm) : null;
   const hasCriteria = number !== null || customerIds.length > 0;
-  const candidates = usePagedLiveQuery(hasCriteria ? getOrderSearchQuery(scope, { number, customerIds, nameToken }) : null);
+  const candidates = usePagedLiveQuery(
+    hasCriteria ? getOrderSearchQuery(scope, { number, customerIds, nameToken }) : null,
+  );
   const matches = useMemo(
     () =>
       candidates.data?.filter(
@@ -44,7 +48,9 @@ export function useOrderSearch(searchTerm: string): OrderList & { isIncomplete: 
 
   // A page that adds no row does not make the list request the next one.
   const lastCandidateId = candidates.hasMore ? candidates.data?.at(-1)?.id : undefined;
-  const skippedId = matches?.some((match) => candidates.data?.slice(-SEARCH_PAGE_SIZE).includes(match)) ? undefined : lastCandidateId;
+  const skippedId = matches?.some((match) => candidates.data?.slice(-SEARCH_PAGE_SIZE).includes(match))
+    ? undefined
+    : lastCandidateId;
   const loadNextPage = useEffectEvent(() => candidates.loadMore());
   useEffect(() => {
     if (skippedId) loadNextPage();

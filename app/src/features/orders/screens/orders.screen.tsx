@@ -9,6 +9,7 @@ import { OptionPicker } from '@/components/ui/option-picker';
 import { SearchField } from '@/components/ui/search-field';
 import { Column, Row } from '@/components/ui/stack';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useToday } from '@/infrastructure/session/today.hook';
 import { TabHeader } from '@/navigation/components/tab-header';
 import type { TabScreenProps } from '@/navigation/routes';
 import { useIsWideLayout } from '@/theme/is-wide-layout.hook';
@@ -22,7 +23,6 @@ import { PreparationSheet } from '../components/preparation-sheet';
 import { useOrderList } from '../hooks/order-list.hook';
 import { useOrderSearch } from '../hooks/order-search.hook';
 import { useOrderStatusChange } from '../hooks/order-status.hook';
-import { useToday } from '../hooks/today.hook';
 import { ORDER_STATUS_APPEARANCE } from '../services/order-status';
 
 const ALL_ORDERS: OrderSelection = { view: 'all', status: null };
@@ -66,10 +66,24 @@ export function OrdersScreen({ navigation, route }: TabScreenProps<'Orders'>): R
         }
         toolbar={
           <>
-<Row gap="sm"><Column flex><SearchField value={searchText} onChangeText={(text) => applyFilter(ALL_ORDERS, text)} placeholder={t('search')} /></Column>
-<Button variant="secondary" size="compact" icon={isWideLayout ? 'list-outline' : undefined} label={t(isWideLayout ? 'preparation.title' : 'preparation.shortTitle')} onPress={() => setOpenSheet('preparation')} /></Row>
-<OrderFilters value={selection} onChange={applyFilter} />
-{search.isIncomplete && <Notice message={t('searchIncomplete')} />}
+            <Row gap="sm">
+              <Column flex>
+                <SearchField
+                  value={searchText}
+                  onChangeText={(text) => applyFilter(ALL_ORDERS, text)}
+                  placeholder={t('search')}
+                />
+              </Column>
+              <Button
+                variant="secondary"
+                size="compact"
+                icon={isWideLayout ? 'list-outline' : undefined}
+                label={t(isWideLayout ? 'preparation.title' : 'preparation.shortTitle')}
+                onPress={() => setOpenSheet('preparation')}
+              />
+            </Row>
+            <OrderFilters value={selection} onChange={applyFilter} />
+            {search.isIncomplete && <Notice message={t('searchIncomplete')} />}
           </>
         }
         width="wide"
@@ -93,11 +107,21 @@ export function OrdersScreen({ navigation, route }: TabScreenProps<'Orders'>): R
         onEndReached={orders.loadMore}
         isLoadingMore={orders.isLoadingMore}
         emptyState={
-<OrdersEmptyState {...selection} isSearching={searchTerm !== ''} createAction={createAction} onShowAll={() => applyFilter(ALL_ORDERS)} />
+          <OrdersEmptyState
+            {...selection}
+            isSearching={searchTerm !== ''}
+            createAction={createAction}
+            onShowAll={() => applyFilter(ALL_ORDERS)}
+          />
         }
       >
         {openSheet === 'order' && <OrderSheet onClose={() => setOpenSheet(null)} />}
-{openSheet === 'preparation' && <PreparationSheet initialDate={addLocalDays(today, selection.view === 'tomorrow' ? 1 : 0)} onClose={() => setOpenSheet(null)} />}
+        {openSheet === 'preparation' && (
+          <PreparationSheet
+            initialDate={addLocalDays(today, selection.view === 'tomorrow' ? 1 : 0)}
+            onClose={() => setOpenSheet(null)}
+          />
+        )}
         {openOrderId ? <OrderDetailsSheet orderId={openOrderId} onClose={() => navigation.replaceParams({})} /> : null}
         {menuOrder && (
           <OptionPicker

@@ -23,9 +23,19 @@ export interface OrderFilter {
   limit: number;
 }
 
-export function getOrdersQuery(scope: ProjectScope, { statuses, dueRange, isUnpaid, limit }: OrderFilter): QueryDefinition<WithId<Order>> {
+export function getOrdersQuery(
+  scope: ProjectScope,
+  { statuses, dueRange, isUnpaid, limit }: OrderFilter,
+): QueryDefinition<WithId<Order>> {
   return defineQuery(getProjectCollection(scope, 'orders'), {
-    parameters: ['byFilter', statuses, Number(dueRange?.start ?? 0), Number(dueRange?.end ?? 0), Boolean(isUnpaid), limit],
+    parameters: [
+      'byFilter',
+      statuses,
+      Number(dueRange?.start ?? 0),
+      Number(dueRange?.end ?? 0),
+      Boolean(isUnpaid),
+      limit,
+    ],
     limit,
     build: (orders) =>
       query(
@@ -55,7 +65,10 @@ interface OrderSearch {
 }
 
 /** Matches the orders that meet any one criterion. At least one must be given. */
-export function getOrderSearchQuery(scope: ProjectScope, { number, customerIds, nameToken }: OrderSearch): QueryDefinition<WithId<Order>> {
+export function getOrderSearchQuery(
+  scope: ProjectScope,
+  { number, customerIds, nameToken }: OrderSearch,
+): QueryDefinition<WithId<Order>> {
   const conditions = [
     // A range, so that the query does not sort by a field that has an equality filter.
     ...(number === null ? [] : [and(where('number', '>=', number), where('number', '<=', number))]),

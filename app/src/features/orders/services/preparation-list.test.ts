@@ -3,7 +3,13 @@ import { listPreparationItems, renderTableHtml } from './preparation-list';
 
 it('sums quantities exactly across spellings, keeps units apart, and subtracts ready orders', () => {
   const orders = [
-    { status: 'new', items: [{ name: 'كنافة', unit: 'كيلو', qty: 0.1 }, { name: 'كنافة', unit: 'صحن', qty: 2 }] },
+    {
+      status: 'new',
+      items: [
+        { name: 'كنافة', unit: 'كيلو', qty: 0.1 },
+        { name: 'كنافة', unit: 'صحن', qty: 2 },
+      ],
+    },
     { status: 'ready', items: [{ name: 'كنافه', unit: 'كيلو', qty: 0.2 }] },
   ];
   expect(listPreparationItems(orders)).toEqual([

@@ -5,7 +5,9 @@ export type PreparationItem = ItemTotal & { remainingQty: number };
 
 /** `remainingQty` is the part of `qty` whose orders are not ready yet. */
 export function listPreparationItems(orders: Pick<Order, 'items' | 'status'>[]): PreparationItem[] {
-  const remainingTotals = calculateItemTotals(orders.filter(({ status }) => status === 'new' || status === 'preparing'));
+  const remainingTotals = calculateItemTotals(
+    orders.filter(({ status }) => status === 'new' || status === 'preparing'),
+  );
   const remainingQtyByKey = new Map(remainingTotals.map((total) => [getCatalogItemKey(total), total.qty]));
   return calculateItemTotals(orders).map((total) => ({
     ...total,
@@ -21,7 +23,8 @@ interface PrintableTable {
 }
 
 export function renderTableHtml({ title, direction, rows }: PrintableTable): string {
-  const renderRow = (cells: string[]): string => `<tr>${cells.map((cell) => `<td>${escapeHtml(cell)}</td>`).join('')}</tr>`;
+  const renderRow = (cells: string[]): string =>
+    `<tr>${cells.map((cell) => `<td>${escapeHtml(cell)}</td>`).join('')}</tr>`;
   return `<!doctype html><html dir="${direction}"><meta charset="utf-8"><title>${escapeHtml(title)}</title>
 <style>
   body { font: 14pt system-ui, sans-serif; margin: 1cm; }

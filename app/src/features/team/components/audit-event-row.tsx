@@ -55,6 +55,9 @@ const EVENT_TILES: Record<AuditEventType, { icon: IconName; tone: Tone }> = {
   catalog_item_added: { icon: 'pricetags-outline', tone: 'success' },
   catalog_item_updated: { icon: 'pricetags-outline', tone: 'primary' },
   catalog_item_deleted: { icon: 'trash-outline', tone: 'danger' },
+  orders_exported: { icon: 'share-outline', tone: 'warning' },
+  appointments_exported: { icon: 'share-outline', tone: 'warning' },
+  customers_exported: { icon: 'share-outline', tone: 'warning' },
   catalog_imported: { icon: 'download-outline', tone: 'primary' },
 };
 

@@ -182,6 +182,7 @@ export const teamAr: ArabicTranslations<typeof teamEn> = {
       channels: 'القنوات',
       faq: 'الأسئلة الشائعة',
       catalog: 'قائمة الأسعار',
+      exports: 'التصدير',
     },
     values: { yes: 'نعم', no: 'لا', closed: 'مغلق' },
     fields: {
@@ -231,6 +232,9 @@ export const teamAr: ArabicTranslations<typeof teamEn> = {
       channel_disconnected: 'فُصلت قناة {{subject}} بواسطة {{actor}}',
       channel_assistant_enabled: 'شُغّل المساعد في قناة {{subject}} بواسطة {{actor}}',
       channel_assistant_disabled: 'أُوقف المساعد في قناة {{subject}} بواسطة {{actor}}',
+      orders_exported: 'صُدّرت الطلبات للفترة {{subject}} بواسطة {{actor}}',
+      appointments_exported: 'صُدّرت المواعيد للفترة {{subject}} بواسطة {{actor}}',
+      customers_exported: 'صُدّرت قائمة العملاء للفترة {{subject}} بواسطة {{actor}}',
       business_details_updated: 'عُدّلت بيانات النشاط بواسطة {{actor}}',
       business_hours_updated: 'عُدّلت ساعات العمل بواسطة {{actor}}',
       business_info_updated: 'عُدّلت معلومات النشاط بواسطة {{actor}}',

@@ -171,6 +171,7 @@ export const teamEn = {
       channels: 'Channels',
       faq: 'FAQ',
       catalog: 'Price list',
+      exports: 'Exports',
     } satisfies Record<AuditCategory, string>,
     values: { yes: 'Yes', no: 'No', closed: 'Closed' },
     fields: {
@@ -218,6 +219,9 @@ export const teamEn = {
       channel_disconnected: '{{actor}} disconnected the channel {{subject}}.',
       channel_assistant_enabled: '{{actor}} turned the assistant on for {{subject}}.',
       channel_assistant_disabled: '{{actor}} turned the assistant off for {{subject}}.',
+      orders_exported: '{{actor}} exported the orders of {{subject}}.',
+      appointments_exported: '{{actor}} exported the appointments of {{subject}}.',
+      customers_exported: '{{actor}} exported the customers of {{subject}}.',
       business_details_updated: '{{actor}} changed the business details.',
       business_hours_updated: '{{actor}} changed the opening hours.',
       business_info_updated: '{{actor}} changed the business info.',

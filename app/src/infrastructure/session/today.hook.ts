@@ -1,6 +1,6 @@
 import { getLocalDate, type LocalDate } from '@tafaddal/domain';
-import { useClockValue } from '@/infrastructure/elapsed-time.hook';
-import { useProject } from '@/infrastructure/session/session.hook';
+import { useClockValue } from '../elapsed-time.hook';
+import { useProject } from './session.hook';
 
 /** The date in the project's timezone. It changes at midnight on a screen that stays open. */
 export function useToday(): LocalDate {
