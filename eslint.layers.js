@@ -11,7 +11,7 @@ const SERVER_LAYERS = [
   ['features/conversations', 'features/imports'],
   ['features/alerts', 'features/appointments', 'features/consent', 'features/orders', 'features/webchat'],
   ['features/auto-reply', 'features/team'],
-  ['features/assistant', 'features/lifecycle', 'features/meta-webhook'],
+  ['features/assistant', 'features/erasure', 'features/lifecycle', 'features/meta-webhook'],
   ['migration'],
 ];
 

@@ -30,6 +30,7 @@ export const LIMITS = {
   staffWithoutAccountCount: 200,
   timeOffPerStaff: 50,
   appointmentNoteLength: 1000,
+  conversationsPerErasureCheck: 500,
   channelCount: 20,
   /** Firestore allows 30 disjunctions in a query, and a list of conversations needs up to 3 for each channel. */
   channelsPerGrant: 10,

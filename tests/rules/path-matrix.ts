@@ -134,6 +134,7 @@ export const PATH_MATRIX: PathRow[] = [
   { path: `${SHOP}/attachments/attachment/chunks/0` },
   { path: `${SHOP}/attachmentUsage/usage` },
   { path: `${SHOP}/counters/orders` },
+  { path: `${SHOP}/erasedMessages/message` },
   { path: `${SHOP}/faqTotals/totals` },
   { path: `${SHOP}/identities/identity` },
   { path: `${SHOP}/linkPreviews/preview` },

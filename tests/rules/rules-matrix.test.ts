@@ -1,5 +1,5 @@
 import { afterAll, expect, it } from 'vitest';
-import { findSourceMatches } from '../support/source-matches';
+import { listServerCollections } from '../support/source-matches';
 import { PATH_MATRIX } from './path-matrix';
 import { RULES_CASES } from './rules-cases';
 import { RULES, startRulesEnvironment } from './rules-environment';
@@ -8,7 +8,7 @@ const environment = await startRulesEnvironment();
 afterAll(() => environment.stop());
 
 it('has a row in PATH_MATRIX for every collection of the server and of the rules', () => {
-  const serverNames = findSourceMatches('functions/src', '.ts', /= defineCollection\b[^(]*\(\s*'(\w+)'/g);
+  const serverNames = listServerCollections();
   const rulesNames = [...RULES.matchAll(/match \S*?(\w*)\/\{[\w=*]+\} \{/g)].map((match) => match[1]);
   const matrixNames = PATH_MATRIX.map(({ path }) => path.split('/').at(-2));
   expect(new Set(matrixNames)).toEqual(new Set([...serverNames, ...rulesNames]));

@@ -31,6 +31,11 @@ export async function takeDatabaseSnapshot({ firebaseProjectId }: TestServer) {
   }
 
   return {
+    /** The collections of the recorded documents whose path or fields contain one of `texts`. */
+    findCollectionsContaining(texts: string[]) {
+      const matches = [...recorded].filter((entry) => texts.some((text) => JSON.stringify(entry).includes(text)));
+      return [...new Set(matches.map(([name]) => name.split('/').at(-2)))].sort();
+    },
     /** Restores the recorded state, and returns the paths of the documents that were created, changed or deleted. */
     async revertChanges() {
       const names = await listChangedNames();

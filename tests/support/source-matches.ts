@@ -10,3 +10,7 @@ export function findSourceMatches(directory: string, suffix: string, pattern: Re
     .flatMap((file) => [...readFileSync(path.join(absoluteDirectory, file), 'utf8').matchAll(pattern)]);
   return [...new Set(matches.map((match) => match[1]))].sort();
 }
+
+export function listServerCollections() {
+  return findSourceMatches('functions/src', '.ts', /= defineCollection\b[^(]*\(\s*'(\w+)'/g);
+}

@@ -6,3 +6,10 @@ export interface CustomerLink {
   /** The conversation from which the record was created; null for a walk-in. */
   conversationId: string | null;
 }
+
+/** Replaces `customerId` in the records of every erased customer. `saveCustomer` refuses it, so no customer has it. */
+export const ERASED_CUSTOMER_ID = '_erased_';
+
+export function isCustomerErased({ customerId }: Pick<CustomerLink, 'customerId'>): boolean {
+  return customerId === ERASED_CUSTOMER_ID;
+}

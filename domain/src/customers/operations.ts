@@ -1,7 +1,9 @@
 import * as z from 'zod';
+import { LIMITS } from '../limits';
 import { defineOperation } from '../operations/definition';
 import { createLineSchema, idSchema, revisionShape } from '../operations/fields';
 import { CUSTOMER_ACCESS, CUSTOMER_NAME_MAX_LENGTH } from './customer';
+import { ERASED_CUSTOMER_ID } from './customer-link';
 
 export interface CustomerMatch {
   id: string;
@@ -22,7 +24,12 @@ export const customersOperations = {
   }>(),
   saveCustomer: defineOperation(CUSTOMER_ACCESS, {
     ...revisionShape,
-    customerId: idSchema.optional(),
+    customerId: idSchema.refine((id) => id !== ERASED_CUSTOMER_ID).optional(),
     ...customerDetailsSchema.shape,
   }).withOutput<{ customerId: string }>(),
+  eraseCustomer: defineOperation('owner', { customerId: idSchema }),
+  /** Returns those of `conversationIds` that do not exist, so that a device can delete its copies. */
+  findErasedConversations: defineOperation('inbox', {
+    conversationIds: z.array(idSchema).max(LIMITS.conversationsPerErasureCheck),
+  }).withOutput<{ conversationIds: string[] }>(),
 };

@@ -37,6 +37,8 @@ export interface Project extends Revisioned {
   deletionScheduledAt: Date | null;
   /** Set by `deleteProject`. */
   ownDeletionScheduledAt?: Date | null;
+  /** When a customer's erasure last began or ended. A change makes devices delete what they have cached. */
+  lastErasureAt?: Date;
   schemaVersion: number;
   createdAt: Date;
 }

@@ -43,6 +43,8 @@ const AUDIT_EVENT_CATEGORIES = {
   orders_exported: 'exports',
   appointments_exported: 'exports',
   customers_exported: 'exports',
+  /** An event about a customer never names them, because the log outlives their erasure. */
+  customer_erased: 'customers',
 } as const;
 
 export type AuditEventType = keyof typeof AUDIT_EVENT_CATEGORIES;

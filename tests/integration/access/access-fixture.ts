@@ -48,6 +48,7 @@ async function createRecords(server: TestServer, project: TestProject, assigneeI
     channelIds: [channel.id],
     /** Assigned to the owner, and so outside the scope `assigned`, as its customer is. */
     conversationId,
+    conversationIds: [conversationId],
     customerId,
     disclosureId,
     faqEntryId,

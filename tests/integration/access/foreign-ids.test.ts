@@ -24,6 +24,8 @@ const FOREIGN_ID_OUTCOMES = {
   disconnectChannel: { channelId: 'not_found' },
   dismissDeliveryFailures: { conversationId: 'not_found', messageIds: 'succeeded' },
   dismissUnansweredQuestion: { conversationId: 'not_found', messageId: 'succeeded' },
+  eraseCustomer: { customerId: 'succeeded' },
+  findErasedConversations: { conversationIds: 'succeeded' },
   getChannelSetup: { channelId: 'not_found' },
   getMemberImpact: { memberId: 'not_found', channelIds: 'succeeded' },
   inviteMember: { channelIds: 'not_found' },

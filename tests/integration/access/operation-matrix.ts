@@ -189,6 +189,8 @@ export const OPERATION_MATRIX: OperationRow[] = [
   { name: 'getStorageUsage', allowed: OWNER },
   { name: 'deleteOldAttachments', allowed: OWNER, createInput: withFields({ olderThanDays: 30 }) },
 
+  { name: 'eraseCustomer', allowed: OWNER, createInput: withId('customerId') },
+  { name: 'findErasedConversations', allowed: ANY_INBOX, createInput: withId('conversationIds') },
   { name: 'searchCustomers', allowed: ANY_CUSTOMER, createInput: withFields({ query: 'Own' }) },
   {
     name: 'saveCustomer',

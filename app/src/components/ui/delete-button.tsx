@@ -10,9 +10,9 @@ import { showErrorToast } from './toast.store';
 
 interface DeleteButtonProps {
   label: string;
-  confirmation: { title: string; message: string };
+  confirmation: { title: string; message: string; confirmLabel?: string };
   onDelete: () => Promise<unknown>;
-  onClose: () => void;
+  onClose?: () => void;
 }
 
 /** Deletes the record of a sheet after a confirmation, and shows a failure above itself. */
@@ -23,13 +23,13 @@ export function DeleteButton({ label, confirmation, onDelete, onClose }: DeleteB
     onError(failure) {
       if (!hasErrorReason(failure, 'edit_conflict')) return;
       // The sheet holds the outdated record; the list behind it shows the colleague's version.
-      onClose();
+      onClose?.();
       showErrorToast(failure);
     },
   });
 
   async function confirmDeletion(): Promise<void> {
-    const options = { ...confirmation, confirmLabel: t('actions.delete'), isDestructive: true };
+    const options = { confirmLabel: t('actions.delete'), ...confirmation, isDestructive: true };
     if (await requestConfirmation(options)) mutate(undefined, { onSuccess: onClose });
   }
 

@@ -23,7 +23,7 @@ export const DELIVERY_CONCURRENCY = 16;
 export const CLAIM_LIFETIME_MS = 2 * DAY_MS;
 
 /** A subcollection of a user. Each document is also the claim that keeps a repeated task from pushing twice. */
-const NOTIFICATIONS = defineCollection<UserNotification>('notifications');
+export const NOTIFICATIONS = defineCollection<UserNotification>('notifications');
 
 interface NotificationRequest {
   /** The same in every run of one task. */

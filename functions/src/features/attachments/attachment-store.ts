@@ -1,6 +1,7 @@
 import { OperationError, type Project } from '@tafaddal/domain';
-import type { Transaction } from 'firebase-admin/firestore';
+import { GrpcStatus, type Transaction } from 'firebase-admin/firestore';
 import { createHash } from 'node:crypto';
+import { hasGrpcStatus } from '@server/infrastructure/firestore/grpc-status';
 import { readDocument, requireDocument, type Stored } from '@server/infrastructure/firestore/read';
 import { defineCollection, getDocumentRef, type DocumentRef } from '@server/infrastructure/firestore/references';
 import { addStorageUsage, requestStorage } from './storage-quota';
@@ -84,7 +85,11 @@ export function getAttachmentStore(projectRef: DocumentRef<Project>): Attachment
           chunkRef.set({ bytes: bytes.subarray(index * CHUNK_BYTES, (index + 1) * CHUNK_BYTES) }),
         ),
       );
-      await ref.update({ isComplete: true });
+      await ref.update({ isComplete: true }).catch(async (error: unknown) => {
+        // The file was deleted while its chunks were being written.
+        if (hasGrpcStatus(error, GrpcStatus.NOT_FOUND)) await db.recursiveDelete(ref);
+        throw error;
+      });
     },
 
     async requireRecord(id, conversationId, transaction) {

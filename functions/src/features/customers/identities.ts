@@ -1,6 +1,13 @@
 import type { ChannelKind, Project } from '@tafaddal/domain';
+import type { Transaction } from 'firebase-admin/firestore';
 import type { ChannelContact } from '@server/infrastructure/channels/inbound-event';
-import { defineCollection, getDocumentRef, type DocumentRef } from '@server/infrastructure/firestore/references';
+import { readQuery } from '@server/infrastructure/firestore/read';
+import {
+  defineCollection,
+  getCollection,
+  getDocumentRef,
+  type DocumentRef,
+} from '@server/infrastructure/firestore/references';
 import { createHashedId } from '@server/infrastructure/hash';
 
 export interface Identity {
@@ -39,4 +46,12 @@ export function getContactIdentityRefs(
     ? [getIdentityRef(projectRef, kind, phone.slice(1)), getIdentityRef(projectRef, 'phone', phone)]
     : [];
   return [getIdentityRef(projectRef, kind, externalId), ...numberRefs];
+}
+
+export async function findIdentityRefs(
+  { projectRef, customerId }: { projectRef: DocumentRef<Project>; customerId: string },
+  transaction: Transaction,
+): Promise<DocumentRef<Identity>[]> {
+  const identities = getCollection(projectRef, IDENTITIES).where('customerId', '==', customerId);
+  return (await readQuery(identities, transaction)).map(({ ref }) => ref);
 }

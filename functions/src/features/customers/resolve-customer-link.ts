@@ -1,4 +1,4 @@
-import { OperationError, type CustomerLink } from '@tafaddal/domain';
+import { isCustomerErased, OperationError, type CustomerLink } from '@tafaddal/domain';
 import type { MemberRead } from '@server/infrastructure/operations/context';
 import { requireConversation } from '@server/shared/require-conversation';
 import { requireCustomer } from './require-customer';
@@ -35,6 +35,9 @@ export async function resolveCustomerLink(
   input: CustomerLinkInput,
   storedLink: CustomerLink | null,
 ): Promise<CustomerLink> {
+  if (storedLink && isCustomerErased(storedLink) && isCustomerErased(input)) {
+    return { customerId: input.customerId, customerName: null, customerPhone: null, conversationId: null };
+  }
   const customer = await requireCustomer(context, input.customerId);
   const conversationId = await resolveConversationId(context, input, storedLink);
   return { customerId: customer.id, customerName: customer.name, customerPhone: customer.phone, conversationId };

@@ -1,9 +1,9 @@
-import { findFirstLink, hasRemoteImage, HOUR_MS, type LinkPreview } from '@tafaddal/domain';
+import { findFirstLink, hasRemoteImage, HOUR_MS, type LinkPreview, type Project } from '@tafaddal/domain';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import * as logger from 'firebase-functions/logger';
 import { CONVERSATIONS, MESSAGES } from '@server/infrastructure/firestore/collections';
 import { readDocument } from '@server/infrastructure/firestore/read';
-import { defineCollection, getDocumentRef } from '@server/infrastructure/firestore/references';
+import { defineCollection, getDocumentRef, type DocumentRef } from '@server/infrastructure/firestore/references';
 import { createHashedId } from '@server/infrastructure/hash';
 import { FetchError } from '@server/infrastructure/http/fetch-error';
 import { defineTaskHandler, type TaskContext } from '@server/infrastructure/tasks/task-handler';
@@ -12,11 +12,20 @@ import { BUILD_LINK_PREVIEW } from './tasks';
 
 const CACHE_LIFETIME_MS = HOUR_MS;
 
+interface CachedPreview {
+  preview: LinkPreview | null;
+  expiresAt: Date;
+}
+
 /** Failures are cached too, so that neither a repeated link nor a repeated task fetches a page again. */
-const LINK_PREVIEWS = defineCollection<{ preview: LinkPreview | null; expiresAt: Date }>('linkPreviews');
+const LINK_PREVIEWS = defineCollection<CachedPreview>('linkPreviews');
+
+export function getCachedPreviewRef(projectRef: DocumentRef<Project>, url: string): DocumentRef<CachedPreview> {
+  return getDocumentRef(projectRef, LINK_PREVIEWS, createHashedId(url));
+}
 
 async function loadLinkPreview(context: TaskContext<object>, url: string): Promise<LinkPreview | null> {
-  const cacheRef = getDocumentRef(context.projectRef, LINK_PREVIEWS, createHashedId(url));
+  const cacheRef = getCachedPreviewRef(context.projectRef, url);
   const cached = await readDocument(cacheRef);
   if (cached && cached.expiresAt > context.clock.now() && !hasRemoteImage(cached.preview)) return cached.preview;
   const preview = await fetchLinkPreview(context, url).catch((error: unknown) => {

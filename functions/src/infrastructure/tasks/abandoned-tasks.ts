@@ -10,7 +10,7 @@ import { enqueueTask, type Task } from './task';
 /** A payload may hold a customer's message, so it is not kept for ever. */
 const RETENTION_DAYS = 30;
 
-const ABANDONED_TASKS = defineCollection<Pick<Task, 'type' | 'payload'> & { expiresAt: Date }>('abandonedTasks');
+export const ABANDONED_TASKS = defineCollection<Pick<Task, 'type' | 'payload'> & { expiresAt: Date }>('abandonedTasks');
 
 export function abandonTask(transaction: Transaction, { ref, type, payload }: Stored<Task>, now: Date): void {
   const abandonedRef = getDocumentRef(getParentProjectRef(ref), ABANDONED_TASKS, ref.id);

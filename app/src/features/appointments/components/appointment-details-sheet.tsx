@@ -3,7 +3,7 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryState } from '@/components/ui/query-state';
 import { Sheet } from '@/components/ui/sheet';
-import { useCustomerTitle } from '@/features/customers/hooks/customer-labels.hook';
+import { useLinkedCustomerTitle } from '@/features/customers/hooks/customer-labels.hook';
 import { getProjectDocument } from '@/infrastructure/firestore/collections';
 import { useLiveDocument } from '@/infrastructure/firestore/live-query.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
@@ -21,10 +21,7 @@ export function AppointmentDetailsSheet({ appointmentId, onClose }: AppointmentD
   const { t } = useTranslation('appointments');
   const appointmentQuery = useLiveDocument(getProjectDocument(useProjectScope(), 'appointments', appointmentId));
   const appointment = appointmentQuery.data;
-  const customerTitle = useCustomerTitle({
-    name: appointment?.customerName ?? null,
-    phone: appointment?.customerPhone ?? null,
-  });
+  const customerTitle = useLinkedCustomerTitle(appointment);
   const [isEditing, setIsEditing] = useState(false);
 
   return (

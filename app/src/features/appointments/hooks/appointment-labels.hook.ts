@@ -1,5 +1,5 @@
 import { getAppointmentEnd, isolateText, type Appointment } from '@tafaddal/domain';
-import { useCustomerTitle } from '@/features/customers/hooks/customer-labels.hook';
+import { useLinkedCustomerTitle } from '@/features/customers/hooks/customer-labels.hook';
 import { useStaffNames } from '@/infrastructure/session/directory.hook';
 import { useProjectFormatters } from '@/infrastructure/session/project-formatters.hook';
 
@@ -15,7 +15,7 @@ export function useTimeRangeLabel(appointment: Pick<Appointment, 'start' | 'dura
 }
 
 /** The family member, if any, precedes the customer, so that a truncated title still names who is treated. */
-export function usePatientTitle({ customerName, customerPhone, familyMember }: Appointment): string {
-  const customerTitle = useCustomerTitle({ name: customerName, phone: customerPhone });
-  return familyMember ? `${familyMember} · ${customerTitle}` : customerTitle;
+export function usePatientTitle(appointment: Appointment): string {
+  const customerTitle = useLinkedCustomerTitle(appointment);
+  return appointment.familyMember ? `${appointment.familyMember} · ${customerTitle}` : customerTitle;
 }

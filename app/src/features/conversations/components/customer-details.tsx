@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/text';
 import { showErrorToast } from '@/components/ui/toast.store';
 import { CustomerAppointments } from '@/features/appointments/components/customer-appointments';
 import { CustomerSheet } from '@/features/customers/components/customer-sheet';
+import { EraseCustomerButton } from '@/features/customers/components/erase-customer-button';
 import { useCustomerTitle, usePhoneLabel } from '@/features/customers/hooks/customer-labels.hook';
 import { CustomerOrders } from '@/features/orders/components/customer-orders';
 import { getProjectDocument } from '@/infrastructure/firestore/collections';
@@ -60,6 +61,7 @@ export function CustomerDetails({ conversation }: { conversation: Conversation }
       </Column>
       {canReadOrders && <CustomerOrders customerId={customerId} />}
       {canReadAppointments && <CustomerAppointments customerId={customerId} />}
+      <EraseCustomerButton customerId={customerId} title={title} phoneLabel={phoneLabel} />
       {isEditing && <CustomerSheet customer={{ id: customerId, name, phone }} onClose={() => setIsEditing(false)} />}
     </Column>
   );

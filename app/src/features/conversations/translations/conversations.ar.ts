@@ -56,7 +56,10 @@ export const conversationsAr: ArabicTranslations<typeof conversationsEn> = {
     closedSome: 'أُنهيت: {{closedCount}}. وتُركت لأنها تغيّرت للتو: {{skippedCount}}.',
   },
   noSelection: { title: 'اختر محادثة', message: 'تظهر هنا رسائلها وبيانات العميل.' },
-  notFound: { title: 'هذه المحادثة غير موجودة', message: 'قد تكون في مشروع آخر. اختر محادثة من القائمة.' },
+  notFound: {
+    title: 'هذه المحادثة غير موجودة',
+    message: 'حُذفت بيانات عميلها، أو أنها في مشروع آخر. اختر محادثة من القائمة.',
+  },
   outOfScope: {
     title: 'هذه المحادثة غير متاحة لك',
     message: 'أُنهيت، أو يتابعها زميل أو المساعد. اختر محادثة أخرى من القائمة.',

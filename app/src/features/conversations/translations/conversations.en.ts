@@ -58,7 +58,7 @@ export const conversationsEn = {
   noSelection: { title: 'Choose a conversation', message: 'Its messages and the customer’s details open here.' },
   notFound: {
     title: 'This conversation does not exist',
-    message: 'It may belong to another project. Choose one from the list.',
+    message: 'Its customer was erased, or it belongs to another project. Choose one from the list.',
   },
   outOfScope: {
     title: 'This conversation is not available to you',

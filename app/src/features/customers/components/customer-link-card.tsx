@@ -1,7 +1,7 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import type { CustomerLink } from '@tafaddal/domain';
+import { isCustomerErased, type CustomerLink } from '@tafaddal/domain';
 import { openURL } from 'expo-linking';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Avatar } from '@/components/ui/avatar';
 import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
@@ -11,7 +11,9 @@ import { showErrorToast } from '@/components/ui/toast.store';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useHasAccess } from '@/infrastructure/session/session.hook';
 import type { TabScreenProps } from '@/navigation/routes';
-import { useCustomerTitle, usePhoneLabel } from '../hooks/customer-labels.hook';
+import { useLinkedCustomerTitle, usePhoneLabel } from '../hooks/customer-labels.hook';
+import { CustomerSheet } from './customer-sheet';
+import { EraseCustomerButton } from './erase-customer-button';
 
 /** The customer of an order or appointment, with buttons to call them and to open the linked conversation. */
 export function CustomerLinkCard({ link }: { link: CustomerLink }): ReactNode {
@@ -20,8 +22,11 @@ export function CustomerLinkCard({ link }: { link: CustomerLink }): ReactNode {
   const navigation = useNavigation();
   const openConversationId = useRoute<TabScreenProps<'Conversations'>['route']>().params?.conversationId;
   const canOpenConversation = useHasAccess('inbox') && conversationId !== openConversationId;
-  const title = useCustomerTitle({ name, phone });
+  const title = useLinkedCustomerTitle(link);
   const phoneLabel = usePhoneLabel(name ? phone : null);
+  const [isEditing, setIsEditing] = useState(false);
+  // A conversation has the customer's details; a walk-in has only this card.
+  const canEdit = !conversationId && !isCustomerErased(link);
 
   return (
     <Card>
@@ -51,7 +56,15 @@ export function CustomerLinkCard({ link }: { link: CustomerLink }): ReactNode {
             onPress={() => navigation.navigate('Conversation', { conversationId })}
           />
         )}
+        {canEdit && (
+          <IconButton icon="id-card-outline" variant="tinted" label={t('details')} onPress={() => setIsEditing(true)} />
+        )}
       </Row>
+      {canEdit && isEditing && (
+        <CustomerSheet customer={{ id: customerId, name, phone }} onClose={() => setIsEditing(false)}>
+          <EraseCustomerButton customerId={customerId} title={title} phoneLabel={phoneLabel} />
+        </CustomerSheet>
+      )}
     </Card>
   );
 }

@@ -16,9 +16,11 @@ interface CustomerSheetProps {
   customer: Partial<CustomerSummary>;
   onSaved?: (customer: CustomerSummary) => void;
   onClose: () => void;
+  /** Rendered below the fields. */
+  children?: ReactNode;
 }
 
-export function CustomerSheet({ customer, onSaved, onClose }: CustomerSheetProps): ReactNode {
+export function CustomerSheet({ customer, onSaved, onClose, children }: CustomerSheetProps): ReactNode {
   const { t } = useTranslation('customers');
   const saveCustomer = useOperation('saveCustomer');
   const { id, name = null, phone = null } = customer;
@@ -42,6 +44,7 @@ export function CustomerSheet({ customer, onSaved, onClose }: CustomerSheetProps
     <FormSheet form={form} title={t(customer.id ? 'editCustomer' : 'newCustomer')} onClose={onClose}>
       <FormTextField name="name" label={t('name')} autoComplete="off" autoFocus />
       <FormTextField name="phone" kind="phone" label={t('phone')} hint={t('phoneHint')} />
+      {children}
     </FormSheet>
   );
 }

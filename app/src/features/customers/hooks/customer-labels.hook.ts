@@ -1,4 +1,4 @@
-import type { ChannelKind } from '@tafaddal/domain';
+import { isCustomerErased, type ChannelKind, type CustomerLink } from '@tafaddal/domain';
 import type { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { useEffect, useMemo } from 'react';
 import { create } from 'zustand';
@@ -38,4 +38,11 @@ export function useCustomerTitle({ name, phone, channelKind }: CustomerIdentity)
   const { t } = useTranslation('customers');
   const phoneLabel = usePhoneLabel(name ? null : phone);
   return name || phoneLabel || t(`unnamed.${channelKind ?? 'other'}`);
+}
+
+/** The title of the customer of an order or appointment. */
+export function useLinkedCustomerTitle(link: Omit<CustomerLink, 'conversationId'> | null | undefined): string {
+  const { t } = useTranslation('customers');
+  const title = useCustomerTitle({ name: link?.customerName ?? null, phone: link?.customerPhone ?? null });
+  return link && isCustomerErased(link) ? t('erasedCustomer') : title;
 }

@@ -12,6 +12,7 @@ export const customersAr: ArabicTranslations<typeof customersEn> = {
   searchPlaceholder: 'ابحث بالاسم أو الرقم',
   noMatch: 'لا يوجد عميل بهذا الاسم أو الرقم',
   newCustomer: 'عميل جديد',
+  details: 'بيانات العميل',
   editCustomer: 'تعديل البيانات',
   name: 'الاسم',
   phone: 'رقم الهاتف',
@@ -20,6 +21,19 @@ export const customersAr: ArabicTranslations<typeof customersEn> = {
   firstSeen: 'أول تواصل: {{date}}',
   openConversation: 'فتح المحادثة',
   showOlder: 'عرض الأقدم',
+  erasedCustomer: 'عميل محذوف',
+  erasure: {
+    action: 'حذف العميل وبياناته',
+    title: 'حذف بيانات {{name}}؟',
+    deleted:
+      'يُحذف الاسم والرقم والمحادثات والملفات عند الفريق كله، ولا يمكن التراجع. إن راسلكم العميل مجدداً ظهر عميلاً جديداً.',
+    kept: {
+      shop: 'تبقى من طلباته أرقامها ومبالغها فقط، ولا تُلغى الطلبات المفتوحة.',
+      clinic: 'يبقى من مواعيده الوقت والموظف والحالة فقط، ولا تُلغى المواعيد القادمة.',
+    },
+    confirm: 'حذف نهائي',
+    done: 'حُذف العميل، ويجري حذف بقية بياناته.',
+  },
   picker: {
     label: 'العميل',
     title: 'اختر العميل',

@@ -12,6 +12,7 @@ export const customersEn = {
   searchPlaceholder: 'Search by name or number',
   noMatch: 'No customer has this name or number',
   newCustomer: 'New customer',
+  details: 'Customer details',
   editCustomer: 'Edit details',
   name: 'Name',
   phone: 'Phone number',
@@ -20,6 +21,19 @@ export const customersEn = {
   firstSeen: 'First contact: {{date}}',
   openConversation: 'Open conversation',
   showOlder: 'Show older',
+  erasedCustomer: 'Erased customer',
+  erasure: {
+    action: 'Erase this customer',
+    title: 'Erase {{name}}?',
+    deleted:
+      'Their name, number, conversations and files are deleted for the whole team. This cannot be undone. If they write again, they are a new customer.',
+    kept: {
+      shop: 'Their orders keep only their figures, and open ones are not cancelled.',
+      clinic: 'Their appointments keep only the time, staff member and status, and upcoming ones are not cancelled.',
+    },
+    confirm: 'Erase for good',
+    done: 'Customer erased. Their remaining data is being deleted.',
+  },
   picker: {
     label: 'Customer',
     title: 'Choose the customer',

@@ -3,7 +3,7 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryState } from '@/components/ui/query-state';
 import { Sheet } from '@/components/ui/sheet';
-import { useCustomerTitle } from '@/features/customers/hooks/customer-labels.hook';
+import { useLinkedCustomerTitle } from '@/features/customers/hooks/customer-labels.hook';
 import { getProjectDocument } from '@/infrastructure/firestore/collections';
 import { useLiveDocument } from '@/infrastructure/firestore/live-query.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
@@ -17,7 +17,7 @@ export function OrderDetailsSheet({ orderId, onClose }: { orderId: string; onClo
   const { formatDateTime } = useProjectFormatters();
   const orderQuery = useLiveDocument(getProjectDocument(useProjectScope(), 'orders', orderId));
   const order = orderQuery.data;
-  const customerTitle = useCustomerTitle({ name: order?.customerName ?? null, phone: order?.customerPhone ?? null });
+  const customerTitle = useLinkedCustomerTitle(order);
   const [isEditing, setIsEditing] = useState(false);
 
   return (

@@ -2,7 +2,7 @@ import type { Order } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { useCustomerTitle } from '@/features/customers/hooks/customer-labels.hook';
+import { useLinkedCustomerTitle } from '@/features/customers/hooks/customer-labels.hook';
 import { useDirection } from '@/infrastructure/i18n/locale.store';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useProjectFormatters } from '@/infrastructure/session/project-formatters.hook';
@@ -39,7 +39,7 @@ export function OrderRowContent({ order }: { order: Order }): ReactNode {
   const isWideLayout = useIsWideLayout();
   const { formatTimestamp } = useProjectFormatters();
   const formatMoney = useOrderMoneyFormatter(order);
-  const customerTitle = useCustomerTitle({ name: order.customerName, phone: order.customerPhone });
+  const customerTitle = useLinkedCustomerTitle(order);
   const itemsSummary = useItemsSummary(order.items);
 
   const customer = (

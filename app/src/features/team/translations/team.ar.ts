@@ -176,6 +176,7 @@ export const teamAr: ArabicTranslations<typeof teamEn> = {
     noMatches: 'لا تغييرات مطابقة',
     clearFilter: 'عرض كل التغييرات',
     categories: {
+      customers: 'العملاء',
       business: 'معلومات النشاط',
       team: 'الفريق',
       ai: 'الذكاء الاصطناعي',
@@ -245,6 +246,7 @@ export const teamAr: ArabicTranslations<typeof teamEn> = {
       catalog_item_added: 'أُضيف «{{subject}}» إلى قائمة الأسعار بواسطة {{actor}}',
       catalog_item_updated: 'عُدّل «{{subject}}» في قائمة الأسعار بواسطة {{actor}}',
       catalog_item_deleted: 'حُذف «{{subject}}» من قائمة الأسعار بواسطة {{actor}}',
+      customer_erased: 'حُذف عميل وبياناته بواسطة {{actor}}',
       catalog_imported: 'استُوردت قائمة أسعار بواسطة {{actor}}',
     },
   },

@@ -165,6 +165,7 @@ export const teamEn = {
     noMatches: 'No matching changes',
     clearFilter: 'Show all changes',
     categories: {
+      customers: 'Customers',
       business: 'Business info',
       team: 'Team',
       ai: 'AI approval',
@@ -232,6 +233,7 @@ export const teamEn = {
       catalog_item_added: '{{actor}} added {{subject}} to the price list.',
       catalog_item_updated: '{{actor}} changed {{subject}} in the price list.',
       catalog_item_deleted: '{{actor}} deleted {{subject}} from the price list.',
+      customer_erased: '{{actor}} erased a customer and their data.',
       catalog_imported: '{{actor}} imported items into the price list.',
     } satisfies Record<AuditEventType, string>,
   },

@@ -3,6 +3,7 @@ import {
   ACTION_PERMISSIONS,
   DAY_MS,
   hasAccess,
+  isCustomerErased,
   OperationError,
   type ActionCustomer,
   type ActionProposal,
@@ -10,8 +11,8 @@ import {
   type AssistantActionKind,
 } from '@tafaddal/domain';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
-import { ASSISTANT_ACTIONS } from '@server/infrastructure/firestore/collections';
-import { readDocument, type Stored } from '@server/infrastructure/firestore/read';
+import { ASSISTANT_ACTIONS, CUSTOMERS } from '@server/infrastructure/firestore/collections';
+import { readDocument, requireDocument, type Stored } from '@server/infrastructure/firestore/read';
 import { getDocumentRef } from '@server/infrastructure/firestore/references';
 import type { MemberRead, MemberTransaction } from '@server/infrastructure/operations/context';
 
@@ -35,9 +36,13 @@ export function assertActionProposed({ id, state }: Stored<AssistantAction>): vo
 }
 
 /** Returns the id of the new action. */
-export function createAction(context: MemberTransaction, draft: ActionDraft): string {
+export async function createAction(context: MemberTransaction, draft: ActionDraft): Promise<string> {
   const { project, caller, transaction, now } = context;
   assertActionPermission(context, draft.kind);
+  // `draft` copies the details of a customer, who may have been erased since it was read.
+  if (!isCustomerErased(draft.payload)) {
+    await requireDocument(getDocumentRef(project.ref, CUSTOMERS, draft.payload.customerId), transaction);
+  }
   const ref = getDocumentRef(project.ref, ASSISTANT_ACTIONS);
   transaction.create(ref, {
     ...draft,

@@ -19,6 +19,7 @@ import { getConversationRef } from '../conversation-ref';
 import { requestAssistantReply } from '../request-assistant-reply';
 import { FETCH_CUSTOMER_NAME } from '../tasks';
 import { appendInboundMessage, getInboundMessageId } from './append-inbound-message';
+import { omitErasedMessages } from './erased-messages';
 import { resolveContact, type SourceChannel } from './resolve-contact';
 
 type Participants = Pick<
@@ -76,7 +77,10 @@ export async function storeInboundMessages(
     const [storedConversation = null, ...storedMessages] = resolvedCustomer.isNew
       ? []
       : await readDocuments([ref, ...messageRefs], transaction);
-    const newEvents = [...eventsById.values()].filter((_event, index) => !storedMessages[index]);
+    const newEvents = await omitErasedMessages(
+      project,
+      [...eventsById.values()].filter((_event, index) => !storedMessages[index]),
+    );
     // A provider's repeated event may predate an edit, whereas a visitor's browser chooses the id itself.
     const reusedMessage = storedMessages.find(
       (message) => message && message.text !== eventsById.get(message.id)?.content.text,

@@ -2,7 +2,7 @@ import type { Order, WithId } from '@tafaddal/domain';
 import { useState, type ReactNode } from 'react';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
-import { useCustomerTitle } from '@/features/customers/hooks/customer-labels.hook';
+import { useLinkedCustomerTitle } from '@/features/customers/hooks/customer-labels.hook';
 import { OrderDetailsSheet } from '@/features/orders/components/order-details-sheet';
 import { OrderStatusBadge } from '@/features/orders/components/order-status-badge';
 import { useOrderSummary } from '@/features/orders/hooks/order-labels.hook';
@@ -13,7 +13,7 @@ import { RecordCard, type ChoiceProps } from './record-card';
 export function OrderCard({ order, onChoose }: ChoiceProps & { order: WithId<Order> }): ReactNode {
   const { t } = useTranslation('orders');
   const direction = useDirection();
-  const customerTitle = useCustomerTitle({ name: order.customerName, phone: order.customerPhone });
+  const customerTitle = useLinkedCustomerTitle(order);
   const summary = useOrderSummary(order);
   const [isOpen, setIsOpen] = useState(false);
   return (

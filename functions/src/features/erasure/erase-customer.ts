@@ -1,0 +1,41 @@
+import { CONVERSATIONS, CUSTOMERS } from '@server/infrastructure/firestore/collections';
+import { readDocument, readQuery } from '@server/infrastructure/firestore/read';
+import { getCollection, getDocumentRef } from '@server/infrastructure/firestore/references';
+import { defineMutation } from '@server/infrastructure/operations/define-operation';
+import { enqueueTask } from '@server/infrastructure/tasks/task';
+import { defineTaskHandler } from '@server/infrastructure/tasks/task-handler';
+import { recordAuditEvent } from '@server/shared/record-audit-event';
+import { ERASURE_RULES } from './erasure-rules';
+import { PURGE_CUSTOMER_DATA } from './tasks';
+
+/** After this commit nothing resolves to the customer, so their next message creates a new one with a new id. */
+export const eraseCustomer = defineMutation('eraseCustomer', async (context) => {
+  const { project, caller, transaction, now } = context;
+  const { customerId } = context.input;
+  // A repeated request succeeds, and is not audited again.
+  if (!(await readDocument(getDocumentRef(project.ref, CUSTOMERS, customerId), transaction))) return;
+
+  const conversations = await readQuery(
+    getCollection(project.ref, CONVERSATIONS).where('customerId', '==', customerId),
+    transaction,
+  );
+  const subject = {
+    customerId,
+    conversations: conversations.map(({ id, channelId, channelKind }) => ({ id, channelId, channelKind })),
+  };
+  const erasureContext = { ...subject, projectRef: project.ref, now };
+  const rootRefs = await Promise.all(
+    Object.values(ERASURE_RULES).map(async (rule) => rule.findRoots?.(erasureContext, transaction) ?? []),
+  );
+  for (const ref of rootRefs.flat()) transaction.delete(ref);
+  transaction.update(project.ref, { lastErasureAt: now });
+  enqueueTask(context, PURGE_CUSTOMER_DATA, { subject });
+  await recordAuditEvent(context, { type: 'customer_erased', actorUserId: caller.userId });
+});
+
+export const purgeCustomerData = defineTaskHandler(PURGE_CUSTOMER_DATA, async ({ clock, projectRef, payload }) => {
+  const context = { ...payload.subject, projectRef, now: clock.now() };
+  for (const rule of Object.values(ERASURE_RULES)) await rule.purge?.(context);
+  // A device may have cached a record between the erasure's start and its purge.
+  await projectRef.update({ lastErasureAt: clock.now() });
+});
