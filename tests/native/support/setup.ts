@@ -6,8 +6,8 @@ jest.mock('@react-native-community/netinfo', () =>
 );
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...jest.requireActual('@gorhom/bottom-sheet/mock') }));
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => 'Swipeable');
-jest.mock('react-native-reanimated', () => ({}));
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
+jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
 jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
 jest.mock('react-native-safe-area-context', () => ({
   ...jest.requireActual('react-native-safe-area-context/jest/mock').default,
