@@ -15,7 +15,7 @@ export interface StaffSchedule {
   timeOff?: TimeOff[];
 }
 
-export function hasTimeOff(date: LocalDate, { timeOff = [] }: StaffSchedule): boolean {
+function hasTimeOff(date: LocalDate, { timeOff = [] }: StaffSchedule): boolean {
   return timeOff.some(({ from, to }) => from <= date && date <= to);
 }
 
