@@ -2,6 +2,8 @@ const MEGABYTE = 1024 * 1024;
 
 export const LIMITS = {
   messageTextLength: 4096,
+  customerNoteLength: 1000,
+  mergesPerCustomer: 20,
   conversationsPerClose: 100,
   failuresPerDismissal: 100,
   attachmentsPerMessage: 5,

@@ -68,6 +68,8 @@ export interface ConversationState {
   trackedResponses?: TrackedResponse[];
   /** Whether a person has replied since the conversation last opened, here or in the provider's own app. */
   hasStaffReply?: boolean;
+  /** While the customer is blocked, the conversation stays `closed`. */
+  isBlocked?: boolean;
 }
 
 /** What the assistant's previous reply was about. */
@@ -95,7 +97,10 @@ export interface Conversation extends ConversationState {
   customerId: string;
   customerName: string | null;
   customerPhone: string | null;
+  customerNote?: string;
   customerExternalId: string;
+  /** The number to which the business wrote first. Staff may since have corrected the customer's. */
+  startedWithPhone?: string | null;
   lastMessageId: string;
   lastMessageAt: Date;
   lastPreview: string;

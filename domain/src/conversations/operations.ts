@@ -26,6 +26,14 @@ export const conversationsOperations = {
     /** Set by the app's send queue: a stored message is left as it is, because only a person may retry a failed one. */
     skipIfStored: z.boolean().optional(),
   }).withOutput<{ deliveryState: DeliveryState }>(),
+  /** Sends a template to a customer's number. `text` is its rendering. */
+  startConversation: defineOperation('inbox', {
+    customerId: idSchema,
+    channelId: idSchema,
+    messageId: idSchema,
+    text: z.string().trim().max(LIMITS.messageTextLength),
+    template: templateUseSchema,
+  }).withOutput<{ conversationId: string; deliveryState: DeliveryState }>(),
   /** The messages stay `failed`, and no longer mark their conversation. */
   dismissDeliveryFailures: defineOperation('inbox', {
     ...conversationShape,

@@ -16,4 +16,9 @@ export interface Customer extends CustomerDetails, Revisioned {
   /** A map, because a Firestore query can combine many equality filters but only one `array-contains`. */
   searchTokens: Record<string, true>;
   firstSeenAt: Date;
+  /** The standing note, which only members see. */
+  note?: string;
+  blocked?: boolean;
+  /** The ids of the deleted customers that were merged into this one. */
+  mergedIds?: string[];
 }

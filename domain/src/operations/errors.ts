@@ -93,6 +93,8 @@ export const conversationsErrors = {
 export const customersErrors = {
   phone_invalid: 'invalid-argument',
   phone_in_use: 'failed-precondition',
+  customer_blocked: 'failed-precondition',
+  customer_phone_required: 'failed-precondition',
   customer_name_or_phone_required: 'invalid-argument',
 } satisfies ErrorTable;
 

@@ -51,6 +51,7 @@ const FOREIGN_ID_OUTCOMES = {
   setChannelAssistant: { channelId: 'not_found' },
   setChannelHidden: { channelId: 'not_found' },
   setOrderStatus: { orderId: 'not_found' },
+  startConversation: { customerId: 'not_found', channelId: 'not_found', messageId: 'succeeded' },
   takeOverConversation: { conversationId: 'not_found' },
   transferOwnership: { memberId: 'not_found' },
   updateMember: { memberId: 'not_found', channelIds: 'not_found' },

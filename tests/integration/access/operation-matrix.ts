@@ -34,6 +34,8 @@ export interface OperationRow {
   createInput?: (fixture: AccessFixture) => object | Promise<object>;
 }
 
+const TEMPLATE_FIELDS = { messageId: 'new', text: '', template: { name: 'follow_up', language: 'ar' } };
+
 const withAnalytics = (audience: string[]) => audience.filter((name) => ANALYTICS.includes(name));
 const withFields = (fields: object) => () => fields;
 const withId =
@@ -176,6 +178,21 @@ export const OPERATION_MATRIX: OperationRow[] = [
   ...createConversationRows('sendMessage', withFields({ messageId: 'reply', text: 'أهلاً' })),
   ...createConversationRows('takeOverConversation'),
   ...createConversationRows('assignConversation', ({ userIds }) => ({ assigneeId: userIds.all })),
+  {
+    name: 'startConversation',
+    allowed: WHOLE_INBOX,
+    createInput: ({ ids: { customerId, channelId } }) => ({ ...TEMPLATE_FIELDS, customerId, channelId }),
+  },
+  {
+    name: 'startConversation',
+    variant: 'customer without a conversation',
+    allowed: INBOX.filter((name) => ALL_CUSTOMERS.includes(name)),
+    createInput: async ({ project, ids: { channelId } }) => ({
+      ...TEMPLATE_FIELDS,
+      ...(await project.owner.call('saveCustomer', { name: null, phone: '+962795550177' })),
+      channelId,
+    }),
+  },
   ...createConversationRows('closeConversation'),
   {
     name: 'closeConversations',

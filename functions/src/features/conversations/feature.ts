@@ -9,7 +9,7 @@ import { replayInboundEvents } from './ingest/replay-inbound-events';
 import { markConversationRead } from './mark-conversation-read';
 import { recoverStalledConversations } from './recover-stalled-conversations';
 import { returnConversationToAssistant } from './return-conversation-to-assistant';
-import { sendMessage } from './send-message';
+import { sendMessage, startConversation } from './send-message';
 import { takeOverConversation } from './take-over-conversation';
 
 export const conversationsFeature: Feature = {
@@ -21,6 +21,7 @@ export const conversationsFeature: Feature = {
     markConversationRead,
     returnConversationToAssistant,
     sendMessage,
+    startConversation,
     takeOverConversation,
   ],
   tasks: [fetchCustomerName, replayInboundEvents],

@@ -5,16 +5,17 @@ import { readDocument, readDocuments, readQuery } from '@server/infrastructure/f
 import { getDocumentRef } from '@server/infrastructure/firestore/references';
 import type { ProjectTransaction } from '@server/infrastructure/operations/context';
 import { getCustomerConversationsQuery } from './customer-conversations';
-import { getContactIdentityRefs } from './identities';
+import { getContactIdentityRefs, toIdentityHolder, type IdentityHolder } from './identities';
 import { updateCustomerDetails } from './write-customer';
 
 /** Moves a customer's identities, number and reply address to `newContact`. Idempotent; reads and then writes. */
 export async function changeCustomerContact(
   context: ProjectTransaction,
-  { customerId, kind }: { customerId: string; kind: ChannelKind },
+  { holder, kind }: { holder: IdentityHolder; kind: ChannelKind },
   { contact, newContact, occurredAt }: ContactChangeEvent,
 ): Promise<void> {
   const { transaction, project } = context;
+  const { customerId } = holder;
   const newRefs = getContactIdentityRefs(project.ref, kind, newContact);
   const [customer, conversations, oldIdentities, [newIdentity]] = await Promise.all([
     readDocument(getDocumentRef(project.ref, CUSTOMERS, customerId), transaction),
@@ -32,7 +33,7 @@ export async function changeCustomerContact(
   }
   if (phoneIdentity) transaction.delete(phoneIdentity.ref);
   // These writes come last, so an id or number that both contacts have stays current.
-  for (const ref of newRefs) transaction.set(ref, { customerId, adoptedAt: occurredAt });
+  for (const ref of newRefs) transaction.set(ref, { ...toIdentityHolder(holder), adoptedAt: occurredAt });
 
   // Another number, which staff saved, is kept.
   if (customer.phone === null || customer.phone === contact.phone) {
@@ -40,6 +41,7 @@ export async function changeCustomerContact(
   }
   const oldIds = [contact.externalId, contact.phone?.slice(1)];
   for (const { ref, customerExternalId } of conversations) {
-    if (oldIds.includes(customerExternalId)) transaction.update(ref, { customerExternalId: newContact.externalId });
+    if (!oldIds.includes(customerExternalId)) continue;
+    transaction.update(ref, { customerExternalId: newContact.externalId, startedWithPhone: null });
   }
 }

@@ -10,8 +10,13 @@ import {
 } from '@server/infrastructure/firestore/references';
 import { createHashedId } from '@server/infrastructure/hash';
 
-export interface Identity {
+export interface IdentityHolder {
   customerId: string;
+  /** Read it with `getConversationKey`. */
+  conversationKey?: string;
+}
+
+export interface Identity extends IdentityHolder {
   /** Set if only a number linked this id to the customer: the channel on which that happened. */
   matchedChannelId?: string;
   /** The time of the provider's notice that gave the customer this id. */
@@ -21,6 +26,18 @@ export interface Identity {
 }
 
 const IDENTITIES = defineCollection<Identity>('identities');
+
+/**
+ * With a channel's id, it determines a conversation's id. It differs from `customerId` after a merge and for a number to
+ * which the business wrote first, so that each address of one customer has its own conversation.
+ */
+export function getConversationKey({ customerId, conversationKey = customerId }: IdentityHolder): string {
+  return conversationKey;
+}
+
+export function toIdentityHolder({ customerId, conversationKey }: IdentityHolder): IdentityHolder {
+  return { customerId, ...(conversationKey && { conversationKey }) };
+}
 
 /** `value` is a provider's customer id, or an E.164 number if `namespace` is `phone`. */
 export function getIdentityRef(

@@ -4,7 +4,13 @@ import type { ChannelContact } from '@server/infrastructure/channels/inbound-eve
 import { CUSTOMERS } from '@server/infrastructure/firestore/collections';
 import { readDocument, readDocuments, type Stored } from '@server/infrastructure/firestore/read';
 import { getDocumentRef, type DocumentRef } from '@server/infrastructure/firestore/references';
-import { getContactIdentityRefs, isIdentifiedByNumber, type Identity } from './identities';
+import {
+  getContactIdentityRefs,
+  isIdentifiedByNumber,
+  toIdentityHolder,
+  type Identity,
+  type IdentityHolder,
+} from './identities';
 
 /** A customer as a channel reports them at `occurredAt`. */
 interface CustomerProfile extends ChannelContact {
@@ -16,12 +22,11 @@ interface CustomerProfile extends ChannelContact {
 interface ResolutionContext {
   projectRef: DocumentRef<Project>;
   transaction?: Transaction;
-  /** A customer's conversation on the profile's channel. */
-  getConversationRef(customerId: string): DocumentRef<Conversation>;
+  /** The conversation of `holder` on the profile's channel. */
+  getConversationRef(holder: IdentityHolder): DocumentRef<Conversation>;
 }
 
-export interface ResolvedCustomer {
-  customerId: string;
+export interface ResolvedCustomer extends IdentityHolder {
   /** If true, `customerId` is a new id that nothing refers to yet. */
   isNew: boolean;
   /** Has no `phone` if the customer has since given that number up. */
@@ -36,11 +41,12 @@ async function matchCandidate(
   { transaction, getConversationRef }: ResolutionContext,
   { externalId, phone }: CustomerProfile,
   candidates: (Identity | null)[],
-): Promise<string | undefined> {
-  for (const customerId of new Set(candidates.flatMap((identity) => identity?.customerId ?? []))) {
-    const senderId = (await readDocument(getConversationRef(customerId), transaction))?.customerExternalId;
+): Promise<Identity | undefined> {
+  for (const identity of candidates) {
+    if (!identity || identity !== candidates.find((other) => other?.customerId === identity.customerId)) continue;
+    const senderId = (await readDocument(getConversationRef(identity), transaction))?.customerExternalId;
     if (!senderId || senderId === externalId || isIdentifiedByNumber({ externalId: senderId, phone })) {
-      return customerId;
+      return identity;
     }
   }
   return undefined;
@@ -54,23 +60,23 @@ export async function resolveCustomer(context: ResolutionContext, profile: Custo
   const storedIdentities = await readDocuments(refs, transaction);
   const [alias] = storedIdentities;
   if (alias?.replacedAt && (occurredAt < alias.replacedAt || !isIdentifiedByNumber(profile))) {
-    return { customerId: alias.customerId, isNew: false, profile: { ...profile, phone: null }, identityWrites: [] };
+    return { ...toIdentityHolder(alias), isNew: false, profile: { ...profile, phone: null }, identityWrites: [] };
   }
 
   const identities = storedIdentities.map((identity) => (identity?.replacedAt ? null : identity));
   const [ownIdentity, digitsIdentity] = identities;
   const isConfirmed = ownIdentity && (ownIdentity.matchedChannelId ?? channelId) === channelId;
-  const matchedId = isConfirmed ? ownIdentity.customerId : await matchCandidate(context, profile, identities);
-  const customerId = matchedId ?? getDocumentRef(projectRef, CUSTOMERS).id;
-  const formerHolderId = matchedId ? undefined : (digitsIdentity ?? ownIdentity)?.customerId;
+  const match = isConfirmed ? ownIdentity : await matchCandidate(context, profile, identities);
+  const holder = toIdentityHolder(match ?? { customerId: getDocumentRef(projectRef, CUSTOMERS).id });
+  const formerHolderId = match ? undefined : (digitsIdentity ?? ownIdentity)?.customerId;
   const identityWrites = refs.flatMap((ref, index) => {
     const holderId = identities[index]?.customerId;
     const isOwnId = index === 0;
-    if (holderId && holderId !== formerHolderId && (matchedId || !isOwnId)) return [];
-    return { ref, identity: { customerId, ...(matchedId && isOwnId && { matchedChannelId: channelId }) } };
+    if (holderId && holderId !== formerHolderId && (match || !isOwnId)) return [];
+    return { ref, identity: { ...holder, ...(match && isOwnId && { matchedChannelId: channelId }) } };
   });
   const formerHolder = formerHolderId
     ? await readDocument(getDocumentRef(projectRef, CUSTOMERS, formerHolderId), transaction)
     : null;
-  return { customerId, isNew: !matchedId, profile, identityWrites, formerHolder };
+  return { ...holder, isNew: !match, profile, identityWrites, formerHolder };
 }

@@ -1,8 +1,9 @@
-import type { Conversation, CustomerDetails } from '@tafaddal/domain';
+import type { Conversation } from '@tafaddal/domain';
 import { CUSTOMERS } from '@server/infrastructure/firestore/collections';
 import { readDocument } from '@server/infrastructure/firestore/read';
 import { getDocumentRef } from '@server/infrastructure/firestore/references';
 import type { ProjectTransaction } from '@server/infrastructure/operations/context';
+import type { CopiedCustomer } from './customer-conversations';
 import { mergeReportedDetails } from './fill-customer-details';
 import type { ResolvedCustomer } from './resolve-customer';
 import { createCustomer, updateCustomerDetails } from './write-customer';
@@ -15,7 +16,7 @@ export async function prepareCustomerUpsert(
   context: ProjectTransaction,
   { customerId, isNew, profile, identityWrites, formerHolder }: ResolvedCustomer,
   conversation: Pick<Conversation, 'customerName' | 'customerPhone'> | null,
-): Promise<CustomerDetails & { writeCustomer(): void }> {
+): Promise<CopiedCustomer & { writeCustomer(): void }> {
   const { transaction, project } = context;
   const ref = getDocumentRef(project.ref, CUSTOMERS, customerId);
   const copiedDetails = conversation && { name: conversation.customerName, phone: conversation.customerPhone };
@@ -36,5 +37,5 @@ export async function prepareCustomerUpsert(
       transaction.update(ref, { channelIds: [...customer.channelIds, profile.channelId] });
     }
   }
-  return { ...details, writeCustomer };
+  return { ...customer, ...details, writeCustomer };
 }

@@ -55,8 +55,8 @@ export async function authenticateVisitor(
   const source: SourceChannel = { ...channel, kind: 'webchat' };
   // A visitor has no verified phone number, so they are never merged into an existing customer.
   const contact = { externalId: id, phone: null, name: null };
-  const { customerId } = await resolveContact(db, source, { contact, occurredAt: clock.now() });
+  const { customerId, conversationKey } = await resolveContact(db, source, { contact, occurredAt: clock.now() });
   const projectRef = getDocumentRef(db, PROJECTS, channel.projectId);
-  const conversationRef = getConversationRef(projectRef, { channelId: channel.channelId, customerId });
+  const conversationRef = getConversationRef(projectRef, { channelId: channel.channelId, customerId, conversationKey });
   return { id, channel: source, contact, customerId, projectRef, conversationRef };
 }

@@ -45,6 +45,8 @@ export const customersAr: ArabicTranslations<typeof customersEn> = {
   errors: {
     phone_invalid: 'رقم الهاتف غير صحيح. تأكد منه أو أضف رمز الدولة.',
     phone_in_use: 'هذا الرقم مسجّل لعميل آخر.',
+    customer_blocked: 'هذا العميل محظور. ألغِ الحظر أولاً.',
+    customer_phone_required: 'أضف رقم هاتف العميل أولاً.',
     customer_name_or_phone_required: 'اكتب اسم العميل أو رقم هاتفه.',
   },
 };

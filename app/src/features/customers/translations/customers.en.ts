@@ -45,6 +45,8 @@ export const customersEn = {
   errors: {
     phone_invalid: 'This phone number is not valid. Check it, or add the country code.',
     phone_in_use: 'Another customer already has this phone number.',
+    customer_blocked: 'This customer is blocked. Unblock them first.',
+    customer_phone_required: 'Add the customer’s phone number first.',
     customer_name_or_phone_required: 'Enter the customer’s name or phone number.',
   } satisfies ErrorTranslations<typeof customersErrors>,
 } as const;

@@ -13,11 +13,11 @@ export function applyContactChange(
   event: ContactChangeEvent,
 ): Promise<void> {
   return db.runTransaction(async (transaction) => {
-    const [project, { customerId, isNew }] = await Promise.all([
+    const [project, holder] = await Promise.all([
       readDocument(getDocumentRef(db, PROJECTS, source.projectId), transaction),
       resolveContact(db, source, event, transaction),
     ]);
-    if (!project || isNew) return;
-    await changeCustomerContact({ transaction, project, now: clock.now() }, { customerId, kind: source.kind }, event);
+    if (!project || holder.isNew) return;
+    await changeCustomerContact({ transaction, project, now: clock.now() }, { holder, kind: source.kind }, event);
   });
 }

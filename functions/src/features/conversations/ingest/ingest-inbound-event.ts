@@ -1,8 +1,9 @@
 import { MINUTE_MS } from '@tafaddal/domain';
-import { getIdentityRef } from '@server/features/customers/identities';
+import { getIdentityRef, toIdentityHolder } from '@server/features/customers/identities';
 import type { InboundEvent } from '@server/infrastructure/channels/inbound-event';
 import type { Dependencies } from '@server/infrastructure/dependencies';
 import { PROJECTS } from '@server/infrastructure/firestore/collections';
+import { createDocumentOnce } from '@server/infrastructure/firestore/create-once';
 import { readDocument } from '@server/infrastructure/firestore/read';
 import { getDocumentRef } from '@server/infrastructure/firestore/references';
 import { enqueueTask } from '@server/infrastructure/tasks/task';
@@ -33,16 +34,21 @@ export async function ingestInboundEvent(
   const { projectId, channelId, kind } = source;
   const projectRef = getDocumentRef(db, PROJECTS, projectId);
   // Receipts are most of the webhooks, and the first identity nearly always resolves them.
-  const identity = await readDocument(getIdentityRef(projectRef, kind, event.contact.externalId));
-  const { customerId } = identity ?? (await resolveContact(db, source, event));
-  const conversationRef = getConversationRef(projectRef, { channelId, customerId });
+  const identityRef = getIdentityRef(projectRef, kind, event.contact.externalId);
+  const identity = await readDocument(identityRef);
+  const holder = toIdentityHolder(identity ?? (await resolveContact(db, source, event)));
+  const conversationRef = getConversationRef(projectRef, { channelId, ...holder });
   if (!isReplay && (await deferEventDuringSend(conversationRef, event))) return;
 
   switch (event.type) {
     case 'echo':
     case 'receipt': {
       const match = await matchOutgoingMessage(dependencies, conversationRef, event, kind);
-      if (event.type === 'receipt' && match) await applyReceipt(dependencies, conversationRef, match, event);
+      if (event.type === 'receipt' && match) {
+        // The receipt of a message to a number has the recipient's id, and their reply may have only that.
+        if (!identity) await createDocumentOnce(identityRef, { ...holder, matchedChannelId: channelId });
+        await applyReceipt(dependencies, conversationRef, match, event);
+      }
       if (event.type === 'echo' && !match) {
         const isAutomatic = await followsCustomerMessage(conversationRef, event.occurredAt);
         await batchInboundMessage(dependencies, source, { ...event, isAutomatic });

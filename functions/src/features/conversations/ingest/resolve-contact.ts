@@ -22,7 +22,7 @@ export function resolveContact(
     {
       projectRef,
       transaction,
-      getConversationRef: (customerId) => getConversationRef(projectRef, { channelId, customerId }),
+      getConversationRef: (holder) => getConversationRef(projectRef, { ...holder, channelId }),
     },
     { ...contact, channelId, channelKind: kind, occurredAt },
   );

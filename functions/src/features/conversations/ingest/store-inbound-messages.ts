@@ -1,11 +1,4 @@
-import {
-  CHANNEL_CAPABILITIES,
-  createCustomerMessageEvent,
-  hasProvider,
-  INITIAL_CONVERSATION_STATE,
-  OperationError,
-  type Conversation,
-} from '@tafaddal/domain';
+import { CHANNEL_CAPABILITIES, createCustomerMessageEvent, hasProvider, OperationError } from '@tafaddal/domain';
 import { prepareCustomerUpsert } from '@server/features/customers/upsert-customer';
 import type { MessageEvent } from '@server/infrastructure/channels/inbound-event';
 import type { Dependencies } from '@server/infrastructure/dependencies';
@@ -16,39 +9,12 @@ import type { ProjectTransaction } from '@server/infrastructure/operations/conte
 import { enqueueTask } from '@server/infrastructure/tasks/task';
 import { getChannelRef } from '@server/shared/channel-routes';
 import { getConversationRef } from '../conversation-ref';
+import { createConversation } from '../create-conversation';
 import { requestAssistantReply } from '../request-assistant-reply';
 import { FETCH_CUSTOMER_NAME } from '../tasks';
 import { appendInboundMessage, getInboundMessageId } from './append-inbound-message';
 import { omitErasedMessages } from './erased-messages';
 import { resolveContact, type SourceChannel } from './resolve-contact';
-
-type Participants = Pick<
-  Conversation,
-  'channelId' | 'channelKind' | 'customerId' | 'customerExternalId' | 'customerName' | 'customerPhone'
->;
-
-/** The same transaction must append a message, which sets the `last…` fields. */
-function createConversation(
-  { transaction, project }: ProjectTransaction,
-  ref: DocumentRef<Conversation>,
-  participants: Participants,
-): Stored<Conversation> {
-  const conversation: Conversation = {
-    ...INITIAL_CONVERSATION_STATE,
-    ...participants,
-    projectId: project.id,
-    lastMessageId: '',
-    lastMessageAt: new Date(0),
-    lastPreview: '',
-    lastContentType: 'text',
-    lastSender: 'customer',
-    lastSenderUserId: null,
-    isLastMessageFailed: false,
-    lastCustomerMessageAt: null,
-  };
-  transaction.create(ref, conversation);
-  return { ...conversation, id: ref.id, ref };
-}
 
 /** Stores those of `events` that are new, with their customer and conversation, in one transaction. */
 export async function storeInboundMessages(
@@ -72,7 +38,7 @@ export async function storeInboundMessages(
       customerId: resolvedCustomer.customerId,
       customerExternalId: firstEvent.contact.externalId,
     };
-    const ref = getConversationRef(project.ref, key);
+    const ref = getConversationRef(project.ref, { ...resolvedCustomer, channelId: channel.id });
     const messageRefs = [...eventsById.keys()].map((messageId) => getDocumentRef(ref, MESSAGES, messageId));
     const [storedConversation = null, ...storedMessages] = resolvedCustomer.isNew
       ? []
@@ -99,8 +65,8 @@ export async function storeInboundMessages(
     };
     const customer = await prepareCustomerUpsert(context, resolvedCustomer, storedConversation);
     customer.writeCustomer();
-    const details = { channelKind: channel.kind, customerName: customer.name, customerPhone: customer.phone };
-    let conversation = storedConversation ?? createConversation(context, ref, { ...key, ...details });
+    let conversation =
+      storedConversation ?? createConversation(context, ref, { ...key, channelKind: channel.kind }, customer);
     const { hasProfileLookup } = CHANNEL_CAPABILITIES[channel.kind];
     if (hasProfileLookup && !customer.name && conversation.status === 'closed') {
       enqueueTask(context, FETCH_CUSTOMER_NAME, key);
