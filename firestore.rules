@@ -106,6 +106,10 @@ service cloud.firestore {
       match /conversations/{conversationId} {
         allow read: if canReadAllConversations() || isInInboxScope(resource.data);
 
+        match /activities/{activityId} {
+          allow read: if canReadAllConversations() || isInInboxScope(getConversation(conversationId));
+        }
+
         match /messages/{messageId} {
           allow read: if canReadAllConversations() || isInInboxScope(getConversation(conversationId));
         }

@@ -18,6 +18,7 @@ export type SampleStep =
   | { type: 'answer'; choices: Partial<ReplyPlan> }
   | { type: 'handover'; reason: HandoverReason }
   | { type: 'employee'; userId: TestUserId; text: string; linkTitle?: string }
+  | { type: 'note'; userId: TestUserId; text: string }
   | { type: 'close' };
 
 export interface SampleConversation {
@@ -26,6 +27,7 @@ export interface SampleConversation {
   kind: ChannelKind;
   name: string | null;
   phone?: string;
+  note?: string;
   /** The age of the last step. */
   ageMin: number;
   steps: SampleStep[];
@@ -50,6 +52,6 @@ export interface SampleBusiness extends Pick<Project, 'name' | 'type' | 'timezon
   channels: { kind: ChannelKind; name: string; assistantEnabled: boolean }[];
   conversations: SampleConversation[];
   /** Customers who have no conversation. */
-  walkInCustomers: { id: string; name: string; phone: string }[];
+  walkInCustomers: { id: string; name: string; phone: string; note?: string }[];
   conversationsPerDay: number;
 }

@@ -1,6 +1,8 @@
 import {
+  type Activity,
   type Conversation,
   type ConversationEvent,
+  deriveActivity,
   INITIAL_CONVERSATION_STATE,
   MINUTE_MS,
   transitionConversation,
@@ -8,14 +10,21 @@ import {
 import { appendAnalyticsEvent } from '@tafaddal/functions/src/features/analytics/append-analytics-event';
 import { getConversationRef } from '@tafaddal/functions/src/features/conversations/conversation-ref';
 import { getLastMessageChanges } from '@tafaddal/functions/src/features/conversations/last-message-fields';
+import { getConversationCopies } from '@tafaddal/functions/src/features/customers/customer-conversations';
 import { getIdentityRef } from '@tafaddal/functions/src/features/customers/identities';
+import { ACTIVITIES } from '@tafaddal/functions/src/infrastructure/firestore/collections';
+import { getDocumentRef } from '@tafaddal/functions/src/infrastructure/firestore/references';
 import type { SampleConversation, SampleStep } from './sample-business';
 import type { SeedContext } from './seed-context';
 import { seedMessage } from './seed-message';
 
 type ReplayedFields = Omit<Conversation, 'projectId' | `channel${string}` | `customer${string}`>;
 
-function createEvent(step: SampleStep, inboundSequence: number, isAssistantActive: boolean): ConversationEvent {
+function createEvent(
+  step: Exclude<SampleStep, { type: 'note' }>,
+  inboundSequence: number,
+  isAssistantActive: boolean,
+): ConversationEvent {
   switch (step.type) {
     case 'customer':
       return { type: 'customer_message', isAssistantActive };
@@ -32,11 +41,20 @@ function createEvent(step: SampleStep, inboundSequence: number, isAssistantActiv
 function replaySteps(context: SeedContext, { id, kind, ageMin, steps }: SampleConversation): ReplayedFields {
   const { project, channels } = context;
   const conversationRef = getConversationRef(project.ref, { channelId: kind, customerId: id });
-  const fields = { ...INITIAL_CONVERSATION_STATE } as ReplayedFields;
+  const fields = { ...INITIAL_CONVERSATION_STATE, lastMessageAt: new Date(0) } as ReplayedFields;
+  const writeActivity = (activity: Activity | null): unknown =>
+    activity && context.transaction.create(getDocumentRef(conversationRef, ACTIVITIES), activity);
 
   for (const [index, step] of steps.entries()) {
     const now = new Date(context.now.getTime() - (ageMin + steps.length - 1 - index) * MINUTE_MS);
+    if (step.type === 'note') {
+      writeActivity({ type: 'note', actorUserId: step.userId, text: step.text, createdAt: now });
+      continue;
+    }
     const event = createEvent(step, fields.inboundSequence, channels[kind].assistantEnabled);
+    writeActivity(
+      deriveActivity(fields, event, { actorUserId: 'userId' in step ? step.userId : fields.assigneeId, now }),
+    );
     const { changes, analyticsEvents } = transitionConversation(fields, event, { ...project, now });
     const { inboundSequence } = Object.assign(fields, changes);
     for (const analyticsEvent of analyticsEvents) appendAnalyticsEvent({ ...context, now }, analyticsEvent);
@@ -71,8 +89,7 @@ export function seedConversation(context: SeedContext, sample: SampleConversatio
     channelId: channel.id,
     channelKind: kind,
     customerId,
-    customerName: name,
-    customerPhone: phone,
+    ...getConversationCopies({ name, phone, note: sample.note }),
     customerExternalId,
   });
 }

@@ -20,11 +20,11 @@ export function listCustomerLinks({ business, project }: SeedContext): CustomerL
 
 export function seedCustomers({ business, project, transaction, now }: SeedContext): void {
   for (const sample of [...business.conversations, ...business.walkInCustomers]) {
-    const { id: customerId, name, phone = null } = sample;
+    const { id: customerId, name, phone = null, note } = sample;
     const ageMs = 'kind' in sample ? (sample.ageMin + sample.steps.length) * MINUTE_MS : WALK_IN_AGE_MS;
     const channelIds = 'kind' in sample ? [sample.kind] : [];
     const context = { project, transaction, now: new Date(now.getTime() - ageMs) };
-    createCustomer(context, getDocumentRef(project.ref, CUSTOMERS, customerId), { name, phone, channelIds });
+    createCustomer(context, getDocumentRef(project.ref, CUSTOMERS, customerId), { name, phone, note, channelIds });
     if (phone) transaction.create(getIdentityRef(project.ref, 'phone', phone), { customerId });
   }
 }

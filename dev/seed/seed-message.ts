@@ -25,7 +25,7 @@ interface MessageContext extends SeedContext {
   inboundSequence: number;
 }
 
-type MessageStep = Exclude<SampleStep, { type: 'close' }>;
+type MessageStep = Exclude<SampleStep, { type: 'close' | 'note' }>;
 
 /** The functions download the file from the fake Graph API, as they would after a webhook. */
 function seedMedia(context: MessageContext, type: 'photo' | 'voice'): Partial<Message> {

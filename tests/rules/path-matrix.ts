@@ -73,6 +73,8 @@ export const PATH_MATRIX: PathRow[] = [
     get: INBOX,
     list: ALL_CONVERSATIONS,
   },
+  { path: `${SHOP}/conversations/bot/activities/note`, get: WHOLE_INBOX, list: WHOLE_INBOX },
+  { path: `${SHOP}/conversations/waiting/activities/note`, get: INBOX, list: INBOX },
   { path: `${SHOP}/conversations/waiting/messages/message`, get: INBOX, list: INBOX },
   {
     path: `${SHOP}/conversations/own`,

@@ -7,6 +7,7 @@ export const CLINIC_CONVERSATIONS: SampleConversation[] = [
     kind: 'whatsapp',
     name: 'هلا المجالي',
     phone: '+962790000201',
+    note: 'حساسية من البنسلين',
     ageMin: 2,
     steps: [
       receiveMessage('قديش تنظيف الأسنان؟'),

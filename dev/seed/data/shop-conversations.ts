@@ -1,5 +1,5 @@
 import type { SampleConversation } from '../sample-business';
-import { CLOSE_STEP, receiveMessage, sendAnswer, sendFaqAnswer, sendHoldingLine, sendReply } from './steps';
+import { addNote, CLOSE_STEP, receiveMessage, sendAnswer, sendFaqAnswer, sendHoldingLine, sendReply } from './steps';
 
 export const SHOP_CONVERSATIONS: SampleConversation[] = [
   {
@@ -7,6 +7,7 @@ export const SHOP_CONVERSATIONS: SampleConversation[] = [
     kind: 'whatsapp',
     name: 'نور الشريف',
     phone: '+962790000101',
+    note: 'تفضّل القطر على جنب',
     ageMin: 1,
     steps: [
       receiveMessage('مرحبا، بكم كيلو الكنافة عندكم؟'),
@@ -21,6 +22,7 @@ export const SHOP_CONVERSATIONS: SampleConversation[] = [
         'أهلاً نور، سجّلت الطلب. وهاي قائمتنا إذا حابة تضيفي شي: https://rayhan.example/menu',
         'قائمة حلويات الريحان وأسعارها',
       ),
+      addNote('sales', 'بقي عليها 5 دنانير من الطلب السابق.'),
       receiveMessage('ضيفي علبة برازق لو سمحتِ'),
       sendReply('sales', 'تم. المجموع 28.50 دينار والتوصيل علينا 🌿'),
     ],

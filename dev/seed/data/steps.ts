@@ -26,3 +26,7 @@ export function sendHoldingLine(reason: HandoverReason): SampleStep {
 export function sendReply(userId: TestUserId, text: string, linkTitle?: string): SampleStep {
   return { type: 'employee', userId, text, linkTitle };
 }
+
+export function addNote(userId: TestUserId, text: string): SampleStep {
+  return { type: 'note', userId, text };
+}

@@ -56,6 +56,7 @@ export function deriveNotificationTriggers({
   after,
   actorId,
 }: ConversationChange): NotificationTrigger[] {
+  if (after.isBlocked) return [];
   const triggers: NotificationTrigger[] = [];
   if (event.type === 'reply_failed' && event.senderId) {
     triggers.push({ kind: 'failedReplies', userId: event.senderId });

@@ -12,6 +12,8 @@ const templateUseSchema = z.object({
 
 const conversationShape = { conversationId: idSchema };
 
+const noteSchema = z.object({ noteId: idSchema, text: z.string().trim().min(1).max(LIMITS.messageTextLength) });
+
 /** The conversation's `inboundSequence` as the caller's screen showed it. */
 const lastSeenSequenceSchema = z.int().min(0).optional();
 
@@ -40,7 +42,12 @@ export const conversationsOperations = {
     messageIds: z.array(idSchema).min(1).max(LIMITS.failuresPerDismissal),
   }),
   takeOverConversation: defineOperation('inbox', conversationShape),
-  assignConversation: defineOperation('inbox', { ...conversationShape, assigneeId: idSchema }),
+  assignConversation: defineOperation('inbox', {
+    ...conversationShape,
+    assigneeId: idSchema,
+    note: noteSchema.optional(),
+  }),
+  addNote: defineOperation('inbox', { ...conversationShape, ...noteSchema.shape }),
   returnConversationToAssistant: defineOperation('inbox', conversationShape),
   closeConversation: defineOperation('inbox', { ...conversationShape, lastSeenSequence: lastSeenSequenceSchema }),
   /** `skippedIds` stay as they are: each has an unseen message, or is no longer available to the caller. */

@@ -150,6 +150,17 @@ export const enterClosed: TransitionStep = (state, { now }) => {
   };
 };
 
+/** It is no resolution. `userId` becomes the assignee if there is none, so that a limited member can undo it. */
+export function enterBlocked(userId: string): TransitionStep {
+  return (state, context) => ({
+    changes: {
+      ...(state.status !== 'closed' && { ...enterClosed(state, context).changes, resolvedByAssistant: false }),
+      isBlocked: true,
+      assigneeId: state.assigneeId ?? userId,
+    },
+  });
+}
+
 /** Gives a `bot` or `assigned` conversation exactly one deadline: to reply, or to close. */
 export const scheduleDeadline: TransitionStep = (state, context) => {
   const { now } = context;

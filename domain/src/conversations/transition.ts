@@ -26,6 +26,7 @@ import {
   addThreshold,
   applyThreshold,
   enterAssigned,
+  enterBlocked,
   enterBot,
   enterClosed,
   enterWaiting,
@@ -108,6 +109,8 @@ export type ConversationEvent =
   | { type: 'return_to_assistant' }
   | { type: 'close'; lastSeenSequence?: number }
   | { type: 'read'; lastSeenSequence?: number }
+  | { type: 'block'; userId: string }
+  | { type: 'unblock' }
   | { type: 'alert_fired' }
   | { type: 'threshold_changed' };
 
@@ -173,7 +176,17 @@ function selectReplyFailedSteps(
   return [...steps, enterWaiting(reason), suppressRepeatedAlert(wait)];
 }
 
+/** A blocked customer's messages are counted, and nothing reopens the conversation. */
+function selectBlockedSteps(event: ConversationEvent): TransitionStep[] {
+  if (event.type === 'assign' || (event.type === 'employee_message' && event.userId)) {
+    throw new OperationError('customer_blocked', `event=${event.type} is not allowed while isBlocked=true`);
+  }
+  if (event.type === 'unblock') return [setFields({ isBlocked: false })];
+  return event.type === 'customer_message' ? [countCustomerMessage(event.editedSequence), markAnswered()] : [];
+}
+
 function selectSteps(state: ConversationState, event: ConversationEvent, context: TransitionContext): TransitionStep[] {
+  if (state.isBlocked) return selectBlockedSteps(event);
   const { status } = state;
   switch (event.type) {
     case 'customer_message':
@@ -197,6 +210,9 @@ function selectSteps(state: ConversationState, event: ConversationEvent, context
       return [revokeResponse(event.messageId), ...selectReplyFailedSteps(state, event, context)];
     case 'reply_confirmed':
       return [markAnswered(event.answeredSequence, event.firstUnseenAt), shortenWait, scheduleDeadline];
+    case 'block':
+      return [enterBlocked(event.userId)];
+    case 'unblock':
     case 'automatic_echo':
       return [];
     case 'assign':

@@ -26,7 +26,12 @@ export const customersOperations = {
     ...revisionShape,
     customerId: idSchema.refine((id) => id !== ERASED_CUSTOMER_ID).optional(),
     ...customerDetailsSchema.shape,
+    /** Undefined keeps the stored note. */
+    note: z.string().trim().max(LIMITS.customerNoteLength).optional(),
   }).withOutput<{ customerId: string }>(),
+  setCustomerBlocked: defineOperation('inbox', { customerId: idSchema, blocked: z.boolean() }),
+  /** Deletes the customer `duplicateId`, whose conversations and records pass to `customerId`. */
+  mergeCustomers: defineOperation(CUSTOMER_ACCESS, { customerId: idSchema, duplicateId: idSchema }),
   eraseCustomer: defineOperation('owner', { customerId: idSchema }),
   /** Returns those of `conversationIds` that do not exist, so that a device can delete its copies. */
   findErasedConversations: defineOperation('inbox', {

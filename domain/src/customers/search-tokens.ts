@@ -34,7 +34,12 @@ function createFullNameToken(words: string): string {
   return `=${words.replaceAll(' ', '')}`;
 }
 
-/** Every prefix of each word in `name`, the whole of `name`, and every substring of `phone`. */
+/** Equal for the usual spellings of one whole word, such as داود and داوود, or سارا and سارة. */
+function createSpellingToken(word: string): string {
+  return `~${word.replace(/([وي])\1+/g, '$1').replace(/(?<=..)اء?$/, 'ه')}`;
+}
+
+/** Every prefix and the spelling token of each word in `name`, the whole of `name`, and every substring of `phone`. */
 export function createSearchTokens({ name, phone }: CustomerDetails): Customer['searchTokens'] {
   const words = normalizeWords(name ?? '');
   const wordVariants = `${words} ${joinCompounds(words)}`
@@ -44,6 +49,8 @@ export function createSearchTokens({ name, phone }: CustomerDetails): Customer['
   const digitSuffixes = [...digits].map((_digit, index) => digits.slice(index));
   const tokens = [...wordVariants, ...digitSuffixes].flatMap(listPrefixes);
   if (words) tokens.push(createFullNameToken(words));
+  const wholeWords = wordVariants.flatMap((word) => (word ? [word, word.replace(/^عبد(?=ال)/, '')] : []));
+  tokens.push(...wholeWords.map(createSpellingToken));
   return Object.fromEntries(tokens.map((token) => [token, true]));
 }
 
@@ -64,7 +71,22 @@ export function createQueryTokenSets(query: string): string[][] {
   return prefixTokens[0] === exactToken ? [[exactToken]] : [[exactToken], [...new Set(prefixTokens)]];
 }
 
-export function matchesCustomerQuery(customer: CustomerDetails, query: string): boolean {
+/** Further sets, for other spellings of `query`. In the second, its last word is still being typed. */
+export function createSpellingTokenSets(query: string): string[][] {
+  const words = joinCompounds(normalizeWords(query)).split(' ');
+  if (!/[ء-ي]/.test(words.join(''))) return [];
+  const tokens = words.map(createSpellingToken);
+  const lastPrefix = words.slice(-1).map(removeArticle).map(removeDialingPrefix);
+  return words.length > 1 ? [tokens, [...tokens.slice(0, -1), ...lastPrefix]] : [tokens];
+}
+
+export function matchesCustomerQuery(
+  customer: CustomerDetails,
+  query: string,
+  extraTokenSets: string[][] = [],
+): boolean {
   const searchTokens = createSearchTokens(customer);
-  return createQueryTokenSets(query).some((tokens) => tokens.every((token) => searchTokens[token] === true));
+  return [...createQueryTokenSets(query), ...extraTokenSets].some((tokens) =>
+    tokens.every((token) => searchTokens[token] === true),
+  );
 }

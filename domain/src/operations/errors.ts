@@ -94,6 +94,9 @@ export const customersErrors = {
   phone_invalid: 'invalid-argument',
   phone_in_use: 'failed-precondition',
   customer_blocked: 'failed-precondition',
+  customer_outside_scope: 'permission-denied',
+  customer_merge_limit_reached: 'resource-exhausted',
+  customer_notes_too_long: 'failed-precondition',
   customer_phone_required: 'failed-precondition',
   customer_name_or_phone_required: 'invalid-argument',
 } satisfies ErrorTable;

@@ -44,6 +44,9 @@ const AUDIT_EVENT_CATEGORIES = {
   appointments_exported: 'exports',
   customers_exported: 'exports',
   /** An event about a customer never names them, because the log outlives their erasure. */
+  customer_blocked: 'customers',
+  customer_unblocked: 'customers',
+  customers_merged: 'customers',
   customer_erased: 'customers',
 } as const;
 
@@ -74,6 +77,8 @@ export interface AuditEvent {
   subject?: AuditIdentity | null;
   /** The subject's e-mail address, or the name of a channel, AI provider or record. Never a secret. */
   subjectLabel: string | null;
+  /** Not a name, because a reader of the log may lack access to the customer. */
+  customerId?: string | null;
   before: Grant | null;
   after: Grant | null;
   changes?: AuditChange[];

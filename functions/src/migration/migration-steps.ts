@@ -1,6 +1,7 @@
 import type { MigrationStep } from './migration-step';
 import { addAuditIdentities } from './steps/add-audit-identities';
 import { encryptChannelSecrets } from './steps/encrypt-channel-secrets';
+import { indexCustomerSpellings } from './steps/index-customer-spellings';
 import { indexOrderNames } from './steps/index-order-names';
 import { dateAttachments, writeStorageQuota } from './steps/prepare-storage';
 import { numberDuplicateStaff } from './steps/number-duplicate-staff';
@@ -12,6 +13,7 @@ export const MIGRATION_STEPS: MigrationStep[] = [
   numberDuplicateStaff,
   replacePreviewImages,
   addAuditIdentities,
+  indexCustomerSpellings,
   indexOrderNames,
   writeStorageQuota,
   dateAttachments,

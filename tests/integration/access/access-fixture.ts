@@ -22,6 +22,8 @@ async function createRecords(server: TestServer, project: TestProject, assigneeI
   await owner.call('assignConversation', { conversationId: own.conversationId, assigneeId });
   await owner.call('takeOverConversation', { conversationId });
   const { customerId, lastMessageId } = await readConversation();
+  const noteId = randomUUID();
+  await owner.call('addNote', { conversationId, noteId, text: 'اتصلي بها' });
   const attachmentId = randomUUID();
   await (
     await createAttachmentsClient(server, project)
@@ -51,9 +53,11 @@ async function createRecords(server: TestServer, project: TestProject, assigneeI
     conversationIds: [conversationId],
     customerId,
     disclosureId,
+    duplicateId: (await own.readConversation()).customerId,
     faqEntryId,
     messageId: lastMessageId,
     messageIds: [lastMessageId],
+    noteId,
     orderId,
     staffId,
     waitingConversationId: waiting.conversationId,

@@ -13,6 +13,7 @@ const { server, project, otherProject, otherIds } = fixture;
  * for a new record, or whose record may already be deleted; it then names a document of the caller's own project.
  */
 const FOREIGN_ID_OUTCOMES = {
+  addNote: { conversationId: 'not_found', noteId: 'succeeded' },
   assignConversation: { conversationId: 'not_found', assigneeId: 'assignee_not_eligible' },
   cancelAction: { actionId: 'not_found' },
   closeConversation: { conversationId: 'not_found' },
@@ -31,6 +32,7 @@ const FOREIGN_ID_OUTCOMES = {
   inviteMember: { channelIds: 'not_found' },
   listMessageTemplates: { channelId: 'not_found' },
   markConversationRead: { conversationId: 'not_found' },
+  mergeCustomers: { customerId: 'not_found', duplicateId: 'not_found' },
   removeMember: { memberId: 'not_found' },
   returnConversationToAssistant: { conversationId: 'not_found' },
   revokeInvitation: { memberId: 'invitation_not_found' },
@@ -50,6 +52,7 @@ const FOREIGN_ID_OUTCOMES = {
   setCatalogItemAvailability: { catalogItemId: 'not_found' },
   setChannelAssistant: { channelId: 'not_found' },
   setChannelHidden: { channelId: 'not_found' },
+  setCustomerBlocked: { customerId: 'not_found' },
   setOrderStatus: { orderId: 'not_found' },
   startConversation: { customerId: 'not_found', channelId: 'not_found', messageId: 'succeeded' },
   takeOverConversation: { conversationId: 'not_found' },

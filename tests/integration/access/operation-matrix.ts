@@ -193,6 +193,19 @@ export const OPERATION_MATRIX: OperationRow[] = [
       channelId,
     }),
   },
+  ...createConversationRows('addNote', withFields({ noteId: 'note', text: 'عليها 50' })),
+  {
+    name: 'setCustomerBlocked',
+    allowed: WHOLE_INBOX,
+    refusals: ['customer_outside_scope'],
+    createInput: withId('customerId', { blocked: true }),
+  },
+  {
+    name: 'mergeCustomers',
+    allowed: WHOLE_INBOX,
+    refusals: ['customer_outside_scope'],
+    createInput: ({ ids: { customerId, duplicateId } }) => ({ customerId, duplicateId }),
+  },
   ...createConversationRows('closeConversation'),
   {
     name: 'closeConversations',

@@ -188,3 +188,24 @@ describe('searchCustomers', async () => {
     );
   });
 });
+
+it('finds other spellings of a name after the exact matches', async () => {
+  const { owner } = await createTestProject(server);
+  for (const name of ['داوود سالم', 'داود خليل', 'سارة علي', 'سارا نمر', 'عبد الرحمن سعد', 'مخبز الرحمن', 'منال']) {
+    await owner.call('saveCustomer', { name, phone: null });
+  }
+  for (const [query, expectedNames] of Object.entries({
+    داود: ['داود خليل', 'داوود سالم'],
+    'داود سا': ['داوود سالم'],
+    سارا: ['سارا نمر', 'سارة علي'],
+    سارة: ['سارة علي', 'سارا نمر'],
+    الرحمن: ['مخبز الرحمن', 'عبد الرحمن سعد'],
+    منة: [],
+  })) {
+    const { customers } = await owner.call('searchCustomers', { query });
+    expect(
+      customers.map(({ name }) => name),
+      query,
+    ).toEqual(expectedNames);
+  }
+});

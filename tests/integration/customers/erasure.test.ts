@@ -72,6 +72,7 @@ it('leaves nothing of a customer in the whole database, and all of another', asy
   const traces = [...ids, 'ubaida', 'quinces', '795550777', renumbered.phone.slice(4)];
   expect(await findCopies(...traces)).toEqual([
     'abandonedTasks',
+    'activities',
     'aiRequests',
     'alerts',
     'assistantActions',

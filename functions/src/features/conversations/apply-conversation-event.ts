@@ -1,4 +1,5 @@
 import {
+  deriveActivity,
   deriveNotificationTriggers,
   transitionConversation,
   type Conversation,
@@ -7,7 +8,9 @@ import {
 import { randomUUID } from 'node:crypto';
 import { NOTIFY_CONVERSATION_CHANGE } from '@server/features/alerts/tasks';
 import { appendAnalyticsEvent } from '@server/features/analytics/append-analytics-event';
+import { ACTIVITIES } from '@server/infrastructure/firestore/collections';
 import type { Stored } from '@server/infrastructure/firestore/read';
+import { getDocumentRef } from '@server/infrastructure/firestore/references';
 import type { ProjectTransaction } from '@server/infrastructure/operations/context';
 import { enqueueTask } from '@server/infrastructure/tasks/task';
 
@@ -25,6 +28,8 @@ export function applyConversationEvent(
   if (conversation.topic && endsTopic) changes.topic = null;
   if (Object.keys(changes).length > 0) transaction.update(conversation.ref, changes);
   for (const analyticsEvent of transition.analyticsEvents) appendAnalyticsEvent(context, analyticsEvent);
+  const activity = deriveActivity(conversation, event, { actorUserId: context.caller?.userId ?? null, now });
+  if (activity) transaction.create(getDocumentRef(conversation.ref, ACTIVITIES), activity);
 
   const after = { ...conversation, ...changes };
   const triggers = deriveNotificationTriggers({ event, before: conversation, after, actorId: context.caller?.userId });

@@ -1,4 +1,5 @@
 import type { Feature } from '@server/infrastructure/feature';
+import { addNote } from './add-note';
 import { assignConversation } from './assign-conversation';
 import { closeConversation } from './close-conversation';
 import { closeConversations } from './close-conversations';
@@ -7,20 +8,25 @@ import { dismissDeliveryFailures } from './dismiss-delivery-failures';
 import { fetchCustomerName } from './ingest/fetch-customer-name';
 import { replayInboundEvents } from './ingest/replay-inbound-events';
 import { markConversationRead } from './mark-conversation-read';
+import { mergeCustomers } from './merge-customers';
 import { recoverStalledConversations } from './recover-stalled-conversations';
 import { returnConversationToAssistant } from './return-conversation-to-assistant';
 import { sendMessage, startConversation } from './send-message';
+import { setCustomerBlocked } from './set-customer-blocked';
 import { takeOverConversation } from './take-over-conversation';
 
 export const conversationsFeature: Feature = {
   operations: [
+    addNote,
     assignConversation,
     closeConversation,
     closeConversations,
     dismissDeliveryFailures,
     markConversationRead,
+    mergeCustomers,
     returnConversationToAssistant,
     sendMessage,
+    setCustomerBlocked,
     startConversation,
     takeOverConversation,
   ],

@@ -1,7 +1,7 @@
 import type { ChannelKind, Project } from '@tafaddal/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { ChannelContact } from '@server/infrastructure/channels/inbound-event';
-import { readQuery } from '@server/infrastructure/firestore/read';
+import { readQuery, type Stored } from '@server/infrastructure/firestore/read';
 import {
   defineCollection,
   getCollection,
@@ -65,10 +65,9 @@ export function getContactIdentityRefs(
   return [getIdentityRef(projectRef, kind, externalId), ...numberRefs];
 }
 
-export async function findIdentityRefs(
+export function findIdentities(
   { projectRef, customerId }: { projectRef: DocumentRef<Project>; customerId: string },
   transaction: Transaction,
-): Promise<DocumentRef<Identity>[]> {
-  const identities = getCollection(projectRef, IDENTITIES).where('customerId', '==', customerId);
-  return (await readQuery(identities, transaction)).map(({ ref }) => ref);
+): Promise<Stored<Identity>[]> {
+  return readQuery(getCollection(projectRef, IDENTITIES).where('customerId', '==', customerId), transaction);
 }

@@ -1,5 +1,17 @@
 import { findRegion, normalizeDigits, OperationError, removeInvisibleCharacters } from '@tafaddal/domain';
-import { parsePhoneNumberFromString, type CountryCode } from 'libphonenumber-js';
+import {
+  getExampleNumber,
+  parsePhoneNumberFromString,
+  type CountryCode,
+  type PhoneNumber,
+} from 'libphonenumber-js/max';
+import mobileExamples from 'libphonenumber-js/mobile/examples';
+
+/** Operators open new mobile ranges before the library's metadata lists them. */
+function hasMobileFormat({ country, nationalNumber }: PhoneNumber): boolean {
+  const example = country && getExampleNumber(country, mobileExamples)?.nationalNumber;
+  return nationalNumber.length === example?.length && nationalNumber[0] === example[0];
+}
 
 /** The E.164 form of `text`, or null. A local number belongs to the country of the project's `timezone`. */
 export function normalizePhone(text: string, timezone: string): string | null {
@@ -9,8 +21,7 @@ export function normalizePhone(text: string, timezone: string): string | null {
     parsePhoneNumberFromString(candidate, { defaultCountry, extract: false }),
   );
   if (!asTyped?.isValid() && asInternational?.isValid()) return asInternational.number;
-  // Only the length is required, because operators open new ranges before the library's metadata lists them.
-  return asTyped?.isPossible() ? asTyped.number : null;
+  return asTyped && (asTyped.isValid() || hasMobileFormat(asTyped)) ? asTyped.number : null;
 }
 
 /** Returns null for an empty `text`, and throws `phone_invalid` for one that is not a phone number. */

@@ -1,4 +1,4 @@
-import { isCustomerErased, OperationError, type CustomerLink } from '@tafaddal/domain';
+import { isCustomerErased, OperationError, type Customer, type CustomerLink, type WithId } from '@tafaddal/domain';
 import type { MemberRead } from '@server/infrastructure/operations/context';
 import { requireConversation } from '@server/shared/require-conversation';
 import { requireCustomer } from './require-customer';
@@ -11,10 +11,12 @@ interface CustomerLinkInput {
 
 async function resolveConversationId(
   context: MemberRead,
-  { customerId, conversationId }: CustomerLinkInput,
+  { id: customerId, mergedIds = [] }: WithId<Customer>,
+  { conversationId }: CustomerLinkInput,
   storedLink: CustomerLink | null,
 ): Promise<string | null> {
-  const storedId = storedLink?.customerId === customerId ? storedLink.conversationId : null;
+  const storedId =
+    storedLink && [customerId, ...mergedIds].includes(storedLink.customerId) ? storedLink.conversationId : null;
   // The stored id is not authorized again, because a member without `inbox` may edit the record.
   if (conversationId === undefined || conversationId === storedId) return storedId;
   if (conversationId === null) return null;
@@ -39,6 +41,6 @@ export async function resolveCustomerLink(
     return { customerId: input.customerId, customerName: null, customerPhone: null, conversationId: null };
   }
   const customer = await requireCustomer(context, input.customerId);
-  const conversationId = await resolveConversationId(context, input, storedLink);
+  const conversationId = await resolveConversationId(context, customer, input, storedLink);
   return { customerId: customer.id, customerName: customer.name, customerPhone: customer.phone, conversationId };
 }

@@ -39,7 +39,8 @@ export const saveCustomer = defineMutation('saveCustomer', async (context) => {
   const ref = getDocumentRef(project.ref, CUSTOMERS, input.customerId);
   const customer = input.customerId ? await readDocument(ref, transaction) : null;
   if (customer) await assertCanReadCustomer(context, customer.id);
-  const details = reviseFields(customer, { name, phone }, input.expectedRevision);
+  const fields = { name, phone, ...(input.note !== undefined && { note: input.note }) };
+  const details = reviseFields(customer && { note: '', ...customer }, fields, input.expectedRevision);
   await movePhoneIdentity(context, ref.id, { oldPhone: customer?.phone ?? null, newPhone: phone });
   if (customer) updateCustomerDetails(context, customer, details);
   else createCustomer(context, ref, { ...details, channelIds: [] });

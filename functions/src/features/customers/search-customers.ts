@@ -1,6 +1,7 @@
 import {
   canReadAllCustomers,
   createQueryTokenSets,
+  createSpellingTokenSets,
   matchesCustomerQuery,
   type CustomerDetails,
   type CustomerMatch,
@@ -27,10 +28,14 @@ function selectDistinctCustomers<Item extends Candidate>(items: Item[]): Item[] 
 }
 
 /** Equality filters without an order need no composite index: Firestore merges the single-field indexes. */
-async function queryByTokens({ project }: ProjectAuthorization, query: string): Promise<Candidate[]> {
+async function queryByTokens(
+  { project }: ProjectAuthorization,
+  query: string,
+  extraTokenSets: string[][],
+): Promise<Candidate[]> {
   const tokenSets = [normalizePhone(query, project.timezone) ?? '', query].flatMap(createQueryTokenSets);
   const results = await Promise.all(
-    tokenSets.map((tokens) => {
+    [...tokenSets, ...extraTokenSets].map((tokens) => {
       const filters = tokens.map((token) => Filter.where(new FieldPath('searchTokens', token), '==', true));
       return readQuery(
         getCollection(project.ref, CUSTOMERS)
@@ -42,7 +47,11 @@ async function queryByTokens({ project }: ProjectAuthorization, query: string): 
   return selectDistinctCustomers(results.flat());
 }
 
-async function scanInboxScope({ project, caller }: ProjectAuthorization, query: string): Promise<Candidate[]> {
+async function scanInboxScope(
+  { project, caller }: ProjectAuthorization,
+  query: string,
+  extraTokenSets: string[][],
+): Promise<Candidate[]> {
   const conversations = await readQuery(
     limitToInboxScope(getCollection(project.ref, CONVERSATIONS), caller)
       .orderBy('lastMessageAt', 'desc')
@@ -55,7 +64,7 @@ async function scanInboxScope({ project, caller }: ProjectAuthorization, query: 
         name: customerName,
         phone: customerPhone,
       }))
-      .filter((candidate) => matchesCustomerQuery(candidate, query)),
+      .filter((candidate) => matchesCustomerQuery(candidate, query, extraTokenSets)),
   );
 }
 
@@ -73,16 +82,20 @@ async function addConversationIds(context: ProjectAuthorization, candidates: Can
 }
 
 /** Up to 30 customers whose name or number matches `query`, within the caller's inbox scope, exact matches first. */
-export async function findCustomers(context: ProjectAuthorization, query: string): Promise<CustomerMatch[]> {
-  const matches = await addConversationIds(context, await queryByTokens(context, query));
+export async function findCustomers(
+  context: ProjectAuthorization,
+  query: string,
+  extraTokenSets: string[][] = [],
+): Promise<CustomerMatch[]> {
+  const matches = await addConversationIds(context, await queryByTokens(context, query, extraTokenSets));
   if (canReadAllCustomers(context.caller)) return matches;
   // Customers outside the caller's scope may have filled the result and displaced those inside it.
   if (matches.length === MAX_RESULT_COUNT) {
-    matches.push(...(await addConversationIds(context, await scanInboxScope(context, query))));
+    matches.push(...(await addConversationIds(context, await scanInboxScope(context, query, extraTokenSets))));
   }
   return selectDistinctCustomers(matches.filter(({ conversationIds }) => conversationIds.length > 0));
 }
 
 export const searchCustomers = defineProcedure('searchCustomers', async (context) => ({
-  customers: await findCustomers(context, context.input.query),
+  customers: await findCustomers(context, context.input.query, createSpellingTokenSets(context.input.query)),
 }));

@@ -1,4 +1,4 @@
-import { createSearchTokens, type Customer, type CustomerDetails } from '@tafaddal/domain';
+import { createSearchTokens, type Customer } from '@tafaddal/domain';
 import { appendAnalyticsEvent } from '@server/features/analytics/append-analytics-event';
 import type { Stored } from '@server/infrastructure/firestore/read';
 import type { DocumentRef } from '@server/infrastructure/firestore/references';
@@ -10,21 +10,30 @@ import { PROPAGATE_CUSTOMER_DETAILS } from './tasks';
 export function createCustomer(
   context: ProjectTransaction,
   ref: DocumentRef<Customer>,
-  { name, phone, channelIds }: Pick<Customer, 'name' | 'phone' | 'channelIds'>,
+  { name, phone, note, channelIds }: Pick<Customer, 'name' | 'phone' | 'note' | 'channelIds'>,
 ): void {
   const { transaction, project, now } = context;
   const searchTokens = createSearchTokens({ name, phone });
-  transaction.create(ref, { projectId: project.id, name, phone, channelIds, searchTokens, firstSeenAt: now });
+  transaction.create(ref, {
+    projectId: project.id,
+    name,
+    phone,
+    ...(note && { note }),
+    channelIds,
+    searchTokens,
+    firstSeenAt: now,
+  });
   appendAnalyticsEvent(context, { type: 'customer_created', occurredAt: now });
 }
 
 export function updateCustomerDetails(
   context: ProjectTransaction,
   customer: Stored<Customer>,
-  { name, phone }: CustomerDetails,
+  { name, phone, note = customer.note }: Pick<Customer, 'name' | 'phone' | 'note'>,
 ): void {
-  if (name === customer.name && phone === customer.phone) return;
-  const fields = reviseFields(customer, { name, phone });
+  const isNoteChanged = (note ?? '') !== (customer.note ?? '');
+  if (name === customer.name && phone === customer.phone && !isNoteChanged) return;
+  const fields = reviseFields(customer, { name, phone, ...(isNoteChanged && { note }) });
   context.transaction.update(customer.ref, { ...fields, searchTokens: createSearchTokens({ name, phone }) });
   enqueueTask(context, PROPAGATE_CUSTOMER_DETAILS, { customerId: customer.id });
 }

@@ -1,6 +1,7 @@
-import { CONVERSATIONS, CUSTOMERS } from '@server/infrastructure/firestore/collections';
-import { readDocument, readQuery } from '@server/infrastructure/firestore/read';
-import { getCollection, getDocumentRef } from '@server/infrastructure/firestore/references';
+import { findCustomer } from '@server/features/customers/require-customer';
+import { CONVERSATIONS } from '@server/infrastructure/firestore/collections';
+import { readQuery } from '@server/infrastructure/firestore/read';
+import { getCollection } from '@server/infrastructure/firestore/references';
 import { defineMutation } from '@server/infrastructure/operations/define-operation';
 import { enqueueTask } from '@server/infrastructure/tasks/task';
 import { defineTaskHandler } from '@server/infrastructure/tasks/task-handler';
@@ -11,10 +12,11 @@ import { PURGE_CUSTOMER_DATA } from './tasks';
 /** After this commit nothing resolves to the customer, so their next message creates a new one with a new id. */
 export const eraseCustomer = defineMutation('eraseCustomer', async (context) => {
   const { project, caller, transaction, now } = context;
-  const { customerId } = context.input;
+  const customer = await findCustomer(context, context.input.customerId);
   // A repeated request succeeds, and is not audited again.
-  if (!(await readDocument(getDocumentRef(project.ref, CUSTOMERS, customerId), transaction))) return;
+  if (!customer) return;
 
+  const { id: customerId, mergedIds = [] } = customer;
   const conversations = await readQuery(
     getCollection(project.ref, CONVERSATIONS).where('customerId', '==', customerId),
     transaction,
@@ -30,6 +32,10 @@ export const eraseCustomer = defineMutation('eraseCustomer', async (context) => 
   for (const ref of rootRefs.flat()) transaction.delete(ref);
   transaction.update(project.ref, { lastErasureAt: now });
   enqueueTask(context, PURGE_CUSTOMER_DATA, { subject });
+  // An unfinished merge leaves records under the earlier ids.
+  for (const mergedId of mergedIds) {
+    enqueueTask(context, PURGE_CUSTOMER_DATA, { subject: { customerId: mergedId, conversations: [] } });
+  }
   await recordAuditEvent(context, { type: 'customer_erased', actorUserId: caller.userId });
 });
 

@@ -2,13 +2,14 @@ import { ERASED_CUSTOMER_ID, type CustomerLink, type OrderItem, type Revisioned 
 import { NOTIFICATIONS } from '@server/features/alerts/notify-user';
 import { ATTACHMENTS, getAttachmentStore } from '@server/features/attachments/attachment-store';
 import { OUTBOXES } from '@server/features/conversations/outbox/outbox';
-import { findIdentityRefs } from '@server/features/customers/identities';
+import { findIdentities } from '@server/features/customers/identities';
 import { UNANSWERED_QUESTIONS } from '@server/features/knowledge/unanswered/unanswered-questions';
 import {
   AI_REQUESTS,
   ALERTS,
   APPOINTMENTS,
   ASSISTANT_ACTIONS,
+  AUDIT_EVENTS,
   CONVERSATIONS,
   CUSTOMERS,
   ORDERS,
@@ -54,7 +55,9 @@ const ORDER_ITEM_FIELDS: FieldRules<OrderItem> = {
  */
 export const ERASURE_RULES: Record<string, ErasureRule> = {
   customers: { findRoots: ({ projectRef, customerId }) => [getDocumentRef(projectRef, CUSTOMERS, customerId)] },
-  identities: { findRoots: findIdentityRefs },
+  identities: {
+    findRoots: async (context, transaction) => (await findIdentities(context, transaction)).map(({ ref }) => ref),
+  },
   outboxes: {
     findRoots: ({ projectRef, conversations }) =>
       conversations.map(({ id }) => getDocumentRef(projectRef, OUTBOXES, id)),
@@ -93,6 +96,7 @@ export const ERASURE_RULES: Record<string, ErasureRule> = {
       conversations.map(({ id }) => getDocumentRef(projectRef, CONVERSATIONS, id)),
     purge: purgeConversations,
   },
+  activities: PURGED_WITH_CONVERSATIONS,
   messages: PURGED_WITH_CONVERSATIONS,
   linkPreviews: PURGED_WITH_CONVERSATIONS,
   attachments: purgeByConversation(ATTACHMENTS, ({ id }, { projectRef }) => getAttachmentStore(projectRef).delete(id)),
@@ -106,6 +110,12 @@ export const ERASURE_RULES: Record<string, ErasureRule> = {
       processDocuments(
         getCollection(projectRef, ASSISTANT_ACTIONS).where('payload.customerId', '==', customerId),
         ({ ref }) => ref.delete(),
+      ),
+  },
+  auditEvents: {
+    purge: ({ projectRef, customerId }) =>
+      processDocuments(getCollection(projectRef, AUDIT_EVENTS).where('customerId', '==', customerId), ({ ref }) =>
+        ref.update({ customerId: null }),
       ),
   },
   notifications: {
@@ -124,7 +134,6 @@ export const ERASURE_RULES: Record<string, ErasureRule> = {
   aiUsageShards: NO_CUSTOMER_DATA,
   alertDeliveries: NO_CUSTOMER_DATA,
   analyticsEvents: NO_CUSTOMER_DATA,
-  auditEvents: NO_CUSTOMER_DATA,
   catalogItems: NO_CUSTOMER_DATA,
   channelRoutes: NO_CUSTOMER_DATA,
   channels: NO_CUSTOMER_DATA,

@@ -1,5 +1,5 @@
 import { REPLAY_INBOUND_EVENTS } from '@server/features/conversations/tasks';
-import { findIdentityRefs, getIdentityRef } from '@server/features/customers/identities';
+import { findIdentities, getIdentityRef } from '@server/features/customers/identities';
 import { processDocuments } from '@server/infrastructure/firestore/process-documents';
 import { readQuery } from '@server/infrastructure/firestore/read';
 import { getCollection, type CollectionDefinition } from '@server/infrastructure/firestore/references';
@@ -21,7 +21,7 @@ export function purgeTasks(collection: CollectionDefinition<Pick<Task, 'type' | 
   return {
     // A replayed event would create the customer again.
     async findRoots(context, transaction) {
-      const identityIds = (await findIdentityRefs(context, transaction)).map(({ id }) => id);
+      const identityIds = (await findIdentities(context, transaction)).map(({ id }) => id);
       const replays = getCollection(context.projectRef, collection).where('type', '==', REPLAY_INBOUND_EVENTS.type);
       return (await readQuery(replays, transaction))
         .filter(({ payload }) =>

@@ -1,4 +1,5 @@
 import type {
+  Activity,
   AiRequest,
   Alert,
   AnalyticsEvent,
@@ -42,7 +43,8 @@ export const MEMBERS = defineCollection<Member>('members');
 export const ORDERS = defineCollection<Order>('orders');
 export const STAFF = defineCollection<Staff>('staff');
 
-// Subcollection of a conversation.
+// Subcollections of a conversation.
+export const ACTIVITIES = defineCollection<Activity>('activities');
 export const MESSAGES = defineCollection<Message>('messages');
 
 /** The project that contains `ref`, for documents found by a collection-group query. */

@@ -58,6 +58,9 @@ const EVENT_TILES: Record<AuditEventType, { icon: IconName; tone: Tone }> = {
   orders_exported: { icon: 'share-outline', tone: 'warning' },
   appointments_exported: { icon: 'share-outline', tone: 'warning' },
   customers_exported: { icon: 'share-outline', tone: 'warning' },
+  customer_blocked: { icon: 'ban-outline', tone: 'danger' },
+  customer_unblocked: { icon: 'arrow-undo-outline', tone: 'neutral' },
+  customers_merged: { icon: 'git-merge-outline', tone: 'primary' },
   customer_erased: { icon: 'trash-outline', tone: 'danger' },
   catalog_imported: { icon: 'download-outline', tone: 'primary' },
 };

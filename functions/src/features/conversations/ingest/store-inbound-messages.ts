@@ -3,9 +3,8 @@ import { prepareCustomerUpsert } from '@server/features/customers/upsert-custome
 import type { MessageEvent } from '@server/infrastructure/channels/inbound-event';
 import type { Dependencies } from '@server/infrastructure/dependencies';
 import { getParentProjectRef, MESSAGES } from '@server/infrastructure/firestore/collections';
-import { readDocuments, type Stored } from '@server/infrastructure/firestore/read';
-import { getDocumentRef, type DocumentRef } from '@server/infrastructure/firestore/references';
-import type { ProjectTransaction } from '@server/infrastructure/operations/context';
+import { readDocuments } from '@server/infrastructure/firestore/read';
+import { getDocumentRef } from '@server/infrastructure/firestore/references';
 import { enqueueTask } from '@server/infrastructure/tasks/task';
 import { getChannelRef } from '@server/shared/channel-routes';
 import { getConversationRef } from '../conversation-ref';

@@ -1,0 +1,91 @@
+import { CHANNEL_KINDS, ERASED_CUSTOMER_ID } from '@tafaddal/domain';
+import { expect, it } from 'vitest';
+import { createChannelCustomer } from '../../support/channel-customer';
+import { takeDatabaseSnapshot } from '../../support/database-snapshot';
+import { createTestProject } from '../../support/test-project';
+import { startTestServer } from '../../support/test-server';
+import { connectWebchat } from '../../support/webchat-client';
+
+const server = await startTestServer();
+
+const ORDER_FIELDS = { items: [{ name: 'كنافة', qty: 1, unitPrice: 5 }], notes: '', status: 'new' };
+
+it.each(CHANNEL_KINDS)(
+  'gives a WhatsApp customer the history of one on %s, and keeps each chat to itself',
+  async (kind) => {
+    const project = await createTestProject(server);
+    const { owner } = project;
+    const kept = await createChannelCustomer(server, project, 'whatsapp');
+    const duplicate = await createChannelCustomer(server, project, kind);
+    const [{ customerId }, { customerId: duplicateId, conversationId }] = [kept, duplicate];
+    await owner.call('saveCustomer', {
+      customerId: duplicateId,
+      name: 'Other',
+      phone: '+962795550177',
+      note: 'حساسية',
+    });
+    await owner.call('saveOrder', { ...ORDER_FIELDS, customerId: duplicateId, conversationId });
+    const { customerName, customerPhone } = await kept.readConversation();
+    await owner.call('mergeCustomers', { customerId, duplicateId });
+    await owner.call('mergeCustomers', { customerId, duplicateId });
+    // A form that was opened before the merge.
+    await owner.call('saveOrder', { ...ORDER_FIELDS, customerId: duplicateId, conversationId });
+    await duplicate.sendMessage('later');
+    await owner.call('sendMessage', { conversationId: kept.conversationId, messageId: 'a', text: 'for-kept' });
+    await owner.call('sendMessage', { conversationId, messageId: 'b', text: 'for-duplicate' });
+    await server.runTasks();
+
+    const link = { customerId, customerName, customerPhone };
+    expect(await project.listDocuments('customers')).toMatchObject([{ id: customerId, note: 'حساسية\n+962795550177' }]);
+    expect(await project.listDocuments('conversations')).toMatchObject([link, link]);
+    expect(await project.listDocuments('orders')).toMatchObject(Array(2).fill({ ...link, conversationId }));
+    expect(await duplicate.listTexts()).toEqual(['for-duplicate', 'later', 'مرحبا']);
+    expect(new Set((await duplicate.readReceivedData()).match(/for-\w+/g))).toEqual(new Set(['for-duplicate']));
+  },
+);
+
+it('keeps apart the chats of two merged visitors of one web chat, and blocks both if one was', async () => {
+  const project = await createTestProject(server);
+  const { startVisitor } = await connectWebchat(project);
+  const visitors = [await startVisitor('first'), await startVisitor('second')];
+  const [customerId, duplicateId] = await Promise.all(
+    visitors.map(async ({ conversationRef }) => (await conversationRef.get()).get('customerId')),
+  );
+  await project.owner.call('setCustomerBlocked', { customerId: duplicateId, blocked: true });
+  await project.owner.call('mergeCustomers', { customerId, duplicateId });
+  expect(await Promise.all(visitors.map((visitor) => visitor.listTexts()))).toEqual([['first'], ['second']]);
+  expect(await project.listDocuments('conversations')).toMatchObject(Array(2).fill({ customerId, isBlocked: true }));
+});
+
+/** Two merges in a row, none of whose tasks has run. */
+async function startChainedMerge() {
+  const project = await createTestProject(server);
+  const customers = [];
+  for (const kind of ['instagram', 'webchat', 'whatsapp'] as const) {
+    const customer = await createChannelCustomer(server, project, kind);
+    const { customerId } = customer;
+    await project.owner.call('saveOrder', { ...ORDER_FIELDS, customerId });
+    await project.owner.call('addNote', { conversationId: customer.conversationId, noteId: 'note', text: customerId });
+    if (customers.length > 0) {
+      await project.owner.call('mergeCustomers', { customerId, duplicateId: customers.at(-1).customerId });
+    }
+    customers.push(customer);
+  }
+  return { project, customerIds: customers.map(({ customerId }) => customerId), firstCustomer: customers[0] };
+}
+
+it('completes an unfinished merge after a further one', async () => {
+  const { project, customerIds, firstCustomer } = await startChainedMerge();
+  await firstCustomer.sendMessage('later');
+  await server.runTasks();
+  expect(await firstCustomer.readConversation()).toMatchObject({ customerId: customerIds[2], inboundSequence: 2 });
+  expect(await project.listDocuments('orders')).toMatchObject(Array(3).fill({ customerId: customerIds[2] }));
+});
+
+it('erases every history of a customer whose merge is unfinished', async () => {
+  const { project, customerIds } = await startChainedMerge();
+  await project.owner.call('eraseCustomer', { customerId: customerIds[2] });
+  await server.runTasks();
+  expect(await project.listDocuments('orders')).toMatchObject(Array(3).fill({ customerId: ERASED_CUSTOMER_ID }));
+  expect(await (await takeDatabaseSnapshot(server)).findCollectionsContaining(customerIds)).toEqual([]);
+});
