@@ -1,11 +1,11 @@
 import { aiSettingsSchema, parseSettings, type Settings } from '@tafaddal/functions/src/infrastructure/settings';
+import { getFakeMetaSettings } from './fakes/graph/meta-app';
 import { getPorts, getStackUrls, LOOPBACK_HOST } from './ports';
 
 /** The settings that point the real adapters at the fakes of the stack at `portOffset`. */
 export function getFakeServiceSettings(portOffset: number): Record<string, string> {
   const ports = getPorts(portOffset);
   const urls = getStackUrls(portOffset);
-  const graphUrl = `http://${LOOPBACK_HOST}:${ports.graphApi}/v26.0`;
   return {
     AI_BASE_URL: `http://${LOOPBACK_HOST}:${ports.aiService}/v1`,
     AI_API_KEY: 'dev-ai-key',
@@ -17,8 +17,7 @@ export function getFakeServiceSettings(portOffset: number): Record<string, strin
     APP_URL: urls.app,
     SIGNING_SECRET: 'dev-signing-secret',
     ENCRYPTION_SECRET: 'dev-encryption-secret',
-    META_GRAPH_URL: graphUrl,
-    INSTAGRAM_GRAPH_URL: graphUrl,
+    ...getFakeMetaSettings(`http://${LOOPBACK_HOST}:${ports.graphApi}`),
   };
 }
 

@@ -1,5 +1,6 @@
 import { startFakeAiService } from '@tafaddal/dev/fakes/ai/ai-service';
 import { postWebhook, startFakeGraphApi } from '@tafaddal/dev/fakes/graph/graph-api';
+import { getFakeMetaSettings } from '@tafaddal/dev/fakes/graph/meta-app';
 import { createFakePushGateway } from '@tafaddal/dev/fakes/push-gateway';
 import { startFakeSmtpServer } from '@tafaddal/dev/fakes/smtp-server';
 import { startHttpServer } from '@tafaddal/dev/http-server';
@@ -56,8 +57,7 @@ export async function startTestServer(settingOverrides: Record<string, string> =
     APP_URL: 'https://app.example.com',
     SIGNING_SECRET: 'signing-secret-for-tests',
     ENCRYPTION_SECRET: 'encryption-secret-for-tests',
-    META_GRAPH_URL: graphApi.url,
-    INSTAGRAM_GRAPH_URL: graphApi.url,
+    ...getFakeMetaSettings(graphApi.url),
     ...settingOverrides,
   });
   // The Auth emulator signs users in to its default project only.

@@ -33,6 +33,10 @@ it.each([
     { VAPID_PUBLIC_KEY: 'A'.repeat(87), VAPID_PRIVATE_KEY: 'none' },
     'VAPID_PRIVATE_KEY must have 43 base64url characters',
   ],
+  [
+    { META_APP_ID: '42', META_APP_SECRET: 'none' },
+    'META_APP_SECRET must have 32 hexadecimal characters; META_VERIFY_TOKEN must have 16 to 128 characters',
+  ],
   [{ APP_URL: undefined }, 'APP_URL is missing'],
   [{ APP_URL: 'app.example.com' }, 'APP_URL must be an HTTP(S) URL'],
   [{ AI_BASE_URL: 'http://127.0.0.1.example.com' }, 'AI_BASE_URL must use HTTPS unless its host is a loopback address'],

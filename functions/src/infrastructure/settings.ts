@@ -1,6 +1,13 @@
 import * as z from 'zod';
 
-export const SECRET_NAMES = ['AI_API_KEY', 'SMTP_URL', 'SIGNING_SECRET', 'ENCRYPTION_SECRET', 'VAPID_PRIVATE_KEY'];
+export const SECRET_NAMES = [
+  'AI_API_KEY',
+  'SMTP_URL',
+  'SIGNING_SECRET',
+  'ENCRYPTION_SECRET',
+  'VAPID_PRIVATE_KEY',
+  'META_APP_SECRET',
+];
 
 export function isLoopbackUrl(url: URL): boolean {
   return /^(localhost|127(\.\d+){3}|\[::1\])$/.test(url.hostname);
@@ -34,6 +41,24 @@ export const aiSettingsSchema = z.object({
 
 export type AiSettings = z.infer<typeof aiSettingsSchema>;
 
+const metaIdSchema = z.string().trim().regex(/^\d*$/, 'must have only digits').optional();
+
+/** The deployment's own Meta app. Without `META_APP_ID`, businesses connect with the credentials of their own. */
+const metaAppSettingsSchema = z.object({
+  META_APP_ID: metaIdSchema,
+  META_APP_SECRET: z.string().trim().default(''),
+  META_VERIFY_TOKEN: z.string().trim().default(''),
+  META_WHATSAPP_CONFIG_ID: metaIdSchema,
+  META_MESSENGER_CONFIG_ID: metaIdSchema,
+  META_INSTAGRAM_CONFIG_ID: metaIdSchema,
+  META_DIALOG_URL: baseUrlSchema.default('https://www.facebook.com/v26.0/dialog/oauth'),
+  META_SIGNUP_EXTRAS: z
+    .string()
+    .regex(/^\{.*\}$/, 'must be a JSON object')
+    .default('{"version":"v5"}'),
+  META_HUMAN_AGENT_APPROVED: z.stringbool('must be true or false').default(false),
+});
+
 export const settingsSchema = z.object({
   ...aiSettingsSchema.shape,
   AI_PROVIDER_NAME: textSchema,
@@ -47,6 +72,7 @@ export const settingsSchema = z.object({
   ENCRYPTION_SECRET: secretSchema,
   META_GRAPH_URL: baseUrlSchema.default('https://graph.facebook.com/v26.0'),
   INSTAGRAM_GRAPH_URL: baseUrlSchema.default('https://graph.instagram.com/v26.0'),
+  ...metaAppSettingsSchema.shape,
   VAPID_PUBLIC_KEY: z
     .string()
     .trim()
@@ -55,11 +81,20 @@ export const settingsSchema = z.object({
   VAPID_PRIVATE_KEY: z.string().trim().optional(),
 });
 
-// Firebase deploys only if every secret exists, so without VAPID_PUBLIC_KEY the private key may be any placeholder.
-const deploymentSchema = settingsSchema.refine(
-  ({ VAPID_PUBLIC_KEY, VAPID_PRIVATE_KEY = '' }) => !VAPID_PUBLIC_KEY || /^[\w-]{43}$/.test(VAPID_PRIVATE_KEY),
-  { path: ['VAPID_PRIVATE_KEY'], error: 'must have 43 base64url characters' },
-);
+// Firebase deploys only if every secret exists, so the secret of an unused feature may be any placeholder.
+const deploymentSchema = settingsSchema
+  .refine(
+    ({ VAPID_PUBLIC_KEY, VAPID_PRIVATE_KEY = '' }) => !VAPID_PUBLIC_KEY || /^[\w-]{43}$/.test(VAPID_PRIVATE_KEY),
+    { path: ['VAPID_PRIVATE_KEY'], error: 'must have 43 base64url characters' },
+  )
+  .refine(({ META_APP_ID, META_APP_SECRET }) => !META_APP_ID || /^[\da-f]{32}$/.test(META_APP_SECRET), {
+    path: ['META_APP_SECRET'],
+    error: 'must have 32 hexadecimal characters',
+  })
+  .refine(({ META_APP_ID, META_VERIFY_TOKEN }) => !META_APP_ID || /^.{16,128}$/.test(META_VERIFY_TOKEN), {
+    path: ['META_VERIFY_TOKEN'],
+    error: 'must have 16 to 128 characters',
+  });
 
 export type Settings = z.infer<typeof settingsSchema>;
 
