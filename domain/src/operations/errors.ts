@@ -57,7 +57,10 @@ export const authErrors = {
   grace_period_ended: 'failed-precondition',
 } satisfies ErrorTable;
 
-export const catalogErrors = { catalog_limit_reached: 'resource-exhausted' } satisfies ErrorTable;
+export const catalogErrors = {
+  catalog_item_duplicate: 'failed-precondition',
+  catalog_limit_reached: 'resource-exhausted',
+} satisfies ErrorTable;
 
 export const channelsErrors = {
   channel_credentials_invalid: 'invalid-argument',

@@ -23,3 +23,15 @@ it('keeps the fields that an edit omits, refuses a stale edit, and counts each c
   expect(await listDocuments('catalogItems')).toEqual([]);
   expect(await readDocument()).toMatchObject({ knowledgeVersion: 4 });
 });
+
+it('stores one item for each name and unit', async () => {
+  const { owner, listDocuments } = await createTestProject(server);
+  const saveItem = (fields) => owner.call('saveCatalogItem', { name: 'كنافة', unit: 'كيلو', price: 45, ...fields });
+  await saveItem({ catalogItemId: 'kilo' });
+  await saveItem({ catalogItemId: 'plate', unit: 'صحن' });
+  await expectRefusal(saveItem({ catalogItemId: 'new', name: 'كنافه' }), 'catalog_item_duplicate');
+  await expectRefusal(saveItem({ catalogItemId: 'plate' }), 'catalog_item_duplicate');
+  await expectRefusal(saveItem({ price: 50, expectedRevision: null }), 'edit_conflict');
+  expect(await saveItem({ price: 50 })).toEqual({ catalogItemId: 'kilo' });
+  expect(await listDocuments('catalogItems')).toMatchObject([{ price: 50 }, { unit: 'صحن' }]);
+});

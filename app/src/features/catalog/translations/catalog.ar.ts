@@ -62,6 +62,7 @@ export const catalogAr: ArabicTranslations<typeof catalogEn> = {
   yes: 'نعم',
   no: 'لا',
   errors: {
+    catalog_item_duplicate: 'في القائمة صنف بهذا الاسم وهذه الوحدة.',
     catalog_limit_reached: 'تتسع القائمة لـ 1000 صنف فقط. احذف بعضها لتضيف غيرها.',
   },
 };

@@ -54,6 +54,7 @@ export const catalogEn = {
   yes: 'Yes',
   no: 'No',
   errors: {
+    catalog_item_duplicate: 'The list already has an item with this name and unit.',
     catalog_limit_reached: 'The list holds at most 1,000 items. Delete some to add others.',
   } satisfies ErrorTranslations<typeof catalogErrors>,
 } as const;
