@@ -74,6 +74,7 @@ test('two users edit the same records, and neither undoes the other', async ({
     await project.owner.call('deleteFaqEntry', { faqEntryId });
     await getButton(page, 'Save').click();
     await expect(page.getByRole('alert')).toContainText('someone deleted this');
+    await expect(getButton(page, 'Delete question')).toBeHidden();
     expect((await entryRef.get()).exists).toBe(false);
     await saveForm(page, 'Add it again');
     expect((await entryRef.get()).get('answer')).toBe('Behind the shop');

@@ -48,4 +48,13 @@ test("the owner opens a reply's source, corrects Arabic texts and writes the urg
     await getField('Reply to an urgent message').fill('اتصل بنا فوراً.');
     await saveAndExpectReply('صار عندي تسمم', 'اتصل بنا فوراً.');
   });
+
+  await test.step('try a question about a price and the hours', async () => {
+    await project.owner.call('saveCatalogItem', { name: 'هريسة', price: 5 });
+    await page.goto('/settings/faq');
+    await page.getByRole('button', { name: 'Try a question' }).click();
+    await getField('Write as a customer would').fill('بكم الهريسة؟ فاتحين هسا؟');
+    await page.getByRole('button', { name: 'Ask the assistant' }).click();
+    await expect(page.getByRole('dialog')).toContainText(/Source: .هريسة. · Business hours/);
+  });
 });

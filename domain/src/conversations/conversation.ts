@@ -77,6 +77,8 @@ export interface AssistantTopic {
   sourceIds: string[];
   /** Detects an answer that would be repeated. */
   answerHash: string | null;
+  /** Of an ad that the customer opened before writing. `answeredAt` is then the time of opening. */
+  adHeadline?: string;
   answeredAt: Date;
 }
 

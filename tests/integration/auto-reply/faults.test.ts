@@ -93,6 +93,26 @@ describe('a customer who writes during every request', () => {
   );
 });
 
+describe('the deadline of a reply', () => {
+  it('shortens the timeout of a translation, which a task then completes', async () => {
+    const slow = await createAssistantProject(server);
+    await slow.project.owner.call('saveFaqEntry', {
+      faqEntryId: 'hours',
+      question: 'Opening hours?',
+      answer: '9 to 5',
+    });
+    await server.deleteTasks();
+    const { customer } = await slow.channel.startConversation('متى تفتحون؟');
+    const createTimeoutSignal = vi.spyOn(AbortSignal, 'timeout');
+    aiService.enqueueResponse({ fault: 'drop' }, { containing: 'source_translation' });
+    aiService.setResponder(() => void server.clock.advance(14 * SECOND_MS));
+    await server.runTasks();
+    expect(createTimeoutSignal.mock.calls.slice(0, 2)).toEqual([[15 * SECOND_MS], [13 * SECOND_MS]]);
+    expect(customer.getReceivedTexts()).toEqual([HOLDING_LINE]);
+    expect(await slow.project.readDocument('faqEntries/hours')).toMatchObject({ translation: { answer: '9 إلى 5' } });
+  });
+});
+
 describe('the daily limit', () => {
   it('admits exactly its number of requests for all purposes, and resets the next day', async () => {
     const limited = await createAssistantProject(server);

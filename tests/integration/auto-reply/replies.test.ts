@@ -65,7 +65,12 @@ describe('answers', () => {
 
   it('previews a reply without a customer', async () => {
     const previewReply = (text) => project.owner.call('previewAssistantReply', { text });
-    expect(await previewReply(DELIVERY_QUESTION)).toEqual({ reply: DELIVERY_REPLY, sourceFaqIds: ['delivery'] });
+    expect(await previewReply(DELIVERY_QUESTION)).toEqual({
+      reply: DELIVERY_REPLY,
+      boldLines: [DELIVERY_QUESTION],
+      sources: [{ type: 'faq', id: 'delivery', title: DELIVERY_QUESTION }],
+      sourceFaqIds: ['delivery'],
+    });
     expect(await previewReply('هل تبيعون الدراجات؟')).toEqual({ handoverReason: 'no_answer', sourceFaqIds: [] });
     expect(server.graphApi.sentMessages).toEqual([]);
   });

@@ -1,4 +1,6 @@
-import { HOUR_MS, MINUTE_MS } from '@tafaddal/domain';
+import { createModelPlan } from '@tafaddal/dev/fakes/ai/answer-customer';
+import { PROVIDER_SAMPLES } from '@tafaddal/dev/console/page/provider-samples';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@tafaddal/domain';
 import { describe, expect, it } from 'vitest';
 import {
   createAssistantProject,
@@ -89,6 +91,16 @@ describe('the topic', () => {
     expect(listReplies()).toEqual([CAKE_REPLY, WHATSAPP_DELIVERY_REPLY, CAKE_REPLY]);
   });
 
+  it('is the headline of an ad that was opened before the message, for one reply', async () => {
+    const { sendMessage } = await startDialogue(DELIVERY_QUESTION, messenger);
+    await sendMessage(PROVIDER_SAMPLES.messenger['Open an ad without writing']);
+    aiService.enqueueResponse({ content: createModelPlan({ prices: [{ id: 'cake', qty: 0 }] }) });
+    await sendMessage('بكم؟');
+    expect(getLastUserContent()).toMatchObject({ message: 'عرض الكنافة النابلسية\nبكم؟', currentTopicSourceIds: [] });
+    await sendMessage('شكراً');
+    expect(getLastUserContent().message).toBe('شكراً');
+  });
+
   it.each([
     {
       origin: 'a WhatsApp ad',
@@ -154,6 +166,16 @@ describe('content other than a plain question', () => {
     expect(listReplies()).toEqual([CAKE_REPLY, DELIVERY_REPLY]);
   });
 
+  it.each([
+    ['photo', 'النزيف مش بيقف', 'urgent', HOLDING_LINE],
+    ['document', DELIVERY_QUESTION, 'unsupported_content', `${WHATSAPP_DELIVERY_REPLY}\n\n${HOLDING_LINE}`],
+  ])('reads the caption of a %s, and hands over', async (type, caption, handoverReason, expectedReply) => {
+    const { listReplies, readConversation } = await startDialogue({ type, caption });
+    expect(listReplies()).toEqual([expectedReply]);
+    expect(await readConversation()).toMatchObject({ status: 'waiting', handoverReason });
+    expect(getLastUserContent().message).toBe(caption);
+  });
+
   it('answers a question, and hands over the location that follows it', async () => {
     const { customer, readConversation } = await whatsapp.startConversation(DELIVERY_QUESTION);
     await customer.sendMessage({ type: 'location', latitude: 24.7, longitude: 46.7, name: 'البيت' });
@@ -186,6 +208,19 @@ describe('at night', () => {
       handoverReason,
       unreadCount: 5,
     });
+  });
+
+  it('answers a message that arrived during a slow request, after the holding line', async () => {
+    clock.advance(14 * HOUR_MS);
+    const { customer } = await whatsapp.startConversation(DELIVERY_QUESTION);
+    aiService.setResponder(async () => {
+      clock.advance(13 * SECOND_MS);
+      if (aiService.requests.length === 1) await customer.sendMessage('بكم التورتة؟').then(() => server.runTasks());
+      return undefined;
+    });
+    await server.runTasks();
+    expect(customer.getReceivedTexts()).toEqual([expect.stringContaining(WHATSAPP_DELIVERY_REPLY), CAKE_REPLY]);
+    expect(aiService.requests).toHaveLength(2);
   });
 
   it('sends the AI service none of the messages that arrived in Waiting by day', async () => {

@@ -55,5 +55,10 @@ it('answers from each change to the FAQ or the business info at once', async () 
   await owner.call('deleteFaqEntry', { faqEntryId: 'delivery' });
   expect(await previewReply()).toMatchObject({ handoverReason: 'no_answer' });
   await owner.call('updateProject', { businessInfo: 'التوصيل مجاني.' });
-  expect(await previewReply()).toEqual({ reply: 'التوصيل مجاني.', sourceFaqIds: ['businessInfo'] });
+  expect(await previewReply()).toEqual({
+    reply: 'التوصيل مجاني.',
+    boldLines: [],
+    sources: [{ type: 'info', id: 'info:1', title: 'التوصيل مجاني.' }],
+    sourceFaqIds: ['businessInfo'],
+  });
 });

@@ -11,6 +11,7 @@ import { loadKnowledge } from './load-knowledge';
 import { planReply } from './plan-reply';
 import { readQuestion } from './read-question';
 import { getDraftPlan, type ModelPlan, type ReplyPlan } from './reply-plan';
+import { REPLY_TIMEOUT_MS } from './reply-timing';
 import { storeReply } from './store-reply';
 import { GENERATE_ASSISTANT_REPLY } from './tasks';
 
@@ -34,14 +35,15 @@ async function planCustomerReply(pendingTurn: PendingTurn, now: Date): Promise<R
 
 /** Answers all of the turn's messages, also those that arrive during a request, whose own tasks then do nothing. */
 export const generateAssistantReply = defineTaskHandler(GENERATE_ASSISTANT_REPLY, async (context) => {
-  const { aiGateway, clock, projectRef, payload } = context;
+  const { clock, projectRef, payload } = context;
+  const aiGateway = context.aiGateway.limitDuration(REPLY_TIMEOUT_MS);
   const turn = { projectRef, ...payload };
   for (;;) {
     const reply = await aiGateway.draftCustomerReply(turn, (pendingTurn) =>
       planCustomerReply(pendingTurn, clock.now()),
     );
     if (!reply) return;
-    await translateSources(context, getDraftPlan(reply.draft).foreignSources);
+    await translateSources({ aiGateway, projectRef }, getDraftPlan(reply.draft).foreignSources);
     const result = await storeReply(context, turn, reply);
     if (result === 'superseded') continue;
     if (result) await deliverMessages(context, result);

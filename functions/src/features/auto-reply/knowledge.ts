@@ -27,6 +27,7 @@ Answer each question of the message with the fewest sources that clearly answer 
 - "faqIds": ids of FAQ entries. "infoIndexes": indexes of passages. At most ${LIMITS.textsPerReply} of both together.
 - "prices": at most ${LIMITS.pricesPerReply} catalog items whose price or availability is asked. Prefer them to an FAQ entry that states a price. "qty" is the quantity that the customer named, in the item's unit, or 0 if none. It may be a fraction only if the item is "soldByWeight".
 - "hours": for any question about opening hours, "now" (are you open, until when), a date as YYYY-MM-DD (a named day or holiday, today or later), or "week"; otherwise "none". The server knows the hours if "hasHours" is true. Also choose an FAQ entry that asks the same question.
+- "statesHours": true if a chosen FAQ entry or passage says on which days or at what times the business is open or closed, so that the server adds any holiday hours.
 - "courtesy": "salam" if the message has the greeting "السلام عليكم" in any spelling, "greeting" for another greeting, "thanks" for thanks, praise or a closing word such as "ok"; otherwise "none".
 
 "handover" passes the conversation to a person, after the parts that you did answer:

@@ -6,16 +6,22 @@ import { loadKnowledge } from './load-knowledge';
 import { planReply } from './plan-reply';
 import { readReplyData } from './read-reply-data';
 import { getDraftPlan } from './reply-plan';
+import { REPLY_TIMEOUT_MS } from './reply-timing';
 
 export const previewAssistantReply = defineProcedure('previewAssistantReply', async (context) => {
-  const { aiGateway, input, project, caller, now } = context;
+  const { input, project, caller, now } = context;
+  const aiGateway = context.aiGateway.limitDuration(REPLY_TIMEOUT_MS);
   const request = planReply({ project, knowledge: await loadKnowledge(project), now }, { texts: [input.text] });
   const plan = getDraftPlan(
     await aiGateway.draftPreviewReply({ projectId: project.id, userId: caller.userId }, request),
   );
   await translateSources({ aiGateway, projectRef: project.ref }, plan.foreignSources);
   const data = await readReplyData({ project: await requireDocument(project.ref), now }, plan);
-  const { text, sourceFaqIds, handoverReason } = composeReply(plan, data).message;
+  const { text, boldLines, sources, sourceFaqIds, handoverReason } = composeReply(plan, data).message;
   const isOnlyHoldingLine = handoverReason && handoverReason !== 'urgent' && sourceFaqIds.length === 0;
-  return { ...(!isOnlyHoldingLine && { reply: text }), ...(handoverReason && { handoverReason }), sourceFaqIds };
+  return {
+    ...(!isOnlyHoldingLine && { reply: text, boldLines, sources }),
+    ...(handoverReason && { handoverReason }),
+    sourceFaqIds,
+  };
 });

@@ -14,6 +14,7 @@ export const modelPlanSchema = z.object({
   infoIndexes: z.array(z.number()),
   prices: createItemsSchema(),
   hours: z.string(),
+  statesHours: z.boolean().optional(),
   courtesy: z.enum(['none', 'greeting', 'salam', 'thanks']),
   handover: z.enum(['none', 'customer_request', 'needs_person', 'no_answer', 'urgent']),
   draft: z.object({
@@ -43,6 +44,8 @@ export interface ReplyPlan {
   /** Whether the model chose more prices than a reply holds, so that a total would be incomplete. */
   hasOmittedPrices: boolean;
   hours: 'none' | 'now' | 'week' | LocalDate;
+  /** Whether the model found opening days or hours in a chosen entry or passage. */
+  statesHours?: boolean;
   courtesy: ModelPlan['courtesy'];
   handoverReason: HandoverReason | null;
   /** The order or appointment that the customer asked for. */
@@ -91,7 +94,7 @@ function isValidPlan(output: ModelPlan, knowledge: Knowledge, today: LocalDate):
 
 /** An unknown id, an invalid value or an empty plan is a handover. So is whatever exceeds the size of one reply. */
 export function parseModelPlan(output: ModelPlan, knowledge: Knowledge, today: LocalDate): ReplyPlan {
-  const { hours, courtesy, draft } = output;
+  const { hours, statesHours, courtesy, draft } = output;
   const modelReason = output.handover === 'none' ? null : output.handover;
   if (!isValidPlan(output, knowledge, today)) return { ...EMPTY_PLAN, handoverReason: modelReason ?? 'no_answer' };
 
@@ -113,6 +116,7 @@ export function parseModelPlan(output: ModelPlan, knowledge: Knowledge, today: L
     prices: chosenPrices.slice(0, LIMITS.pricesPerReply),
     hasOmittedPrices,
     hours,
+    statesHours,
     courtesy,
     handoverReason,
     draft: draft.items.length > 0 || draft.date || draft.time ? draft : null,

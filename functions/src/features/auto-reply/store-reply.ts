@@ -3,13 +3,14 @@ import {
   getCurrentTopic,
   getInactiveAssistantReason,
   LIMITS,
-  SECOND_MS,
   type AssistantTurn,
   type Conversation,
   type ConversationEvent,
 } from '@tafaddal/domain';
 import { applyConversationEvent } from '@server/features/conversations/apply-conversation-event';
 import { queueOutgoingMessage } from '@server/features/conversations/outbox/queue-outgoing-message';
+import { requestAssistantReply } from '@server/features/conversations/request-assistant-reply';
+import { enqueueTranslations } from '@server/features/knowledge/tasks';
 import { recordUnansweredQuestion } from '@server/features/knowledge/unanswered/unanswered-questions';
 import type { CustomerReply } from '@server/infrastructure/ai/ai-gateway';
 import { readPendingTurn, type CustomerTurn } from '@server/infrastructure/ai/customer-turn';
@@ -20,21 +21,19 @@ import type { ProjectTransaction } from '@server/infrastructure/operations/conte
 import { composeReply } from './compose/compose-reply';
 import { readReplyData } from './read-reply-data';
 import { getDraftPlan, type ReplyPlan } from './reply-plan';
-
-/** With the default request timeout, a request that starts within this time ends within 30 s of the first message. */
-const REQUEST_WINDOW_MS = 12 * SECOND_MS;
+import { REQUEST_WINDOW_MS } from './reply-timing';
 
 function canRequestAgain({ requestCount, startedAt }: AssistantTurn, now: Date): boolean {
   return requestCount < LIMITS.aiRequestsPerTurn && now.getTime() - startedAt.getTime() <= REQUEST_WINDOW_MS;
 }
 
-/** Ends the turn. Returns the conversation if a message was queued. */
+/** Ends the turn, and returns the updated conversation. */
 async function applyPlan(
   context: ProjectTransaction,
   conversation: Stored<Conversation>,
   plan: ReplyPlan,
   request: CustomerReply<ReplyPlan>['request'],
-): Promise<Stored<Conversation> | null> {
+): Promise<Stored<Conversation>> {
   const { inboundSequence, statusVersion, status } = conversation;
   const topic = getCurrentTopic(conversation, context.now);
   const previousAnswerHash = plan.isPreviousAnswerAcknowledged ? null : (topic?.answerHash ?? null);
@@ -45,13 +44,14 @@ async function applyPlan(
     ? { type: 'handover', reason: handoverReason }
     : { type: 'assistant_answer', answeredSequence: inboundSequence };
   if (request && handoverReason === 'no_answer') recordUnansweredQuestion(context, conversation, request.messageIds);
+  // A translation that exceeded `REPLY_TIMEOUT_MS` would exceed it in every reply, whereas a task has no deadline.
+  if (handoverReason === 'ai_unavailable') enqueueTranslations(context, plan.foreignSources);
 
   if (!message.text) {
-    applyConversationEvent(context, conversation, event, {
+    return applyConversationEvent(context, conversation, event, {
       assistantTurn: null,
       topic: topic && !handoverReason ? { ...topic, answerHash: previousAnswerHash } : null,
     });
-    return null;
   }
   // A question that was handed over may be answered after it returns to the assistant, under a new `statusVersion`.
   const messageId = `assistant-${inboundSequence}-${statusVersion}`;
@@ -63,7 +63,7 @@ async function applyPlan(
 }
 
 /**
- * The second consent check. Returns the conversation if a message was queued, and `superseded` if the customer has
+ * The second consent check. Returns the conversation if the plan was applied, and `superseded` if the customer has
  * written again and the turn has time for another request.
  */
 export function storeReply(
@@ -93,12 +93,10 @@ export function storeReply(
     const plan = getDraftPlan(draft);
     if (conversation.inboundSequence === lastSequence) return applyPlan(context, conversation, plan, request);
     if (plan.handoverReason !== 'urgent' && canRequestAgain(assistantTurn, now)) return discardDraft('superseded');
-    // The plan answers the earlier messages, and a person gets the later ones.
-    return applyPlan(
-      context,
-      conversation,
-      { ...plan, handoverReason: plan.handoverReason ?? 'reply_overdue' },
-      request,
-    );
+    // The plan answers the earlier messages. A person gets the later ones, and after hours so does a new turn.
+    const handoverPlan = { ...plan, handoverReason: plan.handoverReason ?? 'reply_overdue' };
+    const waitingConversation = await applyPlan(context, conversation, handoverPlan, request);
+    requestAssistantReply(context, waitingConversation, { firstSequence: lastSequence + 1, isAssistantActive: true });
+    return waitingConversation;
   });
 }

@@ -11,8 +11,11 @@ type Completion<Output> =
   | { outcome: Exclude<AiRequestOutcome, 'completed'>; failureCause?: AiFailureCause };
 
 export interface AiClient {
-  /** Sends exactly one HTTP request. A failure of the service is an outcome, not an exception. */
-  requestCompletion<Output>(request: CompletionRequest<Output>): Promise<Completion<Output>>;
+  /**
+   * Sends exactly one HTTP request, whose timeout is the shorter of `AI_TIMEOUT_SECONDS` and `maxTimeoutMs`. A failure
+   * of the service is an outcome, not an exception.
+   */
+  requestCompletion<Output>(request: CompletionRequest<Output>, maxTimeoutMs?: number): Promise<Completion<Output>>;
 }
 
 function createRequestBody(
@@ -61,7 +64,7 @@ function classifyFailure(status: number | undefined, code: unknown): AiFailureCa
 
 export function createAiClient(settings: AiSettings): AiClient {
   return {
-    async requestCompletion(request) {
+    async requestCompletion(request, maxTimeoutMs = Infinity) {
       const { OpenAI } = await import('openai');
       const body = createRequestBody(settings, request);
       const openai = new OpenAI({
@@ -74,7 +77,7 @@ export function createAiClient(settings: AiSettings): AiClient {
         logLevel: 'off',
       });
       // The library's own `timeout` ends with the response headers, so it would not cover a stalled body.
-      const signal = AbortSignal.timeout(settings.AI_TIMEOUT_SECONDS * SECOND_MS);
+      const signal = AbortSignal.timeout(Math.min(settings.AI_TIMEOUT_SECONDS * SECOND_MS, maxTimeoutMs));
       try {
         return parseCompletion(await openai.chat.completions.create(body, { signal }), request);
       } catch (error) {

@@ -38,6 +38,8 @@ interface AiGatewayDependencies {
   settings: Settings;
   aiDisclosure: AiDisclosure;
   client: AiClient;
+  /** In milliseconds since the epoch. */
+  deadlineTime?: number;
 }
 
 interface Requester {
@@ -73,6 +75,12 @@ export class AiGateway {
 
   constructor(dependencies: AiGatewayDependencies) {
     this.#dependencies = dependencies;
+  }
+
+  /** Returns a gateway whose requests, however many, all time out within `durationMs` from now. */
+  limitDuration(durationMs: number): AiGateway {
+    const { clock } = this.#dependencies;
+    return new AiGateway({ ...this.#dependencies, deadlineTime: clock.now().getTime() + durationMs });
   }
 
   /**
@@ -234,10 +242,10 @@ export class AiGateway {
     logRef: LogRef,
     prompt: AiPrompt<Output>,
   ): Promise<{ output: Output; placeholders: Placeholders } | null> {
-    const { client, clock } = this.#dependencies;
+    const { client, clock, deadlineTime = Infinity } = this.#dependencies;
     const { request, placeholders } = redactPrompt(prompt);
     const startTime = clock.now().getTime();
-    const completion = await client.requestCompletion(request);
+    const completion = await client.requestCompletion(request, Math.max(deadlineTime - startTime, 0));
     const result = completion.outcome === 'completed' ? { outcome: completion.outcome } : completion;
     await logRef.update({ ...result, durationMs: clock.now().getTime() - startTime });
     return completion.outcome === 'completed' ? { output: completion.output, placeholders } : null;

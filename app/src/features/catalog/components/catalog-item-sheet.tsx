@@ -58,7 +58,7 @@ export function CatalogItemSheet({ item, onCreated, onAddAnother, onClose }: Cat
         value={form.values.available}
         onValueChange={(value) => form.setFieldValue('available', value)}
       />
-      {item && (
+      {item && form.conflict?.kind !== 'deleted' && (
         <DeleteButton
           label={t(`${type}.delete`)}
           confirmation={{ title: t(`${type}.deleteTitle`), message: t(`${type}.deleteMessage`) }}

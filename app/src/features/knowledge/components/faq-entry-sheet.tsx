@@ -92,7 +92,7 @@ export function FaqEntrySheet({
         autoFocus={!entry && Boolean(initialQuestion) && !initialAnswer}
       />
       <FaqTranslationField name="answer" entry={entry} />
-      {entry && (
+      {entry && form.conflict?.kind !== 'deleted' && (
         <DeleteButton
           label={t('editor.delete')}
           confirmation={{ title: t('editor.deleteTitle'), message: t('editor.deleteMessage') }}

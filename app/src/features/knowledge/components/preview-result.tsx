@@ -1,13 +1,12 @@
-import { BUSINESS_INFO_SOURCE_ID, isolateText, type OperationOutput } from '@tafaddal/domain';
+import { isolateDigitGroups, isolateText, type OperationOutput } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
+import { emphasizeLines } from '@/components/ui/emphasize-lines';
 import { Icon } from '@/components/ui/icon';
 import { Notice } from '@/components/ui/notice';
+import { Paragraph } from '@/components/ui/paragraph';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { useLiveQuery } from '@/infrastructure/firestore/live-query.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
-import { useProjectScope } from '@/infrastructure/session/session.hook';
-import { getFaqEntriesQuery } from '../services/faq.service';
 import { useStyles } from './preview-result.styles';
 
 interface PreviewResultProps {
@@ -18,8 +17,7 @@ interface PreviewResultProps {
 export function PreviewResult({ result, onAddAnswer }: PreviewResultProps): ReactNode {
   const { t } = useTranslation('knowledge');
   const styles = useStyles();
-  const { data: entries } = useLiveQuery(getFaqEntriesQuery(useProjectScope()));
-  const { reply, handoverReason, sourceFaqIds } = result;
+  const { reply, handoverReason, sources = [], boldLines = [] } = result;
 
   const needsAnswer = handoverReason === 'no_answer';
   const handoverNotice = handoverReason && (
@@ -33,13 +31,9 @@ export function PreviewResult({ result, onAddAnswer }: PreviewResultProps): Reac
   );
   if (!reply) return handoverNotice;
 
-  const sourceNames = sourceFaqIds.flatMap((sourceId) =>
-    sourceId === BUSINESS_INFO_SOURCE_ID
-      ? t('preview.businessInfo')
-      : (entries?.find(({ id }) => id === sourceId)?.question ?? []),
-  );
+  const sourceTitles = sources.map(({ type, title }) => (type === 'hours' ? t('preview.hours') : isolateText(title)));
   return (
-    <Column gap="xs" role="status">
+    <Column gap="sm" role="status">
       <Column padding="md" style={styles.bubble}>
         <Row gap="xs">
           <Icon name="sparkles" size={14} color="assistant" />
@@ -47,15 +41,15 @@ export function PreviewResult({ result, onAddAnswer }: PreviewResultProps): Reac
             {t('preview.assistant')}
           </Text>
         </Row>
-        <Text direction="rtl" selectable>
-          {reply}
-        </Text>
+        <Paragraph selectable text={reply}>
+          {emphasizeLines(isolateDigitGroups(reply), boldLines)}
+        </Paragraph>
       </Column>
-      {sourceNames.map((sourceName, index) => (
-        <Text key={index} variant="caption" color="textMuted" numberOfLines={2}>
-          {t('preview.source', { source: isolateText(sourceName) })}
+      {sourceTitles.length > 0 && (
+        <Text variant="caption" color="textMuted">
+          {t('preview.source', { source: sourceTitles.join(' · ') })}
         </Text>
-      ))}
+      )}
       {handoverNotice}
     </Column>
   );

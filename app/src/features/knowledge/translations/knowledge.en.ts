@@ -56,14 +56,14 @@ export const knowledgeEn = {
     submit: 'Ask the assistant',
     assistant: 'Assistant',
     source: 'Source: {{source}}',
-    businessInfo: 'Business info',
+    hours: 'Business hours',
     handover: 'This would go to an employee',
     addAnswer: 'Write an answer',
     reasons: {
       customer_request: 'The customer is asking for a person.',
       urgent: 'It looks urgent, and is marked so in Waiting.',
       needs_person: 'It needs a person to act or decide, such as an order, a booking or a complaint.',
-      no_answer: 'The assistant found no clear answer in your FAQ or business info.',
+      no_answer: 'The assistant found no clear answer in your FAQ, price list or business info.',
       unverified_answer:
         'The answer is in another language, and its translation was not accurate. Open it and write it in Arabic.',
       ai_unavailable: 'The AI service gave no usable reply. Try again.',

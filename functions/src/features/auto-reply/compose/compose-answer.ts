@@ -65,15 +65,21 @@ function composePrices({ prices, hasOmittedPrices }: ReplyPlan, { project, catal
   return [{ text, sources: items.map(({ id, name }) => ({ type: 'catalog', id, title: name })) }];
 }
 
-function composeHours({ hours }: ReplyPlan, { project, now }: ReplyData, textParts: PartResult[]): PartResult[] {
+function composeHours(
+  { hours, statesHours }: ReplyPlan,
+  { project, now }: ReplyData,
+  textParts: PartResult[],
+): PartResult[] {
   const results: PartResult[] = [];
   if (hours !== 'none') {
     const text = describeHours(hours, project, now);
     // A business without hours may state them in a text that the plan chose too.
     if (text || textParts.length === 0) results.push(text ? { text, sources: [HOURS_SOURCE] } : 'no_answer');
   }
-  const statesHours = textParts.some((part) => typeof part !== 'string' && mentionsHours(part.text));
-  const notice = statesHours && hours !== 'week' && describeHoursExceptions(project, now);
+  const hasHoursText = textParts.some(
+    (part) => typeof part !== 'string' && (statesHours || hours !== 'none' || mentionsHours(part.text)),
+  );
+  const notice = hasHoursText && hours !== 'week' && describeHoursExceptions(project, now);
   return notice ? [...results, { text: notice, sources: [HOURS_SOURCE] }] : results;
 }
 

@@ -80,6 +80,18 @@ describe('hours', () => {
     expect(compose({ faqIds: ['delivery'] }, { hoursExceptions: [CLOSURE] }).text).toBe('هل توصلون؟\nنعم.');
   });
 
+  it.each([
+    ['حياكم من التاسعة للخامسة', { statesHours: true }],
+    ['حياكم من التاسعة للخامسة', { hours: 'now' }],
+    ['حياكم كل يوم عدا الجمعة', {}],
+    ['حياكم ٩ص - ٥م', {}],
+    ['حياكم من العصر حتى منتصف الليل', {}],
+    ['نخدمكم على مدار الساعة', {}],
+  ])('adds dated hours to the passage %s with the choices %o', (businessInfo, choices) => {
+    const plan = { passageIndexes: [0], promptPassages: [businessInfo], ...choices };
+    expect(compose(plan, { businessInfo, hoursExceptions: [CLOSURE] }).text).toContain('الخميس 17 يناير (الجرد): مغلق');
+  });
+
   it('hands over if the business has entered none', () => {
     expect(compose({ hours: 'now' }, { hours: [] })).toMatchObject({ handoverReason: 'no_answer', sources: [] });
   });

@@ -11,12 +11,20 @@ import {
 } from '@tafaddal/domain';
 import { formatDate, formatHours, formatInstant, formatShifts } from './format-hours';
 
-/** Matched against normalized text. A false match only adds a true notice, so the pattern is broad. */
-const HOURS_TERMS =
-  /دوام|داوم|(?:اوقات|ساعات|مواعيد|ايام) (?:ال)?(?:عمل|عياد|محل)|اوقاتكم|مواعيدكم|[نتي]فتح|مفتوح|فاتح|[نتي](?:غلق|سكر|قفل)|مغلق|نعمل|صباحا|مساء |\d:\d\d|\d ?(?:الي|حتي|to) ?\d|\b(?:hours|open|opening|close|closed|closing|\d* ?[ap]m)\b/;
+/** Matched against normalized text. A false match only adds a true notice, so the patterns are broad. */
+const HOURS_PATTERNS = [
+  /دوام|داوم|(?:اوقات|ساعات|مواعيد|ايام) (?:ال)?(?:عمل|عياد|محل)|اوقاتكم|مواعيدكم|نعمل|نشتغل|شغالين|نستقبل/,
+  /[نتي]فتح|مفتوح|فاتح|[نتي](?:غلق|سكر|قفل|عطل)|مغلق|عطل[هت]|اجاز[هت]/,
+  /السبت|الاحد|الاثنين|الثلاثاء|الاربعاء|الخميس|الجمعه|يوميا|ايام الاسبوع|(?:طوال|طول|مدار) (?:الاسبوع|اليوم)/,
+  /صباحا|مساء|ظهرا|عصرا|ليلا|الساعه|(?:من|بعد|حتي|الي) (?:صلاه |منتصف )?ال(?:صبح|صباح|فجر|ظهر|عصر|مغرب|عشاء|ليل)/,
+  /\d:\d\d|\d ?(?:الي|حتي|to) ?\d|\d ?[صم](?!\p{L})|\b24 ?\/ ?7\b/u,
+  /\b(?:hours|open|opening|close|closed|closing|\d* ?[ap]m)\b/,
+];
 
+/** Applies even if the model does not report that a text states hours. */
 export function mentionsHours(text: string): boolean {
-  return HOURS_TERMS.test(normalizeText(text));
+  const normalizedText = normalizeText(text);
+  return HOURS_PATTERNS.some((pattern) => pattern.test(normalizedText));
 }
 
 function listWeekDates(today: LocalDate): LocalDate[] {

@@ -72,14 +72,15 @@ function applyCustomerMessage(
   return applyConversationEvent(context, conversation, { ...context.customerMessageEvent, retractedEcho }, changes);
 }
 
-/** Opening an ad asks nothing, so nobody waits for an answer. It only ends the assistant's topic. */
+/** Opening an ad asks nothing, so nobody waits for an answer. It only replaces the assistant's topic. */
 function applyLoneReferral(
-  { transaction }: IngestContext,
+  { transaction, now }: IngestContext,
   conversation: Stored<Conversation>,
   message: WithId<Message>,
 ): Stored<Conversation> {
   const isPreview = conversation.status === 'closed' && message.sentAt >= conversation.lastMessageAt;
-  const changes = { topic: null, ...(isPreview && getLastMessageFields(message.id, message)) };
+  const topic = { sourceIds: [], answerHash: null, adHeadline: message.referral?.headline ?? '', answeredAt: now };
+  const changes = { topic, ...(isPreview && getLastMessageFields(message.id, message)) };
   transaction.update(conversation.ref, changes);
   return { ...conversation, ...changes };
 }

@@ -1,6 +1,7 @@
 import { isolateDigitGroups } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
+import { emphasizeLines } from '@/components/ui/emphasize-lines';
 import { openLink } from '@/components/ui/open-link';
 import { Paragraph } from '@/components/ui/paragraph';
 import { Text } from '@/components/ui/text';
@@ -14,19 +15,6 @@ function getLinkProps(url: string): object {
     web: { href: url, dir: 'ltr', hrefAttrs: { target: '_blank', rel: 'noopener noreferrer' } },
     default: { role: 'link', onPress: () => openLink(url) },
   });
-}
-
-function emphasizeLines(text: string, boldLines: string[]): ReactNode {
-  if (boldLines.length === 0) return text;
-  return text.split(/(\n)/).map((line, index) =>
-    boldLines.includes(line) ? (
-      <Text key={index} weight="semibold">
-        {line}
-      </Text>
-    ) : (
-      line
-    ),
-  );
 }
 
 export function MessageText({ text, boldLines = [] }: { text: string; boldLines?: string[] }): ReactNode {
