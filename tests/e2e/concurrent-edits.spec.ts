@@ -70,7 +70,7 @@ test('two users edit the same records, and neither undoes the other', async ({
     const entryRef = project.ref.collection('faqEntries').doc(faqEntryId);
     await page.goto('/settings/faq');
     await page.getByText('Any parking?').click();
-    await page.getByRole('textbox', { name: 'Answer' }).fill('Behind the shop');
+    await page.getByRole('textbox', { name: 'Answer', exact: true }).fill('Behind the shop');
     await project.owner.call('deleteFaqEntry', { faqEntryId });
     await getButton(page, 'Save').click();
     await expect(page.getByRole('alert')).toContainText('someone deleted this');

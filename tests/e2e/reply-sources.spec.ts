@@ -57,4 +57,11 @@ test("the owner opens a reply's source, corrects Arabic texts and writes the urg
     await page.getByRole('button', { name: 'Ask the assistant' }).click();
     await expect(page.getByRole('dialog')).toContainText(/Source: .هريسة. · Business hours/);
   });
+
+  await test.step("see an entry's question as a heading in the web chat", async () => {
+    await page.goto((await project.connectChannel('webchat')).chatUrl);
+    await page.getByRole('textbox').fill('متى تفتحون؟');
+    await page.getByRole('button', { name: 'Send' }).click();
+    await expect(page.getByRole('log').locator('strong')).toHaveText('متى الدوام؟');
+  });
 });

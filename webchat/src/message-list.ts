@@ -19,12 +19,19 @@ function createLink(href: string, content: Node | string): HTMLAnchorElement {
   return link;
 }
 
-function createTextNodes({ text, links = [] }: ListedMessage): (Node | string)[] {
+function createLineNodes(text: string, boldLines: string[]): (Node | string)[] {
+  return text.split(/(\n)/).map((line) => {
+    const textContent = isolateDigitGroups(line);
+    return boldLines.includes(line) ? Object.assign(document.createElement('strong'), { textContent }) : textContent;
+  });
+}
+
+function createTextNodes({ text, links = [], boldLines = [] }: ListedMessage): (Node | string)[] {
   const nodes = links.flatMap(({ href, start, end }, index) => [
-    isolateDigitGroups(text.slice(links[index - 1]?.end, start)),
+    ...createLineNodes(text.slice(links[index - 1]?.end, start), boldLines),
     Object.assign(createLink(href, text.slice(start, end)), { dir: 'ltr' }),
   ]);
-  return [...nodes, isolateDigitGroups(text.slice(links.at(-1)?.end))];
+  return [...nodes, ...createLineNodes(text.slice(links.at(-1)?.end), boldLines)];
 }
 
 function createPhoto(photoId: string): HTMLElement {

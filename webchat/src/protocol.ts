@@ -7,6 +7,8 @@ export interface VisitorMessage {
   sender: MessageSender;
   text: string;
   links: TextLink[];
+  /** The headings among the lines of `text`. */
+  boldLines?: string[];
   photoIds: string[];
   sentAt: string;
   deliveryState: 'sent' | ReceiptState;

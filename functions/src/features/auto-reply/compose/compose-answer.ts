@@ -65,22 +65,21 @@ function composePrices({ prices, hasOmittedPrices }: ReplyPlan, { project, catal
   return [{ text, sources: items.map(({ id, name }) => ({ type: 'catalog', id, title: name })) }];
 }
 
-function composeHours(
-  { hours, statesHours }: ReplyPlan,
-  { project, now }: ReplyData,
-  textParts: PartResult[],
-): PartResult[] {
-  const results: PartResult[] = [];
-  if (hours !== 'none') {
-    const text = describeHours(hours, project, now);
-    // A business without hours may state them in a text that the plan chose too.
-    if (text || textParts.length === 0) results.push(text ? { text, sources: [HOURS_SOURCE] } : 'no_answer');
-  }
+function composeHours({ hours }: ReplyPlan, { project, now }: ReplyData, textParts: PartResult[]): PartResult[] {
+  if (hours === 'none') return [];
+  const text = describeHours(hours, project, now);
+  if (text) return [{ text, sources: [HOURS_SOURCE] }];
+  // A business without hours may state them in a text that the plan chose too.
+  return textParts.length > 0 ? [] : ['no_answer'];
+}
+
+/** Corrects the ordinary hours that `textParts` may state. A description of the week has the dated hours already. */
+function composeHoursNotice(plan: ReplyPlan, { project, now }: ReplyData, textParts: PartResult[]): PartResult[] {
   const hasHoursText = textParts.some(
-    (part) => typeof part !== 'string' && (statesHours || hours !== 'none' || mentionsHours(part.text)),
+    (part) => typeof part !== 'string' && (plan.statesHours || plan.hours !== 'none' || mentionsHours(part.text)),
   );
-  const notice = hasHoursText && hours !== 'week' && describeHoursExceptions(project, now);
-  return notice ? [...results, { text: notice, sources: [HOURS_SOURCE] }] : results;
+  const text = hasHoursText && plan.hours !== 'week' && describeHoursExceptions(project, now);
+  return text ? [{ text, sources: [HOURS_SOURCE] }] : [];
 }
 
 /** Writes the parts that `plan` chose. `failureReason` is set if one of them could not be written. */
@@ -90,7 +89,12 @@ export function composeAnswer(
 ): { parts: AnswerPart[]; failureReason: HandoverReason | undefined } {
   const findEntry = (faqId: string): TranslatableText | undefined => data.faqEntries.find(({ id }) => id === faqId);
   const textParts = [...plan.faqIds.map((id) => composeText('faq', id, findEntry(id))), ...composePassages(plan, data)];
-  const results = [...textParts, ...composePrices(plan, data), ...composeHours(plan, data, textParts)];
+  const results = [
+    ...textParts,
+    ...composeHoursNotice(plan, data, textParts),
+    ...composePrices(plan, data),
+    ...composeHours(plan, data, textParts),
+  ];
   return {
     parts: results.filter((result) => typeof result !== 'string'),
     failureReason: results.find((result) => typeof result === 'string'),

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Pressable } from '@/components/ui/pressable';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { useDirection } from '@/infrastructure/i18n/locale.store';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useHasAccess } from '@/infrastructure/session/session.hook';
 import { useStyles } from './message.styles';
@@ -25,6 +26,7 @@ export function ReplySources({ message }: { message: Message }): ReactNode {
   const navigation = useNavigation();
   const canEdit = useHasAccess('settings');
   const styles = useStyles();
+  const direction = useDirection();
 
   function openSource({ type, id }: ReplySource): void {
     if (type === 'faq') navigation.navigate('Faq', { faqEntryId: id });
@@ -35,7 +37,14 @@ export function ReplySources({ message }: { message: Message }): ReactNode {
   function renderSource(source: ReplySource, index: number): ReactNode {
     const title = source.title ? isolateText(source.title) : t(`sourceTypes.${source.type}`);
     const label = (
-      <Text key={index} variant="caption" color="textMuted" numberOfLines={1} style={styles.caption}>
+      <Text
+        key={index}
+        variant="caption"
+        color="textMuted"
+        direction={direction}
+        numberOfLines={1}
+        style={styles.caption}
+      >
         {index === 0 ? t('source') : '·'}{' '}
         <Text variant="caption" color={canEdit ? 'primary' : 'text'}>
           {title}
