@@ -94,12 +94,14 @@ describe('exportRecords', () => {
 
   it('exports appointments and customers, left to right in English', async () => {
     const appointment = { start: getDaysAgo(0), staffId: 'rami', service: 'كشف', durationMin: 30, status: 'no_show' };
-    const project = await createProjectWith('appointments', [{ ...appointment, customerName: 'نورة' }]);
+    const project = await createProjectWith('appointments', [
+      { ...appointment, customerName: 'نورة', familyMember: 'سلمى' },
+    ]);
     await project.owner.call('saveStaff', { staffId: 'rami', displayName: 'د. رامي', bookable: true });
     await project.owner.call('saveCustomer', { name: 'نورة', phone: '0500000142' });
     const noon = new Date('2030-01-16T12:00:00Z');
     const { rows, xml } = await exportWorkbook(project, { kind: 'appointments', locale: 'en' });
-    expect(rows).toEqual([[noon, 'نورة', null, 'كشف', 'د. رامي', 30, 'No-show']]);
+    expect(rows).toEqual([[noon, 'نورة', null, 'كشف', 'د. رامي', 30, 'No-show', 'سلمى', null]]);
     expect(xml).not.toContain('rightToLeft="1"');
     expect((await exportWorkbook(project, { kind: 'customers' })).rows).toEqual([['نورة', '+966500000142', noon]]);
   });

@@ -14,7 +14,6 @@ import { useOperation } from '@/infrastructure/api/operation.hook';
 import { saveFile } from '@/infrastructure/files/device-files';
 import { useFormatters } from '@/infrastructure/i18n/formatters.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
-import { useProject } from '@/infrastructure/session/session.hook';
 import { useToday } from '@/infrastructure/session/today.hook';
 
 const MONTH_COUNT = 4;
@@ -29,7 +28,6 @@ function listMonths(lastDate: LocalDate, count: number): { from: LocalDate; to: 
 export function ExportSheet({ kinds, onClose }: { kinds: RecordKind[]; onClose: () => void }): ReactNode {
   const { t } = useTranslation('analytics');
   const { formatLocalDate } = useFormatters();
-  const isClinic = useProject().type === 'clinic';
   const today = useToday();
   const months = listMonths(today, MONTH_COUNT);
   const exportRecords = useOperation('exportRecords');
@@ -60,7 +58,7 @@ export function ExportSheet({ kinds, onClose }: { kinds: RecordKind[]; onClose: 
         label={t('export.kind')}
         options={kinds.map((value) => ({
           value,
-          label: t(`export.kinds.${isClinic && value === 'customers' ? 'patients' : value}`),
+          label: t(`export.kinds.${value}`),
         }))}
         value={values.kind}
         onChange={(kind) => form.setFieldValue('kind', kind)}

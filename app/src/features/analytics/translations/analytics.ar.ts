@@ -29,7 +29,7 @@ export const analyticsAr: ArabicTranslations<typeof analyticsEn> = {
     action: 'تصدير',
     title: 'تصدير إلى Excel',
     kind: 'ما تريد تصديره',
-    kinds: { orders: 'الطلبات', appointments: 'المواعيد', customers: 'العملاء', patients: 'المرضى' },
+    kinds: { orders: 'الطلبات', appointments: 'المواعيد', customers: 'العملاء' },
     from: 'من',
     to: 'إلى',
     hints: {

@@ -29,7 +29,7 @@ export const analyticsEn = {
     action: 'Export',
     title: 'Export to Excel',
     kind: 'What to export',
-    kinds: { orders: 'Orders', appointments: 'Appointments', customers: 'Customers', patients: 'Patients' },
+    kinds: { orders: 'Orders', appointments: 'Appointments', customers: 'Customers' },
     from: 'From',
     to: 'To',
     hints: {

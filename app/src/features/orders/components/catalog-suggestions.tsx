@@ -1,6 +1,7 @@
 import { isolateText, type CatalogItem, type WithId } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { Chip, ChipRow } from '@/components/ui/chip';
+import { Column } from '@/components/ui/stack';
 import { useCatalogItemFormatter } from '@/features/catalog/hooks/catalog-item-formatter.hook';
 import { useCatalogItems } from '@/features/catalog/hooks/catalog-items.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
@@ -20,14 +21,17 @@ export function CatalogSuggestions({ searchText, onSelect }: CatalogSuggestionsP
   const items = matches.filter(({ available }) => available || searchText).slice(0, MAX_SUGGESTION_COUNT);
   if (items.length === 0) return null;
   return (
-    <ChipRow label={t('form.suggestions')}>
-      {items.map((item) => (
-        <Chip
-          key={item.id}
-          label={`${isolateText(item.name)} · ${formatCatalogItem(item).subtitle}`}
-          onPress={() => onSelect(item)}
-        />
-      ))}
-    </ChipRow>
+    // ChipRow scrolls through a screen's padding, which is wider than a card's.
+    <Column padding="xs">
+      <ChipRow label={t('form.suggestions')}>
+        {items.map((item) => (
+          <Chip
+            key={item.id}
+            label={`${isolateText(item.name)} · ${formatCatalogItem(item).subtitle}`}
+            onPress={() => onSelect(item)}
+          />
+        ))}
+      </ChipRow>
+    </Column>
   );
 }

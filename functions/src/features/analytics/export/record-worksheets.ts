@@ -77,6 +77,8 @@ export function createAppointmentWorksheet(
     [texts.staff, 24, ({ staffId }) => staffNames.get(staffId)],
     [texts.durationMin, 18, ({ durationMin }) => durationMin],
     [texts.status, 14, ({ status }) => texts.statuses[status]],
+    [texts.familyMember, 20, ({ familyMember }) => familyMember],
+    [texts.notes, 32, ({ note }) => note],
   ]);
 }
 
