@@ -119,6 +119,10 @@ service cloud.firestore {
         allow read: if hasPermission('settings') || hasPermission('inbox');
       }
 
+      match /savedReplies/{savedReplyId} {
+        allow read: if hasPermission('settings') || hasPermission('inbox');
+      }
+
       match /catalogItems/{catalogItemId} {
         allow read: if hasPermission('settings') || hasPermission('inbox') || hasPermission('orders') || hasPermission('appointments');
       }

@@ -9,13 +9,18 @@ const TEXTS = {
   en: {
     CFBundleDisplayName: 'Tafaddal',
     NSPhotoLibraryUsageDescription: 'Tafaddal uses the photos you choose to send them to a customer.',
-    NSMicrophoneUsageDescription: 'Tafaddal uses the microphone when you dictate a request to the assistant.',
+    NSMicrophoneUsageDescription:
+      'Tafaddal uses the microphone when you record a voice reply or dictate a request to the assistant.',
+    NSCameraUsageDescription: 'Tafaddal uses the camera when you take a photo to send to a customer.',
+    NSPhotoLibraryAddUsageDescription: 'Tafaddal adds a photo to your library when you save it from a conversation.',
     NSSpeechRecognitionUsageDescription: 'Tafaddal turns your speech into text on this device.',
   },
   ar: {
     CFBundleDisplayName: 'تفضّل',
     NSPhotoLibraryUsageDescription: 'يستخدم تفضّل الصور التي تختارها لإرسالها إلى العميل.',
-    NSMicrophoneUsageDescription: 'يستخدم تفضّل الميكروفون عندما تُملي طلبك على المساعد.',
+    NSMicrophoneUsageDescription: 'يستخدم تفضّل الميكروفون عندما تسجّل رداً صوتياً أو تُملي طلبك على المساعد.',
+    NSCameraUsageDescription: 'يستخدم تفضّل الكاميرا عندما تلتقط صورة لإرسالها إلى العميل.',
+    NSPhotoLibraryAddUsageDescription: 'يضيف تفضّل الصورة إلى صورك عندما تحفظها من محادثة.',
     NSSpeechRecognitionUsageDescription: 'يحوّل تفضّل كلامك إلى نص على هذا الجهاز.',
   },
 };
@@ -43,7 +48,11 @@ export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig
     ios: {
       bundleIdentifier: APPLICATION_ID,
       supportsTablet: true,
-      infoPlist: { CFBundleAllowMixedLocalizations: true },
+      infoPlist: {
+        CFBundleAllowMixedLocalizations: true,
+        // The share sheet's Save Image needs it.
+        NSPhotoLibraryAddUsageDescription: TEXTS.en.NSPhotoLibraryAddUsageDescription,
+      },
     },
     android: {
       package: APPLICATION_ID,
@@ -69,7 +78,11 @@ export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig
       ['expo-splash-screen', { image: getAssetPath('splash-icon.png'), imageWidth: 120, backgroundColor: BRAND_COLOR }],
       [
         'expo-image-picker',
-        { photosPermission: TEXTS.en.NSPhotoLibraryUsageDescription, cameraPermission: false, microphonePermission },
+        {
+          photosPermission: TEXTS.en.NSPhotoLibraryUsageDescription,
+          cameraPermission: TEXTS.en.NSCameraUsageDescription,
+          microphonePermission,
+        },
       ],
       [
         'expo-speech-recognition',

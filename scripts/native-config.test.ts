@@ -19,10 +19,12 @@ function listUsageKeys(entries: object) {
     .sort();
 }
 
-it('asks on iOS only for dictation and photos, in both languages', () => {
+it('asks on iOS only for the camera, speech and photos, in both languages', () => {
   for (const entries of [ios.infoPlist, locales.ar.ios, locales.en.ios]) {
     expect(listUsageKeys(entries)).toEqual([
+      'NSCameraUsageDescription',
       'NSMicrophoneUsageDescription',
+      'NSPhotoLibraryAddUsageDescription',
       'NSPhotoLibraryUsageDescription',
       'NSSpeechRecognitionUsageDescription',
     ]);

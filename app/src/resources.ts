@@ -28,6 +28,8 @@ import { ordersAr } from './features/orders/translations/orders.ar';
 import { ordersEn } from './features/orders/translations/orders.en';
 import { projectsAr } from './features/projects/translations/projects.ar';
 import { projectsEn } from './features/projects/translations/projects.en';
+import { savedRepliesAr } from './features/saved-replies/translations/saved-replies.ar';
+import { savedRepliesEn } from './features/saved-replies/translations/saved-replies.en';
 import { settingsAr } from './features/settings/translations/settings.ar';
 import { settingsEn } from './features/settings/translations/settings.en';
 import { teamAr } from './features/team/translations/team.ar';
@@ -55,6 +57,7 @@ const en = {
   navigation: navigationEn,
   orders: ordersEn,
   projects: projectsEn,
+  savedReplies: savedRepliesEn,
   settings: settingsEn,
   team: teamEn,
 };
@@ -77,6 +80,7 @@ const ar = {
   navigation: navigationAr,
   orders: ordersAr,
   projects: projectsAr,
+  savedReplies: savedRepliesAr,
   settings: settingsAr,
   team: teamAr,
 } satisfies Record<keyof typeof en, object>;

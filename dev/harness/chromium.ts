@@ -10,5 +10,5 @@ const LOOPBACK_ONLY_ARGS = ['--no-proxy-server', `--host-resolver-rules=MAP * ~N
 export function getLaunchOptions(): LaunchOptions {
   const executablePath = process.env.CHROMIUM_PATH || EXECUTABLE_NAMES.map(findExecutable).find(Boolean);
   if (!executablePath) throw new Error(`CHROMIUM_PATH is not set, and PATH has none of ${EXECUTABLE_NAMES.join(', ')}`);
-  return { executablePath, args: ['--disable-gpu', ...LOOPBACK_ONLY_ARGS] };
+  return { executablePath, args: ['--disable-gpu', '--use-fake-device-for-media-stream', ...LOOPBACK_ONLY_ARGS] };
 }

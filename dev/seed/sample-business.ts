@@ -46,6 +46,8 @@ export interface SampleOrder extends Pick<Order, 'fulfillment' | 'address' | 'pa
 export interface SampleBusiness extends Pick<Project, 'name' | 'type' | 'timezone' | 'hours' | 'businessInfo'> {
   /** The key is the entry's id. */
   faq: Record<string, { question: string; answer: string }>;
+  /** Texts by shortcut. */
+  savedReplies: Record<string, string>;
   /** The key is the item's id. */
   catalog: Record<string, CatalogItemFields>;
   employees: { userId: TestUserId; preset: RolePreset; channelIds?: ChannelKind[] }[];

@@ -6,7 +6,7 @@ import {
   type Conversation,
   type Message,
 } from '@tafaddal/domain';
-import { enqueueAttachmentDownloads } from '@tafaddal/functions/src/features/attachments/message-attachments';
+import { createInboundAttachments } from '@tafaddal/functions/src/features/attachments/message-attachments';
 import { composeReply } from '@tafaddal/functions/src/features/auto-reply/compose/compose-reply';
 import { EMPTY_PLAN, type ReplyPlan } from '@tafaddal/functions/src/features/auto-reply/reply-plan';
 import { recordUnansweredQuestion } from '@tafaddal/functions/src/features/knowledge/unanswered/unanswered-questions';
@@ -36,7 +36,7 @@ function seedMedia(context: MessageContext, type: 'photo' | 'voice'): Partial<Me
   const messageKey = { channelId, conversationId: conversationRef.id, messageId };
   return {
     contentType: type === 'photo' ? 'image' : 'audio',
-    attachments: enqueueAttachmentDownloads(context, messageKey, [{ source, mime: file.mime, fileName: null }]),
+    attachments: createInboundAttachments(context, messageKey, [{ source, mime: file.mime, fileName: null }]),
   };
 }
 

@@ -23,6 +23,9 @@ export async function seedProject(
   for (const [faqEntryId, entry] of Object.entries(business.faq)) {
     await callOperation('owner', 'saveFaqEntry', { projectId, faqEntryId, ...entry });
   }
+  for (const [shortcut, text] of Object.entries(business.savedReplies)) {
+    await callOperation('owner', 'saveSavedReply', { projectId, shortcut, text });
+  }
   for (const [catalogItemId, item] of Object.entries(business.catalog)) {
     await callOperation('owner', 'saveCatalogItem', { projectId, catalogItemId, ...item });
   }

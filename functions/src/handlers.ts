@@ -18,6 +18,7 @@ import { linkPreviewsFeature } from './features/link-previews/feature';
 import { metaWebhookFeature } from './features/meta-webhook/feature';
 import { ordersFeature } from './features/orders/feature';
 import { projectsFeature } from './features/projects/feature';
+import { savedRepliesFeature } from './features/saved-replies/feature';
 import { teamFeature } from './features/team/feature';
 import { webchatFeature } from './features/webchat/feature';
 import type { Feature } from './infrastructure/feature';
@@ -44,6 +45,7 @@ const FEATURES: Feature[] = [
   metaWebhookFeature,
   ordersFeature,
   projectsFeature,
+  savedRepliesFeature,
   teamFeature,
   webchatFeature,
 ];

@@ -3,7 +3,8 @@ import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { reloadAppAsync } from 'expo';
 import { File, Paths } from 'expo-file-system';
-import { launchImageLibraryAsync } from 'expo-image-picker';
+import { ImageManipulator } from 'expo-image-manipulator';
+import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { AccessibilityInfo, AppState, I18nManager, Linking } from 'react-native';
 import release1Storage from '../fixtures/release-1/device.json';
 import { secureValues } from './support/fake-secure-store';
@@ -14,6 +15,8 @@ import { PHOTO_URL } from './support/sample-documents';
 jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),
   launchImageLibraryAsync: jest.fn(),
+  launchCameraAsync: jest.fn(),
+  requestCameraPermissionsAsync: async () => ({ granted: true }),
 }));
 
 const [handleNetworkChange] = jest.mocked(NetInfo.addEventListener).mock.lastCall!;
@@ -85,23 +88,33 @@ it('downloads a photo with the ID token to a file that is deleted with the sessi
   expect(file.exists).toBe(false);
 });
 
-it("uploads the picker's JPEG copy of a large HEIC photo, and then sends the message", async () => {
-  const file = new File(Paths.cache, 'picked.jpeg');
-  file.write(new Uint8Array([255, 216, 255]));
-  // A phone derives the type from the extension, but Expo's mock does not.
-  jest.spyOn(File.prototype, 'type', 'get').mockReturnValue('image/jpeg');
-  const asset = { uri: file.uri, mimeType: 'image/heic', fileSize: 9_000_000, width: 1, height: 1 };
-  jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets: [asset] });
-  await renderApp('conversation/conversation');
-  await pressButton('إرفاق صورة');
-  await pressButton('إرسال');
+it.each([
+  ['صورة', launchImageLibraryAsync],
+  ['الكاميرا', launchCameraAsync],
+])(
+  'uploads a resized JPEG copy of a large HEIC photo from %s, and then sends the message',
+  async (label, launchPicker) => {
+    const file = new File(Paths.cache, 'resized.jpeg');
+    file.write(new Uint8Array([255, 216, 255]));
+    const image = { width: 8064, height: 6048, release: jest.fn(), saveAsync: jest.fn(async () => file) };
+    const context = { renderAsync: async () => image, resize: jest.fn().mockReturnThis(), release: jest.fn() };
+    jest.mocked(ImageManipulator.manipulate).mockReturnValue(context as never);
+    const asset = { uri: 'file:///picked.heic', mimeType: 'image/heic', fileSize: 9_000_000, width: 1, height: 1 };
+    jest.mocked(launchPicker).mockResolvedValue({ canceled: false, assets: [asset] });
+    await renderApp('conversation/conversation');
+    await pressButton('إرفاق');
+    await pressButton(label);
+    expect(context.resize).toHaveBeenCalledWith({ width: 2048, height: 1536 });
+    expect(image.saveAsync).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.8 });
+    await pressButton('إرسال');
 
-  await waitFor(() => expect(listOperationInputs('sendMessage')).toHaveLength(1));
-  const upload = requests.find(({ method }) => method === 'PUT')!;
-  expect(upload.headers).toEqual({ Authorization: `Bearer ${ID_TOKEN}`, 'Content-Type': 'image/jpeg' });
-  expect([...new Uint8Array(upload.body as ArrayBuffer)]).toEqual([255, 216, 255]);
-  expect(listOperationInputs('sendMessage')[0].attachmentIds).toEqual([upload.url.split('/').at(-1)]);
-});
+    await waitFor(() => expect(listOperationInputs('sendMessage')).toHaveLength(1));
+    const upload = requests.find(({ method }) => method === 'PUT')!;
+    expect(upload.headers).toEqual({ Authorization: `Bearer ${ID_TOKEN}`, 'Content-Type': 'image/jpeg' });
+    expect([...new Uint8Array(upload.body as ArrayBuffer)]).toEqual([255, 216, 255]);
+    expect(listOperationInputs('sendMessage')[0].attachmentIds).toEqual([upload.url.split('/').at(-1)]);
+  },
+);
 
 it("sends release 1's queued replies and keeps its draft, and replaces its cache", async () => {
   new File(Paths.cache, 'picked.jpeg').write(new Uint8Array([255, 216, 255]));

@@ -8,6 +8,7 @@ import {
   getCustomerAppointmentsQuery,
 } from '@tafaddal/app/src/features/appointments/services/appointments.service';
 import { getCatalogItemsQuery } from '@tafaddal/app/src/features/catalog/services/catalog.service';
+import { getSavedRepliesQuery } from '@tafaddal/app/src/features/saved-replies/services/saved-replies.service';
 import { getAiRequestsQuery } from '@tafaddal/app/src/features/consent/services/ai-requests.service';
 import {
   getIdleWaitingQuery,
@@ -96,6 +97,7 @@ const QUERY_MATRIX = [
   [getRecentNotificationsQuery, '', withUser('onlyInbox'), ['onlyInbox']],
   [getFaqEntriesQuery, '', withScope(), [...SETTINGS, ...ANY_INBOX]],
   [getCatalogItemsQuery, '', withScope(), [...SETTINGS, ...ANY_INBOX, ...ORDERS, ...APPOINTMENTS]],
+  [getSavedRepliesQuery, '', withScope(), [...SETTINGS, ...ANY_INBOX]],
   [getAiRequestsQuery, '', withScope(), SETTINGS],
   ...Object.entries(VIEW_STATUSES).map(([view, statuses]) => [
     getOrdersQuery,

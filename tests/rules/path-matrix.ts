@@ -52,6 +52,7 @@ export const PATH_MATRIX: PathRow[] = [
   },
   { path: `${SHOP}/customers/withoutChannel`, data: { channelIds: [] }, get: ALL_CUSTOMERS, list: ALL_CUSTOMERS },
   { path: `${SHOP}/faqEntries/entry`, get: [...SETTINGS, ...ANY_INBOX], list: [...SETTINGS, ...ANY_INBOX] },
+  { path: `${SHOP}/savedReplies/reply`, get: [...SETTINGS, ...ANY_INBOX], list: [...SETTINGS, ...ANY_INBOX] },
   { path: `${SHOP}/catalogItems/item`, get: CATALOG_READERS, list: CATALOG_READERS },
   { path: `${SHOP}/orders/order`, get: ORDERS, list: ORDERS },
   { path: `${SHOP}/appointments/appointment`, get: APPOINTMENTS, list: APPOINTMENTS },

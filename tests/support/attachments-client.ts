@@ -15,10 +15,10 @@ export async function createAttachmentsClient(
     `${server.url}/attachments/${project.id}/${conversationId}/${attachmentId}`;
   return {
     getUrl,
-    upload: (conversationId: string, attachmentId: string, body: Buffer) =>
-      fetch(getUrl(conversationId, attachmentId), {
+    upload: (conversationId: string, attachmentId: string, body?: Buffer, { mime = 'image/jpeg', ...query } = {}) =>
+      fetch(`${getUrl(conversationId, attachmentId)}?${new URLSearchParams(query)}`, {
         method: 'PUT',
-        headers: { authorization, 'content-type': 'image/jpeg' },
+        headers: { authorization, 'content-type': mime },
         body,
       }),
     download: (url: string, headers = {}) => fetch(url, { headers: { authorization, ...headers } }),

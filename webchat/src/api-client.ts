@@ -1,9 +1,10 @@
 import { SECOND_MS, type ErrorReason, type ReceiptState } from '@tafaddal/domain';
 import { CHAT_PATH } from './page';
-import type { VisitorMessage, VisitorMessagePage } from './protocol';
+import type { NewVisitorMessage, VisitorMessage, VisitorMessagePage } from './protocol';
 import { createStoredValue } from './stored-value';
 
 const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
+const FILE_TIMEOUT_MS = 180 * SECOND_MS;
 
 const visitorToken = createStoredValue<string | null>(CHAT_PATH, 'token', null);
 
@@ -21,12 +22,12 @@ export function getErrorReason(error: unknown): ErrorReason | null {
   return error instanceof ApiError ? error.reason : null;
 }
 
-async function requestApi(path: string, body?: object): Promise<Response> {
+async function requestApi(path: string, body?: object, timeoutMs = REQUEST_TIMEOUT_MS): Promise<Response> {
   const response = await fetch(`${CHAT_PATH}/${path}`, {
     method: body ? 'POST' : 'GET',
     headers: { Authorization: `Bearer ${visitorToken.get() ?? ''}`, 'Content-Type': 'application/json' },
     body: JSON.stringify(body),
-    signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
+    signal: AbortSignal.timeout(timeoutMs),
   });
   if (response.ok) return response;
   const { error } = (await response.json()) as { error: { message: string; details: { reason: ErrorReason } } };
@@ -44,15 +45,13 @@ export function hasConversation(): boolean {
 }
 
 /** A visitor gets their token with their first message, so that opening the page stores nothing. */
-export async function postMessage(
-  message: Pick<VisitorMessage, 'id' | 'text'>,
-): Promise<Pick<VisitorMessage, 'sentAt'>> {
+export async function postMessage(message: NewVisitorMessage): Promise<Pick<VisitorMessage, 'sentAt'>> {
   if (!hasConversation()) {
     const { token } = await requestJson<{ token: string }>('visitors', {});
     // Another tab may have stored its token during the request.
     visitorToken.set(visitorToken.get() ?? token);
   }
-  return requestJson('messages', message);
+  return (await requestApi('messages', message, message.photoBase64 ? FILE_TIMEOUT_MS : undefined)).json();
 }
 
 export function fetchMessages(since?: string): Promise<VisitorMessagePage> {
@@ -63,8 +62,8 @@ export function fetchOlderMessages(before: string): Promise<VisitorMessagePage> 
   return requestJson(`messages?before=${before}`);
 }
 
-export async function fetchPhoto(photoId: string): Promise<Blob> {
-  return (await requestApi(`photos/${photoId}`)).blob();
+export async function fetchFile(fileId: string): Promise<Blob> {
+  return (await requestApi(`files/${fileId}`, undefined, FILE_TIMEOUT_MS)).blob();
 }
 
 export async function postReceipt(deliveryState: ReceiptState, until: string): Promise<void> {

@@ -1,6 +1,15 @@
 import { CUSTOMER_NAME_MAX_LENGTH, type Locale } from '@tafaddal/domain';
 import escapeHtml from 'escape-html';
-import { CHAT_ICON_PATH, CLOSE_ICON_PATH, PERSON_ICON_PATH, SEND_ICON_PATH, SPARKLES_ICON_PATH } from './icons';
+import {
+  CHAT_ICON_PATH,
+  CLOSE_ICON_PATH,
+  DOWNLOAD_ICON_PATH,
+  PERSON_ICON_PATH,
+  PHOTO_ICON_PATH,
+  PLAY_ICON_PATH,
+  SEND_ICON_PATH,
+  SPARKLES_ICON_PATH,
+} from './icons';
 import { WEBCHAT_TEXTS, type WebchatTexts } from './texts';
 
 export interface Business {
@@ -65,12 +74,17 @@ function renderConversation(texts: WebchatTexts, { hasAssistant }: Business): st
   <p class="day" hidden></p>
   <div class="bubble"><p class="sender">${renderIcon(SPARKLES_ICON_PATH)}</p><p class="text" dir="auto"></p></div>
   <time aria-live="off"></time>
-</div></template>`;
+</div></template>
+<template id="audio-icon">${renderIcon(PLAY_ICON_PATH)}</template>
+<template id="document-icon">${renderIcon(DOWNLOAD_ICON_PATH)}</template>`;
 }
 
 function renderComposer(texts: WebchatTexts): string {
   return `<div id="notice" class="notice" hidden><p role="alert"></p><button id="retry">${texts.retry}</button></div>
+<div id="photo-notice" class="notice" hidden><p role="alert"></p></div>
 <form id="composer" class="composer">
+  <input type="file" accept="image/*" hidden>
+  <button id="attach" type="button" class="icon-button" aria-label="${texts.sendPhoto}">${renderIcon(PHOTO_ICON_PATH)}</button>
   <textarea rows="1" enterkeyhint="send" aria-label="${texts.messageLabel}" placeholder="${texts.messagePlaceholder}"></textarea>
   <button class="icon-button send" aria-label="${texts.send}">${renderIcon(SEND_ICON_PATH)}</button>
 </form>

@@ -1,11 +1,12 @@
 import { getErrorReason } from './api-client';
-import { focusComposer, setUpComposer } from './composer';
+import { focusComposer, setUpComposer, setUpPhotoButton } from './composer';
 import { createConversationSync } from './conversation-sync';
 import { setUpDetailsDialog, showDetailsPrompt } from './details-dialog';
 import { renderMessages } from './message-list';
 import { renderOlderMessagesButton, setUpOlderMessagesButton } from './older-messages';
 import { requireElement, TEXTS, updateText } from './page';
-import type { VisitorMessage } from './protocol';
+import type { NewVisitorMessage, VisitorMessage } from './protocol';
+import { resizePhoto } from './resize-photo';
 import { enqueueMessage, listQueuedMessages } from './send-queue';
 import { isChatVisible, notifyWidget, watchVisibility } from './visibility';
 import './styles/base.css';
@@ -38,6 +39,10 @@ function renderNotice(error: unknown): void {
   updateText(requireElement('#notice p'), getNoticeText(error), requireElement('#notice'));
 }
 
+function renderPhotoNotice(text: string): void {
+  updateText(requireElement('#photo-notice p'), text, requireElement('#photo-notice'));
+}
+
 const { syncConversation, loadOlderMessages } = createConversationSync({
   isVisible: isChatVisible,
   onMessages(messages, hasOlderMessages) {
@@ -46,15 +51,28 @@ const { syncConversation, loadOlderMessages } = createConversationSync({
     renderConversation();
   },
   onSettled: renderNotice,
+  onRefused() {
+    renderPhotoNotice(TEXTS.photoRefused);
+    renderConversation();
+  },
 });
 
-setUpComposer((text) => {
-  enqueueMessage(text);
+function sendMessage(content: Omit<NewVisitorMessage, 'id'>): void {
+  renderPhotoNotice('');
+  enqueueMessage(content);
   renderConversation();
   // The scroller's direction is reversed, so 0 is its bottom.
   requireElement('#scroller').scrollTop = 0;
   syncConversation();
-});
+}
+
+setUpComposer((text) => sendMessage({ text }));
+setUpPhotoButton((file) =>
+  resizePhoto(file).then(
+    (photoBase64) => sendMessage({ text: '', photoBase64 }),
+    () => renderPhotoNotice(TEXTS.photoUnreadable),
+  ),
+);
 setUpDetailsDialog();
 setUpOlderMessagesButton(loadOlderMessages);
 watchVisibility(() => {

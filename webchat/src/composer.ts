@@ -35,3 +35,12 @@ export function setUpComposer(onSend: (text: string) => void): void {
     saveDraft();
   });
 }
+
+export function setUpPhotoButton(onSelect: (file: File) => void): void {
+  const fileInput = requireElement<HTMLInputElement>('[type=file]', form);
+  requireElement('#attach', form).addEventListener('click', () => fileInput.click());
+  fileInput.addEventListener('change', () => {
+    if (fileInput.files?.[0]) onSelect(fileInput.files[0]);
+    fileInput.value = '';
+  });
+}

@@ -9,6 +9,8 @@ interface SyncOptions {
   onMessages(messages: VisitorMessage[], hasOlderMessages: boolean): void;
   /** Receives the error of each cycle, or null if it succeeded. */
   onSettled(error: unknown): void;
+  /** Called when a photo has left the queue without being stored. */
+  onRefused(): void;
 }
 
 interface ConversationSync {
@@ -18,7 +20,7 @@ interface ConversationSync {
 }
 
 /** Sends, polls and acknowledges, one cycle at a time. */
-export function createConversationSync({ isVisible, onMessages, onSettled }: SyncOptions): ConversationSync {
+export function createConversationSync({ isVisible, onMessages, onSettled, onRefused }: SyncOptions): ConversationSync {
   const messagesById = new Map<string, VisitorMessage>();
   let cursor: string | undefined;
   let olderCursor: string | undefined;
@@ -52,7 +54,7 @@ export function createConversationSync({ isVisible, onMessages, onSettled }: Syn
   async function exchangeMessages(): Promise<void> {
     // A send that is refused, as by the rate limit, must not keep replies from arriving.
     try {
-      await flushQueue(mergeMessages);
+      await flushQueue(mergeMessages, onRefused);
     } finally {
       if (hasConversation()) {
         const page = await fetchMessages(cursor);

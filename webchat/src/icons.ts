@@ -4,3 +4,6 @@ export const CLOSE_ICON_PATH = 'M6 6l12 12M18 6L6 18';
 export const PERSON_ICON_PATH = 'M12 4a4 4 0 1 0 0 8 4 4 0 0 0 0-8zM4.5 20.5c1-3.5 4-5 7.5-5s6.5 1.5 7.5 5';
 export const SEND_ICON_PATH = 'M21 12L4.5 4.5 7 12l-2.5 7.5zM7 12h6';
 export const SPARKLES_ICON_PATH = 'M10.5 6l2 5.5 5.5 2-5.5 2-2 5.5-2-5.5-5.5-2 5.5-2zM19 3v4M17 5h4';
+export const DOWNLOAD_ICON_PATH = 'M12 4v11M7.5 11l4.5 4.5 4.5-4.5M5 20h14';
+export const PHOTO_ICON_PATH = 'M4 5h16v14H4zM4 16l5-5 4 4 2.5-2.5L20 17M15.5 9h.01';
+export const PLAY_ICON_PATH = 'M8 5v14l11-7z';

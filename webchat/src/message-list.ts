@@ -1,23 +1,17 @@
 import { isolateDigitGroups } from '@tafaddal/domain';
-import { fetchPhoto } from './api-client';
+import { fetchFile } from './api-client';
+import { createFileButton, createLink, createPhoto, decodePhoto } from './message-files';
 import { LOCALE, requireElement, TEXTS, updateText } from './page';
-import type { VisitorMessage } from './protocol';
-import type { QueuedMessage } from './send-queue';
+import type { NewVisitorMessage, VisitorMessage } from './protocol';
 
 /** A queued message has no `sentAt`. */
-type ListedMessage = QueuedMessage & Partial<VisitorMessage>;
+type ListedMessage = NewVisitorMessage & Partial<VisitorMessage>;
 
 const list = requireElement('#messages');
 const template = requireElement<HTMLTemplateElement>('#message-template');
 const timeFormat = new Intl.DateTimeFormat(LOCALE, { timeStyle: 'short', numberingSystem: 'latn' });
 const dayFormat = new Intl.DateTimeFormat(LOCALE, { dateStyle: 'long', numberingSystem: 'latn' });
 const elementsById = new Map<string, HTMLElement>();
-
-function createLink(href: string, content: Node | string): HTMLAnchorElement {
-  const link = Object.assign(document.createElement('a'), { href, target: '_blank', rel: 'noopener' });
-  link.append(content);
-  return link;
-}
 
 function createLineNodes(text: string, boldLines: string[]): (Node | string)[] {
   return text.split(/(\n)/).map((line) => {
@@ -34,31 +28,22 @@ function createTextNodes({ text, links = [], boldLines = [] }: ListedMessage): (
   return [...nodes, ...createLineNodes(text.slice(links.at(-1)?.end), boldLines)];
 }
 
-function createPhoto(photoId: string): HTMLElement {
-  const frame = Object.assign(document.createElement('div'), { className: 'photo' });
-  async function loadPhoto(): Promise<void> {
-    frame.replaceChildren();
-    try {
-      const url = URL.createObjectURL(await fetchPhoto(photoId));
-      frame.append(createLink(url, Object.assign(new Image(), { src: url, alt: TEXTS.photo })));
-    } catch {
-      frame.append(
-        Object.assign(document.createElement('button'), { textContent: TEXTS.photoFailed, onclick: loadPhoto }),
-      );
-    }
-  }
-  void loadPhoto();
-  return frame;
+function createQuote(quotedMessage: ListedMessage | undefined): HTMLElement {
+  const { text, photoIds = [], files: [file] = [] } = quotedMessage ?? {};
+  const textContent = text || file?.fileName || (photoIds.length > 0 ? TEXTS.photo : TEXTS.earlierMessage);
+  return Object.assign(document.createElement('blockquote'), { textContent, dir: 'auto' });
 }
 
-function createMessageElement(message: ListedMessage): HTMLElement {
-  const { sender = 'customer', photoIds = [] } = message;
+function createMessageElement(message: ListedMessage, messages: ListedMessage[]): HTMLElement {
+  const { sender = 'customer', photoIds = [], files = [], photoBase64, quotedId } = message;
   const element = requireElement('.message', document.importNode(template.content, true));
   element.dataset.sender = sender;
   requireElement('.sender', element).append(TEXTS[sender]);
   const text = requireElement('.text', element);
   text.append(...createTextNodes(message));
-  text.before(...photoIds.map(createPhoto));
+  if (quotedId) text.before(createQuote(messages.find(({ id }) => id === quotedId)));
+  if (photoBase64) text.before(createPhoto(() => decodePhoto(photoBase64)));
+  text.before(...photoIds.map((id) => createPhoto(() => fetchFile(id))), ...files.map(createFileButton));
   elementsById.set(message.id, element);
   return element;
 }
@@ -68,18 +53,23 @@ function formatDay({ sentAt }: ListedMessage): string {
   return day === dayFormat.format(new Date()) ? TEXTS.today : day;
 }
 
+function formatStatus({ sentAt, inboundSequence = Infinity }: ListedMessage, readSequence: number): string {
+  if (!sentAt) return TEXTS.sending;
+  const time = timeFormat.format(new Date(sentAt));
+  return inboundSequence <= readSequence ? `${time} · ${TEXTS.seen}` : time;
+}
+
 /** Touches only what changed, because a screen reader announces every node that is added to the log. */
 export function renderMessages(messages: ListedMessage[]): void {
   let previousDay: string | undefined;
+  const readSequence = Math.max(...messages.map((message) => message.readSequence ?? 0));
   messages.forEach((message, index) => {
-    const element = elementsById.get(message.id) ?? createMessageElement(message);
+    const element = elementsById.get(message.id) ?? createMessageElement(message, messages);
     const day = formatDay(message);
     updateText(requireElement('.day', element), day === previousDay ? '' : day);
-    updateText(
-      requireElement('time', element),
-      message.sentAt ? timeFormat.format(new Date(message.sentAt)) : TEXTS.sending,
-    );
+    updateText(requireElement('time', element), formatStatus(message, readSequence));
     if (list.children[index] !== element) list.insertBefore(element, list.children[index] ?? null);
     previousDay = day;
   });
+  while (list.children.length > messages.length) list.lastElementChild?.remove();
 }

@@ -3,24 +3,26 @@ interface StoredValue<Value> {
   set(value: Value): void;
 }
 
-/** A value that survives a reload and is shared by tabs. A browser may deny storage to a frame, which then uses memory. */
+/** A value that survives a reload and is shared by tabs. If storage is denied or full, it is kept in memory. */
 export function createStoredValue<Value>(chatPath: string, name: string, initialValue: Value): StoredValue<Value> {
   const key = `tafaddal:${chatPath}:${name}`;
-  let unstoredValue = initialValue;
+  let unstored: { value: Value } | null = null;
   return {
     get() {
+      if (unstored) return unstored.value;
       try {
         const json = localStorage.getItem(key);
-        return json === null ? unstoredValue : (JSON.parse(json) as Value);
+        return json === null ? initialValue : (JSON.parse(json) as Value);
       } catch {
-        return unstoredValue;
+        return initialValue;
       }
     },
     set(value) {
       try {
         localStorage.setItem(key, JSON.stringify(value));
+        unstored = null;
       } catch {
-        unstoredValue = value;
+        unstored = { value };
       }
     },
   };

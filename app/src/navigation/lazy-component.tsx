@@ -43,13 +43,14 @@ function SheetFallback({ chunkError, onClose }: ChunkState & { onClose?: () => v
 export function createLazyComponent<Name extends ComponentName>(
   name: Name,
   Fallback: ComponentType<DeferredProps<Name> & ChunkState> = ScreenFallback,
+  { startsImport = true } = {},
 ): DeferredComponents[Name] {
   function LazyComponent(props: DeferredProps<Name>): ReactNode {
     const {
       data: components,
       error,
       refetch,
-    } = useQuery(useRequiredContext(DeferredQueryContext, 'DeferredQueryContext'));
+    } = useQuery({ ...useRequiredContext(DeferredQueryContext, 'DeferredQueryContext'), enabled: startsImport });
     if (!components) return <Fallback {...props} chunkError={error} onRetry={refetch} />;
     const Component = components[name] as ComponentType<typeof props>;
     return <Component {...props} />;

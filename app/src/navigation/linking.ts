@@ -25,6 +25,7 @@ export const linking: LinkingOptions<StackParamList> = {
       Profile: 'settings/profile',
       BusinessSettings: 'settings/business',
       Catalog: 'settings/catalog',
+      SavedReplies: 'settings/saved-replies',
       Faq: 'settings/faq',
       UnansweredQuestions: 'settings/faq/unanswered',
       Channels: 'settings/channels/:channelId?',

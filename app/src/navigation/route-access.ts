@@ -21,6 +21,7 @@ const ROUTE_REQUIREMENTS: Record<RouteName, RouteRequirement | null> = {
   Profile: null,
   BusinessSettings: { access: 'settings' },
   Catalog: { access: 'settings' },
+  SavedReplies: { access: 'settings' },
   Faq: { access: 'settings' },
   UnansweredQuestions: { access: 'settings' },
   Channels: { access: 'settings' },

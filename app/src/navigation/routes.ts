@@ -20,6 +20,7 @@ export type StackParamList = {
   Profile: undefined;
   BusinessSettings: undefined;
   Catalog: { catalogItemId?: string } | undefined;
+  SavedReplies: undefined;
   Faq: { faqEntryId?: string } | undefined;
   UnansweredQuestions: undefined;
   Channels: { channelId?: string } | undefined;

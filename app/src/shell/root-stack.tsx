@@ -21,6 +21,7 @@ const ProfileScreen = createLazyComponent('ProfileScreen');
 const BusinessSettingsScreen = createLazyComponent('BusinessSettingsScreen');
 const FaqScreen = createLazyComponent('FaqScreen');
 const CatalogScreen = createLazyComponent('CatalogScreen');
+const SavedRepliesScreen = createLazyComponent('SavedRepliesScreen');
 const UnansweredQuestionsScreen = createLazyComponent('UnansweredQuestionsScreen');
 const ChannelsScreen = createLazyComponent('ChannelsScreen');
 const AiSettingsScreen = createLazyComponent('AiSettingsScreen');
@@ -64,6 +65,7 @@ export function RootStack(): ReactNode {
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="BusinessSettings" component={BusinessSettingsScreen} />
           <Stack.Screen name="Catalog" component={CatalogScreen} />
+          <Stack.Screen name="SavedReplies" component={SavedRepliesScreen} />
           <Stack.Screen name="Faq" component={FaqScreen} />
           <Stack.Screen name="UnansweredQuestions" component={UnansweredQuestionsScreen} />
           <Stack.Screen name="Channels" component={ChannelsScreen} />

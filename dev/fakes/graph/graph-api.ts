@@ -45,6 +45,7 @@ export interface FakeGraphApi
       | 'getAccount'
       | 'customers'
       | 'media'
+      | 'markedReadIds'
       | 'createAccount'
       | 'createCustomer'
       | 'addMedia'
@@ -124,6 +125,7 @@ export async function startFakeGraphApi(options: FakeGraphApiOptions = {}): Prom
     customers: store.customers,
     customerMessages: store.customerMessages,
     media: store.media,
+    markedReadIds: store.markedReadIds,
     sentMessages: store.sentMessages,
     getState: store.getState.bind(store),
     createAccount: store.createAccount.bind(store),
@@ -138,6 +140,7 @@ export async function startFakeGraphApi(options: FakeGraphApiOptions = {}): Prom
     reset() {
       requests.length = 0;
       store.sentMessages.length = 0;
+      store.markedReadIds.length = 0;
       sendResponses.script.clearResponses();
       requestResponses.script.clearResponses();
       Object.assign(behavior, defaults, overrides);

@@ -73,6 +73,8 @@ export class GraphStore {
   readonly customers = new Map<string, MetaCustomer>();
   readonly media = new Map<string, MediaFile & { accountId: string }>();
   readonly sentMessages: SentMessage[] = [];
+  /** What the business marked as read: a message id on WhatsApp, and a customer id elsewhere. */
+  readonly markedReadIds: string[] = [];
   /** What was written in the dev console. */
   readonly customerMessages: CustomerMessage[] = [];
 

@@ -2,17 +2,21 @@ import express, { type Request, Router } from 'express';
 import { authenticateRequest } from './authenticate';
 import { GraphError, INVALID_PARAMETER } from './graph-error';
 import type { GraphStore } from './graph-store';
+import { assertMediaAccepted } from './media-rules';
 
 export function createMediaRoutes(store: GraphStore, getMediaUrl: (mediaId: string) => string): Router {
   const readMultipartBody = express.raw({ type: 'multipart/form-data', limit: '100mb' });
 
   async function storeUpload(request: Request, fieldName: string): Promise<string> {
-    const { externalId } = authenticateRequest(store, request);
+    const { kind, externalId } = authenticateRequest(store, request);
+    if (kind === 'instagram') throw new GraphError(INVALID_PARAMETER, 'Instagram Login has no file upload');
     const headers = { 'content-type': request.get('content-type') ?? '' };
     const form = request.is('multipart') ? await new Response(request.body, { headers }).formData() : undefined;
     const file = form?.get(fieldName);
     if (!(file instanceof Blob)) throw new GraphError(INVALID_PARAMETER, `Multipart field ${fieldName} is required`);
-    return store.addMedia(externalId, { mime: file.type, bytes: Buffer.from(await file.arrayBuffer()) });
+    const media = { mime: file.type, bytes: Buffer.from(await file.arrayBuffer()) };
+    assertMediaAccepted(kind, media);
+    return store.addMedia(externalId, media);
   }
 
   return Router()

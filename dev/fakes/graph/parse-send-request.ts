@@ -6,6 +6,8 @@ import { renderTemplate } from './message-templates';
 
 interface SendRequest extends Pick<SentMessage, 'recipient' | 'type' | 'text' | 'mediaId' | 'callbackData'> {
   address: { id: string } | { phone: string };
+  /** The address from which Meta fetches the attachment. */
+  mediaUrl?: string;
 }
 
 const whatsAppSendSchema = z.looseObject({
@@ -13,6 +15,7 @@ const whatsAppSendSchema = z.looseObject({
   to: z.string().optional(),
   recipient: z.string().optional(),
   type: z.enum(['text', 'template', 'image', 'video', 'audio', 'document', 'sticker']),
+  context: z.object({ message_id: z.string().min(1) }).optional(),
   biz_opaque_callback_data: z.string().max(512).optional(),
 });
 
@@ -26,16 +29,28 @@ const whatsAppTemplateSchema = z.object({
 
 const messengerSendSchema = z.object({
   recipient: z.object({ id: z.string() }),
+  reply_to: z.object({ mid: z.string().min(1) }).optional(),
   message: z
     .object({
       text: z.string().min(1).max(2000).optional(),
       attachment: z
-        .object({ type: z.string(), payload: z.object({ attachment_id: z.string().optional() }) })
+        .object({
+          type: z.string(),
+          payload: z.object({ attachment_id: z.string().optional(), url: z.url().optional() }),
+        })
         .optional(),
       metadata: z.string().max(1000).optional(),
     })
     .refine(({ text, attachment }) => !text !== !attachment, 'Exactly one of text and attachment is required'),
 });
+
+const whatsAppReadSchema = z
+  .object({ messaging_product: z.literal('whatsapp'), status: z.literal('read'), message_id: z.string() })
+  .transform((request) => request.message_id);
+// Meta refuses a sender action that has any other field.
+const messengerReadSchema = z
+  .strictObject({ recipient: z.object({ id: z.string() }), sender_action: z.literal('mark_seen') })
+  .transform((request) => request.recipient.id);
 
 const INSTAGRAM_MAX_TEXT_BYTES = 1000;
 
@@ -47,6 +62,7 @@ function parseWhatsAppContent(type: string, content: unknown): Pick<SendRequest,
     return { text: renderTemplate(name, language.code, parameters), mediaId: null };
   }
   const { id, caption } = whatsAppMediaSchema.parse(content);
+  if (type === 'audio' && caption) throw new GraphError(INVALID_PARAMETER, 'Unexpected key caption on audio');
   return { text: caption, mediaId: id };
 }
 
@@ -66,7 +82,8 @@ function parseWhatsAppRequest(body: unknown): SendRequest {
 /** Throws the error that Meta gives for an invalid request. */
 export function parseSendRequest(kind: MetaChannelKind, body: unknown): SendRequest {
   if (kind === 'whatsapp') return parseWhatsAppRequest(body);
-  const { recipient, message } = messengerSendSchema.parse(body);
+  const { recipient, message, reply_to: replyTo } = messengerSendSchema.parse(body);
+  if (kind === 'instagram' && replyTo) throw new GraphError(INVALID_PARAMETER, 'Instagram Login has no reply_to');
   const text = message.text ?? '';
   if (kind === 'instagram' && Buffer.byteLength(text) > INSTAGRAM_MAX_TEXT_BYTES) {
     throw new GraphError(INVALID_PARAMETER, `message.text exceeds ${INSTAGRAM_MAX_TEXT_BYTES} bytes`);
@@ -77,6 +94,12 @@ export function parseSendRequest(kind: MetaChannelKind, body: unknown): SendRequ
     type: message.attachment?.type ?? 'text',
     text,
     mediaId: message.attachment?.payload.attachment_id ?? null,
+    mediaUrl: message.attachment?.payload.url,
     callbackData: message.metadata,
   };
+}
+
+/** The message id (WhatsApp) or customer id that `body` marks as read. Undefined for any other request. */
+export function parseReadRequest(kind: MetaChannelKind, body: unknown): string | undefined {
+  return (kind === 'whatsapp' ? whatsAppReadSchema : messengerReadSchema).safeParse(body).data;
 }

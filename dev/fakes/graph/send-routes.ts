@@ -2,8 +2,9 @@ import { DAY_MS } from '@tafaddal/domain';
 import { Router } from 'express';
 import { authenticateRequest, createUnknownObjectError } from './authenticate';
 import { GraphError } from './graph-error';
-import { createMessageId, type GraphStore, type MetaAccount, type SentMessage } from './graph-store';
-import { parseSendRequest } from './parse-send-request';
+import { createMessageId, type GraphStore, type MediaFile, type MetaAccount, type SentMessage } from './graph-store';
+import { assertMediaAccepted, findWhatsAppMediaError } from './media-rules';
+import { parseReadRequest, parseSendRequest } from './parse-send-request';
 import { applyFault, applyRefusal, type ScriptedGraphResponse } from './scripted-response';
 
 const WHATSAPP_WINDOW_CLOSED_CODE = 131047;
@@ -16,9 +17,20 @@ interface SendRouteOptions {
   reportOutcome(message: SentMessage, failedStatusCode: number | undefined): Promise<void>;
 }
 
-function createMessage(store: GraphStore, account: MetaAccount, body: unknown): SentMessage {
-  const { address, ...content } = parseSendRequest(account.kind, body);
-  if (content.mediaId && !store.media.has(content.mediaId)) throw createUnknownObjectError(content.mediaId);
+async function fetchMedia(url: string): Promise<MediaFile> {
+  const response = await fetch(url, { redirect: 'manual' });
+  if (!response.ok) throw new GraphError({ code: 100, subcode: 2018008 }, 'Failed to fetch the file from the url');
+  return { mime: response.headers.get('content-type') ?? '', bytes: Buffer.from(await response.arrayBuffer()) };
+}
+
+async function createMessage(store: GraphStore, account: MetaAccount, body: unknown): Promise<SentMessage> {
+  const { address, mediaUrl, ...content } = parseSendRequest(account.kind, body);
+  if (mediaUrl) content.mediaId = store.addMedia(account.externalId, await fetchMedia(mediaUrl));
+  if (content.mediaId) {
+    const file = store.media.get(content.mediaId);
+    if (!file) throw createUnknownObjectError(content.mediaId);
+    assertMediaAccepted(account.kind, file, content.type);
+  }
   return {
     ...content,
     id: createMessageId(account.kind),
@@ -39,13 +51,24 @@ function checkReplyWindow(store: GraphStore, { kind, type, customerId, sentAt }:
   throw new GraphError(WINDOW_CLOSED_ERRORS[kind], 'This message is sent outside of the allowed window');
 }
 
+function checkMediaContent(store: GraphStore, { kind, mediaId }: SentMessage): number | undefined {
+  const file = kind === 'whatsapp' && mediaId ? store.media.get(mediaId) : undefined;
+  return file && findWhatsAppMediaError(file);
+}
+
 export function createSendRoutes({ store, takeResponse, reportOutcome }: SendRouteOptions): Router {
   return Router().post('/:ownerId/messages', async (request, response) => {
     const account = authenticateRequest(store, request);
-    const message = createMessage(store, account, request.body);
+    const readId = parseReadRequest(account.kind, request.body);
+    if (readId) {
+      store.markedReadIds.push(readId);
+      return void response.json(account.kind === 'whatsapp' ? { success: true } : { recipient_id: readId });
+    }
+    const message = await createMessage(store, account, request.body);
     const scripted = (await takeResponse(message)) ?? {};
     if (!scripted.isDelivered && applyRefusal(scripted, response)) return;
-    const failedStatusCode = scripted.failedStatusCode ?? checkReplyWindow(store, message);
+    const failedStatusCode =
+      scripted.failedStatusCode ?? checkReplyWindow(store, message) ?? checkMediaContent(store, message);
     if (!failedStatusCode) store.sentMessages.push(message);
 
     const webhooksDelivered = reportOutcome(message, failedStatusCode);

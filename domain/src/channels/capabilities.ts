@@ -1,3 +1,4 @@
+import type { MessageContentType } from '../conversations/message';
 import { SENDABLE_PHOTO_MIME_TYPES } from '../conversations/photo-types';
 import { DAY_MS } from '../durations';
 import { LIMITS } from '../limits';
@@ -8,7 +9,7 @@ export interface TextLimit {
   unit: 'characters' | 'bytes';
 }
 
-export type OutgoingMediaType = 'photo';
+export type OutgoingMediaType = Extract<MessageContentType, 'image' | 'audio' | 'document'>;
 
 export interface MediaCapability {
   mimeTypes: readonly string[];
@@ -32,6 +33,8 @@ export interface ChannelCapabilities {
   boldDelimiter: string | null;
   /** A media type without an entry cannot be sent. */
   media: Partial<Record<OutgoingMediaType, MediaCapability>>;
+  /** Whether a reply can quote an earlier message. */
+  hasQuotes: boolean;
   /** The longest time for which the provider keeps a customer's file. */
   mediaLifetimeMs: number;
   /** The delivery states that the channel reports after `sent`. */
@@ -44,7 +47,28 @@ export interface ChannelCapabilities {
   isAnonymous: boolean;
 }
 
-const PHOTO_LIMITS = { mimeTypes: SENDABLE_PHOTO_MIME_TYPES, maxBytes: LIMITS.outgoingAttachmentBytes };
+export const VOICE_REPLY_MIME = 'audio/mp4';
+export const LEGACY_OFFICE_MIME_TYPES = [
+  'application/msword',
+  'application/vnd.ms-excel',
+  'application/vnd.ms-powerpoint',
+];
+
+const IMAGE = { mimeTypes: SENDABLE_PHOTO_MIME_TYPES, maxBytes: LIMITS.outgoingPhotoBytes, maxCaptionLength: 0 };
+/** AAC in an unfragmented MP4 is the one recording format that every channel takes. */
+const AUDIO = { mimeTypes: [VOICE_REPLY_MIME], maxBytes: LIMITS.outgoingAttachmentBytes, maxCaptionLength: 0 };
+const PDF = { mimeTypes: ['application/pdf'], maxBytes: LIMITS.outgoingAttachmentBytes, maxCaptionLength: 0 };
+const DOCUMENT = {
+  ...PDF,
+  mimeTypes: [
+    ...PDF.mimeTypes,
+    ...LEGACY_OFFICE_MIME_TYPES,
+    'application/vnd.openxmlformats-officedocument.wordprocessingml.document',
+    'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+    'application/vnd.openxmlformats-officedocument.presentationml.presentation',
+    'text/plain',
+  ],
+};
 
 const CAPABILITIES = {
   whatsapp: {
@@ -52,7 +76,12 @@ const CAPABILITIES = {
     hasTemplates: true,
     textLimit: { maxSize: 4096, unit: 'characters' },
     boldDelimiter: '*',
-    media: { photo: { ...PHOTO_LIMITS, maxCaptionLength: 1024 } },
+    media: {
+      image: { ...IMAGE, maxCaptionLength: 1024 },
+      audio: AUDIO,
+      document: { ...DOCUMENT, maxCaptionLength: 1024 },
+    },
+    hasQuotes: true,
     mediaLifetimeMs: 7 * DAY_MS,
     receipts: ['delivered', 'seen'],
     credentials: ['externalId', 'businessAccountId', 'accessToken', 'appSecret'],
@@ -64,7 +93,8 @@ const CAPABILITIES = {
     hasTemplates: false,
     textLimit: { maxSize: 1000, unit: 'bytes' },
     boldDelimiter: null,
-    media: { photo: { ...PHOTO_LIMITS, maxCaptionLength: 0 } },
+    media: { image: IMAGE, audio: AUDIO, document: PDF },
+    hasQuotes: false,
     mediaLifetimeMs: 30 * DAY_MS,
     receipts: ['seen'],
     credentials: ['externalId', 'accessToken', 'appSecret'],
@@ -76,7 +106,8 @@ const CAPABILITIES = {
     hasTemplates: false,
     textLimit: { maxSize: 2000, unit: 'characters' },
     boldDelimiter: null,
-    media: { photo: { ...PHOTO_LIMITS, maxCaptionLength: 0 } },
+    media: { image: IMAGE, audio: AUDIO, document: DOCUMENT },
+    hasQuotes: true,
     mediaLifetimeMs: 30 * DAY_MS,
     receipts: ['delivered', 'seen'],
     credentials: ['externalId', 'accessToken', 'appSecret'],
@@ -88,7 +119,8 @@ const CAPABILITIES = {
     hasTemplates: false,
     textLimit: { maxSize: LIMITS.messageTextLength, unit: 'characters' },
     boldDelimiter: null,
-    media: { photo: { ...PHOTO_LIMITS, maxCaptionLength: LIMITS.messageTextLength } },
+    media: { image: IMAGE, audio: AUDIO, document: DOCUMENT },
+    hasQuotes: true,
     mediaLifetimeMs: 0,
     receipts: ['delivered', 'seen'],
     credentials: [],

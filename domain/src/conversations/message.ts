@@ -43,6 +43,8 @@ export interface Attachment {
   url: string;
   mime: string;
   fileName: string | null;
+  /** Of a recording whose container the server could read. */
+  durationSeconds?: number;
   /** A download in state `delayed`, `token_expired` or `storage_full` is repeated while the channel keeps the file. */
   state: 'pending' | 'delayed' | 'token_expired' | 'storage_full' | 'stored' | 'too_large' | 'unavailable' | 'deleted';
 }
@@ -141,4 +143,9 @@ export function createMessage(
     handoverReason: null,
     ...fields,
   };
+}
+
+/** Null if the channel never had `message`, or its sender deleted it. */
+export function getQuotableExternalId({ externalId, contentType, deliveryState }: Message): string | null {
+  return contentType === 'deleted' || contentType === 'referral' || deliveryState === 'failed' ? null : externalId;
 }

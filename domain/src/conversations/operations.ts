@@ -23,6 +23,8 @@ export const conversationsOperations = {
     messageId: idSchema,
     text: z.string().trim().max(LIMITS.messageTextLength),
     attachmentIds: z.array(idSchema).max(LIMITS.attachmentsPerMessage).optional(),
+    /** A message that the channel does not have, or no longer has, is not quoted. */
+    quotedMessageId: idSchema.optional(),
     template: templateUseSchema.optional(),
     lastSeenSequence: lastSeenSequenceSchema,
     /** Set by the app's send queue: a stored message is left as it is, because only a person may retry a failed one. */

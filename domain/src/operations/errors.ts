@@ -62,6 +62,11 @@ export const catalogErrors = {
   catalog_limit_reached: 'resource-exhausted',
 } satisfies ErrorTable;
 
+export const savedRepliesErrors = {
+  shortcut_taken: 'failed-precondition',
+  saved_reply_limit_reached: 'resource-exhausted',
+} satisfies ErrorTable;
+
 export const channelsErrors = {
   channel_credentials_invalid: 'invalid-argument',
   channel_already_connected: 'failed-precondition',
@@ -90,6 +95,7 @@ export const conversationsErrors = {
   attachment_type_unsupported: 'invalid-argument',
   /** A queued photo's local file is gone, or a failed message's photo was deleted. */
   attachment_unreadable: 'invalid-argument',
+  photo_limit_reached: 'resource-exhausted',
   attachment_storage_full: 'resource-exhausted',
 } satisfies ErrorTable;
 
@@ -153,6 +159,7 @@ export const ERROR_CODES = {
   ...assistantErrors,
   ...authErrors,
   ...catalogErrors,
+  ...savedRepliesErrors,
   ...channelsErrors,
   ...consentErrors,
   ...conversationsErrors,

@@ -15,6 +15,7 @@ import { importsOperations } from '../imports/operations';
 import { knowledgeOperations } from '../knowledge/operations';
 import { ordersOperations } from '../orders/operations';
 import { projectsOperations } from '../projects/operations';
+import { savedRepliesOperations } from '../saved-replies/operations';
 import { teamOperations } from '../team/operations';
 import type { Access, OperationDefinition } from './definition';
 
@@ -36,6 +37,7 @@ export const OPERATIONS = {
   ...knowledgeOperations,
   ...ordersOperations,
   ...projectsOperations,
+  ...savedRepliesOperations,
   ...teamOperations,
 };
 

@@ -48,6 +48,9 @@ const AUDIT_EVENT_CATEGORIES = {
   customer_unblocked: 'customers',
   customers_merged: 'customers',
   customer_erased: 'customers',
+  saved_reply_added: 'savedReplies',
+  saved_reply_updated: 'savedReplies',
+  saved_reply_deleted: 'savedReplies',
 } as const;
 
 export type AuditEventType = keyof typeof AUDIT_EVENT_CATEGORIES;

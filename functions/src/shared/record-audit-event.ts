@@ -68,7 +68,7 @@ export interface RecordEdit {
 
 export function auditRecordEdit(
   context: MemberTransaction,
-  kind: 'faq_entry' | 'catalog_item',
+  kind: 'faq_entry' | 'catalog_item' | 'saved_reply',
   { label, before, after }: RecordEdit,
 ): Promise<void> {
   const action = !before ? 'added' : after ? 'updated' : 'deleted';

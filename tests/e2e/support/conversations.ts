@@ -23,7 +23,8 @@ export async function sendReply(page: Page, text: string) {
 /** Requires the English locale. */
 export async function attachPhoto(page: Page) {
   const fileChooser = page.waitForEvent('filechooser');
-  await page.getByRole('button', { name: 'Attach a photo' }).click();
+  await page.getByRole('button', { name: 'Attach', exact: true }).click();
+  await page.getByRole('button', { name: 'Photo', exact: true }).click();
   await (await fileChooser).setFiles('dev/fakes/graph/samples/photo.jpg');
   await expect(page.getByRole('button', { name: 'Remove the photo' })).toBeVisible();
 }

@@ -74,6 +74,7 @@ export function listScreenVisits(locale: Locale, conversationId: string) {
     orders,
     analytics,
     projects,
+    savedReplies,
     team,
   } = resources[locale];
   const shop: ScreenVisit[] = [
@@ -116,6 +117,7 @@ export function listScreenVisits(locale: Locale, conversationId: string) {
       dialogs: [[catalog.shop.add], [imports.open]],
     },
     { routeName: 'Faq', path: '/settings/faq', expectedText: FAQ_ENTRY.answer, dialogs: [[knowledge.preview.title]] },
+    { routeName: 'SavedReplies', path: '/settings/saved-replies', dialogs: [[savedReplies.add]] },
     {
       routeName: 'Channels',
       path: '/settings/channels',

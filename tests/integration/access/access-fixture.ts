@@ -34,6 +34,7 @@ async function createRecords(server: TestServer, project: TestProject, assigneeI
   await owner.call('setChannelAssistant', { channelId: channel.id, enabled: true });
   const { faqEntryId } = await owner.call('saveFaqEntry', { question: 'متى تفتحون؟', answer: 'من 9 إلى 5' });
   const { catalogItemId } = await owner.call('saveCatalogItem', { name: 'كنافة', price: 5 });
+  const { savedReplyId } = await owner.call('saveSavedReply', { shortcut: 'شكر', text: 'شكراً' });
   const { orderId } = await owner.call('saveOrder', { ...ORDER_FIELDS, customerId });
 
   // One project holds the records of both types, so that all rows share one set of principals.
@@ -45,7 +46,10 @@ async function createRecords(server: TestServer, project: TestProject, assigneeI
   return {
     appointmentId,
     attachmentIds: [attachmentId],
+    attachmentId,
+    quotedMessageId: 'quoted',
     catalogItemId,
+    savedReplyId,
     channelId: channel.id,
     channelIds: [channel.id],
     /** Assigned to the owner, and so outside the scope `assigned`, as its customer is. */

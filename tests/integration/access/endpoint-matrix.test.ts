@@ -3,7 +3,7 @@ import { HANDLERS } from '@tafaddal/functions/src/handlers';
 import { expect, it } from 'vitest';
 import { createAttachmentsClient } from '../../support/attachments-client';
 import { takeDatabaseSnapshot } from '../../support/database-snapshot';
-import { CLAIMS, INBOX, SIGNED_IN, WHOLE_INBOX } from '../../support/principals';
+import { ANY_INBOX, CLAIMS, INBOX, SETTINGS, SIGNED_IN, WHOLE_INBOX } from '../../support/principals';
 import { startAccessFixture } from './access-fixture';
 
 const { server, project, userIds, ids } = await startAccessFixture();
@@ -43,3 +43,13 @@ it.each([
     for (const name of allowed) expect(await getStatuses(name), name).toEqual([200, 204]);
   },
 );
+
+it("attachments serves a saved reply's file with `inbox`, and stores one with `settings`", async () => {
+  const { bytes } = readSample('photo');
+  await clients.owner.upload('savedReplies', 'menu', bytes);
+  for (const name of SIGNED_IN) {
+    const download = await clients[name].download(clients.owner.getUrl('savedReplies', 'menu'));
+    const upload = await clients[name].upload('savedReplies', `menu-${name}`, bytes);
+    expect([download.ok, upload.ok], name).toEqual([ANY_INBOX.includes(name), SETTINGS.includes(name)]);
+  }
+});

@@ -155,6 +155,12 @@ export const OPERATION_MATRIX: OperationRow[] = [
   { name: 'saveCatalogItem', allowed: SETTINGS, createInput: withId('catalogItemId', { name: 'كنافة', price: 6 }) },
   { name: 'setCatalogItemAvailability', allowed: SETTINGS, createInput: withId('catalogItemId', { available: false }) },
   { name: 'deleteCatalogItem', allowed: SETTINGS, createInput: withId('catalogItemId') },
+  {
+    name: 'saveSavedReply',
+    allowed: SETTINGS,
+    createInput: withId('savedReplyId', { shortcut: 'أهلا', text: 'أهلاً' }),
+  },
+  { name: 'deleteSavedReply', allowed: SETTINGS, createInput: withId('savedReplyId') },
   { name: 'getImportSample', allowed: SETTINGS, createInput: withFields({ kind: 'faq', locale: 'ar' }) },
   {
     name: 'previewImport',

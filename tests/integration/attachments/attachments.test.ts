@@ -50,7 +50,7 @@ describe('uploads', async () => {
   const { conversationId, readMessage } = await whatsapp.startConversation();
 
   it('delivers and serves a photo of exactly 5 MB', async () => {
-    const bytes = createPhoto(LIMITS.outgoingAttachmentBytes);
+    const bytes = createPhoto(LIMITS.outgoingPhotoBytes);
     await sendPhoto(conversationId, await uploadPhoto(conversationId, bytes), project.owner, 'photo');
     const [attachment] = (await readMessage('photo')).attachments;
     expect(attachment).toMatchObject({ mime: 'image/jpeg', state: 'stored' });
@@ -59,7 +59,7 @@ describe('uploads', async () => {
   });
 
   it.each([
-    ['one byte over the limit', createPhoto(LIMITS.outgoingAttachmentBytes + 1), 'attachment_too_large'],
+    ['one byte over the limit', createPhoto(LIMITS.outgoingPhotoBytes + 1), 'attachment_too_large'],
     ['HTML declared as JPEG', MARKUP_FILES.HTML, 'attachment_type_unsupported'],
     ['SVG declared as JPEG', MARKUP_FILES.SVG, 'attachment_type_unsupported'],
     ['an empty body', Buffer.alloc(0), 'attachment_type_unsupported'],
@@ -180,13 +180,21 @@ describe('media from a channel', () => {
     const file = { mime: 'image/jpeg', bytes: createPhoto(LIMITS.incomingAttachmentBytes) };
     const { id } = await downloadMedia({ type: 'photo', file });
     const { db } = server.dependencies;
-    let chunkCountAtTransaction;
-    vi.spyOn(db, 'runTransaction').mockImplementationOnce(async (update) => {
-      chunkCountAtTransaction = (await project.ref.collection(`attachments/${id}/chunks`).count().get()).data().count;
-      return db.runTransaction(update);
+    let chunkCountAtLastTransaction;
+    const deleteSpies = [];
+    const runTransaction = db.runTransaction.bind(db);
+    const spy = vi.spyOn(db, 'runTransaction').mockImplementation(async (update) => {
+      chunkCountAtLastTransaction = (await project.ref.collection(`attachments/${id}/chunks`).count().get()).data()
+        .count;
+      return runTransaction((transaction) => {
+        deleteSpies.push(vi.spyOn(transaction, 'delete'));
+        return update(transaction);
+      });
     });
+    onTestFinished(() => spy.mockRestore());
     await getAttachmentStore(db.doc(project.ref.path)).delete(id);
-    expect([chunkCountAtTransaction, await readUsedBytes()]).toEqual([0, usedBytes]);
+    expect([chunkCountAtLastTransaction, await readUsedBytes()]).toEqual([0, usedBytes]);
+    expect(deleteSpies.flatMap(({ mock }) => mock.calls.map(([ref]) => ref.id))).toEqual([id]);
   });
 
   it('leaves a placeholder for a larger file', async () => {

@@ -65,6 +65,8 @@ describe('messages', () => {
         text: 'هنا example.com',
         links: [{ href: 'https://example.com', start: 4, end: 15 }],
         photoIds: [],
+        files: [],
+        readSequence: 1,
         sentAt: '2030-01-16T09:00:01.000Z',
         deliveryState: 'sent',
       },

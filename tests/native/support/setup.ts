@@ -34,6 +34,10 @@ jest.mock('expo-constants', () => ({
 }));
 jest.mock('expo-audio', () => ({}));
 jest.mock('expo-print', () => ({}));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: {},
   setNotificationHandler: jest.fn(),

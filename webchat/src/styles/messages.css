@@ -74,6 +74,38 @@ time {
   object-fit: cover;
 }
 
+blockquote,
+.file,
+audio {
+  max-width: 100%;
+  margin: 4px 0;
+}
+
+blockquote {
+  overflow: hidden;
+  padding: 4px 8px;
+  border-inline-start: 3px solid var(--primary);
+  border-radius: 8px;
+  background: var(--surface);
+  color: var(--text-muted);
+  font-size: 0.8125rem;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+
+.file {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  min-height: 44px;
+  padding: 4px 12px;
+  border-radius: 8px;
+  background: var(--surface);
+  color: var(--primary);
+  overflow-wrap: anywhere;
+  text-align: start;
+}
+
 [data-sender='employee'] .sender svg {
   display: none;
 }

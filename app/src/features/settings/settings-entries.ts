@@ -6,6 +6,7 @@ export const SETTINGS_ENTRIES = [
   { routeName: 'BusinessSettings', icon: 'storefront-outline', tone: 'primary' },
   { routeName: 'Catalog', icon: 'pricetags-outline', tone: 'primary' },
   { routeName: 'Faq', icon: 'help-circle-outline', tone: 'primary' },
+  { routeName: 'SavedReplies', icon: 'flash-outline', tone: 'primary' },
   { routeName: 'Channels', icon: 'chatbubbles-outline', tone: 'primary' },
   { routeName: 'AiSettings', icon: 'sparkles', tone: 'assistant' },
   { routeName: 'Team', icon: 'people-outline', tone: 'primary' },

@@ -13,3 +13,7 @@ export async function saveFile({ fileName, contentBase64 }: EncodedFile): Promis
   file.write(contentBase64, { encoding: 'base64' });
   await shareAsync(file.uri, { mimeType: file.type });
 }
+
+export async function readFileBytes(uri: string): Promise<ArrayBuffer> {
+  return new File(uri).arrayBuffer();
+}

@@ -12,6 +12,7 @@ import {
   type FaqEntry,
   type Member,
   type Order,
+  type SavedReply,
   type Staff,
   type WithId,
 } from '@tafaddal/domain';
@@ -41,6 +42,7 @@ interface ProjectCollections {
   faqEntries: FaqEntry;
   members: Member;
   orders: Order;
+  savedReplies: SavedReply;
   staff: Staff;
 }
 

@@ -17,6 +17,7 @@ export const navigationAr: ArabicTranslations<typeof navigationEn> = {
     Profile: 'حسابي',
     BusinessSettings: 'معلومات النشاط',
     Catalog: 'قائمة الأسعار',
+    SavedReplies: 'الردود الجاهزة',
     Faq: 'الأسئلة الشائعة',
     UnansweredQuestions: 'أسئلة بلا جواب',
     Channels: 'القنوات',

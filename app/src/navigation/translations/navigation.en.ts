@@ -14,6 +14,7 @@ export const navigationEn = {
     Profile: 'Profile',
     BusinessSettings: 'Business info',
     Catalog: 'Price list',
+    SavedReplies: 'Saved replies',
     Faq: 'FAQ',
     UnansweredQuestions: 'Unanswered questions',
     Channels: 'Channels',

@@ -10,19 +10,22 @@ import { addStorageUsage, requestStorage } from './storage-quota';
 const CHUNK_BYTES = 1_000_000;
 
 export interface AttachmentRecord {
+  /** `SAVED_REPLY_SCOPE` for a saved reply's file. */
   conversationId: string;
-  /** Null until a message claims the upload. */
+  /** Null until a message or a saved reply claims the upload. */
   messageId: string | null;
   /** Null for a file from a channel. */
   uploadedBy: string | null;
   mime: string;
   fileName: string | null;
+  durationSeconds?: number;
   byteCount: number;
   sha256: string;
   /** False until every chunk is written. */
   isComplete: boolean;
-  /** Absent under schemaVersion 1. */
-  createdAt?: Date;
+  isDeleting?: boolean;
+  /** Absent under schemaVersion 1. Null for a saved reply's file, which so matches no query for old files. */
+  createdAt?: Date | null;
 }
 
 interface Chunk {
@@ -32,10 +35,13 @@ interface Chunk {
 export const ATTACHMENTS = defineCollection<AttachmentRecord>('attachments');
 const CHUNKS = defineCollection<Chunk>('chunks');
 
-type NewAttachment = Omit<AttachmentRecord, 'byteCount' | 'sha256' | 'isComplete'> & { bytes: Buffer; createdAt: Date };
+export type NewAttachment = Omit<AttachmentRecord, 'byteCount' | 'sha256' | 'isComplete'> & {
+  bytes: Buffer;
+  createdAt: Date;
+};
 
 /** The files of one project. It authorizes nothing. */
-interface AttachmentStore {
+export interface AttachmentStore {
   /**
    * Idempotent for the same bytes, and resumes an interrupted save. `onCreate` runs in the transaction that creates
    * the record, where it may read, write, or throw to refuse the file.
@@ -78,6 +84,7 @@ export function getAttachmentStore(projectRef: DocumentRef<Project>): Attachment
         if (existingRecord.sha256 !== sha256 || existingRecord.conversationId !== fields.conversationId) {
           throw new OperationError('invalid_input', `attachmentId=${id} already identifies another file`);
         }
+        if (existingRecord.isDeleting) throw new OperationError('unavailable', `attachmentId=${id} is being deleted`);
         if (existingRecord.isComplete) return;
       }
       await Promise.all(
@@ -105,15 +112,17 @@ export function getAttachmentStore(projectRef: DocumentRef<Project>): Attachment
 
     async delete(id, options) {
       const ref = getDocumentRef(projectRef, ATTACHMENTS, id);
-      // Deleted documents count towards a transaction's 10 MiB. An upload fits in that, but a channel's file may not.
-      if (!options?.unlessClaimed) {
-        const byteCount = (await readDocument(ref))?.byteCount ?? 0;
-        await Promise.all(getChunkRefs(ref, byteCount).map((chunkRef) => chunkRef.delete()));
-      }
+      const record = await db.runTransaction(async (transaction) => {
+        const storedRecord = await readDocument(ref, transaction);
+        if (!storedRecord || (options?.unlessClaimed && storedRecord.messageId !== null)) return null;
+        transaction.update(ref, { isComplete: false, isDeleting: true });
+        return storedRecord;
+      });
+      if (!record) return;
+      // Deleted documents count towards a transaction's 10 MiB, which a file may exceed.
+      await Promise.all(getChunkRefs(ref, record.byteCount).map((chunkRef) => chunkRef.delete()));
       await db.runTransaction(async (transaction) => {
-        const record = await readDocument(ref, transaction);
-        if (!record || (options?.unlessClaimed && record.messageId !== null)) return;
-        for (const chunkRef of getChunkRefs(ref, record.byteCount)) transaction.delete(chunkRef);
+        if (!(await readDocument(ref, transaction))?.isDeleting) return;
         transaction.delete(ref);
         addStorageUsage(transaction, projectRef, -record.byteCount);
       });

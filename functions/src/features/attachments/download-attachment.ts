@@ -1,5 +1,6 @@
 import {
   CHANNEL_CAPABILITIES,
+  getMediaType,
   HOUR_MS,
   MINUTE_MS,
   OperationError,
@@ -15,6 +16,7 @@ import { enqueueTask } from '@server/infrastructure/tasks/task';
 import { defineTaskHandler, type TaskContext } from '@server/infrastructure/tasks/task-handler';
 import { readProviderConnection } from '@server/shared/channel-routes';
 import { getAttachmentStore } from './attachment-store';
+import { readAudioMetadata } from './read-audio-metadata';
 import { sniffMime } from './sniff-mime';
 import { requestStorage } from './storage-quota';
 import { DOWNLOAD_ATTACHMENT, type AttachmentDownload } from './tasks';
@@ -42,10 +44,11 @@ async function copyFromProvider(
 
   const { bytes } = download;
   const mime = await sniffMime(bytes, declaredMime);
+  const audio = getMediaType(mime) === 'audio' && (await readAudioMetadata(bytes));
   const file = { conversationId, messageId, uploadedBy: null, mime, fileName, bytes, createdAt: clock.now() };
   try {
     await getAttachmentStore(projectRef).save(id, file);
-    return { state: 'stored', mime };
+    return { state: 'stored', mime, ...(audio && { durationSeconds: audio.durationSeconds }) };
   } catch (error) {
     if (!(error instanceof OperationError)) throw error;
     if (error.reason === 'attachment_storage_full') return { state: 'storage_full', byteCount: bytes.length };

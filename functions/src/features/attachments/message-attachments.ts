@@ -8,7 +8,8 @@ import { createHashedId } from '@server/infrastructure/hash';
 import type { MemberTransaction, ProjectTransaction } from '@server/infrastructure/operations/context';
 import type { Settings } from '@server/infrastructure/settings';
 import { enqueueTask } from '@server/infrastructure/tasks/task';
-import { getAttachmentStore, type AttachmentRecord } from './attachment-store';
+import { ATTACHMENTS, getAttachmentStore, type AttachmentRecord } from './attachment-store';
+import { getAttachmentUrl } from './attachment-urls';
 import { DELETE_ATTACHMENT, DOWNLOAD_ATTACHMENT } from './tasks';
 
 interface MessageKey {
@@ -16,24 +17,19 @@ interface MessageKey {
   messageId: string;
 }
 
-function getAttachmentUrl(
-  { settings, project }: ProjectTransaction & { settings: Settings },
-  conversationId: string,
-  attachmentId: string,
-): string {
-  return `${settings.FUNCTIONS_URL}/attachments/${project.id}/${conversationId}/${attachmentId}`;
-}
-
-/** Returns a message's `pending` attachments, and enqueues the download of each. It reads nothing. */
-export function enqueueAttachmentDownloads(
+/** Returns a message's attachments. It claims each uploaded one, enqueues each other's download, and reads nothing. */
+export function createInboundAttachments(
   context: ProjectTransaction & { settings: Settings },
   { channelId, conversationId, messageId }: MessageKey & { channelId: string },
   media: InboundMedia[],
 ): Attachment[] {
-  return media.map(({ source, mime, fileName }, index) => {
-    const id = createHashedId(conversationId, messageId, String(index));
-    enqueueTask(context, DOWNLOAD_ATTACHMENT, { attachmentId: id, channelId, conversationId, messageId, source });
-    return { id, url: getAttachmentUrl(context, conversationId, id), mime, fileName, state: 'pending' };
+  const { settings, project, transaction } = context;
+  return media.map(({ source, mime, fileName, isUploaded }, index) => {
+    const attachmentId = isUploaded ? source : createHashedId(conversationId, messageId, String(index));
+    if (isUploaded) transaction.update(getDocumentRef(project.ref, ATTACHMENTS, source), { conversationId, messageId });
+    else enqueueTask(context, DOWNLOAD_ATTACHMENT, { attachmentId, channelId, conversationId, messageId, source });
+    const url = getAttachmentUrl(settings, { projectId: project.id, conversationId, attachmentId });
+    return { id: attachmentId, url, mime, fileName, state: isUploaded ? 'stored' : 'pending' };
   });
 }
 
@@ -56,11 +52,12 @@ export async function prepareAttachmentClaim(
     }
   }
   return {
-    attachments: records.map(({ id, mime, fileName }) => ({
+    attachments: records.map(({ id, mime, fileName, durationSeconds }) => ({
       id,
-      url: getAttachmentUrl(context, conversationId, id),
+      url: getAttachmentUrl(context.settings, { projectId: project.id, conversationId, attachmentId: id }),
       mime,
       fileName,
+      ...(durationSeconds && { durationSeconds }),
       state: 'stored',
     })),
     claimAttachments: () => records.forEach(({ ref }) => transaction.update(ref, { messageId })),

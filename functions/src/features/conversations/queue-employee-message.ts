@@ -1,5 +1,7 @@
 import {
   CHANNEL_CAPABILITIES,
+  getMediaType,
+  hasUnansweredMessage,
   isReplyWindowOpen,
   OperationError,
   type Conversation,
@@ -18,10 +20,14 @@ import { requireConversation } from '@server/shared/require-conversation';
 import { queueOutgoingMessage } from './outbox/queue-outgoing-message';
 import { resolveDeliveryFailures } from './outbox/resolve-delivery-failures';
 import { readFirstUnseenAt } from './read-first-unseen-at';
+import { readQuote } from './read-quote';
 
 type SendContext = MemberTransaction & { settings: Settings };
 type MessageInput = Omit<ParsedOperationInput<'sendMessage'>, 'projectId'>;
-type MessageContent = Pick<Message, 'text' | 'contentType' | 'attachments' | 'template' | 'externalIds'>;
+type MessageContent = Pick<
+  Message,
+  'text' | 'contentType' | 'attachments' | 'template' | 'externalIds' | 'quotedExternalId'
+>;
 
 async function createContent(context: SendContext, input: MessageInput): Promise<MessageContent> {
   const { text, template, messageId } = input;
@@ -34,7 +40,7 @@ async function createContent(context: SendContext, input: MessageInput): Promise
     throw new OperationError('invalid_input', `template=${template.name} cannot be combined with attachmentIds`);
   }
   claimAttachments();
-  const contentType = attachment ? 'image' : 'text';
+  const contentType = attachment ? getMediaType(attachment.mime) : 'text';
   return { text, contentType, attachments, ...(template && { template, text: text || template.name }) };
 }
 
@@ -51,7 +57,15 @@ function hasSameContent(message: Message, input: MessageInput): boolean {
 
 /** Keeps the parts that arrived, so that only the failed and the unsent ones are sent. */
 function getRetryContent(message: Message): MessageContent {
-  const { text, contentType, attachments, template, externalId, externalIds: acceptedIds = [] } = message;
+  const {
+    text,
+    contentType,
+    attachments,
+    template,
+    quotedExternalId,
+    externalId,
+    externalIds: acceptedIds = [],
+  } = message;
   const deletedAttachment = attachments.find(({ state }) => state === 'deleted');
   if (deletedAttachment) {
     throw new OperationError('attachment_unreadable', `attachmentId=${deletedAttachment.id} was deleted`);
@@ -59,24 +73,24 @@ function getRetryContent(message: Message): MessageContent {
   // A failure receipt under schemaVersion 1 did not record its part.
   const failedIds = message.failedExternalIds ?? (externalId ? acceptedIds : []);
   const externalIds = acceptedIds.map((id) => (id && failedIds.includes(id) ? null : id));
-  return { text, contentType, attachments, externalIds, ...(template && { template }) };
+  return {
+    text,
+    contentType,
+    attachments,
+    externalIds,
+    ...(template && { template }),
+    ...(quotedExternalId && { quotedExternalId }),
+  };
 }
 
+/** An attachment was checked against the channel when it was uploaded. */
 function assertChannelAcceptsContent(
   conversation: Stored<Conversation>,
-  { template, attachments }: MessageContent,
+  { template }: MessageContent,
   now: Date,
 ): void {
   const { channelKind, lastCustomerMessageAt } = conversation;
-  const { hasTemplates, media, replyWindowMs } = CHANNEL_CAPABILITIES[channelKind];
-  const mimeTypes = Object.values(media).flatMap((capability) => capability.mimeTypes);
-  const unsupportedAttachment = attachments.find(({ mime }) => !mimeTypes.includes(mime));
-  if (unsupportedAttachment) {
-    throw new OperationError(
-      'attachment_type_unsupported',
-      `mime=${unsupportedAttachment.mime} cannot be sent on channelKind=${channelKind}`,
-    );
-  }
+  const { hasTemplates, replyWindowMs } = CHANNEL_CAPABILITIES[channelKind];
   if (template && !hasTemplates) {
     throw new OperationError('invalid_input', `template=${template.name} cannot be sent on channelKind=${channelKind}`);
   }
@@ -115,10 +129,20 @@ export async function queueEmployeeMessage(
 
   const { lastSeenSequence = conversation.inboundSequence } = input;
   const firstUnseenAt = await readFirstUnseenAt(conversation, lastSeenSequence);
+  const quote = await readQuote(conversation, input.quotedMessageId);
   const content = storedMessage ? getRetryContent(storedMessage) : await createContent(context, input);
   assertChannelAcceptsContent(conversation, content, now);
   resolveDeliveryFailures(transaction, conversation, [messageId]);
-  const message = { ...content, messageId, sender: 'employee', senderUserId: caller.userId } as const;
+  const isMarkedRead = conversation.lastSenderUserId !== null && !hasUnansweredMessage(conversation);
+  const readSequence = isMarkedRead ? undefined : lastSeenSequence;
+  const message = {
+    ...quote,
+    ...content,
+    messageId,
+    readSequence,
+    sender: 'employee',
+    senderUserId: caller.userId,
+  } as const;
   const event = { type: 'employee_message', userId: caller.userId, lastSeenSequence, firstUnseenAt } as const;
   return { conversation: queueOutgoingMessage(context, conversation, message, event), deliveryState: 'queued' };
 }

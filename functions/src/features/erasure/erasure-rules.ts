@@ -135,6 +135,7 @@ export const ERASURE_RULES: Record<string, ErasureRule> = {
   alertDeliveries: NO_CUSTOMER_DATA,
   analyticsEvents: NO_CUSTOMER_DATA,
   catalogItems: NO_CUSTOMER_DATA,
+  savedReplies: NO_CUSTOMER_DATA,
   channelRoutes: NO_CUSTOMER_DATA,
   channels: NO_CUSTOMER_DATA,
   counters: NO_CUSTOMER_DATA,

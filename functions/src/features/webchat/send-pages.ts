@@ -51,6 +51,7 @@ export async function sendChatPage(
     `style-src ${createHashSource(bundle.style)}`,
     "connect-src 'self'",
     'img-src blob: data:',
+    'media-src blob:',
     "base-uri 'none'",
     "form-action 'none'",
   ];

@@ -1,4 +1,4 @@
-import { findLinks, OperationError, SECOND_MS, type Message, type WithId } from '@tafaddal/domain';
+import { findLinks, getMediaType, OperationError, SECOND_MS, type Message, type WithId } from '@tafaddal/domain';
 import type { VisitorMessage, VisitorMessagePage } from '@tafaddal/webchat';
 import { idSchema, instantSchema } from '@tafaddal/domain/schemas';
 import { min } from 'date-fns/min';
@@ -25,23 +25,22 @@ function isSentMessage<Candidate extends WithId<Message>>(message: Candidate): m
   return message.deliveryState !== 'queued' && message.deliveryState !== 'failed';
 }
 
-function toVisitorMessage({
-  id,
-  externalId,
-  sender,
-  text,
-  boldLines,
-  attachments,
-  sentAt,
-  deliveryState,
-}: SentMessage): VisitorMessage {
+function toVisitorMessage(message: SentMessage): VisitorMessage {
+  const { id, externalId, sender, text, boldLines, sentAt, deliveryState } = message;
+  const files = message.attachments
+    .filter(({ state }) => state === 'stored')
+    .map((attachment) => ({ id: attachment.id, type: getMediaType(attachment.mime), fileName: attachment.fileName }));
   return {
     id: sender === 'customer' && externalId ? externalId : id,
     sender,
     text,
     links: findLinks(text),
     boldLines,
-    photoIds: attachments.filter(({ state }) => state === 'stored').map((attachment) => attachment.id),
+    photoIds: files.filter(({ type }) => type === 'image').map((file) => file.id),
+    files: files.filter(({ type }) => type !== 'image'),
+    quotedId: message.quotedExternalId,
+    inboundSequence: message.inboundSequence ?? undefined,
+    readSequence: sender === 'employee' ? message.answeredSequence : undefined,
     sentAt: sentAt.toISOString(),
     deliveryState,
   };
@@ -67,12 +66,12 @@ export async function listVisitorMessages(
   };
 }
 
-export async function requireVisitorPhoto(
+export async function requireVisitorFile(
   { projectRef, conversationRef }: Visitor,
-  photoId: string,
+  attachmentId: string,
 ): Promise<Stored<AttachmentRecord>> {
-  const record = await getAttachmentStore(projectRef).requireRecord(photoId, conversationRef.id);
+  const record = await getAttachmentStore(projectRef).requireRecord(attachmentId, conversationRef.id);
   const message = record.messageId && (await readDocument(getDocumentRef(conversationRef, MESSAGES, record.messageId)));
   if (message && isSentMessage(message)) return record;
-  throw new OperationError('not_found', `attachmentId=${photoId} belongs to no sent message`);
+  throw new OperationError('not_found', `attachmentId=${attachmentId} belongs to no sent message`);
 }

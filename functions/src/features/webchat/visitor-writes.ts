@@ -11,9 +11,12 @@ import { requireDocument } from '@server/infrastructure/firestore/read';
 import { createHashedId } from '@server/infrastructure/hash';
 import { parseWithSchema } from '@server/infrastructure/operations/parse-input';
 import { consumeRateLimit } from './consume-rate-limit';
+import { saveVisitorPhoto } from './save-visitor-photo';
 import type { Visitor } from './visitor';
 
-const messageSchema = z.object({ id: idSchema, text: z.string().trim().min(1).max(LIMITS.messageTextLength) });
+const messageSchema = z
+  .object({ id: idSchema, text: z.string().trim().max(LIMITS.messageTextLength), photoBase64: z.string().optional() })
+  .refine(({ text, photoBase64 }) => text || photoBase64, { path: ['text'], error: 'is required without photoBase64' });
 const receiptSchema = z.object({
   deliveryState: z.enum(CHANNEL_CAPABILITIES.webchat.receipts),
   until: instantSchema.pipe(z.date().min(0)),
@@ -25,6 +28,7 @@ async function ingestVisitorMessage(
   visitor: Visitor,
   externalId: string,
   content: InboundContent,
+  photoBase64?: string,
 ): Promise<Date> {
   await consumeRateLimit(dependencies, {
     name: 'webchatMessagesPerMinute',
@@ -32,13 +36,15 @@ async function ingestVisitorMessage(
     limit: LIMITS.webchatMessagesPerMinute,
     windowMs: MINUTE_MS,
   });
+  const photo =
+    photoBase64 && (await saveVisitorPhoto(dependencies, visitor, externalId, Buffer.from(photoBase64, 'base64')));
   const occurredAt = dependencies.clock.now();
   await ingestInboundEvent(dependencies, visitor.channel, {
     type: 'message',
     externalId,
     contact: visitor.contact,
     occurredAt,
-    content,
+    content: photo ? { ...content, contentType: 'image', media: [photo] } : content,
   });
   return occurredAt;
 }
@@ -48,8 +54,8 @@ export async function receiveVisitorMessage(
   visitor: Visitor,
   body: unknown,
 ): Promise<Pick<VisitorMessage, 'sentAt'>> {
-  const { id, text } = parseWithSchema(messageSchema, body);
-  const sentAt = await ingestVisitorMessage(dependencies, visitor, id, { contentType: 'text', text });
+  const { id, text, photoBase64 } = parseWithSchema(messageSchema, body);
+  const sentAt = await ingestVisitorMessage(dependencies, visitor, id, { contentType: 'text', text }, photoBase64);
   return { sentAt: sentAt.toISOString() };
 }
 

@@ -11,7 +11,7 @@ import { parseWithSchema } from '@server/infrastructure/operations/parse-input';
 import { getChannelRouteRef, type ChannelKey } from '@server/shared/channel-routes';
 import { sendChatPage, sendWidgetScript } from './send-pages';
 import { authenticateVisitor, issueVisitorToken, type Visitor } from './visitor';
-import { listVisitorMessages, requireVisitorPhoto } from './visitor-reads';
+import { listVisitorMessages, requireVisitorFile } from './visitor-reads';
 import { receiveVisitorMessage, receiveVisitorReceipt, saveVisitorDetails } from './visitor-writes';
 
 async function readChannelKey({ db }: Dependencies, externalId: string): Promise<ChannelKey | null> {
@@ -43,10 +43,11 @@ async function routeRequest(dependencies: Dependencies, request: Request, respon
     case 'POST /details':
       await saveVisitorDetails(dependencies, await requireVisitor(), request.body);
       return response.sendStatus(204);
+    case 'GET /files':
     case 'GET /photos':
       return sendAttachment(
         response,
-        await requireVisitorPhoto(await requireVisitor(), parseWithSchema(idSchema, resourceId)),
+        await requireVisitorFile(await requireVisitor(), parseWithSchema(idSchema, resourceId)),
       );
     default:
       throw new OperationError('not_found', `route=${route} does not exist`);

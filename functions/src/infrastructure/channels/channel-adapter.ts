@@ -1,4 +1,4 @@
-import type { MessageTemplate, TemplateUse } from '@tafaddal/domain';
+import type { MessageTemplate, OutgoingMediaType, TemplateUse } from '@tafaddal/domain';
 import type { InboundEvent } from './inbound-event';
 
 export interface ChannelCredentials {
@@ -9,7 +9,7 @@ export interface ChannelCredentials {
   appSecret: string;
 }
 
-export interface MediaFile {
+interface MediaFile {
   bytes: Buffer;
   mime: string;
 }
@@ -17,10 +17,18 @@ export interface MediaFile {
 export type MediaDownload =
   ({ state: 'stored' } & MediaFile) | { state: 'token_expired' | 'too_large' | 'unavailable' };
 
+export interface OutgoingFile {
+  mime: string;
+  fileName: string | null;
+  /** Serves the file without a token for a few minutes. */
+  signedUrl: string;
+  readBytes(): Promise<Buffer>;
+}
+
 /** The content of one request to the provider. */
 export type MessagePart =
   | { type: 'text'; text: string }
-  | { type: 'photo'; file: MediaFile; caption?: string }
+  | { type: 'media'; mediaType: OutgoingMediaType; file: OutgoingFile; caption?: string }
   | { type: 'template'; template: TemplateUse };
 
 interface SendRequest {
@@ -28,6 +36,16 @@ interface SendRequest {
   part: MessagePart;
   /** Set on a message's last part. WhatsApp returns it in each receipt. */
   messageId?: string;
+  /** Set on a message's first part. */
+  quotedExternalId?: string;
+}
+
+interface ReadRequest {
+  customerExternalId: string;
+  /** The provider's id of the newest message that was read. */
+  externalId: string;
+  /** False if the customer has written again since. */
+  isLatest: boolean;
 }
 
 /** The events of one webhook entry, which are unverified until the channel's secret matches the signature. */
@@ -49,6 +67,7 @@ export interface ChannelAdapter {
   connect(credentials: ChannelCredentials): Promise<{ accountName: string | null }>;
   /** Resolves with the provider's message id. */
   sendPart(credentials: ChannelCredentials, request: SendRequest): Promise<string>;
+  markRead(credentials: ChannelCredentials, request: ReadRequest): Promise<void>;
   /** Rejects only if the failure is transient. */
   downloadMedia(credentials: ChannelCredentials, source: string): Promise<MediaDownload>;
   fetchProfileName?(credentials: ChannelCredentials, customerExternalId: string): Promise<string | null>;

@@ -8,7 +8,11 @@ const GRAPH_URL = 'https://graph.example/v1.0';
 const INSTAGRAM_URL = 'https://instagram.example/v1.0';
 const CREDENTIALS = { externalId: '10', accountId: '20', accessToken: 'token', appSecret: 'secret' };
 const TEXT_PART = { type: 'text', text: 'أهلاً' };
-const PHOTO_PART = { type: 'photo', file: { bytes: Buffer.from('png'), mime: 'image/png' } };
+const PHOTO_PART = {
+  type: 'media',
+  mediaType: 'image',
+  file: { readBytes: async () => Buffer.from('png'), mime: 'image/png' },
+};
 
 const adapters = createChannelAdapters({ META_GRAPH_URL: GRAPH_URL, INSTAGRAM_GRAPH_URL: INSTAGRAM_URL });
 const server = setupServer();

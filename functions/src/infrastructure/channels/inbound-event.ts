@@ -21,6 +21,8 @@ export interface InboundMedia {
   /** As the provider declares it, or a wildcard such as `image/*`. */
   mime: string;
   fileName: string | null;
+  /** If true, `source` is the id of a web chat visitor's upload. */
+  isUploaded?: boolean;
 }
 
 export interface InboundContent {

@@ -16,7 +16,7 @@ export const writeStorageQuota = defineMigrationStep({
 export const dateAttachments = defineMigrationStep({
   name: 'Date the stored files',
   createQuery: ({ project }) => getCollection(project.ref, ATTACHMENTS),
-  isOutdated: ({ createdAt }) => !createdAt,
+  isOutdated: ({ createdAt }) => createdAt === undefined,
   async migrateDocument({ transaction, now }, record) {
     const message = await readAttachmentMessage(record, transaction);
     transaction.update(record.ref, { createdAt: message?.sentAt ?? now });

@@ -33,4 +33,13 @@ export const attachmentsAr: ArabicTranslations<typeof attachmentsEn> = {
     confirmMessage: 'سيُحذف {{files}} عند الفريق كله، وتتوفر {{size}}. لا يمكن التراجع عن ذلك.',
     deleting: 'جارٍ الحذف… يمكنك مغادرة هذه الشاشة.',
   },
+  picker: {
+    photos: 'صورة',
+    camera: 'الكاميرا',
+    document: 'مستند',
+    cameraDenied: 'اسمح باستخدام الكاميرا من إعدادات جهازك، ثم حاول من جديد.',
+    attachment_type_unsupported: 'لا يمكن إرسال {{name}} هنا. استخدم ملف PDF أو صورة.',
+    attachment_too_large: 'حجم {{name}} أكبر من {{megabytes}} ميغابايت. اختر ملفاً أصغر.',
+    photo_unreadable: 'تعذّر فتح الصورة {{name}}. احفظها أولاً بصيغة JPEG أو PNG.',
+  },
 };

@@ -26,4 +26,13 @@ export const attachmentsEn = {
     confirmMessage: 'This deletes {{files}} for the whole team and frees {{size}}. It cannot be undone.',
     deleting: 'Deleting… You can leave this screen.',
   },
+  picker: {
+    photos: 'Photo',
+    camera: 'Camera',
+    document: 'Document',
+    cameraDenied: 'Allow the camera in your device’s settings, then try again.',
+    attachment_type_unsupported: '{{name}} cannot be sent here. Use a PDF or a photo.',
+    attachment_too_large: '{{name}} is larger than {{megabytes}} MB. Choose a smaller file.',
+    photo_unreadable: 'The photo {{name}} could not be opened. Save it as JPEG or PNG first.',
+  },
 } as const;

@@ -4,6 +4,7 @@ import { Badge } from '@/components/ui/badge';
 import { CopyField } from '@/components/ui/copy-field';
 import { Row } from '@/components/ui/stack';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { ChatQrCode } from './chat-qr-code';
 import { ExternalLinkButton } from './external-link-button';
 import { SetupStep } from './setup-step';
 
@@ -17,6 +18,7 @@ export function AddressSteps({ kind, setup }: { kind: ChannelKind; setup: Channe
         <SetupStep number={2} title={t('setup.linkTitle')} description={t('setup.linkDescription')}>
           <CopyField label={t('setup.chatUrl')} isLabelHidden value={chatUrl} />
           <ExternalLinkButton label={t('setup.openChat')} url={chatUrl} />
+          <ChatQrCode chatUrl={chatUrl} />
         </SetupStep>
         <SetupStep number={3} title={t('setup.embedTitle')} description={t('setup.embedDescription')}>
           <CopyField label={t('setup.embedCode')} isLabelHidden value={embedCode} />

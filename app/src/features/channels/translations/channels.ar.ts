@@ -82,6 +82,12 @@ export const channelsAr: ArabicTranslations<typeof channelsEn> = {
     linkDescription: 'ضعه في حساباتك أو أرسله لعميل.',
     chatUrl: 'رابط الدردشة',
     openChat: 'فتح صفحة الدردشة',
+    qrCode: {
+      label: 'رمز QR لرابط المحادثة',
+      description: 'ضع هذا الرمز عند الاستقبال أو على الباب.',
+      print: 'طباعة',
+      caption: 'امسح الرمز وراسلنا',
+    },
     embedTitle: 'أضفها إلى موقعك',
     embedDescription: 'إن كان لديك موقع، الصق هذا السطر في صفحاته ليظهر زر الدردشة.',
     embedCode: 'كود التضمين',

@@ -84,6 +84,12 @@ export const channelsEn = {
     linkDescription: 'Put it in your profile or send it to a customer.',
     chatUrl: 'Chat link',
     openChat: 'Open the chat page',
+    qrCode: {
+      label: 'QR code of the chat link',
+      description: 'Put this code on your counter or your door.',
+      print: 'Print',
+      caption: 'Scan to chat with us',
+    },
     embedTitle: 'Add it to your site',
     embedDescription: 'If you have a site, paste this line into its pages to show a chat button.',
     embedCode: 'Embed code',

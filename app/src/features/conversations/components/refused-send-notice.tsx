@@ -1,4 +1,4 @@
-import { isolateText } from '@tafaddal/domain';
+import { getMediaType, isolateText } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { Button } from '@/components/ui/button';
@@ -27,6 +27,9 @@ export function RefusedSendNotice(): ReactNode {
   const { conversationId, customerName } = refusedSends[0];
   const sends = refusedSends.filter((send) => send.conversationId === conversationId);
   const text = sends.flatMap((send) => send.text || []).join('\n');
+  const fileLabels = sends.flatMap(({ files }) =>
+    files.map(({ fileName, mime }) => fileName ?? t(`contentTypes.${getMediaType(mime)}`)),
+  );
   return (
     <Notice
       variant="banner"
@@ -35,7 +38,7 @@ export function RefusedSendNotice(): ReactNode {
       message={t('refusedSend.reason')}
     >
       <Text variant="secondary" numberOfLines={4} selectable style={styles.text}>
-        {text || t('contentTypes.image')}
+        {[text, fileLabels.join(' · ')].join('\n').trim()}
       </Text>
       <Row wrap justify="flex-end">
         {text !== '' && (

@@ -8,10 +8,10 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { showErrorToast } from '@/components/ui/toast.store';
+import { downloadAttachment } from '@/features/attachments/services/file-transfer';
 import { useFirebase } from '@/infrastructure/dependencies';
 import { getProjectKey } from '@/infrastructure/firestore/query-definition';
 import { useProject } from '@/infrastructure/session/session.hook';
-import { downloadAttachment } from '../services/attachments';
 import { deleteLocalFile, openLocalFile, writeLocalFile } from '../services/local-files';
 
 function deleteFileWithEntry({ client, queryKey }: QueryFunctionContext, uri: string): void {

@@ -1,98 +1,44 @@
-import { LIMITS, SENDABLE_PHOTO_MIME_TYPES } from '@tafaddal/domain';
-import {
-  launchImageLibraryAsync,
-  UIImagePickerPreferredAssetRepresentationMode,
-  type ImagePickerAsset,
-} from 'expo-image-picker';
+import { LIMITS } from '@tafaddal/domain';
 import { useMemo } from 'react';
-import { showErrorToast, showToast } from '@/components/ui/toast.store';
-import { createId } from '@/infrastructure/api/create-id';
-import { i18n } from '@/infrastructure/i18n/i18n';
 import {
   findDraft,
+  getDraft,
   updateDraft,
   useDraftStore,
   type Draft,
-  type DraftTarget,
-  type SendContext,
+  type ReplyTarget,
 } from '../services/drafts.store';
-import { getPhotoMetadata } from '../services/local-photos';
-import type { LocalPhoto } from '../services/send-queue';
 import { enqueueSend } from '../services/send-queue.store';
 
-interface DraftState {
-  text: string;
-  photos: LocalPhoto[];
+interface DraftState extends Draft {
+  isEmpty: boolean;
   isTooLong: boolean;
-  canSend: boolean;
 }
 
 interface DraftActions {
   setText(text: string): void;
-  addPhotos(): void;
-  removePhoto(photo: LocalPhoto): void;
   send(): void;
 }
 
-function isSendablePhoto(asset: ImagePickerAsset): boolean {
-  const { type, size } = getPhotoMetadata(asset);
-  return SENDABLE_PHOTO_MIME_TYPES.includes(type) && size <= LIMITS.outgoingAttachmentBytes;
+function getDraftState(draft: Draft): DraftState {
+  const { length } = draft.text.trim();
+  return { ...draft, isEmpty: length === 0 && draft.files.length === 0, isTooLong: length > LIMITS.messageTextLength };
 }
 
-async function pickPhotos(maxCount: number): Promise<LocalPhoto[]> {
-  const { assets } = await launchImageLibraryAsync({
-    allowsMultipleSelection: true,
-    selectionLimit: maxCount,
-    quality: 0.7,
-    // Converts HEIC to JPEG on iOS.
-    preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
-  });
-  const acceptedAssets = assets?.filter(isSendablePhoto).slice(0, maxCount) ?? [];
-  if (assets && acceptedAssets.length < assets.length) {
-    const limits = { photoLimit: LIMITS.attachmentsPerMessage, megabytes: LIMITS.outgoingAttachmentBytes / 2 ** 20 };
-    showToast({ tone: 'warning', message: i18n.t('conversations:composer.photoRejected', limits) });
-  }
-  return acceptedAssets.map((asset) => ({
-    attachmentId: createId(),
-    uri: asset.uri,
-    mime: getPhotoMetadata(asset).type,
-  }));
-}
-
-function getDraftState({ text, photos }: Pick<DraftState, 'text' | 'photos'>): DraftState {
-  const trimmedText = text.trim();
-  const isTooLong = trimmedText.length > LIMITS.messageTextLength;
-  return { text, photos, isTooLong, canSend: !isTooLong && (trimmedText !== '' || photos.length > 0) };
-}
-
-function createDraftActions(target: DraftTarget, sendContext: SendContext): DraftActions {
-  const getDraft = (): Draft => findDraft(useDraftStore.getState().drafts, target);
+function createDraftActions(target: ReplyTarget): DraftActions {
   return {
     setText: (text) => updateDraft(target, () => ({ text })),
-    addPhotos: () =>
-      pickPhotos(LIMITS.attachmentsPerMessage - getDraft().photos.length).then(
-        (addedPhotos) => updateDraft(target, ({ photos }) => ({ photos: [...photos, ...addedPhotos] })),
-        showErrorToast,
-      ),
-    removePhoto: (removedPhoto) =>
-      updateDraft(target, ({ photos }) => ({ photos: photos.filter((photo) => photo !== removedPhoto) })),
     send() {
-      const draft = getDraft();
-      if (!getDraftState(draft).canSend) return;
-      enqueueSend({ ...draft, text: draft.text.trim(), ...sendContext });
-      updateDraft(target, () => ({ text: '', photos: [] }));
+      const { isEmpty, isTooLong, ...draft } = getDraftState(getDraft(target));
+      if (isEmpty || isTooLong) return;
+      enqueueSend({ ...draft, ...target, text: draft.text.trim() });
+      updateDraft(target, () => ({ text: '', files: [], quote: undefined }));
     },
   };
 }
 
 /** The conversation's draft, which survives navigation and restarts. Typing keeps the identity of its functions. */
-export function useDraft(
-  { projectId, conversationId, channelId }: DraftTarget,
-  { lastSeenSequence, customerName }: SendContext,
-): DraftState & DraftActions {
-  const actions = useMemo(
-    () => createDraftActions({ projectId, conversationId, channelId }, { lastSeenSequence, customerName }),
-    [projectId, conversationId, channelId, lastSeenSequence, customerName],
-  );
-  return { ...getDraftState(findDraft(useDraftStore().drafts, { projectId, conversationId })), ...actions };
+export function useDraft(target: ReplyTarget): DraftState & DraftActions {
+  const actions = useMemo(() => createDraftActions(target), [target]);
+  return { ...getDraftState(findDraft(useDraftStore().drafts, target)), ...actions };
 }

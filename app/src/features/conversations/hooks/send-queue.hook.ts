@@ -2,24 +2,14 @@ import { canAccessChannel, hasAccess, type OperationError } from '@tafaddal/doma
 import { onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { showToast } from '@/components/ui/toast.store';
-import { callOperation } from '@/infrastructure/api/operation-client';
 import { useFirebase } from '@/infrastructure/dependencies';
-import type { FirebaseClient } from '@/infrastructure/firebase/firebase-client';
 import { i18n } from '@/infrastructure/i18n/i18n';
 import { useMemberships } from '@/infrastructure/session/session.hook';
-import { uploadPhoto } from '../services/attachments';
 import { removeDrafts, type DraftTarget } from '../services/drafts.store';
 import { getSendFailureText } from '../services/failed-sends';
-import { removeSends, startSendQueue, type QueuedSend } from '../services/send-queue';
+import { removeSends, startSendQueue } from '../services/send-queue';
 import { useSendQueueStore } from '../services/send-queue.store';
-
-async function submitSend(firebase: FirebaseClient, send: QueuedSend): Promise<unknown> {
-  const { projectId, conversationId, messageId, text, template, photos, lastSeenSequence } = send;
-  await Promise.all(photos.map((photo) => uploadPhoto(firebase, send, photo)));
-  const attachmentIds = photos.map((photo) => photo.attachmentId);
-  const input = { projectId, conversationId, messageId, text, template, attachmentIds, lastSeenSequence };
-  return callOperation(firebase, 'sendMessage', { ...input, skipIfStored: true });
-}
+import { submitSend } from '../services/submit-send';
 
 function reportFailure(error: OperationError): void {
   const reason = getSendFailureText(error.reason);

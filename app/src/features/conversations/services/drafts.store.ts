@@ -1,16 +1,28 @@
-import { createUserStore } from '@/infrastructure/storage/user-storage';
+import type { ChannelKind } from '@tafaddal/domain';
+import { createJSONStorage } from 'zustand/middleware';
+import { createUserStore, userStorage } from '@/infrastructure/storage/user-storage';
+import { reviveStoredMessage } from './revive-stored-message';
 import type { OutgoingMessage } from './send-queue';
 
 /** The fields that a draft takes from its conversation when it is sent. */
-export type SendContext = Pick<OutgoingMessage, 'customerName' | 'lastSeenSequence'>;
+type SendContext = Pick<OutgoingMessage, 'customerName' | 'lastSeenSequence'>;
 export type Draft = Omit<OutgoingMessage, 'template' | keyof SendContext>;
 export type DraftTarget = Pick<Draft, 'projectId' | 'conversationId' | 'channelId'>;
+export type ReplyTarget = DraftTarget & SendContext & { channelKind: ChannelKind };
 
-export const useDraftStore = createUserStore<{ drafts: Draft[] }>('drafts', { drafts: [] });
+export const useDraftStore = createUserStore<{ drafts: Draft[] }>(
+  'drafts',
+  { drafts: [] },
+  createJSONStorage(() => userStorage, { reviver: reviveStoredMessage }),
+);
 
 export function findDraft(drafts: Draft[], { projectId, conversationId, channelId }: DraftTarget): Draft {
   const draft = drafts.find((entry) => entry.projectId === projectId && entry.conversationId === conversationId);
-  return draft ?? { projectId, conversationId, channelId, text: '', photos: [] };
+  return draft ?? { projectId, conversationId, channelId, text: '', files: [] };
+}
+
+export function getDraft(target: DraftTarget): Draft {
+  return findDraft(useDraftStore.getState().drafts, target);
 }
 
 /** A draft that becomes empty is deleted. */
@@ -19,7 +31,8 @@ export function updateDraft(target: DraftTarget, getChanges: (draft: Draft) => P
     const previous = findDraft(drafts, target);
     const next = { ...previous, ...getChanges(previous) };
     const otherDrafts = drafts.filter((draft) => draft !== previous);
-    return { drafts: next.text || next.photos.length > 0 ? [...otherDrafts, next] : otherDrafts };
+    const isEmpty = !next.text && next.files.length === 0 && !next.quote;
+    return { drafts: isEmpty ? otherDrafts : [...otherDrafts, next] };
   });
 }
 

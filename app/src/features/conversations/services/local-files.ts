@@ -7,10 +7,6 @@ function getDownloadDirectory(): Directory {
   return new Directory(Paths.cache, 'attachments');
 }
 
-export async function readLocalFile(uri: string): Promise<ArrayBuffer> {
-  return new File(uri).arrayBuffer();
-}
-
 /** Returns the URI of a local copy of `bytes`. */
 export function writeLocalFile(attachment: Attachment, bytes: ArrayBuffer): string {
   const file = new File(getDownloadDirectory(), attachment.id, getAttachmentFileName(attachment));

@@ -9,10 +9,6 @@ function getBlobType(mime: string): string {
 
 const objectUrls = new Set<string>();
 
-export async function readLocalFile(uri: string): Promise<ArrayBuffer> {
-  return (await fetch(uri)).arrayBuffer();
-}
-
 export function writeLocalFile({ mime }: Attachment, bytes: ArrayBuffer): string {
   const uri = URL.createObjectURL(new Blob([bytes], { type: getBlobType(mime) }));
   objectUrls.add(uri);

@@ -25,7 +25,7 @@ async function startApp(userId = 'layla') {
     discardFirstSend: () => discardSend(useSendQueueStore.getState().sends[0].messageId),
     enqueueText(text) {
       vi.setSystemTime(Date.now() + 1000);
-      enqueueSend({ projectId: 'shop', conversationId: 'omar', text, photos: [] });
+      enqueueSend({ projectId: 'shop', conversationId: 'omar', text, files: [] });
     },
   };
 }

@@ -1,5 +1,6 @@
 import type { PersistStorage } from 'zustand/middleware';
 import { userStorage } from '@/infrastructure/storage/user-storage';
+import { reviveStoredMessage } from './revive-stored-message';
 import type { QueuedSend } from './send-queue';
 
 function listSendNames(storeName: string): string[] {
@@ -8,7 +9,7 @@ function listSendNames(storeName: string): string[] {
 
 function readSend(name: string): QueuedSend | null {
   try {
-    return JSON.parse(userStorage.getItem(name) ?? 'null');
+    return JSON.parse(userStorage.getItem(name) ?? 'null', reviveStoredMessage);
   } catch {
     return null;
   }

@@ -1,16 +1,21 @@
-import { SECOND_MS, type ErrorReason, type OperationError, type TemplateUse } from '@tafaddal/domain';
+import {
+  SECOND_MS,
+  type ErrorReason,
+  type Message,
+  type OperationError,
+  type TemplateUse,
+  type WithId,
+} from '@tafaddal/domain';
 import type { StoreApi } from 'zustand';
+import type { OutgoingFile } from '@/features/attachments/services/outgoing-file';
 import { toOperationError } from '@/infrastructure/api/operation-error';
 
 const RETRY_DELAYS_MS = [8 * SECOND_MS, 24 * SECOND_MS];
 // The listener can deliver the stored message after the call returns; until then the queue entry is its bubble.
 const STORED_RETENTION_MS = 10 * SECOND_MS;
 
-export interface LocalPhoto {
-  attachmentId: string;
-  uri: string;
-  mime: string;
-}
+/** What a draft and a queued send keep of the message that they quote. */
+export type QuotedMessage = Pick<WithId<Message>, 'id' | 'text' | 'contentType'>;
 
 export interface OutgoingMessage {
   projectId: string;
@@ -20,7 +25,8 @@ export interface OutgoingMessage {
   /** Names the recipient if the member loses access to the conversation. */
   customerName?: string | null;
   text: string;
-  photos: LocalPhoto[];
+  files: OutgoingFile[];
+  quote?: QuotedMessage;
   template?: TemplateUse;
   /** The conversation's `inboundSequence` when the message was written. */
   lastSeenSequence: number;

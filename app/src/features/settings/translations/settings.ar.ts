@@ -6,6 +6,7 @@ export const settingsAr: ArabicTranslations<typeof settingsEn> = {
     Profile: 'الاسم واللغة والإشعارات والحساب',
     BusinessSettings: 'البيانات وساعات العمل وحد الانتظار',
     Catalog: 'ما تقدّمه وأسعاره وما يتوفر منه',
+    SavedReplies: 'نصوص وملفات يرسلها فريقك كثيراً',
     Faq: 'الأجوبة التي يرد بها المساعد على العملاء',
     Channels: 'من أين يراسلك عملاؤك',
     AiSettings: 'موافقتك، وما الذي يُرسَل',

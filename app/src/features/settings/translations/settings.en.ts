@@ -3,6 +3,7 @@ export const settingsEn = {
     Profile: 'Name, language, notifications and account',
     BusinessSettings: 'Details, hours and waiting threshold',
     Catalog: 'What you offer, its prices and availability',
+    SavedReplies: 'Texts and files that your team sends often',
     Faq: 'Answers that the assistant gives customers',
     Channels: 'Where your customers write to you',
     AiSettings: 'Your approval, and what is sent',

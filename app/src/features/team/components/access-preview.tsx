@@ -19,6 +19,7 @@ const PREVIEWED_ROUTES: RouteName[] = [
   'BusinessSettings',
   'Catalog',
   'Faq',
+  'SavedReplies',
   'Channels',
   'AiSettings',
   'Team',

@@ -62,6 +62,9 @@ const EVENT_TILES: Record<AuditEventType, { icon: IconName; tone: Tone }> = {
   customer_unblocked: { icon: 'arrow-undo-outline', tone: 'neutral' },
   customers_merged: { icon: 'git-merge-outline', tone: 'primary' },
   customer_erased: { icon: 'trash-outline', tone: 'danger' },
+  saved_reply_added: { icon: 'flash-outline', tone: 'success' },
+  saved_reply_updated: { icon: 'flash-outline', tone: 'primary' },
+  saved_reply_deleted: { icon: 'trash-outline', tone: 'danger' },
   catalog_imported: { icon: 'download-outline', tone: 'primary' },
 };
 

@@ -13,7 +13,7 @@ import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { isEqual } from 'date-fns/isEqual';
 import { max } from 'date-fns/max';
 import { startOfSecond } from 'date-fns/startOfSecond';
-import { enqueueAttachmentDownloads } from '@server/features/attachments/message-attachments';
+import { createInboundAttachments } from '@server/features/attachments/message-attachments';
 import { isIdentifiedByNumber } from '@server/features/customers/identities';
 import { enqueueLinkPreview } from '@server/features/link-previews/tasks';
 import type { ChannelContact, MessageEvent } from '@server/infrastructure/channels/inbound-event';
@@ -129,7 +129,7 @@ export function appendInboundMessage(
     sentAt,
     externalId,
     externalIds: [externalId],
-    attachments: enqueueAttachmentDownloads(context, { channelId, conversationId, messageId }, media),
+    attachments: createInboundAttachments(context, { channelId, conversationId, messageId }, media),
   });
   context.transaction.create(getDocumentRef(conversation.ref, MESSAGES, messageId), message);
   if (!message.linkPreview) enqueueLinkPreview(context, { ...message, messageId });

@@ -25,7 +25,7 @@ function isEvidenceOfSend(event: MessageEvent | ReceiptEvent, message: Stored<Me
   const part = listPendingParts(message, kind)[0]?.part;
   const { contentType, text } = event.content;
   const hasText = (sentText = ''): boolean => removeInvisibleCharacters(sentText) === removeInvisibleCharacters(text);
-  if (part?.type === 'photo') return contentType === 'image' && hasText(part.caption);
+  if (part?.type === 'media') return contentType === part.mediaType && hasText(part.caption);
   return part?.type === 'text' && hasText(part.text);
 }
 

@@ -7,7 +7,7 @@ import { requireDocument } from '@server/infrastructure/firestore/read';
 import { getDocumentRef } from '@server/infrastructure/firestore/references';
 import { readProviderConnection } from '@server/shared/channel-routes';
 import type { DeliveryClaim } from './claim-message';
-import { listPendingParts, loadMessagePart } from './message-parts';
+import { listPendingParts, resolveMessagePart } from './message-parts';
 import { recordAcceptedParts } from './record-accepted-parts';
 
 export interface AttemptResult {
@@ -39,8 +39,12 @@ export async function attemptDelivery(dependencies: Dependencies, claim: Deliver
   const pendingParts = listPendingParts(message, channel.kind);
   try {
     for (const pendingPart of pendingParts) {
-      const part = await loadMessagePart(message, pendingPart.part);
-      const request = { customerExternalId, part, messageId: pendingPart.isLast ? messageId : undefined };
+      const request = {
+        customerExternalId,
+        part: resolveMessagePart(dependencies, message, pendingPart.part),
+        messageId: pendingPart.isLast ? messageId : undefined,
+        quotedExternalId: pendingPart.index === 0 ? message.quotedExternalId : undefined,
+      };
       externalIds[pendingPart.index] = await adapter.sendPart(credentials, request);
       if (pendingPart !== pendingParts.at(-1) && !(await recordAcceptedParts(dependencies, claim, externalIds))) {
         return { failureCode: 'outcome_unknown', externalIds };

@@ -11,15 +11,14 @@ import type { Dependencies } from '@server/infrastructure/dependencies';
 import { CHANNELS, getParentProjectRef } from '@server/infrastructure/firestore/collections';
 import { readDocuments, type Stored } from '@server/infrastructure/firestore/read';
 import { getDocumentRef } from '@server/infrastructure/firestore/references';
-import { getOutboxRef } from './outbox';
+import { getOutboxRef, type OutboxEntry } from './outbox';
 
 export const LEASE_DURATION_MS = 2 * MINUTE_MS;
 
 export type ConversationKey = Pick<Stored<Conversation>, 'ref' | 'channelId'>;
 
-export interface DeliveryClaim {
+export interface DeliveryClaim extends Pick<OutboxEntry, 'messageId' | 'readSequence'> {
   leaseId: string;
-  messageId: string;
   /** Includes this attempt. */
   attemptCount: number;
   conversation: Stored<Conversation>;
@@ -44,7 +43,7 @@ export function claimMessage(
     if (!entry || !project || !conversation || (outbox.lease && outbox.lease.expiresAt > now)) return null;
     if (outbox.retryAt && outbox.retryAt > now) return null;
 
-    const { messageId, authorization } = entry;
+    const { messageId, readSequence, authorization } = entry;
     const isAuthorized =
       !authorization ||
       (channel &&
@@ -56,6 +55,6 @@ export function claimMessage(
     const lease = { id: randomUUID(), expiresAt: addMilliseconds(now, LEASE_DURATION_MS) };
     const attemptCount = (outbox.attemptCount ?? 0) + 1;
     transaction.update(outbox.ref, { lease, attemptCount });
-    return { leaseId: lease.id, messageId, attemptCount, conversation, channel, refusal };
+    return { leaseId: lease.id, messageId, readSequence, attemptCount, conversation, channel, refusal };
   });
 }

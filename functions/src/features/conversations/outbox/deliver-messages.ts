@@ -6,6 +6,7 @@ import { DecryptionError } from '@server/infrastructure/encryption';
 import { attemptDelivery } from './attempt-delivery';
 import { claimMessage, type DeliveryClaim, type ConversationKey } from './claim-message';
 import { recordAttempt } from './record-attempt';
+import { sendReadReceipt } from './send-read-receipt';
 
 /** The delays between the three attempts. An outage fails sooner, so that its customer returns to Waiting. */
 const RETRY_DELAYS_MS: Partial<Record<DeliveryFailureCode, number[]>> = {
@@ -33,6 +34,7 @@ export async function deliverMessages(
 ): Promise<Map<string, DeliveryState>> {
   const { clock } = dependencies;
   const deliveryStates = new Map<string, DeliveryState>();
+  const readReceipts: Promise<void>[] = [];
   for (;;) {
     const claim = await claimMessage(dependencies, conversation);
     if (!claim) break;
@@ -41,6 +43,7 @@ export async function deliverMessages(
     );
     if (!result) break;
     const { failureCode } = result;
+    if (!failureCode) readReceipts.push(sendReadReceipt(dependencies, claim));
     const retryDelayMs = failureCode && RETRY_DELAYS_MS[failureCode]?.[claim.attemptCount - 1];
     const retryAt = retryDelayMs ? addMilliseconds(clock.now(), retryDelayMs) : undefined;
     const finalState = failureCode ? 'failed' : 'sent';
@@ -50,5 +53,6 @@ export async function deliverMessages(
     if (!remainingCount) break;
     if (retryDelayMs) await clock.sleep(retryDelayMs);
   }
+  await Promise.all(readReceipts);
   return deliveryStates;
 }

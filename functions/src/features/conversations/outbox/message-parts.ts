@@ -1,19 +1,21 @@
 import {
   CHANNEL_CAPABILITIES,
+  getMediaType,
   isolateDigitGroups,
   type Attachment,
   type ChannelKind,
   type Message,
 } from '@tafaddal/domain';
 import { getAttachmentStore } from '@server/features/attachments/attachment-store';
+import { createSignedUrl } from '@server/features/attachments/attachment-urls';
 import type { MessagePart } from '@server/infrastructure/channels/channel-adapter';
 import { splitText } from '@server/infrastructure/channels/split-text';
+import type { Dependencies } from '@server/infrastructure/dependencies';
 import { getParentProjectRef } from '@server/infrastructure/firestore/collections';
 import type { Stored } from '@server/infrastructure/firestore/read';
 
-/** A `MessagePart` whose photo has not been read yet. */
-type PlannedPart =
-  Exclude<MessagePart, { type: 'photo' }> | { type: 'photo'; attachment: Attachment; caption?: string };
+type MediaPart = Extract<MessagePart, { type: 'media' }>;
+type PlannedPart = Exclude<MessagePart, MediaPart> | (Omit<MediaPart, 'file'> & { attachment: Attachment });
 
 /** A line that contains the delimiter stays plain, because the channel would end the bold text there. */
 function formatText({ text, boldLines = [] }: Message, kind: ChannelKind): string {
@@ -33,14 +35,17 @@ function planMessageParts(message: Message, kind: ChannelKind): PlannedPart[] {
   }
   const text = isolateDigitGroups(formatText(message, kind));
   const { media, textLimit } = CHANNEL_CAPABILITIES[kind];
-  const isCaption = attachments.length > 0 && text !== '' && text.length <= (media.photo?.maxCaptionLength ?? 0);
-  const photoParts = attachments.map((attachment, index): PlannedPart => ({
-    type: 'photo',
+  const lastAttachment = attachments.at(-1);
+  const lastCapability = lastAttachment && media[getMediaType(lastAttachment.mime)];
+  const isCaption = text !== '' && text.length <= (lastCapability?.maxCaptionLength ?? 0);
+  const mediaParts = attachments.map((attachment): PlannedPart => ({
+    type: 'media',
+    mediaType: getMediaType(attachment.mime),
     attachment,
-    caption: isCaption && index === attachments.length - 1 ? text : undefined,
+    caption: isCaption && attachment === lastAttachment ? text : undefined,
   }));
   const texts = isCaption ? [] : splitText(text, textLimit);
-  return [...photoParts, ...texts.map((partText): PlannedPart => ({ type: 'text', text: partText }))];
+  return [...mediaParts, ...texts.map((partText): PlannedPart => ({ type: 'text', text: partText }))];
 }
 
 /** The parts that the provider has not accepted yet. `index` and `isLast` refer to the whole message. */
@@ -53,10 +58,17 @@ export function listPendingParts(
     .filter(({ index }) => !message.externalIds?.[index]);
 }
 
-export async function loadMessagePart(message: Stored<Message>, part: PlannedPart): Promise<MessagePart> {
-  if (part.type !== 'photo') return part;
-  const { attachment, caption } = part;
-  const store = getAttachmentStore(getParentProjectRef(message.ref));
-  const bytes = await store.readBytes(await store.requireRecord(attachment.id, message.conversationId));
-  return { type: 'photo', file: { bytes, mime: attachment.mime }, caption };
+export function resolveMessagePart(
+  dependencies: Dependencies,
+  { ref, conversationId }: Stored<Message>,
+  part: PlannedPart,
+): MessagePart {
+  if (part.type !== 'media') return part;
+  const { id: attachmentId, mime, fileName } = part.attachment;
+  const projectRef = getParentProjectRef(ref);
+  const store = getAttachmentStore(projectRef);
+  const signedUrl = createSignedUrl(dependencies, { projectId: projectRef.id, conversationId, attachmentId });
+  const readBytes = async (): Promise<Buffer> =>
+    store.readBytes(await store.requireRecord(attachmentId, conversationId));
+  return { ...part, file: { mime, fileName, signedUrl, readBytes } };
 }

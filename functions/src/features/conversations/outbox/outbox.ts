@@ -6,6 +6,8 @@ import { defineCollection, getDocumentRef, type DocumentRef } from '@server/infr
 export interface OutboxEntry {
   messageId: string;
   aiRequestId?: string;
+  /** Once this message is sent, the customer's messages up to this `inboundSequence` are marked as read. */
+  readSequence?: number;
   /** Null for an employee's message. */
   authorization: AssistantAuthorization | null;
 }

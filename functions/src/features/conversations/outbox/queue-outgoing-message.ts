@@ -17,13 +17,14 @@ import { applyConversationEvent } from '../apply-conversation-event';
 import { getLastMessageChanges } from '../last-message-fields';
 import { getOutboxRef, type OutboxEntry } from './outbox';
 
-type OptionalField = 'senderUserId' | 'contentType' | 'attachments' | 'template';
+type OptionalField = 'senderUserId' | 'contentType' | 'attachments' | 'template' | 'quotedExternalId';
 type AssistantField = 'aiRequestId' | 'boldLines' | 'sources' | 'sourceFaqIds' | 'handoverReason';
 
 export interface OutgoingMessage extends Partial<Pick<Message, OptionalField | AssistantField | 'externalIds'>> {
   messageId: string;
   sender: 'assistant' | 'employee';
   text: string;
+  readSequence?: OutboxEntry['readSequence'];
 }
 
 /**
@@ -33,7 +34,7 @@ export interface OutgoingMessage extends Partial<Pick<Message, OptionalField | A
 export function queueOutgoingMessage(
   context: ProjectTransaction,
   conversation: Stored<Conversation>,
-  { messageId, ...fields }: OutgoingMessage,
+  { messageId, readSequence, ...fields }: OutgoingMessage,
   event: ConversationEvent,
   otherChanges: Partial<Conversation> = {},
 ): Stored<Conversation> {
@@ -52,6 +53,7 @@ export function queueOutgoingMessage(
   const entry: OutboxEntry = {
     messageId,
     ...(message.aiRequestId && { aiRequestId: message.aiRequestId }),
+    ...(readSequence && { readSequence }),
     authorization: fields.sender === 'assistant' ? createAssistantAuthorization(project, updatedConversation) : null,
   };
   transaction.set(

@@ -1,11 +1,12 @@
 import { SECOND_MS, type DeliveryFailureCode } from '@tafaddal/domain';
 import { createHmac } from 'node:crypto';
 import * as z from 'zod';
-import type { ChannelCredentials, MediaFile } from '../channel-adapter';
+import type { ChannelCredentials, OutgoingFile } from '../channel-adapter';
 import { ProviderError } from '../provider-error';
 import { classifyGraphError } from './classify-graph-error';
 
 const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
+const FILE_TRANSFER_TIMEOUT_MS = 45 * SECOND_MS;
 
 /** These occur before any byte of the request is written. */
 const connectionErrorSchema = z.object({
@@ -24,6 +25,8 @@ interface GraphRequest<Result> {
   responseSchema: z.ZodType<Result>;
   /** False for a send: Meta has no idempotency key, so repeating one whose outcome is unknown may deliver it twice. */
   isRepeatable?: boolean;
+  /** Whether Meta receives or fetches a file before it responds. */
+  hasFile?: boolean;
 }
 
 export interface GraphClient {
@@ -56,14 +59,14 @@ function createRequestInit(accessToken: string, body: GraphRequest<unknown>['bod
 export function createGraphClient(baseUrl: string): GraphClient {
   return {
     origin: new URL(baseUrl).origin,
-    async request({ accessToken }, { path, query, body, responseSchema, isRepeatable = true }) {
+    async request({ accessToken }, { path, query, body, responseSchema, isRepeatable = true, hasFile }) {
       const noResponseCode = isRepeatable ? 'provider_unavailable' : 'outcome_unknown';
       const url = new URL(`${baseUrl}/${path}`);
       url.search = new URLSearchParams(query).toString();
       const response = await fetch(url, {
         ...createRequestInit(accessToken, body),
         redirect: 'manual',
-        signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
+        signal: AbortSignal.timeout(hasFile ? FILE_TRANSFER_TIMEOUT_MS : REQUEST_TIMEOUT_MS),
       }).catch((error: unknown) => {
         const failureCode = connectionErrorSchema.safeParse(error).success ? 'provider_unavailable' : noResponseCode;
         throw new ProviderError(failureCode, `Graph API path=${path} gave no response: ${error}`);
@@ -82,9 +85,14 @@ export function createAppSecretProof({ accessToken, appSecret }: ChannelCredenti
   return createHmac('sha256', appSecret).update(accessToken).digest('hex');
 }
 
-export function createUploadForm(fields: Record<string, string>, fileField: string, file: MediaFile): FormData {
+export async function createUploadForm(
+  fields: Record<string, string>,
+  fileField: string,
+  file: OutgoingFile,
+): Promise<FormData> {
   const form = new FormData();
   for (const [name, value] of Object.entries(fields)) form.set(name, value);
-  form.set(fileField, new Blob([new Uint8Array(file.bytes)], { type: file.mime }), file.mime.replace('/', '.'));
+  const blob = new Blob([new Uint8Array(await file.readBytes())], { type: file.mime });
+  form.set(fileField, blob, file.fileName ?? file.mime.replace('/', '.'));
   return form;
 }

@@ -8,7 +8,10 @@ import { createMessengerPlatformMethods, subscribeAccount } from './messenger-pl
 /** The Instagram API with Instagram Login. */
 export function createInstagramAdapter(graph: GraphClient): ChannelAdapter {
   return {
-    ...createMessengerPlatformMethods(graph),
+    ...createMessengerPlatformMethods(graph, {
+      // This API has no upload, so Meta fetches the file.
+      createAttachmentPayload: async (_credentials, file) => ({ url: file.signedUrl }),
+    }),
     webhookObject: 'instagram',
 
     async connect(credentials) {

@@ -1,13 +1,24 @@
 import { WEBHOOK_FIELDS } from '@tafaddal/domain';
 import * as z from 'zod';
 import type { ChannelAdapter } from '../channel-adapter';
-import { createAppSecretProof, type GraphClient } from '../graph/graph-client';
+import { createAppSecretProof, createUploadForm, type GraphClient } from '../graph/graph-client';
 import { externalIdSchema, joinTexts, labelSchema } from '../graph/webhook-fields';
 import { createMessengerPlatformMethods, subscribeAccount } from './messenger-platform';
 
 export function createMessengerAdapter(graph: GraphClient): ChannelAdapter {
   return {
-    ...createMessengerPlatformMethods(graph, { messaging_type: 'RESPONSE' }),
+    ...createMessengerPlatformMethods(graph, {
+      sendFields: { messaging_type: 'RESPONSE' },
+      async createAttachmentPayload(credentials, file, type) {
+        const message = JSON.stringify({ attachment: { type, payload: { is_reusable: true } } });
+        return graph.request(credentials, {
+          path: `${credentials.externalId}/message_attachments`,
+          body: await createUploadForm({ message }, 'filedata', file),
+          hasFile: true,
+          responseSchema: z.object({ attachment_id: z.string() }),
+        });
+      },
+    }),
     webhookObject: 'page',
 
     async connect(credentials) {

@@ -1,20 +1,25 @@
 import * as z from 'zod';
-import type { ChannelAdapter, ChannelCredentials, MessagePart } from '../channel-adapter';
+import type { ChannelAdapter, ChannelCredentials, MessagePart, OutgoingFile } from '../channel-adapter';
 import { downloadFile } from '../graph/download-file';
-import { createUploadForm, type GraphClient } from '../graph/graph-client';
+import type { GraphClient } from '../graph/graph-client';
 import { ProviderError } from '../provider-error';
 import { parseMessengerEntry } from './parse-messenger-entry';
 
-async function createContent(graph: GraphClient, credentials: ChannelCredentials, part: MessagePart): Promise<object> {
+interface PlatformOptions {
+  /** Added to each send request. */
+  sendFields?: object;
+  createAttachmentPayload(credentials: ChannelCredentials, file: OutgoingFile, type: string): Promise<object>;
+}
+
+async function createContent(
+  options: PlatformOptions,
+  credentials: ChannelCredentials,
+  part: MessagePart,
+): Promise<object> {
   if (part.type === 'text') return { text: part.text };
   if (part.type === 'template') throw new ProviderError('rejected', `template=${part.template.name} needs WhatsApp`);
-  const description = JSON.stringify({ attachment: { type: 'image', payload: { is_reusable: true } } });
-  const payload = await graph.request(credentials, {
-    path: `${credentials.externalId}/message_attachments`,
-    body: createUploadForm({ message: description }, 'filedata', part.file),
-    responseSchema: z.object({ attachment_id: z.string() }),
-  });
-  return { attachment: { type: 'image', payload } };
+  const type = part.mediaType === 'document' ? 'file' : part.mediaType;
+  return { attachment: { type, payload: await options.createAttachmentPayload(credentials, part.file, type) } };
 }
 
 /** `tokenOwnerId` comes from `/me`: any token can read a public Page, so reading the Page would prove nothing. */
@@ -34,23 +39,34 @@ export async function subscribeAccount(
   });
 }
 
-/** The part of an adapter that Messenger and Instagram share. `sendFields` are added to each send request. */
+/** The part of an adapter that Messenger and Instagram share. */
 export function createMessengerPlatformMethods(
   graph: GraphClient,
-  sendFields: object = {},
-): Pick<ChannelAdapter, 'parseWebhookEntry' | 'sendPart' | 'downloadMedia'> {
+  options: PlatformOptions,
+): Pick<ChannelAdapter, 'parseWebhookEntry' | 'sendPart' | 'markRead' | 'downloadMedia'> {
   return {
     parseWebhookEntry: parseMessengerEntry,
     downloadMedia: (_credentials, url) => downloadFile(graph, url),
-    async sendPart(credentials, { customerExternalId, part }) {
-      const message = await createContent(graph, credentials, part);
+    async sendPart(credentials, { customerExternalId, part, quotedExternalId }) {
+      const message = await createContent(options, credentials, part);
+      const replyTo = quotedExternalId && { mid: quotedExternalId };
       const response = await graph.request(credentials, {
         path: `${credentials.externalId}/messages`,
-        body: { ...sendFields, recipient: { id: customerExternalId }, message },
+        body: { ...options.sendFields, recipient: { id: customerExternalId }, message, reply_to: replyTo },
+        hasFile: part.type === 'media',
         responseSchema: z.object({ message_id: z.string() }),
         isRepeatable: false,
       });
       return response.message_id;
+    },
+    async markRead(credentials, { customerExternalId, isLatest }) {
+      // `mark_seen` covers the whole thread, and so also a message that nobody has read.
+      if (!isLatest) return;
+      await graph.request(credentials, {
+        path: `${credentials.externalId}/messages`,
+        body: { recipient: { id: customerExternalId }, sender_action: 'mark_seen' },
+        responseSchema: z.unknown(),
+      });
     },
   };
 }

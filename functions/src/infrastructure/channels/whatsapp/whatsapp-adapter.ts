@@ -12,13 +12,16 @@ async function createContent(graph: GraphClient, credentials: ChannelCredentials
   switch (part.type) {
     case 'text':
       return { type: 'text', text: { body: part.text } };
-    case 'photo': {
+    case 'media': {
+      const { mediaType, file, caption } = part;
       const { id } = await graph.request(credentials, {
         path: `${credentials.externalId}/media`,
-        body: createUploadForm({ messaging_product: 'whatsapp', type: part.file.mime }, 'file', part.file),
+        body: await createUploadForm({ messaging_product: 'whatsapp', type: file.mime }, 'file', file),
+        hasFile: true,
         responseSchema: createdObjectSchema,
       });
-      return { type: 'image', image: { id, caption: part.caption } };
+      const filename = mediaType === 'document' && file.fileName ? file.fileName : undefined;
+      return { type: mediaType, [mediaType]: { id, caption, filename } };
     }
     case 'template': {
       const { name, language } = part.template;
@@ -36,7 +39,7 @@ export function createWhatsAppAdapter(graph: GraphClient): ChannelAdapter {
     connect: (credentials) => connectWhatsAppNumber(graph, credentials),
     listTemplates: (credentials) => listWhatsAppTemplates(graph, credentials),
 
-    async sendPart(credentials, { customerExternalId, part, messageId }) {
+    async sendPart(credentials, { customerExternalId, part, messageId, quotedExternalId }) {
       const isPhoneNumber = /^\d+$/.test(customerExternalId);
       const { messages } = await graph.request(credentials, {
         path: `${credentials.externalId}/messages`,
@@ -44,12 +47,21 @@ export function createWhatsAppAdapter(graph: GraphClient): ChannelAdapter {
           messaging_product: 'whatsapp',
           ...(isPhoneNumber ? { to: `+${customerExternalId}` } : { recipient: customerExternalId }),
           ...(await createContent(graph, credentials, part)),
+          context: quotedExternalId && { message_id: quotedExternalId },
           biz_opaque_callback_data: messageId,
         },
         responseSchema: z.object({ messages: z.tuple([createdObjectSchema]) }),
         isRepeatable: false,
       });
       return messages[0].id;
+    },
+
+    async markRead(credentials, { externalId }) {
+      await graph.request(credentials, {
+        path: `${credentials.externalId}/messages`,
+        body: { messaging_product: 'whatsapp', status: 'read', message_id: externalId },
+        responseSchema: z.unknown(),
+      });
     },
 
     async downloadMedia(credentials, mediaId) {

@@ -26,5 +26,6 @@ export function MessageAttachment({ attachment, contentType }: MessageAttachment
   }
   if (isDisplayablePhoto(attachment.mime)) return <PhotoAttachment attachment={attachment} />;
   if (attachment.mime.startsWith('audio/')) return <VoiceNote attachment={attachment} />;
-  return <FileAttachment attachment={attachment} contentType={contentType} />;
+  // A message with files of several types has the content type of its first one.
+  return <FileAttachment attachment={attachment} contentType={attachment.fileName ? 'document' : contentType} />;
 }

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import { createStyles } from '@/theme/create-styles';
 
-export const useStyles = createStyles(({ colors, fonts, radius, sizes, spacing }) => ({
+export const useStyles = createStyles(({ colors, fonts, sizes, spacing }) => ({
   footer: { borderTopWidth: 1, borderColor: colors.border },
   actions: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   composer: { gap: spacing.sm, paddingStart: spacing.xs, paddingEnd: spacing.md, paddingBottom: spacing.md },
@@ -28,6 +28,4 @@ export const useStyles = createStyles(({ colors, fonts, radius, sizes, spacing }
   ltr: { textAlign: 'left', writingDirection: 'ltr' },
   rtl: { textAlign: 'right', writingDirection: 'rtl' },
   inset: { paddingStart: spacing.md },
-  thumbnail: { width: 64, height: 64, borderRadius: radius.control, backgroundColor: colors.surface },
-  removeMark: { position: 'absolute', top: 2, end: 2, borderRadius: radius.pill, backgroundColor: colors.background },
 }));

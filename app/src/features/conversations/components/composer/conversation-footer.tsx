@@ -15,8 +15,10 @@ import { useClockValue } from '@/infrastructure/elapsed-time.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useChannels } from '@/infrastructure/session/directory.hook';
 import { createLazySheet } from '@/navigation/lazy-component';
+import { useIsWideLayout } from '@/theme/is-wide-layout.hook';
 import { ChannelNotice } from '../channel-notice';
 import { Composer } from './composer';
+import type { QuickReplyState } from './composer-input';
 import { useStyles } from './composer.styles';
 
 const TemplateSheet = createLazySheet('TemplateSheet');
@@ -40,17 +42,19 @@ function ClosedWindowNotice({ conversation }: { conversation: WithId<Conversatio
   );
 }
 
-interface ReplyAreaProps {
+interface ReplyAreaProps extends QuickReplyState {
   conversation: WithId<Conversation>;
   channel: WithId<Channel> | undefined;
+  isWindowOpen: boolean;
 }
 
-function ReplyArea({ conversation, channel }: ReplyAreaProps): ReactNode {
-  const isWindowOpen = useClockValue((now) => isReplyWindowOpen(conversation, now));
+function ReplyArea({ conversation, channel, isWindowOpen, ...quickReplyState }: ReplyAreaProps): ReactNode {
   if (channel && !channel.connected) return <ChannelNotice channel={channel} />;
   if (!isWindowOpen) return <ClosedWindowNotice conversation={conversation} />;
   return (
     <Composer
+      {...quickReplyState}
+      channelKind={conversation.channelKind}
       channelId={conversation.channelId}
       projectId={conversation.projectId}
       conversationId={conversation.id}
@@ -68,18 +72,36 @@ export function ConversationFooter({ conversation, actions }: ConversationFooter
   const { t } = useTranslation('conversations');
   const styles = useStyles();
   const channel = useChannels().data?.find(({ id }) => id === conversation.channelId);
+  const isWindowOpen = useClockValue((now) => isReplyWindowOpen(conversation, now));
+  const isWideLayout = useIsWideLayout();
+  const [isQuickReplyOpen, setIsQuickReplyOpen] = useState(false);
   useToastBelowHeader();
   return (
     <View style={styles.footer}>
       {channel?.connected && channel.lastError && <ChannelNotice channel={channel} />}
       <View style={styles.actions}>
         <ChipRow label={t('actions.shortcuts')}>
+          {isWindowOpen && channel?.connected !== false && (
+            <Chip
+              label={t('composer.quickReplies')}
+              shortLabel={isWideLayout ? undefined : ''}
+              icon="flash-outline"
+              isSelected={isQuickReplyOpen}
+              onPress={() => setIsQuickReplyOpen(!isQuickReplyOpen)}
+            />
+          )}
           {actions.map(({ label, chipLabel = label, icon, disabled, onPress }) => (
             <Chip key={label} label={chipLabel} icon={icon} disabled={disabled} onPress={onPress} />
           ))}
         </ChipRow>
       </View>
-      <ReplyArea conversation={conversation} channel={channel} />
+      <ReplyArea
+        conversation={conversation}
+        channel={channel}
+        isWindowOpen={isWindowOpen}
+        isQuickReplyOpen={isQuickReplyOpen}
+        setIsQuickReplyOpen={setIsQuickReplyOpen}
+      />
     </View>
   );
 }

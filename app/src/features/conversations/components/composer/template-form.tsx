@@ -39,7 +39,7 @@ export function TemplateForm({ conversation, template, onSent, onClose }: Templa
         conversationId: conversation.id,
         customerName: conversation.customerName,
         text,
-        photos: [],
+        files: [],
         template: templateUse,
         lastSeenSequence,
       });

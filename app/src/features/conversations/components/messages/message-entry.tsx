@@ -1,4 +1,4 @@
-import type { Message } from '@tafaddal/domain';
+import { getQuotableExternalId, type Message } from '@tafaddal/domain';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
@@ -8,13 +8,15 @@ import type { TimelineEntry } from '@/features/conversations/services/timeline';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useStaffNames } from '@/infrastructure/session/directory.hook';
 import { useProjectFormatters } from '@/infrastructure/session/project-formatters.hook';
-import { LocalPhotoImage } from '../local-photo-image';
+import { createLazyComponent } from '@/navigation/lazy-component';
 import { MessageCaption } from './message-caption';
 import { MessageContent } from './message-content';
 import { MessageFailure } from './message-failure';
 import { MessageMenuTrigger } from './message-menu-trigger';
 import { MessageQuote } from './message-quote';
 import { useStyles } from './message.styles';
+
+const UnsentFile = createLazyComponent('UnsentFile', () => null);
 
 function SenderName({ message: { sender, senderUserId } }: { message: Message }): ReactNode {
   const { t } = useTranslation('conversations');
@@ -41,13 +43,15 @@ export const MessageEntry = memo(function MessageEntry({
   startsDay,
   handoverReason,
   elementId,
+  canQuote,
   onOpenMenu,
-}: TimelineEntry & { elementId: string; onOpenMenu: (messageId: string) => void }): ReactNode {
+}: TimelineEntry & { elementId: string; canQuote: boolean; onOpenMenu: (messageId: string) => void }): ReactNode {
   const { t } = useTranslation('conversations');
   const { formatRelativeDay } = useProjectFormatters();
   const styles = useStyles();
   const isOutgoing = message.sender !== 'customer';
   const hasFailed = isOutgoing && message.deliveryState === 'failed';
+  const hasMenu = message.text || (canQuote && getQuotableExternalId(message));
 
   return (
     <View id={elementId} style={styles.entry}>
@@ -59,17 +63,13 @@ export const MessageEntry = memo(function MessageEntry({
         </View>
       )}
       <View testID="message" style={isOutgoing ? styles.outgoing : styles.incoming}>
-        <MessageMenuTrigger isOutgoing={isOutgoing} onOpen={message.text ? () => onOpenMenu(message.id) : undefined}>
+        <MessageMenuTrigger isOutgoing={isOutgoing} onOpen={hasMenu ? () => onOpenMenu(message.id) : undefined}>
           <View style={[styles.bubble, styles[message.sender], hasFailed && styles.failed]}>
             {isOutgoing && <SenderName message={message} />}
             {message.quotedExternalId ? <MessageQuote message={quotedMessage} /> : null}
-            {send?.photos.map((photo) => (
-              <LocalPhotoImage
-                key={photo.attachmentId}
-                photo={photo}
-                aria-label={t('contentTypes.image')}
-                style={styles.photo}
-              />
+            {send?.quote && <MessageQuote message={send.quote} />}
+            {send?.files.map((file) => (
+              <UnsentFile key={file.attachmentId} file={file} imageStyle={styles.photo} />
             ))}
             <MessageContent message={message} />
           </View>

@@ -1,5 +1,11 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { hasUnseenMessage, type Conversation, type WithId } from '@tafaddal/domain';
+import {
+  CHANNEL_CAPABILITIES,
+  hasUnseenMessage,
+  isReplyWindowOpen,
+  type Conversation,
+  type WithId,
+} from '@tafaddal/domain';
 import { memo, useEffect, useId, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useLayerStore } from '@/components/ui/layer.store';
@@ -10,6 +16,7 @@ import { useChatScroll } from '@/features/conversations/hooks/chat-scroll.hook';
 import { useTimeline } from '@/features/conversations/hooks/timeline.hook';
 import { advanceSeenSequence, listUnseenMessages } from '@/features/conversations/services/seen-messages';
 import type { TimelineEntry } from '@/features/conversations/services/timeline';
+import { useClockValue } from '@/infrastructure/elapsed-time.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { createLazySheet } from '@/navigation/lazy-component';
 import { MessageEntry } from './message-entry';
@@ -38,6 +45,8 @@ export const MessageList = memo(function MessageList({
   const listRef = useRef<FlashListRef<TimelineEntry>>(null);
   const [menuMessageId, setMenuMessageId] = useState<string | null>(null);
   const listId = useId();
+  const isWindowOpen = useClockValue((now) => isReplyWindowOpen(conversation, now));
+  const canQuote = isWindowOpen && CHANNEL_CAPABILITIES[conversation.channelKind].hasQuotes;
   const getElementId = ({ message }: TimelineEntry): string => listId + message.id;
 
   const { isFollowing, scrollToEnd, scrollToIndex, listProps } = useChatScroll(listRef);
@@ -80,6 +89,7 @@ export const MessageList = memo(function MessageList({
                 // The day of the oldest loaded message may have begun on an earlier page.
                 startsDay={item.startsDay && (index > 0 || !timeline.hasMore)}
                 elementId={getElementId(item)}
+                canQuote={canQuote}
                 onOpenMenu={setMenuMessageId}
               />
             )}
@@ -103,7 +113,12 @@ export const MessageList = memo(function MessageList({
             />
           )}
           {menuMessageId && (
-            <MessageMenu messageId={menuMessageId} messages={messages} onClose={() => setMenuMessageId(null)} />
+            <MessageMenu
+              messageId={menuMessageId}
+              messages={messages}
+              quoteTarget={canQuote ? { ...conversation, conversationId: conversation.id } : undefined}
+              onClose={() => setMenuMessageId(null)}
+            />
           )}
         </>
       )}

@@ -1,7 +1,8 @@
-import type { Message, WithId } from '@tafaddal/domain';
+import { getQuotableExternalId, type Message, type WithId } from '@tafaddal/domain';
 import { useState, type ReactNode } from 'react';
 import { ActionMenu, type MenuAction } from '@/components/ui/action-menu';
 import { copyText } from '@/components/ui/copy-text';
+import { updateDraft, type DraftTarget } from '@/features/conversations/services/drafts.store';
 import { createFaqDraft } from '@/features/conversations/services/faq-draft';
 import { FaqEntrySheet } from '@/features/knowledge/components/faq-entry-sheet';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
@@ -11,10 +12,17 @@ interface MessageMenuProps {
   messageId: string;
   /** The loaded messages, oldest first. */
   messages: WithId<Message>[];
+  /** The draft that Reply changes. Undefined if the conversation takes no quote now. */
+  quoteTarget?: DraftTarget;
   onClose: () => void;
 }
 
-export function MessageMenu({ messageId, messages: loadedMessages, onClose }: MessageMenuProps): ReactNode {
+export function MessageMenu({
+  messageId,
+  messages: loadedMessages,
+  quoteTarget,
+  onClose,
+}: MessageMenuProps): ReactNode {
   const { t } = useTranslation(['conversations', 'common']);
   const canEditFaq = useHasAccess('settings');
   const [isAddingToFaq, setIsAddingToFaq] = useState(false);
@@ -35,10 +43,14 @@ export function MessageMenu({ messageId, messages: loadedMessages, onClose }: Me
     );
   }
 
-  const actions: MenuAction[] = [
-    { label: t('common:actions.copy'), icon: 'copy-outline', onPress: () => copyText(message.text) },
-  ];
-  if (canEditFaq && message.sender !== 'assistant') {
+  const { text, contentType } = message;
+  const actions: MenuAction[] = [];
+  if (quoteTarget && getQuotableExternalId(message)) {
+    const quoteMessage = (): void => updateDraft(quoteTarget, () => ({ quote: { id: messageId, text, contentType } }));
+    actions.push({ label: t('messages.reply'), icon: 'arrow-undo-outline', onPress: quoteMessage });
+  }
+  if (text) actions.push({ label: t('common:actions.copy'), icon: 'copy-outline', onPress: () => copyText(text) });
+  if (text && canEditFaq && message.sender !== 'assistant') {
     actions.push({
       label: t('messages.addToFaq'),
       icon: 'help-circle-outline',

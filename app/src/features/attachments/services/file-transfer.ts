@@ -1,11 +1,10 @@
 import { MINUTE_MS, OperationError, type Attachment } from '@tafaddal/domain';
 import { toOperationError } from '@/infrastructure/api/operation-error';
+import { readFileBytes } from '@/infrastructure/files/device-files';
 import type { FirebaseClient } from '@/infrastructure/firebase/firebase-client';
-import { readLocalFile } from './local-files';
-import { resolvePhotoUri } from './local-photos';
-import type { LocalPhoto, OutgoingMessage } from './send-queue';
+import type { OutgoingFile } from './outgoing-file';
 
-const TRANSFER_TIMEOUT_MS = 2 * MINUTE_MS;
+const TRANSFER_TIMEOUT_MS = 5 * MINUTE_MS;
 
 /** Calls the `attachments` function with the user's ID token. Rejects only with `OperationError`. */
 async function requestAttachment(
@@ -32,15 +31,17 @@ export function downloadAttachment(firebase: FirebaseClient, attachment: Attachm
 }
 
 /** Idempotent for one `attachmentId`. */
-export async function uploadPhoto(
+export async function uploadFile(
   firebase: FirebaseClient,
-  { projectId, conversationId }: OutgoingMessage,
-  photo: LocalPhoto,
-): Promise<void> {
-  const { attachmentId, mime } = photo;
-  const body = await readLocalFile(await resolvePhotoUri(photo)).catch(() => {
+  { projectId, conversationId }: { projectId: string; conversationId: string },
+  { attachmentId, mime, fileName, uri = '', savedFileId }: OutgoingFile,
+): Promise<unknown> {
+  const url = `${firebase.functionsUrl}/attachments/${projectId}/${conversationId}/${attachmentId}`;
+  if (savedFileId) return requestAttachment(firebase, `${url}?copyOf=${savedFileId}`, { method: 'PUT' });
+
+  const body = await readFileBytes(uri).catch(() => {
     throw new OperationError('attachment_unreadable', `cannot read the file of attachmentId=${attachmentId}`);
   });
-  const url = `${firebase.functionsUrl}/attachments/${projectId}/${conversationId}/${attachmentId}`;
-  await requestAttachment(firebase, url, { method: 'PUT', headers: { 'Content-Type': mime }, body });
+  const query = fileName ? `?fileName=${encodeURIComponent(fileName)}` : '';
+  return requestAttachment(firebase, url + query, { method: 'PUT', headers: { 'Content-Type': mime }, body });
 }

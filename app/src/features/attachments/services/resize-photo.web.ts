@@ -1,0 +1,14 @@
+import { fitPhotoSize, PHOTO_BACKDROP, PHOTO_QUALITY } from '@tafaddal/domain';
+
+export async function resizePhoto(uri: string): Promise<string> {
+  const bitmap = await createImageBitmap(await (await fetch(uri)).blob());
+  URL.revokeObjectURL(uri);
+  const { width, height } = fitPhotoSize(bitmap);
+  const canvas = new OffscreenCanvas(width, height);
+  const context = canvas.getContext('2d');
+  if (!context) throw new Error(`cannot create a canvas of width=${width} and height=${height}`);
+  Object.assign(context, { fillStyle: PHOTO_BACKDROP, imageSmoothingQuality: 'high' }).fillRect(0, 0, width, height);
+  context.drawImage(bitmap, 0, 0, width, height);
+  bitmap.close();
+  return URL.createObjectURL(await canvas.convertToBlob({ type: 'image/jpeg', quality: PHOTO_QUALITY }));
+}

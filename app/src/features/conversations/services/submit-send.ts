@@ -1,0 +1,16 @@
+import { uploadFile } from '@/features/attachments/services/file-transfer';
+import { callOperation } from '@/infrastructure/api/operation-client';
+import type { FirebaseClient } from '@/infrastructure/firebase/firebase-client';
+import type { QueuedSend } from './send-queue';
+import { resolveFileUri } from './unsent-files';
+
+/** Makes the requests that store `send` on the server. Each is idempotent, so the queue may repeat them all. */
+export async function submitSend(firebase: FirebaseClient, send: QueuedSend): Promise<unknown> {
+  const { projectId, conversationId, messageId, text, template, files, quote, lastSeenSequence } = send;
+  await Promise.all(
+    files.map(async (file) => uploadFile(firebase, send, { ...file, uri: await resolveFileUri(file) })),
+  );
+  const attachmentIds = files.map((file) => file.attachmentId);
+  const input = { projectId, conversationId, messageId, text, template, attachmentIds, lastSeenSequence };
+  return callOperation(firebase, 'sendMessage', { ...input, quotedMessageId: quote?.id, skipIfStored: true });
+}

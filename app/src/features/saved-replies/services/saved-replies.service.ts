@@ -1,0 +1,12 @@
+import { LIMITS, type SavedReply, type WithId } from '@tafaddal/domain';
+import { orderBy, query } from 'firebase/firestore';
+import { getProjectCollection, type ProjectScope } from '@/infrastructure/firestore/collections';
+import { defineQuery, type QueryDefinition } from '@/infrastructure/firestore/query-definition';
+
+export function getSavedRepliesQuery(scope: ProjectScope): QueryDefinition<WithId<SavedReply>> {
+  return defineQuery(getProjectCollection(scope, 'savedReplies'), {
+    parameters: ['byShortcut'],
+    limit: LIMITS.savedReplyCount,
+    build: (savedReplies) => query(savedReplies, orderBy('shortcutKey')),
+  });
+}

@@ -1,0 +1,4 @@
+import type { Feature } from '@server/infrastructure/feature';
+import { deleteSavedReply, saveSavedReply } from './saved-reply-operations';
+
+export const savedRepliesFeature: Feature = { operations: [deleteSavedReply, saveSavedReply] };
