@@ -17,6 +17,11 @@ import {
   getWaitingQuery,
   INBOX_VIEWS,
 } from '@tafaddal/app/src/features/conversations/services/conversations.service';
+import {
+  getCustomerConversationsQuery,
+  getLatestConversationsQuery,
+  getNewestCustomersQuery,
+} from '@tafaddal/app/src/features/customers/services/customers.service';
 import { getFaqEntriesQuery } from '@tafaddal/app/src/features/knowledge/services/faq.service';
 import { getViewFilter, VIEW_STATUSES } from '@tafaddal/app/src/features/orders/services/order-views';
 import {
@@ -39,6 +44,7 @@ import { afterAll, expect, it } from 'vitest';
 import { findMissingIndexes } from '../support/indexes/find-missing-indexes';
 import { listConjunctions } from '../support/indexes/query-shape';
 import {
+  ALL_CUSTOMERS,
   ANY_INBOX,
   APPOINTMENTS,
   EMPLOYEE_GRANTS,
@@ -92,6 +98,9 @@ const QUERY_MATRIX = [
   [getMessagesQuery, 'bot', withScope('bot'), WHOLE_INBOX],
   [getMessagesQuery, 'assigned to scopedInbox', withScope('own'), [...WHOLE_INBOX, 'scopedInbox']],
   [getMessagesQuery, 'waiting', withScope('waiting'), INBOX],
+  [getNewestCustomersQuery, '', withScope(), ALL_CUSTOMERS],
+  [getLatestConversationsQuery, '', withMember, ANY_INBOX],
+  [getCustomerConversationsQuery, '', withFilter('customer'), ANY_INBOX],
   [getSharedLocationQuery, '', withScope('waiting'), INBOX],
   [getRecentAlertsQuery, '', withMember, ANY_INBOX],
   [getRecentNotificationsQuery, '', withUser('onlyInbox'), ['onlyInbox']],

@@ -20,6 +20,8 @@ export const linking: LinkingOptions<StackParamList> = {
         },
       },
       Conversation: 'conversation/:conversationId',
+      Customers: 'customers',
+      Customer: 'customers/:customerId',
       Performance: 'analytics/performance',
       Settings: 'settings',
       Profile: 'settings/profile',

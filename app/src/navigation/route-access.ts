@@ -1,4 +1,4 @@
-import { hasAccess, type Principal, type ProjectAccess, type ProjectType } from '@tafaddal/domain';
+import { CUSTOMER_ACCESS, hasAccess, type Principal, type ProjectAccess, type ProjectType } from '@tafaddal/domain';
 import type { RouteName, TabName } from './routes';
 
 interface RouteRequirement {
@@ -11,6 +11,8 @@ const ROUTE_REQUIREMENTS: Record<RouteName, RouteRequirement | null> = {
   Tabs: { access: 'member' },
   Conversations: { access: 'inbox' },
   Conversation: { access: 'inbox' },
+  Customers: { access: CUSTOMER_ACCESS },
+  Customer: { access: CUSTOMER_ACCESS },
   Waiting: { access: 'inbox' },
   Orders: { access: 'orders', projectType: 'shop' },
   Calendar: { access: 'appointments', projectType: 'clinic' },

@@ -15,6 +15,8 @@ export type TabParamList = {
 export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Conversation: { conversationId: string };
+  Customers: undefined;
+  Customer: { customerId: string };
   Performance: undefined;
   Settings: undefined;
   Profile: undefined;

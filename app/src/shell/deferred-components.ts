@@ -24,6 +24,8 @@ export { TemplateSheet } from '@/features/conversations/components/composer/temp
 export { VoiceRecorder } from '@/features/conversations/components/composer/voice-recorder';
 export { CustomerDetails } from '@/features/conversations/components/customer-details';
 export { MessageMenu } from '@/features/conversations/components/messages/message-menu';
+export { CustomerScreen } from '@/features/conversations/screens/customer.screen';
+export { CustomersScreen } from '@/features/customers/screens/customers.screen';
 export { FaqScreen } from '@/features/knowledge/screens/faq.screen';
 export { UnansweredQuestionsScreen } from '@/features/knowledge/screens/unanswered-questions.screen';
 export { OrderSheet } from '@/features/orders/components/order-sheet';

@@ -15,6 +15,8 @@ import { TabNavigator } from './tab-navigator';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
+const CustomersScreen = createLazyComponent('CustomersScreen');
+const CustomerScreen = createLazyComponent('CustomerScreen');
 const PerformanceScreen = createLazyComponent('PerformanceScreen');
 const SettingsScreen = createLazyComponent('SettingsScreen');
 const ProfileScreen = createLazyComponent('ProfileScreen');
@@ -61,6 +63,8 @@ export function RootStack(): ReactNode {
         <Stack.Group navigationKey={project.id}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="Conversation" component={ConversationScreen} />
+          <Stack.Screen name="Customers" component={CustomersScreen} />
+          <Stack.Screen name="Customer" component={CustomerScreen} />
           <Stack.Screen name="Performance" component={PerformanceScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="BusinessSettings" component={BusinessSettingsScreen} />

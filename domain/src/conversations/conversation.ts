@@ -141,6 +141,11 @@ export function isReplyWindowOpen(conversation: ReplyWindowFields, now: Date): b
   return getRemainingReplyWindowMs(conversation, now) > 0;
 }
 
+/** False for a conversation that the business started with a number other than the customer's `phone`. */
+export function reachesPhone({ startedWithPhone }: Conversation, phone: string | null): boolean {
+  return !startedWithPhone || startedWithPhone === phone;
+}
+
 /** The ids of the failed replies that nobody has retried or dismissed. */
 export function getUnresolvedFailureIds(conversation: Conversation): string[] {
   const { failedMessageIds = [], isLastMessageFailed, lastMessageId } = conversation;

@@ -9,6 +9,8 @@ export interface CustomerMatch {
   id: string;
   name: string | null;
   phone: string | null;
+  note?: string;
+  blocked?: boolean;
   /** Only the conversations that the caller may read. */
   conversationIds: string[];
 }

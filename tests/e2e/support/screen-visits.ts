@@ -31,7 +31,12 @@ type Inspect = (label: string) => Promise<void>;
 export async function createSampleProjects(stack: StackClient, locale: Locale) {
   const clinic = await createProject(stack, { owner: { locale }, type: 'clinic', name: CLINIC_NAME });
   const { owner } = clinic;
-  const patient = await owner.call('saveCustomer', { name: CUSTOMER_NAME, phone: '+962791234567' });
+  const patient = await owner.call('saveCustomer', {
+    customerId: 'patient',
+    name: CUSTOMER_NAME,
+    phone: '+962791234567',
+    note: 'حساسية من البنسلين',
+  });
   const slot = { staffId: owner.userId, start: `${APPOINTMENT_DATE}T07:00:00Z`, durationMin: 60 };
   await owner.call('saveAppointment', { ...patient, ...slot, service: 'تنظيف أسنان' });
 
@@ -68,6 +73,7 @@ export function listScreenVisits(locale: Locale, conversationId: string) {
     common,
     consent,
     conversations,
+    customers,
     imports,
     knowledge,
     navigation,
@@ -86,6 +92,7 @@ export function listScreenVisits(locale: Locale, conversationId: string) {
       expectedText: conversations.attachments.openMap,
       dialogs: [[conversations.actions.menu, conversations.actions.assign]],
     },
+    { routeName: 'Customers', path: '/customers', dialogs: [[customers.newCustomer]] },
     {
       routeName: 'Orders',
       path: '/orders',
@@ -142,6 +149,7 @@ export function listScreenVisits(locale: Locale, conversationId: string) {
       expectedText: CUSTOMER_NAME,
       dialogs: [[CUSTOMER_NAME], [appointments.newAppointment], [appointments.staff.title]],
     },
+    { routeName: 'Customer', path: '/customers/patient', expectedText: customers.merge.action },
   ];
   return { shop, clinic };
 }

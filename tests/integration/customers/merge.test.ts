@@ -2,6 +2,7 @@ import { CHANNEL_KINDS, ERASED_CUSTOMER_ID } from '@tafaddal/domain';
 import { expect, it } from 'vitest';
 import { createChannelCustomer } from '../../support/channel-customer';
 import { takeDatabaseSnapshot } from '../../support/database-snapshot';
+import { getOutcome } from '../../support/expect-refusal';
 import { createTestProject } from '../../support/test-project';
 import { startTestServer } from '../../support/test-server';
 import { connectWebchat } from '../../support/webchat-client';
@@ -74,8 +75,11 @@ async function startChainedMerge() {
   return { project, customerIds: customers.map(({ customerId }) => customerId), firstCustomer: customers[0] };
 }
 
-it('completes an unfinished merge after a further one', async () => {
+it('completes an unfinished merge after a further one, and refuses to merge an earlier id again', async () => {
   const { project, customerIds, firstCustomer } = await startChainedMerge();
+  const other = await project.owner.call('saveCustomer', { name: 'Other', phone: null });
+  const staleMerge = project.owner.call('mergeCustomers', { ...other, duplicateId: customerIds[0] });
+  expect(await getOutcome(staleMerge)).toBe('not_found');
   await firstCustomer.sendMessage('later');
   await server.runTasks();
   expect(await firstCustomer.readConversation()).toMatchObject({ customerId: customerIds[2], inboundSequence: 2 });

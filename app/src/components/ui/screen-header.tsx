@@ -15,10 +15,12 @@ export const BackButtonVisibilityContext = createContext(true);
 interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
-  /** Makes the title and the subtitle one button, marked with a chevron. */
+  /** Makes the title and the subtitle one button. */
   onSubtitlePress?: () => void;
   /** The accessible name of that button. Defaults to `subtitle`. */
   subtitleLabel?: string;
+  /** Marks that button as a switcher. */
+  hasChevron?: boolean;
   onBack?: () => void;
   leading?: ReactNode;
   actions?: ReactNode;
@@ -31,6 +33,7 @@ export function ScreenHeader({
   subtitle,
   onSubtitlePress,
   subtitleLabel,
+  hasChevron = onSubtitlePress !== undefined,
   onBack,
   leading,
   actions,
@@ -66,7 +69,7 @@ export function ScreenHeader({
               <Text variant="secondary" color="textMuted" numberOfLines={1}>
                 {subtitle}
               </Text>
-              {onSubtitlePress && <Icon name="chevron-down" size={14} color="textMuted" />}
+              {hasChevron && <Icon name="chevron-down" size={14} color="textMuted" />}
             </Row>
           ) : null}
           {onSubtitlePress && (

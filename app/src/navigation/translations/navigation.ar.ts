@@ -7,6 +7,8 @@ export const navigationAr: ArabicTranslations<typeof navigationEn> = {
     Tabs: 'الرئيسية',
     Conversations: 'المحادثات',
     Conversation: 'المحادثة',
+    Customers: 'العملاء',
+    Customer: 'ملف العميل',
     Waiting: 'الانتظار',
     Orders: 'الطلبات',
     Calendar: 'المواعيد',

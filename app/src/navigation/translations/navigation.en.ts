@@ -4,6 +4,8 @@ export const navigationEn = {
     Tabs: 'Home',
     Conversations: 'Conversations',
     Conversation: 'Conversation',
+    Customers: 'Customers',
+    Customer: 'Customer',
     Waiting: 'Waiting',
     Orders: 'Orders',
     Calendar: 'Calendar',

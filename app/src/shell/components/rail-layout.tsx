@@ -9,7 +9,7 @@ import { useStyles } from './navigation-bars.styles';
 import { NavigationItem } from './navigation-item';
 
 const FULL_WINDOW_ROUTES = ['CreateProject', 'Invitations', 'AiConsent'];
-const TAB_SECTION_ROUTES = ['Tabs', 'Conversation', 'NotFound'];
+const TAB_SECTION_ROUTES = ['Tabs', 'Conversation', 'Customers', 'Customer', 'NotFound'];
 
 /** Puts the navigation rail beside the root stack on a wide screen, so that it also shows with Settings. */
 export function RailLayout({ state, children }: PropsWithChildren<{ state: NavigationState }>): ReactNode {

@@ -21,6 +21,13 @@ export const mergeCustomers = defineMutation('mergeCustomers', async (context) =
   const customerId = customer.id;
   // Both ids of a repeated request resolve to one customer.
   if (duplicate.id === customerId) return;
+  // After a colleague's merge, an id stands for someone whom the caller did not confirm.
+  if (customerId !== input.customerId || duplicate.id !== input.duplicateId) {
+    throw new OperationError(
+      'not_found',
+      `customerId=${input.customerId} or duplicateId=${input.duplicateId} was merged`,
+    );
+  }
 
   const conversations = await requireAllConversations(context, [customerId, duplicate.id]);
   const identities = await findIdentities({ projectRef: project.ref, customerId: duplicate.id }, transaction);

@@ -1,4 +1,11 @@
-import { CHANNEL_CAPABILITIES, OperationError, type Channel, type Conversation, type Customer } from '@tafaddal/domain';
+import {
+  CHANNEL_CAPABILITIES,
+  OperationError,
+  reachesPhone,
+  type Channel,
+  type Conversation,
+  type Customer,
+} from '@tafaddal/domain';
 import { assertChannelConnected } from '@server/features/channels/require-channel';
 import { getCustomerConversationsQuery } from '@server/features/customers/customer-conversations';
 import { getIdentityRef } from '@server/features/customers/identities';
@@ -31,7 +38,7 @@ export async function prepareCustomerConversation(
   const conversations = (await readQuery(getCustomerConversationsQuery(project.ref, [customerId]), transaction))
     .filter((conversation) => conversation.channelId === channelId)
     .sort((first, second) => +second.lastMessageAt - +first.lastMessageAt);
-  const latestConversation = conversations.find(({ startedWithPhone }) => (startedWithPhone ?? phone) === phone);
+  const latestConversation = conversations.find((conversation) => reachesPhone(conversation, phone));
   if (!phone) {
     if (latestConversation) return { conversation: latestConversation };
     throw new OperationError('customer_phone_required', `customerId=${customerId} has no phone`);

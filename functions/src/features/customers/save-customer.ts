@@ -34,11 +34,14 @@ export const saveCustomer = defineMutation('saveCustomer', async (context) => {
   const { input, project, transaction } = context;
   const name = input.name || null;
   const phone = parseOptionalPhone(input.phone, project.timezone);
-  if (!name && !phone) throw new OperationError('customer_name_or_phone_required', 'name and phone are both empty');
-
   const ref = getDocumentRef(project.ref, CUSTOMERS, input.customerId);
   const customer = input.customerId ? await readDocument(ref, transaction) : null;
   if (customer) await assertCanReadCustomer(context, customer.id);
+  // A web visitor may have neither, and can still be given a note.
+  const isAnonymousNote = customer && !customer.name && !customer.phone && input.note !== undefined;
+  if (!name && !phone && !isAnonymousNote) {
+    throw new OperationError('customer_name_or_phone_required', 'name and phone are both empty');
+  }
   const fields = { name, phone, ...(input.note !== undefined && { note: input.note }) };
   const details = reviseFields(customer && { note: '', ...customer }, fields, input.expectedRevision);
   await movePhoneIdentity(context, ref.id, { oldPhone: customer?.phone ?? null, newPhone: phone });

@@ -3,9 +3,7 @@ import {
   createQueryTokenSets,
   createSpellingTokenSets,
   matchesCustomerQuery,
-  type CustomerDetails,
   type CustomerMatch,
-  type WithId,
 } from '@tafaddal/domain';
 import { FieldPath, Filter } from 'firebase-admin/firestore';
 import { CONVERSATIONS, CUSTOMERS } from '@server/infrastructure/firestore/collections';
@@ -21,7 +19,7 @@ import { readCustomerConversations } from './require-customer';
 const MAX_RESULT_COUNT = 30;
 const MAX_SCANNED_CONVERSATION_COUNT = 500;
 
-type Candidate = WithId<CustomerDetails>;
+type Candidate = Omit<CustomerMatch, 'conversationIds'>;
 
 function selectDistinctCustomers<Item extends Candidate>(items: Item[]): Item[] {
   return [...new Map(items.map((item) => [item.id, item])).values()].slice(0, MAX_RESULT_COUNT);
@@ -59,10 +57,12 @@ async function scanInboxScope(
   );
   return selectDistinctCustomers(
     conversations
-      .map(({ customerId, customerName, customerPhone }) => ({
+      .map(({ customerId, customerName, customerPhone, customerNote, isBlocked }) => ({
         id: customerId,
         name: customerName,
         phone: customerPhone,
+        note: customerNote,
+        blocked: isBlocked,
       }))
       .filter((candidate) => matchesCustomerQuery(candidate, query, extraTokenSets)),
   );
@@ -73,10 +73,12 @@ async function addConversationIds(context: ProjectAuthorization, candidates: Can
     context,
     candidates.map(({ id }) => id),
   );
-  return candidates.map(({ id, name, phone }) => ({
+  return candidates.map(({ id, name, phone, note, blocked }) => ({
     id,
     name,
     phone,
+    ...(note && { note }),
+    ...(blocked && { blocked }),
     conversationIds: conversations.filter(({ customerId }) => customerId === id).map((conversation) => conversation.id),
   }));
 }

@@ -2,8 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { CustomerSearchSheet } from '@/features/customers/components/customer-search-sheet';
-import type { CustomerSummary } from '@/features/customers/components/customer-sheet';
+import { StandingNote } from '@/features/customers/components/standing-note';
 import { useCustomerTitle } from '@/features/customers/hooks/customer-labels.hook';
+import type { CustomerSummary } from '@/features/customers/services/customer-summary';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { AppointmentSheet } from './appointment-sheet';
 import { CustomerAppointments } from './customer-appointments';
@@ -24,6 +25,7 @@ function CustomerAppointmentsSheet({
       footer={<Button flex icon="add" label={t('newAppointment')} onPress={() => setIsBooking(true)} />}
       onClose={onClose}
     >
+      <StandingNote note={customer.note} />
       <CustomerAppointments customerId={customer.id} />
       {isBooking && (
         <AppointmentSheet customer={{ id: customer.id, name: title }} onClose={() => setIsBooking(false)} />

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { Conversation, WithId } from '@tafaddal/domain';
 import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -6,6 +7,7 @@ import { Avatar } from '@/components/ui/avatar';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
+import { StandingNote } from '@/features/customers/components/standing-note';
 import { usePhoneLabel } from '@/features/customers/hooks/customer-labels.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { createLazySheet } from '@/navigation/lazy-component';
@@ -46,6 +48,8 @@ export const ConversationPane = memo(function ConversationPane({
   const [seenSequence, setSeenSequence] = useSeenSequence(conversation);
   const actions = useConversationActions(conversation, seenSequence, setOverlay);
   const customerPanel = useCustomerPanel();
+  const navigation = useNavigation();
+  const openCustomer = (): void => navigation.navigate('Customer', { customerId });
   const closeOverlay = (): void => setOverlay(null);
   const recordSheetProps = { customer: { id: customerId, name: title }, conversationId: conversation.id };
   useMarkRead(conversation, seenSequence);
@@ -56,6 +60,9 @@ export const ConversationPane = memo(function ConversationPane({
       title={title}
       subtitle={channelName ?? phoneLabel ?? t(`common:channelKinds.${channelKind}`)}
       leading={<Avatar name={title} seed={customerId} channelKind={channelKind} />}
+      onSubtitlePress={openCustomer}
+      subtitleLabel={t('actions.openCustomer')}
+      hasChevron={false}
       onBack={onBack}
       actions={
         <>
@@ -69,6 +76,7 @@ export const ConversationPane = memo(function ConversationPane({
   return (
     <View testID="conversation" style={styles.panes}>
       <Screen layout="fill" header={header} hasOfflineBanner={onBack !== undefined}>
+        <StandingNote note={conversation.customerNote} variant="banner" onPress={openCustomer} />
         <EarlierFailureNotice conversation={conversation} />
         <View style={styles.messagesPane}>
           <MessageList conversation={conversation} seenSequence={seenSequence} onSeen={setSeenSequence} />

@@ -1,39 +1,49 @@
-import { canReadAllCustomers, hasFullInboxScope, type Conversation } from '@tafaddal/domain';
 import { openURL } from 'expo-linking';
 import { useState, type ReactNode } from 'react';
 import { Avatar } from '@/components/ui/avatar';
+import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
+import { Divider } from '@/components/ui/divider';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { showErrorToast } from '@/components/ui/toast.store';
 import { CustomerAppointments } from '@/features/appointments/components/customer-appointments';
+import { BlockedBadge } from '@/features/customers/components/blocked-badge';
 import { CustomerSheet } from '@/features/customers/components/customer-sheet';
 import { EraseCustomerButton } from '@/features/customers/components/erase-customer-button';
+import { MergePicker } from '@/features/customers/components/merge-sheet';
+import { StandingNote } from '@/features/customers/components/standing-note';
+import { useBlockingAction } from '@/features/customers/hooks/customer-blocking.hook';
 import { useCustomerTitle, usePhoneLabel } from '@/features/customers/hooks/customer-labels.hook';
+import { useCustomerDocument } from '@/features/customers/hooks/customer.hook';
+import type { CustomerSummary } from '@/features/customers/services/customer-summary';
 import { CustomerOrders } from '@/features/orders/components/customer-orders';
-import { getProjectDocument } from '@/infrastructure/firestore/collections';
-import { useLiveDocument } from '@/infrastructure/firestore/live-query.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useProjectFormatters } from '@/infrastructure/session/project-formatters.hook';
-import { useMember, useProjectScope } from '@/infrastructure/session/session.hook';
+import { useHasAccess } from '@/infrastructure/session/session.hook';
 import { useCanOpenRoute } from '@/navigation/hooks/route-access.hook';
+import { CustomerConversations } from './customer-conversations';
 
-/** The customer of a conversation, with the records that the member may read. */
-export function CustomerDetails({ conversation }: { conversation: Conversation }): ReactNode {
-  const { customerId, customerName: name, customerPhone: phone, channelKind } = conversation;
+interface CustomerDetailsProps {
+  summary: CustomerSummary;
+  /** The conversation beside which the details are shown. */
+  openConversationId?: string;
+}
+
+/** A customer, with the conversations and records that the member may read. */
+export function CustomerDetails({ summary, openConversationId }: CustomerDetailsProps): ReactNode {
   const { t } = useTranslation('customers');
   const { formatDate } = useProjectFormatters();
-  const scope = useProjectScope();
-  const member = useMember();
-  const canReadCustomer = canReadAllCustomers(member) || hasFullInboxScope(member);
-  const { data: customer } = useLiveDocument(
-    canReadCustomer ? getProjectDocument(scope, 'customers', customerId) : null,
-  );
-  const title = useCustomerTitle({ name, phone, channelKind });
+  const customer = { ...summary, ...useCustomerDocument(summary.id).data };
+  const { id: customerId, name, phone, note, blocked, firstSeenAt } = customer;
+  const title = useCustomerTitle(customer);
   const phoneLabel = usePhoneLabel(name ? phone : null);
+  const hasInbox = useHasAccess('inbox');
   const canReadOrders = useCanOpenRoute('Orders');
   const canReadAppointments = useCanOpenRoute('Calendar');
-  const [isEditing, setIsEditing] = useState(false);
+  const blockingAction = useBlockingAction(customer);
+  const [editedField, setEditedField] = useState<'name' | 'note' | null>(null);
+  const [isMerging, setIsMerging] = useState(false);
 
   return (
     <Column gap="lg">
@@ -47,22 +57,34 @@ export function CustomerDetails({ conversation }: { conversation: Conversation }
             {phoneLabel}
           </Text>
         )}
-        {customer && (
+        {firstSeenAt && (
           <Text variant="secondary" color="textMuted">
-            {t('firstSeen', { date: formatDate(customer.firstSeenAt) })}
+            {t('firstSeen', { date: formatDate(firstSeenAt) })}
           </Text>
         )}
+        {blocked && <BlockedBadge />}
         <Row gap="sm" wrap justify="center">
           {phone && (
             <Chip icon="call-outline" label={t('call')} onPress={() => openURL(`tel:${phone}`).catch(showErrorToast)} />
           )}
-          <Chip icon="create-outline" label={t('editCustomer')} onPress={() => setIsEditing(true)} />
+          <Chip icon="create-outline" label={t('editCustomer')} onPress={() => setEditedField('name')} />
+          {!note && <Chip icon="bookmark-outline" label={t('note')} onPress={() => setEditedField('note')} />}
         </Row>
       </Column>
+      <StandingNote note={note} onPress={() => setEditedField('note')} />
+      {hasInbox && <CustomerConversations customer={customer} openConversationId={openConversationId} />}
       {canReadOrders && <CustomerOrders customerId={customerId} />}
       {canReadAppointments && <CustomerAppointments customerId={customerId} />}
-      <EraseCustomerButton customerId={customerId} title={title} phoneLabel={phoneLabel} />
-      {isEditing && <CustomerSheet customer={{ id: customerId, name, phone }} onClose={() => setIsEditing(false)} />}
+      <Divider />
+      <Column>
+        <Button variant="text" icon="git-merge-outline" label={t('merge.action')} onPress={() => setIsMerging(true)} />
+        {hasInbox && <Button {...blockingAction} variant={blocked ? 'text' : 'dangerText'} icon="ban-outline" />}
+        <EraseCustomerButton customerId={customerId} title={title} phoneLabel={phoneLabel} />
+      </Column>
+      {editedField && (
+        <CustomerSheet customer={customer} focusedField={editedField} onClose={() => setEditedField(null)} />
+      )}
+      {isMerging && <MergePicker customer={customer} onClose={() => setIsMerging(false)} />}
     </Column>
   );
 }

@@ -1,9 +1,10 @@
-import type { Conversation } from '@tafaddal/domain';
+import type { Conversation, WithId } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { PanelHeader } from '@/components/ui/panel-header';
 import { Sheet } from '@/components/ui/sheet';
+import { getConversationCustomer } from '@/features/customers/services/customer-summary';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { ScreenBoundary } from '@/navigation/components/screen-boundary';
 import { createLazyComponent } from '@/navigation/lazy-component';
@@ -13,7 +14,7 @@ import { useStyles } from './conversation-layout.styles';
 const CustomerDetails = createLazyComponent('CustomerDetails');
 
 interface CustomerPanelProps {
-  conversation: Conversation;
+  conversation: WithId<Conversation>;
   placement: PanelPlacement;
   onClose: () => void;
 }
@@ -26,7 +27,11 @@ export function CustomerPanel({ conversation, placement, onClose }: CustomerPane
   const title = t('actions.customerDetails');
   const details = (
     <ScreenBoundary>
-      <CustomerDetails conversation={conversation} />
+      <CustomerDetails
+        key={conversation.customerId}
+        summary={getConversationCustomer(conversation)}
+        openConversationId={conversation.id}
+      />
     </ScreenBoundary>
   );
   if (placement === 'sheet') {

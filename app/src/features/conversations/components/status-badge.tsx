@@ -2,6 +2,7 @@ import type { Conversation } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Badge } from '@/components/ui/badge';
+import { BlockedBadge } from '@/features/customers/components/blocked-badge';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useStaffNames } from '@/infrastructure/session/directory.hook';
 import { getGivenName } from '../services/given-name';
@@ -20,10 +21,14 @@ interface StatusBadgeProps {
   isCompact?: boolean;
 }
 
-export function StatusBadge({ conversation: { status, assigneeId }, isCompact }: StatusBadgeProps): ReactNode {
+export function StatusBadge({
+  conversation: { status, assigneeId, isBlocked },
+  isCompact,
+}: StatusBadgeProps): ReactNode {
   const { t } = useTranslation('conversations');
   const styles = useStyles();
   const staffNames = useStaffNames();
+  if (isBlocked) return <BlockedBadge />;
   const assigneeName = status === 'assigned' && assigneeId ? staffNames.get(assigneeId) : undefined;
   return (
     <View style={styles.statusBadge}>

@@ -29,7 +29,7 @@ function useAssistantOffReason(channelId: string): string | undefined {
 
 /** The actions that the conversation's status and the member's permissions allow. */
 export function useConversationActions(
-  { id: conversationId, status, assigneeId, channelId }: WithId<Conversation>,
+  { id: conversationId, status, assigneeId, channelId, isBlocked }: WithId<Conversation>,
   lastSeenSequence: number,
   openOverlay: (overlay: ConversationOverlay) => void,
 ): ConversationAction[] {
@@ -79,5 +79,5 @@ export function useConversationActions(
       onPress: () => close.mutate({ conversationId, lastSeenSequence }),
     },
   ];
-  return actions.filter((action) => action !== false);
+  return isBlocked ? [] : actions.filter((action) => action !== false);
 }

@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { canAccessChannel } from '@tafaddal/domain';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { useStyles } from '@/components/ui/screen.styles';
 import { SearchField } from '@/components/ui/search-field';
@@ -50,7 +52,17 @@ function InboxPane(): ReactNode {
   if (filter.channelId && !canAccessChannel(member, filter.channelId)) setFilter({ view: filter.view });
   const isSearching = searchText.trim() !== '';
   const bulkSelection = useBulkSelection();
-  const headerActions = !isSearching && <BulkSelectionButton selection={bulkSelection} />;
+  const navigation = useNavigation();
+  const headerActions = (
+    <>
+      {!isSearching && <BulkSelectionButton selection={bulkSelection} />}
+      <IconButton
+        icon="people-outline"
+        label={t('titles.Customers')}
+        onPress={() => navigation.navigate('Customers')}
+      />
+    </>
+  );
 
   return (
     <Screen layout="fill" header={<TabHeader title={t('titles.Conversations')} actions={headerActions} />}>

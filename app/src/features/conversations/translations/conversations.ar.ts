@@ -12,7 +12,6 @@ export const conversationsAr: ArabicTranslations<typeof conversationsEn> = {
     ownFilter: 'محادثاتي',
     ownSender: 'أنت',
     unreadCount: 'رسائل غير مقروءة: {{unreadCount}}',
-    noConversation: 'بلا محادثة',
     noMatchHint: 'تأكد من الكتابة، أو جرّب آخر أرقام الهاتف.',
     offlineNoMatchHint: 'بدون اتصال نبحث فقط في المحادثات المحفوظة على هذا الجهاز.',
     empty: {
@@ -75,6 +74,7 @@ export const conversationsAr: ArabicTranslations<typeof conversationsEn> = {
   actions: {
     menu: 'خيارات المحادثة',
     shortcuts: 'إجراءات سريعة',
+    openCustomer: 'فتح ملف العميل',
     customerDetails: 'بيانات العميل',
     takeOver: 'استلام المحادثة',
     reopen: 'إعادة فتح',
@@ -214,7 +214,8 @@ export const conversationsAr: ArabicTranslations<typeof conversationsEn> = {
     microphoneUnavailable: 'الميكروفون غير متاح. اسمح باستخدامه من إعدادات جهازك، ثم حاول من جديد.',
     tooLong: 'الرسالة طويلة (عدد الأحرف {{length}} والحد {{limit}}). أرسلها على أجزاء.',
     windowClosed: 'انتهت مهلة الرد (24 ساعة)',
-    windowClosedTemplates: 'لا يسمح واتساب إلا بقالب معتمد حتى يراسلك العميل من جديد.',
+    noCustomerMessage: 'لم يراسلك العميل بعد',
+    windowClosedTemplates: 'لا يسمح واتساب إلا بقالب معتمد حتى يراسلك العميل.',
     windowClosedWait: 'يمكنك الرد حين يراسلك العميل من جديد.',
   },
   templates: {
@@ -222,6 +223,7 @@ export const conversationsAr: ArabicTranslations<typeof conversationsEn> = {
     title: 'إرسال قالب',
     preview: 'ما سيصل للعميل',
     cost: 'قد تحتسب ميتا رسوماً على رسائل القوالب.',
+    fields: { customerName: 'اسم العميل', orderNumber: 'رقم الطلب', amount: 'المبلغ', date: 'اليوم', time: 'الساعة' },
     parameter: 'نص الخانة [{{number}}]',
     emptyTitle: 'لا توجد قوالب معتمدة',
     emptyMessage: 'أنشئ قالباً في مدير واتساب، وسيظهر هنا بعد اعتماده من ميتا.',

@@ -12,7 +12,6 @@ export const conversationsEn = {
     ownFilter: 'Mine',
     ownSender: 'You',
     unreadCount: 'Unread messages: {{unreadCount}}',
-    noConversation: 'No conversation',
     noMatchHint: 'Check the spelling, or try the last digits of the number.',
     offlineNoMatchHint: 'While you are offline, only the conversations saved on this device are searched.',
     empty: {
@@ -75,6 +74,7 @@ export const conversationsEn = {
   actions: {
     menu: 'Conversation options',
     shortcuts: 'Quick actions',
+    openCustomer: 'Open customer',
     customerDetails: 'Customer details',
     takeOver: 'Take over',
     reopen: 'Reopen',
@@ -215,7 +215,8 @@ export const conversationsEn = {
     microphoneUnavailable: 'The microphone is not available. Allow it in your device’s settings, then try again.',
     tooLong: 'This message is too long ({{length}} of {{limit}} characters). Send it in parts.',
     windowClosed: 'The 24-hour reply window has closed',
-    windowClosedTemplates: 'WhatsApp allows only an approved template until the customer writes again.',
+    noCustomerMessage: 'The customer has not written yet',
+    windowClosedTemplates: 'WhatsApp allows only an approved template until the customer writes.',
     windowClosedWait: 'You can reply as soon as the customer writes again.',
   },
   templates: {
@@ -223,6 +224,7 @@ export const conversationsEn = {
     title: 'Send a template',
     preview: 'What the customer receives',
     cost: 'Meta may charge for template messages.',
+    fields: { customerName: 'Customer name', orderNumber: 'Order number', amount: 'Amount', date: 'Day', time: 'Time' },
     parameter: 'Text for [{{number}}]',
     emptyTitle: 'No approved templates',
     emptyMessage: 'Create one in WhatsApp Manager. It appears here once Meta approves it.',

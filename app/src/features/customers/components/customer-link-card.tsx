@@ -1,10 +1,11 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { isCustomerErased, type CustomerLink } from '@tafaddal/domain';
 import { openURL } from 'expo-linking';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Avatar } from '@/components/ui/avatar';
 import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
+import { Pressable } from '@/components/ui/pressable';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { showErrorToast } from '@/components/ui/toast.store';
@@ -12,8 +13,8 @@ import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useHasAccess } from '@/infrastructure/session/session.hook';
 import type { TabScreenProps } from '@/navigation/routes';
 import { useLinkedCustomerTitle, usePhoneLabel } from '../hooks/customer-labels.hook';
-import { CustomerSheet } from './customer-sheet';
-import { EraseCustomerButton } from './erase-customer-button';
+import { useCustomerDocument } from '../hooks/customer.hook';
+import { StandingNote } from './standing-note';
 
 /** The customer of an order or appointment, with buttons to call them and to open the linked conversation. */
 export function CustomerLinkCard({ link }: { link: CustomerLink }): ReactNode {
@@ -24,47 +25,55 @@ export function CustomerLinkCard({ link }: { link: CustomerLink }): ReactNode {
   const canOpenConversation = useHasAccess('inbox') && conversationId !== openConversationId;
   const title = useLinkedCustomerTitle(link);
   const phoneLabel = usePhoneLabel(name ? phone : null);
-  const [isEditing, setIsEditing] = useState(false);
-  // A conversation has the customer's details; a walk-in has only this card.
-  const canEdit = !conversationId && !isCustomerErased(link);
+  const note = useCustomerDocument(customerId).data?.note;
+  const identity = (
+    <Row gap="sm">
+      <Avatar name={name} seed={customerId} />
+      <Column flex>
+        <Text variant="label" color={isCustomerErased(link) ? 'text' : 'primary'}>
+          {title}
+        </Text>
+        {phoneLabel && (
+          <Text variant="secondary" color="textMuted">
+            {phoneLabel}
+          </Text>
+        )}
+      </Column>
+    </Row>
+  );
 
   return (
     <Card>
-      <Row gap="sm">
-        <Avatar name={name} seed={customerId} />
-        <Column flex>
-          <Text variant="label">{title}</Text>
-          {phoneLabel && (
-            <Text variant="secondary" color="textMuted" selectable>
-              {phoneLabel}
-            </Text>
+      <Column gap="sm">
+        <Row gap="sm">
+          <Column flex>
+            {isCustomerErased(link) ? (
+              identity
+            ) : (
+              <Pressable feedback="dim" onPress={() => navigation.navigate('Customer', { customerId })}>
+                {identity}
+              </Pressable>
+            )}
+          </Column>
+          {phone && (
+            <IconButton
+              icon="call-outline"
+              variant="tinted"
+              label={t('call')}
+              onPress={() => openURL(`tel:${phone}`).catch(showErrorToast)}
+            />
           )}
-        </Column>
-        {phone && (
-          <IconButton
-            icon="call-outline"
-            variant="tinted"
-            label={t('call')}
-            onPress={() => openURL(`tel:${phone}`).catch(showErrorToast)}
-          />
-        )}
-        {conversationId && canOpenConversation && (
-          <IconButton
-            icon="chatbubbles-outline"
-            variant="tinted"
-            label={t('openConversation')}
-            onPress={() => navigation.navigate('Conversation', { conversationId })}
-          />
-        )}
-        {canEdit && (
-          <IconButton icon="id-card-outline" variant="tinted" label={t('details')} onPress={() => setIsEditing(true)} />
-        )}
-      </Row>
-      {canEdit && isEditing && (
-        <CustomerSheet customer={{ id: customerId, name, phone }} onClose={() => setIsEditing(false)}>
-          <EraseCustomerButton customerId={customerId} title={title} phoneLabel={phoneLabel} />
-        </CustomerSheet>
-      )}
+          {conversationId && canOpenConversation && (
+            <IconButton
+              icon="chatbubbles-outline"
+              variant="tinted"
+              label={t('openConversation')}
+              onPress={() => navigation.navigate('Conversation', { conversationId })}
+            />
+          )}
+        </Row>
+        <StandingNote note={note} />
+      </Column>
     </Card>
   );
 }

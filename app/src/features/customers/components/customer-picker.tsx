@@ -3,8 +3,10 @@ import { useFormField } from '@/components/form/form-field.hook';
 import { PickerField } from '@/components/ui/picker-field';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useCustomerTitle } from '../hooks/customer-labels.hook';
+import { useCustomerDocument } from '../hooks/customer.hook';
+import type { CustomerSummary } from '../services/customer-summary';
 import { CustomerSearchSheet } from './customer-search-sheet';
-import type { CustomerSummary } from './customer-sheet';
+import { StandingNote } from './standing-note';
 
 interface CustomerPickerProps {
   /** The form field that holds the customer's id, or an empty string. */
@@ -23,6 +25,7 @@ export function CustomerPicker({ name, initialLabel = null, disabled }: Customer
   const title = useCustomerTitle(
     selectedCustomer?.id === field.value ? selectedCustomer : { name: initialLabel, phone: null },
   );
+  const note = useCustomerDocument(field.value).data?.note;
 
   function selectCustomer(customer: CustomerSummary): void {
     setSelectedCustomer(customer);
@@ -41,6 +44,7 @@ export function CustomerPicker({ name, initialLabel = null, disabled }: Customer
         disabled={disabled}
         onPress={() => setIsOpen(true)}
       />
+      <StandingNote note={note} />
       {isOpen && <CustomerSearchSheet onSelect={selectCustomer} onClose={() => setIsOpen(false)} />}
     </>
   );

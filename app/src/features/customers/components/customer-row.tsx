@@ -1,12 +1,13 @@
-import type { CustomerMatch } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { Avatar } from '@/components/ui/avatar';
 import { ListRow } from '@/components/ui/list-row';
 import { useCustomerTitle, usePhoneLabel } from '../hooks/customer-labels.hook';
+import type { CustomerSummary } from '../services/customer-summary';
+import { BlockedBadge } from './blocked-badge';
+import { StandingNote } from './standing-note';
 
 interface CustomerRowProps {
-  customer: CustomerMatch;
-  trailing?: ReactNode;
+  customer: CustomerSummary;
   onPress?: () => void;
 }
 
@@ -19,7 +20,10 @@ export function CustomerRow({ customer, ...rowProps }: CustomerRowProps): ReactN
       title={title}
       subtitle={phoneLabel ?? undefined}
       lineCount={1}
-      leading={<Avatar name={customer.name} seed={customer.id} />}
-    />
+      leading={<Avatar name={customer.name} seed={customer.id} channelKind={customer.channelKind} />}
+      trailing={customer.blocked && <BlockedBadge />}
+    >
+      <StandingNote note={customer.note} variant="line" />
+    </ListRow>
   );
 }

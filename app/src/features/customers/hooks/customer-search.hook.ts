@@ -1,5 +1,5 @@
 import { MINUTE_MS, type CustomerMatch } from '@tafaddal/domain';
-import { keepPreviousData } from '@tanstack/react-query';
+import { keepPreviousData, useQueryClient } from '@tanstack/react-query';
 import type { QueryResult } from '@/components/ui/query-state';
 import { useOperationQuery } from '@/infrastructure/api/operation.hook';
 import { useDebouncedValue } from '@/infrastructure/debounced-value.hook';
@@ -16,4 +16,10 @@ export function useCustomerSearch(searchText: string): QueryResult<CustomerMatch
     { enabled: query !== '', placeholderData: keepPreviousData, gcTime: MINUTE_MS },
   );
   return { data: data?.customers, error, refetch };
+}
+
+/** Search results have no listener, so call the returned function after changing a customer. */
+export function useSearchInvalidation(): () => void {
+  const client = useQueryClient();
+  return () => void client.invalidateQueries({ predicate: ({ queryKey }) => queryKey.includes('searchCustomers') });
 }

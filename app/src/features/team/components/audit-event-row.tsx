@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import {
   getGrantChanges,
   isolateText,
@@ -8,10 +9,14 @@ import {
   type Permission,
 } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
+import { Chip } from '@/components/ui/chip';
 import type { IconName } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { ListRow } from '@/components/ui/list-row';
+import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { useCustomerTitle } from '@/features/customers/hooks/customer-labels.hook';
+import { useCustomerDocument } from '@/features/customers/hooks/customer.hook';
 import { isolateLtr } from '@/infrastructure/i18n/direction';
 import { useDirection } from '@/infrastructure/i18n/locale.store';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
@@ -98,6 +103,19 @@ function GrantChangeLines({ type, before, after }: Pick<AuditEvent, 'type' | 'be
     ));
 }
 
+/** Renders only for a member who may read the customer. */
+function CustomerChip({ customerId }: { customerId: string }): ReactNode {
+  const navigation = useNavigation();
+  const { data: customer } = useCustomerDocument(customerId);
+  const title = useCustomerTitle(customer ?? { name: null, phone: null });
+  if (!customer) return null;
+  return (
+    <Row>
+      <Chip icon="person-outline" label={title} onPress={() => navigation.navigate('Customer', { customerId })} />
+    </Row>
+  );
+}
+
 interface AuditEventRowProps {
   event: AuditEvent;
   staffNames: ReadonlyMap<string, string>;
@@ -118,6 +136,7 @@ export function AuditEventRow({ event, staffNames }: AuditEventRowProps): ReactN
       {/* A sentence can start with a name in the other script, so its direction is explicit. */}
       <Text direction={direction}>{t(`audit.events.${event.type}`, { actor, subject })}</Text>
       {event.after && <GrantChangeLines type={event.type} before={event.before} after={event.after} />}
+      {event.customerId && <CustomerChip customerId={event.customerId} />}
       <AuditChangeLines event={event} />
       <Text variant="caption" color="textMuted" direction={direction}>
         {formatDateTime(event.createdAt)}

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { CustomerMatch } from '@tafaddal/domain';
 import { openURL } from 'expo-linking';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Avatar } from '@/components/ui/avatar';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { showErrorToast } from '@/components/ui/toast.store';
-import { CustomerSheet, type CustomerSummary } from '@/features/customers/components/customer-sheet';
+import { StandingNote } from '@/features/customers/components/standing-note';
 import { useCustomerTitle, usePhoneLabel } from '@/features/customers/hooks/customer-labels.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { RecordCard, type ChoiceProps } from './record-card';
@@ -14,9 +14,7 @@ import { RecordCard, type ChoiceProps } from './record-card';
 export function ContactCard({ contact, onChoose }: ChoiceProps & { contact: CustomerMatch }): ReactNode {
   const { t } = useTranslation(['customers', 'assistant']);
   const navigation = useNavigation();
-  const [customer, setCustomer] = useState<CustomerSummary>(contact);
-  const [isOpen, setIsOpen] = useState(false);
-  const { id, name, phone } = customer;
+  const { id, name, phone, note } = contact;
   const title = useCustomerTitle({ name, phone: null });
   const phoneLabel = usePhoneLabel(phone);
   const [conversationId] = contact.conversationIds;
@@ -41,19 +39,17 @@ export function ContactCard({ contact, onChoose }: ChoiceProps & { contact: Cust
     </>
   );
   return (
-    <>
-      <RecordCard
-        title={title}
-        leading={<Avatar name={name} seed={id} />}
-        actions={actions}
-        onOpen={() => setIsOpen(true)}
-        onChoose={onChoose}
-      >
-        <Text variant="secondary" color={phone ? 'text' : 'textMuted'}>
-          {phoneLabel ?? t('assistant:cards.noPhone')}
-        </Text>
-      </RecordCard>
-      {isOpen && <CustomerSheet customer={customer} onSaved={setCustomer} onClose={() => setIsOpen(false)} />}
-    </>
+    <RecordCard
+      title={title}
+      leading={<Avatar name={name} seed={id} />}
+      actions={actions}
+      onOpen={() => navigation.navigate('Customer', { customerId: id })}
+      onChoose={onChoose}
+    >
+      <Text variant="secondary" color={phone ? 'text' : 'textMuted'}>
+        {phoneLabel ?? t('assistant:cards.noPhone')}
+      </Text>
+      <StandingNote note={note} variant="line" />
+    </RecordCard>
   );
 }

@@ -11,6 +11,8 @@ import { Chip, ChipRow } from '@/components/ui/chip';
 import { Notice } from '@/components/ui/notice';
 import { useToastBelowHeader } from '@/components/ui/toast-placement.hook';
 import type { ConversationAction } from '@/features/conversations/hooks/conversation-actions.hook';
+import { BlockedNotice } from '@/features/customers/components/blocked-notice';
+import { getConversationCustomer } from '@/features/customers/services/customer-summary';
 import { useClockValue } from '@/infrastructure/elapsed-time.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useChannels } from '@/infrastructure/session/directory.hook';
@@ -33,7 +35,7 @@ function ClosedWindowNotice({ conversation }: { conversation: WithId<Conversatio
         variant="banner"
         tone="warning"
         icon="hourglass-outline"
-        title={t('composer.windowClosed')}
+        title={t(conversation.lastCustomerMessageAt ? 'composer.windowClosed' : 'composer.noCustomerMessage')}
         message={t(hasTemplates ? 'composer.windowClosedTemplates' : 'composer.windowClosedWait')}
         action={hasTemplates ? { label: t('templates.choose'), onPress: () => setIsSheetOpen(true) } : undefined}
       />
@@ -49,6 +51,7 @@ interface ReplyAreaProps extends QuickReplyState {
 }
 
 function ReplyArea({ conversation, channel, isWindowOpen, ...quickReplyState }: ReplyAreaProps): ReactNode {
+  if (conversation.isBlocked) return <BlockedNotice customer={getConversationCustomer(conversation)} />;
   if (channel && !channel.connected) return <ChannelNotice channel={channel} />;
   if (!isWindowOpen) return <ClosedWindowNotice conversation={conversation} />;
   return (
@@ -81,7 +84,7 @@ export function ConversationFooter({ conversation, actions }: ConversationFooter
       {channel?.connected && channel.lastError && <ChannelNotice channel={channel} />}
       <View style={styles.actions}>
         <ChipRow label={t('actions.shortcuts')}>
-          {isWindowOpen && channel?.connected !== false && (
+          {isWindowOpen && channel?.connected !== false && !conversation.isBlocked && (
             <Chip
               label={t('composer.quickReplies')}
               shortLabel={isWideLayout ? undefined : ''}

@@ -1,13 +1,13 @@
-import type { Conversation, MessageTemplate, WithId } from '@tafaddal/domain';
+import type { MessageTemplate, TemplateUse } from '@tafaddal/domain';
 import { OPERATIONS } from '@tafaddal/domain/schemas';
-import { use, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { FormSheet } from '@/components/form/form-sheet';
 import { FormTextField } from '@/components/form/form-text-field';
 import { useForm } from '@/components/form/form.hook';
 import { Card } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
-import { SeenSequenceContext } from '@/features/conversations/hooks/seen-sequence.hook';
-import { enqueueSend } from '@/features/conversations/services/send-queue.store';
+import type { TemplateValues } from '@/features/conversations/hooks/template-values.hook';
+import { inferFieldKinds } from '@/features/conversations/services/template-fields';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { MessageText } from '../messages/message-text';
 
@@ -18,33 +18,26 @@ export function fillTemplate({ body }: MessageTemplate, parameters: string[]): s
   return body.replace(/\{\{\s*(\d+)\s*\}\}/g, (_, number: string) => parameters[Number(number) - 1] || `[${number}]`);
 }
 
+export interface TemplateContent {
+  text: string;
+  template: TemplateUse;
+}
+
 interface TemplateFormProps {
-  conversation: WithId<Conversation>;
   template: MessageTemplate;
-  onSent: () => void;
+  knownValues: TemplateValues;
+  onSend: (content: TemplateContent) => Promise<void>;
   onClose: () => void;
 }
 
-export function TemplateForm({ conversation, template, onSent, onClose }: TemplateFormProps): ReactNode {
+export function TemplateForm({ template, knownValues, onSend, onClose }: TemplateFormProps): ReactNode {
   const { t } = useTranslation('conversations');
-  const { name, language, parameterCount } = template;
-  const lastSeenSequence = use(SeenSequenceContext);
+  const { name, language } = template;
+  const fieldKinds = inferFieldKinds(template);
   const form = useForm({
     schema: templateUseSchema,
-    initialValues: { name, language, parameters: Array<string>(parameterCount).fill('') },
-    async onSubmit(templateUse) {
-      const text = fillTemplate(template, templateUse.parameters);
-      enqueueSend({
-        projectId: conversation.projectId,
-        conversationId: conversation.id,
-        customerName: conversation.customerName,
-        text,
-        files: [],
-        template: templateUse,
-        lastSeenSequence,
-      });
-      onSent();
-    },
+    initialValues: { name, language, parameters: fieldKinds.map((kind) => (kind && knownValues[kind]) ?? '') },
+    onSubmit: (templateUse) => onSend({ text: fillTemplate(template, templateUse.parameters), template: templateUse }),
   });
 
   return (
@@ -54,11 +47,11 @@ export function TemplateForm({ conversation, template, onSent, onClose }: Templa
           <MessageText text={fillTemplate(template, form.values.parameters)} />
         </Card>
       </Section>
-      {form.values.parameters.map((_, index) => (
+      {fieldKinds.map((kind, index) => (
         <FormTextField
           key={index}
           name={`parameters.${index}`}
-          label={t('templates.parameter', { number: index + 1 })}
+          label={kind ? t(`templates.fields.${kind}`) : t('templates.parameter', { number: index + 1 })}
         />
       ))}
     </FormSheet>

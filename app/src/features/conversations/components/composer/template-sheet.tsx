@@ -1,44 +1,25 @@
-import type { Conversation, MessageTemplate, WithId } from '@tafaddal/domain';
-import { useState, type ReactNode } from 'react';
-import { EmptyState } from '@/components/ui/empty-state';
-import { ListRow } from '@/components/ui/list-row';
-import { QueryList } from '@/components/ui/query-list';
-import { Sheet } from '@/components/ui/sheet';
-import { Text } from '@/components/ui/text';
-import { useOperationQuery } from '@/infrastructure/api/operation.hook';
-import { useTranslation } from '@/infrastructure/i18n/translation.hook';
-import { fillTemplate, TemplateForm } from './template-form';
+import type { Conversation, WithId } from '@tafaddal/domain';
+import { use, type ReactNode } from 'react';
+import { SeenSequenceContext } from '@/features/conversations/hooks/seen-sequence.hook';
+import { enqueueSend } from '@/features/conversations/services/send-queue.store';
+import { getConversationCustomer } from '@/features/customers/services/customer-summary';
+import { TemplatePicker } from './template-picker';
 
 interface TemplateSheetProps {
   conversation: WithId<Conversation>;
   onClose: () => void;
 }
 
-/** Lists the channel's approved WhatsApp templates, then asks for the selected one's parameters. */
+/** Queues a template in an existing conversation. */
 export function TemplateSheet({ conversation, onClose }: TemplateSheetProps): ReactNode {
-  const { t } = useTranslation('conversations', { keyPrefix: 'templates' });
-  const { data, error, refetch } = useOperationQuery('listMessageTemplates', { channelId: conversation.channelId });
-  const [template, setTemplate] = useState<MessageTemplate | null>(null);
+  const { id: conversationId, projectId, channelId, customerName } = conversation;
+  const target = { projectId, conversationId, channelId, customerName, lastSeenSequence: use(SeenSequenceContext) };
   return (
-    <Sheet title={t('choose')} layout="fill" onClose={onClose}>
-      <QueryList
-        query={{ data: data?.templates, error, refetch }}
-        keyExtractor={({ name, language }) => `${name}/${language}`}
-        renderItem={({ item }) => (
-          <ListRow hasChevron onPress={() => setTemplate(item)}>
-            <Text numberOfLines={4}>{fillTemplate(item, [])}</Text>
-          </ListRow>
-        )}
-        emptyState={<EmptyState icon="document-text-outline" title={t('emptyTitle')} message={t('emptyMessage')} />}
-      />
-      {template && (
-        <TemplateForm
-          conversation={conversation}
-          template={template}
-          onSent={onClose}
-          onClose={() => setTemplate(null)}
-        />
-      )}
-    </Sheet>
+    <TemplatePicker
+      customer={getConversationCustomer(conversation)}
+      channelId={channelId}
+      onSend={(content) => enqueueSend({ ...target, ...content, files: [] })}
+      onClose={onClose}
+    />
   );
 }

@@ -1,6 +1,6 @@
-import { matchesCustomerQuery, type CustomerMatch } from '@tafaddal/domain';
+import { useNavigation } from '@react-navigation/native';
+import { createSpellingTokenSets, matchesCustomerQuery, type CustomerMatch } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
-import { Badge } from '@/components/ui/badge';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryList } from '@/components/ui/query-list';
 import { useDistinguishingChannelName } from '@/features/conversations/hooks/channel-name.hook';
@@ -46,7 +46,7 @@ function CachedResults({ searchText }: { searchText: string }): ReactNode {
   const { t } = useTranslation(['conversations', 'common']);
   const inbox = useInbox(DEFAULT_INBOX_FILTER);
   const data = inbox.data?.filter(({ customerName: name, customerPhone: phone }) =>
-    matchesCustomerQuery({ name, phone }, searchText),
+    matchesCustomerQuery({ name, phone }, searchText, createSpellingTokenSets(searchText)),
   );
   return (
     <ConversationList
@@ -66,6 +66,7 @@ function CachedResults({ searchText }: { searchText: string }): ReactNode {
 
 function ServerResults({ searchText }: { searchText: string }): ReactNode {
   const { t } = useTranslation(['conversations', 'customers']);
+  const navigation = useNavigation();
   const search = useCustomerSearch(searchText);
   return (
     <QueryList
@@ -75,11 +76,19 @@ function ServerResults({ searchText }: { searchText: string }): ReactNode {
         conversationId ? (
           <ConversationResult customer={customer} conversationId={conversationId} />
         ) : (
-          <CustomerRow customer={customer} trailing={<Badge label={t('inbox.noConversation')} />} />
+          <CustomerRow
+            customer={customer}
+            onPress={() => navigation.navigate('Customer', { customerId: customer.id })}
+          />
         )
       }
       emptyState={
-        <EmptyState icon="search" tone="neutral" title={t('customers:noMatch')} message={t('inbox.noMatchHint')} />
+        <EmptyState
+          icon="search"
+          tone="neutral"
+          title={t('customers:directory.noMatch.title')}
+          message={t('inbox.noMatchHint')}
+        />
       }
     />
   );

@@ -1,0 +1,31 @@
+import { getCustomerAppointmentsQuery } from '@/features/appointments/services/appointments.service';
+import type { CustomerSummary } from '@/features/customers/services/customer-summary';
+import { getCustomerOrdersQuery } from '@/features/orders/services/orders.service';
+import { usePagedLiveQuery } from '@/infrastructure/firestore/live-query.hook';
+import { useProject, useProjectScope } from '@/infrastructure/session/session.hook';
+import { useCanOpenRoute } from '@/navigation/hooks/route-access.hook';
+import type { TemplateFieldKind } from '../services/template-fields';
+
+export type TemplateValues = Record<TemplateFieldKind, string | null | undefined>;
+
+/** Returns a function that gives the values of the customer's next appointment or newest open order, in `language`. */
+export function useTemplateValues({ id, name }: CustomerSummary): (language: string) => TemplateValues {
+  const scope = useProjectScope();
+  const { timezone: timeZone } = useProject();
+  const orders = usePagedLiveQuery(useCanOpenRoute('Orders') ? getCustomerOrdersQuery(scope, id) : null);
+  const appointments = usePagedLiveQuery(useCanOpenRoute('Calendar') ? getCustomerAppointmentsQuery(scope, id) : null);
+
+  return (language) => {
+    const locale = `${language.split(/[_-]/)[0]}-u-ca-gregory-nu-latn`;
+    const order = orders.data?.find(({ status }) => status !== 'delivered' && status !== 'cancelled');
+    const appointment = appointments.data?.findLast(({ status, start }) => status === 'booked' && start > new Date());
+    const instant = appointment?.start ?? order?.dueAt;
+    return {
+      customerName: name,
+      orderNumber: order?.number.toString(),
+      amount: order?.total.toString(),
+      date: instant?.toLocaleDateString(locale, { timeZone, weekday: 'long', day: 'numeric', month: 'long' }),
+      time: instant?.toLocaleTimeString(locale, { timeZone, hour: 'numeric', minute: '2-digit' }),
+    };
+  };
+}
