@@ -11,7 +11,7 @@ async function createShop(projectOverrides = {}) {
   const project = await createTestProject(server, projectOverrides);
   const { owner } = project;
   const customerId = 'noura';
-  await owner.call('saveCustomer', { customerId, name: 'نورة', phone: '0500000142' });
+  await owner.call('saveCustomer', { customerId, name: 'نورة', phone: '+966500000142' });
   const input = { orderId: 'order', customerId, items: [ITEM], notes: '', status: 'new' };
   return {
     project,
@@ -47,7 +47,7 @@ describe('saveOrder', () => {
       address: '',
       paidAmount: 0,
       isUnpaid: true,
-      customerNameTokens: ['ن', 'نو', 'نور', 'نوره', '=نوره'],
+      customerNameTokens: ['ن', 'نو', 'نور', 'نوره', '=نوره', '~نوره'],
       notes: 'بدون سكر',
       status: 'new',
       createdAt: new Date('2030-01-16T09:00:00Z'),
