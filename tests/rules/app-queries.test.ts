@@ -11,6 +11,7 @@ import { getCatalogItemsQuery } from '@tafaddal/app/src/features/catalog/service
 import { getSavedRepliesQuery } from '@tafaddal/app/src/features/saved-replies/services/saved-replies.service';
 import { getAiRequestsQuery } from '@tafaddal/app/src/features/consent/services/ai-requests.service';
 import {
+  getActivitiesQuery,
   getIdleWaitingQuery,
   getInboxQuery,
   getMessagesQuery,
@@ -98,6 +99,7 @@ const QUERY_MATRIX = [
   [getMessagesQuery, 'bot', withScope('bot'), WHOLE_INBOX],
   [getMessagesQuery, 'assigned to scopedInbox', withScope('own'), [...WHOLE_INBOX, 'scopedInbox']],
   [getMessagesQuery, 'waiting', withScope('waiting'), INBOX],
+  [getActivitiesQuery, '', withScope('own'), [...WHOLE_INBOX, 'scopedInbox']],
   [getNewestCustomersQuery, '', withScope(), ALL_CUSTOMERS],
   [getLatestConversationsQuery, '', withMember, ANY_INBOX],
   [getCustomerConversationsQuery, '', withFilter('customer'), ANY_INBOX],

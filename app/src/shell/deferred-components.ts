@@ -14,6 +14,7 @@ export { ChannelsScreen } from '@/features/channels/screens/channels.screen';
 export { AiActivityScreen } from '@/features/consent/screens/ai-activity.screen';
 export { AiConsentScreen } from '@/features/consent/screens/ai-consent.screen';
 export { AiSettingsScreen } from '@/features/consent/screens/ai-settings.screen';
+export { AssignmentNoteSheet } from '@/features/conversations/components/assignment-note-sheet';
 export { MessageAttachment } from '@/features/conversations/components/attachments/message-attachment';
 export { UnsentFile } from '@/features/conversations/components/attachments/unsent-file';
 export { AttachMenu } from '@/features/conversations/components/composer/attach-menu';

@@ -28,6 +28,8 @@ interface OptionPickerProps<Value> {
   options: readonly Option<Value>[];
   value?: Value | null;
   onSelect: (value: Value) => void;
+  /** A row above the options. */
+  header?: ReactNode;
   /** Also called before `onSelect`. */
   onClose: () => void;
 }
@@ -38,6 +40,7 @@ export function OptionPicker<Value extends string | number>({
   options,
   value,
   onSelect,
+  header,
   onClose,
 }: OptionPickerProps<Value>): ReactNode {
   const { t } = useTranslation();
@@ -67,6 +70,7 @@ export function OptionPicker<Value extends string | number>({
   if (options.length <= MAX_OPTIONS_WITHOUT_SEARCH) {
     return (
       <MenuPanel title={title} onClose={onClose}>
+        {header}
         <Column role="radiogroup">
           {options.map((option) => (
             <Fragment key={option.value}>{renderOption(option)}</Fragment>
@@ -90,6 +94,7 @@ export function OptionPicker<Value extends string | number>({
           autoFocus={isWideLayout}
         />
       </Column>
+      {header}
       {matches.length === 0 ? (
         <EmptyState icon="search" tone="neutral" title={t('states.noResults')} message={t('states.noResultsHint')} />
       ) : (

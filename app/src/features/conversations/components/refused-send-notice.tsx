@@ -30,11 +30,14 @@ export function RefusedSendNotice(): ReactNode {
   const fileLabels = sends.flatMap(({ files }) =>
     files.map(({ fileName, mime }) => fileName ?? t(`contentTypes.${getMediaType(mime)}`)),
   );
+  const replyTitle = customerName
+    ? t('refusedSend.namedTitle', { name: isolateText(customerName) })
+    : t('refusedSend.title');
   return (
     <Notice
       variant="banner"
       tone="danger"
-      title={customerName ? t('refusedSend.namedTitle', { name: isolateText(customerName) }) : t('refusedSend.title')}
+      title={sends.every(({ isNote }) => isNote) ? t('notes.refused') : replyTitle}
       message={t('refusedSend.reason')}
     >
       <Text variant="secondary" numberOfLines={4} selectable style={styles.text}>

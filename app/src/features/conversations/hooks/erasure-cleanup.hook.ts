@@ -44,7 +44,9 @@ async function deleteErasedConversations(
       target.projectId === projectId && conversationIds.includes(target.conversationId);
     removeDrafts(isErased);
     removeSends(useSendQueueStore, isErased);
-    for (const id of conversationIds) client.removeQueries({ queryKey: [...queryKey, id, 'messages'] });
+    for (const id of conversationIds) {
+      for (const name of ['messages', 'activities']) client.removeQueries({ queryKey: [...queryKey, id, name] });
+    }
   }
 }
 

@@ -1,6 +1,7 @@
 import {
   hasFullInboxScope,
   LIMITS,
+  type Activity,
   type Conversation,
   type ConversationStatus,
   type Message,
@@ -90,5 +91,15 @@ export function getMessagesQuery(scope: ProjectScope, conversationId: string): Q
     parameters: ['recent'],
     limit: MESSAGE_PAGE_SIZE,
     build: (messages) => query(messages, orderBy('sentAt', 'desc')),
+  });
+}
+
+/** Newest first. */
+export function getActivitiesQuery(scope: ProjectScope, conversationId: string): QueryDefinition<WithId<Activity>> {
+  const conversation = getProjectDocument(scope, 'conversations', conversationId);
+  return defineQuery(collection(conversation, 'activities').withConverter(createConverter<Activity>()), {
+    parameters: ['recent'],
+    limit: MESSAGE_PAGE_SIZE,
+    build: (activities) => query(activities, orderBy('createdAt', 'desc')),
   });
 }

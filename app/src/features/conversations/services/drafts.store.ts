@@ -7,7 +7,7 @@ import type { OutgoingMessage } from './send-queue';
 /** The fields that a draft takes from its conversation when it is sent. */
 type SendContext = Pick<OutgoingMessage, 'customerName' | 'lastSeenSequence'>;
 export type Draft = Omit<OutgoingMessage, 'template' | keyof SendContext>;
-export type DraftTarget = Pick<Draft, 'projectId' | 'conversationId' | 'channelId'>;
+export type DraftTarget = Pick<Draft, 'projectId' | 'conversationId' | 'channelId' | 'isNote'>;
 export type ReplyTarget = DraftTarget & SendContext & { channelKind: ChannelKind };
 
 export const useDraftStore = createUserStore<{ drafts: Draft[] }>(
@@ -16,9 +16,12 @@ export const useDraftStore = createUserStore<{ drafts: Draft[] }>(
   createJSONStorage(() => userStorage, { reviver: reviveStoredMessage }),
 );
 
-export function findDraft(drafts: Draft[], { projectId, conversationId, channelId }: DraftTarget): Draft {
-  const draft = drafts.find((entry) => entry.projectId === projectId && entry.conversationId === conversationId);
-  return draft ?? { projectId, conversationId, channelId, text: '', files: [] };
+/** A note has a draft of its own, so that its text can never be sent as a reply. */
+export function findDraft(drafts: Draft[], { projectId, conversationId, channelId, isNote }: DraftTarget): Draft {
+  const draft = drafts.find(
+    (entry) => entry.projectId === projectId && entry.conversationId === conversationId && entry.isNote === isNote,
+  );
+  return draft ?? { projectId, conversationId, channelId, isNote, text: '', files: [] };
 }
 
 export function getDraft(target: DraftTarget): Draft {

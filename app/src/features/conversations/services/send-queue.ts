@@ -28,6 +28,8 @@ export interface OutgoingMessage {
   files: OutgoingFile[];
   quote?: QuotedMessage;
   template?: TemplateUse;
+  /** A private note, of which only `text` is stored. */
+  isNote?: true;
   /** The conversation's `inboundSequence` when the message was written. */
   lastSeenSequence: number;
 }

@@ -7,6 +7,7 @@ import { resolveFileUri } from './unsent-files';
 /** Makes the requests that store `send` on the server. Each is idempotent, so the queue may repeat them all. */
 export async function submitSend(firebase: FirebaseClient, send: QueuedSend): Promise<unknown> {
   const { projectId, conversationId, messageId, text, template, files, quote, lastSeenSequence } = send;
+  if (send.isNote) return callOperation(firebase, 'addNote', { projectId, conversationId, noteId: messageId, text });
   await Promise.all(
     files.map(async (file) => uploadFile(firebase, send, { ...file, uri: await resolveFileUri(file) })),
   );

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { buildThreadRows } from './thread-rows';
 import { buildTimeline } from './timeline';
 
 function createMessage(id, time, overrides = {}) {
@@ -11,7 +12,7 @@ function createSend(messageId, state = 'queued') {
 
 function buildEntries(source) {
   const conversation = { handoverReason: null, waitingSince: null };
-  return buildTimeline({ conversation, sends: [], userId: 'u1', timezone: 'Asia/Riyadh', ...source });
+  return buildTimeline({ conversation, sends: [], userId: 'u1', ...source });
 }
 
 describe('buildTimeline', () => {
@@ -26,7 +27,8 @@ describe('buildTimeline', () => {
 
   it("starts a day at midnight in the project's timezone", () => {
     const messages = [createMessage('a', '10:00'), createMessage('b', '20:59'), createMessage('c', '21:00')];
-    expect(buildEntries({ messages }).map((entry) => entry.startsDay)).toEqual([true, false, true]);
+    const rows = buildThreadRows(buildEntries({ messages }), [], 'Asia/Riyadh');
+    expect(rows.map((row) => row.startsDay)).toEqual([true, false, true]);
   });
 
   it('resolves a quote of any part of a split message', () => {

@@ -1,11 +1,4 @@
-import {
-  createMessage,
-  getLocalDate,
-  type Conversation,
-  type HandoverReason,
-  type Message,
-  type WithId,
-} from '@tafaddal/domain';
+import { createMessage, type Conversation, type HandoverReason, type Message, type WithId } from '@tafaddal/domain';
 import type { QueuedSend } from './send-queue';
 
 export interface TimelineEntry {
@@ -14,7 +7,6 @@ export interface TimelineEntry {
   send?: QueuedSend;
   /** The message that `message.quotedExternalId` identifies, if it is loaded. */
   quotedMessage?: Message;
-  startsDay: boolean;
   /** The reason for a handover that followed this message. */
   handoverReason: HandoverReason | null;
 }
@@ -24,7 +16,6 @@ interface TimelineSource {
   messages: WithId<Message>[];
   sends: QueuedSend[];
   userId: string;
-  timezone: string;
 }
 
 function toPendingMessage(send: QueuedSend, userId: string): WithId<Message> {
@@ -45,7 +36,7 @@ function compareMessages(first: Message, second: Message): number {
 }
 
 /** Returns the stored messages, oldest first, followed by the sends that are not stored yet. */
-export function buildTimeline({ conversation, messages, sends, userId, timezone }: TimelineSource): TimelineEntry[] {
+export function buildTimeline({ conversation, messages, sends, userId }: TimelineSource): TimelineEntry[] {
   const storedIds = new Set(messages.map((message) => message.id));
   const items = [
     ...[...messages].sort(compareMessages).map((message) => ({ message })),
@@ -56,11 +47,9 @@ export function buildTimeline({ conversation, messages, sends, userId, timezone 
   const messagesByExternalId = new Map<string | null | undefined, Message>(
     messages.flatMap((message) => message.externalIds?.map((externalId) => [externalId, message] as const) ?? []),
   );
-  const dates = items.map(({ message }) => getLocalDate(message.sentAt, timezone));
-  const entries = items.map((item, index) => ({
+  const entries = items.map((item) => ({
     ...item,
     quotedMessage: messagesByExternalId.get(item.message.quotedExternalId),
-    startsDay: dates[index] !== dates[index - 1],
     handoverReason: item.message.handoverReason,
   }));
 

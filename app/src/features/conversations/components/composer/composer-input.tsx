@@ -46,11 +46,12 @@ export function ComposerInput({
   const layoutDirection = useDirection();
   const hasKeyboard = useIsWideLayout() && IS_WEB;
   const { text, files, quote, isEmpty, isTooLong, setText, send } = useDraft(target);
+  const { isNote } = target;
   const inputRef = useRef<TextInput>(null);
   const panelRef = useRef<QuickReplyPanelHandle>(null);
   const [dismissedText, setDismissedText] = useState<string>();
   if (dismissedText !== undefined && dismissedText !== text) setDismissedText(undefined);
-  const shortcutQuery = text === dismissedText ? undefined : SHORTCUT_PATTERN.exec(text)?.[1];
+  const shortcutQuery = isNote || text === dismissedText ? undefined : SHORTCUT_PATTERN.exec(text)?.[1];
   const isShortcut = shortcutQuery !== undefined;
 
   const [initialQuote] = useState(quote);
@@ -93,28 +94,33 @@ export function ComposerInput({
           {t('composer.tooLong', { length: text.trim().length, limit: LIMITS.messageTextLength })}
         </Text>
       )}
+      {isNote && (
+        <Text variant="caption" color="note" style={styles.inset}>
+          {t('notes.hint')}
+        </Text>
+      )}
       <Row gap="xs" align="flex-end">
-        <IconButton icon="attach" color="textMuted" label={t('composer.attach')} onPress={onAttach} />
+        {!isNote && <IconButton icon="attach" color="textMuted" label={t('composer.attach')} onPress={onAttach} />}
         <TextInput
           ref={inputRef}
           multiline
           numberOfLines={IS_WEB ? text.split('\n').length : undefined}
-          autoFocus={hasKeyboard}
-          aria-label={t('composer.label')}
-          placeholder={t('composer.placeholder')}
+          autoFocus={hasKeyboard || isNote}
+          aria-label={t(isNote ? 'notes.label' : 'composer.label')}
+          placeholder={t(isNote ? 'notes.placeholder' : 'composer.placeholder')}
           placeholderTextColor={colors.textMuted}
           value={text}
           onChangeText={setText}
           onKeyPress={IS_WEB ? handleKeyPress : undefined}
-          style={[styles.input, styles[getTextDirection(text) ?? layoutDirection]]}
+          style={[styles.input, isNote && styles.noteInput, styles[getTextDirection(text) ?? layoutDirection]]}
         />
-        {isEmpty && CHANNEL_CAPABILITIES[target.channelKind].media.audio ? (
+        {isEmpty && !isNote && CHANNEL_CAPABILITIES[target.channelKind].media.audio ? (
           <IconButton key="record" variant="tinted" icon="mic" label={t('composer.record')} onPress={onRecord} />
         ) : (
           <IconButton
             variant="primary"
-            icon="send"
-            label={t('composer.send')}
+            icon={isNote ? 'lock-closed' : 'send'}
+            label={t(isNote ? 'notes.save' : 'composer.send')}
             disabled={isEmpty || isTooLong}
             onPress={submitDraft}
           />

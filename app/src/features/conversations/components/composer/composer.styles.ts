@@ -25,6 +25,13 @@ export const useStyles = createStyles(({ colors, fonts, sizes, spacing }) => ({
     // A native multiline input grows with its text by default.
     ...Platform.select<object>({ web: { fieldSizing: 'content' } }),
   },
+  noteInput: {
+    marginStart: spacing.md,
+    borderStyle: 'dashed',
+    borderColor: colors.note,
+    backgroundColor: colors.noteTint,
+    outlineColor: colors.note,
+  },
   ltr: { textAlign: 'left', writingDirection: 'ltr' },
   rtl: { textAlign: 'right', writingDirection: 'rtl' },
   inset: { paddingStart: spacing.md },

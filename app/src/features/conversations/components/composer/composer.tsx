@@ -17,13 +17,14 @@ export const Composer = memo(function Composer({
   channelId,
   channelKind,
   customerName,
+  isNote,
   ...quickReplyState
 }: Omit<ReplyTarget, 'lastSeenSequence'> & QuickReplyState): ReactNode {
   const styles = useStyles();
   const lastSeenSequence = use(SeenSequenceContext);
   const target = useMemo(
-    () => ({ projectId, conversationId, channelId, channelKind, customerName, lastSeenSequence }),
-    [projectId, conversationId, channelId, channelKind, customerName, lastSeenSequence],
+    () => ({ projectId, conversationId, channelId, channelKind, customerName, lastSeenSequence, isNote }),
+    [projectId, conversationId, channelId, channelKind, customerName, lastSeenSequence, isNote],
   );
   const [mode, setMode] = useState<'typing' | 'attaching' | 'recording'>('typing');
   const startTyping = useCallback(() => setMode('typing'), []);
@@ -38,7 +39,7 @@ export const Composer = memo(function Composer({
         <ComposerInput {...quickReplyState} target={target} onAttach={startAttaching} onRecord={startRecording} />
       )}
       {mode === 'attaching' && <AttachMenu target={target} onClose={startTyping} />}
-      {Platform.OS === 'web' && <FileDropTarget target={target} />}
+      {Platform.OS === 'web' && !isNote && <FileDropTarget target={target} />}
     </View>
   );
 });

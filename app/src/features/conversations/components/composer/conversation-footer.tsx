@@ -11,6 +11,7 @@ import { Chip, ChipRow } from '@/components/ui/chip';
 import { Notice } from '@/components/ui/notice';
 import { useToastBelowHeader } from '@/components/ui/toast-placement.hook';
 import type { ConversationAction } from '@/features/conversations/hooks/conversation-actions.hook';
+import { getDraft } from '@/features/conversations/services/drafts.store';
 import { BlockedNotice } from '@/features/customers/components/blocked-notice';
 import { getConversationCustomer } from '@/features/customers/services/customer-summary';
 import { useClockValue } from '@/infrastructure/elapsed-time.hook';
@@ -48,22 +49,17 @@ interface ReplyAreaProps extends QuickReplyState {
   conversation: WithId<Conversation>;
   channel: WithId<Channel> | undefined;
   isWindowOpen: boolean;
+  isNote: boolean;
 }
 
-function ReplyArea({ conversation, channel, isWindowOpen, ...quickReplyState }: ReplyAreaProps): ReactNode {
+function ReplyArea({ conversation, channel, isWindowOpen, isNote, ...quickReplyState }: ReplyAreaProps): ReactNode {
+  const { id: conversationId, projectId, channelId, channelKind, customerName } = conversation;
+  const composerProps = { ...quickReplyState, conversationId, projectId, channelId, channelKind, customerName };
+  if (isNote) return <Composer key="note" {...composerProps} isNote />;
   if (conversation.isBlocked) return <BlockedNotice customer={getConversationCustomer(conversation)} />;
   if (channel && !channel.connected) return <ChannelNotice channel={channel} />;
   if (!isWindowOpen) return <ClosedWindowNotice conversation={conversation} />;
-  return (
-    <Composer
-      {...quickReplyState}
-      channelKind={conversation.channelKind}
-      channelId={conversation.channelId}
-      projectId={conversation.projectId}
-      conversationId={conversation.id}
-      customerName={conversation.customerName}
-    />
-  );
+  return <Composer {...composerProps} />;
 }
 
 interface ConversationFooterProps {
@@ -78,7 +74,16 @@ export function ConversationFooter({ conversation, actions }: ConversationFooter
   const isWindowOpen = useClockValue((now) => isReplyWindowOpen(conversation, now));
   const isWideLayout = useIsWideLayout();
   const [isQuickReplyOpen, setIsQuickReplyOpen] = useState(false);
+  const [isNote, setIsNote] = useState(
+    () => getDraft({ projectId: conversation.projectId, conversationId: conversation.id, isNote: true }).text !== '',
+  );
   useToastBelowHeader();
+
+  function toggleMode(mode: 'note' | 'quickReply'): void {
+    setIsNote(mode === 'note' && !isNote);
+    setIsQuickReplyOpen(mode === 'quickReply' && !isQuickReplyOpen);
+  }
+
   return (
     <View style={styles.footer}>
       {channel?.connected && channel.lastError && <ChannelNotice channel={channel} />}
@@ -90,9 +95,16 @@ export function ConversationFooter({ conversation, actions }: ConversationFooter
               shortLabel={isWideLayout ? undefined : ''}
               icon="flash-outline"
               isSelected={isQuickReplyOpen}
-              onPress={() => setIsQuickReplyOpen(!isQuickReplyOpen)}
+              onPress={() => toggleMode('quickReply')}
             />
           )}
+          <Chip
+            label={t('notes.label')}
+            shortLabel={isWideLayout || isNote ? undefined : ''}
+            icon="document-lock-outline"
+            isSelected={isNote}
+            onPress={() => toggleMode('note')}
+          />
           {actions.map(({ label, chipLabel = label, icon, disabled, onPress }) => (
             <Chip key={label} label={chipLabel} icon={icon} disabled={disabled} onPress={onPress} />
           ))}
@@ -102,6 +114,7 @@ export function ConversationFooter({ conversation, actions }: ConversationFooter
         conversation={conversation}
         channel={channel}
         isWindowOpen={isWindowOpen}
+        isNote={isNote}
         isQuickReplyOpen={isQuickReplyOpen}
         setIsQuickReplyOpen={setIsQuickReplyOpen}
       />

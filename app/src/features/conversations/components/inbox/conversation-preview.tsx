@@ -45,7 +45,7 @@ export function ConversationPreview({ conversation, showsQuestion }: Conversatio
   const { t } = useTranslation('conversations');
   const question = showsQuestion ? conversation.lastCustomerMessage : undefined;
   const pendingSend = useSendQueueStore(({ sends }) =>
-    sends.findLast((send) => send.conversationId === conversation.id && send.state !== 'stored'),
+    sends.findLast((send) => send.conversationId === conversation.id && send.state !== 'stored' && !send.isNote),
   );
   const isFailed = pendingSend ? pendingSend.state === 'failed' : conversation.isLastMessageFailed;
   const hasFailedSend = useSendQueueStore(({ sends }) =>

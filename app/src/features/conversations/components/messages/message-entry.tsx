@@ -7,8 +7,8 @@ import { Text } from '@/components/ui/text';
 import type { TimelineEntry } from '@/features/conversations/services/timeline';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useStaffNames } from '@/infrastructure/session/directory.hook';
-import { useProjectFormatters } from '@/infrastructure/session/project-formatters.hook';
 import { createLazyComponent } from '@/navigation/lazy-component';
+import { DaySeparator } from './day-separator';
 import { MessageCaption } from './message-caption';
 import { MessageContent } from './message-content';
 import { MessageFailure } from './message-failure';
@@ -45,9 +45,13 @@ export const MessageEntry = memo(function MessageEntry({
   elementId,
   canQuote,
   onOpenMenu,
-}: TimelineEntry & { elementId: string; canQuote: boolean; onOpenMenu: (messageId: string) => void }): ReactNode {
+}: TimelineEntry & {
+  startsDay: boolean;
+  elementId: string;
+  canQuote: boolean;
+  onOpenMenu: (messageId: string) => void;
+}): ReactNode {
   const { t } = useTranslation('conversations');
-  const { formatRelativeDay } = useProjectFormatters();
   const styles = useStyles();
   const isOutgoing = message.sender !== 'customer';
   const hasFailed = isOutgoing && message.deliveryState === 'failed';
@@ -55,13 +59,7 @@ export const MessageEntry = memo(function MessageEntry({
 
   return (
     <View id={elementId} style={styles.entry}>
-      {startsDay && (
-        <View style={styles.marker}>
-          <Text variant="caption" color="textMuted">
-            {formatRelativeDay(message.sentAt)}
-          </Text>
-        </View>
-      )}
+      {startsDay && <DaySeparator instant={message.sentAt} />}
       <View testID="message" style={isOutgoing ? styles.outgoing : styles.incoming}>
         <MessageMenuTrigger isOutgoing={isOutgoing} onOpen={hasMenu ? () => onOpenMenu(message.id) : undefined}>
           <View style={[styles.bubble, styles[message.sender], hasFailed && styles.failed]}>

@@ -15,10 +15,11 @@ import { VirtualList } from '@/components/ui/virtual-list';
 import { useChatScroll } from '@/features/conversations/hooks/chat-scroll.hook';
 import { useTimeline } from '@/features/conversations/hooks/timeline.hook';
 import { advanceSeenSequence, listUnseenMessages } from '@/features/conversations/services/seen-messages';
-import type { TimelineEntry } from '@/features/conversations/services/timeline';
+import type { ThreadRow } from '@/features/conversations/services/thread-rows';
 import { useClockValue } from '@/infrastructure/elapsed-time.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { createLazySheet } from '@/navigation/lazy-component';
+import { ActivityEntry } from './activity-entry';
 import { MessageEntry } from './message-entry';
 import { useStyles } from './message.styles';
 import { NewMessageMarker } from './new-message-marker';
@@ -42,12 +43,12 @@ export const MessageList = memo(function MessageList({
   const { t } = useTranslation('conversations');
   const styles = useStyles();
   const timeline = useTimeline(conversation);
-  const listRef = useRef<FlashListRef<TimelineEntry>>(null);
+  const listRef = useRef<FlashListRef<ThreadRow>>(null);
   const [menuMessageId, setMenuMessageId] = useState<string | null>(null);
   const listId = useId();
   const isWindowOpen = useClockValue((now) => isReplyWindowOpen(conversation, now));
   const canQuote = isWindowOpen && CHANNEL_CAPABILITIES[conversation.channelKind].hasQuotes;
-  const getElementId = ({ message }: TimelineEntry): string => listId + message.id;
+  const getElementId = ({ id }: ThreadRow): string => listId + id;
 
   const { isFollowing, scrollToEnd, scrollToIndex, listProps } = useChatScroll(listRef);
   const pendingMessageId = timeline.data?.at(-1)?.send?.messageId;
@@ -57,7 +58,7 @@ export const MessageList = memo(function MessageList({
 
   const [viewableIds, setViewableIds] = useState<string[]>([]);
   const isCovered = useLayerStore(({ layers }) => layers.length > 0);
-  const messages = timeline.data?.map(({ message }) => message) ?? [];
+  const messages = timeline.data?.flatMap((row) => ('message' in row ? row.message : [])) ?? [];
   const visibleIndices = messages.flatMap(({ id }, index) =>
     viewableIds.includes(id) || (isFollowing && index === messages.length - 1) ? [index] : [],
   );
@@ -81,18 +82,17 @@ export const MessageList = memo(function MessageList({
             aria-owns={entries.map(getElementId).join(' ')}
             tabIndex={0}
             data={entries}
-            keyExtractor={(entry) => entry.message.id}
-            getItemType={(entry) => entry.message.contentType}
-            renderItem={({ item, index }) => (
-              <MessageEntry
-                {...item}
-                // The day of the oldest loaded message may have begun on an earlier page.
-                startsDay={item.startsDay && (index > 0 || !timeline.hasMore)}
-                elementId={getElementId(item)}
-                canQuote={canQuote}
-                onOpenMenu={setMenuMessageId}
-              />
-            )}
+            keyExtractor={(entry) => entry.id}
+            getItemType={(entry) => ('message' in entry ? entry.message.contentType : 'activity')}
+            renderItem={({ item, index }) => {
+              // The day of the oldest loaded message may have begun on an earlier page.
+              const layout = {
+                startsDay: item.startsDay && (index > 0 || !timeline.hasMore),
+                elementId: getElementId(item),
+              };
+              if ('activity' in item) return <ActivityEntry {...item} {...layout} />;
+              return <MessageEntry {...item} {...layout} canQuote={canQuote} onOpenMenu={setMenuMessageId} />;
+            }}
             maintainVisibleContentPosition={CHAT_SCROLLING}
             viewabilityConfig={VIEWABILITY_CONFIG}
             onViewableItemsChanged={({ viewableItems }) => setViewableIds(viewableItems.map(({ key }) => key))}
@@ -109,7 +109,11 @@ export const MessageList = memo(function MessageList({
             <NewMessageMarker
               position={unseenIndex === undefined ? 'unloaded' : unseenPosition}
               isLoading={unseenIndex === undefined && timeline.isLoadingMore}
-              onPress={() => (unseenIndex === undefined ? timeline.loadMore() : scrollToIndex(unseenIndex))}
+              onPress={() =>
+                unseenIndex === undefined
+                  ? timeline.loadMore()
+                  : scrollToIndex(entries.findIndex(({ id }) => id === messages[unseenIndex]?.id))
+              }
             />
           )}
           {menuMessageId && (
