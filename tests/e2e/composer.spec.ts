@@ -79,6 +79,7 @@ test('saved replies, quotes, files and voice replies reach a WhatsApp customer',
     await getButton(page, 'Remove the document').click();
     await getMessage(page, 'What do you have?').getByRole('button').press('Enter');
     await getButton(page, 'Reply').click();
+    await expect(page.getByRole('textbox', { name: 'Your reply' })).toBeFocused();
     await sendReply(page, 'Kunafa');
     await expectSends({ text: 'Kunafa', body: { context: { message_id: expect.stringContaining('wamid') } } });
     await expect(getMessage(page, 'Kunafa')).toContainText('What do you have?');

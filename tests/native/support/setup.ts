@@ -32,7 +32,7 @@ jest.mock('expo-constants', () => ({
     expoConfig: jest.requireActual('@tafaddal/app/app.config').default({ projectRoot: '.' }),
   },
 }));
-jest.mock('expo-audio', () => ({}));
+jest.mock('expo-audio', () => ({ RecordingPresets: {} }));
 jest.mock('expo-print', () => ({}));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },

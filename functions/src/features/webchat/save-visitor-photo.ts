@@ -7,7 +7,7 @@ import { createHashedId } from '@server/infrastructure/hash';
 import { checkRateLimit } from '@server/infrastructure/rate-limit';
 import type { Visitor } from './visitor';
 
-/** Idempotent for one `messageId`, which also counts once towards the quotas. */
+/** Idempotent for one conversation and `messageId`, which also counts once towards the quotas. */
 export async function saveVisitorPhoto(
   { db, clock }: Dependencies,
   { id: visitorId, channel, projectRef, conversationRef }: Visitor,
@@ -31,7 +31,8 @@ export async function saveVisitorPhoto(
     ['webchatPhotosPerDayPerChannel', `${channel.projectId}/${channel.channelId}`],
   ] as const;
   const now = clock.now();
-  const attachmentId = createHashedId(visitorId, messageId);
+  // Before a visitor's first message each request has another `conversationRef`, so a retry must not reuse the record.
+  const attachmentId = createHashedId(conversationRef.id, messageId);
   const origin = { attachmentId, conversationId: conversationRef.id, uploadedBy: null, createdAt: now };
   await saveUpload(projectRef, { ...origin, bytes, mime, fileName: null }, async (transaction) => {
     const counters = await Promise.all(

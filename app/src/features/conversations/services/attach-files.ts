@@ -7,19 +7,23 @@ import { i18n } from '@/infrastructure/i18n/i18n';
 import { getDraft, updateDraft, type ReplyTarget } from './drafts.store';
 
 /** Returns false, and tells the user, if the draft is full. */
-export function addDraftFile(target: ReplyTarget, file: OutgoingFile): boolean {
+function checkDraftCapacity(target: ReplyTarget): boolean {
   const limit = LIMITS.attachmentsPerMessage;
-  const isFull = getDraft(target).files.length >= limit;
-  if (isFull) showToast({ tone: 'warning', message: i18n.t('conversations:composer.tooManyFiles', { limit }) });
-  else updateDraft(target, ({ files }) => ({ files: [...files, file] }));
-  return !isFull;
+  if (getDraft(target).files.length < limit) return true;
+  showToast({ tone: 'warning', message: i18n.t('conversations:composer.tooManyFiles', { limit }) });
+  return false;
+}
+
+export function addDraftFile(target: ReplyTarget, file: OutgoingFile): void {
+  if (checkDraftCapacity(target)) updateDraft(target, ({ files }) => ({ files: [...files, file] }));
 }
 
 /** Prepares one file at a time, because a decoded photo can take 200 MB of memory. */
 export async function attachFiles(target: ReplyTarget, pickedFiles: PickedFile[]): Promise<void> {
   for (const pickedFile of pickedFiles) {
+    if (!checkDraftCapacity(target)) return;
     const { file, refusalText } = await prepareFile(pickedFile, target.channelKind);
     if (refusalText) showToast({ tone: 'warning', message: refusalText });
-    if (file && !addDraftFile(target, file)) return;
+    if (file) addDraftFile(target, file);
   }
 }

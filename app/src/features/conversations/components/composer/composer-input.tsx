@@ -56,7 +56,8 @@ export function ComposerInput({
 
   const [initialQuote] = useState(quote);
   useEffect(() => {
-    if (quote && quote !== initialQuote) inputRef.current?.focus();
+    // The message's menu traps the focus until it has closed.
+    if (quote && quote !== initialQuote) requestAnimationFrame(() => inputRef.current?.focus());
   }, [quote, initialQuote]);
 
   // A shortcut is sent as typed only if it matches nothing.

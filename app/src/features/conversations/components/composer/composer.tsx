@@ -39,7 +39,7 @@ export const Composer = memo(function Composer({
         <ComposerInput {...quickReplyState} target={target} onAttach={startAttaching} onRecord={startRecording} />
       )}
       {mode === 'attaching' && <AttachMenu target={target} onClose={startTyping} />}
-      {Platform.OS === 'web' && !isNote && <FileDropTarget target={target} />}
+      {Platform.OS === 'web' && mode === 'typing' && !isNote && <FileDropTarget target={target} />}
     </View>
   );
 });

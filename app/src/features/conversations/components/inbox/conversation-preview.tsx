@@ -1,4 +1,4 @@
-import { getUnresolvedFailureIds, type Conversation, type WithId } from '@tafaddal/domain';
+import { getMediaType, getUnresolvedFailureIds, type Conversation, type WithId } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -58,7 +58,9 @@ export function ConversationPreview({ conversation, showsQuestion }: Conversatio
     preview: conversation.lastPreview,
     contentType: conversation.lastContentType,
   };
-  const text = pendingSend ? pendingSend.text || t('contentTypes.image') : preview || t(`contentTypes.${contentType}`);
+  const pendingFile = pendingSend?.files[0];
+  const text =
+    (pendingSend?.text ?? preview) || t(`contentTypes.${pendingFile ? getMediaType(pendingFile.mime) : contentType}`);
   const isReply = pendingSend !== undefined || (!question && conversation.lastSender !== 'customer');
 
   return (
