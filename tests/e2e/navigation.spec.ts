@@ -92,7 +92,7 @@ test('an outdated cache that breaks a screen is deleted by a restart, and a draf
   await signIn(page, project.owner);
   await openConversation(page, 'Omar');
   await page.getByRole('textbox', { name: 'Your reply' }).fill('Draft reply');
-  await page.waitForFunction((key) => localStorage.getItem(key)?.includes('["inbox",false'), cacheKey);
+  await page.waitForFunction((key) => localStorage.getItem(key)?.includes('["inbox",true'), cacheKey);
 
   // The app must not be running while its storage is changed.
   await page.goto('/favicon.ico');

@@ -9,6 +9,8 @@ test('the owner follows the storage warning and deletes old files', async ({ pag
   await expect.poll(async () => (await storedFiles.get()).size).toBe(1);
   const [file] = (await storedFiles.get()).docs;
   await file.ref.update({ createdAt: new Date(0) });
+  const [usageShardRef] = await project.ref.collection('attachmentUsage').listDocuments();
+  await usageShardRef.update({ totalsByDay: { 0: { fileCount: 1, byteCount: file.get('byteCount') } } });
   await project.ref.update({ 'limits.storageBytes': file.get('byteCount') });
   await project.owner.call('getStorageUsage');
 

@@ -89,6 +89,44 @@ test('a link opens at the newest message, and a message below the viewport is ne
   await expect.poll(readConversation).toMatchObject({ unreadCount: 0 });
 });
 
+test('an edit outside the loaded page stays unread after a newer message and a retry, until the marker leads to it', async ({
+  page,
+  stack,
+  createProject,
+  signIn,
+}) => {
+  const project = await createProject({ owner });
+  const customer = await (await project.connectChannel('whatsapp')).createCustomer({ name: 'Omar' });
+  await customer.sendMessage('2 kilos', new Date(Date.now() - 2 * HOUR_MS));
+  const [conversationRef] = await project.ref.collection('conversations').listDocuments();
+  const readUnreadCount = async () => (await conversationRef.get()).get('unreadCount');
+  const text = `Reply to ${customer.id}`;
+  await stack.callConsole('enqueueSendResponse', { error: { code: 131026 } }, { containing: text });
+  await project.owner.call('sendMessage', { conversationId: conversationRef.id, messageId: 'reply', text });
+  const messages = conversationRef.collection('messages');
+  const earlierReply = {
+    ...(await messages.doc('reply').get()).data(),
+    deliveryState: 'sent',
+    failureCode: null,
+    sentAt: new Date(Date.now() - HOUR_MS),
+  };
+  await Promise.all(Array.from({ length: 45 }, () => messages.add(earlierReply)));
+  await stack.callConsole('editLastCustomerMessage', customer.id, '5 kilos');
+  await customer.sendMessage('Thanks');
+
+  await signIn(page, project.owner, `/conversation/${conversationRef.id}`);
+  await expect(getMessage(page, 'Thanks')).toBeInViewport();
+  const marker = page.getByRole('button', { name: 'New message' });
+  await expect(marker).toBeVisible();
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await expect.poll(customer.listReplies).toHaveLength(1);
+  expect(await readUnreadCount()).toBe(2);
+
+  await marker.click();
+  await expect(getMessage(page, '5 kilos')).toBeInViewport();
+  await expect.poll(readUnreadCount).toBe(1);
+});
+
 test('after an offline restart a conversation has the state that its row last had', async ({
   page,
   stack,

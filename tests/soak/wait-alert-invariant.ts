@@ -38,19 +38,13 @@ function listWaits(conversation) {
   }));
 }
 
-/** An employee who takes over an overdue wait before the job's next run gets one more threshold. */
-function getDueTime(conversation, { startTime, endTime }, jobRuns) {
+function getDueTime(conversation, { startTime, endTime }) {
   // The reply of a killed worker counts until its lease expires, so the wait resumes only then.
   const resumption = conversation.versions.findLast(
     ({ answeredSequence, commitTime }, index, versions) =>
       commitTime < endTime && answeredSequence < versions[index - 1]?.answeredSequence,
   );
-  const dueTime = Math.max(startTime + WAIT_THRESHOLD_MS, resumption?.commitTime ?? 0);
-  const nextRun = jobRuns.find((jobRun) => jobRun.startTime > dueTime);
-  const takeover = listStatusChanges(conversation).find(
-    ({ status, commitTime }) => status === 'assigned' && commitTime > dueTime && commitTime < nextRun?.endTime,
-  );
-  return takeover ? takeover.commitTime + WAIT_THRESHOLD_MS : dueTime;
+  return Math.max(startTime + WAIT_THRESHOLD_MS, resumption?.commitTime ?? 0);
 }
 
 export function* checkWaitAlerts({ conversations, alerts, jobRuns }) {
@@ -58,7 +52,7 @@ export function* checkWaitAlerts({ conversations, alerts, jobRuns }) {
     const { ref, versions, inbound } = conversation;
     for (const { firstMessage, endTime } of listWaits(conversation)) {
       const startTime = firstMessage.createTime;
-      const dueTime = getDueTime(conversation, { startTime, endTime }, jobRuns);
+      const dueTime = getDueTime(conversation, { startTime, endTime });
       const dueRun = jobRuns.find((jobRun) => jobRun.startTime > dueTime && jobRun.endTime < endTime);
       if (!dueRun) continue;
 

@@ -63,7 +63,9 @@ export function deriveNotificationTriggers({
   }
 
   const isHandover = (isCustomerWaiting(after) && !isCustomerWaiting(before)) || (isUrgent(after) && !isUrgent(before));
-  if (isHandover) triggers.push({ kind: 'handovers', userId: null });
+  // An assignee's deadline is the threshold, so the wait alert reports that handover.
+  const isAlertDue = before.status === 'assigned' && event.type === 'handover' && event.reason === 'reply_overdue';
+  if (isHandover && !isAlertDue) triggers.push({ kind: 'handovers', userId: null });
 
   const userId = after.status === 'assigned' ? after.assigneeId : null;
   if (userId && userId !== actorId) {

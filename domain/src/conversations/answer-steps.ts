@@ -1,4 +1,4 @@
-import { getHandledSequence, type AnsweredWait, type ConversationState } from './conversation';
+import { getHandledSequence, hasAlertFired, type AnsweredWait, type ConversationState } from './conversation';
 import { getUnansweredSince, setFields, type TransitionStep } from './status-steps';
 
 const MAX_TRACKED_REPLY_COUNT = 20;
@@ -46,7 +46,7 @@ export function trackReply(messageId: string | undefined, { isTakeover = false }
     const { answeredWait, answeredSequence, handoverReason } = state;
     const unansweredSince = getUnansweredSince(state, now);
     if (unansweredSince) {
-      const hasAlerted = state.status === 'waiting' && !state.alertDueAt;
+      const hasAlerted = hasAlertFired(state);
       const wait = { unansweredSince, answeredSequence, handoverReason, isTakeover, hasAlerted, replyIds: [messageId] };
       return { changes: { answeredWait: wait } };
     }

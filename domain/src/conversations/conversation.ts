@@ -115,6 +115,8 @@ export interface Conversation extends ConversationState {
   lastCustomerMessageAt: Date | null;
   /** What a row in Waiting shows, also after a reply that did not end the wait. */
   lastCustomerMessage?: { id: string; preview: string; contentType: MessageContentType };
+  /** The `inboundSequence` of each recent edit or late delivery, which may lie outside the app's newest page. */
+  outOfOrderSequences?: number[];
   recentEcho?: RecentEcho | null;
   /** Read it with `getCurrentTopic`. */
   topic?: AssistantTopic | null;
@@ -154,6 +156,11 @@ export function getUnresolvedFailureIds(conversation: Conversation): string[] {
 
 export function hasUnansweredMessage(state: ConversationState): boolean {
   return state.inboundSequence > state.answeredSequence;
+}
+
+/** Meaningful only while a customer message is unanswered. */
+export function hasAlertFired({ status, alertDueAt }: ConversationState): boolean {
+  return status === 'waiting' && !alertDueAt;
 }
 
 export function hasUnseenMessage(state: ConversationState, lastSeenSequence = Infinity): boolean {

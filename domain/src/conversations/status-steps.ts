@@ -1,7 +1,7 @@
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import type { AnalyticsEvent } from '../analytics/analytics-event';
 import { DAY_MS, MINUTE_MS } from '../durations';
-import { hasUnansweredMessage, type ConversationState } from './conversation';
+import { hasAlertFired, hasUnansweredMessage, type ConversationState } from './conversation';
 import type { HandoverReason } from './handover-reason';
 
 const ASSISTANT_REPLY_TIMEOUT_MS = 2 * MINUTE_MS;
@@ -102,13 +102,12 @@ export const shortenWait: TransitionStep = ({ waitingSince, alertDueAt, unanswer
   };
 };
 
-/** No assignment postpones the threshold. Whoever takes a wait that is past it already gets a whole one to reply. */
+/** No assignment postpones the alert. Whoever takes a wait after its alert gets a whole threshold to reply. */
 function getAssigneeDeadline(state: ConversationState, context: TransitionContext): Date | null {
   if (state.status === 'assigned') return state.replyDueAt;
   const unansweredSince = getUnansweredSince(state, context.now);
   if (!unansweredSince) return null;
-  const overdueAt = addThreshold(unansweredSince, context);
-  return overdueAt > context.now ? overdueAt : addThreshold(context.now, context);
+  return addThreshold(hasAlertFired(state) ? context.now : unansweredSince, context);
 }
 
 export function enterAssigned(assigneeId: string | null): TransitionStep {

@@ -35,7 +35,7 @@ const listMailedAddresses = () => smtpServer.mails.map(({ to }) => to).sort();
 
 describe('crossings', () => {
   it('fires one alert at the threshold, and none before or after', async () => {
-    const conversationId = await insertWaitingConversation(9);
+    const conversationId = await insertWaitingConversation(9, { channelId: 'branch' });
     for (let run = 0; run < 3; run++) {
       await sendAlerts();
       clock.advance(MINUTE_MS);
@@ -44,6 +44,7 @@ describe('crossings', () => {
       {
         id: expect.any(String),
         conversationId,
+        channelId: 'branch',
         createdAt: new Date('2030-01-16T09:01:00Z'),
         expiresAt: new Date('2030-02-15T09:01:00Z'),
       },
@@ -82,6 +83,21 @@ describe('crossings', () => {
     expect(await project.listDocuments('alerts')).toHaveLength(2);
   });
 
+  it('alerts with the true wait although a takeover falls between the threshold and the job', async () => {
+    const conversationId = await insertWaitingConversation(10.5);
+    await project.owner.call('takeOverConversation', { conversationId });
+    clock.advance(MINUTE_MS / 2);
+    await sendAlerts();
+    expect(pushGateway.notifications).toMatchObject([{ payload: { body: 'نورة — مدة الانتظار: 11 دقيقة' } }]);
+  });
+
+  it('pushes only the alert when an assignee lets the threshold pass', async () => {
+    await project.owner.call('takeOverConversation', { conversationId: await insertWaitingConversation(5) });
+    clock.advance(5 * MINUTE_MS);
+    await sendAlerts();
+    expect(pushGateway.notifications).toMatchObject([{ payload: { body: 'نورة — مدة الانتظار: 10 دقائق' } }]);
+  });
+
   it.each([
     [5, 6, 1],
     [30, 11, 0],
@@ -107,7 +123,7 @@ describe('crossings', () => {
       Promise.all([backlogProject, project].map(async ({ listDocuments }) => (await listDocuments('alerts')).length));
     await sendAlerts();
     expect(await countAlerts()).toEqual([100, 1]);
-    expect(smtpServer.mails).toHaveLength(2);
+    expect([smtpServer.mails.length, pushGateway.notifications.length]).toEqual([2, 101]);
     await sendAlerts();
     expect(await countAlerts()).toEqual([130, 1]);
   });

@@ -59,7 +59,11 @@ it('deletes only the old files, and then fetches a refused one without waiting f
     oldFiles: [0, 0, 1, 1].map((fileCount) => ({ fileCount, byteCount: fileCount * PHOTO_BYTES })),
   });
   await server.runTasks();
-  expect(await project.owner.call('getStorageUsage')).toMatchObject({ usedBytes: PHOTO_BYTES, isDeleting: false });
+  expect(await project.owner.call('getStorageUsage')).toMatchObject({
+    usedBytes: PHOTO_BYTES,
+    isDeleting: false,
+    oldFiles: Array(4).fill({ fileCount: 0, byteCount: 0 }),
+  });
   expect(await readLevel()).toBe('normal');
   await server.runJob('runDueTasks');
   expect(await readStates()).toEqual(['deleted', 'stored', 'stored']);

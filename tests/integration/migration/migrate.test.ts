@@ -119,8 +119,9 @@ it('adds the names and addresses of the actor and the subject to audit events', 
 it('writes the storage quota, and dates the stored files so that the owner can delete them', async () => {
   await runMigration();
   expect((await db.doc('projects/shop').get()).get('limits.storageBytes')).toBe(20 * 2 ** 30);
-  expect(await shop.listDocuments('attachments')).not.toEqual([]);
   server.clock.advance(31 * DAY_MS);
+  const { usedBytes, oldFiles } = await shop.call('getStorageUsage');
+  expect([usedBytes, oldFiles.at(-1)]).toEqual([280, { olderThanDays: 30, fileCount: 4, byteCount: 280 }]);
   await shop.call('deleteOldAttachments', { olderThanDays: 30 });
   await server.runTasks({ type: 'purgeAttachments' });
   expect(await shop.listDocuments('attachments')).toEqual([]);

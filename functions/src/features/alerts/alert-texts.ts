@@ -9,7 +9,7 @@ import {
   type PushPayload,
 } from '@tafaddal/domain';
 
-export const MAX_LISTED_COUNT = 10;
+const MAX_LISTED_COUNT = 10;
 
 const TEXTS = {
   ar: {

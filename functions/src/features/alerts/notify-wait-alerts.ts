@@ -1,4 +1,4 @@
-import { getProjectLink, isNotificationEnabled, isUrgent, type Project } from '@tafaddal/domain';
+import { getProjectLink, isNotificationEnabled, type Project } from '@tafaddal/domain';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import pMap from 'p-map';
 import { CONVERSATIONS } from '@server/infrastructure/firestore/collections';
@@ -9,7 +9,7 @@ import { createHashedId } from '@server/infrastructure/hash';
 import { composeMail } from '@server/infrastructure/mail/compose-mail';
 import { UnacknowledgedMailError } from '@server/infrastructure/mail/mailer';
 import { defineTaskHandler, type TaskContext } from '@server/infrastructure/tasks/task-handler';
-import { composeAlertText, MAX_LISTED_COUNT } from './alert-texts';
+import { composeAlertText } from './alert-texts';
 import { CLAIM_LIFETIME_MS, DELIVERY_CONCURRENCY, notifyUser } from './notify-user';
 import { readRecipients, type Recipient } from './recipients';
 import { NOTIFY_WAIT_ALERTS, type AlertBatch } from './tasks';
@@ -44,15 +44,12 @@ async function mailAlerts(context: AlertContext, { user, conversations }: Recipi
   }
 }
 
-/** Of a backlog, only the oldest and the urgent conversations get a notification each. */
 async function pushAlerts(context: AlertContext, { user, conversations }: Recipient): Promise<void> {
   if (!isNotificationEnabled(user.notificationSettings, 'waitAlerts')) return;
   const request = { eventId: context.payload.batchId, kind: 'waitAlerts', project: context.project } as const;
-  await Promise.all(
-    conversations
-      .filter((conversation, index) => index < MAX_LISTED_COUNT || isUrgent(conversation))
-      .map((conversation) => notifyUser(context, user, { ...request, conversation })),
-  );
+  await pMap(conversations, (conversation) => notifyUser(context, user, { ...request, conversation }), {
+    concurrency: DELIVERY_CONCURRENCY,
+  });
 }
 
 export const notifyWaitAlerts = defineTaskHandler(NOTIFY_WAIT_ALERTS, async (context) => {

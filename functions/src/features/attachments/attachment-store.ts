@@ -4,7 +4,7 @@ import { createHash } from 'node:crypto';
 import { hasGrpcStatus } from '@server/infrastructure/firestore/grpc-status';
 import { readDocument, requireDocument, type Stored } from '@server/infrastructure/firestore/read';
 import { defineCollection, getDocumentRef, type DocumentRef } from '@server/infrastructure/firestore/references';
-import { addStorageUsage, requestStorage } from './storage-quota';
+import { countStoredFile, requestStorage } from './storage-quota';
 
 /** Leaves room for the document's name under Firestore's 1 MiB limit. */
 const CHUNK_BYTES = 1_000_000;
@@ -77,7 +77,7 @@ export function getAttachmentStore(projectRef: DocumentRef<Project>): Attachment
         }
         await onCreate?.(transaction);
         transaction.create(ref, { ...fields, byteCount: bytes.length, sha256, isComplete: false });
-        addStorageUsage(transaction, projectRef, bytes.length);
+        countStoredFile(transaction, projectRef, { ...fields, byteCount: bytes.length }, 1);
         return null;
       });
       if (existingRecord) {
@@ -124,7 +124,7 @@ export function getAttachmentStore(projectRef: DocumentRef<Project>): Attachment
       await db.runTransaction(async (transaction) => {
         if (!(await readDocument(ref, transaction))?.isDeleting) return;
         transaction.delete(ref);
-        addStorageUsage(transaction, projectRef, -record.byteCount);
+        countStoredFile(transaction, projectRef, record, -1);
       });
     },
   };

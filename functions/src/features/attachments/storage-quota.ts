@@ -1,7 +1,16 @@
-import { getStorageLevel, LIMITS, type Project, type StorageUsage } from '@tafaddal/domain';
+import {
+  DAY_MS,
+  FILE_AGES_DAYS,
+  getStorageLevel,
+  LIMITS,
+  type FileAgeDays,
+  type OldFileTotals,
+  type Project,
+  type StorageUsage,
+} from '@tafaddal/domain';
 import { AggregateField, FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { randomInt } from 'node:crypto';
-import { requireDocument, type Stored } from '@server/infrastructure/firestore/read';
+import { readQuery, requireDocument, type Stored } from '@server/infrastructure/firestore/read';
 import {
   defineCollection,
   getCollection,
@@ -11,8 +20,19 @@ import {
 import { enqueueTask } from '@server/infrastructure/tasks/task';
 import { MAIL_STORAGE_WARNING } from './tasks';
 
+interface UsageShard {
+  byteCount?: number;
+  /** Keyed by `getEpochDay` of the files' `createdAt`. */
+  totalsByDay?: Record<string, { fileCount: number; byteCount: number }>;
+}
+
+interface CountedFile {
+  byteCount: number;
+  createdAt?: Date | null;
+}
+
 /** The shards of a distributed counter, so that no document is written for every attachment of a project. */
-const ATTACHMENT_USAGE = defineCollection<{ byteCount: number }>('attachmentUsage');
+const ATTACHMENT_USAGE = defineCollection<UsageShard>('attachmentUsage');
 const SHARD_COUNT = 16;
 
 /** Locks no shard, so concurrent saves can exceed the quota by their own size. */
@@ -44,7 +64,38 @@ export async function requestStorage(projectRef: DocumentRef<Project>, byteCount
   return usage.usedBytes <= usage.quotaBytes;
 }
 
-export function addStorageUsage(transaction: Transaction, projectRef: DocumentRef<Project>, byteDelta: number): void {
+function getEpochDay(instant: Date): number {
+  return Math.floor(instant.getTime() / DAY_MS);
+}
+
+/** The start of a UTC day, so that `totalsByDay` counts exactly the files that were created before it. */
+export function getAgeCutoff(now: Date, olderThanDays: FileAgeDays): Date {
+  return new Date((getEpochDay(now) - olderThanDays) * DAY_MS);
+}
+
+export async function readOldFileTotals(projectRef: DocumentRef<Project>, now: Date): Promise<OldFileTotals[]> {
+  const shards = await readQuery(getCollection(projectRef, ATTACHMENT_USAGE));
+  const dayTotals = shards.flatMap(({ totalsByDay = {} }) => Object.entries(totalsByDay));
+  return FILE_AGES_DAYS.map((olderThanDays) => {
+    const cutoffDay = getEpochDay(getAgeCutoff(now, olderThanDays));
+    const oldTotals = dayTotals.flatMap(([day, totals]) => (Number(day) < cutoffDay ? totals : []));
+    return {
+      olderThanDays,
+      fileCount: oldTotals.reduce((sum, { fileCount }) => sum + fileCount, 0),
+      byteCount: oldTotals.reduce((sum, { byteCount }) => sum + byteCount, 0),
+    };
+  });
+}
+
+/** `sign` is 1 for a saved file, and -1 for a deleted one. */
+export function countStoredFile(
+  transaction: Transaction,
+  projectRef: DocumentRef<Project>,
+  { byteCount, createdAt }: CountedFile,
+  sign: 1 | -1,
+): void {
   const shardRef = getDocumentRef(projectRef, ATTACHMENT_USAGE, String(randomInt(SHARD_COUNT)));
-  transaction.set(shardRef, { byteCount: FieldValue.increment(byteDelta) }, { merge: true });
+  const totals = { fileCount: FieldValue.increment(sign), byteCount: FieldValue.increment(sign * byteCount) };
+  const dayFields = createdAt && { totalsByDay: { [getEpochDay(createdAt)]: totals } };
+  transaction.set(shardRef, { byteCount: totals.byteCount, ...dayFields }, { merge: true });
 }

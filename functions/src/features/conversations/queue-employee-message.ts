@@ -12,11 +12,11 @@ import {
 import { isDeepStrictEqual } from 'node:util';
 import { prepareAttachmentClaim } from '@server/features/attachments/message-attachments';
 import { CONVERSATIONS, MESSAGES } from '@server/infrastructure/firestore/collections';
-import { readDocument, type Stored } from '@server/infrastructure/firestore/read';
+import { readDocument, requireDocument, type Stored } from '@server/infrastructure/firestore/read';
 import { getDocumentRef } from '@server/infrastructure/firestore/references';
 import type { MemberTransaction } from '@server/infrastructure/operations/context';
 import type { Settings } from '@server/infrastructure/settings';
-import { requireConversation } from '@server/shared/require-conversation';
+import { assertConversationAccess } from '@server/shared/require-conversation';
 import { queueOutgoingMessage } from './outbox/queue-outgoing-message';
 import { resolveDeliveryFailures } from './outbox/resolve-delivery-failures';
 import { readFirstUnseenAt } from './read-first-unseen-at';
@@ -114,9 +114,13 @@ export async function queueEmployeeMessage(
   const { conversationId, messageId } = input;
   const conversationRef = getDocumentRef(project.ref, CONVERSATIONS, conversationId);
   const [conversation, storedMessage] = await Promise.all([
-    requireConversation(context, conversationId),
+    requireDocument(conversationRef, transaction),
     readDocument(getDocumentRef(conversationRef, MESSAGES, messageId), transaction),
   ]);
+  // The sender learns that the message left even if a colleague took over after the first response was lost.
+  const isOwnAcceptedMessage =
+    storedMessage?.senderUserId === caller.userId && storedMessage.deliveryState !== 'failed';
+  if (!isOwnAcceptedMessage) assertConversationAccess(caller, conversation);
   if (storedMessage && storedMessage.senderUserId === null) {
     throw new OperationError('invalid_input', `messageId=${messageId} identifies a message that no member sent`);
   }

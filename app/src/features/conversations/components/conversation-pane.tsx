@@ -79,7 +79,9 @@ export const ConversationPane = memo(function ConversationPane({
         <StandingNote note={conversation.customerNote} variant="banner" onPress={openCustomer} />
         <EarlierFailureNotice conversation={conversation} />
         <View style={styles.messagesPane}>
-          <MessageList conversation={conversation} seenSequence={seenSequence} onSeen={setSeenSequence} />
+          <SeenSequenceContext value={seenSequence}>
+            <MessageList conversation={conversation} seenSequence={seenSequence} onSeen={setSeenSequence} />
+          </SeenSequenceContext>
         </View>
         {conversation.status === 'closed' && <NextWaitingNotice currentId={conversation.id} />}
         <SeenSequenceContext value={seenSequence}>

@@ -1,13 +1,10 @@
-import { canReadConversation } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import { hasErrorReason } from '@/infrastructure/api/operation-error';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
-import { useMember } from '@/infrastructure/session/session.hook';
-import { useConversation } from '../hooks/conversation.hook';
+import { useConversation, useIsOutOfScope } from '../hooks/conversation.hook';
 import { ConversationPane } from './conversation-pane';
 import { NextWaitingNotice } from './next-waiting-notice';
 import { RefusedSendNotice } from './refused-send-notice';
@@ -21,13 +18,12 @@ interface ConversationViewProps {
 /** Loads a conversation, and closes it when it leaves the member's inbox scope. */
 export function ConversationView({ conversationId, onBack }: ConversationViewProps): ReactNode {
   const { t } = useTranslation(['conversations', 'navigation']);
-  const member = useMember();
+  const isOutOfScope = useIsOutOfScope(conversationId);
   const query = useConversation(conversationId);
-  if (query.data && canReadConversation(member, query.data)) {
+  if (query.data && !isOutOfScope) {
     return <ConversationPane conversation={query.data} onBack={onBack} />;
   }
 
-  const isOutOfScope = Boolean(query.data) || hasErrorReason(query.error, 'permission_denied');
   return (
     <Screen
       layout="fill"

@@ -1,6 +1,7 @@
-import { hasAccess, type Conversation, type Member, type WithId } from '@tafaddal/domain';
+import { canReadConversation, hasAccess, type Conversation, type Member, type WithId } from '@tafaddal/domain';
 import { useQueryClient } from '@tanstack/react-query';
 import { useCustomerTitle } from '@/features/customers/hooks/customer-labels.hook';
+import { hasErrorReason } from '@/infrastructure/api/operation-error';
 import { useFirebase } from '@/infrastructure/dependencies';
 import { getProjectDocument } from '@/infrastructure/firestore/collections';
 import {
@@ -43,6 +44,12 @@ export function useWaitingConversations(): PagedResult<WithId<Conversation>> {
 
 export function useConversation(conversationId: string): LiveResult<WithId<Conversation> | null> {
   return useLiveDocument(getProjectDocument(useProjectScope(), 'conversations', conversationId));
+}
+
+export function useIsOutOfScope(conversationId: string): boolean {
+  const member = useMember();
+  const { data, error } = useConversation(conversationId);
+  return data ? !canReadConversation(member, data) : hasErrorReason(error, 'permission_denied');
 }
 
 export function useConversationTitle({ customerName, customerPhone, channelKind }: Conversation): string {

@@ -25,3 +25,11 @@ it.each([
   }));
   expect(advanceSeenSequence(messages, visibleIndices, 1)).toBe(expected);
 });
+
+it.each([
+  { name: 'an edit that is not loaded', outOfOrderSequences: [3], expected: 2 },
+  { name: 'a loaded edit that left a gap', outOfOrderSequences: [4], expected: 4 },
+])('advances seenSequence=1 to $expected for $name', ({ outOfOrderSequences, expected }) => {
+  const messages = [{ inboundSequence: 2 }, { inboundSequence: 4 }];
+  expect(advanceSeenSequence(messages, [0, 1], 1, outOfOrderSequences)).toBe(expected);
+});

@@ -3,14 +3,22 @@ import type { Message } from '@tafaddal/domain';
 type SequencedMessage = Pick<Message, 'inboundSequence' | 'editedAt'>;
 
 interface UnseenMessage {
-  index: number;
+  /** Absent if the message is not loaded. */
+  index?: number;
   sequence: number;
 }
 
 /** The customer messages after `seenSequence`, in the order of their arrival. */
-export function listUnseenMessages(messages: SequencedMessage[], seenSequence: number): UnseenMessage[] {
-  return messages
-    .map(({ inboundSequence }, index) => ({ index, sequence: inboundSequence ?? 0 }))
+export function listUnseenMessages(
+  messages: SequencedMessage[],
+  seenSequence: number,
+  outOfOrderSequences: number[] = [],
+): UnseenMessage[] {
+  const loadedMessages = messages.map(({ inboundSequence }, index) => ({ index, sequence: inboundSequence ?? 0 }));
+  const unloadedMessages = outOfOrderSequences
+    .filter((sequence) => !loadedMessages.some((message) => message.sequence === sequence))
+    .map((sequence) => ({ sequence }));
+  return [...loadedMessages, ...unloadedMessages]
     .filter(({ sequence }) => sequence > seenSequence)
     .sort((first, second) => first.sequence - second.sequence);
 }
@@ -23,9 +31,11 @@ export function advanceSeenSequence(
   messages: SequencedMessage[],
   visibleIndices: number[],
   seenSequence: number,
+  outOfOrderSequences?: number[],
 ): number {
   let advancedSequence = seenSequence;
-  for (const { index, sequence } of listUnseenMessages(messages, seenSequence)) {
+  for (const { index, sequence } of listUnseenMessages(messages, seenSequence, outOfOrderSequences)) {
+    if (index === undefined) break;
     const isLate = messages.slice(index).some(({ inboundSequence }) => (inboundSequence ?? Infinity) < sequence);
     const isPassed = index < Math.max(...visibleIndices) && !isLate && !messages[index]?.editedAt;
     if (!isPassed && !visibleIndices.includes(index)) break;

@@ -25,6 +25,7 @@ import type { ProjectTransaction } from '@server/infrastructure/operations/conte
 import type { Settings } from '@server/infrastructure/settings';
 import { applyConversationEvent } from '../apply-conversation-event';
 import { getLastMessageChanges, getLastMessageFields } from '../last-message-fields';
+import { extendOutOfOrderSequences } from './out-of-order-sequences';
 
 const MAX_CLOCK_SKEW_MS = HOUR_MS;
 
@@ -62,7 +63,9 @@ function applyCustomerMessage(
       ...getLastMessageFields(message.id, message),
       recentEcho: null,
     }),
-    ...(!isBeforeLastCustomerMessage(conversation, message) && { lastCustomerMessageAt: sentAt }),
+    ...(isBeforeLastCustomerMessage(conversation, message)
+      ? { outOfOrderSequences: extendOutOfOrderSequences(conversation) }
+      : { lastCustomerMessageAt: sentAt }),
     // A user id replaces a number as the reply address, and never the reverse: a number can pass to a stranger.
     ...(isIdentifiedByNumber({ externalId: conversation.customerExternalId, phone: contact.phone }) && {
       customerExternalId: contact.externalId,

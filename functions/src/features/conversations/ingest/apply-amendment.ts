@@ -12,6 +12,7 @@ import { getLastMessageFields } from '../last-message-fields';
 import { requestAssistantReply } from '../request-assistant-reply';
 import { runConversationTransaction } from '../run-conversation-transaction';
 import { findMessageByExternalId } from './find-message';
+import { extendOutOfOrderSequences } from './out-of-order-sequences';
 
 function getEarlierText({ answeredSequence }: Conversation, { text, earlierText, inboundSequence }: Message): string {
   return (inboundSequence ?? 0) <= answeredSequence ? text : (earlierText ?? text);
@@ -68,7 +69,11 @@ export async function applyAmendment(
         context,
         conversation,
         { ...messageEvent, editedSequence: message.inboundSequence },
-        { ...getLastMessageFields(message.id, amendedMessage), lastMessageAt: max([conversation.lastMessageAt, now]) },
+        {
+          ...getLastMessageFields(message.id, amendedMessage),
+          lastMessageAt: max([conversation.lastMessageAt, now]),
+          outOfOrderSequences: extendOutOfOrderSequences(conversation, message.inboundSequence),
+        },
       );
       transaction.update(message.ref, { inboundSequence: editedConversation.inboundSequence });
       requestAssistantReply(context, editedConversation, {

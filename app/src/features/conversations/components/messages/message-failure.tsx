@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { showErrorToast } from '@/components/ui/toast.store';
 import { useDismissFailuresAction } from '@/features/conversations/hooks/delivery-failures.hook';
+import { SeenSequenceContext } from '@/features/conversations/hooks/seen-sequence.hook';
 import { confirmDiscardSends, getSendFailureText } from '@/features/conversations/services/failed-sends';
 import { retrySend } from '@/features/conversations/services/send-queue.store';
 import type { TimelineEntry } from '@/features/conversations/services/timeline';
@@ -16,6 +17,7 @@ export function MessageFailure({ message, send }: Pick<TimelineEntry, 'message' 
   const { t } = useTranslation(['conversations', 'common']);
   const styles = useStyles();
   const sendMessage = useOperation('sendMessage', { onError: showErrorToast });
+  const lastSeenSequence = use(SeenSequenceContext);
   const { id: messageId, conversationId, text } = message;
   const dismissAction = useDismissFailuresAction(conversationId, (id) => id === messageId);
   const explanation = send?.failureReason
@@ -24,7 +26,8 @@ export function MessageFailure({ message, send }: Pick<TimelineEntry, 'message' 
 
   function retryMessage(): void {
     if (send) return retrySend(messageId);
-    sendMessage.mutate({ conversationId, messageId, text, attachmentIds: message.attachments.map(({ id }) => id) });
+    const attachmentIds = message.attachments.map(({ id }) => id);
+    sendMessage.mutate({ conversationId, messageId, text, attachmentIds, lastSeenSequence });
   }
 
   return (

@@ -62,8 +62,14 @@ export const MessageList = memo(function MessageList({
   const visibleIndices = messages.flatMap(({ id }, index) =>
     viewableIds.includes(id) || (isFollowing && index === messages.length - 1) ? [index] : [],
   );
-  const advancedSequence = advanceSeenSequence(messages, isCovered ? [] : visibleIndices, seenSequence);
-  const unseenIndex = listUnseenMessages(messages, advancedSequence)[0]?.index;
+  const { outOfOrderSequences } = conversation;
+  const advancedSequence = advanceSeenSequence(
+    messages,
+    isCovered ? [] : visibleIndices,
+    seenSequence,
+    outOfOrderSequences,
+  );
+  const unseenIndex = listUnseenMessages(messages, advancedSequence, outOfOrderSequences)[0]?.index;
   const unseenPosition = visibleIndices.some((index) => index > (unseenIndex ?? 0)) ? 'above' : 'below';
   useEffect(() => onSeen(advancedSequence), [advancedSequence, onSeen]);
   // FlashList compares indices, which stay the same when a new message displaces the oldest one of the page.
@@ -109,7 +115,7 @@ export const MessageList = memo(function MessageList({
             <NewMessageMarker
               position={unseenIndex === undefined ? 'unloaded' : unseenPosition}
               isLoading={unseenIndex === undefined && timeline.isLoadingMore}
-              onPress={() =>
+              onSeek={() =>
                 unseenIndex === undefined
                   ? timeline.loadMore()
                   : scrollToIndex(entries.findIndex(({ id }) => id === messages[unseenIndex]?.id))

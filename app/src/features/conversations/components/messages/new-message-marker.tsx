@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAnnouncement } from '@/components/ui/announcement.hook';
 import { Button } from '@/components/ui/button';
@@ -15,15 +15,27 @@ interface NewMessageMarkerProps {
   /** The position of the first unseen message, relative to the viewport. */
   position: 'above' | 'below' | 'unloaded';
   isLoading: boolean;
-  onPress: () => void;
+  /** Loads one page, or scrolls to the message. One press repeats it until the message is loaded. */
+  onSeek: () => void;
 }
 
-export function NewMessageMarker({ position, isLoading, onPress }: NewMessageMarkerProps): ReactNode {
+export function NewMessageMarker({ position, isLoading, onSeek }: NewMessageMarkerProps): ReactNode {
   const { t } = useTranslation('conversations', { keyPrefix: 'messages' });
   const styles = useStyles();
   const isOnline = useIsOnline();
   const isShown = useDebouncedValue(true, DISPLAY_DELAY_MS, false);
   useAnnouncement(isShown ? t('newMessage') : undefined);
+
+  const isSeekingRef = useRef(false);
+  function seekMessage(): void {
+    isSeekingRef.current = position === 'unloaded';
+    onSeek();
+  }
+  const continueSeeking = useEffectEvent(seekMessage);
+  useEffect(() => {
+    if (isSeekingRef.current && !isLoading) continueSeeking();
+  }, [isLoading]);
+
   if (!isShown) return null;
   if (position === 'unloaded' && !isOnline) {
     return <Notice variant="banner" tone="warning" message={t('newMessageOffline')} />;
@@ -35,7 +47,7 @@ export function NewMessageMarker({ position, isLoading, onPress }: NewMessageMar
         icon={position === 'below' ? 'arrow-down' : 'arrow-up'}
         label={t('newMessage')}
         isLoading={isLoading}
-        onPress={onPress}
+        onPress={seekMessage}
         style={styles.newMessageButton}
       />
     </View>
