@@ -11,7 +11,12 @@ const FORMATTING_CHARACTERS = /[*\p{Bidi_Control}]/gu;
 async function listDocuments(query) {
   const { docs } = await query.get();
   return docs
-    .map((snapshot) => ({ ...snapshot.data(), ref: snapshot.ref, createTime: toEpochMs(snapshot.createTime) }))
+    .map((snapshot) => ({
+      ...snapshot.data(),
+      ref: snapshot.ref,
+      createTime: toEpochMs(snapshot.createTime),
+      updateTime: toEpochMs(snapshot.updateTime),
+    }))
     .sort((first, second) => first.createTime - second.createTime);
 }
 

@@ -8,15 +8,16 @@ function listStatusChanges({ versions }) {
     .filter(({ status, previous }) => status !== previous?.status);
 }
 
-/** Neither a failed reply nor what the assistant sends in Waiting is an answer. */
-function listAnswerTimes({ outgoing, versions }) {
+const isFailed = ({ deliveryState }) => deliveryState === 'failed';
+
+/** Omits what the assistant sends in Waiting, which ends no wait. */
+function listReplies({ outgoing, versions }) {
   const isBotAt = (time) => versions.findLast(({ commitTime }) => commitTime <= time).status === 'bot';
-  return outgoing
-    .filter(
-      ({ sender, deliveryState, createTime }) =>
-        deliveryState !== 'failed' && (sender === 'employee' || isBotAt(createTime)),
-    )
-    .map(({ createTime }) => createTime);
+  return outgoing.filter(({ sender, createTime }) => sender === 'employee' || isBotAt(createTime));
+}
+
+function listAnswerTimes(conversation) {
+  return listReplies(conversation).flatMap((reply) => (isFailed(reply) ? [] : reply.createTime));
 }
 
 /** A wait ends with an answer, or when an employee closes or returns the conversation. */
@@ -38,13 +39,12 @@ function listWaits(conversation) {
   }));
 }
 
+/** A queued reply counts as an answer until it fails, which behind a killed worker takes as long as its lease. */
 function getDueTime(conversation, { startTime, endTime }) {
-  // The reply of a killed worker counts until its lease expires, so the wait resumes only then.
-  const resumption = conversation.versions.findLast(
-    ({ answeredSequence, commitTime }, index, versions) =>
-      commitTime < endTime && answeredSequence < versions[index - 1]?.answeredSequence,
-  );
-  return Math.max(startTime + WAIT_THRESHOLD_MS, resumption?.commitTime ?? 0);
+  const failureTimes = listReplies(conversation)
+    .filter((reply) => isFailed(reply) && reply.createTime > startTime && reply.createTime < endTime)
+    .map(({ updateTime }) => updateTime);
+  return Math.max(startTime + WAIT_THRESHOLD_MS, ...failureTimes);
 }
 
 export function* checkWaitAlerts({ conversations, alerts, jobRuns }) {
@@ -69,7 +69,7 @@ export function* checkWaitAlerts({ conversations, alerts, jobRuns }) {
       const oldestMessage = inbound.find(({ createTime }) => createTime > lastAnswerTime);
       const earliestTime = oldestMessage.sentAt.toMillis() - TIMESTAMP_RESOLUTION_MS;
       const waitingSince = versions
-        .findLast(({ commitTime }) => commitTime <= alert.createTime)
+        .findLast(({ commitTime }) => commitTime <= Math.max(alert.createTime, dueTime))
         .waitingSince?.toMillis();
       if (!(waitingSince >= earliestTime && waitingSince <= startTime)) {
         yield `${firstMessage.ref.path} of createTime=${startTime} was alerted with waitingSince=${waitingSince}`;

@@ -1,6 +1,7 @@
 import { getHandledSequence, hasAlertFired, type AnsweredWait, type ConversationState } from './conversation';
 import { getUnansweredSince, setFields, type TransitionStep } from './status-steps';
 
+const MAX_TRACKED_WAIT_COUNT = 10;
 const MAX_TRACKED_REPLY_COUNT = 20;
 
 /** An edit of a message that is still unread adds nothing to `unreadCount`. */
@@ -39,33 +40,44 @@ export function markHandled(sequence: number): TransitionStep {
   return (state) => ({ changes: { handledSequence: Math.max(getHandledSequence(state), sequence) } });
 }
 
-/** Saves the wait that the reply `messageId` ends, or adds a further reply to the saved one. */
+/** Saves the wait that the reply `messageId` ends, or adds a further reply to the last saved one. */
 export function trackReply(messageId: string | undefined, { isTakeover = false } = {}): TransitionStep {
   return (state, { now }) => {
     if (!messageId) return {};
-    const { answeredWait, answeredSequence, handoverReason } = state;
+    const { answeredWaits = [], answeredSequence, handoverReason } = state;
     const unansweredSince = getUnansweredSince(state, now);
     if (unansweredSince) {
       const hasAlerted = hasAlertFired(state);
       const wait = { unansweredSince, answeredSequence, handoverReason, isTakeover, hasAlerted, replyIds: [messageId] };
-      return { changes: { answeredWait: wait } };
+      return { changes: { answeredWaits: [...answeredWaits, wait].slice(-MAX_TRACKED_WAIT_COUNT) } };
     }
-    if (!answeredWait || answeredWait.replyIds.length >= MAX_TRACKED_REPLY_COUNT) return {};
-    return { changes: { answeredWait: { ...answeredWait, replyIds: [...answeredWait.replyIds, messageId] } } };
+    const lastWait = answeredWaits.at(-1);
+    if (!lastWait || lastWait.replyIds.length >= MAX_TRACKED_REPLY_COUNT) return {};
+    const replyIds = [...lastWait.replyIds, messageId];
+    return { changes: { answeredWaits: [...answeredWaits.slice(0, -1), { ...lastWait, replyIds }] } };
   };
 }
 
-export function untrackReply(messageId: string): TransitionStep {
-  return ({ answeredWait }) => {
-    if (!answeredWait) return {};
-    const replyIds = answeredWait.replyIds.filter((replyId) => replyId !== messageId);
-    return { changes: { answeredWait: replyIds.length > 0 ? { ...answeredWait, replyIds } : null } };
-  };
+/** Without `revokedIds`, a wait stays answered if it or a later one still has a reply. */
+function partitionWaits(
+  { answeredWaits = [] }: ConversationState,
+  revokedIds: string[],
+): { answeredWaits: AnsweredWait[]; revokedWaits: AnsweredWait[] } {
+  const waits = answeredWaits.map((wait) => ({
+    ...wait,
+    replyIds: wait.replyIds.filter((replyId) => !revokedIds.includes(replyId)),
+  }));
+  const answeredCount = waits.findLastIndex(({ replyIds }) => replyIds.length > 0) + 1;
+  return { answeredWaits: waits.slice(0, answeredCount), revokedWaits: waits.slice(answeredCount) };
 }
 
-/** Returns the saved wait if no reply other than `revokedIds` ended it. */
-export function findResumableWait({ answeredWait }: ConversationState, revokedIds: string[]): AnsweredWait | null {
-  return answeredWait?.replyIds.every((replyId) => revokedIds.includes(replyId)) ? answeredWait : null;
+export function untrackReplies(revokedIds: string[]): TransitionStep {
+  return (state) => ({ changes: { answeredWaits: partitionWaits(state, revokedIds).answeredWaits } });
+}
+
+/** Returns the oldest saved wait after which no reply other than `revokedIds` remains. */
+export function findResumableWait(state: ConversationState, revokedIds: string[]): AnsweredWait | null {
+  return partitionWaits(state, revokedIds).revokedWaits[0] ?? null;
 }
 
 export function resumeWait(wait: AnsweredWait | null): TransitionStep {
@@ -77,7 +89,6 @@ export function resumeWait(wait: AnsweredWait | null): TransitionStep {
     handoverReason,
     needsPersonSince: unansweredSince,
     replyDueAt: null,
-    answeredWait: null,
   });
 }
 

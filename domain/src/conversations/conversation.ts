@@ -6,7 +6,7 @@ import type { MessageContentType, MessageSender } from './message';
 
 export type ConversationStatus = 'bot' | 'waiting' | 'assigned' | 'closed';
 
-/** A wait that a reply ended. It resumes if all of `replyIds` fail. */
+/** A wait that a reply ended. It resumes if all of `replyIds`, and all later replies, fail. */
 export interface AnsweredWait {
   unansweredSince: Date;
   answeredSequence: number;
@@ -51,7 +51,8 @@ export interface ConversationState {
   handledSequence?: number;
   /** When the oldest unanswered customer message arrived. Changes of status and assignee keep it. */
   unansweredSince?: Date | null;
-  answeredWait?: AnsweredWait | null;
+  /** The latest ones, oldest first. */
+  answeredWaits?: AnsweredWait[];
   /** The number of assistant answers since the conversation last entered `bot`. */
   assistantAnswerCount: number;
   /** When an unanswered `bot` or `assigned` conversation moves to `waiting`. */

@@ -50,7 +50,7 @@ export function openIfClosed(openedBy: ConversationState['openedBy']): Transitio
           .filter(({ isBeforeReopening }) => !isBeforeReopening)
           .map((response) => ({ ...response, isBeforeReopening: true })),
         hasStaffReply: false,
-        answeredWait: null,
+        answeredWaits: [],
       },
       analyticsEvents: [{ type: 'conversation_opened', occurredAt: now }],
     };
@@ -90,8 +90,8 @@ export function enterWaiting(reason: HandoverReason): TransitionStep {
   };
 }
 
-/** Moves the timer and a pending alert to the message that is still unanswered, if any. */
-export const shortenWait: TransitionStep = ({ waitingSince, alertDueAt, unansweredSince = null }, context) => {
+/** Moves the timer and a pending alert to the oldest unanswered message, if any. */
+export const moveWaitStart: TransitionStep = ({ waitingSince, alertDueAt, unansweredSince = null }, context) => {
   if (!waitingSince) return {};
   return {
     changes: {

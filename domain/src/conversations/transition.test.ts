@@ -214,6 +214,26 @@ describe('a failed reply', () => {
       RESUMED_WAIT,
     ],
     [
+      'resumes the first of two waits whose replies both fail',
+      [MESSAGE, REPLY, MESSAGE, SECOND_REPLY, SUPERSEDED_FAILURE, SECOND_FAILURE],
+      RESUMED_WAIT,
+    ],
+    [
+      'resumes it if they fail in reverse order',
+      [MESSAGE, REPLY, MESSAGE, SECOND_REPLY, SECOND_FAILURE, SUPERSEDED_FAILURE],
+      RESUMED_WAIT,
+    ],
+    [
+      'resumes it if the first failure stops a second assistant answer',
+      [MESSAGE, ANSWER, MESSAGE, { ...ANSWER, answeredSequence: 2, messageId: 'second' }, FAILURE, SECOND_FAILURE],
+      RESUMED_WAIT,
+    ],
+    [
+      'extends a later wait back to the message that it answered',
+      [MESSAGE, ANSWER, MESSAGE, HANDOVER, SUPERSEDED_FAILURE],
+      { ...RESUMED_WAIT, handoverReason: 'customer_request' },
+    ],
+    [
       'resumes an overdue wait of an assignee',
       [MESSAGE, HANDOVER, ...TEN_MINUTES, ASSIGN, REPLY, FAILURE],
       RESUMED_WAIT,

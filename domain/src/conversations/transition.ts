@@ -10,7 +10,7 @@ import {
   revokeAnswer,
   suppressRepeatedAlert,
   trackReply,
-  untrackReply,
+  untrackReplies,
 } from './answer-steps';
 import {
   getHandledSequence,
@@ -30,12 +30,12 @@ import {
   enterBot,
   enterClosed,
   enterWaiting,
+  moveWaitStart,
   NO_DEADLINES,
   openIfClosed,
   requirePerson,
   scheduleDeadline,
   setFields,
-  shortenWait,
   type Transition,
   type TransitionContext,
   type TransitionStep,
@@ -117,7 +117,7 @@ export type ConversationEvent =
 /** Undoes what `echo` did as a reply, unless an employee has acted since, and then takes the customer's message. */
 function selectRetractionSteps(state: ConversationState, echo: RecentEcho, route: TransitionStep): TransitionStep[] {
   const wait = findResumableWait(state, echo.messageIds);
-  const steps = [resumeWait(wait), countCustomerMessage(), restoreUnreadCount];
+  const steps = [untrackReplies(echo.messageIds), resumeWait(wait), countCustomerMessage(), restoreUnreadCount];
   if (state.assigneeId || echo.previousStatus === 'assigned') return [...steps, requirePerson, scheduleDeadline];
   return [
     ...steps,
@@ -167,9 +167,14 @@ function selectReplyFailedSteps(
   const { status } = state;
   const wait = findResumableWait(state, [messageId]);
   const isAlreadyWaiting = status === 'waiting' && !isIdleInWaiting(state);
-  if (isAlreadyWaiting || (isSuperseded && (!wait || status === 'closed'))) return [untrackReply(messageId)];
+  const untrackReply = untrackReplies([messageId]);
+  if (isAlreadyWaiting && wait) {
+    const handoverReason = wait.handoverReason === 'urgent' ? 'urgent' : state.handoverReason;
+    return [untrackReply, resumeWait({ ...wait, handoverReason }), moveWaitStart];
+  }
+  if (isAlreadyWaiting || (isSuperseded && (!wait || status === 'closed'))) return [untrackReply];
 
-  const steps = [untrackReply(messageId), openIfClosed('employee'), revokeAnswer, resumeWait(wait)];
+  const steps = [untrackReply, openIfClosed('employee'), revokeAnswer, resumeWait(wait)];
   if (status === 'bot') steps.push(restoreUnreadCount);
   const losesAssignee = wait && (wait.isTakeover || addThreshold(wait.unansweredSince, context) <= context.now);
   if (status === 'assigned' && !losesAssignee) return [...steps, scheduleDeadline];
@@ -209,7 +214,7 @@ function selectSteps(state: ConversationState, event: ConversationEvent, context
     case 'reply_failed':
       return [revokeResponse(event.messageId), ...selectReplyFailedSteps(state, event, context)];
     case 'reply_confirmed':
-      return [markAnswered(event.answeredSequence, event.firstUnseenAt), shortenWait, scheduleDeadline];
+      return [markAnswered(event.answeredSequence, event.firstUnseenAt), moveWaitStart, scheduleDeadline];
     case 'block':
       return [enterBlocked(event.userId)];
     case 'unblock':
