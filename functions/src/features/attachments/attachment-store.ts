@@ -1,6 +1,7 @@
 import { OperationError, type Project } from '@tafaddal/domain';
 import { GrpcStatus, type Transaction } from 'firebase-admin/firestore';
 import { createHash } from 'node:crypto';
+import { getParentProjectRef } from '@server/infrastructure/firestore/collections';
 import { hasGrpcStatus } from '@server/infrastructure/firestore/grpc-status';
 import { readDocument, requireDocument, type Stored } from '@server/infrastructure/firestore/read';
 import { defineCollection, getDocumentRef, type DocumentRef } from '@server/infrastructure/firestore/references';
@@ -56,6 +57,14 @@ export interface AttachmentStore {
 function getChunkRefs(ref: DocumentRef<AttachmentRecord>, byteCount: number): DocumentRef<Chunk>[] {
   const length = Math.ceil(byteCount / CHUNK_BYTES);
   return Array.from({ length }, (_value, index) => getDocumentRef(ref, CHUNKS, String(index)));
+}
+
+/** Changes `createdAt`, and moves the file to that day's storage totals. */
+export function setAttachmentDate(transaction: Transaction, record: Stored<AttachmentRecord>, createdAt: Date | null): void {
+  const projectRef = getParentProjectRef(record.ref);
+  transaction.update(record.ref, { createdAt });
+  countStoredFile(transaction, projectRef, record, -1);
+  countStoredFile(transaction, projectRef, { ...record, createdAt }, 1);
 }
 
 export function getAttachmentStore(projectRef: DocumentRef<Project>): AttachmentStore {

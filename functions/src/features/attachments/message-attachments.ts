@@ -37,7 +37,7 @@ export function createInboundAttachments(
 export async function prepareAttachmentClaim(
   context: MemberTransaction & { settings: Settings },
   { conversationId, messageId, attachmentIds = [] }: MessageKey & { attachmentIds?: string[] },
-): Promise<{ attachments: Attachment[]; claimAttachments(): void }> {
+): Promise<{ records: Stored<AttachmentRecord>[]; attachments: Attachment[]; claimAttachments(): void }> {
   const { project, caller, transaction } = context;
   const store = getAttachmentStore(project.ref);
   const records = await Promise.all(
@@ -52,6 +52,7 @@ export async function prepareAttachmentClaim(
     }
   }
   return {
+    records,
     attachments: records.map(({ id, mime, fileName, durationSeconds }) => ({
       id,
       url: getAttachmentUrl(context.settings, { projectId: project.id, conversationId, attachmentId: id }),

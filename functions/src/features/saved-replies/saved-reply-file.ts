@@ -1,5 +1,5 @@
 import { DAY_MS, SAVED_REPLY_SCOPE, type Attachment } from '@tafaddal/domain';
-import { ATTACHMENTS } from '@server/features/attachments/attachment-store';
+import { ATTACHMENTS, setAttachmentDate } from '@server/features/attachments/attachment-store';
 import { prepareAttachmentClaim } from '@server/features/attachments/message-attachments';
 import { DELETE_ATTACHMENT } from '@server/features/attachments/tasks';
 import { getDocumentRef } from '@server/infrastructure/firestore/references';
@@ -25,7 +25,7 @@ export async function prepareFileReplacement(
   storedAttachment: Attachment | null,
 ): Promise<{ attachment: Attachment | null; replaceFile?(): void }> {
   if (attachmentId === storedAttachment?.id) return { attachment: storedAttachment };
-  const { attachments, claimAttachments } = await prepareAttachmentClaim(context, {
+  const { records, attachments, claimAttachments } = await prepareAttachmentClaim(context, {
     conversationId: SAVED_REPLY_SCOPE,
     messageId: savedReplyId,
     attachmentIds: attachmentId ? [attachmentId] : [],
@@ -34,9 +34,8 @@ export async function prepareFileReplacement(
     attachment: attachments[0] ?? null,
     replaceFile() {
       releaseFile(context, storedAttachment);
-      if (!attachmentId) return;
       claimAttachments();
-      context.transaction.update(getDocumentRef(context.project.ref, ATTACHMENTS, attachmentId), { createdAt: null });
+      for (const record of records) setAttachmentDate(context.transaction, record, null);
     },
   };
 }

@@ -1,8 +1,7 @@
 import { LIMITS } from '@tafaddal/domain';
 import { FieldPath } from 'firebase-admin/firestore';
-import { ATTACHMENTS } from '@server/features/attachments/attachment-store';
+import { ATTACHMENTS, setAttachmentDate } from '@server/features/attachments/attachment-store';
 import { readAttachmentMessage } from '@server/features/attachments/message-attachments';
-import { countStoredFile } from '@server/features/attachments/storage-quota';
 import { getCollection } from '@server/infrastructure/firestore/references';
 import { defineMigrationStep } from '../migration-step';
 
@@ -18,12 +17,8 @@ export const dateAttachments = defineMigrationStep({
   name: 'Date the stored files',
   createQuery: ({ project }) => getCollection(project.ref, ATTACHMENTS),
   isOutdated: ({ createdAt }) => createdAt === undefined,
-  async migrateDocument({ transaction, project, now }, record) {
+  async migrateDocument({ transaction, now }, record) {
     const message = await readAttachmentMessage(record, transaction);
-    const createdAt = message?.sentAt ?? now;
-    transaction.update(record.ref, { createdAt });
-    // The file is in the project's total already, but in no day's.
-    countStoredFile(transaction, project.ref, record, -1);
-    countStoredFile(transaction, project.ref, { ...record, createdAt }, 1);
+    setAttachmentDate(transaction, record, message?.sentAt ?? now);
   },
 });
