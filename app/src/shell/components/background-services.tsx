@@ -4,6 +4,7 @@ import { UnreadTitle } from '@/features/alerts/components/unread-title';
 import { WaitAlerts } from '@/features/alerts/components/wait-alerts';
 import { usePushRegistration } from '@/features/alerts/hooks/device-notifications.hook';
 import { useIncomingNotifications } from '@/features/alerts/hooks/incoming-notifications.hook';
+import { FailedSendWatchers } from '@/features/conversations/components/failed-send-watchers';
 import { useErasureCleanup } from '@/features/conversations/hooks/erasure-cleanup.hook';
 import { useSendQueue } from '@/features/conversations/hooks/send-queue.hook';
 import { deleteAllLocalFiles } from '@/features/conversations/services/local-files';
@@ -23,6 +24,7 @@ export function BackgroundServices(): ReactNode {
     canOpenWaiting && (
       <>
         <UnreadTitle />
+        <FailedSendWatchers />
         {isNotificationEnabled(notificationSettings, 'waitAlerts') && <WaitAlerts />}
       </>
     )

@@ -1,5 +1,5 @@
 import { getMediaType, isolateText } from '@tafaddal/domain';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { Button } from '@/components/ui/button';
 import { copyText } from '@/components/ui/copy-text';
@@ -8,15 +8,20 @@ import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useProject } from '@/infrastructure/session/session.hook';
-import { useIsOutOfScope } from '../hooks/conversation.hook';
 import { confirmDiscardSends } from '../services/failed-sends';
-import { updateSend, type QueuedSend } from '../services/send-queue';
 import { useSendQueueStore } from '../services/send-queue.store';
 import { useStyles } from './refused-send-notice.styles';
 
-function RefusedSendBanner({ refusedSends }: { refusedSends: QueuedSend[] }): ReactNode {
+/** Shows the sends whose conversation the member can no longer open, one conversation at a time. */
+export function RefusedSendNotice(): ReactNode {
   const { t } = useTranslation(['conversations', 'common']);
   const styles = useStyles();
+  const projectId = useProject().id;
+  const refusedSends = useSendQueueStore(
+    useShallow(({ sends }) =>
+      sends.filter((send) => send.projectId === projectId && send.failureReason === 'permission_denied'),
+    ),
+  );
   if (!refusedSends[0]) return null;
 
   const { conversationId, customerName } = refusedSends[0];
@@ -50,29 +55,5 @@ function RefusedSendBanner({ refusedSends }: { refusedSends: QueuedSend[] }): Re
         />
       </Row>
     </Notice>
-  );
-}
-
-/** A send that failed for another reason has no other place on screen once its conversation leaves the scope. */
-function ScopeWatcher({ messageId, conversationId }: QueuedSend): null {
-  const isOutOfScope = useIsOutOfScope(conversationId);
-  useEffect(() => {
-    if (isOutOfScope) updateSend(useSendQueueStore, messageId, { failureReason: 'permission_denied' });
-  }, [isOutOfScope, messageId]);
-  return null;
-}
-
-/** Shows the sends whose conversation the member can no longer open, one conversation at a time. */
-export function RefusedSendNotice(): ReactNode {
-  const projectId = useProject().id;
-  const failedSends = useSendQueueStore(
-    useShallow(({ sends }) => sends.filter((send) => send.projectId === projectId && send.state === 'failed')),
-  );
-  const isRefused = (send: QueuedSend): boolean => send.failureReason === 'permission_denied';
-  return (
-    <>
-      {failedSends.map((send) => !isRefused(send) && <ScopeWatcher key={send.messageId} {...send} />)}
-      <RefusedSendBanner refusedSends={failedSends.filter(isRefused)} />
-    </>
   );
 }
