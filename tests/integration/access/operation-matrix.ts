@@ -152,7 +152,7 @@ export const OPERATION_MATRIX: OperationRow[] = [
     allowed: SETTINGS.filter((principal) => WHOLE_INBOX.includes(principal)),
     createInput: ({ ids: { conversationId, messageId } }) => ({ conversationId, messageId }),
   },
-  { name: 'saveCatalogItem', allowed: SETTINGS, createInput: withId('catalogItemId', { name: 'كنافة', price: 6 }) },
+  { name: 'saveCatalogItem', allowed: SETTINGS, createInput: withId('catalogItemId', { name: 'هريسة', price: 6 }) },
   { name: 'setCatalogItemAvailability', allowed: SETTINGS, createInput: withId('catalogItemId', { available: false }) },
   { name: 'deleteCatalogItem', allowed: SETTINGS, createInput: withId('catalogItemId') },
   {
