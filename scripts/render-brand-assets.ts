@@ -1,7 +1,8 @@
-// Renders app/assets/brand-mark.svg to the PNG files that app.config.ts and app/public name.
+// Renders app/assets/brand-mark.svg to the PNG files that app.config.ts and app/public name, and copies the
+// brand colour to the web app's manifest.
 import { chromium } from '@playwright/test';
 import { lightColors } from '@tafaddal/domain';
-import { readFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { getLaunchOptions } from '../dev/harness/chromium';
 import { ROOT_DIRECTORY } from '../dev/paths';
@@ -22,7 +23,14 @@ const IMAGES = [
   { name: 'public/icons/badge', size: 96, markScale: 1, background: 'none', radius: 0 },
 ];
 
+async function updateManifestColors(): Promise<void> {
+  const manifestFile = path.join(APP_DIRECTORY, 'public', 'manifest.json');
+  const manifest = await readFile(manifestFile, 'utf8');
+  await writeFile(manifestFile, manifest.replace(/(?<=_color": ")[^"]+/g, lightColors.brand));
+}
+
 runMain(async () => {
+  await updateManifestColors();
   const mark = await readFile(path.join(APP_DIRECTORY, 'assets', 'brand-mark.svg'), 'utf8');
   const browser = await chromium.launch(getLaunchOptions());
   for (const { name, size, markScale, background, radius } of IMAGES) {
