@@ -29,6 +29,15 @@ function listEndTimes(conversation) {
   return [...listAnswerTimes(conversation), ...decisions.map(({ commitTime }) => commitTime)];
 }
 
+/** The end times after which no wait resumes: each answer, and each close that no earlier reply's failure reverted. */
+function listFinalEndTimes(conversation) {
+  const failedReplies = listReplies(conversation).filter(isFailed);
+  const closeTimes = listStatusChanges(conversation)
+    .flatMap(({ status, commitTime }) => (status === 'closed' ? commitTime : []))
+    .filter((time) => !failedReplies.some(({ createTime, updateTime }) => createTime < time && updateTime > time));
+  return [...listAnswerTimes(conversation), ...closeTimes];
+}
+
 /** Groups the customer's messages by the time at which their wait ended, which is `Infinity` if it has not. */
 function listWaits(conversation) {
   const endTimes = listEndTimes(conversation);
@@ -64,9 +73,8 @@ export function* checkWaitAlerts({ conversations, alerts, jobRuns }) {
         yield `${firstMessage.ref.path} was unanswered past the threshold without an alert`;
         continue;
       }
-      // A wait can outlast a close or a return, as when the reply before it fails, but never an answer.
-      const lastAnswerTime = listAnswerTimes(conversation).findLast((time) => time < startTime) ?? 0;
-      const oldestMessage = inbound.find(({ createTime }) => createTime > lastAnswerTime);
+      const lastEndTime = Math.max(0, ...listFinalEndTimes(conversation).filter((time) => time < startTime));
+      const oldestMessage = inbound.find(({ createTime }) => createTime > lastEndTime);
       const earliestTime = oldestMessage.sentAt.toMillis() - TIMESTAMP_RESOLUTION_MS;
       const waitingSince = versions
         .findLast(({ commitTime }) => commitTime <= Math.max(alert.createTime, dueTime))
