@@ -53,6 +53,7 @@ it.each(['whatsapp', 'messenger', 'instagram'])(
     else await owner.call('deleteOldAttachments', { olderThanDays: 30 });
     await server.runTasks();
     expect(await project.readDocument(`attachments/${kind}-copy`)).toBeUndefined();
+    expect((await owner.call('getStorageUsage')).oldFiles.at(-1)).toMatchObject({ olderThanDays: 30, fileCount: 0 });
     expect(await (await client.download(client.getUrl(SAVED_REPLY_SCOPE, `${kind}-menu`))).text()).toBe(PDF.toString());
   },
 );

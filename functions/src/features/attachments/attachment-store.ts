@@ -60,7 +60,11 @@ function getChunkRefs(ref: DocumentRef<AttachmentRecord>, byteCount: number): Do
 }
 
 /** Changes `createdAt`, and moves the file to that day's storage totals. */
-export function setAttachmentDate(transaction: Transaction, record: Stored<AttachmentRecord>, createdAt: Date | null): void {
+export function setAttachmentDate(
+  transaction: Transaction,
+  record: Stored<AttachmentRecord>,
+  createdAt: Date | null,
+): void {
   const projectRef = getParentProjectRef(record.ref);
   transaction.update(record.ref, { createdAt });
   countStoredFile(transaction, projectRef, record, -1);
@@ -131,9 +135,10 @@ export function getAttachmentStore(projectRef: DocumentRef<Project>): Attachment
       // Deleted documents count towards a transaction's 10 MiB, which a file may exceed.
       await Promise.all(getChunkRefs(ref, record.byteCount).map((chunkRef) => chunkRef.delete()));
       await db.runTransaction(async (transaction) => {
-        if (!(await readDocument(ref, transaction))?.isDeleting) return;
+        const currentRecord = await readDocument(ref, transaction);
+        if (!currentRecord?.isDeleting) return;
         transaction.delete(ref);
-        countStoredFile(transaction, projectRef, record, -1);
+        countStoredFile(transaction, projectRef, currentRecord, -1);
       });
     },
   };
