@@ -10,7 +10,7 @@ const SERVER_LAYERS = [
   ['features/catalog', 'features/customers', 'features/knowledge', 'features/saved-replies'],
   ['features/conversations', 'features/imports'],
   ['features/alerts', 'features/appointments', 'features/consent', 'features/orders', 'features/webchat'],
-  ['features/auto-reply', 'features/team'],
+  ['features/auto-reply', 'features/notices', 'features/team'],
   ['features/assistant', 'features/erasure', 'features/lifecycle', 'features/meta-webhook'],
   ['migration'],
 ];
@@ -26,6 +26,7 @@ const APP_LAYERS = [
     'features/customers',
     'features/imports',
   ],
+  ['features/notices'],
   ['features/catalog', 'features/channels', 'features/knowledge', 'features/saved-replies', 'features/team'],
   ['features/projects'],
   ['features/appointments', 'features/orders'],

@@ -110,6 +110,11 @@ service cloud.firestore {
           allow read: if canReadAllConversations() || isInInboxScope(getConversation(conversationId));
         }
 
+        // A draft's id is the permission of its record, which its prices and free slots require.
+        match /recordDrafts/{permission} {
+          allow get: if hasPermission(permission) && (canReadAllConversations() || isInInboxScope(getConversation(conversationId)));
+        }
+
         match /messages/{messageId} {
           allow read: if canReadAllConversations() || isInInboxScope(getConversation(conversationId));
         }

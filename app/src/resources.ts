@@ -24,6 +24,8 @@ import { importsAr } from './features/imports/translations/imports.ar';
 import { importsEn } from './features/imports/translations/imports.en';
 import { knowledgeAr } from './features/knowledge/translations/knowledge.ar';
 import { knowledgeEn } from './features/knowledge/translations/knowledge.en';
+import { noticesAr } from './features/notices/translations/notices.ar';
+import { noticesEn } from './features/notices/translations/notices.en';
 import { ordersAr } from './features/orders/translations/orders.ar';
 import { ordersEn } from './features/orders/translations/orders.en';
 import { projectsAr } from './features/projects/translations/projects.ar';
@@ -55,6 +57,7 @@ const en = {
   imports: importsEn,
   knowledge: knowledgeEn,
   navigation: navigationEn,
+  notices: noticesEn,
   orders: ordersEn,
   projects: projectsEn,
   savedReplies: savedRepliesEn,
@@ -78,6 +81,7 @@ const ar = {
   imports: importsAr,
   knowledge: knowledgeAr,
   navigation: navigationAr,
+  notices: noticesAr,
   orders: ordersAr,
   projects: projectsAr,
   savedReplies: savedRepliesAr,

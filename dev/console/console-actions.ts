@@ -1,6 +1,6 @@
 import type { MetaChannelKind } from '@tafaddal/domain';
 import type { ScriptedAiResponse } from '../fakes/ai/ai-service';
-import type { CustomerMessage, MetaAccount, MetaCustomer, SentMessage } from '../fakes/graph/graph-store';
+import type { CustomerMessage, MetaAccount, MetaCustomer, MetaTemplate, SentMessage } from '../fakes/graph/graph-store';
 import type { ScriptedGraphResponse } from '../fakes/graph/scripted-response';
 import type { CustomerContent } from '../fakes/graph/webhook-sender';
 import type { PushNotification } from '../fakes/push-gateway';
@@ -78,6 +78,10 @@ export class ConsoleActions {
 
   listSentMessages(customerId?: string): SentMessage[] {
     return this.#fakes.graphApi.sentMessages.filter((message) => !customerId || message.customerId === customerId);
+  }
+
+  setTemplateStatus(accountId: string, status: MetaTemplate['status']): void {
+    this.#fakes.graphApi.setTemplateStatus(accountId, status);
   }
 
   markRead(customerId: string): Promise<void> {

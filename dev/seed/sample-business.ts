@@ -1,6 +1,7 @@
 import type {
   CatalogItemFields,
   ChannelKind,
+  DraftRequest,
   HandoverReason,
   MessageLocation,
   Order,
@@ -16,7 +17,7 @@ import type { TestUserId } from './test-logins';
 export type SampleStep =
   | { type: 'customer'; text: string; media?: 'photo' | 'voice'; location?: MessageLocation }
   | { type: 'answer'; choices: Partial<ReplyPlan> }
-  | { type: 'handover'; reason: HandoverReason }
+  | { type: 'handover'; reason: HandoverReason; draft?: DraftRequest }
   | { type: 'employee'; userId: TestUserId; text: string; linkTitle?: string }
   | { type: 'note'; userId: TestUserId; text: string }
   | { type: 'close' };

@@ -8,12 +8,14 @@ import {
   transitionConversation,
 } from '@tafaddal/domain';
 import { appendAnalyticsEvent } from '@tafaddal/functions/src/features/analytics/append-analytics-event';
+import { storeRecordDraft } from '@tafaddal/functions/src/features/auto-reply/draft/store-record-draft';
 import { getConversationRef } from '@tafaddal/functions/src/features/conversations/conversation-ref';
 import { getLastMessageChanges } from '@tafaddal/functions/src/features/conversations/last-message-fields';
 import { getConversationCopies } from '@tafaddal/functions/src/features/customers/customer-conversations';
 import { getIdentityRef } from '@tafaddal/functions/src/features/customers/identities';
 import { ACTIVITIES } from '@tafaddal/functions/src/infrastructure/firestore/collections';
 import { getDocumentRef } from '@tafaddal/functions/src/infrastructure/firestore/references';
+import type { ProjectTransaction } from '@tafaddal/functions/src/infrastructure/operations/context';
 import type { SampleConversation, SampleStep } from './sample-business';
 import type { SeedContext } from './seed-context';
 import { seedMessage } from './seed-message';
@@ -92,4 +94,18 @@ export function seedConversation(context: SeedContext, sample: SampleConversatio
     ...getConversationCopies({ name, phone, note: sample.note }),
     customerExternalId,
   });
+}
+
+/** Follows the commit of the conversation and of the appointments, among which it finds the free slots. */
+export async function seedRecordDraft(
+  context: ProjectTransaction,
+  { id: customerId, kind, steps }: SampleConversation,
+): Promise<void> {
+  const lastStep = steps.at(-1);
+  if (lastStep?.type !== 'handover' || !lastStep.draft) return;
+  const ref = getConversationRef(context.project.ref, { channelId: kind, customerId });
+  const sequence = steps.filter(({ type }) => type === 'customer').length;
+  const turn = { firstSequence: sequence, lastSequence: sequence };
+  const fields = await storeRecordDraft(context, { ref, customerId }, lastStep.draft, turn);
+  if (fields) context.transaction.update(ref, fields);
 }

@@ -8,7 +8,7 @@ import type { SampleBusiness } from './sample-business';
 import { seedAnalytics } from './seed-analytics';
 import { seedAppointments } from './seed-appointments';
 import { createSeedServer, type SeedContext, type SeedServer, type SeedTarget } from './seed-context';
-import { seedConversation } from './seed-conversation';
+import { seedConversation, seedRecordDraft } from './seed-conversation';
 import { seedCustomers } from './seed-customers';
 import { seedOrders } from './seed-orders';
 import { seedProject } from './seed-project';
@@ -34,6 +34,11 @@ async function seedBusiness(server: SeedServer, business: SampleBusiness): Promi
     if (business.type === 'shop') seedOrders(context);
     else seedAppointments(context);
     seedAnalytics(context);
+  });
+  await server.db.runTransaction(async (transaction) => {
+    for (const sample of business.conversations) {
+      await seedRecordDraft({ project, transaction, now: new Date() }, sample);
+    }
   });
 }
 

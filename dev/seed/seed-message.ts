@@ -73,7 +73,7 @@ function getMessageFields(
     case 'answer':
       return composeMessage(context, step.choices);
     case 'handover':
-      return composeMessage(context, { handoverReason: step.reason });
+      return composeMessage(context, { handoverReason: step.reason, draft: step.draft ?? null });
     case 'employee': {
       const url = findFirstLink(step.text);
       const linkPreview = url && step.linkTitle ? { url, title: step.linkTitle, image: null } : null;

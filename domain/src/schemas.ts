@@ -12,6 +12,7 @@ export * from './conversations/operations';
 export * from './customers/operations';
 export * from './imports/operations';
 export * from './knowledge/operations';
+export * from './notices/operations';
 export * from './operations/definition';
 export * from './operations/fields';
 export * from './operations/table';

@@ -16,6 +16,7 @@ import { knowledgeFeature } from './features/knowledge/feature';
 import { lifecycleFeature } from './features/lifecycle/feature';
 import { linkPreviewsFeature } from './features/link-previews/feature';
 import { metaWebhookFeature } from './features/meta-webhook/feature';
+import { noticesFeature } from './features/notices/feature';
 import { ordersFeature } from './features/orders/feature';
 import { projectsFeature } from './features/projects/feature';
 import { savedRepliesFeature } from './features/saved-replies/feature';
@@ -43,6 +44,7 @@ const FEATURES: Feature[] = [
   lifecycleFeature,
   linkPreviewsFeature,
   metaWebhookFeature,
+  noticesFeature,
   ordersFeature,
   projectsFeature,
   savedRepliesFeature,

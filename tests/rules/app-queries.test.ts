@@ -6,8 +6,13 @@ import {
   getAppointmentsQuery,
   getAppointmentsSinceQuery,
   getCustomerAppointmentsQuery,
+  getNextAppointmentQuery,
 } from '@tafaddal/app/src/features/appointments/services/appointments.service';
 import { getCatalogItemsQuery } from '@tafaddal/app/src/features/catalog/services/catalog.service';
+import {
+  getDraftMessagesQuery,
+  getRecordDraftReference,
+} from '@tafaddal/app/src/features/conversations/services/record-draft.service';
 import { getSavedRepliesQuery } from '@tafaddal/app/src/features/saved-replies/services/saved-replies.service';
 import { getAiRequestsQuery } from '@tafaddal/app/src/features/consent/services/ai-requests.service';
 import {
@@ -27,6 +32,7 @@ import { getFaqEntriesQuery } from '@tafaddal/app/src/features/knowledge/service
 import { getViewFilter, VIEW_STATUSES } from '@tafaddal/app/src/features/orders/services/order-views';
 import {
   getCustomerOrdersQuery,
+  getOpenOrderQuery,
   getOrderSearchQuery,
   getOrdersQuery,
   getSharedLocationQuery,
@@ -52,6 +58,7 @@ import {
   INBOX,
   MEMBERS,
   ORDERS,
+  selectWithOrders,
   SETTINGS,
   TEAM,
   WHOLE_INBOX,
@@ -103,6 +110,8 @@ const QUERY_MATRIX = [
   [getNewestCustomersQuery, '', withScope(), ALL_CUSTOMERS],
   [getLatestConversationsQuery, '', withMember, ANY_INBOX],
   [getCustomerConversationsQuery, '', withFilter('customer'), ANY_INBOX],
+  [getDraftMessagesQuery, '', withScope('waiting', 1), INBOX],
+  [getRecordDraftReference, '', withScope('waiting', 'orders'), selectWithOrders(INBOX)],
   [getSharedLocationQuery, '', withScope('waiting'), INBOX],
   [getRecentAlertsQuery, '', withMember, ANY_INBOX],
   [getRecentNotificationsQuery, '', withUser('onlyInbox'), ['onlyInbox']],
@@ -126,9 +135,11 @@ const QUERY_MATRIX = [
     }),
     ORDERS,
   ],
+  [getOpenOrderQuery, '', withScope('customer'), ORDERS],
   [getCustomerOrdersQuery, '', withScope('customer'), ORDERS],
   [getAppointmentsQuery, '', withScope({ start: new Date('2030-01-16'), end: new Date('2030-01-17') }), APPOINTMENTS],
   [getAppointmentsSinceQuery, '', withScope(new Date('2030-01-16')), APPOINTMENTS],
+  [getNextAppointmentQuery, '', withScope('customer', new Date('2030-01-16')), APPOINTMENTS],
   [getCustomerAppointmentsQuery, '', withScope('customer'), APPOINTMENTS],
 ].map(([build, variant, getArguments, allowed]) => ({ build, variant, getArguments, allowed }));
 

@@ -8,6 +8,7 @@ import {
   INBOX,
   MEMBERS,
   ORDERS,
+  selectWithOrders,
   SETTINGS,
   TEAM,
   WHOLE_INBOX,
@@ -77,6 +78,12 @@ export const PATH_MATRIX: PathRow[] = [
   { path: `${SHOP}/conversations/bot/activities/note`, get: WHOLE_INBOX, list: WHOLE_INBOX },
   { path: `${SHOP}/conversations/waiting/activities/note`, get: INBOX, list: INBOX },
   { path: `${SHOP}/conversations/waiting/messages/message`, get: INBOX, list: INBOX },
+  { path: `${SHOP}/conversations/bot/recordDrafts/orders`, get: selectWithOrders(WHOLE_INBOX) },
+  { path: `${SHOP}/conversations/waiting/recordDrafts/orders`, get: selectWithOrders(INBOX) },
+  {
+    path: `${SHOP}/conversations/waiting/recordDrafts/appointments`,
+    get: INBOX.filter((name) => APPOINTMENTS.includes(name)),
+  },
   {
     path: `${SHOP}/conversations/own`,
     data: { channelId: 'channel', status: 'assigned', assigneeId: 'scopedInbox' },

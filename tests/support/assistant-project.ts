@@ -7,6 +7,15 @@ export const DELIVERY_ANSWER = 'نعم، التوصيل بـ 15 ريالاً.';
 export const DELIVERY_REPLY = `${DELIVERY_QUESTION}\n${DELIVERY_ANSWER}`;
 export const WHATSAPP_DELIVERY_REPLY = `*${DELIVERY_QUESTION}*\n${DELIVERY_ANSWER}`;
 export const HOLDING_LINE = 'شكراً لتواصلك. سيتابع معك أحد موظفينا بعد قليل.';
+export const DRAFT_HOLDING_LINE = 'وصل طلبك إلى فريقنا لمراجعته. سيتابع معك أحد موظفينا بعد قليل.';
+export const ORDER_REQUEST = 'أبغى 2 كيلو كنافة ونص كيلو بقلاوة الخميس 5 العصر توصيل';
+
+/** The items of `ORDER_REQUEST`. */
+export async function saveOrderedItems({ owner }) {
+  const byWeight = { unit: 'كيلو', soldByWeight: true };
+  await owner.call('saveCatalogItem', { ...byWeight, catalogItemId: 'kunafa', name: 'كنافة', price: 8 });
+  await owner.call('saveCatalogItem', { ...byWeight, catalogItemId: 'baklava', name: 'بقلاوة', price: 14 });
+}
 
 /** Advances the clock first, because an approval is identified by its time. */
 export function grantConsent(server: TestServer, project: TestProject) {

@@ -45,6 +45,7 @@ export const ORDERS = splitNames(`owner all scopedAll onlyOrders
   allButInbox allButAppointments allButAnalytics allButSettings allButTeam`);
 export const APPOINTMENTS = splitNames(`owner all scopedAll onlyAppointments
   allButInbox allButOrders allButAnalytics allButSettings allButTeam`);
+export const selectWithOrders = (audience: string[]) => audience.filter((name) => ORDERS.includes(name));
 export const ANALYTICS = splitNames(`owner all scopedAll onlyAnalytics
   allButInbox allButOrders allButAppointments allButSettings allButTeam`);
 export const SETTINGS = splitNames(`owner all scopedAll onlySettings

@@ -25,10 +25,13 @@ export { TemplateSheet } from '@/features/conversations/components/composer/temp
 export { VoiceRecorder } from '@/features/conversations/components/composer/voice-recorder';
 export { CustomerDetails } from '@/features/conversations/components/customer-details';
 export { MessageMenu } from '@/features/conversations/components/messages/message-menu';
+export { ConversationDraft } from '@/features/conversations/components/records/conversation-draft';
+export { PinnedRecord } from '@/features/conversations/components/records/pinned-record';
 export { CustomerScreen } from '@/features/conversations/screens/customer.screen';
 export { CustomersScreen } from '@/features/customers/screens/customers.screen';
 export { FaqScreen } from '@/features/knowledge/screens/faq.screen';
 export { UnansweredQuestionsScreen } from '@/features/knowledge/screens/unanswered-questions.screen';
+export { RecordNoticeSheet } from '@/features/notices/components/record-notice-sheet';
 export { OrderSheet } from '@/features/orders/components/order-sheet';
 export { OrdersScreen } from '@/features/orders/screens/orders.screen';
 export { ProjectSwitcher } from '@/features/projects/components/project-switcher';

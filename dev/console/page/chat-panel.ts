@@ -3,17 +3,20 @@ import type { MetaCustomer } from '../../fakes/graph/graph-store';
 import type { CustomerContent } from '../../fakes/graph/webhook-sender';
 import { callConsole } from './api';
 import { createCaption, createElement, createListener, formatTime, getElement, renderList } from './dom';
-import { PROVIDER_SAMPLES } from './provider-samples';
+import { createButtonTap, PROVIDER_SAMPLES } from './provider-samples';
 
 interface Bubble {
   text: string;
   sentAt: number;
   state: 'own' | 'read' | 'unread';
+  buttons?: { label: string; content: CustomerContent }[];
 }
 
 const SAMPLE_MESSAGES: Record<string, CustomerContent> = {
   'Ask for the hours': 'شو أوقات الدوام عندكم؟',
   'Ask for a person': 'بدي أحكي مع موظف',
+  'Place an order': 'أبغى 2 كيلو كنافة ونص كيلو بقلاوة الخميس 5 العصر توصيل',
+  'Ask for an appointment': 'أبغى موعد تنظيف بكرة الساعة 5 العصر',
   Photo: { type: 'photo' },
   'Voice note': { type: 'voice' },
   Document: { type: 'document', fileName: 'طلبية الخميس.txt' },
@@ -33,15 +36,26 @@ async function loadBubbles(customerId: string): Promise<Bubble[]> {
   const ownBubbles = (await callConsole('listCustomerMessages', customerId)).map(({ content, sentAt }): Bubble => {
     return { text: typeof content === 'string' ? content : `[${content.type}]`, sentAt, state: 'own' };
   });
-  const replies = (await callConsole('listSentMessages', customerId)).map(({ type, text, sentAt, isRead }): Bubble => {
-    return { text: type === 'text' ? text : `[${type}] ${text}`, sentAt, state: isRead ? 'read' : 'unread' };
+  const replies = (await callConsole('listSentMessages', customerId)).map((message): Bubble => {
+    const { id, type, text, sentAt, isRead } = message;
+    const buttons = message.buttons?.map((button) => ({ label: button.text, content: createButtonTap(id, button) }));
+    return { text: type === 'text' ? text : `[${type}] ${text}`, sentAt, state: isRead ? 'read' : 'unread', buttons };
   });
   return [...ownBubbles, ...replies].sort((first, second) => second.sentAt - first.sentAt);
 }
 
-function renderBubble({ text, sentAt, state }: Bubble): Node {
+function renderBubble({ text, sentAt, state, buttons = [] }: Bubble): Node {
   const caption = createCaption(formatTime(sentAt), ...(state === 'own' ? [] : [state]));
-  return createElement('div', { className: `bubble ${state}` }, createElement('p', { dir: 'auto' }, text), caption);
+  const buttonElements = buttons.map(({ label, content }) =>
+    createElement('button', { type: 'button', onclick: createListener(() => sendMessage(content)) }, label),
+  );
+  return createElement(
+    'div',
+    { className: `bubble ${state}` },
+    createElement('p', { dir: 'auto' }, text),
+    ...buttonElements,
+    caption,
+  );
 }
 
 /** Shows what `customer` has sent to and received from the fake Graph API. */
@@ -90,6 +104,14 @@ function renderSampleButtons(customer: MetaCustomer | undefined, kind?: ChannelK
   ];
   if (customer?.phone) {
     actions.push({ label: 'Change number', run: () => callConsole('changeCustomerNumber', currentCustomerId) });
+  }
+  if (customer && kind === 'whatsapp') {
+    for (const [label, status] of [
+      ['Approve templates', 'APPROVED'],
+      ['Reject templates', 'REJECTED'],
+    ] as const) {
+      actions.push({ label, run: () => callConsole('setTemplateStatus', customer.accountId, status) });
+    }
   }
   renderList('#samples', actions, ({ label, run }) =>
     createElement('button', { type: 'button', onclick: createListener(run) }, label),

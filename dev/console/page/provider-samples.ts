@@ -15,6 +15,10 @@ function createWhatsAppSample(type: string, content: object, fields?: object): C
   return { type: 'raw', fields: { type, [type]: content, ...fields } };
 }
 
+export function createButtonTap(messageId: string, button: { text: string; payload: string }): CustomerContent {
+  return createWhatsAppSample('button', button, { context: { id: messageId } });
+}
+
 /** Messages whose format depends on the provider, by the label of their button. */
 export const PROVIDER_SAMPLES = {
   messenger: MESSENGER_SAMPLES,

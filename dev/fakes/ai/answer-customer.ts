@@ -1,6 +1,7 @@
 import { addLocalDays, getWeekday, normalizeText } from '@tafaddal/domain';
 import type { ModelPlan } from '@tafaddal/functions/src/features/auto-reply/reply-plan';
 import type { ChatMessage } from './chat-message';
+import { parseDraftRequest } from './draft-request';
 import { extractSearchTerms, hasGreeting } from './search-terms';
 
 /** One line of the prompt's sources. */
@@ -109,6 +110,9 @@ export function answerCustomer([systemMessage, userMessage]: ChatMessage[]): Mod
 
   const plan = createModelPlan({ courtesy: chooseCourtesy(message) });
   if (questions.some((question) => URGENT.test(question))) return { ...plan, handover: 'urgent' };
+  const catalog = request.sources.filter(({ type }: Source) => type === 'item');
+  const draft = parseDraftRequest(message, { ...request, catalog, today: request.localTime.split(' ')[1] });
+  if (draft) return { ...plan, draft, handover: 'needs_person' };
   const answerableQuestions = questions.filter((question) => !NEEDS_PERSON.test(question));
   for (const question of answerableQuestions) planAnswer(plan, question, request);
   return answerableQuestions.length < questions.length ? { ...plan, handover: 'needs_person' } : plan;

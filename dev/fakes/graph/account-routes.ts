@@ -1,7 +1,7 @@
 import { Router } from 'express';
 import { authenticateRequest, createUnknownObjectError } from './authenticate';
 import type { GraphStore } from './graph-store';
-import { listTemplates } from './message-templates';
+import { createTemplate, listTemplates } from './message-templates';
 
 const INSTAGRAM_TOKEN_LIFETIME_SECONDS = 60 * 24 * 60 * 60;
 
@@ -23,8 +23,10 @@ export function createAccountRoutes(store: GraphStore): Router {
       response.json({ data: [{ id: externalId, display_phone_number: '+962 6 555 0100', verified_name: 'رقمنا' }] });
     })
     .get('/:ownerId/message_templates', (request, response) => {
-      authenticateRequest(store, request);
-      response.json({ data: listTemplates() });
+      response.json({ data: listTemplates(store, authenticateRequest(store, request).externalId) });
+    })
+    .post('/:ownerId/message_templates', (request, response) => {
+      response.json(createTemplate(store, authenticateRequest(store, request).externalId, request.body));
     })
     .all('/:ownerId/subscribed_apps', (request, response) => {
       authenticateRequest(store, request);

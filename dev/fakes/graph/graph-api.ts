@@ -49,6 +49,7 @@ export interface FakeGraphApi
       | 'createAccount'
       | 'createCustomer'
       | 'addMedia'
+      | 'setTemplateStatus'
     > {
   /** The messages that reached a customer. */
   sentMessages: SentMessage[];
@@ -132,6 +133,7 @@ export async function startFakeGraphApi(options: FakeGraphApiOptions = {}): Prom
     getAccount: store.getAccount.bind(store),
     createCustomer: store.createCustomer.bind(store),
     addMedia: store.addMedia.bind(store),
+    setTemplateStatus: store.setTemplateStatus.bind(store),
     getMediaUrl,
     expireTokens: ({ externalId }) => store.expireTokens(externalId),
     async waitForWebhooks() {

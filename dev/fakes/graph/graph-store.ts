@@ -27,6 +27,14 @@ export interface MediaFile {
   bytes: Buffer;
 }
 
+export interface MetaTemplate {
+  name: string;
+  language: string;
+  status: 'APPROVED' | 'PENDING' | 'REJECTED' | 'PAUSED';
+  text: string;
+  buttons?: string[];
+}
+
 export interface CustomerMessage {
   customerId: string;
   messageId: string;
@@ -47,6 +55,8 @@ export interface SentMessage {
   /** The text, the caption or the rendered template. */
   text: string;
   mediaId: string | null;
+  /** A template's quick replies. */
+  buttons?: { text: string; payload: string }[];
   /** `biz_opaque_callback_data` on WhatsApp; `message.metadata` on Messenger. */
   callbackData: string | undefined;
   /** Epoch milliseconds. */
@@ -72,6 +82,7 @@ export class GraphStore {
   readonly accountIdsByToken = new Map<string, string>();
   readonly customers = new Map<string, MetaCustomer>();
   readonly media = new Map<string, MediaFile & { accountId: string }>();
+  readonly templates: (MetaTemplate & { accountId: string })[] = [];
   readonly sentMessages: SentMessage[] = [];
   /** What the business marked as read: a message id on WhatsApp, and a customer id elsewhere. */
   readonly markedReadIds: string[] = [];
@@ -112,6 +123,11 @@ export class GraphStore {
   issueToken(accountId: string, accessToken = `EAA${randomBytes(16).toString('hex')}`): string {
     this.accountIdsByToken.set(accessToken, accountId);
     return accessToken;
+  }
+
+  /** Applies to every template that was created through the API. */
+  setTemplateStatus(accountId: string, status: MetaTemplate['status']): void {
+    for (const template of this.templates) if (template.accountId === accountId) template.status = status;
   }
 
   expireTokens(accountId: string): void {

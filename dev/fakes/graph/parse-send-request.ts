@@ -1,7 +1,7 @@
 import type { MetaChannelKind } from '@tafaddal/domain';
 import * as z from 'zod';
 import { GraphError, INVALID_PARAMETER } from './graph-error';
-import type { SentMessage } from './graph-store';
+import type { MetaTemplate, SentMessage } from './graph-store';
 import { renderTemplate } from './message-templates';
 
 interface SendRequest extends Pick<SentMessage, 'recipient' | 'type' | 'text' | 'mediaId' | 'callbackData'> {
@@ -21,11 +21,6 @@ const whatsAppSendSchema = z.looseObject({
 
 const whatsAppTextSchema = z.object({ body: z.string().min(1).max(4096) });
 const whatsAppMediaSchema = z.object({ id: z.string(), caption: z.string().max(1024).default('') });
-const whatsAppTemplateSchema = z.object({
-  name: z.string(),
-  language: z.object({ code: z.string() }),
-  components: z.array(z.object({ parameters: z.array(z.object({ text: z.string() })) })).default([]),
-});
 
 const messengerSendSchema = z.object({
   recipient: z.object({ id: z.string() }),
@@ -54,24 +49,24 @@ const messengerReadSchema = z
 
 const INSTAGRAM_MAX_TEXT_BYTES = 1000;
 
-function parseWhatsAppContent(type: string, content: unknown): Pick<SendRequest, 'text' | 'mediaId'> {
+function parseWhatsAppContent(
+  type: string,
+  content: unknown,
+  templates: MetaTemplate[],
+): Pick<SendRequest, 'text' | 'mediaId'> {
   if (type === 'text') return { text: whatsAppTextSchema.parse(content).body, mediaId: null };
-  if (type === 'template') {
-    const { name, language, components } = whatsAppTemplateSchema.parse(content);
-    const parameters = components.flatMap((component) => component.parameters.map(({ text }) => text));
-    return { text: renderTemplate(name, language.code, parameters), mediaId: null };
-  }
+  if (type === 'template') return { ...renderTemplate(templates, content), mediaId: null };
   const { id, caption } = whatsAppMediaSchema.parse(content);
   if (type === 'audio' && caption) throw new GraphError(INVALID_PARAMETER, 'Unexpected key caption on audio');
   return { text: caption, mediaId: id };
 }
 
-function parseWhatsAppRequest(body: unknown): SendRequest {
+function parseWhatsAppRequest(body: unknown, templates: MetaTemplate[]): SendRequest {
   const request = whatsAppSendSchema.parse(body);
   const recipient = request.to ?? request.recipient;
   if (!recipient) throw new GraphError(INVALID_PARAMETER, 'One of to and recipient is required');
   return {
-    ...parseWhatsAppContent(request.type, request[request.type]),
+    ...parseWhatsAppContent(request.type, request[request.type], templates),
     recipient,
     address: request.to ? { phone: request.to.replace(/^\+?/, '+') } : { id: recipient },
     type: request.type,
@@ -80,8 +75,8 @@ function parseWhatsAppRequest(body: unknown): SendRequest {
 }
 
 /** Throws the error that Meta gives for an invalid request. */
-export function parseSendRequest(kind: MetaChannelKind, body: unknown): SendRequest {
-  if (kind === 'whatsapp') return parseWhatsAppRequest(body);
+export function parseSendRequest(kind: MetaChannelKind, body: unknown, templates: MetaTemplate[]): SendRequest {
+  if (kind === 'whatsapp') return parseWhatsAppRequest(body, templates);
   const { recipient, message, reply_to: replyTo } = messengerSendSchema.parse(body);
   if (kind === 'instagram' && replyTo) throw new GraphError(INVALID_PARAMETER, 'Instagram Login has no reply_to');
   const text = message.text ?? '';

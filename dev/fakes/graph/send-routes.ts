@@ -4,6 +4,7 @@ import { authenticateRequest, createUnknownObjectError } from './authenticate';
 import { GraphError } from './graph-error';
 import { createMessageId, type GraphStore, type MediaFile, type MetaAccount, type SentMessage } from './graph-store';
 import { assertMediaAccepted, findWhatsAppMediaError } from './media-rules';
+import { getTemplates } from './message-templates';
 import { parseReadRequest, parseSendRequest } from './parse-send-request';
 import { applyFault, applyRefusal, type ScriptedGraphResponse } from './scripted-response';
 
@@ -24,7 +25,11 @@ async function fetchMedia(url: string): Promise<MediaFile> {
 }
 
 async function createMessage(store: GraphStore, account: MetaAccount, body: unknown): Promise<SentMessage> {
-  const { address, mediaUrl, ...content } = parseSendRequest(account.kind, body);
+  const { address, mediaUrl, ...content } = parseSendRequest(
+    account.kind,
+    body,
+    getTemplates(store, account.externalId),
+  );
   if (mediaUrl) content.mediaId = store.addMedia(account.externalId, await fetchMedia(mediaUrl));
   if (content.mediaId) {
     const file = store.media.get(content.mediaId);

@@ -1,5 +1,5 @@
 import type { SampleConversation } from '../sample-business';
-import { CLOSE_STEP, receiveMessage, sendFaqAnswer, sendHoldingLine, sendReply } from './steps';
+import { CLOSE_STEP, draftRecord, receiveMessage, sendFaqAnswer, sendHoldingLine, sendReply } from './steps';
 
 export const CLINIC_CONVERSATIONS: SampleConversation[] = [
   {
@@ -13,7 +13,7 @@ export const CLINIC_CONVERSATIONS: SampleConversation[] = [
       receiveMessage('قديش تنظيف الأسنان؟'),
       sendFaqAnswer('cleaning'),
       receiveMessage('تمام، احجزولي أقرب موعد بعد العصر'),
-      sendHoldingLine('needs_person'),
+      draftRecord({ items: [{ id: 'cleaning', qty: 0 }], time: '16:00' }),
     ],
   },
   {

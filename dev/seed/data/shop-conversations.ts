@@ -1,5 +1,14 @@
 import type { SampleConversation } from '../sample-business';
-import { addNote, CLOSE_STEP, receiveMessage, sendAnswer, sendFaqAnswer, sendHoldingLine, sendReply } from './steps';
+import {
+  addNote,
+  CLOSE_STEP,
+  draftRecord,
+  receiveMessage,
+  sendAnswer,
+  sendFaqAnswer,
+  sendHoldingLine,
+  sendReply,
+} from './steps';
 
 export const SHOP_CONVERSATIONS: SampleConversation[] = [
   {
@@ -25,6 +34,24 @@ export const SHOP_CONVERSATIONS: SampleConversation[] = [
       addNote('sales', 'بقي عليها 5 دنانير من الطلب السابق.'),
       receiveMessage('ضيفي علبة برازق لو سمحتِ'),
       sendReply('sales', 'تم. المجموع 28.50 دينار والتوصيل علينا 🌿'),
+    ],
+  },
+  {
+    id: 'abeer',
+    kind: 'whatsapp',
+    name: 'عبير العتيبي',
+    phone: '+962790000190',
+    ageMin: 2,
+    steps: [
+      receiveMessage('أبغى 2 كيلو كنافة ونص كيلو بقلاوة الساعة 5 العصر توصيل'),
+      draftRecord({
+        items: [
+          { id: 'kunafa', qty: 2 },
+          { id: 'baklava', qty: 0.5 },
+        ],
+        time: '17:00',
+        fulfillment: 'delivery',
+      }),
     ],
   },
   {

@@ -1,4 +1,4 @@
-import type { HandoverReason } from '@tafaddal/domain';
+import type { DraftRequest, HandoverReason } from '@tafaddal/domain';
 import type { SampleStep } from '../sample-business';
 import type { TestUserId } from '../test-logins';
 
@@ -21,6 +21,11 @@ export function sendFaqAnswer(faqEntryId: string): SampleStep {
 
 export function sendHoldingLine(reason: HandoverReason): SampleStep {
   return { type: 'handover', reason };
+}
+
+export function draftRecord(request: Partial<DraftRequest>): SampleStep {
+  const draft = { items: [], date: '', time: '', fulfillment: 'unknown', ...request } satisfies DraftRequest;
+  return { type: 'handover', reason: 'needs_person', draft };
 }
 
 export function sendReply(userId: TestUserId, text: string, linkTitle?: string): SampleStep {

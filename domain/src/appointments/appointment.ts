@@ -23,6 +23,17 @@ export interface Patient {
   familyMember?: string;
 }
 
+export type ReminderState = 'sent' | 'confirmed' | 'change_requested' | 'unreachable' | 'opted_out';
+
+export interface Reminder {
+  state: ReminderState;
+  /** The `start` to which it applies, in epoch milliseconds. */
+  startMs: number;
+  /** Both are null if no message was queued, so that a later run may still send one. */
+  conversationId: string | null;
+  messageId: string | null;
+}
+
 export interface Appointment extends AppointmentSlot, CustomerLink, Patient, Revisioned {
   projectId: string;
   service: string;
@@ -30,6 +41,10 @@ export interface Appointment extends AppointmentSlot, CustomerLink, Patient, Rev
   note?: string;
   /** A member confirmed that this slot ends after working hours, so it is not listed as one to move. */
   isOvertimeAccepted?: boolean;
+  /** Whether `start` has changed since the appointment was booked. */
+  isMoved?: boolean;
+  /** Read it with `getCurrentReminder`. */
+  reminder?: Reminder | null;
 }
 
 /** The fields of an appointment that determine availability. */

@@ -29,6 +29,8 @@ export const appointmentsOperations = {
     appointmentId: idSchema.optional(),
     customerId: idSchema,
     conversationId: idSchema.nullish(),
+    /** The conversation's open draft, from which a new record is saved. */
+    draftId: idSchema.optional(),
     staffId: idSchema,
     service: createLineSchema(1, 120),
     start: instantSchema.pipe(z.date().min(new Date('2000-01-01')).max(new Date('2100-01-01'))),

@@ -91,6 +91,8 @@ export interface AssistantTurn {
   requestCount: number;
   /** Identifies the one task that makes the turn's AI requests. Null until the first request. */
   taskSequence: number | null;
+  /** The turn revises the open draft, and answers nothing but an emergency. */
+  isDraftOnly?: boolean;
 }
 
 export interface Conversation extends ConversationState {
@@ -123,6 +125,8 @@ export interface Conversation extends ConversationState {
   topic?: AssistantTopic | null;
   /** Read it with `getAssistantTurn`. */
   assistantTurn?: AssistantTurn | null;
+  /** The `draftId` of the open `RecordDraft`. */
+  draftId?: string | null;
   /** This conversation's AI requests in the day that ends at `expiresAt`. */
   aiUsage?: { requestCount: number; expiresAt: Date };
 }

@@ -3,6 +3,7 @@ export type HandoverReason =
   | 'customer_request'
   | 'urgent'
   | 'needs_person'
+  | 'appointment_change'
   | 'no_answer'
   | 'unverified_answer'
   | 'unsupported_content'

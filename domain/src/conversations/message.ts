@@ -34,6 +34,8 @@ export type DeliveryFailureCode =
   | 'provider_unavailable'
   | 'rejected'
   | 'outcome_unknown'
+  /** A reminder whose appointment changed, or whose sending period ended, before delivery. */
+  | 'reminder_outdated'
   /** An assistant message that lost its authorization before delivery. */
   | 'assistant_stopped';
 
@@ -59,6 +61,8 @@ export interface TemplateUse {
   name: string;
   language: string;
   parameters: string[];
+  /** What a tap on each quick-reply button returns. */
+  buttonPayloads?: string[];
 }
 
 /** The ad, post or catalog product from which a customer wrote. What the provider omits is empty. */
@@ -115,6 +119,10 @@ export interface Message {
   aiRequestId?: string;
   /** The WhatsApp template of which `text` is the rendering. */
   template?: TemplateUse;
+  /** Set on a reminder, which the server sends by itself. */
+  remindedAppointmentId?: string;
+  /** Set on a customer's tap on a template's button. */
+  buttonPayload?: string;
   /** A customer message's index in order of arrival, starting at 1. */
   inboundSequence: number | null;
   /** The FAQ ids among `sources`, and `BUSINESS_INFO_SOURCE_ID` for any other source. */

@@ -43,6 +43,8 @@ export const conversationsOperations = {
     ...conversationShape,
     messageIds: z.array(idSchema).min(1).max(LIMITS.failuresPerDismissal),
   }),
+  /** Also requires the permission of the project's records. */
+  dismissRecordDraft: defineOperation('inbox', { ...conversationShape, draftId: idSchema }),
   takeOverConversation: defineOperation('inbox', conversationShape),
   assignConversation: defineOperation('inbox', {
     ...conversationShape,

@@ -21,4 +21,5 @@ export interface Customer extends CustomerDetails, Revisioned {
   blocked?: boolean;
   /** The ids of the deleted customers that were merged into this one. */
   mergedIds?: string[];
+  remindersStopped?: boolean;
 }

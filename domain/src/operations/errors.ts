@@ -90,6 +90,8 @@ export const conversationsErrors = {
   channel_assistant_off: 'failed-precondition',
   assignee_not_eligible: 'failed-precondition',
   reply_window_closed: 'failed-precondition',
+  draft_closed: 'failed-precondition',
+  draft_replaced: 'failed-precondition',
   message_empty: 'invalid-argument',
   attachment_too_large: 'invalid-argument',
   attachment_type_unsupported: 'invalid-argument',
@@ -125,6 +127,11 @@ export const importsErrors = {
 export const knowledgeErrors = {
   faq_entry_limit_reached: 'resource-exhausted',
   faq_length_limit_reached: 'resource-exhausted',
+} satisfies ErrorTable;
+
+export const noticesErrors = {
+  notice_outdated: 'failed-precondition',
+  notice_unreachable: 'failed-precondition',
 } satisfies ErrorTable;
 
 export const ordersErrors = {
@@ -166,6 +173,7 @@ export const ERROR_CODES = {
   ...customersErrors,
   ...importsErrors,
   ...knowledgeErrors,
+  ...noticesErrors,
   ...ordersErrors,
   ...projectsErrors,
   ...teamErrors,

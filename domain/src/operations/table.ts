@@ -13,6 +13,7 @@ import { conversationsOperations } from '../conversations/operations';
 import { customersOperations } from '../customers/operations';
 import { importsOperations } from '../imports/operations';
 import { knowledgeOperations } from '../knowledge/operations';
+import { noticesOperations } from '../notices/operations';
 import { ordersOperations } from '../orders/operations';
 import { projectsOperations } from '../projects/operations';
 import { savedRepliesOperations } from '../saved-replies/operations';
@@ -35,6 +36,7 @@ export const OPERATIONS = {
   ...customersOperations,
   ...importsOperations,
   ...knowledgeOperations,
+  ...noticesOperations,
   ...ordersOperations,
   ...projectsOperations,
   ...savedRepliesOperations,

@@ -29,6 +29,8 @@ export const ordersOperations = {
     orderId: idSchema.optional(),
     customerId: idSchema,
     conversationId: idSchema.nullish(),
+    /** The conversation's open draft, from which a new record is saved. */
+    draftId: idSchema.optional(),
     items: z.array(orderItemSchema).min(1).max(LIMITS.orderItemCount),
     dueAt: instantSchema.nullish(),
     fulfillment: z.enum(FULFILLMENTS).nullish(),

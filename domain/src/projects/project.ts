@@ -9,6 +9,9 @@ export const DEFAULT_WAIT_THRESHOLD_MIN = 10;
 export const PROJECT_TYPES = ['shop', 'clinic'] as const;
 export type ProjectType = (typeof PROJECT_TYPES)[number];
 
+/** The collection of a project's records, which is also the name of their permission. */
+export const PROJECT_RECORD_KINDS = { shop: 'orders', clinic: 'appointments' } as const;
+
 export interface Project extends Revisioned {
   ownerId: string;
   name: string;
@@ -27,6 +30,7 @@ export interface Project extends Revisioned {
   /** Incremented by every change to what the assistant answers from. */
   knowledgeVersion: number;
   waitThresholdMin: number;
+  remindersEnabled?: boolean;
   aiConsentAt: Date | null;
   aiConsentUserId: string | null;
   aiDisclosureId: string | null;

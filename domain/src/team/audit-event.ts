@@ -31,6 +31,8 @@ const AUDIT_EVENT_CATEGORIES = {
   business_details_updated: 'business',
   business_hours_updated: 'business',
   business_info_updated: 'business',
+  reminders_enabled: 'business',
+  reminders_disabled: 'business',
   old_attachments_deleted: 'business',
   faq_entry_added: 'faq',
   faq_entry_updated: 'faq',

@@ -14,6 +14,7 @@ import {
   NOBODY,
   ORDERS,
   OWNER,
+  selectWithOrders,
   SETTINGS,
   TEAM,
   USERS,
@@ -61,6 +62,10 @@ function createActionInput(changeAccess?: (owner: TestProject['owner'], memberId
 async function createAppointmentInput({ project, ids: { appointmentId, customerId, staffId } }: AccessFixture) {
   await project.ref.update({ type: 'clinic' });
   return { ...APPOINTMENT_FIELDS, start: '2030-01-17T10:00:00Z', appointmentId, customerId, staffId };
+}
+
+async function createReminderInput(fixture: AccessFixture) {
+  return { ...(await createAppointmentInput(fixture)), enabled: true };
 }
 
 /** One row for each relation of a conversation to the scope `assigned`. */
@@ -272,6 +277,20 @@ export const OPERATION_MATRIX: OperationRow[] = [
     allowed: APPOINTMENTS,
     createInput: async (fixture) => ({ ...(await createAppointmentInput(fixture)), status: 'cancelled' }),
   },
+  ...createConversationRows('dismissRecordDraft', () => ({ draftId: 'draft' })).map((row) => ({
+    ...row,
+    allowed: selectWithOrders(row.allowed),
+  })),
+  { name: 'previewRecordNotice', allowed: selectWithOrders(ANY_INBOX), createInput: withId('recordId') },
+  {
+    name: 'sendRecordNotice',
+    allowed: selectWithOrders(WHOLE_INBOX),
+    refusals: ['notice_unreachable'],
+    createInput: withId('recordId'),
+  },
+  { name: 'syncNoticeTemplates', allowed: SETTINGS, createInput: withId('channelId') },
+  { name: 'setRemindersEnabled', allowed: OWNER, createInput: createReminderInput },
+  { name: 'setCustomerReminders', allowed: APPOINTMENTS, createInput: createReminderInput },
   { name: 'getAnalytics', allowed: ANALYTICS, createInput: withFields({ periodDays: 7 }) },
   { name: 'getPerformance', allowed: ANALYTICS, createInput: withFields({ periodDays: 7 }) },
   { name: 'getSales', allowed: withAnalytics(ORDERS), createInput: withFields({ periodDays: 7 }) },

@@ -1,7 +1,12 @@
 import { removeInvisibleCharacters } from '@tafaddal/domain';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { createAssistantProject, HOLDING_LINE, WHATSAPP_DELIVERY_REPLY } from '../../support/assistant-project';
+import {
+  createAssistantProject,
+  DRAFT_HOLDING_LINE,
+  HOLDING_LINE,
+  WHATSAPP_DELIVERY_REPLY,
+} from '../../support/assistant-project';
 import { startTestServer } from '../../support/test-server';
 
 const PASSAGES = ['نحن في الرياض.', 'البقلاوة بالفستق.'];
@@ -34,6 +39,7 @@ const ALLOWED_LINES = [
   ]),
   'حيّاك الله، يسعدنا خدمتك دائماً.',
   HOLDING_LINE,
+  DRAFT_HOLDING_LINE,
 ];
 
 const hostileValue = fc.oneof(

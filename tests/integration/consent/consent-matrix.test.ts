@@ -1,6 +1,13 @@
 import { HOUR_MS } from '@tafaddal/domain';
 import { describe, expect, it } from 'vitest';
-import { DELIVERY_ANSWER, DELIVERY_QUESTION, grantConsent, outdateConsent } from '../../support/assistant-project';
+import {
+  DELIVERY_ANSWER,
+  DELIVERY_QUESTION,
+  grantConsent,
+  ORDER_REQUEST,
+  outdateConsent,
+  saveOrderedItems,
+} from '../../support/assistant-project';
 import { getOutcome } from '../../support/expect-refusal';
 import { connectTestChannel } from '../../support/test-channel';
 import { createTestProject } from '../../support/test-project';
@@ -12,6 +19,7 @@ const project = await createTestProject(server);
 const { owner } = project;
 const employee = await project.insertMember({ permissions: ['inbox', 'settings'] });
 await owner.call('saveFaqEntry', { question: DELIVERY_QUESTION, answer: DELIVERY_ANSWER });
+await saveOrderedItems(project);
 
 const CONSENT_STEPS = {
   // Declining calls no operation: the owner reads the disclosure and leaves.
@@ -73,7 +81,7 @@ async function resetProject(steps: string[], assistantEnabled: boolean) {
   }
   for (const { conversationRef, status } of customers) {
     const answeredSequence = (await conversationRef.get()).get('inboundSequence');
-    batch.update(conversationRef, { status, topic: null, answeredSequence });
+    batch.update(conversationRef, { status, topic: null, draftId: null, answeredSequence });
   }
   await batch.commit();
 }
@@ -143,6 +151,17 @@ describe.each(CONSENT_STATES)('with consent $state', ({ steps, isValid }) => {
       expect(server.aiService.requests).toHaveLength(4 * replyCount);
     },
   );
+
+  it.each([true, false])('and assistantEnabled=%s, drafts an order only if both allow it', async (assistantEnabled) => {
+    await resetProject(steps, assistantEnabled);
+    const buyers = customers.filter(({ status }) => status === 'bot');
+    await Promise.all(buyers.map(({ sendMessage }) => sendMessage(ORDER_REQUEST)));
+    await runReplyTasks();
+    const snapshots = await server.db.getAll(...buyers.map(({ conversationRef }) => conversationRef));
+    const expectedCount = isValid && assistantEnabled ? 4 : 0;
+    expect(snapshots.filter((snapshot) => snapshot.get('draftId'))).toHaveLength(expectedCount);
+    expect(server.aiService.requests).toHaveLength(expectedCount);
+  });
 
   it('gates the translation of a saved entry and passage', async () => {
     await resetProject(steps, false);

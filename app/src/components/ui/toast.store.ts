@@ -15,6 +15,8 @@ interface ToastOptions {
   tone?: Tone;
   icon?: IconName;
   action?: ButtonAction;
+  /** The next step, below `message`. */
+  followUp?: ButtonAction | null;
 }
 
 export const useToastStore = create<{ toast: (ToastOptions & { tone: Tone }) | null }>(() => ({ toast: null }));
@@ -31,7 +33,7 @@ export function showToast({ tone = 'success', ...options }: ToastOptions): void 
   clearTimeout(dismissTimer);
   dismissTimer = setTimeout(
     dismissToast,
-    tone === 'success' && !options.action ? SUCCESS_DURATION_MS : DEFAULT_DURATION_MS,
+    tone === 'success' && !options.action && !options.followUp ? SUCCESS_DURATION_MS : DEFAULT_DURATION_MS,
   );
   useToastStore.setState({ toast: { ...options, tone } });
   AccessibilityInfo.announceForAccessibility([options.title, options.message].filter(Boolean).join('. '));

@@ -25,5 +25,6 @@ export const useStyles = createStyles(({ colors, spacing, radius, sizes }) => ({
     backgroundColor: colors.card,
     boxShadow: `0 6px 24px ${colors.shadow}`,
   },
+  followUp: { alignSelf: 'flex-start', paddingHorizontal: 0 },
   texts: { flexShrink: 1, paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
 }));

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
@@ -12,6 +12,20 @@ import { useToastPlacement, type ToastPlacement } from './toast-placement.hook';
 import { dismissToast, useToastStore } from './toast.store';
 import { useStyles } from './toast.styles';
 
+function ToastButton({ onPress, ...props }: ComponentProps<typeof Button>): ReactNode {
+  return (
+    <Button
+      {...props}
+      variant="text"
+      size="compact"
+      onPress={() => {
+        dismissToast();
+        onPress();
+      }}
+    />
+  );
+}
+
 export function Toast({ placement }: { placement?: ToastPlacement }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -20,7 +34,7 @@ export function Toast({ placement }: { placement?: ToastPlacement }): ReactNode 
   const defaultPlacement = useToastPlacement();
   if (!toast) return null;
 
-  const { title, message, tone, icon = TONE_ICONS[tone], action } = toast;
+  const { title, message, tone, icon = TONE_ICONS[tone], action, followUp } = toast;
   return (
     <View
       style={[
@@ -38,18 +52,9 @@ export function Toast({ placement }: { placement?: ToastPlacement }): ReactNode 
             </Text>
           ) : null}
           <Text variant="secondary">{message}</Text>
+          {followUp && <ToastButton {...followUp} style={styles.followUp} />}
         </Column>
-        {action && (
-          <Button
-            {...action}
-            variant="text"
-            size="compact"
-            onPress={() => {
-              dismissToast();
-              action.onPress();
-            }}
-          />
-        )}
+        {action && <ToastButton {...action} />}
         <IconButton icon="close" color="textMuted" label={t('actions.dismiss')} onPress={dismissToast} />
       </View>
     </View>

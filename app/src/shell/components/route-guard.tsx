@@ -6,6 +6,7 @@ import { useCanOpenRoute, useHasRoute } from '@/navigation/hooks/route-access.ho
 import type { RouteName } from '@/navigation/routes';
 import { NoAccessScreen } from '../screens/no-access.screen';
 import { NotFoundScreen } from '../screens/not-found.screen';
+import { RecordNoticeHost } from './record-notice-host';
 import { useStyles } from './route-guard.styles';
 
 /** A forbidden screen is never mounted, so it starts no query. */
@@ -16,7 +17,10 @@ function RouteGuard({ routeName, children }: PropsWithChildren<{ routeName: Rout
   const fallback = useHasRoute(routeName) ? <NoAccessScreen /> : <NotFoundScreen />;
   return (
     <View style={[styles.screen, !isFocused && styles.unfocused]}>
-      <ScreenBoundary>{isPermitted ? children : fallback}</ScreenBoundary>
+      <ScreenBoundary>
+        {isPermitted ? children : fallback}
+        {routeName !== 'Tabs' && <RecordNoticeHost />}
+      </ScreenBoundary>
     </View>
   );
 }

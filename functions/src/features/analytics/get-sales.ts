@@ -14,7 +14,7 @@ import { ORDERS } from '@server/infrastructure/firestore/collections';
 import { readQuery, selectFields, type Stored } from '@server/infrastructure/firestore/read';
 import { getCollection } from '@server/infrastructure/firestore/references';
 import { defineProcedure } from '@server/infrastructure/operations/define-operation';
-import { assertRecordAccess } from './assert-record-access';
+import { assertRecordAccess } from '@server/shared/assert-record-access';
 import { filterByPeriod, getPeriods, type Period } from './periods';
 
 const BEST_SELLER_COUNT = 5;

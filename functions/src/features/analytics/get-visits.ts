@@ -3,7 +3,7 @@ import { APPOINTMENTS } from '@server/infrastructure/firestore/collections';
 import { countDocuments, type Stored } from '@server/infrastructure/firestore/read';
 import { getCollection } from '@server/infrastructure/firestore/references';
 import { defineProcedure } from '@server/infrastructure/operations/define-operation';
-import { assertRecordAccess } from './assert-record-access';
+import { assertRecordAccess } from '@server/shared/assert-record-access';
 import { filterByPeriod, getPeriods, type Period } from './periods';
 
 async function countVisits(

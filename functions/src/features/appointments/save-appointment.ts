@@ -7,6 +7,7 @@ import {
   type ParsedOperationInput,
   type WithId,
 } from '@tafaddal/domain';
+import { prepareDraftClaim } from '@server/features/conversations/record-draft';
 import { resolveCustomerLink } from '@server/features/customers/resolve-customer-link';
 import { assertProjectType } from '@server/features/projects/assert-project-type';
 import { APPOINTMENTS } from '@server/infrastructure/firestore/collections';
@@ -48,11 +49,14 @@ export async function prepareAppointmentSave(
     ...(familyMember !== undefined && { familyMember }),
     ...(note !== undefined && { note }),
   };
+  const claimDraft = stored ? null : await prepareDraftClaim(context, input);
   const keepsOvertime = stored?.isOvertimeAccepted === true && isSameSlot(stored, input);
   const isOvertimeAccepted = keepsOvertime || acceptedWarnings?.includes('appointment_past_closing') === true;
   const fields = {
     ...reviseFields(stored, changes, input.expectedRevision),
     ...((isOvertimeAccepted || stored?.isOvertimeAccepted) && { isOvertimeAccepted }),
+    ...(stored && +stored.start !== +start && { isMoved: true }),
+    ...(stored && stored.customerId !== changes.customerId && { isMoved: false, reminder: null }),
     projectId: project.id,
   };
   const appointment = { ...stored, ...fields, id: ref.id };
@@ -60,6 +64,7 @@ export async function prepareAppointmentSave(
 
   return () => {
     transaction.set(ref, fields, { merge: true });
+    claimDraft?.();
     return appointment;
   };
 }

@@ -1,5 +1,12 @@
 import { TZDate } from '@date-fns/tz';
-import { getLocalDate, hasHoursOnDate, isWithinBusinessHours, normalizeText, type Schedule } from '@tafaddal/domain';
+import {
+  getLocalDate,
+  hasHoursOnDate,
+  isWithinBusinessHours,
+  normalizeText,
+  type DraftRequest,
+  type Schedule,
+} from '@tafaddal/domain';
 import { format } from 'date-fns/format';
 import type { ReplyStep } from '@server/infrastructure/ai/customer-turn';
 import { isHandoverRequest } from './handover/handover-request';
@@ -11,6 +18,8 @@ export interface Question {
   messageIds?: string[];
   adHeadline?: string;
   topicSourceIds?: string[];
+  /** The model's own earlier output, without the prices and slots that the server added. */
+  openDraft?: DraftRequest;
   /** Such as a photo or a location, which a person must look at. */
   hasUnreadableContent?: boolean;
   isPreviousAnswerAcknowledged?: boolean;
@@ -33,7 +42,7 @@ export function planReply(
       handoverReason = 'unsupported_content';
     }
     if (hasHandoverRequest && handoverReason !== 'urgent') handoverReason = 'customer_request';
-    return { ...plan, handoverReason, isPreviousAnswerAcknowledged };
+    return { ...plan, handoverReason, isPreviousAnswerAcknowledged, revisesDraft: question.openDraft !== undefined };
   }
 
   if (texts.length === 0 || isOnlyHandoverRequest) {
@@ -51,6 +60,7 @@ export function planReply(
         localTime: format(new TZDate(now, project.timezone), 'EEEE yyyy-MM-dd HH:mm'),
         isOpenNow: hasHoursOnDate(today, project) ? isWithinBusinessHours(now, project) : null,
         currentTopicSourceIds: topicSourceIds,
+        ...(question.openDraft && { currentDraft: question.openDraft }),
       },
       message: (adHeadline ? [adHeadline, ...texts] : texts).join('\n'),
     },

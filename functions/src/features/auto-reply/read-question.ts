@@ -6,6 +6,7 @@ import {
   type MessageContentType,
 } from '@tafaddal/domain';
 import { findMessageByExternalId } from '@server/features/conversations/ingest/find-message';
+import { readRecordDraft } from '@server/features/conversations/record-draft';
 import type { PendingTurn } from '@server/infrastructure/ai/customer-turn';
 import { MESSAGES } from '@server/infrastructure/firestore/collections';
 import { readDocument, readQuery, type Stored } from '@server/infrastructure/firestore/read';
@@ -65,6 +66,7 @@ export async function readQuestion(pendingTurn: PendingTurn, now: Date): Promise
     messageIds: textMessages.map(({ id }) => id),
     adHeadline: messages.findLast(({ referral }) => referral)?.referral?.headline ?? topic?.adHeadline,
     topicSourceIds: topic?.sourceIds,
+    openDraft: (await readRecordDraft(pendingTurn.project, pendingTurn.conversation))?.request,
     hasUnreadableContent: messageClasses.includes('unreadable'),
     isPreviousAnswerAcknowledged: messageClasses.includes('acknowledgement'),
   };

@@ -1,4 +1,4 @@
-import { isForeignText, LIMITS, type HandoverReason, type LocalDate } from '@tafaddal/domain';
+import { isForeignText, LIMITS, type DraftRequest, type HandoverReason, type LocalDate } from '@tafaddal/domain';
 import * as z from 'zod';
 import type { SourceSelection } from '@server/features/knowledge/tasks';
 import type { ReplyDraft } from '@server/infrastructure/ai/customer-turn';
@@ -49,7 +49,9 @@ export interface ReplyPlan {
   courtesy: ModelPlan['courtesy'];
   handoverReason: HandoverReason | null;
   /** The order or appointment that the customer asked for. */
-  draft: ModelPlan['draft'] | null;
+  draft: DraftRequest | null;
+  /** Whether the model was given an open draft. */
+  revisesDraft?: boolean;
   /** The chosen sources that are not written in Arabic. */
   foreignSources: SourceSelection;
   /** The customer sent a thumbs-up or a sticker, so the previous answer helped and may be given again. */
@@ -107,7 +109,8 @@ export function parseModelPlan(output: ModelPlan, knowledge: Knowledge, today: L
   const hasOmittedPrices = chosenPrices.length > LIMITS.pricesPerReply;
 
   let handoverReason: HandoverReason | null = modelReason;
-  if (hasOmittedPrices || textCount > LIMITS.textsPerReply) handoverReason ??= 'needs_person';
+  const hasDraft = draft.items.length > 0 || draft.date !== '' || draft.time !== '';
+  if (hasDraft || hasOmittedPrices || textCount > LIMITS.textsPerReply) handoverReason ??= 'needs_person';
   if (textCount + chosenPrices.length === 0 && hours === 'none' && courtesy === 'none') handoverReason ??= 'no_answer';
   return {
     faqIds,
@@ -119,7 +122,7 @@ export function parseModelPlan(output: ModelPlan, knowledge: Knowledge, today: L
     statesHours,
     courtesy,
     handoverReason,
-    draft: draft.items.length > 0 || draft.date || draft.time ? draft : null,
+    draft: hasDraft ? draft : null,
     foreignSources: {
       faqEntryIds: faqIds.filter((id) => knowledge.faqEntriesById.get(id)?.isForeign),
       passages: passageIndexes.flatMap((index) => knowledge.passages[index] ?? []).filter(isForeignText),

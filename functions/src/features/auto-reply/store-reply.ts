@@ -19,26 +19,36 @@ import type { Dependencies } from '@server/infrastructure/dependencies';
 import type { Stored } from '@server/infrastructure/firestore/read';
 import type { ProjectTransaction } from '@server/infrastructure/operations/context';
 import { composeReply } from './compose/compose-reply';
+import { storeRecordDraft } from './draft/store-record-draft';
 import { readReplyData } from './read-reply-data';
-import { getDraftPlan, type ReplyPlan } from './reply-plan';
+import { EMPTY_PLAN, getDraftPlan, type ReplyPlan } from './reply-plan';
 import { REQUEST_WINDOW_MS } from './reply-timing';
 
 function canRequestAgain({ requestCount, startedAt }: AssistantTurn, now: Date): boolean {
   return requestCount < LIMITS.aiRequestsPerTurn && now.getTime() - startedAt.getTime() <= REQUEST_WINDOW_MS;
 }
 
+/** Keeps only the draft and an emergency, because a person is expected to answer the rest. */
+function restrictToDraft({ draft, handoverReason }: ReplyPlan): ReplyPlan {
+  return { ...EMPTY_PLAN, draft, handoverReason: draft || handoverReason === 'urgent' ? handoverReason : null };
+}
+
 /** Ends the turn, and returns the updated conversation. */
 async function applyPlan(
   context: ProjectTransaction,
   conversation: Stored<Conversation>,
-  plan: ReplyPlan,
-  request: CustomerReply<ReplyPlan>['request'],
+  fullPlan: ReplyPlan,
+  { request, ...turn }: AssistantTurn & Pick<CustomerReply<ReplyPlan>, 'request' | 'lastSequence'>,
 ): Promise<Stored<Conversation>> {
+  const plan = turn.isDraftOnly ? restrictToDraft(fullPlan) : fullPlan;
   const { inboundSequence, statusVersion, status } = conversation;
   const topic = getCurrentTopic(conversation, context.now);
   const previousAnswerHash = plan.isPreviousAnswerAcknowledged ? null : (topic?.answerHash ?? null);
   const waiting = status === 'waiting' ? { reason: conversation.handoverReason } : undefined;
   const data = await readReplyData(context, plan);
+  // A member may have saved or dismissed the draft that the model was revising.
+  const isDraftClosed = fullPlan.revisesDraft && !conversation.draftId;
+  const draftFields = plan.draft && !isDraftClosed && (await storeRecordDraft(context, conversation, plan.draft, turn));
   const { message, handoverReason, answerHash } = composeReply(plan, data, { previousAnswerHash, waiting });
   const event: ConversationEvent = handoverReason
     ? { type: 'handover', reason: handoverReason }
@@ -49,6 +59,7 @@ async function applyPlan(
 
   if (!message.text) {
     return applyConversationEvent(context, conversation, event, {
+      ...draftFields,
       assistantTurn: null,
       topic: topic && !handoverReason ? { ...topic, answerHash: previousAnswerHash } : null,
     });
@@ -57,6 +68,7 @@ async function applyPlan(
   const messageId = `assistant-${inboundSequence}-${statusVersion}`;
   const fields = { ...message, messageId, ...(request && { aiRequestId: request.id }) };
   return queueOutgoingMessage(context, conversation, { ...fields, sender: 'assistant' }, event, {
+    ...draftFields,
     assistantTurn: null,
     topic: { sourceIds: message.sources.map(({ id }) => id), answerHash, answeredAt: context.now },
   });
@@ -91,11 +103,12 @@ export function storeReply(
     }
 
     const plan = getDraftPlan(draft);
-    if (conversation.inboundSequence === lastSequence) return applyPlan(context, conversation, plan, request);
+    const endedTurn = { ...assistantTurn, lastSequence, request };
+    if (conversation.inboundSequence === lastSequence) return applyPlan(context, conversation, plan, endedTurn);
     if (plan.handoverReason !== 'urgent' && canRequestAgain(assistantTurn, now)) return discardDraft('superseded');
     // The plan answers the earlier messages. A person gets the later ones, and after hours so does a new turn.
     const handoverPlan = { ...plan, handoverReason: plan.handoverReason ?? 'reply_overdue' };
-    const waitingConversation = await applyPlan(context, conversation, handoverPlan, request);
+    const waitingConversation = await applyPlan(context, conversation, handoverPlan, endedTurn);
     requestAssistantReply(context, waitingConversation, { firstSequence: lastSequence + 1, isAssistantActive: true });
     return waitingConversation;
   });

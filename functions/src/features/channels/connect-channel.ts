@@ -1,6 +1,7 @@
 import { CHANNEL_CAPABILITIES, hasProvider, OperationError, type ParsedOperationInput } from '@tafaddal/domain';
 import type { ChannelCredentials } from '@server/infrastructure/channels/channel-adapter';
 import { defineProcedure } from '@server/infrastructure/operations/define-operation';
+import { logTemplateError, syncTemplates } from './notice-templates';
 import { saveChannel } from './save-channel';
 import { throwOperationError } from './throw-operation-error';
 
@@ -22,11 +23,17 @@ function requireCredentials(input: ChannelInput): ChannelCredentials {
   };
 }
 
-export const connectChannel = defineProcedure('connectChannel', async ({ input, channelAdapters, runMutation }) => {
-  if (!hasProvider(input.kind)) {
-    return runMutation((context) => saveChannel(context, { ...input, credentials: null, accountName: null }));
-  }
-  const credentials = requireCredentials(input);
-  const { accountName } = await channelAdapters[input.kind].connect(credentials).catch(throwOperationError);
-  return runMutation((context) => saveChannel(context, { ...input, credentials, accountName }));
-});
+export const connectChannel = defineProcedure(
+  'connectChannel',
+  async ({ input, project, channelAdapters, runMutation }) => {
+    if (!hasProvider(input.kind)) {
+      return runMutation((context) => saveChannel(context, { ...input, credentials: null, accountName: null }));
+    }
+    const credentials = requireCredentials(input);
+    const adapter = channelAdapters[input.kind];
+    const { accountName } = await adapter.connect(credentials).catch(throwOperationError);
+    const setup = await runMutation((context) => saveChannel(context, { ...input, credentials, accountName }));
+    await syncTemplates({ adapter, credentials }, project.type).catch(logTemplateError);
+    return setup;
+  },
+);

@@ -3,6 +3,7 @@ import { connectChannel } from './connect-channel';
 import { disconnectChannel } from './disconnect-channel';
 import { getChannelSetup } from './get-channel-setup';
 import { listMessageTemplates } from './list-message-templates';
+import { syncNoticeTemplates } from './notice-templates';
 import { renewChannelTokens } from './renew-channel-tokens';
 import { setChannelAssistant } from './set-channel-assistant';
 import { setChannelHidden } from './set-channel-hidden';
@@ -15,6 +16,7 @@ export const channelsFeature: Feature = {
     listMessageTemplates,
     setChannelAssistant,
     setChannelHidden,
+    syncNoticeTemplates,
   ],
   jobs: [renewChannelTokens],
 };

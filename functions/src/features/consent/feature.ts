@@ -1,5 +1,6 @@
 import type { Feature } from '@server/infrastructure/feature';
 import { cancelProposedActions } from './cancel-proposed-actions';
+import { deleteRecordDrafts } from './delete-record-drafts';
 import { getAiDisclosure } from './get-ai-disclosure';
 import { getAiUsage } from './get-ai-usage';
 import { grantAiConsent } from './grant-ai-consent';
@@ -9,5 +10,5 @@ import { withdrawAiConsent } from './withdraw-ai-consent';
 
 export const consentFeature: Feature = {
   operations: [getAiDisclosure, getAiUsage, grantAiConsent, setMemberAiConsent, withdrawAiConsent],
-  tasks: [cancelProposedActions, handOverBotConversations],
+  tasks: [cancelProposedActions, deleteRecordDrafts, handOverBotConversations],
 };

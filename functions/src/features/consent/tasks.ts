@@ -8,3 +8,5 @@ export const HAND_OVER_BOT_CONVERSATIONS = defineTask<{ channelId: string | null
 
 /** A null `userId` means every member's actions. */
 export const CANCEL_PROPOSED_ACTIONS = defineTask<{ userId: string | null }>('cancelProposedActions');
+
+export const DELETE_RECORD_DRAFTS = defineTask<object>('deleteRecordDrafts');

@@ -2,7 +2,7 @@ import { defineMutation } from '@server/infrastructure/operations/define-operati
 import { enqueueTask } from '@server/infrastructure/tasks/task';
 import { recordAuditEvent } from '@server/shared/record-audit-event';
 import { disableChannelAssistants } from './assistant-channels';
-import { CANCEL_PROPOSED_ACTIONS, HAND_OVER_BOT_CONVERSATIONS } from './tasks';
+import { CANCEL_PROPOSED_ACTIONS, DELETE_RECORD_DRAFTS, HAND_OVER_BOT_CONVERSATIONS } from './tasks';
 
 export const withdrawAiConsent = defineMutation('withdrawAiConsent', async (context) => {
   const { project, caller, transaction } = context;
@@ -13,4 +13,5 @@ export const withdrawAiConsent = defineMutation('withdrawAiConsent', async (cont
   await recordAuditEvent(context, { type: 'ai_consent_withdrawn', actorUserId: caller.userId });
   enqueueTask(context, HAND_OVER_BOT_CONVERSATIONS, { channelId: null });
   enqueueTask(context, CANCEL_PROPOSED_ACTIONS, { userId: null });
+  enqueueTask(context, DELETE_RECORD_DRAFTS, {});
 });

@@ -13,6 +13,7 @@ import type { Stored } from '@server/infrastructure/firestore/read';
 import { getDocumentRef } from '@server/infrastructure/firestore/references';
 import type { ProjectTransaction } from '@server/infrastructure/operations/context';
 import { enqueueTask } from '@server/infrastructure/tasks/task';
+import { deleteRecordDraft } from './record-draft';
 
 /** Writes the transition for `event` together with `otherChanges`, and returns the updated conversation. */
 export function applyConversationEvent(
@@ -26,6 +27,7 @@ export function applyConversationEvent(
   const changes = { ...otherChanges, ...transition.changes };
   const endsTopic = changes.status === 'closed' || changes.status === 'assigned' || event.type === 'reply_failed';
   if (conversation.topic && endsTopic) changes.topic = null;
+  if (changes.status === 'closed') deleteRecordDraft(context, conversation);
   if (Object.keys(changes).length > 0) transaction.update(conversation.ref, changes);
   for (const analyticsEvent of transition.analyticsEvents) appendAnalyticsEvent(context, analyticsEvent);
   const activity = deriveActivity(conversation, event, { actorUserId: context.caller?.userId ?? null, now });

@@ -5,6 +5,7 @@ import { closeConversation } from './close-conversation';
 import { closeConversations } from './close-conversations';
 import { closeIdleConversations } from './close-idle-conversations';
 import { dismissDeliveryFailures } from './dismiss-delivery-failures';
+import { dismissRecordDraft } from './dismiss-record-draft';
 import { fetchCustomerName } from './ingest/fetch-customer-name';
 import { replayInboundEvents } from './ingest/replay-inbound-events';
 import { markConversationRead } from './mark-conversation-read';
@@ -22,6 +23,7 @@ export const conversationsFeature: Feature = {
     closeConversation,
     closeConversations,
     dismissDeliveryFailures,
+    dismissRecordDraft,
     markConversationRead,
     mergeCustomers,
     returnConversationToAssistant,

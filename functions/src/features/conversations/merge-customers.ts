@@ -50,6 +50,7 @@ export const mergeCustomers = defineMutation('mergeCustomers', async (context) =
     channelIds: [...new Set([...customer.channelIds, ...duplicate.channelIds])],
     firstSeenAt: min([customer.firstSeenAt, duplicate.firstSeenAt]),
     mergedIds,
+    ...(duplicate.remindersStopped && { remindersStopped: true }),
   });
   for (const identity of identities) {
     transaction.update(identity.ref, { customerId, conversationKey: getConversationKey(identity) });

@@ -10,7 +10,10 @@ interface NewMessages {
   isAssistantActive: boolean;
 }
 
-/** Requests a reply to a `bot` conversation's unanswered messages, or to `newMessages` in `waiting` after hours. */
+/**
+ * Requests a reply to a `bot` conversation's unanswered messages, or to `newMessages` in `waiting` after hours. Within
+ * hours, `newMessages` in `waiting` only revise an open draft.
+ */
 export function requestAssistantReply(
   context: ProjectTransaction,
   conversation: Stored<Conversation>,
@@ -19,8 +22,10 @@ export function requestAssistantReply(
   const { transaction, project, now } = context;
   const { id: conversationId, channelId, inboundSequence, status } = conversation;
   if (!getAssistantTurn(conversation, now)) {
-    if (!newMessages?.isAssistantActive || status !== 'waiting' || !isBusinessClosed(now, project)) return;
-    const assistantTurn = createAssistantTurn(conversation, newMessages.firstSequence, now);
+    if (!newMessages?.isAssistantActive || status !== 'waiting') return;
+    const isDraftOnly = !isBusinessClosed(now, project);
+    if (isDraftOnly && !conversation.draftId) return;
+    const assistantTurn = { ...createAssistantTurn(conversation, newMessages.firstSequence, now), isDraftOnly };
     transaction.update(conversation.ref, { assistantTurn });
   }
   enqueueTask(context, GENERATE_ASSISTANT_REPLY, { conversationId, channelId, inboundSequence });

@@ -7,7 +7,7 @@ import { queueEmployeeMessage } from './queue-employee-message';
 
 type QueuedMessage = Awaited<ReturnType<typeof queueEmployeeMessage>> & { messageId: string };
 
-async function deliverQueuedMessage(
+export async function deliverQueuedMessage(
   dependencies: Dependencies,
   { conversation, deliveryState, messageId }: QueuedMessage,
 ): Promise<{ deliveryState: DeliveryState }> {

@@ -89,6 +89,8 @@ export const ERASURE_RULES: Record<string, ErasureRule> = {
     start: 'keep',
     durationMin: 'keep',
     isOvertimeAccepted: 'keep',
+    isMoved: 'keep',
+    reminder: 'delete',
     status: 'keep',
   }),
   conversations: {
@@ -98,6 +100,7 @@ export const ERASURE_RULES: Record<string, ErasureRule> = {
   },
   activities: PURGED_WITH_CONVERSATIONS,
   messages: PURGED_WITH_CONVERSATIONS,
+  recordDrafts: PURGED_WITH_CONVERSATIONS,
   linkPreviews: PURGED_WITH_CONVERSATIONS,
   attachments: purgeByConversation(ATTACHMENTS, ({ id }, { projectRef }) => getAttachmentStore(projectRef).delete(id)),
   chunks: PURGED_WITH_ATTACHMENTS,

@@ -8,6 +8,7 @@ import {
   type Order,
   type ParsedOperationInput,
 } from '@tafaddal/domain';
+import { prepareDraftClaim } from '@server/features/conversations/record-draft';
 import { resolveCustomerLink } from '@server/features/customers/resolve-customer-link';
 import { assertProjectType } from '@server/features/projects/assert-project-type';
 import { ORDERS } from '@server/infrastructure/firestore/collections';
@@ -68,8 +69,10 @@ export async function writeOrder(context: MemberTransaction, input: OrderInput):
     transaction.update(ref, fields);
     return { ...storedOrder, ...fields };
   }
+  const claimDraft = await prepareDraftClaim(context, input);
   const order = { ...fields, projectId: project.id, number: await allocateOrderNumber(context), createdAt: now };
   transaction.create(ref, order);
+  claimDraft();
   return { ...order, id: ref.id, ref };
 }
 

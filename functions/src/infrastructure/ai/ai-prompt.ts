@@ -1,3 +1,4 @@
+import type { DraftRequest } from '@tafaddal/domain';
 import type * as z from 'zod';
 import { redactPersonalData, type Placeholders } from './redaction/personal-data';
 
@@ -10,8 +11,8 @@ interface OutputContract<Output> {
 }
 
 export interface AiPrompt<Output> extends OutputContract<Output> {
-  /** Values that vary between requests and are not redacted: the local time, or the business's own text. */
-  context: Record<string, string | boolean | string[] | null>;
+  /** Values that vary between requests and are not redacted: the local time, ids, or the business's own text. */
+  context: Record<string, string | boolean | string[] | DraftRequest | null>;
   /** What a customer or a member typed. */
   message?: string;
 }

@@ -1,4 +1,4 @@
-import type { MessageTemplate, OutgoingMediaType, TemplateUse } from '@tafaddal/domain';
+import type { MessageTemplate, NoticeTemplate, OutgoingMediaType, TemplateStatus, TemplateUse } from '@tafaddal/domain';
 import type { InboundEvent } from './inbound-event';
 
 export interface ChannelCredentials {
@@ -72,6 +72,11 @@ export interface ChannelAdapter {
   downloadMedia(credentials: ChannelCredentials, source: string): Promise<MediaDownload>;
   fetchProfileName?(credentials: ChannelCredentials, customerExternalId: string): Promise<string | null>;
   listTemplates?(credentials: ChannelCredentials): Promise<MessageTemplate[]>;
+  /** Creates those of `templatesByName` that the account lacks, and resolves with the status of each by its name. */
+  syncTemplates?(
+    credentials: ChannelCredentials,
+    templatesByName: Map<string, NoticeTemplate>,
+  ): Promise<Map<string, TemplateStatus>>;
   /** Resolves with the new access token. Only a provider whose tokens expire has it. */
   renewToken?(credentials: ChannelCredentials): Promise<string>;
 }

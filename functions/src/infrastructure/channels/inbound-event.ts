@@ -34,6 +34,8 @@ export interface InboundContent {
   linkPreview?: LinkPreview;
   quotedExternalId?: string;
   referral?: MessageReferral;
+  /** Set by a tap on a reminder's button. */
+  buttonPayload?: string;
 }
 
 interface EventBase {

@@ -10,6 +10,7 @@ import { RowGroup } from '@/components/ui/row-group';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { CustomerLinkCard } from '@/features/customers/components/customer-link-card';
+import { TellCustomerButton } from '@/features/notices/components/tell-customer-button';
 import { useClockValue } from '@/infrastructure/elapsed-time.hook';
 import { getErrorMessage } from '@/infrastructure/i18n/error-message';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
@@ -18,6 +19,7 @@ import { useProjectFormatters } from '@/infrastructure/session/project-formatter
 import { useTimeRangeLabel } from '../hooks/appointment-labels.hook';
 import { useAppointmentStatusChange } from '../hooks/appointment-status.hook';
 import { APPOINTMENT_STATUS_APPEARANCE } from '../services/appointment-status';
+import { CustomerRemindersSwitch, ReminderNotice } from './appointment-reminder';
 
 export function AppointmentDetails({ appointment }: { appointment: WithId<Appointment> }): ReactNode {
   const { t } = useTranslation('appointments');
@@ -32,6 +34,7 @@ export function AppointmentDetails({ appointment }: { appointment: WithId<Appoin
   return (
     <>
       <CustomerLinkCard link={appointment} />
+      <ReminderNotice appointment={appointment} />
       <RowGroup>
         {appointment.familyMember ? (
           <ListRow
@@ -62,6 +65,7 @@ export function AppointmentDetails({ appointment }: { appointment: WithId<Appoin
         </Card>
       ) : null}
       {error && <Notice tone="danger" message={getErrorMessage(error)} />}
+      {isUpcoming && <TellCustomerButton record={appointment} />}
       <Row gap="sm" wrap>
         {nextStatuses.map((status) => (
           <Button
@@ -77,6 +81,7 @@ export function AppointmentDetails({ appointment }: { appointment: WithId<Appoin
           />
         ))}
       </Row>
+      <CustomerRemindersSwitch customerId={appointment.customerId} />
     </>
   );
 }

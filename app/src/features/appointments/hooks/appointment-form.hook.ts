@@ -12,6 +12,8 @@ import { useEditForm, type EditFormController } from '@/components/form/edit-for
 import type { NumberFieldValue } from '@/components/form/form-number-field';
 import { showToast } from '@/components/ui/toast.store';
 import { useCustomerEditField } from '@/features/customers/hooks/customer-edit-field.hook';
+import type { DraftConfirmation } from '@/features/notices/hooks/draft-confirmation.hook';
+import { useNoticeOffer } from '@/features/notices/hooks/notice-offer.hook';
 import { useOperation } from '@/infrastructure/api/operation.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useStaff, useStaffNames } from '@/infrastructure/session/directory.hook';
@@ -22,6 +24,7 @@ import { saveWithConfirmedWarnings } from '../services/confirm-warnings';
 const appointmentSchema = OPERATIONS.saveAppointment.input.omit({
   projectId: true,
   conversationId: true,
+  draftId: true,
   status: true,
 });
 
@@ -42,6 +45,8 @@ export interface AppointmentFormOptions {
   /** The initial customer, who is fixed when `conversationId` is set. */
   customer?: { id: string; name: string | null };
   conversationId?: string;
+  /** Set if `initialValues` come from the conversation's draft. */
+  draft?: DraftConfirmation;
   onSaved?: (appointmentId: string, start: Date) => void;
 }
 
@@ -50,6 +55,7 @@ export function useAppointmentForm({
   initialValues,
   customer,
   conversationId,
+  draft,
   onSaved,
 }: AppointmentFormOptions): EditFormController<AppointmentValues> {
   const { t } = useTranslation('appointments');
@@ -57,6 +63,7 @@ export function useAppointmentForm({
   const project = useProject();
   const [firstStaff, secondStaff] = useStaff().data?.filter(({ bookable }) => bookable) ?? [];
   const saveAppointment = useOperation('saveAppointment');
+  const createOffer = useNoticeOffer();
   const staffNames = useStaffNames();
   return useEditForm({
     schema: appointmentSchema,
@@ -92,12 +99,15 @@ export function useAppointmentForm({
       staff_not_bookable: 'staffId',
     },
     async onSubmit({ start, ...fields }, { recordId: appointmentId }) {
-      const input = { ...fields, start: start.toISOString(), appointmentId, conversationId };
+      const input = { ...fields, start: start.toISOString(), appointmentId, conversationId, draftId: draft?.draftId };
       const isSaved = await saveWithConfirmedWarnings((acceptedWarnings) =>
         saveAppointment.mutateAsync({ ...input, acceptedWarnings }),
       );
       if (!isSaved) return false;
-      showToast({ message: t('form.saved', { time: formatDateTime(start) }) });
+      const isUpcoming = start > new Date();
+      const message = t('form.saved', { time: formatDateTime(start) });
+      if (draft && isUpcoming) await draft.onSaved(appointmentId);
+      else showToast({ message, followUp: isUpcoming ? createOffer(appointmentId) : null });
       onSaved?.(appointmentId, start);
       return true;
     },

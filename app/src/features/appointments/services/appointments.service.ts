@@ -42,3 +42,23 @@ export function getCustomerAppointmentsQuery(
     build: (appointments) => query(appointments, where('customerId', '==', customerId), orderBy('start', 'desc')),
   });
 }
+
+/** The customer's first booked appointment from `start` on. */
+export function getNextAppointmentQuery(
+  scope: ProjectScope,
+  customerId: string,
+  start: Date,
+): QueryDefinition<WithId<Appointment>> {
+  return defineQuery(getProjectCollection(scope, 'appointments'), {
+    parameters: ['nextByCustomer', customerId, start.toISOString()],
+    limit: 1,
+    build: (appointments) =>
+      query(
+        appointments,
+        where('customerId', '==', customerId),
+        where('status', '==', 'booked'),
+        where('start', '>=', start),
+        orderBy('start'),
+      ),
+  });
+}

@@ -17,7 +17,7 @@ export const appointmentsAr: ArabicTranslations<typeof appointmentsEn> = {
   statusActions: { booked: 'إعادته إلى محجوز', done: 'تمت الزيارة', no_show: 'لم يحضر', cancelled: 'إلغاء الموعد' },
   cancel: {
     title: 'إلغاء هذا الموعد؟',
-    message: 'يصبح وقته متاحاً للحجز، ولا يصل إشعار إلى العميل.',
+    message: 'يصبح وقته متاحاً للحجز، ولا يصل إشعار إلى العميل تلقائياً.',
     keep: 'إبقاء الموعد',
   },
   warning: { title: 'الحجز في هذا الوقت رغم ذلك؟', confirm: 'تأكيد الحجز', cancel: 'تراجع' },
@@ -67,6 +67,23 @@ export const appointmentsAr: ArabicTranslations<typeof appointmentsEn> = {
     rebookHint: 'تغيير الوقت أو المدة أو مقدّم الخدمة يعيد حجز هذا الموعد.',
     closedDay: 'العيادة مغلقة في هذا اليوم. اختر يوماً آخر.',
     saved: 'تم حفظ الموعد: {{time}}',
+  },
+  reminder: {
+    enabled: 'إرسال التذكيرات لهذا المريض',
+    states: {
+      sent: 'تم تذكيره',
+      confirmed: 'أكّد الحضور',
+      change_requested: 'طلب التغيير',
+      unreachable: 'تعذّر تذكيره',
+      opted_out: 'بلا تذكير',
+    },
+    hints: {
+      sent: 'أُرسل التذكير، ولم يؤكد المريض بعد.',
+      confirmed: 'أكّد المريض حضوره من رسالة التذكير.',
+      change_requested: 'طلب المريض وقتاً آخر. تابع معه في محادثته.',
+      unreachable: 'تعذّر إيصال التذكير. اتصل بالمريض.',
+      opted_out: 'كانت التذكيرات متوقفة لهذا المريض.',
+    },
   },
   affected: {
     title: 'مواعيد يلزم نقلها ({{affectedCount}})',

@@ -22,7 +22,7 @@ export const appointmentsEn = {
   },
   cancel: {
     title: 'Cancel this appointment?',
-    message: 'Its time becomes free to book. The customer is not notified.',
+    message: 'Its time becomes free to book. The customer is not notified automatically.',
     keep: 'Keep appointment',
   },
   warning: { title: 'Book this time anyway?', confirm: 'Book anyway', cancel: 'Go back' },
@@ -68,6 +68,23 @@ export const appointmentsEn = {
     rebookHint: 'Changing the time, duration or staff member books this appointment again.',
     closedDay: 'The clinic is closed on this day. Choose another.',
     saved: 'Appointment saved: {{time}}',
+  },
+  reminder: {
+    enabled: 'Send this patient reminders',
+    states: {
+      sent: 'Reminded',
+      confirmed: 'Confirmed',
+      change_requested: 'Asked to change',
+      unreachable: 'Not reached',
+      opted_out: 'No reminder',
+    },
+    hints: {
+      sent: 'The reminder was sent, and the patient has not confirmed yet.',
+      confirmed: 'The patient confirmed from the reminder.',
+      change_requested: 'The patient asked for another time. Reply in their conversation.',
+      unreachable: 'The reminder could not be delivered. Call the patient.',
+      opted_out: 'Reminders were off for this patient.',
+    },
   },
   affected: {
     title: 'Appointments to move ({{affectedCount}})',

@@ -1,9 +1,10 @@
-import { hasProvider, type Channel, type WithId } from '@tafaddal/domain';
+import { CHANNEL_CAPABILITIES, hasProvider, type Channel, type WithId } from '@tafaddal/domain';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { Divider } from '@/components/ui/divider';
 import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
+import { TemplateStatuses } from '@/features/notices/components/template-statuses';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { ChannelSetupSteps } from './channel-setup-steps';
 import { ConnectChannelSheet } from './connect-channel-sheet';
@@ -43,6 +44,7 @@ export function ChannelSheet({ channel, onClose }: { channel: WithId<Channel>; o
       {connected && (
         <>
           {!problem && <ChannelSetupSteps channel={channel} />}
+          {!problem && CHANNEL_CAPABILITIES[kind].hasTemplates && <TemplateStatuses channelId={channel.id} />}
           <Divider />
           {hasProvider(kind) && !needsReconnection && (
             <Button label={t('updateCredentials')} variant="secondary" onPress={startReconnection} />

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Conversation, WithId } from '@tafaddal/domain';
+import { PROJECT_RECORD_KINDS, type Conversation, type WithId } from '@tafaddal/domain';
 import { memo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ActionMenu } from '@/components/ui/action-menu';
@@ -10,7 +10,8 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { StandingNote } from '@/features/customers/components/standing-note';
 import { usePhoneLabel } from '@/features/customers/hooks/customer-labels.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
-import { createLazySheet } from '@/navigation/lazy-component';
+import { useHasAccess, useProject } from '@/infrastructure/session/session.hook';
+import { createLazyComponent, createLazySheet } from '@/navigation/lazy-component';
 import { useDistinguishingChannelName } from '../hooks/channel-name.hook';
 import { useConversationActions, type ConversationOverlay } from '../hooks/conversation-actions.hook';
 import { useConversationTitle } from '../hooks/conversation.hook';
@@ -28,6 +29,8 @@ import { StatusBadge } from './status-badge';
 
 const AppointmentSheet = createLazySheet('AppointmentSheet');
 const OrderSheet = createLazySheet('OrderSheet');
+const ConversationDraft = createLazyComponent('ConversationDraft', () => null);
+const PinnedRecord = createLazyComponent('PinnedRecord', () => null);
 
 interface ConversationPaneProps {
   conversation: WithId<Conversation>;
@@ -50,6 +53,7 @@ export const ConversationPane = memo(function ConversationPane({
   const customerPanel = useCustomerPanel();
   const navigation = useNavigation();
   const openCustomer = (): void => navigation.navigate('Customer', { customerId });
+  const canReadRecords = useHasAccess(PROJECT_RECORD_KINDS[useProject().type]);
   const closeOverlay = (): void => setOverlay(null);
   const recordSheetProps = { customer: { id: customerId, name: title }, conversationId: conversation.id };
   useMarkRead(conversation, seenSequence);
@@ -76,6 +80,7 @@ export const ConversationPane = memo(function ConversationPane({
   return (
     <View testID="conversation" style={styles.panes}>
       <Screen layout="fill" header={header} hasOfflineBanner={onBack !== undefined}>
+        {canReadRecords && <PinnedRecord customerId={customerId} />}
         <StandingNote note={conversation.customerNote} variant="banner" onPress={openCustomer} />
         <EarlierFailureNotice conversation={conversation} />
         <View style={styles.messagesPane}>
@@ -83,6 +88,7 @@ export const ConversationPane = memo(function ConversationPane({
             <MessageList conversation={conversation} seenSequence={seenSequence} onSeen={setSeenSequence} />
           </SeenSequenceContext>
         </View>
+        {canReadRecords && <ConversationDraft conversation={conversation} seenSequence={seenSequence} />}
         {conversation.status === 'closed' && <NextWaitingNotice currentId={conversation.id} />}
         <SeenSequenceContext value={seenSequence}>
           <ConversationFooter conversation={conversation} actions={actions.filter((action) => !action.isMenuOnly)} />

@@ -1,4 +1,11 @@
-import { calculateItemsTotal, findLinks, getOrderCurrency, type Order, type WithId } from '@tafaddal/domain';
+import {
+  calculateItemsTotal,
+  findLinks,
+  getOrderCurrency,
+  getOrderNoticeKind,
+  type Order,
+  type WithId,
+} from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -9,6 +16,7 @@ import { Section } from '@/components/ui/section';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { CustomerLinkCard } from '@/features/customers/components/customer-link-card';
+import { TellCustomerButton } from '@/features/notices/components/tell-customer-button';
 import { useDirection } from '@/infrastructure/i18n/locale.store';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useProject } from '@/infrastructure/session/session.hook';
@@ -86,6 +94,7 @@ export function OrderDetails({ order }: { order: WithId<Order> }): ReactNode {
         </Card>
       ) : null}
       <OrderStatusField value={order.status} onChange={(status) => !pendingOrderId && changeStatus(order, status)} />
+      {getOrderNoticeKind(order.status) && <TellCustomerButton record={order} />}
       <Section title={t('items')}>
         <OrderAmounts order={order} />
       </Section>

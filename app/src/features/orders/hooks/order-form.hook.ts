@@ -1,10 +1,19 @@
-import { getOrderCurrency, type Fulfillment, type Order, type OrderStatus, type WithId } from '@tafaddal/domain';
+import {
+  getOrderCurrency,
+  getOrderNoticeKind,
+  type Fulfillment,
+  type Order,
+  type OrderStatus,
+  type WithId,
+} from '@tafaddal/domain';
 import { OPERATIONS } from '@tafaddal/domain/schemas';
 import { useEditForm, type EditFormController } from '@/components/form/edit-form.hook';
 import type { NumberFieldValue } from '@/components/form/form-number-field';
 import { showToast } from '@/components/ui/toast.store';
 import { useCatalogItems } from '@/features/catalog/hooks/catalog-items.hook';
 import { useCustomerEditField } from '@/features/customers/hooks/customer-edit-field.hook';
+import type { DraftConfirmation } from '@/features/notices/hooks/draft-confirmation.hook';
+import { useNoticeOffer } from '@/features/notices/hooks/notice-offer.hook';
 import { useOperation } from '@/infrastructure/api/operation.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useProjectFormatters } from '@/infrastructure/session/project-formatters.hook';
@@ -44,6 +53,8 @@ export interface OrderFormOptions {
   /** The initial customer, who is fixed when `conversationId` is set. */
   customer?: { id: string; name: string | null };
   conversationId?: string;
+  /** Set if `initialValues` come from the conversation's draft. */
+  draft?: DraftConfirmation;
 }
 
 function toOrderValues(order: Partial<Order>): OrderValues {
@@ -59,7 +70,7 @@ function toOrderValues(order: Partial<Order>): OrderValues {
   };
 }
 
-export function useOrderForm({ order, initialValues, customer, conversationId }: OrderFormOptions): {
+export function useOrderForm({ order, initialValues, customer, conversationId, draft }: OrderFormOptions): {
   form: EditFormController<OrderValues>;
   total: number;
   currency: string;
@@ -67,6 +78,7 @@ export function useOrderForm({ order, initialValues, customer, conversationId }:
   const project = useProject();
   const { t } = useTranslation('orders');
   const saveOrder = useOperation('saveOrder');
+  const createOffer = useNoticeOffer();
   const catalogItems = useCatalogItems().data;
   const { formatMoney, formatDateTime } = useProjectFormatters();
   const currency = order ? getOrderCurrency(order, project) : project.currency;
@@ -111,8 +123,10 @@ export function useOrderForm({ order, initialValues, customer, conversationId }:
     },
     async onSubmit(input, { recordId }) {
       const dueAt = input.dueAt?.toISOString() ?? null;
-      await saveOrder.mutateAsync({ ...input, dueAt, orderId: recordId, conversationId });
-      showToast({ message: t('form.saved') });
+      await saveOrder.mutateAsync({ ...input, dueAt, orderId: recordId, conversationId, draftId: draft?.draftId });
+      const noticeKind = getOrderNoticeKind(input.status);
+      if (draft && noticeKind) await draft.onSaved(recordId);
+      else showToast({ message: t('form.saved'), followUp: noticeKind && createOffer(recordId) });
     },
   });
   return { form, currency, total: calculateDraftTotal(form.values.items, currency, order) };

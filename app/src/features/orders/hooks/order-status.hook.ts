@@ -2,11 +2,12 @@ import { getRevision, type Order, type OrderStatus, type WithId } from '@tafadda
 import { useCallback } from 'react';
 import { requestConfirmation } from '@/components/ui/confirmation.store';
 import { showErrorToast, showToast } from '@/components/ui/toast.store';
+import { useNoticeOffer } from '@/features/notices/hooks/notice-offer.hook';
 import { useOperation } from '@/infrastructure/api/operation.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 
 interface OrderStatusChange {
-  /** Asks before cancelling, and reports the result in a toast that offers Undo. */
+  /** Asks before cancelling, and reports the result in a toast that offers Undo and the customer's message. */
   changeStatus: (order: WithId<Order>, status: OrderStatus) => Promise<void>;
   pendingOrderId: string | null;
 }
@@ -14,6 +15,7 @@ interface OrderStatusChange {
 export function useOrderStatusChange(): OrderStatusChange {
   const { t } = useTranslation('orders');
   const { mutateAsync, isPending, variables } = useOperation('setOrderStatus');
+  const createOffer = useNoticeOffer();
 
   const changeStatus = useCallback<OrderStatusChange['changeStatus']>(
     async (order, status) => {
@@ -34,6 +36,7 @@ export function useOrderStatusChange(): OrderStatusChange {
         await mutateAsync({ orderId, status, expectedRevision: revision });
         showToast({
           message: t('statusChanged', { number, status: t(`statuses.${status}`) }),
+          followUp: status === 'ready' || status === 'cancelled' ? createOffer(orderId) : null,
           action: {
             label: t('undo'),
             onPress: () =>
@@ -44,7 +47,7 @@ export function useOrderStatusChange(): OrderStatusChange {
         showErrorToast(error);
       }
     },
-    [mutateAsync, t],
+    [createOffer, mutateAsync, t],
   );
 
   return { changeStatus, pendingOrderId: isPending ? variables.orderId : null };

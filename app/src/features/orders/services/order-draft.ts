@@ -1,4 +1,12 @@
-import { calculateOrderTotal, type Order, type OrderItem } from '@tafaddal/domain';
+import {
+  calculateOrderTotal,
+  composeOrderNotice,
+  getOrderNoticeKind,
+  type Order,
+  type OrderItem,
+  type Project,
+  type RecordNotice,
+} from '@tafaddal/domain';
 import { orderItemAmountsSchema } from '@tafaddal/domain/schemas';
 import type { NumberFieldValue } from '@/components/form/form-number-field';
 
@@ -17,4 +25,18 @@ export function calculateDraftTotal(
 ): number {
   const amounts = items.flatMap((item) => orderItemAmountsSchema.safeParse(item).data ?? []);
   return calculateOrderTotal(amounts, currency, storedOrder);
+}
+
+type NoticeValues = Pick<Order, 'status' | 'total' | 'fulfillment'> & { items: OrderItemDraft[]; dueAt: string | null };
+
+/** The message for a new order, which has no number yet. */
+export function previewOrderNotice(values: NoticeValues, project: Project): RecordNotice | null {
+  const kind = getOrderNoticeKind(values.status);
+  const items = values.items.flatMap((item) => {
+    const amounts = orderItemAmountsSchema.safeParse(item).data;
+    return amounts ? { ...item, qty: amounts.qty, unitPrice: amounts.unitPrice } : [];
+  });
+  const dueAt = values.dueAt ? new Date(values.dueAt) : null;
+  const order = { ...values, items, dueAt, number: '…', currency: project.currency };
+  return kind && composeOrderNotice(kind, order, project, new Date());
 }

@@ -1,4 +1,4 @@
-import type { Message, Order, OrderStatus, WithId } from '@tafaddal/domain';
+import { OPEN_ORDER_STATUSES, type Message, type Order, type OrderStatus, type WithId } from '@tafaddal/domain';
 import { and, collection, or, orderBy, query, where } from 'firebase/firestore';
 import {
   createConverter,
@@ -54,6 +54,21 @@ export function getCustomerOrdersQuery(scope: ProjectScope, customerId: string):
     parameters: ['byCustomer', customerId],
     limit: CUSTOMER_PAGE_SIZE,
     build: (orders) => query(orders, where('customerId', '==', customerId), orderBy('number', 'desc')),
+  });
+}
+
+/** The customer's newest open order. */
+export function getOpenOrderQuery(scope: ProjectScope, customerId: string): QueryDefinition<WithId<Order>> {
+  return defineQuery(getProjectCollection(scope, 'orders'), {
+    parameters: ['openByCustomer', customerId],
+    limit: 1,
+    build: (orders) =>
+      query(
+        orders,
+        where('customerId', '==', customerId),
+        where('status', 'in', OPEN_ORDER_STATUSES),
+        orderBy('number', 'desc'),
+      ),
   });
 }
 

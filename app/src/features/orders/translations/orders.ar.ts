@@ -60,7 +60,7 @@ export const ordersAr: ArabicTranslations<typeof ordersEn> = {
   undo: 'تراجع',
   cancel: {
     title: 'إلغاء الطلب {{number}}؟',
-    message: 'يبقى في القائمة ضمن الطلبات الملغاة، ولا يصل إشعار إلى العميل.',
+    message: 'يبقى في القائمة ضمن الطلبات الملغاة، ولا يصل إشعار إلى العميل تلقائياً.',
     keep: 'إبقاء الطلب',
   },
   form: {

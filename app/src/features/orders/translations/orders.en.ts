@@ -56,7 +56,7 @@ export const ordersEn = {
   undo: 'Undo',
   cancel: {
     title: 'Cancel order {{number}}?',
-    message: 'It stays in the list as cancelled. The customer is not notified.',
+    message: 'It stays in the list as cancelled. The customer is not notified automatically.',
     keep: 'Keep order',
   },
   form: {

@@ -6,6 +6,7 @@ import { Paragraph } from '@/components/ui/paragraph';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { Section } from '@/components/ui/section';
+import { ReminderSettings } from '@/features/notices/components/reminder-settings';
 import { useFormatters } from '@/infrastructure/i18n/formatters.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useHasAccess, useProject } from '@/infrastructure/session/session.hook';
@@ -71,6 +72,7 @@ export function BusinessSettingsScreen({
       </Section>
       <HoursExceptionsSection />
       {hoursFooter}
+      {project.type === 'clinic' && <ReminderSettings />}
       <Section
         title={t('urgentReply.title')}
         description={t('urgentReply.description')}

@@ -45,6 +45,8 @@ const EVENT_TILES: Record<AuditEventType, { icon: IconName; tone: Tone }> = {
   ai_consent_withdrawn: { icon: 'sparkles-outline', tone: 'danger' },
   member_ai_consent_granted: { icon: 'sparkles', tone: 'assistant' },
   member_ai_consent_withdrawn: { icon: 'sparkles-outline', tone: 'neutral' },
+  reminders_enabled: { icon: 'notifications-outline', tone: 'success' },
+  reminders_disabled: { icon: 'notifications-off-outline', tone: 'neutral' },
   old_attachments_deleted: { icon: 'trash-outline', tone: 'danger' },
   channel_connected: { icon: 'link-outline', tone: 'success' },
   channel_disconnected: { icon: 'unlink-outline', tone: 'danger' },

@@ -233,6 +233,8 @@ export const teamAr: ArabicTranslations<typeof teamEn> = {
       member_ai_consent_granted: 'سُجّلت موافقة {{actor}} الشخصية على استخدام المساعد',
       member_ai_consent_withdrawn: 'سُحبت موافقة {{actor}} الشخصية على استخدام المساعد',
       channel_connected: 'رُبطت قناة {{subject}} بواسطة {{actor}}',
+      reminders_enabled: 'شُغّلت تذكيرات المواعيد بواسطة {{actor}}',
+      reminders_disabled: 'أُوقفت تذكيرات المواعيد بواسطة {{actor}}',
       old_attachments_deleted: 'حُذفت ملفات قديمة لتوفير المساحة بواسطة {{actor}}',
       channel_disconnected: 'فُصلت قناة {{subject}} بواسطة {{actor}}',
       channel_assistant_enabled: 'شُغّل المساعد في قناة {{subject}} بواسطة {{actor}}',

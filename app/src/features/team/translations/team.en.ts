@@ -220,6 +220,8 @@ export const teamEn = {
       member_ai_consent_granted: '{{actor}} approved AI for their own Assistant.',
       member_ai_consent_withdrawn: '{{actor}} withdrew the approval for their own Assistant.',
       channel_connected: '{{actor}} connected the channel {{subject}}.',
+      reminders_enabled: '{{actor}} turned on appointment reminders.',
+      reminders_disabled: '{{actor}} turned off appointment reminders.',
       old_attachments_deleted: '{{actor}} deleted old files to free storage.',
       channel_disconnected: '{{actor}} disconnected the channel {{subject}}.',
       channel_assistant_enabled: '{{actor}} turned the assistant on for {{subject}}.',

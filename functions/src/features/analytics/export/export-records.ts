@@ -11,8 +11,8 @@ import {
 import { getCollection, getDocumentRef } from '@server/infrastructure/firestore/references';
 import { requireUser } from '@server/infrastructure/operations/authorize';
 import { defineProcedure } from '@server/infrastructure/operations/define-operation';
+import { assertRecordAccess } from '@server/shared/assert-record-access';
 import { recordAuditEvent } from '@server/shared/record-audit-event';
-import { assertRecordAccess } from '../assert-record-access';
 import { filterByPeriod, type Period } from '../periods';
 import { EXPORT_TEXTS } from './export-texts';
 import {

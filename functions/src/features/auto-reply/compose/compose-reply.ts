@@ -33,7 +33,9 @@ export function composeReply(
 
   const texts = parts.map(({ text }) => text);
   const isNewHandover = !waiting || (handoverReason === 'urgent' && waiting.reason !== 'urgent');
-  if (handoverReason && isNewHandover) texts.push(getHoldingLine(data.project, handoverReason, data.now));
+  if (handoverReason && isNewHandover) {
+    texts.push(getHoldingLine(data.project, handoverReason, data.now, { hasDraft: plan.draft !== null }));
+  }
   if (texts.length > 0 || !handoverReason) {
     texts.unshift(getCourtesyLine(plan.courtesy, { isWholeReply: texts.length === 0 }));
   }

@@ -1,6 +1,7 @@
 import {
   addLocalDays,
   findHoursException,
+  formatArabicDate,
   getHoursOnDate,
   getLocalDate,
   getOpeningStatus,
@@ -9,7 +10,7 @@ import {
   type LocalDate,
   type Schedule,
 } from '@tafaddal/domain';
-import { formatDate, formatHours, formatInstant, formatShifts } from './format-hours';
+import { formatHours, formatInstant, formatShifts } from './format-hours';
 
 /** Matched against normalized text. A false match only adds a true notice, so the patterns are broad. */
 const HOURS_PATTERNS = [
@@ -44,7 +45,7 @@ function describeDates(dates: LocalDate[], schedule: Schedule, today: LocalDate)
   return runs
     .map(
       ({ from, to, suffix }) =>
-        `${formatDate(from, today)}${from === to ? '' : ` إلى ${formatDate(to, today)}`}${suffix}`,
+        `${formatArabicDate(from, today)}${from === to ? '' : ` إلى ${formatArabicDate(to, today)}`}${suffix}`,
     )
     .join('\n');
 }

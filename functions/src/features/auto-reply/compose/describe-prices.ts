@@ -1,31 +1,19 @@
-import { calculateItemsTotal, getCurrencyDecimals, normalizeLine, type CatalogItem } from '@tafaddal/domain';
+import { calculateItemsTotal, formatArabicPrice, type CatalogItem } from '@tafaddal/domain';
 
 /** `qty` is 0 if the customer named no quantity. */
 type PricedItem = Pick<CatalogItem, 'name' | 'unit' | 'price' | 'available'> & { qty: number };
-
-/** No digit grouping, because «1,250» reads as a fraction where a currency has three decimals. */
-function formatPrice(amount: number, currency: string): string {
-  const text = amount.toLocaleString('ar-u-nu-latn', {
-    style: 'currency',
-    currency,
-    useGrouping: false,
-    minimumFractionDigits: Number.isInteger(amount) ? 0 : getCurrencyDecimals(currency),
-    maximumFractionDigits: 3,
-  });
-  return normalizeLine(text).replace(/\.$/, '');
-}
 
 /** One line for each item. Those with a quantity come last, followed by their total if `hasTotal`. */
 export function describePrices(items: PricedItem[], currency: string, { hasTotal }: { hasTotal: boolean }): string {
   const formatTotal = (summedItems: PricedItem[]): string => {
     const amounts = summedItems.map(({ qty, price }) => ({ qty, unitPrice: price }));
-    return formatPrice(calculateItemsTotal(amounts, currency), currency);
+    return formatArabicPrice(calculateItemsTotal(amounts, currency), currency);
   };
   const describeItem = (item: PricedItem): string => {
     if (!item.available) return `${item.name}: غير متوفر حالياً`;
     const label = item.unit ? `${item.name} (${item.unit})` : item.name;
     const calculation = item.qty > 0 ? ` × ${item.qty} = ${formatTotal([item])}` : '';
-    return `${label}: ${formatPrice(item.price, currency)}${calculation}`;
+    return `${label}: ${formatArabicPrice(item.price, currency)}${calculation}`;
   };
   const countedItems = items.filter(({ available, qty }) => available && qty > 0);
   const lines = [...items.filter((item) => !countedItems.includes(item)), ...countedItems].map(describeItem);

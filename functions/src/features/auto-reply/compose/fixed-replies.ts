@@ -17,7 +17,9 @@ const COURTESY_LINES: Record<ReplyPlan['courtesy'], string> = {
 };
 const INVITATION = 'يسعدنا خدمتك، تفضّل بأي سؤال.';
 
-const HOLDING_LINE = 'شكراً لتواصلك. سيتابع معك أحد موظفينا بعد قليل.';
+const THANKS = 'شكراً لتواصلك.';
+const REQUEST_RECEIPT = 'وصل طلبك إلى فريقنا لمراجعته.';
+const FOLLOW_UP_NOTICE = 'سيتابع معك أحد موظفينا بعد قليل.';
 const AFTER_HOURS_NOTICE = 'نحن الآن خارج أوقات العمل، وسيتابع معك أحد موظفينا عند بدء الدوام';
 
 /** A greeting that is the whole reply also invites a question. */
@@ -30,10 +32,12 @@ export function getHoldingLine(
   project: Schedule & Pick<Project, 'type' | 'urgentReply'>,
   reason: HandoverReason,
   now: Date,
+  { hasDraft = false } = {},
 ): string {
+  const receipt = hasDraft ? REQUEST_RECEIPT : THANKS;
   const urgentReply = reason === 'urgent' ? getUrgentReply(project) : '';
-  if (!isBusinessClosed(now, project)) return urgentReply || HOLDING_LINE;
+  if (!isBusinessClosed(now, project)) return urgentReply || `${receipt} ${FOLLOW_UP_NOTICE}`;
   const status = getOpeningStatus(now, project);
   const opening = !status.isOpen && status.opensAt ? ` ${formatInstant(status.opensAt, project.timezone, now)}` : '';
-  return `${urgentReply ? `${urgentReply}\n\n` : 'شكراً لتواصلك. '}${AFTER_HOURS_NOTICE}${opening}.`;
+  return `${urgentReply ? `${urgentReply}\n\n` : `${receipt} `}${AFTER_HOURS_NOTICE}${opening}.`;
 }

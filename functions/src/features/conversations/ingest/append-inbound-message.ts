@@ -21,15 +21,15 @@ import { MESSAGES } from '@server/infrastructure/firestore/collections';
 import type { Stored } from '@server/infrastructure/firestore/read';
 import { getDocumentRef } from '@server/infrastructure/firestore/references';
 import { createHashedId } from '@server/infrastructure/hash';
-import type { ProjectTransaction } from '@server/infrastructure/operations/context';
 import type { Settings } from '@server/infrastructure/settings';
 import { applyConversationEvent } from '../apply-conversation-event';
 import { getLastMessageChanges, getLastMessageFields } from '../last-message-fields';
 import { extendOutOfOrderSequences } from './out-of-order-sequences';
+import { applyReminderReply, type ReminderContext } from './reminder-replies';
 
 const MAX_CLOCK_SKEW_MS = HOUR_MS;
 
-type IngestContext = ProjectTransaction & { settings: Settings; customerMessageEvent: CustomerMessageEvent };
+type IngestContext = ReminderContext & { settings: Settings; customerMessageEvent: CustomerMessageEvent };
 
 /** Derived from the provider's id, so that a repeated webhook stores nothing twice. */
 export function getInboundMessageId({ externalId }: MessageEvent): string {
@@ -75,17 +75,43 @@ function applyCustomerMessage(
   return applyConversationEvent(context, conversation, { ...context.customerMessageEvent, retractedEcho }, changes);
 }
 
-/** Opening an ad asks nothing, so nobody waits for an answer. It only replaces the assistant's topic. */
-function applyLoneReferral(
+/** Opening an ad, or confirming a reminder, asks nothing, so nobody waits for an answer. It replaces the topic. */
+function applyPassiveMessage(
   { transaction, now }: IngestContext,
   conversation: Stored<Conversation>,
   message: WithId<Message>,
 ): Stored<Conversation> {
   const isPreview = conversation.status === 'closed' && message.sentAt >= conversation.lastMessageAt;
-  const topic = { sourceIds: [], answerHash: null, adHeadline: message.referral?.headline ?? '', answeredAt: now };
-  const changes = { topic, ...(isPreview && getLastMessageFields(message.id, message)) };
+  const opensWindow = message.contentType !== 'referral' && !isBeforeLastCustomerMessage(conversation, message);
+  const changes = {
+    topic: { sourceIds: [], answerHash: null, adHeadline: message.referral?.headline ?? '', answeredAt: now },
+    ...(isPreview && getLastMessageFields(message.id, message)),
+    ...(opensWindow && { lastCustomerMessageAt: message.sentAt }),
+  };
   transaction.update(conversation.ref, changes);
   return { ...conversation, ...changes };
+}
+
+/** Goes to `waiting` from any status, without the assistant. */
+function applyChangeRequest(
+  context: IngestContext,
+  conversation: Stored<Conversation>,
+  message: WithId<Message>,
+  contact: ChannelContact,
+): Stored<Conversation> {
+  const reason = 'appointment_change';
+  const customerMessageEvent = {
+    ...context.customerMessageEvent,
+    isAssistantActive: false,
+    inactiveReason: reason,
+  } as const;
+  const updatedConversation = applyCustomerMessage(
+    { ...context, customerMessageEvent },
+    conversation,
+    message,
+    contact,
+  );
+  return applyConversationEvent(context, updatedConversation, { type: 'handover', reason });
 }
 
 function applyEcho(
@@ -117,8 +143,9 @@ export function appendInboundMessage(
   const { id: conversationId, channelId } = conversation;
   const messageId = getInboundMessageId(event);
   const sentAt = getSentAt(conversation, event.occurredAt, context.now);
-  const isLoneReferral = content.contentType === 'referral';
-  const inboundSequence = isLoneReferral ? null : conversation.inboundSequence + 1;
+  const reminderReply = event.type === 'message' ? applyReminderReply(context, conversation, content) : null;
+  const isPassive = content.contentType === 'referral' || reminderReply === 'settled';
+  const inboundSequence = isPassive ? null : conversation.inboundSequence + 1;
   const message = createMessage({
     ...content,
     ...(event.type === 'message'
@@ -137,7 +164,8 @@ export function appendInboundMessage(
   context.transaction.create(getDocumentRef(conversation.ref, MESSAGES, messageId), message);
   if (!message.linkPreview) enqueueLinkPreview(context, { ...message, messageId });
 
-  if (isLoneReferral) return applyLoneReferral(context, conversation, { ...message, id: messageId });
+  if (isPassive) return applyPassiveMessage(context, conversation, { ...message, id: messageId });
+  if (reminderReply) return applyChangeRequest(context, conversation, { ...message, id: messageId }, contact);
   return event.type === 'message'
     ? applyCustomerMessage(context, conversation, { ...message, id: messageId }, contact)
     : applyEcho(context, conversation, { ...message, id: messageId });

@@ -1,9 +1,11 @@
 import { canAccessChannel, type Conversation, type Message } from '@tafaddal/domain';
 import type { Transaction } from 'firebase-admin/firestore';
+import { RECORD_REMINDER_DELIVERY } from '@server/features/notices/tasks';
 import { getParentProjectRef, MEMBERS } from '@server/infrastructure/firestore/collections';
 import { readDocument, readDocuments, type Stored } from '@server/infrastructure/firestore/read';
 import { getDocumentRef, type DocumentRef } from '@server/infrastructure/firestore/references';
 import type { ProjectTransaction } from '@server/infrastructure/operations/context';
+import { enqueueTask } from '@server/infrastructure/tasks/task';
 import { applyConversationEvent } from '../apply-conversation-event';
 import { resolveDeliveryFailures } from '../outbox/resolve-delivery-failures';
 import { readFirstUnseenAt } from '../read-first-unseen-at';
@@ -41,6 +43,9 @@ export async function revertDeliveryFailure(
     applyConversationEvent(context, conversation, { type: 'employee_message', ...reply });
   } else if (answeredSequence > conversation.answeredSequence) {
     applyConversationEvent(context, conversation, { type: 'reply_confirmed', answeredSequence, firstUnseenAt });
+  }
+  for (const { remindedAppointmentId: appointmentId } of failedMessages) {
+    if (appointmentId) enqueueTask(context, RECORD_REMINDER_DELIVERY, { appointmentId });
   }
   resolveDeliveryFailures(
     transaction,

@@ -13,6 +13,7 @@ import { requestAssistantReply } from '../request-assistant-reply';
 import { FETCH_CUSTOMER_NAME } from '../tasks';
 import { appendInboundMessage, getInboundMessageId } from './append-inbound-message';
 import { omitErasedMessages } from './erased-messages';
+import { readRemindedAppointments } from './reminder-replies';
 import { resolveContact, type SourceChannel } from './resolve-contact';
 
 /** Stores those of `events` that are new, with their customer and conversation, in one transaction. */
@@ -60,6 +61,7 @@ export async function storeInboundMessages(
       project,
       settings,
       now: clock.now(),
+      remindedAppointments: await readRemindedAppointments({ project, transaction }, newEvents),
       customerMessageEvent: createCustomerMessageEvent(project, channel, aiDisclosure.disclosureId),
     };
     const customer = await prepareCustomerUpsert(context, resolvedCustomer, storedConversation);
@@ -72,7 +74,7 @@ export async function storeInboundMessages(
     }
     const firstSequence = conversation.inboundSequence + 1;
     for (const event of newEvents) conversation = appendInboundMessage(context, conversation, event);
-    if (conversation.inboundSequence >= firstSequence) {
+    if (conversation.inboundSequence >= firstSequence && newEvents.some(({ content }) => !content.buttonPayload)) {
       requestAssistantReply(context, conversation, { ...context.customerMessageEvent, firstSequence });
     }
     return channel.firstEventAt === null;

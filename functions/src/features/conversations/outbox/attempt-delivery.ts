@@ -7,6 +7,7 @@ import { requireDocument } from '@server/infrastructure/firestore/read';
 import { getDocumentRef } from '@server/infrastructure/firestore/references';
 import { readProviderConnection } from '@server/shared/channel-routes';
 import type { DeliveryClaim } from './claim-message';
+import { isReminderCurrent } from './is-reminder-current';
 import { listPendingParts, resolveMessagePart } from './message-parts';
 import { recordAcceptedParts } from './record-accepted-parts';
 
@@ -31,6 +32,9 @@ export async function attemptDelivery(dependencies: Dependencies, claim: Deliver
   if (!connection) return { failureCode: 'channel_disconnected' };
   if (!message.template && !isReplyWindowOpen(conversation, dependencies.clock.now())) {
     return { failureCode: 'window_closed' };
+  }
+  if (message.remindedAppointmentId && !(await isReminderCurrent(message, dependencies.clock.now()))) {
+    return { failureCode: 'reminder_outdated' };
   }
 
   const { adapter, credentials } = connection;

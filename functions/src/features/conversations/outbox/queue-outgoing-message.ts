@@ -25,6 +25,7 @@ export interface OutgoingMessage extends Partial<Pick<Message, OptionalField | A
   sender: 'assistant' | 'employee';
   text: string;
   readSequence?: OutboxEntry['readSequence'];
+  remindedAppointmentId?: string;
 }
 
 /**

@@ -1,4 +1,4 @@
-import type { MessageReferral } from '@tafaddal/domain';
+import { parseReminderPayload, type MessageReferral } from '@tafaddal/domain';
 import * as z from 'zod';
 import {
   createListSchema,
@@ -40,6 +40,11 @@ const contactCardSchema = z
   })
   .transform(({ name, phones }) => joinTexts([name?.formatted_name, ...phones.map(({ phone }) => phone)]));
 
+const buttonSchema = z.object({ text: textSchema, payload: textSchema }).transform(({ text, payload }) => ({
+  ...createTextContent(text),
+  ...(parseReminderPayload(payload) && { buttonPayload: payload }),
+}));
+
 const replySchema = createOptionalSchema({ title: textSchema });
 
 const interactiveSchema = z
@@ -54,7 +59,7 @@ const interactiveSchema = z
 
 const CONTENT_SCHEMAS = new Map<string, z.ZodType<InboundContent>>([
   ['text', z.object({ body: textSchema }).transform(({ body }) => createTextContent(body))],
-  ['button', z.object({ text: textSchema }).transform(({ text }) => createTextContent(text))],
+  ['button', buttonSchema],
   ['interactive', interactiveSchema],
   ['image', createMediaSchema('image')],
   ['video', createMediaSchema('video')],

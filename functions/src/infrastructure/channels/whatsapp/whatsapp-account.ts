@@ -1,4 +1,4 @@
-import type { MessageTemplate } from '@tafaddal/domain';
+import { NOTICE_TEMPLATE_PREFIX, type MessageTemplate } from '@tafaddal/domain';
 import * as z from 'zod';
 import type { ChannelCredentials } from '../channel-adapter';
 import { createAppSecretProof, type GraphClient } from '../graph/graph-client';
@@ -15,7 +15,7 @@ const templateSchema = z.object({
   components: z.array(z.looseObject({ type: z.string(), format: z.string().optional(), text: z.string().optional() })),
 });
 
-async function listEdge<Item>(
+export async function listEdge<Item>(
   graph: GraphClient,
   credentials: ChannelCredentials,
   edge: string,
@@ -68,5 +68,7 @@ export async function listWhatsAppTemplates(
   credentials: ChannelCredentials,
 ): Promise<MessageTemplate[]> {
   const templates = await listEdge(graph, credentials, 'message_templates', templateSchema);
-  return templates.flatMap((template) => toMessageTemplate(template) ?? []);
+  return templates
+    .filter(({ name }) => !name.startsWith(NOTICE_TEMPLATE_PREFIX))
+    .flatMap((template) => toMessageTemplate(template) ?? []);
 }

@@ -4,6 +4,7 @@ import { downloadFile } from '../graph/download-file';
 import { createUploadForm, type GraphClient } from '../graph/graph-client';
 import { ProviderError } from '../provider-error';
 import { parseWhatsAppEntry } from './parse-whatsapp-entry';
+import { syncWhatsAppTemplates } from './sync-whatsapp-templates';
 import { connectWhatsAppNumber, listWhatsAppTemplates } from './whatsapp-account';
 
 const createdObjectSchema = z.object({ id: z.string() });
@@ -24,9 +25,15 @@ async function createContent(graph: GraphClient, credentials: ChannelCredentials
       return { type: mediaType, [mediaType]: { id, caption, filename } };
     }
     case 'template': {
-      const { name, language } = part.template;
+      const { name, language, buttonPayloads = [] } = part.template;
       const parameters = part.template.parameters.map((text) => ({ type: 'text', text }));
-      const components = parameters.length > 0 ? [{ type: 'body', parameters }] : [];
+      const buttons = buttonPayloads.map((payload, index) => ({
+        type: 'button',
+        sub_type: 'quick_reply',
+        index,
+        parameters: [{ type: 'payload', payload }],
+      }));
+      const components = [...(parameters.length > 0 ? [{ type: 'body', parameters }] : []), ...buttons];
       return { type: 'template', template: { name, language: { code: language }, components } };
     }
   }
@@ -38,6 +45,7 @@ export function createWhatsAppAdapter(graph: GraphClient): ChannelAdapter {
     parseWebhookEntry: parseWhatsAppEntry,
     connect: (credentials) => connectWhatsAppNumber(graph, credentials),
     listTemplates: (credentials) => listWhatsAppTemplates(graph, credentials),
+    syncTemplates: (credentials, templatesByName) => syncWhatsAppTemplates(graph, credentials, templatesByName),
 
     async sendPart(credentials, { customerExternalId, part, messageId, quotedExternalId }) {
       const isPhoneNumber = /^\d+$/.test(customerExternalId);

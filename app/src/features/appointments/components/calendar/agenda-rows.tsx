@@ -1,14 +1,18 @@
 import { isClosedDay, MINUTE_MS, type Appointment, type CalendarDay, type StaffColorName } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
+import { Badge } from '@/components/ui/badge';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
 import { Pressable } from '@/components/ui/pressable';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { useAppointmentSummary, usePatientTitle } from '@/features/appointments/hooks/appointment-labels.hook';
+import {
+  useAppointmentMark,
+  useAppointmentSummary,
+  usePatientTitle,
+} from '@/features/appointments/hooks/appointment-labels.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useProjectFormatters } from '@/infrastructure/session/project-formatters.hook';
-import { AppointmentStatusBadge } from '../appointment-status-badge';
 import { StaffColorDot } from '../staff/staff-color-dot';
 import { useStyles } from './agenda-rows.styles';
 
@@ -50,9 +54,10 @@ interface AgendaRowProps {
 }
 
 export function AgendaRow({ appointment, colorName, isSelected, onOpen }: AgendaRowProps): ReactNode {
-  const { start, durationMin, status } = appointment;
+  const { start, durationMin } = appointment;
   const styles = useStyles();
   const { formatTime, formatDuration } = useProjectFormatters();
+  const mark = useAppointmentMark(appointment);
   return (
     <ListRow
       testID="agenda-row"
@@ -71,7 +76,7 @@ export function AgendaRow({ appointment, colorName, isSelected, onOpen }: Agenda
           <StaffColorDot colorName={colorName} />
         </Row>
       }
-      trailing={status !== 'booked' && <AppointmentStatusBadge status={status} />}
+      trailing={mark && <Badge {...mark} />}
       isSelected={isSelected}
       onPress={onOpen}
     />

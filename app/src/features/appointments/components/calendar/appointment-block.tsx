@@ -5,9 +5,12 @@ import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { usePatientTitle, useTimeRangeLabel } from '@/features/appointments/hooks/appointment-labels.hook';
+import {
+  useAppointmentMark,
+  usePatientTitle,
+  useTimeRangeLabel,
+} from '@/features/appointments/hooks/appointment-labels.hook';
 import { useStaffColor } from '@/features/appointments/hooks/staff-colors.hook';
-import { APPOINTMENT_STATUS_APPEARANCE } from '@/features/appointments/services/appointment-status';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useStaffNames } from '@/infrastructure/session/directory.hook';
 import { useProjectFormatters } from '@/infrastructure/session/project-formatters.hook';
@@ -44,8 +47,8 @@ export function AppointmentBlock({
   const title = usePatientTitle(appointment);
   const staffName = useStaffNames().get(appointment.staffId) ?? '';
   const timeRange = useTimeRangeLabel(appointment);
+  const mark = useAppointmentMark(appointment);
 
-  const { icon, tone } = APPOINTMENT_STATUS_APPEARANCE[status];
   const timeLabel = isNarrow ? formatTime(start) : timeRange;
   const details = [staffName, lineCount >= 4 && timeLabel, lineCount >= 3 && service].filter(Boolean);
   const dayLabel = formatDate(start, 'weekdayDayMonth');
@@ -53,7 +56,7 @@ export function AppointmentBlock({
   return (
     <Pressable
       testID="appointment-block"
-      aria-label={formatList([title, timeRange, dayLabel, service, staffName, t(`statuses.${status}`)])}
+      aria-label={formatList([title, timeRange, dayLabel, service, staffName, mark?.label ?? t('statuses.booked')])}
       feedback="dim"
       onPress={() => onOpen(appointment.id)}
       style={[styles.target, style]}
@@ -76,7 +79,7 @@ export function AppointmentBlock({
           >
             {title}
           </Text>
-          {status !== 'booked' && <Icon name={icon} size={14} color={TONES[tone].foreground} />}
+          {mark && <Icon name={mark.icon} size={14} color={TONES[mark.tone].foreground} />}
         </Row>
         {details.map((detail, index) => (
           <Text key={index} variant="caption" color={index === 0 ? 'text' : 'textMuted'} numberOfLines={1}>

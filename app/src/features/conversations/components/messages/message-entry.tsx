@@ -18,13 +18,13 @@ import { useStyles } from './message.styles';
 
 const UnsentFile = createLazyComponent('UnsentFile', () => null);
 
-function SenderName({ message: { sender, senderUserId } }: { message: Message }): ReactNode {
+function SenderName({ message: { sender, senderUserId, remindedAppointmentId } }: { message: Message }): ReactNode {
   const { t } = useTranslation('conversations');
   const staffNames = useStaffNames();
   const isAssistant = sender === 'assistant';
   const employeeName = senderUserId
     ? staffNames.get(senderUserId) || t('messages.employee')
-    : t('messages.providerApp');
+    : t(remindedAppointmentId ? 'messages.reminder' : 'messages.providerApp');
   return (
     <Row gap="xs">
       {isAssistant && <Icon name="sparkles" size={13} color="assistant" />}

@@ -36,7 +36,7 @@ export function MessageFailure({ message, send }: Pick<TimelineEntry, 'message' 
         {explanation}
       </Text>
       <Row wrap justify="flex-end">
-        {message.sender === 'employee' && (
+        {message.sender === 'employee' && !message.remindedAppointmentId && (
           <Button
             variant="text"
             size="compact"

@@ -1,0 +1,14 @@
+import { getCurrentReminder, isReminderDue, type Message } from '@tafaddal/domain';
+import { APPOINTMENTS, CUSTOMERS, getParentProjectRef } from '@server/infrastructure/firestore/collections';
+import { readDocument, readDocuments, type Stored } from '@server/infrastructure/firestore/read';
+import { getDocumentRef } from '@server/infrastructure/firestore/references';
+
+/** A reminder can wait in the outbox during an outage, so each attempt checks again that it may be sent. */
+export async function isReminderCurrent(message: Stored<Message>, now: Date): Promise<boolean> {
+  const projectRef = getParentProjectRef(message.ref);
+  const appointmentRef = getDocumentRef(projectRef, APPOINTMENTS, message.remindedAppointmentId);
+  const [project, appointment] = await readDocuments([projectRef, appointmentRef]);
+  if (!project || !appointment || getCurrentReminder(appointment)?.messageId !== message.id) return false;
+  const customer = await readDocument(getDocumentRef(projectRef, CUSTOMERS, appointment.customerId));
+  return isReminderDue(appointment, project, now) && !customer?.remindersStopped && !customer?.blocked;
+}
