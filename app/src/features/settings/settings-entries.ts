@@ -2,17 +2,26 @@ import type { IconName } from '@/components/ui/icon';
 import type { StackParamList } from '@/navigation/routes';
 import type { Tone } from '@/theme/theme';
 
+export const SETTINGS_GROUPS = ['business', 'replies', 'team'] as const;
+
+interface SettingsEntry {
+  group: (typeof SETTINGS_GROUPS)[number];
+  routeName: keyof StackParamList;
+  icon: IconName;
+  tone: Tone;
+}
+
 export const SETTINGS_ENTRIES = [
-  { routeName: 'BusinessSettings', icon: 'storefront-outline', tone: 'primary' },
-  { routeName: 'Catalog', icon: 'pricetags-outline', tone: 'primary' },
-  { routeName: 'Faq', icon: 'help-circle-outline', tone: 'primary' },
-  { routeName: 'SavedReplies', icon: 'flash-outline', tone: 'primary' },
-  { routeName: 'Channels', icon: 'chatbubbles-outline', tone: 'primary' },
-  { routeName: 'AiSettings', icon: 'sparkles', tone: 'assistant' },
-  { routeName: 'Team', icon: 'people-outline', tone: 'primary' },
-  { routeName: 'AuditLog', icon: 'document-text-outline', tone: 'primary' },
-  { routeName: 'Storage', icon: 'server-outline', tone: 'primary' },
-] as const satisfies { routeName: keyof StackParamList; icon: IconName; tone: Tone }[];
+  { group: 'business', routeName: 'BusinessSettings', icon: 'storefront-outline', tone: 'primary' },
+  { group: 'business', routeName: 'Catalog', icon: 'pricetags-outline', tone: 'primary' },
+  { group: 'business', routeName: 'Channels', icon: 'chatbubbles-outline', tone: 'primary' },
+  { group: 'replies', routeName: 'Faq', icon: 'help-circle-outline', tone: 'primary' },
+  { group: 'replies', routeName: 'SavedReplies', icon: 'flash-outline', tone: 'primary' },
+  { group: 'replies', routeName: 'AiSettings', icon: 'sparkles', tone: 'assistant' },
+  { group: 'team', routeName: 'Team', icon: 'people-outline', tone: 'primary' },
+  { group: 'team', routeName: 'AuditLog', icon: 'document-text-outline', tone: 'primary' },
+  { group: 'team', routeName: 'Storage', icon: 'server-outline', tone: 'primary' },
+] as const satisfies SettingsEntry[];
 
 export type SettingsRouteName = 'Profile' | (typeof SETTINGS_ENTRIES)[number]['routeName'];
 

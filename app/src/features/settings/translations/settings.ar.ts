@@ -2,6 +2,7 @@ import type { ArabicTranslations } from '@/infrastructure/i18n/translation-types
 import type { settingsEn } from './settings.en';
 
 export const settingsAr: ArabicTranslations<typeof settingsEn> = {
+  groups: { business: 'نشاطك', replies: 'الرد على العملاء', team: 'الفريق والبيانات' },
   descriptions: {
     Profile: 'الاسم واللغة والإشعارات والحساب',
     BusinessSettings: 'البيانات وساعات العمل وحد الانتظار',

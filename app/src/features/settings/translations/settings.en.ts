@@ -1,4 +1,5 @@
 export const settingsEn = {
+  groups: { business: 'Your business', replies: 'Answering customers', team: 'Team and data' },
   descriptions: {
     Profile: 'Name, language, notifications and account',
     BusinessSettings: 'Details, hours and waiting threshold',
