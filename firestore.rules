@@ -146,6 +146,7 @@ service cloud.firestore {
             'update_order': 'orders',
             'create_appointment': 'appointments',
             'move_appointment': 'appointments',
+            'cancel_appointment': 'appointments',
             'send_message': 'inbox'
           }[kind];
         }

@@ -130,6 +130,11 @@ export const PATH_MATRIX: PathRow[] = [
   { path: `${SHOP}/assistantActions/5`, data: { userId: 'allButOrders', kind: 'update_order' } },
   { path: `${SHOP}/assistantActions/6`, data: { userId: 'sameChannel', ...MESSAGE_ACTION }, get: ['sameChannel'] },
   { path: `${SHOP}/assistantActions/7`, data: { userId: 'otherChannel', ...MESSAGE_ACTION } },
+  {
+    path: `${SHOP}/assistantActions/8`,
+    data: { userId: 'onlyAppointments', kind: 'cancel_appointment' },
+    get: ['onlyAppointments'],
+  },
 
   // Server only.
   { path: 'channelRoutes/route' },

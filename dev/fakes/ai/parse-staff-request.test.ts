@@ -34,6 +34,8 @@ const CASES = {
     ],
     [{ intent: 'list_conversations', ...NOURA }, ["open Noura's conversation", 'what did Noura say?', 'محادثة نورة']],
     [{ intent: 'list_orders', orderStatus: 'new' }, [...listSuggestions('newOrders'), 'كم طلب جديد عندنا؟']],
+    [{ intent: 'list_orders', date: TOMORROW }, ['طلبات الخميس', 'orders due tomorrow']],
+    [{ intent: 'list_orders', payment: 'unpaid' }, ['who has not paid?', 'مين ما دفع؟', 'الطلبات غير المدفوعة']],
     [{ intent: 'list_orders', only: 'latest' }, listSuggestions('latestOrder')],
     [{ intent: 'list_orders', only: 'latest', ...NOURA }, ['وش آخر طلب لنورة؟', "Noura's last order"]],
     [{ intent: 'list_orders', orderNumber: 1007 }, ['order #1007', 'is order 1007 ready?', 'وين الطلب رقم ١٠٠٧']],
@@ -140,7 +142,8 @@ const CASES = {
     ],
     [{ intent: 'move_appointment', refersToCard: true, shiftMin: 30 }, ['أخّره نص ساعة', 'delay it by 30 minutes']],
     [{ intent: 'move_appointment', refersToCard: true, shiftMin: -60 }, ['move it an hour earlier', 'قدّمه ساعة']],
-    [{ intent: 'unsupported' }, ["cancel Noura's appointment"]],
+    [{ intent: 'cancel_appointment', ...NOURA }, ["cancel Noura's appointment", 'ألغي موعد نورة']],
+    [{ intent: 'cancel_appointment', refersToCard: true }, ['cancel her appointment', 'ألغي موعدها']],
   ],
 };
 

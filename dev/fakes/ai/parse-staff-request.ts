@@ -23,6 +23,8 @@ export const EMPTY_INTENT: StaffIntent = {
   channelKind: null,
   orderNumber: null,
   orderStatus: null,
+  orderTiming: null,
+  payment: null,
   appointmentStatus: null,
   date: null,
   endDate: null,
@@ -43,22 +45,23 @@ function classifyRequest(text: string, isClinic: boolean): IntentName {
   takePhrase('^(?:tell me|send me|قل لي|قول لي)');
   if (hasPhrase(`^(?:${VERBS.send})`)) return 'send_message';
   if (hasPhrase('(?:ال)?غير (?:ال)?مقروءه')) return 'list_conversations';
+  if (hasPhrase(words.PAYMENT_WORDS.unpaid)) return 'list_orders';
   const isBooking = takePhrase(VERBS.book);
   if (hasPhrase(VERBS.unsupported)) return 'unsupported';
   if (isBooking) return 'create_appointment';
 
   const hasOrderStatus = hasAny(words.ORDER_STATUS_WORDS);
   const isAboutOrders = hasPhrase(NOUNS.order) || (!isClinic && !hasPhrase(NOUNS.appointment));
-  if (hasPhrase(VERBS.cancel)) return isAboutOrders ? 'update_order' : 'unsupported';
+  if (hasPhrase(VERBS.cancel)) return isAboutOrders ? 'update_order' : 'cancel_appointment';
   if (hasAny([VERBS.move, VERBS.advance])) return hasOrderStatus ? 'update_order' : 'move_appointment';
   if (hasPhrase(VERBS.change)) {
-    if (isAboutOrders) return 'update_order';
+    if (isAboutOrders) return hasOrderStatus || !hasAny(words.PAYMENT_WORDS) ? 'update_order' : 'unsupported';
     return hasAny(words.APPOINTMENT_STATUS_WORDS) ? 'unsupported' : 'move_appointment';
   }
   if (hasPhrase('\\d{4,6}') && hasOrderStatus && !hasPhrase(words.QUESTION) && !/[?؟]/.test(text)) {
     return 'update_order';
   }
-  if (hasPhrase(NOUNS.order)) return 'list_orders';
+  if (hasPhrase(NOUNS.order) || hasAny(words.PAYMENT_WORDS)) return 'list_orders';
   if (hasPhrase(NOUNS.appointment)) return 'list_appointments';
   if (hasAny([NOUNS.conversation, words.CONVERSATION_STATUS_WORDS.waiting])) return 'list_conversations';
   if (hasAny([NOUNS.contact, '\\[number_\\d+\\]'])) return 'find_contact';
@@ -157,7 +160,7 @@ function takeConditions(intent: IntentName, reader: PhraseReader, today: LocalDa
     const conversationStatus = reader.takeKey(words.CONVERSATION_STATUS_WORDS);
     return { ...common, conversationStatus, channelKind: reader.takeKey(words.CHANNEL_WORDS) };
   }
-  if (intent === 'list_appointments') {
+  if (intent === 'list_appointments' || intent === 'cancel_appointment') {
     const appointmentStatus = reader.takeKey(words.APPOINTMENT_STATUS_WORDS);
     return { ...common, appointmentStatus, time: takeTime(reader), staffSpellings: takeStaff(reader) };
   }
@@ -166,6 +169,8 @@ function takeConditions(intent: IntentName, reader: PhraseReader, today: LocalDa
   return {
     ...common,
     isOwn: false,
+    payment: reader.takeKey(words.PAYMENT_WORDS),
+    orderTiming: reader.takeKey(words.ORDER_TIMING_WORDS),
     orderNumber: number ? Number(number) : null,
     orderStatus: number && intent === 'list_orders' ? null : orderStatus,
   };

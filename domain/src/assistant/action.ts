@@ -10,6 +10,7 @@ export const ACTION_PERMISSIONS = {
   update_order: 'orders',
   create_appointment: 'appointments',
   move_appointment: 'appointments',
+  cancel_appointment: 'appointments',
   send_message: 'inbox',
 } as const satisfies Record<string, Permission>;
 
@@ -54,7 +55,8 @@ export interface ProposedSlot {
 interface ActionPayloads {
   update_order: { orderNumber: number; before: OrderStatus; after: OrderStatus };
   create_appointment: ProposedSlot & { service: string };
-  move_appointment: ProposedSlot & { service: string; before: ActionSlot };
+  move_appointment: ProposedSlot & { service: string; before: ActionSlot; familyMember?: string };
+  cancel_appointment: { service: string; before: ActionSlot; familyMember?: string };
   send_message: { channelKind: ChannelKind; text: string };
 }
 

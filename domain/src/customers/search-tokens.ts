@@ -90,3 +90,15 @@ export function matchesCustomerQuery(
     tokens.every((token) => searchTokens[token] === true),
   );
 }
+
+/**
+ * How closely `query` identifies a search result that has `name`. `leading` means the name's first whole words, or a
+ * phone number. A `partial` match, such as نور for نورهان or another word order, may be another person.
+ */
+export function rankNameMatch(name: string | null, query: string): 'exact' | 'leading' | 'partial' {
+  const [nameWords, queryWords] = [normalizeWords(name ?? ''), normalizeWords(query)];
+  if (!queryWords) return 'partial';
+  if (createFullNameToken(nameWords) === createFullNameToken(queryWords)) return 'exact';
+  const isLeading = `${joinCompounds(nameWords)} `.startsWith(`${joinCompounds(queryWords)} `);
+  return isLeading || /^\d+$/.test(queryWords) ? 'leading' : 'partial';
+}

@@ -69,6 +69,32 @@ it('finds orders by status, number, customer and day', async () => {
   }
 });
 
+it('finds orders by due time and by payment', async () => {
+  const { owner, addCustomer, addOrder } = await createAssistantFixture(server);
+  const customerId = await addCustomer('Noura');
+  const evening = await addOrder(customerId, { dueAt: '2030-01-17T17:00:00+03:00', paidAmount: 30 });
+  const night = await addOrder(customerId, { dueAt: '2030-01-17T00:30:00+03:00', paidAmount: 130 });
+  await addOrder(customerId, { dueAt: '2030-01-17T18:00:00+03:00', paidAmount: 0, status: 'cancelled' });
+  server.clock.set('2030-01-17T09:00:00Z');
+  const undated = await addOrder(customerId);
+  const friday = await addOrder(customerId, { dueAt: '2030-01-18T00:00:00+03:00', paidAmount: 0 });
+
+  for (const [text, expectedIds] of [
+    ['orders today', [night, undated, evening]],
+    ['طلبات الجمعة', [friday]],
+    ["Noura's orders tomorrow", [friday]],
+    ['orders placed today', [friday, undated]],
+    ['overdue orders', [night]],
+    ['the next order', [evening]],
+    ['who has not paid?', [friday, evening]],
+    ['unpaid orders today', [evening]],
+    ['paid orders', [night]],
+    ['is order 1001 paid?', [evening]],
+  ] as const) {
+    expect(getCardIds(await owner.askAssistant(text)), text).toEqual(expectedIds);
+  }
+});
+
 it('says "at least" when it stops at the scan limit', async () => {
   const { project, owner } = await createAssistantFixture(server);
   const orders = Array.from({ length: 301 }, (_, index) => ({ number: 1001 + index, status: 'new' }));

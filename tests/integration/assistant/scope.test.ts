@@ -68,6 +68,7 @@ const CASES = [
   ['update_order', 'shop', 'mark order 1001 ready', { records: ['record'] }],
   ['list_appointments', 'clinic', 'appointments today', { records: ['record'] }],
   ['move_appointment', 'clinic', 'move it to 4 pm', { records: ['record'] }],
+  ['cancel_appointment', 'clinic', 'cancel the appointment', { records: ['record'] }],
   ['create_appointment', 'clinic', 'book Omar tomorrow at 10', { records: ['new record'] }],
   ['greeting', 'shop', 'hello', {}],
   ['unsupported', 'shop', 'export everything', {}],

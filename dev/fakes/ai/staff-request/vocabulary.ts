@@ -27,6 +27,16 @@ export const ORDER_STATUS_WORDS = {
   open: `pending|outstanding|active|open(?= orders|$)|${ARTICLE}(?:معلقه|مفتوحه|حاليه)`,
 };
 
+export const PAYMENT_WORDS = {
+  unpaid: `unpaid|(?:not|hasn['’]?t|haven['’]?t) paid(?: yet)?|owes?|(?:ما|لم) ي?(?:دفع|سدد)(?:ت|وا)?|(?:ال)?غير ${ARTICLE}مدفوعه?`,
+  paid: `paid|دفع|${ARTICLE}مدفوعه?`,
+};
+
+export const ORDER_TIMING_WORDS = {
+  overdue: `overdue|late|${ARTICLE}متاخره?`,
+  placed: `placed|came in|received|وصلت|${ARTICLE}مسجله`,
+};
+
 export const APPOINTMENT_STATUS_WORDS = {
   no_show: 'no[ -]shows?|missed|لم يحضر|ما حضر',
   cancelled: ORDER_STATUS_WORDS.cancelled,
@@ -72,7 +82,7 @@ export const QUESTION =
 /** What remains of a request after its keywords and these words is the customer's name. */
 export const FILLER_WORDS = new Set(
   `a about all an and any anyone are as at back belong belongs by can coming could count currently customer customers
-  details did do does employee an human find for forward from get give got has have how i in instead is later latest list long longest look
+  details did do does due employee an human find for forward from get give got has have how i in instead is later latest list long longest look
   many me much named new now of on open our patient patients please recent right search see show so status still tell that the
   then there this time to total try up upcoming us want was we were what whats when where which who whose with would you
   ابغي ابي احد احدث اخر اريد اعرض اعطني الان الحين الزبون الزبونه الساعه العملاء العميل العميله القادمه اللي الي المريض

@@ -1,10 +1,11 @@
-import { MAX_CARD_COUNT, type AssistantAnswer } from '@tafaddal/domain';
+import { MAX_CARD_COUNT, OPEN_ORDER_STATUSES, type AssistantAnswer } from '@tafaddal/domain';
 import type { AssistantRequest } from './assistant-request';
 import { createContactCard, type RecordKind } from './lookup/cards';
 import { findAppointments } from './lookup/find-appointments';
 import { findConversations } from './lookup/find-conversations';
-import { findOrders, OPEN_STATUSES } from './lookup/find-orders';
-import { requireCustomers, resolveFilter, type RecordFilter } from './lookup/record-filter';
+import { listCandidateCustomers, selectCustomer } from './lookup/find-customer';
+import { findOrders } from './lookup/find-orders';
+import { resolveFilter, type RecordFilter } from './lookup/record-filter';
 import type { ScanResult } from './lookup/scan-records';
 import { describeResult } from './texts/describe-result';
 
@@ -24,13 +25,14 @@ export function listConversations(request: AssistantRequest): Promise<AssistantA
 }
 
 export function listOrders(request: AssistantRequest): Promise<AssistantAnswer> {
-  const { intent } = request;
-  // "Is order 1007 ready?" is answered by that order's card, whatever its status.
-  const orderStatus = intent.orderNumber === null ? intent.orderStatus : null;
-  const statuses = orderStatus === 'open' ? OPEN_STATUSES : orderStatus && [orderStatus];
-  return listRecords({ ...request, intent: { ...intent, orderStatus } }, 'order', (filter) =>
-    findOrders(request, filter, statuses),
-  );
+  // "Is order 1007 ready?" is answered by that order's card, whatever its status, payment and due time.
+  const intent =
+    request.intent.orderNumber === null
+      ? request.intent
+      : { ...request.intent, orderStatus: null, payment: null, orderTiming: null };
+  const statuses = intent.orderStatus === 'open' ? OPEN_ORDER_STATUSES : intent.orderStatus && [intent.orderStatus];
+  const orderRequest = { ...request, intent };
+  return listRecords(orderRequest, 'order', (filter) => findOrders(orderRequest, filter, statuses ?? undefined));
 }
 
 export function listAppointments(request: AssistantRequest): Promise<AssistantAnswer> {
@@ -39,10 +41,9 @@ export function listAppointments(request: AssistantRequest): Promise<AssistantAn
 }
 
 export async function findContact(request: AssistantRequest): Promise<AssistantAnswer> {
-  const customers = await requireCustomers(request);
-  const { contact, contactWithoutPhone, severalContacts, getShownCount } = request.texts;
-  const cards = customers.slice(0, MAX_CARD_COUNT).map(createContactCard);
-  if (customers.length > cards.length) return { text: `${severalContacts} ${getShownCount(cards.length)}`, cards };
+  const { contact, contactWithoutPhone, severalContacts } = request.texts;
+  const customers = await listCandidateCustomers(request);
+  const cards = customers.map(createContactCard);
   if (customers.length > 1) return { text: severalContacts, cards };
-  return { text: customers[0]?.phone ? contact : contactWithoutPhone, cards };
+  return { text: selectCustomer(request, customers).phone ? contact : contactWithoutPhone, cards };
 }

@@ -5,6 +5,7 @@ import {
   CUSTOMER_ACCESS,
   getRecordsPermission,
   hasAccess,
+  type AssistantActionKind,
   type AssistantAnswer,
   type CardReference,
   type ParsedOperationInput,
@@ -12,10 +13,14 @@ import {
 } from '@tafaddal/domain';
 import { requireUser } from '@server/infrastructure/operations/authorize';
 import { defineProcedure } from '@server/infrastructure/operations/define-operation';
-import { draftAppointmentCreation, draftAppointmentMove } from './actions/draft-appointment';
+import {
+  draftAppointmentCancellation,
+  draftAppointmentCreation,
+  draftAppointmentMove,
+} from './actions/draft-appointment';
 import { draftMessage } from './actions/draft-message';
 import { draftOrderUpdate } from './actions/draft-order-update';
-import { createAction, type ActionDraft } from './actions/stored-action';
+import { cancelCorrectedActions, createAction, type ActionDraft } from './actions/stored-action';
 import { findContact, listAppointments, listConversations, listOrders } from './answer-question';
 import { UnresolvedRequestError, type AssistantRequest } from './assistant-request';
 import { createIntentPrompt } from './intent/create-intent-prompt';
@@ -38,6 +43,7 @@ const INTENT_HANDLERS: Record<StaffIntent['intent'], IntentHandler> = {
   update_order: { access: ACTION_PERMISSIONS.update_order, run: draftOrderUpdate },
   create_appointment: { access: ACTION_PERMISSIONS.create_appointment, run: draftAppointmentCreation },
   move_appointment: { access: ACTION_PERMISSIONS.move_appointment, run: draftAppointmentMove },
+  cancel_appointment: { access: ACTION_PERMISSIONS.cancel_appointment, run: draftAppointmentCancellation },
   send_message: { access: ACTION_PERMISSIONS.send_message, run: draftMessage },
   greeting: { access: 'member', run: describeCapabilities },
   unsupported: { access: 'member', run: describeCapabilities },
@@ -65,6 +71,19 @@ function selectContextCards(
     : contextCards.filter((_card, index) => index + 1 === cardPosition);
 }
 
+function hasChosenCard(
+  { contextCards, isCardChosen }: ParsedOperationInput<'assistantAsk'>,
+  { cardPosition }: StaffIntent,
+): boolean {
+  return cardPosition !== null || (isCardChosen ?? (contextCards.length === 1 && contextCards[0]?.kind === 'contact'));
+}
+
+function listShownActionIds({ contextCards, shownActionIds }: ParsedOperationInput<'assistantAsk'>): string[] {
+  return [...new Set([...shownActionIds, ...contextCards.filter(({ kind }) => kind === 'action').map(({ id }) => id)])];
+}
+
+const isActionKind = (name: string): name is AssistantActionKind => name in ACTION_PERMISSIONS;
+
 export const assistantAsk = defineProcedure('assistantAsk', async (context) => {
   const { db, clock, aiGateway, aiDisclosure, input, runMutation } = context;
   const { userId } = context.caller;
@@ -74,10 +93,17 @@ export const assistantAsk = defineProcedure('assistantAsk', async (context) => {
     { projectId: input.projectId, userId },
     createIntentPrompt(context, [...input.pendingTexts, input.text]),
   );
+  const { intent: kind } = intent;
+  const actionIds = listShownActionIds(input);
+  // Before the draft, so that a correction which ends in a question also cancels the proposal that it corrects.
+  if (isActionKind(kind) && actionIds.length > 0) {
+    await runMutation((mutation) => cancelCorrectedActions(mutation, actionIds, kind));
+  }
+  const isCardChosen = hasChosenCard(input, intent);
   const contextRecords = await readContextRecords(authorization, selectContextCards(input, intent));
 
   try {
-    const result = await runIntent({ ...authorization, now: clock.now(), intent, contextRecords, texts });
+    const result = await runIntent({ ...authorization, now: clock.now(), intent, contextRecords, isCardChosen, texts });
     if ('cards' in result) return result;
     const actionId = await runMutation(async (mutation) => {
       assertStaffAssistantConsent(mutation, aiDisclosure.disclosureId);

@@ -8,6 +8,8 @@ export interface AssistantRequest extends ProjectAuthorization {
   now: Date;
   intent: StaffIntent;
   contextRecords: ContextRecord[];
+  /** The member picked `contextRecords` from a list, rather than only saw them. */
+  isCardChosen: boolean;
   /** In the member's language. */
   texts: AnswerTexts;
 }

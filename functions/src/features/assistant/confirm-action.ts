@@ -8,6 +8,7 @@ import {
   type Conversation,
 } from '@tafaddal/domain';
 import { prepareAppointmentSave } from '@server/features/appointments/save-appointment';
+import { updateAppointmentStatus } from '@server/features/appointments/set-appointment-status';
 import { deliverMessages } from '@server/features/conversations/outbox/deliver-messages';
 import { queueEmployeeMessage } from '@server/features/conversations/queue-employee-message';
 import { updateOrderStatus } from '@server/features/orders/set-order-status';
@@ -42,6 +43,9 @@ async function executeAction(
       writeAppointment();
       return null;
     }
+    case 'cancel_appointment':
+      await updateAppointmentStatus(context, { appointmentId: recordId, status: 'cancelled' });
+      return null;
     case 'send_message': {
       const message = { conversationId: recordId, messageId: action.id, text: action.payload.text };
       return (await queueEmployeeMessage(context, message)).conversation;

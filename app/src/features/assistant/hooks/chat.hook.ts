@@ -1,12 +1,9 @@
-import type { CardReference, OperationError } from '@tafaddal/domain';
+import { MAX_CHAT_TURN_COUNT, type CardReference, type OperationError } from '@tafaddal/domain';
 import { useRef, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { createId } from '@/infrastructure/api/create-id';
 import { useOperation } from '@/infrastructure/api/operation.hook';
 import { createChatRequest, type ChatRequest, type ChatTurn } from '../services/chat-history';
-
-/** Bounds the number of cards, each of which listens to its document. */
-const MAX_TURN_COUNT = 10;
 
 export interface Chat {
   turns: ChatTurn[];
@@ -41,7 +38,7 @@ export function useChat(): Chat {
   function addTurn(label: string, request: ChatRequest): void {
     if (isRequestOpen.current) return;
     const turn = { id: createId(), label, request };
-    setTurns((current) => [...current, turn].slice(-MAX_TURN_COUNT));
+    setTurns((current) => [...current, turn].slice(-MAX_CHAT_TURN_COUNT));
     requestAnswer(turn);
   }
 
@@ -51,7 +48,7 @@ export function useChat(): Chat {
     error,
     sendText: (text) => addTurn(text, createChatRequest(turns, text)),
     chooseCard: ({ kind, id }, title) =>
-      lastTurn && addTurn(title, { ...lastTurn.request, contextCards: [{ kind, id }] }),
+      lastTurn && addTurn(title, { ...lastTurn.request, contextCards: [{ kind, id }], isCardChosen: true }),
     retryLastTurn: () => lastTurn && !isRequestOpen.current && requestAnswer(lastTurn),
     clearHistory() {
       reset();

@@ -4,6 +4,8 @@ export interface ChatRequest {
   text: string;
   pendingTexts: string[];
   contextCards: CardReference[];
+  isCardChosen: boolean;
+  shownActionIds: string[];
 }
 
 export interface ChatTurn {
@@ -17,11 +19,16 @@ export interface ChatTurn {
 /** Adds the cards last shown, and the earlier texts of a request that the assistant asked about. */
 export function createChatRequest(turns: ChatTurn[], text: string): ChatRequest {
   const { request, answer } = turns.findLast((turn) => turn.answer) ?? {};
-  if (!request || !answer) return { text, pendingTexts: [], contextCards: [] };
+  if (!request || !answer) return { text, pendingTexts: [], contextCards: [], isCardChosen: false, shownActionIds: [] };
   const cards = answer.cards.map(({ kind, id }) => ({ kind, id }));
   return {
     text,
     pendingTexts: answer.followUp ? [...request.pendingTexts, request.text].slice(-MAX_PENDING_TEXT_COUNT) : [],
     contextCards: cards.length > 0 ? cards : request.contextCards,
+    isCardChosen: answer.followUp === 'detail' && request.isCardChosen,
+    shownActionIds: turns
+      .flatMap((turn) => turn.answer?.cards ?? [])
+      .filter(({ kind }) => kind === 'action')
+      .map(({ id }) => id),
   };
 }

@@ -38,7 +38,8 @@ export const assistantAr: ArabicTranslations<typeof assistantEn> = {
     listening: 'أسمعك…',
     failures: {
       permission_denied: 'لم يُسمح باستخدام الميكروفون. اكتب طلبك، أو اسمح به من إعدادات جهازك.',
-      unavailable: 'لا يستطيع هذا الجهاز تحويل الكلام العربي إلى نص بنفسه. اكتب طلبك بدلاً من ذلك.',
+      unavailable:
+        'لا يستطيع هذا الجهاز تحويل الكلام العربي إلى نص بنفسه. استخدم ميكروفون لوحة المفاتيح، أو اكتب طلبك.',
       no_speech: 'لم أسمع شيئاً. حاول مرة أخرى أو اكتب طلبك.',
       failed: 'توقف الإملاء. حاول مرة أخرى أو اكتب طلبك.',
     },
@@ -54,6 +55,7 @@ export const assistantAr: ArabicTranslations<typeof assistantEn> = {
       update_order: 'تغيير حالة الطلب {{number}}',
       create_appointment: 'حجز موعد',
       move_appointment: 'نقل الموعد إلى {{time}}',
+      cancel_appointment: 'إلغاء الموعد',
       send_message: 'إرسال رسالة',
     },
     before: 'من',
@@ -64,10 +66,13 @@ export const assistantAr: ArabicTranslations<typeof assistantEn> = {
       update_order: 'تم تحديث الطلب',
       create_appointment: 'تم حجز الموعد',
       move_appointment: 'تم نقل الموعد',
+      cancel_appointment: 'تم إلغاء الموعد',
       send_message: 'تم إرسال الرسالة',
     },
     delivery: { queued: 'جارٍ إرسال الرسالة…', failed: 'لم تصل الرسالة. افتحها لتعيد المحاولة.' },
     cancelled: 'تم الإلغاء، ولم يتغير شيء.',
+    keepAppointment: 'إبقاء الموعد',
+    appointmentKept: 'سُحب الاقتراح، ولم يتغير الموعد.',
     open: 'فتح',
   },
   errors: {

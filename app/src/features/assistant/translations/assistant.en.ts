@@ -38,7 +38,8 @@ export const assistantEn = {
     listening: 'Listening…',
     failures: {
       permission_denied: 'The microphone is not allowed. Type your request, or allow it in your device settings.',
-      unavailable: 'This device can’t turn English speech into text by itself. Type your request instead.',
+      unavailable:
+        'This device can’t turn English speech into text by itself. Use the microphone on your keyboard, or type.',
       no_speech: 'I didn’t hear anything. Try again, or type your request.',
       failed: 'Dictation stopped. Try again, or type your request.',
     },
@@ -54,6 +55,7 @@ export const assistantEn = {
       update_order: 'Change the status of order {{number}}',
       create_appointment: 'Book an appointment',
       move_appointment: 'Move appointment to {{time}}',
+      cancel_appointment: 'Cancel the appointment',
       send_message: 'Send a message',
     },
     before: 'From',
@@ -64,10 +66,13 @@ export const assistantEn = {
       update_order: 'Order updated',
       create_appointment: 'Appointment booked',
       move_appointment: 'Appointment moved',
+      cancel_appointment: 'Appointment cancelled',
       send_message: 'Message sent',
     },
     delivery: { queued: 'Sending the message…', failed: 'The message was not delivered. Open it to retry.' },
     cancelled: 'Cancelled. Nothing was changed.',
+    keepAppointment: 'Keep it',
+    appointmentKept: 'Suggestion withdrawn. The appointment was not changed.',
     open: 'Open',
   },
   errors: {

@@ -5,9 +5,8 @@ import { APPOINTMENTS, CATALOG_ITEMS } from '@server/infrastructure/firestore/co
 import { readQuery } from '@server/infrastructure/firestore/read';
 import { getCollection, getDocumentRef } from '@server/infrastructure/firestore/references';
 import { UnresolvedRequestError, type AssistantRequest } from '../assistant-request';
-import { createContactCard, selectCandidate } from '../lookup/cards';
 import { findAppointments } from '../lookup/find-appointments';
-import { requireCustomers } from '../lookup/record-filter';
+import { identifyCustomer } from '../lookup/find-customer';
 import { resolveSlot } from './resolve-slot';
 import { hasTargetCondition, selectTarget } from './select-target';
 import { getActionCustomer, type ActionDraft } from './stored-action';
@@ -20,7 +19,7 @@ async function readServiceDurationMin({ project, intent: { service } }: Assistan
 
 export async function draftAppointmentCreation(request: AssistantRequest): Promise<ActionDraft> {
   const { intent, project, texts } = request;
-  const customer = selectCandidate(request, await requireCustomers(request), createContactCard);
+  const customer = await identifyCustomer(request);
   const service = OPERATIONS.saveAppointment.input.shape.service.safeParse(intent.service || texts.defaultService).data;
   if (!service) throw new UnresolvedRequestError(texts.askService, { followUp: 'detail' });
   const recordId = getDocumentRef(project.ref, APPOINTMENTS).id;
@@ -46,8 +45,44 @@ export async function draftAppointmentCreation(request: AssistantRequest): Promi
   };
 }
 
+type CancellationDraft = Extract<ActionDraft, { kind: 'cancel_appointment' }>;
+
+/** The part of a draft that identifies the booked appointment which the request changes. */
+async function selectBookedAppointment(request: AssistantRequest): Promise<Omit<CancellationDraft, 'kind'>> {
+  const { intent, texts, now } = request;
+  const appointment = await selectTarget(request, 'appointment', async (filter) => {
+    const result = await findAppointments(request, filter, 'booked');
+    if (intent.date || intent.time || intent.only) return result;
+    // A late arrival's appointment, which began earlier today, is a candidate only if none is upcoming.
+    const upcoming = result.records.filter(({ start }) => start >= now);
+    return upcoming.length > 0 ? { ...result, records: upcoming } : result;
+  });
+  const { id, service, status, familyMember = '' } = appointment;
+  if (status !== 'booked') {
+    throw new UnresolvedRequestError(texts.appointmentNotBooked, { cards: [{ kind: 'appointment', id }] });
+  }
+  return {
+    payload: {
+      ...getActionCustomer(appointment),
+      recordId: id,
+      service,
+      familyMember,
+      before: serializeSlot(appointment),
+    },
+    recordVersion: getRevision(appointment),
+  };
+}
+
+export async function draftAppointmentCancellation(request: AssistantRequest): Promise<ActionDraft> {
+  const { intent, contextRecords, texts } = request;
+  if (contextRecords[0]?.unconfirmedBooking && !hasTargetCondition(intent)) {
+    throw new UnresolvedRequestError(texts.bookingWithdrawn);
+  }
+  return { kind: 'cancel_appointment', ...(await selectBookedAppointment(request)) };
+}
+
 export async function draftAppointmentMove(request: AssistantRequest): Promise<ActionDraft> {
-  const { intent, contextRecords, texts, now } = request;
+  const { intent, contextRecords, texts } = request;
   const booking = contextRecords[0]?.unconfirmedBooking;
   if (booking && !hasTargetCondition(intent)) {
     // Both proposals have one `recordId`, so at most one of them can be confirmed.
@@ -56,24 +91,11 @@ export async function draftAppointmentMove(request: AssistantRequest): Promise<A
     return { kind: 'create_appointment', payload: { ...booking, ...proposal }, recordVersion: null };
   }
 
-  const appointment = await selectTarget(request, 'appointment', async (filter) => {
-    const result = await findAppointments(request, filter, 'booked');
-    if (intent.date || intent.time || intent.only) return result;
-    // A late arrival's appointment, which began earlier today, is a candidate only if none is upcoming.
-    const upcoming = result.records.filter(({ start }) => start >= now);
-    return upcoming.length > 0 ? { ...result, records: upcoming } : result;
-  });
-  const { id, service, customerId, familyMember } = appointment;
-  const cards = [{ kind: 'appointment' as const, id }];
-  if (appointment.status !== 'booked') throw new UnresolvedRequestError(texts.appointmentNotBooked, { cards });
-  const before = serializeSlot(appointment);
-  const proposal = await resolveSlot(request, { appointmentId: id, customerId, familyMember }, appointment);
+  const { payload, recordVersion } = await selectBookedAppointment(request);
+  const { recordId: id, customerId, familyMember, before } = payload;
+  const proposal = await resolveSlot(request, { appointmentId: id, customerId, familyMember }, deserializeSlot(before));
   if (isDeepStrictEqual(before, proposal.after)) {
-    throw new UnresolvedRequestError(texts.askNewTime, { cards, followUp: 'detail' });
+    throw new UnresolvedRequestError(texts.askNewTime, { cards: [{ kind: 'appointment', id }], followUp: 'detail' });
   }
-  return {
-    kind: 'move_appointment',
-    payload: { ...getActionCustomer(appointment), recordId: id, service, before, ...proposal },
-    recordVersion: getRevision(appointment),
-  };
+  return { kind: 'move_appointment', payload: { ...payload, ...proposal }, recordVersion };
 }

@@ -2,7 +2,7 @@ import { isReplyWindowOpen } from '@tafaddal/domain';
 import { OPERATIONS } from '@tafaddal/domain/schemas';
 import { UnresolvedRequestError, type AssistantRequest } from '../assistant-request';
 import { findConversations } from '../lookup/find-conversations';
-import { requireCustomers } from '../lookup/record-filter';
+import { identifyCustomer } from '../lookup/find-customer';
 import { getConversationVersion } from './record-version';
 import { selectTarget } from './select-target';
 import { getActionCustomer, type ActionDraft } from './stored-action';
@@ -10,7 +10,7 @@ import { getActionCustomer, type ActionDraft } from './stored-action';
 export async function draftMessage(request: AssistantRequest): Promise<ActionDraft> {
   const { intent, texts, now } = request;
   const conversation = await selectTarget(request, 'conversation', async (filter) =>
-    findConversations(request, { ...filter, customers: filter.customers ?? (await requireCustomers(request)) }),
+    findConversations(request, { ...filter, customer: filter.customer ?? (await identifyCustomer(request)) }),
   );
   const { id, channelKind } = conversation;
   const cards = [{ kind: 'conversation' as const, id }];

@@ -1,19 +1,19 @@
-import { getRevision } from '@tafaddal/domain';
+import { getRevision, OPEN_ORDER_STATUSES } from '@tafaddal/domain';
 import { UnresolvedRequestError, type AssistantRequest } from '../assistant-request';
-import { findOrders, OPEN_STATUSES } from '../lookup/find-orders';
+import { findOrders } from '../lookup/find-orders';
 import { selectTarget } from './select-target';
 import { getActionCustomer, type ActionDraft } from './stored-action';
 
 export async function draftOrderUpdate(request: AssistantRequest): Promise<ActionDraft> {
   const { intent, texts } = request;
   const order = await selectTarget(request, 'order', async (filter) => {
-    if (intent.orderNumber !== null || intent.only) return findOrders(request, filter, null);
+    if (intent.orderNumber !== null || intent.only) return findOrders(request, filter);
     const openOrders = await findOrders(
       request,
       filter,
-      OPEN_STATUSES.filter((status) => status !== intent.orderStatus),
+      OPEN_ORDER_STATUSES.filter((status) => status !== intent.orderStatus),
     );
-    return openOrders.records.length > 0 ? openOrders : findOrders(request, filter, null);
+    return openOrders.records.length > 0 ? openOrders : findOrders(request, filter);
   });
   const cards = [{ kind: 'order' as const, id: order.id }];
   if (!intent.orderStatus || intent.orderStatus === 'open') {

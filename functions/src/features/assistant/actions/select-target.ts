@@ -9,10 +9,19 @@ import { describeResult } from '../texts/describe-result';
 type Target<Kind extends RecordKind> = NonNullable<ContextRecord[Kind]>;
 
 export function hasTargetCondition(intent: StaffIntent): boolean {
-  const { customerSpellings, staffSpellings, orderNumber, channelKind, date, time, only } = intent;
-  return [...customerSpellings, ...staffSpellings, orderNumber, channelKind, date, time, only].some(
-    (condition) => condition !== null,
-  );
+  const { customerSpellings, staffSpellings, orderNumber, orderTiming, payment, channelKind, date, time, only } =
+    intent;
+  return [
+    ...customerSpellings,
+    ...staffSpellings,
+    orderNumber,
+    orderTiming,
+    payment,
+    channelKind,
+    date,
+    time,
+    only,
+  ].some((condition) => condition !== null);
 }
 
 /** The record that an action changes: the one that the request describes, else the card last shown, else the only match. */

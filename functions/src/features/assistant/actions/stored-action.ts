@@ -57,6 +57,22 @@ export async function createAction(context: MemberTransaction, draft: ActionDraf
   return ref.id;
 }
 
+/** Cancels the caller's proposals among `actionIds` that write the same type of record as an action of `kind`. */
+export async function cancelCorrectedActions(
+  { project, caller, transaction }: MemberTransaction,
+  actionIds: string[],
+  kind: AssistantActionKind,
+): Promise<void> {
+  const actions = await Promise.all(
+    actionIds.map((actionId) => readDocument(getDocumentRef(project.ref, ASSISTANT_ACTIONS, actionId), transaction)),
+  );
+  for (const action of actions) {
+    if (action?.userId !== caller.userId || action.state !== 'proposed') continue;
+    if (ACTION_PERMISSIONS[action.kind] !== ACTION_PERMISSIONS[kind]) continue;
+    transaction.update(action.ref, { state: 'cancelled' });
+  }
+}
+
 /** Another member's action gives the same error as one that does not exist. */
 export async function requireOwnAction(
   { project, caller, transaction }: MemberRead,

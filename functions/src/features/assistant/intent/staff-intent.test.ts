@@ -24,6 +24,11 @@ it('reads an empty value and null alike', () => {
   expect(staffIntentSchema.parse(intent)).toEqual(intent);
 });
 
+it('accepts an answer without `payment` and `orderTiming`', () => {
+  const answer = JSON.parse(JSON.stringify({ ...emptyAnswer, payment: undefined, orderTiming: undefined }));
+  expect(staffIntentSchema.parse(answer)).toMatchObject({ payment: null, orderTiming: null });
+});
+
 it.each([{ date: '2030-02-31' }, { time: '25:00' }, { orderStatus: 'lost' }])('refuses %j', (fields) => {
   expect(staffIntentSchema.safeParse({ ...emptyAnswer, ...fields }).success).toBe(false);
 });

@@ -13,7 +13,7 @@ export function selectCandidate<Candidate extends { id: string }>(
   candidates: Candidate[],
   createCard: (candidate: Candidate) => AssistantCard,
 ): Candidate {
-  const shownIds = contextRecords.flatMap(({ id, customerId }) => [id, customerId]);
+  const shownIds = contextRecords.map(({ id }) => id);
   const shownCandidates = candidates.filter(({ id }) => shownIds.includes(id));
   const [candidate] = [candidates, shownCandidates].find(({ length }) => length === 1) ?? [];
   if (candidate) return candidate;

@@ -10,7 +10,7 @@ import { APPOINTMENTS } from '@server/infrastructure/firestore/collections';
 import type { Stored } from '@server/infrastructure/firestore/read';
 import { getCollection } from '@server/infrastructure/firestore/references';
 import type { AssistantRequest } from '../assistant-request';
-import { getCustomerIds, type RecordFilter } from './record-filter';
+import type { RecordFilter } from './record-filter';
 import { scanRecords, type ScanResult } from './scan-records';
 
 function getStartRange(
@@ -32,23 +32,23 @@ export async function findAppointments(
   status: AppointmentStatus | null,
 ): Promise<ScanResult<Stored<Appointment>>> {
   const { project, intent } = request;
-  const customerIds = getCustomerIds(filter);
+  const { customer } = filter;
   const { start, end } = getStartRange(request, filter);
   const isLatest = intent.only === 'latest';
   const requiredStatus = status ?? (intent.only === 'next' ? 'booked' : null);
 
   let query: Query<Appointment, Appointment> = getCollection(project.ref, APPOINTMENTS);
-  if (customerIds) query = query.where('customerId', 'in', customerIds);
+  if (customer) query = query.where('customerId', '==', customer.id);
   if (start) query = query.where('start', '>=', start);
   if (end) query = query.where('start', '<', end);
   // The index on `customerId` and `start` is descending.
   const result = await scanRecords(
-    query.orderBy('start', isLatest || customerIds ? 'desc' : 'asc'),
+    query.orderBy('start', isLatest || customer ? 'desc' : 'asc'),
     (appointment) =>
       (requiredStatus ? appointment.status === requiredStatus : appointment.status !== 'cancelled') &&
       (!filter.staffId || appointment.staffId === filter.staffId) &&
       (!intent.time || getLocalTime(appointment.start, project.timezone) === intent.time),
   );
-  if (customerIds && !isLatest) result.records.reverse();
+  if (customer && !isLatest) result.records.reverse();
   return result;
 }

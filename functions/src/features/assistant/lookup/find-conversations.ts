@@ -7,7 +7,7 @@ import { getCollection } from '@server/infrastructure/firestore/references';
 import { limitToChannelScope, limitToInboxScope } from '@server/shared/inbox-scope';
 import type { AssistantRequest } from '../assistant-request';
 import type { StaffIntent } from '../intent/staff-intent';
-import { getCustomerIds, isInPeriod, type RecordFilter } from './record-filter';
+import { isInPeriod, type RecordFilter } from './record-filter';
 import { scanRecords, type ScanResult } from './scan-records';
 
 function hasStatus(conversation: Conversation, status: StaffIntent['conversationStatus']): boolean {
@@ -48,9 +48,11 @@ export async function findConversations(
     (!filter.staffId || conversation.assigneeId === filter.staffId) &&
     isInPeriod(conversation.lastMessageAt, filter.period);
 
-  const customerIds = getCustomerIds(filter);
-  if (customerIds) {
-    return { records: (await readCustomerConversations(request, customerIds)).filter(isMatch), isPartial: false };
+  if (filter.customer) {
+    return {
+      records: (await readCustomerConversations(request, [filter.customer.id])).filter(isMatch),
+      isPartial: false,
+    };
   }
   const result = await scanRecords(createQuery(request, filter), isMatch);
   if (only === 'latest') result.records.sort((first, second) => +second.lastMessageAt - +first.lastMessageAt);

@@ -1,4 +1,4 @@
-import { LIMITS, matchesCustomerQuery, type Staff } from '@tafaddal/domain';
+import { LIMITS, matchesCustomerQuery, rankNameMatch, type Staff } from '@tafaddal/domain';
 import { STAFF } from '@server/infrastructure/firestore/collections';
 import { readQuery, type Stored } from '@server/infrastructure/firestore/read';
 import { getCollection } from '@server/infrastructure/firestore/references';
@@ -23,7 +23,9 @@ export async function findStaff(
   const matches = (await listStaff(request, flag)).filter(({ displayName }) =>
     spellings.some((spelling) => matchesCustomerQuery({ name: displayName, phone: null }, spelling)),
   );
-  const exactMatches = matches.filter(({ displayName }) => spellings.includes(displayName));
+  const exactMatches = matches.filter(({ displayName }) =>
+    spellings.some((spelling) => rankNameMatch(displayName, spelling) === 'exact'),
+  );
   const [match] = [matches, exactMatches].find(({ length }) => length === 1) ?? [];
   if (match) return match;
   const names = matches.map(({ displayName }) => displayName);

@@ -29,6 +29,7 @@ const ACTION_RECORD_KINDS = {
   update_order: 'order',
   create_appointment: 'appointment',
   move_appointment: 'appointment',
+  cancel_appointment: 'appointment',
   send_message: 'conversation',
 } as const;
 

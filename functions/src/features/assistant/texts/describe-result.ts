@@ -22,8 +22,7 @@ function describeStatus({ intent, texts: { conditions } }: AssistantRequest): Ph
 }
 
 function describePeople({ intent, texts: { conditions } }: AssistantRequest, filter: RecordFilter): Phrase[] {
-  const [customer, otherCustomer] = filter.customers ?? [];
-  const name = otherCustomer ? intent.customerSpellings[0] : (customer?.name ?? customer?.phone);
+  const name = filter.customer?.name ?? filter.customer?.phone;
   return [
     name && conditions.getCustomer(isolateText(name)),
     filter.staffId && (filter.staffName ? conditions.getStaff(isolateText(filter.staffName)) : conditions.own),
@@ -35,9 +34,10 @@ function describePeriod({ intent, texts: { conditions, languageTag } }: Assistan
   if (!date) return kind === 'appointment' && !only && conditions.fromToday;
   const formatDay = (day: string): string =>
     new Date(day).toLocaleDateString(languageTag, { weekday: 'long', day: 'numeric', month: 'long', timeZone: 'UTC' });
+  const getDay = kind === 'order' && intent.orderTiming !== 'placed' ? conditions.getDueDay : conditions.getDay;
   return endDate && endDate !== date
     ? conditions.getDayRange(formatDay(date), formatDay(endDate))
-    : conditions.getDay(formatDay(date));
+    : getDay(formatDay(date));
 }
 
 function describeTime({ intent: { time }, texts: { conditions, languageTag } }: AssistantRequest): Phrase {
@@ -52,18 +52,20 @@ function joinPhrases(phrases: Phrase[]): string {
 /** Names every condition that was applied, so that the member notices a request that the model misread. */
 export function describeResult(request: AssistantRequest, { kind, filter, count, isPartial }: SearchResult): string {
   const { intent, texts } = request;
-  const { only, channelKind, orderNumber } = intent;
+  const { only, channelKind, orderNumber, orderTiming, payment } = intent;
   const found = only
-    ? texts.getOnly(kind, kind === 'appointment' ? only : 'latest')
+    ? texts.getOnly(kind, kind === 'conversation' ? 'latest' : only)
     : texts.getFound(kind, count, isPartial);
   const sentence = joinPhrases([
     count === 0 ? texts.getNotFound(kind) : found,
     describeStatus(request),
     kind === 'conversation' && channelKind && texts.conditions.channelKind[channelKind],
     kind === 'order' && orderNumber !== null && texts.conditions.getOrderNumber(orderNumber),
+    kind === 'order' && payment && texts.conditions.payment[payment],
     ...describePeople(request, kind === 'order' ? { ...filter, staffId: null } : filter),
+    kind === 'order' && orderTiming && texts.conditions.orderTiming[orderTiming],
     describePeriod(request, kind),
-    kind === 'appointment' && describeTime(request),
+    kind !== 'conversation' && describeTime(request),
   ]);
   if (only && count > 0) return `${sentence}.`;
   return joinPhrases([

@@ -25,17 +25,18 @@ function ActionHeading({ action }: ActionProps): ReactNode {
   const { formatTime } = useProjectFormatters();
   const { kind, payload } = action;
   const customerTitle = useCustomerTitle({ name: payload.customerName, phone: payload.customerPhone });
-  const title = t(`action.titles.${kind}`, {
+  const familyMember = 'familyMember' in payload && payload.familyMember;
+  const description = t(`action.titles.${kind}`, {
     number: kind === 'update_order' ? payload.orderNumber : '',
     time: kind === 'move_appointment' ? formatTime(new Date(payload.after.start)) : '',
   });
   return (
     <Column>
-      <Text variant="label">{title}</Text>
+      <Text variant="label">{familyMember ? `${familyMember} · ${customerTitle}` : customerTitle}</Text>
       <Row gap="xs">
         {kind === 'send_message' && <ChannelIcon kind={payload.channelKind} />}
         <Text flex variant="secondary" color="textMuted">
-          {'service' in payload ? `${customerTitle} · ${isolateText(payload.service)}` : customerTitle}
+          {'service' in payload ? `${description} · ${isolateText(payload.service)}` : description}
         </Text>
       </Row>
     </Column>
@@ -46,7 +47,7 @@ function ActionButtons({ action }: ActionProps): ReactNode {
   const { t } = useTranslation(['assistant', 'appointments', 'common']);
   const isOnline = useIsOnline();
   const { isConfirming, isCancelling, confirmAction, cancelAction } = useActionDecision(action.id);
-  const warnings = 'service' in action.payload ? action.payload.warnings : undefined;
+  const warnings = 'warnings' in action.payload ? action.payload.warnings : undefined;
   return (
     <>
       {warnings?.map((warning) => (
@@ -66,7 +67,7 @@ function ActionButtons({ action }: ActionProps): ReactNode {
         <Button
           flex
           variant="secondary"
-          label={t('common:actions.cancel')}
+          label={t(action.kind === 'cancel_appointment' ? 'action.keepAppointment' : 'common:actions.cancel')}
           isLoading={isCancelling}
           disabled={!isOnline || isConfirming}
           onPress={cancelAction}
@@ -85,7 +86,12 @@ export function ActionCard({ action }: ActionProps): ReactNode {
       <ActionChange action={action} />
       {state === 'proposed' && <ActionButtons action={action} />}
       {state === 'done' && <ActionResult action={action} />}
-      {state === 'cancelled' && <Notice icon="close-circle-outline" message={t('action.cancelled')} />}
+      {state === 'cancelled' && (
+        <Notice
+          icon="close-circle-outline"
+          message={t(action.kind === 'cancel_appointment' ? 'action.appointmentKept' : 'action.cancelled')}
+        />
+      )}
       {reason && <Notice tone="danger" message={getErrorMessage(toOperationError({ details: { reason } }))} />}
     </Card>
   );

@@ -55,6 +55,8 @@ export function ActionChange({ action: { kind, payload } }: { action: ActionProp
           <SlotRow slot={deserializeSlot(payload.after)} side="after" />
         </>
       );
+    case 'cancel_appointment':
+      return <SlotRow slot={deserializeSlot(payload.before)} />;
     case 'send_message':
       return (
         <Card>
