@@ -5,7 +5,7 @@ const path = require('node:path');
 const SERVER_LAYERS = [
   ['infrastructure'],
   ['shared'],
-  ['features/analytics', 'features/auth', 'features/link-previews'],
+  ['features/analytics', 'features/auth', 'features/deployment', 'features/link-previews'],
   ['features/attachments', 'features/channels', 'features/projects'],
   ['features/catalog', 'features/customers', 'features/knowledge', 'features/saved-replies'],
   ['features/conversations', 'features/imports'],
@@ -32,7 +32,7 @@ const APP_LAYERS = [
   ['features/appointments', 'features/orders'],
   ['features/conversations'],
   ['features/alerts', 'features/assistant'],
-  ['features/settings'],
+  ['features/settings', 'features/setup'],
   ['shell'],
 ];
 

@@ -75,6 +75,8 @@ export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig
     },
     web: { name: TEXTS.ar.CFBundleDisplayName, output: 'single', lang: 'ar', favicon: getAssetPath('favicon.png') },
     plugins: [
+      // An app built with Xcode 27 crashes at launch without the UIScene life cycle.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       ['expo-splash-screen', { image: getAssetPath('splash-icon.png'), imageWidth: 120, backgroundColor: BRAND_COLOR }],
       [
         'expo-image-picker',

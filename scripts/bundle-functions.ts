@@ -39,7 +39,7 @@ const DEPLOYED_MANIFEST = {
   version: functionsManifest.version,
   private: true,
   main: 'index.js',
-  engines: { node: '22' },
+  engines: { node: '24' },
   dependencies: Object.fromEntries(EXTERNAL_DEPENDENCIES),
   // The cloud build has no lock file, and later releases of these dependencies of firebase-admin need a newer Node.js.
   overrides: { '@firebase/database-compat': '2.1.7', '@firebase/database-types': '1.0.22' },

@@ -41,3 +41,9 @@ it('adds only the audio and network permissions on Android', () => {
 it("leaves the layout direction to the app's language setting", () => {
   expect(Object.keys(ios.infoPlist).filter((key) => key.startsWith('ExpoLocalization_'))).toEqual([]);
 });
+
+it('adopts the UIScene life cycle', () => {
+  expect(ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toHaveProperty(
+    'UIWindowSceneSessionRoleApplication',
+  );
+});

@@ -37,6 +37,8 @@ export interface FakeSmtpServer extends ResponseScript<ReceivedMail, ScriptedSmt
 
 interface FakeSmtpServerOptions {
   port?: number;
+  /** Makes the server require a login with this password. */
+  password?: string;
   onMail?: (mail: ReceivedMail) => void;
 }
 
@@ -53,7 +55,11 @@ async function parseMail(stream: SMTPServerDataStream, { envelope }: SMTPServerS
   };
 }
 
-export async function startFakeSmtpServer({ port = 0, onMail }: FakeSmtpServerOptions = {}): Promise<FakeSmtpServer> {
+export async function startFakeSmtpServer({
+  port = 0,
+  password,
+  onMail,
+}: FakeSmtpServerOptions = {}): Promise<FakeSmtpServer> {
   const mails: ReceivedMail[] = [];
   const { script, takeResponse } = createResponseScript<ReceivedMail, ScriptedSmtpResponse>();
 
@@ -67,7 +73,15 @@ export async function startFakeSmtpServer({ port = 0, onMail }: FakeSmtpServerOp
   }
 
   const server = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
+    disabledCommands: password ? ['STARTTLS'] : ['AUTH', 'STARTTLS'],
+    onAuth: (login, _session, done) => done(null, login.password === password ? { user: login.username } : {}),
+    // As Google Workspace's relay does.
+    onMailFrom: (_address, { hostNameAppearsAs }, done) =>
+      done(
+        hostNameAppearsAs.startsWith('[')
+          ? Object.assign(new Error('EHLO needs a domain'), { responseCode: 421 })
+          : null,
+      ),
     disableReverseLookup: true,
     closeTimeout: 100,
     onData: callbackify(receiveMail),

@@ -13,6 +13,8 @@ import type { Task } from './infrastructure/tasks/task';
 
 /** Longer than the outbox's lease, because a callable sends messages too and gets no CPU after its timeout. */
 const TIMEOUT_SECONDS = 300;
+/** A new project's Cloud Run quota can refuse more. */
+const MAX_INSTANCES = 10;
 
 /** Returns every Cloud Function by its deployed name. `loadDependencies` runs once, on the first invocation. */
 export function createFunctions(
@@ -21,9 +23,17 @@ export function createFunctions(
 ): Record<string, unknown> {
   let dependencies: Dependencies | undefined;
   const getDependencies = (): Dependencies => (dependencies ??= loadDependencies());
-  const options = { region: FUNCTIONS_REGION, memory: '512MiB', timeoutSeconds: TIMEOUT_SECONDS, secrets } as const;
-  // `runTask` runs 16 downloads at once and `runDueTasks` 2 per project, and each may hold a 16 MB attachment.
+  const options = {
+    region: FUNCTIONS_REGION,
+    memory: '512MiB',
+    timeoutSeconds: TIMEOUT_SECONDS,
+    maxInstances: MAX_INSTANCES,
+    secrets,
+  } as const;
+  // `runDueTasks` runs 2 downloads at once per project, and each may hold a 16 MB attachment.
   const backgroundOptions = { ...options, memory: '1GiB' } as const;
+  // A task that finds no free instance waits for `runDueTasks`. 2 GiB is the most memory that needs only one CPU of quota.
+  const taskOptions = { ...options, memory: '2GiB', concurrency: 32 } as const;
 
   const createCallable = (getName: (request: CallableRequest) => string): HttpsFunction =>
     onCall(options, (request) =>
@@ -32,14 +42,14 @@ export function createFunctions(
         data: request.data,
         userId: request.auth?.uid ?? null,
         sessionVersion: request.auth?.token.sessionVersion,
-        clientIp: getClientIp(request.rawRequest),
+        clientIp: getClientIp(request.rawRequest, getDependencies().settings),
       }),
     );
 
   const functions: Record<string, unknown> = {
     api: createCallable((request) => basename(request.rawRequest.path)),
     runTask: onDocumentCreated(
-      { ...backgroundOptions, concurrency: 16, document: 'projects/{projectId}/tasks/{taskId}' },
+      { ...taskOptions, document: 'projects/{projectId}/tasks/{taskId}' },
       ({ data, params }) =>
         data && startTask(getDependencies(), HANDLERS.tasks, params, createConverter<Task>().fromFirestore(data)),
     ),

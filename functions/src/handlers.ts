@@ -10,6 +10,7 @@ import { channelsFeature } from './features/channels/feature';
 import { consentFeature } from './features/consent/feature';
 import { conversationsFeature } from './features/conversations/feature';
 import { customersFeature } from './features/customers/feature';
+import { deploymentFeature } from './features/deployment/feature';
 import { erasureFeature } from './features/erasure/feature';
 import { importsFeature } from './features/imports/feature';
 import { knowledgeFeature } from './features/knowledge/feature';
@@ -38,6 +39,7 @@ const FEATURES: Feature[] = [
   consentFeature,
   conversationsFeature,
   customersFeature,
+  deploymentFeature,
   erasureFeature,
   importsFeature,
   knowledgeFeature,

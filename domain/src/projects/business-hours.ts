@@ -1,6 +1,5 @@
-import { tzOffset } from '@date-fns/tz';
 import { MINUTE_MS } from '../durations';
-import { addLocalDays, getLocalDate, getLocalInstant, getWeekday, type LocalDate } from './local-date';
+import { addLocalDays, getLocalDate, getLocalInstant, getUtcOffsetMin, getWeekday, type LocalDate } from './local-date';
 
 export const MINUTES_PER_DAY = 24 * 60;
 /** How far ahead `getOpeningStatus` searches for a change. */
@@ -102,7 +101,7 @@ export function listOpenRanges(date: LocalDate, schedule: Schedule, dayOffset: n
 
 /** Wall-clock minutes from 00:00 on `date` to `instant`. */
 export function getWallClockMinute(instant: Date, date: LocalDate, timezone: string): number {
-  return (instant.getTime() - Date.parse(date)) / MINUTE_MS + tzOffset(timezone, instant);
+  return (instant.getTime() - Date.parse(date)) / MINUTE_MS + getUtcOffsetMin(instant, timezone);
 }
 
 export function isWithinBusinessHours(instant: Date, schedule: Schedule): boolean {

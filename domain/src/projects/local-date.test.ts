@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { addLocalDays, getLocalDate, getLocalInstant } from './local-date';
+import { addLocalDays, getLocalDate, getLocalInstant, getLocalTime } from './local-date';
 
 describe('getLocalDate', () => {
   it.each([
@@ -52,4 +52,17 @@ describe('getLocalInstant', () => {
     });
     fc.assert(property, { seed: 1, numRuns: 1000 });
   });
+});
+
+it.each([
+  ['2026-09-19', 600, '2026-09-19T09:00Z', '10:00'],
+  ['2026-09-20', 30, '2026-09-19T23:30Z', '00:30'],
+  ['2026-09-20', 120, '2026-09-20T02:00Z', '02:00'],
+  ['2027-01-10', 1410, '2027-01-10T23:30Z', '23:30'],
+])('knows Morocco’s offset on %s at minute %i, whatever the runtime’s zone data', (date, minuteOfDay, text, time) => {
+  const instant = new Date(text);
+  for (const timezone of ['Africa/Casablanca', 'Africa/El_Aaiun']) {
+    expect(getLocalInstant(date, timezone, minuteOfDay)).toEqual(instant);
+    expect([getLocalDate(instant, timezone), getLocalTime(instant, timezone)]).toEqual([date, time]);
+  }
 });

@@ -68,6 +68,7 @@ export const settingsSchema = z.object({
   MAIL_FROM: textSchema.pipe(z.string().includes('@', 'must contain an e-mail address')),
   FUNCTIONS_URL: baseUrlSchema,
   APP_URL: baseUrlSchema,
+  TRUSTED_PROXY_COUNT: z.coerce.number('must be an integer from 0 to 5').int().min(0).max(5).default(0),
   SIGNING_SECRET: secretSchema,
   ENCRYPTION_SECRET: secretSchema,
   META_GRAPH_URL: baseUrlSchema.default('https://graph.facebook.com/v26.0'),

@@ -12,8 +12,8 @@ for (const name of SIGNED_IN) {
   clients[name] = await createAttachmentsClient(server, project, userIds[name], CLAIMS[name]);
 }
 
-/** These accept no ID token: the caller is Meta, with a signature, or a visitor, with their own token. */
-const ENDPOINTS_WITHOUT_PRINCIPAL = ['channelWebhook', 'webchat'];
+/** These accept no ID token: the caller is Meta, with a signature, or a visitor or the operator, with their own token. */
+const ENDPOINTS_WITHOUT_PRINCIPAL = ['channelWebhook', 'deploymentStatus', 'webchat'];
 
 it('covers every HTTP endpoint', () => {
   expect(HANDLERS.endpoints.map(({ name }) => name).sort()).toEqual(['attachments', ...ENDPOINTS_WITHOUT_PRINCIPAL]);

@@ -53,3 +53,12 @@ describe('formatMoney', () => {
     expect(toVisibleText(english.formatMoney(amount, currency))).toBe(expectedEnglish);
   });
 });
+
+it('shows a Moroccan time in UTC from September 2026, whatever the device’s zone data', () => {
+  const formatTime = (text) => toVisibleText(english.formatTime(new Date(text), 'Africa/Casablanca'));
+  expect(['2026-09-19T09:00Z', '2027-01-10T10:00Z'].map(formatTime)).toEqual(['10:00 AM', '10:00 AM']);
+});
+
+it('shows Latin digits where Intl returns Arabic-Indic ones', () => {
+  expect(arabic.formatNumber(1234.5, { numberingSystem: 'arab' })).toBe('1,234.5');
+});

@@ -5,6 +5,8 @@ import {
   getLocalDate,
   HOUR_MS,
   MINUTE_MS,
+  normalizeDigits,
+  resolveTimezone,
   type Locale,
   type LocalDate,
 } from '@tafaddal/domain';
@@ -53,6 +55,11 @@ function cacheByOptions<Options, Value>(create: (options: Options) => Value): (o
   return (options) => (cache[JSON.stringify(options)] ??= create(options));
 }
 
+/** Hermes on iOS ignores `nu-latn`, and uses the digits and signs that the system prefers for Arabic. */
+function normalizeNumerals(text: string): string {
+  return normalizeDigits(text).replaceAll('٫', '.').replaceAll('٬', ',').replaceAll('٪', '%');
+}
+
 function createFormatters(locale: Locale): Formatters {
   const t = i18n.getFixedT(locale);
   const languageTag = `${locale}-u-ca-gregory-nu-latn`;
@@ -63,10 +70,13 @@ function createFormatters(locale: Locale): Formatters {
     (options: Intl.NumberFormatOptions) => new Intl.NumberFormat(languageTag, options),
   );
 
-  const formatTime: Formatters['formatTime'] = (instant, timeZone) =>
-    getDateFormat({ ...TIME_STYLE, timeZone }).format(instant);
-  const formatDate: Formatters['formatDate'] = (instant, timeZone, style = 'dayMonthYear') =>
-    getDateFormat({ ...DATE_STYLES[style], timeZone }).format(instant);
+  const formatNumber: Formatters['formatNumber'] = (value, options = {}) =>
+    normalizeNumerals(getNumberFormat(options).format(value));
+  const formatInstant = (instant: Date, timezone: string, options: Intl.DateTimeFormatOptions): string =>
+    normalizeNumerals(getDateFormat({ ...options, timeZone: resolveTimezone(timezone, instant) }).format(instant));
+  const formatTime: Formatters['formatTime'] = (instant, timezone) => formatInstant(instant, timezone, TIME_STYLE);
+  const formatDate: Formatters['formatDate'] = (instant, timezone, style = 'dayMonthYear') =>
+    formatInstant(instant, timezone, DATE_STYLES[style]);
   const formatLocalDate: Formatters['formatLocalDate'] = (date, style) => formatDate(new Date(date), 'UTC', style);
   const formatList: Formatters['formatList'] = (items) => items.join(t('listSeparator'));
 
@@ -106,15 +116,14 @@ function createFormatters(locale: Locale): Formatters {
         : formatRelativeDay(instant, timezone, now),
     formatDateTime: (instant, timezone, now) =>
       formatList([formatRelativeDay(instant, timezone, now), formatTime(instant, timezone)]),
-    formatNumber: (value, options = {}) => getNumberFormat(options).format(value),
+    formatNumber,
     formatMoney: (amount, currency) =>
-      getNumberFormat({
+      formatNumber(amount, {
         style: 'currency',
         currency,
         minimumFractionDigits: getCurrencyDecimals(currency),
         maximumFractionDigits: getCurrencyDecimals(currency),
       })
-        .format(amount)
         // CLDR ends Arabic currency symbols with a period, which reads as the end of a sentence.
         .replace(/\.(?=\u200F*$)/, ''),
   };

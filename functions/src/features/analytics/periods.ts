@@ -1,6 +1,4 @@
-import { TZDate } from '@date-fns/tz';
-import { addLocalDays, getLocalDate, getLocalInstant } from '@tafaddal/domain';
-import { subDays } from 'date-fns/subDays';
+import { addLocalDays, getLocalDate, getLocalInstant, getLocalTime, MINUTE_MS, parseTimeOfDay } from '@tafaddal/domain';
 import type { DocumentData, Query } from 'firebase-admin/firestore';
 
 /** Includes both ends. */
@@ -11,11 +9,17 @@ export interface Period {
 
 /** The `periodDays` local days up to `now`, and those before them up to the same time of day. */
 export function getPeriods(periodDays: number, timezone: string, now: Date): { current: Period; previous: Period } {
-  const getPeriod = (offsetDays: number): Period => ({
-    start: getLocalInstant(addLocalDays(getLocalDate(now, timezone), 1 - periodDays - offsetDays), timezone),
-    end: new Date(+subDays(new TZDate(now, timezone), offsetDays)),
-  });
-  return { current: getPeriod(0), previous: getPeriod(periodDays) };
+  const today = getLocalDate(now, timezone);
+  const getStart = (dayCount: number): Date => getLocalInstant(addLocalDays(today, 1 - dayCount), timezone);
+  const sameMinute = getLocalInstant(
+    addLocalDays(today, -periodDays),
+    timezone,
+    parseTimeOfDay(getLocalTime(now, timezone)),
+  );
+  return {
+    current: { start: getStart(periodDays), end: now },
+    previous: { start: getStart(2 * periodDays), end: new Date(+sameMinute + (+now % MINUTE_MS)) },
+  };
 }
 
 export function filterByPeriod<Data extends DocumentData>(

@@ -1,5 +1,5 @@
-import { TZDate } from '@date-fns/tz';
 import {
+  createZonedDate,
   getLocalDate,
   hasHoursOnDate,
   isWithinBusinessHours,
@@ -57,7 +57,7 @@ export function planReply(
       schema: modelPlanSchema,
       instructions: knowledge.instructions,
       context: {
-        localTime: format(new TZDate(now, project.timezone), 'EEEE yyyy-MM-dd HH:mm'),
+        localTime: format(createZonedDate(now, project.timezone), 'EEEE yyyy-MM-dd HH:mm'),
         isOpenNow: hasHoursOnDate(today, project) ? isWithinBusinessHours(now, project) : null,
         currentTopicSourceIds: topicSourceIds,
         ...(question.openDraft && { currentDraft: question.openDraft }),

@@ -32,7 +32,9 @@ async function routeRequest(dependencies: Dependencies, request: Request, respon
     case 'GET /widget.js':
       return sendWidgetScript(response);
     case 'POST /visitors':
-      return response.json({ token: await issueVisitorToken(dependencies, channel, getClientIp(request)) });
+      return response.json({
+        token: await issueVisitorToken(dependencies, channel, getClientIp(request, dependencies.settings)),
+      });
     case 'GET /messages':
       return response.json(await listVisitorMessages(dependencies, await requireVisitor(), request.query));
     case 'POST /messages':

@@ -1,5 +1,4 @@
-import { tzOffset } from '@date-fns/tz';
-import { getCurrencyDecimals, MINUTE_MS, type Locale } from '@tafaddal/domain';
+import { getCurrencyDecimals, getUtcOffsetMin, MINUTE_MS, type Locale } from '@tafaddal/domain';
 import type { Cell } from 'write-excel-file/node';
 
 /** `width` is in characters. A string cell is stored as text, so one that starts with `=` is no formula. */
@@ -22,7 +21,12 @@ export function createWorksheet<Item>(name: string, items: Item[], columns: Colu
 
 /** A spreadsheet date has no timezone, so the cell holds the wall clock time in `timezone`. */
 export function createDateCell(instant: Date | null | undefined, timezone: string): Cell {
-  return instant && { value: new Date(+instant + tzOffset(timezone, instant) * MINUTE_MS), format: 'yyyy-mm-dd hh:mm' };
+  return (
+    instant && {
+      value: new Date(+instant + getUtcOffsetMin(instant, timezone) * MINUTE_MS),
+      format: 'yyyy-mm-dd hh:mm',
+    }
+  );
 }
 
 export function createMoneyCell(amount: number | null | undefined, currency: string): Cell {

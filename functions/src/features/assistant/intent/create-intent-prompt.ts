@@ -1,5 +1,4 @@
-import { TZDate } from '@date-fns/tz';
-import type { Project } from '@tafaddal/domain';
+import { createZonedDate, type Project } from '@tafaddal/domain';
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 import { formatHours } from '@server/features/auto-reply/compose/format-hours';
@@ -52,7 +51,7 @@ export function createIntentPrompt(
   { project, now }: { project: Pick<Project, 'type' | 'hours' | 'timezone'>; now: Date },
   texts: string[],
 ): AiPrompt<StaffIntent> {
-  const localNow = new TZDate(now, project.timezone);
+  const localNow = createZonedDate(now, project.timezone);
   return {
     schemaName: 'staff_intent',
     schema: staffIntentSchema,

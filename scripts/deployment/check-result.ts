@@ -1,0 +1,5 @@
+export interface CheckResult {
+  state: 'passed' | 'failed' | 'skipped';
+  /** For `failed`, the problem and its remedy. It never holds a secret. */
+  message: string;
+}
