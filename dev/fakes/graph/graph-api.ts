@@ -2,6 +2,7 @@ import express from 'express';
 import { type HttpServer, startHttpServer } from '../../http-server';
 import { createResponseScript, type ResponseScript } from '../response-script';
 import { createAccountRoutes } from './account-routes';
+import { createAppTokenRoute } from './app-token-route';
 import { sendGraphError } from './graph-error';
 import { type GraphState, GraphStore, type MetaAccount, type SentMessage } from './graph-store';
 import { createMediaRoutes } from './media-routes';
@@ -113,6 +114,7 @@ export async function startFakeGraphApi(options: FakeGraphApiOptions = {}): Prom
     const scripted = (await requestResponses.takeResponse(graphRequest)) ?? {};
     if (!applyRefusal(scripted, response) && !applyFault(scripted, response)) next();
   });
+  app.use(createAppTokenRoute());
   app.use(createSendRoutes({ store, takeResponse: sendResponses.takeResponse, reportOutcome }));
   app.use(createMediaRoutes(store, getMediaUrl), createAccountRoutes(store), sendGraphError);
 

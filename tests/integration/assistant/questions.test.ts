@@ -86,7 +86,7 @@ it('finds orders by due time and by payment', async () => {
     ['orders placed today', [friday, undated]],
     ['overdue orders', [night]],
     ['the next order', [evening]],
-    ['who has not paid?', [friday, evening]],
+    ['who has not paid?', [friday, undated, evening]],
     ['unpaid orders today', [evening]],
     ['paid orders', [night]],
     ['is order 1001 paid?', [evening]],
