@@ -34,6 +34,8 @@ import { savedRepliesAr } from './features/saved-replies/translations/saved-repl
 import { savedRepliesEn } from './features/saved-replies/translations/saved-replies.en';
 import { settingsAr } from './features/settings/translations/settings.ar';
 import { settingsEn } from './features/settings/translations/settings.en';
+import { setupAr } from './features/setup/translations/setup.ar';
+import { setupEn } from './features/setup/translations/setup.en';
 import { teamAr } from './features/team/translations/team.ar';
 import { teamEn } from './features/team/translations/team.en';
 import { commonAr } from './infrastructure/i18n/translations/common.ar';
@@ -62,6 +64,7 @@ const en = {
   projects: projectsEn,
   savedReplies: savedRepliesEn,
   settings: settingsEn,
+  setup: setupEn,
   team: teamEn,
 };
 
@@ -86,6 +89,7 @@ const ar = {
   projects: projectsAr,
   savedReplies: savedRepliesAr,
   settings: settingsAr,
+  setup: setupAr,
   team: teamAr,
 } satisfies Record<keyof typeof en, object>;
 

@@ -23,7 +23,7 @@ export type StackParamList = {
   BusinessSettings: undefined;
   Catalog: { catalogItemId?: string } | undefined;
   SavedReplies: undefined;
-  Faq: { faqEntryId?: string } | undefined;
+  Faq: { faqEntryId?: string; sheet?: 'preview' } | undefined;
   UnansweredQuestions: undefined;
   Channels: { channelId?: string } | undefined;
   AiSettings: undefined;

@@ -39,6 +39,8 @@ export { CreateProjectScreen } from '@/features/projects/screens/create-project.
 export { SavedRepliesScreen } from '@/features/saved-replies/screens/saved-replies.screen';
 export { ProfileScreen } from '@/features/settings/screens/profile.screen';
 export { SettingsScreen } from '@/features/settings/screens/settings.screen';
+export { SetupChecklist } from '@/features/setup/components/setup-checklist';
+export { SetupProgress } from '@/features/setup/components/setup-progress';
 export { AuditLogScreen } from '@/features/team/screens/audit-log.screen';
 export { InvitationsScreen } from '@/features/team/screens/invitations.screen';
 export { TeamScreen } from '@/features/team/screens/team.screen';

@@ -4,6 +4,7 @@ import { NotificationPrompt } from '@/features/alerts/components/notification-pr
 import { InboxScreen } from '@/features/conversations/screens/inbox.screen';
 import { WaitingScreen } from '@/features/conversations/screens/waiting.screen';
 import { ProjectDeletionNotice } from '@/features/projects/components/project-deletion-notice';
+import { SetupNotice } from '@/features/setup/components/setup-notice';
 import { InvitationNotice } from '@/features/team/components/invitation-notice';
 import { OwnershipNotice } from '@/features/team/components/ownership-notice';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
@@ -28,6 +29,7 @@ const TAB_NOTICES = (
     <OwnershipNotice />
     <InvitationNotice />
     <NotificationPrompt />
+    <SetupNotice />
   </>
 );
 

@@ -17,7 +17,7 @@ export const conversationsAr: ArabicTranslations<typeof conversationsEn> = {
     empty: {
       title: 'لا توجد محادثات بعد',
       openTitle: 'لا محادثات مفتوحة',
-      connected: 'قنواتك متصلة. تظهر رسائل العملاء الجديدة هنا.',
+      connected: 'تظهر رسائل العملاء الجديدة هنا.',
       scoped: 'تظهر هنا المحادثات المنتظِرة والمسندة إليك.',
       connectTitle: 'لا توجد محادثات بعد — اربط قناة',
       connectMessage: 'رسائل واتساب وإنستغرام وماسنجر وموقعك تصلك كلها هنا.',

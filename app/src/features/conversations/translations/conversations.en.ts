@@ -17,7 +17,7 @@ export const conversationsEn = {
     empty: {
       title: 'No conversations yet',
       openTitle: 'No open conversations',
-      connected: 'Your channels are connected. New customer messages appear here.',
+      connected: 'New customer messages appear here.',
       scoped: 'Conversations appear here when they are waiting or assigned to you.',
       connectTitle: 'No conversations yet — connect a channel',
       connectMessage: 'Messages from WhatsApp, Instagram, Messenger and your website all arrive here.',

@@ -29,7 +29,7 @@ const formatEntry = ({ question, answer }: FaqText): { title: string; subtitle: 
 export function FaqScreen({ navigation, route }: StackScreenProps<'Faq'>): ReactNode {
   const { t } = useTranslation(['knowledge', 'common', 'imports', 'navigation']);
   const [searchText, setSearchText] = useState('');
-  const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
+  const [openSheet, setOpenSheet] = useState<OpenSheet | null>(route.params?.sheet === 'preview' ? 'preview' : null);
   const [editorKey, setEditorKey] = useState(0);
   const [isImporting, setIsImporting] = useState(false);
   const scope = useProjectScope();

@@ -5,8 +5,11 @@ import { EmptyState } from '@/components/ui/empty-state';
 import type { InboxFilter } from '@/features/conversations/services/conversations.service';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useInboxChannels } from '@/infrastructure/session/directory.hook';
-import { useMember } from '@/infrastructure/session/session.hook';
+import { useHasAccess, useMember } from '@/infrastructure/session/session.hook';
 import { useCanOpenRoute } from '@/navigation/hooks/route-access.hook';
+import { createLazyComponent } from '@/navigation/lazy-component';
+
+const SetupChecklist = createLazyComponent('SetupChecklist', () => null);
 
 interface InboxEmptyStateProps {
   filter: InboxFilter;
@@ -20,6 +23,7 @@ export function InboxEmptyState({
   const { t } = useTranslation('conversations', { keyPrefix: 'inbox.empty' });
   const navigation = useNavigation();
   const canConnect = useCanOpenRoute('Channels');
+  const isOwner = useHasAccess('owner');
   const canReadAll = hasFullInboxScope(useMember());
   const { data: channels, isPending } = useInboxChannels();
 
@@ -28,14 +32,18 @@ export function InboxEmptyState({
     return <EmptyState icon="funnel-outline" tone="neutral" title={t('filteredTitle')} action={action} />;
   }
   if (isPending) return null;
+  const hasMessage = channels?.some(({ firstEventAt }) => firstEventAt);
+  const checklist = isOwner && !hasMessage && <SetupChecklist />;
   if (channels?.some((channel) => channel.connected)) {
     return (
       <EmptyState
         icon="chatbubbles-outline"
-        title={t(view === 'open' ? 'openTitle' : 'title')}
+        title={t(view === 'open' && hasMessage ? 'openTitle' : 'title')}
         message={t(canReadAll ? 'connected' : 'scoped')}
-        action={view === 'open' ? action : undefined}
-      />
+        action={view === 'open' && hasMessage ? action : undefined}
+      >
+        {checklist}
+      </EmptyState>
     );
   }
   return (
@@ -46,6 +54,8 @@ export function InboxEmptyState({
       action={
         canConnect ? { label: t('connect'), icon: 'add', onPress: () => navigation.navigate('Channels') } : undefined
       }
-    />
+    >
+      {checklist}
+    </EmptyState>
   );
 }
