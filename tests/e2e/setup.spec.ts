@@ -15,7 +15,7 @@ test('the first-run checklist follows the real state, and outlasts the empty Inb
   await expect(completedSteps).toHaveCount(0);
 
   const channel = await project.connectChannel('whatsapp');
-  await owner.call('saveFaqEntry', { question: 'Do you deliver?', answer: 'Yes, for free.' });
+  await owner.call('saveFaqEntry', { question: 'هل عندكم توصيل؟', answer: 'نعم، التوصيل مجاني.' });
   await owner.call('grantAiConsent', await owner.call('getAiDisclosure'));
   await expect(getStep('first channel')).toContainText('write to it as a customer');
   await expect(getStep('automatic replies')).toContainText('Switch them on');
@@ -24,9 +24,9 @@ test('the first-run checklist follows the real state, and outlasts the empty Inb
   await channel.startConversation('Hello');
   await page.getByRole('button', { name: 'Resume' }).click();
   await getStep('Try out a question').click();
-  await page.getByRole('textbox', { name: 'Write as a customer would' }).fill('Do you deliver?');
+  await page.getByRole('textbox', { name: 'Write as a customer would' }).fill('هل عندكم توصيل؟');
   await page.getByRole('button', { name: 'Ask the assistant' }).click();
-  await expect(page.getByRole('dialog')).toContainText('Yes, for free.');
+  await expect(page.getByRole('dialog')).toContainText('نعم، التوصيل مجاني.');
 
   await page.goto('/');
   const notice = page.getByRole('status').filter({ hasText: 'First steps · 3 of' });

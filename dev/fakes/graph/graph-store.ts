@@ -7,6 +7,8 @@ export interface MetaAccount {
   kind: MetaChannelKind;
   externalId: string;
   businessAccountId?: string;
+  /** The token also reaches another Messaging account on this number, which a send uses by default. */
+  hasOtherMessagingAccount?: boolean;
   accessToken: string;
   appSecret: string;
 }

@@ -1,4 +1,5 @@
 import express, { type Request, Router } from 'express';
+import { createHash } from 'node:crypto';
 import { authenticateRequest } from './authenticate';
 import { GraphError, INVALID_PARAMETER } from './graph-error';
 import type { GraphStore } from './graph-store';
@@ -30,12 +31,20 @@ export function createMediaRoutes(store: GraphStore, getMediaUrl: (mediaId: stri
       const file = store.media.get(request.params.mediaId);
       if (!file) return void response.sendStatus(404);
       if (store.getAccount(file.accountId).kind === 'whatsapp') authenticateRequest(store, request);
+      if (/^(undici|node)$/.test(request.get('user-agent') ?? 'node')) return void response.send('<h1>Error</h1>');
       response.type(file.mime).send(file.bytes);
     })
     .get('/:mediaId', (request, response, next) => {
       const { mediaId } = request.params;
       const file = store.media.get(mediaId);
       if (file?.accountId !== authenticateRequest(store, request).externalId) return next();
-      response.json({ id: mediaId, url: getMediaUrl(mediaId), mime_type: file.mime, file_size: file.bytes.length });
+      const sha256 = createHash('sha256').update(file.bytes).digest('hex');
+      response.json({
+        id: mediaId,
+        url: getMediaUrl(mediaId),
+        sha256,
+        mime_type: file.mime,
+        file_size: file.bytes.length,
+      });
     });
 }

@@ -48,6 +48,13 @@ async function createMessage(store: GraphStore, account: MetaAccount, body: unkn
   };
 }
 
+function assertMessagingAccount(account: MetaAccount, { type }: SentMessage, accountId: string | undefined): void {
+  if (accountId && accountId !== account.businessAccountId) throw createUnknownObjectError(accountId);
+  if (!accountId && account.hasOtherMessagingAccount && type === 'template') {
+    throw new GraphError({ code: 132001 }, 'The default Messaging account has no such template', 404);
+  }
+}
+
 /** Messenger and Instagram refuse a late send. WhatsApp accepts it and then reports the returned error code. */
 function checkReplyWindow(store: GraphStore, { kind, type, customerId, sentAt }: SentMessage): number | undefined {
   const { lastMessageAt } = store.getCustomer(customerId);
@@ -70,6 +77,7 @@ export function createSendRoutes({ store, takeResponse, reportOutcome }: SendRou
       return void response.json(account.kind === 'whatsapp' ? { success: true } : { recipient_id: readId });
     }
     const message = await createMessage(store, account, request.body);
+    assertMessagingAccount(account, message, request.body.messaging_account_id);
     const scripted = (await takeResponse(message)) ?? {};
     if (!scripted.isDelivered && applyRefusal(scripted, response)) return;
     const failedStatusCode =

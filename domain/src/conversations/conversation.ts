@@ -106,6 +106,8 @@ export interface Conversation extends ConversationState {
   customerExternalId: string;
   /** The number to which the business wrote first. Staff may since have corrected the customer's. */
   startedWithPhone?: string | null;
+  /** The number that the provider reported with the latest message from `customerExternalId`. */
+  senderPhone?: string | null;
   lastMessageId: string;
   lastMessageAt: Date;
   lastPreview: string;

@@ -18,6 +18,8 @@ export interface ChannelRoute extends ChannelKey {
   kind: ChannelKind;
   /** From `encryptCredentials`. A plain object in a project of `schemaVersion` 1, and null for web chat. */
   credentials: string | ChannelCredentials | null;
+  /** The credentials' `accountId`, once a verified webhook has had it as `entry.id`. */
+  confirmedAccountId?: string;
   /** What Meta must present in its webhook handshake. Null for web chat. */
   verifyToken: string | null;
   tokenRenewalDueAt: Date | null;
@@ -26,6 +28,7 @@ export interface ChannelRoute extends ChannelKey {
 export interface ProviderConnection {
   adapter: ChannelAdapter;
   credentials: ChannelCredentials;
+  isAccountConfirmed: boolean;
 }
 
 export const CHANNEL_ROUTES = defineCollection<ChannelRoute>('channelRoutes');
@@ -83,5 +86,6 @@ export async function readProviderConnection(
   const route = await readDocument(getChannelRouteRef(db, channel));
   if (route?.projectId !== channel.projectId || route.channelId !== channel.id) return null;
   const credentials = decryptCredentials(settings, route);
-  return credentials && { adapter: channelAdapters[channel.kind], credentials };
+  const isAccountConfirmed = route.confirmedAccountId === credentials?.accountId;
+  return credentials && { adapter: channelAdapters[channel.kind], credentials, isAccountConfirmed };
 }

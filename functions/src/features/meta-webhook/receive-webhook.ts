@@ -6,6 +6,7 @@ import { isValidSignature, parseWebhookBody } from '@server/infrastructure/chann
 import type { Dependencies } from '@server/infrastructure/dependencies';
 import { readDocuments } from '@server/infrastructure/firestore/read';
 import { decryptCredentials, getChannelRouteRef } from '@server/shared/channel-routes';
+import { confirmAccount } from './confirm-account';
 
 /** Meta's largest batch. It bounds the reads that an unverified body can cause. */
 const MAX_ENTRY_COUNT = 1000;
@@ -64,5 +65,6 @@ export async function receiveWebhook(
     },
     { concurrency: CHANNEL_CONCURRENCY, stopOnError: false },
   );
+  await pMap(verifiedRoutes, (route) => confirmAccount(route, body.entry), { concurrency: CHANNEL_CONCURRENCY });
   return 200;
 }

@@ -34,6 +34,8 @@ export type MessagePart =
 interface SendRequest {
   customerExternalId: string;
   part: MessagePart;
+  /** A webhook has named `accountId`, so WhatsApp accepts it as the Messaging account to send from. */
+  isAccountConfirmed?: boolean;
   /** Set on a message's last part. WhatsApp returns it in each receipt. */
   messageId?: string;
   /** Set on a message's first part. */

@@ -134,7 +134,7 @@ describe('connect', () => {
   });
 });
 
-it('omits templates that need a header image or named parameters', async () => {
+it('omits templates that need more than positional body parameters', async () => {
   const createTemplate = (name, text, ...components) => ({
     name,
     language: 'ar',
@@ -143,9 +143,16 @@ it('omits templates that need a header image or named parameters', async () => {
   });
   mockEndpoint(`${GRAPH_URL}/20/message_templates`, {
     data: [
-      createTemplate('plain', '{{1}} {{2}} {{1}}', { type: 'FOOTER', text: 'شكراً' }),
+      createTemplate(
+        'plain',
+        '{{1}} {{2}} {{1}}',
+        { type: 'FOOTER', text: 'شكراً' },
+        { type: 'BUTTONS', buttons: [{ type: 'QUICK_REPLY', text: 'نعم' }] },
+      ),
       createTemplate('named', '{{first_name}}'),
       createTemplate('image', 'عرض', { type: 'HEADER', format: 'IMAGE' }),
+      createTemplate('carousel', 'عرض', { type: 'CAROUSEL', cards: [] }),
+      ...['COPY_CODE', 'MPM'].map((type) => createTemplate(type, 'عرض', { type: 'BUTTONS', buttons: [{ type }] })),
     ],
   });
   expect(await adapters.whatsapp.listTemplates(CREDENTIALS)).toEqual([

@@ -65,7 +65,10 @@ function applyCustomerMessage(
     }),
     ...(isBeforeLastCustomerMessage(conversation, message)
       ? { outOfOrderSequences: extendOutOfOrderSequences(conversation) }
-      : { lastCustomerMessageAt: sentAt }),
+      : {
+          lastCustomerMessageAt: sentAt,
+          senderPhone: contact.externalId === conversation.customerExternalId ? contact.phone : null,
+        }),
     // A user id replaces a number as the reply address, and never the reverse: a number can pass to a stranger.
     ...(isIdentifiedByNumber({ externalId: conversation.customerExternalId, phone: contact.phone }) && {
       customerExternalId: contact.externalId,

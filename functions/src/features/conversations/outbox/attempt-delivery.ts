@@ -10,6 +10,7 @@ import type { DeliveryClaim } from './claim-message';
 import { isReminderCurrent } from './is-reminder-current';
 import { listPendingParts, resolveMessagePart } from './message-parts';
 import { recordAcceptedParts } from './record-accepted-parts';
+import { readReplyAddress } from './reply-address';
 
 export interface AttemptResult {
   /** Null if the provider accepted every part. */
@@ -25,9 +26,10 @@ export async function attemptDelivery(dependencies: Dependencies, claim: Deliver
   // A visitor reads the stored message, so marking it as sent is its delivery.
   if (!hasProvider(channel.kind)) return { failureCode: null, externalIds: [messageId] };
 
-  const [message, connection] = await Promise.all([
+  const [message, connection, customerExternalId] = await Promise.all([
     requireDocument(getDocumentRef(conversation.ref, MESSAGES, messageId)),
     readProviderConnection(dependencies, channel),
+    readReplyAddress(conversation, dependencies.clock.now()),
   ]);
   if (!connection) return { failureCode: 'channel_disconnected' };
   if (!message.template && !isReplyWindowOpen(conversation, dependencies.clock.now())) {
@@ -37,14 +39,14 @@ export async function attemptDelivery(dependencies: Dependencies, claim: Deliver
     return { failureCode: 'reminder_outdated' };
   }
 
-  const { adapter, credentials } = connection;
-  const { customerExternalId } = conversation;
+  const { adapter, credentials, isAccountConfirmed } = connection;
   const externalIds = [...(message.externalIds ?? [])];
   const pendingParts = listPendingParts(message, channel.kind);
   try {
     for (const pendingPart of pendingParts) {
       const request = {
         customerExternalId,
+        isAccountConfirmed,
         part: resolveMessagePart(dependencies, message, pendingPart.part),
         messageId: pendingPart.isLast ? messageId : undefined,
         quotedExternalId: pendingPart.index === 0 ? message.quotedExternalId : undefined,

@@ -15,7 +15,8 @@ export async function downloadFile(
       maxBytes: LIMITS.incomingAttachmentBytes,
       timeoutMs: MINUTE_MS,
       trustedOrigin: graph.origin,
-      headers,
+      // Meta's media hosts answer undici's default agent with an error page.
+      headers: { 'user-agent': 'Tafaddal/2', ...headers },
     });
     return { state: 'stored', bytes, mime: contentType };
   } catch (error) {

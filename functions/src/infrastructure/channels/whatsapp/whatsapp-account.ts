@@ -51,13 +51,22 @@ export async function connectWhatsAppNumber(
   return { accountName: phoneNumber.verified_name || null };
 }
 
+/** Other components, such as a copy-code button or a carousel, can need parameters without having a placeholder. */
+const staticComponentSchema = z.union([
+  z.object({ type: z.enum(['HEADER', 'FOOTER']), format: z.literal('TEXT').optional() }),
+  z.object({
+    type: z.literal('BUTTONS'),
+    buttons: z.array(z.object({ type: z.enum(['QUICK_REPLY', 'URL', 'PHONE_NUMBER']) })),
+  }),
+]);
+
 /** Omits a template that needs anything but positional body parameters, such as a header image. */
 function toMessageTemplate({ name, language, components }: z.infer<typeof templateSchema>): MessageTemplate | null {
   const body = components.find(({ type }) => type === 'BODY')?.text;
   const needsOtherParameters = components.some(
     (component) =>
       component.type !== 'BODY' &&
-      ((component.format ?? 'TEXT') !== 'TEXT' || JSON.stringify(component).includes('{{')),
+      (!staticComponentSchema.safeParse(component).success || JSON.stringify(component).includes('{{')),
   );
   if (!body || needsOtherParameters || body.replace(POSITIONAL_PLACEHOLDER, '').includes('{{')) return null;
   return { name, language, body, parameterCount: new Set(body.match(POSITIONAL_PLACEHOLDER)).size };

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import * as z from 'zod';
 import type { ChannelAdapter, ChannelCredentials, MessagePart } from '../channel-adapter';
 import { downloadFile } from '../graph/download-file';
@@ -39,6 +40,13 @@ async function createContent(graph: GraphClient, credentials: ChannelCredentials
   }
 }
 
+/** An error page can have status 200. Meta encodes `sha256` as hexadecimal or as base64. */
+function assertChecksum(bytes: Buffer, sha256: string): void {
+  const digest = createHash('sha256').update(bytes).digest();
+  if (digest.equals(Buffer.from(sha256, sha256.length === 2 * digest.length ? 'hex' : 'base64'))) return;
+  throw new ProviderError('provider_unavailable', `The downloaded bytes do not match sha256=${sha256}`);
+}
+
 export function createWhatsAppAdapter(graph: GraphClient): ChannelAdapter {
   return {
     webhookObject: 'whatsapp_business_account',
@@ -47,7 +55,7 @@ export function createWhatsAppAdapter(graph: GraphClient): ChannelAdapter {
     listTemplates: (credentials) => listWhatsAppTemplates(graph, credentials),
     syncTemplates: (credentials, templatesByName) => syncWhatsAppTemplates(graph, credentials, templatesByName),
 
-    async sendPart(credentials, { customerExternalId, part, messageId, quotedExternalId }) {
+    async sendPart(credentials, { customerExternalId, part, messageId, quotedExternalId, isAccountConfirmed }) {
       const isPhoneNumber = /^\d+$/.test(customerExternalId);
       const { messages } = await graph.request(credentials, {
         path: `${credentials.externalId}/messages`,
@@ -56,6 +64,7 @@ export function createWhatsAppAdapter(graph: GraphClient): ChannelAdapter {
           ...(isPhoneNumber ? { to: `+${customerExternalId}` } : { recipient: customerExternalId }),
           ...(await createContent(graph, credentials, part)),
           context: quotedExternalId && { message_id: quotedExternalId },
+          messaging_account_id: isAccountConfirmed ? credentials.accountId : undefined,
           biz_opaque_callback_data: messageId,
         },
         responseSchema: z.object({ messages: z.tuple([createdObjectSchema]) }),
@@ -75,11 +84,13 @@ export function createWhatsAppAdapter(graph: GraphClient): ChannelAdapter {
     async downloadMedia(credentials, mediaId) {
       try {
         // The download needs the token, so its URL comes from the Graph API and never from a webhook body.
-        const { url } = await graph.request(credentials, {
+        const { url, sha256 } = await graph.request(credentials, {
           path: encodeURIComponent(mediaId),
-          responseSchema: z.object({ url: z.url() }),
+          responseSchema: z.object({ url: z.url(), sha256: z.string().optional() }),
         });
-        return await downloadFile(graph, url, { authorization: `Bearer ${credentials.accessToken}` });
+        const download = await downloadFile(graph, url, { authorization: `Bearer ${credentials.accessToken}` });
+        if (download.state === 'stored' && sha256) assertChecksum(download.bytes, sha256);
+        return download;
       } catch (error) {
         if (!(error instanceof ProviderError) || error.isRetryable) throw error;
         return { state: error.failureCode === 'token_expired' ? 'token_expired' : 'unavailable' };
