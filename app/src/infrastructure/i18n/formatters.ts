@@ -60,20 +60,28 @@ function normalizeNumerals(text: string): string {
   return normalizeDigits(text).replaceAll('٫', '.').replaceAll('٬', ',').replaceAll('٪', '%');
 }
 
+function getLanguageTag(language: string): string {
+  return `${language}-u-ca-gregory-nu-latn`;
+}
+
+/** Accepts any language, since a message template's need not be one of the app's. */
+export const getInstantFormatter = cacheByOptions((language: string) => {
+  const getDateFormat = cacheByOptions(
+    (options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(getLanguageTag(language), options),
+  );
+  return (instant: Date, timezone: string, options: Intl.DateTimeFormatOptions): string =>
+    normalizeNumerals(getDateFormat({ ...options, timeZone: resolveTimezone(timezone, instant) }).format(instant));
+});
+
 function createFormatters(locale: Locale): Formatters {
   const t = i18n.getFixedT(locale);
-  const languageTag = `${locale}-u-ca-gregory-nu-latn`;
-  const getDateFormat = cacheByOptions(
-    (options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(languageTag, options),
-  );
+  const formatInstant = getInstantFormatter(locale);
   const getNumberFormat = cacheByOptions(
-    (options: Intl.NumberFormatOptions) => new Intl.NumberFormat(languageTag, options),
+    (options: Intl.NumberFormatOptions) => new Intl.NumberFormat(getLanguageTag(locale), options),
   );
 
   const formatNumber: Formatters['formatNumber'] = (value, options = {}) =>
     normalizeNumerals(getNumberFormat(options).format(value));
-  const formatInstant = (instant: Date, timezone: string, options: Intl.DateTimeFormatOptions): string =>
-    normalizeNumerals(getDateFormat({ ...options, timeZone: resolveTimezone(timezone, instant) }).format(instant));
   const formatTime: Formatters['formatTime'] = (instant, timezone) => formatInstant(instant, timezone, TIME_STYLE);
   const formatDate: Formatters['formatDate'] = (instant, timezone, style = 'dayMonthYear') =>
     formatInstant(instant, timezone, DATE_STYLES[style]);
