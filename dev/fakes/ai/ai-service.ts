@@ -31,6 +31,9 @@ export interface FakeAiService extends HttpServer, ResponseScript<ChatCompletion
 /** Set on the response to `HEAD {url}`, so that the evaluation cannot mistake the fake for a model. */
 export const FAKE_AI_HEADER = 'x-fake-ai-service';
 
+/** What Gemini refuses in a response schema. */
+const REFUSED_SCHEMA_SYNTAX = /"\$schema":|"type":\[/;
+
 const RESPONDERS_BY_SCHEMA_NAME: Record<string, (messages: ChatMessage[]) => object> = {
   customer_reply: answerCustomer,
   source_translation: translateSource,
@@ -62,6 +65,9 @@ export async function startFakeAiService({ port }: { port?: number } = {}): Prom
   const app = express().post('/v1/chat/completions', express.json({ limit: '5mb' }), async (request, response) => {
     const completionRequest: ChatCompletionRequest = request.body;
     requests.push(completionRequest);
+    if (REFUSED_SCHEMA_SYNTAX.test(JSON.stringify(completionRequest.response_format ?? {}))) {
+      return void response.status(400).json({ error: { message: 'response_format has $schema or an array as type' } });
+    }
     const scripted = (await takeResponse(completionRequest)) ?? {};
     if (scripted.fault === 'hang') return;
     if (scripted.fault === 'drop') return void response.destroy();
