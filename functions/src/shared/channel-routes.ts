@@ -28,7 +28,7 @@ export interface ChannelRoute extends ChannelKey {
 export interface ProviderConnection {
   adapter: ChannelAdapter;
   credentials: ChannelCredentials;
-  isAccountConfirmed: boolean;
+  isAccountConfirmed?: boolean;
 }
 
 export const CHANNEL_ROUTES = defineCollection<ChannelRoute>('channelRoutes');
