@@ -75,6 +75,13 @@ export function untrackReplies(revokedIds: string[]): TransitionStep {
   return (state) => ({ changes: { answeredWaits: partitionWaits(state, revokedIds).answeredWaits } });
 }
 
+/** No later failure resumes a wait for the messages up to `confirmedSequence`. */
+export function untrackWaits(confirmedSequence: number): TransitionStep {
+  return ({ answeredWaits = [] }) => ({
+    changes: { answeredWaits: answeredWaits.filter(({ answeredSequence }) => answeredSequence >= confirmedSequence) },
+  });
+}
+
 /** Returns the oldest saved wait after which no reply other than `revokedIds` remains. */
 export function findResumableWait(state: ConversationState, revokedIds: string[]): AnsweredWait | null {
   return partitionWaits(state, revokedIds).revokedWaits[0] ?? null;

@@ -29,6 +29,8 @@ export interface TrackedResponse extends Omit<ResponseEvent, 'type'> {
   messageId: string;
   /** Set when the conversation reopens, because the reply can still fail after that. */
   isBeforeReopening?: true;
+  /** A failed reply stays tracked, because an echo or a receipt can still confirm it. */
+  isFailed?: boolean;
 }
 
 /** The fields that only `transitionConversation` sets. */

@@ -20,7 +20,7 @@ const ECHO = { type: 'employee_message', userId: null };
 const FAILURE = { type: 'reply_failed', reason: 'delivery_failed', messageId: 'first' };
 const SUPERSEDED_FAILURE = { ...FAILURE, isSuperseded: true };
 const SECOND_FAILURE = { ...FAILURE, messageId: 'second' };
-const CONFIRMATION = { type: 'reply_confirmed', answeredSequence: 1 };
+const CONFIRMATION = { type: 'reply_confirmed', messageIds: ['first'], answeredSequence: 1 };
 const RETURN = { type: 'return_to_assistant' };
 const CLOSE = { type: 'close' };
 const READ = { type: 'read' };
@@ -239,6 +239,11 @@ describe('a failed reply', () => {
       RESUMED_WAIT,
     ],
     ['raises no alert once it proves delivered', [MESSAGE, ANSWER, FAILURE, CONFIRMATION], { alertDueAt: null }],
+    [
+      'resumes only the later wait if the first reply proves delivered',
+      [MESSAGE, REPLY, MESSAGE, SECOND_REPLY, SUPERSEDED_FAILURE, CONFIRMATION, SECOND_FAILURE],
+      { answeredSequence: 1, unansweredSince: getInstant(2) },
+    ],
     ['keeps it urgent', [MESSAGE, URGENT, REPLY, FAILURE], { handoverReason: 'urgent' }],
     [
       'leaves an assignee the original deadline',
@@ -306,6 +311,17 @@ describe('analytics', () => {
     ['a failure after a reopening', [MESSAGE, HANDOVER, REPLY, CLOSE, MESSAGE, SUPERSEDED_FAILURE], [1, -1]],
     ['a retried reply', [MESSAGE, HANDOVER, REPLY, FAILURE, REPLY], [1, -1, 4]],
     ['a delivered second reply', [MESSAGE, HANDOVER, REPLY, SECOND_REPLY, SUPERSEDED_FAILURE], [1, -1, 2]],
+    ['a confirmed reply', [MESSAGE, HANDOVER, ASSIGN, REPLY, FAILURE, CONFIRMATION, SECOND_REPLY], [2, -2, 2]],
+    [
+      'a reply that is confirmed after a reopening',
+      [MESSAGE, HANDOVER, REPLY, CLOSE, MESSAGE, SUPERSEDED_FAILURE, CONFIRMATION],
+      [1, -1, 1],
+    ],
+    [
+      'a first reply that is confirmed after the second',
+      [MESSAGE, HANDOVER, REPLY, SECOND_REPLY, SUPERSEDED_FAILURE, CONFIRMATION],
+      [1, -1, 2, -2, 1],
+    ],
     ['a failed second reply', [MESSAGE, HANDOVER, REPLY, SECOND_REPLY, SECOND_FAILURE], [1]],
   ])('reports response minutes, negative if revoked, after %s', (_description, events, expected) => {
     const responses = applyEvents(...events).analyticsEvents.filter((event) => 'durationMs' in event);

@@ -11,6 +11,7 @@ import {
   suppressRepeatedAlert,
   trackReply,
   untrackReplies,
+  untrackWaits,
 } from './answer-steps';
 import {
   getHandledSequence,
@@ -21,7 +22,7 @@ import {
   type RecentEcho,
 } from './conversation';
 import { isAssistantDecision, type HandoverReason } from './handover-reason';
-import { recordResponder, revokeResponse } from './response-steps';
+import { recordResponder, setResponseOutcome } from './response-steps';
 import {
   addThreshold,
   applyThreshold,
@@ -95,6 +96,14 @@ interface ReplyFailedEvent {
   isSuperseded?: boolean;
 }
 
+/** Replies that had counted as failed did reach the customer. The status stays. */
+interface ReplyConfirmedEvent {
+  type: 'reply_confirmed';
+  messageIds: string[];
+  answeredSequence: number;
+  firstUnseenAt?: Date;
+}
+
 export type ConversationEvent =
   | CustomerMessageEvent
   /** In `waiting` it advances only `handledSequence`: the customer still waits for a person. */
@@ -102,8 +111,7 @@ export type ConversationEvent =
   | EmployeeMessageEvent
   | { type: 'handover'; reason: HandoverReason }
   | ReplyFailedEvent
-  /** A reply that had counted as failed did reach the customer. The status stays. */
-  | { type: 'reply_confirmed'; answeredSequence: number; firstUnseenAt?: Date }
+  | ReplyConfirmedEvent
   | { type: 'automatic_echo' }
   | { type: 'assign'; assigneeId: string }
   | { type: 'return_to_assistant' }
@@ -181,6 +189,18 @@ function selectReplyFailedSteps(
   return [...steps, enterWaiting(reason), suppressRepeatedAlert(wait)];
 }
 
+function selectReplyConfirmedSteps(
+  state: ConversationState,
+  { messageIds, answeredSequence, firstUnseenAt }: ReplyConfirmedEvent,
+): TransitionStep[] {
+  const steps = [
+    ...messageIds.map((messageId) => setResponseOutcome(messageId, { isFailed: false })),
+    untrackWaits(answeredSequence),
+  ];
+  if (answeredSequence <= state.answeredSequence) return steps;
+  return [...steps, markAnswered(answeredSequence, firstUnseenAt), moveWaitStart, scheduleDeadline];
+}
+
 /** A blocked customer's messages are counted, and nothing reopens the conversation. */
 function selectBlockedSteps(event: ConversationEvent): TransitionStep[] {
   if (event.type === 'assign' || (event.type === 'employee_message' && event.userId)) {
@@ -212,9 +232,9 @@ function selectSteps(state: ConversationState, event: ConversationEvent, context
       return reason === 'urgent' ? [...steps, setFields({ handoverReason: reason })] : steps;
     }
     case 'reply_failed':
-      return [revokeResponse(event.messageId), ...selectReplyFailedSteps(state, event, context)];
+      return [setResponseOutcome(event.messageId, { isFailed: true }), ...selectReplyFailedSteps(state, event, context)];
     case 'reply_confirmed':
-      return [markAnswered(event.answeredSequence, event.firstUnseenAt), moveWaitStart, scheduleDeadline];
+      return selectReplyConfirmedSteps(state, event);
     case 'block':
       return [enterBlocked(event.userId)];
     case 'unblock':

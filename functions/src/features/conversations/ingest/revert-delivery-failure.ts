@@ -33,6 +33,7 @@ export async function revertDeliveryFailure(
   );
   if (!project || !conversation) return;
   const context = { transaction, project, now };
+  const messageIds = failedMessages.map(({ id }) => id);
   const lastMessage = failedMessages.find(({ id }) => id === conversation.lastMessageId);
   const answeredSequence = Math.max(...failedMessages.map((message) => message.answeredSequence ?? 0));
   const firstUnseenAt = await readFirstUnseenAt(conversation, answeredSequence);
@@ -41,15 +42,12 @@ export async function revertDeliveryFailure(
   if (userId && conversation.status === 'waiting' && (await hasInboxAccess(context, userId, conversation.channelId))) {
     const reply = { userId, messageId: lastMessage.id, lastSeenSequence: answeredSequence, firstUnseenAt };
     applyConversationEvent(context, conversation, { type: 'employee_message', ...reply });
-  } else if (answeredSequence > conversation.answeredSequence) {
-    applyConversationEvent(context, conversation, { type: 'reply_confirmed', answeredSequence, firstUnseenAt });
+  } else {
+    const confirmation = { messageIds, answeredSequence, firstUnseenAt };
+    applyConversationEvent(context, conversation, { type: 'reply_confirmed', ...confirmation });
   }
   for (const { remindedAppointmentId: appointmentId } of failedMessages) {
     if (appointmentId) enqueueTask(context, RECORD_REMINDER_DELIVERY, { appointmentId });
   }
-  resolveDeliveryFailures(
-    transaction,
-    conversation,
-    failedMessages.map(({ id }) => id),
-  );
+  resolveDeliveryFailures(transaction, conversation, messageIds);
 }
