@@ -73,7 +73,13 @@ export const MessageList = memo(function MessageList({
   const unseenPosition = visibleIndices.some((index) => index > (unseenIndex ?? 0)) ? 'above' : 'below';
   useEffect(() => onSeen(advancedSequence), [advancedSequence, onSeen]);
   // FlashList compares indices, which stay the same when a new message displaces the oldest one of the page.
-  useEffect(() => listRef.current?.recomputeViewableItems(), [timeline.data]);
+  // After a removal its indices may be out of bounds, which throws; it then recomputes by itself.
+  const rowCountRef = useRef(0);
+  useEffect(() => {
+    const rowCount = timeline.data?.length ?? 0;
+    if (rowCount >= rowCountRef.current) listRef.current?.recomputeViewableItems();
+    rowCountRef.current = rowCount;
+  }, [timeline.data]);
 
   return (
     <QueryState query={timeline}>
