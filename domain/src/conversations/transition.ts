@@ -232,7 +232,10 @@ function selectSteps(state: ConversationState, event: ConversationEvent, context
       return reason === 'urgent' ? [...steps, setFields({ handoverReason: reason })] : steps;
     }
     case 'reply_failed':
-      return [setResponseOutcome(event.messageId, { isFailed: true }), ...selectReplyFailedSteps(state, event, context)];
+      return [
+        setResponseOutcome(event.messageId, { isFailed: true }),
+        ...selectReplyFailedSteps(state, event, context),
+      ];
     case 'reply_confirmed':
       return selectReplyConfirmedSteps(state, event);
     case 'block':

@@ -31,6 +31,13 @@ describe('connectChannel', () => {
     expect(readableJson).not.toContain(channel.account.appSecret);
   });
 
+  it('gives two numbers with one account name different names', async () => {
+    const project = await createTestProject(server);
+    await connectTestChannel(server, project, 'whatsapp');
+    await connectTestChannel(server, project, 'whatsapp');
+    expect((await project.listDocuments('channels')).map(({ name }) => name).sort()).toEqual(['رقمنا', 'رقمنا 2']);
+  });
+
   it.each([
     ['an invalid accessToken', 'whatsapp', { accessToken: 'invalid' }, 'channel_credentials_invalid'],
     ['a number outside the business account', 'whatsapp', { externalId: '123' }, 'channel_credentials_invalid'],

@@ -34,11 +34,11 @@ interface VerifiedChannel {
 }
 
 /** Returns the channel that is being reconnected, or null if a new one may be created. */
-async function findExistingChannel(
-  { project, transaction }: MemberTransaction,
+function findExistingChannel(
+  { project }: MemberTransaction,
+  channels: Stored<Channel>[],
   { channelId, kind, credentials }: VerifiedChannel,
-): Promise<Stored<Channel> | null> {
-  const channels = await readQuery(getCollection(project.ref, CHANNELS).limit(LIMITS.channelCount), transaction);
+): Stored<Channel> | null {
   const existingChannel = channels.find(
     (channel) =>
       channel.kind === kind && (credentials ? channel.externalId === credentials.externalId : channel.id === channelId),
@@ -53,6 +53,19 @@ async function findExistingChannel(
   return null;
 }
 
+/** The numbers of one business share their account name, so a repeated one gets an ordinal. */
+function createDefaultName(
+  { project }: MemberTransaction,
+  channels: Channel[],
+  { kind, accountName }: VerifiedChannel,
+): string {
+  const usedNames = channels.filter((channel) => channel.kind === kind).map(({ name }) => name);
+  const baseName = accountName ?? project.name;
+  let name = baseName;
+  for (let ordinal = 2; usedNames.includes(name); ordinal++) name = `${baseName} ${ordinal}`;
+  return name;
+}
+
 /** A reconnected channel keeps its id, and so its conversations. */
 export async function saveChannel(
   context: MemberTransaction & Dependencies,
@@ -60,7 +73,8 @@ export async function saveChannel(
 ): Promise<ChannelSetup> {
   const { db, settings, channelAdapters, project, caller, transaction, now } = context;
   const { kind, credentials } = verifiedChannel;
-  const existingChannel = await findExistingChannel(context, verifiedChannel);
+  const channels = await readQuery(getCollection(project.ref, CHANNELS).limit(LIMITS.channelCount), transaction);
+  const existingChannel = findExistingChannel(context, channels, verifiedChannel);
   const ref = existingChannel?.ref ?? getDocumentRef(project.ref, CHANNELS, verifiedChannel.channelId);
   const externalId = credentials?.externalId ?? existingChannel?.externalId ?? randomBytes(10).toString('hex');
 
@@ -73,7 +87,7 @@ export async function saveChannel(
   // A new token for the same Meta app leaves the webhook as it is. Reconnecting also recovers from a lost key.
   const isWebhookUnchanged =
     route !== null && tryDecryptCredentials(settings, route)?.appSecret === credentials?.appSecret;
-  const name = verifiedChannel.name || (existingChannel?.name ?? verifiedChannel.accountName ?? project.name);
+  const name = verifiedChannel.name || (existingChannel?.name ?? createDefaultName(context, channels, verifiedChannel));
   const channel: Channel = {
     ...reviseFields(existingChannel, { name, connected: true }, verifiedChannel.expectedRevision),
     projectId: project.id,
