@@ -11,7 +11,7 @@ export function registerAccountsOnConnect(adapters: ChannelAdapters, callConsole
   const wrapAdapter = (kind: MetaChannelKind): ChannelAdapter => ({
     ...adapters[kind],
     async connect(credentials) {
-      if (!credentials.accessToken.includes('invalid')) {
+      if (!credentials.isFromLogin && !credentials.accessToken.includes('invalid')) {
         await callConsole('createAccount', kind, { ...credentials, businessAccountId: credentials.accountId });
       }
       return adapters[kind].connect(credentials);

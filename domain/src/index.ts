@@ -20,6 +20,7 @@ export * from './catalog/catalog-item';
 export * from './channels/capabilities';
 export * from './channels/channel';
 export * from './channels/outgoing-media';
+export * from './channels/meta-login';
 export * from './consent/ai-limit';
 export * from './consent/ai-request';
 export * from './consent/assert-consent';

@@ -1,5 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { openAuthSessionAsync } from 'expo-web-browser';
 import type { ReactTestRendererNode } from 'react-test-renderer';
+import { requests } from './support/fake-server';
 import { pressButton, renderApp } from './support/render-app';
 
 /** React Native rejects a string outside Text, which a browser renders. */
@@ -47,4 +49,16 @@ it("shows the assistant's answer with its card", async () => {
   expect(await screen.findByText('طلب واحد جديد.')).toBeOnTheScreen();
   expect(await screen.findByText(/12\.750 د\.أ/)).toBeOnTheScreen();
   expect(findStringsOutsideText(screen.toJSON())).toEqual([]);
+});
+
+it("opens Meta's dialog in an auth session, and continues with the ticket that it returns", async () => {
+  const returnUrl = 'tafaddal://settings/channels/meta-login';
+  jest.mocked(openAuthSessionAsync).mockResolvedValue({ type: 'success', url: `${returnUrl}/abc?platform=native#_=_` });
+  await renderApp('settings/channels');
+  await pressButton('ربط واتساب');
+  await pressButton('المتابعة عبر ميتا');
+  expect(await screen.findByText('فرع إربد')).toBeOnTheScreen();
+  expect(screen.queryByText('المتابعة عبر ميتا', { includeHiddenElements: true })).toBeNull();
+  expect(openAuthSessionAsync).toHaveBeenCalledWith('https://meta.test/dialog', returnUrl);
+  expect(requests.find(({ url }) => url.endsWith('/completeMetaLogin')).body).toContain('"ticket":"abc"');
 });

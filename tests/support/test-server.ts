@@ -25,7 +25,12 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 /** Parses bodies as the Cloud Functions runtime does. */
 function createFunctionsApp() {
   const options = { limit: '32mb', verify: (request, _response, rawBody) => Object.assign(request, { rawBody }) };
-  return express().use(express.json(options), express.text(options), express.raw({ ...options, type: '*/*' }));
+  return express().use(
+    express.json(options),
+    express.text(options),
+    express.urlencoded(options),
+    express.raw({ ...options, type: '*/*' }),
+  );
 }
 
 /**

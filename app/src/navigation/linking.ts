@@ -1,4 +1,5 @@
 import type { LinkingOptions } from '@react-navigation/native';
+import { META_LOGIN_RETURN_PATH } from '@tafaddal/domain';
 import { createURL } from 'expo-linking';
 import type { StackParamList } from './routes';
 
@@ -30,7 +31,7 @@ export const linking: LinkingOptions<StackParamList> = {
       SavedReplies: 'settings/saved-replies',
       Faq: 'settings/faq',
       UnansweredQuestions: 'settings/faq/unanswered',
-      Channels: 'settings/channels/:channelId?',
+      Channels: { path: 'settings/channels/:channelId?', alias: [`${META_LOGIN_RETURN_PATH.slice(1)}/:loginResult`] },
       AiSettings: 'settings/ai',
       AiActivity: 'settings/ai/activity',
       Team: 'settings/team',

@@ -25,7 +25,7 @@ export type StackParamList = {
   SavedReplies: undefined;
   Faq: { faqEntryId?: string; sheet?: 'preview' } | undefined;
   UnansweredQuestions: undefined;
-  Channels: { channelId?: string } | undefined;
+  Channels: { channelId?: string; loginResult?: string } | undefined;
   AiSettings: undefined;
   AiActivity: undefined;
   AiConsent: undefined;

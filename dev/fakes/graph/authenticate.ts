@@ -6,14 +6,26 @@ export function createUnknownObjectError(objectId: string): GraphError {
   return new GraphError({ code: 100, subcode: 33 }, `Object with ID '${objectId}' does not exist or is not accessible`);
 }
 
-/** Returns the account of the request's access token, which must own the `:ownerId` path parameter if there is one. */
-export function authenticateRequest(store: GraphStore, request: Request): MetaAccount {
-  const accessToken = request.get('authorization')?.replace(/^Bearer /, '') ?? String(request.query.access_token);
-  const accountId = store.accountIdsByToken.get(accessToken);
-  if (!accountId) throw new GraphError({ code: 190 }, 'Error validating access token', 401);
+export function getAccessToken(request: Request): string {
+  return request.get('authorization')?.replace(/^Bearer /, '') ?? String(request.query.access_token);
+}
 
-  const account = store.getAccount(accountId);
-  const ownerId = String(request.params.ownerId ?? 'me');
-  if (!['me', account.externalId, account.businessAccountId].includes(ownerId)) throw createUnknownObjectError(ownerId);
+/** Returns the accounts that the request's access token reaches. Only the token of a login can reach several. */
+export function listTokenAccounts(store: GraphStore, request: Request): MetaAccount[] {
+  const accessToken = getAccessToken(request);
+  const accountIds = store.grantsByToken.get(accessToken)?.accountIds ?? store.accountIdsByToken.get(accessToken);
+  if (!accountIds) throw new GraphError({ code: 190 }, 'Error validating access token', 401);
+  return [accountIds].flat().map((accountId) => store.getAccount(accountId));
+}
+
+/** Returns the account that owns the object in the request's path. The access token must reach it. */
+export function authenticateRequest(store: GraphStore, request: Request): MetaAccount {
+  const objectId = String(request.params.mediaId ?? request.params.customerId);
+  const objectOwnerId = (store.media.get(objectId) ?? store.customers.get(objectId))?.accountId;
+  const ownerId = String(request.params.ownerId ?? objectOwnerId ?? 'me');
+  const account = listTokenAccounts(store, request).find(({ externalId, businessAccountId }) =>
+    ['me', externalId, businessAccountId].includes(ownerId),
+  );
+  if (!account) throw createUnknownObjectError(ownerId);
   return account;
 }

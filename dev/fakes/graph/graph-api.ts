@@ -3,9 +3,13 @@ import { type HttpServer, startHttpServer } from '../../http-server';
 import { createResponseScript, type ResponseScript } from '../response-script';
 import { createAccountRoutes } from './account-routes';
 import { createAppTokenRoute } from './app-token-route';
+import { createSyncWebhooks } from './business-app-data';
 import { sendGraphError } from './graph-error';
 import { type GraphState, GraphStore, type MetaAccount, type SentMessage } from './graph-store';
+import { createDialogRoutes, finishLoginDialog } from './login-dialog';
+import { createLoginRoutes } from './login-routes';
 import { createMediaRoutes } from './media-routes';
+import { createNumberRoutes, type SyncType } from './number-routes';
 import { applyFault, applyRefusal, type ScriptedGraphResponse } from './scripted-response';
 import { createSendRoutes } from './send-routes';
 import type { SignedWebhook } from './webhook-payloads';
@@ -44,6 +48,7 @@ export interface FakeGraphApi
       | 'getState'
       | 'customerMessages'
       | 'getAccount'
+      | 'getAccountState'
       | 'customers'
       | 'media'
       | 'markedReadIds'
@@ -62,7 +67,9 @@ export interface FakeGraphApi
   getMediaUrl(mediaId: string): string;
   /** `createAccount` with the same `externalId` issues a valid token again. */
   expireTokens(account: MetaAccount): void;
-  /** Resolves when the automatic echoes and receipts of all sends so far have been delivered. */
+  /** Shares `accounts` in the login dialog, or cancels it with null. Returns the URL to which the dialog redirects. */
+  finishLoginDialog(dialogUrl: string, accounts: MetaAccount[] | null, userId?: string): string;
+  /** Resolves when the echoes, receipts and history that earlier requests caused have been delivered. */
   waitForWebhooks(): Promise<void>;
   /** Clears recordings and scripts. Accounts and customers remain. */
   reset(): void;
@@ -75,7 +82,7 @@ export async function postWebhook(webhookUrl: string, { body, signature }: Signe
   if (!response.ok) throw new Error(`POST ${webhookUrl} returned status=${response.status}: ${responseText}`);
 }
 
-/** Starts a stand-in for Meta. Its `url` is the value for both `META_GRAPH_URL` and `INSTAGRAM_GRAPH_URL`. */
+/** Starts a stand-in for Meta. `getFakeMetaSettings` points a deployment at its `url`. */
 export async function startFakeGraphApi(options: FakeGraphApiOptions = {}): Promise<FakeGraphApi> {
   const { port, state, getNow = () => new Date(), ...overrides } = options;
   const defaults: GraphBehavior = { deliverWebhook: async () => {}, automaticEchoes: true, automaticReceipts: true };
@@ -99,13 +106,22 @@ export async function startFakeGraphApi(options: FakeGraphApiOptions = {}): Prom
     await sender.sendReceipt(message, 'delivered');
   }
 
-  function reportOutcome(message: SentMessage, failedStatusCode?: number): Promise<void> {
-    const delivery = sendOutcomeWebhooks(message, failedStatusCode)
-      .catch((error) => console.warn(`Fake Graph API: webhook for messageId=${message.id} failed: ${error}`))
+  async function sendSyncWebhooks(account: MetaAccount, syncType: SyncType): Promise<void> {
+    for (const webhook of createSyncWebhooks(store, account, syncType)) await behavior.deliverWebhook(webhook);
+  }
+
+  function trackDelivery(subject: string, webhooksSent: Promise<void>): Promise<void> {
+    const delivery = webhooksSent
+      .catch((error) => console.warn(`Fake Graph API: webhook for ${subject} failed: ${error}`))
       .finally(() => pendingDeliveries.delete(delivery));
     pendingDeliveries.add(delivery);
     return delivery;
   }
+
+  const reportOutcome = (message: SentMessage, failedStatusCode?: number): Promise<void> =>
+    trackDelivery(`messageId=${message.id}`, sendOutcomeWebhooks(message, failedStatusCode));
+  const startSync = (account: MetaAccount, syncType: SyncType): Promise<void> =>
+    trackDelivery(`syncType=${syncType}`, sendSyncWebhooks(account, syncType));
 
   app.use(express.json(), async (request, response, next) => {
     request.url = request.url.replace(/^\/v\d+\.\d+/, '');
@@ -116,6 +132,7 @@ export async function startFakeGraphApi(options: FakeGraphApiOptions = {}): Prom
   });
   app.use(createAppTokenRoute());
   app.use(createSendRoutes({ store, takeResponse: sendResponses.takeResponse, reportOutcome }));
+  app.use(createDialogRoutes(store), createLoginRoutes(store), createNumberRoutes(store, startSync));
   app.use(createMediaRoutes(store, getMediaUrl), createAccountRoutes(store), sendGraphError);
 
   return {
@@ -133,6 +150,9 @@ export async function startFakeGraphApi(options: FakeGraphApiOptions = {}): Prom
     getState: store.getState.bind(store),
     createAccount: store.createAccount.bind(store),
     getAccount: store.getAccount.bind(store),
+    getAccountState: store.getAccountState.bind(store),
+    finishLoginDialog: (dialogUrl, accounts, userId) =>
+      finishLoginDialog(store, Object.fromEntries(new URL(dialogUrl).searchParams), accounts, userId),
     createCustomer: store.createCustomer.bind(store),
     addMedia: store.addMedia.bind(store),
     setTemplateStatus: store.setTemplateStatus.bind(store),

@@ -13,6 +13,30 @@ export interface MetaAccount {
   appSecret: string;
 }
 
+/** How an account differs from one that works. */
+export interface AccountState {
+  name?: string;
+  /** A new WhatsApp number, which sends nothing until it is registered. */
+  isUnregistered?: boolean;
+  /** The two-step verification PIN that a registration must repeat. */
+  pin?: string;
+  registrationAttemptCount?: number;
+  isOnBusinessApp?: boolean;
+  declinesHistory?: boolean;
+  /** The `sync_type` values that were requested since the last login. */
+  usedSyncTypes?: string[];
+  lacksPaymentMethod?: boolean;
+  /** A Page token without `pages_read_engagement`. */
+  lacksPageRead?: boolean;
+  hasHumanAgentApproval?: boolean;
+}
+
+/** What a person shared in the login dialog. */
+export interface LoginGrant {
+  userId: string;
+  accountIds: string[];
+}
+
 export interface MetaCustomer {
   /** The business-scoped user id on WhatsApp; the Page- or account-scoped id elsewhere. */
   id: string;
@@ -68,7 +92,7 @@ export interface SentMessage {
 }
 
 // Ids of 17 digits exceed 2^53, so code that converts one to a number fails here as it would in production.
-function createNumericId(): string {
+export function createNumericId(): string {
   return `${randomInt(1e8, 1e9)}${randomInt(1e7, 1e8)}`;
 }
 
@@ -82,6 +106,9 @@ export type GraphState = Partial<Omit<GraphStore, 'getTime'>>;
 export class GraphStore {
   readonly accounts = new Map<string, MetaAccount>();
   readonly accountIdsByToken = new Map<string, string>();
+  readonly accountStates = new Map<string, AccountState>();
+  readonly grantsByCode = new Map<string, LoginGrant & { redirectUri: string; issuedAt: number }>();
+  readonly grantsByToken = new Map<string, LoginGrant>();
   readonly customers = new Map<string, MetaCustomer>();
   readonly media = new Map<string, MediaFile & { accountId: string }>();
   readonly templates: (MetaTemplate & { accountId: string })[] = [];
@@ -103,7 +130,7 @@ export class GraphStore {
     return state;
   }
 
-  createAccount(kind: MetaChannelKind, overrides: Partial<MetaAccount> = {}): MetaAccount {
+  createAccount(kind: MetaChannelKind, overrides: Partial<MetaAccount> = {}, state?: AccountState): MetaAccount {
     const externalId = overrides.externalId ?? createNumericId();
     const account: MetaAccount = {
       kind,
@@ -113,6 +140,7 @@ export class GraphStore {
       appSecret: overrides.appSecret ?? randomBytes(16).toString('hex'),
     };
     this.accounts.set(externalId, account);
+    Object.assign(this.getAccountState(account), state);
     return account;
   }
 
@@ -120,6 +148,13 @@ export class GraphStore {
     const account = this.accounts.get(accountId);
     if (!account) throw new Error(`The fake Graph API has no account with accountId=${accountId}`);
     return account;
+  }
+
+  /** Mutable. */
+  getAccountState({ externalId }: Pick<MetaAccount, 'externalId'>): AccountState {
+    const state = this.accountStates.get(externalId) ?? {};
+    this.accountStates.set(externalId, state);
+    return state;
   }
 
   issueToken(accountId: string, accessToken = `EAA${randomBytes(16).toString('hex')}`): string {

@@ -71,6 +71,7 @@ function checkMediaContent(store: GraphStore, { kind, mediaId }: SentMessage): n
 export function createSendRoutes({ store, takeResponse, reportOutcome }: SendRouteOptions): Router {
   return Router().post('/:ownerId/messages', async (request, response) => {
     const account = authenticateRequest(store, request);
+    if (store.getAccountState(account).isUnregistered) throw new GraphError({ code: 133010 }, 'Account not registered');
     const readId = parseReadRequest(account.kind, request.body);
     if (readId) {
       store.markedReadIds.push(readId);

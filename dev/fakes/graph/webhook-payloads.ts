@@ -1,6 +1,8 @@
 import { createHmac } from 'node:crypto';
 import type { MetaAccount, MetaCustomer } from './graph-store';
 
+export const BUSINESS_PHONE_ID = '96265550100';
+
 export type ReceiptStatus = 'sent' | 'delivered' | 'read' | 'failed';
 
 export type WebhookContent =
@@ -136,6 +138,15 @@ function createMessagingEvent(account: MetaAccount, customer: MetaCustomer, even
   }
 }
 
+export function createWhatsAppPayload(account: MetaAccount, field: string, fields: object): object {
+  const metadata = { display_phone_number: BUSINESS_PHONE_ID, phone_number_id: account.externalId };
+  const value = { messaging_product: 'whatsapp', metadata, ...fields };
+  return {
+    object: 'whatsapp_business_account',
+    entry: [{ id: account.businessAccountId, changes: [{ field, value }] }],
+  };
+}
+
 export function createWebhookPayload(account: MetaAccount, customer: MetaCustomer, event: WebhookEvent): object {
   if (account.kind !== 'whatsapp') {
     const messaging = [createMessagingEvent(account, customer, event)];
@@ -144,14 +155,6 @@ export function createWebhookPayload(account: MetaAccount, customer: MetaCustome
       entry: [{ id: account.externalId, time: event.timestamp, messaging }],
     };
   }
-  const value = {
-    messaging_product: 'whatsapp',
-    metadata: { display_phone_number: '96265550100', phone_number_id: account.externalId },
-    ...createWhatsAppValue(customer, event),
-  };
   const field = event.type === 'echo' ? 'smb_message_echoes' : 'messages';
-  return {
-    object: 'whatsapp_business_account',
-    entry: [{ id: account.businessAccountId, changes: [{ field, value }] }],
-  };
+  return createWhatsAppPayload(account, field, createWhatsAppValue(customer, event));
 }

@@ -25,6 +25,8 @@ export type CredentialField = 'externalId' | 'businessAccountId' | 'accessToken'
 export interface ChannelCapabilities {
   /** How long after the customer's last message a free-form message is delivered. Null if there is no limit. */
   replyWindowMs: number | null;
+  /** The longer window for a person's reply, if Meta has approved the app's Human Agent feature. */
+  humanAgentWindowMs?: number;
   /** Whether approved templates exist, which are also delivered outside the reply window. */
   hasTemplates: boolean;
   /** A longer text is sent in parts. */
@@ -90,6 +92,7 @@ const CAPABILITIES = {
   },
   instagram: {
     replyWindowMs: DAY_MS,
+    humanAgentWindowMs: 7 * DAY_MS,
     hasTemplates: false,
     textLimit: { maxSize: 1000, unit: 'bytes' },
     boldDelimiter: null,
@@ -103,6 +106,7 @@ const CAPABILITIES = {
   },
   messenger: {
     replyWindowMs: DAY_MS,
+    humanAgentWindowMs: 7 * DAY_MS,
     hasTemplates: false,
     textLimit: { maxSize: 2000, unit: 'characters' },
     boldDelimiter: null,

@@ -10,7 +10,7 @@ const MESSENGER_PLATFORM_FIELDS = ['messages', 'messaging_postbacks', 'message_r
 
 /** The webhook fields to which both the Meta app and the account must be subscribed. */
 export const WEBHOOK_FIELDS: Record<MetaChannelKind, string[]> = {
-  whatsapp: ['messages', 'smb_message_echoes'],
+  whatsapp: ['messages', 'smb_message_echoes', 'account_update'],
   instagram: [...MESSENGER_PLATFORM_FIELDS, 'messaging_seen', 'messaging_referral'],
   messenger: [
     ...MESSENGER_PLATFORM_FIELDS,
@@ -22,11 +22,20 @@ export const WEBHOOK_FIELDS: Record<MetaChannelKind, string[]> = {
   ],
 };
 
-export type ChannelError = 'token_expired' | 'account_restricted';
+const CHANNEL_ERRORS = ['token_expired', 'access_revoked', 'account_restricted', 'number_not_registered'] as const;
+export type ChannelError = (typeof CHANNEL_ERRORS)[number];
 
 /** Whether a failure concerns the whole channel and not only one message. */
 export function isChannelError(failureCode: string): failureCode is ChannelError {
-  return failureCode === 'token_expired' || failureCode === 'account_restricted';
+  return CHANNEL_ERRORS.some((error) => error === failureCode);
+}
+
+/** The import of contacts and chats from the WhatsApp Business app. */
+export interface HistoryImport {
+  state: 'importing' | 'completed' | 'declined' | 'failed';
+  /** How much of the history Meta has posted. */
+  percent: number;
+  startedAt: Date;
 }
 
 export interface Channel extends Revisioned {
@@ -44,13 +53,29 @@ export interface Channel extends Revisioned {
   /** Set once, when the first event arrives after connecting. */
   firstEventAt: Date | null;
   createdAt: Date;
+  /** Whether Meta's login connected it, to the deployment's own Meta app. */
+  isFromLogin?: boolean;
+  /** Whether Meta lets staff reply for `humanAgentWindowMs`. */
+  hasHumanAgentApproval?: boolean;
+  lacksPaymentMethod?: boolean;
+  historyImport?: HistoryImport;
 }
 
-export type ChannelStatus = 'connected' | 'awaiting_event' | 'disconnected' | ChannelError;
+type ChannelProblem = 'disconnected' | ChannelError;
+export type ChannelStatus = 'connected' | 'awaiting_event' | 'payment_missing' | ChannelProblem;
 
-export function getChannelStatus({ connected, lastError, firstEventAt }: Channel): ChannelStatus {
-  if (!connected) return 'disconnected';
-  return lastError ?? (firstEventAt ? 'connected' : 'awaiting_event');
+/** Why replies cannot be delivered, or null. */
+export function getChannelProblem({ connected, lastError }: Channel): ChannelProblem | null {
+  return connected || lastError === 'access_revoked' ? lastError : 'disconnected';
+}
+
+export function getChannelStatus(channel: Channel): ChannelStatus {
+  const workingStatus = channel.firstEventAt ? 'connected' : 'awaiting_event';
+  return getChannelProblem(channel) ?? (channel.lacksPaymentMethod ? 'payment_missing' : workingStatus);
+}
+
+export function needsReconnection(problem: ChannelProblem | null): boolean {
+  return problem === 'disconnected' || problem === 'token_expired' || problem === 'access_revoked';
 }
 
 /** An approved WhatsApp template. `body` has placeholders such as `{{1}}`. */

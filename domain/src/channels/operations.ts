@@ -2,7 +2,8 @@ import * as z from 'zod';
 import { defineOperation } from '../operations/definition';
 import { createLineSchema, idSchema, revisionShape } from '../operations/fields';
 import { normalizeDigits, removeInvisibleCharacters } from '../text/normalize';
-import { CHANNEL_KINDS, type MessageTemplate } from './channel';
+import { CHANNEL_KINDS, META_CHANNEL_KINDS, type MessageTemplate, type MetaChannelKind } from './channel';
+import type { MetaAccountOption } from './meta-login';
 
 /** Meta channels have `webhookUrl` and `verifyToken`; web chat has `chatUrl` and `embedCode`. */
 export interface ChannelSetup {
@@ -13,11 +14,12 @@ export interface ChannelSetup {
   embedCode?: string;
 }
 
-const providerIdSchema = z
+const digitsSchema = z
   .string()
   .overwrite((text) => normalizeDigits(removeInvisibleCharacters(text)).replace(/\s/g, ''))
-  .min(1)
-  .regex(/^\d{1,32}$/);
+  .min(1);
+
+const providerIdSchema = digitsSchema.regex(/^\d{1,32}$/);
 
 const providerSecretSchema = createLineSchema(1, 2048).regex(/^[!-~]+$/);
 
@@ -32,6 +34,18 @@ export const channelsOperations = {
     accessToken: providerSecretSchema.optional(),
     appSecret: providerSecretSchema.optional(),
   }).withOutput<ChannelSetup>(),
+  listMetaLoginKinds: defineOperation('settings', {}).withOutput<{ kinds: MetaChannelKind[] }>(),
+  startMetaLogin: defineOperation('settings', {
+    kind: z.enum(META_CHANNEL_KINDS),
+    platform: z.enum(['web', 'native']),
+  }).withOutput<{ dialogUrl: string }>(),
+  /** Returns `accounts` in place of `channelId` if several were shared and `externalId` selects none. */
+  completeMetaLogin: defineOperation('settings', {
+    ticket: idSchema,
+    externalId: providerIdSchema.optional(),
+  }).withOutput<{ channelId?: string; accounts?: MetaAccountOption[] }>(),
+  checkChannel: defineOperation('settings', { channelId: idSchema }),
+  registerChannelNumber: defineOperation('settings', { channelId: idSchema, pin: digitsSchema.regex(/^\d{6}$/) }),
   getChannelSetup: defineOperation('settings', { channelId: idSchema }).withOutput<ChannelSetup>(),
   disconnectChannel: defineOperation('settings', { ...revisionShape, channelId: idSchema }),
   setChannelHidden: defineOperation('settings', { ...revisionShape, channelId: idSchema, hidden: z.boolean() }),

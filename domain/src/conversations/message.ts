@@ -28,6 +28,7 @@ export type DeliveryFailureCode =
   | 'channel_disconnected'
   | 'customer_unreachable'
   | 'account_restricted'
+  | 'number_not_registered'
   | 'app_not_reviewed'
   | 'thread_owned_by_other_app'
   | 'rate_limited'

@@ -74,6 +74,12 @@ export const channelsErrors = {
   channel_limit_reached: 'resource-exhausted',
   channel_provider_unavailable: 'unavailable',
   channel_still_connected: 'failed-precondition',
+  channel_pin_incorrect: 'invalid-argument',
+  channel_registration_limited: 'resource-exhausted',
+  channel_registration_refused: 'failed-precondition',
+  meta_login_expired: 'failed-precondition',
+  meta_login_refused: 'failed-precondition',
+  meta_login_unavailable: 'failed-precondition',
 } satisfies ErrorTable;
 
 export const consentErrors = {

@@ -1,4 +1,5 @@
 import { hasProvider, type Channel, type ChannelKind } from '@tafaddal/domain';
+import { startOfSecond } from 'date-fns/startOfSecond';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { ChannelAdapter, ChannelCredentials } from '@server/infrastructure/channels/channel-adapter';
 import type { Dependencies } from '@server/infrastructure/dependencies';
@@ -7,6 +8,7 @@ import { CHANNELS, PROJECTS } from '@server/infrastructure/firestore/collections
 import { readDocument, type Stored } from '@server/infrastructure/firestore/read';
 import { defineCollection, getDocumentRef, type DocumentRef } from '@server/infrastructure/firestore/references';
 import { createHashedId } from '@server/infrastructure/hash';
+import type { Settings } from '@server/infrastructure/settings';
 
 export interface ChannelKey {
   projectId: string;
@@ -20,9 +22,15 @@ export interface ChannelRoute extends ChannelKey {
   credentials: string | ChannelCredentials | null;
   /** The credentials' `accountId`, once a verified webhook has had it as `entry.id`. */
   confirmedAccountId?: string;
-  /** What Meta must present in its webhook handshake. Null for web chat. */
+  /** What Meta must present in its webhook handshake. Null for web chat and after a login. */
   verifyToken: string | null;
   tokenRenewalDueAt: Date | null;
+  /** The `accountId` of `credentials`, by which account updates are routed. */
+  accountId?: string;
+  /** Whoever connected the channel through Meta's login. */
+  metaUserId?: string;
+  /** When the current credentials were stored. */
+  connectedAt?: Date;
 }
 
 export interface ProviderConnection {
@@ -44,7 +52,14 @@ export function getChannelRef(db: Firestore, { projectId, channelId }: ChannelKe
   return getDocumentRef(getDocumentRef(db, PROJECTS, projectId), CHANNELS, channelId);
 }
 
+/** Whether an event, such as a delayed or repeated webhook, predates the route. Meta's timestamps are whole seconds. */
+export function isBeforeConnection({ connectedAt }: Pick<ChannelRoute, 'connectedAt'>, occurredAt: Date): boolean {
+  return connectedAt !== undefined && occurredAt < startOfSecond(connectedAt);
+}
+
 type RouteCredentials = ChannelKey & Pick<ChannelRoute, 'credentials'>;
+
+type CredentialSettings = EncryptionSettings & Partial<Pick<Settings, 'META_APP_ID' | 'META_APP_SECRET'>>;
 
 function getKeyId({ projectId, channelId }: ChannelKey): string {
   return `projects/${projectId}/channels/${channelId}`;
@@ -57,16 +72,17 @@ export function encryptCredentials(settings: EncryptionSettings, route: RouteCre
 }
 
 /** Throws `DecryptionError` if `route` was encrypted with another `ENCRYPTION_SECRET`. */
-export function decryptCredentials(settings: EncryptionSettings, route: RouteCredentials): ChannelCredentials | null {
-  const { credentials } = route;
-  return typeof credentials === 'string'
-    ? JSON.parse(decryptText(settings, getKeyId(route), credentials))
-    : credentials;
+export function decryptCredentials(settings: CredentialSettings, route: RouteCredentials): ChannelCredentials | null {
+  if (typeof route.credentials !== 'string') return route.credentials;
+  const credentials: ChannelCredentials = JSON.parse(decryptText(settings, getKeyId(route), route.credentials));
+  // The operator may have rotated the secret since the login.
+  const appSecret = credentials.isFromLogin && settings.META_APP_ID && settings.META_APP_SECRET;
+  return appSecret ? { ...credentials, appSecret } : credentials;
 }
 
 /** Returns null where `decryptCredentials` throws `DecryptionError`. */
 export function tryDecryptCredentials(
-  settings: EncryptionSettings,
+  settings: CredentialSettings,
   route: RouteCredentials,
 ): ChannelCredentials | null {
   try {

@@ -13,7 +13,7 @@ for (const name of SIGNED_IN) {
 }
 
 /** These accept no ID token: the caller is Meta, with a signature, or a visitor or the operator, with their own token. */
-const ENDPOINTS_WITHOUT_PRINCIPAL = ['channelWebhook', 'deploymentStatus', 'webchat'];
+const ENDPOINTS_WITHOUT_PRINCIPAL = ['channelWebhook', 'deploymentStatus', 'metaCallback', 'webchat'];
 
 it('covers every HTTP endpoint', () => {
   expect(HANDLERS.endpoints.map(({ name }) => name).sort()).toEqual(['attachments', ...ENDPOINTS_WITHOUT_PRINCIPAL]);

@@ -1,5 +1,6 @@
 import { createFakeSubscription } from '@tafaddal/dev/fakes/push-subscription';
 import type { ErrorReason, OperationName } from '@tafaddal/domain';
+import { requestLoginTicket } from '../../support/meta-login';
 import {
   ALL_CUSTOMERS,
   ANALYTICS,
@@ -180,6 +181,19 @@ export const OPERATION_MATRIX: OperationRow[] = [
   { name: 'previewAssistantReply', allowed: SETTINGS, createInput: withFields({ text: 'متى تفتحون؟' }) },
 
   { name: 'connectChannel', allowed: SETTINGS, createInput: ({ server }) => server.graphApi.createAccount('whatsapp') },
+  { name: 'listMetaLoginKinds', allowed: SETTINGS },
+  { name: 'startMetaLogin', allowed: SETTINGS, createInput: withFields({ kind: 'whatsapp', platform: 'web' }) },
+  {
+    name: 'completeMetaLogin',
+    variant: 'started by the owner',
+    allowed: OWNER,
+    refusals: ['meta_login_expired'],
+    createInput: async ({ server, project }) => ({
+      ticket: await requestLoginTicket(server, project.owner, [server.graphApi.createAccount('whatsapp')]),
+    }),
+  },
+  { name: 'checkChannel', allowed: SETTINGS, createInput: withId('channelId') },
+  { name: 'registerChannelNumber', allowed: SETTINGS, createInput: withId('channelId', { pin: '123456' }) },
   { name: 'getChannelSetup', allowed: SETTINGS, createInput: withId('channelId') },
   { name: 'disconnectChannel', allowed: SETTINGS, createInput: withId('channelId') },
   { name: 'setChannelHidden', allowed: SETTINGS, createInput: withId('channelId', { hidden: false }) },

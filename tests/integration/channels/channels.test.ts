@@ -1,4 +1,4 @@
-import { DAY_MS } from '@tafaddal/domain';
+import { DAY_MS, getChannelStatus } from '@tafaddal/domain';
 import { decryptCredentials } from '@tafaddal/functions/src/shared/channel-routes';
 import { describe, expect, it } from 'vitest';
 import { enableAssistant, grantConsent, outdateConsent } from '../../support/assistant-project';
@@ -24,7 +24,10 @@ describe('connectChannel', () => {
     expect(channel.webhookUrl).toBe(`${server.url}/channelWebhook`);
     expect(channels).toMatchObject([{ kind, name, connected: true, assistantEnabled: false, firstEventAt: null }]);
     expect(auditEvents).toContainEqual(expect.objectContaining({ type: 'channel_connected', subjectLabel: name }));
-    expect(graphApi.requests.at(-1).path).toMatch(/\/subscribed_apps$/);
+    const { businessAccountId, externalId } = channel.account;
+    expect(graphApi.requests).toContainEqual(
+      expect.objectContaining({ method: 'POST', path: `/${businessAccountId ?? externalId}/subscribed_apps` }),
+    );
     const setup = await project.owner.call('getChannelSetup', { channelId: channel.id });
     const readableJson = JSON.stringify([channels, auditEvents, setup]);
     expect(readableJson).not.toContain(channel.account.accessToken);
@@ -52,6 +55,12 @@ describe('connectChannel', () => {
       reason,
     );
     expect(await project.listDocuments('channels')).toEqual([]);
+  });
+
+  it('accepts a Messenger token that may not read its Page', async () => {
+    const project = await createTestProject(server);
+    await project.owner.call('connectChannel', graphApi.createAccount('messenger', {}, { lacksPageRead: true }));
+    expect(await project.listDocuments('channels')).toMatchObject([{ name: 'متجر الياسمين', connected: true }]);
   });
 
   it('distinguishes an outage of the provider from invalid credentials', async () => {
@@ -122,6 +131,42 @@ describe('connectChannel', () => {
     const { owner } = await createTestProject(server);
     for (let index = 0; index < 20; index++) await owner.call('connectChannel', { kind: 'webchat' });
     await expectRefusal(owner.call('connectChannel', { kind: 'webchat' }), 'channel_limit_reached');
+  });
+});
+
+describe('the health of a WhatsApp number', () => {
+  async function connectNumber(state) {
+    const project = await createTestProject(server);
+    const account = graphApi.createAccount('whatsapp', {}, state);
+    const { channelId } = await project.owner.call('connectChannel', account);
+    const readStatus = async () => getChannelStatus(await project.readDocument(`channels/${channelId}`));
+    return { account, readStatus, call: (name, input = {}) => project.owner.call(name, { channelId, ...input }) };
+  }
+
+  it('registers an unregistered number once, with its PIN', async () => {
+    const { account, readStatus, call } = await connectNumber({ isUnregistered: true, pin: '482913' });
+    await expectRefusal(call('registerChannelNumber', { pin: '48291' }), 'invalid_input');
+    await expectRefusal(call('registerChannelNumber', { pin: '111111' }), 'channel_pin_incorrect');
+    expect(await readStatus()).toBe('number_not_registered');
+    for (const pin of ['٤٨٢ ٩١٣', '482913']) await call('registerChannelNumber', { pin });
+    expect(await readStatus()).toBe('awaiting_event');
+    expect(graphApi.getAccountState(account)).toMatchObject({ isUnregistered: false, registrationAttemptCount: 2 });
+  });
+
+  it('names the limit of registration attempts', async () => {
+    const { call } = await connectNumber({ isUnregistered: true, registrationAttemptCount: 10 });
+    await expectRefusal(call('registerChannelNumber', { pin: '482913' }), 'channel_registration_limited');
+  });
+
+  it('follows the payment method on request, and finds an expired token in the daily check', async () => {
+    const { account, readStatus, call } = await connectNumber({ lacksPaymentMethod: true });
+    expect(await readStatus()).toBe('payment_missing');
+    graphApi.getAccountState(account).lacksPaymentMethod = false;
+    await call('checkChannel');
+    expect(await readStatus()).toBe('awaiting_event');
+    graphApi.expireTokens(account);
+    await server.runJob('checkChannels');
+    expect(await readStatus()).toBe('token_expired');
   });
 });
 

@@ -14,6 +14,9 @@ const OPERATION_RESULTS: Partial<Record<OperationName, object>> = {
   verifyCode: { token: 'custom-token' },
   assistantAsk: { text: 'طلب واحد جديد.', cards: [{ kind: 'order', id: 'order' }] },
   listMessageTemplates: { templates: [{ name: 'ready', language: 'ar', body: 'طلبك جاهز', parameterCount: 0 }] },
+  listMetaLoginKinds: { kinds: ['whatsapp'] },
+  startMetaLogin: { dialogUrl: 'https://meta.test/dialog' },
+  completeMetaLogin: { accounts: [{ externalId: '1', name: 'فرع إربد', phone: '' }] },
   saveCustomer: { customerId: 'new-customer' },
   listInvitations: { invitations: [] },
   listUnansweredQuestions: {

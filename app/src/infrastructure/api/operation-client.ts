@@ -16,10 +16,12 @@ const SLOW_REQUEST_TIMEOUT_MS = 45 * SECOND_MS;
 const SLOW_OPERATIONS: OperationName[] = [
   'assistantAsk',
   'commitImport',
+  'completeMetaLogin',
   'confirmAction',
   'connectChannel',
   'previewAssistantReply',
   'previewImport',
+  'registerChannelNumber',
   'sendMessage',
 ];
 

@@ -32,7 +32,8 @@ export const connectChannel = defineProcedure(
     const credentials = requireCredentials(input);
     const adapter = channelAdapters[input.kind];
     const { accountName } = await adapter.connect(credentials).catch(throwOperationError);
-    const setup = await runMutation((context) => saveChannel(context, { ...input, credentials, accountName }));
+    const health = await adapter.readHealth?.(credentials).catch(throwOperationError);
+    const setup = await runMutation((context) => saveChannel(context, { ...input, credentials, accountName, health }));
     await syncTemplates({ adapter, credentials }, project.type).catch(logTemplateError);
     return setup;
   },

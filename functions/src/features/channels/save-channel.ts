@@ -9,7 +9,8 @@ import {
 } from '@tafaddal/domain';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { randomBytes } from 'node:crypto';
-import type { ChannelCredentials } from '@server/infrastructure/channels/channel-adapter';
+import type { AccountHealth, ChannelCredentials } from '@server/infrastructure/channels/channel-adapter';
+import { hasHumanAgentApproval } from '@server/infrastructure/channels/meta-app';
 import type { Dependencies } from '@server/infrastructure/dependencies';
 import { CHANNELS } from '@server/infrastructure/firestore/collections';
 import { readDocument, readQuery, type Stored } from '@server/infrastructure/firestore/read';
@@ -19,6 +20,7 @@ import type { MemberTransaction } from '@server/infrastructure/operations/contex
 import { encryptCredentials, getChannelRouteRef, tryDecryptCredentials } from '@server/shared/channel-routes';
 import { recordAuditEvent } from '@server/shared/record-audit-event';
 import { createChannelSetup } from './channel-setup';
+import { startHistoryImport } from './request-history';
 
 /** Meta renews only a token that is more than a day old. */
 const FIRST_RENEWAL_DELAY_MS = 2 * DAY_MS;
@@ -31,6 +33,8 @@ interface VerifiedChannel {
   /** The provider's name for the account, which is the default for `name`. */
   accountName: string | null;
   credentials: ChannelCredentials | null;
+  health?: AccountHealth;
+  metaUserId?: string;
 }
 
 /** Returns the channel that is being reconnected, or null if a new one may be created. */
@@ -72,7 +76,8 @@ export async function saveChannel(
   verifiedChannel: VerifiedChannel,
 ): Promise<ChannelSetup> {
   const { db, settings, channelAdapters, project, caller, transaction, now } = context;
-  const { kind, credentials } = verifiedChannel;
+  const { kind, credentials, health, metaUserId } = verifiedChannel;
+  const isFromLogin = credentials?.isFromLogin ?? false;
   const channels = await readQuery(getCollection(project.ref, CHANNELS).limit(LIMITS.channelCount), transaction);
   const existingChannel = findExistingChannel(context, channels, verifiedChannel);
   const ref = existingChannel?.ref ?? getDocumentRef(project.ref, CHANNELS, verifiedChannel.channelId);
@@ -88,19 +93,24 @@ export async function saveChannel(
   const isWebhookUnchanged =
     route !== null && tryDecryptCredentials(settings, route)?.appSecret === credentials?.appSecret;
   const name = verifiedChannel.name || (existingChannel?.name ?? createDefaultName(context, channels, verifiedChannel));
+  const historyImport = isFromLogin && health?.isOnBusinessApp && startHistoryImport(context, ref.id, existingChannel);
   const channel: Channel = {
     ...reviseFields(existingChannel, { name, connected: true }, verifiedChannel.expectedRevision),
     projectId: project.id,
     kind,
     externalId,
     assistantEnabled: existingChannel?.assistantEnabled ?? false,
-    lastError: null,
+    lastError: health?.error ?? null,
     connectedBy: caller.userId,
     firstEventAt: isWebhookUnchanged ? (existingChannel?.firstEventAt ?? null) : null,
     createdAt: existingChannel?.createdAt ?? now,
+    isFromLogin,
+    hasHumanAgentApproval: credentials !== null && hasHumanAgentApproval(settings, credentials),
+    lacksPaymentMethod: health?.lacksPaymentMethod ?? false,
+    ...(historyImport && { historyImport }),
   };
   const setup = createChannelSetup(settings, { ...channel, id: ref.id });
-  const hasExpiringToken = hasProvider(kind) && channelAdapters[kind].renewToken !== undefined;
+  const hasExpiringToken = !isFromLogin && hasProvider(kind) && channelAdapters[kind].renewToken !== undefined;
   transaction.set(ref, channel);
   const channelKey = { projectId: project.id, channelId: ref.id };
   transaction.set(routeRef, {
@@ -109,6 +119,9 @@ export async function saveChannel(
     credentials: encryptCredentials(settings, { ...channelKey, credentials }),
     verifyToken: setup.verifyToken ?? null,
     tokenRenewalDueAt: hasExpiringToken ? addMilliseconds(now, FIRST_RENEWAL_DELAY_MS) : null,
+    connectedAt: now,
+    ...(credentials && { accountId: credentials.accountId }),
+    ...(metaUserId && { metaUserId }),
   });
   await recordAuditEvent(context, {
     type: 'channel_connected',

@@ -6,6 +6,7 @@ import { closeConversations } from './close-conversations';
 import { closeIdleConversations } from './close-idle-conversations';
 import { dismissDeliveryFailures } from './dismiss-delivery-failures';
 import { dismissRecordDraft } from './dismiss-record-draft';
+import { importHistoryBatch } from './history/import-history-batch';
 import { fetchCustomerName } from './ingest/fetch-customer-name';
 import { replayInboundEvents } from './ingest/replay-inbound-events';
 import { markConversationRead } from './mark-conversation-read';
@@ -32,6 +33,6 @@ export const conversationsFeature: Feature = {
     startConversation,
     takeOverConversation,
   ],
-  tasks: [fetchCustomerName, replayInboundEvents],
+  tasks: [fetchCustomerName, importHistoryBatch, replayInboundEvents],
   jobs: [closeIdleConversations, recoverStalledConversations],
 };

@@ -6,7 +6,7 @@ import type { ProjectTransaction } from '@server/infrastructure/operations/conte
 import type { CopiedCustomer } from './customer-conversations';
 import { mergeReportedDetails } from './fill-customer-details';
 import type { ResolvedCustomer } from './resolve-customer';
-import { createCustomer, updateCustomerDetails } from './write-customer';
+import { createCustomer, updateCustomerDetails, type CreationOptions } from './write-customer';
 
 /**
  * Returns the customer's resulting details, and `writeCustomer`, to be called after the transaction's last read. The customer
@@ -16,7 +16,7 @@ export async function prepareCustomerUpsert(
   context: ProjectTransaction,
   { customerId, isNew, profile, identityWrites, formerHolder }: ResolvedCustomer,
   conversation: Pick<Conversation, 'customerName' | 'customerPhone'> | null,
-): Promise<CopiedCustomer & { writeCustomer(): void }> {
+): Promise<CopiedCustomer & { writeCustomer(options?: CreationOptions): void }> {
   const { transaction, project } = context;
   const ref = getDocumentRef(project.ref, CUSTOMERS, customerId);
   const copiedDetails = conversation && { name: conversation.customerName, phone: conversation.customerPhone };
@@ -25,12 +25,12 @@ export async function prepareCustomerUpsert(
   const customer = isNew || isUnchanged ? null : await readDocument(ref, transaction);
   const details = mergeReportedDetails(customer ?? copiedDetails, profile);
 
-  function writeCustomer(): void {
+  function writeCustomer(options?: CreationOptions): void {
     for (const write of identityWrites) transaction.set(write.ref, write.identity);
     if (formerHolder?.phone === profile.phone) {
       updateCustomerDetails(context, formerHolder, { name: formerHolder.name, phone: null });
     }
-    if (isNew) createCustomer(context, ref, { ...details, channelIds: [profile.channelId] });
+    if (isNew) createCustomer(context, ref, { ...details, channelIds: [profile.channelId] }, options);
     if (!customer) return;
     updateCustomerDetails(context, customer, details);
     if (!customer.channelIds.includes(profile.channelId)) {

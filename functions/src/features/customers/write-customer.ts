@@ -7,10 +7,16 @@ import type { ProjectTransaction } from '@server/infrastructure/operations/conte
 import { enqueueTask } from '@server/infrastructure/tasks/task';
 import { PROPAGATE_CUSTOMER_DETAILS } from './tasks';
 
+export interface CreationOptions {
+  /** An imported customer is not new to the business, so analytics does not count them. */
+  isImported?: boolean;
+}
+
 export function createCustomer(
   context: ProjectTransaction,
   ref: DocumentRef<Customer>,
   { name, phone, note, channelIds }: Pick<Customer, 'name' | 'phone' | 'note' | 'channelIds'>,
+  { isImported }: CreationOptions = {},
 ): void {
   const { transaction, project, now } = context;
   const searchTokens = createSearchTokens({ name, phone });
@@ -23,7 +29,7 @@ export function createCustomer(
     searchTokens,
     firstSeenAt: now,
   });
-  appendAnalyticsEvent(context, { type: 'customer_created', occurredAt: now });
+  if (!isImported) appendAnalyticsEvent(context, { type: 'customer_created', occurredAt: now });
 }
 
 export function updateCustomerDetails(

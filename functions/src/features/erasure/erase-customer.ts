@@ -1,3 +1,5 @@
+import { recordErasedIdentities } from '@server/features/customers/erased-identities';
+import { findIdentities } from '@server/features/customers/identities';
 import { findCustomer } from '@server/features/customers/require-customer';
 import { CONVERSATIONS } from '@server/infrastructure/firestore/collections';
 import { readQuery } from '@server/infrastructure/firestore/read';
@@ -11,7 +13,7 @@ import { PURGE_CUSTOMER_DATA } from './tasks';
 
 /** After this commit nothing resolves to the customer, so their next message creates a new one with a new id. */
 export const eraseCustomer = defineMutation('eraseCustomer', async (context) => {
-  const { project, caller, transaction, now } = context;
+  const { project, caller, transaction, settings, now } = context;
   const customer = await findCustomer(context, context.input.customerId);
   // A repeated request succeeds, and is not audited again.
   if (!customer) return;
@@ -25,10 +27,11 @@ export const eraseCustomer = defineMutation('eraseCustomer', async (context) => 
     customerId,
     conversations: conversations.map(({ id, channelId, channelKind }) => ({ id, channelId, channelKind })),
   };
-  const erasureContext = { ...subject, projectRef: project.ref, now };
+  const erasureContext = { ...subject, projectRef: project.ref, settings, now };
   const rootRefs = await Promise.all(
     Object.values(ERASURE_RULES).map(async (rule) => rule.findRoots?.(erasureContext, transaction) ?? []),
   );
+  recordErasedIdentities({ ...erasureContext, transaction }, await findIdentities(erasureContext, transaction), now);
   for (const ref of rootRefs.flat()) transaction.delete(ref);
   transaction.update(project.ref, { lastErasureAt: now });
   enqueueTask(context, PURGE_CUSTOMER_DATA, { subject });
@@ -39,9 +42,12 @@ export const eraseCustomer = defineMutation('eraseCustomer', async (context) => 
   await recordAuditEvent(context, { type: 'customer_erased', actorUserId: caller.userId });
 });
 
-export const purgeCustomerData = defineTaskHandler(PURGE_CUSTOMER_DATA, async ({ clock, projectRef, payload }) => {
-  const context = { ...payload.subject, projectRef, now: clock.now() };
-  for (const rule of Object.values(ERASURE_RULES)) await rule.purge?.(context);
-  // A device may have cached a record between the erasure's start and its purge.
-  await projectRef.update({ lastErasureAt: clock.now() });
-});
+export const purgeCustomerData = defineTaskHandler(
+  PURGE_CUSTOMER_DATA,
+  async ({ clock, settings, projectRef, payload }) => {
+    const context = { ...payload.subject, projectRef, settings, now: clock.now() };
+    for (const rule of Object.values(ERASURE_RULES)) await rule.purge?.(context);
+    // A device may have cached a record between the erasure's start and its purge.
+    await projectRef.update({ lastErasureAt: clock.now() });
+  },
+);

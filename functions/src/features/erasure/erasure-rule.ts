@@ -7,11 +7,13 @@ import {
   type CollectionDefinition,
   type DocumentRef,
 } from '@server/infrastructure/firestore/references';
+import type { Settings } from '@server/infrastructure/settings';
 import type { ErasureSubject } from './tasks';
 
 export interface ErasureContext extends ErasureSubject {
   projectRef: DocumentRef<Project>;
   now: Date;
+  settings: Settings;
 }
 
 export interface ErasureRule {

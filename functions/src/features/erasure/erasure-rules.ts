@@ -21,6 +21,7 @@ import { TASKS } from '@server/infrastructure/tasks/task';
 import { anonymizeRecords, applyFieldRules, type FieldRules } from './anonymize-records';
 import { purgeByConversation, type ErasureRule } from './erasure-rule';
 import { purgeConversations } from './purge-conversations';
+import { purgeHistoryBatches } from './purge-history-batches';
 import { purgeTasks } from './purge-tasks';
 
 /** Replaces a required text. It reads the same in every language. */
@@ -62,6 +63,7 @@ export const ERASURE_RULES: Record<string, ErasureRule> = {
     findRoots: ({ projectRef, conversations }) =>
       conversations.map(({ id }) => getDocumentRef(projectRef, OUTBOXES, id)),
   },
+  historyBatches: { purge: purgeHistoryBatches },
   tasks: purgeTasks(TASKS),
   abandonedTasks: purgeTasks(ABANDONED_TASKS),
   orders: anonymizeRecords(ORDERS, {
@@ -143,11 +145,13 @@ export const ERASURE_RULES: Record<string, ErasureRule> = {
   channels: NO_CUSTOMER_DATA,
   counters: NO_CUSTOMER_DATA,
   dailyStats: NO_CUSTOMER_DATA,
+  erasedIdentities: NO_CUSTOMER_DATA,
   erasedMessages: NO_CUSTOMER_DATA,
   faqEntries: NO_CUSTOMER_DATA,
   faqTotals: NO_CUSTOMER_DATA,
   latestSignInCodes: NO_CUSTOMER_DATA,
   members: NO_CUSTOMER_DATA,
+  metaLogins: NO_CUSTOMER_DATA,
   projects: NO_CUSTOMER_DATA,
   pushSubscriptions: NO_CUSTOMER_DATA,
   rateLimits: NO_CUSTOMER_DATA,

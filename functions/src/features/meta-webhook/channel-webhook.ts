@@ -7,6 +7,7 @@ import { DecryptionError } from '@server/infrastructure/encryption';
 import type { HttpEndpoint } from '@server/infrastructure/feature';
 import { readQuery } from '@server/infrastructure/firestore/read';
 import { getCollection } from '@server/infrastructure/firestore/references';
+import { isSameSecret } from '@server/infrastructure/hash';
 import { CHANNEL_ROUTES } from '@server/shared/channel-routes';
 import { receiveWebhook } from './receive-webhook';
 
@@ -16,12 +17,17 @@ const handshakeSchema = z.object({
   'hub.challenge': z.string(),
 });
 
-async function answerHandshake({ db }: Dependencies, request: Request, response: Response): Promise<void> {
+async function isKnownVerifyToken({ db, settings }: Dependencies, verifyToken: string): Promise<boolean> {
+  if (settings.META_APP_ID && isSameSecret(verifyToken, settings.META_VERIFY_TOKEN)) return true;
+  const routes = await readQuery(getCollection(db, CHANNEL_ROUTES).where('verifyToken', '==', verifyToken).limit(1));
+  return routes.length > 0;
+}
+
+async function answerHandshake(dependencies: Dependencies, request: Request, response: Response): Promise<void> {
   const { data: query } = handshakeSchema.safeParse(request.query);
-  const routes = getCollection(db, CHANNEL_ROUTES).limit(1);
-  const [route] = query ? await readQuery(routes.where('verifyToken', '==', query['hub.verify_token'])) : [];
-  if (query && route) response.type('text/plain').set('x-content-type-options', 'nosniff').send(query['hub.challenge']);
-  else response.sendStatus(403);
+  if (!query || !(await isKnownVerifyToken(dependencies, query['hub.verify_token'])))
+    return void response.sendStatus(403);
+  response.type('text/plain').set('x-content-type-options', 'nosniff').send(query['hub.challenge']);
 }
 
 export const channelWebhook: HttpEndpoint = {

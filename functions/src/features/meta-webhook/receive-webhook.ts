@@ -1,11 +1,13 @@
 import { LIMITS, META_CHANNEL_KINDS } from '@tafaddal/domain';
 import * as logger from 'firebase-functions/logger';
 import pMap from 'p-map';
+import { queueHistory } from '@server/features/conversations/history/queue-history';
 import { ingestEventBatch } from '@server/features/conversations/ingest/ingest-event-batch';
 import { isValidSignature, parseWebhookBody } from '@server/infrastructure/channels/graph/webhook-body';
 import type { Dependencies } from '@server/infrastructure/dependencies';
 import { readDocuments } from '@server/infrastructure/firestore/read';
 import { decryptCredentials, getChannelRouteRef } from '@server/shared/channel-routes';
+import { applyAccountUpdates, readAccountRoutes } from './account-updates';
 import { confirmAccount } from './confirm-account';
 
 /** Meta's largest batch. It bounds the reads that an unverified body can cause. */
@@ -36,9 +38,13 @@ export async function receiveWebhook(
     channelAdapters[kind].parseWebhookEntry(entry, clock.now(), (issue) => issues.add(issue)),
   );
   const externalIds = [...new Set(entries.map(({ channelExternalId }) => channelExternalId))];
-  if (externalIds.length > MAX_ENTRY_COUNT) return 413;
+  const updates = body.entry.flatMap((entry) => channelAdapters[kind].parseAccountUpdates?.(entry, clock.now()) ?? []);
+  if (Math.max(externalIds.length, updates.length) > MAX_ENTRY_COUNT) return 413;
   const routeRefs = externalIds.map((externalId) => getChannelRouteRef(db, { kind, externalId }));
-  const routes = (await readDocuments(routeRefs))
+  const accountRoutes = (await readAccountRoutes(db, updates)).filter(
+    ({ id }) => !routeRefs.some((ref) => ref.id === id),
+  );
+  const routes = [...(await readDocuments(routeRefs)), ...accountRoutes]
     .filter((route) => route !== null)
     .map((route) => ({ ...route, credentials: decryptCredentials(settings, route) }));
 
@@ -55,9 +61,11 @@ export async function receiveWebhook(
 
   await pMap(
     verifiedRoutes,
-    (route) => {
+    async (route) => {
       const channelEntries = entries.filter((entry) => entry.channelExternalId === route.credentials?.externalId);
-      return ingestEventBatch(
+      await applyAccountUpdates(db, route, updates);
+      for (const { history } of channelEntries) if (history) await queueHistory(dependencies, route, history);
+      await ingestEventBatch(
         dependencies,
         route,
         channelEntries.flatMap(({ events }) => events),

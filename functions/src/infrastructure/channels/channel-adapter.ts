@@ -1,5 +1,5 @@
-import type { MessageTemplate, NoticeTemplate, OutgoingMediaType, TemplateStatus, TemplateUse } from '@tafaddal/domain';
-import type { InboundEvent } from './inbound-event';
+import type { ChannelError, MessageTemplate, NoticeTemplate, OutgoingMediaType, TemplateStatus, TemplateUse } from '@tafaddal/domain';
+import type { AccountUpdate, HistoryChunk, InboundEvent } from './inbound-event';
 
 export interface ChannelCredentials {
   externalId: string;
@@ -7,7 +7,18 @@ export interface ChannelCredentials {
   accountId: string;
   accessToken: string;
   appSecret: string;
+  /** Whether Meta's login issued the token, for the deployment's own Meta app. */
+  isFromLogin?: boolean;
 }
+
+export interface AccountHealth {
+  error: ChannelError | null;
+  lacksPaymentMethod: boolean;
+  /** Whether the number is also used in the WhatsApp Business app, which can share its history. */
+  isOnBusinessApp: boolean;
+}
+
+export type RegistrationResult = 'registered' | 'pin_incorrect' | 'registration_limited' | 'registration_refused';
 
 interface MediaFile {
   bytes: Buffer;
@@ -54,6 +65,7 @@ interface ReadRequest {
 export interface WebhookEntry {
   channelExternalId: string;
   events: InboundEvent[];
+  history?: HistoryChunk;
 }
 
 /** `issue` names a field and its fault, such as `messages.id: invalid_union`, and never holds a value. */
@@ -65,8 +77,15 @@ export interface ChannelAdapter {
   webhookObject: string;
   /** Skips whatever is irrelevant or invalid in one element of a body's `entry`, and reports the latter. */
   parseWebhookEntry(entry: unknown, receivedAt: Date, reportIssue?: ReportIssue): WebhookEntry[];
+  /** The changes in an entry that name an `accountId` and no channel. */
+  parseAccountUpdates?(entry: unknown, receivedAt: Date): AccountUpdate[];
   /** Checks that the credentials control `externalId`, then subscribes to its events. */
   connect(credentials: ChannelCredentials): Promise<{ accountName: string | null }>;
+  readHealth?(credentials: ChannelCredentials): Promise<AccountHealth>;
+  /** Only for a number whose health is `number_not_registered`. Rejects only if the failure is transient. */
+  registerNumber?(credentials: ChannelCredentials, pin: string): Promise<RegistrationResult>;
+  /** Resolves with whether the provider will post the history. Rejects only if the failure is transient. */
+  requestHistory?(credentials: ChannelCredentials): Promise<boolean>;
   /** Resolves with the provider's message id. */
   sendPart(credentials: ChannelCredentials, request: SendRequest): Promise<string>;
   markRead(credentials: ChannelCredentials, request: ReadRequest): Promise<void>;

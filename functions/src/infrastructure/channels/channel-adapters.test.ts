@@ -92,6 +92,7 @@ describe('sendPart', () => {
     [400, { code: 10, error_subcode: 2018278 }, 'window_closed'],
     [400, { code: 200, error_subcode: 1545041 }, 'customer_unreachable'],
     [400, { code: 131031 }, 'account_restricted'],
+    [400, { code: 133010 }, 'number_not_registered'],
     [400, { code: 100 }, 'rejected'],
     [503, undefined, 'provider_unavailable'],
     [504, undefined, 'outcome_unknown'],
@@ -124,9 +125,13 @@ describe('connect', () => {
   });
 
   it('sends the proof of appSecret and keeps the token out of its error', async () => {
-    const requests = mockEndpoint(`${GRAPH_URL}/me`, { error: { code: 190, message: 'Malformed token' } }, 400);
+    const requests = mockEndpoint(
+      `${GRAPH_URL}/10/subscribed_apps`,
+      { error: { code: 190, message: 'Malformed token' } },
+      400,
+    );
     await expect(adapters.messenger.connect(CREDENTIALS)).rejects.toMatchObject({
-      message: 'Graph API path=me returned status=400, code=190, subcode=undefined',
+      message: 'Graph API path=10/subscribed_apps returned status=400, code=190, subcode=undefined',
     });
     expect(new URL(requests[0].url).searchParams.get('appsecret_proof')).toBe(
       'e941110e3d2bfe82621f0e3e1434730d7305d106c5f68c87165d0b27a4611a4a',

@@ -16,6 +16,6 @@ export function createChannelAdapters(
   return {
     whatsapp: createWhatsAppAdapter(graph),
     messenger: createMessengerAdapter(graph),
-    instagram: createInstagramAdapter(createGraphClient(settings.INSTAGRAM_GRAPH_URL)),
+    instagram: createInstagramAdapter(createGraphClient(settings.INSTAGRAM_GRAPH_URL), graph),
   };
 }

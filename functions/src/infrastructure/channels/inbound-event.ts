@@ -1,4 +1,5 @@
 import type {
+  ChannelError,
   DeliveryFailureCode,
   LinkPreview,
   MessageContentType,
@@ -79,6 +80,27 @@ export interface ContactChangeEvent extends EventBase {
 }
 
 export type InboundEvent = MessageEvent | ReceiptEvent | WatermarkEvent | AmendmentEvent | ContactChangeEvent;
+
+/** An earlier chat or, without messages, an entry of the address book. */
+export interface HistoryThread {
+  contact: ChannelContact;
+  messages: MessageEvent[];
+}
+
+export interface HistoryChunk {
+  threads: HistoryThread[];
+  /** How much of the history the provider has posted. Chunks arrive in any order. */
+  percent?: number;
+  isDeclined?: boolean;
+}
+
+/** An error of all the channels of `accountId` has begun or, with `isResolved`, ended. */
+export interface AccountUpdate {
+  accountId: string;
+  error: ChannelError;
+  isResolved: boolean;
+  occurredAt: Date;
+}
 
 export const UNSUPPORTED_CONTENT: InboundContent = { contentType: 'unsupported', text: '' };
 

@@ -14,8 +14,11 @@ import { ChannelTile } from './channel-tile';
 const STATUS_BADGES: Record<ChannelStatus, { icon: IconName; tone: Tone }> = {
   connected: { icon: 'checkmark', tone: 'success' },
   awaiting_event: { icon: 'time-outline', tone: 'primary' },
+  payment_missing: { icon: 'card-outline', tone: 'warning' },
   disconnected: { icon: 'unlink-outline', tone: 'neutral' },
   token_expired: { icon: 'alert-circle-outline', tone: 'danger' },
+  access_revoked: { icon: 'alert-circle-outline', tone: 'danger' },
+  number_not_registered: { icon: 'alert-circle-outline', tone: 'danger' },
   account_restricted: { icon: 'alert-circle-outline', tone: 'danger' },
 };
 

@@ -1,4 +1,4 @@
-import type { Channel, WithId } from '@tafaddal/domain';
+import { hasProvider, type Channel, type WithId } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { Notice } from '@/components/ui/notice';
 import { QueryState } from '@/components/ui/query-state';
@@ -12,6 +12,7 @@ import { SetupStep } from './setup-step';
 export function ChannelSetupSteps({ channel }: { channel: WithId<Channel> }): ReactNode {
   const { t } = useTranslation('channels', { keyPrefix: 'setup' });
   const setupQuery = useOperationQuery('getChannelSetup', { channelId: channel.id });
+  const { kind, isFromLogin } = channel;
   return (
     <QueryState query={setupQuery}>
       {(setup) => (
@@ -21,8 +22,17 @@ export function ChannelSetupSteps({ channel }: { channel: WithId<Channel> }): Re
             <AssistantSwitch channel={channel} />
             <ConsentRequiredNotice />
           </SetupStep>
-          <AddressSteps kind={channel.kind} setup={setup} />
-          <SetupStep number={4} isLast title={t('testTitle')} description={t('testDescription')}>
+          {isFromLogin ? (
+            <SetupStep number={2} title={t('automationsTitle')} description={t('automationsDescription')} />
+          ) : (
+            <AddressSteps kind={kind} setup={setup} />
+          )}
+          <SetupStep
+            number={isFromLogin ? 3 : 4}
+            isLast
+            title={t('testTitle')}
+            description={t(hasProvider(kind) && !isFromLogin ? 'testWithoutRole' : 'testDescription')}
+          >
             {channel.firstEventAt ? (
               <Notice tone="success" message={t('eventReceived')} />
             ) : (

@@ -1,59 +1,31 @@
-import { CHANNEL_CAPABILITIES, hasProvider, type Channel, type ChannelKind, type WithId } from '@tafaddal/domain';
-import { OPERATIONS } from '@tafaddal/domain/schemas';
-import type { ReactNode } from 'react';
-import { useEditForm } from '@/components/form/edit-form.hook';
-import { FormSheet } from '@/components/form/form-sheet';
-import { FormTextField } from '@/components/form/form-text-field';
-import { Text } from '@/components/ui/text';
-import { useOperation } from '@/infrastructure/api/operation.hook';
+import { hasProvider } from '@tafaddal/domain';
+import { useState, type ReactNode } from 'react';
+import { QueryState } from '@/components/ui/query-state';
+import { Sheet } from '@/components/ui/sheet';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
-import { CredentialSteps } from './credential-steps';
+import { useMetaLoginKinds } from '../hooks/meta-login-kinds.hook';
+import { ChannelFormSheet, type ChannelFormSheetProps } from './channel-form-sheet';
+import { MetaLoginSheet } from './meta-login-sheet';
 
-const formSchema = OPERATIONS.connectChannel.input.omit({ projectId: true });
-
-interface ConnectChannelSheetProps {
-  kind: ChannelKind;
-  /** The channel to reconnect. */
-  channel?: WithId<Channel>;
-  onConnected?: (channelId: string) => void;
-  onClose: () => void;
-}
-
-export function ConnectChannelSheet({ kind, channel, onConnected, onClose }: ConnectChannelSheetProps): ReactNode {
+/** Offers Meta's login if the deployment has it for `kind`, and the form otherwise. */
+export function ConnectChannelSheet({
+  startsManually = false,
+  ...props
+}: ChannelFormSheetProps & { startsManually?: boolean }): ReactNode {
+  const { kind, channel, onClose } = props;
   const { t } = useTranslation(['channels', 'common']);
-  const kindName = t(`common:channelKinds.${kind}`);
-  const { mutateAsync: connectChannel } = useOperation('connectChannel');
-  const form = useEditForm({
-    schema: formSchema,
-    record: channel,
-    getValues: (record): { kind: ChannelKind; name: string } => ({
-      kind,
-      name: record?.name ?? kindName,
-      ...Object.fromEntries(CHANNEL_CAPABILITIES[kind].credentials.map((field) => [field, ''])),
-      ...(channel && hasProvider(kind) && { externalId: channel.externalId }),
-    }),
-    fields: { kind: null, name: { label: t('form.name') } },
-    onSubmit: async (input, { recordId }) => {
-      // Adding an account that the project once had reconnects its channel, so only an edit has a revision.
-      const expectedRevision = input.expectedRevision ?? undefined;
-      const setup = await connectChannel({ ...input, channelId: recordId, expectedRevision });
-      onConnected?.(setup.channelId);
-    },
-  });
+  const kindsQuery = useMetaLoginKinds();
+  const [isManual, setIsManual] = useState(startsManually);
+  const title = t(channel ? 'form.reconnectTitle' : 'add.connect', { kind: t(`common:channelKinds.${kind}`) });
 
-  return (
-    <FormSheet
-      form={form}
-      title={t(channel ? 'form.reconnectTitle' : 'add.connect', { kind: kindName })}
-      submitLabel={t(hasProvider(kind) ? 'form.submit' : 'form.createWebchat')}
-      onClose={onClose}
-    >
-      {hasProvider(kind) ? (
-        <CredentialSteps kind={kind} isReconnecting={channel !== undefined} />
-      ) : (
-        <Text color="textMuted">{t('form.webchatIntroduction')}</Text>
-      )}
-      <FormTextField name="name" label={t('form.name')} hint={t('form.nameHint')} />
-    </FormSheet>
+  if (isManual || !hasProvider(kind) || kindsQuery.data?.kinds.includes(kind) === false) {
+    return <ChannelFormSheet {...props} title={title} />;
+  }
+  return kindsQuery.data ? (
+    <MetaLoginSheet kind={kind} title={title} onSelectManual={() => setIsManual(true)} onClose={onClose} />
+  ) : (
+    <Sheet title={title} onClose={onClose} layout="fill">
+      <QueryState query={kindsQuery}>{() => null}</QueryState>
+    </Sheet>
   );
 }

@@ -18,6 +18,7 @@ export function CredentialSteps({
   const { t } = useTranslation('channels');
   return (
     <>
+      {!isReconnecting && <Notice tone="warning" message={t(`${kind}.manualWarning`)} />}
       <SetupStep number={1} title={t('form.appTitle')} description={isReconnecting ? undefined : t(`${kind}.app`)}>
         <ExternalLinkButton label={t('form.openDashboard')} url={META_DASHBOARD_URL} />
       </SetupStep>

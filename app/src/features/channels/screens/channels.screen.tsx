@@ -12,6 +12,8 @@ import { AddChannelSection } from '../components/add-channel-section';
 import { ChannelCard } from '../components/channel-card';
 import { ChannelSheet } from '../components/channel-sheet';
 import { ConnectChannelSheet } from '../components/connect-channel-sheet';
+import { MetaLoginResult } from '../components/meta-login-result';
+import { useMetaLoginKinds } from '../hooks/meta-login-kinds.hook';
 
 export function ChannelsScreen({ navigation, route }: StackScreenProps<'Channels'>): ReactNode {
   const { t } = useTranslation(['navigation', 'channels']);
@@ -19,10 +21,32 @@ export function ChannelsScreen({ navigation, route }: StackScreenProps<'Channels
   const [newChannelKind, setNewChannelKind] = useState<ChannelKind | null>(null);
   const [showsHidden, setShowsHidden] = useState(false);
   const selectedChannel = channelsQuery.data?.find(({ id }) => id === route.params?.channelId);
-  const selectChannel = (channelId?: string): void => navigation.setParams({ channelId });
+  const selectChannel = (channelId?: string): void => navigation.setParams({ channelId, loginResult: undefined });
+  const loginResult = route.params?.loginResult;
+  // Loads before a sheet needs it.
+  useMetaLoginKinds();
+  // On a phone the sheet that started the login is still open when its result arrives.
+  const [previousLoginResult, setPreviousLoginResult] = useState(loginResult);
+  if (loginResult !== previousLoginResult) {
+    setPreviousLoginResult(loginResult);
+    if (loginResult) setNewChannelKind(null);
+  }
+
+  function addChannel(kind: ChannelKind): void {
+    selectChannel();
+    setNewChannelKind(kind);
+  }
 
   return (
     <Screen header={<ScreenHeader title={t('titles.Channels')} onBack={navigation.goBack} />}>
+      {loginResult && (
+        <MetaLoginResult
+          key={loginResult}
+          result={loginResult}
+          onConnected={selectChannel}
+          onClose={() => selectChannel()}
+        />
+      )}
       <QueryState query={channelsQuery}>
         {(channels) => (
           <>
@@ -35,7 +59,7 @@ export function ChannelsScreen({ navigation, route }: StackScreenProps<'Channels
             {!showsHidden && channels.some(({ hidden }) => hidden) && (
               <Button variant="text" label={t('channels:hidden.show')} onPress={() => setShowsHidden(true)} />
             )}
-            <AddChannelSection isFirstChannel={channels.length === 0} onSelect={setNewChannelKind} />
+            <AddChannelSection isFirstChannel={channels.length === 0} onSelect={addChannel} />
           </>
         )}
       </QueryState>

@@ -7,7 +7,7 @@ export const channelsEn = {
     firstTitle: 'Connect your first channel',
     firstDescription: 'Choose where your customers write to you. Web chat is the quickest way to start.',
     connect: 'Connect {{kind}}',
-    whatsapp: 'Your number on the WhatsApp Business Platform',
+    whatsapp: 'Messages to your business number',
     instagram: 'Direct messages to your professional account',
     messenger: 'Messages to your Facebook Page',
     webchat: 'A chat link or a button on your site. No account needed.',
@@ -18,10 +18,16 @@ export const channelsEn = {
     disconnected: 'Disconnected',
     token_expired: 'Needs reconnecting',
     account_restricted: 'Restricted by Meta',
+    access_revoked: 'Unlinked at Meta',
+    number_not_registered: 'Number not activated',
+    payment_missing: 'Needs a payment method',
   },
   problem: {
     disconnected: 'No messages arrive or leave on this channel. Reconnect it to continue the same conversations.',
-    token_expired: 'Meta no longer accepts the access token, so replies are not delivered. Reconnect with a new token.',
+    token_expired: 'Meta no longer accepts this connection, so replies are not delivered. Reconnect to renew it.',
+    access_revoked:
+      'Someone removed the connection at Meta, or the business’s phone was changed or left unused for two weeks. Reconnect to continue the same conversations.',
+    number_not_registered: 'WhatsApp carries no messages for this number until you activate it with a 6-digit PIN.',
     account_restricted:
       'Meta is not delivering replies from this account. Check the account status and the payment method in Meta Business Suite. This notice clears after the next successful reply.',
   },
@@ -30,6 +36,46 @@ export const channelsEn = {
     on: 'Answers from your business info and FAQ, at any hour',
     off: 'New messages wait for your team',
     needsConsent: 'Off until the owner approves AI use',
+  },
+  login: {
+    start: 'Continue with Meta',
+    manual: 'Connect with your own Meta app',
+    signInTitle: 'Sign in on Meta’s page',
+    returnTitle: 'Come back here',
+    returnDescription: 'Meta brings you back with the channel connected. There is nothing to copy.',
+    resultTitle: 'Finish connecting',
+    pickTitle: 'Which one should we connect?',
+    pickDescription: 'You shared more than one. You can connect the others afterwards in the same way.',
+    failedTitle: 'Connecting did not finish',
+    failures: {
+      cancelled: 'You left Meta’s page before the last step. Start again whenever you like.',
+      expired: 'This attempt has expired or was already used. Start again.',
+      no_account: 'No number or account was shared. Start again, and choose one on Meta’s page.',
+      failed: 'Meta did not confirm the sign-in. Start again in a moment.',
+    },
+  },
+  history: {
+    importingTitle: 'Importing your contacts and chats: {{percent}}',
+    importing: 'Keep WhatsApp Business open on your phone until this finishes. New messages already arrive.',
+    completed: 'Your contacts and earlier chats are imported. The chats are in Conversations, under Closed.',
+    declined: 'You chose not to share earlier chats. They stay on your phone, and new messages arrive here.',
+    failed: 'WhatsApp did not send all of your earlier chats. They stay on your phone, and new messages arrive here.',
+  },
+  payment: {
+    message:
+      'Meta bills you directly for WhatsApp messages, and stops delivering them without a valid card. Add one in WhatsApp Manager.',
+    open: 'Open WhatsApp Manager',
+    check: 'Check again',
+    checked: 'The channel’s status is up to date',
+  },
+  registration: {
+    action: 'Activate the number',
+    submit: 'Activate',
+    description:
+      'If this number has two-step verification, enter its PIN. Otherwise choose a new PIN, and keep it safe.',
+    pin: '6-digit PIN',
+    pinHint: 'Meta allows 10 attempts in 3 days.',
+    invalidPin: 'Enter exactly 6 digits.',
   },
   form: {
     reconnectTitle: 'Reconnect {{kind}}',
@@ -50,6 +96,14 @@ export const channelsEn = {
     appSecret: 'App secret',
   },
   whatsapp: {
+    signIn: 'Use your Facebook account. Your customers do not see it, and we never see your password.',
+    chooseTitle: 'Choose your number',
+    choose:
+      'Choose to connect your WhatsApp Business app, and have that phone with you. You keep your number and the app, and can bring your contacts and 6 months of chats. A new number works too.',
+    loginNotice:
+      'In the WhatsApp Business app, broadcast lists stop working and linked devices must be linked again. Open the app at least every two weeks to stay connected.',
+    manualWarning:
+      'A number that is in use in WhatsApp or WhatsApp Business must first be deleted from that app. You lose its chats there, and cannot use the app with it. A new number avoids this.',
     externalId: 'Phone number ID',
     app: 'If you have none, create a Business app and add WhatsApp to it.',
     id: 'Both IDs are under WhatsApp › API Setup. The phone number ID is not the phone number itself.',
@@ -59,6 +113,12 @@ export const channelsEn = {
     webhook: 'Paste both values under WhatsApp › Configuration, then press Verify and save.',
   },
   instagram: {
+    signIn: 'Use the account that manages your business’s Instagram. We never see your password.',
+    chooseTitle: 'Choose your account',
+    choose: 'Select your Instagram account, and allow access to its messages.',
+    loginNotice: 'It must be a professional account. You can still reply in the Instagram app.',
+    manualWarning:
+      'Until Meta has reviewed your app, it may reach only people who have a role in it, and not your customers.',
     externalId: 'Instagram account ID',
     app: 'If you have none, create a Business app and add Instagram to it.',
     id: 'Add your account under Instagram › API setup with Instagram login. The ID is below its name.',
@@ -67,6 +127,12 @@ export const channelsEn = {
     webhook: 'Paste both values under Instagram › Configure webhooks, then press Verify and save.',
   },
   messenger: {
+    signIn: 'Use a Facebook account that manages your Page. We never see your password.',
+    chooseTitle: 'Choose your Page',
+    choose: 'Select your Page, and allow access to its messages.',
+    loginNotice: 'You can still reply in Meta Business Suite. Those replies appear here too.',
+    manualWarning:
+      'Until Meta has reviewed your app, replies reach only people who have a role in it, and not your customers. The review needs a verified business and a privacy policy.',
     externalId: 'Page ID',
     app: 'If you have none, create a Business app and add Messenger to it.',
     id: 'Add your Page under Messenger › Messenger API Settings. The ID is below its name.',
@@ -93,10 +159,14 @@ export const channelsEn = {
     embedTitle: 'Add it to your site',
     embedDescription: 'If you have a site, paste this line into its pages to show a chat button.',
     embedCode: 'Embed code',
+    automationsTitle: 'Turn off other automatic replies',
+    automationsDescription:
+      'Greeting and away messages in WhatsApp Business or Meta Business Suite keep running, so customers would get two replies.',
     testTitle: 'Send a test message',
     testDescription: 'Write to this channel as a customer would.',
+    testWithoutRole: 'Write from an account that has no role in your Meta app, and check that a reply reaches it.',
     awaitingEvent: 'Waiting for the first message…',
-    eventReceived: 'The first message arrived. The channel works.',
+    eventReceived: 'The first message arrived.',
     assistantTitle: 'Let the assistant answer?',
   },
   reconnect: 'Reconnect',
@@ -119,6 +189,13 @@ export const channelsEn = {
     channel_already_connected: 'This account is connected to another project. Disconnect it there first.',
     channel_disconnected: 'This channel is disconnected. Reconnect it in Settings.',
     channel_still_connected: 'This channel is connected. Disconnect it before hiding it.',
+    channel_pin_incorrect: 'This is not the number’s PIN. If you forgot it, change it in WhatsApp Manager.',
+    channel_registration_limited: 'Too many attempts. Meta allows another within 3 days.',
+    channel_registration_refused:
+      'Meta did not activate the number. Check in WhatsApp Manager that it is verified and no longer used in the WhatsApp app.',
+    meta_login_expired: 'This attempt has expired, or someone else started it. Start again from Channels.',
+    meta_login_refused: 'Meta did not give access to the messages. Start again, and allow everything it asks for.',
+    meta_login_unavailable: 'Signing in with Meta is not available for this channel.',
     channel_limit_reached: 'This project has reached its limit of channels.',
     channel_provider_unavailable: 'Meta is not responding. Try again in a moment.',
   } satisfies ErrorTranslations<typeof channelsErrors>,

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { isolateText, type Channel, type WithId } from '@tafaddal/domain';
+import { getChannelProblem, isolateText, needsReconnection, type Channel, type WithId } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { Notice } from '@/components/ui/notice';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
@@ -10,10 +10,10 @@ export function ChannelNotice({ channel }: { channel: WithId<Channel> }): ReactN
   const { t } = useTranslation('conversations', { keyPrefix: 'channelNotice' });
   const navigation = useNavigation();
   const canReconnect = useCanOpenRoute('Channels');
-  const cause = (channel.connected && channel.lastError) || 'disconnected';
+  const cause = getChannelProblem(channel) ?? 'disconnected';
   const message = t(cause, { name: isolateText(channel.name) });
   const action = {
-    label: t(cause === 'account_restricted' ? 'details' : 'reconnect'),
+    label: t(needsReconnection(cause) ? 'reconnect' : 'details'),
     onPress: () => navigation.navigate('Channels', { channelId: channel.id }),
   };
   return (

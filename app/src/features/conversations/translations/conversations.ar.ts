@@ -66,6 +66,8 @@ export const conversationsAr: ArabicTranslations<typeof conversationsEn> = {
   channelNotice: {
     token_expired: 'انتهت صلاحية ربط {{name}}، والردود لا تصل للعملاء.',
     account_restricted: 'قيّدت ميتا حساب {{name}}، والردود لا تصل للعملاء.',
+    access_revoked: 'أُلغي ربط {{name}} لدى ميتا، فلا تصل الرسائل ولا الردود.',
+    number_not_registered: 'رقم {{name}} غير مفعّل، فلا تصل الرسائل ولا الردود.',
     disconnected: 'قناة {{name}} مفصولة، فلا يمكن الرد هنا.',
     tellOwner: 'أبلغ المالك.',
     reconnect: 'إعادة الربط',
@@ -131,6 +133,7 @@ export const conversationsAr: ArabicTranslations<typeof conversationsEn> = {
     channel_disconnected: 'القناة مفصولة. أعد ربطها ثم أعد الإرسال.',
     customer_unreachable: 'هذا العميل لا يستقبل الرسائل حالياً.',
     account_restricted: 'قيّدت ميتا هذا الحساب. راجعه في Meta Business Suite.',
+    number_not_registered: 'رقم هذه القناة غير مفعّل بعد.',
     app_not_reviewed: 'لم تعتمد ميتا تطبيقك بعد، فلا يراسل إلا حسابات التجربة.',
     thread_owned_by_other_app: 'تطبيق آخر يتحكم في هذه المحادثة. غيّر توجيه المحادثات في إعدادات ميتا ثم أعد الإرسال.',
     rate_limited: 'أُرسلت رسائل كثيرة في وقت قصير. أعد الإرسال بعد دقائق.',

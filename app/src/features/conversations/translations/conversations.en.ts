@@ -66,6 +66,8 @@ export const conversationsEn = {
   channelNotice: {
     token_expired: 'The connection to {{name}} has expired, so replies are not delivered.',
     account_restricted: 'Meta has restricted {{name}}, so replies are not delivered.',
+    access_revoked: '{{name}} was unlinked at Meta, so no messages arrive or leave.',
+    number_not_registered: 'The number of {{name}} is not activated, so no messages arrive or leave.',
     disconnected: 'The channel {{name}} is disconnected, so you cannot reply here.',
     tellOwner: 'Let the owner know.',
     reconnect: 'Reconnect',
@@ -131,6 +133,7 @@ export const conversationsEn = {
     channel_disconnected: 'The channel is disconnected. Reconnect it, then retry.',
     customer_unreachable: 'This customer cannot receive messages at the moment.',
     account_restricted: 'Meta has restricted this account. Check it in Meta Business Suite.',
+    number_not_registered: 'This channel’s number is not activated yet.',
     app_not_reviewed: 'Meta has not approved your app yet, so it can write only to its testers.',
     thread_owned_by_other_app:
       'Another app controls this conversation. Change the conversation routing in your Meta settings, then retry.',

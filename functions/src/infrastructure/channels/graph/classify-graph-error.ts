@@ -4,7 +4,7 @@ type CodeTable = [DeliveryFailureCode, number[]][];
 
 // Messenger and Instagram reuse the codes 10, 100 and 200 for unrelated errors, so the subcode decides first.
 const SUBCODES: CodeTable = [
-  ['window_closed', [2018065, 2018278, 2534022]],
+  ['window_closed', [2018065, 2018276, 2018278, 2534022]],
   ['customer_unreachable', [1545041, 2018001, 2018108, 2534014]],
   ['account_restricted', [1893063, 2534029]],
   ['app_not_reviewed', [2018028]],
@@ -20,6 +20,7 @@ const CODES: CodeTable = [
   ['window_closed', [131047]],
   ['customer_unreachable', [551, 130472, 131026, 131049, 131050]],
   ['account_restricted', [368, 131031, 131042, 131048]],
+  ['number_not_registered', [133010]],
 ];
 
 function findFailureCode(table: CodeTable, code: number | undefined): DeliveryFailureCode | undefined {

@@ -29,9 +29,12 @@ interface GraphRequest<Result> {
   hasFile?: boolean;
 }
 
+/** An empty `accessToken` sends no `authorization` header. */
+type GraphCredentials = Pick<ChannelCredentials, 'accessToken' | 'isFromLogin'>;
+
 export interface GraphClient {
   origin: string;
-  request<Result>(credentials: ChannelCredentials, request: GraphRequest<Result>): Promise<Result>;
+  request<Result>(credentials: GraphCredentials, request: GraphRequest<Result>): Promise<Result>;
 }
 
 /** Omits Meta's own message, which may quote the token. */
@@ -46,11 +49,12 @@ function createResponseError(
   return new ProviderError(
     failureCode === 'outcome_unknown' ? noResponseCode : failureCode,
     `Graph API path=${path} returned status=${status}, code=${error?.code}, subcode=${error?.error_subcode}`,
+    error?.code,
   );
 }
 
 function createRequestInit(accessToken: string, body: GraphRequest<unknown>['body']): RequestInit {
-  const headers = { authorization: `Bearer ${accessToken}` };
+  const headers: Record<string, string> = accessToken ? { authorization: `Bearer ${accessToken}` } : {};
   if (!body) return { headers };
   if (body instanceof FormData) return { method: 'POST', headers, body };
   return { method: 'POST', headers: { ...headers, 'content-type': 'application/json' }, body: JSON.stringify(body) };
@@ -81,7 +85,10 @@ export function createGraphClient(baseUrl: string): GraphClient {
 }
 
 /** Meta refuses a request whose proof is not keyed by the secret of the token's app, which verifies `appSecret`. */
-export function createAppSecretProof({ accessToken, appSecret }: ChannelCredentials): string {
+export function createAppSecretProof({
+  accessToken,
+  appSecret,
+}: Pick<ChannelCredentials, 'accessToken' | 'appSecret'>): string {
   return createHmac('sha256', appSecret).update(accessToken).digest('hex');
 }
 

@@ -2,7 +2,8 @@ import { WEBHOOK_FIELDS } from '@tafaddal/domain';
 import * as z from 'zod';
 import type { ChannelAdapter } from '../channel-adapter';
 import { createAppSecretProof, createUploadForm, type GraphClient } from '../graph/graph-client';
-import { externalIdSchema, joinTexts, labelSchema } from '../graph/webhook-fields';
+import { joinTexts, labelSchema } from '../graph/webhook-fields';
+import { catchRefusal, ProviderError } from '../provider-error';
 import { createMessengerPlatformMethods, subscribeAccount } from './messenger-platform';
 
 export function createMessengerAdapter(graph: GraphClient): ChannelAdapter {
@@ -22,13 +23,17 @@ export function createMessengerAdapter(graph: GraphClient): ChannelAdapter {
     webhookObject: 'page',
 
     async connect(credentials) {
-      const page = await graph.request(credentials, {
-        path: 'me',
-        query: { fields: 'id,name', appsecret_proof: createAppSecretProof(credentials) },
-        responseSchema: z.object({ id: externalIdSchema.optional(), name: labelSchema }),
-      });
-      await subscribeAccount(graph, credentials, { tokenOwnerId: page.id, fields: WEBHOOK_FIELDS.messenger });
-      return { accountName: page.name || null };
+      const proof = { appsecret_proof: createAppSecretProof(credentials) };
+      await subscribeAccount(graph, credentials, WEBHOOK_FIELDS.messenger, proof);
+      // Reading a Page needs `pages_read_engagement`, which messaging does not.
+      const page = await graph
+        .request(credentials, {
+          path: 'me',
+          query: { fields: 'name', ...proof },
+          responseSchema: z.object({ name: labelSchema }),
+        })
+        .catch(catchRefusal);
+      return { accountName: page instanceof ProviderError ? null : page.name || null };
     },
 
     async fetchProfileName(credentials, customerExternalId) {

@@ -22,18 +22,16 @@ async function createContent(
   return { attachment: { type, payload: await options.createAttachmentPayload(credentials, part.file, type) } };
 }
 
-/** `tokenOwnerId` comes from `/me`: any token can read a public Page, so reading the Page would prove nothing. */
+/** Meta accepts this only with a token for the account, so it also proves ownership. */
 export async function subscribeAccount(
   graph: GraphClient,
   credentials: ChannelCredentials,
-  { tokenOwnerId, fields }: { tokenOwnerId: string | undefined; fields: string[] },
+  fields: string[],
+  query?: Record<string, string>,
 ): Promise<void> {
-  const { externalId } = credentials;
-  if (tokenOwnerId !== externalId) {
-    throw new ProviderError('rejected', `accessToken belongs to id=${tokenOwnerId}, not to externalId=${externalId}`);
-  }
   await graph.request(credentials, {
-    path: `${externalId}/subscribed_apps`,
+    path: `${credentials.externalId}/subscribed_apps`,
+    query,
     body: { subscribed_fields: fields.join(',') },
     responseSchema: z.unknown(),
   });

@@ -21,7 +21,7 @@ const DELIVERY_STATES = {
   failed: 'failed',
 } as const;
 
-const optionalIdSchema = externalIdSchema.optional().catch(undefined);
+export const optionalIdSchema = externalIdSchema.optional().catch(undefined);
 const timestampSchema = createTimestampSchema(SECOND_MS);
 
 const profileSchema = z.object({
@@ -30,7 +30,7 @@ const profileSchema = z.object({
   profile: createOptionalSchema({ name: labelSchema, username: labelSchema }),
 });
 
-const messageSchema = z.looseObject({
+export const messageSchema = z.looseObject({
   id: externalIdSchema,
   timestamp: timestampSchema,
   from: optionalIdSchema,
@@ -58,14 +58,16 @@ const statusSchema = z.object({
 });
 
 const valueSchema = z.looseObject({
-  metadata: z.object({ phone_number_id: externalIdSchema }),
+  metadata: z.object({ phone_number_id: externalIdSchema, display_phone_number: labelSchema }),
   contacts: createListSchema(profileSchema),
 });
+
+export type ChangeValue = z.infer<typeof valueSchema>;
 
 const changeSchema = z.looseObject({ field: z.string() });
 const entrySchema = z.looseObject({});
 
-interface ParseContext {
+export interface ParseContext {
   namesById: Map<string | undefined, string>;
   receivedAt: Date;
   reportIssue?: ReportIssue;
@@ -80,7 +82,7 @@ function indexNames(profiles: z.infer<typeof profileSchema>[]): ParseContext['na
   return namesById;
 }
 
-function createContact({ namesById }: ParseContext, userId?: string, phoneId?: string): ChannelContact | null {
+export function createContact({ namesById }: ParseContext, userId?: string, phoneId?: string): ChannelContact | null {
   const phoneDigits = phoneId?.match(/^\+?(\d{5,15})$/)?.[1];
   const externalId = userId ?? phoneDigits;
   if (!externalId) return null;
@@ -103,7 +105,7 @@ function reportMissingField({ reportIssue }: ParseContext, fieldPath: string): u
   reportIssue?.(`${fieldPath}: missing`);
 }
 
-function parseMessage(
+export function parseMessage(
   context: ParseContext,
   message: z.infer<typeof messageSchema>,
   type: MessageEvent['type'],
@@ -158,12 +160,16 @@ function parseStatus(context: ParseContext, status: z.infer<typeof statusSchema>
   };
 }
 
-export function parseWhatsAppEntry(entry: unknown, receivedAt: Date, reportIssue?: ReportIssue): WebhookEntry[] {
+export function parseChangeValues(entry: unknown, fields: string[], reportIssue?: ReportIssue): ChangeValue[] {
   const values = parseList(entrySchema, [entry], 'entry', reportIssue)
     .flatMap(({ changes }) => parseList(changeSchema, changes, 'changes', reportIssue))
-    .filter(({ field }) => field === 'messages' || field === 'smb_message_echoes')
+    .filter(({ field }) => fields.includes(field))
     .map(({ value }) => value);
-  return parseList(valueSchema, values, 'value', reportIssue).map((value) => {
+  return parseList(valueSchema, values, 'value', reportIssue);
+}
+
+export function parseWhatsAppEntry(entry: unknown, receivedAt: Date, reportIssue?: ReportIssue): WebhookEntry[] {
+  return parseChangeValues(entry, ['messages', 'smb_message_echoes'], reportIssue).map((value) => {
     const context = { namesById: indexNames(value.contacts), receivedAt, reportIssue };
     const parseField = <Item>(itemSchema: z.ZodType<Item>, fieldName: string): Item[] =>
       parseList(itemSchema, value[fieldName], fieldName, reportIssue);

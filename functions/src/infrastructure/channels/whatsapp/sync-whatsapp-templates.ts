@@ -4,7 +4,7 @@ import * as z from 'zod';
 import type { ChannelCredentials } from '../channel-adapter';
 import type { GraphClient } from '../graph/graph-client';
 import { ProviderError } from '../provider-error';
-import { listEdge } from './whatsapp-account';
+import { listEdge } from '../graph/list-edge';
 
 /** By default Meta retries for 30 days, and so could deliver an outdated message, or a reminder at night. */
 const TIME_TO_LIVE_MS = 2 * HOUR_MS;

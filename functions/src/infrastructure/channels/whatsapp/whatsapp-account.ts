@@ -1,11 +1,11 @@
 import { NOTICE_TEMPLATE_PREFIX, type MessageTemplate } from '@tafaddal/domain';
 import * as z from 'zod';
 import type { ChannelCredentials } from '../channel-adapter';
-import { createAppSecretProof, type GraphClient } from '../graph/graph-client';
-import { createListSchema, createOptionalSchema, externalIdSchema, labelSchema } from '../graph/webhook-fields';
+import type { GraphClient } from '../graph/graph-client';
+import { listEdge } from '../graph/list-edge';
+import { externalIdSchema, labelSchema } from '../graph/webhook-fields';
 import { ProviderError } from '../provider-error';
 
-const MAX_PAGE_COUNT = 10;
 const POSITIONAL_PLACEHOLDER = /\{\{\d+\}\}/g;
 
 const templateSchema = z.object({
@@ -14,27 +14,6 @@ const templateSchema = z.object({
   status: z.literal('APPROVED'),
   components: z.array(z.looseObject({ type: z.string(), format: z.string().optional(), text: z.string().optional() })),
 });
-
-export async function listEdge<Item>(
-  graph: GraphClient,
-  credentials: ChannelCredentials,
-  edge: string,
-  itemSchema: z.ZodType<Item>,
-): Promise<Item[]> {
-  const responseSchema = z.object({
-    data: createListSchema(itemSchema),
-    paging: createOptionalSchema({ next: z.string(), cursors: z.object({ after: z.string() }) }),
-  });
-  const query: Record<string, string> = { limit: '100', appsecret_proof: createAppSecretProof(credentials) };
-  const items: Item[] = [];
-  for (let pageIndex = 0; pageIndex < MAX_PAGE_COUNT; pageIndex++) {
-    const page = await graph.request(credentials, { path: `${credentials.accountId}/${edge}`, query, responseSchema });
-    items.push(...page.data);
-    if (!page.paging) break;
-    query.after = page.paging.cursors.after;
-  }
-  return items;
-}
 
 export async function connectWhatsAppNumber(
   graph: GraphClient,

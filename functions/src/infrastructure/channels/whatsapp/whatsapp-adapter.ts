@@ -3,10 +3,13 @@ import * as z from 'zod';
 import type { ChannelAdapter, ChannelCredentials, MessagePart } from '../channel-adapter';
 import { downloadFile } from '../graph/download-file';
 import { createUploadForm, type GraphClient } from '../graph/graph-client';
-import { ProviderError } from '../provider-error';
+import { catchRefusal } from '../provider-error';
+import { parseAccountUpdates } from './parse-account-updates';
 import { parseWhatsAppEntry } from './parse-whatsapp-entry';
+import { parseWhatsAppHistory } from './parse-whatsapp-history';
 import { syncWhatsAppTemplates } from './sync-whatsapp-templates';
 import { connectWhatsAppNumber, listWhatsAppTemplates } from './whatsapp-account';
+import { createWhatsAppNumberMethods } from './whatsapp-number';
 
 const createdObjectSchema = z.object({ id: z.string() });
 
@@ -49,8 +52,13 @@ function assertChecksum(bytes: Buffer, sha256: string): void {
 
 export function createWhatsAppAdapter(graph: GraphClient): ChannelAdapter {
   return {
+    ...createWhatsAppNumberMethods(graph),
     webhookObject: 'whatsapp_business_account',
-    parseWebhookEntry: parseWhatsAppEntry,
+    parseAccountUpdates,
+    parseWebhookEntry: (...parameters) => [
+      ...parseWhatsAppEntry(...parameters),
+      ...parseWhatsAppHistory(...parameters),
+    ],
     connect: (credentials) => connectWhatsAppNumber(graph, credentials),
     listTemplates: (credentials) => listWhatsAppTemplates(graph, credentials),
     syncTemplates: (credentials, templatesByName) => syncWhatsAppTemplates(graph, credentials, templatesByName),
@@ -92,8 +100,7 @@ export function createWhatsAppAdapter(graph: GraphClient): ChannelAdapter {
         if (download.state === 'stored' && sha256) assertChecksum(download.bytes, sha256);
         return download;
       } catch (error) {
-        if (!(error instanceof ProviderError) || error.isRetryable) throw error;
-        return { state: error.failureCode === 'token_expired' ? 'token_expired' : 'unavailable' };
+        return { state: catchRefusal(error).failureCode === 'token_expired' ? 'token_expired' : 'unavailable' };
       }
     },
   };

@@ -1,3 +1,4 @@
+import { getChannelProblem } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { StorageNotice } from '@/features/attachments/components/storage-notice';
 import { ConsentNotice } from '@/features/consent/components/consent-notice';
@@ -7,7 +8,9 @@ import { RefusedSendNotice } from '../refused-send-notice';
 
 export function InboxNotices(): ReactNode {
   const { data: channels = [] } = useInboxChannels();
-  const failingChannels = channels.filter((channel) => channel.connected && channel.lastError);
+  const failingChannels = channels.filter(
+    (channel) => !channel.hidden && channel.lastError && getChannelProblem(channel) !== 'disconnected',
+  );
   return (
     <>
       <RefusedSendNotice />

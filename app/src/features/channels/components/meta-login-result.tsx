@@ -1,0 +1,77 @@
+import { META_LOGIN_FAILURES, type MetaAccountOption } from '@tafaddal/domain';
+import { useEffect, useState, type ReactNode } from 'react';
+import { EmptyState } from '@/components/ui/empty-state';
+import { ListRow } from '@/components/ui/list-row';
+import { LoadingState } from '@/components/ui/loading-state';
+import { Notice } from '@/components/ui/notice';
+import { RowGroup } from '@/components/ui/row-group';
+import { Section } from '@/components/ui/section';
+import { Sheet } from '@/components/ui/sheet';
+import { useOperation } from '@/infrastructure/api/operation.hook';
+import { isolateLtr } from '@/infrastructure/i18n/direction';
+import { getErrorMessage } from '@/infrastructure/i18n/error-message';
+import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+
+interface MetaLoginResultProps {
+  /** A `MetaLoginFailure` or a ticket. */
+  result: string;
+  onConnected: (channelId: string) => void;
+  onClose: () => void;
+}
+
+function CompleteLoginSheet({ result: ticket, onConnected, onClose }: MetaLoginResultProps): ReactNode {
+  const { t } = useTranslation(['channels', 'common']);
+  const [accounts, setAccounts] = useState<MetaAccountOption[]>();
+  const { mutate, isPending, error } = useOperation('completeMetaLogin', {
+    onSuccess: (outcome) => (outcome.channelId ? onConnected(outcome.channelId) : setAccounts(outcome.accounts)),
+  });
+  useEffect(() => mutate({ ticket }), [mutate, ticket]);
+
+  const isExpired = error?.reason === 'meta_login_expired';
+  if (accounts && !isPending && !isExpired) {
+    return (
+      <Sheet title={t('login.resultTitle')} onClose={onClose}>
+        {error && <Notice tone="danger" message={getErrorMessage(error)} />}
+        <Section title={t('login.pickTitle')} description={t('login.pickDescription')}>
+          <RowGroup>
+            {accounts.map(({ externalId, name, phone }) => (
+              <ListRow
+                key={externalId}
+                title={name}
+                subtitle={phone ? isolateLtr(phone) : undefined}
+                hasChevron
+                onPress={() => mutate({ ticket, externalId })}
+              />
+            ))}
+          </RowGroup>
+        </Section>
+      </Sheet>
+    );
+  }
+  const action = isExpired
+    ? { label: t('common:actions.close'), onPress: onClose }
+    : { label: t('common:actions.retry'), onPress: () => mutate({ ticket }) };
+  return (
+    <Sheet title={t('login.resultTitle')} onClose={onClose} layout="fill">
+      {error ? (
+        <EmptyState
+          icon="alert-circle-outline"
+          tone="danger"
+          title={t('login.failedTitle')}
+          message={getErrorMessage(error)}
+          action={action}
+        />
+      ) : (
+        <LoadingState />
+      )}
+    </Sheet>
+  );
+}
+
+export function MetaLoginResult(props: MetaLoginResultProps): ReactNode {
+  const { t } = useTranslation('channels', { keyPrefix: 'login' });
+  const failure = META_LOGIN_FAILURES.find((candidate) => candidate === props.result);
+  if (!failure) return <CompleteLoginSheet {...props} />;
+  const tone = failure === 'cancelled' ? 'neutral' : 'warning';
+  return <Notice tone={tone} title={t('failedTitle')} message={t(`failures.${failure}`)} onDismiss={props.onClose} />;
+}
