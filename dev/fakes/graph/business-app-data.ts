@@ -60,13 +60,14 @@ export function createSyncWebhooks(store: GraphStore, account: MetaAccount, sync
       fields: { id: `wamid.${account.externalId}.${chatIndex}.${index}` },
     })),
   }));
-  if (syncType === 'smb_app_state_sync')
+  if (syncType === 'smb_app_state_sync') {
     return [
       createContactsWebhook(
         account,
         chats.map(({ customer }) => customer),
       ),
     ];
+  }
   if (store.getAccountState(account).declinesHistory) {
     const history = [{ errors: [{ code: 2593109 }] }];
     return [signWebhook(createWhatsAppPayload(account, 'history', { history }), account.appSecret)];

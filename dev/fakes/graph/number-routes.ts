@@ -37,8 +37,9 @@ export function createNumberRoutes(
     .post('/:ownerId/register', (request, response) => {
       const state = store.getAccountState(authenticateRequest(store, request));
       const { pin } = registrationSchema.parse(request.body);
-      if (state.isOnBusinessApp)
+      if (state.isOnBusinessApp) {
         throw new GraphError(INVALID_PARAMETER, 'Register endpoint is not available for SMB businesses');
+      }
       state.registrationAttemptCount = (state.registrationAttemptCount ?? 0) + 1;
       if (state.registrationAttemptCount > MAX_REGISTRATION_ATTEMPT_COUNT) {
         throw new GraphError({ code: 133016 }, 'Too many registration attempts');

@@ -1,5 +1,6 @@
 import { DAY_MS } from '@tafaddal/domain';
 import { Router } from 'express';
+import * as z from 'zod';
 import { authenticateRequest, createUnknownObjectError } from './authenticate';
 import { GraphError } from './graph-error';
 import { createMessageId, type GraphStore, type MediaFile, type MetaAccount, type SentMessage } from './graph-store';
@@ -10,6 +11,8 @@ import { applyFault, applyRefusal, type ScriptedGraphResponse } from './scripted
 
 const WHATSAPP_WINDOW_CLOSED_CODE = 131047;
 const WINDOW_CLOSED_ERRORS = { messenger: { code: 10, subcode: 2018278 }, instagram: { code: 10, subcode: 2534022 } };
+
+const humanAgentSchema = z.object({ messaging_type: z.literal('MESSAGE_TAG'), tag: z.literal('HUMAN_AGENT') });
 
 interface SendRouteOptions {
   store: GraphStore;
@@ -56,9 +59,16 @@ function assertMessagingAccount(account: MetaAccount, { type }: SentMessage, acc
 }
 
 /** Messenger and Instagram refuse a late send. WhatsApp accepts it and then reports the returned error code. */
-function checkReplyWindow(store: GraphStore, { kind, type, customerId, sentAt }: SentMessage): number | undefined {
+function checkReplyWindow(store: GraphStore, message: SentMessage): number | undefined {
+  const { kind, type, accountId, customerId, sentAt, body } = message;
+  const isHumanAgent = humanAgentSchema.safeParse(body).success;
+  if (isHumanAgent && !store.getAccountState({ externalId: accountId }).hasHumanAgentApproval) {
+    const errorCode = kind === 'instagram' ? { code: 10 } : { code: 100, subcode: 2018276 };
+    throw new GraphError(errorCode, "To use 'Human Agent', the app must be reviewed and approved");
+  }
+  const windowMs = isHumanAgent ? 7 * DAY_MS : DAY_MS;
   const { lastMessageAt } = store.getCustomer(customerId);
-  if (type === 'template' || lastMessageAt === null || sentAt - lastMessageAt < DAY_MS) return undefined;
+  if (type === 'template' || lastMessageAt === null || sentAt - lastMessageAt < windowMs) return undefined;
   if (kind === 'whatsapp') return WHATSAPP_WINDOW_CLOSED_CODE;
   throw new GraphError(WINDOW_CLOSED_ERRORS[kind], 'This message is sent outside of the allowed window');
 }

@@ -1,6 +1,6 @@
 import type { ResponseEvent } from '../analytics/analytics-event';
 import { CHANNEL_CAPABILITIES } from '../channels/capabilities';
-import type { ChannelKind } from '../channels/channel';
+import type { Channel, ChannelKind } from '../channels/channel';
 import type { HandoverReason } from './handover-reason';
 import type { MessageContentType, MessageSender } from './message';
 
@@ -137,19 +137,28 @@ export interface Conversation extends ConversationState {
 
 type ReplyWindowFields = Pick<Conversation, 'channelKind' | 'lastCustomerMessageAt'>;
 
+/** Given only for a message that a person writes, because no other may use the human agent window. */
+type StaffChannel = Pick<Channel, 'hasHumanAgentApproval'> | null;
+
+export function getReplyWindowMs(kind: ChannelKind, staffChannel?: StaffChannel): number | null {
+  const { replyWindowMs, humanAgentWindowMs = replyWindowMs } = CHANNEL_CAPABILITIES[kind];
+  return staffChannel?.hasHumanAgentApproval ? humanAgentWindowMs : replyWindowMs;
+}
+
 /** 0 once the window has closed, and Infinity on a channel without one. */
 export function getRemainingReplyWindowMs(
   { channelKind, lastCustomerMessageAt }: ReplyWindowFields,
   now: Date,
+  staffChannel?: StaffChannel,
 ): number {
-  const { replyWindowMs } = CHANNEL_CAPABILITIES[channelKind];
+  const replyWindowMs = getReplyWindowMs(channelKind, staffChannel);
   if (replyWindowMs === null) return Infinity;
   return lastCustomerMessageAt ? Math.max(0, lastCustomerMessageAt.getTime() + replyWindowMs - now.getTime()) : 0;
 }
 
 /** Whether the channel delivers a free-form message at `now`. */
-export function isReplyWindowOpen(conversation: ReplyWindowFields, now: Date): boolean {
-  return getRemainingReplyWindowMs(conversation, now) > 0;
+export function isReplyWindowOpen(conversation: ReplyWindowFields, now: Date, staffChannel?: StaffChannel): boolean {
+  return getRemainingReplyWindowMs(conversation, now, staffChannel) > 0;
 }
 
 /** False for a conversation that the business started with a number other than the customer's `phone`. */

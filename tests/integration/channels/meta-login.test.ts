@@ -66,6 +66,14 @@ describe('connecting', () => {
     },
   );
 
+  it('submits the notice templates of a WhatsApp number', async () => {
+    const account = graphApi.createAccount('whatsapp');
+    await connectWithLogin(server, await createTestProject(server), account);
+    const templatesUrl = `${server.dependencies.settings.META_GRAPH_URL}/${account.businessAccountId}/message_templates`;
+    const response = await fetch(templatesUrl, { headers: { authorization: `Bearer ${account.accessToken}` } });
+    expect((await response.json()).data.map(({ name }) => name)).toContain('tafaddal_order_ready');
+  });
+
   it('asks for the PIN of a number that already has one', async () => {
     const account = graphApi.createAccount('whatsapp', {}, { isUnregistered: true, pin: '123456' });
     const { readChannel } = await connectWithLogin(server, await createTestProject(server), account);

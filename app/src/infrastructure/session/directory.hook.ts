@@ -18,6 +18,10 @@ export function useChannels(): LiveResult<WithId<Channel>[]> {
   return useLiveQuery(getChannelsQuery(useProjectScope()));
 }
 
+export function useChannel(channelId: string): WithId<Channel> | undefined {
+  return useChannels().data?.find(({ id }) => id === channelId);
+}
+
 /** The channels whose conversations the member may read. */
 export function useInboxChannels(): LiveResult<WithId<Channel>[]> {
   const member = useMember();

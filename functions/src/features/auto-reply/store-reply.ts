@@ -1,9 +1,12 @@
 import {
   canDeliverAssistantMessage,
+  CHANNEL_CAPABILITIES,
   getCurrentTopic,
   getInactiveAssistantReason,
+  getRemainingReplyWindowMs,
   LIMITS,
   type AssistantTurn,
+  type Channel,
   type Conversation,
   type ConversationEvent,
 } from '@tafaddal/domain';
@@ -35,7 +38,7 @@ function restrictToDraft({ draft, handoverReason }: ReplyPlan): ReplyPlan {
 
 /** Ends the turn, and returns the updated conversation. */
 async function applyPlan(
-  context: ProjectTransaction,
+  context: ProjectTransaction & { channel: Channel },
   conversation: Stored<Conversation>,
   fullPlan: ReplyPlan,
   { request, ...turn }: AssistantTurn & Pick<CustomerReply<ReplyPlan>, 'request' | 'lastSequence'>,
@@ -49,7 +52,12 @@ async function applyPlan(
   // A member may have saved or dismissed the draft that the model was revising.
   const isDraftClosed = fullPlan.revisesDraft && !conversation.draftId;
   const draftFields = plan.draft && !isDraftClosed && (await storeRecordDraft(context, conversation, plan.draft, turn));
-  const { message, handoverReason, answerHash } = composeReply(plan, data, { previousAnswerHash, waiting });
+  // A template reaches the customer at any time.
+  const replyWindowMs = CHANNEL_CAPABILITIES[conversation.channelKind].hasTemplates
+    ? Infinity
+    : getRemainingReplyWindowMs(conversation, context.now, context.channel);
+  const history = { previousAnswerHash, waiting, replyWindowMs };
+  const { message, handoverReason, answerHash } = composeReply(plan, data, history);
   const event: ConversationEvent = handoverReason
     ? { type: 'handover', reason: handoverReason }
     : { type: 'assistant_answer', answeredSequence: inboundSequence };
@@ -92,10 +100,10 @@ export function storeReply(
     const pendingTurn = await readPendingTurn(turn, transaction, now);
     // A person has the conversation, or another run has answered it.
     if (pendingTurn?.conversation.statusVersion !== authorization.statusVersion) return discardDraft(null);
-    const { project, conversation, assistantTurn } = pendingTurn;
+    const { project, channel, conversation, assistantTurn } = pendingTurn;
     if (assistantTurn.firstSequence > lastSequence) return discardDraft(null);
 
-    const context = { transaction, project, now };
+    const context = { transaction, project, channel, now };
     if (!canDeliverAssistantMessage(authorization, pendingTurn, disclosureId)) {
       const reason = getInactiveAssistantReason(project, disclosureId);
       applyConversationEvent(context, conversation, { type: 'handover', reason }, { assistantTurn: null });

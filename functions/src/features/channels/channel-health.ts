@@ -20,8 +20,9 @@ import { throwOperationError } from './throw-operation-error';
 
 async function readHealthFields({ adapter, credentials }: ProviderConnection): Promise<Partial<Channel>> {
   const health = await adapter.readHealth?.(credentials).catch(catchRefusal);
-  if (health instanceof ProviderError)
+  if (health instanceof ProviderError) {
     return health.failureCode === 'token_expired' ? { lastError: 'token_expired' } : {};
+  }
   return health ? { lastError: health.error, lacksPaymentMethod: health.lacksPaymentMethod } : {};
 }
 
@@ -43,8 +44,9 @@ async function refreshChannel(dependencies: Dependencies, channel: Stored<Channe
     const currentConnection = currentChannel && (await readProviderConnection(dependencies, currentChannel));
     // The channel may have failed, or been reconnected, during the request.
     if (currentChannel?.lastError !== channel.lastError) return;
-    if (currentConnection?.credentials.accessToken === connection.credentials.accessToken)
+    if (currentConnection?.credentials.accessToken === connection.credentials.accessToken) {
       transaction.update(channel.ref, fields);
+    }
   });
 }
 

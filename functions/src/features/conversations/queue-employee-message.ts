@@ -2,7 +2,6 @@ import {
   CHANNEL_CAPABILITIES,
   getMediaType,
   hasUnansweredMessage,
-  isReplyWindowOpen,
   OperationError,
   type Conversation,
   type DeliveryState,
@@ -16,6 +15,7 @@ import { readDocument, requireDocument, type Stored } from '@server/infrastructu
 import { getDocumentRef } from '@server/infrastructure/firestore/references';
 import type { MemberTransaction } from '@server/infrastructure/operations/context';
 import type { Settings } from '@server/infrastructure/settings';
+import { canStaffReply } from '@server/shared/can-staff-reply';
 import { assertConversationAccess } from '@server/shared/require-conversation';
 import { queueOutgoingMessage } from './outbox/queue-outgoing-message';
 import { resolveDeliveryFailures } from './outbox/resolve-delivery-failures';
@@ -84,20 +84,20 @@ function getRetryContent(message: Message): MessageContent {
 }
 
 /** An attachment was checked against the channel when it was uploaded. */
-function assertChannelAcceptsContent(
+async function assertChannelAcceptsContent(
   conversation: Stored<Conversation>,
   { template }: MessageContent,
   now: Date,
-): void {
+): Promise<void> {
   const { channelKind, lastCustomerMessageAt } = conversation;
-  const { hasTemplates, replyWindowMs } = CHANNEL_CAPABILITIES[channelKind];
+  const { hasTemplates } = CHANNEL_CAPABILITIES[channelKind];
   if (template && !hasTemplates) {
     throw new OperationError('invalid_input', `template=${template.name} cannot be sent on channelKind=${channelKind}`);
   }
-  if (!template && !isReplyWindowOpen(conversation, now)) {
+  if (!template && !(await canStaffReply(conversation, now))) {
     throw new OperationError(
       'reply_window_closed',
-      `lastCustomerMessageAt=${lastCustomerMessageAt?.toISOString()} is not within replyWindowMs=${replyWindowMs}`,
+      `lastCustomerMessageAt=${lastCustomerMessageAt?.toISOString()} is outside the reply window of channelKind=${channelKind}`,
     );
   }
 }
@@ -135,7 +135,7 @@ export async function queueEmployeeMessage(
   const firstUnseenAt = await readFirstUnseenAt(conversation, lastSeenSequence);
   const quote = await readQuote(conversation, input.quotedMessageId);
   const content = storedMessage ? getRetryContent(storedMessage) : await createContent(context, input);
-  assertChannelAcceptsContent(conversation, content, now);
+  await assertChannelAcceptsContent(conversation, content, now);
   resolveDeliveryFailures(transaction, conversation, [messageId]);
   const isMarkedRead = conversation.lastSenderUserId !== null && !hasUnansweredMessage(conversation);
   const readSequence = isMarkedRead ? undefined : lastSeenSequence;

@@ -25,8 +25,9 @@ async function isKnownVerifyToken({ db, settings }: Dependencies, verifyToken: s
 
 async function answerHandshake(dependencies: Dependencies, request: Request, response: Response): Promise<void> {
   const { data: query } = handshakeSchema.safeParse(request.query);
-  if (!query || !(await isKnownVerifyToken(dependencies, query['hub.verify_token'])))
+  if (!query || !(await isKnownVerifyToken(dependencies, query['hub.verify_token']))) {
     return void response.sendStatus(403);
+  }
   response.type('text/plain').set('x-content-type-options', 'nosniff').send(query['hub.challenge']);
 }
 

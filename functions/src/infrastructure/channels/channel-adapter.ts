@@ -1,4 +1,11 @@
-import type { ChannelError, MessageTemplate, NoticeTemplate, OutgoingMediaType, TemplateStatus, TemplateUse } from '@tafaddal/domain';
+import type {
+  ChannelError,
+  MessageTemplate,
+  NoticeTemplate,
+  OutgoingMediaType,
+  TemplateStatus,
+  TemplateUse,
+} from '@tafaddal/domain';
 import type { AccountUpdate, HistoryChunk, InboundEvent } from './inbound-event';
 
 export interface ChannelCredentials {
@@ -51,6 +58,8 @@ interface SendRequest {
   messageId?: string;
   /** Set on a message's first part. */
   quotedExternalId?: string;
+  /** Whether this is a person's reply after the ordinary reply window. */
+  isHumanAgent?: boolean;
 }
 
 interface ReadRequest {

@@ -1,4 +1,11 @@
-import { CHANNEL_CAPABILITIES, getChannelProblem, hasProvider, needsReconnection, type Channel, type WithId } from '@tafaddal/domain';
+import {
+  CHANNEL_CAPABILITIES,
+  getChannelProblem,
+  hasProvider,
+  needsReconnection,
+  type Channel,
+  type WithId,
+} from '@tafaddal/domain';
 import { useState, type ReactNode } from 'react';
 import { Button, type ButtonAction } from '@/components/ui/button';
 import { Divider } from '@/components/ui/divider';

@@ -233,6 +233,7 @@ export const conversationsAr: ArabicTranslations<typeof conversationsEn> = {
     },
     microphoneUnavailable: 'الميكروفون غير متاح. اسمح باستخدامه من إعدادات جهازك، ثم حاول من جديد.',
     tooLong: 'الرسالة طويلة (عدد الأحرف {{length}} والحد {{limit}}). أرسلها على أجزاء.',
+    extendedWindowClosed: 'انتهت مهلة الرد (7 أيام)',
     windowClosed: 'انتهت مهلة الرد (24 ساعة)',
     noCustomerMessage: 'لم يراسلك العميل بعد',
     windowClosedTemplates: 'لا يسمح واتساب إلا بقالب معتمد حتى يراسلك العميل.',

@@ -234,6 +234,7 @@ export const conversationsEn = {
     },
     microphoneUnavailable: 'The microphone is not available. Allow it in your device’s settings, then try again.',
     tooLong: 'This message is too long ({{length}} of {{limit}} characters). Send it in parts.',
+    extendedWindowClosed: 'The 7-day reply window has closed',
     windowClosed: 'The 24-hour reply window has closed',
     noCustomerMessage: 'The customer has not written yet',
     windowClosedTemplates: 'WhatsApp allows only an approved template until the customer writes.',

@@ -1,5 +1,5 @@
-import { isReplyWindowOpen } from '@tafaddal/domain';
 import { OPERATIONS } from '@tafaddal/domain/schemas';
+import { canStaffReply } from '@server/shared/can-staff-reply';
 import { UnresolvedRequestError, type AssistantRequest } from '../assistant-request';
 import { findConversations } from '../lookup/find-conversations';
 import { identifyCustomer } from '../lookup/find-customer';
@@ -14,7 +14,7 @@ export async function draftMessage(request: AssistantRequest): Promise<ActionDra
   );
   const { id, channelKind } = conversation;
   const cards = [{ kind: 'conversation' as const, id }];
-  if (!isReplyWindowOpen(conversation, now)) throw new UnresolvedRequestError(texts.replyWindowClosed, { cards });
+  if (!(await canStaffReply(conversation, now))) throw new UnresolvedRequestError(texts.replyWindowClosed, { cards });
   const text = OPERATIONS.sendMessage.input.shape.text.safeParse(intent.messageText).data;
   if (!text) throw new UnresolvedRequestError(texts.askMessageText, { cards, followUp: 'detail' });
   return {

@@ -8,6 +8,8 @@ interface ReplyHistory {
   previousAnswerHash?: string | null;
   /** Set if the conversation is in `waiting` already. */
   waiting?: { reason: HandoverReason | null };
+  /** How long staff can still write to the customer. Unlimited by default. */
+  replyWindowMs?: number;
 }
 
 interface ComposedReply {
@@ -23,7 +25,7 @@ interface ComposedReply {
 export function composeReply(
   plan: ReplyPlan,
   data: ReplyData,
-  { previousAnswerHash, waiting }: ReplyHistory = {},
+  { previousAnswerHash, waiting, replyWindowMs }: ReplyHistory = {},
 ): ComposedReply {
   const answer = composeAnswer(plan, data);
   const answerHash = answer.parts.length > 0 ? createHashedId(...answer.parts.map(({ text }) => text)) : null;
@@ -34,7 +36,9 @@ export function composeReply(
   const texts = parts.map(({ text }) => text);
   const isNewHandover = !waiting || (handoverReason === 'urgent' && waiting.reason !== 'urgent');
   if (handoverReason && isNewHandover) {
-    texts.push(getHoldingLine(data.project, handoverReason, data.now, { hasDraft: plan.draft !== null }));
+    texts.push(
+      getHoldingLine(data.project, handoverReason, data.now, { hasDraft: plan.draft !== null, replyWindowMs }),
+    );
   }
   if (texts.length > 0 || !handoverReason) {
     texts.unshift(getCourtesyLine(plan.courtesy, { isWholeReply: texts.length === 0 }));

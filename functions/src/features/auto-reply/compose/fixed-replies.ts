@@ -1,6 +1,7 @@
 import {
   getOpeningStatus,
   getUrgentReply,
+  HOUR_MS,
   isBusinessClosed,
   type HandoverReason,
   type Project,
@@ -21,6 +22,9 @@ const THANKS = 'شكراً لتواصلك.';
 const REQUEST_RECEIPT = 'وصل طلبك إلى فريقنا لمراجعته.';
 const FOLLOW_UP_NOTICE = 'سيتابع معك أحد موظفينا بعد قليل.';
 const AFTER_HOURS_NOTICE = 'نحن الآن خارج أوقات العمل، وسيتابع معك أحد موظفينا عند بدء الدوام';
+const CLOSED_NOTICE = 'نحن الآن خارج أوقات العمل. راسلنا من فضلك مرة أخرى عند بدء الدوام';
+/** Staff do not answer everyone in the first minutes after opening. */
+const MIN_REPLY_TIME_MS = HOUR_MS;
 
 /** A greeting that is the whole reply also invites a question. */
 export function getCourtesyLine(courtesy: ReplyPlan['courtesy'], { isWholeReply }: { isWholeReply: boolean }): string {
@@ -28,16 +32,20 @@ export function getCourtesyLine(courtesy: ReplyPlan['courtesy'], { isWholeReply 
   return isGreeting && isWholeReply ? `${COURTESY_LINES[courtesy]} ${INVITATION}` : COURTESY_LINES[courtesy];
 }
 
+/** Promises no reply that the channel would refuse, which it does after `replyWindowMs`. */
 export function getHoldingLine(
   project: Schedule & Pick<Project, 'type' | 'urgentReply'>,
   reason: HandoverReason,
   now: Date,
-  { hasDraft = false } = {},
+  { hasDraft = false, replyWindowMs = Infinity } = {},
 ): string {
   const receipt = hasDraft ? REQUEST_RECEIPT : THANKS;
   const urgentReply = reason === 'urgent' ? getUrgentReply(project) : '';
   if (!isBusinessClosed(now, project)) return urgentReply || `${receipt} ${FOLLOW_UP_NOTICE}`;
   const status = getOpeningStatus(now, project);
-  const opening = !status.isOpen && status.opensAt ? ` ${formatInstant(status.opensAt, project.timezone, now)}` : '';
-  return `${urgentReply ? `${urgentReply}\n\n` : `${receipt} `}${AFTER_HOURS_NOTICE}${opening}.`;
+  const opensAt = status.isOpen ? null : status.opensAt;
+  const opening = opensAt ? ` ${formatInstant(opensAt, project.timezone, now)}` : '';
+  const closedMs = opensAt ? opensAt.getTime() - now.getTime() : Infinity;
+  const notice = closedMs + MIN_REPLY_TIME_MS <= replyWindowMs ? AFTER_HOURS_NOTICE : CLOSED_NOTICE;
+  return `${urgentReply ? `${urgentReply}\n\n` : `${receipt} `}${notice}${opening}.`;
 }

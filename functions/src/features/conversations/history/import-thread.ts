@@ -2,7 +2,7 @@ import { createMessage, type Channel, type Conversation } from '@tafaddal/domain
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { startOfSecond } from 'date-fns/startOfSecond';
 import type { Transaction } from 'firebase-admin/firestore';
-import { enqueueAttachmentDownloads } from '@server/features/attachments/message-attachments';
+import { createInboundAttachments } from '@server/features/attachments/message-attachments';
 import { readErasureTime } from '@server/features/customers/erased-identities';
 import { prepareCustomerUpsert } from '@server/features/customers/upsert-customer';
 import type { HistoryThread, MessageEvent } from '@server/infrastructure/channels/inbound-event';
@@ -65,7 +65,7 @@ function writeMessages(
       sentAt: addMilliseconds(occurredAt, index),
       externalId,
       externalIds: [externalId],
-      attachments: enqueueAttachmentDownloads(context, { channelId, conversationId, messageId }, media),
+      attachments: createInboundAttachments(context, { channelId, conversationId, messageId }, media),
     });
     context.transaction.set(getDocumentRef(ref, MESSAGES, messageId), message);
     if (event === sortedEvents.at(-1) && occurredAt >= startOfSecond(conversation.lastMessageAt)) {

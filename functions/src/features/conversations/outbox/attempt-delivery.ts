@@ -32,7 +32,9 @@ export async function attemptDelivery(dependencies: Dependencies, claim: Deliver
     readReplyAddress(conversation, dependencies.clock.now()),
   ]);
   if (!connection) return { failureCode: 'channel_disconnected' };
-  if (!message.template && !isReplyWindowOpen(conversation, dependencies.clock.now())) {
+  const now = dependencies.clock.now();
+  const isHumanAgent = !message.template && !isReplyWindowOpen(conversation, now);
+  if (isHumanAgent && !(message.senderUserId && isReplyWindowOpen(conversation, now, channel))) {
     return { failureCode: 'window_closed' };
   }
   if (message.remindedAppointmentId && !(await isReminderCurrent(message, dependencies.clock.now()))) {
@@ -47,6 +49,7 @@ export async function attemptDelivery(dependencies: Dependencies, claim: Deliver
       const request = {
         customerExternalId,
         isAccountConfirmed,
+        isHumanAgent,
         part: resolveMessagePart(dependencies, message, pendingPart.part),
         messageId: pendingPart.isLast ? messageId : undefined,
         quotedExternalId: pendingPart.index === 0 ? message.quotedExternalId : undefined,

@@ -5,6 +5,9 @@ import type { GraphClient } from '../graph/graph-client';
 import { ProviderError } from '../provider-error';
 import { parseMessengerEntry } from './parse-messenger-entry';
 
+const PERMISSION_ERROR_CODE = 10;
+const HUMAN_AGENT_FIELDS = { messaging_type: 'MESSAGE_TAG', tag: 'HUMAN_AGENT' };
+
 interface PlatformOptions {
   /** Added to each send request. */
   sendFields?: object;
@@ -45,16 +48,27 @@ export function createMessengerPlatformMethods(
   return {
     parseWebhookEntry: parseMessengerEntry,
     downloadMedia: (_credentials, url) => downloadFile(graph, url),
-    async sendPart(credentials, { customerExternalId, part, quotedExternalId }) {
+    async sendPart(credentials, { customerExternalId, part, quotedExternalId, isHumanAgent }) {
+      const sendFields = isHumanAgent ? HUMAN_AGENT_FIELDS : options.sendFields;
       const message = await createContent(options, credentials, part);
       const replyTo = quotedExternalId && { mid: quotedExternalId };
-      const response = await graph.request(credentials, {
-        path: `${credentials.externalId}/messages`,
-        body: { ...options.sendFields, recipient: { id: customerExternalId }, message, reply_to: replyTo },
-        hasFile: part.type === 'media',
-        responseSchema: z.object({ message_id: z.string() }),
-        isRepeatable: false,
-      });
+      const response = await graph
+        .request(credentials, {
+          path: `${credentials.externalId}/messages`,
+          body: { ...sendFields, recipient: { id: customerExternalId }, message, reply_to: replyTo },
+          hasFile: part.type === 'media',
+          responseSchema: z.object({ message_id: z.string() }),
+          isRepeatable: false,
+        })
+        .catch((error: unknown) => {
+          // Instagram refuses an unapproved tag with the code of a missing permission, but the token is valid.
+          const isTagRefused =
+            isHumanAgent &&
+            error instanceof ProviderError &&
+            error.providerCode === PERMISSION_ERROR_CODE &&
+            error.failureCode === 'token_expired';
+          throw isTagRefused ? new ProviderError('window_closed', error.message) : error;
+        });
       return response.message_id;
     },
     async markRead(credentials, { customerExternalId, isLatest }) {

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import type { ChannelAdapter, ChannelCredentials, MessagePart } from '../channel-adapter';
 import { downloadFile } from '../graph/download-file';
 import { createUploadForm, type GraphClient } from '../graph/graph-client';
-import { catchRefusal } from '../provider-error';
+import { catchRefusal, ProviderError } from '../provider-error';
 import { parseAccountUpdates } from './parse-account-updates';
 import { parseWhatsAppEntry } from './parse-whatsapp-entry';
 import { parseWhatsAppHistory } from './parse-whatsapp-history';

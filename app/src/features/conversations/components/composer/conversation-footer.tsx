@@ -1,5 +1,7 @@
 import {
   CHANNEL_CAPABILITIES,
+  DAY_MS,
+  getReplyWindowMs,
   isReplyWindowOpen,
   type Channel,
   type Conversation,
@@ -16,7 +18,7 @@ import { BlockedNotice } from '@/features/customers/components/blocked-notice';
 import { getConversationCustomer } from '@/features/customers/services/customer-summary';
 import { useClockValue } from '@/infrastructure/elapsed-time.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
-import { useChannels } from '@/infrastructure/session/directory.hook';
+import { useChannel } from '@/infrastructure/session/directory.hook';
 import { createLazySheet } from '@/navigation/lazy-component';
 import { useIsWideLayout } from '@/theme/is-wide-layout.hook';
 import { ChannelNotice } from '../channel-notice';
@@ -29,6 +31,8 @@ const TemplateSheet = createLazySheet('TemplateSheet');
 function ClosedWindowNotice({ conversation }: { conversation: WithId<Conversation> }): ReactNode {
   const { t } = useTranslation('conversations');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isExtended = getReplyWindowMs(conversation.channelKind, useChannel(conversation.channelId)) !== DAY_MS;
+  const closedTitleKey = isExtended ? 'composer.extendedWindowClosed' : 'composer.windowClosed';
   const { hasTemplates } = CHANNEL_CAPABILITIES[conversation.channelKind];
   return (
     <>
@@ -36,7 +40,7 @@ function ClosedWindowNotice({ conversation }: { conversation: WithId<Conversatio
         variant="banner"
         tone="warning"
         icon="hourglass-outline"
-        title={t(conversation.lastCustomerMessageAt ? 'composer.windowClosed' : 'composer.noCustomerMessage')}
+        title={t(conversation.lastCustomerMessageAt ? closedTitleKey : 'composer.noCustomerMessage')}
         message={t(hasTemplates ? 'composer.windowClosedTemplates' : 'composer.windowClosedWait')}
         action={hasTemplates ? { label: t('templates.choose'), onPress: () => setIsSheetOpen(true) } : undefined}
       />
@@ -70,8 +74,8 @@ interface ConversationFooterProps {
 export function ConversationFooter({ conversation, actions }: ConversationFooterProps): ReactNode {
   const { t } = useTranslation('conversations');
   const styles = useStyles();
-  const channel = useChannels().data?.find(({ id }) => id === conversation.channelId);
-  const isWindowOpen = useClockValue((now) => isReplyWindowOpen(conversation, now));
+  const channel = useChannel(conversation.channelId);
+  const isWindowOpen = useClockValue((now) => isReplyWindowOpen(conversation, now, channel));
   const isWideLayout = useIsWideLayout();
   const [isQuickReplyOpen, setIsQuickReplyOpen] = useState(false);
   const [isNote, setIsNote] = useState(

@@ -6,14 +6,16 @@ import { Text } from '@/components/ui/text';
 import { useClockValue } from '@/infrastructure/elapsed-time.hook';
 import { useFormatters } from '@/infrastructure/i18n/formatters.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useChannel } from '@/infrastructure/session/directory.hook';
 
 const WARNING_THRESHOLD_MS = 6 * HOUR_MS;
 
 export function ReplyWindowWarning({ conversation }: { conversation: Conversation }): ReactNode {
   const { t } = useTranslation('conversations', { keyPrefix: 'waiting' });
   const { formatDuration } = useFormatters();
+  const channel = useChannel(conversation.channelId);
   const remainingMs = useClockValue(
-    (now) => Math.ceil(getRemainingReplyWindowMs(conversation, now) / MINUTE_MS) * MINUTE_MS,
+    (now) => Math.ceil(getRemainingReplyWindowMs(conversation, now, channel) / MINUTE_MS) * MINUTE_MS,
   );
   if (remainingMs > WARNING_THRESHOLD_MS) return null;
   return (

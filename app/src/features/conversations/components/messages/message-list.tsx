@@ -18,6 +18,7 @@ import { advanceSeenSequence, listUnseenMessages } from '@/features/conversation
 import type { ThreadRow } from '@/features/conversations/services/thread-rows';
 import { useClockValue } from '@/infrastructure/elapsed-time.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useChannel } from '@/infrastructure/session/directory.hook';
 import { createLazySheet } from '@/navigation/lazy-component';
 import { ActivityEntry } from './activity-entry';
 import { MessageEntry } from './message-entry';
@@ -46,7 +47,8 @@ export const MessageList = memo(function MessageList({
   const listRef = useRef<FlashListRef<ThreadRow>>(null);
   const [menuMessageId, setMenuMessageId] = useState<string | null>(null);
   const listId = useId();
-  const isWindowOpen = useClockValue((now) => isReplyWindowOpen(conversation, now));
+  const channel = useChannel(conversation.channelId);
+  const isWindowOpen = useClockValue((now) => isReplyWindowOpen(conversation, now, channel));
   const canQuote = isWindowOpen && CHANNEL_CAPABILITIES[conversation.channelKind].hasQuotes;
   const getElementId = ({ id }: ThreadRow): string => listId + id;
 
