@@ -57,3 +57,24 @@ test('a member writes first from the directory, merges a duplicate, and blocks a
   await page.getByPlaceholder('Search by name or number').fill('Huda');
   await expect(getConversationRow(page, 'Huda S')).toHaveCount(2);
 });
+
+test('a limited member finds a colleague’s customer by another spelling, and is told nothing untrue', async ({
+  page,
+  createProject,
+  signIn,
+}) => {
+  const project = await createProject({});
+  await (await project.connectChannel('instagram')).startConversation('مرحبا', { name: 'داوود سالم' });
+  const [conversation] = (await project.ref.collection('conversations').get()).docs;
+  await project.owner.call('takeOverConversation', { conversationId: conversation.id });
+  const member = await project.addEmployee({ locale: 'en', permissions: ['inbox', 'orders'], inboxScope: 'assigned' });
+  await signIn(page, member);
+
+  await page.getByPlaceholder('Search by name or number').fill('داود');
+  const result = page.getByRole('button', { name: 'داوود سالم' });
+  await expect(result).not.toContainText(/conversation/i);
+  await result.click();
+  await expect(page.getByText('Only the conversations that you can open are listed.')).toBeVisible();
+  await expect(page.getByText('Nobody has written yet.')).toHaveCount(0);
+  await expect(page.getByRole('button', { name: /^Instagram/ })).toHaveCount(0);
+});

@@ -101,9 +101,9 @@ test('a visitor corrects their number and leaves their details', async ({ page, 
   await sendVisitorMessage(page, 'مرحبا');
   await page.getByRole('button', { name: 'اترك اسمك ورقمك' }).click();
   await page.getByLabel('الاسم').fill('رامي');
-  await page.getByLabel('رقم الهاتف').fill('٠٧٩');
+  await page.getByLabel('رقم الهاتف').fill('٠٧٩٥٥٥٠١٤');
   await page.getByRole('button', { name: 'حفظ' }).click();
-  await expect(page.getByRole('dialog').getByRole('alert')).toContainText('تأكد من الرقم');
+  await expect(page.getByRole('dialog').getByRole('alert')).toContainText('رقم الهاتف غير صحيح');
   await page.getByLabel('رقم الهاتف').fill('٠٧٩٥٥٥٠١٤٨');
   await page.getByRole('button', { name: 'حفظ' }).click();
   await expect(page.getByRole('status')).toHaveText('شكراً لك، وصلتنا بياناتك.');

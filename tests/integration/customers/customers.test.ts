@@ -36,6 +36,7 @@ describe('saveCustomer', () => {
   it.each([
     [{ name: ' ', phone: '' }, 'customer_name_or_phone_required'],
     [{ name: 'رامي', phone: '079' }, 'phone_invalid'],
+    [{ name: 'رامي', phone: '079555014' }, 'phone_invalid'],
     [{ name: 'ر'.repeat(101) }, 'invalid_input'],
     [{ name: 'هبة', phone: '+962 79 555 0148' }, 'phone_in_use'],
   ])('refuses %j', async (fields, reason) => {

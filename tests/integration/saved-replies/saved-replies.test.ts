@@ -5,6 +5,7 @@ import { expectHttpRefusal, getOutcome } from '../../support/expect-refusal';
 import { connectTestChannel } from '../../support/test-channel';
 import { createTestProject } from '../../support/test-project';
 import { startTestServer } from '../../support/test-server';
+import { connectWebchat } from '../../support/webchat-client';
 
 const server = await startTestServer();
 const project = await createTestProject(server);
@@ -57,6 +58,15 @@ it.each(['whatsapp', 'messenger', 'instagram'])(
     expect(await (await client.download(client.getUrl(SAVED_REPLY_SCOPE, `${kind}-menu`))).text()).toBe(PDF.toString());
   },
 );
+
+it("lets a web chat visitor download the copy of a reply's file, and not the original", async () => {
+  await saveWithFile('webchat', 'webchat-menu');
+  const visitor = await (await connectWebchat(project)).startVisitor();
+  await client.upload(visitor.conversationRef.id, 'webchat-copy', undefined, { copyOf: 'webchat-menu' });
+  await visitor.sendStaffReply({ attachmentIds: ['webchat-copy'] });
+  expect(await (await visitor.call('files/webchat-copy')).text()).toBe(PDF.toString());
+  await expectHttpRefusal(visitor.call('files/webchat-menu'), 404, 'not_found');
+});
 
 it('deletes a replaced or deleted file after a week, so that a queued send can still copy it', async () => {
   await saveWithFile('prices', 'first');

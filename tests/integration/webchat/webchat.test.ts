@@ -211,6 +211,7 @@ describe('limits and bad input', () => {
     ['a failure receipt', 'receipts', { deliveryState: 'failed', until: '2030-01-16T09:00:00Z' }, 'invalid_input'],
     ['a photo without an id', 'photos', undefined, 'invalid_input'],
     ['an incomplete number', 'details', { name: 'رامي', phone: '050' }, 'phone_invalid'],
+    ['a number that is one digit short', 'details', { name: 'رامي', phone: '+96279555014' }, 'phone_invalid'],
   ])('refuses %s', async (_description, path, body, reason) => {
     await expectHttpRefusal((await webchat.startVisitor()).call(path, body), 400, reason);
   });
