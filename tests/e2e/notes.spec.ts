@@ -1,4 +1,4 @@
-import { getConversationRow, openConversation, sendReply } from './support/conversations';
+import { getConversationRow, getMessage, openConversation, sendReply } from './support/conversations';
 import { expect, test } from './support/fixtures';
 
 test.use({ viewport: { width: 1440, height: 900 } });
@@ -30,7 +30,10 @@ test('a note that was queued offline is stored once and never sent, and the thre
   await context.setOffline(false);
   await expect(page.getByTestId('note')).not.toContainText('Not saved yet');
   await expect(getConversationRow(page, 'Huda')).toContainText('Waiting');
-  await getButton('Private note').click();
+  await getMessage(page, 'Hello').getByRole('button').press('Enter');
+  await getButton('Reply').click();
+  await expect(noteField).toHaveCount(0);
+  await getButton('Remove the quote').click();
 
   await getButton('Conversation options').click();
   await page.getByText('Assign to…').click();
@@ -42,7 +45,9 @@ test('a note that was queued offline is stored once and never sent, and the thre
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await sendReply(page, 'Welcome');
   await expect.poll(customer.listReplies).toEqual(['Welcome']);
-  await page.getByRole('group', { name: 'Quick actions' }).getByRole('button', { name: 'Close' }).click();
+  const closeChip = page.getByRole('group', { name: 'Quick actions' }).getByRole('button', { name: 'Close' });
+  await expect(closeChip).toBeInViewport({ ratio: 0.99 });
+  await closeChip.click();
   await expect(page.getByTestId('note')).toHaveCount(2);
   for (const hasText of [/assigned this to .Yazan/, 'took over', 'closed this']) {
     await expect(page.getByTestId('thread-event').filter({ hasText })).toHaveCount(1);

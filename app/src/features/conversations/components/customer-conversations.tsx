@@ -23,7 +23,7 @@ interface CustomerConversationsProps {
 
 /** A customer's conversations, and the channels on which the member can write first. */
 export function CustomerConversations({ customer, openConversationId }: CustomerConversationsProps): ReactNode {
-  const { t } = useTranslation(['customers', 'common']);
+  const { t } = useTranslation(['customers', 'common', 'conversations']);
   const { formatTimestamp } = useProjectFormatters();
   const navigation = useNavigation();
   const member = useMember();
@@ -55,11 +55,11 @@ export function CustomerConversations({ customer, openConversationId }: Customer
         {() =>
           hasRows && (
             <RowGroup>
-              {conversations.map(({ id, channelKind, lastPreview, lastMessageAt }) => (
+              {conversations.map(({ id, channelKind, lastPreview, lastContentType, lastMessageAt }) => (
                 <ListRow
                   key={id}
                   title={t(`common:channelKinds.${channelKind}`)}
-                  subtitle={lastPreview}
+                  subtitle={lastPreview || t(`conversations:contentTypes.${lastContentType}`)}
                   lineCount={1}
                   leading={<ChannelIcon kind={channelKind} size={22} />}
                   trailing={

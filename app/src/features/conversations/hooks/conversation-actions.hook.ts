@@ -61,6 +61,13 @@ export function useConversationActions(
       icon: 'calendar-outline',
       onPress: () => openOverlay('appointment'),
     },
+    status !== 'closed' && {
+      label: t('closeConversation'),
+      chipLabel: t('close'),
+      icon: 'checkmark',
+      disabled,
+      onPress: () => close.mutate({ conversationId, lastSeenSequence }),
+    },
     status === 'assigned' && {
       label: t('returnToAssistant'),
       icon: 'sparkles-outline',
@@ -70,13 +77,6 @@ export function useConversationActions(
         assistantOffReason
           ? showToast({ message: assistantOffReason, tone: 'assistant' })
           : returnToAssistant.mutate({ conversationId }),
-    },
-    status !== 'closed' && {
-      label: t('closeConversation'),
-      chipLabel: t('close'),
-      icon: 'checkmark',
-      disabled,
-      onPress: () => close.mutate({ conversationId, lastSeenSequence }),
     },
   ];
   return isBlocked ? [] : actions.filter((action) => action !== false);

@@ -13,7 +13,7 @@ import { Chip, ChipRow } from '@/components/ui/chip';
 import { Notice } from '@/components/ui/notice';
 import { useToastBelowHeader } from '@/components/ui/toast-placement.hook';
 import type { ConversationAction } from '@/features/conversations/hooks/conversation-actions.hook';
-import { getDraft } from '@/features/conversations/services/drafts.store';
+import { useNoteMode } from '@/features/conversations/hooks/note-mode.hook';
 import { BlockedNotice } from '@/features/customers/components/blocked-notice';
 import { getConversationCustomer } from '@/features/customers/services/customer-summary';
 import { useClockValue } from '@/infrastructure/elapsed-time.hook';
@@ -78,9 +78,7 @@ export function ConversationFooter({ conversation, actions }: ConversationFooter
   const isWindowOpen = useClockValue((now) => isReplyWindowOpen(conversation, now, channel));
   const isWideLayout = useIsWideLayout();
   const [isQuickReplyOpen, setIsQuickReplyOpen] = useState(false);
-  const [isNote, setIsNote] = useState(
-    () => getDraft({ projectId: conversation.projectId, conversationId: conversation.id, isNote: true }).text !== '',
-  );
+  const [isNote, setIsNote] = useNoteMode(conversation);
   useToastBelowHeader();
 
   function toggleMode(mode: 'note' | 'quickReply'): void {
@@ -104,7 +102,7 @@ export function ConversationFooter({ conversation, actions }: ConversationFooter
           )}
           <Chip
             label={t('notes.label')}
-            shortLabel={isWideLayout || isNote ? undefined : ''}
+            shortLabel={isWideLayout || isNote || actions.length === 0 ? undefined : ''}
             icon="document-lock-outline"
             isSelected={isNote}
             onPress={() => toggleMode('note')}

@@ -49,7 +49,7 @@ export const MessageList = memo(function MessageList({
   const listId = useId();
   const channel = useChannel(conversation.channelId);
   const isWindowOpen = useClockValue((now) => isReplyWindowOpen(conversation, now, channel));
-  const canQuote = isWindowOpen && CHANNEL_CAPABILITIES[conversation.channelKind].hasQuotes;
+  const canQuote = isWindowOpen && !conversation.isBlocked && CHANNEL_CAPABILITIES[conversation.channelKind].hasQuotes;
   const getElementId = ({ id }: ThreadRow): string => listId + id;
 
   const { isFollowing, scrollToEnd, scrollToIndex, listProps } = useChatScroll(listRef);
