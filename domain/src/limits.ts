@@ -39,6 +39,8 @@ export const LIMITS = {
   appointmentNoteLength: 1000,
   conversationsPerErasureCheck: 500,
   channelCount: 20,
+  /** Includes hidden channels, which `channelCount` does not. */
+  storedChannelCount: 100,
   /** Firestore allows 30 disjunctions in a query, and a list of conversations needs up to 3 for each channel. */
   channelsPerGrant: 10,
   changesPerAuditEvent: 12,

@@ -80,6 +80,7 @@ export const channelsErrors = {
   meta_login_expired: 'failed-precondition',
   meta_login_refused: 'failed-precondition',
   meta_login_unavailable: 'failed-precondition',
+  stored_channel_limit_reached: 'resource-exhausted',
 } satisfies ErrorTable;
 
 export const consentErrors = {

@@ -3,6 +3,7 @@ import { decryptCredentials } from '@tafaddal/functions/src/shared/channel-route
 import { describe, expect, it } from 'vitest';
 import { enableAssistant, grantConsent, outdateConsent } from '../../support/assistant-project';
 import { expectRefusal } from '../../support/expect-refusal';
+import { insertDocuments } from '../../support/insert-documents';
 import { connectTestChannel } from '../../support/test-channel';
 import { createTestProject } from '../../support/test-project';
 import { startTestServer } from '../../support/test-server';
@@ -127,10 +128,28 @@ describe('connectChannel', () => {
     await expectRefusal(project.owner.call('connectChannel', otherAccount), 'invalid_input');
   });
 
-  it('refuses the 21st channel', async () => {
+  it('refuses the 21st channel, and does not count a hidden one', async () => {
     const { owner } = await createTestProject(server);
-    for (let index = 0; index < 20; index++) await owner.call('connectChannel', { kind: 'webchat' });
-    await expectRefusal(owner.call('connectChannel', { kind: 'webchat' }), 'channel_limit_reached');
+    const connectWebchat = (channelId) => owner.call('connectChannel', { kind: 'webchat', channelId });
+    for (let index = 0; index < 20; index++) await connectWebchat(`site${index}`);
+    await expectRefusal(connectWebchat('website'), 'channel_limit_reached');
+
+    await owner.call('disconnectChannel', { channelId: 'site0' });
+    await owner.call('setChannelHidden', { channelId: 'site0', hidden: true });
+    const setup = await connectWebchat('website');
+    await expectRefusal(connectWebchat('site0'), 'channel_limit_reached');
+    await owner.call('setChannelHidden', { channelId: 'site0', hidden: false });
+    await expectRefusal(connectWebchat('site0'), 'channel_limit_reached');
+    expect(await connectWebchat('website')).toEqual(setup);
+  });
+
+  it('refuses the 101st stored channel', async () => {
+    const { owner, ref } = await createTestProject(server);
+    await insertDocuments(
+      ref.collection('channels'),
+      Array(100).fill({ kind: 'webchat', connected: false, hidden: true }),
+    );
+    await expectRefusal(owner.call('connectChannel', { kind: 'webchat' }), 'stored_channel_limit_reached');
   });
 });
 

@@ -15,8 +15,6 @@ import { defineQuery, MEMBERSHIPS_KEY, type QueryDefinition } from '../firestore
 const MEMBERSHIP_LIMIT = 100;
 // The directory also holds former members and staff without an account.
 const STAFF_LIMIT = 5 * LIMITS.memberCount;
-// Disconnected channels keep their documents.
-const CHANNEL_LIMIT = 5 * LIMITS.channelCount;
 
 export function getUserReference(firestore: Firestore, userId: string): DocumentReference<WithId<User>> {
   return doc(firestore, 'users', userId).withConverter(createConverter<User>());
@@ -42,7 +40,7 @@ export function getStaffQuery(scope: ProjectScope): QueryDefinition<WithId<Staff
 export function getChannelsQuery(scope: ProjectScope): QueryDefinition<WithId<Channel>> {
   return defineQuery(getProjectCollection(scope, 'channels'), {
     parameters: ['all'],
-    limit: CHANNEL_LIMIT,
+    limit: LIMITS.storedChannelCount,
     build: (channels) => query(channels, orderBy('createdAt')),
   });
 }

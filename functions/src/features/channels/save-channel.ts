@@ -47,14 +47,18 @@ function findExistingChannel(
     (channel) =>
       channel.kind === kind && (credentials ? channel.externalId === credentials.externalId : channel.id === channelId),
   );
-  if (existingChannel) return existingChannel;
-  if (channels.some(({ id }) => id === channelId)) {
+  if (existingChannel?.connected) return existingChannel;
+  if (!existingChannel && channels.some(({ id }) => id === channelId)) {
     throw new OperationError('invalid_input', `channelId=${channelId} has another kind or externalId`);
   }
-  if (channels.length >= LIMITS.channelCount) {
-    throw new OperationError('channel_limit_reached', `projectId=${project.id} has ${channels.length} channels`);
+  const visibleCount = channels.filter((channel) => !channel.hidden && channel !== existingChannel).length;
+  if (visibleCount >= LIMITS.channelCount) {
+    throw new OperationError('channel_limit_reached', `projectId=${project.id} has visibleCount=${visibleCount}`);
   }
-  return null;
+  if (!existingChannel && channels.length >= LIMITS.storedChannelCount) {
+    throw new OperationError('stored_channel_limit_reached', `projectId=${project.id} reached storedChannelCount`);
+  }
+  return existingChannel ?? null;
 }
 
 /** The numbers of one business share their account name, so a repeated one gets an ordinal. */
@@ -78,7 +82,7 @@ export async function saveChannel(
   const { db, settings, channelAdapters, project, caller, transaction, now } = context;
   const { kind, credentials, health, metaUserId } = verifiedChannel;
   const isFromLogin = credentials?.isFromLogin ?? false;
-  const channels = await readQuery(getCollection(project.ref, CHANNELS).limit(LIMITS.channelCount), transaction);
+  const channels = await readQuery(getCollection(project.ref, CHANNELS).limit(LIMITS.storedChannelCount), transaction);
   const existingChannel = findExistingChannel(context, channels, verifiedChannel);
   const ref = existingChannel?.ref ?? getDocumentRef(project.ref, CHANNELS, verifiedChannel.channelId);
   const externalId = credentials?.externalId ?? existingChannel?.externalId ?? randomBytes(10).toString('hex');

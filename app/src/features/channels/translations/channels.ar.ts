@@ -189,7 +189,8 @@ export const channelsAr: ArabicTranslations<typeof channelsEn> = {
     meta_login_expired: 'انتهت مهلة هذه المحاولة أو بدأها شخص آخر. ابدأ من جديد من القنوات.',
     meta_login_refused: 'لم تمنحنا ميتا الوصول إلى الرسائل. ابدأ من جديد ووافق على كل ما تطلبه.',
     meta_login_unavailable: 'الدخول عبر ميتا غير متاح لهذه القناة.',
-    channel_limit_reached: 'وصل المشروع إلى الحد الأقصى من القنوات.',
+    channel_limit_reached: 'وصل المشروع إلى الحد الأقصى من القنوات. افصل قناة وأخفِها لتضيف غيرها.',
+    stored_channel_limit_reached: 'لا يتسع المشروع لقناة جديدة. يمكنك إعادة ربط قناة مخفية.',
     channel_provider_unavailable: 'ميتا لا تستجيب الآن. حاول مرة أخرى بعد قليل.',
   },
 };

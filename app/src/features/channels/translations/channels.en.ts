@@ -196,7 +196,8 @@ export const channelsEn = {
     meta_login_expired: 'This attempt has expired, or someone else started it. Start again from Channels.',
     meta_login_refused: 'Meta did not give access to the messages. Start again, and allow everything it asks for.',
     meta_login_unavailable: 'Signing in with Meta is not available for this channel.',
-    channel_limit_reached: 'This project has reached its limit of channels.',
+    channel_limit_reached: 'This project has reached its limit of channels. Disconnect and hide one to add another.',
+    stored_channel_limit_reached: 'This project cannot take a new channel. You can reconnect a hidden one.',
     channel_provider_unavailable: 'Meta is not responding. Try again in a moment.',
   } satisfies ErrorTranslations<typeof channelsErrors>,
 } as const;
