@@ -118,6 +118,30 @@ it('leaves nothing of a customer in the whole database, and all of another', asy
   ]);
 });
 
+it("names an erased order's items from the catalog, so that the best sellers keep them", async () => {
+  const { project, owner, addCustomer, addOrder } = await createAssistantFixture(server);
+  const addItem = async (name) => ({
+    ...(await owner.call('saveCatalogItem', { name, price: 5 })),
+    name: `${name} for Thuraya`,
+    qty: 2,
+    unitPrice: 5,
+  });
+  const items = [await addItem('Kunafa'), await addItem('Baklava'), await addItem('Maamoul')];
+  const customerId = await addCustomer('Thuraya');
+  const orderId = await addOrder(customerId, { items });
+  await owner.call('deleteCatalogItem', { catalogItemId: items[2].catalogItemId });
+
+  await owner.call('eraseCustomer', { customerId });
+  await server.runTasks({ type: 'purgeCustomerData' });
+
+  const order = await project.readDocument(`orders/${orderId}`);
+  expect(order.items.map(({ name }) => name)).toEqual(['Kunafa', 'Baklava', '—']);
+  expect((await owner.call('getSales', { periodDays: 30 })).bestSellers).toMatchObject([
+    { name: 'Kunafa', qty: 2 },
+    { name: 'Baklava', qty: 2 },
+  ]);
+});
+
 it('resumes an interrupted erasure, and keeps the messages that arrive meanwhile as a new customer', async () => {
   const { project, owner, addAppointment } = await createAssistantFixture(server, { type: 'clinic' });
   const channel = await connectTestChannel(server, project);

@@ -1,7 +1,11 @@
-import { getRevision, type CustomerLink, type Revisioned } from '@tafaddal/domain';
+import { getRevision, type CustomerLink, type Project, type Revisioned } from '@tafaddal/domain';
 import { processDocuments } from '@server/infrastructure/firestore/process-documents';
 import { readDocument } from '@server/infrastructure/firestore/read';
-import { getCollection, type CollectionDefinition } from '@server/infrastructure/firestore/references';
+import {
+  getCollection,
+  type CollectionDefinition,
+  type DocumentRef,
+} from '@server/infrastructure/firestore/references';
 import type { ErasureRule } from './erasure-rule';
 
 /** Each field of `Data` is kept, replaced by a function's result or, if it is optional, deleted. */
@@ -20,10 +24,11 @@ export function applyFieldRules<Data>(rules: FieldRules<Data>, data: Data): Data
   return Object.fromEntries(entries.filter(([, value]) => value !== undefined));
 }
 
-/** The rule for records that outlive their customer. */
+/** The rule for records that outlive their customer. `readReplacements` gives values from outside the record. */
 export function anonymizeRecords<Data extends CustomerLink & Revisioned>(
   collection: CollectionDefinition<Data>,
   rules: FieldRules<NoInfer<Data>>,
+  readReplacements?: (anonymized: Data, projectRef: DocumentRef<Project>) => Promise<Partial<NoInfer<Data>>>,
 ): ErasureRule {
   return {
     purge: ({ projectRef, customerId }) =>
@@ -32,7 +37,9 @@ export function anonymizeRecords<Data extends CustomerLink & Revisioned>(
           // A member may have moved the record to another customer since the query.
           const record = await readDocument(ref, transaction);
           if (record?.customerId !== customerId) return;
-          transaction.set(ref, { ...applyFieldRules<Data>(rules, record), revision: getRevision(record) + 1 });
+          const anonymized = applyFieldRules<Data>(rules, record);
+          const replacements = await readReplacements?.(anonymized, projectRef);
+          transaction.set(ref, { ...anonymized, ...replacements, revision: getRevision(record) + 1 });
         }),
       ),
   };

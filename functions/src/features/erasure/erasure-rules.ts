@@ -1,4 +1,4 @@
-import { ERASED_CUSTOMER_ID, type CustomerLink, type OrderItem, type Revisioned } from '@tafaddal/domain';
+import { ERASED_CUSTOMER_ID, type CustomerLink, type Order, type OrderItem, type Revisioned } from '@tafaddal/domain';
 import { NOTIFICATIONS } from '@server/features/alerts/notify-user';
 import { ATTACHMENTS, getAttachmentStore } from '@server/features/attachments/attachment-store';
 import { OUTBOXES } from '@server/features/conversations/outbox/outbox';
@@ -23,6 +23,7 @@ import { purgeByConversation, type ErasureRule } from './erasure-rule';
 import { purgeConversations } from './purge-conversations';
 import { purgeHistoryBatches } from './purge-history-batches';
 import { purgeTasks } from './purge-tasks';
+import { readCatalogNames } from './read-catalog-names';
 
 /** Replaces a required text. It reads the same in every language. */
 const ERASED_TEXT = '—';
@@ -50,6 +51,23 @@ const ORDER_ITEM_FIELDS: FieldRules<OrderItem> = {
   soldByWeight: 'keep',
 };
 
+const ORDER_FIELDS: FieldRules<Order> = {
+  ...RECORD_FIELDS,
+  items: ({ items }) => items.map((item) => applyFieldRules(ORDER_ITEM_FIELDS, item)),
+  notes: () => '',
+  address: 'delete',
+  customerNameTokens: 'delete',
+  number: 'keep',
+  total: 'keep',
+  currency: 'keep',
+  paidAmount: 'keep',
+  isUnpaid: 'keep',
+  dueAt: 'keep',
+  fulfillment: 'keep',
+  status: 'keep',
+  createdAt: 'keep',
+};
+
 /**
  * What a customer's erasure does to each collection of the database. A test fails for a collection that has no row,
  * and the type check for a field of an order or appointment that has none.
@@ -66,22 +84,7 @@ export const ERASURE_RULES: Record<string, ErasureRule> = {
   historyBatches: { purge: purgeHistoryBatches },
   tasks: purgeTasks(TASKS),
   abandonedTasks: purgeTasks(ABANDONED_TASKS),
-  orders: anonymizeRecords(ORDERS, {
-    ...RECORD_FIELDS,
-    items: ({ items }) => items.map((item) => applyFieldRules(ORDER_ITEM_FIELDS, item)),
-    notes: () => '',
-    address: 'delete',
-    customerNameTokens: 'delete',
-    number: 'keep',
-    total: 'keep',
-    currency: 'keep',
-    paidAmount: 'keep',
-    isUnpaid: 'keep',
-    dueAt: 'keep',
-    fulfillment: 'keep',
-    status: 'keep',
-    createdAt: 'keep',
-  }),
+  orders: anonymizeRecords(ORDERS, ORDER_FIELDS, readCatalogNames),
   appointments: anonymizeRecords(APPOINTMENTS, {
     ...RECORD_FIELDS,
     service: () => ERASED_TEXT,
