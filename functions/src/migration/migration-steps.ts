@@ -4,6 +4,7 @@ import { encryptChannelSecrets } from './steps/encrypt-channel-secrets';
 import { indexChannelAccounts } from './steps/index-channel-accounts';
 import { indexCustomerSpellings } from './steps/index-customer-spellings';
 import { indexOrderNames } from './steps/index-order-names';
+import { markDepartingMembers } from './steps/mark-departing-members';
 import { dateAttachments, writeStorageQuota } from './steps/prepare-storage';
 import { numberDuplicateStaff } from './steps/number-duplicate-staff';
 import { replacePreviewImages } from './steps/replace-preview-images';
@@ -13,6 +14,7 @@ export const MIGRATION_STEPS: MigrationStep[] = [
   encryptChannelSecrets,
   indexChannelAccounts,
   numberDuplicateStaff,
+  markDepartingMembers,
   replacePreviewImages,
   addAuditIdentities,
   indexCustomerSpellings,

@@ -126,3 +126,15 @@ it('writes the storage quota, and dates the stored files so that the owner can d
   await server.runTasks({ type: 'purgeAttachments' });
   expect(await shop.listDocuments('attachments')).toEqual([]);
 });
+
+it('marks an employee whose deletion was pending, and releases their conversations', async () => {
+  const { employee, owner } = RELEASE_1.userIds;
+  const deletionScheduledAt = new Date(+server.clock.now() + DAY_MS);
+  await db.doc(`users/${employee}`).update({ deletionScheduledAt });
+  await runMigration();
+  await server.runTasks({ type: 'releaseConversations' });
+  expect(await shop.readDocument(`members/${employee}`)).toMatchObject({ deletionScheduledAt });
+  expect(await shop.readDocument(`staff/${employee}`)).toMatchObject({ assignable: false });
+  expect(await shop.readDocument(`conversations/${conversationIds.assigned}`)).toMatchObject({ status: 'waiting' });
+  expect(await shop.readDocument(`conversations/${conversationIds.webchat}`)).toMatchObject({ assigneeId: owner });
+});
