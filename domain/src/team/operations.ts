@@ -59,8 +59,6 @@ export const teamOperations = {
     channelIds: channelIdsSchema.nullish(),
   }).withOutput<MemberImpact>(),
   requestOwnershipCode: defineOperation('owner', {}),
-  transferOwnership: defineOperation('owner', { memberId: idSchema, code: codeSchema }).withOutput<{
-    emailSent: boolean;
-  }>(),
+  transferOwnership: defineOperation('owner', { memberId: idSchema, code: codeSchema }),
   leaveProject: defineOperation('member', {}),
 };

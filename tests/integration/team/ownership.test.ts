@@ -41,14 +41,28 @@ describe('transferOwnership', () => {
     await expectRefusal(owner.call('removeMember', { memberId: member.id }), 'permission_denied');
   });
 
-  it('tells the new owner, with the advice on channel keys', async () => {
+  it('tells the new owner, with the advice on channel keys, and retries a refused mail', async () => {
+    await server.deleteTasks();
     const { project, owner, member, transferOwnership } = await setUpTransfer();
-    expect(await transferOwnership()).toEqual({ emailSent: true });
+    server.smtpServer.enqueueResponse({ responseCode: 451 });
+    await transferOwnership();
+    await expect(server.runTasks()).rejects.toMatchObject({ reason: 'mail_unavailable' });
+    server.clock.advance(MINUTE_MS);
+    await server.runJob('runDueTasks');
     expect(await project.readDocument(`members/${member.id}`)).toMatchObject({ ownershipReceivedAt: expect.any(Date) });
     const { to, text } = server.smtpServer.mails.at(-1);
     expect(to).toContain(member.email);
     expect(text).toContain(owner.email);
     expect(text).toContain('جدّدها في ميتا');
+  });
+
+  it('audits the cancellation of a scheduled deletion', async () => {
+    const { project, owner, transferOwnership } = await setUpTransfer();
+    await owner.call('deleteProject');
+    await transferOwnership();
+    expect((await project.listDocuments('auditEvents')).map(({ type }) => type)).toContain(
+      'project_deletion_cancelled',
+    );
   });
 
   it('voids the invitations that only an owner could issue', async () => {

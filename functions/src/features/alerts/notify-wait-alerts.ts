@@ -7,7 +7,6 @@ import { readDocument, readDocuments, type Stored } from '@server/infrastructure
 import { defineCollection, getDocumentRef } from '@server/infrastructure/firestore/references';
 import { createHashedId } from '@server/infrastructure/hash';
 import { composeMail } from '@server/infrastructure/mail/compose-mail';
-import { UnacknowledgedMailError } from '@server/infrastructure/mail/mailer';
 import { defineTaskHandler, type TaskContext } from '@server/infrastructure/tasks/task-handler';
 import { composeAlertText } from './alert-texts';
 import { CLAIM_LIFETIME_MS, DELIVERY_CONCURRENCY, notifyUser } from './notify-user';
@@ -38,7 +37,6 @@ async function mailAlerts(context: AlertContext, { user, conversations }: Recipi
   try {
     await mailer.send(mail, { isBackground: true });
   } catch (error) {
-    if (error instanceof UnacknowledgedMailError) return;
     await claimRef.delete();
     throw error;
   }

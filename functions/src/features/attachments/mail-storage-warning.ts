@@ -1,7 +1,6 @@
 import { getProjectLink } from '@tafaddal/domain';
 import { readDocument } from '@server/infrastructure/firestore/read';
 import { composeMail } from '@server/infrastructure/mail/compose-mail';
-import { UnacknowledgedMailError } from '@server/infrastructure/mail/mailer';
 import { requireUser } from '@server/infrastructure/operations/authorize';
 import { defineTaskHandler } from '@server/infrastructure/tasks/task-handler';
 import { MAIL_STORAGE_WARNING } from './tasks';
@@ -36,7 +35,5 @@ export const mailStorageWarning = defineTaskHandler(MAIL_STORAGE_WARNING, async 
   const { [storageLevel]: title, paragraphs, linkLabel } = MAIL_TEXTS[locale];
   const link = { label: linkLabel, url: settings.APP_URL + getProjectLink(project.id, '/settings/storage') };
   const mail = composeMail({ to: email, locale, subject: `${project.name}: ${title}`, paragraphs, link });
-  await mailer.send(mail, { isBackground: true }).catch((error: unknown) => {
-    if (!(error instanceof UnacknowledgedMailError)) throw error;
-  });
+  await mailer.send(mail, { isBackground: true });
 });

@@ -6,6 +6,7 @@ import { getMemberImpact } from './get-member-impact';
 import { inviteMember } from './invite-member';
 import { leaveProject } from './leave-project';
 import { listInvitations } from './list-invitations';
+import { mailNewOwner } from './ownership-mail';
 import { releaseConversations } from './release-conversations';
 import { removeMember } from './remove-member';
 import { requestOwnershipCode } from './request-ownership-code';
@@ -27,6 +28,6 @@ export const teamFeature: Feature = {
     transferOwnership,
     leaveProject,
   ],
-  tasks: [releaseConversations],
+  tasks: [releaseConversations, mailNewOwner],
   updateTriggers: [copyDisplayName],
 };

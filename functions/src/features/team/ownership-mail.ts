@@ -1,7 +1,11 @@
 import { getProjectLink, type Project, type User, type WithId } from '@tafaddal/domain';
+import { readDocument } from '@server/infrastructure/firestore/read';
 import { composeMail } from '@server/infrastructure/mail/compose-mail';
 import type { Mail } from '@server/infrastructure/mail/mailer';
+import { requireUser } from '@server/infrastructure/operations/authorize';
+import { defineTaskHandler } from '@server/infrastructure/tasks/task-handler';
 import { formatUserLabel } from './mail';
+import { MAIL_NEW_OWNER } from './tasks';
 
 interface OwnershipMailOptions {
   owner: User;
@@ -10,7 +14,7 @@ interface OwnershipMailOptions {
   appUrl: string;
 }
 
-export function composeOwnershipMail({ owner, formerOwner, project, appUrl }: OwnershipMailOptions): Mail {
+function composeOwnershipMail({ owner, formerOwner, project, appUrl }: OwnershipMailOptions): Mail {
   const formerOwnerLabel = formatUserLabel(formerOwner);
   const url = appUrl + getProjectLink(project.id, '/settings/channels');
   const texts = {
@@ -35,3 +39,14 @@ export function composeOwnershipMail({ owner, formerOwner, project, appUrl }: Ow
   };
   return composeMail({ to: owner.email, locale: owner.locale, ...texts[owner.locale] });
 }
+
+export const mailNewOwner = defineTaskHandler(MAIL_NEW_OWNER, async ({ db, projectRef, payload, mailer, settings }) => {
+  const project = await readDocument(projectRef);
+  if (project?.ownerId !== payload.ownerId) return;
+  const [owner, formerOwner] = await Promise.all([
+    requireUser(db, payload.ownerId),
+    requireUser(db, payload.formerOwnerId),
+  ]);
+  const mail = composeOwnershipMail({ owner, formerOwner, project, appUrl: settings.APP_URL });
+  await mailer.send(mail, { isBackground: true });
+});

@@ -6,11 +6,11 @@ import type { Stored } from '@server/infrastructure/firestore/read';
 import { requireUser } from '@server/infrastructure/operations/authorize';
 import type { MemberTransaction } from '@server/infrastructure/operations/context';
 import { defineProcedure } from '@server/infrastructure/operations/define-operation';
+import { enqueueTask } from '@server/infrastructure/tasks/task';
 import { recordAuditEvent } from '@server/shared/record-audit-event';
 import { assertIsNotOwner } from './delegation';
-import { trySendMail } from './mail';
 import { prepareAccessChange, requireActiveMember } from './membership';
-import { composeOwnershipMail } from './ownership-mail';
+import { MAIL_NEW_OWNER } from './tasks';
 
 type TransferContext = MemberTransaction & { db: Firestore; input: { memberId: string } };
 
@@ -34,8 +34,12 @@ async function moveOwnership(context: TransferContext): Promise<void> {
   await writePromotion();
   await writeDemotion();
   transaction.update(nextOwner.ref, { ownershipReceivedAt: context.now });
+  enqueueTask(context, MAIL_NEW_OWNER, { ownerId: nextOwner.id, formerOwnerId: caller.userId });
   // A scheduled deletion was the previous owner's decision.
   transaction.update(project.ref, { ownerId: nextOwner.id, deletionScheduledAt: null, ownDeletionScheduledAt: null });
+  if (project.deletionScheduledAt) {
+    await recordAuditEvent(context, { type: 'project_deletion_cancelled', actorUserId: caller.userId });
+  }
   await recordAuditEvent(context, {
     type: 'ownership_transferred',
     actorUserId: caller.userId,
@@ -45,13 +49,10 @@ async function moveOwnership(context: TransferContext): Promise<void> {
 }
 
 export const transferOwnership = defineProcedure('transferOwnership', async (context) => {
-  const { db, input, project, caller, mailer, settings } = context;
+  const { db, input, project, caller } = context;
   const formerOwner = await requireUser(db, caller.userId);
   // Checked before the code is redeemed, so that an ineligible memberId does not consume it.
   await context.runMutation(requireNextOwner);
-  const owner = await requireUser(db, input.memberId);
   await redeemCode(context, { email: formerOwner.email, purpose: `transfer_ownership:${project.id}` }, input.code);
   await context.runMutation(moveOwnership);
-  const mail = composeOwnershipMail({ owner, formerOwner, project, appUrl: settings.APP_URL });
-  return { emailSent: await trySendMail(mailer, mail) };
 });

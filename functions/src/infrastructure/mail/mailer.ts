@@ -13,7 +13,7 @@ export class UnacknowledgedMailError extends OperationError {}
 export interface Mailer {
   /**
    * Throws an `OperationError` with reason `mail_unavailable` if the server does not accept `mail`.
-   * `isBackground` means that no user awaits the result, which allows a longer timeout.
+   * `isBackground` is for a task: the timeout is longer, and an unacknowledged mail resolves, so that it is not retried.
    */
   send(mail: Mail, options?: { isBackground: boolean }): Promise<void>;
 }

@@ -53,7 +53,9 @@ export function createSmtpMailer(settings: MailSettings): Mailer {
       } catch (error) {
         const { code, responseCode } = error as { code?: string; responseCode?: number };
         logger.error('SMTP delivery failed', { code, responseCode, isTransmitted });
-        const MailError = isTransmitted && !responseCode ? UnacknowledgedMailError : OperationError;
+        const isUnacknowledged = isTransmitted && !responseCode;
+        if (isUnacknowledged && options?.isBackground) return;
+        const MailError = isUnacknowledged ? UnacknowledgedMailError : OperationError;
         throw new MailError('mail_unavailable', `SMTP delivery failed with code=${code}`);
       }
     },

@@ -59,9 +59,8 @@ export function TransferOwnershipSheet({ member, onClose }: { member: NamedMembe
     errorFields: { code_incorrect: 'code', code_expired: 'code', code_attempts_exceeded: 'code' },
     async onSubmit({ code }) {
       if (code) {
-        const { emailSent } = await transferOwnership({ memberId: member.id, code });
-        if (emailSent) showToast({ message: t('transfer.done', { name }) });
-        else showToast({ message: t('transfer.mailFailed', { name }), tone: 'warning' });
+        await transferOwnership({ memberId: member.id, code });
+        showToast({ message: t('transfer.done', { name }) });
       } else {
         await requestCode({});
         form.resetForm();

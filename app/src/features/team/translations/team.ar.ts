@@ -125,7 +125,6 @@ export const teamAr: ArabicTranslations<typeof teamEn> = {
     codeSent: 'أرسلنا رمزاً إلى {{email}}',
     codeIncomplete: 'اكتب الرمز كاملاً: {{length}} أرقام.',
     done: 'انتقلت الملكية إلى {{name}}',
-    mailFailed: 'انتقلت الملكية إلى {{name}}، لكن تعذّر إرسال البريد. سيظهر للمالك الجديد تنبيه في التطبيق.',
   },
   ownership: {
     title: 'انتقلت إليك ملكية {{projectName}}',

@@ -118,7 +118,6 @@ export const teamEn = {
     codeSent: 'We sent a code to {{email}}.',
     codeIncomplete: 'Enter all {{length}} digits of the code.',
     done: '{{name}} is now the owner',
-    mailFailed: '{{name}} is now the owner, but the email could not be sent. They will see a notice in the app.',
   },
   ownership: {
     title: 'You now own {{projectName}}',
