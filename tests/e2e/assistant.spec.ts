@@ -65,6 +65,38 @@ test('an employee approves, retries, chooses an order, and loses the history wit
   await expect(page.getByTestId('assistant-turn')).toHaveCount(0);
 });
 
+test('the history is discarded when a customer is erased, and when a channel is lost', async ({
+  page,
+  createProject,
+  signIn,
+}) => {
+  const project = await createProject({ owner: { locale: 'en' }, aiConsent: true });
+  const { owner } = project;
+  const channels = [await project.connectChannel('webchat'), await project.connectChannel('webchat')];
+  const channelIds = channels.map(({ channelId }) => channelId);
+  const employee = await project.addEmployee({ permissions: ['inbox', 'orders'], channelIds });
+  const { customerId } = await owner.call('saveCustomer', { name: 'Zubaida Haddad', phone: null });
+  await signIn(page, employee, '/assistant');
+  await page.getByRole('button', { name: 'Approve' }).click();
+  const field = page.getByRole('textbox', { name: 'Your request' });
+
+  await expect(await askAssistant(page, "show Zubaida's orders")).toContainText('Haddad');
+  await field.fill('who is');
+  await owner.call('eraseCustomer', { customerId });
+  await expect(page.getByTestId('assistant-turn')).toHaveCount(0);
+  await expect(field).toHaveValue('who is');
+  const purgeTasks = project.ref.collection('tasks').where('type', '==', 'purgeCustomerData');
+  await expect.poll(async () => (await purgeTasks.get()).size).toBe(0);
+
+  await expect(await askAssistant(page, 'who is waiting')).toContainText('conversations');
+  await owner.call('updateMember', {
+    memberId: employee.userId,
+    permissions: ['inbox', 'orders'],
+    channelIds: channelIds.slice(1),
+  });
+  await expect(page.getByTestId('assistant-turn')).toHaveCount(0);
+});
+
 test('dictation records only on the device, and otherwise offers typing', async ({ page, createProject, signIn }) => {
   const { owner } = await createProject({ owner: { locale: 'en' }, aiConsent: true });
   await signIn(page, owner, '/assistant');

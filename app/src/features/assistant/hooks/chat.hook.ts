@@ -1,8 +1,9 @@
 import { MAX_CHAT_TURN_COUNT, type CardReference, type OperationError } from '@tafaddal/domain';
-import { useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { createId } from '@/infrastructure/api/create-id';
 import { useOperation } from '@/infrastructure/api/operation.hook';
+import { useProject } from '@/infrastructure/session/session.hook';
 import { createChatRequest, type ChatRequest, type ChatTurn } from '../services/chat-history';
 
 export interface Chat {
@@ -23,6 +24,15 @@ export function useChat(): Chat {
   const isRequestOpen = useRef(false);
   const { mutate, reset, isPending, error } = useOperation('assistantAsk');
   const lastTurn = turns.at(-1);
+
+  const clearHistory = useCallback(() => {
+    reset();
+    isRequestOpen.current = false;
+    setTurns([]);
+  }, [reset]);
+  // A turn may name the erased customer.
+  const erasureTime = useProject().lastErasureAt?.getTime();
+  useEffect(() => clearHistory, [clearHistory, erasureTime]);
 
   function requestAnswer({ id, request }: ChatTurn): void {
     isRequestOpen.current = true;
@@ -50,10 +60,6 @@ export function useChat(): Chat {
     chooseCard: ({ kind, id }, title) =>
       lastTurn && addTurn(title, { ...lastTurn.request, contextCards: [{ kind, id }], isCardChosen: true }),
     retryLastTurn: () => lastTurn && !isRequestOpen.current && requestAnswer(lastTurn),
-    clearHistory() {
-      reset();
-      isRequestOpen.current = false;
-      setTurns([]);
-    },
+    clearHistory,
   };
 }
