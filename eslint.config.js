@@ -114,6 +114,13 @@ module.exports = defineConfig([
   { files: ['*/src/**'], rules: restrictSyntax() },
   { files: ['functions/**'], rules: restrictImports(APP_IMPORT) },
   {
+    // An unawaited write, such as an audit event, misses its transaction's commit.
+    files: ['functions/src/**/*.ts'],
+    ignores: TEST_FILES,
+    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: __dirname } },
+    rules: { '@typescript-eslint/no-floating-promises': 'error' },
+  },
+  {
     files: ['functions/**'],
     ignores: [
       'functions/src/create-dependencies.ts',
