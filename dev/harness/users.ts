@@ -68,6 +68,7 @@ export function createStorageState(stack: StackClient, user: TestUser): StorageS
   };
   const localStorage = [
     { name: `firebase:authUser:${DEV_API_KEY}:[DEFAULT]`, value: JSON.stringify(authUser) },
+    { name: 'signIn', value: JSON.stringify({ state: { deviceToken: randomUUID() }, version: 0 }) },
     { name: 'preferences.locale', value: user.locale },
   ];
   return { cookies: [], origins: [{ origin: stack.urls.app, localStorage }] };

@@ -156,3 +156,21 @@ test('a user who leaves their last project keeps Profile, Delete account and Sig
   await getButton('Sign out').click();
   await expect(page.getByRole('dialog')).toContainText('Drafts and unsent messages will be removed');
 });
+
+test('a session without a device token, as in release 1, gets one at the next start', async ({
+  page,
+  stack,
+  createProject,
+  signIn,
+}) => {
+  const { owner } = await createProject();
+  await signIn(page, owner);
+  await expect(page.getByRole('tab').first()).toBeVisible();
+  const readKnownHashes = async () => (await stack.db.doc(`users/${owner.userId}`).get()).get('knownClientHashes');
+  expect(await readKnownHashes()).toBeUndefined();
+
+  await page.evaluate(() => localStorage.removeItem('signIn'));
+  await page.reload();
+  await expect.poll(() => page.evaluate(() => localStorage.getItem('signIn'))).toMatch(/"deviceToken":"[\w-]+"/);
+  expect(await readKnownHashes()).toHaveLength(2);
+});

@@ -15,6 +15,8 @@ export const authOperations = {
     token: string;
     deviceToken: string;
   }>(),
+  /** Issues a `deviceToken` to a session that has none, because it began in release 1. */
+  registerDevice: defineOperation('user', {}).withOutput<{ deviceToken: string }>(),
   signOutEverywhere: defineOperation('user', {}),
   deleteAccount: defineOperation('user', {}),
   cancelAccountDeletion: defineOperation('user', {}),

@@ -96,6 +96,7 @@ export const OPERATION_MATRIX: OperationRow[] = [
   { name: 'savePushSubscription', allowed: USERS, createInput: withFields(createFakeSubscription('device')) },
   { name: 'deletePushSubscription', allowed: EVERYONE, createInput: withFields(createFakeSubscription('device')) },
   { name: 'sendTestNotification', allowed: USERS },
+  { name: 'registerDevice', allowed: USERS },
   { name: 'signOutEverywhere', allowed: USERS },
   { name: 'deleteAccount', allowed: USERS },
   { name: 'cancelAccountDeletion', allowed: USERS },

@@ -127,6 +127,16 @@ it('bounds all unknown IP addresses together, while a known device and a known I
   for (const client of [phone, { clientIp: 'shop' }]) await verifyCode(await requestCode(email, client), client);
 });
 
+it('exempts a device that registered with its session from the limits of unknown clients', async () => {
+  const request = await requestCode();
+  const { email } = request;
+  const { deviceToken } = await server.call('registerDevice', {}, { userId: await signIn(request) });
+  await setCount('codesPerHourPerEmail', email, 50);
+  await expectRefusal(requestCode(email, { clientIp: 'hotel' }), 'rate_limited');
+  const phone = { deviceToken, clientIp: 'hotel' };
+  expect(await verifyCode(await requestCode(email, phone), phone)).toMatchObject({ deviceToken });
+});
+
 it('sends at most 10 codes an hour to one address for one client', async () => {
   const email = 'frequent@example.com';
   const client = { clientIp: 'frequent' };
@@ -138,14 +148,38 @@ it('sends at most 10 codes an hour to one address for one client', async () => {
   expect(server.smtpServer.mails).toHaveLength(12);
 });
 
-it('keeps the delivered code and the hourly limit when the SMTP server refuses a mail', async () => {
+it('keeps the delivered code and the hourly limits when the SMTP server refuses a mail', async () => {
   const client = { clientIp: 'outage' };
   const request = await requestCode(undefined, client);
+  await setCount('codesPerHourPerIp', 'outage', 99);
   for (let attempt = 0; attempt < 10; attempt++) {
     server.smtpServer.enqueueResponse({ responseCode: 451 });
     await expectRefusal(requestCode(request.email, client), 'mail_unavailable');
   }
   await verifyCode(request, client);
+});
+
+it.each(['previous', 'unacknowledged'])(
+  'accepts the %s code after a mail that SMTP did not acknowledge',
+  async (key) => {
+    const client = { clientIp: key };
+    const previous = await requestCode(undefined, client);
+    await setCount('codesPerHourPerIp', key, 99);
+    server.smtpServer.enqueueResponse({ disconnect: true });
+    const requests = { previous, unacknowledged: await requestCode(previous.email, client) };
+    await expectRefusal(requestCode(previous.email, client), 'rate_limited');
+    await verifyCode(requests[key], client);
+    for (const request of Object.values(requests)) await expectRefusal(verifyCode(request, client), 'code_expired');
+  },
+);
+
+it("does not extend the previous code's lifetime after an unacknowledged mail", async () => {
+  const previous = await requestCode();
+  server.clock.advance(9 * MINUTE_MS);
+  server.smtpServer.enqueueResponse({ disconnect: true });
+  await requestCode(previous.email);
+  server.clock.advance(MINUTE_MS);
+  await expectRefusal(signIn(previous), 'code_incorrect');
 });
 
 it.each(['', 'owner', 'a@example.com\r\nBcc: b@example.com', 'a@example.com, b@example.com'])(

@@ -12,6 +12,7 @@ const metrics = { conversations: 15, newCustomers: 15, assistantResolved: 15, ha
 
 const OPERATION_RESULTS: Partial<Record<OperationName, object>> = {
   verifyCode: { token: 'custom-token' },
+  registerDevice: { deviceToken: 'device-token' },
   assistantAsk: { text: 'طلب واحد جديد.', cards: [{ kind: 'order', id: 'order' }] },
   listMessageTemplates: { templates: [{ name: 'ready', language: 'ar', body: 'طلبك جاهز', parameterCount: 0 }] },
   listMetaLoginKinds: { kinds: ['whatsapp'] },

@@ -34,6 +34,7 @@ const ACCOUNT_OPERATIONS: Record<Exclude<OperationName, ProjectOperationName>, t
   getAiDisclosure: true,
   getPushPublicKey: true,
   listInvitations: true,
+  registerDevice: true,
   requestCode: true,
   savePushSubscription: true,
   sendTestNotification: true,

@@ -4,6 +4,7 @@ import { UnreadTitle } from '@/features/alerts/components/unread-title';
 import { WaitAlerts } from '@/features/alerts/components/wait-alerts';
 import { usePushRegistration } from '@/features/alerts/hooks/device-notifications.hook';
 import { useIncomingNotifications } from '@/features/alerts/hooks/incoming-notifications.hook';
+import { useDeviceRegistration } from '@/features/auth/hooks/device-registration.hook';
 import { FailedSendWatchers } from '@/features/conversations/components/failed-send-watchers';
 import { useErasureCleanup } from '@/features/conversations/hooks/erasure-cleanup.hook';
 import { useSendQueue } from '@/features/conversations/hooks/send-queue.hook';
@@ -17,6 +18,7 @@ export function BackgroundServices(): ReactNode {
   const canOpenWaiting = useCanOpenRoute('Waiting');
   useSendQueue();
   useErasureCleanup();
+  useDeviceRegistration();
   usePushRegistration();
   useIncomingNotifications();
   useEffect(() => deleteAllLocalFiles, []);

@@ -6,16 +6,22 @@ import type { Dependencies } from '@server/infrastructure/dependencies';
 import { readDocument, type Stored } from '@server/infrastructure/firestore/read';
 import { defineCollection, getDocumentRef, type DocumentRef } from '@server/infrastructure/firestore/references';
 import { createKeyedHash, isSameSecret } from '@server/infrastructure/hash';
+import { UnacknowledgedMailError } from '@server/infrastructure/mail/mailer';
 import { checkRateLimit, refundRateLimits, type RateLimit } from '@server/infrastructure/rate-limit';
 import { getEmailRateLimits, getIpRateLimits } from './code-rate-limits';
 import type { SignInClient } from './sign-in-client';
 
-interface StoredCode {
+interface HashedCode {
   codeHash: string;
+  expiresAt: Date;
+}
+
+interface StoredCode extends HashedCode {
   attemptCount: number;
   /** By client hash, for the clients that did not request the code. */
   otherAttemptCounts?: Record<string, number>;
-  expiresAt: Date;
+  /** Also valid, because the mail with this code was not acknowledged and may never arrive. */
+  previousCode?: HashedCode;
 }
 
 interface LatestCode {
@@ -56,8 +62,10 @@ async function readLatestCode(
   scope: CodeScope,
   transaction: Transaction,
 ): Promise<Stored<StoredCode> | null> {
-  const latest = await readDocument(getLatestCodeRef(context, scope), transaction);
-  return latest && readDocument(getDocumentRef(context.db, SIGN_IN_CODES, latest.codeId), transaction);
+  const latestRef = getLatestCodeRef(context, scope);
+  // Release 1 stored its code under the scope's hash.
+  const codeId = (await readDocument(latestRef, transaction))?.codeId ?? latestRef.id;
+  return readDocument(getDocumentRef(context.db, SIGN_IN_CODES, codeId), transaction);
 }
 
 async function checkRateLimits(
@@ -71,7 +79,7 @@ async function checkRateLimits(
 
 /**
  * Passes a new code to `deliver`, and then replaces the client's previous one. If `deliver` rejects, the previous code
- * stays valid and the limits of `scope.email` are unchanged.
+ * stays valid and no limit is charged. If the mail is unacknowledged, both codes are valid.
  */
 export async function issueCode(
   context: CodeContext,
@@ -80,28 +88,31 @@ export async function issueCode(
 ): Promise<void> {
   const { db, now, clientIp } = context;
   const { email, client = SIGNED_IN_CLIENT } = scope;
-  const emailLimits = getEmailRateLimits('codesPerHour', email, client);
+  const rateLimits = [...getEmailRateLimits('codesPerHour', email, client), ...getIpRateLimits(clientIp, client)];
   // Counted before the delivery, so that parallel requests cannot exceed a limit.
   await db.runTransaction(async (transaction) => {
-    const countUse = await checkRateLimits(
-      context,
-      [...emailLimits, ...getIpRateLimits(clientIp, client)],
-      transaction,
-    );
+    const countUse = await checkRateLimits(context, rateLimits, transaction);
     countUse();
   });
 
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+  const ref = getCodeRef(context, scope, client);
+  const expiresAt = addMinutes(now, CODE_LIFETIME_MIN);
+  const storedCode: StoredCode = { codeHash: hashInScope(context, scope, code), attemptCount: 0, expiresAt };
   try {
     await deliver(code);
   } catch (error) {
-    await refundRateLimits(db, emailLimits);
-    throw error;
+    if (!(error instanceof UnacknowledgedMailError)) {
+      await refundRateLimits(db, rateLimits);
+      throw error;
+    }
+    const previous = await readDocument(ref);
+    if (previous && previous.attemptCount < LIMITS.attemptsPerCode) {
+      storedCode.previousCode = { codeHash: previous.codeHash, expiresAt: previous.expiresAt };
+    }
   }
 
-  const ref = getCodeRef(context, scope, client);
-  const expiresAt = addMinutes(now, CODE_LIFETIME_MIN);
-  const batch = db.batch().set(ref, { codeHash: hashInScope(context, scope, code), attemptCount: 0, expiresAt });
+  const batch = db.batch().set(ref, storedCode);
   if (client.kind !== 'known_device') batch.set(getLatestCodeRef(context, scope), { codeId: ref.id, expiresAt });
   await batch.commit();
 }
@@ -124,7 +135,9 @@ export async function redeemCode(context: CodeContext, scope: CodeScope, code: s
     if (attemptCount >= LIMITS.attemptsPerCode || clientAttemptCount >= LIMITS.attemptsPerCodePerOtherClient) {
       throw new OperationError('code_attempts_exceeded', `attemptCount=${attemptCount} reached the client's limit`);
     }
-    if (isSameSecret(hashInScope(context, scope, code), stored.codeHash)) {
+    const codeHash = hashInScope(context, scope, code);
+    const validCodes = [stored, stored.previousCode ?? stored].filter(({ expiresAt }) => expiresAt > context.now);
+    if (validCodes.some((validCode) => isSameSecret(codeHash, validCode.codeHash))) {
       transaction.delete(stored.ref);
       return true;
     }
