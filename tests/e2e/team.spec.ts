@@ -127,6 +127,7 @@ test('replacing an invitation needs a confirmation, and the audit log filters by
   const email = createEmail('sara');
   await project.owner.call('inviteMember', { email, permissions: ['inbox', 'orders'] });
   await project.owner.call('updateProject', { waitThresholdMin: 25 });
+  await project.owner.call('exportRecords', { kind: 'orders', from: '2026-03-01', to: '2026-03-31' });
   await signIn(page, project.owner, '/settings/team');
   await getButton(page, 'Invite an employee').click();
   await page.getByRole('textbox', { name: 'Email address' }).fill(email);
@@ -137,6 +138,7 @@ test('replacing an invitation needs a confirmation, and the audit log filters by
 
   await page.goto('/settings/audit-log');
   await expect(page.getByText('Taken away: Orders')).toBeVisible();
+  await expect(page.getByText('Mar 1, 2026 – Mar 31, 2026')).toBeVisible();
   await page.getByRole('button', { name: 'Kind of change' }).click();
   await page.getByRole('dialog').getByText('Business info').click();
   await expect(page.getByText('Taken away: Orders')).toHaveCount(0);

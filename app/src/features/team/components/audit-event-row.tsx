@@ -126,13 +126,15 @@ interface AuditEventRowProps {
 export function AuditEventRow({ event, staffNames }: AuditEventRowProps): ReactNode {
   const { t } = useTranslation('team');
   const direction = useDirection();
-  const { formatDateTime } = useProjectFormatters();
+  const { formatDateTime, formatLocalDate } = useProjectFormatters();
   const getName = (userId: string, identity?: AuditIdentity | null): string =>
     (identity ? identity.name || identity.email : staffNames.get(userId)) || t('audit.formerMember');
   const actor = isolateText(getName(event.actorUserId, event.actor));
-  const subject = isolateText(
-    event.subjectUserId ? getName(event.subjectUserId, event.subject) : (event.subjectLabel ?? ''),
-  );
+  // An export's label is its period, as two ISO dates.
+  const subjectLabel = event.type.endsWith('_exported')
+    ? event.subjectLabel?.replace(/\d{4}-\d{2}-\d{2}/g, (date) => formatLocalDate(date, 'dayMonthYear'))
+    : event.subjectLabel;
+  const subject = isolateText(event.subjectUserId ? getName(event.subjectUserId, event.subject) : (subjectLabel ?? ''));
   return (
     <ListRow leading={<IconTile {...EVENT_TILES[event.type]} />}>
       {/* A sentence can start with a name in the other script, so its direction is explicit. */}
