@@ -87,7 +87,7 @@ it('finds orders by due time and by payment', async () => {
     ['overdue orders', [night]],
     ['the next order', [evening]],
     ['who has not paid?', [friday, undated, evening]],
-    ['unpaid orders today', [evening]],
+    ['unpaid orders today', [undated, evening]],
     ['paid orders', [night]],
     ['is order 1001 paid?', [evening]],
   ] as const) {
