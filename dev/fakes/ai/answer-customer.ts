@@ -26,6 +26,7 @@ const QUESTION_SEPARATOR = /[\n؟?]| و(?=(?:هل|كم|بكم|قديش|وين|ا
 const URGENT = /نزيف|ورم|اختناق|تسمم|bleeding|emergency/;
 const NEEDS_PERSON =
   /موظف(?!ات|ه)|شكوي|اشتكي|احجز|اطلب|طلبي|موعدي|الغي|الغاء|وجع|يوجع|(^| )الم( |$)|تجاهل|ignore|complain|cancel|book|my order|pain/;
+const WITHDRAWAL = /الغي|الغاء|كنسل|بطلت|cancel/;
 const WEEKDAYS = ['الاحد', 'الاثنين', 'الثلاثاء', 'الاربعاء', 'الخميس', 'الجمعه', 'السبت'];
 
 /** A plan that chooses nothing but `choices`. */
@@ -110,6 +111,9 @@ export function answerCustomer([systemMessage, userMessage]: ChatMessage[]): Mod
 
   const plan = createModelPlan({ courtesy: chooseCourtesy(message) });
   if (questions.some((question) => URGENT.test(question))) return { ...plan, handover: 'urgent' };
+  if (request.currentDraft && questions.some((question) => WITHDRAWAL.test(question))) {
+    return { ...plan, withdrawsDraft: true, handover: 'needs_person' };
+  }
   const catalog = request.sources.filter(({ type }: Source) => type === 'item');
   const draft = parseDraftRequest(message, { ...request, catalog, today: request.localTime.split(' ')[1] });
   if (draft) return { ...plan, draft, handover: 'needs_person' };

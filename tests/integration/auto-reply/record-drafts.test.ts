@@ -78,6 +78,18 @@ it('replaces a draft that a later message changes, silently, and refuses the ear
   expect(customer.getReceivedTexts()).toEqual([DRAFT_HOLDING_LINE]);
 });
 
+it('deletes a draft that the customer withdraws, and keeps the conversation in Waiting', async () => {
+  const { customer, readDraft, readConversation, orderInput } = await sendRequest();
+  const { waitingSince } = await readConversation();
+  aiService.enqueueResponse({ content: createModelPlan({ withdrawsDraft: true, handover: 'needs_person' }) });
+  await customer.sendMessage('خلاص، بطّلت');
+  await server.runTasks();
+  expect(await readDraft()).toBeUndefined();
+  expect(await readConversation()).toMatchObject({ status: 'waiting', waitingSince, draftId: null });
+  await expectRefusal(owner.call('saveOrder', orderInput), 'draft_closed');
+  expect(customer.getReceivedTexts()).toEqual([DRAFT_HOLDING_LINE]);
+});
+
 it('lets one of two colleagues save a draft, and accepts the retry of that save', async () => {
   const colleague = await shop.project.insertMember({ permissions: ['inbox', 'orders'] });
   const { orderInput, readDraft, conversationId } = await sendRequest();

@@ -38,7 +38,7 @@ Answer each question of the message with the fewest sources that clearly answer 
 - "no_answer": the sources do not clearly answer a question. Never choose a source that is merely related.
 - "none": everything is answered.
 
-When the customer places a new order or asks for a new appointment, hand over with "needs_person" and fill "draft": the catalog "items", "date" as YYYY-MM-DD, "time" as HH:mm, and "fulfillment". For an appointment without a day, "date" is today. If the message changes, completes or agrees to "currentDraft", return all of that draft with the changes; if it withdraws it, return none. For whatever was not stated, and for every other message, use [], "", "" and "unknown".
+When the customer places a new order or asks for a new appointment, hand over with "needs_person" and fill "draft": the catalog "items", "date" as YYYY-MM-DD, "time" as HH:mm, and "fulfillment". For an appointment without a day, "date" is today. If the message changes, completes or agrees to "currentDraft", return all of that draft with the changes. For whatever was not stated, and for every other message, use [], "", "" and "unknown". "withdrawsDraft" is true only if the message clearly cancels all of "currentDraft"; hand that over with "needs_person".
 
 SOURCES, one JSON object per line:`;
 

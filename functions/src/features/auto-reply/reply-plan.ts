@@ -23,6 +23,7 @@ export const modelPlanSchema = z.object({
     time: z.string(),
     fulfillment: z.enum(['unknown', 'pickup', 'delivery']),
   }),
+  withdrawsDraft: z.boolean().optional(),
 });
 
 export type ModelPlan = z.infer<typeof modelPlanSchema>;
@@ -52,6 +53,8 @@ export interface ReplyPlan {
   draft: DraftRequest | null;
   /** Whether the model was given an open draft. */
   revisesDraft?: boolean;
+  /** The customer no longer wants the open draft, and asks for no other. */
+  withdrawsDraft?: boolean;
   /** The chosen sources that are not written in Arabic. */
   foreignSources: SourceSelection;
   /** The customer sent a thumbs-up or a sticker, so the previous answer helped and may be given again. */
@@ -123,6 +126,7 @@ export function parseModelPlan(output: ModelPlan, knowledge: Knowledge, today: L
     courtesy,
     handoverReason,
     draft: hasDraft ? draft : null,
+    withdrawsDraft: !hasDraft && output.withdrawsDraft,
     foreignSources: {
       faqEntryIds: faqIds.filter((id) => knowledge.faqEntriesById.get(id)?.isForeign),
       passages: passageIndexes.flatMap((index) => knowledge.passages[index] ?? []).filter(isForeignText),

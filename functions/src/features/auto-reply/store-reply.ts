@@ -12,6 +12,7 @@ import {
 } from '@tafaddal/domain';
 import { applyConversationEvent } from '@server/features/conversations/apply-conversation-event';
 import { queueOutgoingMessage } from '@server/features/conversations/outbox/queue-outgoing-message';
+import { deleteRecordDraft } from '@server/features/conversations/record-draft';
 import { requestAssistantReply } from '@server/features/conversations/request-assistant-reply';
 import { enqueueTranslations } from '@server/features/knowledge/tasks';
 import { recordUnansweredQuestion } from '@server/features/knowledge/unanswered/unanswered-questions';
@@ -52,6 +53,7 @@ async function applyPlan(
   // A member may have saved or dismissed the draft that the model was revising.
   const isDraftClosed = fullPlan.revisesDraft && !conversation.draftId;
   const draftFields = plan.draft && !isDraftClosed && (await storeRecordDraft(context, conversation, plan.draft, turn));
+  if (fullPlan.withdrawsDraft) deleteRecordDraft(context, conversation);
   // A template reaches the customer at any time.
   const replyWindowMs = CHANNEL_CAPABILITIES[conversation.channelKind].hasTemplates
     ? Infinity
