@@ -26,6 +26,7 @@ test('acceptance check 8: an appointment moves only after Confirm', async ({ pag
   await askAssistant(page, 'move it to 4 pm');
   await lastTurn.getByRole('button', { name: 'Confirm' }).click();
   await expect(lastTurn).toContainText('Appointment moved');
+  await expect(lastTurn.getByRole('button', { name: 'Tell the patient' })).toBeVisible();
   expect(await readStart()).toEqual(new Date('2090-01-11T16:00:00+03:00'));
 
   await page.getByRole('button', { name: 'When is the next appointment?' }).click();

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import type { AssistantAction, Message, WithId } from '@tafaddal/domain';
+import { getOrderNoticeKind, type AssistantAction, type Message, type WithId } from '@tafaddal/domain';
 import { doc } from 'firebase/firestore';
 import { useState, type ReactNode } from 'react';
 import { Notice } from '@/components/ui/notice';
 import { AppointmentDetailsSheet } from '@/features/appointments/components/appointment-details-sheet';
+import { TellCustomerButton } from '@/features/notices/components/tell-customer-button';
 import { OrderDetailsSheet } from '@/features/orders/components/order-details-sheet';
 import { createConverter, getProjectDocument } from '@/infrastructure/firestore/collections';
 import { useLiveDocument } from '@/infrastructure/firestore/live-query.hook';
@@ -31,7 +32,7 @@ function DeliveryResult({ conversationId, messageId }: { conversationId: string;
   return <Notice tone="success" message={t('action.done.send_message')} action={action} />;
 }
 
-/** The outcome of an action in `done`, with a button that opens its record. */
+/** The outcome of an action in `done`, with buttons that open its record and the customer's message. */
 export function ActionResult({ action: { id, kind, payload } }: { action: WithId<AssistantAction> }): ReactNode {
   const { t } = useTranslation('assistant');
   const [isOpen, setIsOpen] = useState(false);
@@ -44,6 +45,9 @@ export function ActionResult({ action: { id, kind, payload } }: { action: WithId
         message={t(`action.done.${kind}`)}
         action={{ label: t('action.open'), onPress: () => setIsOpen(true) }}
       />
+      {(kind !== 'update_order' || getOrderNoticeKind(payload.after)) && (
+        <TellCustomerButton record={{ id: payload.recordId, customerId: payload.customerId }} />
+      )}
       {isOpen && kind === 'update_order' && <OrderDetailsSheet orderId={payload.recordId} onClose={closeSheet} />}
       {isOpen && kind !== 'update_order' && (
         <AppointmentDetailsSheet appointmentId={payload.recordId} onClose={closeSheet} />
