@@ -14,6 +14,14 @@ it.each(['shop', 'clinic'])('seeds the %s with a conversation in every status', 
   );
 });
 
+it('seeds a priced draft order, and a draft appointment with free slots', async () => {
+  const { docs } = await db.collectionGroup('recordDrafts').get();
+  expect(docs.map((document) => document.data())).toMatchObject([
+    { kind: 'appointments', slots: [{}, {}, {}] },
+    { kind: 'orders', items: [{ qty: 2 }, { qty: 0.5 }], fulfillment: 'delivery' },
+  ]);
+});
+
 it('lets a seeded customer continue their conversation and get an answer', async () => {
   const customer = [...graphApi.customers.values()].find(({ name }) => name === 'طارق زيدان');
   await graphApi.sendCustomerMessage(customer, 'ما هي طرق الدفع؟');

@@ -52,7 +52,7 @@ const FOREIGN_ID_OUTCOMES = {
   saveCatalogItem: { catalogItemId: 'succeeded' },
   saveSavedReply: { savedReplyId: 'succeeded', attachmentId: 'not_found' },
   saveFaqEntry: { faqEntryId: 'succeeded' },
-  saveOrder: { draftId: 'succeeded', orderId: 'succeeded', customerId: 'not_found', conversationId: 'not_found' },
+  saveOrder: { draftId: 'draft_closed', orderId: 'succeeded', customerId: 'not_found', conversationId: 'not_found' },
   saveStaff: { staffId: 'succeeded' },
   sendMessage: {
     conversationId: 'not_found',
