@@ -55,7 +55,8 @@ async function fireWaitAlert() {
 }
 
 async function handOverConversation() {
-  await project.ref.collection('conversations').doc(ids.conversationId).update({ replyDueAt: server.clock.now() });
+  const stalledTurn = { status: 'bot', assigneeId: null, replyDueAt: server.clock.now() };
+  await project.ref.collection('conversations').doc(ids.conversationId).update(stalledTurn);
   await server.runJob('recoverStalledConversations');
 }
 
