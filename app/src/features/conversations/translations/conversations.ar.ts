@@ -67,7 +67,7 @@ export const conversationsAr: ArabicTranslations<typeof conversationsEn> = {
     token_expired: 'انتهت صلاحية ربط {{name}}، والردود لا تصل للعملاء.',
     account_restricted: 'قيّدت ميتا حساب {{name}}، والردود لا تصل للعملاء.',
     access_revoked: 'أُلغي ربط {{name}} لدى ميتا، فلا تصل الرسائل ولا الردود.',
-    number_not_registered: 'رقم {{name}} غير مفعّل، فلا تصل الرسائل ولا الردود.',
+    number_not_registered: 'رقم قناة {{name}} غير مفعّل، فلا تصل الرسائل ولا الردود.',
     disconnected: 'قناة {{name}} مفصولة، فلا يمكن الرد هنا.',
     tellOwner: 'أبلغ المالك.',
     reconnect: 'إعادة الربط',
