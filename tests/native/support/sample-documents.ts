@@ -57,6 +57,7 @@ export function createSampleDocuments(type: ProjectType) {
       handoverReason: 'customer_request',
       unreadCount: 2,
       inboundSequence: 2,
+      answeredSequence: 0,
       lastMessageAt: createdAt,
       lastCustomerMessageAt: createdAt,
       lastPreview: 'بدي أحكي مع موظف',
@@ -69,6 +70,7 @@ export function createSampleDocuments(type: ProjectType) {
     'conversations/conversation/messages/photo': {
       ...message,
       contentType: 'image',
+      inboundSequence: 2,
       text: 'مثل هذه الكعكة',
       attachments: [{ id: 'photo', url: PHOTO_URL, mime: 'image/jpeg', fileName: null, state: 'stored' }],
     },
