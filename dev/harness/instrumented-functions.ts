@@ -11,9 +11,20 @@ import { serveMemoryReports } from './memory-log';
 import { RPC_LOG_FILE_NAME, type RpcRecord } from './rpc-log';
 
 interface GrpcCall {
-  argument: { writes?: unknown[] };
+  argument: {
+    documents?: string[];
+    structuredQuery?: { from: { collectionId: string }[] };
+    writes?: { update?: { name: string }; delete?: string }[];
+  };
   call: EventEmitter;
   methodDefinition: { path: string; responseStream: boolean };
+}
+
+function describeRpc({ argument: { documents = [], structuredQuery, writes = [] }, methodDefinition }: GrpcCall): string {
+  const documentNames = [...documents, ...writes.map((write) => write.update?.name ?? write.delete ?? '')];
+  const collectionIds = documentNames.map((name) => path.posix.basename(path.posix.dirname(name)));
+  const queriedIds = structuredQuery?.from.map(({ collectionId }) => collectionId) ?? [];
+  return [path.posix.basename(methodDefinition.path), ...collectionIds, ...queriedIds].join(' ');
 }
 
 /** Counts as Firestore bills: a missing document is one read, and so is a query that returns no document. */
@@ -30,6 +41,7 @@ function recordRpc(grpcCall: GrpcCall): GrpcCall {
   call.prependListener(methodDefinition.responseStream ? 'end' : 'status', () => {
     const record: RpcRecord = {
       processId: process.pid,
+      description: describeRpc(grpcCall),
       isQuery,
       startTime,
       endTime: performance.timeOrigin + performance.now(),

@@ -12,6 +12,8 @@ export const RPC_LOG_FILE_NAME = 'rpc.log';
 
 export interface RpcRecord {
   processId: number;
+  /** The gRPC method, and the collection of each document that it names. */
+  description: string;
   isQuery: boolean;
   /** Epoch milliseconds. */
   startTime: number;
@@ -26,4 +28,13 @@ export function takeRpcRecords(): RpcRecord[] {
   const lines = readFileSync(logFile, { encoding: 'utf8', flag: 'a+' }).split('\n');
   truncateSync(logFile);
   return lines.slice(0, -1).map((line) => JSON.parse(line));
+}
+
+/** The length of the longest sequence of `rpcs` in which each starts after the previous one has ended. */
+export function countSequentialRpcs(rpcs: Pick<RpcRecord, 'startTime' | 'endTime'>[]): number {
+  let [rpcCount, previousEndTime] = [0, -Infinity];
+  for (const { startTime, endTime } of rpcs.toSorted((first, second) => first.endTime - second.endTime)) {
+    if (startTime >= previousEndTime) [rpcCount, previousEndTime] = [rpcCount + 1, endTime];
+  }
+  return rpcCount;
 }
