@@ -7,6 +7,7 @@ import type {
   TemplateUse,
 } from '@tafaddal/domain';
 import type { AccountUpdate, HistoryChunk, InboundEvent } from './inbound-event';
+import type { ReceiptAddress } from './whatsapp/callback-data';
 
 export interface ChannelCredentials {
   externalId: string;
@@ -55,7 +56,7 @@ interface SendRequest {
   /** A webhook has named `accountId`, so WhatsApp accepts it as the Messaging account to send from. */
   isAccountConfirmed?: boolean;
   /** Set on a message's last part. WhatsApp returns it in each receipt. */
-  messageId?: string;
+  receiptAddress?: ReceiptAddress;
   /** Set on a message's first part. */
   quotedExternalId?: string;
   /** Whether this is a person's reply after the ordinary reply window. */

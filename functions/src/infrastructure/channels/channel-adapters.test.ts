@@ -33,7 +33,7 @@ function mockEndpoint(url, body, status = 200) {
 }
 
 const sendPart = (kind, part, customerExternalId = '962790000001') =>
-  adapters[kind].sendPart(CREDENTIALS, { customerExternalId, part, messageId: 'reply' });
+  adapters[kind].sendPart(CREDENTIALS, { customerExternalId, part, receiptAddress: { messageId: 'reply', conversationId: 'conversation', recipientId: 'JO.1' } });
 
 it.each(Object.entries(adapters))('implements the optional capabilities of %s', (kind, adapter) => {
   expect(CHANNEL_CAPABILITIES[kind]).toMatchObject({
@@ -47,7 +47,7 @@ describe('sendPart', () => {
     messaging_product: 'whatsapp',
     type: 'text',
     text: { body: 'أهلاً' },
-    biz_opaque_callback_data: 'reply',
+    biz_opaque_callback_data: 'reply conversation JO.1',
   };
   const instagramBody = { recipient: { id: '7' }, message: { text: 'أهلاً' } };
 

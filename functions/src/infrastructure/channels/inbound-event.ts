@@ -60,6 +60,8 @@ export interface ReceiptEvent extends EventBase {
   failureCode?: DeliveryFailureCode;
   /** Our own message id, if the provider returns it. */
   messageId?: string;
+  /** Set only together with `messageId`, and both are then valid ids. */
+  conversationId?: string;
 }
 
 /** A receipt for every outgoing message that was sent until `occurredAt`. */

@@ -1,10 +1,27 @@
 import { OperationError, type WithId } from '@tafaddal/domain';
+import DataLoader from 'dataloader';
 import type { DocumentData, DocumentSnapshot, Query, Transaction } from 'firebase-admin/firestore';
 import { createConverter } from './converter';
 import type { DocumentRef } from './references';
 
 /** A document's fields with its id and reference. Never write it back as a whole. */
 export type Stored<Data extends DocumentData> = WithId<Data> & { ref: DocumentRef<Data> };
+
+const transactionLoaders = new WeakMap<Transaction, DataLoader<DocumentRef<DocumentData>, DocumentSnapshot>>();
+
+/**
+ * Concurrent reads of one transaction share a request. Otherwise the SDK sends the others only after the first has
+ * returned the transaction's id. Nothing is cached, because a retry reuses the `Transaction` object.
+ */
+function getSnapshot<Data extends DocumentData>(
+  ref: DocumentRef<Data>,
+  transaction: Transaction,
+): Promise<DocumentSnapshot<Data, Data>> {
+  const loader =
+    transactionLoaders.get(transaction) ?? new DataLoader((refs) => transaction.getAll(...refs), { cache: false });
+  transactionLoaders.set(transaction, loader);
+  return loader.load(ref) as Promise<DocumentSnapshot<Data, Data>>;
+}
 
 export function toStored<Data extends DocumentData>(snapshot: DocumentSnapshot<Data, Data>): Stored<Data> | null {
   const data = snapshot.data();
@@ -15,7 +32,7 @@ export async function readDocument<Data extends DocumentData>(
   ref: DocumentRef<Data>,
   transaction?: Transaction,
 ): Promise<Stored<Data> | null> {
-  return toStored(await (transaction ? transaction.get(ref) : ref.get()));
+  return toStored(await (transaction ? getSnapshot(ref, transaction) : ref.get()));
 }
 
 /** Throws `not_found` if the document does not exist. */
@@ -36,7 +53,9 @@ export async function readDocuments<Types extends DocumentData[]>(
   transaction?: Transaction,
 ): Promise<StoredTuple<Types>> {
   const [firstRef] = refs;
-  const snapshots = firstRef ? await (transaction ?? firstRef.firestore).getAll(...refs) : [];
+  const snapshots = transaction
+    ? await Promise.all(refs.map((ref) => getSnapshot(ref, transaction)))
+    : ((await firstRef?.firestore.getAll(...refs)) ?? []);
   return snapshots.map(toStored) as StoredTuple<Types>;
 }
 

@@ -1,5 +1,5 @@
 import { canApplyReceipt, type Conversation, type DeliveryState, type Message } from '@tafaddal/domain';
-import { FieldValue } from 'firebase-admin/firestore';
+import { FieldValue, type Query } from 'firebase-admin/firestore';
 import type { ReceiptEvent, WatermarkEvent } from '@server/infrastructure/channels/inbound-event';
 import type { Dependencies } from '@server/infrastructure/dependencies';
 import { MESSAGES } from '@server/infrastructure/firestore/collections';
@@ -16,6 +16,10 @@ function hasFailedEarlierPart({ failedExternalIds = [], externalId }: Message): 
   return failedExternalIds.some((failedId) => failedId !== externalId);
 }
 
+export function canAdvanceMessage(message: Message, deliveryState: DeliveryState): boolean {
+  return canApplyReceipt(message.deliveryState, deliveryState) && !hasFailedEarlierPart(message);
+}
+
 async function advanceMessages(
   { db, clock }: Dependencies,
   conversationRef: DocumentRef<Conversation>,
@@ -28,27 +32,31 @@ async function advanceMessages(
     db.runTransaction(async (transaction) => {
       const messages = (await readDocuments(refs, transaction))
         .filter((message) => message !== null)
-        .filter((message) => canApplyReceipt(message.deliveryState, deliveryState) && !hasFailedEarlierPart(message));
+        .filter((message) => canAdvanceMessage(message, deliveryState));
       await revertDeliveryFailure({ transaction, now: clock.now() }, conversationRef, messages);
       for (const { ref } of messages) transaction.update(ref, { deliveryState, failureCode: null });
     }),
   );
 }
 
-/** The replies until `sentUntil` that have not reached `deliveryState`. */
+/** The newest replies that have not reached `deliveryState`. */
+export function getRepliesBehindQuery(
+  conversationRef: DocumentRef<Conversation>,
+  deliveryState: WatermarkEvent['deliveryState'],
+): Query<Message, Message> {
+  return getCollection(conversationRef, MESSAGES)
+    .where('sender', 'in', ['assistant', 'employee'])
+    .where('deliveryState', 'in', deliveryState === 'seen' ? ['sent', 'delivered'] : ['sent'])
+    .orderBy('sentAt', 'desc')
+    .limit(WATERMARK_MESSAGE_COUNT);
+}
+
 function readRepliesBehind(
   conversationRef: DocumentRef<Conversation>,
   deliveryState: WatermarkEvent['deliveryState'],
   sentUntil: Date,
 ): Promise<Stored<Message>[]> {
-  return readQuery(
-    getCollection(conversationRef, MESSAGES)
-      .where('sender', 'in', ['assistant', 'employee'])
-      .where('deliveryState', 'in', deliveryState === 'seen' ? ['sent', 'delivered'] : ['sent'])
-      .where('sentAt', '<=', sentUntil)
-      .orderBy('sentAt', 'desc')
-      .limit(WATERMARK_MESSAGE_COUNT),
-  );
+  return readQuery(getRepliesBehindQuery(conversationRef, deliveryState).where('sentAt', '<=', sentUntil));
 }
 
 async function applyFailureReceipt(

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@tafaddal/domain';
 import { getIdentityRef, toIdentityHolder } from '@server/features/customers/identities';
 import type { InboundEvent } from '@server/infrastructure/channels/inbound-event';
 import type { Dependencies } from '@server/infrastructure/dependencies';
-import { PROJECTS } from '@server/infrastructure/firestore/collections';
+import { CONVERSATIONS, PROJECTS } from '@server/infrastructure/firestore/collections';
 import { createDocumentOnce } from '@server/infrastructure/firestore/create-once';
 import { readDocument } from '@server/infrastructure/firestore/read';
 import { getDocumentRef } from '@server/infrastructure/firestore/references';
@@ -10,6 +10,7 @@ import { enqueueTask } from '@server/infrastructure/tasks/task';
 import { getConversationRef } from '../conversation-ref';
 import { deferEventDuringSend } from '../outbox/defer-event';
 import { REPLAY_INBOUND_EVENTS } from '../tasks';
+import { applyAddressedReceipt } from './apply-addressed-receipt';
 import { applyAmendment } from './apply-amendment';
 import { applyContactChange } from './apply-contact-change';
 import { applyReceipt, applyWatermark } from './apply-receipt';
@@ -33,7 +34,11 @@ export async function ingestInboundEvent(
   const { db, clock } = dependencies;
   const { projectId, channelId, kind } = source;
   const projectRef = getDocumentRef(db, PROJECTS, projectId);
-  // Receipts are most of the webhooks, and the first identity nearly always resolves them.
+  // Receipts are most of the webhooks.
+  if (event.type === 'receipt' && event.conversationId) {
+    const addressedRef = getDocumentRef(projectRef, CONVERSATIONS, event.conversationId);
+    if (await applyAddressedReceipt(addressedRef, event, { canDefer: !isReplay })) return;
+  }
   const identityRef = getIdentityRef(projectRef, kind, event.contact.externalId);
   const identity = await readDocument(identityRef);
   const holder = toIdentityHolder(identity ?? (await resolveContact(db, source, event)));

@@ -43,6 +43,7 @@ export async function attemptDelivery(dependencies: Dependencies, claim: Deliver
 
   const { adapter, credentials, isAccountConfirmed } = connection;
   const externalIds = [...(message.externalIds ?? [])];
+  const receiptAddress = { messageId, conversationId: conversation.id, recipientId: conversation.customerExternalId };
   const pendingParts = listPendingParts(message, channel.kind);
   try {
     for (const pendingPart of pendingParts) {
@@ -51,7 +52,7 @@ export async function attemptDelivery(dependencies: Dependencies, claim: Deliver
         isAccountConfirmed,
         isHumanAgent,
         part: resolveMessagePart(dependencies, message, pendingPart.part),
-        messageId: pendingPart.isLast ? messageId : undefined,
+        receiptAddress: pendingPart.isLast ? receiptAddress : undefined,
         quotedExternalId: pendingPart.index === 0 ? message.quotedExternalId : undefined,
       };
       externalIds[pendingPart.index] = await adapter.sendPart(credentials, request);

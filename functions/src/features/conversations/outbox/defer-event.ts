@@ -6,19 +6,22 @@ import { readDocument } from '@server/infrastructure/firestore/read';
 import type { DocumentRef } from '@server/infrastructure/firestore/references';
 import { getOutboxRef } from './outbox';
 
+/** Has `event` replayed once the next attempt is recorded. Returns false if the outbox is empty. */
+export async function deferEvent(conversationRef: DocumentRef<Conversation>, event: InboundEvent): Promise<boolean> {
+  try {
+    await getOutboxRef(conversationRef).update({ deferredEvents: FieldValue.arrayUnion(event) });
+    return true;
+  } catch (error) {
+    if (hasGrpcStatus(error, GrpcStatus.NOT_FOUND)) return false;
+    throw error;
+  }
+}
+
 /** Returns true if a send is in flight, in which case `event` is replayed once that send is recorded. */
 export async function deferEventDuringSend(
   conversationRef: DocumentRef<Conversation>,
   event: InboundEvent,
 ): Promise<boolean> {
   const outbox = await readDocument(getOutboxRef(conversationRef));
-  if (!outbox?.lease) return false;
-  try {
-    await outbox.ref.update({ deferredEvents: FieldValue.arrayUnion(event) });
-    return true;
-  } catch (error) {
-    // The send was recorded in the meantime, which deleted the outbox.
-    if (hasGrpcStatus(error, GrpcStatus.NOT_FOUND)) return false;
-    throw error;
-  }
+  return outbox?.lease !== undefined && deferEvent(conversationRef, event);
 }

@@ -11,6 +11,7 @@ import {
   parseList,
 } from '../graph/webhook-fields';
 import type { ChannelContact, InboundEvent, MessageEvent } from '../inbound-event';
+import { parseCallbackData } from './callback-data';
 import { parseWhatsAppContent } from './parse-whatsapp-content';
 
 const DELIVERY_STATES = {
@@ -156,7 +157,7 @@ function parseStatus(context: ParseContext, status: z.infer<typeof statusSchema>
     externalId: status.id,
     deliveryState: DELIVERY_STATES[status.status],
     ...(error && { failureCode: classifyReceiptError(error.code) }),
-    ...(status.biz_opaque_callback_data && { messageId: status.biz_opaque_callback_data }),
+    ...(status.biz_opaque_callback_data && parseCallbackData(status.biz_opaque_callback_data, contact.externalId)),
   };
 }
 

@@ -4,6 +4,7 @@ import type { ChannelAdapter, ChannelCredentials, MessagePart } from '../channel
 import { downloadFile } from '../graph/download-file';
 import { createUploadForm, type GraphClient } from '../graph/graph-client';
 import { catchRefusal, ProviderError } from '../provider-error';
+import { formatCallbackData } from './callback-data';
 import { parseAccountUpdates } from './parse-account-updates';
 import { parseWhatsAppEntry } from './parse-whatsapp-entry';
 import { parseWhatsAppHistory } from './parse-whatsapp-history';
@@ -63,7 +64,7 @@ export function createWhatsAppAdapter(graph: GraphClient): ChannelAdapter {
     listTemplates: (credentials) => listWhatsAppTemplates(graph, credentials),
     syncTemplates: (credentials, templatesByName) => syncWhatsAppTemplates(graph, credentials, templatesByName),
 
-    async sendPart(credentials, { customerExternalId, part, messageId, quotedExternalId, isAccountConfirmed }) {
+    async sendPart(credentials, { customerExternalId, part, receiptAddress, quotedExternalId, isAccountConfirmed }) {
       const isPhoneNumber = /^\d+$/.test(customerExternalId);
       const { messages } = await graph.request(credentials, {
         path: `${credentials.externalId}/messages`,
@@ -73,7 +74,7 @@ export function createWhatsAppAdapter(graph: GraphClient): ChannelAdapter {
           ...(await createContent(graph, credentials, part)),
           context: quotedExternalId && { message_id: quotedExternalId },
           messaging_account_id: isAccountConfirmed ? credentials.accountId : undefined,
-          biz_opaque_callback_data: messageId,
+          biz_opaque_callback_data: receiptAddress && formatCallbackData(receiptAddress),
         },
         responseSchema: z.object({ messages: z.tuple([createdObjectSchema]) }),
         isRepeatable: false,
