@@ -15,7 +15,7 @@ async function startConversation() {
   async function sendMessage(content = { text: 'أهلاً' }) {
     const messageId = randomUUID();
     await project.owner.call('sendMessage', { conversationId: conversation.conversationId, messageId, ...content });
-    return server.graphApi.sentMessages.find(({ callbackData }) => callbackData === messageId);
+    return server.graphApi.sentMessages.find(({ callbackData }) => callbackData?.startsWith(messageId));
   }
   return { ...conversation, project, channel, sendMessage };
 }

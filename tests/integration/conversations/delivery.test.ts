@@ -1,6 +1,6 @@
 import { readSample } from '@tafaddal/dev/fakes/graph/webhook-sender';
 import { DAY_MS, getUnresolvedFailureIds, MINUTE_MS } from '@tafaddal/domain';
-import { Query } from 'firebase-admin/firestore';
+import { Query, WriteBatch } from 'firebase-admin/firestore';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { createAttachmentsClient } from '../../support/attachments-client';
 import { expectRefusal } from '../../support/expect-refusal';
@@ -359,6 +359,29 @@ describe('receipts', () => {
     const conversation = await startConversation();
     await conversation.sendReply();
     await graphApi.sendReceipt({ ...graphApi.sentMessages[0], callbackData }, 'read');
+    expect(await conversation.readReply()).toMatchObject({ deliveryState: 'seen' });
+  });
+
+  it("changes no message of the conversation that callbackData names if the provider's id is another's", async () => {
+    const [first, second] = [await startConversation(), await startConversation()];
+    for (const conversation of [first, second]) await conversation.sendReply();
+    const [sentMessage] = graphApi.sentMessages;
+    const callbackData = sentMessage.callbackData.replace(first.conversationId, second.conversationId);
+    await graphApi.sendReceipt({ ...sentMessage, callbackData }, 'read');
+    const replies = [await first.readReply(), await second.readReply()];
+    expect(replies).toMatchObject([{ deliveryState: 'seen' }, { deliveryState: 'sent' }]);
+  });
+
+  it('keeps a read that is applied between the read and the write of a delivery receipt', async () => {
+    const conversation = await startConversation();
+    await conversation.sendReply();
+    const { commit } = WriteBatch.prototype;
+    const spy = vi.spyOn(WriteBatch.prototype, 'commit').mockImplementation(async function () {
+      spy.mockRestore();
+      await graphApi.sendReceipt(graphApi.sentMessages[0], 'read');
+      return commit.call(this);
+    });
+    await graphApi.sendReceipt(graphApi.sentMessages[0], 'delivered');
     expect(await conversation.readReply()).toMatchObject({ deliveryState: 'seen' });
   });
 

@@ -5,10 +5,10 @@ import {
   OperationError,
   type AiDisclosure,
   type AssistantAction,
-  type Conversation,
 } from '@tafaddal/domain';
 import { prepareAppointmentSave } from '@server/features/appointments/save-appointment';
 import { updateAppointmentStatus } from '@server/features/appointments/set-appointment-status';
+import type { QueuedConversation } from '@server/features/conversations/outbox/claim-message';
 import { deliverMessages } from '@server/features/conversations/outbox/deliver-messages';
 import { queueEmployeeMessage } from '@server/features/conversations/queue-employee-message';
 import { updateOrderStatus } from '@server/features/orders/set-order-status';
@@ -29,7 +29,7 @@ type ActionContext = MemberTransaction & {
 async function executeAction(
   context: ActionContext,
   action: Stored<AssistantAction>,
-): Promise<Stored<Conversation> | null> {
+): Promise<QueuedConversation | null> {
   const { recordId, customerId } = action.payload;
   switch (action.kind) {
     case 'update_order':
@@ -53,7 +53,7 @@ async function executeAction(
   }
 }
 
-async function confirmActionOnce(context: ActionContext): Promise<Stored<Conversation> | null> {
+async function confirmActionOnce(context: ActionContext): Promise<QueuedConversation | null> {
   const { input, project, caller, aiDisclosure, transaction, now } = context;
   const action = await requireOwnAction(context, input.actionId);
   assertActionPermission(context, action.kind);

@@ -4,7 +4,7 @@ import { defineProcedure } from '@server/infrastructure/operations/define-operat
 import { composeReply } from './compose/compose-reply';
 import { loadKnowledge } from './load-knowledge';
 import { planReply } from './plan-reply';
-import { readReplyData } from './read-reply-data';
+import { readReplySources } from './read-reply-data';
 import { getDraftPlan } from './reply-plan';
 import { REPLY_TIMEOUT_MS } from './reply-timing';
 
@@ -16,7 +16,8 @@ export const previewAssistantReply = defineProcedure('previewAssistantReply', as
     await aiGateway.draftPreviewReply({ projectId: project.id, userId: caller.userId }, request),
   );
   await translateSources({ aiGateway, projectRef: project.ref }, plan.foreignSources);
-  const data = await readReplyData({ project: await requireDocument(project.ref), now }, plan);
+  const [currentProject, replySources] = await Promise.all([requireDocument(project.ref), readReplySources(project.ref, plan)]);
+  const data = { ...replySources, project: currentProject, now };
   const { text, boldLines, sources, sourceFaqIds, handoverReason } = composeReply(plan, data).message;
   const isOnlyHoldingLine = handoverReason && handoverReason !== 'urgent' && sourceFaqIds.length === 0;
   return {

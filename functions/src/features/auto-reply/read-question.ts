@@ -9,8 +9,8 @@ import { findMessageByExternalId } from '@server/features/conversations/ingest/f
 import { readRecordDraft } from '@server/features/conversations/record-draft';
 import type { PendingTurn } from '@server/infrastructure/ai/customer-turn';
 import { MESSAGES } from '@server/infrastructure/firestore/collections';
-import { readDocument, readQuery, type Stored } from '@server/infrastructure/firestore/read';
-import { getCollection, getDocumentRef } from '@server/infrastructure/firestore/references';
+import { readQuery, type Stored } from '@server/infrastructure/firestore/read';
+import { getCollection } from '@server/infrastructure/firestore/references';
 import type { Question } from './plan-reply';
 
 /** Thumbs up, OK hand, folded hands, heart and rose, in any skin tone. */
@@ -30,13 +30,10 @@ function classifyMessage({ contentType, text, attachments }: Message): 'text' | 
   return ACKNOWLEDGEMENT_EMOJI.test(text) ? 'acknowledgement' : 'text';
 }
 
-async function readTurnMessages({ conversation, assistantTurn }: PendingTurn): Promise<Stored<Message>[]> {
-  const { ref, inboundSequence, lastMessageId } = conversation;
+async function readTurnMessages({ conversation, assistantTurn, message }: PendingTurn): Promise<Stored<Message>[]> {
+  const { ref, inboundSequence } = conversation;
   const messageCount = inboundSequence - assistantTurn.firstSequence + 1;
-  if (messageCount === 1) {
-    const lastMessage = await readDocument(getDocumentRef(ref, MESSAGES, lastMessageId));
-    if (lastMessage?.inboundSequence === inboundSequence) return [lastMessage];
-  }
+  if (messageCount === 1 && message?.inboundSequence === inboundSequence) return [message];
   const messages = getCollection(ref, MESSAGES).where('inboundSequence', '>=', assistantTurn.firstSequence);
   return readQuery(messages.orderBy('inboundSequence').limit(messageCount));
 }

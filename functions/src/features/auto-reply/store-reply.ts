@@ -11,6 +11,8 @@ import {
   type ConversationEvent,
 } from '@tafaddal/domain';
 import { applyConversationEvent } from '@server/features/conversations/apply-conversation-event';
+import type { ClaimState, QueuedConversation } from '@server/features/conversations/outbox/claim-message';
+import { OUTBOXES } from '@server/features/conversations/outbox/outbox';
 import { queueOutgoingMessage } from '@server/features/conversations/outbox/queue-outgoing-message';
 import { deleteRecordDraft } from '@server/features/conversations/record-draft';
 import { requestAssistantReply } from '@server/features/conversations/request-assistant-reply';
@@ -19,12 +21,14 @@ import { recordUnansweredQuestion } from '@server/features/knowledge/unanswered/
 import type { CustomerReply } from '@server/infrastructure/ai/ai-gateway';
 import { readPendingTurn, type CustomerTurn } from '@server/infrastructure/ai/customer-turn';
 import { recordAiDelivery } from '@server/infrastructure/ai/record-delivery';
+import { runWithRequestResult } from '@server/infrastructure/ai/request-log';
 import type { Dependencies } from '@server/infrastructure/dependencies';
-import type { Stored } from '@server/infrastructure/firestore/read';
+import { readDocument, type Stored } from '@server/infrastructure/firestore/read';
+import { getDocumentRef } from '@server/infrastructure/firestore/references';
 import type { ProjectTransaction } from '@server/infrastructure/operations/context';
 import { composeReply } from './compose/compose-reply';
 import { storeRecordDraft } from './draft/store-record-draft';
-import { readReplyData } from './read-reply-data';
+import { readReplySources, selectReplyData, type ReplySources } from './read-reply-data';
 import { EMPTY_PLAN, getDraftPlan, type ReplyPlan } from './reply-plan';
 import { REQUEST_WINDOW_MS } from './reply-timing';
 
@@ -39,17 +43,17 @@ function restrictToDraft({ draft, handoverReason }: ReplyPlan): ReplyPlan {
 
 /** Ends the turn, and returns the updated conversation. */
 async function applyPlan(
-  context: ProjectTransaction & { channel: Channel },
+  context: ProjectTransaction & { channel: Channel; sources: ReplySources; claimState: ClaimState },
   conversation: Stored<Conversation>,
   fullPlan: ReplyPlan,
   { request, ...turn }: AssistantTurn & Pick<CustomerReply<ReplyPlan>, 'request' | 'lastSequence'>,
-): Promise<Stored<Conversation>> {
+): Promise<QueuedConversation> {
   const plan = turn.isDraftOnly ? restrictToDraft(fullPlan) : fullPlan;
   const { inboundSequence, statusVersion, status } = conversation;
   const topic = getCurrentTopic(conversation, context.now);
   const previousAnswerHash = plan.isPreviousAnswerAcknowledged ? null : (topic?.answerHash ?? null);
   const waiting = status === 'waiting' ? { reason: conversation.handoverReason } : undefined;
-  const data = await readReplyData(context, plan);
+  const data = selectReplyData(context, plan);
   // A member may have saved or dismissed the draft that the model was revising.
   const isDraftClosed = fullPlan.revisesDraft && !conversation.draftId;
   const draftFields = plan.draft && !isDraftClosed && (await storeRecordDraft(context, conversation, plan.draft, turn));
@@ -85,34 +89,40 @@ async function applyPlan(
 }
 
 /**
- * The second consent check. Returns the conversation if the plan was applied, and `superseded` if the customer has
+ * The second consent check, and with an empty outbox also that of the first delivery attempt.
+ * Returns the conversation if the plan was applied, and `superseded` if the customer has
  * written again and the turn has time for another request.
  */
 export function storeReply(
-  { db, clock, aiDisclosure: { disclosureId } }: Dependencies,
+  { db, clock, aiDisclosure }: Dependencies,
   turn: CustomerTurn,
-  { draft, authorization, lastSequence, request }: CustomerReply<ReplyPlan>,
-): Promise<Stored<Conversation> | 'superseded' | null> {
-  return db.runTransaction(async (transaction) => {
+  { draft, authorization, lastSequence, request, requestResult }: CustomerReply<ReplyPlan>,
+): Promise<QueuedConversation | 'superseded' | null> {
+  const { disclosureId } = aiDisclosure;
+  const plan = getDraftPlan(draft);
+  return runWithRequestResult(db, requestResult, async (transaction) => {
     const now = clock.now();
     const discardDraft = <Result>(result: Result): Result => {
       recordAiDelivery(transaction, turn.projectRef, request?.id, 'discarded');
       return result;
     };
-    const pendingTurn = await readPendingTurn(turn, transaction, now);
+    const [pendingTurn, sources, outbox] = await Promise.all([
+      readPendingTurn({ ...turn, messageId: undefined }, transaction, now),
+      readReplySources(turn.projectRef, plan, transaction),
+      readDocument(getDocumentRef(turn.projectRef, OUTBOXES, turn.conversationId), transaction),
+    ]);
     // A person has the conversation, or another run has answered it.
     if (pendingTurn?.conversation.statusVersion !== authorization.statusVersion) return discardDraft(null);
     const { project, channel, conversation, assistantTurn } = pendingTurn;
     if (assistantTurn.firstSequence > lastSequence) return discardDraft(null);
 
-    const context = { transaction, project, channel, now };
+    const context = { transaction, project, channel, now, sources, claimState: { outbox, channel, aiDisclosure } };
     if (!canDeliverAssistantMessage(authorization, pendingTurn, disclosureId)) {
       const reason = getInactiveAssistantReason(project, disclosureId);
       applyConversationEvent(context, conversation, { type: 'handover', reason }, { assistantTurn: null });
       return discardDraft(null);
     }
 
-    const plan = getDraftPlan(draft);
     const endedTurn = { ...assistantTurn, lastSequence, request };
     if (conversation.inboundSequence === lastSequence) return applyPlan(context, conversation, plan, endedTurn);
     if (plan.handoverReason !== 'urgent' && canRequestAgain(assistantTurn, now)) return discardDraft('superseded');

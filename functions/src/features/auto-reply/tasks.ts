@@ -4,4 +4,6 @@ export const GENERATE_ASSISTANT_REPLY = defineTask<{
   conversationId: string;
   channelId: string;
   inboundSequence: number;
+  /** The conversation's last message. Absent under schemaVersion 1. */
+  messageId?: string;
 }>('generateAssistantReply');

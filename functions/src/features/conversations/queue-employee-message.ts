@@ -3,6 +3,7 @@ import {
   getMediaType,
   hasUnansweredMessage,
   OperationError,
+  type AiDisclosure,
   type Conversation,
   type DeliveryState,
   type Message,
@@ -10,19 +11,21 @@ import {
 } from '@tafaddal/domain';
 import { isDeepStrictEqual } from 'node:util';
 import { prepareAttachmentClaim } from '@server/features/attachments/message-attachments';
-import { CONVERSATIONS, MESSAGES } from '@server/infrastructure/firestore/collections';
-import { readDocument, requireDocument, type Stored } from '@server/infrastructure/firestore/read';
+import { CHANNELS, CONVERSATIONS, MESSAGES } from '@server/infrastructure/firestore/collections';
+import { readDocument, readDocuments, requireDocument, type Stored } from '@server/infrastructure/firestore/read';
 import { getDocumentRef } from '@server/infrastructure/firestore/references';
 import type { MemberTransaction } from '@server/infrastructure/operations/context';
 import type { Settings } from '@server/infrastructure/settings';
 import { canStaffReply } from '@server/shared/can-staff-reply';
 import { assertConversationAccess } from '@server/shared/require-conversation';
+import type { QueuedConversation } from './outbox/claim-message';
+import { getOutboxRef } from './outbox/outbox';
 import { queueOutgoingMessage } from './outbox/queue-outgoing-message';
 import { resolveDeliveryFailures } from './outbox/resolve-delivery-failures';
 import { readFirstUnseenAt } from './read-first-unseen-at';
 import { readQuote } from './read-quote';
 
-type SendContext = MemberTransaction & { settings: Settings };
+type SendContext = MemberTransaction & { settings: Settings; aiDisclosure: AiDisclosure };
 type MessageInput = Omit<ParsedOperationInput<'sendMessage'>, 'projectId'>;
 type MessageContent = Pick<
   Message,
@@ -109,8 +112,8 @@ async function assertChannelAcceptsContent(
 export async function queueEmployeeMessage(
   context: SendContext,
   input: MessageInput,
-): Promise<{ conversation: Stored<Conversation>; deliveryState: DeliveryState }> {
-  const { project, caller, transaction, now } = context;
+): Promise<{ conversation: QueuedConversation; deliveryState: DeliveryState }> {
+  const { project, caller, aiDisclosure, transaction, now } = context;
   const { conversationId, messageId } = input;
   const conversationRef = getDocumentRef(project.ref, CONVERSATIONS, conversationId);
   const [conversation, storedMessage] = await Promise.all([
@@ -132,8 +135,12 @@ export async function queueEmployeeMessage(
   }
 
   const { lastSeenSequence = conversation.inboundSequence } = input;
-  const firstUnseenAt = await readFirstUnseenAt(conversation, lastSeenSequence);
-  const quote = await readQuote(conversation, input.quotedMessageId);
+  const channelRef = getDocumentRef(project.ref, CHANNELS, conversation.channelId);
+  const [[outbox, channel], firstUnseenAt, quote] = await Promise.all([
+    readDocuments([getOutboxRef(conversationRef), channelRef], transaction),
+    readFirstUnseenAt(conversation, lastSeenSequence),
+    readQuote(conversation, input.quotedMessageId),
+  ]);
   const content = storedMessage ? getRetryContent(storedMessage) : await createContent(context, input);
   await assertChannelAcceptsContent(conversation, content, now);
   resolveDeliveryFailures(transaction, conversation, [messageId]);
@@ -148,5 +155,6 @@ export async function queueEmployeeMessage(
     senderUserId: caller.userId,
   } as const;
   const event = { type: 'employee_message', userId: caller.userId, lastSeenSequence, firstUnseenAt } as const;
-  return { conversation: queueOutgoingMessage(context, conversation, message, event), deliveryState: 'queued' };
+  const claimContext = { ...context, claimState: { outbox, channel, aiDisclosure } };
+  return { conversation: queueOutgoingMessage(claimContext, conversation, message, event), deliveryState: 'queued' };
 }

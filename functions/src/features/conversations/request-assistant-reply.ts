@@ -20,7 +20,7 @@ export function requestAssistantReply(
   newMessages?: NewMessages,
 ): void {
   const { transaction, project, now } = context;
-  const { id: conversationId, channelId, inboundSequence, status } = conversation;
+  const { id: conversationId, channelId, inboundSequence, status, lastMessageId: messageId } = conversation;
   if (!getAssistantTurn(conversation, now)) {
     if (!newMessages?.isAssistantActive || status !== 'waiting') return;
     const isDraftOnly = !isBusinessClosed(now, project);
@@ -28,5 +28,5 @@ export function requestAssistantReply(
     const assistantTurn = { ...createAssistantTurn(conversation, newMessages.firstSequence, now), isDraftOnly };
     transaction.update(conversation.ref, { assistantTurn });
   }
-  enqueueTask(context, GENERATE_ASSISTANT_REPLY, { conversationId, channelId, inboundSequence });
+  enqueueTask(context, GENERATE_ASSISTANT_REPLY, { conversationId, channelId, inboundSequence, messageId });
 }

@@ -30,7 +30,7 @@ import {
   type ReplyStep,
 } from './customer-turn';
 import { restorePersonalData, type Placeholders } from './redaction/personal-data';
-import { recordRequest } from './request-log';
+import { recordRequest, type RequestResult } from './request-log';
 
 interface AiGatewayDependencies {
   db: Firestore;
@@ -54,9 +54,12 @@ export interface CustomerReply<Plan> {
   lastSequence: number;
   /** The completed request that produced `draft`. */
   request?: { id: string; messageIds: string[] };
+  /** Pass it to `runWithRequestResult`, for the transaction that stores or discards `draft`. */
+  requestResult?: RequestResult;
 }
 
 type LogRef = DocumentRef<AiRequest>;
+type AiResponse<Output> = { output: Output; placeholders: Placeholders } | null;
 
 const MEMBER_POLICIES = {
   preview: {
@@ -121,9 +124,9 @@ export class AiGateway {
     });
     if (!decision) return null;
     const { scope, plan, logRef } = decision;
-    const draft = await this.#executePlan(plan, logRef);
+    const { draft, requestResult } = await this.#executePlan(plan, logRef);
     const isAnswered = logRef && plan.type === 'request' && draft.type === 'plan';
-    return { ...scope, draft, request: isAnswered ? { id: logRef.id, messageIds: plan.messageIds } : undefined };
+    return { ...scope, draft, requestResult, request: isAnswered ? { id: logRef.id, messageIds: plan.messageIds } : undefined };
   }
 
   /** Throws unless the requester holds `settings` and the project has consent, both before and after the request. */
@@ -132,7 +135,8 @@ export class AiGateway {
     plan: ReplyStep<Output, Plan>,
   ): Promise<ReplyDraft<Plan>> {
     const logRef = plan.type === 'request' ? await this.#recordMemberRequest('preview', requester) : null;
-    const draft = await this.#executePlan(plan, logRef);
+    const { draft, requestResult } = await this.#executePlan(plan, logRef);
+    await requestResult?.ref.update(requestResult.fields);
     await this.#authorizeAnswer('preview', requester, draft.type === 'plan' ? logRef : null);
     return draft;
   }
@@ -229,25 +233,34 @@ export class AiGateway {
     });
   }
 
-  async #executePlan<Output, Plan>(plan: ReplyStep<Output, Plan>, logRef: LogRef | null): Promise<ReplyDraft<Plan>> {
-    if (plan.type !== 'request') return plan;
-    if (!logRef) return { type: 'handover', reason: 'ai_daily_limit' };
-    const response = await this.#sendRequest(logRef, plan.prompt);
-    if (!response) return { type: 'handover', reason: 'ai_unavailable' };
-    return { type: 'plan', plan: plan.parseOutput(response.output) };
+  async #executePlan<Output, Plan>(
+    plan: ReplyStep<Output, Plan>,
+    logRef: LogRef | null,
+  ): Promise<{ draft: ReplyDraft<Plan>; requestResult?: RequestResult }> {
+    if (plan.type !== 'request') return { draft: plan };
+    if (!logRef) return { draft: { type: 'handover', reason: 'ai_daily_limit' } };
+    const { response, fields } = await this.#requestCompletion(plan.prompt);
+    const requestResult = { ref: logRef, fields };
+    if (!response) return { draft: { type: 'handover', reason: 'ai_unavailable' }, requestResult };
+    return { draft: { type: 'plan', plan: plan.parseOutput(response.output) }, requestResult };
   }
 
   /** Returns null if the request did not complete; the log entry says why. */
-  async #sendRequest<Output>(
-    logRef: LogRef,
+  async #sendRequest<Output>(logRef: LogRef, prompt: AiPrompt<Output>): Promise<AiResponse<Output>> {
+    const { response, fields } = await this.#requestCompletion(prompt);
+    await logRef.update(fields);
+    return response;
+  }
+
+  async #requestCompletion<Output>(
     prompt: AiPrompt<Output>,
-  ): Promise<{ output: Output; placeholders: Placeholders } | null> {
+  ): Promise<{ response: AiResponse<Output>; fields: RequestResult['fields'] }> {
     const { client, clock, deadlineTime = Infinity } = this.#dependencies;
     const { request, placeholders } = redactPrompt(prompt);
     const startTime = clock.now().getTime();
     const completion = await client.requestCompletion(request, Math.max(deadlineTime - startTime, 0));
-    const result = completion.outcome === 'completed' ? { outcome: completion.outcome } : completion;
-    await logRef.update({ ...result, durationMs: clock.now().getTime() - startTime });
-    return completion.outcome === 'completed' ? { output: completion.output, placeholders } : null;
+    const durationMs = clock.now().getTime() - startTime;
+    if (completion.outcome !== 'completed') return { response: null, fields: { ...completion, durationMs } };
+    return { response: { output: completion.output, placeholders }, fields: { outcome: 'completed', durationMs } };
   }
 }

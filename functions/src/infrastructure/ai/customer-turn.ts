@@ -5,11 +5,12 @@ import {
   type Channel,
   type Conversation,
   type HandoverReason,
+  type Message,
   type Project,
 } from '@tafaddal/domain';
 import type { Transaction } from 'firebase-admin/firestore';
-import { CHANNELS, CONVERSATIONS } from '../firestore/collections';
-import { readDocuments, type Stored } from '../firestore/read';
+import { CHANNELS, CONVERSATIONS, MESSAGES } from '../firestore/collections';
+import { readDocument, readDocuments, type Stored } from '../firestore/read';
 import { getDocumentRef, type DocumentRef } from '../firestore/references';
 import type { ProjectTransaction } from '../operations/context';
 import type { AiPrompt } from './ai-prompt';
@@ -20,6 +21,8 @@ export interface CustomerTurn {
   channelId: string;
   conversationId: string;
   inboundSequence: number;
+  /** Usually the turn's only message. */
+  messageId?: string;
 }
 
 export interface PendingTurn {
@@ -27,6 +30,8 @@ export interface PendingTurn {
   channel: Stored<Channel>;
   conversation: Stored<Conversation>;
   assistantTurn: AssistantTurn;
+  /** The one with `CustomerTurn.messageId`. */
+  message?: Stored<Message> | null;
 }
 
 export type ReplyDraft<Plan> = { type: 'plan'; plan: Plan } | { type: 'handover'; reason: HandoverReason };
@@ -47,14 +52,17 @@ export async function readPendingTurn(
   transaction: Transaction,
   now: Date,
 ): Promise<PendingTurn | null> {
-  const { projectRef, channelId, conversationId, inboundSequence } = turn;
+  const { projectRef, channelId, conversationId, inboundSequence, messageId } = turn;
   const channelRef = getDocumentRef(projectRef, CHANNELS, channelId);
   const conversationRef = getDocumentRef(projectRef, CONVERSATIONS, conversationId);
-  const [project, channel, conversation] = await readDocuments([projectRef, channelRef, conversationRef], transaction);
+  const [[project, channel, conversation], message] = await Promise.all([
+    readDocuments([projectRef, channelRef, conversationRef], transaction),
+    messageId ? readDocument(getDocumentRef(conversationRef, MESSAGES, messageId), transaction) : null,
+  ]);
   const assistantTurn = conversation && getAssistantTurn(conversation, now);
   if (!project || !channel || !assistantTurn) return null;
   const isOwnTurn = (assistantTurn.taskSequence ?? inboundSequence) === inboundSequence;
-  return isOwnTurn ? { project, channel, conversation, assistantTurn } : null;
+  return isOwnTurn ? { project, channel, conversation, assistantTurn, message } : null;
 }
 
 export function countConversationRequestsToday({ aiUsage }: Conversation, now: Date): number {

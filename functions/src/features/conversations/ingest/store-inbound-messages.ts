@@ -1,8 +1,10 @@
 import { CHANNEL_CAPABILITIES, createCustomerMessageEvent, hasProvider, OperationError } from '@tafaddal/domain';
+import { GrpcStatus } from 'firebase-admin/firestore';
 import { prepareCustomerUpsert } from '@server/features/customers/upsert-customer';
 import type { MessageEvent } from '@server/infrastructure/channels/inbound-event';
 import type { Dependencies } from '@server/infrastructure/dependencies';
 import { getParentProjectRef, MESSAGES } from '@server/infrastructure/firestore/collections';
+import { hasGrpcStatus } from '@server/infrastructure/firestore/grpc-status';
 import { readDocuments } from '@server/infrastructure/firestore/read';
 import { getDocumentRef } from '@server/infrastructure/firestore/references';
 import { enqueueTask } from '@server/infrastructure/tasks/task';
@@ -16,12 +18,12 @@ import { omitErasedMessages } from './erased-messages';
 import { readRemindedAppointments } from './reminder-replies';
 import { resolveContact, type SourceChannel } from './resolve-contact';
 
-/** Stores those of `events` that are new, with their customer and conversation, in one transaction. */
-export async function storeInboundMessages(
+async function runIngestTransaction(
   { db, clock, settings, aiDisclosure }: Dependencies,
   source: SourceChannel,
   firstEvent: MessageEvent,
   events: MessageEvent[],
+  { hasRepeatedEvent }: { hasRepeatedEvent: boolean },
 ): Promise<void> {
   const channelRef = getChannelRef(db, source);
   const eventsById = new Map(events.map((event) => [getInboundMessageId(event), event]));
@@ -39,7 +41,8 @@ export async function storeInboundMessages(
       customerExternalId: firstEvent.contact.externalId,
     };
     const ref = getConversationRef(project.ref, { ...resolvedCustomer, channelId: channel.id });
-    const messageRefs = [...eventsById.keys()].map((messageId) => getDocumentRef(ref, MESSAGES, messageId));
+    const messageIds = hasRepeatedEvent ? [...eventsById.keys()] : [];
+    const messageRefs = messageIds.map((messageId) => getDocumentRef(ref, MESSAGES, messageId));
     const [storedConversation = null, ...storedMessages] = resolvedCustomer.isNew
       ? []
       : await readDocuments([ref, ...messageRefs], transaction);
@@ -81,4 +84,22 @@ export async function storeInboundMessages(
   });
   // Every ingest transaction reads the channel, so concurrent first messages would deadlock if they also wrote it.
   if (isFirstEvent) await channelRef.update({ firstEventAt: clock.now() });
+}
+
+/**
+ * Stores those of `events` that are new, with their customer and conversation, in one transaction. Repetitions are
+ * rare, so the stored messages are read only after the creation of one has failed that transaction.
+ */
+export async function storeInboundMessages(
+  dependencies: Dependencies,
+  source: SourceChannel,
+  firstEvent: MessageEvent,
+  events: MessageEvent[],
+): Promise<void> {
+  try {
+    await runIngestTransaction(dependencies, source, firstEvent, events, { hasRepeatedEvent: false });
+  } catch (error) {
+    if (!hasGrpcStatus(error, GrpcStatus.ALREADY_EXISTS)) throw error;
+    await runIngestTransaction(dependencies, source, firstEvent, events, { hasRepeatedEvent: true });
+  }
 }

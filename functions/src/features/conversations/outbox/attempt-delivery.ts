@@ -5,7 +5,7 @@ import type { Dependencies } from '@server/infrastructure/dependencies';
 import { MESSAGES } from '@server/infrastructure/firestore/collections';
 import { requireDocument } from '@server/infrastructure/firestore/read';
 import { getDocumentRef } from '@server/infrastructure/firestore/references';
-import { readProviderConnection } from '@server/shared/channel-routes';
+import { readProviderConnection, type ProviderConnection } from '@server/shared/channel-routes';
 import type { DeliveryClaim } from './claim-message';
 import { isReminderCurrent } from './is-reminder-current';
 import { listPendingParts, resolveMessagePart } from './message-parts';
@@ -17,6 +17,8 @@ export interface AttemptResult {
   failureCode: DeliveryFailureCode | null;
   /** The accepted parts, those of earlier attempts included. Absent if no request was made. */
   externalIds?: (string | null)[];
+  /** Set if a provider accepted every part. */
+  connection?: ProviderConnection;
 }
 
 /** Sends the parts of the claimed message that the provider has not accepted yet. */
@@ -27,7 +29,7 @@ export async function attemptDelivery(dependencies: Dependencies, claim: Deliver
   if (!hasProvider(channel.kind)) return { failureCode: null, externalIds: [messageId] };
 
   const [message, connection, customerExternalId] = await Promise.all([
-    requireDocument(getDocumentRef(conversation.ref, MESSAGES, messageId)),
+    claim.message ?? requireDocument(getDocumentRef(conversation.ref, MESSAGES, messageId)),
     readProviderConnection(dependencies, channel),
     readReplyAddress(conversation, dependencies.clock.now()),
   ]);
@@ -60,7 +62,7 @@ export async function attemptDelivery(dependencies: Dependencies, claim: Deliver
         return { failureCode: 'outcome_unknown', externalIds };
       }
     }
-    return { failureCode: null, externalIds };
+    return { failureCode: null, externalIds, connection };
   } catch (error) {
     if (!(error instanceof ProviderError)) throw error;
     logger.warn('Delivery attempt failed', { path: message.ref.path, cause: error.message });

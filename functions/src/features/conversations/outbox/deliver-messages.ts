@@ -35,15 +35,15 @@ export async function deliverMessages(
   const { clock } = dependencies;
   const deliveryStates = new Map<string, DeliveryState>();
   const readReceipts: Promise<void>[] = [];
-  for (;;) {
-    const claim = await claimMessage(dependencies, conversation);
+  for (let heldClaim = conversation.claim; ; heldClaim = undefined) {
+    const claim = heldClaim ?? (await claimMessage(dependencies, conversation));
     if (!claim) break;
     const result = await attemptDelivery(dependencies, claim).catch((error: unknown) =>
       postponeDelivery(dependencies, claim, error),
     );
     if (!result) break;
-    const { failureCode } = result;
-    if (!failureCode) readReceipts.push(sendReadReceipt(dependencies, claim));
+    const { failureCode, connection } = result;
+    if (connection) readReceipts.push(sendReadReceipt(connection, claim));
     const retryDelayMs = failureCode && RETRY_DELAYS_MS[failureCode]?.[claim.attemptCount - 1];
     const retryAt = retryDelayMs ? addMilliseconds(clock.now(), retryDelayMs) : undefined;
     const finalState = failureCode ? 'failed' : 'sent';

@@ -15,6 +15,7 @@ import { getDocumentRef } from '@server/infrastructure/firestore/references';
 import type { ProjectTransaction } from '@server/infrastructure/operations/context';
 import { applyConversationEvent } from '../apply-conversation-event';
 import { getLastMessageChanges } from '../last-message-fields';
+import { takeLease, type ClaimState, type QueuedConversation } from './claim-message';
 import { getOutboxRef, type OutboxEntry } from './outbox';
 
 type OptionalField = 'senderUserId' | 'contentType' | 'attachments' | 'template' | 'quotedExternalId';
@@ -29,17 +30,18 @@ export interface OutgoingMessage extends Partial<Pick<Message, OptionalField | A
 }
 
 /**
- * Stores the message as `queued`, applies `event`, and returns the updated conversation. It reads nothing. Call
- * `deliverMessages` after the commit; if the instance crashes first, `recoverStalledConversations` does.
+ * Stores the message as `queued`, applies `event`, and returns the updated conversation. It reads nothing. Pass the
+ * result to `deliverMessages` after the commit; if the instance crashes first, `recoverStalledConversations` resumes.
+ * With a `claimState` whose outbox is empty, it also takes the lease, which saves the delivery a transaction.
  */
 export function queueOutgoingMessage(
-  context: ProjectTransaction,
+  context: ProjectTransaction & { claimState?: ClaimState },
   conversation: Stored<Conversation>,
   { messageId, readSequence, ...fields }: OutgoingMessage,
   event: ConversationEvent,
   otherChanges: Partial<Conversation> = {},
-): Stored<Conversation> {
-  const { transaction, project, now } = context;
+): QueuedConversation {
+  const { transaction, project, now, claimState } = context;
   // A provider's clock may be ahead of ours, and a reply must sort after the message that it answers.
   const sentAt = max([now, addMilliseconds(conversation.lastMessageAt, 1)]);
   const message = createMessage({ ...fields, conversationId: conversation.id, sentAt, deliveryState: 'queued' });
@@ -50,7 +52,8 @@ export function queueOutgoingMessage(
   const trackedEvent = isReply ? { ...event, messageId } : event;
   const updatedConversation = applyConversationEvent(context, conversation, trackedEvent, changes);
   const { answeredSequence } = updatedConversation;
-  transaction.set(getDocumentRef(conversation.ref, MESSAGES, messageId), { ...message, answeredSequence });
+  const ref = getDocumentRef(conversation.ref, MESSAGES, messageId);
+  transaction.set(ref, { ...message, answeredSequence });
   const entry: OutboxEntry = {
     messageId,
     ...(message.aiRequestId && { aiRequestId: message.aiRequestId }),
@@ -62,5 +65,7 @@ export function queueOutgoingMessage(
     { channelId: conversation.channelId, entries: FieldValue.arrayUnion(entry) },
     { merge: true },
   );
-  return updatedConversation;
+  if (!claimState || claimState.outbox) return updatedConversation;
+  const claim = takeLease(context, claimState, updatedConversation, entry);
+  return { ...updatedConversation, claim: { ...claim, message: { ...message, id: messageId, ref } } };
 }
