@@ -1,9 +1,8 @@
 import { FAKE_META_APP } from '@tafaddal/dev/fakes/graph/meta-app';
 import { signWebhook } from '@tafaddal/dev/fakes/graph/webhook-payloads';
-import { readLoginResult } from '@tafaddal/dev/harness/meta-login';
+import { postSignedRequest, readLoginResult } from '@tafaddal/dev/harness/meta-login';
 import { getChannelStatus, HOUR_MS, MINUTE_MS } from '@tafaddal/domain';
 import { decryptCredentials } from '@tafaddal/functions/src/shared/channel-routes';
-import { createHmac } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { expectRefusal } from '../../support/expect-refusal';
 import { connectWithLogin, requestLoginTicket } from '../../support/meta-login';
@@ -18,15 +17,6 @@ const startLogin = async (caller, platform = 'web') =>
   (await caller.call('startMetaLogin', { kind: 'whatsapp', platform })).dialogUrl;
 const listRoutes = async ({ id }) =>
   (await server.db.collection('channelRoutes').where('projectId', '==', id).get()).docs.map((route) => route.data());
-
-function postSignedRequest(url, payload, appSecret = FAKE_META_APP.META_APP_SECRET) {
-  const encodedPayload = Buffer.from(JSON.stringify(payload)).toString('base64url');
-  const signature = createHmac('sha256', appSecret).update(encodedPayload).digest('base64url');
-  return fetch(url, {
-    method: 'POST',
-    body: new URLSearchParams({ signed_request: `${signature}.${encodedPayload}` }),
-  });
-}
 
 describe('connecting', () => {
   it.each(['whatsapp', 'messenger', 'instagram'])(
