@@ -20,7 +20,10 @@ interface GrpcCall {
   methodDefinition: { path: string; responseStream: boolean };
 }
 
-function describeRpc({ argument: { documents = [], structuredQuery, writes = [] }, methodDefinition }: GrpcCall): string {
+function describeRpc({
+  argument: { documents = [], structuredQuery, writes = [] },
+  methodDefinition,
+}: GrpcCall): string {
   const documentNames = [...documents, ...writes.map((write) => write.update?.name ?? write.delete ?? '')];
   const collectionIds = documentNames.map((name) => path.posix.basename(path.posix.dirname(name)));
   const queriedIds = structuredQuery?.from.map(({ collectionId }) => collectionId) ?? [];

@@ -108,8 +108,10 @@ export interface Conversation extends ConversationState {
   customerExternalId: string;
   /** The number to which the business wrote first. Staff may since have corrected the customer's. */
   startedWithPhone?: string | null;
-  /** The number that the provider reported with the latest message from `customerExternalId`. */
+  /** The number that the provider reported with the latest message from `customerExternalId`, until it is reassigned. */
   senderPhone?: string | null;
+  /** The provider's id of the customer's message that arrived last. */
+  lastInboundExternalId?: string | null;
   lastMessageId: string;
   lastMessageAt: Date;
   lastPreview: string;

@@ -39,12 +39,11 @@ export const generateAssistantReply = defineTaskHandler(GENERATE_ASSISTANT_REPLY
   const aiGateway = context.aiGateway.limitDuration(REPLY_TIMEOUT_MS);
   const turn = { projectRef, ...payload };
   for (;;) {
-    const reply = await aiGateway.draftCustomerReply(turn, (pendingTurn) =>
-      planCustomerReply(pendingTurn, clock.now()),
-    );
-    if (!reply) return;
-    await translateSources({ aiGateway, projectRef }, getDraftPlan(reply.draft).foreignSources);
-    const result = await storeReply(context, turn, reply);
+    const result = await aiGateway.answerCustomerTurn(turn, {
+      planReply: (pendingTurn) => planCustomerReply(pendingTurn, clock.now()),
+      prepareDraft: (draft) => translateSources({ aiGateway, projectRef }, getDraftPlan(draft).foreignSources),
+      storeReply: (transaction, turnRead, reply) => storeReply({ ...context, transaction, turnRead }, turn, reply),
+    });
     if (result === 'superseded') continue;
     if (result) await deliverMessages(context, result);
     return;

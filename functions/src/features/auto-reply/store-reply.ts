@@ -10,6 +10,7 @@ import {
   type Conversation,
   type ConversationEvent,
 } from '@tafaddal/domain';
+import type { Transaction } from 'firebase-admin/firestore';
 import { applyConversationEvent } from '@server/features/conversations/apply-conversation-event';
 import type { ClaimState, QueuedConversation } from '@server/features/conversations/outbox/claim-message';
 import { OUTBOXES } from '@server/features/conversations/outbox/outbox';
@@ -19,9 +20,8 @@ import { requestAssistantReply } from '@server/features/conversations/request-as
 import { enqueueTranslations } from '@server/features/knowledge/tasks';
 import { recordUnansweredQuestion } from '@server/features/knowledge/unanswered/unanswered-questions';
 import type { CustomerReply } from '@server/infrastructure/ai/ai-gateway';
-import { readPendingTurn, type CustomerTurn } from '@server/infrastructure/ai/customer-turn';
+import type { CustomerTurn, PendingTurn } from '@server/infrastructure/ai/customer-turn';
 import { recordAiDelivery } from '@server/infrastructure/ai/record-delivery';
-import { runWithRequestResult } from '@server/infrastructure/ai/request-log';
 import type { Dependencies } from '@server/infrastructure/dependencies';
 import { readDocument, type Stored } from '@server/infrastructure/firestore/read';
 import { getDocumentRef } from '@server/infrastructure/firestore/references';
@@ -93,43 +93,46 @@ async function applyPlan(
  * Returns the conversation if the plan was applied, and `superseded` if the customer has
  * written again and the turn has time for another request.
  */
-export function storeReply(
-  { db, clock, aiDisclosure }: Dependencies,
+export async function storeReply(
+  {
+    clock,
+    aiDisclosure,
+    transaction,
+    turnRead,
+  }: Dependencies & { transaction: Transaction; turnRead: Promise<PendingTurn | null> },
   turn: CustomerTurn,
-  { draft, authorization, lastSequence, request, requestResult }: CustomerReply<ReplyPlan>,
+  { draft, authorization, lastSequence, request }: CustomerReply<ReplyPlan>,
 ): Promise<QueuedConversation | 'superseded' | null> {
   const { disclosureId } = aiDisclosure;
   const plan = getDraftPlan(draft);
-  return runWithRequestResult(db, requestResult, async (transaction) => {
-    const now = clock.now();
-    const discardDraft = <Result>(result: Result): Result => {
-      recordAiDelivery(transaction, turn.projectRef, request?.id, 'discarded');
-      return result;
-    };
-    const [pendingTurn, sources, outbox] = await Promise.all([
-      readPendingTurn({ ...turn, messageId: undefined }, transaction, now),
-      readReplySources(turn.projectRef, plan, transaction),
-      readDocument(getDocumentRef(turn.projectRef, OUTBOXES, turn.conversationId), transaction),
-    ]);
-    // A person has the conversation, or another run has answered it.
-    if (pendingTurn?.conversation.statusVersion !== authorization.statusVersion) return discardDraft(null);
-    const { project, channel, conversation, assistantTurn } = pendingTurn;
-    if (assistantTurn.firstSequence > lastSequence) return discardDraft(null);
+  const now = clock.now();
+  const discardDraft = <Result>(result: Result): Result => {
+    recordAiDelivery(transaction, turn.projectRef, request?.id, 'discarded');
+    return result;
+  };
+  const [pendingTurn, sources, outbox] = await Promise.all([
+    turnRead,
+    readReplySources(turn.projectRef, plan, transaction),
+    readDocument(getDocumentRef(turn.projectRef, OUTBOXES, turn.conversationId), transaction),
+  ]);
+  // A person has the conversation, or another run has answered it.
+  if (pendingTurn?.conversation.statusVersion !== authorization.statusVersion) return discardDraft(null);
+  const { project, channel, conversation, assistantTurn } = pendingTurn;
+  if (assistantTurn.firstSequence > lastSequence) return discardDraft(null);
 
-    const context = { transaction, project, channel, now, sources, claimState: { outbox, channel, aiDisclosure } };
-    if (!canDeliverAssistantMessage(authorization, pendingTurn, disclosureId)) {
-      const reason = getInactiveAssistantReason(project, disclosureId);
-      applyConversationEvent(context, conversation, { type: 'handover', reason }, { assistantTurn: null });
-      return discardDraft(null);
-    }
+  const context = { transaction, project, channel, now, sources, claimState: { outbox, channel, aiDisclosure } };
+  if (!canDeliverAssistantMessage(authorization, pendingTurn, disclosureId)) {
+    const reason = getInactiveAssistantReason(project, disclosureId);
+    applyConversationEvent(context, conversation, { type: 'handover', reason }, { assistantTurn: null });
+    return discardDraft(null);
+  }
 
-    const endedTurn = { ...assistantTurn, lastSequence, request };
-    if (conversation.inboundSequence === lastSequence) return applyPlan(context, conversation, plan, endedTurn);
-    if (plan.handoverReason !== 'urgent' && canRequestAgain(assistantTurn, now)) return discardDraft('superseded');
-    // The plan answers the earlier messages. A person gets the later ones, and after hours so does a new turn.
-    const handoverPlan = { ...plan, handoverReason: plan.handoverReason ?? 'reply_overdue' };
-    const waitingConversation = await applyPlan(context, conversation, handoverPlan, endedTurn);
-    requestAssistantReply(context, waitingConversation, { firstSequence: lastSequence + 1, isAssistantActive: true });
-    return waitingConversation;
-  });
+  const endedTurn = { ...assistantTurn, lastSequence, request };
+  if (conversation.inboundSequence === lastSequence) return applyPlan(context, conversation, plan, endedTurn);
+  if (plan.handoverReason !== 'urgent' && canRequestAgain(assistantTurn, now)) return discardDraft('superseded');
+  // The plan answers the earlier messages. A person gets the later ones, and after hours so does a new turn.
+  const handoverPlan = { ...plan, handoverReason: plan.handoverReason ?? 'reply_overdue' };
+  const waitingConversation = await applyPlan(context, conversation, handoverPlan, endedTurn);
+  requestAssistantReply(context, waitingConversation, { firstSequence: lastSequence + 1, isAssistantActive: true });
+  return waitingConversation;
 }

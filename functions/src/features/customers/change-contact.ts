@@ -6,6 +6,7 @@ import { getDocumentRef } from '@server/infrastructure/firestore/references';
 import type { ProjectTransaction } from '@server/infrastructure/operations/context';
 import { getCustomerConversationsQuery } from './customer-conversations';
 import { getContactIdentityRefs, toIdentityHolder, type IdentityHolder } from './identities';
+import { prepareSenderPhoneRelease } from './sender-phone';
 import { updateCustomerDetails } from './write-customer';
 
 /** Moves a customer's identities, number and reply address to `newContact`. Idempotent; reads and then writes. */
@@ -17,14 +18,16 @@ export async function changeCustomerContact(
   const { transaction, project } = context;
   const { customerId } = holder;
   const newRefs = getContactIdentityRefs(project.ref, kind, newContact);
-  const [customer, conversations, oldIdentities, [newIdentity]] = await Promise.all([
+  const [customer, conversations, oldIdentities, [newIdentity], releaseSenderPhones] = await Promise.all([
     readDocument(getDocumentRef(project.ref, CUSTOMERS, customerId), transaction),
     readQuery(getCustomerConversationsQuery(project.ref, [customerId]), transaction),
     readDocuments(getContactIdentityRefs(project.ref, kind, contact), transaction),
     readDocuments(newRefs, transaction),
+    prepareSenderPhoneRelease(context, [contact.phone, newContact.phone]),
   ]);
   if (!customer || (newIdentity?.adoptedAt && newIdentity.adoptedAt >= occurredAt)) return;
 
+  releaseSenderPhones();
   const [ownIdentity, digitsIdentity, phoneIdentity] = oldIdentities.map((identity) =>
     identity?.customerId === customerId ? identity : null,
   );

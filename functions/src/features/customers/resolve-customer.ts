@@ -6,6 +6,7 @@ import { readDocument, readDocuments, type Stored } from '@server/infrastructure
 import { getDocumentRef, type DocumentRef } from '@server/infrastructure/firestore/references';
 import {
   getContactIdentityRefs,
+  getConversationKey,
   isIdentifiedByNumber,
   toIdentityHolder,
   type Identity,
@@ -34,6 +35,10 @@ export interface ResolvedCustomer extends IdentityHolder {
   identityWrites: { ref: DocumentRef<Identity>; identity: Identity }[];
   /** The customer who wrote from this number before, under another id. */
   formerHolder?: Stored<Customer> | null;
+  /** `profile.phone`, if after `identityWrites` that number resolves to the customer's conversation. */
+  heldPhone?: string | null;
+  /** Absent if the resolution did not read it. */
+  conversation?: Stored<Conversation> | null;
 }
 
 /** The first of `candidates` who has no other id on this channel: two senders would receive each other's replies. */
@@ -52,21 +57,27 @@ async function matchCandidate(
   return undefined;
 }
 
-/** Takes one round trip for a customer who has written before. */
+/** For a customer who writes from the same number again, it reads only their own identity and their conversation. */
 export async function resolveCustomer(context: ResolutionContext, profile: CustomerProfile): Promise<ResolvedCustomer> {
   const { projectRef, transaction } = context;
-  const { channelId, channelKind, occurredAt } = profile;
+  const { channelId, channelKind, occurredAt, phone } = profile;
   const refs = getContactIdentityRefs(projectRef, channelKind, profile);
-  const storedIdentities = await readDocuments(refs, transaction);
-  const [alias] = storedIdentities;
+  const [alias = null] = await readDocuments(refs.slice(0, 1), transaction);
   if (alias?.replacedAt && (occurredAt < alias.replacedAt || !isIdentifiedByNumber(profile))) {
     return { ...toIdentityHolder(alias), isNew: false, profile: { ...profile, phone: null }, identityWrites: [] };
   }
 
+  const isConfirmed = alias && !alias.replacedAt && (alias.matchedChannelId ?? channelId) === channelId;
+  const conversation =
+    isConfirmed && phone ? await readDocument(context.getConversationRef(alias), transaction) : undefined;
+  if (alias && conversation?.senderPhone === phone && conversation.customerPhone === phone) {
+    return { ...toIdentityHolder(alias), isNew: false, profile, identityWrites: [], heldPhone: phone, conversation };
+  }
+
+  const storedIdentities = [alias, ...(await readDocuments(refs.slice(1), transaction))];
   const identities = storedIdentities.map((identity) => (identity?.replacedAt ? null : identity));
   const [ownIdentity, digitsIdentity] = identities;
-  const isConfirmed = ownIdentity && (ownIdentity.matchedChannelId ?? channelId) === channelId;
-  const match = isConfirmed ? ownIdentity : await matchCandidate(context, profile, identities);
+  const match = isConfirmed ? alias : await matchCandidate(context, profile, identities);
   const holder = toIdentityHolder(match ?? { customerId: getDocumentRef(projectRef, CUSTOMERS).id });
   const formerHolderId = match ? undefined : (digitsIdentity ?? ownIdentity)?.customerId;
   const identityWrites = refs.flatMap((ref, index) => {
@@ -78,5 +89,7 @@ export async function resolveCustomer(context: ResolutionContext, profile: Custo
   const formerHolder = formerHolderId
     ? await readDocument(getDocumentRef(projectRef, CUSTOMERS, formerHolderId), transaction)
     : null;
-  return { ...holder, isNew: !match, profile, identityWrites, formerHolder };
+  const digitsHolder = identityWrites.find(({ ref }) => ref === refs[1])?.identity ?? digitsIdentity;
+  const heldPhone = digitsHolder && getConversationKey(digitsHolder) === getConversationKey(holder) ? phone : null;
+  return { ...holder, isNew: !match, profile, identityWrites, formerHolder, heldPhone, conversation };
 }

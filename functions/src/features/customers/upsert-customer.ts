@@ -6,6 +6,7 @@ import type { ProjectTransaction } from '@server/infrastructure/operations/conte
 import type { CopiedCustomer } from './customer-conversations';
 import { mergeReportedDetails } from './fill-customer-details';
 import type { ResolvedCustomer } from './resolve-customer';
+import { prepareSenderPhoneRelease } from './sender-phone';
 import { createCustomer, updateCustomerDetails, type CreationOptions } from './write-customer';
 
 /**
@@ -24,8 +25,10 @@ export async function prepareCustomerUpsert(
   const isUnchanged = name === copiedDetails?.name && phone === copiedDetails.phone;
   const customer = isNew || isUnchanged ? null : await readDocument(ref, transaction);
   const details = mergeReportedDetails(customer ?? copiedDetails, profile);
+  const releaseSenderPhone = await prepareSenderPhoneRelease(context, formerHolder ? [profile.phone] : []);
 
   function writeCustomer(options?: CreationOptions): void {
+    releaseSenderPhone();
     for (const write of identityWrites) transaction.set(write.ref, write.identity);
     if (formerHolder?.phone === profile.phone) {
       updateCustomerDetails(context, formerHolder, { name: formerHolder.name, phone: null });

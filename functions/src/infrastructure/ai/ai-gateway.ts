@@ -27,10 +27,11 @@ import {
   type CustomerTurn,
   type PendingTurn,
   type ReplyDraft,
+  type ReplyRequest,
   type ReplyStep,
 } from './customer-turn';
 import { restorePersonalData, type Placeholders } from './redaction/personal-data';
-import { recordRequest, type RequestResult } from './request-log';
+import { recordRequest } from './request-log';
 
 interface AiGatewayDependencies {
   db: Firestore;
@@ -54,9 +55,23 @@ export interface CustomerReply<Plan> {
   lastSequence: number;
   /** The completed request that produced `draft`. */
   request?: { id: string; messageIds: string[] };
-  /** Pass it to `runWithRequestResult`, for the transaction that stores or discards `draft`. */
-  requestResult?: RequestResult;
 }
+
+interface TurnSteps<Output, Plan, Result> {
+  /** Runs inside the authorizing transaction, possibly more than once. */
+  planReply(pendingTurn: PendingTurn): Promise<ReplyStep<Output, Plan>>;
+  /** Runs after a request, outside any transaction. */
+  prepareDraft(draft: ReplyDraft<Plan>): Promise<void>;
+  /** May store `reply` only if its `authorization` holds in `turnRead`, a read of the same `transaction`. */
+  storeReply(
+    transaction: Transaction,
+    turnRead: Promise<PendingTurn | null>,
+    reply: CustomerReply<Plan>,
+  ): Promise<Result>;
+}
+
+/** How a request ended, not yet written to its log entry. */
+type RequestResult = Pick<AiRequest, 'outcome' | 'failureCause' | 'durationMs'>;
 
 type LogRef = DocumentRef<AiRequest>;
 type AiResponse<Output> = { output: Output; placeholders: Placeholders } | null;
@@ -68,6 +83,14 @@ const MEMBER_POLICIES = {
   },
   staff_assistant: { access: 'member', assertConsent: assertStaffAssistantConsent },
 } as const satisfies Record<string, { access: string; assertConsent(subject: ProjectAuthorization, id: string): void }>;
+
+function createDraft<Output, Plan>(
+  request: ReplyRequest<Output, Plan>,
+  response: AiResponse<Output>,
+): ReplyDraft<Plan> {
+  if (!response) return { type: 'handover', reason: 'ai_unavailable' };
+  return { type: 'plan', plan: request.parseOutput(response.output) };
+}
 
 /**
  * The only path to the AI service. Each entry point reads consent from Firestore in the transaction that logs and
@@ -86,27 +109,28 @@ export class AiGateway {
     return new AiGateway({ ...this.#dependencies, deadlineTime: clock.now().getTime() + durationMs });
   }
 
-  /**
-   * Returns null if `turn` is not pending. The draft may be stored only while `authorization` still holds.
-   * `planReply` runs inside the authorizing transaction, possibly more than once.
-   */
-  async draftCustomerReply<Output, Plan>(
+  /** Returns null if `turn` is not pending. A draft that needs no request is stored by the authorizing transaction. */
+  async answerCustomerTurn<Output, Plan, Result>(
     turn: CustomerTurn,
-    planReply: (pendingTurn: PendingTurn) => Promise<ReplyStep<Output, Plan>>,
-  ): Promise<CustomerReply<Plan> | null> {
+    { planReply, prepareDraft, storeReply }: TurnSteps<Output, Plan, Result>,
+  ): Promise<Result | null> {
     const { db, clock, aiDisclosure } = this.#dependencies;
     const decision = await db.runTransaction(async (transaction) => {
-      const pendingTurn = await readPendingTurn(turn, transaction, clock.now());
-      if (!pendingTurn) return null;
+      const turnRead = readPendingTurn(turn, transaction, clock.now());
+      const pendingTurn = await turnRead;
+      if (!pendingTurn) return { result: null };
       const { project, channel, conversation } = pendingTurn;
       const scope = {
         authorization: createAssistantAuthorization(project, conversation),
         lastSequence: conversation.inboundSequence,
       };
+      const storeDraft = async (draft: ReplyDraft<Plan>): Promise<{ result: Result }> => ({
+        result: await storeReply(transaction, turnRead, { ...scope, draft }),
+      });
       const plan: ReplyStep<Output, Plan> = isAssistantActive(project, channel, aiDisclosure.disclosureId)
         ? await planReply(pendingTurn)
         : { type: 'handover', reason: getInactiveAssistantReason(project, aiDisclosure.disclosureId) };
-      if (plan.type !== 'request') return { scope, plan, logRef: null };
+      if (plan.type !== 'request') return storeDraft(plan);
       const context = { transaction, project, now: clock.now() };
       const logRef = await recordRequest(
         this.#dependencies,
@@ -119,14 +143,23 @@ export class AiGateway {
         },
         CHANNEL_CAPABILITIES[channel.kind].isAnonymous ? ['webchat'] : [],
       );
-      if (logRef) countTurnRequest(context, turn, pendingTurn);
+      if (!logRef) return storeDraft({ type: 'handover', reason: 'ai_daily_limit' });
+      countTurnRequest(context, turn, pendingTurn);
       return { scope, plan, logRef };
     });
-    if (!decision) return null;
+    if ('result' in decision) return decision.result ?? null;
+
     const { scope, plan, logRef } = decision;
-    const { draft, requestResult } = await this.#executePlan(plan, logRef);
-    const isAnswered = logRef && plan.type === 'request' && draft.type === 'plan';
-    return { ...scope, draft, requestResult, request: isAnswered ? { id: logRef.id, messageIds: plan.messageIds } : undefined };
+    const { response, requestResult } = await this.#requestCompletion(plan.prompt);
+    const draft = createDraft(plan, response);
+    const request = response ? { id: logRef.id, messageIds: plan.messageIds } : undefined;
+    await prepareDraft(draft);
+    return db.runTransaction(async (transaction) => {
+      const turnRead = readPendingTurn({ ...turn, messageId: undefined }, transaction, clock.now());
+      const result = await storeReply(transaction, turnRead, { ...scope, draft, request });
+      transaction.update(logRef, requestResult);
+      return result;
+    });
   }
 
   /** Throws unless the requester holds `settings` and the project has consent, both before and after the request. */
@@ -135,8 +168,7 @@ export class AiGateway {
     plan: ReplyStep<Output, Plan>,
   ): Promise<ReplyDraft<Plan>> {
     const logRef = plan.type === 'request' ? await this.#recordMemberRequest('preview', requester) : null;
-    const { draft, requestResult } = await this.#executePlan(plan, logRef);
-    await requestResult?.ref.update(requestResult.fields);
+    const draft = await this.#executePlan(plan, logRef);
     await this.#authorizeAnswer('preview', requester, draft.type === 'plan' ? logRef : null);
     return draft;
   }
@@ -233,34 +265,31 @@ export class AiGateway {
     });
   }
 
-  async #executePlan<Output, Plan>(
-    plan: ReplyStep<Output, Plan>,
-    logRef: LogRef | null,
-  ): Promise<{ draft: ReplyDraft<Plan>; requestResult?: RequestResult }> {
-    if (plan.type !== 'request') return { draft: plan };
-    if (!logRef) return { draft: { type: 'handover', reason: 'ai_daily_limit' } };
-    const { response, fields } = await this.#requestCompletion(plan.prompt);
-    const requestResult = { ref: logRef, fields };
-    if (!response) return { draft: { type: 'handover', reason: 'ai_unavailable' }, requestResult };
-    return { draft: { type: 'plan', plan: plan.parseOutput(response.output) }, requestResult };
+  async #executePlan<Output, Plan>(plan: ReplyStep<Output, Plan>, logRef: LogRef | null): Promise<ReplyDraft<Plan>> {
+    if (plan.type !== 'request') return plan;
+    if (!logRef) return { type: 'handover', reason: 'ai_daily_limit' };
+    return createDraft(plan, await this.#sendRequest(logRef, plan.prompt));
   }
 
   /** Returns null if the request did not complete; the log entry says why. */
   async #sendRequest<Output>(logRef: LogRef, prompt: AiPrompt<Output>): Promise<AiResponse<Output>> {
-    const { response, fields } = await this.#requestCompletion(prompt);
-    await logRef.update(fields);
+    const { response, requestResult } = await this.#requestCompletion(prompt);
+    await logRef.update(requestResult);
     return response;
   }
 
   async #requestCompletion<Output>(
     prompt: AiPrompt<Output>,
-  ): Promise<{ response: AiResponse<Output>; fields: RequestResult['fields'] }> {
+  ): Promise<{ response: AiResponse<Output>; requestResult: RequestResult }> {
     const { client, clock, deadlineTime = Infinity } = this.#dependencies;
     const { request, placeholders } = redactPrompt(prompt);
     const startTime = clock.now().getTime();
     const completion = await client.requestCompletion(request, Math.max(deadlineTime - startTime, 0));
     const durationMs = clock.now().getTime() - startTime;
-    if (completion.outcome !== 'completed') return { response: null, fields: { ...completion, durationMs } };
-    return { response: { output: completion.output, placeholders }, fields: { outcome: 'completed', durationMs } };
+    if (completion.outcome !== 'completed') return { response: null, requestResult: { ...completion, durationMs } };
+    return {
+      response: { output: completion.output, placeholders },
+      requestResult: { outcome: 'completed', durationMs },
+    };
   }
 }

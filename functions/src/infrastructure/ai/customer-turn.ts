@@ -36,7 +36,7 @@ export interface PendingTurn {
 
 export type ReplyDraft<Plan> = { type: 'plan'; plan: Plan } | { type: 'handover'; reason: HandoverReason };
 
-interface ReplyRequest<Output, Plan> {
+export interface ReplyRequest<Output, Plan> {
   type: 'request';
   prompt: AiPrompt<Output>;
   messageIds: string[];

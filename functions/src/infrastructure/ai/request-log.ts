@@ -1,5 +1,4 @@
 import type { AiDisclosure, AiRequest } from '@tafaddal/domain';
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { AI_REQUESTS } from '../firestore/collections';
 import { getDocumentRef, type DocumentRef } from '../firestore/references';
 import type { ProjectTransaction } from '../operations/context';
@@ -33,23 +32,4 @@ export async function recordRequest(
     outcome: null,
   });
   return ref;
-}
-
-/** How a request ended, not yet written to its log entry at `ref`. */
-export interface RequestResult {
-  ref: DocumentRef<AiRequest>;
-  fields: Pick<AiRequest, 'outcome' | 'failureCause' | 'durationMs'>;
-}
-
-/** Runs `update` in a transaction that also logs `requestResult`. */
-export function runWithRequestResult<Result>(
-  db: Firestore,
-  requestResult: RequestResult | undefined,
-  update: (transaction: Transaction) => Promise<Result>,
-): Promise<Result> {
-  return db.runTransaction(async (transaction) => {
-    const result = await update(transaction);
-    if (requestResult) transaction.update(requestResult.ref, requestResult.fields);
-    return result;
-  });
 }

@@ -33,7 +33,11 @@ function mockEndpoint(url, body, status = 200) {
 }
 
 const sendPart = (kind, part, customerExternalId = '962790000001') =>
-  adapters[kind].sendPart(CREDENTIALS, { customerExternalId, part, receiptAddress: { messageId: 'reply', conversationId: 'conversation', recipientId: 'JO.1' } });
+  adapters[kind].sendPart(CREDENTIALS, {
+    customerExternalId,
+    part,
+    receiptAddress: { messageId: 'reply', conversationId: 'conversation', recipientId: 'JO.1' },
+  });
 
 it.each(Object.entries(adapters))('implements the optional capabilities of %s', (kind, adapter) => {
   expect(CHANNEL_CAPABILITIES[kind]).toMatchObject({

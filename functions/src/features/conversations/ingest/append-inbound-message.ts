@@ -29,7 +29,11 @@ import { applyReminderReply, type ReminderContext } from './reminder-replies';
 
 const MAX_CLOCK_SKEW_MS = HOUR_MS;
 
-type IngestContext = ReminderContext & { settings: Settings; customerMessageEvent: CustomerMessageEvent };
+type IngestContext = ReminderContext & {
+  settings: Settings;
+  customerMessageEvent: CustomerMessageEvent;
+  heldPhone?: string | null;
+};
 
 /** Derived from the provider's id, so that a repeated webhook stores nothing twice. */
 export function getInboundMessageId({ externalId }: MessageEvent): string {
@@ -58,6 +62,7 @@ function applyCustomerMessage(
   for (const messageId of retractedEcho?.messageIds ?? []) {
     context.transaction.update(getDocumentRef(conversation.ref, MESSAGES, messageId), { isAutomatic: true });
   }
+  const isFromHeldPhone = contact.externalId === conversation.customerExternalId && contact.phone === context.heldPhone;
   const changes: Partial<Conversation> = {
     ...((retractedEcho || sentAt >= lastMessageAt) && {
       ...getLastMessageFields(message.id, message),
@@ -67,13 +72,14 @@ function applyCustomerMessage(
       ? { outOfOrderSequences: extendOutOfOrderSequences(conversation) }
       : {
           lastCustomerMessageAt: sentAt,
-          senderPhone: contact.externalId === conversation.customerExternalId ? contact.phone : null,
+          senderPhone: isFromHeldPhone ? contact.phone : null,
         }),
     // A user id replaces a number as the reply address, and never the reverse: a number can pass to a stranger.
     ...(isIdentifiedByNumber({ externalId: conversation.customerExternalId, phone: contact.phone }) && {
       customerExternalId: contact.externalId,
     }),
     lastMessageAt: max([sentAt, lastMessageAt]),
+    lastInboundExternalId: message.externalId,
   };
   return applyConversationEvent(context, conversation, { ...context.customerMessageEvent, retractedEcho }, changes);
 }

@@ -18,13 +18,16 @@ export async function applyAddressedReceipt(
 ): Promise<boolean> {
   const { messageId, externalId, deliveryState } = event;
   if (deliveryState === 'failed') return false;
-  const unseenReplies = deliveryState === 'seen' ? (await getRepliesBehindQuery(conversationRef, 'seen').get()).docs : [];
+  const unseenReplies =
+    deliveryState === 'seen' ? (await getRepliesBehindQuery(conversationRef, 'seen').get()).docs : [];
   const match: DocumentSnapshot<Message, Message> =
     unseenReplies.find(({ id }) => id === messageId) ??
     (await getDocumentRef(conversationRef, MESSAGES, messageId).get());
   const message = match.data();
   if (message?.deliveryState === 'queued' && canDefer) {
-    return (await deferEvent(conversationRef, event)) || applyAddressedReceipt(conversationRef, event, { canDefer: false });
+    return (
+      (await deferEvent(conversationRef, event)) || applyAddressedReceipt(conversationRef, event, { canDefer: false })
+    );
   }
   if (message?.externalId !== externalId || ['queued', 'failed'].includes(message.deliveryState)) return false;
   if (!canAdvanceMessage(message, deliveryState)) return true;

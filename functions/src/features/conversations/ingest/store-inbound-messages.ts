@@ -5,7 +5,7 @@ import type { MessageEvent } from '@server/infrastructure/channels/inbound-event
 import type { Dependencies } from '@server/infrastructure/dependencies';
 import { getParentProjectRef, MESSAGES } from '@server/infrastructure/firestore/collections';
 import { hasGrpcStatus } from '@server/infrastructure/firestore/grpc-status';
-import { readDocuments } from '@server/infrastructure/firestore/read';
+import { readDocument, readDocuments } from '@server/infrastructure/firestore/read';
 import { getDocumentRef } from '@server/infrastructure/firestore/references';
 import { enqueueTask } from '@server/infrastructure/tasks/task';
 import { getChannelRef } from '@server/shared/channel-routes';
@@ -43,9 +43,12 @@ async function runIngestTransaction(
     const ref = getConversationRef(project.ref, { ...resolvedCustomer, channelId: channel.id });
     const messageIds = hasRepeatedEvent ? [...eventsById.keys()] : [];
     const messageRefs = messageIds.map((messageId) => getDocumentRef(ref, MESSAGES, messageId));
-    const [storedConversation = null, ...storedMessages] = resolvedCustomer.isNew
+    const [storedConversation = null, storedMessages = []] = resolvedCustomer.isNew
       ? []
-      : await readDocuments([ref, ...messageRefs], transaction);
+      : await Promise.all([
+          resolvedCustomer.conversation ?? readDocument(ref, transaction),
+          readDocuments(messageRefs, transaction),
+        ]);
     const newEvents = await omitErasedMessages(
       project,
       [...eventsById.values()].filter((_event, index) => !storedMessages[index]),
@@ -64,6 +67,7 @@ async function runIngestTransaction(
       project,
       settings,
       now: clock.now(),
+      heldPhone: resolvedCustomer.heldPhone,
       remindedAppointments: await readRemindedAppointments({ project, transaction }, newEvents),
       customerMessageEvent: createCustomerMessageEvent(project, channel, aiDisclosure.disclosureId),
     };

@@ -10,7 +10,7 @@ import type { DeliveryClaim } from './claim-message';
 import { isReminderCurrent } from './is-reminder-current';
 import { listPendingParts, resolveMessagePart } from './message-parts';
 import { recordAcceptedParts } from './record-accepted-parts';
-import { readReplyAddress } from './reply-address';
+import { getReplyAddress } from './reply-address';
 
 export interface AttemptResult {
   /** Null if the provider accepted every part. */
@@ -28,10 +28,9 @@ export async function attemptDelivery(dependencies: Dependencies, claim: Deliver
   // A visitor reads the stored message, so marking it as sent is its delivery.
   if (!hasProvider(channel.kind)) return { failureCode: null, externalIds: [messageId] };
 
-  const [message, connection, customerExternalId] = await Promise.all([
+  const [message, connection] = await Promise.all([
     claim.message ?? requireDocument(getDocumentRef(conversation.ref, MESSAGES, messageId)),
     readProviderConnection(dependencies, channel),
-    readReplyAddress(conversation, dependencies.clock.now()),
   ]);
   if (!connection) return { failureCode: 'channel_disconnected' };
   const now = dependencies.clock.now();
@@ -44,6 +43,7 @@ export async function attemptDelivery(dependencies: Dependencies, claim: Deliver
   }
 
   const { adapter, credentials, isAccountConfirmed } = connection;
+  const customerExternalId = getReplyAddress(conversation, now);
   const externalIds = [...(message.externalIds ?? [])];
   const receiptAddress = { messageId, conversationId: conversation.id, recipientId: conversation.customerExternalId };
   const pendingParts = listPendingParts(message, channel.kind);
