@@ -9,3 +9,9 @@ it('has no word for customer in a clinic’s texts', () => {
   );
   expect(texts.filter((text) => /customer|عميل|عملا[ءؤئ]|زبون|زبائن/i.test(text))).toEqual([]);
 });
+
+it.each(['ar', 'en'] as const)('words an invitation in %s independently of the open project’s type', (locale) => {
+  const { roles, permissions, invitations } = resources[locale].team;
+  const texts = { roles, permissions, invitations };
+  expect(applyProjectWording(texts, 'clinic')).toEqual(texts);
+});

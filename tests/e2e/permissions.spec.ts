@@ -16,7 +16,7 @@ test('acceptance check 10: an employee without `analytics` has no Analytics tab,
   await signIn(page, employee, '/analytics');
 
   await expect(page.getByText('You do not have access to this screen')).toBeVisible();
-  await expect(page.getByRole('tab')).toHaveText([/Conversations/, /Waiting/, /Orders/, /Assistant/]);
+  await expect(page.getByRole('tab')).toHaveText([/Conversations/, /Waiting/, /Orders/, /My assistant/]);
   expect(requestedUrls.filter((url) => url.includes('getAnalytics'))).toEqual([]);
   await expect(employee.call('getAnalytics', { periodDays: 7 })).rejects.toMatchObject({ reason: 'permission_denied' });
   const documentsUrl = `http://${process.env.FIRESTORE_EMULATOR_HOST}/v1/projects/${DEV_PROJECT_ID}/databases/(default)/documents`;
@@ -51,7 +51,7 @@ test('a device that was offline during a revocation deletes its cache and queued
   await context.setOffline(false);
 
   await expect(page.getByText('Your permissions in')).toBeVisible();
-  await expect(page.getByRole('tab')).toHaveText([/Orders/, /Assistant/]);
+  await expect(page.getByRole('tab')).toHaveText([/Orders/, /My assistant/]);
   await expect.poll(readStorage).not.toMatch(/Is my order ready|Ready at six/);
   expect(await customer.listReplies()).toEqual([]);
 });
@@ -76,7 +76,7 @@ test('a signed-in user accepts a second project, and a long press on Conversatio
   await page.getByRole('button', { name: 'Accept invitation' }).click();
   await expect(getConversationRow(page, 'Clinic patient')).toBeVisible();
   await expect(page.getByText('Shop customer')).toHaveCount(0);
-  await expect(page.getByRole('tab')).toHaveText([/Conversations/, /Waiting/, /Calendar/, /Assistant/]);
+  await expect(page.getByRole('tab')).toHaveText([/Conversations/, /Waiting/, /Calendar/, /My assistant/]);
 
   await page.getByRole('tab', { name: 'Conversations' }).hover();
   await page.mouse.down();

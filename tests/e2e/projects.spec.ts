@@ -41,7 +41,7 @@ test('the timezone is found by search, and the threshold accepts Arabic-Indic di
   await page.getByRole('radio', { name: 'القاهرة، مصر' }).click();
   await page.getByRole('button', { name: 'حفظ' }).click();
 
-  await page.getByRole('button', { name: 'تعديل: حد الانتظار' }).click();
+  await page.getByRole('button', { name: 'تعديل: حدّ الانتظار' }).click();
   await page.getByLabel('عدد الدقائق').fill('٠');
   await page.keyboard.press('Enter');
   await expect(page.getByText('اكتب 1 أو أكثر.')).toBeVisible();

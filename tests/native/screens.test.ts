@@ -40,7 +40,7 @@ it.each([
 it('opens the project switcher on a long press of the Conversations tab', async () => {
   await renderApp('waiting');
   await userEvent.longPress(screen.getByRole('tab', { name: /^المحادثات/ }));
-  expect(await screen.findByRole('heading', { name: 'مشاريعك' })).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'أنشطتك' })).toBeOnTheScreen();
 });
 
 it("shows the assistant's answer with its card", async () => {

@@ -52,7 +52,7 @@ export const analyticsAr: ArabicTranslations<typeof analyticsEn> = {
     title: 'أداء الفريق',
     description: 'عدد المحادثات وسرعة أول رد لكل موظف',
     conversations: 'محادثات تولّاها',
-    medianFirstResponse: 'وسيط زمن أول رد',
+    medianFirstResponse: 'المدة المعتادة لأول رد',
     formerMember: 'عضو سابق',
     emptyTitle: 'لا ردود من الموظفين في هذه الفترة',
     emptyMessage: 'يظهر الموظف هنا بعد أول رد له على عميل. جرّب فترة أطول.',

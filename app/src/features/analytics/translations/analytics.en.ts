@@ -52,9 +52,9 @@ export const analyticsEn = {
   },
   performance: {
     title: 'Team performance',
-    description: 'Conversations and response times',
+    description: 'Conversations and reply times',
     conversations: 'Conversations handled',
-    medianFirstResponse: 'Median first response',
+    medianFirstResponse: 'Typical time to first reply',
     formerMember: 'Former member',
     emptyTitle: 'No staff replies in this period',
     emptyMessage: 'An employee appears here after their first reply to a customer. Try a longer period.',

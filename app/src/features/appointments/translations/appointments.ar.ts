@@ -129,7 +129,7 @@ export const appointmentsAr: ArabicTranslations<typeof appointmentsEn> = {
     noneBookable: 'لا يوجد من يستقبل المواعيد بعد.',
   },
   customer: { title: 'المواعيد', empty: 'لا توجد مواعيد لهذا العميل بعد.' },
-  notFound: { title: 'لم نجد هذا الموعد', message: 'تأكد من الرابط، ومن أنك في المشروع الصحيح.' },
+  notFound: { title: 'لم نجد هذا الموعد', message: 'تأكد من الرابط، ومن أنك في النشاط الصحيح.' },
   errors: {
     appointment_in_past: 'هذا الوقت قد مضى.',
     appointment_not_booked: 'لا يمكن نقل زيارة انتهت. احجز موعداً جديداً.',

@@ -5,7 +5,7 @@ export const assistantAr: ArabicTranslations<typeof assistantEn> = {
   welcome: {
     title: 'تفضّل، كيف أساعدك؟',
     message: 'اسألني عن عملائك أو اطلب مني ما تريد. لن يتغير شيء قبل تأكيدك.',
-    noAccess: 'لتستفيد من المساعد، اطلب من المالك صلاحية المحادثات أو الطلبات أو المواعيد.',
+    noAccess: 'لأتمكن من مساعدتك، اطلب من المالك صلاحية المحادثات أو الطلبات أو المواعيد.',
   },
   suggestionsLabel: 'أسئلة مقترحة',
   suggestions: {
@@ -29,7 +29,7 @@ export const assistantAr: ArabicTranslations<typeof assistantEn> = {
   composer: {
     label: 'طلبك',
     placeholder: 'اسأل أو اطلب…',
-    offlinePlaceholder: 'يحتاج المساعد إلى اتصال',
+    offlinePlaceholder: 'أحتاج إلى اتصال بالإنترنت',
     send: 'إرسال',
   },
   dictation: {
@@ -76,8 +76,8 @@ export const assistantAr: ArabicTranslations<typeof assistantEn> = {
     open: 'فتح',
   },
   errors: {
-    action_expired: 'انتهت صلاحية هذا الاقتراح. اطلبه من المساعد مرة أخرى.',
-    action_record_changed: 'تغيّرت البيانات بعد هذا الاقتراح. اطلبه من المساعد مرة أخرى.',
+    action_expired: 'انتهت صلاحية هذا الاقتراح. اطلبه مرة أخرى.',
+    action_record_changed: 'تغيّرت البيانات بعد هذا الاقتراح. اطلبه مرة أخرى.',
     action_not_pending: 'سبق تأكيد هذا الإجراء أو إلغاؤه.',
   },
 };

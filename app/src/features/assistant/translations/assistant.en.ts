@@ -5,7 +5,7 @@ export const assistantEn = {
   welcome: {
     title: 'How can I help?',
     message: 'Ask about your customers, or tell me what to do. Nothing changes until you confirm.',
-    noAccess: 'To use the assistant, ask the owner for access to conversations, orders or appointments.',
+    noAccess: 'For me to help, ask the owner for access to conversations, orders or appointments.',
   },
   suggestionsLabel: 'Suggested questions',
   suggestions: {
@@ -29,7 +29,7 @@ export const assistantEn = {
   composer: {
     label: 'Your request',
     placeholder: 'Ask or request…',
-    offlinePlaceholder: 'The assistant needs a connection',
+    offlinePlaceholder: 'I need a connection',
     send: 'Send',
   },
   dictation: {
@@ -76,8 +76,8 @@ export const assistantEn = {
     open: 'Open',
   },
   errors: {
-    action_expired: 'This suggestion has expired. Ask the assistant again.',
-    action_record_changed: 'The details changed after this was suggested. Ask the assistant again.',
+    action_expired: 'This suggestion has expired. Ask again.',
+    action_record_changed: 'The details changed after this was suggested. Ask again.',
     action_not_pending: 'This was already confirmed or cancelled.',
   } satisfies ErrorTranslations<typeof assistantErrors>,
 } as const;

@@ -49,7 +49,7 @@ export const authAr: ArabicTranslations<typeof authEn> = {
     confirmTitle: 'حذف حسابك؟',
     confirmMessage: `سيُحذف نهائياً بعد ${DELETION_GRACE_DAYS} أيام. يمكنك خلالها الدخول وإلغاء الحذف.`,
     confirm: 'احذف حسابي',
-    ownedProjects: 'مشاريع تُحذف معه',
+    ownedProjects: 'أنشطة تُحذف معه',
     ownedProjectsDetail: 'بكل محادثاتها وعملائها وطلباتها ومواعيدها، عند الفريق كله.',
     pendingTitle: 'حسابك بانتظار الحذف',
     pendingMessage: 'سيُحذف نهائياً يوم {{date}}. ألغِ الحذف قبل ذلك ليبقى كل شيء كما هو.',

@@ -180,7 +180,7 @@ export const channelsAr: ArabicTranslations<typeof channelsEn> = {
   },
   errors: {
     channel_credentials_invalid: 'لم تقبل ميتا هذه البيانات. تأكد من المعرّف ورمز الوصول والمفتاح السري.',
-    channel_already_connected: 'هذا الحساب مربوط بمشروع آخر. افصله هناك أولاً.',
+    channel_already_connected: 'هذا الحساب مربوط بنشاط آخر. افصله هناك أولاً.',
     channel_disconnected: 'هذه القناة غير مربوطة. أعد ربطها من الإعدادات.',
     channel_still_connected: 'هذه القناة مربوطة. افصلها قبل إخفائها.',
     channel_pin_incorrect: 'هذا ليس رمز الرقم. إن نسيته فغيّره من مدير واتساب.',
@@ -189,8 +189,8 @@ export const channelsAr: ArabicTranslations<typeof channelsEn> = {
     meta_login_expired: 'انتهت مهلة هذه المحاولة أو بدأها شخص آخر. ابدأ من جديد من القنوات.',
     meta_login_refused: 'لم تمنحنا ميتا الوصول إلى الرسائل. ابدأ من جديد ووافق على كل ما تطلبه.',
     meta_login_unavailable: 'الدخول عبر ميتا غير متاح لهذه القناة.',
-    channel_limit_reached: 'وصل المشروع إلى الحد الأقصى من القنوات. افصل قناة وأخفِها لتضيف غيرها.',
-    stored_channel_limit_reached: 'لا يتسع المشروع لقناة جديدة. يمكنك إعادة ربط قناة مخفية.',
+    channel_limit_reached: 'وصل النشاط إلى الحد الأقصى من القنوات. افصل قناة وأخفِها لتضيف غيرها.',
+    stored_channel_limit_reached: 'لا يتسع النشاط لقناة جديدة. يمكنك إعادة ربط قناة مخفية.',
     channel_provider_unavailable: 'ميتا لا تستجيب الآن. حاول مرة أخرى بعد قليل.',
   },
 };

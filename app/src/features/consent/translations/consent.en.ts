@@ -5,7 +5,7 @@ export const consentEn = {
   form: {
     title: 'Do you approve the use of AI?',
     project: 'For the assistant to answer your customers at any hour, we send message text to an outside service.',
-    member: 'For the assistant to understand your requests, we send their text to an outside service.',
+    member: 'To understand your requests in “My assistant”, we send their text to an outside service.',
     approve: 'Approve',
     decline: 'Decline',
   },
@@ -17,7 +17,7 @@ export const consentEn = {
       clinic:
         'Your business info, hours, prices and FAQ, and the text of the message, including any name, address or symptom that a customer types.',
       member:
-        'What you type or dictate to the assistant, including any name that you mention. The business’s type and hours, and the local time.',
+        'What you type or dictate in “My assistant”, including any name that you mention. The business’s type and hours, and the local time.',
     },
     neverSent: {
       title: 'What is never sent',
@@ -79,15 +79,15 @@ export const consentEn = {
     done: 'Approval withdrawn. The assistant has stopped.',
   },
   member: {
-    title: 'Your use of the assistant',
-    approved: 'On {{date}} you approved sending what you ask the assistant to the AI service.',
-    notApproved: 'You have not approved the use of AI. The assistant asks for your approval when you open it.',
-    openAssistant: 'Open the assistant',
+    title: 'Your approval for “My assistant”',
+    approved: 'On {{date}} you approved sending what you ask in “My assistant” to the AI service.',
+    notApproved: 'You have not approved the use of AI. We ask for your approval when you open “My assistant”.',
+    openAssistant: 'Open “My assistant”',
     withdraw: 'Withdraw my approval',
     withdrawTitle: 'Withdraw your approval?',
-    withdrawMessage: 'You cannot ask the assistant until you approve again. Its replies to customers continue.',
+    withdrawMessage: 'You cannot use “My assistant” until you approve again. The assistant keeps answering customers.',
     withdrawn: 'Your approval is withdrawn',
-    declinedTitle: 'The assistant is off for you',
+    declinedTitle: '“My assistant” is off',
     declinedMessage: 'Nothing was sent. The rest of the app works as usual, and you can approve whenever you like.',
   },
   activity: {
@@ -118,9 +118,9 @@ export const consentEn = {
       undelivered: 'The channel did not confirm the reply.',
       timeout: 'The service did not answer in time.',
       rate_limited: 'The service is limiting the number of requests.',
-      refused: 'The model declined to answer.',
-      malformed: 'The model’s answer was not in the required form.',
-      invalid_key: 'The service refused the API key. Tell whoever runs Tafaddal for you.',
+      refused: 'The service declined to answer.',
+      malformed: 'The service’s answer was not in the required form.',
+      invalid_key: 'The service refused its access key. Tell whoever runs Tafaddal for you.',
       no_credit: 'The service’s account has no credit. Tell whoever runs Tafaddal for you.',
       unknown_model: 'The service does not know this model. Tell whoever runs Tafaddal for you.',
       invalid_request: 'The service refused the request or its key. Tell whoever runs Tafaddal for you.',
@@ -134,7 +134,7 @@ export const consentEn = {
   },
   errors: {
     ai_consent_required: 'The owner must approve the use of AI first.',
-    member_ai_consent_required: 'Approve the use of AI before asking the assistant.',
+    member_ai_consent_required: 'Approve the use of AI before using “My assistant”.',
     ai_disclosure_outdated: 'The AI service has changed. Read the details and approve again.',
     ai_daily_limit_reached: 'The assistant has reached its limit for today. It resumes tomorrow.',
     assistant_unavailable: 'Assistant unavailable, try again',

@@ -57,7 +57,7 @@ export const conversationsAr: ArabicTranslations<typeof conversationsEn> = {
   noSelection: { title: 'اختر محادثة', message: 'تظهر هنا رسائلها وبيانات العميل.' },
   notFound: {
     title: 'هذه المحادثة غير موجودة',
-    message: 'حُذفت بيانات عميلها، أو أنها في مشروع آخر. اختر محادثة من القائمة.',
+    message: 'حُذفت بيانات عميلها، أو أنها في نشاط آخر. اختر محادثة من القائمة.',
   },
   outOfScope: {
     title: 'هذه المحادثة غير متاحة لك',
@@ -113,7 +113,7 @@ export const conversationsAr: ArabicTranslations<typeof conversationsEn> = {
     reply: 'رد',
     reaction: 'تفاعل: {{reaction}}',
     source: 'المصدر:',
-    sourceTypes: { faq: 'الأسئلة الشائعة', info: 'معلومات النشاط', catalog: 'قائمة الأسعار', hours: 'أوقات العمل' },
+    sourceTypes: { faq: 'الأسئلة الشائعة', info: 'معلومات النشاط', catalog: 'قائمة الأسعار', hours: 'ساعات العمل' },
     handover: 'حُوّلت إلى موظف: {{reason}}',
     retry: 'إعادة الإرسال',
     discardTitle: 'حذف هذه الرسالة التي لم تُرسل؟',
@@ -256,7 +256,7 @@ export const conversationsAr: ArabicTranslations<typeof conversationsEn> = {
     assigned: 'أُسندت إلى {{assignee}} بواسطة {{actor}}',
     taken_over: 'استُلمت بواسطة {{actor}}',
     reopened: 'أُعيد فتحها بواسطة {{actor}}',
-    returned_to_assistant: 'أُرجعت إلى المساعد بواسطة {{actor}}',
+    returned_to_assistant: 'أُعيدت إلى المساعد بواسطة {{actor}}',
     closed: 'أُنهيت بواسطة {{actor}}',
     closed_idle: 'أُنهيت تلقائياً بعد يوم بلا رسائل',
     blocked: 'حُظر العميل بواسطة {{actor}}',
@@ -285,6 +285,6 @@ export const conversationsAr: ArabicTranslations<typeof conversationsEn> = {
     attachment_type_unsupported: 'لا يمكن إرسال هذا النوع من الملفات.',
     attachment_unreadable: 'لم يعد الملف متاحاً على هذا الجهاز. أرفقه من جديد.',
     photo_limit_reached: 'لا يمكن إرسال صور أخرى اليوم.',
-    attachment_storage_full: 'امتلأت مساحة المرفقات في هذا المشروع.',
+    attachment_storage_full: 'امتلأت مساحة التخزين في هذا النشاط.',
   },
 };

@@ -66,7 +66,7 @@ export const conversationsEn = {
   channelNotice: {
     token_expired: 'The connection to {{name}} has expired, so replies are not delivered.',
     account_restricted: 'Meta has restricted {{name}}, so replies are not delivered.',
-    access_revoked: '{{name}} was unlinked at Meta, so no messages arrive or leave.',
+    access_revoked: '{{name}} was disconnected at Meta, so no messages arrive or leave.',
     number_not_registered: 'The number of {{name}} is not activated, so no messages arrive or leave.',
     disconnected: 'The channel {{name}} is disconnected, so you cannot reply here.',
     tellOwner: 'Let the owner know.',
@@ -259,7 +259,7 @@ export const conversationsEn = {
     reopened: '{{actor}} reopened this',
     returned_to_assistant: '{{actor}} handed this back to the assistant',
     closed: '{{actor}} closed this',
-    closed_idle: 'Ended automatically after a quiet day',
+    closed_idle: 'Closed automatically after a quiet day',
     blocked: '{{actor}} blocked the customer',
     unblocked: '{{actor}} unblocked the customer',
   },
@@ -286,6 +286,6 @@ export const conversationsEn = {
     attachment_type_unsupported: 'This type of file cannot be sent.',
     attachment_unreadable: 'The file can no longer be read on this device. Attach it again.',
     photo_limit_reached: 'No more photos can be sent today.',
-    attachment_storage_full: 'This project has no room left for attachments.',
+    attachment_storage_full: 'This project has no storage left for files.',
   } satisfies ErrorTranslations<typeof conversationsErrors>,
 } as const;

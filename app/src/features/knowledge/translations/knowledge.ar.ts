@@ -58,7 +58,7 @@ export const knowledgeAr: ArabicTranslations<typeof knowledgeEn> = {
     submit: 'اسأل المساعد',
     assistant: 'المساعد',
     source: 'المصدر: {{source}}',
-    hours: 'أوقات العمل',
+    hours: 'ساعات العمل',
     handover: 'سيُحوَّل هذا إلى موظف',
     addAnswer: 'إضافة جواب',
     reasons: {

@@ -91,7 +91,7 @@ export const ordersAr: ArabicTranslations<typeof ordersEn> = {
     showAll: 'عرض كل الطلبات',
     customer: 'لا توجد طلبات لهذا العميل بعد.',
   },
-  notFound: { title: 'لم نجد هذا الطلب', message: 'تأكد من الرابط، ومن أنك في المشروع الصحيح.' },
+  notFound: { title: 'لم نجد هذا الطلب', message: 'تأكد من الرابط، ومن أنك في النشاط الصحيح.' },
   errors: {
     paid_amount_exceeds_total: 'المبلغ المدفوع أكبر من إجمالي الطلب.',
     order_total_too_large: 'إجمالي الطلب كبير جداً. راجع الكميات والأسعار.',

@@ -12,12 +12,12 @@ export const projectsAr: ArabicTranslations<typeof projectsEn> = {
     timezone: 'المنطقة الزمنية',
     currency: 'العملة',
   },
-  create: { title: 'أنشئ مشروعك', message: 'المشروع يجمع محادثات نشاطك وفريقه.', submit: 'إنشاء المشروع' },
+  create: { title: 'أضف نشاطك', message: 'لكل متجر أو عيادة محادثات وفريق وإعدادات خاصة.', submit: 'إنشاء النشاط' },
   alreadyCreated: {
     title: 'سبق إنشاء {{name}}',
     message:
-      'نجحت محاولتك الأولى، فلم تُحفظ تعديلاتك. افتح المشروع وعدّل بياناته من الإعدادات (عدا نوعه)، أو ارجع وأنشئ مشروعاً ثانياً.',
-    open: 'فتح المشروع',
+      'نجحت محاولتك الأولى، فلم تُحفظ تعديلاتك. افتح النشاط وعدّل بياناته من الإعدادات (عدا نوعه)، أو ارجع وأنشئ نشاطاً ثانياً.',
+    open: 'فتح النشاط',
     back: 'رجوع',
   },
   settings: {
@@ -27,10 +27,10 @@ export const projectsAr: ArabicTranslations<typeof projectsEn> = {
     currencyWarning: 'تبقى مبالغ الطلبات السابقة كما هي، ولا تُحوَّل إلى العملة الجديدة.',
   },
   deletion: {
-    title: 'سيُحذف هذا المشروع يوم {{date}}',
+    title: 'سيُحذف هذا النشاط يوم {{date}}',
     message: 'يعمل كالمعتاد حتى ذلك اليوم. المالك وحده من يلغي الحذف.',
     ownerMessage: 'يعمل كالمعتاد حتى ذلك اليوم.',
-    action: 'حذف المشروع',
+    action: 'حذف النشاط',
     confirmTitle: 'حذف {{name}}؟',
     confirmMessage: `سيُحذف نهائياً بعد ${DELETION_GRACE_DAYS} أيام عند الفريق كله، بمحادثاته وعملائه وطلباته ومواعيده. يمكنك خلالها إلغاء الحذف.`,
   },
@@ -91,7 +91,7 @@ export const projectsAr: ArabicTranslations<typeof projectsEn> = {
     deleteMessage: 'لن يُعمل بهذا الدوام في أيامه.',
   },
   waitThreshold: {
-    title: 'حد الانتظار',
+    title: 'حدّ الانتظار',
     description: 'المحادثة التي تنتظر أكثر منه تظهر بالأحمر ويُنبَّه الفريق.',
     value: 'أطول انتظار',
     minutes: 'عدد الدقائق',
@@ -125,8 +125,8 @@ export const projectsAr: ArabicTranslations<typeof projectsEn> = {
     UTC: 'التوقيت العالمي',
   },
   errors: {
-    project_deletion_pending: 'هذا المشروع بانتظار الحذف. على المالك إلغاء الحذف أولاً.',
-    project_limit_reached: 'وصلت إلى الحد الأقصى من المشاريع للحساب الواحد.',
+    project_deletion_pending: 'هذا النشاط بانتظار الحذف. على المالك إلغاء الحذف أولاً.',
+    project_limit_reached: 'وصلت إلى الحد الأقصى من الأنشطة للحساب الواحد.',
     wrong_project_type: 'هذا غير متاح لهذا النوع من النشاط.',
   },
 };

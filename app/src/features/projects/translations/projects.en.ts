@@ -130,6 +130,6 @@ export const projectsEn = {
   errors: {
     project_deletion_pending: 'This project is scheduled for deletion. Its owner must cancel the deletion first.',
     project_limit_reached: 'You have reached the limit of projects for one account.',
-    wrong_project_type: 'This is not available for this type of business.',
+    wrong_project_type: 'This is not available for this type of project.',
   } satisfies ErrorTranslations<typeof projectsErrors>,
 } as const;

@@ -32,7 +32,11 @@ export function SettingsMenu({ selectedRoute, onSelect, onBack }: SettingsMenuPr
       key={routeName}
       label={t(`navigation:titles.${routeName}`)}
       title={t(`navigation:titles.${routeName}`)}
-      subtitle={t(`descriptions.${routeName}`)}
+      subtitle={
+        routeName === 'BusinessSettings' && project.type === 'clinic'
+          ? t('clinicBusinessDescription')
+          : t(`descriptions.${routeName}`)
+      }
       leading={leading}
       hasChevron={!selectedRoute}
       isSelected={routeName === selectedRoute}

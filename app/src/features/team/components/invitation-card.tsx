@@ -50,7 +50,7 @@ export function InvitationCard({ invitation, onSettled }: InvitationCardProps): 
         <Text variant="secondary" color="textMuted">
           {t('invitations.offered')}
         </Text>
-        <PermissionList grant={invitation} projectType={projectType} channels={invitation.channels} />
+        <PermissionList grant={invitation} channels={invitation.channels} />
         <Row gap="sm" wrap>
           <Button
             flex

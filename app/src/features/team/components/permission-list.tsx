@@ -1,11 +1,4 @@
-import {
-  applyProjectWording,
-  isolateText,
-  type Grant,
-  type InvitationSummary,
-  type Permission,
-  type ProjectType,
-} from '@tafaddal/domain';
+import { isolateText, type Grant, type InvitationSummary, type Permission } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Column, Row } from '@/components/ui/stack';
@@ -17,14 +10,12 @@ import { PERMISSION_ICONS } from './permission-icons';
 
 interface PermissionListProps {
   grant: Grant;
-  /** Of an invitation, whose project is not the open one. */
-  projectType?: ProjectType;
   /** Includes the channels of `grant`. */
   channels?: InvitationSummary['channels'];
 }
 
 /** Describes `grant` to the user who holds it or is offered it. */
-export function PermissionList({ grant, projectType = 'shop', channels = [] }: PermissionListProps): ReactNode {
+export function PermissionList({ grant, channels = [] }: PermissionListProps): ReactNode {
   const { t } = useTranslation('team');
   const { formatList } = useFormatters();
   const getChannelLabel = useChannelLabel(channels);
@@ -44,7 +35,7 @@ export function PermissionList({ grant, projectType = 'shop', channels = [] }: P
           <Column flex>
             <Text variant="label">{t(`permissions.${permission}.label`)}</Text>
             <Text variant="secondary" color="textMuted">
-              {applyProjectWording(getDescription(permission), projectType)}
+              {getDescription(permission)}
             </Text>
             {permission === 'inbox' && channelLabels.length > 0 && (
               <Text variant="secondary" color="textMuted">
