@@ -149,6 +149,24 @@ module.exports = defineConfig([
   },
   { files: ['app/src/components/ui/layer-stack*.tsx'], rules: restrictImports(FUNCTIONS_IMPORT, BARREL_IMPORT) },
   {
+    files: ['app/src/**/*.{ts,tsx}'],
+    ignores: ['app/src/infrastructure/firestore/sdk/**'],
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^firebase/firestore$|/sdk/',
+              allowTypeImports: true,
+              message: 'Use infrastructure/firestore/query-builder. This import puts the SDK in the first load.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
     files: ['app/src/**'],
     ignores: ['app/src/theme/**'],
     rules: restrictSyntax(

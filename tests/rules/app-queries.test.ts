@@ -38,6 +38,7 @@ import {
   getSharedLocationQuery,
 } from '@tafaddal/app/src/features/orders/services/orders.service';
 import { getAuditEventsQuery, getMembersQuery } from '@tafaddal/app/src/features/team/services/team.service';
+import { convertQuery, convertReference } from '@tafaddal/app/src/infrastructure/firestore/sdk/convert-query';
 import {
   getChannelsQuery,
   getMembershipsQuery,
@@ -165,8 +166,8 @@ it.each(QUERY_MATRIX.map((row) => [`${row.build.name} ${row.variant}`.trim(), ro
         status: 'active',
       };
       const source = build(...getArguments({ scope: { firestore, projectId: 'shop' }, member }));
-      if (source.type === 'document') return getDocFromServer(source);
-      const structuredQuery = getStructuredQuery(await getDocsFromServer(source.query));
+      if (source.type === 'document') return getDocFromServer(convertReference(firestore, source));
+      const structuredQuery = getStructuredQuery(await getDocsFromServer(convertQuery(firestore, source)));
       expect(findMissingIndexes(structuredQuery)).toEqual([]);
       const conjunctions = listConjunctions(structuredQuery.where);
       expect(conjunctions.length).toBeLessThanOrEqual(MAX_DISJUNCTION_COUNT);

@@ -1,5 +1,6 @@
 import { getInboxQuery } from '@tafaddal/app/src/features/conversations/services/conversations.service';
-import { listenToPages } from '@tafaddal/app/src/infrastructure/firestore/paged-listener';
+import { convertQuery } from '@tafaddal/app/src/infrastructure/firestore/sdk/convert-query';
+import { listenToPages } from '@tafaddal/app/src/infrastructure/firestore/sdk/paged-listener';
 import { deleteApp, initializeApp } from 'firebase/app';
 import { connectFirestoreEmulator, doc, getFirestore, writeBatch } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
@@ -28,7 +29,7 @@ async function listenToInbox() {
     { role: 'owner', status: 'active' },
     { view: 'all' },
   );
-  const listener = listenToPages(definition, {
+  const listener = listenToPages(convertQuery(firestore, definition), definition.limit, {
     onData: (data) => (result = data),
     onUnreachable() {},
     onError: expect.unreachable,

@@ -9,6 +9,7 @@ import {
 import { getFaqEntriesQuery } from '@tafaddal/app/src/features/knowledge/services/faq.service';
 import { getOrdersQuery } from '@tafaddal/app/src/features/orders/services/orders.service';
 import { getAuditEventsQuery, getMembersQuery } from '@tafaddal/app/src/features/team/services/team.service';
+import { convertQuery } from '@tafaddal/app/src/infrastructure/firestore/sdk/convert-query';
 import { getChannelsQuery, getStaffQuery } from '@tafaddal/app/src/infrastructure/session/session.service';
 import { DAY_MS, MINUTE_MS, ORDER_STATUSES } from '@tafaddal/domain';
 import { HANDLERS } from '@tafaddal/functions/src/handlers';
@@ -58,7 +59,8 @@ describe.each(['before', 'after'])('%s the migration, the records of release 1',
         member: await shop.readDocument(`members/${userId}`),
       })),
     );
-    const listIds = async ({ query }) => (await getDocsFromServer(query)).docs.map(({ id }) => id).sort();
+    const listIds = async (definition) =>
+      (await getDocsFromServer(convertQuery(definition.query.firestore, definition))).docs.map(({ id }) => id).sort();
     const day = { start: new Date('2030-01-17'), end: new Date('2030-01-18') };
     const sourcesByPath = {
       'clinic/appointments': getAppointmentsQuery({ ...owner.scope, projectId: 'clinic' }, day),

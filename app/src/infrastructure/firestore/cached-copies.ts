@@ -1,6 +1,6 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 import isEqual from 'fast-deep-equal';
-import type { PagedData } from './paged-listener';
+import type { PagedData } from './sdk/paged-listener';
 
 interface CachedDocument {
   id: string;

@@ -1,5 +1,5 @@
 import { getChannelScope, includesChannels, type Principal } from '@tafaddal/domain';
-import { query, where, type CollectionReference } from 'firebase/firestore';
+import { query, where, type Query } from './query-builder';
 import { defineQuery, type QueryDefinition, type QueryOptions } from './query-definition';
 
 interface ChannelScopedOptions<Item> extends Required<QueryOptions<Item>> {
@@ -12,7 +12,7 @@ interface ChannelScopedOptions<Item> extends Required<QueryOptions<Item>> {
  * The channels multiply the disjunctions of `build`, so it may have at most 3.
  */
 export function defineChannelScopedQuery<Item extends { channelId?: string }>(
-  collection: CollectionReference<Item>,
+  collection: Query<Item>,
   member: Principal,
   { channelId, parameters, limit, build }: ChannelScopedOptions<Item>,
 ): QueryDefinition<Item> {

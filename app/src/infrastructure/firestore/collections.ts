@@ -16,16 +16,8 @@ import {
   type Staff,
   type WithId,
 } from '@tafaddal/domain';
-import {
-  collection,
-  doc,
-  Timestamp,
-  type CollectionReference,
-  type DocumentData,
-  type DocumentReference,
-  type Firestore,
-  type FirestoreDataConverter,
-} from 'firebase/firestore';
+import type { LazyFirestore } from '../firebase/firebase-client';
+import { collection, doc, type DocumentReference, type Query } from './query-builder';
 
 const NONEXISTENT_ID = '~';
 
@@ -47,29 +39,15 @@ interface ProjectCollections {
 }
 
 export interface ProjectScope {
-  firestore: Firestore;
+  firestore: LazyFirestore;
   projectId: string;
-}
-
-/** Adds the document id and converts `Timestamp` fields to `Date`. No readable document nests a timestamp. */
-export function createConverter<Data>(): FirestoreDataConverter<WithId<Data>> {
-  return {
-    toFirestore: (data) => data as DocumentData,
-    fromFirestore(snapshot) {
-      const data: DocumentData = { ...snapshot.data(), id: snapshot.id };
-      for (const [field, value] of Object.entries(data)) {
-        if (value instanceof Timestamp) data[field] = value.toDate();
-      }
-      return data as WithId<Data>;
-    },
-  };
 }
 
 export function getProjectCollection<Name extends keyof ProjectCollections>(
   { firestore, projectId }: ProjectScope,
   name: Name,
-): CollectionReference<WithId<ProjectCollections[Name]>> {
-  return collection(firestore, 'projects', projectId, name).withConverter(createConverter<ProjectCollections[Name]>());
+): Query<WithId<ProjectCollections[Name]>> {
+  return collection(firestore, 'projects', projectId, name);
 }
 
 export function getProjectDocument<Name extends keyof ProjectCollections>(

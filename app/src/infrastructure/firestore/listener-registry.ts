@@ -1,16 +1,16 @@
 import { OperationError, SECOND_MS } from '@tafaddal/domain';
 import type { QueryClient, QueryFunctionContext, QueryKey } from '@tanstack/react-query';
 import { toOperationError } from '../api/operation-error';
+import type { LazyFirestore } from '../firebase/firebase-client';
 import { updateCachedCopies } from './cached-copies';
 import { MEMBERSHIPS_KEY } from './query-definition';
-import type { SnapshotObserver } from './snapshot-listeners';
+import type { FirestoreConnection, Listener } from './sdk/firestore-connection';
+import type { SnapshotObserver } from './sdk/snapshot-listeners';
 
-interface Listener {
-  unsubscribe(): void;
-  loadMore?(): void;
+export interface ListenerSource<Data> {
+  firestore: LazyFirestore;
+  listen(connection: FirestoreConnection, observer: SnapshotObserver<Data>): Listener;
 }
-
-export type StartListener<Data> = (observer: SnapshotObserver<Data>) => Listener;
 
 const PREFETCH_TIMEOUT_MS = 10 * SECOND_MS;
 
@@ -58,15 +58,36 @@ function evictEntries(client: QueryClient, queryKey: QueryKey, error: OperationE
   if (queryKey[0] !== MEMBERSHIPS_KEY) void client.invalidateQueries({ queryKey: [MEMBERSHIPS_KEY] });
 }
 
-/** Calls `startListener` in a later task, or on the first `loadMore` if that is earlier. */
-function deferListener(startListener: () => Listener): Listener {
+/** Listens once the SDK has loaded. With `isDeferred`, loading begins in a later task. */
+export function startListener<Data>(
+  source: ListenerSource<Data>,
+  observer: SnapshotObserver<Data>,
+  isDeferred = false,
+): Listener {
   let listener: Listener | undefined;
-  const getListener = (): Listener => (listener ??= startListener());
-  const timer = setTimeout(getListener);
+  let isStopped = false;
+  let isLoadMoreRequested = false;
+
+  async function listen(): Promise<void> {
+    try {
+      if (isDeferred) await new Promise((resolve) => setTimeout(resolve));
+      const connection = await source.firestore.connect();
+      if (isStopped) return;
+      listener = source.listen(connection, observer);
+      if (isLoadMoreRequested) listener.loadMore?.();
+    } catch (error) {
+      if (!isStopped) observer.onError(error);
+    }
+  }
+
+  void listen();
   return {
-    loadMore: () => getListener().loadMore?.(),
+    loadMore() {
+      isLoadMoreRequested = true;
+      listener?.loadMore?.();
+    },
     unsubscribe() {
-      clearTimeout(timer);
+      isStopped = true;
       listener?.unsubscribe();
     },
   };
@@ -75,7 +96,7 @@ function deferListener(startListener: () => Listener): Listener {
 /** A query function that resolves with the listener's first result and writes later results to the cache. */
 export function connectListener<Data>(
   { client, queryKey, signal }: QueryFunctionContext,
-  startListener: StartListener<Data>,
+  source: ListenerSource<Data>,
 ): Promise<Data> {
   const entry = client.getQueryCache().build(client, { queryKey });
   stopListener(entry);
@@ -99,8 +120,8 @@ export function connectListener<Data>(
         reject(error);
       },
     };
-    // The SDK starts a listener in microtasks, which would delay the paint of cached data.
+    // Loading the SDK and starting a listener would delay the paint of cached data.
     const isCached = entry.state.data !== undefined;
-    listenersByEntry.set(entry, isCached ? deferListener(() => startListener(observer)) : startListener(observer));
+    listenersByEntry.set(entry, startListener(source, observer, isCached));
   });
 }

@@ -1,10 +1,9 @@
 import type { QueryKey } from '@tanstack/react-query';
-import { limit, query, type CollectionReference, type Query } from 'firebase/firestore';
+import type { Query } from './query-builder';
 
 export interface QueryDefinition<Item> {
   /** The collection's path segments followed by `parameters`, so a path prefix selects everything cached under it. */
   key: QueryKey;
-  /** Includes the limit. */
   query: Query<Item>;
   /** The maximum number of documents; for a paged query, the size of the first page. */
   limit: number;
@@ -17,13 +16,10 @@ export interface QueryOptions<Item> {
   build?: (collection: Query<Item>) => Query<Item>;
 }
 
-export function defineQuery<Item>(
-  collection: CollectionReference<Item>,
-  options: QueryOptions<Item>,
-): QueryDefinition<Item> {
+export function defineQuery<Item>(collection: Query<Item>, options: QueryOptions<Item>): QueryDefinition<Item> {
   return {
     key: [...collection.path.split('/'), options.parameters],
-    query: query(options.build?.(collection) ?? collection, limit(options.limit)),
+    query: options.build?.(collection) ?? collection,
     limit: options.limit,
   };
 }

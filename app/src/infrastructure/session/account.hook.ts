@@ -1,7 +1,6 @@
 import { OperationError, type User } from '@tafaddal/domain';
 import { onlineManager, useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/auth';
-import { updateDoc } from 'firebase/firestore';
 import { useEffect, useState } from 'react';
 import { REQUEST_TIMEOUT_MS } from '../api/operation-client';
 import { toOperationError } from '../api/operation-error';
@@ -61,7 +60,8 @@ export function useUpdateProfile(): UseMutationResult<void, OperationError, Prof
     async mutationFn(changes) {
       // The SDK would hold an offline write in memory only, and lose it on a restart.
       if (!onlineManager.isOnline()) throw new OperationError('unavailable', `cannot update userId=${userId} offline`);
-      await awaitRequest(updateDoc(getUserReference(firestore, userId), changes));
+      const reference = getUserReference(firestore, userId);
+      await awaitRequest(firestore.connect().then((connection) => connection.updateDocument(reference, changes)));
     },
   });
 }

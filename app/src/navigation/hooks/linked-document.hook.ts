@@ -1,8 +1,8 @@
 import { OperationError } from '@tafaddal/domain';
-import type { DocumentReference } from 'firebase/firestore';
 import { useEffect, useEffectEvent } from 'react';
 import { showErrorToast } from '@/components/ui/toast.store';
 import { useLiveDocument } from '@/infrastructure/firestore/live-query.hook';
+import type { DocumentReference } from '@/infrastructure/firestore/query-builder';
 
 /** Opens the document that a route parameter names, or says that it is deleted. `clearLink` removes the parameter. */
 export function useLinkedDocument<Item>(

@@ -1,14 +1,10 @@
 import type { Alert, Conversation, Principal, Project, UserNotification, WithId } from '@tafaddal/domain';
-import { collection, getDoc, orderBy, query, type Firestore } from 'firebase/firestore';
+import type { LazyFirestore } from '@/infrastructure/firebase/firebase-client';
 import { defineChannelScopedQuery } from '@/infrastructure/firestore/channel-scoped-query';
-import {
-  createConverter,
-  getProjectCollection,
-  getProjectDocument,
-  type ProjectScope,
-} from '@/infrastructure/firestore/collections';
+import { getProjectCollection, getProjectDocument, type ProjectScope } from '@/infrastructure/firestore/collections';
+import { startListener } from '@/infrastructure/firestore/listener-registry';
+import { collection, orderBy, query } from '@/infrastructure/firestore/query-builder';
 import { defineQuery, type QueryDefinition } from '@/infrastructure/firestore/query-definition';
-import { listenToQuery } from '@/infrastructure/firestore/snapshot-listeners';
 import { getProjectReference, getUserReference } from '@/infrastructure/session/session.service';
 
 // Simultaneous alerts are announced together, so a few documents are enough.
@@ -23,11 +19,11 @@ export function getRecentAlertsQuery(scope: ProjectScope, member: Principal): Qu
 }
 
 export function getRecentNotificationsQuery(
-  firestore: Firestore,
+  firestore: LazyFirestore,
   userId: string,
 ): QueryDefinition<WithId<UserNotification>> {
-  const notifications = collection(getUserReference(firestore, userId), 'notifications');
-  return defineQuery(notifications.withConverter(createConverter<UserNotification>()), {
+  const notifications = collection<WithId<UserNotification>>(getUserReference(firestore, userId), 'notifications');
+  return defineQuery(notifications, {
     parameters: ['recent'],
     limit: RECENT_ALERT_LIMIT,
     build: (source) => query(source, orderBy('createdAt', 'desc')),
@@ -36,32 +32,37 @@ export function getRecentNotificationsQuery(
 
 /** Reports the notifications that arrive after the listener's first result, oldest first. */
 export function listenToNewNotifications(
-  firestore: Firestore,
+  firestore: LazyFirestore,
   userId: string,
   callback: (notification: UserNotification) => void,
 ): () => void {
   let knownIds: string[] | undefined;
-  return listenToQuery(getRecentNotificationsQuery(firestore, userId).query, {
-    onData({ items }) {
-      const newItems = items.filter(({ id }) => knownIds && !knownIds.includes(id));
-      knownIds = items.map(({ id }) => id);
-      newItems.reverse().forEach(callback);
+  const definition = getRecentNotificationsQuery(firestore, userId);
+  return startListener<WithId<UserNotification>[]>(
+    { firestore, listen: (connection, observer) => connection.listenToQuery(definition, observer) },
+    {
+      onData(items) {
+        const newItems = items.filter(({ id }) => knownIds && !knownIds.includes(id));
+        knownIds = items.map(({ id }) => id);
+        newItems.reverse().forEach(callback);
+      },
+      onUnreachable: () => undefined,
+      // The rules refuse this listener only after the session has ended.
+      onError: () => undefined,
     },
-    onUnreachable: () => undefined,
-    // The rules refuse this listener only after the session has ended.
-    onError: () => undefined,
-  });
+  ).unsubscribe;
 }
 
 /** Reads under the rules, so it rejects if the user may no longer read the conversation. */
 export async function readNotificationSubject(
-  firestore: Firestore,
+  firestore: LazyFirestore,
   { projectId, conversationId }: UserNotification,
 ): Promise<{ project?: Project; conversation?: Conversation }> {
   const scope = { firestore, projectId };
+  const connection = await firestore.connect();
   const [project, conversation] = await Promise.all([
-    getDoc(getProjectReference(scope)),
-    getDoc(getProjectDocument(scope, 'conversations', conversationId)),
+    connection.readDocument(getProjectReference(scope)),
+    connection.readDocument(getProjectDocument(scope, 'conversations', conversationId)),
   ]);
-  return { project: project.data(), conversation: conversation.data() };
+  return { project, conversation };
 }

@@ -1,6 +1,6 @@
 import { getEarliestOverlappingStart, type Appointment, type CalendarPeriod, type WithId } from '@tafaddal/domain';
-import { orderBy, query, where } from 'firebase/firestore';
 import { getProjectCollection, type ProjectScope } from '@/infrastructure/firestore/collections';
+import { orderBy, query, where } from '@/infrastructure/firestore/query-builder';
 import { defineQuery, type QueryDefinition } from '@/infrastructure/firestore/query-definition';
 
 export const PERIOD_APPOINTMENT_LIMIT = 1000;

@@ -1,6 +1,6 @@
 import type { AiRequest, WithId } from '@tafaddal/domain';
-import { orderBy, query } from 'firebase/firestore';
 import { getProjectCollection, type ProjectScope } from '@/infrastructure/firestore/collections';
+import { orderBy, query } from '@/infrastructure/firestore/query-builder';
 import { defineQuery, type QueryDefinition } from '@/infrastructure/firestore/query-definition';
 
 export function getAiRequestsQuery(scope: ProjectScope): QueryDefinition<WithId<AiRequest>> {

@@ -8,14 +8,9 @@ import {
   type Principal,
   type WithId,
 } from '@tafaddal/domain';
-import { and, collection, or, orderBy, query, where, type QueryFilterConstraint } from 'firebase/firestore';
 import { defineChannelScopedQuery } from '@/infrastructure/firestore/channel-scoped-query';
-import {
-  createConverter,
-  getProjectCollection,
-  getProjectDocument,
-  type ProjectScope,
-} from '@/infrastructure/firestore/collections';
+import { getProjectCollection, getProjectDocument, type ProjectScope } from '@/infrastructure/firestore/collections';
+import { and, collection, or, orderBy, query, where, type Filter } from '@/infrastructure/firestore/query-builder';
 import { defineQuery, type QueryDefinition } from '@/infrastructure/firestore/query-definition';
 
 const CONVERSATION_PAGE_SIZE = 20;
@@ -39,7 +34,7 @@ const VIEW_STATUSES: Record<Exclude<InboxFilter['view'], 'all'>, ConversationSta
 };
 
 /** Has at most 3 disjunctions, of the 30 that Firestore allows in a query. */
-function getStatusConditions(member: Principal, { view, assigneeId }: InboxFilter): QueryFilterConstraint[] {
+function getStatusConditions(member: Principal, { view, assigneeId }: InboxFilter): Filter[] {
   const isScoped = !hasFullInboxScope(member);
   if (!isScoped && !assigneeId) return view === 'all' ? [] : [where('status', 'in', VIEW_STATUSES[view])];
 
@@ -87,7 +82,7 @@ export function getIdleWaitingQuery(scope: ProjectScope, member: Principal): Que
 /** Newest first. */
 export function getMessagesQuery(scope: ProjectScope, conversationId: string): QueryDefinition<WithId<Message>> {
   const conversation = getProjectDocument(scope, 'conversations', conversationId);
-  return defineQuery(collection(conversation, 'messages').withConverter(createConverter<Message>()), {
+  return defineQuery(collection<WithId<Message>>(conversation, 'messages'), {
     parameters: ['recent'],
     limit: MESSAGE_PAGE_SIZE,
     build: (messages) => query(messages, orderBy('sentAt', 'desc')),
@@ -97,7 +92,7 @@ export function getMessagesQuery(scope: ProjectScope, conversationId: string): Q
 /** Newest first. */
 export function getActivitiesQuery(scope: ProjectScope, conversationId: string): QueryDefinition<WithId<Activity>> {
   const conversation = getProjectDocument(scope, 'conversations', conversationId);
-  return defineQuery(collection(conversation, 'activities').withConverter(createConverter<Activity>()), {
+  return defineQuery(collection<WithId<Activity>>(conversation, 'activities'), {
     parameters: ['recent'],
     limit: MESSAGE_PAGE_SIZE,
     build: (activities) => query(activities, orderBy('createdAt', 'desc')),

@@ -1,6 +1,6 @@
 import type { Message, RecordDraft, WithId } from '@tafaddal/domain';
-import { collection, doc, orderBy, query, where, type DocumentReference } from 'firebase/firestore';
-import { createConverter, getProjectDocument, type ProjectScope } from '@/infrastructure/firestore/collections';
+import { getProjectDocument, type ProjectScope } from '@/infrastructure/firestore/collections';
+import { collection, doc, orderBy, query, where, type DocumentReference } from '@/infrastructure/firestore/query-builder';
 import { defineQuery, type QueryDefinition } from '@/infrastructure/firestore/query-definition';
 
 const MESSAGE_LIMIT = 10;
@@ -11,7 +11,7 @@ export function getRecordDraftReference(
   kind: RecordDraft['kind'],
 ): DocumentReference<WithId<RecordDraft>> {
   const conversation = getProjectDocument(scope, 'conversations', conversationId);
-  return doc(conversation, 'recordDrafts', kind).withConverter(createConverter<RecordDraft>());
+  return doc<WithId<RecordDraft>>(conversation, 'recordDrafts', kind);
 }
 
 /** The customer's messages from `firstSequence` on, newest first. */
@@ -21,7 +21,7 @@ export function getDraftMessagesQuery(
   firstSequence: number,
 ): QueryDefinition<WithId<Message>> {
   const conversation = getProjectDocument(scope, 'conversations', conversationId);
-  return defineQuery(collection(conversation, 'messages').withConverter(createConverter<Message>()), {
+  return defineQuery(collection<WithId<Message>>(conversation, 'messages'), {
     parameters: ['fromSequence', firstSequence],
     limit: MESSAGE_LIMIT,
     build: (messages) =>

@@ -6,14 +6,14 @@ import {
   type Principal,
   type WithId,
 } from '@tafaddal/domain';
-import { and, or, orderBy, query, where, type QueryFilterConstraint } from 'firebase/firestore';
 import { defineChannelScopedQuery } from '@/infrastructure/firestore/channel-scoped-query';
 import { getProjectCollection, type ProjectScope } from '@/infrastructure/firestore/collections';
+import { and, or, orderBy, query, where, type Filter } from '@/infrastructure/firestore/query-builder';
 import { defineQuery, type QueryDefinition } from '@/infrastructure/firestore/query-definition';
 
 const PAGE_SIZE = 20;
 
-function getScopeConditions(member: Principal): QueryFilterConstraint[] {
+function getScopeConditions(member: Principal): Filter[] {
   return hasFullInboxScope(member)
     ? []
     : [or(where('status', '==', 'waiting'), where('assigneeId', '==', member.userId))];

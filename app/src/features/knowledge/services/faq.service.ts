@@ -1,6 +1,6 @@
 import { LIMITS, type FaqEntry, type WithId } from '@tafaddal/domain';
-import { orderBy, query } from 'firebase/firestore';
 import { getProjectCollection, type ProjectScope } from '@/infrastructure/firestore/collections';
+import { orderBy, query } from '@/infrastructure/firestore/query-builder';
 import { defineQuery, type QueryDefinition } from '@/infrastructure/firestore/query-definition';
 
 export function getFaqEntriesQuery(scope: ProjectScope): QueryDefinition<WithId<FaqEntry>> {

@@ -1,11 +1,8 @@
 import { OPEN_ORDER_STATUSES, type Message, type Order, type OrderStatus, type WithId } from '@tafaddal/domain';
-import { and, collection, or, orderBy, query, where } from 'firebase/firestore';
-import {
-  createConverter,
-  getProjectCollection,
+import { getProjectCollection,
   getProjectDocument,
-  type ProjectScope,
-} from '@/infrastructure/firestore/collections';
+  type ProjectScope } from '@/infrastructure/firestore/collections';
+import { and, collection, or, orderBy, query, where } from '@/infrastructure/firestore/query-builder';
 import { defineQuery, type QueryDefinition } from '@/infrastructure/firestore/query-definition';
 
 export const SEARCH_PAGE_SIZE = 30;
@@ -100,7 +97,7 @@ export function getOrderSearchQuery(
 /** The newest location that the customer sent. */
 export function getSharedLocationQuery(scope: ProjectScope, conversationId: string): QueryDefinition<WithId<Message>> {
   const conversation = getProjectDocument(scope, 'conversations', conversationId);
-  return defineQuery(collection(conversation, 'messages').withConverter(createConverter<Message>()), {
+  return defineQuery(collection<WithId<Message>>(conversation, 'messages'), {
     parameters: ['sharedLocation'],
     limit: 1,
     build: (messages) =>

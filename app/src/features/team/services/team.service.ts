@@ -1,6 +1,6 @@
 import { listAuditEventTypes, type AuditCategory, type AuditEvent, type Member, type WithId } from '@tafaddal/domain';
-import { orderBy, query, where } from 'firebase/firestore';
 import { getProjectCollection, type ProjectScope } from '@/infrastructure/firestore/collections';
+import { orderBy, query, where } from '@/infrastructure/firestore/query-builder';
 import { defineQuery, type QueryDefinition } from '@/infrastructure/firestore/query-definition';
 
 const AUDIT_PAGE_SIZE = 30;

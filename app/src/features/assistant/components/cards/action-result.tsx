@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { getOrderNoticeKind, type AssistantAction, type Message, type WithId } from '@tafaddal/domain';
-import { doc } from 'firebase/firestore';
 import { useState, type ReactNode } from 'react';
 import { Notice } from '@/components/ui/notice';
 import { AppointmentDetailsSheet } from '@/features/appointments/components/appointment-details-sheet';
 import { TellCustomerButton } from '@/features/notices/components/tell-customer-button';
 import { OrderDetailsSheet } from '@/features/orders/components/order-details-sheet';
-import { createConverter, getProjectDocument } from '@/infrastructure/firestore/collections';
+import { getProjectDocument } from '@/infrastructure/firestore/collections';
 import { useLiveDocument } from '@/infrastructure/firestore/live-query.hook';
+import { doc } from '@/infrastructure/firestore/query-builder';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useProjectScope } from '@/infrastructure/session/session.hook';
 
@@ -16,7 +16,7 @@ function DeliveryResult({ conversationId, messageId }: { conversationId: string;
   const { t } = useTranslation('assistant');
   const navigation = useNavigation();
   const conversation = getProjectDocument(useProjectScope(), 'conversations', conversationId);
-  const message = useLiveDocument(doc(conversation, 'messages', messageId).withConverter(createConverter<Message>()));
+  const message = useLiveDocument(doc<WithId<Message>>(conversation, 'messages', messageId));
   if (message.error?.reason === 'permission_denied') return <Notice message={t('cards.unavailable')} />;
   const state = message.data?.deliveryState ?? 'queued';
   const action = { label: t('action.open'), onPress: () => navigation.navigate('Conversation', { conversationId }) };

@@ -1,9 +1,9 @@
-import type { DocumentReference } from 'firebase/firestore';
 import type { ReactNode } from 'react';
 import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
 import { Spinner } from '@/components/ui/spinner';
 import { useLiveDocument } from '@/infrastructure/firestore/live-query.hook';
+import type { DocumentReference } from '@/infrastructure/firestore/query-builder';
 import { getErrorMessage } from '@/infrastructure/i18n/error-message';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useStyles } from '../assistant.styles';

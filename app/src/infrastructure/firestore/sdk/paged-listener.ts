@@ -1,5 +1,12 @@
-import { endAt, limit, query, startAfter, type QueryDocumentSnapshot, type Unsubscribe } from 'firebase/firestore';
-import type { QueryDefinition } from './query-definition';
+import {
+  endAt,
+  limit,
+  query,
+  startAfter,
+  type Query,
+  type QueryDocumentSnapshot,
+  type Unsubscribe,
+} from 'firebase/firestore';
 import { listenToQuery, type QueryResult, type SnapshotObserver } from './snapshot-listeners';
 
 const LATER_PAGE_SIZE = 75;
@@ -24,10 +31,11 @@ interface Page<Item> {
  * A page whose documents shift would leave a gap before the next page, so it then switches to a closed cursor range.
  */
 export function listenToPages<Item extends { id: string }>(
-  definition: QueryDefinition<Item>,
+  source: Query<Item>,
+  firstPageSize: number,
   observer: SnapshotObserver<PagedData<Item>>,
 ): { unsubscribe: Unsubscribe; loadMore: () => void } {
-  let lastPage: Page<Item> = { size: definition.limit };
+  let lastPage: Page<Item> = { size: firstPageSize };
   const pages = [lastPage];
   let isLoadMoreDeferred = false;
 
@@ -44,7 +52,7 @@ export function listenToPages<Item extends { id: string }>(
   function listenToPage(page: Page<Item>): void {
     const { startCursor, endCursor } = page;
     const pageQuery = query(
-      definition.query,
+      source,
       ...(startCursor ? [startAfter(startCursor)] : []),
       ...(endCursor ? [endAt(endCursor), limit(CLOSED_RANGE_LIMIT)] : [limit(page.size)]),
     );
