@@ -19,7 +19,7 @@ const FUNCTIONS_IMPORT = {
   message: 'Server modules cannot be imported here.',
 };
 const BARREL_IMPORT = {
-  regex: '^(date-fns|date-fns/locale|@expo/vector-icons)$',
+  regex: '^(date-fns|date-fns/locale)$',
   message: 'Import the defining module, such as date-fns/format, to keep the bundle small.',
 };
 

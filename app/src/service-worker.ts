@@ -1,22 +1,33 @@
 /// <reference lib="webworker" />
 import { getConversationPath, getNotificationTag, getProjectLink, type PushPayload } from '@tafaddal/domain';
-import { precacheAndRoute, PrecacheFallbackPlugin } from 'workbox-precaching';
+import { addRoute, createHandlerBoundToURL, precache, PrecacheFallbackPlugin } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
 import { NetworkOnly } from 'workbox-strategies';
 
 declare const self: ServiceWorkerGlobalScope;
 
 const NAVIGATION_TIMEOUT_S = 3;
+const PAGE_URL = '/index.html';
+/** The paths that the app's icon and a notification open. The host may serve its own pages at others. */
+const LAUNCH_PATH_PATTERN = /^\/(conversations\/[^/]+)?$/;
 
-// The page comes from the network when there is one, so each start runs the newest deployment. A new worker does not
-// call skipWaiting: its activation deletes the previous deployment's chunks, which an open page may still import.
-const plugins = [new PrecacheFallbackPlugin({ fallbackURL: '/index.html' })];
+/** The browser looks for a new deployment's worker after each navigation. */
+function isUpdatePending(): boolean {
+  return Boolean(self.registration.installing ?? self.registration.waiting);
+}
+
+// A new worker does not call skipWaiting: its activation deletes the previous deployment's chunks, which an open page
+// may still import. Until it activates, the page comes from the network, and so is the new deployment's.
+precache(self.__WB_MANIFEST);
+registerRoute(
+  ({ request, url }) => request.mode === 'navigate' && LAUNCH_PATH_PATTERN.test(url.pathname) && !isUpdatePending(),
+  createHandlerBoundToURL(PAGE_URL),
+);
+const plugins = [new PrecacheFallbackPlugin({ fallbackURL: PAGE_URL })];
 registerRoute(new NavigationRoute(new NetworkOnly({ networkTimeoutSeconds: NAVIGATION_TIMEOUT_S, plugins })));
-precacheAndRoute(self.__WB_MANIFEST);
+addRoute();
 
-self.addEventListener('activate', (event) => {
-  event.waitUntil(Promise.all([self.clients.claim(), self.registration.navigationPreload.enable()]));
-});
+self.addEventListener('activate', (event) => event.waitUntil(self.clients.claim()));
 
 /** Safari ends a subscription whose pushes show nothing, so this shows one even while the app is open. */
 async function showNotification(payload: PushPayload): Promise<void> {

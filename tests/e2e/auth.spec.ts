@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import { createEmail } from '@tafaddal/dev/harness/users';
 import { expect, test } from './support/fixtures';
 
@@ -129,6 +129,35 @@ test('signing out everywhere ends the other sessions and deletes their caches, a
   await page.keyboard.press('Enter');
   await page.getByLabel('Sign-in code').fill(await waitForCode(owner.email));
   await expect(page.getByText('No conversations yet')).toBeVisible();
+});
+
+test('a start shows the cache before Auth answers, and a refusal or a sign-out then deletes it', async ({
+  openPage,
+  createProject,
+  signIn,
+}) => {
+  const { owner } = await createProject({ owner: { locale: 'en' } });
+  for (const ending of ['refusal', 'signOut']) {
+    const page = await openPage();
+    const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
+    await signIn(page, owner, '/settings');
+    await expect.poll(readStorage).toContain(`projects\\",\\"${owner.projectId}\\"]`);
+    const lookup = new Promise<Route>((resolve) => void page.route('**/accounts:lookup*', resolve, { times: 1 }));
+    await page.reload();
+    const signOutButton = page.getByRole('button', { name: 'Sign out', exact: true });
+    await expect(signOutButton).toBeVisible();
+
+    if (ending === 'signOut') {
+      await signOutButton.click();
+      await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+    } else {
+      await (await lookup).fulfill({ status: 400, json: { error: { message: 'TOKEN_EXPIRED' } } });
+    }
+    await expect.poll(readStorage).not.toContain('tafaddal.user.');
+    if (ending === 'signOut') await (await lookup).continue();
+    await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
+    expect(await readStorage()).not.toContain(owner.userId);
+  }
 });
 
 test('a user who leaves their last project keeps Profile, Delete account and Sign out', async ({

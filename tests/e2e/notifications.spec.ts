@@ -124,7 +124,7 @@ test('a device subscribes, shows a push, opens it in its project, starts offline
   await expect.poll(countSubscriptions).toBe(0);
 });
 
-test("a new deployment reaches the next start, while an open page keeps the previous one's chunks", async ({
+test("a start uses the cached page until it has found a new deployment, while an open page keeps the previous one's chunks", async ({
   page,
   context,
 }, testInfo) => {
@@ -154,10 +154,12 @@ test("a new deployment reaches the next start, while an open page keeps the prev
   await deployVersion('second');
   const secondPage = await context.newPage();
   await secondPage.goto(host.url);
-  expect(await importChunk(secondPage)).toBe('second');
+  expect(await importChunk(secondPage)).toBe('first');
   await expect
     .poll(() => page.evaluate(async () => Boolean((await (await navigator.serviceWorker.ready).update()).waiting)))
     .toBe(true);
+  await secondPage.reload();
+  expect(await importChunk(secondPage)).toBe('second');
   expect(await importChunk(page)).toBe('first');
 
   await Promise.all([host.stop(), secondPage.close()]);

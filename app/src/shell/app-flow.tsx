@@ -5,7 +5,7 @@ import { useEndNotifications } from '@/features/alerts/hooks/end-notifications.h
 import { useLocaleSync } from '@/features/auth/hooks/locale-sync.hook';
 import { useInboxPrefetch } from '@/features/conversations/hooks/conversation.hook';
 import { createQueryClient } from '@/infrastructure/api/query-client';
-import { useAuthUserId } from '@/infrastructure/session/account.hook';
+import { useAuthUserId } from '@/infrastructure/session/auth-state.store';
 import { ProjectSessionProvider } from '@/infrastructure/session/project-session-provider';
 import { useCurrentUser } from '@/infrastructure/session/session.hook';
 import { UserSessionProvider } from '@/infrastructure/session/user-session-provider';

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { App } from '@tafaddal/app/src/app';
 import { createFirebaseClient } from '@tafaddal/app/src/infrastructure/firebase/firebase-client';
-import { observeDeviceState } from '@tafaddal/app/src/infrastructure/network/device-state';
-import { App } from '@tafaddal/app/src/register-app';
+import { startApp } from '@tafaddal/app/src/start-app';
 import type { ProjectType } from '@tafaddal/domain';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { signInWithCustomToken, signOut } from 'firebase/auth';
@@ -14,9 +14,10 @@ globalThis.fetch = fetchFromFakeServer as typeof fetch;
 const firebase = createFirebaseClient({ apiKey: 'api-key', projectId: 'demo-native' }, FUNCTIONS_URL);
 Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 I18nManager.isRTL = true;
-observeDeviceState();
+const startup = startApp(firebase);
 
 export async function renderSignedOutApp(projectType: ProjectType = 'shop') {
+  await startup;
   await signOut(firebase.auth);
   await AsyncStorage.clear();
   requests.length = 0;

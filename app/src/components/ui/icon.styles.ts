@@ -1,8 +1,8 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { createStyles, createStyleVariants } from '@/theme/create-styles';
+import { FONT_NAMES } from '@/theme/theme';
 
 export const useStyles = createStyles(() => ({
-  icon: { flexShrink: 0, textAlign: 'center', fontFamily: Ionicons.getFontFamily(), userSelect: 'none' },
+  icon: { flexShrink: 0, textAlign: 'center', fontFamily: FONT_NAMES.icons, userSelect: 'none' },
   mirrored: { transform: [{ scaleX: -1 }] },
 }));
 

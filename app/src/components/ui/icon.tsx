@@ -1,12 +1,13 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ColorName } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { Text } from 'react-native';
 import { useDirection } from '@/infrastructure/i18n/locale.store';
+import { ICON_GLYPHS } from '@/theme/icon-font';
 import { useTheme } from '@/theme/theme.hook';
 import { getGlyphStyle, useStyles } from './icon.styles';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+/** An Ionicons name. A new one is accepted after `npm run build:icon-font`. */
+export type IconName = keyof typeof ICON_GLYPHS;
 
 const DIRECTIONAL_ICON =
   /^((arrow|chevron|caret)-(back|forward|undo|redo)|return-|send|log-in|log-out|exit|enter|open)/;
@@ -19,7 +20,7 @@ interface IconProps {
   label?: string;
 }
 
-/** `ThemeProvider` loads the font, so an icon is one text element and needs no loading state of its own. */
+/** `startApp` loads the font, so an icon is one text element and needs no loading state of its own. */
 export function Icon({ name, size = 20, color = 'text', label }: IconProps): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
@@ -32,7 +33,7 @@ export function Icon({ name, size = 20, color = 'text', label }: IconProps): Rea
       aria-hidden={!label}
       style={[styles.icon, getGlyphStyle(size, colors[color]), isMirrored && styles.mirrored]}
     >
-      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+      {String.fromCodePoint(ICON_GLYPHS[name])}
     </Text>
   );
 }

@@ -1,9 +1,9 @@
 import { FiberProvider } from 'its-fine';
-import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode } from 'react';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { getLocaleDirection } from '@/infrastructure/i18n/direction';
 import { DEFAULT_LOCALE } from '@/infrastructure/i18n/i18n';
-import { LocaleContext, restoreLocale, useLocaleStore } from '@/infrastructure/i18n/locale.store';
+import { LocaleContext, useLocaleStore } from '@/infrastructure/i18n/locale.store';
 import { useWordingStore, WordingContext } from '@/infrastructure/i18n/wording.store';
 import { ThemeProvider } from '@/theme/theme-provider';
 import { ConfirmationDialog } from './confirmation-dialog';
@@ -13,19 +13,14 @@ import { Column } from './stack';
 
 /** Provides the theme, language, direction, safe areas, keyboard handling, modal layers and toasts. */
 export function UiProvider({ children }: PropsWithChildren): ReactNode {
-  const { selectedLocale, isRestored } = useLocaleStore();
+  const { selectedLocale } = useLocaleStore();
   const locale = selectedLocale ?? DEFAULT_LOCALE;
   const { projectType } = useWordingStore();
-
-  useEffect(() => {
-    void restoreLocale();
-  }, []);
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <KeyboardProvider>
         <ThemeProvider>
-          {isRestored && (
             <LocaleContext value={locale}>
               <WordingContext value={projectType}>
                 <Column flex dir={getLocaleDirection(locale)}>
@@ -37,7 +32,6 @@ export function UiProvider({ children }: PropsWithChildren): ReactNode {
                 </Column>
               </WordingContext>
             </LocaleContext>
-          )}
         </ThemeProvider>
       </KeyboardProvider>
     </SafeAreaProvider>

@@ -12,16 +12,15 @@ const STORAGE_KEY = 'preferences.locale';
 export const LOCALE_NAMES: Record<Locale, string> = { ar: 'العربية', en: 'English' };
 
 /** `selectedLocale` is null until a language has been selected on this device. */
-export const useLocaleStore = create<{ selectedLocale: Locale | null; isRestored: boolean }>(() => ({
+export const useLocaleStore = create<{ selectedLocale: Locale | null }>(() => ({
   selectedLocale: null,
-  isRestored: false,
 }));
 
 async function activateLocale(selectedLocale: Locale | null): Promise<void> {
   const locale = selectedLocale ?? DEFAULT_LOCALE;
   await applyLocale(locale);
   await i18n.changeLanguage(locale);
-  useLocaleStore.setState({ selectedLocale, isRestored: true });
+  useLocaleStore.setState({ selectedLocale });
 }
 
 export async function restoreLocale(): Promise<void> {

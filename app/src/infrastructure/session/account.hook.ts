@@ -1,11 +1,10 @@
 import { OperationError, type User } from '@tafaddal/domain';
 import { onlineManager, useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/auth';
-import { useEffect, useState } from 'react';
+import { signInWithCustomToken } from 'firebase/auth';
 import { REQUEST_TIMEOUT_MS } from '../api/operation-client';
 import { toOperationError } from '../api/operation-error';
 import { useFirebase } from '../dependencies';
-import { switchStorageUser } from '../storage/user-storage';
+import { signOutUser } from './auth-state.store';
 import { useCurrentUser } from './session.hook';
 import { getUserReference } from './session.service';
 
@@ -25,22 +24,6 @@ function awaitRequest(request: Promise<unknown>): Promise<void> {
   });
 }
 
-/** Null when signed out; undefined until the stored session and that user's stores have loaded. */
-export function useAuthUserId(): string | null | undefined {
-  const { auth } = useFirebase();
-  const [userId, setUserId] = useState<string | null>();
-  useEffect(
-    () =>
-      onAuthStateChanged(auth, (authUser) => {
-        const nextUserId = authUser?.uid ?? null;
-        setUserId(undefined);
-        void switchStorageUser(nextUserId).finally(() => setUserId(nextUserId));
-      }),
-    [auth],
-  );
-  return userId;
-}
-
 /** Returns a function that signs in with the custom token from `verifyCode`. */
 export function useSignIn(): (token: string) => Promise<void> {
   const { auth } = useFirebase();
@@ -50,7 +33,7 @@ export function useSignIn(): (token: string) => Promise<void> {
 /** Signing out also deletes the user's cached data, drafts and queued sends. */
 export function useSignOut(): () => Promise<void> {
   const { auth } = useFirebase();
-  return () => signOut(auth);
+  return () => signOutUser(auth);
 }
 
 export function useUpdateProfile(): UseMutationResult<void, OperationError, ProfileChanges> {

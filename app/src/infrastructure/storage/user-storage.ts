@@ -39,6 +39,16 @@ export function createUserStore<State extends object>(
   return store;
 }
 
+async function listStorageKeys(): Promise<string[]> {
+  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+}
+
+/** The user whose data is on this device. Null if there is none, or if an interrupted switch has left several. */
+export async function findStoredUserId(): Promise<string | null> {
+  const userIds = new Set((await listStorageKeys()).map((key) => key.slice(KEY_PREFIX.length).split('.')[0]));
+  return userIds.size === 1 ? ([...userIds][0] ?? null) : null;
+}
+
 /** Deletes the stored data of every user except `userId`, then loads that user's stores. */
 export async function switchStorageUser(userId: string | null): Promise<void> {
   activeUserId = null;
@@ -46,7 +56,7 @@ export async function switchStorageUser(userId: string | null): Promise<void> {
   stores.forEach((store) => store.reset());
 
   const userPrefix = getStorageKey(userId);
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+  const keys = await listStorageKeys();
   // One unreadable value, such as a damaged cache, must not keep the others from loading.
   await Promise.allSettled(
     keys.map(async (key) => {

@@ -49,8 +49,7 @@ export function listenToNewNotifications(
       onUnreachable: () => undefined,
       // The rules refuse this listener only after the session has ended.
       onError: () => undefined,
-    },
-  ).unsubscribe;
+  }, true).unsubscribe;
 }
 
 /** Reads under the rules, so it rejects if the user may no longer read the conversation. */

@@ -15,6 +15,7 @@ async function requestAttachment(
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), TRANSFER_TIMEOUT_MS);
   try {
+    await auth.authStateReady();
     const headers = { ...request.headers, Authorization: `Bearer ${await auth.currentUser?.getIdToken()}` };
     const response = await fetch(url, { ...request, headers, signal: controller.signal });
     if (!response.ok) throw toOperationError((await response.json()).error);

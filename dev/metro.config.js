@@ -1,0 +1,1 @@
+module.exports = require('@tafaddal/app/create-metro-config')(__dirname);
