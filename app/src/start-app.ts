@@ -3,13 +3,13 @@ import { initializeI18n } from './infrastructure/i18n/i18n';
 import { restoreLocale } from './infrastructure/i18n/locale.store';
 import { observeDeviceState } from './infrastructure/network/device-state';
 import { observeAuthState } from './infrastructure/session/auth-state.store';
-import { resources } from './resources';
+import { ar } from './resources.ar';
 import { loadFonts } from './theme/fonts';
 
 /** Starts the requests that the first screen waits for, and resolves when the app can render. Never rejects. */
 export async function startApp({ auth, firestore }: FirebaseClient): Promise<void> {
   observeDeviceState();
-  initializeI18n(resources);
+  initializeI18n({ ar }, { en: async () => (await import('./resources.en')).en });
   const sessionRestore = observeAuthState(auth).then((hasCachedUser) => {
     // Without cached rows nothing can be shown before Firestore answers. A listener repeats a failed download.
     if (!hasCachedUser) firestore.connect().catch(() => undefined);

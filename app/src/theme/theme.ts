@@ -1,7 +1,11 @@
 import { darkColors, lightColors, type ColorName, type Colors } from '@tafaddal/domain';
 import { Platform, type TextStyle } from 'react-native';
 
-export const FONT_NAMES = { regular: 'IBMPlexSansArabic-Regular', semibold: 'IBMPlexSansArabic-SemiBold', icons: 'ionicons' };
+export const FONT_NAMES = {
+  regular: 'IBMPlexSansArabic-Regular',
+  semibold: 'IBMPlexSansArabic-SemiBold',
+  icons: 'ionicons',
+};
 
 // The browser paints with the fallback until the font file arrives.
 const FONT_FALLBACK = Platform.select({ web: ', system-ui, sans-serif', default: '' });

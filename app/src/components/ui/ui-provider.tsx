@@ -21,17 +21,17 @@ export function UiProvider({ children }: PropsWithChildren): ReactNode {
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <KeyboardProvider>
         <ThemeProvider>
-            <LocaleContext value={locale}>
-              <WordingContext value={projectType}>
-                <Column flex dir={getLocaleDirection(locale)}>
-                  <FiberProvider>
-                    {children}
-                    <ConfirmationDialog />
-                  </FiberProvider>
-                  <OverlayHost />
-                </Column>
-              </WordingContext>
-            </LocaleContext>
+          <LocaleContext value={locale}>
+            <WordingContext value={projectType}>
+              <Column flex dir={getLocaleDirection(locale)}>
+                <FiberProvider>
+                  {children}
+                  <ConfirmationDialog />
+                </FiberProvider>
+                <OverlayHost />
+              </Column>
+            </WordingContext>
+          </LocaleContext>
         </ThemeProvider>
       </KeyboardProvider>
     </SafeAreaProvider>

@@ -2,9 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { LOCALES, type Locale } from '@tafaddal/domain';
 import { createContext, use } from 'react';
 import { create } from 'zustand';
+import { showErrorToast } from '@/components/ui/toast.store';
 import { applyLocale } from './apply-locale';
 import { getLocaleDirection, type Direction } from './direction';
-import { DEFAULT_LOCALE, i18n } from './i18n';
+import { DEFAULT_LOCALE, i18n, loadLanguage } from './i18n';
 
 const STORAGE_KEY = 'preferences.locale';
 
@@ -18,11 +19,13 @@ export const useLocaleStore = create<{ selectedLocale: Locale | null }>(() => ({
 
 async function activateLocale(selectedLocale: Locale | null): Promise<void> {
   const locale = selectedLocale ?? DEFAULT_LOCALE;
+  await loadLanguage(locale);
   await applyLocale(locale);
   await i18n.changeLanguage(locale);
   useLocaleStore.setState({ selectedLocale });
 }
 
+/** If it rejects, the default language stays active. */
 export async function restoreLocale(): Promise<void> {
   const storedLocale = await AsyncStorage.getItem(STORAGE_KEY).catch(() => null);
   await activateLocale(LOCALES.find((locale) => locale === storedLocale) ?? null);
@@ -30,8 +33,13 @@ export async function restoreLocale(): Promise<void> {
 
 /** On a phone a change of direction reloads the app, so the selection is stored first. */
 export async function setLocale(locale: Locale): Promise<void> {
-  await AsyncStorage.setItem(STORAGE_KEY, locale);
-  await activateLocale(locale);
+  try {
+    await loadLanguage(locale);
+    await AsyncStorage.setItem(STORAGE_KEY, locale);
+    await activateLocale(locale);
+  } catch (error) {
+    showErrorToast(error);
+  }
 }
 
 /** Nearly every component reads the language, and a context costs less than a subscription to the store. */

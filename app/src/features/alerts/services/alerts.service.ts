@@ -49,7 +49,9 @@ export function listenToNewNotifications(
       onUnreachable: () => undefined,
       // The rules refuse this listener only after the session has ended.
       onError: () => undefined,
-  }, true).unsubscribe;
+    },
+    true,
+  ).unsubscribe;
 }
 
 /** Reads under the rules, so it rejects if the user may no longer read the conversation. */

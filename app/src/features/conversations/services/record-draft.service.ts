@@ -1,6 +1,13 @@
 import type { Message, RecordDraft, WithId } from '@tafaddal/domain';
 import { getProjectDocument, type ProjectScope } from '@/infrastructure/firestore/collections';
-import { collection, doc, orderBy, query, where, type DocumentReference } from '@/infrastructure/firestore/query-builder';
+import {
+  collection,
+  doc,
+  orderBy,
+  query,
+  where,
+  type DocumentReference,
+} from '@/infrastructure/firestore/query-builder';
 import { defineQuery, type QueryDefinition } from '@/infrastructure/firestore/query-definition';
 
 const MESSAGE_LIMIT = 10;

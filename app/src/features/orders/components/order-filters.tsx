@@ -15,23 +15,27 @@ export interface OrderSelection {
 
 function CountedViewChip({
   view,
+  hasCount,
   ...chipProps
 }: {
   view: OrderView;
+  hasCount: boolean;
   isSelected: boolean;
   onPress: () => void;
 }): ReactNode {
   const { t } = useTranslation('orders');
-  const { data, hasMore } = useOrderList(view);
+  const { data, hasMore } = useOrderList(view, null, { isEnabled: hasCount });
   const countLabel = hasMore ? isolateLtr(`${data?.length}+`) : data?.length;
   return <Chip {...chipProps} label={[t(`views.${view}`), countLabel].filter(Boolean).join(' ')} />;
 }
 
 export function OrderFilters({
   value,
+  hasCounts,
   onChange,
 }: {
   value: OrderSelection;
+  hasCounts: boolean;
   onChange: (value: OrderSelection) => void;
 }): ReactNode {
   const { t } = useTranslation('orders');
@@ -43,7 +47,13 @@ export function OrderFilters({
       <ChipRow wrap={isWideLayout} label={t('viewPicker')}>
         <Chip label={t('views.all')} isSelected={value.view === 'all'} onPress={() => selectView('all')} />
         {COUNTED_ORDER_VIEWS.map((view) => (
-          <CountedViewChip key={view} view={view} isSelected={view === value.view} onPress={() => selectView(view)} />
+          <CountedViewChip
+            key={view}
+            view={view}
+            hasCount={hasCounts}
+            isSelected={view === value.view}
+            onPress={() => selectView(view)}
+          />
         ))}
       </ChipRow>
       <ChipRow wrap={isWideLayout} label={t('filter')}>

@@ -21,8 +21,8 @@ function useOrdersWithStatus(view: OrderView, statuses: OrderStatus[]): OrderLis
 }
 
 /** The orders of `view`: all open ones, and then the finished ones. A null `status` matches each of the view's. */
-export function useOrderList(view: OrderView, status: OrderStatus | null = null): OrderList {
-  const statuses = VIEW_STATUSES[view].filter((candidate) => candidate === (status ?? candidate));
+export function useOrderList(view: OrderView, status: OrderStatus | null = null, { isEnabled = true } = {}): OrderList {
+  const statuses = VIEW_STATUSES[view].filter((candidate) => isEnabled && candidate === (status ?? candidate));
   const open = useOrdersWithStatus(view, statuses.filter(isOpenOrderStatus));
   const finished = useOrdersWithStatus(
     view,

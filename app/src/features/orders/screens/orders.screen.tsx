@@ -1,5 +1,5 @@
 import { addLocalDays, ORDER_STATUSES } from '@tafaddal/domain';
-import { useCallback, useState, type ReactNode } from 'react';
+import { startTransition, useCallback, useEffect, useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Button, type ButtonAction } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
@@ -44,6 +44,13 @@ export function OrdersScreen({ navigation, route }: TabScreenProps<'Orders'>): R
   const { changeStatus, pendingOrderId } = useOrderStatusChange();
   const menuOrder = orders.data?.find(({ id }) => id === menuOrderId);
 
+  // Firestore delivers simultaneous queries together, so the counts would delay the first rows.
+  const [hasCounts, setHasCounts] = useState(false);
+  const hasResult = Boolean(list.data ?? list.error);
+  useEffect(() => {
+    if (hasResult) startTransition(() => setHasCounts(true));
+  }, [hasResult]);
+
   const openOrder = useCallback((orderId: string) => navigation.setParams({ orderId }), [navigation]);
   const updateSwipedOrder = useCallback((orderId: string, isSwiped: boolean) => {
     if (isSwiped) setSwipedOrderId(orderId);
@@ -82,7 +89,7 @@ export function OrdersScreen({ navigation, route }: TabScreenProps<'Orders'>): R
                 onPress={() => setOpenSheet('preparation')}
               />
             </Row>
-            <OrderFilters value={selection} onChange={applyFilter} />
+            <OrderFilters value={selection} hasCounts={hasCounts} onChange={applyFilter} />
             {search.isIncomplete && <Notice message={t('searchIncomplete')} />}
           </>
         }

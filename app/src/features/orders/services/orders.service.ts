@@ -1,7 +1,5 @@
 import { OPEN_ORDER_STATUSES, type Message, type Order, type OrderStatus, type WithId } from '@tafaddal/domain';
-import { getProjectCollection,
-  getProjectDocument,
-  type ProjectScope } from '@/infrastructure/firestore/collections';
+import { getProjectCollection, getProjectDocument, type ProjectScope } from '@/infrastructure/firestore/collections';
 import { and, collection, or, orderBy, query, where } from '@/infrastructure/firestore/query-builder';
 import { defineQuery, type QueryDefinition } from '@/infrastructure/firestore/query-definition';
 

@@ -1,6 +1,6 @@
 import type { AiRequest, WithId } from '@tafaddal/domain';
-import { query, where } from 'firebase/firestore';
 import { getProjectCollection, type ProjectScope } from '@/infrastructure/firestore/collections';
+import { query, where } from '@/infrastructure/firestore/query-builder';
 import { defineQuery, type QueryDefinition } from '@/infrastructure/firestore/query-definition';
 
 export function getAnyPreviewQuery(scope: ProjectScope): QueryDefinition<WithId<AiRequest>> {
