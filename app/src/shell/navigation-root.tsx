@@ -47,7 +47,7 @@ export function NavigationRoot(): ReactNode {
   const navigation = useNavigationContainerRef();
   const session = useContext(ProjectSessionContext);
   const { projectId, landingRoute } = useProjectSelectionStore();
-  const initialState = useLaunchLink();
+  const initialState = useLaunchLink(getLandingState);
 
   useEffect(() => {
     // Preloading lets every screen open offline later. If it fails, the first screen that needs the chunk loads it.
