@@ -1,4 +1,4 @@
-import { createStyles } from '@/theme/create-styles';
+import { createStyles, createStyleVariants } from '@/theme/create-styles';
 
 export const useStyles = createStyles(({ colors, radius }) => ({
   // The border separates the circle from a selected or overdue row of the same tint.
@@ -17,4 +17,15 @@ export const useStyles = createStyles(({ colors, radius }) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.background,
   },
+}));
+
+export const getCircleStyle = createStyleVariants((size: number, backgroundColor: string) => ({
+  width: size,
+  height: size,
+  backgroundColor,
+}));
+
+export const getInitialStyle = createStyleVariants((size: number) => ({
+  fontSize: Math.max(12, size * 0.38),
+  lineHeight: size * 0.7,
 }));

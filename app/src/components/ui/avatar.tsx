@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { TONES, type Tone } from '@/theme/theme';
 import { useTheme } from '@/theme/theme.hook';
-import { useStyles } from './avatar.styles';
+import { getCircleStyle, getInitialStyle, useStyles } from './avatar.styles';
 import { ChannelIcon } from './channel-icon';
 import { Icon } from './icon';
 import { Text } from './text';
@@ -31,15 +31,9 @@ export function Avatar({ name, seed, channelKind, size = 44 }: AvatarProps): Rea
   const { foreground, background } = TONES[getAvatarTone(seed ?? name ?? '')];
   const initial = name?.replace(ABBREVIATED_TITLE, '').match(/\p{L}/u)?.[0].toUpperCase();
   return (
-    <View style={[styles.circle, { width: size, height: size, backgroundColor: colors[background] }]}>
+    <View style={[styles.circle, getCircleStyle(size, colors[background])]}>
       {initial ? (
-        <Text
-          aria-hidden
-          allowFontScaling={false}
-          weight="semibold"
-          color={foreground}
-          style={{ fontSize: Math.max(12, size * 0.38), lineHeight: size * 0.7 }}
-        >
+        <Text aria-hidden allowFontScaling={false} weight="semibold" color={foreground} style={getInitialStyle(size)}>
           {initial}
         </Text>
       ) : (
