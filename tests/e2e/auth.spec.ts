@@ -140,7 +140,7 @@ test('a start shows the cache before Auth answers, and a refusal or a sign-out t
   for (const ending of ['refusal', 'signOut']) {
     const page = await openPage();
     const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
-    await signIn(page, owner, '/settings');
+    await signIn(page, owner, '/settings/profile');
     await expect.poll(readStorage).toContain(`projects\\",\\"${owner.projectId}\\"]`);
     const lookup = new Promise<Route>((resolve) => void page.route('**/accounts:lookup*', resolve, { times: 1 }));
     await page.reload();
