@@ -31,7 +31,7 @@ test('two browsers: the employee’s open screen follows as the owner invites, n
     await expect(ownerPage.getByText('هذا بريدك أنت.')).toBeVisible();
 
     await emailField.fill(` ${email.toUpperCase()}`);
-    await expect(ownerPage.getByText('سيظهر له: المحادثات، الانتظار، الطلبات، المساعد.')).toBeVisible();
+    await expect(ownerPage.getByText('سيظهر له: المحادثات، الانتظار، الطلبات، مساعدي.')).toBeVisible();
     await getButton(ownerPage, 'إرسال الدعوة').click();
     await expect(getButton(ownerPage, `خيارات ${email}`)).toBeVisible();
   });

@@ -9,7 +9,7 @@ export function OverlayHost(): ReactNode {
   const topLayer = layers.at(-1);
   return (
     <>
-      <LayerStack layers={layers} overlay={topLayer && <Toast placement={topLayer.toastPlacement} />} />
+      <LayerStack layers={layers} overlay={topLayer && <Toast layer={topLayer} />} />
       {!topLayer && <Toast />}
     </>
   );

@@ -43,6 +43,8 @@ export function ScreenHeader({
   const styles = useStyles();
   const isWideLayout = useIsWideLayout();
   const hasBackButton = use(BackButtonVisibilityContext) && onBack !== undefined;
+  // A single word could only wrap in its middle.
+  const canWrapTitle = variant === 'large' && title.includes(' ');
   return (
     <View
       style={[
@@ -60,7 +62,8 @@ export function ScreenHeader({
             role="heading"
             aria-level={1}
             variant={variant === 'large' ? 'title' : 'label'}
-            numberOfLines={variant === 'large' ? 2 : 1}
+            numberOfLines={canWrapTitle ? 2 : 1}
+ adjustsFontSizeToFit={variant === 'large'}
           >
             {title}
           </Text>

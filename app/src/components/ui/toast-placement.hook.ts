@@ -17,9 +17,9 @@ export function useToastBelowHeader(): void {
   useFocusEffect(registerComposer);
 }
 
-/** Returns the placement at which a toast covers no navigation, toolbar, composer or footer. */
-export function useToastPlacement(): ToastPlacement {
-  const hasComposer = useComposerCountStore() > 0;
+/** Returns the placement at which a toast covers no navigation, toolbar, composer or footer. A layer hides the composer. */
+export function useToastPlacement(hasLayer: boolean): ToastPlacement {
+  const hasComposer = useComposerCountStore() > 0 && !hasLayer;
   const isWideLayout = useIsWideLayout();
   if (hasComposer || Keyboard.isVisible()) return 'belowHeader';
   return isWideLayout ? 'overHeader' : 'aboveFooter';

@@ -26,12 +26,13 @@ function ToastButton({ onPress, ...props }: ComponentProps<typeof Button>): Reac
   );
 }
 
-export function Toast({ placement }: { placement?: ToastPlacement }): ReactNode {
+/** `layer` is the sheet, menu or dialog that the toast is shown over. */
+export function Toast({ layer }: { layer?: { toastPlacement?: ToastPlacement } }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const toast = useToastStore((state) => state.toast);
-  const defaultPlacement = useToastPlacement();
+  const defaultPlacement = useToastPlacement(layer !== undefined);
   if (!toast) return null;
 
   const { title, message, tone, icon = TONE_ICONS[tone], action, followUp } = toast;
@@ -39,7 +40,7 @@ export function Toast({ placement }: { placement?: ToastPlacement }): ReactNode 
     <View
       style={[
         styles.container,
-        styles[placement ?? defaultPlacement],
+        styles[layer?.toastPlacement ?? defaultPlacement],
         { marginTop: insets.top, marginBottom: insets.bottom },
       ]}
     >

@@ -1,6 +1,6 @@
 import { findDefaultStart, type AppointmentSlot } from '@tafaddal/domain';
 import { useState, type ReactNode } from 'react';
-import { Button } from '@/components/ui/button';
+import { AddButton } from '@/components/ui/add-button';
 import { IconButton } from '@/components/ui/icon-button';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
@@ -8,7 +8,6 @@ import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useProject } from '@/infrastructure/session/session.hook';
 import { TabHeader } from '@/navigation/components/tab-header';
 import type { TabScreenProps } from '@/navigation/routes';
-import { useIsWideLayout } from '@/theme/is-wide-layout.hook';
 import { AffectedAppointmentsSheet } from '../components/affected-appointments';
 import { AppointmentDetailsSheet } from '../components/appointment-details-sheet';
 import { AppointmentSearch } from '../components/appointment-search';
@@ -25,7 +24,6 @@ export function CalendarScreen({ navigation, route }: TabScreenProps<'Calendar'>
   const { t } = useTranslation(['appointments', 'navigation']);
   const openAppointmentId = route.params?.appointmentId;
   const project = useProject();
-  const isWideLayout = useIsWideLayout();
   const range = useCalendarRange();
   const { query, staff } = useCalendarData(range.period);
   const [selectedFilter, setSelectedFilter] = useState<CalendarFilter>({ staffId: null, includesCancelled: false });
@@ -50,12 +48,6 @@ export function CalendarScreen({ navigation, route }: TabScreenProps<'Calendar'>
     range.showInstant(start);
   }
 
-  const createAction = {
-    icon: 'add',
-    label: t('newAppointment'),
-    onPress: () => startBooking({ start: findDefaultStart(range.period, range.now, project) }),
-  } as const;
-
   return (
     <Screen
       layout="fill"
@@ -66,11 +58,7 @@ export function CalendarScreen({ navigation, route }: TabScreenProps<'Calendar'>
             <>
               <IconButton icon="search" label={t('search')} onPress={() => setOpenSheet('search')} />
               <IconButton icon="people-outline" label={t('staff.title')} onPress={() => setOpenSheet('staff')} />
-              {isWideLayout ? (
-                <Button size="compact" {...createAction} />
-              ) : (
-                <IconButton variant="primary" {...createAction} />
-              )}
+              <AddButton label={t('newAppointment')} onPress={() => startBooking({ start: findDefaultStart(range.period, range.now, project) })} />
             </>
           }
         />

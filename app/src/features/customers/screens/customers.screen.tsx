@@ -1,7 +1,7 @@
 import { canReadAllCustomers } from '@tafaddal/domain';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/ui/button';
+import { AddButton } from '@/components/ui/add-button';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { useStyles } from '@/components/ui/screen.styles';
@@ -23,7 +23,7 @@ export function CustomersScreen({ navigation }: StackScreenProps<'Customers'>): 
   const searchTerm = searchText.trim();
   const openCustomer = ({ id }: CustomerSummary): void => navigation.navigate('Customer', { customerId: id });
   const actions = canCreate && (
-    <Button size="compact" icon="add" label={t('newCustomer')} onPress={() => setIsCreating(true)} />
+    <AddButton label={t('newCustomer')} onPress={() => setIsCreating(true)} />
   );
 
   return (

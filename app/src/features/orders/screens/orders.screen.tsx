@@ -1,6 +1,7 @@
 import { addLocalDays, ORDER_STATUSES } from '@tafaddal/domain';
 import { startTransition, useCallback, useEffect, useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { AddButton } from '@/components/ui/add-button';
 import { Button, type ButtonAction } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { ListScreen } from '@/components/ui/list-screen';
@@ -69,7 +70,7 @@ export function OrdersScreen({ navigation, route }: TabScreenProps<'Orders'>): R
     <GestureHandlerRootView>
       <ListScreen
         header={
-          <TabHeader title={t('navigation:titles.Orders')} actions={<Button size="compact" {...createAction} />} />
+          <TabHeader title={t('navigation:titles.Orders')} actions={<AddButton {...createAction} />} />
         }
         toolbar={
           <>
