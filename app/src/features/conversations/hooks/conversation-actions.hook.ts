@@ -29,7 +29,7 @@ function useAssistantOffReason(channelId: string): string | undefined {
 
 /** The actions that the conversation's status and the member's permissions allow. */
 export function useConversationActions(
-  { id: conversationId, status, assigneeId, channelId, isBlocked }: WithId<Conversation>,
+  { id: conversationId, status, assigneeId, channelId, isBlocked, draftId }: WithId<Conversation>,
   lastSeenSequence: number,
   openOverlay: (overlay: ConversationOverlay) => void,
 ): ConversationAction[] {
@@ -44,6 +44,8 @@ export function useConversationActions(
   const canCreateOrder = useCanOpenRoute('Orders');
   const canCreateAppointment = useCanOpenRoute('Calendar');
   const isAssignedToMember = useMember().id === assigneeId && status === 'assigned';
+  // The draft's card offers the same action.
+  const hasDraft = Boolean(draftId);
   const disabled = takeOver.isPending || returnToAssistant.isPending || close.isPending;
 
   const actions: (ConversationAction | false)[] = [
@@ -55,10 +57,11 @@ export function useConversationActions(
       onPress: () => takeOver.mutate({ conversationId }),
     },
     { label: t('assign'), icon: 'person-add-outline', isMenuOnly: true, onPress: () => openOverlay('assignee') },
-    canCreateOrder && { label: t('createOrder'), icon: 'bag-add-outline', onPress: () => openOverlay('order') },
+    canCreateOrder && { label: t('createOrder'), icon: 'bag-add-outline', isMenuOnly: hasDraft, onPress: () => openOverlay('order') },
     canCreateAppointment && {
       label: t('createAppointment'),
       icon: 'calendar-outline',
+      isMenuOnly: hasDraft,
       onPress: () => openOverlay('appointment'),
     },
     status !== 'closed' && {
