@@ -63,7 +63,7 @@ export function ScreenHeader({
             aria-level={1}
             variant={variant === 'large' ? 'title' : 'label'}
             numberOfLines={canWrapTitle ? 2 : 1}
- adjustsFontSizeToFit={variant === 'large'}
+            adjustsFontSizeToFit={variant === 'large'}
           >
             {title}
           </Text>

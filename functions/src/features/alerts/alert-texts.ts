@@ -19,7 +19,7 @@ const TEXTS = {
         : `${applyProjectWording('عملاء ينتظرون الرد في', type)} ${name} (${count})`,
     getLine: (customer: string, duration: string) => `${customer} — مدة الانتظار: ${duration}`,
     getRemainder: (count: number) => `محادثات أخرى تنتظر: ${count}`,
-    unnamedCustomer: 'عميل بلا اسم',
+    unnamedCustomer: 'عميل بدون اسم',
     linkLabel: 'افتح قائمة الانتظار',
     footnote: 'يمكنك إيقاف هذه الرسائل من إعدادات الإشعارات في تفضّل.',
     titles: {
@@ -38,7 +38,7 @@ const TEXTS = {
     getRemainder: (count: number) => `And ${count} more`,
     unnamedCustomer: 'A customer',
     linkLabel: 'Open the waiting list',
-    footnote: 'You can turn these e-mails off in your notification settings in Tafaddal.',
+    footnote: 'You can turn these emails off in your notification settings in Tafaddal.',
     titles: {
       urgent: 'Urgent: a customer needs a person',
       handovers: 'A customer needs a person',

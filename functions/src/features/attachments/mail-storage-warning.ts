@@ -1,4 +1,4 @@
-import { getProjectLink } from '@tafaddal/domain';
+import { applyProjectWording, getProjectLink } from '@tafaddal/domain';
 import { readDocument } from '@server/infrastructure/firestore/read';
 import { composeMail } from '@server/infrastructure/mail/compose-mail';
 import { requireUser } from '@server/infrastructure/operations/authorize';
@@ -32,7 +32,7 @@ export const mailStorageWarning = defineTaskHandler(MAIL_STORAGE_WARNING, async 
   const project = await readDocument(projectRef);
   if (storageLevel === 'normal' || project?.storageLevel !== storageLevel || project.deletionScheduledAt) return;
   const { email, locale } = await requireUser(db, project.ownerId);
-  const { [storageLevel]: title, paragraphs, linkLabel } = MAIL_TEXTS[locale];
+  const { [storageLevel]: title, paragraphs, linkLabel } = applyProjectWording(MAIL_TEXTS[locale], project.type);
   const link = { label: linkLabel, url: settings.APP_URL + getProjectLink(project.id, '/settings/storage') };
   const mail = composeMail({ to: email, locale, subject: `${project.name}: ${title}`, paragraphs, link });
   await mailer.send(mail, { isBackground: true });

@@ -58,7 +58,10 @@ export function CalendarScreen({ navigation, route }: TabScreenProps<'Calendar'>
             <>
               <IconButton icon="search" label={t('search')} onPress={() => setOpenSheet('search')} />
               <IconButton icon="people-outline" label={t('staff.title')} onPress={() => setOpenSheet('staff')} />
-              <AddButton label={t('newAppointment')} onPress={() => startBooking({ start: findDefaultStart(range.period, range.now, project) })} />
+              <AddButton
+                label={t('newAppointment')}
+                onPress={() => startBooking({ start: findDefaultStart(range.period, range.now, project) })}
+              />
             </>
           }
         />

@@ -18,7 +18,7 @@ export const channelsEn = {
     disconnected: 'Disconnected',
     token_expired: 'Needs reconnecting',
     account_restricted: 'Restricted by Meta',
-    access_revoked: 'Unlinked at Meta',
+    access_revoked: 'Disconnected at Meta',
     number_not_registered: 'Number not activated',
     payment_missing: 'Needs a payment method',
   },

@@ -81,7 +81,9 @@ export const ConversationPane = memo(function ConversationPane({
     <View testID="conversation" style={styles.panes}>
       <Screen layout="fill" header={header} hasOfflineBanner={onBack !== undefined}>
         {canReadRecords && <PinnedRecord customerId={customerId} />}
-        {customerPanel.placement !== 'docked' && (<StandingNote note={conversation.customerNote} variant="banner" onPress={openCustomer} />)}
+        {customerPanel.placement !== 'docked' && (
+          <StandingNote note={conversation.customerNote} variant="banner" onPress={openCustomer} />
+        )}
         <EarlierFailureNotice conversation={conversation} />
         <View style={styles.messagesPane}>
           <SeenSequenceContext value={seenSequence}>

@@ -57,7 +57,12 @@ export function useConversationActions(
       onPress: () => takeOver.mutate({ conversationId }),
     },
     { label: t('assign'), icon: 'person-add-outline', isMenuOnly: true, onPress: () => openOverlay('assignee') },
-    canCreateOrder && { label: t('createOrder'), icon: 'bag-add-outline', isMenuOnly: hasDraft, onPress: () => openOverlay('order') },
+    canCreateOrder && {
+      label: t('createOrder'),
+      icon: 'bag-add-outline',
+      isMenuOnly: hasDraft,
+      onPress: () => openOverlay('order'),
+    },
     canCreateAppointment && {
       label: t('createAppointment'),
       icon: 'calendar-outline',

@@ -22,9 +22,7 @@ export function CustomersScreen({ navigation }: StackScreenProps<'Customers'>): 
   const canCreate = canReadAllCustomers(useMember());
   const searchTerm = searchText.trim();
   const openCustomer = ({ id }: CustomerSummary): void => navigation.navigate('Customer', { customerId: id });
-  const actions = canCreate && (
-    <AddButton label={t('newCustomer')} onPress={() => setIsCreating(true)} />
-  );
+  const actions = canCreate && <AddButton label={t('newCustomer')} onPress={() => setIsCreating(true)} />;
 
   return (
     <Screen

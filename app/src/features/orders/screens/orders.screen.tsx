@@ -69,9 +69,7 @@ export function OrdersScreen({ navigation, route }: TabScreenProps<'Orders'>): R
   return (
     <GestureHandlerRootView>
       <ListScreen
-        header={
-          <TabHeader title={t('navigation:titles.Orders')} actions={<AddButton {...createAction} />} />
-        }
+        header={<TabHeader title={t('navigation:titles.Orders')} actions={<AddButton {...createAction} />} />}
         toolbar={
           <>
             <Row gap="sm">

@@ -4,7 +4,7 @@ export const setupEn = {
   resume: 'Resume',
   completed: 'Completed',
   steps: {
-    channel: 'Link your first channel',
+    channel: 'Connect your first channel',
     answers: 'Write your answers',
     assistant: 'Allow automatic replies',
     preview: 'Try out a question',

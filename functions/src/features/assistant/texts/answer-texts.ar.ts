@@ -33,7 +33,7 @@ export const answerTextsAr: AnswerTexts = {
       waiting: 'بانتظار الرد',
       assigned: 'قيد المتابعة',
       bot: 'مع المساعد',
-      closed: 'بحالة «مغلقة»',
+      closed: 'بحالة «منتهية»',
       open: 'بحالة «مفتوحة»',
       unread: 'برسائل غير مقروءة',
     },
