@@ -37,6 +37,8 @@ it('names the Messaging account, but only once a webhook has confirmed it', asyn
   const template = { name: 'follow_up', language: 'ar', parameters: [] };
   expect((await sendMessage({ text: 'مرحباً', template })).body.messaging_account_id).toBe(account.businessAccountId);
 
+  // A pending receipt would confirm the account again.
+  await server.graphApi.waitForWebhooks();
   const routes = await server.db.collection('channelRoutes').where('projectId', '==', project.id).get();
   await routes.docs[0].ref.update({ confirmedAccountId: null });
   expect((await sendMessage()).body).not.toHaveProperty('messaging_account_id');
