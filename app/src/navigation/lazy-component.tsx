@@ -39,18 +39,24 @@ function SheetFallback({ chunkError, onClose }: ChunkState & { onClose?: () => v
   return null;
 }
 
-/** Returns a component that renders `Fallback` until the deferred chunk has loaded. */
+/**
+ * Returns a component that renders `Fallback` until the deferred chunk has loaded. While `startsImport` returns false
+ * it waits for the preload, so that the chunk does not delay its screen's first paint.
+ */
 export function createLazyComponent<Name extends ComponentName>(
   name: Name,
   Fallback: ComponentType<DeferredProps<Name> & ChunkState> = ScreenFallback,
-  { startsImport = true } = {},
+  { startsImport }: { startsImport?: (props: DeferredProps<Name>) => boolean } = {},
 ): DeferredComponents[Name] {
   function LazyComponent(props: DeferredProps<Name>): ReactNode {
     const {
       data: components,
       error,
       refetch,
-    } = useQuery({ ...useRequiredContext(DeferredQueryContext, 'DeferredQueryContext'), enabled: startsImport });
+    } = useQuery({
+      ...useRequiredContext(DeferredQueryContext, 'DeferredQueryContext'),
+      enabled: startsImport?.(props) ?? true,
+    });
     if (!components) return <Fallback {...props} chunkError={error} onRetry={refetch} />;
     const Component = components[name] as ComponentType<typeof props>;
     return <Component {...props} />;

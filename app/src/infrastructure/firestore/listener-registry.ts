@@ -62,7 +62,7 @@ function evictEntries(client: QueryClient, queryKey: QueryKey, error: OperationE
 export function startListener<Data>(
   source: ListenerSource<Data>,
   observer: SnapshotObserver<Data>,
-  isDeferred = false,
+  { isDeferred = false } = {},
 ): Listener {
   let listener: Listener | undefined;
   let isStopped = false;
@@ -122,6 +122,6 @@ export function connectListener<Data>(
     };
     // Loading the SDK and starting a listener would delay the paint of cached data.
     const isCached = entry.state.data !== undefined;
-    listenersByEntry.set(entry, startListener(source, observer, isCached));
+    listenersByEntry.set(entry, startListener(source, observer, { isDeferred: isCached }));
   });
 }

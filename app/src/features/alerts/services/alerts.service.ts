@@ -1,14 +1,24 @@
-import type { Alert, Conversation, Principal, Project, UserNotification, WithId } from '@tafaddal/domain';
+import {
+  SECOND_MS,
+  type Alert,
+  type Conversation,
+  type Principal,
+  type Project,
+  type UserNotification,
+  type WithId,
+} from '@tafaddal/domain';
 import type { LazyFirestore } from '@/infrastructure/firebase/firebase-client';
 import { defineChannelScopedQuery } from '@/infrastructure/firestore/channel-scoped-query';
 import { getProjectCollection, getProjectDocument, type ProjectScope } from '@/infrastructure/firestore/collections';
-import { startListener } from '@/infrastructure/firestore/listener-registry';
+import { startListener, type ListenerSource } from '@/infrastructure/firestore/listener-registry';
 import { collection, orderBy, query } from '@/infrastructure/firestore/query-builder';
 import { defineQuery, type QueryDefinition } from '@/infrastructure/firestore/query-definition';
+import type { SnapshotObserver } from '@/infrastructure/firestore/sdk/snapshot-listeners';
 import { getProjectReference, getUserReference } from '@/infrastructure/session/session.service';
 
 // Simultaneous alerts are announced together, so a few documents are enough.
 const RECENT_ALERT_LIMIT = 5;
+const RETRY_DELAY_MS = 30 * SECOND_MS;
 
 export function getRecentAlertsQuery(scope: ProjectScope, member: Principal): QueryDefinition<WithId<Alert>> {
   return defineChannelScopedQuery(getProjectCollection(scope, 'alerts'), member, {
@@ -37,21 +47,29 @@ export function listenToNewNotifications(
   callback: (notification: UserNotification) => void,
 ): () => void {
   let knownIds: string[] | undefined;
-  const definition = getRecentNotificationsQuery(firestore, userId);
-  return startListener<WithId<UserNotification>[]>(
-    { firestore, listen: (connection, observer) => connection.listenToQuery(definition, observer) },
-    {
-      onData(items) {
-        const newItems = items.filter(({ id }) => knownIds && !knownIds.includes(id));
-        knownIds = items.map(({ id }) => id);
-        newItems.reverse().forEach(callback);
-      },
-      onUnreachable: () => undefined,
-      // The rules refuse this listener only after the session has ended.
-      onError: () => undefined,
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  const source: ListenerSource<WithId<UserNotification>[]> = {
+    firestore,
+    listen: (connection, observer) =>
+      connection.listenToQuery(getRecentNotificationsQuery(firestore, userId), observer),
+  };
+  const observer: SnapshotObserver<WithId<UserNotification>[]> = {
+    onData(items) {
+      const newItems = items.filter(({ id }) => knownIds && !knownIds.includes(id));
+      knownIds = items.map(({ id }) => id);
+      newItems.reverse().forEach(callback);
     },
-    true,
-  ).unsubscribe;
+    onUnreachable: () => undefined,
+    // The SDK's download has failed, or the session has ended, in which case the caller stops this listener.
+    onError() {
+      retryTimer = setTimeout(() => (listener = startListener(source, observer)), RETRY_DELAY_MS);
+    },
+  };
+  let listener = startListener(source, observer, { isDeferred: true });
+  return () => {
+    clearTimeout(retryTimer);
+    listener.unsubscribe();
+  };
 }
 
 /** Reads under the rules, so it rejects if the user may no longer read the conversation. */

@@ -29,8 +29,10 @@ import { StatusBadge } from './status-badge';
 
 const AppointmentSheet = createLazySheet('AppointmentSheet');
 const OrderSheet = createLazySheet('OrderSheet');
-const ConversationDraft = createLazyComponent('ConversationDraft', () => null);
-const PinnedRecord = createLazyComponent('PinnedRecord', () => null);
+const ConversationDraft = createLazyComponent('ConversationDraft', () => null, {
+  startsImport: ({ conversation }) => Boolean(conversation.draftId),
+});
+const PinnedRecord = createLazyComponent('PinnedRecord', () => null, { startsImport: () => false });
 
 interface ConversationPaneProps {
   conversation: WithId<Conversation>;

@@ -5,7 +5,7 @@ import { useHasAccess, useProject } from '@/infrastructure/session/session.hook'
 import { createLazyComponent } from '@/navigation/lazy-component';
 import { useSetupStore } from '../services/setup.store';
 
-const SetupProgress = createLazyComponent('SetupProgress', () => null);
+const SetupProgress = createLazyComponent('SetupProgress', () => null, { startsImport: () => false });
 
 /** Keeps an unfinished checklist reachable after the first conversation has replaced it. */
 export function SetupNotice(): ReactNode {

@@ -8,7 +8,7 @@ import { useStyles } from './composer.styles';
 
 const AttachMenu = createLazySheet('AttachMenu');
 const VoiceRecorder = createLazySheet('VoiceRecorder');
-const FileDropTarget = createLazyComponent('FileDropTarget', () => null, { startsImport: false });
+const FileDropTarget = createLazyComponent('FileDropTarget', () => null, { startsImport: () => false });
 
 /** Holds what does not depend on the typed text. Only `ComposerInput` renders on a keystroke. */
 export const Composer = memo(function Composer({
