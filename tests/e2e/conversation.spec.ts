@@ -51,6 +51,8 @@ test('cached messages, queued sends and the draft survive an offline restart', a
   chat: { customer },
 }) => {
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('deliveryState');
+  // The attach menu is in the preloaded chunk, and this context has no service worker to serve it offline.
+  await page.waitForFunction(() => performance.getEntries().some(({ name }) => name.includes('deferred-components')));
   await context.setOffline(true);
   await sendReply(page, 'First reply');
   await attachPhoto(page);
