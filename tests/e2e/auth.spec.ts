@@ -35,6 +35,7 @@ test('acceptance check 1: a new user signs up, creates a clinic, and sees AI con
   await expect(page.getByText('No conversations yet')).toBeVisible();
   await page.reload();
   await expect(page.getByRole('button', { name: 'Connect a channel' })).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'Unread' })).toBeHidden();
   await expect(page.getByRole('tab', { name: 'Calendar' })).toBeVisible();
 });
 

@@ -22,6 +22,7 @@ test('a message becomes a confirmed order in two taps, and a failed message is r
   await signIn(page, project.owner);
   await openConversation(page, 'Abeer');
   await expect(page.getByTestId('record-draft')).toContainText(/Thursday.*5:00\sPM.*Delivery.*23/);
+  await expect(page.getByRole('button', { name: 'Create order' })).toBeHidden();
 
   await clickButton('Review order');
   await expect(page.getByTestId('customer-words').getByText(ORDER_REQUEST)).toBeInViewport();

@@ -25,6 +25,7 @@ export const useStyles = createStyles(({ colors, spacing, radius, sizes }) => ({
     backgroundColor: colors.card,
     boxShadow: `0 6px 24px ${colors.shadow}`,
   },
+  fullWidth: { flexGrow: 1 },
   followUp: { alignSelf: 'flex-start', paddingHorizontal: 0 },
-  texts: { flexShrink: 1, paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+  texts: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
 }));

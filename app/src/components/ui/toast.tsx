@@ -2,6 +2,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useIsWideLayout } from '@/theme/is-wide-layout.hook';
 import { Button } from './button';
 import { IconButton } from './icon-button';
 import { IconTile } from './icon-tile';
@@ -31,6 +32,7 @@ export function Toast({ layer }: { layer?: { toastPlacement?: ToastPlacement } }
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isWideLayout = useIsWideLayout();
   const toast = useToastStore((state) => state.toast);
   const defaultPlacement = useToastPlacement(layer !== undefined);
   if (!toast) return null;
@@ -44,7 +46,7 @@ export function Toast({ layer }: { layer?: { toastPlacement?: ToastPlacement } }
         { marginTop: insets.top, marginBottom: insets.bottom },
       ]}
     >
-      <View role="alert" style={styles.toast}>
+      <View role="alert" style={[styles.toast, !isWideLayout && styles.fullWidth]}>
         <IconTile icon={icon} tone={tone} size={32} />
         <Column style={styles.texts}>
           {title ? (

@@ -20,8 +20,12 @@ interface InboxFiltersProps {
 export function InboxFilters({ filter, onChange }: InboxFiltersProps): ReactNode {
   const { t } = useTranslation(['conversations', 'common']);
   const member = useMember();
-  const { data: channels = [] } = useInboxChannels();
+  const { data: loadedChannels } = useInboxChannels();
   const staff = useAssignableStaff();
+  // Without a channel there is no conversation to filter.
+  if (loadedChannels?.length === 0) return null;
+
+  const channels = loadedChannels ?? [];
   const { view } = filter;
   const isOwnFilter = filter.assigneeId === member.id;
 
