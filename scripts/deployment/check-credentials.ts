@@ -1,4 +1,5 @@
 import { SECOND_MS } from '@tafaddal/domain';
+import { listLoginKinds } from '@tafaddal/functions/src/infrastructure/channels/meta-app';
 import { verifySmtpLogin } from '@tafaddal/functions/src/infrastructure/mail/smtp-mailer';
 import type { Settings } from '@tafaddal/functions/src/infrastructure/settings';
 import { createECDH } from 'node:crypto';
@@ -18,14 +19,26 @@ export async function checkMailLogin(settings: Settings): Promise<CheckResult> {
   }
 }
 
-export async function checkMetaApp({ META_APP_ID, META_APP_SECRET, META_GRAPH_URL }: Settings): Promise<CheckResult> {
+function checkLoginConfigurations(settings: Settings): CheckResult {
+  const kinds = listLoginKinds(settings);
+  const acceptance = `Meta accepted the secret of META_APP_ID=${settings.META_APP_ID}`;
+  return kinds.length > 0
+    ? { state: 'passed', message: `${acceptance}. Its login is offered for ${kinds.join(', ')}.` }
+    : {
+        state: 'failed',
+        message: `${acceptance}, but no channel offers its login. Set META_WHATSAPP_CONFIG_ID, META_MESSENGER_CONFIG_ID or META_INSTAGRAM_CONFIG_ID.`,
+      };
+}
+
+export async function checkMetaApp(settings: Settings): Promise<CheckResult> {
+  const { META_APP_ID, META_APP_SECRET, META_GRAPH_URL } = settings;
   if (!META_APP_ID) return { state: 'skipped', message: 'META_APP_ID is empty, so channels are connected manually.' };
   const query = { grant_type: 'client_credentials', client_id: META_APP_ID, client_secret: META_APP_SECRET };
   const response = await fetch(`${META_GRAPH_URL}/oauth/access_token?${new URLSearchParams(query)}`, {
     redirect: 'manual',
     signal: AbortSignal.timeout(10 * SECOND_MS),
   }).catch(() => null);
-  if (response?.ok) return { state: 'passed', message: `Meta accepted the secret of META_APP_ID=${META_APP_ID}.` };
+  if (response?.ok) return checkLoginConfigurations(settings);
   const message =
     response && response.status < 500
       ? 'Meta refused the credentials. Copy META_APP_ID and META_APP_SECRET from App settings > Basic.'

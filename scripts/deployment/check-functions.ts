@@ -33,11 +33,11 @@ function checkClientAddress({ forwardedAddresses, trustedProxyCount }: Deploymen
 }
 
 function checkZoneData({ zoneDataVersion }: DeploymentStatus): CheckResult {
-  const message = `The runtime has release ${zoneDataVersion}.`;
+  const message = `The functions have time zone data ${zoneDataVersion}.`;
   if (zoneDataVersion >= MIN_ZONE_DATA_VERSION) return { state: 'passed', message };
   return {
     state: 'failed',
-    message: `${message} Deploy again for Node.js 24.20 or later, which has ${MIN_ZONE_DATA_VERSION}.`,
+    message: `${message} Morocco's move to UTC needs ${MIN_ZONE_DATA_VERSION}. Deploy again, to get Node.js 24.20 or later.`,
   };
 }
 

@@ -2,7 +2,7 @@ import { startFakeSmtpServer } from '@tafaddal/dev/fakes/smtp-server';
 import { createECDH } from 'node:crypto';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { checkAiService } from '../../scripts/deployment/check-ai-service';
-import { checkMailLogin } from '../../scripts/deployment/check-credentials';
+import { checkMailLogin, checkMetaApp } from '../../scripts/deployment/check-credentials';
 import { checkFunctions, evaluateStatus } from '../../scripts/deployment/check-functions';
 import { runChecks } from '../../scripts/deployment/run-checks';
 import { startTestServer } from '../support/test-server';
@@ -40,6 +40,17 @@ it('names every wrong setting in one run', async () => {
     'VAPID keys': createFailure('generate-vapid-keys'),
     Functions: createFailure('SIGNING_SECRET'),
   });
+});
+
+it('names the channels that offer the login, and fails for a Meta app without a login configuration', async () => {
+  const whatsAppSettings = { ...settings, META_MESSENGER_CONFIG_ID: '', META_INSTAGRAM_CONFIG_ID: '' };
+  expect(await checkMetaApp(whatsAppSettings)).toEqual({
+    ...PASSED,
+    message: expect.stringMatching(/for whatsapp\.$/),
+  });
+  expect(await checkMetaApp({ ...whatsAppSettings, META_WHATSAPP_CONFIG_ID: '' })).toEqual(
+    createFailure('META_WHATSAPP_CONFIG_ID'),
+  );
 });
 
 it('logs in to the mail server', async () => {
