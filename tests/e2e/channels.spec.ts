@@ -57,6 +57,11 @@ test("goes from a new address to the assistant's first WhatsApp answer with noth
   await expect(page.getByText('خالد المصري')).toBeHidden();
   await page.getByText('أم يوسف').click();
   await expect(page.getByText('مساء النور، جاهزة وبانتظارك.')).toBeVisible();
+
+  await page.goto('/');
+  await page.getByText('Closed', { exact: true }).click();
+  await page.getByText('خالد المصري').click();
+  await expect(page.getByText('has not written since this number was connected')).toBeVisible();
 });
 
 test('connects WhatsApp manually, and offers the assistant before the test message that it answers', async ({

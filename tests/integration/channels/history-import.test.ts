@@ -83,6 +83,16 @@ it('reports history that was declined, or that has not arrived after a day', asy
   expect((await stalled.readChannel()).historyImport.state).toBe('failed');
 });
 
+it('does not report an import as completed if a disconnection dropped its chunks', async () => {
+  const { project, account, channelId, readChannel, sampleWebhooks } = await connectBusinessApp();
+  for (const webhook of sampleWebhooks) await deliverWebhook(webhook);
+  await project.owner.call('disconnectChannel', { channelId });
+  await server.runTasks();
+  await connectWithLogin(server, project, account);
+  expect(await project.listDocuments('conversations')).toEqual([]);
+  expect((await readChannel()).historyImport).toMatchObject({ state: 'importing', percent: 0 });
+});
+
 it('does not restore an erased customer from a repeated, a pending or a later chunk', async () => {
   const { project, account, listMessages } = await connectBusinessApp();
   const customer = graphApi.createCustomer(account);

@@ -22,13 +22,14 @@ export function startHistoryImport(
     : { state: 'importing', percent: 0, startedAt: context.now };
 }
 
-/** `getChanges` returns null to change nothing. A completed import is final. */
+/** `getChanges` returns null to change nothing. A completed import is final, and a disconnected channel imports nothing. */
 export function updateHistoryImport(
   channelRef: DocumentRef<Channel>,
   getChanges: (historyImport: HistoryImport) => Partial<HistoryImport> | null,
 ): Promise<void> {
   return channelRef.firestore.runTransaction(async (transaction) => {
-    const historyImport = (await readDocument(channelRef, transaction))?.historyImport;
+    const channel = await readDocument(channelRef, transaction);
+    const historyImport = channel?.connected && channel.historyImport;
     const changes = historyImport && historyImport.state !== 'completed' && getChanges(historyImport);
     if (changes) transaction.update(channelRef, { historyImport: { ...historyImport, ...changes } });
   });

@@ -236,6 +236,7 @@ export const conversationsAr: ArabicTranslations<typeof conversationsEn> = {
     extendedWindowClosed: 'انتهت مهلة الرد (7 أيام)',
     windowClosed: 'انتهت مهلة الرد (24 ساعة)',
     noCustomerMessage: 'لم يراسلك العميل بعد',
+    noMessageSinceImport: 'لم يراسلك العميل منذ ربط هذا الرقم',
     windowClosedTemplates: 'لا يسمح واتساب إلا بقالب معتمد حتى يراسلك العميل.',
     windowClosedWait: 'يمكنك الرد حين يراسلك العميل من جديد.',
   },

@@ -237,6 +237,7 @@ export const conversationsEn = {
     extendedWindowClosed: 'The 7-day reply window has closed',
     windowClosed: 'The 24-hour reply window has closed',
     noCustomerMessage: 'The customer has not written yet',
+    noMessageSinceImport: 'The customer has not written since this number was connected',
     windowClosedTemplates: 'WhatsApp allows only an approved template until the customer writes.',
     windowClosedWait: 'You can reply as soon as the customer writes again.',
   },

@@ -31,8 +31,11 @@ const TemplateSheet = createLazySheet('TemplateSheet');
 function ClosedWindowNotice({ conversation }: { conversation: WithId<Conversation> }): ReactNode {
   const { t } = useTranslation('conversations');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const isExtended = getReplyWindowMs(conversation.channelKind, useChannel(conversation.channelId)) !== DAY_MS;
+  const channel = useChannel(conversation.channelId);
+  const isExtended = getReplyWindowMs(conversation.channelKind, channel) !== DAY_MS;
   const closedTitleKey = isExtended ? 'composer.extendedWindowClosed' : 'composer.windowClosed';
+  // A customer's imported messages are shown, but open no window.
+  const unopenedTitleKey = channel?.historyImport ? 'composer.noMessageSinceImport' : 'composer.noCustomerMessage';
   const { hasTemplates } = CHANNEL_CAPABILITIES[conversation.channelKind];
   return (
     <>
@@ -40,7 +43,7 @@ function ClosedWindowNotice({ conversation }: { conversation: WithId<Conversatio
         variant="banner"
         tone="warning"
         icon="hourglass-outline"
-        title={t(conversation.lastCustomerMessageAt ? closedTitleKey : 'composer.noCustomerMessage')}
+        title={t(conversation.lastCustomerMessageAt ? closedTitleKey : unopenedTitleKey)}
         message={t(hasTemplates ? 'composer.windowClosedTemplates' : 'composer.windowClosedWait')}
         action={hasTemplates ? { label: t('templates.choose'), onPress: () => setIsSheetOpen(true) } : undefined}
       />
