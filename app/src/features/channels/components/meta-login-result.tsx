@@ -7,16 +7,35 @@ import { Notice } from '@/components/ui/notice';
 import { RowGroup } from '@/components/ui/row-group';
 import { Section } from '@/components/ui/section';
 import { Sheet } from '@/components/ui/sheet';
+import { Row } from '@/components/ui/stack';
 import { useOperation } from '@/infrastructure/api/operation.hook';
 import { isolateLtr } from '@/infrastructure/i18n/direction';
 import { getErrorMessage } from '@/infrastructure/i18n/error-message';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useChannels } from '@/infrastructure/session/directory.hook';
+import { ChannelStatusBadge } from './channel-status-badge';
 
 interface MetaLoginResultProps {
   /** A `MetaLoginFailure` or a ticket. */
   result: string;
   onConnected: (channelId: string) => void;
   onClose: () => void;
+}
+
+/** An account that is already a channel shows its status, so that the one to add or to reconnect stands out. */
+function AccountRow({ account, onPress }: { account: MetaAccountOption; onPress: () => void }): ReactNode {
+  const { externalId, name, phone } = account;
+  const channel = useChannels().data?.find((candidate) => candidate.externalId === externalId);
+  const labels = [name, phone && isolateLtr(phone)].filter(Boolean);
+  return (
+    <ListRow title={labels[0] ?? externalId} subtitle={labels[1]} hasChevron onPress={onPress}>
+      {channel && (
+        <Row>
+          <ChannelStatusBadge channel={channel} />
+        </Row>
+      )}
+    </ListRow>
+  );
 }
 
 function CompleteLoginSheet({ result: ticket, onConnected, onClose }: MetaLoginResultProps): ReactNode {
@@ -34,13 +53,11 @@ function CompleteLoginSheet({ result: ticket, onConnected, onClose }: MetaLoginR
         {error && <Notice tone="danger" message={getErrorMessage(error)} />}
         <Section title={t('login.pickTitle')} description={t('login.pickDescription')}>
           <RowGroup>
-            {accounts.map(({ externalId, name, phone }) => (
-              <ListRow
-                key={externalId}
-                title={name}
-                subtitle={phone ? isolateLtr(phone) : undefined}
-                hasChevron
-                onPress={() => mutate({ ticket, externalId })}
+            {accounts.map((account) => (
+              <AccountRow
+                key={account.externalId}
+                account={account}
+                onPress={() => mutate({ ticket, externalId: account.externalId })}
               />
             ))}
           </RowGroup>
@@ -48,7 +65,8 @@ function CompleteLoginSheet({ result: ticket, onConnected, onClose }: MetaLoginR
       </Sheet>
     );
   }
-  const action = isExpired
+  const needsNewLogin = isExpired || error?.reason === 'meta_login_refused';
+  const action = needsNewLogin
     ? { label: t('common:actions.close'), onPress: onClose }
     : { label: t('common:actions.retry'), onPress: () => mutate({ ticket }) };
   return (
