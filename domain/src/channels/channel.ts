@@ -58,6 +58,8 @@ export interface Channel extends Revisioned {
   /** Whether Meta lets staff reply for `humanAgentWindowMs`. */
   hasHumanAgentApproval?: boolean;
   lacksPaymentMethod?: boolean;
+  /** Whether a login registered the number with a PIN that only the server knows. */
+  hasDerivedPin?: boolean;
   historyImport?: HistoryImport;
 }
 
@@ -65,7 +67,9 @@ type ChannelProblem = 'disconnected' | ChannelError;
 export type ChannelStatus = 'connected' | 'awaiting_event' | 'payment_missing' | ChannelProblem;
 
 /** Why replies cannot be delivered, or null. */
-export function getChannelProblem({ connected, lastError }: Channel): ChannelProblem | null {
+export function getChannelProblem({ connected, lastError, hasDerivedPin }: Channel): ChannelProblem | null {
+  // The owner cannot enter that PIN, whereas another login registers the number with it.
+  if (connected && hasDerivedPin && lastError === 'number_not_registered') return 'token_expired';
   return connected || lastError === 'access_revoked' ? lastError : 'disconnected';
 }
 

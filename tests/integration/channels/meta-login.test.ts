@@ -70,6 +70,37 @@ describe('connecting', () => {
     expect(getChannelStatus(await readChannel())).toBe('number_not_registered');
   });
 
+  it('asks for another login, and not for the derived PIN, when a number loses its registration', async () => {
+    const project = await createTestProject(server);
+    const account = graphApi.createAccount('whatsapp', {}, { isUnregistered: true });
+    const { channelId, readChannel } = await connectWithLogin(server, project, account);
+    async function reconnect(state = {}) {
+      Object.assign(graphApi.getAccountState(account), state);
+      await connectWithLogin(server, project, account);
+      return getChannelStatus(await readChannel());
+    }
+    await reconnect();
+    graphApi.getAccountState(account).isUnregistered = true;
+    await project.owner.call('checkChannel', { channelId });
+    expect(getChannelStatus(await readChannel())).toBe('token_expired');
+    expect(await reconnect()).toBe('awaiting_event');
+    expect(await reconnect({ isUnregistered: true, pin: '123456' })).toBe('number_not_registered');
+  });
+
+  it('changes nothing at Meta for an account of another project, and connects it once that one disconnects', async () => {
+    const [holder, project] = [await createTestProject(server), await createTestProject(server)];
+    const account = graphApi.createAccount('whatsapp', {}, { isUnregistered: true });
+    const { channelId } = await holder.owner.call('connectChannel', account);
+    const ticket = await requestLoginTicket(server, project.owner, [account]);
+    const requestCount = graphApi.requests.length;
+    await expectRefusal(project.owner.call('completeMetaLogin', { ticket }), 'channel_already_connected');
+    expect(graphApi.requests.slice(requestCount)).toEqual([]);
+
+    await holder.owner.call('disconnectChannel', { channelId });
+    await project.owner.call('completeMetaLogin', { ticket });
+    expect(await listRoutes(project)).toHaveLength(1);
+  });
+
   it('returns to the project on the web, and to the app on a phone', async () => {
     const project = await createTestProject(server);
     async function getReturnUrl(platform) {
@@ -149,6 +180,15 @@ it('follows account updates that are signed and newer than the connection', asyn
   expect(await postUpdate({ event: 'ACCOUNT_RECONNECTED' })).toBeNull();
   expect(await postUpdate(createBanUpdate('DISABLE'))).toBe('account_restricted');
   expect(await postUpdate(createBanUpdate('REINSTATE'))).toBeNull();
+});
+
+it("acknowledges and ignores the deployment app's event for an account that uses its own app", async () => {
+  const project = await createTestProject(server);
+  const account = graphApi.createAccount('messenger');
+  await project.owner.call('connectChannel', account);
+  graphApi.getAccount(account.externalId).appSecret = FAKE_META_APP.META_APP_SECRET;
+  await graphApi.behavior.deliverWebhook(graphApi.createCustomerWebhook(graphApi.createCustomer(account), 'مرحبا'));
+  expect(await project.listDocuments('conversations')).toEqual([]);
 });
 
 it.each([

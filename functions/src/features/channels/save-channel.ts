@@ -16,8 +16,13 @@ import { CHANNELS } from '@server/infrastructure/firestore/collections';
 import { readDocument, readQuery, type Stored } from '@server/infrastructure/firestore/read';
 import { getCollection, getDocumentRef } from '@server/infrastructure/firestore/references';
 import { reviseFields } from '@server/infrastructure/firestore/revision';
-import type { MemberTransaction } from '@server/infrastructure/operations/context';
-import { encryptCredentials, getChannelRouteRef, tryDecryptCredentials } from '@server/shared/channel-routes';
+import type { MemberRead, MemberTransaction } from '@server/infrastructure/operations/context';
+import {
+  encryptCredentials,
+  getChannelRouteRef,
+  tryDecryptCredentials,
+  type ChannelRoute,
+} from '@server/shared/channel-routes';
 import { recordAuditEvent } from '@server/shared/record-audit-event';
 import { createChannelSetup } from './channel-setup';
 import { startHistoryImport } from './request-history';
@@ -35,13 +40,24 @@ interface VerifiedChannel {
   credentials: ChannelCredentials | null;
   health?: AccountHealth;
   metaUserId?: string;
+  /** Undefined unless a registration was just attempted. */
+  hasDerivedPin?: boolean;
+}
+
+type ChannelIdentity = Pick<VerifiedChannel, 'channelId' | 'kind' | 'credentials'>;
+
+interface ConnectionTarget {
+  channels: Stored<Channel>[];
+  existingChannel: Stored<Channel> | null;
+  externalId: string;
+  route: Stored<ChannelRoute> | null;
 }
 
 /** Returns the channel that is being reconnected, or null if a new one may be created. */
 function findExistingChannel(
-  { project }: MemberTransaction,
+  { project }: MemberRead,
   channels: Stored<Channel>[],
-  { channelId, kind, credentials }: VerifiedChannel,
+  { channelId, kind, credentials }: ChannelIdentity,
 ): Stored<Channel> | null {
   const existingChannel = channels.find(
     (channel) =>
@@ -59,6 +75,23 @@ function findExistingChannel(
     throw new OperationError('stored_channel_limit_reached', `projectId=${project.id} reached storedChannelCount`);
   }
   return existingChannel ?? null;
+}
+
+/** Refuses an account that another project has, or for which this project is at its channel limit. */
+export async function requireConnectionTarget(
+  context: MemberRead & Pick<Dependencies, 'db'>,
+  identity: ChannelIdentity,
+): Promise<ConnectionTarget> {
+  const { db, project, transaction } = context;
+  const { kind, credentials } = identity;
+  const channels = await readQuery(getCollection(project.ref, CHANNELS).limit(LIMITS.storedChannelCount), transaction);
+  const existingChannel = findExistingChannel(context, channels, identity);
+  const externalId = credentials?.externalId ?? existingChannel?.externalId ?? randomBytes(10).toString('hex');
+  const route = await readDocument(getChannelRouteRef(db, { kind, externalId }), transaction);
+  if (route && route.projectId !== project.id) {
+    throw new OperationError('channel_already_connected', `externalId=${externalId} is connected to another project`);
+  }
+  return { channels, existingChannel, externalId, route };
 }
 
 /** The numbers of one business share their account name, so a repeated one gets an ordinal. */
@@ -82,16 +115,9 @@ export async function saveChannel(
   const { db, settings, channelAdapters, project, caller, transaction, now } = context;
   const { kind, credentials, health, metaUserId } = verifiedChannel;
   const isFromLogin = credentials?.isFromLogin ?? false;
-  const channels = await readQuery(getCollection(project.ref, CHANNELS).limit(LIMITS.storedChannelCount), transaction);
-  const existingChannel = findExistingChannel(context, channels, verifiedChannel);
+  const { channels, existingChannel, externalId, route } = await requireConnectionTarget(context, verifiedChannel);
   const ref = existingChannel?.ref ?? getDocumentRef(project.ref, CHANNELS, verifiedChannel.channelId);
-  const externalId = credentials?.externalId ?? existingChannel?.externalId ?? randomBytes(10).toString('hex');
-
-  const routeRef = getChannelRouteRef(db, { kind, externalId });
-  const route = await readDocument(routeRef, transaction);
-  if (route && route.projectId !== project.id) {
-    throw new OperationError('channel_already_connected', `externalId=${externalId} is connected to another project`);
-  }
+  const hasDerivedPin = isFromLogin && (verifiedChannel.hasDerivedPin ?? existingChannel?.hasDerivedPin);
 
   // A new token for the same Meta app leaves the webhook as it is. Reconnecting also recovers from a lost key.
   const isWebhookUnchanged =
@@ -111,13 +137,14 @@ export async function saveChannel(
     isFromLogin,
     hasHumanAgentApproval: credentials !== null && hasHumanAgentApproval(settings, credentials),
     lacksPaymentMethod: health?.lacksPaymentMethod ?? false,
+    ...(hasDerivedPin && { hasDerivedPin }),
     ...(historyImport && { historyImport }),
   };
   const setup = createChannelSetup(settings, { ...channel, id: ref.id });
   const hasExpiringToken = !isFromLogin && hasProvider(kind) && channelAdapters[kind].renewToken !== undefined;
   transaction.set(ref, channel);
   const channelKey = { projectId: project.id, channelId: ref.id };
-  transaction.set(routeRef, {
+  transaction.set(getChannelRouteRef(db, channel), {
     ...channelKey,
     kind,
     credentials: encryptCredentials(settings, { ...channelKey, credentials }),

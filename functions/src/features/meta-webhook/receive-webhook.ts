@@ -53,7 +53,10 @@ export async function receiveWebhook(
     if (!isVerified) logger.warn('Webhook signature does not match appSecret', { projectId, channelId });
     return isVerified;
   });
-  if (routes.length > 0 && verifiedRoutes.length === 0) return 401;
+  if (routes.length > 0 && verifiedRoutes.length === 0) {
+    // The deployment's app stays subscribed to an account that has moved to its own app, and all projects share its webhook.
+    return settings.META_APP_ID && isValidSignature(rawBody, signature, settings.META_APP_SECRET) ? 200 : 401;
+  }
   if (issues.size > 0) {
     const channels = verifiedRoutes.map(({ projectId, channelId }) => ({ projectId, channelId }));
     logger.warn('Invalid webhook entry skipped', { kind, channels, issues: [...issues] });

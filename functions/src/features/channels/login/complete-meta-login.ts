@@ -9,7 +9,7 @@ import { defineProcedure } from '@server/infrastructure/operations/define-operat
 import type { Settings } from '@server/infrastructure/settings';
 import type { ProviderConnection } from '@server/shared/channel-routes';
 import { logTemplateError, syncTemplates } from '../notice-templates';
-import { saveChannel } from '../save-channel';
+import { requireConnectionTarget, saveChannel } from '../save-channel';
 import { throwOperationError } from '../throw-operation-error';
 import { getLoginRef, type MetaLogin } from './login-store';
 
@@ -35,12 +35,13 @@ function deriveRegistrationPin({ ENCRYPTION_SECRET }: Settings, externalId: stri
 async function activateAccount(
   settings: Settings,
   { adapter, credentials }: ProviderConnection,
-): Promise<AccountHealth | undefined> {
+): Promise<{ health?: AccountHealth; hasDerivedPin?: boolean }> {
   await adapter.connect(credentials);
   const health = await adapter.readHealth?.(credentials);
-  if (health?.error !== 'number_not_registered') return health;
+  if (health?.error !== 'number_not_registered') return { health };
   const result = await adapter.registerNumber?.(credentials, deriveRegistrationPin(settings, credentials.externalId));
-  return result === 'registered' ? { ...health, error: null } : health;
+  const hasDerivedPin = result === 'registered';
+  return { health: hasDerivedPin ? { ...health, error: null } : health, hasDerivedPin };
 }
 
 export const completeMetaLogin = defineProcedure('completeMetaLogin', async (context) => {
@@ -58,10 +59,12 @@ export const completeMetaLogin = defineProcedure('completeMetaLogin', async (con
   const { name, phone, ...token } = account;
   const credentials = { ...token, appSecret: settings.META_APP_SECRET, isFromLogin: true };
   const connection = { adapter: channelAdapters[kind], credentials };
-  const health = await activateAccount(settings, connection).catch((error: unknown) =>
+  // Before the activation, which subscribes the account and sets its PIN at Meta.
+  await requireConnectionTarget(context, { kind, credentials });
+  const activation = await activateAccount(settings, connection).catch((error: unknown) =>
     throwOperationError(error, 'meta_login_refused'),
   );
-  const verifiedChannel = { kind, credentials, health, metaUserId, accountName: name || phone || null };
+  const verifiedChannel = { ...activation, kind, credentials, metaUserId, accountName: name || phone || null };
   const result = await runMutation(async (mutation) => {
     const currentLogin = await requireLogin(mutation, input.ticket);
     if (!currentLogin.grant) return { channelId: currentLogin.channelId };
