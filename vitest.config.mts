@@ -26,6 +26,8 @@ export default defineConfig({
           name: 'server',
           include: ['tests/{rules,integration}/**/*.test.ts'],
           globalSetup: ['tests/support/global-setup.ts'],
+          // Each file has a server and a database of its own, and importing the functions again takes seconds.
+          isolate: false,
           testTimeout: 90_000,
           hookTimeout: 90_000,
         },

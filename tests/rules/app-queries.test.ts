@@ -37,6 +37,7 @@ import {
   getOrdersQuery,
   getSharedLocationQuery,
 } from '@tafaddal/app/src/features/orders/services/orders.service';
+import { getAnyPreviewQuery } from '@tafaddal/app/src/features/setup/services/setup.service';
 import { getAuditEventsQuery, getMembersQuery } from '@tafaddal/app/src/features/team/services/team.service';
 import { convertQuery, convertReference } from '@tafaddal/app/src/infrastructure/firestore/sdk/convert-query';
 import {
@@ -120,6 +121,7 @@ const QUERY_MATRIX = [
   [getCatalogItemsQuery, '', withScope(), [...SETTINGS, ...ANY_INBOX, ...ORDERS, ...APPOINTMENTS]],
   [getSavedRepliesQuery, '', withScope(), [...SETTINGS, ...ANY_INBOX]],
   [getAiRequestsQuery, '', withScope(), SETTINGS],
+  [getAnyPreviewQuery, '', withScope(), SETTINGS],
   ...Object.entries(VIEW_STATUSES).map(([view, statuses]) => [
     getOrdersQuery,
     view,

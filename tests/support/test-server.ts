@@ -15,7 +15,7 @@ import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
-import { afterAll, afterEach, expect } from 'vitest';
+import { afterAll, afterEach, expect, vi } from 'vitest';
 import { recordMissingIndexes } from './indexes/record-missing-indexes';
 import { createTaskRunner } from './task-runner';
 import { createTestClock } from './test-clock';
@@ -89,6 +89,7 @@ export async function startTestServer(settingOverrides: Record<string, string> =
     for (const resettable of [clock, aiService, graphApi, smtpServer, pushGateway]) resettable.reset();
   });
   afterAll(async () => {
+    vi.restoreAllMocks();
     await Promise.all([httpServer, aiService, graphApi, smtpServer].map((server) => server.stop()));
     await Promise.all([authApp, ...firestoreApps].map(deleteApp));
     expect([...missingIndexes], 'indexes missing from firestore.indexes.json').toEqual([]);

@@ -22,7 +22,10 @@ it.each([
   ['وبكم؟', { faqIds: ['delivery'] }],
   ['مرحبا', { courtesy: 'greeting' }],
   ['كم سعر الشوكولاتة؟', { handover: 'no_answer' }],
-  ['أبغى أطلب باقة', { handover: 'needs_person' }],
+  [
+    'أبغى أطلب باقة',
+    { handover: 'needs_person', draft: { ...createModelPlan().draft, items: [{ id: 'bouquet', qty: 0 }] } },
+  ],
   ['النزيف مستمر', { handover: 'urgent' }],
 ])('plans the reply to "%s"', (message, choices) => {
   const userContent = { message, currentTopicSourceIds: ['delivery'], localTime: 'Wednesday 2030-01-16 12:00' };

@@ -14,7 +14,7 @@ export interface NoticeTemplate {
 }
 
 const TIME_EXAMPLE = 'الخميس 14 يناير الساعة 5:00 مساءً';
-const ORDER_EXAMPLES = ['حلويات الريحان', '1001'];
+const ORDER_EXAMPLES = ['متجر النور', '1001'];
 const APPOINTMENT_EXAMPLES = ['عيادة الابتسامة', TIME_EXAMPLE, 'د. عمر'];
 
 const TEMPLATES = {

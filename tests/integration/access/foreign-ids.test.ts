@@ -15,6 +15,7 @@ const { server, project, otherProject, otherIds } = fixture;
 const FOREIGN_ID_OUTCOMES = {
   addNote: { conversationId: 'not_found', noteId: 'succeeded' },
   assignConversation: { conversationId: 'not_found', assigneeId: 'assignee_not_eligible' },
+  assistantAsk: { shownActionIds: 'succeeded' },
   cancelAction: { actionId: 'not_found' },
   checkChannel: { channelId: 'not_found' },
   closeConversation: { conversationId: 'not_found' },
@@ -83,8 +84,9 @@ const CASES = Object.entries(FOREIGN_ID_OUTCOMES).flatMap(([name, outcomes]) =>
 );
 
 async function getForeignId(field) {
-  if (field !== 'actionId') return otherIds[field];
-  return (await proposeAction(server, otherProject, otherProject.owner.id)).actionId;
+  if (field !== 'actionId' && field !== 'shownActionIds') return otherIds[field];
+  const { actionId } = await proposeAction(server, otherProject, otherProject.owner.id);
+  return field === 'actionId' ? actionId : [actionId];
 }
 
 it('has an outcome for every id that an operation accepts', () => {

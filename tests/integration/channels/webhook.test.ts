@@ -9,6 +9,8 @@ import { connectTestChannel } from '../../support/test-channel';
 import { createTestProject } from '../../support/test-project';
 import { startTestServer } from '../../support/test-server';
 
+// Modules that an earlier file imported have the original logger.
+vi.hoisted(() => vi.resetModules());
 vi.mock('firebase-functions/logger', { spy: true });
 
 const server = await startTestServer();

@@ -45,7 +45,7 @@ function assertAmounts({ total, paidAmount }: Pick<Order, 'total' | 'paidAmount'
 }
 
 /** Requires a caller authorized for `orders`. Reads and then writes, so it must follow the transaction's other reads. */
-export async function writeOrder(context: MemberTransaction, input: OrderInput): Promise<Stored<Order>> {
+async function writeOrder(context: MemberTransaction, input: OrderInput): Promise<Stored<Order>> {
   const { project, transaction, now } = context;
   const { notes, status, expectedRevision } = input;
   assertProjectType(project, 'shop');
