@@ -1,7 +1,9 @@
 import { addLocalDays, getLocalDate, getLocalTime, type LocalDate } from '../projects/local-date';
 import type { Project } from '../projects/project';
+import type { Staff } from '../team/member';
 import { normalizeText } from '../text/normalize';
 import type { Appointment, Reminder } from './appointment';
+import { findScheduleRefusal } from './slot-rules';
 
 /** Local times; `end` is exclusive. */
 const SENDING_PERIOD = { start: '10:00', end: '20:00' };
@@ -35,8 +37,14 @@ export function getRemindedDate(project: ReminderSettings, now: Date): LocalDate
   return addLocalDays(getLocalDate(now, project.timezone), 1);
 }
 
-export function isReminderDue({ status, start }: Appointment, project: ReminderSettings, now: Date): boolean {
-  return status === 'booked' && getLocalDate(start, project.timezone) === getRemindedDate(project, now);
+/** False if a closure, time off or the departure of `staff` has made the appointment's `start` invalid. */
+export function isReminderDue(appointment: Appointment, staff: Staff, project: Project, now: Date): boolean {
+  return (
+    appointment.status === 'booked' &&
+    getLocalDate(appointment.start, project.timezone) === getRemindedDate(project, now) &&
+    staff.active &&
+    findScheduleRefusal(appointment, staff, project) === null
+  );
 }
 
 /** Null once the appointment has moved or is no longer booked. */

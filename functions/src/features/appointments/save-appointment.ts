@@ -8,6 +8,7 @@ import {
   type WithId,
 } from '@tafaddal/domain';
 import { prepareDraftClaim } from '@server/features/conversations/record-draft';
+import { findCustomer } from '@server/features/customers/require-customer';
 import { resolveCustomerLink } from '@server/features/customers/resolve-customer-link';
 import { assertProjectType } from '@server/features/projects/assert-project-type';
 import { APPOINTMENTS } from '@server/infrastructure/firestore/collections';
@@ -50,13 +51,18 @@ export async function prepareAppointmentSave(
     ...(note !== undefined && { note }),
   };
   const claimDraft = stored ? null : await prepareDraftClaim(context, input);
+  // After a merge, `stored.customerId` is the duplicate's until a task replaces it.
+  const hasNewCustomer =
+    stored !== null &&
+    stored.customerId !== changes.customerId &&
+    (await findCustomer(context, stored.customerId))?.id !== changes.customerId;
   const keepsOvertime = stored?.isOvertimeAccepted === true && isSameSlot(stored, input);
   const isOvertimeAccepted = keepsOvertime || acceptedWarnings?.includes('appointment_past_closing') === true;
   const fields = {
     ...reviseFields(stored, changes, input.expectedRevision),
     ...((isOvertimeAccepted || stored?.isOvertimeAccepted) && { isOvertimeAccepted }),
     ...(stored && +stored.start !== +start && { isMoved: true }),
-    ...(stored && stored.customerId !== changes.customerId && { isMoved: false, reminder: null }),
+    ...(hasNewCustomer && { isMoved: false, reminder: null }),
     projectId: project.id,
   };
   const appointment = { ...stored, ...fields, id: ref.id };

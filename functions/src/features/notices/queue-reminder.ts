@@ -50,11 +50,12 @@ export async function queueReminder(
   const { project, transaction, now } = context;
   const { id, ref, start, customerId, staffId } = appointment;
   const currentReminder = getCurrentReminder(appointment);
-  if (!isReminderDue(appointment, project, now) || currentReminder?.messageId) return null;
+  if (currentReminder?.messageId) return null;
   const [customer, staff] = await readDocuments(
     [getDocumentRef(project.ref, CUSTOMERS, customerId), getDocumentRef(project.ref, STAFF, staffId)],
     transaction,
   );
+  if (!staff || !isReminderDue(appointment, staff, project, now)) return null;
   const conversation = customer && !customer.remindersStopped && (await openConversation(context, customer, channels));
   if (!conversation) {
     const state = customer?.remindersStopped ? 'opted_out' : 'unreachable';
@@ -65,7 +66,7 @@ export async function queueReminder(
   }
 
   const messageId = createHashedId('reminder', id, String(getRevision(appointment)));
-  const details = { start, staffName: staff?.displayName };
+  const details = { start, staffName: staff.displayName };
   const { text, template } = composeAppointmentNotice('appointment_reminder', details, project, now);
   transaction.update(ref, { reminder: { state: 'sent', startMs: +start, conversationId: conversation.id, messageId } });
   const message = {
