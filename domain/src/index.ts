@@ -53,6 +53,7 @@ export * from './knowledge/unanswered-question';
 export * from './limits';
 export * from './notices/compose-notice';
 export * from './notices/notice-templates';
+export * from './notices/notice-window';
 export * from './operations/callable-path';
 export * from './operations/errors';
 export * from './operations/revision';

@@ -1,11 +1,14 @@
 import {
   canAccessChannel,
   canReadConversation,
+  isNoticeWindowOpen,
   isReplyWindowOpen,
+  type Conversation,
   type CustomerLink,
   type NoticeKind,
   type NoticeObstacle,
   type NoticeRoute,
+  type WithId,
 } from '@tafaddal/domain';
 import { isTemplateApproved, logTemplateError } from '@server/features/channels/notice-templates';
 import { getCustomerConversationsQuery } from '@server/features/customers/customer-conversations';
@@ -15,7 +18,12 @@ import { readQuery } from '@server/infrastructure/firestore/read';
 import type { MemberRead } from '@server/infrastructure/operations/context';
 import { readConnectedChannels, selectTemplateChannels } from './template-channels';
 
-/** Prefers the record's own conversation, then any other within its reply window, then a template. */
+function selectTextRoute(conversations: WithId<Conversation>[], preferredId: string | null): NoticeRoute | undefined {
+  const conversation = conversations.find(({ id }) => id === preferredId) ?? conversations[0];
+  return conversation && { type: 'text', channelId: conversation.channelId, conversationId: conversation.id };
+}
+
+/** Prefers the record's own conversation, then any other recent one, then a template, then an inactive web chat. */
 export async function findNoticeRoute(
   context: MemberRead & Dependencies & { now: Date },
   { customerId, conversationId }: CustomerLink,
@@ -33,8 +41,9 @@ export async function findNoticeRoute(
     .filter((candidate) => isReplyWindowOpen(candidate, now) && channels.some(({ id }) => id === candidate.channelId))
     .sort((first, second) => Number(second.lastCustomerMessageAt) - Number(first.lastCustomerMessageAt));
   const writableConversations = openConversations.filter((candidate) => canReadConversation(caller, candidate));
-  const conversation = writableConversations.find(({ id }) => id === conversationId) ?? writableConversations[0];
-  if (conversation) return { type: 'text', channelId: conversation.channelId, conversationId: conversation.id };
+  const recentConversations = writableConversations.filter((candidate) => isNoticeWindowOpen(candidate, now));
+  const recentRoute = selectTextRoute(recentConversations, conversationId);
+  if (recentRoute) return recentRoute;
 
   let obstacle: NoticeObstacle = openConversations.length > 0 ? 'no_access' : 'no_channel';
   for (const channel of selectTemplateChannels(channels, customer, conversations)) {
@@ -46,5 +55,5 @@ export async function findNoticeRoute(
     }
     obstacle = canWrite ? 'template_not_approved' : 'no_access';
   }
-  return { type: 'none', obstacle };
+  return selectTextRoute(writableConversations, conversationId) ?? { type: 'none', obstacle };
 }

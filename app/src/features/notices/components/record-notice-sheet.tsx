@@ -1,4 +1,4 @@
-import { LIMITS } from '@tafaddal/domain';
+import { hasProvider, LIMITS } from '@tafaddal/domain';
 import { openURL } from 'expo-linking';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
@@ -33,8 +33,11 @@ export function RecordNoticeSheet({
   const [failure, setFailure] = useState(unsentReason);
   const [isSending, setIsSending] = useState(false);
   const canSend = route !== undefined && route.type !== 'none';
+  const isHosted = channel !== undefined && !hasProvider(channel.kind);
   const routeHint =
-    canSend && channel ? t(`routes.${route.type}`, { channel: t(`common:channelKinds.${channel.kind}`) }) : '';
+    canSend && channel
+      ? t(`routes.${isHosted ? 'hosted' : route.type}`, { channel: t(`common:channelKinds.${channel.kind}`) })
+      : '';
   const sentEdit = route?.type === 'text' ? edit : undefined;
 
   async function submitNotice(): Promise<void> {
@@ -65,7 +68,7 @@ export function RecordNoticeSheet({
                 onPress={submitNotice}
               />
             )}
-            {phone && (!canSend || failure) ? (
+            {phone && (!canSend || failure || isHosted) ? (
               <Button
                 flex
                 variant={canSend ? 'secondary' : 'primary'}

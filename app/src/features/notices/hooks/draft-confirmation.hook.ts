@@ -1,4 +1,4 @@
-import { isReplyWindowOpen, type Conversation } from '@tafaddal/domain';
+import { isNoticeWindowOpen, type Conversation } from '@tafaddal/domain';
 import { useState } from 'react';
 import { showToast } from '@/components/ui/toast.store';
 import { useClockValue } from '@/infrastructure/elapsed-time.hook';
@@ -12,7 +12,7 @@ import { useSendNotice } from './send-notice.hook';
 /** What a record's form needs to save a draft and send its confirmation. */
 export interface DraftConfirmation {
   draftId: string;
-  /** False if the conversation takes no free text now. The member then chooses after saving. */
+  /** False if the message may take another route than this conversation. The member then chooses after saving. */
   canSend: boolean;
   willSend: boolean;
   setWillSend: (willSend: boolean) => void;
@@ -31,7 +31,7 @@ export function useDraftConfirmation(
   const sendNotice = useSendNotice();
   const createOffer = useNoticeOffer();
   const channel = useChannels().data?.find(({ id }) => id === conversation.channelId);
-  const canSend = useClockValue((now) => isReplyWindowOpen(conversation, now)) && channel?.connected !== false;
+  const canSend = useClockValue((now) => isNoticeWindowOpen(conversation, now)) && channel?.connected !== false;
   const [isSelected, setWillSend] = useState(true);
   const willSend = canSend && isSelected;
 

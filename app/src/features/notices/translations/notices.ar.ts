@@ -14,6 +14,7 @@ export const noticesAr: ArabicTranslations<typeof noticesEn> = {
   confirmation: { label: 'إرسال تأكيد إلى العميل', submit: 'حفظ وإرسال التأكيد' },
   routes: {
     text: 'تُرسل عبر {{channel}}.',
+    hosted: 'تُرسل عبر {{channel}}، فلا يراها العميل إلا عندما يفتح المحادثة.',
     template: 'لم يكتب العميل خلال آخر 24 ساعة، لذلك تُرسل عبر {{channel}} بقالب ثابت تحتسب ميتا رسومه.',
   },
   unreachable: 'لا يمكن إرسال رسالة الآن',

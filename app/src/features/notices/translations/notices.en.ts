@@ -14,6 +14,7 @@ export const noticesEn = {
   confirmation: { label: 'Send the customer a confirmation', submit: 'Save and send confirmation' },
   routes: {
     text: 'It goes through {{channel}}.',
+    hosted: 'It goes through {{channel}}, so the customer sees it only when they open the chat.',
     template:
       'The customer has not written in the last 24 hours, so this goes through {{channel}} as a fixed template, which Meta charges for.',
   },
