@@ -46,9 +46,15 @@ test('a message becomes a confirmed order in two taps, and a failed message is r
     await expect.poll(customer.listReplies).toContainEqual(expect.stringContaining('جاهزاً للتوصيل'));
   });
 
-  await test.step('the order is saved although its confirmation fails', async () => {
+  await test.step('a draft follows the current prices and hours, and is saved although its confirmation fails', async () => {
     await page.goto('/');
     await openConversation(page, 'Huda');
+    const { docs: catalogItems } = await project.ref.collection('catalogItems').where('name', '==', 'كنافة').get();
+    await project.owner.call('saveCatalogItem', { catalogItemId: catalogItems[0].id, name: 'كنافة', price: 10 });
+    await expect(page.getByTestId('record-draft')).toContainText(/JOD\s27\.000/);
+    await expect(page.getByText('You are closed at the requested time.')).toBeHidden();
+    await project.owner.call('updateProject', { hours: [{ day: 4, open: '09:00', close: '16:00' }] });
+    await expect(page.getByText('You are closed at the requested time.')).toBeVisible();
     await clickButton('Review order');
     await stack.callConsole('enqueueSendResponse', { error: { code: 131026 } }, { containing: unreachableCustomer.id });
     await clickButton('Save and send confirmation');

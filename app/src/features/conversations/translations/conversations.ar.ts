@@ -152,6 +152,8 @@ export const conversationsAr: ArabicTranslations<typeof conversationsEn> = {
     dismiss: 'تجاهل المسودة',
     unavailable: 'غير متوفر، ولم يُضف: {{names}}',
     incomplete: 'لم يحدد العميل كمية أو وقتاً. تحقق من ذلك.',
+    duePassed: 'فات الوقت المطلوب. اتفق مع العميل على وقت آخر.',
+    dueClosed: 'الوقت المطلوب خارج ساعات العمل.',
     outdated: 'كتب العميل بعد هذه المسودة.',
     customerWords: 'كتب العميل',
     replaced: 'غيّر العميل طلبه.',

@@ -153,6 +153,8 @@ export const conversationsEn = {
     dismiss: 'Dismiss the draft',
     unavailable: 'Unavailable, and left out: {{names}}',
     incomplete: 'The customer left out a quantity or the time. Check it.',
+    duePassed: 'The requested time has passed. Agree on another.',
+    dueClosed: 'You are closed at the requested time.',
     outdated: 'The customer has written since this draft.',
     customerWords: 'The customer wrote',
     replaced: 'The customer changed the request.',

@@ -1,19 +1,11 @@
-import {
-  PROJECT_RECORD_KINDS,
-  type Conversation,
-  type DraftSlot,
-  type RecordDraft,
-  type WithId,
-} from '@tafaddal/domain';
+import { type Conversation, type DraftSlot, type RecordDraft, type WithId } from '@tafaddal/domain';
 import { useState, type ReactNode } from 'react';
 import { confirmDiscard } from '@/components/ui/confirmation.store';
 import { Notice } from '@/components/ui/notice';
 import { showErrorToast } from '@/components/ui/toast.store';
-import { getRecordDraftReference } from '@/features/conversations/services/record-draft.service';
+import { useRecordDraft } from '@/features/conversations/hooks/record-draft.hook';
 import { useOperation } from '@/infrastructure/api/operation.hook';
-import { useLiveDocument } from '@/infrastructure/firestore/live-query.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
-import { useProject, useProjectScope } from '@/infrastructure/session/session.hook';
 import { DraftCard } from './draft-card';
 import { DraftSheet } from './draft-sheet';
 
@@ -25,10 +17,7 @@ interface ConversationDraftProps {
 /** The open draft's card, and its form, which keeps the draft and the `seenSequence` that it was opened with. */
 export function ConversationDraft({ conversation, seenSequence }: ConversationDraftProps): ReactNode {
   const { t } = useTranslation('conversations', { keyPrefix: 'recordDraft' });
-  const { id: conversationId, draftId } = conversation;
-  const reference = getRecordDraftReference(useProjectScope(), conversationId, PROJECT_RECORD_KINDS[useProject().type]);
-  const { data } = useLiveDocument(draftId ? reference : null);
-  const draft = data?.draftId === draftId ? data : null;
+  const draft = useRecordDraft(conversation);
   const dismissDraft = useOperation('dismissRecordDraft', { onError: showErrorToast });
   const [form, setForm] = useState<{ draft: RecordDraft; slot?: DraftSlot; seenSequence: number } | null>(null);
 
@@ -44,7 +33,7 @@ export function ConversationDraft({ conversation, seenSequence }: ConversationDr
           draft={draft}
           isOutdated={conversation.inboundSequence > draft.lastSequence}
           isDismissing={dismissDraft.isPending}
-          onDismiss={() => dismissDraft.mutate({ conversationId, draftId: draft.draftId })}
+          onDismiss={() => dismissDraft.mutate({ conversationId: conversation.id, draftId: draft.draftId })}
           onOpen={(slot) => setForm({ draft, slot, seenSequence })}
         />
       )}

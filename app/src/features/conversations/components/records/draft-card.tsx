@@ -1,5 +1,6 @@
 import {
   calculateItemsTotal,
+  isBusinessClosed,
   isolateText,
   MINUTE_MS,
   type AppointmentDraftDetails,
@@ -81,12 +82,19 @@ interface DraftCardProps extends DetailsProps<RecordDraft> {
 export function DraftCard({ draft, isOutdated, isDismissing, onDismiss, onOpen }: DraftCardProps): ReactNode {
   const { t } = useTranslation('conversations', { keyPrefix: 'recordDraft' });
   const styles = useStyles();
+  const project = useProject();
   const { formatList } = useProjectFormatters();
   const { items, date, time } = draft.request;
   const hasDefaults = draft.kind === 'orders' && (items.some(({ qty }) => qty === 0) || (date !== '' && time === ''));
+  const dueAt = draft.kind === 'orders' ? draft.dueAt : undefined;
+  // The closing time itself is a valid `dueAt`.
+  const isDueWhileClosed =
+    dueAt && [0, MINUTE_MS].every((offsetMs) => isBusinessClosed(new Date(Date.parse(dueAt) - offsetMs), project));
   const warnings = [
     isOutdated && t('outdated'),
     hasDefaults && t('incomplete'),
+    dueAt === null && (date || time) && t('duePassed'),
+    isDueWhileClosed && t('dueClosed'),
     draft.unavailableNames.length > 0 && t('unavailable', { names: formatList(draft.unavailableNames) }),
   ].filter(Boolean);
   return (

@@ -59,6 +59,6 @@ export function DraftSheet({
   }
   const { durationMin } = draft;
   const service = draft.service || t('recordDraft.defaultService');
-  const start = slot && new Date(slot.start);
+  const start = slot && new Date(slot.start) > new Date() ? new Date(slot.start) : undefined;
   return <AppointmentSheet {...sheetProps} initialValues={{ service, durationMin, start, staffId: slot?.staffId }} />;
 }
