@@ -130,7 +130,8 @@ function createFormatters(locale: Locale): Formatters {
         style: 'currency',
         currency,
         minimumFractionDigits: getCurrencyDecimals(currency),
-        maximumFractionDigits: getCurrencyDecimals(currency),
+        // A unit price, such as 0.125 SAR, is not rounded as a total is.
+        maximumFractionDigits: 3,
       })
         // CLDR ends Arabic currency symbols with a period, which reads as the end of a sentence.
         .replace(/\.(?=\u200F*$)/, ''),

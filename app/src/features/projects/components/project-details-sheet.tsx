@@ -23,9 +23,7 @@ export function ProjectDetailsSheet({ onClose }: { onClose: () => void }): React
       <FormTextField name="name" label={t('fields.name')} />
       <RegionFields />
       {form.values.timezone !== timezone && <Notice tone="warning" message={t('settings.timezoneWarning')} />}
-      {type === 'shop' && form.values.currency !== currency && (
-        <Notice tone="warning" message={t('settings.currencyWarning')} />
-      )}
+      {form.values.currency !== currency && <Notice tone="warning" message={t(`settings.currencyWarning.${type}`)} />}
     </FormSheet>
   );
 }

@@ -27,7 +27,10 @@ export const projectsEn = {
     details: 'Details',
     saved: 'Changes saved.',
     timezoneWarning: 'All times, including those already saved, will be shown in the new timezone.',
-    currencyWarning: 'Existing orders keep their amounts. They are not converted to the new currency.',
+    currencyWarning: {
+      shop: 'Prices are not converted, so update your price list after saving. Existing orders keep their currency.',
+      clinic: 'Prices are not converted, so update your price list after saving.',
+    },
   },
   deletion: {
     title: 'This project will be deleted on {{date}}',
