@@ -22,6 +22,11 @@ it('applies defaults and removes a trailing slash', () => {
   });
 });
 
+it('treats a blank optional setting as unset', () => {
+  const blankSettings = { AI_REASONING_EFFORT: '', AI_TIMEOUT_SECONDS: ' ', META_HUMAN_AGENT_APPROVED: '' };
+  expect(parseSettings({ ...ENVIRONMENT, ...blankSettings })).toEqual(parseSettings(ENVIRONMENT));
+});
+
 it.each([
   [{ AI_MODEL: undefined, MAIL_FROM: ' ' }, 'AI_MODEL is missing; MAIL_FROM is missing'],
   [{ AI_TIMEOUT_SECONDS: '15000' }, 'AI_TIMEOUT_SECONDS must be an integer from 1 to 40'],

@@ -105,7 +105,8 @@ type Environment = Record<string, string | undefined>;
 
 /** Throws an error that names every missing or invalid setting. It omits the values, since some are secrets. */
 function parseEnvironment<Output>(schema: z.ZodType<Output>, environment: Environment): Output {
-  const result = schema.safeParse(environment);
+  // A blank line in a .env file, such as `AI_REASONING_EFFORT=`, leaves its setting unset.
+  const result = schema.safeParse(Object.fromEntries(Object.entries(environment).filter(([, value]) => value?.trim())));
   if (result.success) return result.data;
   const problems = result.error.issues.map((issue) => `${issue.path.join('.')} ${issue.message}`);
   throw new Error(`Invalid settings: ${problems.join('; ')}`);
