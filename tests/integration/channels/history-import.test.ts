@@ -61,7 +61,12 @@ it('imports unordered chunks once, as closed conversations, with no reply, alert
     { ...idleFields, customerName: 'خالد المصري', lastSender: 'customer', lastPreview: 'يعطيكم العافية' },
     { ...idleFields, customerName: 'أم يوسف', lastSender: 'employee' },
   ]);
-  expect(await project.listDocuments('customers')).toHaveLength(3);
+  const customers = await project.listDocuments('customers');
+  expect(customers).toHaveLength(3);
+  for (const { id, customerId } of await project.listDocuments('conversations')) {
+    const sentTimes = (await project.listDocuments(`conversations/${id}/messages`)).map(({ sentAt }) => +sentAt);
+    expect(+customers.find((customer) => customer.id === customerId).firstSeenAt).toBe(Math.min(...sentTimes));
+  }
   expect([
     await project.listDocuments('analyticsEvents'),
     server.aiService.requests,

@@ -1,5 +1,6 @@
 import { createMessage, type Channel, type Conversation } from '@tafaddal/domain';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { min } from 'date-fns/min';
 import { startOfSecond } from 'date-fns/startOfSecond';
 import type { Transaction } from 'firebase-admin/firestore';
 import { createInboundAttachments } from '@server/features/attachments/message-attachments';
@@ -7,7 +8,7 @@ import { readErasureTime } from '@server/features/customers/erased-identities';
 import { prepareCustomerUpsert } from '@server/features/customers/upsert-customer';
 import type { HistoryThread, MessageEvent } from '@server/infrastructure/channels/inbound-event';
 import type { Dependencies } from '@server/infrastructure/dependencies';
-import { getParentProjectRef, MESSAGES } from '@server/infrastructure/firestore/collections';
+import { CUSTOMERS, getParentProjectRef, MESSAGES } from '@server/infrastructure/firestore/collections';
 import { readDocument, readDocuments, type Stored } from '@server/infrastructure/firestore/read';
 import { getDocumentRef } from '@server/infrastructure/firestore/references';
 import type { ProjectTransaction } from '@server/infrastructure/operations/context';
@@ -104,8 +105,11 @@ export async function importThread(
       : events;
     const context = { transaction, project, settings, now };
     const customer = await prepareCustomerUpsert(context, resolvedCustomer, storedConversation);
+    const customerRef = getDocumentRef(projectRef, CUSTOMERS, resolvedCustomer.customerId);
+    const { firstSeenAt = now } = (await readDocument(customerRef, transaction)) ?? {};
     customer.writeCustomer({ isImported: true });
     if (newEvents.length === 0) return;
+    transaction.update(customerRef, { firstSeenAt: min([firstSeenAt, ...newEvents.map((event) => event.occurredAt)]) });
     const participants = {
       channelId: channel.id,
       channelKind: channel.kind,
