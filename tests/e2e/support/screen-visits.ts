@@ -3,7 +3,7 @@ import { resources } from '@tafaddal/app/src/resources';
 import { createProject } from '@tafaddal/dev/harness/projects';
 import { createEmail } from '@tafaddal/dev/harness/users';
 import type { StackClient } from '@tafaddal/dev/stack-client';
-import type { Locale } from '@tafaddal/domain';
+import { applyProjectWording, type Locale } from '@tafaddal/domain';
 
 const CUSTOMER_NAME = 'عمر الخطيب';
 const EMPLOYEE_NAME = 'يزن المصري';
@@ -183,16 +183,16 @@ async function closeDialogs(page: Page) {
   }).toPass();
 }
 
-async function visitScreen(page: Page, locale: Locale, visit: ScreenVisit, inspect: Inspect) {
+async function visitScreen(page: Page, titles: Record<string, string>, visit: ScreenVisit, inspect: Inspect) {
   const { routeName, path, buttonName, expectedText, dialogs = [] } = visit;
   await openPath(page, path);
   if (buttonName) await page.getByRole('button', { name: buttonName }).click();
   const content = expectedText
     ? page.getByText(expectedText)
-    : page.getByRole('heading', { name: resources[locale].navigation.titles[routeName] });
+    : page.getByRole('heading', { name: titles[routeName] });
   await expect(content.filter({ visible: true }).first()).toBeVisible();
   await waitForContent(page);
-  await expect(page).toHaveTitle(new RegExp(resources[locale].navigation.titles[routeName]));
+  await expect(page).toHaveTitle(new RegExp(titles[routeName]));
   await inspect(routeName);
 
   for (const buttonNames of dialogs) {
@@ -208,14 +208,15 @@ async function visitScreen(page: Page, locale: Locale, visit: ScreenVisit, inspe
 /** Calls `inspect` on every route and its main dialogs. `page` must show the shop of `createSampleProjects`. */
 export async function visitEveryScreen(page: Page, locale: Locale, conversationId: string, inspect: Inspect) {
   const { shop, clinic } = listScreenVisits(locale, conversationId);
+  const { titles } = resources[locale].navigation;
   await expect(page.getByRole('tablist')).toBeVisible();
-  for (const visit of shop) await visitScreen(page, locale, visit, inspect);
+  for (const visit of shop) await visitScreen(page, titles, visit, inspect);
 
   await openPath(page, '/conversations');
   const switcher = await openDialog(page.locator('#root'), SHOP_NAME);
   await expect(switcher.getByText(CLINIC_NAME)).toBeInViewport();
   await inspect('Project switcher');
   await switcher.getByText(CLINIC_NAME).click();
-  await expect(page.getByRole('tab', { name: resources[locale].navigation.titles.Calendar })).toBeVisible();
-  for (const visit of clinic) await visitScreen(page, locale, visit, inspect);
+  await expect(page.getByRole('tab', { name: titles.Calendar })).toBeVisible();
+  for (const visit of clinic) await visitScreen(page, applyProjectWording(titles, 'clinic'), visit, inspect);
 }
