@@ -36,7 +36,7 @@ export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig
   return {
     name: TEXTS.en.CFBundleDisplayName,
     slug: 'tafaddal',
-    version: '1.0.0',
+    version: '2.0.0',
     scheme: 'tafaddal',
     icon: getAssetPath('icon.png'),
     primaryColor: BRAND_COLOR,
