@@ -21,5 +21,7 @@ export interface Customer extends CustomerDetails, Revisioned {
   blocked?: boolean;
   /** The ids of the deleted customers that were merged into this one. */
   mergedIds?: string[];
+  /** Their numbers other than `phone`, which still identify this customer. */
+  mergedPhones?: string[];
   remindersStopped?: boolean;
 }

@@ -39,14 +39,19 @@ function createSpellingToken(word: string): string {
   return `~${word.replace(/([وي])\1+/g, '$1').replace(/(?<=..)اء?$/, 'ه')}`;
 }
 
-/** Every prefix and the spelling token of each word in `name`, the whole of `name`, and every substring of `phone`. */
-export function createSearchTokens({ name, phone }: CustomerDetails): Customer['searchTokens'] {
+/** Every prefix and the spelling token of each word in `name`, the whole of `name`, and every substring of each number. */
+export function createSearchTokens({
+  name,
+  phone,
+  mergedPhones = [],
+}: CustomerDetails & Pick<Customer, 'mergedPhones'>): Customer['searchTokens'] {
   const words = normalizeWords(name ?? '');
   const wordVariants = `${words} ${joinCompounds(words)}`
     .split(' ')
     .flatMap((word) => [word, removeArticle(word), removeDialingPrefix(word)]);
-  const digits = normalizeWords(phone ?? '');
-  const digitSuffixes = [...digits].map((_digit, index) => digits.slice(index));
+  const digitSuffixes = [phone ?? '', ...mergedPhones]
+    .map(normalizeWords)
+    .flatMap((digits) => [...digits].map((_digit, index) => digits.slice(index)));
   const tokens = [...wordVariants, ...digitSuffixes].flatMap(listPrefixes);
   if (words) tokens.push(createFullNameToken(words));
   const wholeWords = wordVariants.flatMap((word) => (word ? [word, word.replace(/^عبد(?=ال)/, '')] : []));

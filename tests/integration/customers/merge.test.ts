@@ -1,4 +1,4 @@
-import { CHANNEL_KINDS, ERASED_CUSTOMER_ID } from '@tafaddal/domain';
+import { CHANNEL_KINDS, DAY_MS, ERASED_CUSTOMER_ID } from '@tafaddal/domain';
 import { expect, it } from 'vitest';
 import { createChannelCustomer } from '../../support/channel-customer';
 import { takeDatabaseSnapshot } from '../../support/database-snapshot';
@@ -92,4 +92,37 @@ it('erases every history of a customer whose merge is unfinished', async () => {
   await server.runTasks();
   expect(await project.listDocuments('orders')).toMatchObject(Array(3).fill({ customerId: ERASED_CUSTOMER_ID }));
   expect(await (await takeDatabaseSnapshot(server)).findCollectionsContaining(customerIds)).toEqual([]);
+});
+
+it('finds a merged customer by their second number, also after an edit', async () => {
+  const { owner } = await createTestProject(server);
+  const { customerId } = await owner.call('saveCustomer', { name: 'هدى', phone: '+962795550177' });
+  const duplicate = await owner.call('saveCustomer', { name: 'Huda', phone: '+962795550188' });
+  await owner.call('mergeCustomers', { customerId, duplicateId: duplicate.customerId });
+  const searchCustomers = async () => (await owner.call('searchCustomers', { query: '0795550188' })).customers;
+  expect(await searchCustomers()).toMatchObject([{ id: customerId }]);
+  await owner.call('saveCustomer', { customerId, name: 'هدى سالم', phone: '+962795550177', note: '' });
+  expect(await searchCustomers()).toMatchObject([{ id: customerId }]);
+});
+
+it('tells a merged web visitor only of the orders from their own chat', async () => {
+  const project = await createTestProject(server);
+  const { owner } = project;
+  const kept = await createChannelCustomer(server, project, 'whatsapp');
+  const visitor = await createChannelCustomer(server, project, 'webchat');
+  async function previewRoute(customerId, conversationId) {
+    const { orderId } = await owner.call('saveOrder', { ...ORDER_FIELDS, customerId, conversationId });
+    return (await owner.call('previewRecordNotice', { recordId: orderId })).route;
+  }
+  const visitorRoute = { type: 'text', conversationId: visitor.conversationId };
+  expect(await previewRoute(visitor.customerId, null)).toMatchObject(visitorRoute);
+
+  const { customerId } = kept;
+  await owner.call('mergeCustomers', { customerId, duplicateId: visitor.customerId });
+  server.clock.advance(DAY_MS);
+  await visitor.sendMessage('later');
+  const templateRoute = { type: 'template', channelId: kept.channelId };
+  expect(await previewRoute(customerId, kept.conversationId)).toEqual(templateRoute);
+  expect(await previewRoute(customerId, null)).toEqual(templateRoute);
+  expect(await previewRoute(customerId, visitor.conversationId)).toMatchObject(visitorRoute);
 });

@@ -43,13 +43,16 @@ export const mergeCustomers = defineMutation('mergeCustomers', async (context) =
     );
   }
 
+  const phones = [...(customer.mergedPhones ?? []), ...(duplicate.mergedPhones ?? []), duplicate.phone ?? []].flat();
+  const mergedPhones = [...new Set(phones)].filter((phone) => phone !== details.phone);
   transaction.delete(duplicate.ref);
   transaction.update(customer.ref, {
     ...reviseFields(customer, details),
-    searchTokens: createSearchTokens(details),
+    searchTokens: createSearchTokens({ ...details, mergedPhones }),
     channelIds: [...new Set([...customer.channelIds, ...duplicate.channelIds])],
     firstSeenAt: min([customer.firstSeenAt, duplicate.firstSeenAt]),
     mergedIds,
+    mergedPhones,
     ...(duplicate.remindersStopped && { remindersStopped: true }),
   });
   for (const identity of identities) {

@@ -27,7 +27,8 @@ async function movePhoneIdentity(
     throw new OperationError('phone_in_use', `phone=${newPhone} belongs to another customer`);
   }
   if (oldIdentity?.customerId === customerId) transaction.delete(oldIdentity.ref);
-  if (newRef) transaction.set(newRef, { customerId });
+  // The identity of a merged number keeps its `conversationKey`.
+  if (newRef && !newIdentity) transaction.set(newRef, { customerId });
 }
 
 export const saveCustomer = defineMutation('saveCustomer', async (context) => {

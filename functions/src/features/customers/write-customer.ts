@@ -40,6 +40,8 @@ export function updateCustomerDetails(
   const isNoteChanged = (note ?? '') !== (customer.note ?? '');
   if (name === customer.name && phone === customer.phone && !isNoteChanged) return;
   const fields = reviseFields(customer, { name, phone, ...(isNoteChanged && { note }) });
-  context.transaction.update(customer.ref, { ...fields, searchTokens: createSearchTokens({ name, phone }) });
+  const mergedPhones = customer.mergedPhones?.filter((mergedPhone) => mergedPhone !== phone);
+  const searchTokens = createSearchTokens({ name, phone, mergedPhones });
+  context.transaction.update(customer.ref, { ...fields, searchTokens, ...(mergedPhones && { mergedPhones }) });
   enqueueTask(context, PROPAGATE_CUSTOMER_DETAILS, { customerId: customer.id });
 }

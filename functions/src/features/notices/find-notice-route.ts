@@ -2,6 +2,7 @@ import {
   canAccessChannel,
   canReadConversation,
   isNoticeWindowOpen,
+  hasProvider,
   isReplyWindowOpen,
   type Conversation,
   type CustomerLink,
@@ -37,7 +38,10 @@ export async function findNoticeRoute(
   ]);
   if (customer.blocked) return { type: 'none', obstacle: 'customer_blocked' };
 
+  // Nothing verifies who a web visitor is, so they are told of no record that may have come from another channel.
+  const hasOneHistory = conversations.length === 1 && !customer.mergedIds;
   const openConversations = conversations
+    .filter(({ id, channelKind }) => hasProvider(channelKind) || id === conversationId || hasOneHistory)
     .filter((candidate) => isReplyWindowOpen(candidate, now) && channels.some(({ id }) => id === candidate.channelId))
     .sort((first, second) => Number(second.lastCustomerMessageAt) - Number(first.lastCustomerMessageAt));
   const writableConversations = openConversations.filter((candidate) => canReadConversation(caller, candidate));
