@@ -69,3 +69,12 @@ it('refuses a channel without templates, a customer without a number, and anothe
   expect(await getOutcome(sendTemplate({ customerId }))).toBe('phone_in_use');
   expect(server.graphApi.sentMessages).toEqual([]);
 });
+
+it('joins a conversation that the customer opened meanwhile, and leaves their message unanswered', async () => {
+  const { project, sendTemplate, postChange } = await createShop();
+  await postChange({ messages: [{ from: DIGITS, id: randomUUID(), type: 'text', text: { body: 'مرحبا' } }] });
+  const { conversationId } = await sendTemplate();
+  expect(await project.listDocuments('conversations')).toMatchObject([
+    { id: conversationId, inboundSequence: 1, answeredSequence: 0, unreadCount: 1 },
+  ]);
+});

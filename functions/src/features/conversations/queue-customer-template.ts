@@ -5,12 +5,12 @@ import { queueOutgoingMessage } from './outbox/queue-outgoing-message';
 import { prepareCustomerConversation } from './prepare-customer-conversation';
 import { queueEmployeeMessage } from './queue-employee-message';
 
-type TemplateInput = Omit<ParsedOperationInput<'startConversation'>, 'projectId'> & { lastSeenSequence?: number };
+type TemplateInput = Omit<ParsedOperationInput<'startConversation'>, 'projectId'>;
 
 /** As `queueEmployeeMessage`, in the customer's conversation on `channelId`, which it starts if there is none. */
 export async function queueCustomerTemplate(
   context: Parameters<typeof queueEmployeeMessage>[0],
-  { customerId, channelId, messageId, text, template, lastSeenSequence }: TemplateInput,
+  { customerId, channelId, messageId, text, template }: TemplateInput,
 ): ReturnType<typeof queueEmployeeMessage> {
   const { userId } = context.caller;
   if (!canAccessChannel(context.caller, channelId)) {
@@ -20,7 +20,8 @@ export async function queueCustomerTemplate(
   const prepared = await prepareCustomerConversation(context, customer, await requireChannel(context, channelId));
   const content = { messageId, text: text || template.name, template };
   if (prepared.conversation) {
-    return queueEmployeeMessage(context, { ...content, conversationId: prepared.conversation.id, lastSeenSequence });
+    // The caller writes from outside the conversation, so the template answers none of its messages.
+    return queueEmployeeMessage(context, { ...content, conversationId: prepared.conversation.id, lastSeenSequence: 0 });
   }
   const conversation = queueOutgoingMessage(
     context,

@@ -25,7 +25,7 @@ export const sendRecordNotice = defineProcedure('sendRecordNotice', async (conte
   const queued = await context.runMutation(async (mutation) => {
     await readRecordNotice(mutation, { recordId, noticeId });
     if (route.type === 'template') {
-      const content = { messageId, text, template: notice.template, lastSeenSequence: 0 };
+      const content = { messageId, text, template: notice.template };
       return queueCustomerTemplate(mutation, { ...route, ...content, customerId: record.customerId });
     }
     const { conversationId } = route;
