@@ -36,7 +36,7 @@ jest.mock('expo-audio', () => ({ RecordingPresets: {} }));
 jest.mock('expo-print', () => ({}));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 }));
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('expo-notifications', () => ({

@@ -8,3 +8,5 @@ export interface OutgoingFile {
   /** The saved reply's file, which the server copies. */
   savedFileId?: string;
 }
+
+export type PhotoFile = Required<Pick<OutgoingFile, 'uri' | 'mime'>>;

@@ -17,7 +17,11 @@ export interface PickedFile {
 }
 
 function toPickedFiles({ assets }: ImagePickerResult): PickedFile[] {
-  return (assets ?? []).map(({ uri, fileName }) => ({ uri, name: fileName ?? '', mimeType: 'image/*' }));
+  return (assets ?? []).map(({ uri, fileName, mimeType }) => ({
+    uri,
+    name: fileName ?? '',
+    mimeType: mimeType ?? 'image/*',
+  }));
 }
 
 export async function pickDocuments(mimeTypes: readonly string[], maxCount: number): Promise<PickedFile[]> {

@@ -24,8 +24,8 @@ export async function prepareFile(
 ): Promise<{ file?: OutgoingFile; refusalText?: string }> {
   const attachmentId = createId();
   if (getMediaType(mime) === 'image') {
-    return resizePhoto(uri).then(
-      (resizedUri) => ({ file: { attachmentId, uri: resizedUri, mime: 'image/jpeg' } }),
+    return resizePhoto({ uri, mime }).then(
+      (photo) => ({ file: { attachmentId, ...photo } }),
       () => ({ refusalText: getRefusalText('photo_unreadable', name) }),
     );
   }

@@ -1,6 +1,7 @@
 import { fitPhotoSize, PHOTO_BACKDROP, PHOTO_QUALITY } from '@tafaddal/domain';
+import type { PhotoFile } from './outgoing-file';
 
-export async function resizePhoto(uri: string): Promise<string> {
+export async function resizePhoto({ uri }: PhotoFile): Promise<PhotoFile> {
   const bitmap = await createImageBitmap(await (await fetch(uri)).blob());
   URL.revokeObjectURL(uri);
   const { width, height } = fitPhotoSize(bitmap);
@@ -10,5 +11,6 @@ export async function resizePhoto(uri: string): Promise<string> {
   Object.assign(context, { fillStyle: PHOTO_BACKDROP, imageSmoothingQuality: 'high' }).fillRect(0, 0, width, height);
   context.drawImage(bitmap, 0, 0, width, height);
   bitmap.close();
-  return URL.createObjectURL(await canvas.convertToBlob({ type: 'image/jpeg', quality: PHOTO_QUALITY }));
+  const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: PHOTO_QUALITY });
+  return { uri: URL.createObjectURL(blob), mime: blob.type };
 }
