@@ -78,3 +78,28 @@ test('a limited member finds a colleague’s customer by another spelling, and i
   await expect(page.getByText('Nobody has written yet.')).toHaveCount(0);
   await expect(page.getByRole('button', { name: /^Instagram/ })).toHaveCount(0);
 });
+
+test('a merge is offered when a web visitor leaves another customer’s number', async ({
+  page,
+  openPage,
+  createProject,
+  signIn,
+}) => {
+  const project = await createProject({ owner: { locale: 'en' } });
+  const { chatUrl } = await project.owner.call('connectChannel', { kind: 'webchat' });
+  await project.owner.call('saveCustomer', { name: 'Huda Salem', phone: '+962795550177', note: 'No nuts' });
+  const visitorPage = await openPage({ locale: 'ar' });
+  await visitorPage.goto(chatUrl);
+  await visitorPage.getByRole('textbox').fill('Hello');
+  await visitorPage.getByRole('button', { name: 'إرسال' }).click();
+  await visitorPage.getByRole('button', { name: 'اترك اسمك ورقمك' }).click();
+  await visitorPage.getByLabel('رقم الهاتف').fill('+962795550177');
+  await visitorPage.getByRole('button', { name: 'حفظ' }).click();
+  await signIn(page, project.owner);
+  await openConversation(page, 'Hello');
+  await page.getByRole('button', { name: 'Open customer' }).click();
+  await page.getByRole('button', { name: 'Merge them' }).last().click();
+  await page.getByRole('button', { name: 'Merge', exact: true }).click();
+  await expect(page.getByRole('button', { name: 'Standing note: No nuts' }).last()).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Merge them' })).toHaveCount(0);
+});

@@ -1,3 +1,4 @@
+import { hasProvider } from '@tafaddal/domain';
 import { openURL } from 'expo-linking';
 import { useState, type ReactNode } from 'react';
 import { Avatar } from '@/components/ui/avatar';
@@ -11,7 +12,8 @@ import { CustomerAppointments } from '@/features/appointments/components/custome
 import { BlockedBadge } from '@/features/customers/components/blocked-badge';
 import { CustomerSheet } from '@/features/customers/components/customer-sheet';
 import { EraseCustomerButton } from '@/features/customers/components/erase-customer-button';
-import { MergePicker } from '@/features/customers/components/merge-sheet';
+import { MergePicker, MergeSheet } from '@/features/customers/components/merge-sheet';
+import { PhoneHolderNotice } from '@/features/customers/components/phone-holder-notice';
 import { StandingNote } from '@/features/customers/components/standing-note';
 import { useBlockingAction } from '@/features/customers/hooks/customer-blocking.hook';
 import { useCustomerTitle, usePhoneLabel } from '@/features/customers/hooks/customer-labels.hook';
@@ -35,7 +37,7 @@ export function CustomerDetails({ summary, openConversationId }: CustomerDetails
   const { t } = useTranslation('customers');
   const { formatDate } = useProjectFormatters();
   const customer = { ...summary, ...useCustomerDocument(summary.id).data };
-  const { id: customerId, name, phone, note, blocked, firstSeenAt } = customer;
+  const { id: customerId, name, phone, note, blocked, firstSeenAt, channelKind } = customer;
   const title = useCustomerTitle(customer);
   const phoneLabel = usePhoneLabel(name ? phone : null);
   const hasInbox = useHasAccess('inbox');
@@ -44,6 +46,10 @@ export function CustomerDetails({ summary, openConversationId }: CustomerDetails
   const blockingAction = useBlockingAction(customer);
   const [editedField, setEditedField] = useState<'name' | 'note' | null>(null);
   const [isMerging, setIsMerging] = useState(false);
+  const [phoneHolder, setPhoneHolder] = useState<CustomerSummary | null>(null);
+  // The number that a web visitor types is stored even if another customer has it.
+  const isVisitor = channelKind !== undefined && !hasProvider(channelKind);
+  const closeMergeSheet = (): void => setPhoneHolder(null);
 
   return (
     <Column gap="lg">
@@ -71,6 +77,7 @@ export function CustomerDetails({ summary, openConversationId }: CustomerDetails
           {!note && <Chip icon="bookmark-outline" label={t('note')} onPress={() => setEditedField('note')} />}
         </Row>
       </Column>
+      {isVisitor && phone && <PhoneHolderNotice phone={phone} customerId={customerId} onAccept={setPhoneHolder} />}
       <StandingNote note={note} onPress={() => setEditedField('note')} />
       {hasInbox && <CustomerConversations customer={customer} openConversationId={openConversationId} />}
       {canReadOrders && <CustomerOrders customerId={customerId} />}
@@ -83,6 +90,9 @@ export function CustomerDetails({ summary, openConversationId }: CustomerDetails
       </Column>
       {editedField && (
         <CustomerSheet customer={customer} focusedField={editedField} onClose={() => setEditedField(null)} />
+      )}
+      {phoneHolder && (
+        <MergeSheet customer={customer} duplicate={phoneHolder} onMerged={closeMergeSheet} onClose={closeMergeSheet} />
       )}
       {isMerging && <MergePicker customer={customer} onClose={() => setIsMerging(false)} />}
     </Column>
