@@ -21,6 +21,7 @@ export { AttachMenu } from '@/features/conversations/components/composer/attach-
 export { DraftPreview } from '@/features/conversations/components/composer/draft-preview';
 export { FileDropTarget } from '@/features/conversations/components/composer/file-drop-target';
 export { QuickReplyPanel } from '@/features/conversations/components/composer/quick-reply-panel';
+export { QuickReplyCache } from '@/features/conversations/components/quick-reply-cache';
 export { TemplateSheet } from '@/features/conversations/components/composer/template-sheet';
 export { VoiceRecorder } from '@/features/conversations/components/composer/voice-recorder';
 export { CustomerDetails } from '@/features/conversations/components/customer-details';

@@ -11,6 +11,10 @@ import { useSendQueue } from '@/features/conversations/hooks/send-queue.hook';
 import { deleteAllLocalFiles } from '@/features/conversations/services/local-files';
 import { useCurrentUser } from '@/infrastructure/session/session.hook';
 import { useCanOpenRoute } from '@/navigation/hooks/route-access.hook';
+import { createLazyComponent } from '@/navigation/lazy-component';
+
+// Its listeners start once the deferred chunk has loaded, and so after the first screen.
+const QuickReplyCache = createLazyComponent('QuickReplyCache', () => null, { startsImport: () => false });
 
 /** The work that continues on every screen of a signed-in user. */
 export function BackgroundServices(): ReactNode {
@@ -27,6 +31,7 @@ export function BackgroundServices(): ReactNode {
       <>
         <UnreadTitle />
         <FailedSendWatchers />
+        <QuickReplyCache />
         {isNotificationEnabled(notificationSettings, 'waitAlerts') && <WaitAlerts />}
       </>
     )
