@@ -65,9 +65,9 @@ test('saved replies, quotes, files and voice replies reach a WhatsApp customer',
     await expect(page.getByText('Reply saved')).toBeVisible();
     await page.goto('/');
     await openConversation(page, 'Omar');
-    await getButton(page, 'Saved replies').click();
-    await expect(getButton(page, 'Send now: menu')).toBeVisible();
+    await expect.poll(() => page.evaluate(() => Object.values(localStorage).join())).toContain(faq[0].answer);
     await context.setOffline(true);
+    await getButton(page, 'Saved replies').click();
     await getButton(page, 'Send now: menu').click();
     await expect(getMessage(page, 'menu.pdf')).toContainText('Queued');
     await context.setOffline(false);
@@ -91,6 +91,16 @@ test('saved replies, quotes, files and voice replies reach a WhatsApp customer',
     await getButton(page, `Send now: ${faq[0].question}`).click();
     await expectSends({ text: faq[0].answer });
     await expect(page.getByRole('textbox', { name: 'Your reply' })).toHaveValue('');
+  });
+
+  await test.step('a number stays in order while it is edited in Arabic text, and the caret stays in it', async () => {
+    const field = page.getByRole('textbox', { name: 'Your reply' });
+    await field.fill('رقمنا 0795550177');
+    await field.evaluate((input: HTMLTextAreaElement) => input.setSelectionRange(9, 9));
+    await page.keyboard.type(' 6');
+    expect(await field.inputValue()).toBe('رقمنا 079\u00A065550177');
+    await field.press('Enter');
+    await expectSends({ text: 'رقمنا \u2066079 65550177\u2069' });
   });
 
   await test.step('files are pasted or dropped, and a photo is resized without its location', async () => {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { isolateDigitGroups } from './digit-groups';
+import { isolateDigitGroups, joinDigitGroups, separateDigitGroups } from './digit-groups';
 import { findLinks } from './links';
 import { removeInvisibleCharacters } from './normalize';
 
@@ -47,3 +47,12 @@ it('is idempotent, and changes no visible character or link', () => {
   });
   fc.assert(property, { seed: 1, numRuns: 500 });
 });
+
+it.each(['رقمنا 079_123_4567 فقط', '٠٧٩_١٢٣_٤٥٦٧', 'مقاس 40 42', 'الحساب JO94 0010 0000', '+962 79 123 4567'])(
+  'joins %s for editing, and restores it',
+  (pattern) => {
+    const text = pattern.replaceAll('_', ' ');
+    expect(joinDigitGroups(text)).toBe(pattern.replaceAll('_', '\u00A0'));
+    expect(separateDigitGroups(joinDigitGroups(text))).toBe(text);
+  },
+);

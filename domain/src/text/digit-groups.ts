@@ -13,16 +13,37 @@ const CANDIDATE = new RegExp(
   String.raw`${ISOLATED_TEXT}|${LATIN_TEXT}|(${GROUPS})(?![:,٬]?${DIGIT}|[.-]?[A-Za-z@_])|${TIME_OR_AMOUNT}`,
   'g',
 );
+const INNER_SPACE = new RegExp(`(${DIGIT}) (?=${DIGIT})`, 'g');
+
+function replaceDigitGroups(text: string, getReplacement: (groups: string) => string): string {
+  if (/[A-Za-z]/.test(text) && !/[\u0590-\u08FF]/.test(text)) return text;
+  return text.replace(CANDIDATE, (match, groups: string | undefined) => {
+    if (!groups || !/[\s+(–-]/.test(groups) || (groups.match(DIGITS)?.length ?? 0) < MIN_DIGIT_COUNT) return match;
+    return getReplacement(groups);
+  });
+}
 
 /**
  * Adds the invisible marks that keep `+962 79 123 4567` in order in right-to-left text. They go around a number, never
  * inside it or a link. Apply it where text is shown or sent, not where it is stored. It is idempotent.
  */
 export function isolateDigitGroups(text: string): string {
-  if (/[A-Za-z]/.test(text) && !/[\u0590-\u08FF]/.test(text)) return text;
-  return text.replace(CANDIDATE, (match, groups: string | undefined) => {
-    if (!groups || !/[\s+(–-]/.test(groups) || (groups.match(DIGITS)?.length ?? 0) < MIN_DIGIT_COUNT) return match;
-    // Groups of Arabic-Indic digits reverse even in left-to-right text, so they need an override too.
-    return /[٠-٩]/.test(groups) ? `\u2066\u202D${groups}\u202C\u2069` : `\u2066${groups}\u2069`;
-  });
+  // Groups of Arabic-Indic digits reverse even in left-to-right text, so they need an override too.
+  return replaceDigitGroups(text, (groups) =>
+    /[٠-٩]/.test(groups) ? `\u2066\u202D${groups}\u202C\u2069` : `\u2066${groups}\u2069`,
+  );
+}
+
+/**
+ * Keeps `079 123 4567` in order in an editable field, where invisible marks would take caret positions. The bidirectional
+ * algorithm reads a no-break space between two digits as part of the number. The length of `text` is unchanged.
+ */
+export function joinDigitGroups(text: string): string {
+  if (!/[\u0590-\u08FF]/.test(text)) return text;
+  return replaceDigitGroups(text, (groups) => groups.replace(INNER_SPACE, '$1\u00A0'));
+}
+
+/** The inverse of `joinDigitGroups`, also after an edit that deleted a digit beside a no-break space. */
+export function separateDigitGroups(text: string): string {
+  return text.replaceAll('\u00A0', ' ');
 }

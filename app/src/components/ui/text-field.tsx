@@ -1,6 +1,6 @@
 import { useId, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { getTextDirection, type Direction } from '@/infrastructure/i18n/direction';
+import { getInputDirection, type Direction } from '@/infrastructure/i18n/direction';
 import { useDirection } from '@/infrastructure/i18n/locale.store';
 import { useTheme } from '@/theme/theme.hook';
 import { Field, type FieldProps } from './field';
@@ -74,7 +74,7 @@ export function TextField({
           }}
           style={[
             styles.input,
-            styles[direction ?? getTextDirection(inputProps.value) ?? layoutDirection],
+            styles[direction ?? getInputDirection(inputProps.value, layoutDirection)],
             isAlignedWithLabel && { textAlign: styles[layoutDirection].textAlign },
             inputProps.multiline && [
               styles.multiline,

@@ -26,3 +26,8 @@ export function getSentenceDirection(text: string): Direction | null {
 export function isolateLtr(text: string): string {
   return `\u2066${text}\u2069`;
 }
+
+/** The direction of an editable `text`. A phone number alone is left to right, so that its `+` and groups keep their order. */
+export function getInputDirection(text: string, layoutDirection: Direction): Direction {
+  return getTextDirection(text) ?? (/^\+|\d[ -]\d/.test(text) ? 'ltr' : layoutDirection);
+}

@@ -1,12 +1,13 @@
 import { ASSISTANT_TEXT_MAX_LENGTH } from '@tafaddal/domain';
 import { useRef, useState, type ReactNode } from 'react';
 import { Platform, TextInput } from 'react-native';
+import { bindInputText } from '@/components/ui/bind-input-text';
 import { IconButton } from '@/components/ui/icon-button';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useToastBelowHeader } from '@/components/ui/toast-placement.hook';
 import { useStyles } from '@/features/conversations/components/composer/composer.styles';
-import { getTextDirection } from '@/infrastructure/i18n/direction';
+import { getInputDirection } from '@/infrastructure/i18n/direction';
 import { useDirection } from '@/infrastructure/i18n/locale.store';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useIsOnline } from '@/infrastructure/network/online.hook';
@@ -78,10 +79,9 @@ export function RequestComposer({ canSend, onSend }: { canSend: boolean; onSend(
           aria-label={t('composer.label')}
           placeholder={isListening ? t('dictation.listening') : idlePlaceholder}
           placeholderTextColor={colors.textMuted}
-          value={draft}
-          onChangeText={setDraft}
+          {...bindInputText(draft, setDraft)}
           onSubmitEditing={sendDraft}
-          style={[styles.input, styles[getTextDirection(draft) ?? layoutDirection]]}
+          style={[styles.input, styles[getInputDirection(draft, layoutDirection)]]}
         />
         {renderButton()}
       </Row>

@@ -1,12 +1,13 @@
 import { CHANNEL_CAPABILITIES, LIMITS } from '@tafaddal/domain';
 import { memo, useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { Platform, TextInput, type TextInputKeyPressEvent } from 'react-native';
+import { bindInputText } from '@/components/ui/bind-input-text';
 import { IconButton } from '@/components/ui/icon-button';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { useDraft } from '@/features/conversations/hooks/draft.hook';
 import type { ReplyTarget } from '@/features/conversations/services/drafts.store';
-import { getTextDirection } from '@/infrastructure/i18n/direction';
+import { getInputDirection } from '@/infrastructure/i18n/direction';
 import { useDirection } from '@/infrastructure/i18n/locale.store';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { createLazySheet } from '@/navigation/lazy-component';
@@ -110,10 +111,9 @@ export function ComposerInput({
           aria-label={t(isNote ? 'notes.label' : 'composer.label')}
           placeholder={t(isNote ? 'notes.placeholder' : 'composer.placeholder')}
           placeholderTextColor={colors.textMuted}
-          value={text}
-          onChangeText={setText}
+          {...bindInputText(text, setText)}
           onKeyPress={IS_WEB ? handleKeyPress : undefined}
-          style={[styles.input, isNote && styles.noteInput, styles[getTextDirection(text) ?? layoutDirection]]}
+          style={[styles.input, isNote && styles.noteInput, styles[getInputDirection(text, layoutDirection)]]}
         />
         {isEmpty && !isNote && CHANNEL_CAPABILITIES[target.channelKind].media.audio ? (
           <IconButton key="record" variant="tinted" icon="mic" label={t('composer.record')} onPress={onRecord} />
