@@ -187,9 +187,7 @@ async function visitScreen(page: Page, titles: Record<string, string>, visit: Sc
   const { routeName, path, buttonName, expectedText, dialogs = [] } = visit;
   await openPath(page, path);
   if (buttonName) await page.getByRole('button', { name: buttonName }).click();
-  const content = expectedText
-    ? page.getByText(expectedText)
-    : page.getByRole('heading', { name: titles[routeName] });
+  const content = expectedText ? page.getByText(expectedText) : page.getByRole('heading', { name: titles[routeName] });
   await expect(content.filter({ visible: true }).first()).toBeVisible();
   await waitForContent(page);
   await expect(page).toHaveTitle(new RegExp(titles[routeName]));
