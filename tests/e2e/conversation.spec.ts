@@ -173,8 +173,8 @@ test('after the 24-hour window WhatsApp offers an approved template', async ({ p
 
   await page.getByRole('button', { name: 'Choose a template' }).click();
   await page.getByRole('button', { name: /طلبك رقم/ }).click();
-  await page.getByLabel('Text for [1]').fill('عمر');
-  await page.getByLabel('Text for [2]').fill('1042');
+  await page.getByRole('textbox', { name: 'Customer name' }).fill('عمر');
+  await page.getByRole('textbox', { name: 'Order number' }).fill('1042');
   await page.getByRole('button', { name: 'Send', exact: true }).click();
 
   await expect.poll(customer.listReplies).toEqual(['مرحباً عمر، طلبك رقم 1042 جاهز للاستلام.']);

@@ -153,7 +153,7 @@ test('search finds a customer by a spelling variant and by a local number in Ara
   await page.getByRole('searchbox').fill('٠٧٨ ٥٥٥ ٠١٢٣');
   await expect(rows).toHaveText([/ليلى حداد/]);
   await page.getByRole('searchbox').fill('زياد');
-  await expect(page.getByText('No customer has this name or number')).toBeVisible();
+  await expect(page.getByText('No customer found by this name or number')).toBeVisible();
 });
 
 test('an assigned-scope member loses the open conversation when a colleague takes it', async ({
