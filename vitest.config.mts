@@ -1,12 +1,22 @@
 import { defineConfig } from 'vitest/config';
+import { BaseSequencer, type TestSpecification } from 'vitest/node';
 import { createViteBrowserBundlePlugin } from './scripts/browser-bundle.mts';
 
 const resolve = {
   alias: { '@': `${import.meta.dirname}/app/src`, '@server': `${import.meta.dirname}/functions/src` },
 };
 
+/** Without recorded durations Vitest starts the largest files first, and these small ones would then finish alone. */
+class SlowFilesFirstSequencer extends BaseSequencer {
+  override async sort(files: TestSpecification[]): Promise<TestSpecification[]> {
+    const isSlow = ({ moduleId }: TestSpecification): boolean => /-matrix|production-build/.test(moduleId);
+    return (await super.sort(files)).toSorted((first, second) => Number(isSlow(second)) - Number(isSlow(first)));
+  }
+}
+
 export default defineConfig({
   test: {
+    sequence: { sequencer: SlowFilesFirstSequencer },
     // Integration tests mostly wait for the emulator, so the default of one worker on 2 cores leaves them idle.
     maxWorkers: 3,
     silent: 'passed-only',

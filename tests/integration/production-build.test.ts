@@ -5,7 +5,7 @@ import { getFakeServiceSettings } from '@tafaddal/dev/settings';
 import { SECRET_NAMES } from '@tafaddal/functions/src/infrastructure/settings';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { beforeAll, expect, it } from 'vitest';
+import { afterAll, beforeAll, expect, it } from 'vitest';
 import { bundleFunctions, PRODUCTION_FUNCTIONS_BUILD } from '../../scripts/bundle-functions';
 
 const TIMEOUT_MS = 300_000;
@@ -14,6 +14,10 @@ const HOURS_ANSWER = 'نفتح من 9 صباحاً حتى 5 مساءً.';
 
 let stack: Stack;
 const logLines: string[] = [];
+
+// `startStack` points the environment at its own emulators, and this worker runs further files.
+const sharedEnvironment = { ...process.env };
+afterAll(() => void Object.assign(process.env, sharedEnvironment));
 
 /** Writes the two files from which the Functions emulator reads a deployment's settings and secrets. */
 async function writeSettingsFiles(outputDirectory: string, settings: Record<string, string>) {
