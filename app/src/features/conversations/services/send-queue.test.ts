@@ -61,6 +61,16 @@ describe('startSendQueue', () => {
     expect(queue.onFailure).toHaveBeenCalledTimes(1);
   });
 
+  it('does not report the refusal of a send that was deleted during its attempt', async () => {
+    const queue = startQueue([createSend('m1')], () =>
+      Promise.reject(new OperationError('permission_denied', 'revoked')),
+    );
+    removeSends(queue.store, () => true);
+    await vi.runAllTimersAsync();
+    expect(queue.getSubmittedIds()).toEqual(['m1']);
+    expect(queue.onFailure).not.toHaveBeenCalled();
+  });
+
   it.each([6000, 30_000])('keeps two sends in order through an outage of %i ms', async (outageMs) => {
     const outageEndMs = Date.now() + outageMs;
     const storedIds = [];

@@ -87,6 +87,8 @@ export function startSendQueue({ store, connectivity, submit, onFailure }: SendQ
     } catch (cause) {
       const error = toOperationError(cause);
       const isTransient = error.reason === 'unavailable';
+      // A revocation deletes the send and explains why, which a report of the failure would replace.
+      if (!store.getState().sends.some((entry) => entry.messageId === messageId)) return;
       // An attempt during which the device went offline is not counted.
       if (isStopped || (isTransient && connectivityChangeCount !== initialChangeCount)) return;
       const retryDelayMs = isTransient ? RETRY_DELAYS_MS[failedAttemptCount] : undefined;
