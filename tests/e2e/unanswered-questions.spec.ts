@@ -48,7 +48,8 @@ test('an unanswered question and its reply become an FAQ entry', async ({ page, 
     await expect(page.getByRole('button', { name: 'Add to FAQ' })).toBeVisible();
     await page.mouse.up();
     await page.getByRole('button', { name: 'Add to FAQ' }).click();
-    await expect(page.getByRole('textbox', { name: 'Answer' })).toHaveValue(REPLY);
+    // The field shows no-break spaces, which keep the groups in order. The stored answer has plain ones.
+    await expect(page.getByRole('textbox', { name: 'Answer' })).toHaveValue('اتصل +962\u00a079\u00a0123\u00a04567');
   });
 
   await page.goto('/settings/faq');
