@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import { getMessage, openConversation, sendReply } from './support/conversations';
 import { expect, test } from './support/fixtures';
+import { waitForDeferredChunk } from './support/offline';
 
 const PDF = { name: 'menu.pdf', mimeType: 'application/pdf', buffer: Buffer.from('%PDF-1.7\n%%EOF') };
 
@@ -63,9 +64,12 @@ test('saved replies, quotes, files and voice replies reach a WhatsApp customer',
     await chooseFile(page, 'Document', PDF);
     await getButton(page, 'Save').click();
     await expect(page.getByText('Reply saved')).toBeVisible();
+    // Leaving the page stores this row, although the cache's next periodic write is still pending.
+    await expect(page.getByRole('button', { name: /^menu/ })).toBeVisible();
     await page.goto('/');
     await openConversation(page, 'Omar');
     await expect.poll(() => page.evaluate(() => Object.values(localStorage).join())).toContain(faq[0].answer);
+    await waitForDeferredChunk(page);
     await context.setOffline(true);
     await getButton(page, 'Saved replies').click();
     await getButton(page, 'Send now: menu').click();

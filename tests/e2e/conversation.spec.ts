@@ -3,7 +3,7 @@ import { HOUR_MS } from '@tafaddal/domain';
 import { createThumbnail } from '@tafaddal/functions/src/features/link-previews/create-thumbnail';
 import { attachPhoto, getConversationRow, getMessage, openConversation, sendReply } from './support/conversations';
 import { test as base, expect } from './support/fixtures';
-import { restartOffline } from './support/restart-offline';
+import { restartOffline, waitForDeferredChunk } from './support/offline';
 
 const test = base.extend({
   /** An open WhatsApp conversation with Omar, who has written once. */
@@ -51,8 +51,7 @@ test('cached messages, queued sends and the draft survive an offline restart', a
   chat: { customer },
 }) => {
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('deliveryState');
-  // The attach menu is in the preloaded chunk, and this context has no service worker to serve it offline.
-  await page.waitForFunction(() => performance.getEntries().some(({ name }) => name.includes('deferred-components')));
+  await waitForDeferredChunk(page);
   await context.setOffline(true);
   await sendReply(page, 'First reply');
   await attachPhoto(page);

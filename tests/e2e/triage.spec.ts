@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@tafaddal/domain';
 import { getConversationRow, getMessage, openConversation } from './support/conversations';
 import { expect, test } from './support/fixtures';
-import { restartOffline } from './support/restart-offline';
+import { restartOffline } from './support/offline';
 
 const owner = { locale: 'en' } as const;
 
@@ -21,7 +21,9 @@ test('filters combine, new rows keep the Tab order, and closing offers the next 
   const rows = page.getByTestId('conversation-row');
   await expect(rows.getByText(reply, { exact: true })).toHaveCSS('direction', 'rtl');
 
-  await whatsApp.startConversation('مرحبا', { name: 'Lina' });
+  // WhatsApp's timestamps are whole seconds, which could sort this row below the reply.
+  await (await project.connectChannel('instagram')).startConversation('مرحبا', { name: 'Lina' });
+  await expect(rows).toHaveCount(3);
   await getConversationRow(page, 'Lina').getByRole('button').press('Tab');
   await expect(getConversationRow(page, 'Omar').getByRole('button')).toBeFocused();
 

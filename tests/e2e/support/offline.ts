@@ -11,3 +11,8 @@ export async function restartOffline(page: Page, appOrigin: string, startUrl: st
   await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
   await page.goto(startUrl);
 }
+
+/** Sheets and menus are in this preloaded chunk, and the tests' contexts have no service worker to serve it offline. */
+export async function waitForDeferredChunk(page: Page) {
+  await page.waitForFunction(() => performance.getEntries().some(({ name }) => name.includes('deferred-components')));
+}
