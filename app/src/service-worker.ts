@@ -59,8 +59,14 @@ async function openNotification(payload: PushPayload): Promise<void> {
   }
 }
 
+// Pushes arrive together when a phone reconnects. They are shown one at a time, because Chromium's `getNotifications`
+// deletes the record of a notification that is still being shown, which then ignores a tap.
+let lastPush = Promise.resolve();
 self.addEventListener('push', (event) => {
-  if (event.data) event.waitUntil(showNotification(event.data.json()));
+  const payload: PushPayload | undefined = event.data?.json();
+  if (!payload) return;
+  const show = (): Promise<void> => showNotification(payload);
+  event.waitUntil((lastPush = lastPush.then(show, show)));
 });
 
 self.addEventListener('notificationclick', (event) => {
