@@ -19,6 +19,7 @@ import { ProjectSessionContext } from '@/infrastructure/session/session.hook';
 import { linking } from '@/navigation/linking';
 import { canOpenRoute } from '@/navigation/route-access';
 import type { RouteName } from '@/navigation/routes';
+import { useIsWideLayout } from '@/theme/is-wide-layout.hook';
 import type { Theme } from '@/theme/theme';
 import { useTheme } from '@/theme/theme.hook';
 import { BackgroundServices } from './components/background-services';
@@ -29,10 +30,12 @@ import { RootStack } from './root-stack';
 
 const PRELOAD_DELAY_MS = 3 * SECOND_MS;
 
-function getLandingState(landingRoute: LandingRoute): PartialState<NavigationState> {
+function getLandingState(landingRoute: LandingRoute, isWideLayout: boolean): PartialState<NavigationState> {
   if (landingRoute === 'Tabs') return HOME_STATE;
   if (landingRoute === 'AiConsent') return { routes: [{ name: 'Tabs' }, { name: 'AiConsent' }] };
-  return getStateFromPath(landingRoute, linking.config) ?? HOME_STATE;
+  // A phone would otherwise render the Inbox first, and then move its selection to the conversation's own screen.
+  const path = isWideLayout ? landingRoute : landingRoute.replace(/^\/conversations\/(?=.)/, '/conversation/');
+  return getStateFromPath(path, linking.config) ?? HOME_STATE;
 }
 
 function createNavigationTheme({ colors, colorScheme }: Theme): ReactNavigation.Theme {
@@ -46,8 +49,10 @@ export function NavigationRoot(): ReactNode {
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const navigation = useNavigationContainerRef();
   const session = useContext(ProjectSessionContext);
-  const { projectId, landingRoute } = useProjectSelectionStore();
-  const initialState = useLaunchLink(getLandingState);
+  const projectId = useProjectSelectionStore((selection) => selection.projectId);
+  const landingRoute = useProjectSelectionStore((selection) => selection.landingRoute);
+  const isWideLayout = useIsWideLayout();
+  const initialState = useLaunchLink((path) => getLandingState(path, isWideLayout));
 
   useEffect(() => {
     // Preloading lets every screen open offline later. If it fails, the first screen that needs the chunk loads it.
@@ -60,9 +65,9 @@ export function NavigationRoot(): ReactNode {
 
   useEffect(() => {
     if (!landingRoute || session?.project.id !== projectId) return;
-    if (navigation.isReady()) navigation.resetRoot(getLandingState(landingRoute));
+    if (navigation.isReady()) navigation.resetRoot(getLandingState(landingRoute, isWideLayout));
     useProjectSelectionStore.setState({ landingRoute: null });
-  }, [navigation, session, projectId, landingRoute]);
+  }, [navigation, session, projectId, landingRoute, isWideLayout]);
 
   useRevocation(
     useCallback(() => {

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
+import { Platform, View } from 'react-native';
 import { ScreenBoundary } from '@/navigation/components/screen-boundary';
 import { useCanOpenRoute, useHasRoute } from '@/navigation/hooks/route-access.hook';
 import type { RouteName } from '@/navigation/routes';
@@ -15,6 +15,10 @@ function RouteGuard({ routeName, children }: PropsWithChildren<{ routeName: Rout
   const isFocused = useIsFocused();
   const isPermitted = useCanOpenRoute(routeName);
   const fallback = useHasRoute(routeName) ? <NoAccessScreen /> : <NotFoundScreen />;
+  // The screen below a link's is mounted when the user goes back to it. A phone's back gesture reveals it earlier.
+  const [isMounted, setIsMounted] = useState(isFocused || Platform.OS !== 'web');
+  if (isFocused && !isMounted) setIsMounted(true);
+  if (!isMounted) return null;
   return (
     <View style={[styles.screen, !isFocused && styles.unfocused]}>
       <ScreenBoundary>
