@@ -1,3 +1,4 @@
+import { getConversationPath, getProjectLink, HOUR_MS } from '@tafaddal/domain';
 import { getConversationRow, getMessage, openConversation } from './support/conversations';
 import { expect, test } from './support/fixtures';
 
@@ -26,7 +27,53 @@ test("a conversation's URL survives Back, a reload and a change of layout", asyn
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(getConversationRow(page, 'Lina')).toBeVisible();
   await expect(page).toHaveURL('/conversations');
+
+  await test.step("a notification's link opens the conversation without rendering the Inbox below it", async () => {
+    const { docs } = await project.ref.collection('conversations').where('customerName', '==', 'Omar').get();
+    await page.goto(getProjectLink(project.projectId, getConversationPath(docs[0].id)));
+    await expect(getMessage(page, 'First question')).toBeVisible();
+    await expect(page.getByTestId('conversation-row')).toHaveCount(0);
+    await page.getByRole('button', { name: 'Back' }).click();
+    await openConversation(page, 'Lina');
+    await page.goBack();
+    await expect(getConversationRow(page, 'Omar')).toBeVisible();
+  });
 });
+
+for (const { type, tabName, testId } of [
+  { type: 'shop', tabName: 'Orders', testId: 'order-row' },
+  { type: 'clinic', tabName: 'Calendar', testId: 'appointment-block' },
+] as const) {
+  test(`${tabName} opens offline on a device that has never opened it`, async ({
+    page,
+    context,
+    createProject,
+    signIn,
+  }) => {
+    // The appointment is today's, so the project's time zone is one in which it is about noon.
+    const offsetHours = 12 - new Date().getUTCHours();
+    const timezone = `Etc/GMT${offsetHours > 0 ? '-' : '+'}${Math.abs(offsetHours)}`;
+    const project = await createProject({ type, owner, timezone });
+    const { customerId } = await project.owner.call('saveCustomer', { name: 'Omar', phone: null });
+    const start = new Date((Math.floor(Date.now() / HOUR_MS) + 2) * HOUR_MS).toISOString();
+    const items = [{ name: 'Kunafa', qty: 1, unitPrice: 8 }];
+    await (type === 'shop'
+      ? project.owner.call('saveOrder', { customerId, items, notes: '', status: 'new' })
+      : project.owner.call('saveAppointment', {
+          customerId,
+          staffId: project.owner.userId,
+          service: 'Check-up',
+          durationMin: 30,
+          start,
+        }));
+    await signIn(page, project.owner);
+    await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toMatch(/Kunafa|Check-up/);
+
+    await context.setOffline(true);
+    await page.getByRole('tab', { name: tabName }).click();
+    await expect(page.getByTestId(testId)).toContainText('Omar');
+  });
+}
 
 for (const width of [390, 1440]) {
   test(`a tab keeps its params until it is pressed while selected, at width=${width}`, async ({

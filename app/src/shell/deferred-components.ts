@@ -46,3 +46,4 @@ export { AuditLogScreen } from '@/features/team/screens/audit-log.screen';
 export { InvitationsScreen } from '@/features/team/screens/invitations.screen';
 export { TeamScreen } from '@/features/team/screens/team.screen';
 export { BusinessSettingsRoute as BusinessSettingsScreen } from './business-settings-route';
+export { RecordCache } from './components/record-cache';

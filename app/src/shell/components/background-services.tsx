@@ -9,17 +9,19 @@ import { FailedSendWatchers } from '@/features/conversations/components/failed-s
 import { useErasureCleanup } from '@/features/conversations/hooks/erasure-cleanup.hook';
 import { useSendQueue } from '@/features/conversations/hooks/send-queue.hook';
 import { deleteAllLocalFiles } from '@/features/conversations/services/local-files';
-import { useCurrentUser } from '@/infrastructure/session/session.hook';
+import { useCurrentUser, useOptionalProject } from '@/infrastructure/session/session.hook';
 import { useCanOpenRoute } from '@/navigation/hooks/route-access.hook';
 import { createLazyComponent } from '@/navigation/lazy-component';
 
-// Its listeners start once the deferred chunk has loaded, and so after the first screen.
+// Their listeners start once the deferred chunk has loaded, and so after the first screen.
 const QuickReplyCache = createLazyComponent('QuickReplyCache', () => null, { startsImport: () => false });
+const RecordCache = createLazyComponent('RecordCache', () => null, { startsImport: () => false });
 
 /** The work that continues on every screen of a signed-in user. */
 export function BackgroundServices(): ReactNode {
   const { notificationSettings } = useCurrentUser();
   const canOpenWaiting = useCanOpenRoute('Waiting');
+  const hasProject = Boolean(useOptionalProject());
   useSendQueue();
   useErasureCleanup();
   useDeviceRegistration();
@@ -27,13 +29,16 @@ export function BackgroundServices(): ReactNode {
   useIncomingNotifications();
   useEffect(() => deleteAllLocalFiles, []);
   return (
-    canOpenWaiting && (
-      <>
-        <UnreadTitle />
-        <FailedSendWatchers />
-        <QuickReplyCache />
-        {isNotificationEnabled(notificationSettings, 'waitAlerts') && <WaitAlerts />}
-      </>
-    )
+    <>
+      {hasProject && <RecordCache />}
+      {canOpenWaiting && (
+        <>
+          <UnreadTitle />
+          <FailedSendWatchers />
+          <QuickReplyCache />
+          {isNotificationEnabled(notificationSettings, 'waitAlerts') && <WaitAlerts />}
+        </>
+      )}
+    </>
   );
 }
