@@ -1,3 +1,4 @@
+import { resources } from '@tafaddal/app/src/resources';
 import { getConversationPath, getProjectLink, HOUR_MS } from '@tafaddal/domain';
 import { getConversationRow, getMessage, openConversation } from './support/conversations';
 import { expect, test } from './support/fixtures';
@@ -125,6 +126,62 @@ test('a screen whose chunk failed to load opens on a retry', async ({ page, crea
   await page.unrouteAll();
   await page.getByRole('button', { name: 'Try again' }).click();
   await expect(page.getByRole('button', { name: 'Team' })).toBeVisible();
+});
+
+test('a start without the English chunk falls back to Arabic, names the cause and keeps the selection', async ({
+  page,
+  createProject,
+  signIn,
+}) => {
+  const project = await createProject({ owner });
+  await page.route(/\/resources-/, (route) => route.abort());
+  await signIn(page, project.owner);
+  await expect(page.getByText(resources.ar.common.errors.unavailable)).toBeVisible();
+
+  await page.unrouteAll();
+  await page.reload();
+  await expect(page.getByRole('tab', { name: 'Waiting' })).toBeVisible();
+});
+
+test('the offline banner shows while the device is online but the listeners get no data', async ({
+  page,
+  stack,
+  createProject,
+  signIn,
+}) => {
+  const project = await createProject({ owner });
+  const channel = await project.connectChannel('whatsapp');
+  const banner = page.getByText('Offline. Showing what was last saved.');
+  await channel.startConversation('Hello', { name: 'Omar' });
+  await signIn(page, project.owner);
+  await page.waitForFunction(() => Object.values(localStorage).some((value) => value.includes('["inbox",true')));
+  await expect(banner).toBeHidden();
+
+  const blockedUrlsByCause = {
+    'a start without the server': (url: URL) => url.origin !== stack.urls.app,
+    'a start without the Firestore chunk': /firestore-connection/,
+  };
+  for (const [cause, blockedUrl] of Object.entries(blockedUrlsByCause)) {
+    await test.step(cause, async () => {
+      await page.route(blockedUrl, (route) => route.abort());
+      await page.reload();
+      await expect(banner).toBeVisible();
+      await expect(getConversationRow(page, 'Omar')).toBeVisible();
+      await page.unrouteAll();
+      await expect(banner).toBeHidden();
+    });
+  }
+
+  await test.step('a connection that fails later', async () => {
+    await page.route(/\/Listen\/channel/, (route) => route.abort());
+    // Ends the open request, which no route intercepts.
+    await page.evaluate(() => window.stop());
+    await expect(banner).toBeVisible();
+    await channel.startConversation('Hello', { name: 'Lina' });
+    await page.unrouteAll();
+    await expect(getConversationRow(page, 'Lina')).toBeVisible();
+    await expect(banner).toBeHidden();
+  });
 });
 
 test('an outdated cache that breaks a screen is deleted by a restart, and a draft is kept', async ({

@@ -2,6 +2,7 @@ import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { createContext, useEffect, type ComponentProps, type ComponentType, type ReactNode } from 'react';
 import { LoadingState } from '@/components/ui/loading-state';
 import { showErrorToast } from '@/components/ui/toast.store';
+import { toOperationError } from '@/infrastructure/api/operation-error';
 import { useRequiredContext } from '@/infrastructure/required-context.hook';
 import { RecoveryScreen } from './screens/recovery.screen';
 
@@ -33,7 +34,7 @@ function ScreenFallback({ chunkError, onRetry }: ChunkState): ReactNode {
 function SheetFallback({ chunkError, onClose }: ChunkState & { onClose?: () => void }): null {
   useEffect(() => {
     if (!chunkError) return;
-    showErrorToast(chunkError);
+    showErrorToast(toOperationError(chunkError));
     onClose?.();
   }, [chunkError, onClose]);
   return null;

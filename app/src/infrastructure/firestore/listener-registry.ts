@@ -110,7 +110,10 @@ export function connectListener<Data>(
         resolve(data);
       },
       onUnreachable() {
-        reject(new OperationError('unavailable', `Firestore is unreachable for queryKey=${entry.queryHash}`));
+        const error = new OperationError('unavailable', `Firestore is unreachable for queryKey=${entry.queryHash}`);
+        // This entry's error shows the offline banner. On a paged entry, the refetch after an error would drop pages.
+        if (queryKey[0] === MEMBERSHIPS_KEY) entry.setState({ status: 'error', error });
+        reject(error);
       },
       onError(cause) {
         const error = toOperationError(cause);

@@ -3,6 +3,7 @@ import { LOCALES, type Locale } from '@tafaddal/domain';
 import { createContext, use } from 'react';
 import { create } from 'zustand';
 import { showErrorToast } from '@/components/ui/toast.store';
+import { toOperationError } from '../api/operation-error';
 import { applyLocale } from './apply-locale';
 import { getLocaleDirection, type Direction } from './direction';
 import { DEFAULT_LOCALE, i18n, loadLanguage } from './i18n';
@@ -38,7 +39,7 @@ export async function setLocale(locale: Locale): Promise<void> {
     await AsyncStorage.setItem(STORAGE_KEY, locale);
     await activateLocale(locale);
   } catch (error) {
-    showErrorToast(error);
+    showErrorToast(toOperationError(error));
   }
 }
 

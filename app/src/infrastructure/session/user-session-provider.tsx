@@ -2,6 +2,7 @@ import { useEffect, useMemo, type PropsWithChildren, type ReactNode } from 'reac
 import { hasErrorReason } from '../api/operation-error';
 import { useFirebase } from '../dependencies';
 import { useLiveDocument, useLiveQuery } from '../firestore/live-query.hook';
+import { ServerReachabilityContext } from '../network/server-reachability';
 import { useSignOut } from './account.hook';
 import { SessionFallback } from './session-fallback';
 import { UserSessionContext } from './session.hook';
@@ -23,5 +24,11 @@ export function UserSessionProvider({ userId, children }: PropsWithChildren<{ us
   }, [hasSessionEnded, signOut]);
 
   if (!session) return <SessionFallback query={user ? membershipsQuery : userQuery} />;
-  return <UserSessionContext value={session}>{children}</UserSessionContext>;
+  return (
+    <UserSessionContext value={session}>
+      <ServerReachabilityContext value={!hasErrorReason(membershipsQuery.error, 'unavailable')}>
+        {children}
+      </ServerReachabilityContext>
+    </UserSessionContext>
+  );
 }

@@ -39,15 +39,17 @@ export function listenToDocument<Item>(
 /** Unchanged documents keep their object identity between results, so memoized rows do not render again. */
 export function listenToQuery<Item>(query: Query<Item>, observer: SnapshotObserver<QueryResult<Item>>): Unsubscribe {
   const items: Item[] = [];
+  let hasServerResult = false;
   return onSnapshot(query, LISTEN_OPTIONS, {
     next(snapshot) {
       for (const { type, doc, oldIndex, newIndex } of snapshot.docChanges()) {
         if (type !== 'added') items.splice(oldIndex, 1);
         if (type !== 'removed') items.splice(newIndex, 0, doc.data());
       }
+      hasServerResult ||= !snapshot.metadata.fromCache;
       // A result from the SDK's memory can be partial, so it must not replace the persisted one.
       if (!snapshot.metadata.fromCache) observer.onData({ items: [...items], lastDocument: snapshot.docs.at(-1) });
-      else if (snapshot.empty) observer.onUnreachable();
+      else if (snapshot.empty || hasServerResult) observer.onUnreachable();
     },
     error: observer.onError,
   });
