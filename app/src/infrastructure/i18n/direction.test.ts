@@ -1,6 +1,6 @@
 import { isolateText } from '@tafaddal/domain';
 import { expect, it } from 'vitest';
-import { getSentenceDirection, getTextDirection, isolateLtr } from './direction';
+import { getSentenceDirection, getTextDirection, isolateLtr, joinInTextDirection } from './direction';
 
 it.each([
   ['2 كيلو cheesecake', 'rtl'],
@@ -18,4 +18,11 @@ it.each([
   ['Omar ينتظر', null],
 ])('the sentence direction of %s is %s', (text, expected) => {
   expect(getSentenceDirection(text)).toBe(expected);
+});
+
+it.each([
+  [['3 كيلو كنافة', '1 box'], '\u20673 كيلو كنافة، 1 box\u2069'],
+  [['3 kg knafeh', '1 علبة'], '\u20663 kg knafeh, 1 علبة\u2069'],
+])('joins %j in the direction and with the comma of the first item', (items, expected) => {
+  expect(joinInTextDirection(items)).toBe(expected);
 });

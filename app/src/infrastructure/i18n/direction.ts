@@ -27,6 +27,12 @@ export function isolateLtr(text: string): string {
   return `\u2066${text}\u2069`;
 }
 
+/** Joins `items` in the direction of the first one. In the opposite direction a comma would touch an item's number. */
+export function joinInTextDirection(items: string[]): string {
+  const isRtl = getTextDirection(items[0] ?? '') === 'rtl';
+  return isRtl ? `\u2067${items.join('، ')}\u2069` : isolateLtr(items.join(', '));
+}
+
 /** The direction of an editable `text`. A phone number alone is left to right, so that its `+` and groups keep their order. */
 export function getInputDirection(text: string, layoutDirection: Direction): Direction {
   return getTextDirection(text) ?? (/^\+|\d[ -]\d/.test(text) ? 'ltr' : layoutDirection);

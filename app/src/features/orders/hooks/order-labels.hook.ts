@@ -1,4 +1,5 @@
 import { getOrderCurrency, isolateText, type Order, type OrderItem } from '@tafaddal/domain';
+import { joinInTextDirection } from '@/infrastructure/i18n/direction';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useProjectFormatters } from '@/infrastructure/session/project-formatters.hook';
 import { useProject } from '@/infrastructure/session/session.hook';
@@ -22,10 +23,10 @@ export function useOrderMoneyFormatter(order: Pick<Order, 'currency'>): (amount:
 
 export function useItemsSummary(items: OrderItem[]): string {
   const { t } = useTranslation('orders');
-  const { formatList } = useProjectFormatters();
   const labels = items.slice(0, SUMMARY_ITEM_COUNT).map(formatOrderItem);
   const omittedCount = items.length - labels.length;
-  return formatList(omittedCount > 0 ? [...labels, t('moreItems', { count: omittedCount })] : labels);
+  const summary = joinInTextDirection(labels);
+  return omittedCount > 0 ? `${summary} · ${t('moreItems', { count: omittedCount })}` : summary;
 }
 
 /** The items followed by the total. */
