@@ -71,10 +71,10 @@ export const appointmentsAr: ArabicTranslations<typeof appointmentsEn> = {
   reminder: {
     enabled: 'إرسال التذكيرات لهذا المريض',
     states: {
-      sent: 'تم تذكيره',
-      confirmed: 'أكّد الحضور',
+      sent: 'أُرسل التذكير',
+      confirmed: 'الحضور مؤكّد',
       change_requested: 'طلب التغيير',
-      unreachable: 'تعذّر تذكيره',
+      unreachable: 'تعذّر التذكير',
       opted_out: 'بلا تذكير',
     },
     hints: {

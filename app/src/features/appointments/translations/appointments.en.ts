@@ -36,6 +36,7 @@ export const appointmentsEn = {
     options: 'View and filters',
     allStaff: 'All staff',
     closed: 'Closed',
+    count_zero: 'No visits',
     count_one: '{{count}} visit',
     count_other: '{{count}} visits',
     cancelledFilter: 'Cancelled ({{cancelledCount}})',
