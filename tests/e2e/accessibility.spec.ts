@@ -4,7 +4,7 @@ import { resources } from '@tafaddal/app/src/resources';
 import { createEmail } from '@tafaddal/dev/harness/users';
 import { expect, test } from './support/fixtures';
 import { createSampleProjects, listScreenVisits, visitEveryScreen } from './support/screen-visits';
-import { setTextScale } from './support/text-scale';
+import { listBrokenWords, setTextScale } from './support/text-scale';
 
 const PHONE_VIEWPORT = { width: 360, height: 740 };
 const DESKTOP_VIEWPORT = { width: 1440, height: 900 };
@@ -146,6 +146,17 @@ for (const { viewport, textScale } of [
     await expect(conversation.getByTestId('conversation-status')).toContainText('Closed');
   });
 }
+
+test('no word breaks across lines on any route or main dialog with text at 200%', async ({ page, stack, signIn }) => {
+  test.slow();
+  const { owner, conversationId } = await createSampleProjects(stack, 'en');
+  await page.setViewportSize(PHONE_VIEWPORT);
+  await setTextScale(page, 2);
+  await signIn(page, owner);
+  await visitEveryScreen(page, 'en', conversationId, (label) =>
+    expect.poll(() => listBrokenWords(page), label).toEqual([]),
+  );
+});
 
 test('a sheet traps the focus, closes on Escape and returns the focus', async ({ page, createProject, signIn }) => {
   const project = await createProject({ owner: { locale: 'en' } });

@@ -32,7 +32,7 @@ export function Field({
   return (
     <Column gap="xs" flex={flex}>
       {!isLabelHidden && (
-        <Row gap="sm" align="baseline">
+        <Row gap="sm" align="baseline" wrap>
           <Text variant="label">{label}</Text>
           {isOptional && (
             <Text variant="caption" color="textMuted">

@@ -1,3 +1,4 @@
+import { Platform, type DimensionValue } from 'react-native';
 import { createStyles, createStyleVariants } from '@/theme/create-styles';
 import { FONT_NAMES } from '@/theme/theme';
 
@@ -6,9 +7,12 @@ export const useStyles = createStyles(() => ({
   mirrored: { transform: [{ scaleX: -1 }] },
 }));
 
+// A browser's text size setting also enlarges a glyph, which would overflow a box of `size` pixels.
+const BOX_SIZE = Platform.select({ web: '1em' as DimensionValue });
+
 export const getGlyphStyle = createStyleVariants((size: number, color: string) => ({
-  width: size,
-  height: size,
+  width: BOX_SIZE ?? size,
+  height: BOX_SIZE ?? size,
   fontSize: size,
   lineHeight: size,
   color,

@@ -10,6 +10,9 @@ import { IconButton } from './icon-button';
 import { useStyles } from './notice.styles';
 import { Column } from './stack';
 import { Text } from './text';
+import { useWrappingColumnStyle } from './word-wrap';
+
+const MIN_CONTENT_WIDTH = 120;
 
 export const TONE_ICONS: Record<Tone, IconName> = {
   neutral: 'information-circle-outline',
@@ -47,6 +50,7 @@ export function Notice({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
+  const columnStyle = useWrappingColumnStyle(MIN_CONTENT_WIDTH);
   const { foreground, background } = TONES[tone];
   useAnnouncement(tone === 'danger' ? message : undefined);
   return (
@@ -55,7 +59,7 @@ export function Notice({
       aria-live="polite"
       style={[styles.notice, styles[variant], { backgroundColor: colors[background] }]}
     >
-      <View style={[styles.content, onDismiss && styles.dismissibleContent]}>
+      <View style={[styles.content, columnStyle, onDismiss && styles.dismissibleContent]}>
         <Icon name={icon} color={foreground} />
         <Column flex>
           {title ? (

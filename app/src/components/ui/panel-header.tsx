@@ -5,6 +5,7 @@ import { IconButton } from './icon-button';
 import { useStyles } from './screen-header.styles';
 import { Column } from './stack';
 import { Text } from './text';
+import { getLineLimit } from './word-wrap';
 
 interface PanelHeaderProps {
   title: string;
@@ -20,7 +21,7 @@ export function PanelHeader({ title, subtitle, titleVariant, actions, onClose }:
   return (
     <View style={[styles.header, styles.divider]}>
       <Column flex>
-        <Text role="heading" aria-level={2} variant={titleVariant} numberOfLines={2}>
+        <Text role="heading" aria-level={2} variant={titleVariant} numberOfLines={getLineLimit(title, 2)}>
           {title}
         </Text>
         {subtitle ? (

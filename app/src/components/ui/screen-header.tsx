@@ -8,6 +8,7 @@ import { Pressable } from './pressable';
 import { useStyles } from './screen-header.styles';
 import { Row } from './stack';
 import { Text } from './text';
+import { getLineLimit } from './word-wrap';
 
 /** False where an adjacent pane already provides the navigation. */
 export const BackButtonVisibilityContext = createContext(true);
@@ -43,8 +44,6 @@ export function ScreenHeader({
   const styles = useStyles();
   const isWideLayout = useIsWideLayout();
   const hasBackButton = use(BackButtonVisibilityContext) && onBack !== undefined;
-  // A single word could only wrap in its middle.
-  const canWrapTitle = variant === 'large' && title.includes(' ');
   return (
     <View
       style={[
@@ -62,7 +61,7 @@ export function ScreenHeader({
             role="heading"
             aria-level={1}
             variant={variant === 'large' ? 'title' : 'label'}
-            numberOfLines={canWrapTitle ? 2 : 1}
+            numberOfLines={getLineLimit(title, variant === 'large' ? 2 : 1)}
             adjustsFontSizeToFit={variant === 'large'}
           >
             {title}

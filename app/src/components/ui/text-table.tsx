@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useDirection } from '@/infrastructure/i18n/locale.store';
 import { Text } from './text';
 import { useStyles } from './text-table.styles';
+import { getLineLimit } from './word-wrap';
 
 interface TextTableProps {
   /** The accessible name. */
@@ -14,7 +15,8 @@ interface TextTableProps {
 function TableRow({ cells, isHeader }: { cells: string[]; isHeader?: boolean }): ReactNode {
   const styles = useStyles();
   const direction = useDirection();
-  const textProps = isHeader && ({ variant: 'secondary', weight: 'semibold', color: 'textMuted' } as const);
+  const textProps =
+    isHeader && ({ variant: 'secondary', weight: 'semibold', color: 'textMuted', hasLimitedScale: true } as const);
   return (
     <View role="row" style={[styles.row, isHeader ? styles.headerRow : styles.bodyRow]}>
       {cells.map((cell, index) => (
@@ -23,7 +25,7 @@ function TableRow({ cells, isHeader }: { cells: string[]; isHeader?: boolean }):
           role={isHeader ? 'columnheader' : 'cell'}
           style={index === 0 ? styles.firstCell : styles.cell}
         >
-          <Text direction={direction} {...textProps}>
+          <Text direction={direction} numberOfLines={isHeader ? getLineLimit(cell, 2) : undefined} {...textProps}>
             {cell}
           </Text>
         </View>

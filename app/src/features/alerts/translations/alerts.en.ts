@@ -30,8 +30,8 @@ export const alertsEn = {
   device: {
     title: 'This device',
     loading: 'Checking…',
-    on: 'Notifications are on.',
-    off: 'Notifications are off.',
+    on: 'Turned on',
+    off: 'Turned off',
     failed: 'We could not confirm that notifications reach it. Check your connection.',
     denied: 'Notifications are blocked. Allow them for Tafaddal in the browser’s or phone’s settings.',
     needs_install:

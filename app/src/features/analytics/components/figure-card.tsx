@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { useWrappingColumnStyle } from '@/components/ui/word-wrap';
 import { useDirection } from '@/infrastructure/i18n/locale.store';
 import { useIsWideLayout } from '@/theme/is-wide-layout.hook';
 import { TONES, type Tone } from '@/theme/theme';
@@ -36,8 +37,8 @@ export function FigureCard({
   const styles = useStyles();
   const direction = useDirection();
   const isWideLayout = useIsWideLayout();
-  const minWidth = MIN_CARD_WIDTH * Math.min(useWindowDimensions().fontScale, 2);
-  const style = [styles.card, { minWidth }, isWideLayout && styles.wideCard, isSelected && styles.selected];
+  const columnStyle = useWrappingColumnStyle(MIN_CARD_WIDTH);
+  const style = [styles.card, columnStyle, isWideLayout && styles.wideCard, isSelected && styles.selected];
   const content = (
     <>
       <Row gap="xs">

@@ -7,6 +7,8 @@ import { Notice } from '@/components/ui/notice';
 import { QueryState } from '@/components/ui/query-state';
 import { RowGroup } from '@/components/ui/row-group';
 import { Section } from '@/components/ui/section';
+import { Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
 import { useOperationQuery } from '@/infrastructure/api/operation.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import type { Tone } from '@/theme/theme';
@@ -29,12 +31,12 @@ export function TemplateStatuses({ channelId, channelName }: { channelId: string
           <>
             <RowGroup>
               {templates.map(({ kind, status }) => (
-                <ListRow
-                  key={kind}
-                  testID="notice-template"
-                  title={t(`kinds.${kind}`)}
-                  trailing={<Badge label={t(`statuses.${status}`)} {...STATUS_APPEARANCE[status]} />}
-                />
+                <ListRow key={kind} testID="notice-template">
+                  <Row gap="xs" justify="space-between" wrap>
+                    <Text variant="label">{t(`kinds.${kind}`)}</Text>
+                    <Badge label={t(`statuses.${status}`)} {...STATUS_APPEARANCE[status]} />
+                  </Row>
+                </ListRow>
               ))}
             </RowGroup>
             {templates.some(({ status }) => STATUS_APPEARANCE[status].tone === 'danger') && (

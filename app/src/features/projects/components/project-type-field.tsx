@@ -7,16 +7,20 @@ import { Pressable } from '@/components/ui/pressable';
 import { PROJECT_TYPE_ICONS } from '@/components/ui/project-type-icons';
 import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { useWrappingColumnStyle } from '@/components/ui/word-wrap';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useStyles } from './project-type-field.styles';
+
+const MIN_OPTION_WIDTH = 120;
 
 export function ProjectTypeField(): ReactNode {
   const { t } = useTranslation('projects');
   const styles = useStyles();
+  const columnStyle = useWrappingColumnStyle(MIN_OPTION_WIDTH);
   const { value, onChange } = useFormField<ProjectType>('type');
   return (
     <Field label={t('fields.type')} hint={t('fields.typeHint')}>
-      <Row role="radiogroup" aria-label={t('fields.type')} gap="sm" align="stretch">
+      <Row role="radiogroup" aria-label={t('fields.type')} gap="sm" align="stretch" wrap>
         {PROJECT_TYPES.map((type) => {
           const isSelected = type === value;
           return (
@@ -27,7 +31,7 @@ export function ProjectTypeField(): ReactNode {
               aria-checked={isSelected}
               feedback={isSelected ? 'dim' : 'highlight'}
               onPress={() => onChange(type)}
-              style={[styles.option, isSelected && styles.selected]}
+              style={[styles.option, columnStyle, isSelected && styles.selected]}
             >
               <Row gap="sm">
                 <Icon name={PROJECT_TYPE_ICONS[type]} color={isSelected ? 'primary' : 'textMuted'} />

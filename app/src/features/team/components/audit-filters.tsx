@@ -2,11 +2,14 @@ import { listAuditCategories, type AuditCategory } from '@tafaddal/domain';
 import type { ReactNode } from 'react';
 import { SelectField } from '@/components/ui/select-field';
 import { Column, Row } from '@/components/ui/stack';
+import { useWrappingColumnStyle } from '@/components/ui/word-wrap';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useStaff } from '@/infrastructure/session/directory.hook';
 import { sortStaffByName } from '@/infrastructure/session/staff-order';
 import { useMembers } from '../hooks/team.hook';
 import type { AuditFilter } from '../services/team.service';
+
+const MIN_FIELD_WIDTH = 120;
 
 interface AuditFiltersProps {
   filter: AuditFilter;
@@ -25,9 +28,10 @@ export function AuditFilters({ filter, onChange }: AuditFiltersProps): ReactNode
     }),
   );
   const categoryOptions = listAuditCategories().map((value) => ({ value, label: t(`categories.${value}`) }));
+  const columnStyle = useWrappingColumnStyle(MIN_FIELD_WIDTH);
   return (
-    <Row gap="sm">
-      <Column flex>
+    <Row gap="sm" wrap>
+      <Column flex style={columnStyle}>
         <SelectField
           label={t('person')}
           options={[{ value: '', label: t('everyone') }, ...personOptions]}
@@ -35,7 +39,7 @@ export function AuditFilters({ filter, onChange }: AuditFiltersProps): ReactNode
           onChange={(value) => onChange({ ...filter, actorUserId: value || undefined })}
         />
       </Column>
-      <Column flex>
+      <Column flex style={columnStyle}>
         <SelectField<AuditCategory | ''>
           label={t('category')}
           options={[{ value: '', label: t('allCategories') }, ...categoryOptions]}

@@ -6,6 +6,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { MenuPanel } from '@/components/ui/menu-panel';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Column, Row } from '@/components/ui/stack';
+import { useWrappingColumnStyle } from '@/components/ui/word-wrap';
 import type { CalendarRange } from '@/features/appointments/hooks/calendar-range.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
 import { useProjectFormatters } from '@/infrastructure/session/project-formatters.hook';
@@ -13,11 +14,14 @@ import { useIsWideLayout } from '@/theme/is-wide-layout.hook';
 import { CalendarFilters, type CalendarFiltersProps } from './calendar-filters';
 import { useStyles } from './calendar-toolbar.styles';
 
+const MIN_DATE_WIDTH = 100;
+
 /** One row. On a phone the view and the filters are in a menu. */
 export function CalendarToolbar({ range, ...filterProps }: CalendarFiltersProps & { range: CalendarRange }): ReactNode {
   const { view, date, days, today, showAdjacentPeriod, showDate, showView } = range;
   const { t } = useTranslation(['appointments', 'common']);
   const styles = useStyles();
+  const dateStyle = useWrappingColumnStyle(MIN_DATE_WIDTH);
   const isWideLayout = useIsWideLayout();
   const { formatLocalDate } = useProjectFormatters();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -54,19 +58,26 @@ export function CalendarToolbar({ range, ...filterProps }: CalendarFiltersProps 
 
   return (
     <View style={[styles.toolbar, isWideLayout && styles.wideToolbar]}>
-      <Row flex={!isWideLayout} style={isWideLayout && styles.wideNavigation}>
-        <DateTimeField
-          flex
-          isLabelHidden
-          mode="date"
-          label={t('calendar.goToDate')}
-          value={date}
-          valueLabel={formatRange()}
-          onChange={showDate}
-        />
-        <IconButton icon="chevron-back" label={t(`calendar.previous.${view}`)} onPress={() => showAdjacentPeriod(-1)} />
-        <Button variant="text" size="compact" label={t('common:days.today')} onPress={() => showDate(undefined)} />
-        <IconButton icon="chevron-forward" label={t(`calendar.next.${view}`)} onPress={() => showAdjacentPeriod(1)} />
+      <Row wrap flex={!isWideLayout} style={isWideLayout && styles.wideNavigation}>
+        <Column flex style={dateStyle}>
+          <DateTimeField
+            isLabelHidden
+            mode="date"
+            label={t('calendar.goToDate')}
+            value={date}
+            valueLabel={formatRange()}
+            onChange={showDate}
+          />
+        </Column>
+        <Row>
+          <IconButton
+            icon="chevron-back"
+            label={t(`calendar.previous.${view}`)}
+            onPress={() => showAdjacentPeriod(-1)}
+          />
+          <Button variant="text" size="compact" label={t('common:days.today')} onPress={() => showDate(undefined)} />
+          <IconButton icon="chevron-forward" label={t(`calendar.next.${view}`)} onPress={() => showAdjacentPeriod(1)} />
+        </Row>
       </Row>
       {isWideLayout ? (
         <Row flex>
