@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { text } from 'node:stream/consumers';
+import { addLicenseNotices } from './add-license-notices';
 import { addServiceWorker } from './add-service-worker';
 
 export const EXPO_CLI_PATH = require.resolve('expo/bin/cli');
@@ -63,5 +64,8 @@ export async function exportApp({
     throw new Error(`expo export in ${projectDirectory} exited with code ${exitCode}:\n${stdout}${stderr}`);
   }
   if (optimizeForWeb) await addCompileHints(outputDirectory);
-  if (args.includes('web')) await addServiceWorker(outputDirectory);
+  if (args.includes('web')) {
+    await addLicenseNotices(outputDirectory);
+    await addServiceWorker(outputDirectory);
+  }
 }

@@ -14,6 +14,7 @@ import { useCurrentUser, useHasAccess, useOptionalProject } from '@/infrastructu
 import { AccountSection } from './account-section';
 import { DisplayNameSheet } from './display-name-sheet';
 import { DisplaySections } from './display-sections';
+import { LicensesLink } from './licenses-link';
 
 function MemberSections(): ReactNode {
   const receivesNotifications = useHasAccess('inbox');
@@ -54,6 +55,7 @@ export function Profile({ onBack }: { onBack?: () => void }): ReactNode {
       {project && <MemberSections />}
       <AccountSection />
       <PrivacyPolicyLink />
+      <LicensesLink />
       {isEditingName && <DisplayNameSheet onClose={() => setIsEditingName(false)} />}
     </Screen>
   );

@@ -18,6 +18,7 @@ export const settingsAr: ArabicTranslations<typeof settingsEn> = {
   clinicBusinessDescription: 'ساعات العمل والعطل وتذكير المرضى',
   editName: 'تعديل الاسم',
   account: 'الحساب',
+  licenses: 'تراخيص البرمجيات المفتوحة',
   language: { title: 'اللغة', restartHint: 'يُعاد تشغيل التطبيق عند تغييرها.' },
   appearance: { title: 'المظهر', system: 'تلقائي', light: 'فاتح', dark: 'داكن' },
 };

@@ -15,6 +15,7 @@ export const settingsEn = {
   clinicBusinessDescription: 'Hours, holidays and patient reminders',
   editName: 'Edit name',
   account: 'Account',
+  licenses: 'Open-source licences',
   language: { title: 'Language', restartHint: 'The app restarts when you change it.' },
   appearance: { title: 'Appearance', system: 'Automatic', light: 'Light', dark: 'Dark' },
 } as const;
