@@ -1,5 +1,6 @@
 import { createButtonTap } from '@tafaddal/dev/console/page/provider-samples';
-import { afterEach, expect, it } from 'vitest';
+import * as reminderQueue from '@tafaddal/functions/src/features/notices/queue-reminder';
+import { afterEach, expect, it, onTestFinished, vi } from 'vitest';
 import { enableAssistant } from '../../support/assistant-project';
 import { connectTestChannel } from '../../support/test-channel';
 import { createTestProject } from '../../support/test-project';
@@ -73,6 +74,34 @@ it('sends one reminder, only when turned on, by day, on the day before', async (
   expect(graphApi.sentMessages).toMatchObject([{ type: 'template', text: expect.stringContaining('الخميس 17 يناير') }]);
   expect(await readState()).toBe('sent');
   expect(await readConversation()).toMatchObject({ status: 'closed' });
+});
+
+it('queues the reminders of one clinic in sequence, and leaves a failed one to the next run', async () => {
+  const { call, saveAppointment } = await bookAppointment();
+  const { customerId } = await call('saveCustomer', { name: 'هالة', phone: '+966501234567' });
+  for (const hour of [10, 11, 12, 13]) {
+    const fields = { appointmentId: `visit-${hour}`, start: `2030-01-17T${hour}:00:00Z` };
+    await saveAppointment(hour % 2 ? fields : { ...fields, customerId });
+  }
+  const { queueReminder } = reminderQueue;
+  let activeCount = 0;
+  let maxActiveCount = 0;
+  const queueSpy = vi.spyOn(reminderQueue, 'queueReminder').mockImplementation(async (...args) => {
+    maxActiveCount = Math.max(maxActiveCount, ++activeCount);
+    const conversation = await queueReminder(...args).finally(() => activeCount--);
+    if (args[1].id === 'visit-10') throw new Error('Scripted failure before the commit');
+    return conversation;
+  });
+  onTestFinished(() => queueSpy.mockRestore());
+  await expect(sendReminders()).rejects.toThrow('1 documents failed');
+  expect(maxActiveCount).toBe(1);
+  expect(graphApi.sentMessages).toHaveLength(4);
+  expect(await readState('visit-10')).toBeUndefined();
+
+  queueSpy.mockRestore();
+  await sendReminders();
+  const sentTimes = graphApi.sentMessages.map(({ text }) => text.match(/\d+:\d+/)[0]);
+  expect(sentTimes.toSorted()).toEqual(['11:00', '1:00', '2:00', '3:00', '4:00']);
 });
 
 it('marks a confirmation without opening the conversation, and sends Change to Waiting', async () => {

@@ -15,6 +15,7 @@ import { APPOINTMENTS, PROJECTS } from '@server/infrastructure/firestore/collect
 import { processDocuments } from '@server/infrastructure/firestore/process-documents';
 import { readDocuments, readQuery, type Stored } from '@server/infrastructure/firestore/read';
 import { getCollection } from '@server/infrastructure/firestore/references';
+import { runExclusively } from '@server/infrastructure/run-exclusively';
 import { queueReminder } from './queue-reminder';
 import { readConnectedChannels } from './template-channels';
 
@@ -42,12 +43,15 @@ async function sendProjectReminders(dependencies: Dependencies, listedProject: S
   await pMap(
     dueAppointments,
     async ({ ref }) => {
-      const conversation = await db.runTransaction(async (transaction) => {
-        const [project, appointment] = await readDocuments([projectRef, ref], transaction);
-        return (
-          project && appointment && queueReminder({ transaction, project, now: clock.now() }, appointment, channels)
-        );
-      });
+      // Two appointments can share a conversation, so only the deliveries run concurrently.
+      const conversation = await runExclusively(`${projectRef.path}/reminders`, () =>
+        db.runTransaction(async (transaction) => {
+          const [project, appointment] = await readDocuments([projectRef, ref], transaction);
+          return (
+            project && appointment && queueReminder({ transaction, project, now: clock.now() }, appointment, channels)
+          );
+        }),
+      );
       if (conversation) await deliverMessages(dependencies, conversation);
     },
     { concurrency: CONCURRENCY_PER_PROJECT, stopOnError: false },
