@@ -5,15 +5,15 @@ import {
   type Conversation,
   type Locale,
   type NotificationKind,
-  type Project,
   type PushPayload,
 } from '@tafaddal/domain';
+import type { NotifyingProject } from './tasks';
 
 const MAX_LISTED_COUNT = 10;
 
 const TEXTS = {
   ar: {
-    getTitle: (count: number, { name, type }: Project) =>
+    getTitle: (count: number, { name, type }: NotifyingProject) =>
       count === 1
         ? `${applyProjectWording('عميل ينتظر الرد في', type)} ${name}`
         : `${applyProjectWording('عملاء ينتظرون الرد في', type)} ${name} (${count})`,
@@ -32,7 +32,7 @@ const TEXTS = {
     test: { title: 'إشعار تجريبي', body: 'إشعارات تفضّل تصل إلى هذا الجهاز.' },
   },
   en: {
-    getTitle: (count: number, { name, type }: Project) =>
+    getTitle: (count: number, { name, type }: NotifyingProject) =>
       `${applyProjectWording(count === 1 ? 'A customer is' : `${count} customers are`, type)} waiting at ${name}`,
     getLine: (customer: string, duration: string) => `${customer} has waited ${duration}`,
     getRemainder: (count: number) => `And ${count} more`,
@@ -67,7 +67,7 @@ function getCustomerLabel({ customerName, customerPhone }: Conversation, unnamed
 /** Names who is waiting and for how long. It holds no message text, because mail and push leave the product. */
 export function composeAlertText(
   locale: Locale,
-  { project, conversations, now }: { project: Project; conversations: Conversation[]; now: Date },
+  { project, conversations, now }: { project: NotifyingProject; conversations: Conversation[]; now: Date },
 ): AlertText {
   const { getTitle, getLine, getRemainder, linkLabel, footnote, unnamedCustomer } = applyProjectWording(
     TEXTS[locale],
@@ -97,7 +97,7 @@ export function composeNotificationText(
     project,
     conversation,
     now,
-  }: { kind: NotificationKind; project: Project; conversation: Conversation; now: Date },
+  }: { kind: NotificationKind; project: NotifyingProject; conversation: Conversation; now: Date },
 ): NotificationText {
   const { titles, unnamedCustomer } = applyProjectWording(TEXTS[locale], project.type);
   const urgentTitle = isUrgent(conversation) && kind !== 'failedReplies' ? `${titles.urgent} · ${project.name}` : null;

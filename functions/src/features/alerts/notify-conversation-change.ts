@@ -1,7 +1,7 @@
 import { isNotificationCurrent, isNotificationEnabled } from '@tafaddal/domain';
 import pMap from 'p-map';
 import { CONVERSATIONS } from '@server/infrastructure/firestore/collections';
-import { readDocuments } from '@server/infrastructure/firestore/read';
+import { readDocument } from '@server/infrastructure/firestore/read';
 import { getDocumentRef } from '@server/infrastructure/firestore/references';
 import { defineTaskHandler } from '@server/infrastructure/tasks/task-handler';
 import { DELIVERY_CONCURRENCY, notifyUser } from './notify-user';
@@ -9,10 +9,9 @@ import { readRecipients } from './recipients';
 import { NOTIFY_CONVERSATION_CHANGE } from './tasks';
 
 export const notifyConversationChange = defineTaskHandler(NOTIFY_CONVERSATION_CHANGE, async (context) => {
-  const { eventId, conversationId, triggers } = context.payload;
-  const conversationRef = getDocumentRef(context.projectRef, CONVERSATIONS, conversationId);
-  const [project, conversation] = await readDocuments([context.projectRef, conversationRef]);
-  if (!project || !conversation) return;
+  const { eventId, conversationId, project, triggers } = context.payload;
+  const conversation = await readDocument(getDocumentRef(context.projectRef, CONVERSATIONS, conversationId));
+  if (!conversation) return;
 
   const userIds = triggers.map(({ userId }) => userId);
   const candidateIds = userIds.every((userId) => userId !== null) ? userIds : undefined;

@@ -5,7 +5,6 @@ import {
   type Conversation,
   type NotificationKind,
   type NotificationPriority,
-  type Project,
   type User,
   type UserNotification,
 } from '@tafaddal/domain';
@@ -17,6 +16,7 @@ import { defineCollection, getDocumentRef } from '@server/infrastructure/firesto
 import { createHashedId } from '@server/infrastructure/hash';
 import { composeNotificationText } from './alert-texts';
 import { sendPush } from './send-push';
+import type { NotifyingProject } from './tasks';
 
 export const DELIVERY_CONCURRENCY = 16;
 /** Longer than a task's retries. */
@@ -29,7 +29,7 @@ interface NotificationRequest {
   /** The same in every run of one task. */
   eventId: string;
   kind: NotificationKind;
-  project: Stored<Project>;
+  project: NotifyingProject;
   conversation: Stored<Conversation>;
 }
 
@@ -47,7 +47,11 @@ export async function notifyUser(
 ): Promise<void> {
   const { eventId, kind, project, conversation } = request;
   const now = dependencies.clock.now();
-  const fields = { projectId: project.id, conversationId: conversation.id, priority: getPriority(request, now) };
+  const fields = {
+    projectId: conversation.projectId,
+    conversationId: conversation.id,
+    priority: getPriority(request, now),
+  };
   const ref = getDocumentRef(user.ref, NOTIFICATIONS, createHashedId(eventId, conversation.id));
   const timestamps = { createdAt: now, expiresAt: addMilliseconds(now, CLAIM_LIFETIME_MS) };
   if (!(await createDocumentOnce(ref, { ...fields, ...timestamps, kind }))) return;

@@ -8,7 +8,7 @@ import {
   type WithId,
 } from '@tafaddal/domain';
 
-/** What the model chooses from. A reply's text is never taken from it, but from the current documents. */
+/** What the model chooses from. A reply's text comes from `readReplySources`, so that it is current. */
 export interface Knowledge {
   instructions: string;
   passages: string[];

@@ -16,11 +16,8 @@ export const previewAssistantReply = defineProcedure('previewAssistantReply', as
     await aiGateway.draftPreviewReply({ projectId: project.id, userId: caller.userId }, request),
   );
   await translateSources({ aiGateway, projectRef: project.ref }, plan.foreignSources);
-  const [currentProject, replySources] = await Promise.all([
-    requireDocument(project.ref),
-    readReplySources(project.ref, plan),
-  ]);
-  const data = { ...replySources, project: currentProject, now };
+  const currentProject = await requireDocument(project.ref);
+  const data = { ...(await readReplySources(currentProject, plan)), project: currentProject, now };
   const { text, boldLines, sources, sourceFaqIds, handoverReason } = composeReply(plan, data).message;
   const isOnlyHoldingLine = handoverReason && handoverReason !== 'urgent' && sourceFaqIds.length === 0;
   return {

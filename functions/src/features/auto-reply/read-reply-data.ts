@@ -1,30 +1,46 @@
-import type { CatalogItem, FaqEntry, Project } from '@tafaddal/domain';
+import { needsTranslation, type CatalogItem, type FaqEntry, type Project } from '@tafaddal/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 import { CATALOG_ITEMS, FAQ_ENTRIES } from '@server/infrastructure/firestore/collections';
-import { readDocuments, type Stored } from '@server/infrastructure/firestore/read';
+import { readDocument, type Stored } from '@server/infrastructure/firestore/read';
 import { getDocumentRef, type DocumentRef } from '@server/infrastructure/firestore/references';
 import type { ReplyData } from './compose/compose-answer';
+import { getLoadedKnowledge } from './load-knowledge';
 import type { ReplyPlan } from './reply-plan';
 
 export type ReplySources = Pick<ReplyData, 'faqEntries' | 'catalogItems'>;
 
-/** Reads only the documents that `plan` chose. */
+async function readSources<Data extends FaqEntry | CatalogItem>(
+  refs: DocumentRef<Data>[],
+  currentSources: Stored<Data>[] = [],
+  transaction?: Transaction,
+): Promise<Stored<Data>[]> {
+  const sources = await Promise.all(
+    refs.map((ref) => currentSources.find(({ id }) => id === ref.id) ?? readDocument(ref, transaction)),
+  );
+  return sources.filter((source) => source !== null);
+}
+
+/**
+ * The current documents that `plan` chose. `project` must have been read after the AI request: every edit increments
+ * its `knowledgeVersion`, so the documents loaded for that version need no read. A translation does not increment it.
+ */
 export async function readReplySources(
-  projectRef: DocumentRef<Project>,
+  project: Stored<Project>,
   plan: ReplyPlan,
   transaction?: Transaction,
 ): Promise<ReplySources> {
-  const faqRefs = plan.faqIds.map((id) => getDocumentRef(projectRef, FAQ_ENTRIES, id));
+  const knowledge = getLoadedKnowledge(project);
+  const currentEntries = knowledge?.faqEntries.filter(
+    (entry) => plan.faqIds.includes(entry.id) && !needsTranslation(entry),
+  );
+  const faqRefs = plan.faqIds.map((id) => getDocumentRef(project.ref, FAQ_ENTRIES, id));
   const itemIds = new Set(plan.prices.map(({ id }) => id));
-  const itemRefs = [...itemIds].map((id) => getDocumentRef(projectRef, CATALOG_ITEMS, id));
+  const itemRefs = [...itemIds].map((id) => getDocumentRef(project.ref, CATALOG_ITEMS, id));
   const [faqEntries, catalogItems] = await Promise.all([
-    readDocuments<FaqEntry[]>(faqRefs, transaction),
-    readDocuments<CatalogItem[]>(itemRefs, transaction),
+    readSources(faqRefs, currentEntries, transaction),
+    readSources(itemRefs, knowledge?.catalogItems, transaction),
   ]);
-  return {
-    faqEntries: faqEntries.filter((entry) => entry !== null),
-    catalogItems: catalogItems.filter((item) => item !== null),
-  };
+  return { faqEntries, catalogItems };
 }
 
 /** `sources` may have been read for a plan that chose more than `plan` does. */

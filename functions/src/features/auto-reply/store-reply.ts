@@ -110,9 +110,8 @@ export async function storeReply(
     recordAiDelivery(transaction, turn.projectRef, request?.id, 'discarded');
     return result;
   };
-  const [pendingTurn, sources, outbox] = await Promise.all([
+  const [pendingTurn, outbox] = await Promise.all([
     turnRead,
-    readReplySources(turn.projectRef, plan, transaction),
     readDocument(getDocumentRef(turn.projectRef, OUTBOXES, turn.conversationId), transaction),
   ]);
   // A person has the conversation, or another run has answered it.
@@ -120,6 +119,7 @@ export async function storeReply(
   const { project, channel, conversation, assistantTurn } = pendingTurn;
   if (assistantTurn.firstSequence > lastSequence) return discardDraft(null);
 
+  const sources = await readReplySources(project, plan, transaction);
   const context = { transaction, project, channel, now, sources, claimState: { outbox, channel, aiDisclosure } };
   if (!canDeliverAssistantMessage(authorization, pendingTurn, disclosureId)) {
     const reason = getInactiveAssistantReason(project, disclosureId);

@@ -36,7 +36,13 @@ export function applyConversationEvent(
   const after = { ...conversation, ...changes };
   const triggers = deriveNotificationTriggers({ event, before: conversation, after, actorId: context.caller?.userId });
   if (triggers.length > 0) {
-    enqueueTask(context, NOTIFY_CONVERSATION_CHANGE, { eventId: randomUUID(), conversationId: after.id, triggers });
+    const { name, type, timezone, hours, hoursExceptions = [] } = project;
+    enqueueTask(context, NOTIFY_CONVERSATION_CHANGE, {
+      eventId: randomUUID(),
+      conversationId: after.id,
+      project: { name, type, timezone, hours, hoursExceptions },
+      triggers,
+    });
   }
   return after;
 }
