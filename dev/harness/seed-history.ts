@@ -191,4 +191,5 @@ export async function seedHistory(context: HistoryContext): Promise<void> {
   await writeBatches(context.conversationCount, writeConversation);
   await writeBatches(context.recordCount, context.project.type === 'shop' ? writeOrder : writeAppointment);
   await writeBatches(context.dayCount, writeDailyStats);
+  if (context.project.type === 'shop') await context.project.ref.update({ hasPayments: true });
 }

@@ -9,6 +9,7 @@ import { listCustomerLinks } from './seed-customers';
 export function seedOrders(context: SeedContext): void {
   const { project, transaction, now } = context;
   transaction.set(getOrderCounterRef(project.ref), { nextNumber: FIRST_ORDER_NUMBER + SHOP_ORDERS.length });
+  transaction.update(project.ref, { hasPayments: true });
   SHOP_ORDERS.forEach(({ customerId, ageMin, dueInHours, items, ...fields }, index) => {
     const customer = listCustomerLinks(context).find((candidate) => candidate.customerId === customerId);
     if (!customer) throw new Error(`Sample order refers to unknown customerId=${customerId}`);

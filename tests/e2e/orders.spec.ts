@@ -44,6 +44,7 @@ test('the order form rejects invalid amounts, keeps the input and saves a walk-i
 
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(page.getByTestId('order-row')).toHaveText([/Huda.*51\.005.*3\s×\s.Knafeh.*Order 1001.*New/]);
+  await expect(page.getByTestId('order-row')).not.toContainText('Unpaid');
 
   await test.step('an edit keeps a concurrent change to another field', async () => {
     await page.getByTestId('order-row').click();

@@ -37,6 +37,19 @@ test('a message becomes a confirmed order in two taps, and a failed message is r
   const { docs } = await project.ref.collection('orders').get();
   expect(docs.map((order) => order.data())).toMatchObject([{ total: 23, fulfillment: 'delivery' }]);
 
+  await test.step('a later draft changes the open order, and keeps what it does not name', async () => {
+    await project.owner.call('returnConversationToAssistant', { conversationId: docs[0].get('conversationId') });
+    await customer.sendMessage('أبغى 3 كيلو كنافة');
+    await expect(page.getByTestId('record-draft')).toContainText('already has an open order');
+    await clickButton('Review order');
+    await page.getByRole('button', { name: /Order 1001.*Change this order/ }).click();
+    await clickButton('Save and send confirmation');
+    await expect.poll(customer.listReplies).toContainEqual(expect.stringMatching(/1001.*3 كيلو كنافة، 0.5.*5:00/s));
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await expect(page.getByTestId('record-draft')).toBeHidden();
+    expect(await project.ref.collection('orders').listDocuments()).toHaveLength(1);
+  });
+
   await test.step('marking the pinned order ready offers its message', async () => {
     await page.getByTestId('pinned-record').filter({ hasText: 'Order 1001' }).click();
     await page.getByRole('dialog').getByText('Ready', { exact: true }).click();

@@ -6,7 +6,7 @@ import {
   getAppointmentsQuery,
   getAppointmentsSinceQuery,
   getCustomerAppointmentsQuery,
-  getNextAppointmentQuery,
+  getNextAppointmentsQuery,
 } from '@tafaddal/app/src/features/appointments/services/appointments.service';
 import { getCatalogItemsQuery } from '@tafaddal/app/src/features/catalog/services/catalog.service';
 import {
@@ -32,7 +32,7 @@ import { getFaqEntriesQuery } from '@tafaddal/app/src/features/knowledge/service
 import { getViewFilter, VIEW_STATUSES } from '@tafaddal/app/src/features/orders/services/order-views';
 import {
   getCustomerOrdersQuery,
-  getOpenOrderQuery,
+  getOpenOrdersQuery,
   getOrderSearchQuery,
   getOrdersQuery,
   getSharedLocationQuery,
@@ -138,11 +138,11 @@ const QUERY_MATRIX = [
     }),
     ORDERS,
   ],
-  [getOpenOrderQuery, '', withScope('customer'), ORDERS],
+  [getOpenOrdersQuery, '', withScope('customer'), ORDERS],
   [getCustomerOrdersQuery, '', withScope('customer'), ORDERS],
   [getAppointmentsQuery, '', withScope({ start: new Date('2030-01-16'), end: new Date('2030-01-17') }), APPOINTMENTS],
   [getAppointmentsSinceQuery, '', withScope(new Date('2030-01-16')), APPOINTMENTS],
-  [getNextAppointmentQuery, '', withScope('customer', new Date('2030-01-16')), APPOINTMENTS],
+  [getNextAppointmentsQuery, '', withScope('customer', new Date('2030-01-16')), APPOINTMENTS],
   [getCustomerAppointmentsQuery, '', withScope('customer'), APPOINTMENTS],
 ].map(([build, variant, getArguments, allowed]) => ({ build, variant, getArguments, allowed }));
 

@@ -43,6 +43,8 @@ export interface Appointment extends AppointmentSlot, CustomerLink, Patient, Rev
   isOvertimeAccepted?: boolean;
   /** Whether `start` has changed since the appointment was booked. */
   isMoved?: boolean;
+  /** The last `RecordDraft` that was saved into this appointment. */
+  draftId?: string;
   /** Read it with `getCurrentReminder`. */
   reminder?: Reminder | null;
 }

@@ -29,7 +29,7 @@ export const appointmentsOperations = {
     appointmentId: idSchema.optional(),
     customerId: idSchema,
     conversationId: idSchema.nullish(),
-    /** The conversation's open draft, from which a new record is saved. */
+    /** The conversation's open draft, which this creation or edit consumes. */
     draftId: idSchema.optional(),
     staffId: idSchema,
     service: createLineSchema(1, 120),

@@ -29,7 +29,7 @@ export const ordersOperations = {
     orderId: idSchema.optional(),
     customerId: idSchema,
     conversationId: idSchema.nullish(),
-    /** The conversation's open draft, from which a new record is saved. */
+    /** The conversation's open draft, which this creation or edit consumes. */
     draftId: idSchema.optional(),
     items: z.array(orderItemSchema).min(1).max(LIMITS.orderItemCount),
     dueAt: instantSchema.nullish(),

@@ -41,6 +41,8 @@ export interface Order extends CustomerLink, Revisioned {
   isUnpaid?: boolean;
   /** `createNameTokens` of `customerName`. */
   customerNameTokens?: string[];
+  /** The last `RecordDraft` that was saved into this order. */
+  draftId?: string;
   notes: string;
   createdAt: Date;
 }

@@ -31,6 +31,8 @@ export interface Project extends Revisioned {
   knowledgeVersion: number;
   waitThresholdMin: number;
   remindersEnabled?: boolean;
+  /** Set by the first order with a `paidAmount` above 0. Until then the app labels no order as unpaid. */
+  hasPayments?: boolean;
   aiConsentAt: Date | null;
   aiConsentUserId: string | null;
   aiDisclosureId: string | null;

@@ -30,6 +30,11 @@ async function sendRequest(text = ORDER_REQUEST, { project, channel } = shop) {
   return { ...conversation, draft, readDraft, orderInput };
 }
 
+async function resumeAssistant({ call }, { conversationId }) {
+  await call('takeOverConversation', { conversationId });
+  await call('returnConversationToAssistant', { conversationId });
+}
+
 it('prices an order from the catalog, saves no record, and promises the customer nothing', async () => {
   const { draft, customer, readConversation } = await sendRequest();
   expect(draft).toMatchObject({
@@ -106,6 +111,27 @@ it('lets one of two colleagues save a draft, and accepts the retry of that save'
   expect(await readDraft()).toBeUndefined();
 });
 
+it('saves a draft into an open order once, and only for a member who may read its conversation', async () => {
+  const { orderInput, readDraft, readConversation, customer } = await sendRequest();
+  const { orderId } = await owner.call('saveOrder', orderInput);
+  await resumeAssistant(owner, orderInput);
+  await customer.sendMessage('أبغى 3 كيلو كنافة');
+  await server.runTasks();
+  const { draftId, items } = await readDraft();
+  const input = { ...orderInput, orderId, draftId, items, expectedRevision: 0 };
+  const baker = await shop.project.insertMember({ permissions: ['orders'] });
+  await expectRefusal(baker.call('saveOrder', input), 'permission_denied');
+  await expectRefusal(owner.call('saveOrder', { ...input, draftId: 'outdated' }), 'draft_replaced');
+  await baker.call('saveOrder', { ...orderInput, orderId, draftId: undefined });
+  expect(await readConversation()).toMatchObject({ draftId });
+
+  await owner.call('saveOrder', input);
+  await owner.call('saveOrder', input);
+  expect(await shop.project.readDocument(`orders/${orderId}`)).toMatchObject({ total: 24, revision: 1 });
+  expect(await readDraft()).toBeUndefined();
+  await expectRefusal(owner.call('saveOrder', { ...orderInput, draftId }), 'draft_closed');
+});
+
 it.each(['saveOrder', 'dismissRecordDraft'] as const)(
   'does not restore a draft after %s during its revision',
   async (name) => {
@@ -156,6 +182,18 @@ it('offers the nearest free slots of the named dentist, and sends none of them t
   expect(JSON.stringify(aiService.requests)).not.toMatch(new RegExp(`${staffId}|السعدي|حشوة|08:30|11:30`));
 
   const input = { ...orderInput, ...revised, ...slots[0], status: 'booked' };
-  await call('saveAppointment', input);
+  const { appointmentId } = await call('saveAppointment', input);
   await expectRefusal(call('saveAppointment', { ...input, start: '2030-01-22T08:00:00Z' }), 'draft_closed');
+
+  await resumeAssistant(project.owner, orderInput);
+  await customer.sendMessage('أبغى موعد الخميس الساعة 4 العصر');
+  await server.runTasks();
+  const { draftId, slots: newSlots } = await readDraft();
+  await call('saveAppointment', { ...input, ...newSlots[0], appointmentId, draftId });
+  await call('setAppointmentStatus', { appointmentId, status: 'cancelled' });
+  expect(await project.readDocument(`appointments/${appointmentId}`)).toMatchObject({
+    start: new Date(newSlots[0].start),
+    isMoved: true,
+  });
+  expect(await readDraft()).toBeUndefined();
 });

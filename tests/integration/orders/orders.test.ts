@@ -114,6 +114,15 @@ describe('due time, fulfillment and payment', () => {
     expect(await readOrder()).toMatchObject({ dueAt: null, fulfillment: null, address: '', paidAmount: 10 });
   });
 
+  it.each(['order', 'another'])('sets hasPayments at the first payment, of orderId=%s', async (orderId) => {
+    const { project, saveOrder } = await createShop();
+    const readHasPayments = async () => (await project.ref.get()).get('hasPayments');
+    await saveOrder({ paidAmount: 0 });
+    expect(await readHasPayments()).toBeUndefined();
+    await saveOrder({ orderId, paidAmount: 10 });
+    expect(await readHasPayments()).toBe(true);
+  });
+
   it('updates isUnpaid when the items of a paid order change', async () => {
     const { saveOrder, readOrder } = await createShop();
     await saveOrder({ paidAmount: 25 });

@@ -21,6 +21,8 @@ interface EditFormOptions<Data, Values, Output> extends Omit<
 > {
   /** The record to edit, live or as a snapshot. Without it the form creates one. */
   record: WithId<Data> | undefined;
+  /** Unsaved edits of `record` that the form opens with. */
+  initialChanges?: NoInfer<Partial<Data>>;
   /** The form's values for a record, or for a new one. It may read only fields that the operation writes. */
   getValues: (record: Data | undefined) => Values;
   /** How each field is merged, and shown in a conflict. Null for a field that the form has no control for. */
@@ -43,6 +45,7 @@ export interface EditFormController<Values> extends FormController<Values> {
  */
 export function useEditForm<Data extends Revisioned, Values extends FormikValues, Output>({
   record,
+  initialChanges,
   getValues,
   fields,
   onSubmit,
@@ -50,9 +53,12 @@ export function useEditForm<Data extends Revisioned, Values extends FormikValues
 }: EditFormOptions<Data, Values, Output>): EditFormController<Values> {
   const { schema, toInput = (values) => values } = formOptions;
   const [recordId] = useState(() => record?.id ?? createId());
-  const [initialValues] = useState(() => getValues(record));
+  const [recordValues] = useState(() => getValues(record));
+  const [initialValues] = useState(() =>
+    record && initialChanges ? getValues({ ...record, ...initialChanges }) : recordValues,
+  );
   const [conflict, setConflict] = useState<EditConflict>();
-  const baseRef = useRef({ record, values: initialValues, unconfirmed: [] as Values[] });
+  const baseRef = useRef({ record, values: recordValues, unconfirmed: [] as Values[] });
   const form = useForm({ ...formOptions, initialValues, onSubmit: (_output, values) => saveValues(values) });
 
   function normalize(values: Values): Values {

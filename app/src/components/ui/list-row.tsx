@@ -6,7 +6,7 @@ import { useStyles } from './list-row.styles';
 import { Pressable } from './pressable';
 import { Text } from './text';
 
-interface ListRowProps {
+export interface ListRowProps {
   title?: string;
   titleColor?: ColorName;
   subtitle?: string;

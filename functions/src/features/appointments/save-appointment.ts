@@ -50,7 +50,7 @@ export async function prepareAppointmentSave(
     ...(familyMember !== undefined && { familyMember }),
     ...(note !== undefined && { note }),
   };
-  const claimDraft = stored ? null : await prepareDraftClaim(context, input);
+  const claimDraft = await prepareDraftClaim(context, input, stored);
   // After a merge, `stored.customerId` is the duplicate's until a task replaces it.
   const hasNewCustomer =
     stored !== null &&
@@ -63,6 +63,7 @@ export async function prepareAppointmentSave(
     ...((isOvertimeAccepted || stored?.isOvertimeAccepted) && { isOvertimeAccepted }),
     ...(stored && +stored.start !== +start && { isMoved: true }),
     ...(hasNewCustomer && { isMoved: false, reminder: null }),
+    ...(input.draftId && { draftId: input.draftId }),
     projectId: project.id,
   };
   const appointment = { ...stored, ...fields, id: ref.id };
@@ -70,7 +71,7 @@ export async function prepareAppointmentSave(
 
   return () => {
     transaction.set(ref, fields, { merge: true });
-    claimDraft?.();
+    claimDraft();
     return appointment;
   };
 }

@@ -5,10 +5,10 @@ import {
   type Project,
   type RecordDraft,
 } from '@tafaddal/domain';
-import { CONVERSATIONS } from '@server/infrastructure/firestore/collections';
 import { readDocument, type Stored } from '@server/infrastructure/firestore/read';
 import { defineCollection, getDocumentRef, type DocumentRef } from '@server/infrastructure/firestore/references';
-import type { ProjectTransaction } from '@server/infrastructure/operations/context';
+import type { MemberTransaction, ProjectTransaction } from '@server/infrastructure/operations/context';
+import { requireConversation } from '@server/shared/require-conversation';
 
 const RECORD_DRAFTS = defineCollection<RecordDraft>('recordDrafts');
 
@@ -31,17 +31,16 @@ export function deleteRecordDraft({ transaction, project }: ProjectTransaction, 
 }
 
 /**
- * For a new record, whose `conversationId` is authorized already. Refuses a `draftId` that is not the open draft's, and
- * returns the function that deletes that draft. A record that is entered by hand replaces the draft too.
+ * Refuses a `draftId` that is not the open draft's, and returns the function that deletes that draft. A new record
+ * without `draftId` replaces the draft too. An edit claims nothing without one, or if `storedRecord` already has it.
  */
 export async function prepareDraftClaim(
-  context: ProjectTransaction,
+  context: MemberTransaction,
   { conversationId, draftId }: { conversationId?: string | null; draftId?: string },
+  storedRecord: { draftId?: string } | null,
 ): Promise<() => void> {
-  const { project, transaction } = context;
-  const conversation = conversationId
-    ? await readDocument(getDocumentRef(project.ref, CONVERSATIONS, conversationId), transaction)
-    : null;
+  if (storedRecord && (!draftId || draftId === storedRecord.draftId)) return () => {};
+  const conversation = conversationId ? await requireConversation(context, conversationId) : null;
   if (draftId && draftId !== conversation?.draftId) {
     throw new OperationError(
       conversation?.draftId ? 'draft_replaced' : 'draft_closed',

@@ -32,11 +32,12 @@ const NO_CUSTOMER_DATA: ErasureRule = {};
 const PURGED_WITH_CONVERSATIONS: ErasureRule = {};
 const PURGED_WITH_ATTACHMENTS: ErasureRule = {};
 
-const RECORD_FIELDS: FieldRules<CustomerLink & Revisioned & { projectId: string }> = {
+const RECORD_FIELDS: FieldRules<CustomerLink & Revisioned & { projectId: string; draftId?: string }> = {
   customerId: () => ERASED_CUSTOMER_ID,
   customerName: () => null,
   customerPhone: () => null,
   conversationId: () => null,
+  draftId: 'delete',
   projectId: 'keep',
   revision: 'keep',
 };

@@ -12,10 +12,9 @@ import { prepareDraftClaim } from '@server/features/conversations/record-draft';
 import { resolveCustomerLink } from '@server/features/customers/resolve-customer-link';
 import { assertProjectType } from '@server/features/projects/assert-project-type';
 import { ORDERS } from '@server/infrastructure/firestore/collections';
-import { readDocument, type Stored } from '@server/infrastructure/firestore/read';
+import { readDocument } from '@server/infrastructure/firestore/read';
 import { getDocumentRef } from '@server/infrastructure/firestore/references';
 import { reviseFields } from '@server/infrastructure/firestore/revision';
-import type { MemberTransaction } from '@server/infrastructure/operations/context';
 import { defineMutation } from '@server/infrastructure/operations/define-operation';
 import { allocateOrderNumber } from './order-number';
 import { resolveOrderItems } from './resolve-order-items';
@@ -44,39 +43,34 @@ function assertAmounts({ total, paidAmount }: Pick<Order, 'total' | 'paidAmount'
   }
 }
 
-/** Requires a caller authorized for `orders`. Reads and then writes, so it must follow the transaction's other reads. */
-async function writeOrder(context: MemberTransaction, input: OrderInput): Promise<Stored<Order>> {
-  const { project, transaction, now } = context;
+export const saveOrder = defineMutation('saveOrder', async (context) => {
+  const { input, project, transaction, now } = context;
   const { notes, status, expectedRevision } = input;
   assertProjectType(project, 'shop');
   const ref = getDocumentRef(project.ref, ORDERS, input.orderId);
   const storedOrder = input.orderId ? await readDocument(ref, transaction) : null;
   const customerLink = await resolveCustomerLink(context, input, storedOrder);
   const items = await resolveOrderItems(context, input.items, storedOrder?.items);
+  const claimDraft = await prepareDraftClaim(context, input, storedOrder);
 
   const currency = storedOrder ? getOrderCurrency(storedOrder, project) : project.currency;
   const total = calculateOrderTotal(items, currency, storedOrder);
   const optionalFields = resolveOptionalFields(input, storedOrder, currency);
   const fields = {
     ...reviseFields(storedOrder, { ...customerLink, ...optionalFields, items, total, notes, status }, expectedRevision),
+    ...(input.draftId && { draftId: input.draftId }),
     currency,
     isUnpaid: (optionalFields.paidAmount ?? total) < total,
     customerNameTokens: createNameTokens(customerLink.customerName),
   };
   assertAmounts(fields, storedOrder);
 
-  if (storedOrder) {
-    transaction.update(ref, fields);
-    return { ...storedOrder, ...fields };
+  if (storedOrder) transaction.update(ref, fields);
+  else {
+    const number = await allocateOrderNumber(context);
+    transaction.create(ref, { ...fields, projectId: project.id, number, createdAt: now });
   }
-  const claimDraft = await prepareDraftClaim(context, input);
-  const order = { ...fields, projectId: project.id, number: await allocateOrderNumber(context), createdAt: now };
-  transaction.create(ref, order);
   claimDraft();
-  return { ...order, id: ref.id, ref };
-}
-
-export const saveOrder = defineMutation('saveOrder', async (context) => {
-  const { id: orderId, total } = await writeOrder(context, context.input);
-  return { orderId, total };
+  if (fields.paidAmount && !project.hasPayments) transaction.update(project.ref, { hasPayments: true });
+  return { orderId: ref.id, total };
 });

@@ -5,12 +5,14 @@ import { Text } from '@/components/ui/text';
 import { TextTable } from '@/components/ui/text-table';
 import { useFormatters } from '@/infrastructure/i18n/formatters.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
+import { useProject } from '@/infrastructure/session/session.hook';
 import { ChangeBadge } from './change-badge';
 import { FigureCard } from './figure-card';
 
 export function SalesFigures({ report: { currencies, bestSellers, isTruncated } }: { report: SalesReport }): ReactNode {
   const { t } = useTranslation('analytics');
   const { formatMoney, formatNumber } = useFormatters();
+  const { hasPayments } = useProject();
   return (
     <Column gap="sm">
       {currencies.map(({ currency, sales, unpaidAmount, unpaidOrderCount }) => (
@@ -23,13 +25,15 @@ export function SalesFigures({ report: { currencies, bestSellers, isTruncated } 
             badge={<ChangeBadge changePercent={sales.changePercent} isIncreaseGood />}
             captions={[t('previous', { value: formatMoney(sales.previous, currency) })]}
           />
-          <FigureCard
-            icon="wallet-outline"
-            tone="warning"
-            title={t('sales.unpaid')}
-            value={formatMoney(unpaidAmount, currency)}
-            captions={[t('sales.unpaidOrders', { value: formatNumber(unpaidOrderCount) })]}
-          />
+          {hasPayments && (
+            <FigureCard
+              icon="wallet-outline"
+              tone="warning"
+              title={t('sales.unpaid')}
+              value={formatMoney(unpaidAmount, currency)}
+              captions={[t('sales.unpaidOrders', { value: formatNumber(unpaidOrderCount) })]}
+            />
+          )}
         </Row>
       ))}
       {bestSellers.length > 0 && (

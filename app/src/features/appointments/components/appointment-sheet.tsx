@@ -26,6 +26,7 @@ export function AppointmentSheet({ onClose, children, ...options }: AppointmentS
   const durationMin = durationMinSchema.safeParse(form.values.durationMin).data;
   const project = useProject();
   const details = { start: new Date(start), staffName: useStaffNames().get(staffId) };
+  const isMoved = appointment && (appointment.isMoved || +appointment.start !== +details.start);
 
   return (
     <FormSheet
@@ -67,7 +68,12 @@ export function AppointmentSheet({ onClose, children, ...options }: AppointmentS
       {draft && (
         <ConfirmationField
           draft={draft}
-          notice={composeAppointmentNotice('appointment_confirmed', details, project, new Date())}
+          notice={composeAppointmentNotice(
+            isMoved ? 'appointment_moved' : 'appointment_confirmed',
+            details,
+            project,
+            new Date(),
+          )}
         />
       )}
     </FormSheet>

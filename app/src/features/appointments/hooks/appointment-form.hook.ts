@@ -40,7 +40,7 @@ interface AppointmentValues extends Required<Omit<EditableFields, 'start' | 'dur
 export interface AppointmentFormOptions {
   /** The appointment to edit. Without it the form creates one. */
   appointment?: WithId<Appointment>;
-  /** The initial values of a new appointment. */
+  /** The initial values of a new appointment, or the unsaved edits of `appointment`. */
   initialValues?: Partial<EditableFields>;
   /** The initial customer, who is fixed when `conversationId` is set. */
   customer?: { id: string; name: string | null };
@@ -68,6 +68,7 @@ export function useAppointmentForm({
   return useEditForm({
     schema: appointmentSchema,
     record: appointment,
+    initialChanges: initialValues,
     getValues(record): AppointmentValues {
       const now = startOfMinute(new Date());
       const { staffId, start, durationMin, service, familyMember, note } = record ?? initialValues ?? {};

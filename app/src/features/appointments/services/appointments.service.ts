@@ -43,15 +43,15 @@ export function getCustomerAppointmentsQuery(
   });
 }
 
-/** The customer's first booked appointment from `start` on. */
-export function getNextAppointmentQuery(
+/** The customer's booked appointments from `start` on, earliest first. */
+export function getNextAppointmentsQuery(
   scope: ProjectScope,
   customerId: string,
   start: Date,
 ): QueryDefinition<WithId<Appointment>> {
   return defineQuery(getProjectCollection(scope, 'appointments'), {
     parameters: ['nextByCustomer', customerId, start.toISOString()],
-    limit: 1,
+    limit: CUSTOMER_PAGE_SIZE,
     build: (appointments) =>
       query(
         appointments,

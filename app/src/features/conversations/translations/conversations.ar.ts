@@ -158,6 +158,23 @@ export const conversationsAr: ArabicTranslations<typeof conversationsEn> = {
     customerWords: 'كتب العميل',
     replaced: 'غيّر العميل طلبه.',
     load: 'فتح المسودة الجديدة',
+    currentRecord: 'قبل هذا التعديل',
+    openRecord: {
+      orders: {
+        exists: 'لدى العميل طلب مفتوح.',
+        question: 'تعديل أم طلب آخر؟',
+        change: 'تعديل هذا الطلب',
+        add: 'إضافة طلب آخر',
+        kept: 'سيُضاف طلب آخر، ويبقى الطلب المفتوح كما هو.',
+      },
+      appointments: {
+        exists: 'لدى العميل موعد محجوز.',
+        question: 'نقل أم موعد آخر؟',
+        change: 'نقل هذا الموعد',
+        add: 'حجز موعد آخر',
+        kept: 'سيُحجز موعد آخر، ويبقى الموعد الحالي محجوزاً.',
+      },
+    },
   },
   handoverReasons: {
     customer_request: 'العميل طلب موظفاً',

@@ -159,6 +159,23 @@ export const conversationsEn = {
     customerWords: 'The customer wrote',
     replaced: 'The customer changed the request.',
     load: 'Load the new draft',
+    currentRecord: 'Before this change',
+    openRecord: {
+      orders: {
+        exists: 'This customer already has an open order.',
+        question: 'A change, or another order?',
+        change: 'Change this order',
+        add: 'Add another order',
+        kept: 'This adds another order. The open one stays as it is.',
+      },
+      appointments: {
+        exists: 'This customer already has an appointment.',
+        question: 'A move, or another appointment?',
+        change: 'Move this appointment',
+        add: 'Book another appointment',
+        kept: 'This books another appointment. The existing one stays booked.',
+      },
+    },
   },
   handoverReasons: {
     customer_request: 'The customer asked for a person',

@@ -31,7 +31,8 @@ import { OrderTotal } from './order-total';
 function OrderAmounts({ order }: { order: WithId<Order> }): ReactNode {
   const { t } = useTranslation('orders');
   const direction = useDirection();
-  const currency = getOrderCurrency(order, useProject());
+  const project = useProject();
+  const currency = getOrderCurrency(order, project);
   const formatMoney = useOrderMoneyFormatter(order);
   const { markPaid, isPending } = useOrderPayment(order);
   return (
@@ -49,7 +50,7 @@ function OrderAmounts({ order }: { order: WithId<Order> }): ReactNode {
       ))}
       <Divider />
       <OrderTotal total={order.total} currency={currency} />
-      {typeof order.paidAmount === 'number' && (
+      {project.hasPayments && typeof order.paidAmount === 'number' && (
         <Row gap="sm" justify="space-between" wrap>
           <Text variant="secondary" color="textMuted">
             {order.paidAmount > 0 && t('payment.received', { amount: formatMoney(order.paidAmount) })}

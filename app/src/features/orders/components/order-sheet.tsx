@@ -60,7 +60,12 @@ export function OrderSheet({ onClose, children, ...options }: OrderSheetProps): 
         lineCount={2}
       />
       <OrderStatusField value={form.values.status} onChange={(status) => form.setFieldValue('status', status)} />
-      {draft && <ConfirmationField draft={draft} notice={previewOrderNotice({ ...form.values, total }, project)} />}
+      {draft && (
+        <ConfirmationField
+          draft={draft}
+          notice={previewOrderNotice({ ...form.values, total, currency, number: order?.number }, project)}
+        />
+      )}
     </FormSheet>
   );
 }

@@ -48,7 +48,7 @@ interface OrderValues {
 export interface OrderFormOptions {
   /** The order to edit. Without it the form creates one. */
   order?: WithId<Order>;
-  /** What a new order starts with. */
+  /** What a new order starts with, or the unsaved edits of `order`. */
   initialValues?: Partial<Pick<Order, Exclude<keyof OrderValues, 'customerId'>>>;
   /** The initial customer, who is fixed when `conversationId` is set. */
   customer?: { id: string; name: string | null };
@@ -97,6 +97,7 @@ export function useOrderForm({ order, initialValues, customer, conversationId, d
   const form = useEditForm({
     schema: orderSchema,
     record: order,
+    initialChanges: initialValues,
     getValues: (record) => toOrderValues(record ?? { ...initialValues, customerId: customer?.id }),
     toInput: (values) => ({
       ...values,
@@ -119,7 +120,7 @@ export function useOrderForm({ order, initialValues, customer, conversationId, d
       address: { label: t('address') },
       paidAmount: { label: t('payment.paidAmount') },
       notes: { label: t('notes') },
-      status: { label: t('status'), format: ({ status }) => t(`statuses.${status}`) },
+      status: { label: t('status'), format: ({ status }) => t(`statuses.${status}`), requiresReview: Boolean(draft) },
     },
     async onSubmit(input, { recordId }) {
       const dueAt = input.dueAt?.toISOString() ?? null;

@@ -27,9 +27,13 @@ export function calculateDraftTotal(
   return calculateOrderTotal(amounts, currency, storedOrder);
 }
 
-type NoticeValues = Pick<Order, 'status' | 'total' | 'fulfillment'> & { items: OrderItemDraft[]; dueAt: string | null };
+interface NoticeValues extends Pick<Order, 'status' | 'total' | 'currency' | 'fulfillment'> {
+  /** Undefined for a new order. */
+  number?: number;
+  items: OrderItemDraft[];
+  dueAt: string | null;
+}
 
-/** The message for a new order, which has no number yet. */
 export function previewOrderNotice(values: NoticeValues, project: Project): RecordNotice | null {
   const kind = getOrderNoticeKind(values.status);
   const items = values.items.flatMap((item) => {
@@ -37,6 +41,6 @@ export function previewOrderNotice(values: NoticeValues, project: Project): Reco
     return amounts ? { ...item, qty: amounts.qty, unitPrice: amounts.unitPrice } : [];
   });
   const dueAt = values.dueAt ? new Date(values.dueAt) : null;
-  const order = { ...values, items, dueAt, number: '…', currency: project.currency };
+  const order = { ...values, items, dueAt, number: values.number ?? '…' };
   return kind && composeOrderNotice(kind, order, project, new Date());
 }

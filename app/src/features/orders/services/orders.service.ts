@@ -52,11 +52,11 @@ export function getCustomerOrdersQuery(scope: ProjectScope, customerId: string):
   });
 }
 
-/** The customer's newest open order. */
-export function getOpenOrderQuery(scope: ProjectScope, customerId: string): QueryDefinition<WithId<Order>> {
+/** The customer's open orders, newest first. */
+export function getOpenOrdersQuery(scope: ProjectScope, customerId: string): QueryDefinition<WithId<Order>> {
   return defineQuery(getProjectCollection(scope, 'orders'), {
     parameters: ['openByCustomer', customerId],
-    limit: 1,
+    limit: CUSTOMER_PAGE_SIZE,
     build: (orders) =>
       query(
         orders,

@@ -75,11 +75,19 @@ function AppointmentDetails({ draft, onOpen }: DetailsProps<AppointmentDraftDeta
 
 interface DraftCardProps extends DetailsProps<RecordDraft> {
   isOutdated: boolean;
+  hasOpenRecord: boolean;
   isDismissing: boolean;
   onDismiss: () => void;
 }
 
-export function DraftCard({ draft, isOutdated, isDismissing, onDismiss, onOpen }: DraftCardProps): ReactNode {
+export function DraftCard({
+  draft,
+  isOutdated,
+  hasOpenRecord,
+  isDismissing,
+  onDismiss,
+  onOpen,
+}: DraftCardProps): ReactNode {
   const { t } = useTranslation('conversations', { keyPrefix: 'recordDraft' });
   const styles = useStyles();
   const project = useProject();
@@ -91,6 +99,7 @@ export function DraftCard({ draft, isOutdated, isDismissing, onDismiss, onOpen }
   const isDueWhileClosed =
     dueAt && [0, MINUTE_MS].every((offsetMs) => isBusinessClosed(new Date(Date.parse(dueAt) - offsetMs), project));
   const warnings = [
+    hasOpenRecord && t(`openRecord.${draft.kind}.exists`),
     isOutdated && t('outdated'),
     hasDefaults && t('incomplete'),
     dueAt === null && (date || time) && t('duePassed'),

@@ -5,18 +5,22 @@ import { Paragraph } from '@/components/ui/paragraph';
 import { Text } from '@/components/ui/text';
 import { AppointmentSheet } from '@/features/appointments/components/appointment-sheet';
 import { useConversationTitle } from '@/features/conversations/hooks/conversation.hook';
+import type { OpenRecord } from '@/features/conversations/hooks/open-records.hook';
+import { getOrderChanges } from '@/features/conversations/services/get-order-changes';
 import { getDraftMessagesQuery } from '@/features/conversations/services/record-draft.service';
 import { useDraftConfirmation } from '@/features/notices/hooks/draft-confirmation.hook';
 import { OrderSheet } from '@/features/orders/components/order-sheet';
 import { useLiveQuery } from '@/infrastructure/firestore/live-query.hook';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
-import { useProjectScope } from '@/infrastructure/session/session.hook';
+import { useProject, useProjectScope } from '@/infrastructure/session/session.hook';
 
 interface DraftSheetProps {
   conversation: WithId<Conversation>;
   seenSequence: number;
   draft: RecordDraft;
   slot?: DraftSlot;
+  /** The record that `draft` changes. Without it the form creates one. */
+  record?: OpenRecord;
   onClose: () => void;
 }
 
@@ -26,10 +30,12 @@ export function DraftSheet({
   seenSequence,
   draft,
   slot,
+  record,
   onClose,
   children,
 }: PropsWithChildren<DraftSheetProps>): ReactNode {
   const { t } = useTranslation('conversations');
+  const { timezone } = useProject();
   const { data: messages = [] } = useLiveQuery(
     getDraftMessagesQuery(useProjectScope(), conversation.id, draft.firstSequence),
   );
@@ -54,11 +60,18 @@ export function DraftSheet({
   };
 
   if (draft.kind === 'orders') {
+    if (record && 'items' in record) {
+      return <OrderSheet {...sheetProps} order={record} initialValues={getOrderChanges(record, draft, timezone)} />;
+    }
     const { items, dueAt, fulfillment } = draft;
     return <OrderSheet {...sheetProps} initialValues={{ items, fulfillment, dueAt: dueAt ? new Date(dueAt) : null }} />;
   }
+  const start = slot && new Date(slot.start) > new Date() ? new Date(slot.start) : undefined;
+  if (record && 'start' in record) {
+    const changes = slot && start && { start, staffId: slot.staffId };
+    return <AppointmentSheet {...sheetProps} appointment={record} initialValues={changes} />;
+  }
   const { durationMin } = draft;
   const service = draft.service || t('recordDraft.defaultService');
-  const start = slot && new Date(slot.start) > new Date() ? new Date(slot.start) : undefined;
   return <AppointmentSheet {...sheetProps} initialValues={{ service, durationMin, start, staffId: slot?.staffId }} />;
 }
