@@ -16,7 +16,7 @@ it.each([
   // Without Intl.PluralRules, i18next would choose دقيقة.
   ['waiting', 'shop', ['7 دقائق', 'العميل طلب موظفاً']],
   ['conversation/conversation', 'shop', ['rayhan.example.com', 'مثل هذه الكعكة', 'اليوم', /\+962 7 9123 4567/]],
-  ['orders', 'shop', [/12\.750 د\.أ/, /^3\s×\s.كنافة/]],
+  ['orders', 'shop', [/12\.750 د\.أ/, /^\u20673\s×\s.كنافة/]],
   ['orders/order', 'shop', ['كنافة', /4\.250 د\.أ/]],
   ['calendar', 'clinic', [/الثلاثاء، 10 مارس/]],
   ['calendar/appointment', 'clinic', [/تنظيف أسنان/, /3:00 م/]],
