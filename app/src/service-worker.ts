@@ -1,5 +1,11 @@
 /// <reference lib="webworker" />
-import { getConversationPath, getNotificationTag, getProjectLink, type PushPayload } from '@tafaddal/domain';
+import {
+  getConversationPath,
+  getNotificationTag,
+  getProjectLink,
+  NOTIFICATION_LISTENER_LOCK,
+  type PushPayload,
+} from '@tafaddal/domain';
 import { addRoute, createHandlerBoundToURL, precache, PrecacheFallbackPlugin } from 'workbox-precaching';
 import { NavigationRoute, registerRoute } from 'workbox-routing';
 import { NetworkOnly } from 'workbox-strategies';
@@ -10,6 +16,7 @@ const NAVIGATION_TIMEOUT_S = 3;
 const PAGE_URL = '/index.html';
 /** The paths that the app's icon and a notification open. The host may serve its own pages at others. */
 const LAUNCH_PATH_PATTERN = /^\/(conversations\/[^/]+)?$/;
+const FILE_PATH_PATTERN = /\.\w+$/;
 
 /** The browser looks for a new deployment's worker after each navigation. */
 function isUpdatePending(): boolean {
@@ -45,10 +52,21 @@ async function showNotification(payload: PushPayload): Promise<void> {
   });
 }
 
+/**
+ * A file's window ignores a message, as does an app that is still starting or signed out. The lock cannot name the
+ * listening window, because in Chromium its `clientId` differs from the `Client`'s.
+ */
+async function findListeningWindow(): Promise<WindowClient | undefined> {
+  const { held = [] } = await self.navigator.locks.query();
+  if (!held.some(({ name }) => name === NOTIFICATION_LISTENER_LOCK)) return undefined;
+  const clients = await self.clients.matchAll({ type: 'window', includeUncontrolled: true });
+  return clients.find(({ url }) => !FILE_PATH_PATTERN.test(new URL(url).pathname));
+}
+
 /** An open window navigates itself, which keeps its unsaved input. */
 async function openNotification(payload: PushPayload): Promise<void> {
   const { projectId, conversationId } = payload;
-  const [client] = await self.clients.matchAll({ type: 'window', includeUncontrolled: true });
+  const client = await findListeningWindow();
   if (client) {
     client.postMessage(payload);
     await client.focus();

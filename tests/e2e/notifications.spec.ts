@@ -108,7 +108,9 @@ test('a device subscribes, shows a push, opens it in its project, starts offline
     expect(await listNotifications(page)).toEqual([{ ...text, silent: true }]);
   });
 
-  await test.step('a tap opens the conversation in its project', async () => {
+  await test.step('a tap opens the conversation in its project, although another window is in front', async () => {
+    const otherPage = await context.newPage();
+    await otherPage.goto('/manifest.json');
     await context.serviceWorkers()[0].evaluate(async () => {
       const [notification] = await self.registration.getNotifications();
       // A synthetic event may neither extend the worker's lifetime nor focus a window.
@@ -118,6 +120,7 @@ test('a device subscribes, shows a push, opens it in its project, starts offline
       );
     });
     await expect(page).toHaveURL(/\/conversation\//);
+    await otherPage.close();
     await expect(page.getByText('Is the cake ready?').last()).toBeVisible();
   });
 

@@ -24,3 +24,6 @@ export interface PushGateway {
 export function getNotificationTag({ projectId, conversationId }: PushPayload): string {
   return conversationId ? `${projectId}/${conversationId}` : 'test';
 }
+
+/** The shared Web Lock that a window holds while it can open a tapped notification. */
+export const NOTIFICATION_LISTENER_LOCK = 'notificationListener';

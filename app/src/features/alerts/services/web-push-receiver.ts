@@ -1,4 +1,10 @@
-import { OperationError, SECOND_MS, type OperationInput, type PushPayload } from '@tafaddal/domain';
+import {
+  NOTIFICATION_LISTENER_LOCK,
+  OperationError,
+  SECOND_MS,
+  type OperationInput,
+  type PushPayload,
+} from '@tafaddal/domain';
 import { callOperation } from '@/infrastructure/api/operation-client';
 import type { PushReceiver } from '@/infrastructure/dependencies';
 import type { FirebaseClient } from '@/infrastructure/firebase/firebase-client';
@@ -55,7 +61,13 @@ export function createWebPushReceiver(firebase: FirebaseClient, pushService = br
     onNotification(callback) {
       const handleMessage = ({ data }: MessageEvent<PushPayload>): void => callback(data);
       navigator.serviceWorker.addEventListener('message', handleMessage);
-      return () => navigator.serviceWorker.removeEventListener('message', handleMessage);
+      let releaseLock: () => void;
+      const release = new Promise<void>((resolve) => (releaseLock = resolve));
+      void navigator.locks.request(NOTIFICATION_LISTENER_LOCK, { mode: 'shared' }, () => release);
+      return () => {
+        releaseLock();
+        navigator.serviceWorker.removeEventListener('message', handleMessage);
+      };
     },
   };
 }
