@@ -2,6 +2,7 @@ import { resources } from '@tafaddal/app/src/resources';
 import { getConversationPath, getProjectLink, HOUR_MS } from '@tafaddal/domain';
 import { getConversationRow, getMessage, openConversation } from './support/conversations';
 import { expect, test } from './support/fixtures';
+import { restartOffline } from './support/offline';
 
 const owner = { locale: 'en' } as const;
 
@@ -197,4 +198,28 @@ test('an outdated cache that breaks a screen is deleted by a restart, and a draf
   await page.getByRole('button', { name: 'Restart the app' }).click();
   await openConversation(page, 'Omar');
   await expect(page.getByRole('textbox', { name: 'Your reply' })).toHaveValue('Draft reply');
+});
+
+test("an uncached project's link leaves the cached project usable offline, and opens on reconnection", async ({
+  page,
+  stack,
+  createProject,
+  signIn,
+}) => {
+  const shop = await createProject({ owner });
+  await (await shop.connectChannel('whatsapp')).startConversation('Hello', { name: 'Omar' });
+  const branch = await createProject({ name: 'Branch', owner: shop.owner });
+  await (await branch.connectChannel('whatsapp')).startConversation('Hello', { name: 'Lina' });
+  await stack.db.doc(`users/${shop.owner.userId}`).update({ lastProjectId: shop.projectId });
+  await signIn(page, shop.owner);
+  await expect(getConversationRow(page, 'Omar')).toBeVisible();
+
+  await restartOffline(page, stack.urls.app, getProjectLink(branch.projectId, '/waiting'));
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('/waiting');
+  await page.goto('/');
+  await expect(getConversationRow(page, 'Omar')).toBeVisible();
+
+  await page.unrouteAll();
+  await page.evaluate(() => dispatchEvent(new Event('online')));
+  await expect(page.getByTestId('waiting-row')).toHaveText([/Lina/]);
 });

@@ -80,12 +80,16 @@ function findListedItem<Item>(client: QueryClient, { path }: DocumentReference<I
   return lists.flatMap(([, list]) => list?.items ?? []).find((item) => item.id === id);
 }
 
+export function getDocumentKey<Item>({ path }: DocumentReference<Item>): QueryKey {
+  return path.split('/');
+}
+
 /** `data` is null when the document does not exist. */
 export function useLiveDocument<Item>(reference: DocumentReference<Item> | null): LiveResult<Item | null> {
   const client = useQueryClient();
   return useLiveData<Item | null>(
     reference && {
-      key: reference.path.split('/'),
+      key: getDocumentKey(reference),
       firestore: reference.firestore,
       listen: (connection, observer) => connection.listenToDocument(reference, observer),
       findPlaceholder: () => findListedItem(client, reference),

@@ -1,8 +1,10 @@
 import type { Member, Project, WithId } from '@tafaddal/domain';
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useFirebase } from '../dependencies';
-import { useLiveDocument } from '../firestore/live-query.hook';
+import { getDocumentKey, useLiveDocument } from '../firestore/live-query.hook';
 import { useProjectWording } from '../i18n/wording.store';
+import { useIsOnline } from '../network/online.hook';
 import { useUpdateProfile } from './account.hook';
 import { useProjectSelectionStore } from './project-selection.store';
 import { SessionFallback } from './session-fallback';
@@ -10,13 +12,25 @@ import { ProjectSessionContext, useCurrentUser, useMemberships } from './session
 import { getProjectReference } from './session.service';
 import { StaffNamesProvider } from './staff-names-provider';
 
-function useSelectedProjectId(): string | undefined {
-  const { lastProjectId } = useCurrentUser();
+/** Offline, only a cached project can open. */
+function useAvailableProjectIds(): string[] {
+  const { firestore } = useFirebase();
+  const client = useQueryClient();
+  const isOnline = useIsOnline();
   const projectIds = useMemberships().map((member) => member.projectId);
+  const cachedIds = projectIds.filter((projectId) =>
+    client.getQueryData(getDocumentKey(getProjectReference({ firestore, projectId }))),
+  );
+  return isOnline || cachedIds.length === 0 ? projectIds : cachedIds;
+}
+
+function useSelectedProjectId(shownProjectId: string | undefined): string | undefined {
+  const { lastProjectId } = useCurrentUser();
+  const projectIds = useAvailableProjectIds();
   const storedProjectId = useProjectSelectionStore((selection) => selection.projectId);
   const { mutate: updateProfile } = useUpdateProfile();
   const projectId =
-    projectIds.find((id) => id === storedProjectId) ?? projectIds.find((id) => id === lastProjectId) ?? projectIds[0];
+    [storedProjectId, shownProjectId, lastProjectId].find((id) => id && projectIds.includes(id)) ?? projectIds[0];
 
   const rememberProject = useEffectEvent((id: string) => {
     // Storing the selection keeps this device on its project when another device changes lastProjectId.
@@ -41,7 +55,9 @@ export function ProjectSessionProvider({
   children,
 }: PropsWithChildren<ProjectSessionProviderProps>): ReactNode {
   const { firestore } = useFirebase();
-  const projectId = useSelectedProjectId();
+  // The previous value stays while the next project loads, so the navigator is not remounted.
+  const [project, setProject] = useState<WithId<Project> | null>();
+  const projectId = useSelectedProjectId(project?.id);
   const projectQuery = useLiveDocument(projectId ? getProjectReference({ firestore, projectId }) : null);
   const memberships = useMemberships();
 
@@ -51,9 +67,7 @@ export function ProjectSessionProvider({
   });
   useEffect(() => reportLoading(), [projectId]);
 
-  // The previous value stays while the next project loads, so the navigator is not remounted.
   const loadedProject = projectId ? projectQuery.data : null;
-  const [project, setProject] = useState<WithId<Project> | null | undefined>(loadedProject);
   if (loadedProject !== undefined && loadedProject !== project) setProject(loadedProject);
 
   const member = memberships.find((membership) => membership.projectId === project?.id);
