@@ -44,7 +44,7 @@ const FOREIGN_ID_OUTCOMES = {
   revokeInvitation: { memberId: 'invitation_not_found' },
   saveAppointment: {
     appointmentId: 'succeeded',
-    draftId: 'succeeded',
+    draftId: 'draft_closed',
     customerId: 'not_found',
     conversationId: 'not_found',
     staffId: 'not_found',
