@@ -56,6 +56,14 @@ function getDueTime(conversation, { startTime, endTime }) {
   return Math.max(startTime + WAIT_THRESHOLD_MS, ...failureTimes);
 }
 
+/** A killed worker's reply is failed until its receipt arrives, so it was no answer in a `version` of that interval. */
+function restoreFailures(conversation, { failedMessageIds = [] }) {
+  const outgoing = conversation.outgoing.map((reply) =>
+    failedMessageIds.includes(reply.ref.id) ? { ...reply, deliveryState: 'failed' } : reply,
+  );
+  return { ...conversation, outgoing };
+}
+
 export function* checkWaitAlerts({ conversations, alerts, jobRuns }) {
   for (const conversation of conversations) {
     const { ref, versions, inbound } = conversation;
@@ -73,12 +81,12 @@ export function* checkWaitAlerts({ conversations, alerts, jobRuns }) {
         yield `${firstMessage.ref.path} was unanswered past the threshold without an alert`;
         continue;
       }
-      const lastEndTime = Math.max(0, ...listFinalEndTimes(conversation).filter((time) => time < startTime));
+      const version = versions.findLast(({ commitTime }) => commitTime <= Math.max(alert.createTime, dueTime));
+      const endTimes = listFinalEndTimes(restoreFailures(conversation, version));
+      const lastEndTime = Math.max(0, ...endTimes.filter((time) => time < startTime));
       const oldestMessage = inbound.find(({ createTime }) => createTime > lastEndTime);
       const earliestTime = oldestMessage.sentAt.toMillis() - TIMESTAMP_RESOLUTION_MS;
-      const waitingSince = versions
-        .findLast(({ commitTime }) => commitTime <= Math.max(alert.createTime, dueTime))
-        .waitingSince?.toMillis();
+      const waitingSince = version.waitingSince?.toMillis();
       if (!(waitingSince >= earliestTime && waitingSince <= startTime)) {
         yield `${firstMessage.ref.path} of createTime=${startTime} was alerted with waitingSince=${waitingSince}`;
       }
