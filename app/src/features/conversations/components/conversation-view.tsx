@@ -1,10 +1,10 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { useTranslation } from '@/infrastructure/i18n/translation.hook';
-import { useConversation, useIsOutOfScope } from '../hooks/conversation.hook';
+import { useConversation, useIsOutOfScope, useMessagesPrefetch } from '../hooks/conversation.hook';
 import { ConversationPane } from './conversation-pane';
 import { NextWaitingNotice } from './next-waiting-notice';
 import { RefusedSendNotice } from './refused-send-notice';
@@ -20,6 +20,13 @@ export function ConversationView({ conversationId, onBack }: ConversationViewPro
   const { t } = useTranslation(['conversations', 'navigation']);
   const isOutOfScope = useIsOutOfScope(conversationId);
   const query = useConversation(conversationId);
+  const prefetchMessages = useMessagesPrefetch();
+  const isLoading = query.data === undefined && query.isPending;
+  // A link's messages would otherwise be requested only after its conversation has arrived.
+  useEffect(() => {
+    if (isLoading) prefetchMessages(conversationId);
+  }, [isLoading, prefetchMessages, conversationId]);
+
   if (query.data && !isOutOfScope) {
     return <ConversationPane conversation={query.data} onBack={onBack} />;
   }

@@ -1,11 +1,8 @@
 import { useNavigation, useRoute, type CompositeNavigationProp } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import { prefetchPagedQuery } from '@/infrastructure/firestore/live-query.hook';
-import { useProjectScope } from '@/infrastructure/session/session.hook';
 import type { StackScreenProps, TabScreenProps } from '@/navigation/routes';
 import { useIsWideLayout } from '@/theme/is-wide-layout.hook';
-import { getMessagesQuery } from '../services/conversations.service';
+import { useMessagesPrefetch } from './conversation.hook';
 
 type ListTabProps = TabScreenProps<'Conversations' | 'Waiting'>;
 type ListTabNavigation = CompositeNavigationProp<ListTabProps['navigation'], StackScreenProps<'Tabs'>['navigation']>;
@@ -21,15 +18,14 @@ export function useConversationSelection(): ConversationSelection {
   const navigation = useNavigation<ListTabNavigation>();
   const { name: tabName, params } = useRoute<ListTabProps['route']>();
   const isWideLayout = useIsWideLayout();
-  const client = useQueryClient();
-  const scope = useProjectScope();
+  const prefetchMessages = useMessagesPrefetch();
   const openConversation = useCallback(
     (conversationId: string) => {
-      prefetchPagedQuery(client, getMessagesQuery(scope, conversationId));
+      prefetchMessages(conversationId);
       // Navigation renders synchronously, so it waits for the microtasks in which the SDK sends the request.
       setTimeout(() => navigation.navigate(isWideLayout ? tabName : 'Conversation', { conversationId }));
     },
-    [client, scope, navigation, tabName, isWideLayout],
+    [prefetchMessages, navigation, tabName, isWideLayout],
   );
   const clearSelection = useCallback(() => navigation.replaceParams({}), [navigation]);
   return { selectedId: params?.conversationId, openConversation, clearSelection };

@@ -1,5 +1,6 @@
 import { canReadConversation, hasAccess, type Conversation, type Member, type WithId } from '@tafaddal/domain';
 import { useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import { useCustomerTitle } from '@/features/customers/hooks/customer-labels.hook';
 import { hasErrorReason } from '@/infrastructure/api/operation-error';
 import { useFirebase } from '@/infrastructure/dependencies';
@@ -15,6 +16,7 @@ import { useMember, useProjectScope } from '@/infrastructure/session/session.hoo
 import {
   DEFAULT_INBOX_FILTER,
   getInboxQuery,
+  getMessagesQuery,
   getWaitingQuery,
   type InboxFilter,
 } from '../services/conversations.service';
@@ -31,6 +33,16 @@ export function useInboxPrefetch(): (member: Member) => void {
     const scope = { firestore, projectId: member.projectId };
     if (hasAccess(member, 'inbox')) prefetchPagedQuery(client, getInboxQuery(scope, member, DEFAULT_INBOX_FILTER));
   };
+}
+
+/** Returns a function that starts to load a conversation's messages. */
+export function useMessagesPrefetch(): (conversationId: string) => void {
+  const client = useQueryClient();
+  const scope = useProjectScope();
+  return useCallback(
+    (conversationId) => prefetchPagedQuery(client, getMessagesQuery(scope, conversationId)),
+    [client, scope],
+  );
 }
 
 export function useUnreadConversations(): PagedResult<WithId<Conversation>> {
